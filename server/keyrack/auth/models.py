@@ -1,0 +1,42 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.models import Base, Record
+
+
+class User(Record):
+    __tablename__ = "user_account"
+
+    # Stored in lower case.
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str]
+    password_hash: Mapped[str]
+    created_at: Mapped[datetime]
+
+
+class DeviceSession(Record):
+    """One sign-in on one device. Deleting the row revokes its access and refresh tokens."""
+
+    __tablename__ = "device_session"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    # The generation of the newest refresh token.
+    token_generation: Mapped[int]
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+
+class RefreshToken(Base):
+    """Replaced tokens are kept until they expire, so that their reuse is detected."""
+
+    __tablename__ = "refresh_token"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    device_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey(DeviceSession.id, ondelete="CASCADE"), index=True
+    )
+    generation: Mapped[int]
+    expires_at: Mapped[datetime]

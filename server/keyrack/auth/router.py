@@ -1,0 +1,43 @@
+from fastapi import APIRouter, Response
+
+from keyrack.auth import service, sessions
+from keyrack.auth.schemas import RefreshTokenRequest, SessionResponse, SignInRequest, SignUpRequest
+from keyrack.core.context import RequestContext, RequestSession
+from keyrack.core.error_handlers import build_error_response
+from keyrack.core.errors import UnauthorizedError
+from keyrack.rate_limits.service import ClientAddress
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/sign-up", status_code=201)
+async def sign_up(
+    body: SignUpRequest, context: RequestContext, session: RequestSession, address: ClientAddress
+) -> SessionResponse:
+    """Create a user and sign them in."""
+    user = await service.create_user(context, session, body, address)
+    return await sessions.start_device_session(context, session, user)
+
+
+@router.post("/sign-in")
+async def sign_in(
+    body: SignInRequest, context: RequestContext, session: RequestSession, address: ClientAddress
+) -> SessionResponse:
+    user = await service.authenticate_user(context, session, body, address)
+    return await sessions.start_device_session(context, session, user)
+
+
+@router.post("/refresh", response_model=SessionResponse)
+async def refresh_tokens(
+    body: RefreshTokenRequest, context: RequestContext, session: RequestSession
+) -> SessionResponse | Response:
+    """Exchange a refresh token for new tokens. A retry returns the same refresh token."""
+    tokens = await sessions.refresh_device_session(context, session, body.refresh_token)
+    # The error is returned, because raising it would roll back the revocation of a reused token.
+    return tokens or build_error_response(UnauthorizedError("refreshToken is invalid or expired."))
+
+
+@router.post("/sign-out", status_code=204)
+async def sign_out(body: RefreshTokenRequest, session: RequestSession) -> None:
+    """Revoke the access and refresh tokens of one device."""
+    await sessions.end_device_session(session, body.refresh_token)

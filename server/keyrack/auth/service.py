@@ -1,0 +1,58 @@
+"""Creation and authentication of users."""
+
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.auth.models import User
+from keyrack.auth.passwords import hash_password, verify_password
+from keyrack.auth.schemas import SignInRequest, SignUpRequest
+from keyrack.core.context import AppContext
+from keyrack.core.errors import InvalidFieldError, UnauthorizedError
+from keyrack.rate_limits.service import RateLimit, enforce_rate_limit, reset_rate_limit
+
+SIGN_UP_PER_ADDRESS = RateLimit("sign_up_per_address", 10, timedelta(hours=1))
+SIGN_IN_PER_ADDRESS = RateLimit("sign_in_per_address", 100, timedelta(minutes=15))
+# The strict limit includes the address, so that one client cannot lock out another's account.
+SIGN_IN_PER_EMAIL_AND_ADDRESS = RateLimit(
+    "sign_in_per_email_and_address", 10, timedelta(minutes=15)
+)
+SIGN_IN_PER_EMAIL = RateLimit("sign_in_per_email", 100, timedelta(hours=1))
+
+
+async def create_user(
+    context: AppContext, session: AsyncSession, request: SignUpRequest, client_address: str
+) -> User:
+    await enforce_rate_limit(context, SIGN_UP_PER_ADDRESS, client_address)
+    user = await session.scalar(
+        insert(User)
+        .values(
+            email=request.email,
+            display_name=request.display_name,
+            password_hash=await hash_password(request.password),
+            created_at=context.get_current_time(),
+        )
+        .on_conflict_do_nothing(index_elements=[User.email])
+        .returning(User)
+    )
+    if user is None:
+        raise InvalidFieldError("email", "email_taken", "A user with this email already exists.")
+    return user
+
+
+async def authenticate_user(
+    context: AppContext, session: AsyncSession, request: SignInRequest, client_address: str
+) -> User:
+    email_and_address = f"{request.email} {client_address}"
+    await enforce_rate_limit(context, SIGN_IN_PER_ADDRESS, client_address)
+    await enforce_rate_limit(context, SIGN_IN_PER_EMAIL_AND_ADDRESS, email_and_address)
+    await enforce_rate_limit(context, SIGN_IN_PER_EMAIL, request.email)
+
+    user = await session.scalar(select(User).where(User.email == request.email))
+    is_valid = await verify_password(request.password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise UnauthorizedError("email or password is incorrect.")
+    await reset_rate_limit(context, SIGN_IN_PER_EMAIL_AND_ADDRESS, email_and_address)
+    return user

@@ -1,0 +1,16 @@
+from decimal import Decimal
+
+from sqlalchemy import Numeric, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.models import PropertyRecord
+
+
+class Channel(PropertyRecord):
+    __tablename__ = "channel"
+    __table_args__ = (UniqueConstraint("property_id", "name"),)
+
+    name: Mapped[str]
+    commission_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    # Exactly one channel per property: it takes the reservations that name no channel.
+    is_default: Mapped[bool] = mapped_column(default=False)

@@ -1,0 +1,64 @@
+"""The `keyrack` command."""
+
+import argparse
+import json
+import sys
+
+import uvicorn
+
+from keyrack.core.database import check_database_connection
+from keyrack.core.errors import StartupError
+from keyrack.core.settings import load_settings
+from keyrack.main import build_api
+from keyrack.migrations.runner import check_database_version, migrate_database
+
+
+def run_migrations(_arguments: argparse.Namespace) -> None:
+    database_url = load_settings().database_url.get_secret_value()
+    check_database_connection(database_url)
+    migrate_database(database_url)
+    print("The database is up to date.")
+
+
+def run_server(arguments: argparse.Namespace) -> None:
+    settings = load_settings()
+    database_url = settings.database_url.get_secret_value()
+    check_database_connection(database_url)
+    check_database_version(database_url)
+    uvicorn.run(
+        "keyrack.main:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=arguments.workers,
+        # The access log would record query strings, which hold guest names.
+        access_log=False,
+    )
+
+
+def print_openapi(_arguments: argparse.Namespace) -> None:
+    print(json.dumps(build_api().openapi(), indent=2))
+
+
+def build_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(prog="keyrack", description="The Keyrack server.")
+    commands = parser.add_subparsers(required=True)
+
+    migrate_parser = commands.add_parser("migrate", help="create or upgrade the database schema")
+    migrate_parser.set_defaults(run_command=run_migrations)
+
+    serve_parser = commands.add_parser("serve", help="serve the HTTP API")
+    serve_parser.add_argument("--workers", type=int, default=1, help="number of server processes")
+    serve_parser.set_defaults(run_command=run_server)
+
+    openapi_parser = commands.add_parser("openapi", help="print the OpenAPI document")
+    openapi_parser.set_defaults(run_command=print_openapi)
+    return parser
+
+
+def main() -> None:
+    arguments = build_parser().parse_args()
+    try:
+        arguments.run_command(arguments)
+    except StartupError as error:
+        sys.exit(str(error))

@@ -1,0 +1,63 @@
+"""The resources of one server process, and the dependencies that hand them to routes."""
+
+from collections.abc import AsyncIterator, Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from keyrack.core.database import create_pooled_engine
+from keyrack.core.encryption import Cipher
+from keyrack.core.settings import Settings
+
+
+def get_system_time() -> datetime:
+    return datetime.now(UTC)
+
+
+@dataclass(frozen=True)
+class Runtime:
+    """What an entry point can replace. The defaults are the production values."""
+
+    get_current_time: Callable[[], datetime] = get_system_time
+    rate_limit_multiplier: int = 1
+
+
+class AppContext:
+    def __init__(self, settings: Settings, runtime: Runtime) -> None:
+        database_url = settings.database_url.get_secret_value()
+        self.settings = settings
+        self.runtime = runtime
+        self.cipher = Cipher(settings.encryption_key.get_secret_value())
+        self.engine = create_pooled_engine(database_url, pool_size=10)
+        self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        # For writes that commit while the request's transaction is open. With one shared pool,
+        # requests that each hold a connection would deadlock waiting for a second one.
+        self.autonomous_engine = create_pooled_engine(database_url, pool_size=2)
+
+    def get_current_time(self) -> datetime:
+        return self.runtime.get_current_time()
+
+    async def close_connections(self) -> None:
+        await self.engine.dispose()
+        await self.autonomous_engine.dispose()
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+RequestContext = Annotated[AppContext, Depends(get_context)]
+
+
+async def open_transaction(context: RequestContext) -> AsyncIterator[AsyncSession]:
+    async with context.session_factory.begin() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent.
+RequestSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

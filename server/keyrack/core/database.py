@@ -1,0 +1,47 @@
+"""Connections to PostgreSQL."""
+
+from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+
+from keyrack.core.errors import StartupError
+
+CONNECT_ARGUMENTS = {
+    "connect_timeout": 5,
+    # A prepared statement can switch to a generic plan, which slows searches down 500 times.
+    "prepare_threshold": None,
+    # JIT compilation takes longer than any of the queries.
+    "options": "-c timezone=UTC -c jit=off",
+}
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_pooled_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        connect_args=CONNECT_ARGUMENTS,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        pool_use_lifo=True,
+        # Parameters hold guest data, which must not reach a logged exception.
+        hide_parameters=True,
+    )
+
+
+def create_blocking_engine(database_url: str) -> Engine:
+    """Create an engine for code that runs outside the event loop, such as migrations."""
+    return create_engine(
+        build_driver_url(database_url), connect_args=CONNECT_ARGUMENTS, poolclass=NullPool
+    )
+
+
+def check_database_connection(database_url: str) -> None:
+    try:
+        create_blocking_engine(database_url).connect().close()
+    except OperationalError as error:
+        cause = " ".join(str(error.orig).splitlines()[0].split())
+        raise StartupError(f"Cannot connect to PostgreSQL at DATABASE_URL ({cause}).") from None

@@ -1,0 +1,67 @@
+"""Validated field types for request bodies and query parameters."""
+
+from datetime import date
+from typing import Annotated
+from zoneinfo import available_timezones
+
+import pycountry
+from babel.numbers import get_territory_currencies
+from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
+from pydantic_core import PydanticCustomError
+
+MIN_DATE = date(2000, 1, 1)
+MAX_DATE = date(2099, 12, 31)
+
+# XK (Kosovo) appears in travel documents but is not assigned in ISO 3166.
+COUNTRY_CODES = frozenset(country.alpha_2 for country in pycountry.countries) | {"XK"}
+CURRENCY_CODES = frozenset(
+    currency for country in COUNTRY_CODES for currency in get_territory_currencies(country)
+)
+TIME_ZONE_IDS = frozenset(available_timezones() - {"Factory", "localtime"})
+
+
+def limit_line(max_length: int) -> StringConstraints:
+    """A trimmed, non-empty string without control characters."""
+    return StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=max_length, pattern=r"^[^\x00-\x1f\x7f]*$"
+    )
+
+
+def limit_text(max_length: int) -> StringConstraints:
+    """A trimmed string that may be empty or span lines. PostgreSQL cannot store NUL."""
+    return StringConstraints(strip_whitespace=True, max_length=max_length, pattern=r"^[^\x00]*$")
+
+
+def require_one_of(allowed_values: frozenset[str], error_code: str) -> AfterValidator:
+    def validate_value(value: str) -> str:
+        if value not in allowed_values:
+            raise PydanticCustomError(error_code, "The value is not a supported identifier.")
+        return value
+
+    return AfterValidator(validate_value)
+
+
+def validate_date_bounds(value: date) -> date:
+    if not MIN_DATE <= value <= MAX_DATE:
+        raise PydanticCustomError(
+            "date_out_of_range", f"Expected a date from {MIN_DATE} to {MAX_DATE}, got {value}."
+        )
+    return value
+
+
+def convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
+BlankAsNone = BeforeValidator(convert_blank_to_none)
+
+Name = Annotated[str, limit_line(100)]
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+CalendarDate = Annotated[date, AfterValidator(validate_date_bounds)]
+CountryCode = Annotated[
+    str, StringConstraints(to_upper=True), require_one_of(COUNTRY_CODES, "unknown_country")
+]
+CurrencyCode = Annotated[
+    str, StringConstraints(to_upper=True), require_one_of(CURRENCY_CODES, "unknown_currency")
+]
+TimeZoneId = Annotated[str, require_one_of(TIME_ZONE_IDS, "unknown_time_zone")]

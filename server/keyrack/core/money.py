@@ -1,0 +1,41 @@
+"""Amounts are Decimals with exactly the fraction digits of their currency."""
+
+from decimal import ROUND_HALF_UP, Decimal
+from typing import Annotated
+
+from babel.numbers import get_currency_precision
+from pydantic import Field
+
+from keyrack.core.errors import InvalidFieldError
+
+MAX_AMOUNT = Decimal(999_999_999)
+
+Amount = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT)]
+
+
+def get_minor_unit(currency: str) -> Decimal:
+    """Return 0.01 for EUR and 1 for JPY."""
+    return Decimal(1).scaleb(-get_currency_precision(currency))
+
+
+def round_amount(amount: Decimal | int, currency: str) -> Decimal:
+    # Unary plus turns a negative zero into zero.
+    return +Decimal(amount).quantize(get_minor_unit(currency), ROUND_HALF_UP)
+
+
+def validate_amount(amount: Decimal, currency: str, *, field: str) -> Decimal:
+    """Return `amount` with the currency's fraction digits. An entered amount is never rounded."""
+    rounded_amount = round_amount(amount, currency)
+    if rounded_amount != amount:
+        raise InvalidFieldError(
+            field, "too_many_decimals", f"{field} has more fraction digits than {currency} allows."
+        )
+    return rounded_amount
+
+
+def split_amount(total: Decimal, part_count: int, currency: str) -> list[Decimal]:
+    """Split `total` equally, with the remainder on the first parts: 33.34, 33.33, 33.33."""
+    minor_unit = get_minor_unit(currency)
+    quotient, remainder = divmod(int(total / minor_unit), part_count)
+    larger_parts = [(quotient + 1) * minor_unit] * remainder
+    return larger_parts + [quotient * minor_unit] * (part_count - remainder)

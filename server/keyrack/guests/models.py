@@ -1,0 +1,52 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.models import PropertyRecord
+from keyrack.reservations.models import Reservation
+
+
+class Sex(StrEnum):
+    MALE = "M"
+    FEMALE = "F"
+    UNSPECIFIED = "X"
+
+
+class DocumentType(StrEnum):
+    PASSPORT = "passport"
+    ID_CARD = "id_card"
+    OTHER = "other"
+
+
+class RegistrationStatus(StrEnum):
+    NOT_SENT = "not_sent"
+    SENT = "sent"
+    FAILED = "failed"
+
+
+class Guest(PropertyRecord):
+    """One person on one reservation."""
+
+    __tablename__ = "guest"
+    __table_args__ = (Index(None, "property_id"),)
+
+    reservation_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Reservation.id, ondelete="CASCADE"), index=True
+    )
+    sort_index: Mapped[int]
+    first_name: Mapped[str]
+    last_name: Mapped[str]
+    birth_date: Mapped[date]
+    sex: Mapped[Sex]
+    nationality: Mapped[str]
+    address_country: Mapped[str | None]
+    document_type: Mapped[DocumentType]
+    encrypted_document_number: Mapped[bytes]
+    registration_status: Mapped[RegistrationStatus] = mapped_column(
+        server_default=RegistrationStatus.NOT_SENT.value
+    )
+    registration_error: Mapped[str | None]
+    created_at: Mapped[datetime]

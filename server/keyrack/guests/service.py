@@ -1,0 +1,67 @@
+"""Changes to a reservation's guest list. Callers hold the property's lock."""
+
+from datetime import date
+
+from keyrack.access.scope import PropertyScope
+from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.guests.models import Guest
+from keyrack.guests.queries import build_guest_response, list_guests
+from keyrack.guests.schemas import GuestFields, GuestResponse
+from keyrack.history.models import HistoryAction
+from keyrack.history.service import record_history
+from keyrack.reservations.errors import InvalidTransitionError
+from keyrack.reservations.models import SOLD_STATUSES, Reservation
+
+MIN_BIRTH_DATE = date(1900, 1, 1)
+
+
+class GuestListFullError(ApiError):
+    code = "guest_list_full"
+
+
+async def add_guest(
+    scope: PropertyScope, reservation: Reservation, request: GuestFields
+) -> GuestResponse:
+    if reservation.status not in SOLD_STATUSES:
+        raise InvalidTransitionError(
+            f"A guest cannot be added to a reservation with status {reservation.status}."
+        )
+    listed_guests = await list_guests(scope.session, reservation.id)
+    guest = Guest(
+        property_id=scope.property.id,
+        reservation_id=reservation.id,
+        sort_index=listed_guests[-1].sort_index + 1 if listed_guests else 0,
+        created_at=scope.get_current_time(),
+    )
+    apply_guest_fields(scope, guest, request)
+    party_size = reservation.adults + reservation.children
+    if len(listed_guests) >= party_size:
+        raise GuestListFullError(f"All {party_size} guests (adults + children) are listed.")
+    scope.session.add(guest)
+    await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_ADDED)
+    return build_guest_response(scope, guest)
+
+
+def apply_guest_fields(scope: PropertyScope, guest: Guest, request: GuestFields) -> None:
+    if not MIN_BIRTH_DATE <= request.birth_date <= scope.get_today():
+        raise InvalidFieldError(
+            "birthDate", "invalid_birth_date", f"birthDate must be from {MIN_BIRTH_DATE} to today."
+        )
+    plain_fields = GuestFields.model_fields.keys() - {"document_number"}
+    for name in plain_fields & request.model_fields_set:
+        setattr(guest, name, getattr(request, name))
+    guest.encrypted_document_number = scope.context.cipher.encrypt_text(request.document_number)
+
+
+async def record_guest_change(
+    scope: PropertyScope, reservation: Reservation, guest: Guest, action: HistoryAction
+) -> None:
+    listed_guests = await list_guests(scope.session, reservation.id)
+    reservation.guest_names = " ".join(format_guest_name(listed) for listed in listed_guests)
+    await record_history(
+        scope, reservation, action, details={"guestName": format_guest_name(guest)}
+    )
+
+
+def format_guest_name(guest: Guest) -> str:
+    return f"{guest.first_name} {guest.last_name}"

@@ -1,0 +1,31 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from keyrack.core.fields import CountryCode, CurrencyCode, Name, TimeZoneId
+from keyrack.core.schemas import Schema
+from keyrack.properties.models import Role
+from keyrack.units.schemas import MAX_UNITS_PER_PROPERTY, UnitFields
+
+
+class PropertyFields(Schema):
+    name: Name
+    country_code: CountryCode
+    currency: CurrencyCode
+    time_zone: TimeZoneId
+
+
+class PropertyCreate(PropertyFields):
+    units: Annotated[list[UnitFields], Field(max_length=MAX_UNITS_PER_PROPERTY)] = Field(
+        default_factory=list
+    )
+
+
+class PropertyResponse(Schema):
+    id: UUID
+    name: str
+    country_code: str
+    currency: str
+    time_zone: str
+    role: Role

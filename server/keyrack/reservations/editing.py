@@ -1,0 +1,97 @@
+"""Editing a reservation and moving it to another unit."""
+
+from keyrack.access.scope import PropertyScope
+from keyrack.channels.service import load_channel
+from keyrack.core.errors import InvalidFieldError
+from keyrack.history.models import HistoryAction
+from keyrack.reservations.actions import require_action
+from keyrack.reservations.availability import check_availability, check_capacity
+from keyrack.reservations.creation import PLAIN_FIELDS
+from keyrack.reservations.errors import InvalidTransitionError
+from keyrack.reservations.models import SOLD_STATUSES, Reservation, ReservationStatus
+from keyrack.reservations.pricing import apply_entered_price
+from keyrack.reservations.revisions import Revision, revise_reservation
+from keyrack.reservations.schemas import MoveRequest, ReservationAction, ReservationUpdate
+from keyrack.reservations.stay import Stay, move_stay, revise_stay
+from keyrack.units.models import Unit
+
+
+async def update_reservation(
+    scope: PropertyScope, reservation: Reservation, request: ReservationUpdate
+) -> None:
+    async with revise_reservation(
+        scope, reservation, HistoryAction.EDITED, expected_version=request.version
+    ) as revision:
+        unit = await scope.load_referenced_record(Unit, request.unit_id, field="unitId")
+        previous_guest_count = count_guests(reservation)
+        for name in PLAIN_FIELDS & request.model_fields_set:
+            setattr(reservation, name, getattr(request, name))
+        if count_guests(reservation) > previous_guest_count:
+            check_capacity([unit], count_guests(reservation))
+        apply_entered_price(reservation, request.total_price)
+        if "channel_id" in request.model_fields_set:
+            await change_channel(scope, reservation, request)
+
+        stay = revise_stay(revision.stay, unit.id, request.arrival, request.departure)
+        await change_stay(scope, reservation, revision, stay, request.override_restrictions)
+
+
+async def move_reservation(
+    scope: PropertyScope, reservation: Reservation, request: MoveRequest
+) -> None:
+    async with revise_reservation(
+        scope, reservation, HistoryAction.MOVED, expected_version=request.version
+    ) as revision:
+        require_action(reservation, ReservationAction.MOVE, scope.get_today())
+        if request.from_date not in revision.stay.unit_ids_by_night:
+            raise InvalidFieldError(
+                "fromDate", "date_outside_stay", f"{request.from_date} is not a night of the stay."
+            )
+        apply_entered_price(reservation, request.total_price)
+        stay = move_stay(revision.stay, request.unit_id, request.from_date)
+        await change_stay(scope, reservation, revision, stay, request.override_restrictions)
+        revision.history_details["fromDate"] = request.from_date.isoformat()
+
+
+def count_guests(reservation: Reservation) -> int:
+    return reservation.adults + reservation.children
+
+
+async def change_channel(
+    scope: PropertyScope, reservation: Reservation, request: ReservationUpdate
+) -> None:
+    channel = await load_channel(scope, request.channel_id)
+    # The booked commission is kept while the channel stays the same.
+    if channel.id != reservation.channel_id:
+        reservation.channel_id = channel.id
+        reservation.commission_pct = channel.commission_pct
+
+
+async def change_stay(
+    scope: PropertyScope,
+    reservation: Reservation,
+    revision: Revision,
+    stay: Stay,
+    override_restrictions: bool,
+) -> None:
+    if stay == revision.stay:
+        return
+    if reservation.status not in SOLD_STATUSES:
+        raise InvalidTransitionError(
+            f"The dates and unit of a reservation with status {reservation.status} are final."
+        )
+    has_arrived = reservation.status is not ReservationStatus.CONFIRMED
+    if has_arrived and stay.arrival > scope.get_today():
+        raise InvalidFieldError(
+            "arrival",
+            "arrival_after_check_in",
+            f"arrival ({stay.arrival}) is in the future, but the status is {reservation.status}.",
+        )
+    _, revision.overridden_violations = await check_availability(
+        scope,
+        stay,
+        guest_count=count_guests(reservation),
+        previous_stay=revision.stay,
+        override_restrictions=override_restrictions,
+    )
+    revision.stay = stay

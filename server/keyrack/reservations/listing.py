@@ -1,0 +1,100 @@
+"""The filtered, paged reservation list."""
+
+from collections.abc import Iterator
+from datetime import date, datetime
+from operator import attrgetter
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select, tuple_, union
+
+from keyrack.access.scope import PropertyScope
+from keyrack.core.dates import ONE_DAY, get_day_start, validate_period
+from keyrack.core.fields import MAX_DATE, MIN_DATE
+from keyrack.core.pagination import decode_cursor, split_page
+from keyrack.core.search import match_search_words
+from keyrack.reservations.models import Night, Reservation
+from keyrack.reservations.schemas import DateField, ReservationPage, ReservationQuery
+from keyrack.reservations.summaries import SUMMARY_QUERY, load_summaries
+
+
+async def list_reservations(scope: PropertyScope, query: ReservationQuery) -> ReservationPage:
+    """List in date order under a filter on stay dates, and otherwise newest first."""
+    conditions = list(build_conditions(scope, query))
+    statement = SUMMARY_QUERY.where(*conditions).limit(query.limit + 1)
+
+    if has_period(query) and query.date_field is not DateField.CREATED:
+        sort_field = "departure" if query.date_field is DateField.DEPARTURE else "arrival"
+        sort_columns = (getattr(Reservation, sort_field), Reservation.id)
+        statement = statement.order_by(*sort_columns)
+        if query.cursor:
+            last_date_and_id = decode_cursor(query.cursor, tuple[date, UUID])
+            statement = statement.where(tuple_(*sort_columns) > last_date_and_id)
+    else:
+        sort_field = "created_at"
+        sort_columns = (Reservation.created_at, Reservation.id)
+        statement = statement.order_by(*(column.desc() for column in sort_columns))
+        if query.cursor:
+            last_time_and_id = decode_cursor(query.cursor, tuple[datetime, UUID])
+            statement = statement.where(tuple_(*sort_columns) < last_time_and_id)
+
+    summaries = await load_summaries(scope.session, statement)
+    items, next_cursor = split_page(summaries, query.limit, attrgetter(sort_field, "id"))
+    total_count = len(items)
+    if query.cursor or next_cursor:
+        counts = await scope.session.scalars(select(func.count()).where(*conditions))
+        total_count = counts.one()
+    return ReservationPage(items=items, next_cursor=next_cursor, total_count=total_count)
+
+
+def has_period(query: ReservationQuery) -> bool:
+    return query.first_date is not None or query.last_date is not None
+
+
+def get_period(query: ReservationQuery) -> tuple[date, date]:
+    return query.first_date or MIN_DATE, query.last_date or MAX_DATE
+
+
+def build_conditions(
+    scope: PropertyScope, query: ReservationQuery
+) -> Iterator[ColumnElement[bool]]:
+    yield Reservation.property_id == scope.property.id
+    yield match_search_words(Reservation.search_text, query.search_text)
+    if has_period(query):
+        yield match_period(scope, query)
+    if query.statuses:
+        yield Reservation.status.in_(query.statuses)
+    if query.channel_ids:
+        yield Reservation.channel_id.in_(query.channel_ids)
+    if query.unit_ids:
+        yield match_units(query)
+    if query.countries:
+        yield func.coalesce(Reservation.guest_country, "unknown").in_(query.countries)
+
+
+def match_period(scope: PropertyScope, query: ReservationQuery) -> ColumnElement[bool]:
+    first_date, last_date = get_period(query)
+    validate_period(first_date, last_date)
+    match query.date_field:
+        case DateField.ARRIVAL:
+            return Reservation.arrival.between(first_date, last_date)
+        case DateField.DEPARTURE:
+            return Reservation.departure.between(first_date, last_date)
+        case DateField.STAY:
+            return and_(Reservation.arrival <= last_date, Reservation.departure > first_date)
+        case DateField.CREATED:
+            time_zone = scope.property.time_zone
+            return and_(
+                Reservation.created_at >= get_day_start(first_date, time_zone),
+                Reservation.created_at < get_day_start(last_date + ONE_DAY, time_zone),
+            )
+
+
+def match_units(query: ReservationQuery) -> ColumnElement[bool]:
+    """Match a moved stay under each of its units. With `dateField=stay`, only within the period."""
+    with_night_in_unit = select(Night.reservation_id).where(Night.unit_id.in_(query.unit_ids))
+    if query.date_field is DateField.STAY:
+        with_night_in_unit = with_night_in_unit.where(Night.date.between(*get_period(query)))
+    released_from_unit = select(Reservation.id).where(
+        Reservation.unit_id.in_(query.unit_ids), Reservation.nights_released
+    )
+    return Reservation.id.in_(union(with_night_in_unit, released_from_unit))

@@ -1,0 +1,77 @@
+"""Status changes of a reservation."""
+
+from keyrack.access.scope import PropertyScope
+from keyrack.guests.queries import list_guests
+from keyrack.history.models import HistoryAction
+from keyrack.reservations.actions import plan_early_check_out, require_action
+from keyrack.reservations.errors import GuestRequiredError
+from keyrack.reservations.models import Reservation, ReservationStatus
+from keyrack.reservations.pricing import apply_entered_price
+from keyrack.reservations.revisions import revise_reservation
+from keyrack.reservations.schemas import (
+    CheckOutRequest,
+    NoShowRequest,
+    ReservationAction,
+    VersionedRequest,
+)
+from keyrack.reservations.stay import revise_stay
+
+
+async def check_in_reservation(
+    scope: PropertyScope, reservation: Reservation, request: VersionedRequest
+) -> None:
+    async with revise_reservation(
+        scope, reservation, HistoryAction.CHECKED_IN, expected_version=request.version
+    ):
+        require_action(reservation, ReservationAction.CHECK_IN, scope.get_today())
+        if not await list_guests(scope.session, reservation.id):
+            raise GuestRequiredError(f"Reservation {reservation.reference} has no guest.")
+        reservation.status = ReservationStatus.CHECKED_IN
+
+
+async def check_out_reservation(
+    scope: PropertyScope, reservation: Reservation, request: CheckOutRequest
+) -> None:
+    async with revise_reservation(
+        scope, reservation, HistoryAction.CHECKED_OUT, expected_version=request.version
+    ) as revision:
+        require_action(reservation, ReservationAction.CHECK_OUT, scope.get_today())
+        early_check_out = plan_early_check_out(reservation, scope.get_today())
+        if request.shorten_stay and early_check_out:
+            revision.stay = revise_stay(
+                revision.stay, reservation.unit_id, reservation.arrival, early_check_out.departure
+            )
+        apply_entered_price(reservation, request.total_price)
+        reservation.status = ReservationStatus.CHECKED_OUT
+
+
+async def cancel_reservation(
+    scope: PropertyScope, reservation: Reservation, request: VersionedRequest
+) -> None:
+    async with revise_reservation(
+        scope, reservation, HistoryAction.CANCELLED, expected_version=request.version
+    ):
+        require_action(reservation, ReservationAction.CANCEL, scope.get_today())
+        reservation.status = ReservationStatus.CANCELLED
+        reservation.nights_released = True
+
+
+async def mark_no_show(
+    scope: PropertyScope, reservation: Reservation, request: NoShowRequest
+) -> None:
+    async with revise_reservation(
+        scope, reservation, HistoryAction.NO_SHOW, expected_version=request.version
+    ):
+        require_action(reservation, ReservationAction.NO_SHOW, scope.get_today())
+        reservation.status = ReservationStatus.NO_SHOW
+        reservation.nights_released = request.release_nights
+
+
+async def release_nights(
+    scope: PropertyScope, reservation: Reservation, request: VersionedRequest
+) -> None:
+    async with revise_reservation(
+        scope, reservation, HistoryAction.NIGHTS_RELEASED, expected_version=request.version
+    ):
+        require_action(reservation, ReservationAction.RELEASE_NIGHTS, scope.get_today())
+        reservation.nights_released = True

@@ -1,0 +1,52 @@
+import pytest
+from sqlalchemy import select
+
+from keyrack.auth.models import User
+from tests.support.clients import PASSWORD, read_body, read_error, read_field_errors
+
+
+def post_sign_up(client, **fields):
+    body = {"email": "ana@example.com", "password": PASSWORD, "displayName": "Ana Horvat"}
+    return client.post("/auth/sign-up", body | fields)
+
+
+def test_sign_up_stores_email_in_lower_case(anonymous):
+    session = read_body(post_sign_up(anonymous, email="Ana@Example.com"))
+
+    assert session["user"]["email"] == "ana@example.com"
+
+
+def test_sign_up_hashes_password_with_argon2(anonymous, database):
+    post_sign_up(anonymous)
+
+    assert database.scalar(select(User.password_hash)).startswith("$argon2id$")
+
+
+def test_sign_up_refuses_taken_email_in_any_case(anonymous):
+    post_sign_up(anonymous, email="ana@example.com")
+
+    response = post_sign_up(anonymous, email="ANA@example.com")
+
+    assert read_field_errors(response) == {"email": "email_taken"}
+
+
+@pytest.mark.parametrize(
+    ("field", "value"), [("email", "ana"), ("password", "1234567"), ("displayName", "  ")]
+)
+def test_sign_up_refuses_invalid_field(anonymous, field, value):
+    response = post_sign_up(anonymous, **{field: value})
+
+    assert list(read_field_errors(response)) == [field]
+
+
+def test_validation_error_omits_rejected_password(anonymous):
+    response = post_sign_up(anonymous, password="s3cr3t")
+
+    assert "s3cr3t" not in response.text
+
+
+def test_sign_up_is_rate_limited_per_address(anonymous):
+    for index in range(10):
+        read_body(post_sign_up(anonymous, email=f"user{index}@example.com"))
+
+    assert read_error(post_sign_up(anonymous)) == (429, "rate_limited")

@@ -1,0 +1,17 @@
+from tests.support.clients import read_body
+
+
+def test_new_property_has_default_channels(hotel):
+    channels = hotel.load_resource("/channels")["items"]
+
+    assert [channel["name"] for channel in channels] == ["Direct", "Airbnb", "Booking.com"]
+
+
+def test_owner_sees_commission(hotel):
+    assert hotel.load_resource("/channels")["items"][0]["commissionPct"] == "0.00"
+
+
+def test_staff_do_not_see_commission(hotel, staff):
+    channels = read_body(staff.get("/channels", {"propertyId": hotel.id}))["items"]
+
+    assert "commissionPct" not in channels[0]

@@ -1,0 +1,24 @@
+from sqlalchemy import func, select
+
+from keyrack.auth.models import DeviceSession
+from keyrack.cleanup.jobs import delete_expired_rows
+
+
+def count_device_sessions(database):
+    return database.scalar(select(func.count(DeviceSession.id)))
+
+
+def test_expired_device_session_is_deleted(owner, clock, run_job, database):
+    clock.advance_time(days=90)
+
+    run_job(delete_expired_rows)
+
+    assert count_device_sessions(database) == 0
+
+
+def test_valid_device_session_is_kept(owner, clock, run_job, database):
+    clock.advance_time(days=89)
+
+    run_job(delete_expired_rows)
+
+    assert count_device_sessions(database) == 1

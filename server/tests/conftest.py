@@ -1,0 +1,108 @@
+"""Shared fixtures. Every test starts with an empty, migrated database and a fixed clock."""
+
+from datetime import UTC, datetime
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import create_engine
+from sqlalchemy.orm import Session
+
+from keyrack.core.context import Runtime
+from keyrack.core.database import build_driver_url
+from keyrack.core.settings import Settings
+from keyrack.main import create_app
+from keyrack.migrations.runner import migrate_database
+from keyrack.properties.models import Membership, Role
+from tests.support.clients import ApiClient, sign_up_user
+from tests.support.clock import FakeClock
+from tests.support.databases import create_temporary_database, delete_all_rows
+from tests.support.hotel import create_hotel
+from tests.support.settings import ENCRYPTION_KEY, SECRET_KEY
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def database_engine(database_url):
+    engine = create_engine(build_driver_url(database_url), isolation_level="AUTOCOMMIT")
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def database(database_engine):
+    """A blocking session, for state that the API does not expose."""
+    delete_all_rows(database_engine)
+    with Session(database_engine) as session:
+        yield session
+
+
+@pytest.fixture
+def clock():
+    """Thursday 10 June 2027, 12:00 in Ljubljana."""
+    return FakeClock(datetime(2027, 6, 10, 10, 0, tzinfo=UTC))
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key=SECRET_KEY,
+        encryption_key=ENCRYPTION_KEY,
+        storage_directory=tmp_path,
+    )
+
+
+@pytest.fixture
+def runtime(clock):
+    return Runtime(get_current_time=clock.get_current_time)
+
+
+@pytest.fixture
+def http_client(settings, runtime, database):
+    with TestClient(create_app(settings, runtime, jobs=[])) as client:
+        yield client
+
+
+@pytest.fixture
+def run_job(http_client):
+    """Run a job function once. The scheduler itself has no jobs in tests."""
+    return lambda job_function: http_client.portal.call(job_function, http_client.app.state.context)
+
+
+@pytest.fixture
+def anonymous(http_client, clock):
+    return ApiClient(http_client, clock)
+
+
+@pytest.fixture
+def owner(anonymous):
+    return sign_up_user(anonymous, "owner@example.com", "Maja Zupan")
+
+
+@pytest.fixture
+def non_member(anonymous):
+    return sign_up_user(anonymous, "other@example.com", "Tina Kos")
+
+
+@pytest.fixture
+def hotel(owner):
+    return create_hotel(owner)
+
+
+@pytest.fixture
+def other_hotel(non_member):
+    return create_hotel(non_member, name="Hotel Planina")
+
+
+@pytest.fixture
+def staff(anonymous, hotel, database):
+    client = sign_up_user(anonymous, "staff@example.com", "Luka Kranjc")
+    database.add(Membership(user_id=client.user_id, property_id=hotel.id, role=Role.STAFF))
+    database.commit()
+    return client

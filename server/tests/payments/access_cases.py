@@ -1,0 +1,9 @@
+from tests.support.access import MEMBERS, AccessCase
+from tests.support.hotel import PAYMENT_FIELDS
+
+
+def build_create_request(hotel):
+    return {"json": {"reservationId": hotel.create_reservation()["id"], **PAYMENT_FIELDS}}
+
+
+ACCESS_CASES = [AccessCase("POST /payments", MEMBERS, build_create_request)]

@@ -1,0 +1,159 @@
+import pytest
+
+from tests.support.clients import read_field_errors
+
+
+def list_names(hotel, params=None):
+    return [item["mainGuestName"] for item in hotel.load_resource("/reservations", params)["items"]]
+
+
+def list_all_ids(hotel, params):
+    page = hotel.load_resource("/reservations", params)
+    ids = [item["id"] for item in page["items"]]
+    if page["nextCursor"]:
+        ids += list_all_ids(hotel, params | {"cursor": page["nextCursor"]})
+    return ids
+
+
+def test_unfiltered_list_is_newest_first(hotel, clock):
+    hotel.create_reservation(mainGuestName="First")
+    clock.advance_time(minutes=1)
+    hotel.create_reservation(mainGuestName="Second", unitId=hotel.unit_b_id)
+
+    assert list_names(hotel) == ["Second", "First"]
+
+
+def test_list_excludes_other_properties(hotel, other_hotel):
+    other_hotel.create_reservation()
+
+    assert list_names(hotel) == []
+
+
+@pytest.mark.parametrize(
+    ("date_field", "expected"),
+    [
+        ("arrival", ["First of May", "Last of May"]),
+        ("departure", ["April", "Across", "First of May"]),
+        ("stay", ["Across", "First of May", "Last of May"]),
+    ],
+)
+def test_date_filter_includes_both_ends(hotel, date_field, expected):
+    for name, unit_id, arrival, departure in [
+        ("April", hotel.unit_a_id, "2027-04-30", "2027-05-01"),
+        ("Across", hotel.unit_b_id, "2027-04-29", "2027-05-02"),
+        ("First of May", hotel.unit_a_id, "2027-05-01", "2027-05-03"),
+        ("Last of May", hotel.unit_a_id, "2027-05-31", "2027-06-01"),
+        ("June", hotel.unit_a_id, "2027-06-01", "2027-06-02"),
+    ]:
+        hotel.create_reservation(
+            mainGuestName=name, unitId=unit_id, arrival=arrival, departure=departure
+        )
+
+    names = list_names(hotel, {"dateField": date_field, "from": "2027-05-01", "to": "2027-05-31"})
+
+    assert names == expected
+
+
+def test_created_filter_uses_property_time_zone(hotel, clock):
+    hotel.create_reservation(mainGuestName="Before midnight")
+    clock.set_time("2027-06-10T22:30:00Z")
+    hotel.create_reservation(mainGuestName="After midnight", unitId=hotel.unit_b_id)
+
+    names = list_names(hotel, {"dateField": "created", "from": "2027-06-11", "to": "2027-06-11"})
+
+    assert names == ["After midnight"]
+
+
+def test_status_filter(hotel):
+    hotel.apply_action(hotel.create_reservation(mainGuestName="Cancelled"), "cancel")
+    hotel.create_reservation(mainGuestName="Confirmed")
+
+    assert list_names(hotel, {"status": ["cancelled", "no_show"]}) == ["Cancelled"]
+
+
+def test_channel_filter(hotel):
+    channel_id = hotel.find_channel_id("Airbnb")
+    hotel.create_reservation(mainGuestName="Airbnb guest", channelId=channel_id)
+    hotel.create_reservation(unitId=hotel.unit_b_id)
+
+    assert list_names(hotel, {"channel": channel_id}) == ["Airbnb guest"]
+
+
+def test_unit_filter_includes_cancelled_reservation(hotel):
+    hotel.apply_action(hotel.create_reservation(mainGuestName="In unit A"), "cancel")
+    hotel.create_reservation(unitId=hotel.unit_b_id)
+
+    assert list_names(hotel, {"unit": hotel.unit_a_id}) == ["In unit A"]
+
+
+def test_unit_filter_includes_stay_that_moved_out(hotel):
+    reservation = hotel.create_reservation(mainGuestName="Moved")
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-11")
+
+    assert list_names(hotel, {"unit": hotel.unit_a_id}) == ["Moved"]
+
+
+@pytest.mark.parametrize(("country", "expected"), [("DE", ["German"]), ("unknown", ["Unknown"])])
+def test_country_filter(hotel, country, expected):
+    hotel.create_reservation(mainGuestName="German", guestCountry="DE")
+    hotel.create_reservation(mainGuestName="Unknown", unitId=hotel.unit_b_id)
+
+    assert list_names(hotel, {"country": country}) == expected
+
+
+@pytest.mark.parametrize("search_text", ["ziga", "KOVAČIČ", "kovacic ziga", "Kovačič, Ž", "88123"])
+def test_search_ignores_case_accents_and_word_order(hotel, search_text):
+    hotel.create_reservation(mainGuestName="Žiga Kovačič", externalReference="4488123")
+    hotel.create_reservation(mainGuestName="Lena Hoffmann", unitId=hotel.unit_b_id)
+
+    assert list_names(hotel, {"q": search_text}) == ["Žiga Kovačič"]
+
+
+def test_search_matches_reference(hotel):
+    reservation = hotel.create_reservation(mainGuestName="Expected")
+    hotel.create_reservation(unitId=hotel.unit_b_id)
+
+    assert list_names(hotel, {"q": reservation["reference"].lower()}) == ["Expected"]
+
+
+def test_search_matches_listed_guest(hotel):
+    hotel.add_guest(hotel.create_reservation(), firstName="Jonas", lastName="Müller")
+
+    assert list_names(hotel, {"q": "muller"}) == ["Lena Hoffmann"]
+
+
+@pytest.mark.parametrize("search_text", ["%", "_", "\\", "％", "' OR 1=1 --"])
+def test_search_treats_wildcards_as_text(hotel, search_text):
+    hotel.create_reservation()
+
+    assert list_names(hotel, {"q": search_text}) == []
+
+
+@pytest.mark.parametrize("params", [{}, {"from": "2027-06-01"}])
+def test_pages_list_each_reservation_once(hotel, params):
+    expected_ids = [
+        hotel.apply_action(hotel.create_reservation(), "cancel")["id"] for _ in range(5)
+    ]
+
+    assert sorted(list_all_ids(hotel, params | {"limit": 2})) == sorted(expected_ids)
+
+
+def test_total_count_covers_all_pages(hotel):
+    hotel.create_reservation()
+    hotel.create_reservation(unitId=hotel.unit_b_id)
+
+    assert hotel.load_resource("/reservations", {"limit": 1})["totalCount"] == 2
+
+
+@pytest.mark.parametrize(
+    ("params", "expected"),
+    [
+        ({"cursor": "not a cursor"}, {"cursor": "invalid_cursor"}),
+        ({"from": "2027-06-02", "to": "2027-06-01"}, {"to": "period_reversed"}),
+        ({"limit": 201}, {"limit": "less_than_equal"}),
+    ],
+)
+def test_invalid_query_is_refused(hotel, owner, params, expected):
+    response = owner.get("/reservations", {"propertyId": hotel.id, **params})
+
+    assert read_field_errors(response) == expected

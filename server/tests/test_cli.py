@@ -1,0 +1,54 @@
+import socket
+
+import pytest
+
+from keyrack.cli import main
+from tests.support.databases import create_temporary_database
+from tests.support.settings import ENCRYPTION_KEY, SECRET_KEY
+
+
+@pytest.fixture
+def run_command(monkeypatch, database_url):
+    def run_with_environment(command, **overrides):
+        environment = {
+            "DATABASE_URL": database_url,
+            "SECRET_KEY": SECRET_KEY,
+            "ENCRYPTION_KEY": ENCRYPTION_KEY,
+        }
+        for name, value in (environment | overrides).items():
+            monkeypatch.setenv(name, value)
+        monkeypatch.setattr("sys.argv", ["keyrack", command])
+        main()
+
+    return run_with_environment
+
+
+@pytest.fixture
+def closed_port():
+    """A port that is bound but not listening, so that it refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]
+
+
+def test_unreachable_database_stops_with_one_line_naming_setting(run_command, closed_port):
+    with pytest.raises(SystemExit, match=r"\ACannot connect to PostgreSQL at DATABASE_URL .*\.\Z"):
+        run_command("serve", DATABASE_URL=f"postgresql://127.0.0.1:{closed_port}/keyrack")
+
+
+@pytest.mark.parametrize("name", ["SECRET_KEY", "ENCRYPTION_KEY"])
+@pytest.mark.parametrize("value", ["", "changeme", "a" * 64])
+def test_weak_secret_stops_with_its_name(run_command, name, value):
+    with pytest.raises(SystemExit, match=name):
+        run_command("serve", **{name: value})
+
+
+def test_serve_refuses_unmigrated_database(run_command):
+    with create_temporary_database() as url, pytest.raises(SystemExit, match="keyrack migrate"):
+        run_command("serve", DATABASE_URL=url)
+
+
+def test_migrate_accepts_current_database(run_command, capsys):
+    run_command("migrate")
+
+    assert capsys.readouterr().out == "The database is up to date.\n"
