@@ -1,0 +1,45 @@
+"""The test logins and their guesthouse in Bled."""
+
+import json
+from datetime import timedelta
+from itertools import takewhile
+from pathlib import Path
+from random import Random
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from dev.server.sample_data.properties import insert_sample_property, insert_user
+from dev.server.sample_data.reservations import insert_reservations
+from dev.server.sample_data.stays import generate_stays
+from keyrack.auth.models import User
+from keyrack.core.database import create_blocking_engine
+from keyrack.core.encryption import Cipher
+from keyrack.core.settings import Settings
+from keyrack.properties.models import Membership, Role
+
+LOGINS = json.loads((Path(__file__).parents[1] / "logins.json").read_text())
+HISTORY_LENGTH = timedelta(days=2 * 365 + 31)
+
+
+def load_demo_data_once(settings: Settings) -> None:
+    """Load the demo data, unless the database already has a user."""
+    engine = create_blocking_engine(settings.database_url.get_secret_value())
+    with Session(engine) as session, session.begin():
+        if session.scalar(select(User.id).limit(1)) is None:
+            insert_demo_data(session, Cipher(settings.encryption_key.get_secret_value()))
+
+
+def insert_demo_data(session: Session, cipher: Cipher) -> None:
+    owner = insert_user(session, LOGINS["owner"])
+    staff = insert_user(session, LOGINS["staff"])
+    sample = insert_sample_property(session, Random(1), cipher, owner, "Vila Jezero", unit_count=12)
+    session.add(Membership(user_id=staff.id, property_id=sample.property.id, role=Role.STAFF))
+
+    first_date = sample.today - HISTORY_LENGTH
+    stays = [
+        stay
+        for unit in sample.units
+        for stay in takewhile(lambda stay: stay.arrival >= first_date, generate_stays(sample, unit))
+    ]
+    insert_reservations(sample, stays)

@@ -1,0 +1,117 @@
+"""Turns generated stays into reservations with their nights."""
+
+from datetime import datetime, timedelta
+from types import SimpleNamespace
+from uuid import uuid4
+
+from dev.server.sample_data.activity import insert_guests, insert_history, insert_payments
+from dev.server.sample_data.bookings import Booking
+from dev.server.sample_data.bulk_insert import copy_rows
+from dev.server.sample_data.people import Person, generate_main_guest, generate_person
+from dev.server.sample_data.properties import SampleProperty
+from dev.server.sample_data.seasons import get_seasonal_price
+from dev.server.sample_data.stays import SampleStay
+from keyrack.core.dates import get_day_start, list_nights
+from keyrack.reservations.models import Night, Reservation, ReservationStatus
+from keyrack.reservations.nights import build_night_rows
+from keyrack.reservations.references import generate_reference
+from keyrack.reservations.stay import build_stay
+
+# In the order of the sample property's channels.
+CHANNEL_WEIGHTS = (24, 44, 24, 8)
+RETURNING_GUEST_SHARE = 0.12
+ARRIVED_STATUSES = (ReservationStatus.CHECKED_IN, ReservationStatus.CHECKED_OUT)
+NOTES = (
+    "Arrives after 21:00. Leave the key in the box.",
+    "Needs a cot.",
+    "Gluten-free breakfast.",
+    "Anniversary: flowers in the room.",
+    "Brings a small dog.",
+    "Two bicycles for the shed.",
+)
+
+
+def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None:
+    references: set[str] = set()
+    while len(references) < len(stays):
+        references.add(generate_reference())
+
+    bookings: list[Booking] = []
+    for stay, reference in zip(stays, references, strict=True):
+        if bookings and sample.random.random() < RETURNING_GUEST_SHARE:
+            main_guest = sample.random.choice(bookings).main_guest
+        else:
+            main_guest = generate_main_guest(sample.random, sample.today)
+        bookings.append(generate_booking(sample, stay, reference, main_guest))
+
+    rows = [booking.reservation for booking in bookings]
+    night_rows = [
+        night_row
+        for row in rows
+        for night_row in build_night_rows(row, build_stay(row.unit_id, row.arrival, row.departure))
+    ]
+    copy_rows(sample.session, Reservation, [vars(row) for row in rows])
+    copy_rows(sample.session, Night, night_rows)
+    insert_guests(sample, bookings)
+    insert_payments(sample, bookings)
+    insert_history(sample, bookings)
+
+
+def generate_booking(
+    sample: SampleProperty, stay: SampleStay, reference: str, main_guest: Person
+) -> Booking:
+    random = sample.random
+    [channel] = random.choices(sample.channels, CHANNEL_WEIGHTS)
+    adults = 1 if random.random() < 0.15 else 2
+    children = random.randint(0, stay.unit.max_guests - 2)
+    listed_guests = []
+    if stay.status in ARRIVED_STATUSES:
+        listed_guests = generate_party(sample, main_guest, adults, children)
+    created_at = generate_creation_time(sample, stay)
+    nights = list_nights(stay.arrival, stay.departure)
+    reservation = SimpleNamespace(
+        id=uuid4(),
+        property_id=sample.property.id,
+        reference=reference,
+        external_reference=None if channel.is_default else str(random.randrange(10**9, 10**10)),
+        unit_id=stay.unit.id,
+        channel_id=channel.id,
+        arrival=stay.arrival,
+        departure=stay.departure,
+        adults=adults,
+        children=children,
+        main_guest_name=main_guest.full_name,
+        guest_country=main_guest.country_code if random.random() < 0.98 else None,
+        phone=main_guest.phone,
+        email=main_guest.email,
+        total_price=sum(get_seasonal_price(stay.unit.base_price, night) for night in nights),
+        currency=sample.property.currency,
+        commission_pct=channel.commission_pct,
+        note=random.choice(NOTES) if random.random() < 0.15 else "",
+        status=stay.status,
+        nights_released=stay.status is ReservationStatus.CANCELLED,
+        version=1,
+        created_at=created_at,
+        updated_at=created_at,
+        guest_names=" ".join(guest.full_name for guest in listed_guests),
+    )
+    return Booking(reservation, channel, main_guest, listed_guests)
+
+
+def generate_party(
+    sample: SampleProperty, main_guest: Person, adults: int, children: int
+) -> list[Person]:
+    random = sample.random
+    ages = [random.randint(26, 70) for _ in range(adults - 1)]
+    ages += [random.randint(6, 16) for _ in range(children)]
+    return [main_guest] + [
+        generate_person(
+            random, sample.today, main_guest.country_code, main_guest.last_name, age=age
+        )
+        for age in ages
+    ]
+
+
+def generate_creation_time(sample: SampleProperty, stay: SampleStay) -> datetime:
+    latest_time = min(get_day_start(stay.arrival, sample.property.time_zone), sample.now)
+    return latest_time - timedelta(days=sample.random.expovariate(1 / 35))
