@@ -4,7 +4,7 @@ from pydantic import Field
 
 from keyrack.core.schemas import Schema
 from keyrack.history.models import HistoryAction
-from keyrack.reservations.schemas import Violation
+from keyrack.reservations.restrictions import Violation
 
 
 class FieldChange(Schema):

@@ -12,7 +12,7 @@ from keyrack.core.schemas import Page
 from keyrack.history.models import HistoryAction, HistoryEntry
 from keyrack.history.schemas import FieldChange, HistoryEntryResponse
 from keyrack.reservations.models import Reservation
-from keyrack.reservations.schemas import Violation
+from keyrack.reservations.restrictions import Violation
 
 MAX_CONFLICT_ENTRY_COUNT = 50
 

@@ -11,8 +11,7 @@ from keyrack.core.errors import InvalidFieldError
 from keyrack.rates.table import RateTable, load_rate_table
 from keyrack.reservations.errors import OverlapError, RestrictionViolationError
 from keyrack.reservations.models import Night
-from keyrack.reservations.restrictions import find_violations
-from keyrack.reservations.schemas import Violation
+from keyrack.reservations.restrictions import Violation, find_violations
 from keyrack.reservations.stay import Stay, get_added_nights
 from keyrack.reservations.summaries import load_summary
 from keyrack.units.models import Unit

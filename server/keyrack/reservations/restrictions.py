@@ -1,8 +1,24 @@
 """The sales restrictions that a stay violates."""
 
+from datetime import date
+from enum import StrEnum
+
+from keyrack.core.schemas import Schema
 from keyrack.rates.table import RateTable
-from keyrack.reservations.schemas import Restriction, Violation
 from keyrack.reservations.stay import Stay, get_added_nights
+
+
+class Restriction(StrEnum):
+    CLOSED = "closed"
+    MIN_STAY = "min_stay"
+    CLOSED_TO_ARRIVAL = "closed_to_arrival"
+    CLOSED_TO_DEPARTURE = "closed_to_departure"
+
+
+class Violation(Schema):
+    code: Restriction
+    date: date
+    min_stay: int | None = None
 
 
 def find_violations(rates: RateTable, stay: Stay, previous_stay: Stay | None) -> list[Violation]:

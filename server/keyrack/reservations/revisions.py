@@ -12,7 +12,7 @@ from keyrack.reservations.detail import load_detail
 from keyrack.reservations.errors import VersionConflictError
 from keyrack.reservations.models import Reservation
 from keyrack.reservations.nights import load_stay, write_stay
-from keyrack.reservations.schemas import Violation
+from keyrack.reservations.restrictions import Violation
 from keyrack.reservations.stay import Stay
 from keyrack.reservations.summaries import load_summary
 

@@ -21,6 +21,7 @@ from keyrack.core.schemas import Page, Schema
 from keyrack.guests.schemas import GuestSummary
 from keyrack.payments.schemas import PaymentResponse
 from keyrack.reservations.models import ReservationStatus
+from keyrack.reservations.restrictions import Violation
 from keyrack.units.schemas import MAX_GUESTS_PER_UNIT, MAX_UNITS_PER_PROPERTY
 
 
@@ -156,19 +157,6 @@ class ReservationDetail(ReservationSummary):
     balance: Decimal = Field(description="The amount still to pay; negative when overpaid.")
     allowed_actions: list[ReservationAction]
     early_check_out: EarlyCheckOut | None
-
-
-class Restriction(StrEnum):
-    CLOSED = "closed"
-    MIN_STAY = "min_stay"
-    CLOSED_TO_ARRIVAL = "closed_to_arrival"
-    CLOSED_TO_DEPARTURE = "closed_to_departure"
-
-
-class Violation(Schema):
-    code: Restriction
-    date: date
-    min_stay: int | None = None
 
 
 class AvailabilityQuery(Schema):
