@@ -1,0 +1,9 @@
+import { TextInput } from 'react-native';
+
+import { tokenStorage } from './tokenStorage';
+
+// BottomSheetTextInput calls this function, which react-native-web has under its former name.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+/** The browser preview's stand-ins for `src/device/deviceServices.js`. */
+export const browserServices = { tokenStorage };

@@ -1,0 +1,73 @@
+export const SESSION = {
+  accessToken: 'access-1',
+  refreshToken: 'refresh-1',
+  user: { id: 'user-1', email: 'maja@example.com', displayName: 'Maja Zupan' },
+};
+
+export const PROPERTY = {
+  id: 'property-1',
+  name: 'Vila Jezero',
+  countryCode: 'SI',
+  currency: 'EUR',
+  timeZone: 'Europe/Ljubljana',
+  role: 'owner',
+};
+
+export const CHANNELS = [
+  { id: 'channel-1', name: 'Direct', isDefault: true, commissionPct: '0.00' },
+  { id: 'channel-2', name: 'Booking.com', isDefault: false, commissionPct: '15.00' },
+];
+
+/** Returns a ReservationDetail that arrives on the tests' today. */
+export function buildReservation(fields) {
+  return {
+    id: 'reservation-1',
+    reference: 'KR-7F3K9Q',
+    externalReference: null,
+    propertyId: PROPERTY.id,
+    unitId: 'unit-1',
+    unitName: 'Lake Suite',
+    channelId: 'channel-1',
+    channelName: 'Direct',
+    arrival: '2027-06-10',
+    departure: '2027-06-14',
+    adults: 2,
+    children: 1,
+    mainGuestName: 'Lena Hoffmann',
+    guestCountry: 'DE',
+    phone: '+49 555 010 2030',
+    email: 'lena@example.com',
+    totalPrice: '670.00',
+    priceEstimated: false,
+    currency: 'EUR',
+    note: '',
+    status: 'confirmed',
+    nightsReleased: false,
+    version: 1,
+    createdAt: '2027-05-01T08:00:00Z',
+    updatedAt: '2027-05-01T08:00:00Z',
+    segments: [
+      { unitId: 'unit-1', unitName: 'Lake Suite', arrival: '2027-06-10', departure: '2027-06-14' },
+    ],
+    guests: [],
+    payments: [],
+    paidAmount: '0.00',
+    balance: '670.00',
+    allowedActions: ['check_in', 'no_show', 'cancel', 'move'],
+    earlyCheckOut: null,
+    ...fields,
+  };
+}
+
+export function createMemoryTokenStorage(initialSession) {
+  let storedSession = initialSession;
+  return {
+    loadSession: async () => storedSession,
+    saveSession: async (session) => {
+      storedSession = session;
+    },
+    deleteSession: async () => {
+      storedSession = null;
+    },
+  };
+}

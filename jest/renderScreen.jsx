@@ -1,0 +1,32 @@
+import { render } from '@testing-library/react-native';
+
+import { createMemoryTokenStorage, PROPERTY, SESSION } from './fixtures';
+import { AppProviders } from '../src/AppProviders';
+import { CurrentPropertyContext } from '../src/features/properties/hooks/useCurrentProperty';
+import { RouteStack } from '../src/navigation/RouteStack';
+import { restoreSession } from '../src/services/session';
+
+/**
+ * Returns `component` as the first screen of a stack, for a signed-in member of PROPERTY.
+ * `property` overrides its fields, and `routes` are the other screens that can be opened.
+ */
+export async function buildScreenElement(
+  component,
+  { params, property, routes = [], services, session = SESSION } = {},
+) {
+  const tokenStorage = createMemoryTokenStorage(session);
+  await restoreSession(tokenStorage);
+  return (
+    <AppProviders services={{ tokenStorage, ...services }}>
+      <CurrentPropertyContext value={{ ...PROPERTY, ...property }}>
+        <RouteStack
+          routes={[{ name: 'TestedScreen', component, initialParams: params }, ...routes]}
+        />
+      </CurrentPropertyContext>
+    </AppProviders>
+  );
+}
+
+export async function renderScreen(component, options) {
+  return render(await buildScreenElement(component, options));
+}

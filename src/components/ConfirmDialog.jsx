@@ -1,0 +1,100 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView } from 'react-native';
+import { create } from 'zustand';
+
+import { createStyles, radii, shadows, spacing } from '../theme';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+// `request` outlives `isOpen`, so that the dialog keeps its text while it fades out.
+const useDialogStore = create(() => ({ isOpen: false, request: null }));
+
+/**
+ * Asks a question and resolves to true if the user confirms.
+ *
+ * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string,
+ *   icon?: string, isDestructive?: boolean }} options
+ */
+export function confirmAction(options) {
+  answerDialog(false);
+  return new Promise((resolve) => {
+    useDialogStore.setState({ isOpen: true, request: { ...options, resolve } });
+  });
+}
+
+function answerDialog(isConfirmed) {
+  useDialogStore.getState().request?.resolve(isConfirmed);
+  useDialogStore.setState({ isOpen: false });
+}
+
+/** Displays the dialogs of `confirmAction`. It is mounted once, at the root. */
+export function ConfirmDialogHost() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isOpen, request } = useDialogStore();
+  useEffect(() => () => answerDialog(false), []);
+  if (!request) return null;
+
+  const { title, message, confirmLabel, cancelLabel, icon, isDestructive } = request;
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => answerDialog(false)}
+    >
+      <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={styles.content}>
+        <Column gap="xl" style={styles.dialog}>
+          <Column gap="sm" style={styles.question}>
+            <IconTile
+              icon={icon ?? 'help-circle-outline'}
+              tint={isDestructive ? 'red' : 'green'}
+              size={56}
+              isRound
+            />
+            <Text role="heading" variant="header" isCentered>
+              {title}
+            </Text>
+            {message && (
+              <Text color="textSecondary" isCentered>
+                {message}
+              </Text>
+            )}
+          </Column>
+          <Column gap="sm">
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => answerDialog(true)}
+            />
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="neutral"
+              onPress={() => answerDialog(false)}
+            />
+          </Column>
+        </Column>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  question: { alignItems: 'center' },
+}));

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { getErrorMessage } from '../utils/errorMessages';
+
+const ICONS_BY_TINT = {
+  red: 'alert-circle-outline',
+  amber: 'alert-outline',
+  blue: 'information-outline',
+  green: 'check-circle-outline',
+  grey: 'information-outline',
+};
+
+/** An inline message: red for an error, amber for a warning, blue for information. */
+export function Notice({ tint = 'red', icon = ICONS_BY_TINT[tint], title, message, children }) {
+  const backgroundColor = useTheme().colors.tints[tint].background;
+  return (
+    <Row
+      role={tint === 'red' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <Icon name={icon} size={18} color={tint} />
+      <Column isFlexible>
+        {title && (
+          <Text variant="label" color={tint}>
+            {title}
+          </Text>
+        )}
+        {message && (
+          <Text variant="secondary" color={tint}>
+            {message}
+          </Text>
+        )}
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+/** Shows why a request failed. It renders nothing while `error` is null. */
+export function ErrorNotice({ error }) {
+  return error ? <Notice message={getErrorMessage(error)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.control },
+});

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { playSelectionHaptic } from '../device/haptics';
+import { createStyles, radii, shadows, sizes, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 3;
+
+/** `options` is a list of `{ value, label }`. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+
+  function selectOption(option) {
+    playSelectionHaptic();
+    onChange(option.value);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={TRACK_PADDING}
+            onPress={() => selectOption(option)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="label" color={isSelected ? 'primary' : 'textSecondary'} isCentered>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    minHeight: sizes.touchTarget,
+    padding: TRACK_PADDING,
+    flexDirection: 'row',
+    borderRadius: radii.control,
+    backgroundColor: colors.tints.grey.background,
+  },
+  segment: {
+    flex: 1,
+    paddingHorizontal: spacing.xs,
+    justifyContent: 'center',
+    borderRadius: radii.control - TRACK_PADDING,
+  },
+  selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+}));

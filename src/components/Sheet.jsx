@@ -1,0 +1,154 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { createStyles, radii, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { IsInSheetContext } from './SheetContext';
+import { Text } from './Text';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+/**
+ * A bottom sheet that is as tall as its content and scrolls when that overflows. With
+ * `isFullHeight` it fills the screen, and `children` supply their own scrolling list.
+ *
+ * `children` render in a portal above the stack, outside the screen's own context providers.
+ */
+export function Sheet({ isOpen, onClose, title, subtitle, isFullHeight = false, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isPresented = useRef(false);
+  useAndroidBack(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen === isPresented.current) return;
+    isPresented.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current.present();
+    else modalRef.current.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  const content = (
+    <IsInSheetContext value>
+      <Column
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        gap="md"
+        isFlexible={isFullHeight}
+        style={styles.content}
+      >
+        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+        {children}
+      </Column>
+    </IsInSheetContext>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top + spacing.md}
+      keyboardBlurBehavior="restore"
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // By default the sheet is one accessibility element, which hides its children on iOS.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      {isFullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        >
+          {content}
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function SheetHeader({ title, subtitle, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row>
+      <Column isFlexible>
+        <Text role="heading" variant="header" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
+    </Row>
+  );
+}
+
+function SheetBackdrop({ style, ...props }) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { paddingHorizontal: spacing.lg },
+  close: { marginRight: -spacing.sm },
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+}));

@@ -1,0 +1,69 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { playErrorHaptic, playSuccessHaptic } from '../device/haptics';
+import { createStyles, radii, shadows, spacing } from '../theme';
+import { IconTile } from './IconTile';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+// Clears the tab bar or a bottom bar.
+const BOTTOM_OFFSET = 92;
+
+const TOAST_RENDERERS = {
+  success: ({ text1 }) => <ToastCard icon="check" tint="green" message={text1} />,
+  error: ({ text1 }) => <ToastCard icon="exclamation-thick" tint="red" message={text1} />,
+};
+
+function showToast(type, message, visibilityTime) {
+  Toast.show({ type, text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccessToast(message) {
+  playSuccessHaptic();
+  showToast('success', message, 2500);
+}
+
+export function showErrorToast(message) {
+  playErrorHaptic();
+  showToast('error', message, 5000);
+}
+
+/** Displays the toasts. It is mounted once, at the root. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+function ToastCard({ icon, tint, message }) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.card}>
+      <IconTile icon={icon} tint={tint} size={30} isRound />
+      <Text variant="title">{message}</Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    maxWidth: '92%',
+    paddingVertical: 10,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+}));

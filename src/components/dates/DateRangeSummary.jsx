@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles, radii, spacing } from '../../theme';
+import { formatDate } from '../../utils/dateFormats';
+import { countDaysBetween } from '../../utils/dates';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+
+/** A "stay" counts its nights. A "period" counts its days, including both ends. */
+export function describeRangeLength(t, kind, startDate, endDate) {
+  const dayDifference = countDaysBetween(startDate, endDate);
+  return kind === 'stay'
+    ? t('common.nightCount', { count: dayDifference })
+    : t('common.dayCount', { count: dayDifference + 1 });
+}
+
+/** Both ends of a range with its length between them. Either date can be null. */
+export function DateRangeSummary({ kind, startDate, endDate }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row style={styles.summary}>
+      <RangeEnd label={t(`datePicker.${kind}.start`)} date={startDate} />
+      {endDate && (
+        <View style={styles.length}>
+          <Text variant="captionStrong" color="textSecondary">
+            {describeRangeLength(t, kind, startDate, endDate)}
+          </Text>
+        </View>
+      )}
+      <RangeEnd label={t(`datePicker.${kind}.end`)} date={endDate} textStyle={styles.endText} />
+    </Row>
+  );
+}
+
+function RangeEnd({ label, date, textStyle }) {
+  const { t } = useTranslation();
+  return (
+    <Column accessible isFlexible>
+      <Text variant="caption" color="textMuted" style={textStyle}>
+        {label}
+      </Text>
+      <Text variant="section" color={date ? 'text' : 'textMuted'} style={textStyle}>
+        {date ? formatDate(date, 'weekdayDayMonth') : t('datePicker.chooseDate')}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  summary: {
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  length: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  endText: { textAlign: 'right' },
+}));

@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
+
+import { i18n } from '../../i18n';
+import { confirmAction } from '../ConfirmDialog';
+
+export function confirmDiscard() {
+  return confirmAction({
+    icon: 'trash-can-outline',
+    title: i18n.t('discard.title'),
+    message: i18n.t('discard.message'),
+    confirmLabel: i18n.t('discard.confirm'),
+    cancelLabel: i18n.t('discard.cancel'),
+    isDestructive: true,
+  });
+}
+
+/**
+ * Asks before the screen of a changed form is left. It is a component, so that the form becoming
+ * dirty does not re-render the screen. Set `isSaved` before leaving the screen after a save.
+ */
+export function DiscardGuard({ control, isSaved }) {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control });
+  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+  return null;
+}

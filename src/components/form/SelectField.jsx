@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { OptionSheet } from '../OptionSheet';
+import { Field } from './Field';
+import { PickerButton } from './PickerButton';
+
+/** Picks one of `options` in an OptionSheet. `onSelect` is called after the value is set. */
+export function SelectField({
+  control,
+  name,
+  label,
+  hint,
+  placeholder,
+  options,
+  onSelect,
+  disabled,
+}) {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption =
+    field.value !== null && options.find((option) => option.value === field.value);
+
+  function selectValue(value) {
+    field.onChange(value);
+    onSelect?.(value);
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <PickerButton
+        label={label}
+        text={selectedOption && [selectedOption.symbol, selectedOption.label].join(' ').trim()}
+        placeholder={placeholder}
+        hasError={fieldState.invalid}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        options={options}
+        value={field.value}
+        onChange={selectValue}
+      />
+    </Field>
+  );
+}

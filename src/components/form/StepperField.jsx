@@ -1,0 +1,20 @@
+import { useController } from 'react-hook-form';
+
+import { Field } from './Field';
+import { Stepper } from './Stepper';
+
+export function StepperField({ control, name, label, min, max }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} error={fieldState.error}>
+      <Stepper
+        label={label}
+        value={field.value}
+        onChange={field.onChange}
+        min={min}
+        max={max}
+        hasError={fieldState.invalid}
+      />
+    </Field>
+  );
+}

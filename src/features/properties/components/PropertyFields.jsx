@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { CountryField, SelectField, TextField } from '../../../components';
+import { getCountryName } from '../../../utils/countries';
+import { joinDetails } from '../../../utils/text';
+import { getCountryDefaults } from '../propertyDefaults';
+
+function buildCurrencyOption({ code, name, symbol }) {
+  return { value: code, label: name, description: joinDetails(code, symbol !== code && symbol) };
+}
+
+function buildTimeZoneOption({ id, city, countryCode }) {
+  return { value: id, label: city, description: getCountryName(countryCode) };
+}
+
+export function PropertyFields({ form, localeOptions }) {
+  const { t } = useTranslation();
+  const { control, setValue } = form;
+
+  function applyCountryDefaults(countryCode) {
+    const { currency, timeZone } = getCountryDefaults(localeOptions, countryCode);
+    setValue('currency', currency, { shouldValidate: currency !== null });
+    setValue('timeZone', timeZone, { shouldValidate: timeZone !== null });
+  }
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label={t('property.name')}
+        placeholder={t('property.namePlaceholder')}
+        autoCapitalize="words"
+      />
+      <CountryField
+        control={control}
+        name="countryCode"
+        label={t('property.country')}
+        onSelect={applyCountryDefaults}
+      />
+      <SelectField
+        control={control}
+        name="currency"
+        label={t('property.currency')}
+        placeholder={t('property.currencyPlaceholder')}
+        options={localeOptions.currencies.map(buildCurrencyOption)}
+      />
+      <SelectField
+        control={control}
+        name="timeZone"
+        label={t('property.timeZone')}
+        placeholder={t('property.timeZonePlaceholder')}
+        options={localeOptions.timeZones.map(buildTimeZoneOption)}
+      />
+    </>
+  );
+}

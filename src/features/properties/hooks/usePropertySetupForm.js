@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { playSuccessHaptic } from '../../../device/haptics';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { createProperty } from '../../../services/properties';
+import { selectProperty } from '../../../stores/preferencesStore';
+import { getInitialPropertyValues } from '../propertyDefaults';
+import { createUnitSchema, propertyDetailsSchema } from '../propertySchemas';
+import { PROPERTIES_QUERY_KEY } from './usePropertiesQuery';
+
+/** The form of both setup steps. `currency` is null until the details step is confirmed. */
+export function usePropertySetupForm(localeOptions) {
+  const queryClient = useQueryClient();
+  const [currency, setCurrency] = useState(null);
+  const { form, mutation, submitForm } = useMutationForm({
+    schema: currency
+      ? propertyDetailsSchema.extend({ units: z.array(createUnitSchema(currency)) })
+      : propertyDetailsSchema,
+    defaultValues: getInitialPropertyValues(localeOptions),
+    mutationFn: createProperty,
+    onSuccess(property) {
+      playSuccessHaptic();
+      queryClient.setQueryData(PROPERTIES_QUERY_KEY, (properties) => [...properties, property]);
+      selectProperty(property.id);
+    },
+  });
+
+  const confirmDetails = form.handleSubmit((details) => setCurrency(details.currency));
+
+  return {
+    form,
+    mutation,
+    submitForm,
+    currency,
+    confirmDetails,
+    reopenDetails: () => setCurrency(null),
+  };
+}

@@ -1,0 +1,38 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+export const EMPTY_UNIT = { name: '', type: 'room', maxGuests: 2, basePrice: '' };
+
+/** Returns a country's currency and time zone. The phone's zone wins if it is in that country. */
+export function getCountryDefaults(localeOptions, countryCode) {
+  const defaults = localeOptions.defaultsByCountry[countryCode];
+  const deviceTimeZone = getCalendars()[0].timeZone;
+  const isDeviceInCountry = localeOptions.timeZones.some(
+    (zone) => zone.id === deviceTimeZone && zone.countryCode === countryCode,
+  );
+  return {
+    currency: defaults?.currency ?? null,
+    timeZone: isDeviceInCountry ? deviceTimeZone : (defaults?.timeZone ?? null),
+  };
+}
+
+export function getInitialPropertyValues(localeOptions) {
+  const { regionCode } = getLocales()[0];
+  const countryCode = regionCode in localeOptions.defaultsByCountry ? regionCode : null;
+  return {
+    name: '',
+    countryCode,
+    ...getCountryDefaults(localeOptions, countryCode),
+    units: [EMPTY_UNIT],
+  };
+}
+
+/** Copies `previousUnit` and continues its numbering: "Room 1" is followed by "Room 2". */
+export function proposeNextUnit(previousUnit) {
+  const match = /^(.*?)(\d+)$/.exec(previousUnit.name.trim());
+  if (!match) return { ...previousUnit, name: '' };
+  const [, prefix, digits] = match;
+  return {
+    ...previousUnit,
+    name: prefix + String(Number(digits) + 1).padStart(digits.length, '0'),
+  };
+}

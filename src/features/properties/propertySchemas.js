@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { choiceSchema, createAmountSchema, createRequiredTextSchema } from '../../utils/validation';
+
+export const MAX_GUESTS_PER_UNIT = 50;
+
+export const propertyDetailsSchema = z.object({
+  name: createRequiredTextSchema(),
+  countryCode: choiceSchema,
+  currency: choiceSchema,
+  timeZone: choiceSchema,
+});
+
+export function createUnitSchema(currency) {
+  return z.object({
+    name: createRequiredTextSchema(),
+    type: choiceSchema,
+    maxGuests: z.number(),
+    basePrice: createAmountSchema(currency),
+  });
+}

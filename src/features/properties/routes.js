@@ -1,0 +1,3 @@
+import { PropertySetupScreen } from './screens/PropertySetupScreen';
+
+export const setupRoutes = [{ name: 'PropertySetup', component: PropertySetupScreen }];

@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { NewReservationScreen } from '../screens/NewReservationScreen';
+
+const QUOTE = { maxGuests: 2, isFree: true, totalPrice: '85.00', violations: [] };
+const QUOTES = [
+  { ...QUOTE, unitId: 'unit-1', unitName: 'Booked Room', isFree: false },
+  { ...QUOTE, unitId: 'unit-2', unitName: 'Small Room' },
+  { ...QUOTE, unitId: 'unit-3', unitName: 'Large Room', maxGuests: 4, totalPrice: '140.00' },
+];
+const MIN_STAY_REFUSAL = {
+  code: 'restriction_violation',
+  violations: [{ code: 'min_stay', date: '2027-06-10', minStay: 3 }],
+};
+
+async function renderFilledForm(role = 'owner') {
+  apiMock.onGet('/availability').reply(200, { items: QUOTES });
+  apiMock.onGet('/channels').reply(200, { items: CHANNELS });
+  const routes = [
+    {
+      name: 'ReservationDetail',
+      component: function EmptyScreen() {
+        return null;
+      },
+    },
+  ];
+  await renderScreen(NewReservationScreen, { property: { role }, routes });
+  await screen.findByText('Unit · 2 free');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Marco Bianchi');
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+test('the first free unit is booked for tonight at its rate', async () => {
+  apiMock.onPost('/reservations').reply(201, buildReservation());
+  await renderFilledForm();
+
+  await pressButton('Save');
+
+  await screen.findByText('Reservation saved');
+  expect(listRequestBodies('post', '/reservations')).toMatchObject([
+    { unitId: 'unit-2', arrival: '2027-06-10', departure: '2027-06-11', totalPrice: '85.00' },
+  ]);
+});
+
+test('a larger party moves the proposal to a unit that fits', async () => {
+  await renderFilledForm();
+
+  await pressButton('Children: more');
+
+  expect(screen.getByRole('radio', { name: /Large Room/ })).toBeChecked();
+});
+
+test('an invalid price is reported at its field', async () => {
+  await renderFilledForm();
+
+  await fireEvent.changeText(screen.getByLabelText('Total price'), '-5');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter an amount like 80 or 80.50')).toBeOnTheScreen();
+});
+
+test("the server's field error is reported in the user's words", async () => {
+  const fieldErrors = [{ field: 'adults', code: 'too_many_guests' }];
+  apiMock.onPost('/reservations').reply(422, { code: 'validation_error', fieldErrors });
+  await renderFilledForm();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('That’s more guests than this unit sleeps')).toBeOnTheScreen();
+});
+
+test('an owner can override a restriction', async () => {
+  apiMock.onPost('/reservations').replyOnce(422, MIN_STAY_REFUSAL);
+  apiMock.onPost('/reservations').replyOnce(201, buildReservation());
+  await renderFilledForm('owner');
+
+  await pressButton('Save');
+  await pressButton('Save anyway');
+
+  await screen.findByText('Reservation saved');
+  expect(listRequestBodies('post', '/reservations')).toMatchObject([
+    { overrideRestrictions: false },
+    { overrideRestrictions: true },
+  ]);
+});
+
+test('staff are told the restriction and get no override', async () => {
+  apiMock.onPost('/reservations').reply(422, MIN_STAY_REFUSAL);
+  await renderFilledForm('staff');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Arrivals on 10 Jun must stay at least 3 nights.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save anyway' })).toBeNull();
+});
+
+test('a retry after a lost response reuses the idempotency key', async () => {
+  apiMock.onPost('/reservations').timeoutOnce();
+  apiMock.onPost('/reservations').replyOnce(201, buildReservation());
+  await renderFilledForm();
+
+  await pressButton('Save');
+  await pressButton('Retry');
+  await pressButton('Save');
+
+  await screen.findByText('Reservation saved');
+  const [firstKey, secondKey] = apiMock.history.post.map(
+    ({ headers }) => headers['Idempotency-Key'],
+  );
+  expect(firstKey).toEqual(expect.any(String));
+  expect(secondKey).toBe(firstKey);
+});

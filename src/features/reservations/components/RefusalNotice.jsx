@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ErrorNotice, Notice, Text, TextButton } from '../../../components';
+import { spacing } from '../../../theme';
+import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
+import { describeOverlap, describeViolations } from '../refusalMessages';
+
+/** Explains why the server refused a stay. An owner can call `onOverride` for restrictions. */
+export function RefusalNotice({ error, onOverride }) {
+  const { t } = useTranslation();
+  const isOwner = useIsOwner();
+
+  if (error?.code === 'overlap') {
+    return (
+      <Notice
+        title={t('reservationForm.overlapTitle')}
+        message={describeOverlap(error.details.conflictingReservation)}
+      />
+    );
+  }
+  if (error?.code !== 'restriction_violation') return <ErrorNotice error={error} />;
+  return (
+    <Notice
+      title={t('reservationForm.restrictionsTitle')}
+      message={describeViolations(error.details.violations)}
+    >
+      {isOwner ? (
+        <TextButton
+          icon="lock-open-variant-outline"
+          label={t('reservationForm.override')}
+          color="red"
+          requiresConnection
+          onPress={onOverride}
+          style={styles.overrideButton}
+        />
+      ) : (
+        <Text variant="secondary" color="red">
+          {t('reservationForm.restrictionsStaffHint')}
+        </Text>
+      )}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  overrideButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  Card,
+  Column,
+  DateRangeSummary,
+  IconLabel,
+  Row,
+  Text,
+} from '../../../../components';
+import { getCountryFlag, getCountryName } from '../../../../utils/countries';
+import { joinDetails } from '../../../../utils/text';
+import { ReservationStatusPill } from '../ReservationStatusPill';
+
+export function StayCard({ reservation }) {
+  const { t } = useTranslation();
+  const { guestCountry, adults, children } = reservation;
+  const country = guestCountry && `${getCountryFlag(guestCountry)} ${getCountryName(guestCountry)}`;
+  const party = [t('reservations.detail.adultCount', { count: adults })];
+  if (children > 0) party.push(t('reservations.detail.childCount', { count: children }));
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={reservation.mainGuestName} />
+        <Column isFlexible>
+          <Text role="heading" variant="section">
+            {reservation.mainGuestName}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {joinDetails(country, reservation.channelName)}
+          </Text>
+        </Column>
+        <ReservationStatusPill status={reservation.status} />
+      </Row>
+      <DateRangeSummary
+        kind="stay"
+        startDate={reservation.arrival}
+        endDate={reservation.departure}
+      />
+      <Row isSpread>
+        <IconLabel icon="door" text={reservation.unitName} />
+        <IconLabel icon="account-multiple-outline" text={party.join(', ')} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountField, TextButton } from '../../../../components';
+import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
+import { formatMoney } from '../../../../utils/numberFormats';
+import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
+import { useStayQuote } from '../../hooks/useStayQuote';
+
+/** Follows the rates until the user types a price. After that, the rates' price is only offered. */
+export function PriceField({ form }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  const typedText = useWatch({ control: form.control, name: 'totalPrice' });
+  const ratePrice = useStayQuote(form.control).selectedQuote?.totalPrice;
+  const differsFromRates =
+    typedText !== null &&
+    ratePrice !== undefined &&
+    Number(parseAmountText(typedText, currency)) !== Number(ratePrice);
+
+  return (
+    <View>
+      <AmountField
+        control={form.control}
+        name="totalPrice"
+        label={t('reservationForm.totalPrice')}
+        hint={typedText === null && ratePrice && t('reservationForm.priceFromRates')}
+        currency={currency}
+        fallbackText={ratePrice && formatAmountText(ratePrice)}
+      />
+      {differsFromRates && (
+        <TextButton
+          icon="restore"
+          label={t('reservationForm.useRatePrice', { price: formatMoney(ratePrice, currency) })}
+          onPress={() =>
+            form.setValue('totalPrice', null, { shouldDirty: true, shouldValidate: true })
+          }
+          style={styles.resetButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ resetButton: { alignSelf: 'flex-start' } });

@@ -1,0 +1,45 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { UnitField } from './UnitField';
+import { Card, DateRangeField, FieldRow, Notice, StepperField } from '../../../../components';
+import { useToday } from '../../../properties/hooks/useToday';
+import { MAX_GUESTS_PER_UNIT } from '../../../properties/propertySchemas';
+
+export function StayFields({ control }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const arrival = useWatch({ control, name: 'arrival' });
+  return (
+    <Card title={t('reservationForm.stay')}>
+      <DateRangeField
+        control={control}
+        startName="arrival"
+        endName="departure"
+        label={t('reservationForm.dates')}
+        kind="stay"
+        today={today}
+      />
+      {arrival < today && (
+        <Notice tint="amber" icon="history" message={t('reservationForm.pastArrival')} />
+      )}
+      <FieldRow>
+        <StepperField
+          control={control}
+          name="adults"
+          label={t('reservationForm.adults')}
+          min={1}
+          max={MAX_GUESTS_PER_UNIT}
+        />
+        <StepperField
+          control={control}
+          name="children"
+          label={t('reservationForm.children')}
+          min={0}
+          max={MAX_GUESTS_PER_UNIT}
+        />
+      </FieldRow>
+      <UnitField control={control} />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { UnitPicker } from './UnitPicker';
+import { Notice, QueryContent, Row, Skeleton, SkeletonBlock } from '../../../../components';
+import { radii } from '../../../../theme';
+import { useStayQuote } from '../../hooks/useStayQuote';
+import { describeViolations } from '../../refusalMessages';
+
+export function UnitField({ control }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'unitId' });
+  const { availabilityQuery, quotes, selectedQuote, isTooLong } = useStayQuote(control);
+  if (isTooLong) return <Notice tint="amber" message={t('fieldErrors.invalid_night_count')} />;
+
+  return (
+    <QueryContent query={availabilityQuery} skeleton={<UnitFieldSkeleton />}>
+      {() => (
+        <>
+          <UnitPicker
+            quotes={quotes}
+            initialUnitId={field.value}
+            selectedUnitId={selectedQuote?.unitId}
+            onChange={field.onChange}
+            error={fieldState.error}
+          />
+          {!quotes.some((quote) => quote.isBookable) && (
+            <Notice tint="amber" message={t('reservationForm.noFreeUnit')} />
+          )}
+          {selectedQuote?.isBookable && selectedQuote.violations.length > 0 && (
+            <Notice tint="amber" message={describeViolations(selectedQuote.violations)} />
+          )}
+        </>
+      )}
+    </QueryContent>
+  );
+}
+
+function UnitFieldSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width={90} height={12} />
+      <Row>
+        {[0, 1, 2].map((index) => (
+          <SkeletonBlock key={index} width={92} height={54} radius={radii.control} />
+        ))}
+      </Row>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { padding: 0 } });

@@ -1,0 +1,93 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { describeQuote, UnitOption } from './UnitOption';
+import { Field, OptionSheet, TextButton } from '../../../../components';
+import { playSelectionHaptic } from '../../../../device/haptics';
+import { spacing } from '../../../../theme';
+import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
+
+const MAX_UNITS_WITHOUT_SHEET = 3;
+
+/** Puts `pinnedUnitId` first and the bookable units next, keeping the display order otherwise. */
+function sortQuotes(quotes, pinnedUnitId) {
+  const getRank = (quote) => (quote.unitId === pinnedUnitId ? 0 : 2 - Number(quote.isBookable));
+  return [...quotes].sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** A row of units with their prices that starts at `initialUnitId`, and a sheet of all units. */
+export function UnitPicker({ quotes, initialUnitId, selectedUnitId, onChange, error }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  const listRef = useRef(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [pinnedUnitId, setPinnedUnitId] = useState(initialUnitId);
+  const sortedQuotes = sortQuotes(quotes, pinnedUnitId);
+
+  function selectFromRow(unitId) {
+    playSelectionHaptic();
+    onChange(unitId);
+  }
+
+  function selectFromSheet(unitId) {
+    onChange(unitId);
+    setPinnedUnitId(unitId);
+    listRef.current.scrollToOffset({ offset: 0 });
+  }
+
+  return (
+    <Field
+      label={t('reservationForm.freeUnitCount', {
+        count: quotes.filter((quote) => quote.isBookable).length,
+      })}
+      action={
+        quotes.length > MAX_UNITS_WITHOUT_SHEET && (
+          <TextButton
+            label={t('reservationForm.allUnits')}
+            isInline
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
+      }
+      error={error}
+    >
+      <FlatList
+        ref={listRef}
+        role="radiogroup"
+        aria-label={t('reservationForm.unit')}
+        horizontal
+        data={sortedQuotes}
+        keyExtractor={(quote) => quote.unitId}
+        renderItem={({ item }) => (
+          <UnitOption
+            quote={item}
+            isSelected={item.unitId === selectedUnitId}
+            onPress={() => selectFromRow(item.unitId)}
+          />
+        )}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+      <OptionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('reservationForm.unit')}
+        options={sortQuotes(quotes).map((quote) => ({
+          value: quote.unitId,
+          label: quote.unitName,
+          description: describeQuote(t, quote, currency),
+        }))}
+        value={selectedUnitId}
+        onChange={selectFromSheet}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+});

@@ -1,0 +1,21 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { createReservation } from '../../../services/reservations';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useToday } from '../../properties/hooks/useToday';
+import { createReservationSchema, getNewReservationValues } from '../reservationForm';
+import { cacheReservation } from './useReservationQuery';
+
+/** Without arguments, the stay is tonight in the first free unit. */
+export function useNewReservationForm({ arrival, departure, unitId } = {}) {
+  const queryClient = useQueryClient();
+  const { currency } = useCurrentProperty();
+  const today = useToday();
+  return useMutationForm({
+    schema: createReservationSchema(currency),
+    defaultValues: getNewReservationValues({ arrival: arrival ?? today, departure, unitId }),
+    mutationFn: createReservation,
+    onSuccess: (reservation) => cacheReservation(queryClient, reservation),
+  });
+}

@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { PERSISTED_QUERY } from '../../../services/offlineCache';
+import { fetchReservation } from '../../../services/reservations';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+
+export function buildReservationQuery(propertyId, reservationId) {
+  return {
+    queryKey: ['property', propertyId, 'reservation', reservationId],
+    queryFn: () => fetchReservation(reservationId),
+    ...PERSISTED_QUERY,
+  };
+}
+
+/** Caches the ReservationDetail that a write returned, so that its screen shows it at once. */
+export function cacheReservation(queryClient, reservation) {
+  const { queryKey } = buildReservationQuery(reservation.propertyId, reservation.id);
+  queryClient.setQueryData(queryKey, reservation);
+}
+
+export function useReservationQuery(reservationId) {
+  return useQuery(buildReservationQuery(useCurrentProperty().id, reservationId));
+}

@@ -1,0 +1,41 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+
+import { fetchAvailability } from '../../../services/reservations';
+import { countDaysBetween } from '../../../utils/dates';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { MAX_NIGHT_COUNT } from '../reservationForm';
+
+/**
+ * Quotes each unit for the form's dates and party. `selectedQuote` is that of the form's `unitId`
+ * or, while that is null, of the first unit that can be booked.
+ */
+export function useStayQuote(control) {
+  const propertyId = useCurrentProperty().id;
+  const [arrival, departure, adults, children, unitId] = useWatch({
+    control,
+    name: ['arrival', 'departure', 'adults', 'children', 'unitId'],
+  });
+  const nightCount = countDaysBetween(arrival, departure);
+  const isTooLong = nightCount > MAX_NIGHT_COUNT;
+  const availabilityQuery = useQuery({
+    queryKey: ['property', propertyId, 'availability', arrival, departure],
+    queryFn: () => fetchAvailability({ propertyId, arrival, departure }),
+    enabled: !isTooLong,
+    placeholderData: isTooLong ? undefined : keepPreviousData,
+  });
+
+  const quotes = (availabilityQuery.data ?? []).map((quote) => ({
+    ...quote,
+    isBookable: quote.isFree && adults + children <= quote.maxGuests,
+  }));
+  const selectedQuote = unitId
+    ? quotes.find((quote) => quote.unitId === unitId)
+    : proposeQuote(quotes);
+  return { availabilityQuery, quotes, selectedQuote, nightCount, isTooLong };
+}
+
+function proposeQuote(quotes) {
+  const bookableQuotes = quotes.filter((quote) => quote.isBookable);
+  return bookableQuotes.find((quote) => quote.violations.length === 0) ?? bookableQuotes[0];
+}

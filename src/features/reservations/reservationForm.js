@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { countDaysBetween, shiftDate } from '../../utils/dates';
+import {
+  createAmountSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  optionalEmailSchema,
+  translateFieldError,
+} from '../../utils/validation';
+
+export const MAX_NIGHT_COUNT = 365;
+
+export function createReservationSchema(currency) {
+  return z
+    .looseObject({
+      mainGuestName: createRequiredTextSchema(),
+      phone: createTextSchema(40),
+      email: optionalEmailSchema,
+      externalReference: createTextSchema(),
+      totalPrice: createAmountSchema(currency).nullable(),
+      note: createTextSchema(2000),
+    })
+    .refine(({ arrival, departure }) => countDaysBetween(arrival, departure) <= MAX_NIGHT_COUNT, {
+      path: ['departure'],
+      ...translateFieldError('invalid_night_count'),
+    });
+}
+
+/** A null `unitId`, `channelId` or `totalPrice` stands for the proposed value. */
+export function getNewReservationValues({
+  arrival,
+  departure = shiftDate(arrival, 1),
+  unitId = null,
+}) {
+  return {
+    arrival,
+    departure,
+    adults: 2,
+    children: 0,
+    unitId,
+    mainGuestName: '',
+    guestCountry: null,
+    phone: '',
+    email: '',
+    channelId: null,
+    externalReference: '',
+    totalPrice: null,
+    note: '',
+  };
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  CloseButton,
+  DiscardGuard,
+  FormLayout,
+  Screen,
+  ScreenHeader,
+  showSuccessToast,
+} from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { BookingFields } from '../components/form/BookingFields';
+import { MainGuestFields } from '../components/form/MainGuestFields';
+import { SaveBar } from '../components/form/SaveBar';
+import { StayFields } from '../components/form/StayFields';
+import { useNewReservationForm } from '../hooks/useNewReservationForm';
+
+/** The optional route parameters `arrival`, `departure` and `unitId` prefill the stay. */
+export function NewReservationScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { form, mutation } = useNewReservationForm(route.params);
+
+  useAfterSuccess(mutation, (reservation) => {
+    showSuccessToast(t('reservationForm.saved'));
+    navigation.replace('ReservationDetail', { reservationId: reservation.id });
+  });
+
+  return (
+    <Screen header={<ScreenHeader title={t('reservations.add')} left={<CloseButton />} />}>
+      <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
+      <FormLayout footer={<SaveBar form={form} mutation={mutation} />}>
+        <StayFields control={form.control} />
+        <MainGuestFields form={form} />
+        <BookingFields form={form} />
+      </FormLayout>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+// Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
+import '@formatjs/intl-locale/polyfill.js';
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { englishBundles } from './en';
+import americanFormats from './en-US.json';
+
+const FALLBACK_LANGUAGE = 'en';
+export const SUPPORTED_LANGUAGES = ['en'];
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  resources: { 'en-US': { translation: americanFormats } },
+  interpolation: { escapeValue: false },
+});
+englishBundles.forEach((bundle) => i18n.addResourceBundle('en', 'translation', bundle, true));
+
+/**
+ * Applies a language code, or the phone's language for "system". The phone's region is kept,
+ * because it decides the formats of dates and numbers.
+ */
+export function applyLanguage(preference) {
+  const deviceLocales = getLocales();
+  const candidates = [preference, ...deviceLocales.map((locale) => locale.languageCode)];
+  const language =
+    candidates.find((code) => SUPPORTED_LANGUAGES.includes(code)) ?? FALLBACK_LANGUAGE;
+  const { regionCode } = deviceLocales[0];
+  return i18n.changeLanguage(regionCode ? `${language}-${regionCode}` : language);
+}

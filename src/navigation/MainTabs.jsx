@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar } from './TabBar';
+import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
+import { useCurrentProperty } from '../features/properties/hooks/useCurrentProperty';
+import { ReservationListScreen } from '../features/reservations/screens/ReservationListScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+
+const Tabs = createBottomTabNavigator();
+
+export function MainTabs() {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  return (
+    <Tabs.Navigator
+      // Filters and dates belong to one property, so switching property remounts the tabs.
+      key={property.id}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={{ title: t('tabs.dashboard'), icon: 'view-dashboard' }}
+      />
+      <Tabs.Screen
+        name="Reservations"
+        component={ReservationListScreen}
+        options={{ title: t('tabs.reservations'), icon: 'book-open-page-variant' }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t('tabs.settings'), icon: 'cog' }}
+      />
+    </Tabs.Navigator>
+  );
+}

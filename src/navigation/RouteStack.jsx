@@ -1,0 +1,23 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+const Stack = createNativeStackNavigator();
+
+/** A stack that starts at the first of `routes`. Sheets open above all of its screens. */
+export function RouteStack({ routes }) {
+  return (
+    <BottomSheetModalProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, component, options, initialParams }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+            initialParams={initialParams}
+          />
+        ))}
+      </Stack.Navigator>
+    </BottomSheetModalProvider>
+  );
+}

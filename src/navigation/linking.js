@@ -1,0 +1,17 @@
+import { createURL } from 'expo-linking';
+
+import { propertyRoutes } from './routes';
+
+const linkedRoutes = propertyRoutes.filter((route) => route.path);
+
+/** Maps addresses such as `keyrack://reservations/<id>` to the routes that declare a `path`. */
+export const linking = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Dashboard: '', Reservations: 'reservations', Settings: 'settings' } },
+      ...Object.fromEntries(linkedRoutes.map((route) => [route.name, route.path])),
+    },
+  },
+};

@@ -1,0 +1,29 @@
+import { sendPublicRequest } from './httpClient';
+import { getCurrentSession, refreshSession } from './session';
+
+function sendWithSession({ idempotencyKey, ...config }, session) {
+  const headers = {
+    ...config.headers,
+    Authorization: session && `Bearer ${session.accessToken}`,
+    'Idempotency-Key': idempotencyKey,
+  };
+  return sendPublicRequest({ ...config, headers });
+}
+
+/**
+ * Sends a request as the signed-in user. An expired access token is refreshed once.
+ *
+ * @param {import('axios').AxiosRequestConfig & { idempotencyKey?: string }} config
+ */
+export async function sendRequest(config) {
+  const session = getCurrentSession();
+  const isSameUser = () => session !== null && getCurrentSession()?.user.id === session.user.id;
+  try {
+    return await sendWithSession(config, session);
+  } catch (error) {
+    if (error.code !== 'unauthorized' || !isSameUser()) throw error;
+    if (getCurrentSession().accessToken === session.accessToken) await refreshSession();
+    if (!isSameUser()) throw error;
+    return sendWithSession(config, getCurrentSession());
+  }
+}

@@ -1,0 +1,15 @@
+import { sendRequest } from './apiClient';
+
+/** @returns {Promise<import('./schema').PropertyResponse[]>} */
+export async function fetchProperties() {
+  const { items } = await sendRequest({ url: '/properties' });
+  return items;
+}
+
+/**
+ * @param {import('./schema').PropertyCreate} data
+ * @returns {Promise<import('./schema').PropertyResponse>}
+ */
+export function createProperty(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/properties', data, idempotencyKey });
+}

@@ -1,0 +1,31 @@
+import { getName, getNames, registerLocale } from 'i18n-iso-countries';
+import englishNames from 'i18n-iso-countries/langs/en.json';
+
+import { i18n } from '../i18n';
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+registerLocale(englishNames);
+
+export function getCountryName(countryCode) {
+  return getName(countryCode, i18n.resolvedLanguage);
+}
+
+export function getCountryFlag(countryCode) {
+  const codePoints = [...countryCode].map(
+    (letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
+  );
+  return String.fromCodePoint(...codePoints);
+}
+
+/** Returns `name` followed by the country's flag, or `name` alone without `countryCode`. */
+export function appendCountryFlag(name, countryCode) {
+  return countryCode ? `${name} ${getCountryFlag(countryCode)}` : name;
+}
+
+export function listCountryOptions() {
+  const collator = new Intl.Collator(i18n.language);
+  return Object.entries(getNames(i18n.resolvedLanguage))
+    .map(([code, name]) => ({ value: code, label: name, symbol: getCountryFlag(code) }))
+    .sort((first, second) => collator.compare(first.label, second.label));
+}

@@ -1,0 +1,35 @@
+import { format, isSameMonth, isSameYear, isThisYear, parseISO } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+
+import { i18n } from '../i18n';
+
+const DATE_LOCALES = { en: enUS };
+
+function applyFormat(date, formatName, hasYear = false) {
+  const key = `dateFormats.${formatName}`;
+  const pattern = i18n.t(hasYear ? [`${key}WithYear`, key] : key);
+  return format(date, pattern, { locale: DATE_LOCALES[i18n.resolvedLanguage] });
+}
+
+/**
+ * Formats an ISO date, or an ISO timestamp in the phone's time zone. `formatName` is a key of the
+ * `dateFormats` translations. A day outside the current year gets its year.
+ */
+export function formatDate(isoString, formatName = 'dayMonth') {
+  const date = parseISO(isoString);
+  return applyFormat(date, formatName, !isThisYear(date));
+}
+
+/** Formats a range without repeating its month or year: "10 – 14 Jun", "28 Jun – 2 Jul 2026". */
+export function formatDateRange(startDate, endDate, formatName = 'dayMonth') {
+  if (startDate === endDate) return formatDate(startDate, formatName);
+  const start = parseISO(startDate);
+  const end = parseISO(endDate);
+  const spansYears = !isSameYear(start, end);
+  const [startFormat, endFormat] = isSameMonth(start, end)
+    ? [`${formatName}RangeStart`, `${formatName}RangeEnd`]
+    : [formatName, formatName];
+  const startText = applyFormat(start, startFormat, spansYears);
+  const endText = applyFormat(end, endFormat, spansYears || !isThisYear(end));
+  return `${startText} – ${endText}`;
+}

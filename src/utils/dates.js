@@ -1,0 +1,36 @@
+// Calendar dates are "YYYY-MM-DD" strings, which compare correctly with < and >.
+import { addDays, addMonths, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
+
+const ISO_DATE_FORMAT = 'yyyy-MM-dd';
+
+export function toIsoDate(localDate) {
+  return lightFormat(localDate, ISO_DATE_FORMAT);
+}
+
+export function shiftDate(isoDate, dayCount) {
+  return toIsoDate(addDays(parseISO(isoDate), dayCount));
+}
+
+export function shiftMonth(isoDate, monthCount) {
+  return toIsoDate(addMonths(parseISO(isoDate), monthCount));
+}
+
+export function getMonthStart(isoDate) {
+  return `${isoDate.slice(0, 7)}-01`;
+}
+
+/** Returns `endDate - startDate` in days. For a stay, that is its number of nights. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function getDateInTimeZone(instant, timeZone) {
+  try {
+    return formatInTimeZone(instant, timeZone, ISO_DATE_FORMAT);
+  } catch (error) {
+    // A phone whose time zone database lacks `timeZone` uses its own zone.
+    if (error instanceof RangeError) return toIsoDate(instant);
+    throw error;
+  }
+}

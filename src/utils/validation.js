@@ -1,0 +1,36 @@
+// Building blocks of form schemas. The server checks every rule that involves stored data.
+import { z } from 'zod';
+
+import { i18n } from '../i18n';
+import { parseAmountText } from './amounts';
+
+const MAX_NAME_LENGTH = 100;
+
+/** Returns zod parameters whose message is the translation `fieldErrors.<key>`. */
+export function translateFieldError(key, values) {
+  return { error: () => i18n.t(`fieldErrors.${key}`, values) };
+}
+
+export function createTextSchema(maxLength = MAX_NAME_LENGTH) {
+  return z.string().trim().max(maxLength, translateFieldError('tooLong', { maxLength }));
+}
+
+export function createRequiredTextSchema(maxLength) {
+  return createTextSchema(maxLength).min(1, translateFieldError('required'));
+}
+
+/** Accepts typed text and outputs a decimal string. */
+export function createAmountSchema(currency) {
+  return createRequiredTextSchema()
+    .transform((text) => parseAmountText(text, currency))
+    .pipe(z.string(translateFieldError('invalidAmount')));
+}
+
+export const choiceSchema = z.string(translateFieldError('choiceRequired'));
+
+export const optionalEmailSchema = createTextSchema(254).regex(
+  /^([^\s@]+@[^\s@]+\.[^\s@]+)?$/,
+  translateFieldError('invalidEmail'),
+);
+
+export const emailSchema = optionalEmailSchema.min(1, translateFieldError('required'));
