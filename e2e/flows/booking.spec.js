@@ -1,0 +1,93 @@
+import { getButton, getInput, getVisibleText, openApp, openTab } from '../support/app';
+import { getDateThisYear, pickDateRange } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+import { fillNewReservation } from '../support/forms';
+
+test.describe('with unit A booked on 10–12 June', () => {
+  test.beforeEach(async ({ page, hotel }) => {
+    await hotel.createReservation({
+      arrival: getDateThisYear('06-10'),
+      departure: getDateThisYear('06-12'),
+    });
+    await openApp(page, hotel.session);
+  });
+
+  async function saveStayInUnitA(page, arrivalDay, departureDay) {
+    await fillNewReservation(page, {
+      arrival: getDateThisYear(arrivalDay),
+      departure: getDateThisYear(departureDay),
+      unitName: 'Unit A',
+      guestName: 'Marco Bianchi',
+    });
+    await getButton(page, 'Save').click();
+  }
+
+  test('acceptance check 2: Overlapping stay', async ({ page }) => {
+    await saveStayInUnitA(page, '06-11', '06-13');
+
+    await expect(page.getByRole('alert')).toContainText('These dates overlap another stay');
+    await expect(page.getByRole('alert')).toContainText('Lena Hoffmann has this unit, 10 – 12 Jun');
+  });
+
+  test('acceptance check 3: Back-to-back stay', async ({ page }) => {
+    await saveStayInUnitA(page, '06-12', '06-14');
+
+    await expect(page.getByRole('heading', { name: 'Marco Bianchi' })).toBeVisible();
+  });
+
+  test('the overlap message is cleared when the dates change', async ({ page }) => {
+    await saveStayInUnitA(page, '06-11', '06-13');
+    await expect(page.getByRole('alert')).toBeVisible();
+
+    await getButton(page, /^Dates:/).click();
+    await pickDateRange(page, getDateThisYear('06-12'), getDateThisYear('06-14'));
+
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+});
+
+test.describe('New reservation for tonight', () => {
+  test.beforeEach(async ({ page, hotel }) => {
+    await openApp(page, hotel.session);
+    await getButton(page, 'New reservation').click();
+    await getInput(page, 'Name').fill('Žiga Kovačič');
+  });
+
+  test('the saved stay appears on the Dashboard', async ({ page }) => {
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Back').click();
+
+    await expect(page.getByRole('heading', { name: 'Arrivals · 1' })).toBeVisible();
+  });
+
+  test('the saved stay appears in the list', async ({ page }) => {
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Back').click();
+    await openTab(page, 'Reservations');
+
+    await expect(getButton(page, /Žiga Kovačič, Confirmed, Unit A.*€100\.00/)).toBeVisible();
+  });
+
+  test('the price follows the unit until it is edited', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Unit B' }).click();
+
+    await expect(getInput(page, 'Total price')).toHaveValue('150.00');
+  });
+
+  test('an edited price survives a change of unit', async ({ page }) => {
+    await expect(getInput(page, 'Total price')).toHaveValue('100.00');
+    await getInput(page, 'Total price').fill('80,50');
+    await page.getByRole('radio', { name: 'Unit B' }).click();
+    await getButton(page, 'Save').click();
+
+    await expect(page.getByRole('heading', { name: 'Žiga Kovačič' })).toBeVisible();
+    await expect(getVisibleText(page, '€80.50').first()).toBeVisible();
+  });
+
+  test('closing the form asks before discarding the input', async ({ page }) => {
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Keep editing').click();
+
+    await expect(getInput(page, 'Name')).toHaveValue('Žiga Kovačič');
+  });
+});
