@@ -1,9 +1,12 @@
 import { TextInput } from 'react-native';
 
+import { biometrics } from './biometrics';
+import { camera } from './camera';
+import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 // BottomSheetTextInput calls this function, which react-native-web has under its former name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 /** The browser preview's stand-ins for `src/device/deviceServices.js`. */
-export const browserServices = { tokenStorage };
+export const browserServices = { biometrics, camera, sharing, tokenStorage };

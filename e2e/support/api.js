@@ -61,3 +61,12 @@ export async function createHotel(propertyFields = {}) {
 
   return { session, sendRequest, property, units, createReservation };
 }
+
+/** Signs up a new user, who joins the property of `hotel` as staff. Returns their session. */
+export async function addStaffMember(hotel) {
+  const session = await signUpUser('Luka Kranjc');
+  const invite = { propertyId: hotel.property.id, email: session.user.email, role: 'staff' };
+  const { inviteCode } = await hotel.sendRequest('POST', '/team/invites', invite);
+  await createRequestSender(session)('POST', '/team/invites/accept', { inviteCode });
+  return session;
+}

@@ -1,4 +1,7 @@
+import { biometrics } from './biometrics';
+import { camera } from './camera';
+import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 /** The phone's implementations of the services that App takes. */
-export const deviceServices = { tokenStorage };
+export const deviceServices = { biometrics, camera, sharing, tokenStorage };

@@ -2,10 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from './TabBar';
+import { CalendarScreen } from '../features/calendar/screens/CalendarScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { useCurrentProperty } from '../features/properties/hooks/useCurrentProperty';
 import { ReservationListScreen } from '../features/reservations/screens/ReservationListScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { StatisticsScreen } from '../features/statistics/screens/StatisticsScreen';
 
 const Tabs = createBottomTabNavigator();
 
@@ -29,6 +31,18 @@ export function MainTabs() {
         component={ReservationListScreen}
         options={{ title: t('tabs.reservations'), icon: 'book-open-page-variant' }}
       />
+      <Tabs.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={{ title: t('tabs.calendar'), icon: 'calendar-month', isRaised: true }}
+      />
+      {property.role === 'owner' && (
+        <Tabs.Screen
+          name="Statistics"
+          component={StatisticsScreen}
+          options={{ title: t('tabs.statistics'), icon: 'chart-box' }}
+        />
+      )}
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}

@@ -10,7 +10,15 @@ export const linking = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Dashboard: '', Reservations: 'reservations', Settings: 'settings' } },
+      Tabs: {
+        screens: {
+          Dashboard: '',
+          Reservations: 'reservations',
+          Calendar: 'calendar',
+          Statistics: 'statistics',
+          Settings: 'settings',
+        },
+      },
       ...Object.fromEntries(linkedRoutes.map((route) => [route.name, route.path])),
     },
   },

@@ -1,9 +1,31 @@
 // A route is `{ name, component, options?, path?, isOwnerOnly? }`.
+import { accountRoutes } from '../features/account/routes';
 import { signedOutRoutes } from '../features/auth/routes';
+import { calendarRoutes } from '../features/calendar/routes';
+import { channelRoutes } from '../features/channels/routes';
+import { dashboardRoutes } from '../features/dashboard/routes';
+import { guestRoutes } from '../features/guests/routes';
 import { setupRoutes } from '../features/properties/routes';
+import { rateRoutes } from '../features/rates/routes';
 import { reservationRoutes } from '../features/reservations/routes';
+import { scannerRoutes } from '../features/scanner/routes';
+import { settingsRoutes } from '../features/settings/routes';
+import { statisticsRoutes } from '../features/statistics/routes';
+import { teamRoutes } from '../features/team/routes';
 
 export { setupRoutes, signedOutRoutes };
 
 /** The screens above the tabs, for a user who has a property. */
-export const propertyRoutes = [...reservationRoutes];
+export const propertyRoutes = [
+  ...accountRoutes,
+  ...calendarRoutes,
+  ...channelRoutes,
+  ...dashboardRoutes,
+  ...guestRoutes,
+  ...rateRoutes,
+  ...reservationRoutes,
+  ...scannerRoutes,
+  ...settingsRoutes,
+  ...statisticsRoutes,
+  ...teamRoutes,
+];

@@ -1,8 +1,33 @@
+import account from './account.json';
 import auth from './auth.json';
+import calendar from './calendar.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import guests from './guests.json';
 import properties from './properties.json';
+import rates from './rates.json';
+import reservationDetail from './reservationDetail.json';
 import reservationForm from './reservationForm.json';
 import reservations from './reservations.json';
+import scanner from './scanner.json';
+import settings from './settings.json';
+import statistics from './statistics.json';
+import team from './team.json';
 
-export const englishBundles = [auth, common, dashboard, properties, reservationForm, reservations];
+export const englishBundles = [
+  account,
+  auth,
+  calendar,
+  common,
+  dashboard,
+  guests,
+  properties,
+  rates,
+  reservationDetail,
+  reservationForm,
+  reservations,
+  scanner,
+  settings,
+  statistics,
+  team,
+];

@@ -1,0 +1,8 @@
+import { Share } from 'react-native';
+
+/** The system's share sheet. */
+export const sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

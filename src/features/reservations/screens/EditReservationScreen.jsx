@@ -1,0 +1,3 @@
+export function EditReservationScreen() {
+  return null;
+}

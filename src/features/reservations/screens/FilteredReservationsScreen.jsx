@@ -1,0 +1,3 @@
+export function FilteredReservationsScreen() {
+  return null;
+}
