@@ -29,3 +29,11 @@ export async function fetchAvailability(params) {
 export function createReservation(data, idempotencyKey) {
   return sendRequest({ method: 'POST', url: '/reservations', data, idempotencyKey });
 }
+
+/**
+ * @param {import('./schema').ReservationUpdate} data
+ * @returns {Promise<import('./schema').ReservationDetail>}
+ */
+export function updateReservation(reservationId, data) {
+  return sendRequest({ method: 'PUT', url: `/reservations/${reservationId}`, data });
+}
