@@ -27,22 +27,30 @@ export function createReservationSchema(currency) {
     });
 }
 
+function getPartyValues(party) {
+  return {
+    adults: party.adults ?? 2,
+    children: party.children ?? 0,
+    contactId: party.contactId ?? null,
+    mainGuestName: party.mainGuestName ?? '',
+    guestCountry: party.guestCountry ?? null,
+    phone: party.phone ?? '',
+    email: party.email ?? '',
+  };
+}
+
 /** A null `unitId`, `channelId` or `totalPrice` stands for the proposed value. */
 export function getNewReservationValues({
   arrival,
   departure = shiftDate(arrival, 1),
   unitId = null,
+  prefill,
 }) {
   return {
     arrival,
     departure,
-    adults: 2,
-    children: 0,
     unitId,
-    mainGuestName: '',
-    guestCountry: null,
-    phone: '',
-    email: '',
+    ...getPartyValues(prefill ?? {}),
     channelId: null,
     externalReference: '',
     totalPrice: null,

@@ -8,13 +8,13 @@ import { createReservationSchema, getNewReservationValues } from '../reservation
 import { cacheReservation } from './useReservationQuery';
 
 /** Without arguments, the stay is tonight in the first free unit. */
-export function useNewReservationForm({ arrival, departure, unitId } = {}) {
+export function useNewReservationForm(params = {}) {
   const queryClient = useQueryClient();
   const { currency } = useCurrentProperty();
   const today = useToday();
   return useMutationForm({
     schema: createReservationSchema(currency),
-    defaultValues: getNewReservationValues({ arrival: arrival ?? today, departure, unitId }),
+    defaultValues: getNewReservationValues({ ...params, arrival: params.arrival ?? today }),
     mutationFn: createReservation,
     onSuccess: (reservation) => cacheReservation(queryClient, reservation),
   });

@@ -15,7 +15,10 @@ import { SaveBar } from '../components/form/SaveBar';
 import { StayFields } from '../components/form/StayFields';
 import { useNewReservationForm } from '../hooks/useNewReservationForm';
 
-/** The optional route parameters `arrival`, `departure` and `unitId` prefill the stay. */
+/**
+ * The optional route parameters `arrival`, `departure` and `unitId` set the stay. `prefill` sets any
+ * of `mainGuestName`, `guestCountry`, `phone`, `email`, `contactId`, `adults` and `children`.
+ */
 export function NewReservationScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { form, mutation } = useNewReservationForm(route.params);

@@ -2,14 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  QueryContent,
-  Screen,
-  SearchField,
-  Skeleton,
-  SkeletonCard,
-} from '../../../components';
+import { EmptyState, Screen, SearchField } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { spacing } from '../../../theme';
 import { PropertyHeader } from '../../properties/components/PropertyHeader';
@@ -46,18 +39,7 @@ export function ReservationListScreen() {
       <View style={styles.search}>
         <SearchField placeholder={t('reservations.searchPlaceholder')} onSearch={setSearchText} />
       </View>
-      <QueryContent
-        query={listQuery}
-        skeleton={
-          <Skeleton>
-            <SkeletonCard rowCount={6} />
-          </Skeleton>
-        }
-      >
-        {({ totalCount }) =>
-          totalCount === 0 ? emptyState : <ReservationList listQuery={listQuery} />
-        }
-      </QueryContent>
+      <ReservationList listQuery={listQuery} emptyState={emptyState} />
       <NewReservationButton />
     </Screen>
   );

@@ -11,7 +11,8 @@ import { formatMoney } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
 import { ReservationStatusPill } from '../ReservationStatusPill';
 
-export function ReservationCard({ reservation }) {
+/** `onLongPress` is optional, and is called with the reservation. */
+export function ReservationCard({ reservation, onLongPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = formatDateRange(reservation.arrival, reservation.departure);
@@ -32,6 +33,7 @@ export function ReservationCard({ reservation }) {
     <Card
       aria-label={label}
       onPress={() => navigation.navigate('ReservationDetail', { reservationId: reservation.id })}
+      onLongPress={onLongPress && (() => onLongPress(reservation))}
       style={styles.card}
     >
       <Row gap="md">
