@@ -39,5 +39,9 @@ class Unit(PropertyRecord):
     def first_service_date(self) -> date | None:
         return self.service_dates[0].lower if self.service_dates else None
 
+    @property
+    def deactivation_date(self) -> date | None:
+        return self.service_dates[-1].upper if self.service_dates else None
+
     def is_in_service(self, night: date) -> bool:
         return any(date_range.contains(night) for date_range in self.service_dates)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from keyrack.core.fields import Name
+from keyrack.core.fields import CalendarDate, Name
 from keyrack.core.money import Amount
 from keyrack.core.schemas import Schema
 from keyrack.units.models import UnitType
@@ -21,6 +21,27 @@ class UnitFields(Schema):
     base_price: Amount
 
 
+class UnitUpdate(UnitFields):
+    first_service_date: CalendarDate | None = Field(
+        default=None, description="Null: the unit counts towards occupancy on all past dates."
+    )
+
+
+class UnitCreate(UnitUpdate):
+    property_id: UUID
+
+
+class UnitDeactivation(Schema):
+    from_date: CalendarDate | None = Field(
+        default=None, description="The first night out of service: today (the default) or later."
+    )
+
+
+class UnitOrder(Schema):
+    property_id: UUID
+    unit_ids: Annotated[list[UUID], Field(max_length=MAX_UNITS_PER_PROPERTY)]
+
+
 class UnitResponse(Schema):
     id: UUID
     property_id: UUID
@@ -30,3 +51,6 @@ class UnitResponse(Schema):
     base_price: Decimal
     active: bool
     first_service_date: date | None
+    deactivation_date: date | None = Field(
+        description="The first night out of service of an inactive unit. It may be in the future."
+    )
