@@ -15,11 +15,20 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 /**
  * A bottom sheet that is as tall as its content and scrolls when that overflows. With
- * `isFullHeight` it fills the screen, and `children` supply their own scrolling list.
+ * `isFullHeight` it fills the screen, and `children` supply their own scrolling list. Content with
+ * a vertical gesture of its own sets `isContentDraggable` to false.
  *
  * `children` render in a portal above the stack, outside the screen's own context providers.
  */
-export function Sheet({ isOpen, onClose, title, subtitle, isFullHeight = false, children }) {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  isFullHeight = false,
+  isContentDraggable = true,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
@@ -62,6 +71,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, isFullHeight = false, 
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       topInset={insets.top + spacing.md}
