@@ -11,12 +11,15 @@ from keyrack.core.schemas import Schema
 from keyrack.payments.models import PaymentKind, PaymentMethod
 
 
-class PaymentCreate(Schema):
-    reservation_id: UUID
+class PaymentFields(Schema):
     kind: PaymentKind = PaymentKind.PAYMENT
     amount: Annotated[Decimal, Field(gt=0, le=MAX_AMOUNT)]
     date: CalendarDate
     method: PaymentMethod
+
+
+class PaymentCreate(PaymentFields):
+    reservation_id: UUID
 
 
 class PaymentResponse(Schema):

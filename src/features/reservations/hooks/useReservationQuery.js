@@ -18,6 +18,6 @@ export function cacheReservation(queryClient, reservation) {
   queryClient.setQueryData(queryKey, reservation);
 }
 
-export function useReservationQuery(reservationId) {
-  return useQuery(buildReservationQuery(useCurrentProperty().id, reservationId));
+export function useReservationQuery(reservationId, options) {
+  return useQuery({ ...buildReservationQuery(useCurrentProperty().id, reservationId), ...options });
 }

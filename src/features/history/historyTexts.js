@@ -1,0 +1,73 @@
+import { formatInTimeZone } from 'date-fns-tz';
+
+import { i18n } from '../../i18n';
+import { getCountryName } from '../../utils/countries';
+import { formatDate } from '../../utils/dateFormats';
+import { formatMoney } from '../../utils/numberFormats';
+
+// A field that is absent here, such as `status`, is already told by the entry's title.
+const VALUE_FORMATTERS = {
+  mainGuestName: String,
+  arrival: (date) => formatDate(date),
+  departure: (date) => formatDate(date),
+  unitName: String,
+  adults: String,
+  children: String,
+  totalPrice: formatMoney,
+  channelName: String,
+  externalReference: String,
+  guestCountry: (countryCode) => getCountryName(countryCode),
+  phone: String,
+  email: String,
+  note: (text) => i18n.t('history.quotedText', { text }),
+};
+
+const isBlank = (value) => value === null || value === '';
+
+export function describeAction({ action, details }, currency) {
+  return i18n.t(`history.actions.${action}`, {
+    context: details.kind,
+    guestName: details.guestName,
+    date: details.fromDate && formatDate(details.fromDate),
+    amount: details.amount && formatMoney(details.amount, currency),
+    method: details.method && i18n.t(`payments.methods.${details.method}`),
+  });
+}
+
+function describeChange({ field, before, after }, currency) {
+  const formatValue = (value) => VALUE_FORMATTERS[field](value, currency);
+  const label = i18n.t(`history.fields.${field}`);
+  if (isBlank(before)) return i18n.t('history.valueAdded', { label, after: formatValue(after) });
+  if (isBlank(after)) return i18n.t('history.valueRemoved', { label, before: formatValue(before) });
+  return i18n.t('history.valueChanged', {
+    label,
+    before: formatValue(before),
+    after: formatValue(after),
+  });
+}
+
+/** Returns one line per changed field. */
+export function describeChanges(changes, currency) {
+  return changes
+    .filter(({ field }) => field in VALUE_FORMATTERS)
+    .map((change) => describeChange(change, currency));
+}
+
+function getLocalTimestamp(instant, timeZone) {
+  try {
+    return formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm");
+  } catch (error) {
+    // A phone whose time zone database lacks `timeZone` uses its own zone.
+    if (error instanceof RangeError) return instant;
+    throw error;
+  }
+}
+
+export function describeAuthorAndTime({ userName, createdAt }, timeZone) {
+  const timestamp = getLocalTimestamp(createdAt, timeZone);
+  return i18n.t(userName ? 'history.authorAndTime' : 'history.time', {
+    userName,
+    date: formatDate(timestamp),
+    time: formatDate(timestamp, 'time'),
+  });
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { formatAmountText } from '../../utils/amounts';
+import { choiceSchema, createAmountSchema, translateFieldError } from '../../utils/validation';
+
+export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'channel'];
+
+/** Returns the `{ kind, amount }` that brings `balance` to zero, or null if it is zero. */
+export function getSettlement(balance) {
+  if (Number(balance) === 0) return null;
+  return balance.startsWith('-')
+    ? { kind: 'refund', amount: balance.slice(1) }
+    : { kind: 'payment', amount: balance };
+}
+
+export function createPaymentSchema(currency) {
+  return z.object({
+    kind: choiceSchema,
+    amount: createAmountSchema(currency).refine(
+      (amount) => Number(amount) > 0,
+      translateFieldError('amountNotPositive'),
+    ),
+    date: choiceSchema,
+    method: choiceSchema,
+  });
+}
+
+/** Proposes to settle the balance today, by the method that was used last. */
+export function getNewPaymentValues({ balance, payments }, today) {
+  const { kind, amount } = getSettlement(balance) ?? { kind: 'payment', amount: '' };
+  return {
+    kind,
+    amount: formatAmountText(amount),
+    date: today,
+    method: payments.at(-1)?.method ?? PAYMENT_METHODS[0],
+  };
+}

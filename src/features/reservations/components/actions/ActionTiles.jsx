@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconTile, Row, Text, Touchable } from '../../../../components';
+import { useIsOffline } from '../../../../stores/connectionStore';
+import { listActions, TILE_ACTION_NAMES } from '../../reservationActions';
+
+export function ActionTiles({ reservation, actions }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const tileActions = listActions(reservation).filter(({ name }) =>
+    TILE_ACTION_NAMES.includes(name),
+  );
+
+  return (
+    <Row style={styles.row}>
+      {tileActions.map(({ name, icon, tint, worksOffline }) => {
+        const isDisabled = isOffline && !worksOffline;
+        return (
+          <Touchable
+            key={name}
+            disabled={isDisabled}
+            onPress={() => actions.runAction(name, reservation)}
+            style={[styles.tile, isDisabled && styles.disabled]}
+          >
+            <IconTile icon={icon} tint={isDisabled ? 'grey' : tint} size={48} />
+            <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`reservations.actions.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: 0, paddingVertical: 2 },
+  tile: { flex: 1, alignItems: 'center', gap: 6 },
+  disabled: { opacity: 0.5 },
+});

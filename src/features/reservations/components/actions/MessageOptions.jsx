@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconTile, ListRow } from '../../../../components';
+import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
+import { composeEmail, composeTextMessage } from '../../contactLinks';
+
+export function MessageOptions({ reservation, actions }) {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const { phone, email } = reservation;
+  return (
+    <View>
+      <ListRow
+        leading={<IconTile icon="message-text" tint="blue" />}
+        title={t('reservations.contact.textMessage')}
+        subtitle={phone ?? t('reservations.contact.noPhone')}
+        disabled={!phone}
+        onPress={() => composeTextMessage(phone).then(actions.closeSheet)}
+      />
+      <ListRow
+        leading={<IconTile icon="email" tint="purple" />}
+        title={t('reservations.contact.email')}
+        subtitle={email ?? t('reservations.contact.noEmail')}
+        disabled={!email}
+        onPress={() => composeEmail(reservation, property.name).then(actions.closeSheet)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useStatusChange } from './useStatusChange';
+import { showErrorToast } from '../../../components';
+import { playErrorHaptic, playImpactHaptic } from '../../../device/haptics';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { useToday } from '../../properties/hooks/useToday';
+import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
+import { ActionSheet } from '../components/actions/ActionSheet';
+import { startCall } from '../contactLinks';
+import { buildRebookingParams } from '../reservationActions';
+
+const ACTIONS_OFFERING_REBOOKING = ['cancel', 'no_show'];
+
+const SCREENS_BY_ACTION = {
+  add_guest: 'GuestForm',
+  edit: 'EditReservation',
+  history: 'ReservationHistory',
+  move: 'MoveReservation',
+  record_payment: 'PaymentForm',
+};
+
+/**
+ * The actions on any reservation. A screen calls this once and renders `sheets`.
+ *
+ * `checkIn`, `checkOut` and `openActionSheet` need only `reservation.id`; `runAction` takes a
+ * ReservationDetail. A screen that has its own "Book again" button sets `offersRebooking` to false.
+ */
+export function useReservationActions({ offersRebooking = true } = {}) {
+  const navigation = useNavigation();
+  const today = useToday();
+  // `sheet` outlives `isSheetOpen`, so that the sheet keeps its content while it slides out.
+  const [sheet, setSheet] = useState(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const statusChange = useStatusChange({ onSuccess: handleSuccess, onError: handleError });
+
+  function openSheet(name, reservation, error) {
+    setSheet({ name, reservation, error });
+    setIsSheetOpen(true);
+  }
+
+  function closeSheet() {
+    setIsSheetOpen(false);
+  }
+
+  function openScreen(screenName, params) {
+    closeSheet();
+    navigation.navigate(screenName, params);
+  }
+
+  function changeStatus(actionName, reservation, fields) {
+    if (!statusChange.isPending) statusChange.mutate({ actionName, reservation, fields });
+  }
+
+  function handleSuccess(reservation, actionName) {
+    if (offersRebooking && ACTIONS_OFFERING_REBOOKING.includes(actionName)) {
+      openSheet('rebooking', reservation);
+    } else {
+      closeSheet();
+    }
+  }
+
+  function handleError(error, reservation) {
+    if (error.code === 'guest_required') {
+      openScreen('GuestForm', { reservationId: reservation.id, isCheckingIn: true });
+    } else if (error.code === 'version_conflict') {
+      playErrorHaptic();
+      openSheet('conflict', reservation, error);
+    } else {
+      showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  async function runAction(actionName, reservation) {
+    const { id: reservationId, phone, email } = reservation;
+    playImpactHaptic();
+    switch (actionName) {
+      case 'check_in':
+        changeStatus(actionName, reservation);
+        break;
+      case 'menu':
+      case 'check_out':
+      case 'no_show':
+        openSheet(actionName, reservation);
+        break;
+      case 'cancel':
+        if (await confirmCancellation(reservation)) changeStatus(actionName, reservation);
+        break;
+      case 'release_nights':
+        if (await confirmRelease(reservation)) changeStatus(actionName, reservation);
+        break;
+      case 'call':
+        if (phone) startCall(phone);
+        else if (await confirmAddingContact(actionName)) runAction('edit', reservation);
+        break;
+      case 'message':
+        if (phone || email) openSheet(actionName, reservation);
+        else if (await confirmAddingContact(actionName)) runAction('edit', reservation);
+        break;
+      case 'book_again':
+        openScreen('NewReservation', buildRebookingParams(reservation, today));
+        break;
+      default:
+        openScreen(SCREENS_BY_ACTION[actionName], { reservationId });
+    }
+  }
+
+  const actions = {
+    checkIn: (reservation) => runAction('check_in', reservation),
+    checkOut: (reservation) => runAction('check_out', reservation),
+    openActionSheet: (reservation) => runAction('menu', reservation),
+    runAction,
+    changeStatus,
+    closeSheet,
+    /** `{ actionName, reservation }` of the status change that is being saved, or null. */
+    pendingChange: statusChange.isPending ? statusChange.variables : null,
+  };
+  return {
+    ...actions,
+    sheets: sheet && <ActionSheet {...sheet} isOpen={isSheetOpen} actions={actions} />,
+  };
+}

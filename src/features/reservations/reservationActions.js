@@ -1,0 +1,65 @@
+// The actions that the detail and the action sheet offer. The server decides which are allowed.
+
+const ACTIVE_STATUSES = ['confirmed', 'checked_in'];
+const UNSOLD_STATUSES = ['cancelled', 'no_show'];
+
+const isActive = (reservation) => ACTIVE_STATUSES.includes(reservation.status);
+const hasUnlistedGuests = ({ guests, adults, children }) => guests.length < adults + children;
+
+export function isSold(reservation) {
+  return !UNSOLD_STATUSES.includes(reservation.status);
+}
+
+/** An action without `isAvailable` is available when `allowedActions` has its name. */
+const ACTIONS = [
+  { name: 'check_in', icon: 'login', tint: 'green' },
+  { name: 'check_out', icon: 'logout', tint: 'amber' },
+  {
+    name: 'book_again',
+    icon: 'calendar-refresh-outline',
+    tint: 'green',
+    isAvailable: (reservation) => !isActive(reservation),
+  },
+  { name: 'release_nights', icon: 'lock-open-variant-outline', tint: 'blue' },
+  { name: 'call', icon: 'phone', tint: 'green', worksOffline: true, isAvailable: () => true },
+  {
+    name: 'message',
+    icon: 'message-text',
+    tint: 'blue',
+    worksOffline: true,
+    isAvailable: () => true,
+  },
+  {
+    name: 'add_guest',
+    icon: 'account-plus-outline',
+    tint: 'blue',
+    isAvailable: (reservation) => isSold(reservation) && hasUnlistedGuests(reservation),
+  },
+  { name: 'record_payment', icon: 'cash', tint: 'green', isAvailable: () => true },
+  { name: 'move', icon: 'swap-horizontal', tint: 'purple' },
+  { name: 'edit', icon: 'pencil', tint: 'amber', isAvailable: () => true },
+  { name: 'no_show', icon: 'account-off-outline', tint: 'amber' },
+  { name: 'cancel', icon: 'close-circle-outline', tint: 'red' },
+  { name: 'history', icon: 'history', tint: 'grey', worksOffline: true, isAvailable: () => true },
+];
+
+export const TILE_ACTION_NAMES = ['call', 'message', 'move', 'edit', 'cancel'];
+
+export function listActions(reservation) {
+  return ACTIONS.filter(({ name, isAvailable }) =>
+    isAvailable ? isAvailable(reservation) : reservation.allowedActions.includes(name),
+  );
+}
+
+/** Returns NewReservation's parameters: the same guest, and the unused nights that are still ahead. */
+export function buildRebookingParams(reservation, today) {
+  const { mainGuestName, guestCountry, phone, email, adults, children, contactId } = reservation;
+  const prefill = { mainGuestName, guestCountry, phone, email, adults, children, contactId };
+  if (isSold(reservation) || reservation.departure <= today) return { prefill };
+  return {
+    prefill,
+    arrival: reservation.arrival < today ? today : reservation.arrival,
+    departure: reservation.departure,
+    unitId: reservation.nightsReleased ? reservation.unitId : undefined,
+  };
+}
