@@ -3,13 +3,16 @@
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
+from dev.server.mail import start_smtp_server
 from dev.server.settings import load_dev_settings
 from keyrack.core.context import Runtime
 from keyrack.main import create_app
 
 
 def create_dev_app() -> ASGIApp:
-    app = create_app(load_dev_settings(), Runtime(rate_limit_multiplier=1000))
+    settings = load_dev_settings()
+    settings.smtp_url = start_smtp_server()
+    app = create_app(settings, Runtime(rate_limit_multiplier=1000))
     # The browser preview is served from another port. A phone needs no CORS headers.
     return CORSMiddleware(
         app,

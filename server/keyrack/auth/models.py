@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.models import Base, Record
+from keyrack.locales.schemas import Language
 
 
 class User(Record):
@@ -14,6 +15,8 @@ class User(Record):
     email: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str]
     password_hash: Mapped[str]
+    # The language of the mail that the user receives.
+    language: Mapped[Language] = mapped_column(Text, server_default="en")
     created_at: Mapped[datetime]
 
 
@@ -39,4 +42,14 @@ class RefreshToken(Base):
         ForeignKey(DeviceSession.id, ondelete="CASCADE"), index=True
     )
     generation: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class PasswordReset(Base):
+    """The newest password reset code of a user."""
+
+    __tablename__ = "password_reset"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    code_digest: Mapped[str] = mapped_column(unique=True)
     expires_at: Mapped[datetime]

@@ -1,7 +1,14 @@
 from fastapi import APIRouter, Response
 
-from keyrack.auth import service, sessions
-from keyrack.auth.schemas import RefreshTokenRequest, SessionResponse, SignInRequest, SignUpRequest
+from keyrack.auth import password_reset, service, sessions
+from keyrack.auth.schemas import (
+    PasswordResetRequest,
+    RefreshTokenRequest,
+    ResetCodeRequest,
+    SessionResponse,
+    SignInRequest,
+    SignUpRequest,
+)
 from keyrack.core.context import RequestContext, RequestSession
 from keyrack.core.error_handlers import build_error_response
 from keyrack.core.errors import UnauthorizedError
@@ -14,8 +21,8 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def sign_up(
     body: SignUpRequest, context: RequestContext, session: RequestSession, address: ClientAddress
 ) -> SessionResponse:
-    """Create a user and sign them in."""
-    user = await service.create_user(context, session, body, address)
+    """Create a user and sign them in. With `inviteCode`, also accept that invite."""
+    user = await service.sign_up_user(context, session, body, address)
     return await sessions.start_device_session(context, session, user)
 
 
@@ -41,3 +48,23 @@ async def refresh_tokens(
 async def sign_out(body: RefreshTokenRequest, session: RequestSession) -> None:
     """Revoke the access and refresh tokens of one device."""
     await sessions.end_device_session(session, body.refresh_token)
+
+
+@router.post("/password-reset/code", status_code=204)
+async def send_reset_code(
+    body: ResetCodeRequest, context: RequestContext, session: RequestSession, address: ClientAddress
+) -> None:
+    """Mail a reset code if `email` has an account. The response is the same if it has none."""
+    await password_reset.send_reset_code(context, session, body.email, address)
+
+
+@router.post("/password-reset")
+async def reset_password(
+    body: PasswordResetRequest,
+    context: RequestContext,
+    session: RequestSession,
+    address: ClientAddress,
+) -> SessionResponse:
+    """Replace the password, sign out every device and sign in this one."""
+    user = await password_reset.reset_password(context, session, body, address)
+    return await sessions.start_device_session(context, session, user)

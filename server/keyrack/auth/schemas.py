@@ -4,11 +4,13 @@ from uuid import UUID
 
 from pydantic import Field
 
-from keyrack.core.fields import Email, Name
+from keyrack.core.fields import BlankAsNone, Email, Name, limit_line
 from keyrack.core.schemas import Schema
+from keyrack.locales.schemas import Language
 
 Password = Annotated[str, Field(min_length=1, max_length=200, repr=False)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=200, repr=False)]
+OneTimeCode = Annotated[str, limit_line(100)]
 
 
 class SignInRequest(Schema):
@@ -20,6 +22,18 @@ class SignUpRequest(Schema):
     email: Email
     password: NewPassword
     display_name: Name
+    language: Language = "en"
+    invite_code: Annotated[OneTimeCode | None, BlankAsNone] = None
+
+
+class ResetCodeRequest(Schema):
+    email: Email
+
+
+class PasswordResetRequest(Schema):
+    email: Email
+    reset_code: OneTimeCode
+    new_password: NewPassword
 
 
 class RefreshTokenRequest(Schema):
@@ -30,6 +44,7 @@ class UserResponse(Schema):
     id: UUID
     email: str
     display_name: str
+    language: Language
     created_at: datetime
 
 

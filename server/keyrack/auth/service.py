@@ -1,17 +1,19 @@
 """Creation and authentication of users."""
 
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keyrack.auth.models import User
+from keyrack.auth.models import DeviceSession, PasswordReset, User
 from keyrack.auth.passwords import hash_password, verify_password
 from keyrack.auth.schemas import SignInRequest, SignUpRequest
 from keyrack.core.context import AppContext
 from keyrack.core.errors import InvalidFieldError, UnauthorizedError
 from keyrack.rate_limits.service import RateLimit, enforce_rate_limit, reset_rate_limit
+from keyrack.team.acceptance import accept_invite, verify_invite_code
 
 SIGN_UP_PER_ADDRESS = RateLimit("sign_up_per_address", 10, timedelta(hours=1))
 SIGN_IN_PER_ADDRESS = RateLimit("sign_in_per_address", 100, timedelta(minutes=15))
@@ -22,16 +24,31 @@ SIGN_IN_PER_EMAIL_AND_ADDRESS = RateLimit(
 SIGN_IN_PER_EMAIL = RateLimit("sign_in_per_email", 100, timedelta(hours=1))
 
 
-async def create_user(
+async def sign_up_user(
     context: AppContext, session: AsyncSession, request: SignUpRequest, client_address: str
 ) -> User:
     await enforce_rate_limit(context, SIGN_UP_PER_ADDRESS, client_address)
+    if request.invite_code is None:
+        if context.settings.invite_only_sign_up:
+            raise InvalidFieldError(
+                "inviteCode", "invite_required", "This server requires inviteCode for sign-up."
+            )
+        return await create_user(context, session, request)
+
+    invite = await verify_invite_code(context, session, request.invite_code, client_address)
+    user = await create_user(context, session, request)
+    await accept_invite(context, session, user, invite)
+    return user
+
+
+async def create_user(context: AppContext, session: AsyncSession, request: SignUpRequest) -> User:
     user = await session.scalar(
         insert(User)
         .values(
             email=request.email,
             display_name=request.display_name,
             password_hash=await hash_password(request.password),
+            language=request.language,
             created_at=context.get_current_time(),
         )
         .on_conflict_do_nothing(index_elements=[User.email])
@@ -56,3 +73,21 @@ async def authenticate_user(
         raise UnauthorizedError("email or password is incorrect.")
     await reset_rate_limit(context, SIGN_IN_PER_EMAIL_AND_ADDRESS, email_and_address)
     return user
+
+
+async def replace_password(
+    session: AsyncSession,
+    user: User,
+    new_password: str,
+    *,
+    retained_device_session_id: UUID | None = None,
+) -> None:
+    """Store `new_password`, and revoke the user's reset code and other device sessions."""
+    password_hash = await hash_password(new_password)
+    await session.execute(delete(PasswordReset).where(PasswordReset.user_id == user.id))
+    await session.execute(
+        delete(DeviceSession).where(
+            DeviceSession.user_id == user.id, DeviceSession.id != retained_device_session_id
+        )
+    )
+    user.password_hash = password_hash

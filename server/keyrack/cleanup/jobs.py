@@ -2,18 +2,25 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from keyrack.auth.models import DeviceSession, RefreshToken
+from keyrack.auth.models import DeviceSession, PasswordReset, RefreshToken
 from keyrack.core.context import AppContext
 from keyrack.core.scheduler import Job
 from keyrack.idempotency.models import IdempotencyKey
 from keyrack.rate_limits.models import RateLimitCounter
+from keyrack.team.models import Invite
+
+# An expired invite stays listed for this long, so that the owner can resend it.
+EXPIRED_INVITE_RETENTION = timedelta(days=30)
 
 
 async def delete_expired_rows(context: AppContext) -> None:
     now = context.get_current_time()
     async with context.session_factory.begin() as session:
-        for model in (DeviceSession, RefreshToken, IdempotencyKey, RateLimitCounter):
+        for model in (DeviceSession, RefreshToken, PasswordReset, IdempotencyKey, RateLimitCounter):
             await session.execute(delete(model).where(model.expires_at <= now))
+        await session.execute(
+            delete(Invite).where(Invite.expires_at <= now - EXPIRED_INVITE_RETENTION)
+        )
 
 
 JOBS = [Job(delete_expired_rows, timedelta(hours=1))]

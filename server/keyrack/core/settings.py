@@ -3,7 +3,15 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AfterValidator, AnyUrl, HttpUrl, SecretStr, UrlConstraints, ValidationError
+from pydantic import (
+    AfterValidator,
+    AnyUrl,
+    EmailStr,
+    HttpUrl,
+    SecretStr,
+    UrlConstraints,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings
 
 from keyrack.core.errors import StartupError
@@ -34,6 +42,9 @@ class Settings(BaseSettings):
     smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"])] = AnyUrl(
         "smtp://localhost:25"
     )
+    # Defaults to no-reply at the host of `public_url`.
+    mail_from: EmailStr | None = None
+    invite_only_sign_up: bool = False
     storage_directory: Path = Path("storage")
     host: str = "127.0.0.1"
     port: int = 8000

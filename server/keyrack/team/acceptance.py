@@ -1,0 +1,95 @@
+"""The invited person's side of an invite. Its code alone grants access, under any e-mail."""
+
+from datetime import timedelta
+
+from sqlalchemy import delete, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.access.scope import PropertyScope
+from keyrack.auth.models import User
+from keyrack.core.context import AppContext
+from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.properties.models import Membership, Property
+from keyrack.properties.schemas import PropertyResponse
+from keyrack.properties.service import (
+    MAX_PROPERTIES_PER_USER,
+    PropertyLimitError,
+    build_property_response,
+)
+from keyrack.rate_limits.service import RateLimit, enforce_rate_limit
+from keyrack.team.codes import compute_code_digest
+from keyrack.team.models import Invite
+from keyrack.team.schemas import InvitePreview
+
+INVITE_CODES_PER_ADDRESS = RateLimit("invite_codes_per_address", 60, timedelta(minutes=15))
+
+
+class AlreadyMemberError(ApiError):
+    code = "already_member"
+
+
+class InvalidInviteCodeError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__(
+            "inviteCode", "invalid_invite_code", "inviteCode is unknown, used, revoked or expired."
+        )
+
+
+async def verify_invite_code(
+    context: AppContext, session: AsyncSession, invite_code: str, client_address: str
+) -> Invite:
+    await enforce_rate_limit(context, INVITE_CODES_PER_ADDRESS, client_address)
+    invite = await session.scalar(
+        select(Invite).where(
+            Invite.code_digest == compute_code_digest(context.cipher, invite_code),
+            Invite.expires_at > context.get_current_time(),
+        )
+    )
+    if invite is None:
+        raise InvalidInviteCodeError
+    return invite
+
+
+async def build_invite_preview(session: AsyncSession, invite: Invite) -> InvitePreview:
+    property = await session.get_one(Property, invite.property_id)
+    inviter = await session.get_one(User, invite.inviter_id)
+    return InvitePreview(
+        property_name=property.name,
+        inviter_name=inviter.display_name,
+        email=invite.email,
+        role=invite.role,
+    )
+
+
+async def has_pending_invite(context: AppContext, session: AsyncSession, email: str) -> bool:
+    query = select(Invite.id).where(
+        Invite.email == email, Invite.expires_at > context.get_current_time()
+    )
+    return await session.scalar(query.limit(1)) is not None
+
+
+async def accept_invite(
+    context: AppContext, session: AsyncSession, user: User, invite: Invite
+) -> PropertyResponse:
+    property = await session.get_one(Property, invite.property_id)
+    await PropertyScope(context, session, property).lock_property()
+
+    query = select(Membership.property_id).where(Membership.user_id == user.id)
+    property_ids = set(await session.scalars(query))
+    if property.id in property_ids:
+        raise AlreadyMemberError(f"The user is already a member of property {property.id}.")
+    if len(property_ids) >= MAX_PROPERTIES_PER_USER:
+        raise PropertyLimitError(f"A user can have at most {MAX_PROPERTIES_PER_USER} properties.")
+
+    # An invite to the new member's own e-mail is obsolete too.
+    deleted_digests = await session.scalars(
+        delete(Invite)
+        .where(Invite.property_id == property.id)
+        .where(or_(Invite.id == invite.id, Invite.email == user.email))
+        .returning(Invite.code_digest)
+    )
+    # The invite can be used, revoked or resent while this transaction waits for the lock.
+    if invite.code_digest not in deleted_digests.all():
+        raise InvalidInviteCodeError
+    session.add(Membership(user_id=user.id, property_id=property.id, role=invite.role))
+    return build_property_response(property, invite.role)

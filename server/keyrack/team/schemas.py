@@ -1,0 +1,59 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from keyrack.auth.schemas import OneTimeCode
+from keyrack.core.fields import Email
+from keyrack.core.schemas import Schema
+from keyrack.properties.models import Role
+
+
+class InviteCreate(Schema):
+    property_id: UUID
+    email: Email
+    role: Role
+
+
+class InviteCodeRequest(Schema):
+    invite_code: OneTimeCode
+
+
+class MemberUpdate(Schema):
+    role: Role
+
+
+class InviteResponse(Schema):
+    id: UUID
+    email: str
+    role: Role
+    expires_at: datetime
+    expired: bool
+
+
+class IssuedInvite(InviteResponse):
+    invite_code: str = Field(description="Returned only here. The server stores its digest.")
+    invite_url: str
+
+
+class InvitePreview(Schema):
+    property_name: str
+    inviter_name: str
+    email: str
+    role: Role
+
+
+class ReceivedInviteStatus(Schema):
+    has_pending_invite: bool
+
+
+class MemberResponse(Schema):
+    user_id: UUID
+    display_name: str
+    email: str
+    role: Role
+
+
+class TeamResponse(Schema):
+    members: list[MemberResponse]
+    invites: list[InviteResponse]
