@@ -10,13 +10,17 @@ from keyrack.guests.schemas import GuestFields, GuestResponse
 from keyrack.history.models import HistoryAction
 from keyrack.history.service import record_history
 from keyrack.reservations.errors import InvalidTransitionError
-from keyrack.reservations.models import SOLD_STATUSES, Reservation
+from keyrack.reservations.models import SOLD_STATUSES, Reservation, ReservationStatus
 
 MIN_BIRTH_DATE = date(1900, 1, 1)
 
 
 class GuestListFullError(ApiError):
     code = "guest_list_full"
+
+
+class LastGuestRequiredError(ApiError):
+    code = "last_guest_required"
 
 
 async def add_guest(
@@ -40,6 +44,25 @@ async def add_guest(
     scope.session.add(guest)
     await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_ADDED)
     return build_guest_response(scope, guest)
+
+
+async def update_guest(scope: PropertyScope, guest: Guest, request: GuestFields) -> GuestResponse:
+    previous_response = build_guest_response(scope, guest)
+    apply_guest_fields(scope, guest, request)
+    response = build_guest_response(scope, guest)
+    if response != previous_response:
+        reservation = await scope.session.get_one(Reservation, guest.reservation_id)
+        await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
+    return response
+
+
+async def remove_guest(scope: PropertyScope, guest: Guest) -> None:
+    reservation = await scope.session.get_one(Reservation, guest.reservation_id)
+    listed_guests = await list_guests(scope.session, reservation.id)
+    if reservation.status is ReservationStatus.CHECKED_IN and len(listed_guests) == 1:
+        raise LastGuestRequiredError("A reservation with status checked_in needs at least 1 guest.")
+    await scope.session.delete(guest)
+    await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_REMOVED)
 
 
 def apply_guest_fields(scope: PropertyScope, guest: Guest, request: GuestFields) -> None:

@@ -6,4 +6,17 @@ def build_create_request(hotel):
     return {"json": {"reservationId": hotel.create_reservation()["id"], **GUEST_FIELDS}}
 
 
-ACCESS_CASES = [AccessCase("POST /guests", MEMBERS, build_create_request)]
+def build_guest_request(hotel):
+    return {"path_params": {"id": hotel.add_guest(hotel.create_reservation())["id"]}}
+
+
+def build_update_request(hotel):
+    return {**build_guest_request(hotel), "json": GUEST_FIELDS}
+
+
+ACCESS_CASES = [
+    AccessCase("POST /guests", MEMBERS, build_create_request),
+    AccessCase("GET /guests/{id}", MEMBERS, build_guest_request),
+    AccessCase("PUT /guests/{id}", MEMBERS, build_update_request),
+    AccessCase("DELETE /guests/{id}", MEMBERS, build_guest_request),
+]

@@ -1,0 +1,26 @@
+import { sendRequest } from './apiClient';
+
+/** @returns {Promise<import('./schema').GuestResponse>} */
+export function fetchGuest(guestId) {
+  return sendRequest({ url: `/guests/${guestId}` });
+}
+
+/**
+ * @param {import('./schema').GuestCreate} data
+ * @returns {Promise<import('./schema').GuestResponse>}
+ */
+export function addGuest(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/guests', data, idempotencyKey });
+}
+
+/**
+ * @param {import('./schema').GuestFields} data
+ * @returns {Promise<import('./schema').GuestResponse>}
+ */
+export function updateGuest(guestId, data) {
+  return sendRequest({ method: 'PUT', url: `/guests/${guestId}`, data });
+}
+
+export function removeGuest(guestId) {
+  return sendRequest({ method: 'DELETE', url: `/guests/${guestId}` });
+}
