@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from './ButtonRow';
+import { GuestFormLayout } from './GuestFormLayout';
+import {
+  Button,
+  confirmAction,
+  DiscardGuard,
+  showErrorToast,
+  showSuccessToast,
+} from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { removeGuest, updateGuest } from '../../../services/guests';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { getStoredGuestValues, guestSchema } from '../guestForm';
+import { formatGuestName } from '../guestList';
+
+export function EditGuestForm({ guest }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { form, mutation, submitForm } = useMutationForm({
+    schema: guestSchema,
+    defaultValues: getStoredGuestValues(guest),
+    mutationFn: (values) => updateGuest(guest.id, values),
+    onSuccess: () => showSuccessToast(t('guestForm.saved')),
+  });
+  const removeMutation = useMutation({
+    mutationFn: () => removeGuest(guest.id),
+    onSuccess: () => showSuccessToast(t('guestForm.removed')),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  useAfterSuccess(mutation, () => navigation.goBack());
+  useAfterSuccess(removeMutation, () => navigation.goBack());
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirmAction({
+      icon: 'account-remove-outline',
+      title: t('guestForm.removeTitle', { name: formatGuestName(guest) }),
+      message: t('guestForm.removeMessage'),
+      confirmLabel: t('guestForm.removeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) removeMutation.mutate();
+  }
+
+  return (
+    <>
+      <DiscardGuard
+        control={form.control}
+        isSaved={mutation.isSuccess || removeMutation.isSuccess}
+      />
+      <GuestFormLayout
+        form={form}
+        error={mutation.error}
+        buttons={
+          <ButtonRow>
+            <Button
+              label={t('guestForm.remove')}
+              variant="dangerTinted"
+              requiresConnection
+              isLoading={removeMutation.isPending}
+              disabled={mutation.isPending}
+              onPress={confirmRemoval}
+            />
+            <Button
+              label={t('common.save')}
+              requiresConnection
+              isLoading={mutation.isPending}
+              disabled={removeMutation.isPending}
+              onPress={submitForm}
+            />
+          </ButtonRow>
+        }
+      />
+    </>
+  );
+}

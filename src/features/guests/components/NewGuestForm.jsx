@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from './ButtonRow';
+import { GuestFormLayout } from './GuestFormLayout';
+import { Button, DiscardGuard, Notice } from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { countUnlistedGuests } from '../guestList';
+import { useNewGuestForm } from '../hooks/useNewGuestForm';
+
+/** "Save and add next" calls `onAddNext(savedGuest)` instead of closing the screen. */
+export function NewGuestForm({ reservation, defaultValues, isCheckingIn, onAddNext }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isAddingNext, setIsAddingNext] = useState(false);
+  const { form, mutation, submitForm } = useNewGuestForm({
+    reservation,
+    defaultValues,
+    isCheckingIn,
+  });
+  useAfterSuccess(mutation, (guest) => (isAddingNext ? onAddNext(guest) : navigation.goBack()));
+
+  function buildButtonProps({ addsNext }) {
+    return {
+      requiresConnection: true,
+      isLoading: mutation.isPending && isAddingNext === addsNext,
+      disabled: mutation.isPending && isAddingNext !== addsNext,
+      onPress() {
+        setIsAddingNext(addsNext);
+        submitForm();
+      },
+    };
+  }
+
+  return (
+    <>
+      <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
+      <GuestFormLayout
+        form={form}
+        error={mutation.error}
+        notice={
+          isCheckingIn && (
+            <Notice
+              tint="blue"
+              title={t('guestForm.checkInTitle')}
+              message={t('guestForm.checkInMessage')}
+            />
+          )
+        }
+        buttons={
+          <ButtonRow>
+            {countUnlistedGuests(reservation) > 1 && (
+              <Button
+                label={t('guestForm.saveAndAddNext')}
+                variant="tinted"
+                {...buildButtonProps({ addsNext: true })}
+              />
+            )}
+            <Button
+              label={isCheckingIn ? t('guestForm.saveAndCheckIn') : t('common.save')}
+              {...buildButtonProps({ addsNext: false })}
+            />
+          </ButtonRow>
+        }
+      />
+    </>
+  );
+}

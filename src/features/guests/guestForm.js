@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { formatDateText, parseDateText } from './dateText';
+import {
+  choiceSchema,
+  createRequiredTextSchema,
+  translateFieldError,
+} from '../../utils/validation';
+
+export const SEXES = ['F', 'M', 'X'];
+export const DOCUMENT_TYPES = ['passport', 'id_card', 'other'];
+
+const EMPTY_VALUES = {
+  firstName: '',
+  lastName: '',
+  birthDate: '',
+  sex: null,
+  nationality: null,
+  addressCountry: null,
+  documentType: 'passport',
+  documentNumber: '',
+};
+
+export const guestSchema = z.object({
+  firstName: createRequiredTextSchema(),
+  lastName: createRequiredTextSchema(),
+  birthDate: createRequiredTextSchema()
+    .transform(parseDateText)
+    .pipe(z.string(translateFieldError('invalidDate'))),
+  sex: choiceSchema,
+  nationality: choiceSchema,
+  addressCountry: z.string().nullable(),
+  documentType: choiceSchema,
+  documentNumber: createRequiredTextSchema(40),
+});
+
+/** Splits "Tom de Vries" after the first word, and "de Vries, Tom" at the comma. */
+export function splitFullName(fullName) {
+  const [beforeComma, afterComma] = fullName.split(',');
+  if (afterComma) return { firstName: afterComma.trim(), lastName: beforeComma.trim() };
+  const [firstWord, ...otherWords] = beforeComma.trim().split(/\s+/);
+  if (otherWords.length === 0) return { firstName: '', lastName: firstWord };
+  return { firstName: firstWord, lastName: otherWords.join(' ') };
+}
+
+/** The first guest of a reservation is presumed to be its main guest. */
+export function getNewGuestValues({ guests, mainGuestName, guestCountry }) {
+  return {
+    ...EMPTY_VALUES,
+    ...(guests.length === 0 && splitFullName(mainGuestName)),
+    nationality: guestCountry,
+    addressCountry: guestCountry,
+  };
+}
+
+/** Keeps what the members of a family usually share. */
+export function getNextGuestValues({ lastName, nationality, addressCountry, documentType }) {
+  return { ...EMPTY_VALUES, lastName, nationality, addressCountry, documentType };
+}
+
+export function getStoredGuestValues(guest) {
+  return { ...guest, birthDate: formatDateText(guest.birthDate) };
+}

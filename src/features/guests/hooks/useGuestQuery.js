@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchGuest } from '../../../services/guests';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+
+/** The response holds the document number, so it is not persisted and is dropped with its form. */
+export function useGuestQuery(guestId) {
+  const propertyId = useCurrentProperty().id;
+  return useQuery({
+    queryKey: ['property', propertyId, 'guest', guestId],
+    queryFn: () => fetchGuest(guestId),
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CloseButton, QueryContent, Screen, ScreenHeader } from '../../../components';
+import { useReservationQuery } from '../../reservations/hooks/useReservationQuery';
+import { EditGuestForm } from '../components/EditGuestForm';
+import { GuestFormSkeleton } from '../components/GuestFormSkeleton';
+import { NewGuestForm } from '../components/NewGuestForm';
+import { getNewGuestValues, getNextGuestValues } from '../guestForm';
+import { getPartySize } from '../guestList';
+import { useGuestQuery } from '../hooks/useGuestQuery';
+
+/**
+ * Edits the guest of the route parameter `guestId`, or adds one to `reservationId`. With
+ * `isCheckingIn`, saving the first guest also completes the check-in.
+ */
+export function GuestFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { reservationId, guestId, isCheckingIn = false } = route.params;
+  const reservationQuery = useReservationQuery(reservationId);
+  const reservation = reservationQuery.data;
+  const subtitle =
+    reservation &&
+    t('guestForm.position', {
+      position: getGuestPosition(reservation, guestId),
+      count: getPartySize(reservation),
+    });
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={guestId ? t('guestForm.editTitle') : t('guests.add')}
+          subtitle={subtitle}
+          left={<CloseButton />}
+        />
+      }
+    >
+      {guestId ? (
+        <StoredGuestContent guestId={guestId} />
+      ) : (
+        <NewGuestContent reservationQuery={reservationQuery} isCheckingIn={isCheckingIn} />
+      )}
+    </Screen>
+  );
+}
+
+/** Counts from 1. A new guest follows the listed ones. */
+function getGuestPosition(reservation, guestId) {
+  const index = reservation.guests.findIndex((guest) => guest.id === guestId);
+  if (index >= 0) return index + 1;
+  return Math.min(reservation.guests.length + 1, getPartySize(reservation));
+}
+
+function StoredGuestContent({ guestId }) {
+  return (
+    <QueryContent query={useGuestQuery(guestId)} skeleton={<GuestFormSkeleton />}>
+      {(guest) => <EditGuestForm guest={guest} />}
+    </QueryContent>
+  );
+}
+
+function NewGuestContent({ reservationQuery, isCheckingIn }) {
+  const [previousGuest, setPreviousGuest] = useState(null);
+  return (
+    <QueryContent query={reservationQuery} skeleton={<GuestFormSkeleton />}>
+      {(reservation) => (
+        <NewGuestForm
+          key={previousGuest?.id}
+          reservation={reservation}
+          defaultValues={
+            previousGuest ? getNextGuestValues(previousGuest) : getNewGuestValues(reservation)
+          }
+          isCheckingIn={isCheckingIn && !previousGuest}
+          onAddNext={setPreviousGuest}
+        />
+      )}
+    </QueryContent>
+  );
+}
