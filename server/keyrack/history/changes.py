@@ -3,8 +3,8 @@
 from keyrack.history.schemas import FieldChange
 from keyrack.reservations.schemas import ReservationSummary
 
-# Units and channels are recorded by name. The version and the time belong to the entry itself.
-UNRECORDED_FIELDS = {"unit_id", "channel_id", "version", "updated_at"}
+# Linked records are recorded by name. The version and the time belong to the entry itself.
+UNRECORDED_FIELDS = {"unit_id", "channel_id", "contact_id", "version", "updated_at"}
 
 
 def list_field_changes(before: ReservationSummary, after: ReservationSummary) -> list[FieldChange]:

@@ -16,7 +16,7 @@ async def list_payments(session: AsyncSession, reservation_id: UUID) -> Sequence
     payments = await session.scalars(
         select(Payment)
         .where(Payment.reservation_id == reservation_id)
-        .order_by(Payment.date, Payment.created_at)
+        .order_by(Payment.date, Payment.created_at, Payment.id)
     )
     return payments.all()
 

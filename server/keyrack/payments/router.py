@@ -1,8 +1,10 @@
 from fastapi import APIRouter
 
 from keyrack.access.dependency import RequestAccess
+from keyrack.access.parameters import RecordId
 from keyrack.idempotency.dependency import RequestIdempotency
 from keyrack.payments import service
+from keyrack.payments.models import Payment
 from keyrack.payments.schemas import PaymentCreate, PaymentResponse
 from keyrack.reservations.models import Reservation
 
@@ -18,3 +20,10 @@ async def add_payment(
     return await idempotency.run_once(
         body, PaymentResponse, lambda: service.add_payment(scope, reservation, body)
     )
+
+
+@router.delete("/{id}", status_code=204)
+async def remove_payment(payment_id: RecordId, access: RequestAccess) -> None:
+    """Remove a payment or a refund that was recorded by mistake."""
+    scope, payment = await access.lock_record(Payment, payment_id)
+    await service.remove_payment(scope, payment)

@@ -1,5 +1,7 @@
 """Storage of a stay as one row per night."""
 
+from datetime import date
+from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import delete, insert, select
@@ -36,6 +38,13 @@ def build_night_rows(reservation: Reservation, stay: Stay) -> list[dict[str, Any
         }
         for (night, unit_id), amount in zip(stay.unit_ids_by_night.items(), amounts, strict=True)
     ]
+
+
+def sum_amounts_before(reservation: Reservation, end_date: date) -> Decimal:
+    """Return the part of the total price that belongs to the nights before `end_date`."""
+    night_count = (reservation.departure - reservation.arrival).days
+    amounts = split_amount(reservation.total_price, night_count, reservation.currency)
+    return sum(amounts[: (end_date - reservation.arrival).days], Decimal(0))
 
 
 async def write_stay(session: AsyncSession, reservation: Reservation, stay: Stay) -> None:

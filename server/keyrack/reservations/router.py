@@ -4,9 +4,10 @@ from fastapi import APIRouter, Query
 
 from keyrack.access.dependency import RequestAccess
 from keyrack.access.parameters import RecordId
+from keyrack.core.fields import CalendarDate
 from keyrack.core.schemas import ItemList
 from keyrack.idempotency.dependency import RequestIdempotency
-from keyrack.reservations import creation, editing, listing, quotes, transitions
+from keyrack.reservations import creation, editing, listing, move_quotes, quotes, transitions
 from keyrack.reservations.detail import load_detail
 from keyrack.reservations.models import Reservation
 from keyrack.reservations.schemas import (
@@ -74,6 +75,17 @@ async def update_reservation(
         scope.require_owner()
     await editing.update_reservation(scope, reservation, body)
     return await load_detail(scope, reservation)
+
+
+@router.get("/reservations/{id}/move-quotes")
+async def list_move_quotes(
+    reservation_id: RecordId,
+    from_date: Annotated[CalendarDate, Query(alias="fromDate")],
+    access: RequestAccess,
+) -> ItemList[UnitAvailability]:
+    """Quote a move from `fromDate` to each other unit. `totalPrice` covers the whole stay."""
+    scope, reservation = await access.load_record(Reservation, reservation_id)
+    return ItemList(items=await move_quotes.list_move_quotes(scope, reservation, from_date))
 
 
 @router.post("/reservations/{id}/move")

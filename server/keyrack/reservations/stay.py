@@ -55,6 +55,13 @@ def build_stay(unit_id: UUID, arrival: date, departure: date) -> Stay:
     return Stay(dict.fromkeys(list_nights(arrival, departure), unit_id))
 
 
+def validate_move_date(stay: Stay, from_date: date) -> None:
+    if from_date not in stay.unit_ids_by_night:
+        raise InvalidFieldError(
+            "fromDate", "date_outside_stay", f"fromDate ({from_date}) is not a night of the stay."
+        )
+
+
 def move_stay(stay: Stay, unit_id: UUID, from_date: date) -> Stay:
     """Put the nights on and after `from_date` in `unit_id`."""
     return Stay(

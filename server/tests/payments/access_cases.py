@@ -6,4 +6,11 @@ def build_create_request(hotel):
     return {"json": {"reservationId": hotel.create_reservation()["id"], **PAYMENT_FIELDS}}
 
 
-ACCESS_CASES = [AccessCase("POST /payments", MEMBERS, build_create_request)]
+def build_remove_request(hotel):
+    return {"path_params": {"id": hotel.add_payment(hotel.create_reservation())["id"]}}
+
+
+ACCESS_CASES = [
+    AccessCase("POST /payments", MEMBERS, build_create_request),
+    AccessCase("DELETE /payments/{id}", MEMBERS, build_remove_request),
+]

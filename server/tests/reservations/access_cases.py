@@ -17,6 +17,10 @@ def build_write_request(hotel):
     return build_versioned_request(hotel.create_reservation())
 
 
+def build_move_quotes_request(hotel):
+    return build_read_request(hotel) | {"params": {"fromDate": "2027-06-11"}}
+
+
 def build_move_request(hotel):
     reservation = hotel.create_reservation()
     return build_versioned_request(reservation, unitId=hotel.unit_b_id, fromDate="2027-06-11")
@@ -49,6 +53,7 @@ ACCESS_CASES = [
     AccessCase("GET /reservations/{id}", MEMBERS, build_read_request),
     AccessCase("GET /reservations/{id}/history", MEMBERS, build_read_request),
     AccessCase("PUT /reservations/{id}", MEMBERS, build_write_request),
+    AccessCase("GET /reservations/{id}/move-quotes", MEMBERS, build_move_quotes_request),
     AccessCase("POST /reservations/{id}/move", MEMBERS, build_move_request),
     AccessCase("POST /reservations/{id}/check-in", MEMBERS, build_check_in_request),
     AccessCase("POST /reservations/{id}/check-out", MEMBERS, build_check_out_request),

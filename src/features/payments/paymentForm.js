@@ -1,17 +1,10 @@
 import { z } from 'zod';
 
+import { getSettlement } from './balance';
 import { formatAmountText } from '../../utils/amounts';
 import { choiceSchema, createAmountSchema, translateFieldError } from '../../utils/validation';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'channel'];
-
-/** Returns the `{ kind, amount }` that brings `balance` to zero, or null if it is zero. */
-export function getSettlement(balance) {
-  if (Number(balance) === 0) return null;
-  return balance.startsWith('-')
-    ? { kind: 'refund', amount: balance.slice(1) }
-    : { kind: 'payment', amount: balance };
-}
 
 export function createPaymentSchema(currency) {
   return z.object({

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Chip, Column, Field, Icon, Row, Text } from '../../../components';
 import { radii, spacing, useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
+import { describeBalance, getSettlement } from '../balance';
 import { PAYMENT_METHODS } from '../paymentForm';
 
 /** The balance at check-out, and the method that settles it. A null `method` records nothing. */
 export function SettlementFields({
-  settlement,
+  balance,
   totalPrice,
   paidAmount,
   currency,
@@ -16,6 +17,7 @@ export function SettlementFields({
   onMethodChange,
 }) {
   const { t } = useTranslation();
+  const settlement = getSettlement(balance);
   const tint = settlement ? 'amber' : 'green';
   const backgroundColor = useTheme().colors.tints[tint].background;
   const methodLabel = t('payments.settleWith', { context: settlement?.kind });
@@ -26,12 +28,7 @@ export function SettlementFields({
         <Icon name={settlement ? 'cash-clock' : 'check-circle-outline'} size={28} color={tint} />
         <Column isFlexible>
           <Text variant="header" color={tint}>
-            {settlement
-              ? t('payments.balance', {
-                  context: settlement.kind,
-                  amount: formatMoney(settlement.amount, currency),
-                })
-              : t('payments.paidInFull')}
+            {describeBalance(balance, currency)}
           </Text>
           <Text variant="secondary" color={tint}>
             {t('payments.paidOfTotal', {

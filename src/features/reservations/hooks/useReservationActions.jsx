@@ -112,12 +112,13 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     openActionSheet: (reservation) => runAction('menu', reservation),
     runAction,
     changeStatus,
-    closeSheet,
     /** `{ actionName, reservation }` of the status change that is being saved, or null. */
     pendingChange: statusChange.isPending ? statusChange.variables : null,
   };
   return {
     ...actions,
-    sheets: sheet && <ActionSheet {...sheet} isOpen={isSheetOpen} actions={actions} />,
+    sheets: sheet && (
+      <ActionSheet {...sheet} isOpen={isSheetOpen} onClose={closeSheet} actions={actions} />
+    ),
   };
 }

@@ -3,63 +3,76 @@ import { useTranslation } from 'react-i18next';
 import {
   BackButton,
   Card,
+  HeaderButton,
   QueryContent,
   Screen,
   ScreenHeader,
   ScreenScrollView,
-  Skeleton,
-  SkeletonCard,
   Text,
 } from '../../../components';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { formatMoney } from '../../../utils/numberFormats';
+import { GuestListCard } from '../../guests/components/GuestListCard';
+import { BalanceCard } from '../../payments/components/BalanceCard';
+import { ActionTiles } from '../components/actions/ActionTiles';
+import { BookingDetailsCard } from '../components/detail/BookingDetailsCard';
+import { DetailSkeleton } from '../components/detail/DetailSkeleton';
+import { NextStepBar } from '../components/detail/NextStepBar';
+import { StatusNotice } from '../components/detail/StatusNotice';
 import { StayCard } from '../components/detail/StayCard';
+import { useReservationActions } from '../hooks/useReservationActions';
 import { useReservationQuery } from '../hooks/useReservationQuery';
 
 export function ReservationDetailScreen({ route }) {
   const { t } = useTranslation();
   const reservationQuery = useReservationQuery(route.params.reservationId);
   const refreshControl = useRefreshControl(reservationQuery.refetch);
+  const actions = useReservationActions({ offersRebooking: false });
+  useRefetchOnFocus(reservationQuery);
+
+  const header = (
+    <ScreenHeader
+      title={t('reservations.detail.title')}
+      subtitle={reservationQuery.data?.reference}
+      left={<BackButton />}
+      right={
+        reservationQuery.data && (
+          <HeaderButton
+            icon="dots-vertical"
+            label={t('reservations.detail.moreActions')}
+            onPress={() => actions.openActionSheet(reservationQuery.data)}
+          />
+        )
+      }
+    />
+  );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('reservations.detail.title')}
-          subtitle={reservationQuery.data?.reference}
-          left={<BackButton />}
-        />
-      }
-      dataUpdatedAt={reservationQuery.dataUpdatedAt}
-    >
-      <QueryContent
-        query={reservationQuery}
-        skeleton={
-          <Skeleton>
-            <SkeletonCard rowCount={2} />
-            <SkeletonCard rowCount={1} />
-          </Skeleton>
-        }
-      >
+    <Screen header={header} dataUpdatedAt={reservationQuery.dataUpdatedAt}>
+      <QueryContent query={reservationQuery} skeleton={<DetailSkeleton />}>
         {(reservation) => (
-          <ScreenScrollView refreshControl={refreshControl}>
-            <StayCard reservation={reservation} />
-            <Card
-              title={t('reservations.detail.total')}
-              action={
-                <Text variant="figure">
-                  {formatMoney(reservation.totalPrice, reservation.currency)}
-                </Text>
-              }
-            />
-            {reservation.note !== '' && (
-              <Card title={t('reservations.detail.note')}>
-                <Text selectable>{reservation.note}</Text>
-              </Card>
-            )}
-          </ScreenScrollView>
+          <>
+            <ScreenScrollView refreshControl={refreshControl}>
+              <StatusNotice reservation={reservation} actions={actions} />
+              <StayCard reservation={reservation} />
+              <ActionTiles reservation={reservation} actions={actions} />
+              {reservation.note !== '' && (
+                <Card title={t('reservations.detail.note')}>
+                  <Text selectable>{reservation.note}</Text>
+                </Card>
+              )}
+              <GuestListCard reservation={reservation} />
+              <BalanceCard
+                reservation={reservation}
+                onRecordPress={() => actions.runAction('record_payment', reservation)}
+              />
+              <BookingDetailsCard reservation={reservation} actions={actions} />
+            </ScreenScrollView>
+            <NextStepBar reservation={reservation} actions={actions} />
+          </>
         )}
       </QueryContent>
+      {actions.sheets}
     </Screen>
   );
 }

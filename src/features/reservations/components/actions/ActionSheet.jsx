@@ -23,7 +23,7 @@ const CONTENTS_BY_NAME = {
 };
 
 /** The sheet of `useReservationActions`. It loads the detail of `reservation` for its content. */
-export function ActionSheet({ name, reservation, error, isOpen, actions }) {
+export function ActionSheet({ name, reservation, error, isOpen, onClose, actions }) {
   const { t } = useTranslation();
   const reservationQuery = useReservationQuery(reservation.id, { enabled: isOpen });
   const { mainGuestName, unitName, arrival, departure } = reservationQuery.data ?? reservation;
@@ -34,13 +34,19 @@ export function ActionSheet({ name, reservation, error, isOpen, actions }) {
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={actions.closeSheet}
+      onClose={onClose}
       title={isTitledByGuest ? mainGuestName : t(`reservations.sheetTitles.${name}`)}
       subtitle={joinDetails(!isTitledByGuest && mainGuestName, unitName, dates)}
     >
       <QueryContent query={reservationQuery} skeleton={<ContentSkeleton />}>
         {(detail) => (
-          <Content key={detail.id} reservation={detail} actions={actions} error={error} />
+          <Content
+            key={detail.id}
+            reservation={detail}
+            actions={actions}
+            error={error}
+            onClose={onClose}
+          />
         )}
       </QueryContent>
     </Sheet>

@@ -6,8 +6,8 @@ import { RadioCards } from '../../../../components/RadioCards';
 import { formatDate } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
+import { getSettlement } from '../../../payments/balance';
 import { SettlementFields } from '../../../payments/components/SettlementFields';
-import { getSettlement } from '../../../payments/paymentForm';
 import { useToday } from '../../../properties/hooks/useToday';
 
 /** Returns the ways to check out, each with its request fields and the balance that results. */
@@ -34,9 +34,9 @@ export function CheckOutForm({ reservation, actions }) {
   const [method, setMethod] = useState(null);
   const plans = listPlans(reservation);
   const plan = plans.find(({ name }) => name === planName) ?? plans[0];
-  const settlement = getSettlement(plan.balance);
 
   function checkOut() {
+    const settlement = getSettlement(plan.balance);
     const payment = settlement && method ? { ...settlement, method, date: today } : undefined;
     actions.changeStatus('check_out', reservation, { ...plan.fields, payment });
   }
@@ -52,7 +52,7 @@ export function CheckOutForm({ reservation, actions }) {
         />
       )}
       <SettlementFields
-        settlement={settlement}
+        balance={plan.balance}
         totalPrice={plan.totalPrice}
         paidAmount={reservation.paidAmount}
         currency={reservation.currency}

@@ -5,7 +5,7 @@ import { IconTile, ListRow } from '../../../../components';
 import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 import { composeEmail, composeTextMessage } from '../../contactLinks';
 
-export function MessageOptions({ reservation, actions }) {
+export function MessageOptions({ reservation, onClose }) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
   const { phone, email } = reservation;
@@ -16,14 +16,14 @@ export function MessageOptions({ reservation, actions }) {
         title={t('reservations.contact.textMessage')}
         subtitle={phone ?? t('reservations.contact.noPhone')}
         disabled={!phone}
-        onPress={() => composeTextMessage(phone).then(actions.closeSheet)}
+        onPress={() => composeTextMessage(phone).then(onClose)}
       />
       <ListRow
         leading={<IconTile icon="email" tint="purple" />}
         title={t('reservations.contact.email')}
         subtitle={email ?? t('reservations.contact.noEmail')}
         disabled={!email}
-        onPress={() => composeEmail(reservation, property.name).then(actions.closeSheet)}
+        onPress={() => composeEmail(reservation, property.name).then(onClose)}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Text } from '../../../../components';
 
-export function RebookingOffer({ reservation, actions }) {
+export function RebookingOffer({ reservation, actions, onClose }) {
   const { t } = useTranslation();
   return (
     <>
@@ -13,11 +13,7 @@ export function RebookingOffer({ reservation, actions }) {
           label={t('reservations.actions.book_again')}
           onPress={() => actions.runAction('book_again', reservation)}
         />
-        <Button
-          label={t('reservations.rebooking.decline')}
-          variant="neutral"
-          onPress={actions.closeSheet}
-        />
+        <Button label={t('reservations.rebooking.decline')} variant="neutral" onPress={onClose} />
       </Column>
     </>
   );

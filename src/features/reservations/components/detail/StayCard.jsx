@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { StaySegments } from './StaySegments';
 import {
   Avatar,
   Card,
@@ -15,7 +16,8 @@ import { ReservationStatusPill } from '../ReservationStatusPill';
 
 export function StayCard({ reservation }) {
   const { t } = useTranslation();
-  const { guestCountry, adults, children } = reservation;
+  const { guestCountry, adults, children, segments } = reservation;
+  const isSplit = segments.length > 1;
   const country = guestCountry && `${getCountryFlag(guestCountry)} ${getCountryName(guestCountry)}`;
   const party = [t('reservations.detail.adultCount', { count: adults })];
   if (children > 0) party.push(t('reservations.detail.childCount', { count: children }));
@@ -39,8 +41,9 @@ export function StayCard({ reservation }) {
         startDate={reservation.arrival}
         endDate={reservation.departure}
       />
+      {isSplit && <StaySegments segments={segments} />}
       <Row isSpread>
-        <IconLabel icon="door" text={reservation.unitName} />
+        {!isSplit && <IconLabel icon="door" text={reservation.unitName} />}
         <IconLabel icon="account-multiple-outline" text={party.join(', ')} />
       </Row>
     </Card>

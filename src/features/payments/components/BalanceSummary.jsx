@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, ProgressBar, Row, SectionHeader, Text } from '../../../components';
+import { formatMoney } from '../../../utils/numberFormats';
+import { isSold } from '../../reservations/reservationActions';
+import { describeBalance } from '../balance';
+
+/** The total price, how much of it is paid, and what is still due. */
+export function BalanceSummary({ reservation }) {
+  const { t } = useTranslation();
+  const { totalPrice, paidAmount, balance, currency } = reservation;
+  const isCharged = isSold(reservation);
+  const isSettled = !isCharged || Number(balance) === 0;
+
+  return (
+    <Column gap="sm">
+      <SectionHeader
+        title={t('payments.total')}
+        action={
+          <Text
+            variant="figure"
+            color={isCharged ? 'text' : 'textMuted'}
+            style={!isCharged && styles.uncharged}
+          >
+            {formatMoney(totalPrice, currency)}
+          </Text>
+        }
+      />
+      {isCharged && <ProgressBar fraction={balance > 0 ? paidAmount / totalPrice : 1} />}
+      <Row isSpread isWrapping>
+        <Text variant="secondary" color="textSecondary">
+          {t('payments.paidAmount', { amount: formatMoney(paidAmount, currency) })}
+        </Text>
+        <Text variant="label" color={isSettled ? 'green' : 'amber'}>
+          {isCharged ? describeBalance(balance, currency) : t('payments.nothingDue')}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ uncharged: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  confirmAction,
+  Divider,
+  IconButton,
+  IconTile,
+  ListRow,
+  showErrorToast,
+  showSuccessToast,
+} from '../../../components';
+import { deletePayment } from '../../../services/payments';
+import { useIsOffline } from '../../../stores/connectionStore';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dateFormats';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { formatMoney } from '../../../utils/numberFormats';
+import { joinDetails } from '../../../utils/text';
+
+const ICONS_BY_METHOD = {
+  cash: 'cash',
+  card: 'credit-card-outline',
+  transfer: 'bank-outline',
+  channel: 'web',
+};
+
+export function PaymentRow({ payment, currency }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { kind, method } = payment;
+  const isRefund = kind === 'refund';
+  const amount = formatMoney(payment.amount, currency);
+  const date = formatDate(payment.date);
+  const removal = useMutation({
+    mutationFn: () => deletePayment(payment.id),
+    onSuccess: () => showSuccessToast(t('payments.removed', { context: kind })),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+
+  async function removePayment() {
+    const isConfirmed = await confirmAction({
+      icon: 'trash-can-outline',
+      title: t('payments.removalTitle', { context: kind }),
+      message: t('payments.removalMessage', { amount, date }),
+      confirmLabel: t('payments.removalConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) removal.mutate();
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={ICONS_BY_METHOD[method]} tint={isRefund ? 'amber' : 'green'} />}
+        title={isRefund ? t('payments.refundedAmount', { amount }) : amount}
+        subtitle={joinDetails(t(`payments.methods.${method}`), date)}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            size={20}
+            label={t('payments.remove', { context: kind, amount })}
+            disabled={isOffline || removal.isPending || removal.isSuccess}
+            onPress={removePayment}
+            style={styles.removeButton}
+          />
+        }
+      />
+      <Divider />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ removeButton: { marginRight: -spacing.md } });

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column, IconLabel, Row, Text } from '../../../../components';
+import { formatDateRange } from '../../../../utils/dateFormats';
+import { countDaysBetween } from '../../../../utils/dates';
+import { joinDetails } from '../../../../utils/text';
+
+/** The parts of a stay, each with its unit and dates. */
+export function StaySegments({ segments }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      {segments.map(({ unitName, arrival, departure }, index) => (
+        <Row key={arrival} accessible>
+          <Column isFlexible>
+            <IconLabel icon={index === 0 ? 'door' : 'subdirectory-arrow-right'} text={unitName} />
+          </Column>
+          <Text variant="secondary" color="textSecondary">
+            {joinDetails(
+              formatDateRange(arrival, departure),
+              t('common.nightCount', { count: countDaysBetween(arrival, departure) }),
+            )}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Card,
+  DateField,
+  Notice,
+  QueryContent,
+  Skeleton,
+  SkeletonBlock,
+} from '../../../../components';
+import { radii } from '../../../../theme';
+import { useToday } from '../../../properties/hooks/useToday';
+import { useMoveQuotes } from '../../hooks/useMoveQuotes';
+import { getLastNight } from '../../moveForm';
+import { describeViolations } from '../../refusalMessages';
+import { UnitPicker } from '../form/UnitPicker';
+
+export function DestinationCard({ control, reservation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { field, fieldState } = useController({ control, name: 'unitId' });
+  const { quotesQuery, quotes, selectedQuote, fromDate } = useMoveQuotes(control, reservation);
+  const skeleton = (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock height={78} radius={radii.control} />
+    </Skeleton>
+  );
+
+  return (
+    <Card title={t('reservations.move.destination')}>
+      <DateField
+        control={control}
+        name="fromDate"
+        label={t('reservations.move.fromDate')}
+        hint={fromDate > reservation.arrival && t('reservations.move.fromDateHint')}
+        today={today}
+        minDate={reservation.arrival}
+        maxDate={getLastNight(reservation)}
+      />
+      {fromDate < today && <Notice tint="amber" message={t('reservations.move.pastDate')} />}
+      <QueryContent query={quotesQuery} skeleton={skeleton}>
+        {() =>
+          quotes.some((quote) => quote.isBookable) ? (
+            <UnitPicker
+              quotes={quotes}
+              selectedUnitId={field.value}
+              onChange={field.onChange}
+              error={fieldState.error}
+            />
+          ) : (
+            <Notice tint="amber" message={t('reservations.move.noFreeUnit')} />
+          )
+        }
+      </QueryContent>
+      {selectedQuote?.isBookable && selectedQuote.violations.length > 0 && (
+        <Notice tint="amber" message={describeViolations(selectedQuote.violations)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { padding: 0 } });

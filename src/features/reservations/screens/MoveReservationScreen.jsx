@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  DiscardGuard,
+  FormLayout,
+  ScreenScrollView,
+  showSuccessToast,
+} from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { ConflictSummary } from '../components/actions/ConflictSummary';
+import { DestinationCard } from '../components/move/DestinationCard';
+import { MovePreviewCard } from '../components/move/MovePreviewCard';
+import { RefusalNotice } from '../components/RefusalNotice';
+import { ReservationFormScreen } from '../components/ReservationFormScreen';
+import { useMoveForm } from '../hooks/useMoveForm';
+import { useMoveQuotes } from '../hooks/useMoveQuotes';
+
+export function MoveReservationScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <ReservationFormScreen
+      title={t('reservations.move.title')}
+      reservationId={route.params.reservationId}
+    >
+      {(reservation) => <MoveForm reservation={reservation} />}
+    </ReservationFormScreen>
+  );
+}
+
+function MoveForm({ reservation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { form, mutation, saveMove, acceptLatestVersion } = useMoveForm(reservation);
+  const { selectedQuote, fromDate } = useMoveQuotes(form.control, reservation);
+  const { error, variables } = mutation;
+  // A refusal describes one unit and date, so it is hidden once either changes.
+  const isLastAttemptShown =
+    variables?.unitId === selectedQuote?.unitId && variables?.fromDate === fromDate;
+
+  useAfterSuccess(mutation, ({ unitName }) => {
+    showSuccessToast(t('reservations.move.saved', { unitName }));
+    navigation.goBack();
+  });
+
+  const footer = (
+    <>
+      {isLastAttemptShown && <RefusalNotice error={error} onOverride={() => saveMove(true)} />}
+      <Button
+        icon="swap-horizontal"
+        label={
+          selectedQuote
+            ? t('reservations.move.confirm', { unitName: selectedQuote.unitName })
+            : t('reservations.move.chooseUnit')
+        }
+        requiresConnection
+        disabled={!selectedQuote}
+        isLoading={mutation.isPending}
+        onPress={() => saveMove(false)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
+      {error?.code === 'version_conflict' ? (
+        <ScreenScrollView>
+          <Card title={t('reservations.sheetTitles.conflict')}>
+            <ConflictSummary error={error} onClose={acceptLatestVersion} />
+          </Card>
+        </ScreenScrollView>
+      ) : (
+        <FormLayout footer={footer}>
+          <DestinationCard control={form.control} reservation={reservation} />
+          <MovePreviewCard form={form} reservation={reservation} />
+        </FormLayout>
+      )}
+    </>
+  );
+}
