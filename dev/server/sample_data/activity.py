@@ -6,6 +6,7 @@ from uuid import uuid4
 from dev.server.sample_data.bookings import Booking
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.properties import SampleProperty
+from keyrack.contacts.matching import compute_document_digest
 from keyrack.core.money import round_amount
 from keyrack.guests.models import Guest
 from keyrack.history.models import HistoryAction, HistoryEntry
@@ -21,6 +22,7 @@ def insert_guests(sample: SampleProperty, bookings: list[Booking]) -> None:
             "id": uuid4(),
             "property_id": sample.property.id,
             "reservation_id": booking.reservation.id,
+            "contact_id": person.contact_id,
             "sort_index": index,
             "first_name": person.first_name,
             "last_name": person.last_name,
@@ -30,6 +32,12 @@ def insert_guests(sample: SampleProperty, bookings: list[Booking]) -> None:
             "address_country": person.country_code,
             "document_type": person.document_type,
             "encrypted_document_number": sample.cipher.encrypt_text(person.document_number),
+            "document_digest": compute_document_digest(
+                sample.cipher,
+                document_number=person.document_number,
+                nationality=person.country_code,
+                birth_date=person.birth_date,
+            ),
             "created_at": booking.reservation.created_at,
         }
         for booking in bookings

@@ -4,6 +4,7 @@ import unicodedata
 from dataclasses import dataclass
 from datetime import date, timedelta
 from random import Random
+from uuid import UUID, uuid4
 
 from keyrack.guests.models import DocumentType, Sex
 
@@ -34,6 +35,7 @@ PASSPORT_ONLY_COUNTRIES = {"GB", "US", "JP", "KR", "AU"}
 
 @dataclass(frozen=True)
 class Person:
+    contact_id: UUID
     first_name: str
     last_name: str
     sex: Sex
@@ -64,6 +66,7 @@ def generate_person(
     has_passport = country_code in PASSPORT_ONLY_COUNTRIES or random.random() < 0.4
     mailbox = f"{keep_ascii_letters(first_name)}.{keep_ascii_letters(last_name)}"
     return Person(
+        contact_id=uuid4(),
         first_name=first_name,
         last_name=last_name,
         sex=sex,

@@ -7,6 +7,7 @@ from uuid import uuid4
 from dev.server.sample_data.activity import insert_guests, insert_history, insert_payments
 from dev.server.sample_data.bookings import Booking
 from dev.server.sample_data.bulk_insert import copy_rows
+from dev.server.sample_data.contacts import insert_contacts
 from dev.server.sample_data.people import Person, generate_main_guest, generate_person
 from dev.server.sample_data.properties import SampleProperty
 from dev.server.sample_data.seasons import get_seasonal_price
@@ -50,6 +51,7 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
         for row in rows
         for night_row in build_night_rows(row, build_stay(row.unit_id, row.arrival, row.departure))
     ]
+    insert_contacts(sample, bookings)
     copy_rows(sample.session, Reservation, [vars(row) for row in rows])
     copy_rows(sample.session, Night, night_rows)
     insert_guests(sample, bookings)
@@ -84,6 +86,7 @@ def generate_booking(
         guest_country=main_guest.country_code if random.random() < 0.98 else None,
         phone=main_guest.phone,
         email=main_guest.email,
+        contact_id=main_guest.contact_id,
         total_price=sum(get_seasonal_price(stay.unit.base_price, night) for night in nights),
         currency=sample.property.currency,
         commission_pct=channel.commission_pct,

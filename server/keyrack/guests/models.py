@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from keyrack.contacts.models import Contact
 from keyrack.core.models import PropertyRecord
 from keyrack.reservations.models import Reservation
 
@@ -36,6 +37,9 @@ class Guest(PropertyRecord):
     reservation_id: Mapped[UUID] = mapped_column(
         ForeignKey(Reservation.id, ondelete="CASCADE"), index=True
     )
+    contact_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Contact.id, ondelete="SET NULL"), index=True
+    )
     sort_index: Mapped[int]
     first_name: Mapped[str]
     last_name: Mapped[str]
@@ -45,8 +49,14 @@ class Guest(PropertyRecord):
     address_country: Mapped[str | None]
     document_type: Mapped[DocumentType]
     encrypted_document_number: Mapped[bytes]
+    # A keyed hash, which finds the same document on another stay without decrypting any.
+    document_digest: Mapped[str | None] = mapped_column(index=True)
     registration_status: Mapped[RegistrationStatus] = mapped_column(
         server_default=RegistrationStatus.NOT_SENT.value
     )
     registration_error: Mapped[str | None]
     created_at: Mapped[datetime]
+
+    @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}"

@@ -3,6 +3,9 @@
 from datetime import date
 
 from keyrack.access.scope import PropertyScope
+from keyrack.contacts.listed_guests import link_listed_guest
+from keyrack.contacts.matching import compute_document_digest
+from keyrack.contacts.storage import delete_unused_contact
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.guests.models import Guest
 from keyrack.guests.queries import build_guest_response, list_guests
@@ -42,6 +45,7 @@ async def add_guest(
     if len(listed_guests) >= party_size:
         raise GuestListFullError(f"All {party_size} guests (adults + children) are listed.")
     scope.session.add(guest)
+    await link_listed_guest(scope, reservation, guest)
     await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_ADDED)
     return build_guest_response(scope, guest)
 
@@ -52,6 +56,7 @@ async def update_guest(scope: PropertyScope, guest: Guest, request: GuestFields)
     response = build_guest_response(scope, guest)
     if response != previous_response:
         reservation = await scope.session.get_one(Reservation, guest.reservation_id)
+        await link_listed_guest(scope, reservation, guest)
         await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
     return response
 
@@ -62,6 +67,7 @@ async def remove_guest(scope: PropertyScope, guest: Guest) -> None:
     if reservation.status is ReservationStatus.CHECKED_IN and len(listed_guests) == 1:
         raise LastGuestRequiredError("A reservation with status checked_in needs at least 1 guest.")
     await scope.session.delete(guest)
+    await delete_unused_contact(scope, guest.contact_id)
     await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_REMOVED)
 
 
@@ -74,17 +80,17 @@ def apply_guest_fields(scope: PropertyScope, guest: Guest, request: GuestFields)
     for name in plain_fields & request.model_fields_set:
         setattr(guest, name, getattr(request, name))
     guest.encrypted_document_number = scope.context.cipher.encrypt_text(request.document_number)
+    guest.document_digest = compute_document_digest(
+        scope.context.cipher,
+        document_number=request.document_number,
+        nationality=request.nationality,
+        birth_date=request.birth_date,
+    )
 
 
 async def record_guest_change(
     scope: PropertyScope, reservation: Reservation, guest: Guest, action: HistoryAction
 ) -> None:
     listed_guests = await list_guests(scope.session, reservation.id)
-    reservation.guest_names = " ".join(format_guest_name(listed) for listed in listed_guests)
-    await record_history(
-        scope, reservation, action, details={"guestName": format_guest_name(guest)}
-    )
-
-
-def format_guest_name(guest: Guest) -> str:
-    return f"{guest.first_name} {guest.last_name}"
+    reservation.guest_names = " ".join(listed.full_name for listed in listed_guests)
+    await record_history(scope, reservation, action, details={"guestName": guest.full_name})

@@ -2,6 +2,7 @@
 
 from keyrack.access.scope import PropertyScope
 from keyrack.channels.service import load_channel
+from keyrack.contacts.main_guests import link_main_guest
 from keyrack.history.models import HistoryAction
 from keyrack.history.service import record_history
 from keyrack.reservations.availability import check_availability
@@ -50,6 +51,7 @@ async def create_reservation(scope: PropertyScope, request: ReservationCreate) -
         updated_at=now,
     )
     apply_entered_price(reservation, request.total_price)
+    await link_main_guest(scope, reservation, request.contact_id)
     await write_stay(scope.session, reservation, stay)
     await record_history(
         scope, reservation, HistoryAction.CREATED, overridden_violations=overridden_violations

@@ -2,7 +2,10 @@
 
 from keyrack.access.scope import PropertyScope
 from keyrack.channels.service import load_channel
+from keyrack.contacts.main_guests import relink_main_guest
+from keyrack.contacts.storage import get_main_guest_details
 from keyrack.core.errors import InvalidFieldError
+from keyrack.guests.queries import list_guests
 from keyrack.history.models import HistoryAction
 from keyrack.reservations.actions import require_action
 from keyrack.reservations.availability import check_availability, check_capacity
@@ -24,10 +27,11 @@ async def update_reservation(
     ) as revision:
         unit = await scope.load_referenced_record(Unit, request.unit_id, field="unitId")
         previous_guest_count = count_guests(reservation)
-        for name in PLAIN_FIELDS & request.model_fields_set:
-            setattr(reservation, name, getattr(request, name))
+        await change_plain_fields(scope, reservation, request)
         if count_guests(reservation) > previous_guest_count:
             check_capacity([unit], count_guests(reservation))
+        if count_guests(reservation) < previous_guest_count:
+            await check_guest_list_fits(scope, reservation)
         apply_entered_price(reservation, request.total_price)
         if "channel_id" in request.model_fields_set:
             await change_channel(scope, reservation, request)
@@ -55,6 +59,27 @@ async def move_reservation(
 
 def count_guests(reservation: Reservation) -> int:
     return reservation.adults + reservation.children
+
+
+async def check_guest_list_fits(scope: PropertyScope, reservation: Reservation) -> None:
+    listed_count = len(await list_guests(scope.session, reservation.id))
+    if count_guests(reservation) < listed_count:
+        raise InvalidFieldError(
+            "adults",
+            "fewer_than_listed_guests",
+            f"adults + children must be at least the number of listed guests ({listed_count}).",
+        )
+
+
+async def change_plain_fields(
+    scope: PropertyScope, reservation: Reservation, request: ReservationUpdate
+) -> None:
+    previous_main_guest = get_main_guest_details(reservation)
+    for name in PLAIN_FIELDS & request.model_fields_set:
+        setattr(reservation, name, getattr(request, name))
+    has_contact_id = "contact_id" in request.model_fields_set
+    contact_id = request.contact_id if has_contact_id else reservation.contact_id
+    await relink_main_guest(scope, reservation, previous_main_guest, contact_id)
 
 
 async def change_channel(

@@ -15,6 +15,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.channels.models import Channel
+from keyrack.contacts.models import Contact
 from keyrack.core.models import Base, PropertyRecord
 from keyrack.units.models import Unit
 
@@ -72,6 +73,10 @@ class Reservation(PropertyRecord):
     guest_country: Mapped[str | None]
     phone: Mapped[str | None]
     email: Mapped[str | None]
+    # The main guest in the guest directory.
+    contact_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Contact.id, ondelete="SET NULL"), index=True
+    )
     total_price: Mapped[Decimal]
     # True while the price is an estimate that no user has confirmed.
     price_estimated: Mapped[bool] = mapped_column(default=False, server_default=false())

@@ -35,6 +35,10 @@ class ReservationCreate(Schema):
     guest_country: Annotated[CountryCode | None, BlankAsNone] = None
     phone: Annotated[Annotated[str, limit_line(40)] | None, BlankAsNone] = None
     email: Annotated[Email | None, BlankAsNone] = None
+    contact_id: UUID | None = Field(
+        default=None,
+        description="The main guest in the directory. Null matches by name with e-mail or phone.",
+    )
     channel_id: UUID | None = Field(default=None, description="Null means the default channel.")
     external_reference: Annotated[Name | None, BlankAsNone] = None
     total_price: Amount | None = Field(
@@ -109,6 +113,7 @@ class ReservationSummary(Schema):
     guest_country: str | None
     phone: str | None
     email: str | None
+    contact_id: UUID | None
     total_price: Decimal
     price_estimated: bool
     currency: str

@@ -1,0 +1,81 @@
+"""Linking the guests that are listed on a reservation to contacts."""
+
+from sqlalchemy import exists, select
+
+from keyrack.access.scope import PropertyScope
+from keyrack.contacts.models import Contact
+from keyrack.contacts.stays import select_stay_links
+from keyrack.contacts.storage import (
+    ContactDetails,
+    delete_unused_contact,
+    find_contact_with_name,
+    get_main_guest_details,
+    save_contact,
+)
+from keyrack.guests.models import Guest
+from keyrack.reservations.models import Reservation
+
+
+async def link_listed_guest(scope: PropertyScope, reservation: Reservation, guest: Guest) -> None:
+    """Link `guest` by document, else as the reservation's main guest, else as a new person."""
+    previous_contact_id = guest.contact_id
+    document_contact = await find_contact_by_document(scope, guest)
+    main_contact = await find_main_guest_contact(scope, reservation, guest)
+    contact = (
+        document_contact
+        or main_contact
+        or await find_contact_with_name(scope, previous_contact_id, guest.full_name)
+    )
+    details = ContactDetails(guest.full_name, reservation.created_at, country=guest.nationality)
+    guest.contact_id = await save_contact(scope, contact, details)
+
+    if document_contact and main_contact and document_contact is not main_contact:
+        await replace_duplicate_contact(scope, reservation, main_contact, document_contact)
+    if previous_contact_id not in (None, guest.contact_id):
+        await delete_unused_contact(scope, previous_contact_id)
+
+
+async def find_contact_by_document(scope: PropertyScope, guest: Guest) -> Contact | None:
+    contacts = await scope.session.scalars(
+        select(Contact)
+        .join(Guest, Guest.contact_id == Contact.id)
+        .where(
+            Guest.property_id == scope.property.id,
+            Guest.document_digest == guest.document_digest,
+            Guest.reservation_id != guest.reservation_id,
+        )
+        .order_by(Guest.created_at)
+        .limit(1)
+    )
+    return contacts.first()
+
+
+async def find_main_guest_contact(
+    scope: PropertyScope, reservation: Reservation, guest: Guest
+) -> Contact | None:
+    """The main guest is the first listed guest with that name. A child may have the same name."""
+    contact = await find_contact_with_name(scope, reservation.contact_id, guest.full_name)
+    if contact is None:
+        return None
+    is_linked_to_other_guest = await scope.session.scalar(
+        select(
+            exists().where(
+                Guest.reservation_id == reservation.id,
+                Guest.contact_id == contact.id,
+                Guest.id != guest.id,
+            )
+        )
+    )
+    return None if is_linked_to_other_guest else contact
+
+
+async def replace_duplicate_contact(
+    scope: PropertyScope, reservation: Reservation, duplicate: Contact, original: Contact
+) -> None:
+    """Move `reservation` to `original`, unless `duplicate` has other stays too."""
+    stay_links = await scope.session.execute(select_stay_links([duplicate.id]))
+    if any(link.reservation_id != reservation.id for link in stay_links):
+        return
+    details = get_main_guest_details(reservation)
+    reservation.contact_id = await save_contact(scope, original, details)
+    await delete_unused_contact(scope, duplicate.id)
