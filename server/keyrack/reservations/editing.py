@@ -28,15 +28,15 @@ async def update_reservation(
         unit = await scope.load_referenced_record(Unit, request.unit_id, field="unitId")
         previous_guest_count = count_guests(reservation)
         await change_plain_fields(scope, reservation, request)
-        if count_guests(reservation) > previous_guest_count:
-            check_capacity([unit], count_guests(reservation))
-        if count_guests(reservation) < previous_guest_count:
-            await check_guest_list_fits(scope, reservation)
         apply_entered_price(reservation, request.total_price)
         if "channel_id" in request.model_fields_set:
             await change_channel(scope, reservation, request)
 
         stay = revise_stay(revision.stay, unit.id, request.arrival, request.departure)
+        if count_guests(reservation) > previous_guest_count:
+            check_capacity(await load_remaining_units(scope, stay), count_guests(reservation))
+        if count_guests(reservation) < previous_guest_count:
+            await check_guest_list_fits(scope, reservation)
         await change_stay(scope, reservation, revision, stay, request.override_restrictions)
 
 
@@ -59,6 +59,14 @@ async def move_reservation(
 
 def count_guests(reservation: Reservation) -> int:
     return reservation.adults + reservation.children
+
+
+async def load_remaining_units(scope: PropertyScope, stay: Stay) -> list[Unit]:
+    """Load the units of the nights from today, and the unit of the last night."""
+    today = scope.get_today()
+    unit_ids = {unit_id for night, unit_id in stay.unit_ids_by_night.items() if night >= today}
+    unit_ids.add(stay.departure_unit_id)
+    return [await scope.session.get_one(Unit, unit_id) for unit_id in unit_ids]
 
 
 async def check_guest_list_fits(scope: PropertyScope, reservation: Reservation) -> None:

@@ -19,7 +19,7 @@ from keyrack.core.money import Amount
 from keyrack.core.pagination import PageQuery
 from keyrack.core.schemas import Page, Schema
 from keyrack.guests.schemas import GuestSummary
-from keyrack.payments.schemas import PaymentResponse
+from keyrack.payments.schemas import PaymentFields, PaymentResponse
 from keyrack.reservations.models import ReservationStatus
 from keyrack.reservations.restrictions import Violation
 from keyrack.units.schemas import MAX_GUESTS_PER_UNIT, MAX_UNITS_PER_PROPERTY
@@ -59,6 +59,7 @@ class ReservationUpdate(ReservationCreate, VersionedRequest):
 class CheckOutRequest(VersionedRequest):
     shorten_stay: bool = Field(default=False, description="End the stay today, after 1+ nights.")
     total_price: Amount | None = Field(default=None, description="Null keeps the price.")
+    payment: PaymentFields | None = Field(default=None, description="Recorded with the check-out.")
 
 
 class NoShowRequest(VersionedRequest):
@@ -127,6 +128,9 @@ class ReservationSummary(Schema):
 
 class ReservationPage(Page[ReservationSummary]):
     total_count: int
+    is_count_capped: bool = Field(
+        default=False, description="A search matches more than `totalCount`."
+    )
 
 
 class StaySegment(Schema):
@@ -170,6 +174,9 @@ class AvailabilityQuery(Schema):
     departure: CalendarDate
     reservation_id: UUID | None = Field(
         default=None, description="A reservation being changed: its own nights count as free."
+    )
+    keep_earlier_units: bool = Field(
+        default=False, description="Quote an edit: nights before the last move keep their unit."
     )
 
 
