@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RequestSummary } from './RequestSummary';
+import {
+  BottomBar,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  IconTile,
+  ListRow,
+  Row,
+  SectionHeader,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dateFormats';
+import { joinDetails } from '../../../utils/text';
+import { describeUnits } from '../bulkEditMessages';
+
+/** What `request` changed, followed by each day that failed and its reason. */
+export function BulkEditResult({ request, result, units, onEditMore }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const failures = result.dayResults.flatMap((day) =>
+    day.failures.map((failure) => ({ ...failure, date: day.date })),
+  );
+  const hasFailures = failures.length > 0;
+
+  const header = (
+    <Column gap="lg" style={styles.header}>
+      <Column role="status" aria-live="polite">
+        <EmptyState
+          icon={hasFailures ? 'alert-outline' : 'check'}
+          tint={hasFailures ? 'amber' : 'green'}
+          title={t('bulkEdit.updatedCount', { count: result.unitDayCount })}
+          message={
+            hasFailures
+              ? t('bulkEdit.failedCount', { count: result.failedUnitDayCount })
+              : t('bulkEdit.reservationsUnchanged')
+          }
+        />
+        <RequestSummary request={request} units={units} />
+      </Column>
+      {hasFailures && <SectionHeader title={t('bulkEdit.failuresTitle')} />}
+    </Column>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={failures}
+        keyExtractor={({ date, reason }) => `${date} ${reason}`}
+        renderItem={({ item }) => <FailureCard failure={item} units={units} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.content}
+      />
+      <BottomBar>
+        <Row gap="md">
+          <Button
+            label={t('bulkEdit.editMore')}
+            variant="tinted"
+            onPress={onEditMore}
+            style={styles.button}
+          />
+          <Button label={t('common.done')} onPress={navigation.goBack} style={styles.button} />
+        </Row>
+      </BottomBar>
+    </>
+  );
+}
+
+function FailureCard({ failure: { date, reason, unitIds }, units }) {
+  const { t } = useTranslation();
+  return (
+    <Card accessible style={styles.failure}>
+      <ListRow
+        leading={<IconTile icon="calendar-remove-outline" tint="amber" />}
+        title={joinDetails(formatDate(date, 'weekdayDayMonth'), describeUnits(unitIds, units))}
+        subtitle={t(`bulkEdit.failureReasons.${reason}`)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  header: { marginBottom: spacing.md },
+  failure: { marginBottom: spacing.sm, paddingVertical: 0 },
+  button: { flex: 1 },
+});
