@@ -1,9 +1,11 @@
 import { MainTabs } from './MainTabs';
 import { propertyRoutes, setupRoutes, signedOutRoutes } from './routes';
 import { RouteStack } from './RouteStack';
+import { useAccountLanguageSync } from '../features/account/hooks/useAccountLanguageSync';
 import { CurrentPropertyContext } from '../features/properties/hooks/useCurrentProperty';
 import { usePropertiesQuery } from '../features/properties/hooks/usePropertiesQuery';
 import { PropertiesLoadingScreen } from '../features/properties/screens/PropertiesLoadingScreen';
+import { useReceivedInviteQuery } from '../features/team/hooks/useReceivedInviteQuery';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useCurrentUser } from '../stores/sessionStore';
 
@@ -17,12 +19,22 @@ function SignedInNavigator() {
   const propertiesQuery = usePropertiesQuery();
   const selectedPropertyId = usePreferencesStore((state) => state.selectedPropertyId);
   const properties = propertiesQuery.data;
+  const hasNoProperty = properties?.length === 0;
+  const inviteQuery = useReceivedInviteQuery({ enabled: hasNoProperty });
+  useAccountLanguageSync();
+
   if (!properties) return <PropertiesLoadingScreen query={propertiesQuery} />;
+  if (hasNoProperty && !inviteQuery.isFetched)
+    return <PropertiesLoadingScreen query={inviteQuery} />;
 
   const property = properties.find(({ id }) => id === selectedPropertyId) ?? properties[0];
+  const isInvited = hasNoProperty && inviteQuery.data?.hasPendingInvite;
   return (
     <CurrentPropertyContext value={property}>
-      <RouteStack routes={property ? listRoutesForRole(property.role) : setupRoutes} />
+      <RouteStack
+        routes={property ? listRoutesForRole(property.role) : setupRoutes}
+        initialRouteName={isInvited ? 'JoinProperty' : undefined}
+      />
     </CurrentPropertyContext>
   );
 }

@@ -3,14 +3,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 const Stack = createNativeStackNavigator();
 
-/** A stack that starts at the first of `routes`. Sheets open above all of its screens. */
-export function RouteStack({ routes }) {
+/**
+ * A stack that starts at `initialRouteName`, or else at the first of `routes`. Sheets open above all
+ * of its screens.
+ */
+export function RouteStack({ routes, initialRouteName }) {
   return (
     <BottomSheetModalProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
         {routes.map(({ name, component, options, initialParams }) => (
           <Stack.Screen
             key={name}
+            // When `routes` become those of another stack, the screens that both have close too.
+            navigationKey={routes[0].name}
             name={name}
             component={component}
             options={options}

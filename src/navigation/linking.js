@@ -1,4 +1,4 @@
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import { propertyRoutes } from './routes';
 
@@ -7,6 +7,8 @@ const linkedRoutes = propertyRoutes.filter((route) => route.path);
 /** Maps addresses such as `keyrack://reservations/<id>` to the routes that declare a `path`. */
 export const linking = {
   prefixes: [createURL('/')],
+  // The newest link, so that one that arrives while signed out opens after the sign-in.
+  getInitialURL: getLinkingURL,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -30,7 +30,8 @@ async def sign_up(
 async def sign_in(
     body: SignInRequest, context: RequestContext, session: RequestSession, address: ClientAddress
 ) -> SessionResponse:
-    user = await service.authenticate_user(context, session, body, address)
+    """Sign in on a new device. With `inviteCode`, also accept that invite."""
+    user = await service.sign_in_user(context, session, body, address)
     return await sessions.start_device_session(context, session, user)
 
 

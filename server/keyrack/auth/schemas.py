@@ -16,6 +16,7 @@ OneTimeCode = Annotated[str, limit_line(100)]
 class SignInRequest(Schema):
     email: Email
     password: Password
+    invite_code: Annotated[OneTimeCode | None, BlankAsNone] = None
 
 
 class SignUpRequest(Schema):

@@ -1,5 +1,6 @@
 """Creation and authentication of users."""
 
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
@@ -11,9 +12,9 @@ from keyrack.auth.models import DeviceSession, PasswordReset, User
 from keyrack.auth.passwords import hash_password, verify_password
 from keyrack.auth.schemas import SignInRequest, SignUpRequest
 from keyrack.core.context import AppContext
-from keyrack.core.errors import InvalidFieldError, UnauthorizedError
+from keyrack.core.errors import ApiError, InvalidFieldError, UnauthorizedError
 from keyrack.rate_limits.service import RateLimit, enforce_rate_limit, reset_rate_limit
-from keyrack.team.acceptance import accept_invite, verify_invite_code
+from keyrack.team.acceptance import AlreadyMemberError, accept_invite, verify_invite_code
 
 SIGN_UP_PER_ADDRESS = RateLimit("sign_up_per_address", 10, timedelta(hours=1))
 SIGN_IN_PER_ADDRESS = RateLimit("sign_in_per_address", 100, timedelta(minutes=15))
@@ -24,15 +25,18 @@ SIGN_IN_PER_EMAIL_AND_ADDRESS = RateLimit(
 SIGN_IN_PER_EMAIL = RateLimit("sign_in_per_email", 100, timedelta(hours=1))
 
 
+class InviteRequiredError(ApiError):
+    code = "invite_required"
+    status_code = 403
+
+
 async def sign_up_user(
     context: AppContext, session: AsyncSession, request: SignUpRequest, client_address: str
 ) -> User:
     await enforce_rate_limit(context, SIGN_UP_PER_ADDRESS, client_address)
     if request.invite_code is None:
         if context.settings.invite_only_sign_up:
-            raise InvalidFieldError(
-                "inviteCode", "invite_required", "This server requires inviteCode for sign-up."
-            )
+            raise InviteRequiredError("This server requires inviteCode for sign-up.")
         return await create_user(context, session, request)
 
     invite = await verify_invite_code(context, session, request.invite_code, client_address)
@@ -56,6 +60,17 @@ async def create_user(context: AppContext, session: AsyncSession, request: SignU
     )
     if user is None:
         raise InvalidFieldError("email", "email_taken", "A user with this email already exists.")
+    return user
+
+
+async def sign_in_user(
+    context: AppContext, session: AsyncSession, request: SignInRequest, client_address: str
+) -> User:
+    user = await authenticate_user(context, session, request, client_address)
+    if request.invite_code is not None:
+        invite = await verify_invite_code(context, session, request.invite_code, client_address)
+        with suppress(AlreadyMemberError):
+            await accept_invite(context, session, user, invite)
     return user
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from keyrack.access.scope import PropertyScope
 from keyrack.auth.models import User
 from keyrack.core.context import AppContext
-from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.core.errors import ApiError
 from keyrack.properties.models import Membership, Property
 from keyrack.properties.schemas import PropertyResponse
 from keyrack.properties.service import (
@@ -28,11 +28,11 @@ class AlreadyMemberError(ApiError):
     code = "already_member"
 
 
-class InvalidInviteCodeError(InvalidFieldError):
+class InvalidInviteCodeError(ApiError):
+    code = "invalid_invite_code"
+
     def __init__(self) -> None:
-        super().__init__(
-            "inviteCode", "invalid_invite_code", "inviteCode is unknown, used, revoked or expired."
-        )
+        super().__init__("inviteCode is unknown, used, revoked or expired.")
 
 
 async def verify_invite_code(
@@ -54,6 +54,7 @@ async def build_invite_preview(session: AsyncSession, invite: Invite) -> InviteP
     property = await session.get_one(Property, invite.property_id)
     inviter = await session.get_one(User, invite.inviter_id)
     return InvitePreview(
+        property_id=property.id,
         property_name=property.name,
         inviter_name=inviter.display_name,
         email=invite.email,

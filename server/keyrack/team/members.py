@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.auth.models import User
@@ -9,18 +9,25 @@ from keyrack.properties.models import Membership, Role
 from keyrack.team.models import Invite
 from keyrack.team.schemas import MemberResponse
 
-MEMBERS = select(Membership.user_id, User.display_name, User.email, Membership.role).join(User)
-
 
 class LastOwnerError(ApiError):
     code = "last_owner"
 
 
 async def list_members(scope: PropertyScope) -> list[MemberResponse]:
+    is_owner = Membership.role == Role.OWNER
+    is_last_owner = is_owner & (func.count().filter(is_owner).over() == 1)
     rows = await scope.session.execute(
-        MEMBERS.where(Membership.property_id == scope.property.id).order_by(
-            Membership.role != Role.OWNER, User.display_name, User.email
+        select(
+            Membership.user_id,
+            User.display_name,
+            User.email,
+            Membership.role,
+            is_last_owner.label("last_owner"),
         )
+        .join(User)
+        .where(Membership.property_id == scope.property.id)
+        .order_by(is_owner.desc(), User.display_name, User.email)
     )
     return [MemberResponse.model_validate(row) for row in rows]
 
@@ -30,10 +37,7 @@ async def change_role(scope: PropertyScope, user_id: UUID, role: Role) -> Member
     if membership.role is Role.OWNER and role is not Role.OWNER:
         await release_ownership(scope, user_id)
     membership.role = role
-    rows = await scope.session.execute(
-        MEMBERS.where(Membership.property_id == scope.property.id, Membership.user_id == user_id)
-    )
-    return MemberResponse.model_validate(rows.one())
+    return next(member for member in await list_members(scope) if member.user_id == user_id)
 
 
 async def remove_member(scope: PropertyScope, user_id: UUID) -> None:

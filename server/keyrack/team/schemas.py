@@ -37,6 +37,7 @@ class IssuedInvite(InviteResponse):
 
 
 class InvitePreview(Schema):
+    property_id: UUID
     property_name: str
     inviter_name: str
     email: str
@@ -52,6 +53,7 @@ class MemberResponse(Schema):
     display_name: str
     email: str
     role: Role
+    last_owner: bool = Field(description="The last owner cannot be demoted or removed.")
 
 
 class TeamResponse(Schema):

@@ -1,1 +1,12 @@
-export const accountRoutes = [];
+import { AccountScreen } from './screens/AccountScreen';
+import { ChangeNameScreen } from './screens/ChangeNameScreen';
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { FORM_SCREEN_OPTIONS } from '../../config/screenOptions';
+
+export const accountRoutes = [
+  { name: 'Account', component: AccountScreen },
+  { name: 'ChangeName', component: ChangeNameScreen, options: FORM_SCREEN_OPTIONS },
+  { name: 'ChangePassword', component: ChangePasswordScreen, options: FORM_SCREEN_OPTIONS },
+  { name: 'DeleteAccount', component: DeleteAccountScreen, options: FORM_SCREEN_OPTIONS },
+];

@@ -4,12 +4,12 @@ import { createRequiredTextSchema, emailSchema, translateFieldError } from '../.
 
 const MAX_PASSWORD_LENGTH = 200;
 
-const passwordSchema = z
+export const passwordSchema = z
   .string()
   .min(1, translateFieldError('required'))
   .max(MAX_PASSWORD_LENGTH, translateFieldError('tooLong', { maxLength: MAX_PASSWORD_LENGTH }));
 
-const newPasswordSchema = passwordSchema.min(8, translateFieldError('passwordTooShort'));
+export const newPasswordSchema = passwordSchema.min(8, translateFieldError('passwordTooShort'));
 
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -17,4 +17,14 @@ export const signUpSchema = z.object({
   displayName: createRequiredTextSchema(),
   email: emailSchema,
   password: newPasswordSchema,
+});
+
+export const resetCodeRequestSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({
+  resetCode: z
+    .string()
+    .trim()
+    .regex(/^\d{8}$/, translateFieldError('resetCodeFormat')),
+  newPassword: newPasswordSchema,
 });

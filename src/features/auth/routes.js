@@ -1,7 +1,13 @@
+import { joinRoutes } from '../team/routes';
+import { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
+import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
 export const signedOutRoutes = [
   { name: 'SignIn', component: SignInScreen },
   { name: 'SignUp', component: SignUpScreen },
+  { name: 'ForgotPassword', component: ForgotPasswordScreen },
+  { name: 'ResetPassword', component: ResetPasswordScreen },
+  ...joinRoutes,
 ];

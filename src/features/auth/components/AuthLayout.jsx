@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, Logo, Row, Text, TextButton } from '../../../components';
+import { BackButton, Column, Logo, Row, Text, TextButton } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
 
 // Keeps the submit button visible below the last field while the keyboard is open.
 const KEYBOARD_OFFSET = 110;
 
 /** The brand above a form. `footer` sits at the bottom of the screen. */
-export function AuthLayout({ title, footer, children }) {
+export function AuthLayout({ title, footer, onBack, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -30,6 +30,11 @@ export function AuthLayout({ title, footer, children }) {
           <Text color="onHeaderMuted" isCentered>
             {t('auth.tagline')}
           </Text>
+          {onBack && (
+            <View style={styles.backButton}>
+              <BackButton onPress={onBack} />
+            </View>
+          )}
         </Column>
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
           <Column gap="lg">
@@ -45,14 +50,14 @@ export function AuthLayout({ title, footer, children }) {
   );
 }
 
-export function AuthFooter({ prompt, actionLabel, onPress }) {
+export function AuthFooter({ prompt, actionLabel, disabled, onPress }) {
   const styles = useStyles();
   return (
     <Row isWrapping style={styles.footer}>
       <Text variant="secondary" color="textSecondary">
         {prompt}
       </Text>
-      <TextButton label={actionLabel} onPress={onPress} />
+      <TextButton label={actionLabel} disabled={disabled} onPress={onPress} />
     </Row>
   );
 }
@@ -61,6 +66,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   content: { flexGrow: 1 },
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  backButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',

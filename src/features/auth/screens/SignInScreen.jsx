@@ -1,12 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, EmailField, ErrorNotice, Notice, PasswordField } from '../../../components';
+import {
+  Button,
+  EmailField,
+  ErrorNotice,
+  Notice,
+  PasswordField,
+  TextButton,
+} from '../../../components';
+import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
+import { InviteNotice } from '../components/InviteNotice';
 import { useSignInForm } from '../hooks/useAuthForms';
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { form, mutation, submitForm } = useSignInForm();
+  const invite = route.params;
+  const { form, mutation, submitForm } = useSignInForm(invite);
   const { error } = mutation;
 
   return (
@@ -16,10 +27,14 @@ export function SignInScreen({ navigation }) {
         <AuthFooter
           prompt={t('auth.signIn.switchPrompt')}
           actionLabel={t('auth.signIn.switchAction')}
-          onPress={() => navigation.navigate('SignUp')}
+          onPress={() =>
+            invite ? navigation.replace('SignUp', invite) : navigation.navigate('SignUp')
+          }
         />
       }
+      onBack={invite && navigation.goBack}
     >
+      {invite && <InviteNotice propertyName={invite.propertyName} />}
       <EmailField
         control={form.control}
         name="email"
@@ -37,6 +52,12 @@ export function SignInScreen({ navigation }) {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
+      <TextButton
+        label={t('auth.forgotPassword.action')}
+        isInline
+        style={styles.forgotPassword}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
       {error?.code === 'unauthorized' ? (
         <Notice message={t('auth.signIn.wrongCredentials')} />
       ) : (
@@ -47,6 +68,9 @@ export function SignInScreen({ navigation }) {
         isLoading={mutation.isPending}
         onPress={submitForm}
       />
+      {!invite && <JoinPropertyButton />}
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({ forgotPassword: { alignSelf: 'flex-end' } });

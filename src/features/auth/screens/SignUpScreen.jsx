@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmailField, ErrorNotice, PasswordField, TextField } from '../../../components';
+import { Button, EmailField, ErrorNotice, TextField } from '../../../components';
+import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
+import { InviteNotice } from '../components/InviteNotice';
+import { NewPasswordField } from '../components/NewPasswordField';
 import { useSignUpForm } from '../hooks/useAuthForms';
 
-export function SignUpScreen({ navigation }) {
+export function SignUpScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { form, mutation, submitForm } = useSignUpForm();
+  const invite = route.params;
+  const { form, mutation, submitForm } = useSignUpForm(invite);
 
   return (
     <AuthLayout
@@ -15,10 +19,14 @@ export function SignUpScreen({ navigation }) {
         <AuthFooter
           prompt={t('auth.signUp.switchPrompt')}
           actionLabel={t('auth.signUp.switchAction')}
-          onPress={() => navigation.popTo('SignIn')}
+          onPress={() =>
+            invite ? navigation.replace('SignIn', invite) : navigation.popTo('SignIn')
+          }
         />
       }
+      onBack={navigation.goBack}
     >
+      {invite && <InviteNotice propertyName={invite.propertyName} />}
       <TextField
         control={form.control}
         name="displayName"
@@ -38,17 +46,15 @@ export function SignUpScreen({ navigation }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('auth.password')}
-        hint={t('auth.signUp.passwordHint')}
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={mutation.error} />
       <Button label={t('auth.signUp.submit')} isLoading={mutation.isPending} onPress={submitForm} />
+      {mutation.error?.code === 'invite_required' && <JoinPropertyButton />}
     </AuthLayout>
   );
 }

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { PasswordField } from '../../../components';
+
+export function NewPasswordField(props) {
+  const { t } = useTranslation();
+  return (
+    <PasswordField
+      hint={t('auth.newPasswordHint')}
+      autoComplete="new-password"
+      enterKeyHint="go"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ErrorNotice,
+  showErrorToast,
+  showSuccessToast,
+  Text,
+  TextField,
+} from '../../../components';
+import { requestResetCode } from '../../../services/account';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { AuthFooter, AuthLayout } from '../components/AuthLayout';
+import { NewPasswordField } from '../components/NewPasswordField';
+import { usePasswordResetForm } from '../hooks/useAuthForms';
+
+export function ResetPasswordScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const { form, mutation, submitForm } = usePasswordResetForm(email);
+  return (
+    <AuthLayout
+      title={t('auth.resetPassword.title')}
+      footer={<ResendFooter email={email} />}
+      onBack={navigation.goBack}
+    >
+      <Text color="textSecondary">{t('auth.resetPassword.message', { email })}</Text>
+      <TextField
+        control={form.control}
+        name="resetCode"
+        label={t('auth.resetPassword.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        onSubmitEditing={submitForm}
+      />
+      <ErrorNotice error={mutation.error} />
+      <Button
+        label={t('auth.resetPassword.submit')}
+        isLoading={mutation.isPending}
+        onPress={submitForm}
+      />
+      <Text variant="caption" color="textMuted" isCentered>
+        {t('auth.otherDevicesHint')}
+      </Text>
+    </AuthLayout>
+  );
+}
+
+function ResendFooter({ email }) {
+  const { t } = useTranslation();
+  const mutation = useMutation({
+    mutationFn: () => requestResetCode({ email }),
+    onSuccess: () => showSuccessToast(t('auth.resetPassword.resent')),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  return (
+    <AuthFooter
+      prompt={t('auth.resetPassword.resendPrompt')}
+      actionLabel={t('auth.resetPassword.resendAction')}
+      disabled={mutation.isPending}
+      onPress={() => mutation.mutate()}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InviteCodePanel } from './InviteCodePanel';
+import { Button, ErrorNotice, IconTile, ListRow, Notice, Sheet, Text } from '../../../components';
+import { formatDate } from '../../../utils/dateFormats';
+import { useInviteActions } from '../hooks/useInviteActions';
+
+export function InviteRow({ invite }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const status = t(invite.expired ? 'team.inviteExpired' : 'team.inviteExpires', {
+    role: t(`roles.${invite.role}`),
+    date: formatDate(invite.expiresAt),
+  });
+
+  return (
+    <>
+      <ListRow
+        leading={
+          <IconTile
+            icon={invite.expired ? 'email-alert-outline' : 'email-outline'}
+            tint={invite.expired ? 'red' : 'amber'}
+            size={44}
+            isRound
+          />
+        }
+        title={invite.email}
+        subtitle={status}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={invite.email} subtitle={status}>
+        <InviteActions invite={invite} onRevoked={closeSheet} />
+      </Sheet>
+    </>
+  );
+}
+
+function InviteActions({ invite, onRevoked }) {
+  const { t } = useTranslation();
+  const { resendMutation, revokeMutation, confirmRevocation } = useInviteActions(invite, onRevoked);
+
+  if (resendMutation.isSuccess) {
+    return (
+      <>
+        <Notice tint="green" message={t('team.resend.done')} />
+        <InviteCodePanel invite={resendMutation.data} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Text color="textSecondary">{t('team.resend.hint')}</Text>
+      <ErrorNotice error={resendMutation.error ?? revokeMutation.error} />
+      <Button
+        label={t('team.resend.action')}
+        icon="email-fast-outline"
+        requiresConnection
+        isLoading={resendMutation.isPending}
+        onPress={() => resendMutation.mutate()}
+      />
+      <Button
+        label={t('team.revoke.action')}
+        icon="email-remove-outline"
+        variant="dangerTinted"
+        requiresConnection
+        isLoading={revokeMutation.isPending}
+        onPress={confirmRevocation}
+      />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchReceivedInviteStatus } from '../../../services/team';
+
+export const RECEIVED_INVITE_QUERY_KEY = ['receivedInvite'];
+
+export function useReceivedInviteQuery({ enabled }) {
+  return useQuery({
+    queryKey: RECEIVED_INVITE_QUERY_KEY,
+    queryFn: fetchReceivedInviteStatus,
+    enabled,
+  });
+}

@@ -1,0 +1,4 @@
+export const ROLE_APPEARANCES = {
+  staff: { icon: 'account-outline', tint: 'blue' },
+  owner: { icon: 'key-outline', tint: 'green' },
+};

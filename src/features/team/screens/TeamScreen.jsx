@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  BackButton,
+  BottomBar,
+  Button,
+  Column,
+  EmptyState,
+  ListCard,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  SectionHeader,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { InviteRow } from '../components/InviteRow';
+import { MemberRow } from '../components/MemberRow';
+import { useTeamQuery } from '../hooks/useTeamQuery';
+
+export function TeamScreen({ navigation }) {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const query = useTeamQuery();
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('team.title')} subtitle={property.name} left={<BackButton />} />
+      }
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <Column isFlexible>
+        <QueryContent
+          query={query}
+          skeleton={
+            <Skeleton>
+              <SkeletonBlock width="35%" height={22} />
+              <SkeletonCard />
+            </Skeleton>
+          }
+        >
+          {(team) => <TeamLists team={team} onRefresh={query.refetch} />}
+        </QueryContent>
+      </Column>
+      <BottomBar>
+        <Button
+          label={t('team.invite')}
+          icon="account-plus-outline"
+          requiresConnection
+          onPress={() => navigation.navigate('NewInvite')}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+function TeamLists({ team: { members, invites }, onRefresh }) {
+  const { t } = useTranslation();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScreenScrollView refreshControl={refreshControl}>
+      <SectionHeader title={t('team.members', { count: members.length })} />
+      <ListCard>
+        {members.map((member) => (
+          <MemberRow key={member.userId} member={member} />
+        ))}
+      </ListCard>
+      {invites.length > 0 && (
+        <>
+          <SectionHeader title={t('team.invites', { count: invites.length })} />
+          <ListCard>
+            {invites.map((invite) => (
+              <InviteRow key={invite.id} invite={invite} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {members.length === 1 && invites.length === 0 && (
+        <EmptyState
+          icon="account-group-outline"
+          title={t('team.emptyTitle')}
+          message={t('team.emptyMessage')}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
