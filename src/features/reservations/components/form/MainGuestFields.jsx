@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, CountryField, EmailField, TextField } from '../../../../components';
+import { MainGuestNameField } from '../../../guests/components/MainGuestNameField';
 
 /** Autofill is off, because the phone would offer its owner's details instead of the guest's. */
 export function MainGuestFields({ form }) {
@@ -8,9 +9,8 @@ export function MainGuestFields({ form }) {
   const { control } = form;
   return (
     <Card title={t('reservationForm.mainGuest')}>
-      <TextField
-        control={control}
-        name="mainGuestName"
+      <MainGuestNameField
+        form={form}
         label={t('reservationForm.name')}
         autoCapitalize="words"
         autoCorrect={false}

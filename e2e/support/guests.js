@@ -1,0 +1,23 @@
+import { getInput } from './app';
+
+const GUEST_FIELDS = {
+  firstName: 'Lena',
+  lastName: 'Hoffmann',
+  birthDate: '1988-03-14',
+  sex: 'F',
+  nationality: 'DE',
+  documentType: 'passport',
+  documentNumber: 'C01X00T47',
+};
+
+export function addGuest(hotel, reservation, fields) {
+  const body = { reservationId: reservation.id, ...GUEST_FIELDS, ...fields };
+  return hotel.sendRequest('POST', '/guests', body);
+}
+
+/** Fills in the fields that the Guest form never prefills, without saving. */
+export async function fillGuestForm(page, { documentNumber = GUEST_FIELDS.documentNumber } = {}) {
+  await getInput(page, 'Date of birth').pressSequentially('14031988');
+  await page.getByRole('combobox', { name: 'Sex' }).selectOption('F');
+  await getInput(page, 'Document number').fill(documentNumber);
+}

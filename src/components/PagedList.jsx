@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { spacing, useTheme } from '../theme';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { getErrorMessage } from '../utils/errorMessages';
+
+/** A FlashList of items with an `id`. At its end, it loads the next page of the infinite `query`. */
+export function PagedList({ query, ...props }) {
+  function loadNextPage() {
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      keyExtractor={(item) => String(item.id)}
+      ListFooterComponent={<NextPageStatus query={query} onRetry={loadNextPage} />}
+      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+function NextPageStatus({ query, onRetry }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.primary}
+        style={styles.status}
+      />
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Column role="alert" style={styles.status}>
+      <Text variant="secondary" color="textSecondary" isCentered>
+        {getErrorMessage(query.error)}
+      </Text>
+      <TextButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ status: { padding: spacing.lg } });

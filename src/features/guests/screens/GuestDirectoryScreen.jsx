@@ -1,0 +1,120 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  BackButton,
+  Button,
+  EmptyState,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Skeleton,
+  SkeletonCard,
+  Text,
+} from '../../../components';
+import { PagedList } from '../../../components/PagedList';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../theme';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useToday } from '../../properties/hooks/useToday';
+import { ContactCard } from '../components/ContactCard';
+import { useContactListQuery } from '../hooks/useContactQueries';
+
+const SKELETON_CARD_COUNT = 8;
+
+export function GuestDirectoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const today = useToday();
+  const listRef = useRef(null);
+  const [searchText, setSearchText] = useState('');
+  const listQuery = useContactListQuery(searchText);
+  const refreshControl = useRefreshControl(listQuery.refetch);
+
+  function searchContacts(text) {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderEmptyState() {
+    if (listQuery.isPlaceholderData) return <DirectorySkeleton />;
+    if (searchText) {
+      return (
+        <EmptyState
+          icon="magnify"
+          tint="grey"
+          title={t('common.noMatches')}
+          message={t('contacts.noMatchesMessage')}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="account-group-outline"
+        title={t('contacts.emptyTitle')}
+        message={t('contacts.emptyMessage')}
+      >
+        <Button
+          label={t('reservations.add')}
+          icon="plus"
+          requiresConnection
+          onPress={() => navigation.navigate('NewReservation')}
+        />
+      </EmptyState>
+    );
+  }
+
+  function renderList(contacts) {
+    if (contacts.length === 0) return renderEmptyState();
+    return (
+      <PagedList
+        ref={listRef}
+        query={listQuery}
+        data={contacts}
+        renderItem={({ item }) => <ContactCard contact={item} today={today} />}
+        ListHeaderComponent={
+          <Text variant="captionStrong" color="textMuted" style={styles.caption}>
+            {t('contacts.order')}
+          </Text>
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('contacts.title')} subtitle={property.name} left={<BackButton />} />
+      }
+      dataUpdatedAt={listQuery.dataUpdatedAt}
+    >
+      <View style={styles.search}>
+        <SearchField placeholder={t('contacts.searchPlaceholder')} onSearch={searchContacts} />
+      </View>
+      <QueryContent query={listQuery} skeleton={<DirectorySkeleton />}>
+        {renderList}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function DirectorySkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <SkeletonCard key={index} rowCount={1} />
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { padding: spacing.lg, paddingBottom: spacing.md },
+  caption: { marginBottom: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: 2 * spacing.xxl },
+  skeleton: { gap: spacing.sm },
+});

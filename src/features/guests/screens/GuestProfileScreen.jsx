@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BackButton,
+  BottomBar,
+  Button,
+  Column,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Skeleton,
+  SkeletonCard,
+} from '../../../components';
+import { PagedList } from '../../../components/PagedList';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../theme';
+import { ReservationCard } from '../../reservations/components/list/ReservationCard';
+import { ContactDetailsCard } from '../components/ContactDetailsCard';
+import { ProfileCard } from '../components/ProfileCard';
+import { getMainGuestValues } from '../contactValues';
+import { useContactQuery, useContactStaysQuery } from '../hooks/useContactQueries';
+
+export function GuestProfileScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const contactQuery = useContactQuery(route.params.contactId);
+  const staysQuery = useContactStaysQuery(route.params.contactId);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([contactQuery.refetch(), staysQuery.refetch()]),
+  );
+
+  function renderProfile(contact, stays) {
+    return (
+      <>
+        <PagedList
+          query={staysQuery}
+          data={stays}
+          renderItem={({ item }) => <ReservationCard reservation={item} />}
+          ListHeaderComponent={
+            <Column gap="md">
+              <ProfileCard contact={contact} />
+              <ContactDetailsCard contact={contact} reference={stays[0]?.reference} />
+              <SectionHeader title={t('contacts.reservations')} style={styles.sectionHeader} />
+            </Column>
+          }
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+        />
+        <BottomBar>
+          <Button
+            label={t('reservations.add')}
+            icon="plus"
+            requiresConnection
+            onPress={() =>
+              navigation.navigate('NewReservation', { prefill: getMainGuestValues(contact) })
+            }
+          />
+        </BottomBar>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('contacts.profileTitle')} left={<BackButton />} />}
+      dataUpdatedAt={contactQuery.dataUpdatedAt}
+    >
+      <QueryContent query={contactQuery} skeleton={<ProfileSkeleton />}>
+        {(contact) => (
+          <QueryContent query={staysQuery} skeleton={<ProfileSkeleton />}>
+            {(stays) => renderProfile(contact, stays)}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function ProfileSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonCard rowCount={2} />
+      <SkeletonCard />
+      <SkeletonCard rowCount={1} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  sectionHeader: { marginTop: spacing.xs, marginBottom: spacing.md },
+});
