@@ -1,4 +1,4 @@
-"""The rates that apply to units on dates: stored overrides combined with the defaults."""
+"""The rates and blocks that apply to units on dates. Stored rates override the defaults."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from keyrack.blocks.models import Block
 from keyrack.rates.models import DayRate
 from keyrack.units.models import Unit
 
@@ -27,9 +28,13 @@ class EffectiveRate:
 class RateTable:
     base_rates: dict[UUID, EffectiveRate]
     day_rates: dict[tuple[UUID, date], EffectiveRate]
+    blocks: dict[UUID, list[Block]]
 
     def get_rate(self, unit_id: UUID, day: date) -> EffectiveRate:
         return self.day_rates.get((unit_id, day), self.base_rates[unit_id])
+
+    def is_blocked(self, unit_id: UUID, night: date) -> bool:
+        return any(block.first_date <= night <= block.last_date for block in self.blocks[unit_id])
 
 
 def apply_overrides(base_rate: EffectiveRate, day_rate: Row[*tuple[Any, ...]]) -> EffectiveRate:
@@ -55,4 +60,17 @@ async def load_rate_table(
     return RateTable(
         base_rates,
         {(row.unit_id, row.date): apply_overrides(base_rates[row.unit_id], row) for row in rows},
+        await load_blocks(session, base_rates, first_date, last_date),
     )
+
+
+async def load_blocks(
+    session: AsyncSession, unit_ids: Collection[UUID], first_date: date, last_date: date
+) -> dict[UUID, list[Block]]:
+    blocks: dict[UUID, list[Block]] = {unit_id: [] for unit_id in unit_ids}
+    query = select(Block).where(
+        Block.unit_id.in_(unit_ids), Block.last_date >= first_date, Block.first_date <= last_date
+    )
+    for block in await session.scalars(query):
+        blocks[block.unit_id].append(block)
+    return blocks

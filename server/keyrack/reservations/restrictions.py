@@ -9,6 +9,7 @@ from keyrack.reservations.stay import Stay, get_added_nights
 
 
 class Restriction(StrEnum):
+    BLOCKED = "blocked"
     CLOSED = "closed"
     MIN_STAY = "min_stay"
     CLOSED_TO_ARRIVAL = "closed_to_arrival"
@@ -37,11 +38,12 @@ def find_violations(rates: RateTable, stay: Stay, previous_stay: Stay | None) ->
     arrival_rate = rates.get_rate(stay.arrival_unit_id, stay.arrival)
     departure_rate = rates.get_rate(stay.departure_unit_id, stay.departure)
 
-    violations = [
-        Violation(code=Restriction.CLOSED, date=night)
-        for night, unit_id in get_added_nights(stay, previous_stay).items()
-        if not rates.get_rate(unit_id, night).open
-    ]
+    violations = []
+    for night, unit_id in get_added_nights(stay, previous_stay).items():
+        if rates.is_blocked(unit_id, night):
+            violations.append(Violation(code=Restriction.BLOCKED, date=night))
+        if not rates.get_rate(unit_id, night).open:
+            violations.append(Violation(code=Restriction.CLOSED, date=night))
     if (has_new_arrival or is_shortened) and stay.night_count < arrival_rate.min_stay:
         violations.append(
             Violation(code=Restriction.MIN_STAY, date=stay.arrival, min_stay=arrival_rate.min_stay)

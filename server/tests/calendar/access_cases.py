@@ -1,0 +1,13 @@
+from tests.support.access import MEMBERS, AccessCase, build_property_query
+from tests.support.calendar import build_move_query
+
+ACCESS_CASES = [
+    AccessCase(
+        "GET /calendar", MEMBERS, build_property_query(**{"from": "2027-06-10", "to": "2027-06-23"})
+    ),
+    AccessCase(
+        "GET /calendar/move-proposal",
+        MEMBERS,
+        lambda hotel: {"params": build_move_query(hotel.create_reservation())},
+    ),
+]
