@@ -1,14 +1,24 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../components';
 import { createStyles, fonts, radii, spacing } from '../theme';
 
 const ICON_SIZE = 26;
 const RAISED_BUTTON_SIZE = 64;
+const NARROW_SCREEN_WIDTH = 360;
+
+/** Gives both sides of the raised tab the same width, however many tabs each side has. */
+function getTabFlex(index, raisedIndex, tabCount) {
+  if (index === raisedIndex) return 1;
+  const leftCount = raisedIndex;
+  const rightCount = tabCount - raisedIndex - 1;
+  return Math.max(leftCount, rightCount) / (index < raisedIndex ? leftCount : rightCount);
+}
 
 /** Reads the screen options `title`, `icon` and `isRaised`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const raisedIndex = state.routes.findIndex((route) => descriptors[route.key].options.isRaised);
 
   function openTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -24,6 +34,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         <TabButton
           key={route.key}
           options={descriptors[route.key].options}
+          flex={getTabFlex(index, raisedIndex, state.routes.length)}
           isSelected={index === state.index}
           onPress={() => openTab(route)}
         />
@@ -32,8 +43,9 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-function TabButton({ options: { title, icon, isRaised }, isSelected, onPress }) {
+function TabButton({ options: { title, icon, isRaised }, flex, isSelected, onPress }) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const color = isSelected ? 'primary' : 'textMuted';
   return (
     <Touchable
@@ -41,7 +53,7 @@ function TabButton({ options: { title, icon, isRaised }, isSelected, onPress }) 
       aria-label={title}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, { flex }]}
     >
       {isRaised ? (
         <View style={styles.raisedButton}>
@@ -54,8 +66,8 @@ function TabButton({ options: { title, icon, isRaised }, isSelected, onPress }) 
         variant="small"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
-        style={styles.label}
+        maxFontSizeMultiplier={isNarrow ? 1 : 1.1}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {title}
       </Text>
@@ -70,7 +82,7 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, paddingTop: spacing.sm, alignItems: 'center', gap: spacing.xs },
+  tab: { paddingTop: spacing.sm, alignItems: 'center', gap: spacing.xs },
   raisedButton: {
     width: RAISED_BUTTON_SIZE,
     height: RAISED_BUTTON_SIZE,
@@ -85,4 +97,5 @@ const useStyles = createStyles((colors) => ({
   },
   // On a 320 pt screen the longest label is slightly wider than its tab.
   label: { fontFamily: fonts.semiBold, width: 84, maxWidth: 84, textAlign: 'center' },
+  narrowLabel: { letterSpacing: -0.6 },
 }));

@@ -13,6 +13,8 @@ const sharedColors = {
     no_show: '#b45309',
   },
   onStatusBar: '#ffffff',
+  selection: 'rgba(16, 185, 129, 0.16)',
+  blockHatching: 'rgba(168, 85, 247, 0.28)',
   chartSeries: ['#10b981', '#3b82f6', '#f59e0b', '#a855f7'],
   chartOther: '#9ca3af',
   camera: {

@@ -1,0 +1,129 @@
+import { createHotel } from '../support/api';
+import { getButton, getInput, getVisibleText, openApp, waitForSheet } from '../support/app';
+import {
+  dragAndDrop,
+  getBar,
+  getCell,
+  getDayHeading,
+  holdAndDrag,
+  swipeGrid,
+} from '../support/calendar';
+import { getRelativeDate, pickDate } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+
+function createStay(hotel, fields) {
+  return hotel.createReservation({
+    arrival: getRelativeDate(0),
+    departure: getRelativeDate(2),
+    ...fields,
+  });
+}
+
+test('a tap on a bar opens its reservation', async ({ page, hotel }) => {
+  const { reference } = await createStay(hotel);
+  await openApp(page, hotel.session, '/calendar');
+
+  await getBar(page, 'Lena Hoffmann').click();
+
+  await expect(getVisibleText(page, reference).first()).toBeVisible();
+});
+
+test('the owner reprices and closes the night of a departure day', async ({ page, hotel }) => {
+  await createStay(hotel);
+  await openApp(page, hotel.session, '/calendar');
+  const cell = getCell(page, 'Unit A', getRelativeDate(2));
+
+  await cell.click({ position: { x: 3, y: 14 } });
+  await waitForSheet(page.getByRole('dialog', { name: 'Unit A' }));
+  await getInput(page, 'Price per night').fill('80,50');
+  await page.getByRole('switch', { name: 'Open for booking' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(cell).toHaveAccessibleName(/€80\.50, Closed$/);
+  await expect(getCell(page, 'Unit A', getRelativeDate(3))).toHaveAccessibleName(/€100\.00$/);
+});
+
+test('dragging over free nights books them', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getCell(page, 'Unit B', getRelativeDate(1)), { columnCount: 2 });
+  await getButton(page, 'New reservation').click();
+  await getInput(page, 'Name').fill('Ana Horvat');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Reservation saved')).toBeVisible();
+  const { items } = await hotel.sendRequest('GET', `/reservations?propertyId=${hotel.property.id}`);
+  expect(items).toMatchObject([
+    { unitName: 'Unit B', arrival: getRelativeDate(1), departure: getRelativeDate(4) },
+  ]);
+});
+
+test('dragging a bar moves the stay at the chosen price', async ({ page, hotel }) => {
+  const { id } = await createStay(hotel);
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getBar(page, 'Lena Hoffmann'), { columnCount: 1, rowCount: 1 });
+  await page.getByRole('radio', { name: /€100\.00 more/ }).click();
+  await getButton(page, 'Move stay').click();
+
+  await expect(getBar(page, 'Lena Hoffmann')).toHaveAccessibleName(/Unit B/);
+  expect(await hotel.sendRequest('GET', `/reservations/${id}`)).toMatchObject({
+    arrival: getRelativeDate(1),
+    departure: getRelativeDate(3),
+    totalPrice: '300.00',
+  });
+});
+
+test('a refused move returns the bar and says why', async ({ page, hotel }) => {
+  await createStay(hotel);
+  await createStay(hotel, { unitId: hotel.units[1].id, mainGuestName: 'Ana Horvat' });
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getBar(page, 'Lena Hoffmann'), { rowCount: 1 });
+
+  await expect(page.getByText(/^Not moved\. Ana Horvat has this unit/)).toBeVisible();
+  await expect(getBar(page, 'Lena Hoffmann')).toHaveCSS('opacity', '1');
+  await expect(getBar(page, 'Lena Hoffmann')).toHaveAccessibleName(/Unit A/);
+});
+
+test('a bar held at the bottom edge scrolls to units out of view', async ({ page }) => {
+  const units = Array.from({ length: 20 }, (_, index) => ({
+    name: `Room ${index + 1}`,
+    maxGuests: 2,
+    basePrice: '90',
+  }));
+  const hotel = await createHotel({ units });
+  await createStay(hotel);
+  await openApp(page, hotel.session, '/calendar');
+
+  await holdAndDrag(page, getBar(page, 'Lena Hoffmann'), { rowCount: 11 });
+  await expect(getButton(page, 'Room 20, Sleeps 2')).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog', { name: 'Move this stay?' })).toContainText('Room 20');
+});
+
+test('swiping scrolls the days beside the pinned units, then turns the page', async ({
+  page,
+  hotel,
+}) => {
+  await openApp(page, hotel.session, '/calendar');
+
+  await swipeGrid(page, 1);
+  await expect(getDayHeading(page, getRelativeDate(7))).toBeInViewport();
+  await expect(getButton(page, 'Unit A, Sleeps 2')).toBeInViewport({ ratio: 1 });
+
+  await swipeGrid(page, 1);
+  await expect(getDayHeading(page, getRelativeDate(13))).toBeInViewport();
+});
+
+test('zooming out fits 14 days from the picked date', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/calendar');
+
+  await getButton(page, /go to date/).click();
+  await pickDate(page.getByRole('dialog', { name: 'Go to date' }), getRelativeDate(40));
+  await getButton(page, 'Show all 14 days').click();
+
+  await expect(getDayHeading(page, getRelativeDate(40))).toBeInViewport({ ratio: 0.9 });
+  await expect(getDayHeading(page, getRelativeDate(53))).toBeInViewport({ ratio: 0.9 });
+});

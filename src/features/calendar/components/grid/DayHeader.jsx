@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DayTrack } from './DayTrack';
+import { GridText } from './GridText';
+import { LegendButton } from './LegendButton';
+import { Touchable } from '../../../../components';
+import { createStyles, fonts, radii } from '../../../../theme';
+import { formatDate } from '../../../../utils/dateFormats';
+import { formatPercentage } from '../../../../utils/numberFormats';
+import { HEADER_HEIGHT } from '../../gridMetrics';
+import { useGrid } from '../../hooks/useGrid';
+
+const DAY_BADGE_SIZE = 26;
+
+export function DayHeader({ onPressDate }) {
+  const styles = useStyles();
+  const { days, unitColumnWidth } = useGrid();
+  return (
+    <View style={styles.header}>
+      <View style={[styles.corner, { width: unitColumnWidth }]}>
+        <LegendButton />
+      </View>
+      <DayTrack>
+        {days.map((day) => (
+          <DayHeading key={day.date} day={day} onPress={() => onPressDate(day.date)} />
+        ))}
+      </DayTrack>
+    </View>
+  );
+}
+
+function DayHeading({ day: { date, label, occupancyPct, isToday }, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { dayWidth, isCompact } = useGrid();
+  const occupancy = formatPercentage(occupancyPct, 0);
+  const badgeSize = Math.min(DAY_BADGE_SIZE, dayWidth - 1);
+  return (
+    <Touchable
+      aria-label={t('calendar.dayLabel', { date: label, occupancy })}
+      accessibilityHint={t('calendar.dayHint')}
+      onPress={onPress}
+      style={styles.day}
+    >
+      <GridText variant="caption" color="textMuted">
+        {formatDate(date, isCompact ? 'weekdayInitial' : 'weekday')}
+      </GridText>
+      <View
+        style={[styles.badge, { width: badgeSize, height: badgeSize }, isToday && styles.today]}
+      >
+        <GridText variant="title" color={isToday ? 'onPrimary' : 'text'} style={styles.dayNumber}>
+          {formatDate(date, 'day')}
+        </GridText>
+      </View>
+      <GridText variant="small" color="textMuted">
+        {isCompact ? Math.round(occupancyPct) : occupancy}
+      </GridText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: {
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  corner: { borderRightWidth: 1, borderRightColor: colors.border },
+  day: { flex: 1, paddingVertical: 4, alignItems: 'center', justifyContent: 'space-evenly' },
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  today: { backgroundColor: colors.primary },
+  dayNumber: { fontFamily: fonts.bold },
+}));

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../../../../components';
+import { useGrid } from '../../hooks/useGrid';
+
+/** Text in a cell of fixed size. It shrinks with the zoom and follows the font scale only so far. */
+export function GridText({ variant, style, ...props }) {
+  const { isCompact } = useGrid();
+  return (
+    <Text
+      variant={variant}
+      numberOfLines={1}
+      maxFontSizeMultiplier={isCompact ? 1 : 1.15}
+      style={[style, isCompact && styles.compact]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { fontSize: 11, lineHeight: 14, letterSpacing: -0.6 },
+});

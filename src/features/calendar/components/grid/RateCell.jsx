@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GridText } from './GridText';
+import { Hatching } from './Hatching';
+import { Icon, Touchable } from '../../../../components';
+import { createStyles, fonts } from '../../../../theme';
+import { formatMoney } from '../../../../utils/numberFormats';
+import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
+import { ROW_HEIGHT } from '../../gridMetrics';
+import { formatCellPrice, listRestrictionLabels } from '../../gridText';
+import { useGrid } from '../../hooks/useGrid';
+import { RESTRICTION_ICONS } from '../../icons';
+
+const MAX_PRICE_LENGTH = 5;
+const MAX_COMPACT_PRICE_LENGTH = 3;
+
+/** A night without a stay or a block: its price, and a mark for each restriction. */
+export function RateCell({ cell, unitName, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { currency } = useCurrentProperty();
+  const { days, dayWidth, isCompact } = useGrid();
+  const frame = { left: cell.column * dayWidth, width: dayWidth };
+  const buildLabel = (...details) => [unitName, days[cell.column].label, ...details].join(', ');
+
+  if (cell.price === null) {
+    return (
+      <Touchable
+        aria-label={buildLabel(t('calendar.notInService'))}
+        disabled
+        style={[styles.cell, styles.notInService, frame]}
+      >
+        <Icon name="minus" size={14} />
+      </Touchable>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={buildLabel(formatMoney(cell.price, currency), ...listRestrictionLabels(cell))}
+      onPress={onPress}
+      style={[styles.cell, frame]}
+    >
+      {!cell.open && <Hatching width={dayWidth} height={ROW_HEIGHT} />}
+      <GridText
+        variant="secondary"
+        color="textSecondary"
+        style={[styles.price, !cell.open && styles.closedPrice]}
+      >
+        {formatCellPrice(cell.price, isCompact ? MAX_COMPACT_PRICE_LENGTH : MAX_PRICE_LENGTH)}
+      </GridText>
+      <RestrictionMarks cell={cell} />
+    </Touchable>
+  );
+}
+
+function RestrictionMarks({ cell: { open, minStay, closedToArrival, closedToDeparture } }) {
+  const styles = useStyles();
+  if (open && minStay === 1 && !closedToArrival && !closedToDeparture) return null;
+
+  // Nobody arrives on a closed night, so its rules for arrivals are left out.
+  return (
+    <View style={styles.marks}>
+      {!open && <Icon name={RESTRICTION_ICONS.closed} size={13} />}
+      {open && closedToArrival && (
+        <Icon name={RESTRICTION_ICONS.closedToArrival} size={11} color="danger" />
+      )}
+      {open && minStay > 1 && (
+        <View style={styles.marks}>
+          <Icon name={RESTRICTION_ICONS.minStay} size={11} />
+          <GridText variant="small" color="textSecondary">
+            {minStay}
+          </GridText>
+        </View>
+      )}
+      {closedToDeparture && (
+        <Icon name={RESTRICTION_ICONS.closedToDeparture} size={11} color="danger" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  cell: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
+  notInService: { backgroundColor: colors.tints.grey.background },
+  price: { fontFamily: fonts.medium },
+  closedPrice: { textDecorationLine: 'line-through' },
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 1,
+  },
+}));

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BarLabel } from './BarLabel';
+import { StayShape } from './StayShape';
+import { Touchable } from '../../../../components';
+import { formatDateRange } from '../../../../utils/dateFormats';
+import { getSpanFrame, PAGE_DAY_COUNT } from '../../gridMetrics';
+import { shortenGuestName } from '../../gridText';
+import { useGrid } from '../../hooks/useGrid';
+import { STATUS_ICONS } from '../../icons';
+
+const BAR_HEIGHT = 36;
+
+/** Its touch target is exactly its nights, so the cell of the departure day stays tappable. */
+export function StayBar({ stay, unitName, isDragged }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const frame = getSpanFrame(stay, useGrid().dayWidth);
+  const { reservationId, mainGuestName, status, arrival, departure } = stay;
+  const dates = formatDateRange(arrival, departure);
+  return (
+    <Touchable
+      aria-label={[mainGuestName, t(`reservations.status.${status}`), unitName, dates].join(', ')}
+      onPress={() => navigation.navigate('ReservationDetail', { reservationId })}
+      style={[styles.touchTarget, frame, isDragged && styles.dragged]}
+    >
+      <LabelledStayShape
+        stay={stay}
+        frame={frame}
+        isStartCut={stay.firstColumn < 0}
+        isEndCut={stay.lastColumn >= PAGE_DAY_COUNT}
+      />
+    </Touchable>
+  );
+}
+
+export function LabelledStayShape({ stay: { status, mainGuestName }, frame, ...shapeProps }) {
+  const { isCompact } = useGrid();
+  return (
+    <StayShape
+      status={status}
+      width={frame.width}
+      height={BAR_HEIGHT}
+      slant={isCompact ? 4 : 8}
+      {...shapeProps}
+    >
+      <BarLabel
+        frame={frame}
+        icon={STATUS_ICONS[status]}
+        color="onStatusBar"
+        getText={(maxLength) => shortenGuestName(mainGuestName, maxLength)}
+      />
+    </StayShape>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  dragged: { opacity: 0.3 },
+});

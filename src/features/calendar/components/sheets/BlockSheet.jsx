@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { BlockRow } from './BlockRow';
+import {
+  Button,
+  Column,
+  confirmAction,
+  Sheet,
+  showErrorToast,
+  showSuccessToast,
+  Text,
+} from '../../../../components';
+import { deleteBlock } from '../../../../services/blocks';
+import { getErrorMessage } from '../../../../utils/errorMessages';
+import { useIsOwner } from '../../../properties/hooks/useCurrentProperty';
+
+/** Shows a block. An owner can edit or remove it. */
+export function BlockSheet({ unit, block, isOpen, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const deleteMutation = useMutation({
+    mutationFn: () => deleteBlock(block.id),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onSuccess() {
+      showSuccessToast(t('blocks.removed'));
+      onClose();
+    },
+  });
+
+  function editBlock() {
+    const { id: blockId, unitId, from, to, reason, note } = block;
+    onClose();
+    navigation.navigate('BlockForm', {
+      blockId,
+      unitId,
+      unitName: unit.name,
+      from,
+      to,
+      reason,
+      note,
+    });
+  }
+
+  async function removeBlock() {
+    const isConfirmed = await confirmAction({
+      icon: 'trash-can-outline',
+      title: t('blocks.removeTitle'),
+      message: t('blocks.removeMessage'),
+      confirmLabel: t('blocks.removeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('blocks.blocked')} subtitle={unit.name}>
+      <BlockRow block={block} />
+      {block.note !== '' && <Text color="textSecondary">{block.note}</Text>}
+      {isOwner && (
+        <Column gap="sm">
+          <Button
+            icon="pencil-outline"
+            label={t('blocks.edit')}
+            variant="tinted"
+            requiresConnection
+            onPress={editBlock}
+          />
+          <Button
+            icon="trash-can-outline"
+            label={t('blocks.remove')}
+            variant="dangerTinted"
+            requiresConnection
+            isLoading={deleteMutation.isPending}
+            onPress={removeBlock}
+          />
+        </Column>
+      )}
+    </Sheet>
+  );
+}

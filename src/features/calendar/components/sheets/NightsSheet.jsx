@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RateForm } from './RateForm';
+import { Button, Column, Divider, ListRow, Sheet, Text } from '../../../../components';
+import { formatDate, formatDateRange } from '../../../../utils/dateFormats';
+import { shiftDate } from '../../../../utils/dates';
+import { formatMoney } from '../../../../utils/numberFormats';
+import { joinDetails } from '../../../../utils/text';
+import { useCurrentProperty, useIsOwner } from '../../../properties/hooks/useCurrentProperty';
+import { listRestrictionLabels } from '../../gridText';
+
+/** What can be done with the consecutive free `cells` of `unit`. */
+export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const from = cells[0].date;
+  const to = cells.at(-1).date;
+
+  function openForm(routeName, params) {
+    onClose();
+    navigation.navigate(routeName, { unitId: unit.id, ...params });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={unit.name}
+      subtitle={joinDetails(
+        formatDateRange(from, to, 'weekdayDayMonth'),
+        t('common.nightCount', { count: cells.length }),
+      )}
+    >
+      {!isOwner && <RateList cells={cells} />}
+      <Column gap="sm">
+        <Button
+          icon="plus"
+          label={t('reservations.add')}
+          requiresConnection
+          onPress={() => openForm('NewReservation', { arrival: from, departure: shiftDate(to, 1) })}
+        />
+        {isOwner && (
+          <Button
+            icon="cancel"
+            label={t('blocks.add')}
+            variant="neutral"
+            requiresConnection
+            onPress={() => openForm('BlockForm', { unitName: unit.name, from, to })}
+          />
+        )}
+      </Column>
+      {isOwner && (
+        <>
+          <Divider />
+          <RateForm key={`${unit.id} ${from} ${to}`} unit={unit} cells={cells} onSaved={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function RateList({ cells }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  return (
+    <View>
+      {cells.map((cell) => (
+        <ListRow
+          key={cell.date}
+          title={formatDate(cell.date, 'weekdayDayMonth')}
+          subtitle={joinDetails(...listRestrictionLabels(cell)) || t('calendar.rates.open')}
+          trailing={<Text variant="title">{formatMoney(cell.price, currency)}</Text>}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AmountField,
+  Button,
+  Field,
+  FieldRow,
+  ListRow,
+  Notice,
+  SectionHeader,
+  Stepper,
+  Switch,
+} from '../../../../components';
+import { formatAmountText } from '../../../../utils/amounts';
+import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
+import { describeRefusal } from '../../../reservations/refusalMessages';
+import { MAX_NIGHT_COUNT } from '../../../reservations/reservationForm';
+import { useRateForm } from '../../hooks/useRateForm';
+
+/** Edits the rate and the restrictions of `cells`. It saves only the fields that were changed. */
+export function RateForm({ unit, cells, onSaved }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  const { form, mutation, submitForm } = useRateForm(unit, cells, onSaved);
+  const { control } = form;
+  const { isDirty, dirtyFields, defaultValues } = form.formState;
+  const hasVaryingPrice = defaultValues.price === null && !dirtyFields.price;
+
+  return (
+    <>
+      <SectionHeader title={t('calendar.rates.title')} />
+      <FieldRow>
+        <AmountField
+          control={control}
+          name="price"
+          currency={currency}
+          label={t('calendar.rates.price')}
+          placeholder={hasVaryingPrice ? undefined : formatAmountText(unit.basePrice)}
+          hint={hasVaryingPrice ? t('calendar.rates.varies') : t('calendar.rates.priceHint')}
+        />
+        <MinStayField control={control} />
+      </FieldRow>
+      <View>
+        <SwitchRow control={control} name="open" label={t('calendar.rates.open')} />
+        <SwitchRow
+          control={control}
+          name="closedToArrival"
+          label={t('calendar.restrictions.closedToArrival')}
+        />
+        <SwitchRow
+          control={control}
+          name="closedToDeparture"
+          label={t('calendar.restrictions.closedToDeparture')}
+        />
+      </View>
+      {mutation.error && <Notice message={describeRefusal(mutation.error)} />}
+      <Button
+        label={t('common.save')}
+        requiresConnection
+        disabled={!isDirty}
+        isLoading={mutation.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+}
+
+function MinStayField({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'minStay' });
+  const label = t('calendar.restrictions.minStay');
+  return (
+    <Field label={label} hint={field.value === null && t('calendar.rates.varies')}>
+      <Stepper
+        label={label}
+        value={field.value ?? 1}
+        onChange={field.onChange}
+        min={1}
+        max={MAX_NIGHT_COUNT}
+      />
+    </Field>
+  );
+}
+
+function SwitchRow({ control, name, label }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name });
+  return (
+    <ListRow
+      title={label}
+      subtitle={field.value === null && t('calendar.rates.varies')}
+      trailing={
+        <Switch label={label} value={field.value ?? false} onValueChange={field.onChange} />
+      }
+      style={styles.switchRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ switchRow: { minHeight: 46, paddingVertical: 4 } });

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { BlockRow } from './BlockRow';
+import { Button, Column, Sheet } from '../../../../components';
+import { formatMoney } from '../../../../utils/numberFormats';
+import { joinDetails } from '../../../../utils/text';
+import { useCurrentProperty, useIsOwner } from '../../../properties/hooks/useCurrentProperty';
+
+/** A unit's actions for the page in `view`, and its blocks there, which stays can cover. */
+export function UnitSheet({ unit, view, today, isOpen, onClose, onPressBlock }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { currency } = useCurrentProperty();
+  const isOwner = useIsOwner();
+  const from = view.startDate <= today && today <= view.endDate ? today : view.startDate;
+
+  function openForm(routeName, params) {
+    onClose();
+    navigation.navigate(routeName, params);
+  }
+
+  function openBlock(block) {
+    onClose();
+    onPressBlock({ unit, block });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={unit.name}
+      subtitle={joinDetails(
+        t('calendar.sleeps', { count: unit.maxGuests }),
+        t('calendar.basePrice', { price: formatMoney(unit.basePrice, currency) }),
+      )}
+    >
+      {unit.blocks.map((block) => (
+        <BlockRow key={block.id} block={block} onPress={() => openBlock(block)} />
+      ))}
+      <Column gap="sm">
+        <Button
+          icon="plus"
+          label={t('reservations.add')}
+          requiresConnection
+          onPress={() => openForm('NewReservation', { unitId: unit.id, arrival: from })}
+        />
+        {isOwner && (
+          <>
+            <Button
+              icon="playlist-edit"
+              label={t('calendar.changeRates')}
+              variant="neutral"
+              requiresConnection
+              onPress={() => openForm('BulkEdit', { unitIds: [unit.id], from, to: view.endDate })}
+            />
+            <Button
+              icon="cancel"
+              label={t('blocks.add')}
+              variant="neutral"
+              requiresConnection
+              onPress={() =>
+                openForm('BlockForm', { unitId: unit.id, unitName: unit.name, from, to: from })
+              }
+            />
+          </>
+        )}
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { shiftDate } from '../../../utils/dates';
+import { PAGE_DAY_COUNT } from '../gridMetrics';
+
+// A null `startDate` follows today. `direction` is the side from which the page slides in.
+const INITIAL_PAGE = { startDate: null, direction: 0, opensAtEnd: false };
+
+/** The page of dates on screen, and its zoom. Each navigation creates a new `page` object. */
+export function useCalendarView(today) {
+  const [page, setPage] = useState(INITIAL_PAGE);
+  const [isZoomedOut, setIsZoomedOut] = useState(false);
+  // Starting yesterday keeps the stays that depart today in view.
+  const defaultStartDate = shiftDate(today, -1);
+  const startDate = page.startDate ?? defaultStartDate;
+
+  function goToDate(date) {
+    setPage({ ...INITIAL_PAGE, startDate: date === today ? null : date });
+  }
+
+  return {
+    page,
+    startDate,
+    defaultStartDate,
+    endDate: shiftDate(startDate, PAGE_DAY_COUNT - 1),
+    isZoomedOut,
+    goToDate,
+    toggleZoom: () => setIsZoomedOut(!isZoomedOut),
+    zoomInOnDate(date) {
+      goToDate(date);
+      setIsZoomedOut(false);
+    },
+    /** `direction` is 1 for the next page and -1 for the previous one. */
+    turnPage(direction, { opensAtEnd = false } = {}) {
+      setPage({
+        startDate: shiftDate(startDate, direction * PAGE_DAY_COUNT),
+        direction,
+        opensAtEnd,
+      });
+    },
+  };
+}

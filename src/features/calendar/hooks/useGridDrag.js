@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { playImpactHaptic } from '../../../device/haptics';
+import { useIsOffline } from '../../../stores/connectionStore';
+import { createDrag, getDragTarget } from '../dragGeometry';
+import { LONG_PRESS_MS } from '../gridMetrics';
+import { coversColumn } from '../gridModel';
+
+export const RETURN_DURATION_MS = 240;
+
+/**
+ * A long press and drag, which selects free nights or moves a stay. `finger` is the touch within
+ * the visible cells. Once a bar is dropped, `drag.fixedTarget` holds it in place.
+ * `onMoveStay` resolves to whether the stay moved; if it did not, the bar returns.
+ */
+export function useGridDrag({ grid, units, scrollY, onSelectNights, onMoveStay }) {
+  const { days, dayWidth, unitColumnWidth, scrollX } = grid;
+  const isOffline = useIsOffline();
+  const finger = useSharedValue({ x: 0, y: 0, translationX: 0, translationY: 0 });
+  const [drag, setDrag] = useState(null);
+  // The finger can lift before `drag` has rendered.
+  const startedDrag = useRef(null);
+
+  function startDrag(origin) {
+    const newDrag = createDrag(units, days, origin, dayWidth);
+    if (!newDrag || (newDrag.stay && isOffline)) return;
+    playImpactHaptic();
+    startedDrag.current = newDrag;
+    setDrag(newDrag);
+  }
+
+  async function dropStay(droppedDrag, target) {
+    const { stay, rowIndex, column, origin } = droppedDrag;
+    const columnOffset = target.firstColumn - stay.firstColumn;
+    if (columnOffset === 0 && target.rowIndex === rowIndex) return;
+
+    setDrag({ ...droppedDrag, fixedTarget: target });
+    const isMoved = await onMoveStay({
+      reservationId: stay.reservationId,
+      sourceUnit: units[rowIndex],
+      targetUnit: units[target.rowIndex],
+      night: days[column].date,
+      targetNight: days[column + columnOffset].date,
+    });
+    if (isMoved) return;
+    setDrag({ ...droppedDrag, fixedTarget: getDragTarget(droppedDrag, origin) });
+    await new Promise((resolve) => setTimeout(resolve, RETURN_DURATION_MS));
+  }
+
+  async function endDrag(point, isCancelled) {
+    const endedDrag = startedDrag.current;
+    startedDrag.current = null;
+    if (endedDrag && !isCancelled) {
+      const target = getDragTarget(endedDrag, point);
+      if (endedDrag.stay) {
+        await dropStay(endedDrag, target);
+      } else {
+        const cells = endedDrag.cells.filter(({ column }) => coversColumn(target, column));
+        onSelectNights({ unit: units[target.rowIndex], cells });
+      }
+    }
+    setDrag(null);
+  }
+
+  const trackFinger = ({ x, y, translationX, translationY }) => {
+    'worklet';
+    finger.set({ x: x - unitColumnWidth, y, translationX, translationY });
+  };
+
+  const getFingerPoint = () => {
+    'worklet';
+    return { x: finger.get().x + scrollX.get(), y: finger.get().y + scrollY.get() };
+  };
+
+  const dragGesture = usePanGesture({
+    enabled: !drag?.fixedTarget,
+    activateAfterLongPress: LONG_PRESS_MS,
+    maxPointers: 1,
+    hitSlop: { left: -unitColumnWidth },
+    onActivate: (event) => {
+      'worklet';
+      trackFinger(event);
+      scheduleOnRN(startDrag, getFingerPoint());
+    },
+    onUpdate: trackFinger,
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      scheduleOnRN(endDrag, getFingerPoint(), canceled);
+    },
+  });
+
+  return { drag, finger, dragGesture };
+}

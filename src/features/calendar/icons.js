@@ -1,0 +1,15 @@
+export const STATUS_ICONS = {
+  confirmed: 'login',
+  checked_in: 'bed',
+  checked_out: 'check',
+  no_show: 'account-off',
+};
+
+export const BLOCK_REASON_ICONS = { repair: 'wrench', own_use: 'home-account', other: 'cancel' };
+
+export const RESTRICTION_ICONS = {
+  closed: 'lock-outline',
+  minStay: 'weather-night',
+  closedToArrival: 'arrow-collapse-right',
+  closedToDeparture: 'arrow-expand-right',
+};

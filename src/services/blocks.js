@@ -1,0 +1,30 @@
+import { sendRequest } from './apiClient';
+
+/**
+ * @param {import('./schema').operations['list_affected_reservations']['parameters']['query']} params
+ * @returns {Promise<import('./schema').ReservationSummary[]>}
+ */
+export async function fetchAffectedReservations(params) {
+  const { items } = await sendRequest({ url: '/blocks/affected-reservations', params });
+  return items;
+}
+
+/**
+ * @param {import('./schema').BlockFields} data
+ * @returns {Promise<import('./schema').BlockResponse>}
+ */
+export function createBlock(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/blocks', data, idempotencyKey });
+}
+
+/**
+ * @param {import('./schema').BlockFields} data
+ * @returns {Promise<import('./schema').BlockResponse>}
+ */
+export function updateBlock(blockId, data) {
+  return sendRequest({ method: 'PUT', url: `/blocks/${blockId}`, data });
+}
+
+export function deleteBlock(blockId) {
+  return sendRequest({ method: 'DELETE', url: `/blocks/${blockId}` });
+}
