@@ -1,13 +1,11 @@
 """What a reservation's status and dates allow on a given day."""
 
 from datetime import date
-from decimal import Decimal
 
 from keyrack.core.dates import ONE_DAY
-from keyrack.core.money import split_amount
 from keyrack.reservations.errors import InvalidTransitionError
 from keyrack.reservations.models import Reservation, ReservationStatus
-from keyrack.reservations.schemas import EarlyCheckOut, ReservationAction
+from keyrack.reservations.schemas import ReservationAction
 
 
 def list_allowed_actions(reservation: Reservation, today: date) -> list[ReservationAction]:
@@ -37,14 +35,9 @@ def require_action(reservation: Reservation, action: ReservationAction, today: d
         )
 
 
-def plan_early_check_out(reservation: Reservation, today: date) -> EarlyCheckOut | None:
-    """Return None unless a check-out today would leave at least one night unused."""
+def find_early_departure(reservation: Reservation, today: date) -> date | None:
+    """Return the departure of a stay that ends today, or None if that would free no night."""
     departure = max(today, reservation.arrival + ONE_DAY)
-    if reservation.status is not ReservationStatus.CHECKED_IN or departure >= reservation.departure:
-        return None
-    booked_night_count = (reservation.departure - reservation.arrival).days
-    used_night_count = (departure - reservation.arrival).days
-    amounts = split_amount(reservation.total_price, booked_night_count, reservation.currency)
-    return EarlyCheckOut(
-        departure=departure, reduced_price=sum(amounts[:used_night_count], Decimal(0))
-    )
+    if reservation.status is ReservationStatus.CHECKED_IN and departure < reservation.departure:
+        return departure
+    return None

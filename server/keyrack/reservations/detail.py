@@ -1,5 +1,7 @@
 """One reservation with everything that its screen shows."""
 
+from datetime import date
+from decimal import Decimal
 from itertools import groupby
 from uuid import UUID
 
@@ -11,9 +13,10 @@ from keyrack.core.dates import ONE_DAY
 from keyrack.guests.queries import list_guest_summaries
 from keyrack.payments.balance import calculate_balance, calculate_paid_amount, list_payments
 from keyrack.payments.schemas import PaymentResponse
-from keyrack.reservations.actions import list_allowed_actions, plan_early_check_out
+from keyrack.reservations.actions import find_early_departure, list_allowed_actions
 from keyrack.reservations.models import Night, Reservation
-from keyrack.reservations.schemas import ReservationDetail, StaySegment
+from keyrack.reservations.nights import sum_amounts_before
+from keyrack.reservations.schemas import EarlyCheckOut, ReservationDetail, StaySegment
 from keyrack.reservations.summaries import load_summary
 from keyrack.units.models import Unit
 
@@ -22,6 +25,7 @@ async def load_detail(scope: PropertyScope, reservation: Reservation) -> Reserva
     summary = await load_summary(scope.session, reservation.id)
     payments = await list_payments(scope.session, reservation.id)
     paid_amount = calculate_paid_amount(payments, reservation.currency)
+    balance = calculate_balance(reservation, paid_amount)
     today = scope.get_today()
     return ReservationDetail(
         **dict(summary),
@@ -29,9 +33,22 @@ async def load_detail(scope: PropertyScope, reservation: Reservation) -> Reserva
         guests=await list_guest_summaries(scope, reservation.id),
         payments=[PaymentResponse.model_validate(payment) for payment in payments],
         paid_amount=paid_amount,
-        balance=calculate_balance(reservation, paid_amount),
+        balance=balance,
         allowed_actions=list_allowed_actions(reservation, today),
-        early_check_out=plan_early_check_out(reservation, today),
+        early_check_out=plan_early_check_out(reservation, balance, today),
+    )
+
+
+def plan_early_check_out(
+    reservation: Reservation, balance: Decimal, today: date
+) -> EarlyCheckOut | None:
+    departure = find_early_departure(reservation, today)
+    if departure is None:
+        return None
+    reduced_price = sum_amounts_before(reservation, departure)
+    reduction = reservation.total_price - reduced_price
+    return EarlyCheckOut(
+        departure=departure, reduced_price=reduced_price, reduced_balance=balance - reduction
     )
 
 

@@ -3,7 +3,8 @@
 from keyrack.access.scope import PropertyScope
 from keyrack.guests.queries import list_guests
 from keyrack.history.models import HistoryAction
-from keyrack.reservations.actions import plan_early_check_out, require_action
+from keyrack.payments.service import add_payment
+from keyrack.reservations.actions import find_early_departure, require_action
 from keyrack.reservations.errors import GuestRequiredError
 from keyrack.reservations.models import Reservation, ReservationStatus
 from keyrack.reservations.pricing import apply_entered_price
@@ -36,13 +37,15 @@ async def check_out_reservation(
         scope, reservation, HistoryAction.CHECKED_OUT, expected_version=request.version
     ) as revision:
         require_action(reservation, ReservationAction.CHECK_OUT, scope.get_today())
-        early_check_out = plan_early_check_out(reservation, scope.get_today())
-        if request.shorten_stay and early_check_out:
+        early_departure = find_early_departure(reservation, scope.get_today())
+        if request.shorten_stay and early_departure:
             revision.stay = revise_stay(
-                revision.stay, reservation.unit_id, reservation.arrival, early_check_out.departure
+                revision.stay, reservation.unit_id, reservation.arrival, early_departure
             )
         apply_entered_price(reservation, request.total_price)
         reservation.status = ReservationStatus.CHECKED_OUT
+    if request.payment:
+        await add_payment(scope, reservation, request.payment)
 
 
 async def cancel_reservation(
