@@ -11,13 +11,11 @@ from keyrack.core.money import round_amount
 from keyrack.payments.models import Payment
 from keyrack.reservations.models import SOLD_STATUSES, Reservation
 
+PAYMENTS_QUERY = select(Payment).order_by(Payment.date, Payment.created_at, Payment.id)
+
 
 async def list_payments(session: AsyncSession, reservation_id: UUID) -> Sequence[Payment]:
-    payments = await session.scalars(
-        select(Payment)
-        .where(Payment.reservation_id == reservation_id)
-        .order_by(Payment.date, Payment.created_at, Payment.id)
-    )
+    payments = await session.scalars(PAYMENTS_QUERY.where(Payment.reservation_id == reservation_id))
     return payments.all()
 
 

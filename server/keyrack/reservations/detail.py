@@ -1,42 +1,67 @@
-"""One reservation with everything that its screen shows."""
+"""Reservations with everything that their screen shows."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
-from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY
-from keyrack.guests.queries import list_guest_summaries
-from keyrack.payments.balance import calculate_balance, calculate_paid_amount, list_payments
+from keyrack.guests.models import Guest
+from keyrack.guests.queries import build_guest_summary
+from keyrack.payments.balance import PAYMENTS_QUERY, calculate_balance, calculate_paid_amount
+from keyrack.payments.models import Payment
 from keyrack.payments.schemas import PaymentResponse
 from keyrack.reservations.actions import find_early_departure, list_allowed_actions
 from keyrack.reservations.models import Night, Reservation
 from keyrack.reservations.nights import sum_amounts_before
 from keyrack.reservations.schemas import EarlyCheckOut, ReservationDetail, StaySegment
-from keyrack.reservations.summaries import load_summary
+from keyrack.reservations.summaries import SUMMARY_QUERY, load_summaries
 from keyrack.units.models import Unit
 
 
 async def load_detail(scope: PropertyScope, reservation: Reservation) -> ReservationDetail:
-    summary = await load_summary(scope.session, reservation.id)
-    payments = await list_payments(scope.session, reservation.id)
-    paid_amount = calculate_paid_amount(payments, reservation.currency)
-    balance = calculate_balance(reservation, paid_amount)
-    today = scope.get_today()
-    return ReservationDetail(
-        **dict(summary),
-        segments=await list_segments(scope.session, reservation.id),
-        guests=await list_guest_summaries(scope, reservation.id),
-        payments=[PaymentResponse.model_validate(payment) for payment in payments],
-        paid_amount=paid_amount,
-        balance=balance,
-        allowed_actions=list_allowed_actions(reservation, today),
-        early_check_out=plan_early_check_out(reservation, balance, today),
+    [detail] = await load_details(scope, [reservation])
+    return detail
+
+
+async def load_details(
+    scope: PropertyScope, reservations: Sequence[Reservation]
+) -> list[ReservationDetail]:
+    """Return the details in the order of `reservations`, with four queries for any number."""
+    session = scope.session
+    ids = [reservation.id for reservation in reservations]
+    summaries = await load_summaries(session, SUMMARY_QUERY.where(Reservation.id.in_(ids)))
+    summaries_by_id = {summary.id: summary for summary in summaries}
+    segments_by_id = await load_segments(session, ids)
+    guests_by_id = await group_by_reservation(
+        session, select(Guest).where(Guest.reservation_id.in_(ids)).order_by(Guest.sort_index)
     )
+    payments_by_id = await group_by_reservation(
+        session, PAYMENTS_QUERY.where(Payment.reservation_id.in_(ids))
+    )
+    today = scope.get_today()
+
+    def build_detail(reservation: Reservation) -> ReservationDetail:
+        payments = payments_by_id[reservation.id]
+        paid_amount = calculate_paid_amount(payments, reservation.currency)
+        balance = calculate_balance(reservation, paid_amount)
+        return ReservationDetail(
+            **dict(summaries_by_id[reservation.id]),
+            segments=segments_by_id[reservation.id],
+            guests=[build_guest_summary(scope, guest) for guest in guests_by_id[reservation.id]],
+            payments=[PaymentResponse.model_validate(payment) for payment in payments],
+            paid_amount=paid_amount,
+            balance=balance,
+            allowed_actions=list_allowed_actions(reservation, today),
+            early_check_out=plan_early_check_out(reservation, balance, today),
+        )
+
+    return [build_detail(reservation) for reservation in reservations]
 
 
 def plan_early_check_out(
@@ -52,22 +77,33 @@ def plan_early_check_out(
     )
 
 
-async def list_segments(session: AsyncSession, reservation_id: UUID) -> list[StaySegment]:
+async def group_by_reservation[Record: (Guest, Payment)](
+    session: AsyncSession, query: Select[Record]
+) -> defaultdict[UUID, list[Record]]:
+    records_by_id = defaultdict(list)
+    for record in await session.scalars(query):
+        records_by_id[record.reservation_id].append(record)
+    return records_by_id
+
+
+async def load_segments(
+    session: AsyncSession, reservation_ids: list[UUID]
+) -> defaultdict[UUID, list[StaySegment]]:
     rows = await session.execute(
-        select(Night.date, Unit.id, Unit.name)
+        select(Night.reservation_id, Night.date, Unit.id, Unit.name)
         .join_from(Night, Unit)
-        .where(Night.reservation_id == reservation_id)
+        .where(Night.reservation_id.in_(reservation_ids))
         .order_by(Night.date)
     )
-    segments = []
-    for (unit_id, unit_name), unit_rows in groupby(rows, key=lambda row: (row.id, row.name)):
-        nights = [row.date for row in unit_rows]
-        segments.append(
-            StaySegment(
-                unit_id=unit_id,
-                unit_name=unit_name,
-                arrival=nights[0],
-                departure=nights[-1] + ONE_DAY,
+    segments_by_id: defaultdict[UUID, list[StaySegment]] = defaultdict(list)
+    for reservation_id, night, unit_id, unit_name in rows:
+        segments = segments_by_id[reservation_id]
+        if segments and segments[-1].unit_id == unit_id:
+            segments[-1].departure = night + ONE_DAY
+        else:
+            segments.append(
+                StaySegment(
+                    unit_id=unit_id, unit_name=unit_name, arrival=night, departure=night + ONE_DAY
+                )
             )
-        )
-    return segments
+    return segments_by_id

@@ -156,6 +156,7 @@ class EarlyCheckOut(Schema):
 
     departure: date
     reduced_price: Decimal = Field(description="The amounts of the nights before `departure`.")
+    reduced_balance: Decimal = Field(description="The balance at `reducedPrice`.")
 
 
 class ReservationDetail(ReservationSummary):
