@@ -1,14 +1,6 @@
 // The actions that the detail and the action sheet offer. The server decides which are allowed.
-
-const ACTIVE_STATUSES = ['confirmed', 'checked_in'];
-const UNSOLD_STATUSES = ['cancelled', 'no_show'];
-
-const isActive = (reservation) => ACTIVE_STATUSES.includes(reservation.status);
-const hasUnlistedGuests = ({ guests, adults, children }) => guests.length < adults + children;
-
-export function isSold(reservation) {
-  return !UNSOLD_STATUSES.includes(reservation.status);
-}
+import { isActive, isSold } from './reservationStatus';
+import { canAddGuest } from '../guests/guestList';
 
 /** An action without `isAvailable` is available when `allowedActions` has its name. */
 const ACTIONS = [
@@ -33,7 +25,7 @@ const ACTIONS = [
     name: 'add_guest',
     icon: 'account-plus-outline',
     tint: 'blue',
-    isAvailable: (reservation) => isSold(reservation) && hasUnlistedGuests(reservation),
+    isAvailable: canAddGuest,
   },
   { name: 'record_payment', icon: 'cash', tint: 'green', isAvailable: () => true },
   { name: 'move', icon: 'swap-horizontal', tint: 'purple' },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, ProgressBar, Row, SectionHeader, Text } from '../../../components';
 import { formatMoney } from '../../../utils/numberFormats';
-import { isSold } from '../../reservations/reservationActions';
+import { isSold } from '../../reservations/reservationStatus';
 import { describeBalance } from '../balance';
 
 /** The total price, how much of it is paid, and what is still due. */

@@ -1,0 +1,45 @@
+import { getButton, openApp, waitForSheet } from './app';
+import { getRelativeDate } from './dates';
+
+const GUEST_FIELDS = {
+  firstName: 'Lena',
+  lastName: 'Hoffmann',
+  birthDate: '1988-03-14',
+  sex: 'F',
+  nationality: 'DE',
+  documentType: 'passport',
+  documentNumber: 'C01X00T47',
+};
+
+/** Books four nights from `arrivalOffset` days after today. In Unit A they cost €400. */
+export function bookStay(hotel, arrivalOffset, fields) {
+  const dates = {
+    arrival: getRelativeDate(arrivalOffset),
+    departure: getRelativeDate(arrivalOffset + 4),
+  };
+  return hotel.createReservation({ ...dates, guestCountry: 'DE', ...fields });
+}
+
+/** Books four nights, of which two have passed, and checks the guest in. */
+export async function bookInHouseStay(hotel, fields) {
+  const { id, version } = await bookStay(hotel, -2, fields);
+  await hotel.sendRequest('POST', '/guests', { reservationId: id, ...GUEST_FIELDS });
+  return hotel.sendRequest('POST', `/reservations/${id}/check-in`, { version });
+}
+
+export function recordPayment(hotel, reservation, fields) {
+  const defaults = { reservationId: reservation.id, date: getRelativeDate(0), method: 'card' };
+  return hotel.sendRequest('POST', '/payments', { ...defaults, ...fields });
+}
+
+export function openDetail(page, hotel, reservation) {
+  return openApp(page, hotel.session, `/reservations/${reservation.id}`);
+}
+
+/** Taps the last button named `buttonName`, and returns the sheet that it opens. */
+export async function openSheet(page, buttonName, sheetName) {
+  await getButton(page, buttonName).last().click();
+  const sheet = page.getByRole('dialog', { name: sheetName });
+  await waitForSheet(sheet);
+  return sheet;
+}

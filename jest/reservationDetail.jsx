@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { apiMock } from './apiMock';
+import { buildReservation } from './fixtures';
+import { renderScreen } from './renderScreen';
+
+export const RESERVATION_URL = '/reservations/reservation-1';
+
+export function buildHistoryEntry(fields) {
+  return {
+    id: 1,
+    action: 'edited',
+    userName: 'Luka Kranjc',
+    version: 2,
+    changes: [],
+    overriddenViolations: [],
+    details: {},
+    createdAt: '2027-06-10T09:30:00Z',
+    ...fields,
+  };
+}
+
+/** The 409 body after Luka Kranjc has changed the adults of `buildReservation()`. */
+export const VERSION_CONFLICT = {
+  code: 'version_conflict',
+  latestReservation: buildReservation({ adults: 1, version: 2 }),
+  history: [buildHistoryEntry({ changes: [{ field: 'adults', before: 2, after: 1 }] })],
+};
+
+function RouteParamsScreen({ route }) {
+  return <Text testID={route.name}>{JSON.stringify(route.params)}</Text>;
+}
+
+/** Renders a screen whose `reservationId` parameter is that of `buildReservation(fields)`. */
+export function renderReservationScreen(component, fields, property) {
+  apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(fields));
+  return renderScreen(component, {
+    params: { reservationId: 'reservation-1' },
+    property,
+    routes: ['GuestForm', 'NewReservation'].map((name) => ({ name, component: RouteParamsScreen })),
+  });
+}
+
+/** Waits until "GuestForm" or "NewReservation" is opened, and returns its parameters. */
+export async function findRouteParams(routeName) {
+  return JSON.parse((await screen.findByTestId(routeName)).props.children);
+}
+
+/** Presses the last match, which is the one in a sheet or a dialog if that is open. */
+export async function pressControl(role, name) {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await fireEvent.press(controls.at(-1));
+}

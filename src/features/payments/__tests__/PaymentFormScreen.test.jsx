@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import { pressControl, renderReservationScreen } from '../../../../jest/reservationDetail';
+import { PaymentFormScreen } from '../screens/PaymentFormScreen';
+
+test.each([
+  ['470.00', { kind: 'payment', amount: '470.00' }],
+  ['-30.00', { kind: 'refund', amount: '30.00' }],
+])('the form proposes to settle a balance of %s today', async (balance, expectedFields) => {
+  apiMock.onPost('/payments').reply(createPendingReply);
+  await renderReservationScreen(PaymentFormScreen, { balance });
+
+  await pressControl('button', 'Save');
+
+  await screen.findByRole('button', { busy: true });
+  expect(listRequestBodies('post', '/payments')).toEqual([
+    { reservationId: 'reservation-1', date: '2027-06-10', method: 'cash', ...expectedFields },
+  ]);
+});
+
+test('an amount of zero gets an error at its field', async () => {
+  await renderReservationScreen(PaymentFormScreen);
+  await fireEvent.changeText(await screen.findByLabelText('Amount'), '0,00');
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Enter an amount above zero')).toBeOnTheScreen();
+});
+
+test('a refund that the server refuses gets an error at its field', async () => {
+  const fieldErrors = [{ field: 'amount', code: 'refund_exceeds_paid' }];
+  apiMock.onPost('/payments').reply(422, { code: 'validation_error', fieldErrors });
+  await renderReservationScreen(PaymentFormScreen);
+  await pressControl('radio', 'Refund');
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText(/refund can’t be more than/)).toBeOnTheScreen();
+});

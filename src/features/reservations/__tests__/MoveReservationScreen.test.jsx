@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import {
+  pressControl,
+  renderReservationScreen,
+  RESERVATION_URL,
+  VERSION_CONFLICT,
+} from '../../../../jest/reservationDetail';
+import { MoveReservationScreen } from '../screens/MoveReservationScreen';
+
+const MOVE_URL = `${RESERVATION_URL}/move`;
+const LOFT_QUOTE = {
+  unitId: 'unit-2',
+  unitName: 'Loft',
+  maxGuests: 4,
+  isFree: true,
+  totalPrice: '720.00',
+  violations: [],
+};
+const IN_HOUSE_FIELDS = {
+  status: 'checked_in',
+  arrival: '2027-06-08',
+  segments: [
+    { unitId: 'unit-1', unitName: 'Lake Suite', arrival: '2027-06-08', departure: '2027-06-14' },
+  ],
+};
+
+function renderMoveForm(quoteFields) {
+  apiMock.onGet(`${MOVE_URL}-quotes`).reply(200, { items: [{ ...LOFT_QUOTE, ...quoteFields }] });
+  apiMock.onPost(MOVE_URL).reply(createPendingReply);
+  return renderReservationScreen(MoveReservationScreen, IN_HOUSE_FIELDS);
+}
+
+async function findPendingBody() {
+  await screen.findByRole('button', { busy: true });
+  return listRequestBodies('post', MOVE_URL).at(-1);
+}
+
+test('a checked-in guest moves from tonight at the agreed price', async () => {
+  await renderMoveForm();
+
+  await pressControl('radio', /Loft/);
+  await pressControl('button', 'Move to Loft');
+
+  expect(await findPendingBody()).toMatchObject({
+    unitId: 'unit-2',
+    fromDate: '2027-06-10',
+    totalPrice: null,
+  });
+});
+
+test('the preview shows both parts of the stay', async () => {
+  await renderMoveForm();
+
+  await pressControl('radio', /Loft/);
+
+  expect(screen.getByText('8 – 10 Jun · 2 nights')).toBeOnTheScreen();
+  expect(screen.getByText('10 – 14 Jun · 4 nights')).toBeOnTheScreen();
+});
+
+test('the proposed price is sent once it is accepted', async () => {
+  await renderMoveForm();
+  await pressControl('radio', /Loft/);
+
+  await pressControl('button', /Use €720.00/);
+  await pressControl('button', 'Move to Loft');
+
+  expect(await findPendingBody()).toMatchObject({ totalPrice: '720.00' });
+});
+
+test('a full house says that no unit is free', async () => {
+  await renderMoveForm({ isFree: false });
+
+  expect(await screen.findByText(/No other unit is free/)).toBeOnTheScreen();
+});
+
+test('an owner can override a restriction', async () => {
+  const violations = [{ code: 'closed', date: '2027-06-11' }];
+  apiMock.onPost(MOVE_URL).replyOnce(422, { code: 'restriction_violation', violations });
+  await renderMoveForm();
+  await pressControl('radio', /Loft/);
+  await pressControl('button', 'Move to Loft');
+
+  await pressControl('button', 'Save anyway');
+
+  expect(await findPendingBody()).toMatchObject({ overrideRestrictions: true });
+});
+
+test('after a conflict is acknowledged, the same move is sent with the latest version', async () => {
+  apiMock.onPost(MOVE_URL).replyOnce(409, VERSION_CONFLICT);
+  await renderMoveForm();
+  await pressControl('radio', /Loft/);
+  await pressControl('button', 'Move to Loft');
+
+  await pressControl('button', 'Got it');
+  await pressControl('button', 'Move to Loft');
+
+  expect(await findPendingBody()).toMatchObject({ unitId: 'unit-2', version: 2 });
+});

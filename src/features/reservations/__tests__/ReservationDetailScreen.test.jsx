@@ -1,0 +1,117 @@
+import { act, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { apiMock, createPendingReply } from '../../../../jest/apiMock';
+import { renderScreen } from '../../../../jest/renderScreen';
+import {
+  pressControl,
+  renderReservationScreen,
+  RESERVATION_URL,
+} from '../../../../jest/reservationDetail';
+import { useConnectionStore } from '../../../stores/connectionStore';
+import { ReservationDetailScreen } from '../screens/ReservationDetailScreen';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+
+const params = { reservationId: 'reservation-1' };
+const renderDetail = (fields) => renderReservationScreen(ReservationDetailScreen, fields);
+
+test('a skeleton is shown while loading', async () => {
+  apiMock.onGet(RESERVATION_URL).reply(createPendingReply);
+
+  await renderScreen(ReservationDetailScreen, { params });
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('a failed load offers a retry', async () => {
+  apiMock.onGet(RESERVATION_URL).reply(404, { code: 'not_found' });
+
+  await renderScreen(ReservationDetailScreen, { params });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('before the arrival day, the bottom bar says when check-in opens', async () => {
+  await renderDetail({ arrival: '2027-06-12', allowedActions: ['cancel', 'move'] });
+
+  expect(await screen.findByRole('button', { name: 'Check in from Sat 12 Jun' })).toBeDisabled();
+});
+
+test('an action that the server does not allow is absent', async () => {
+  await renderDetail({ status: 'checked_in', allowedActions: ['check_out', 'move'] });
+
+  await screen.findByRole('button', { name: 'Check out' });
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('offline, changes are disabled and calling is not', async () => {
+  await renderDetail();
+  await screen.findByRole('button', { name: 'Check in' });
+
+  await act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Call' })).toBeEnabled();
+});
+
+test('an overdue arrival is pointed out', async () => {
+  await renderDetail({ arrival: '2027-06-09' });
+
+  expect(await screen.findByText(/was due on 9 Jun/)).toBeOnTheScreen();
+});
+
+test('an estimated price is marked', async () => {
+  await renderDetail({ priceEstimated: true });
+
+  expect(await screen.findByText('Estimated price')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ paidAmount: '200.00', balance: '470.00' }, '€470.00 to pay'],
+  [{ paidAmount: '670.00', balance: '0.00' }, 'Paid in full'],
+  [{ paidAmount: '700.00', balance: '-30.00' }, '€30.00 overpaid'],
+  [{ paidAmount: '200.00', balance: '-200.00', status: 'no_show' }, 'Nothing to pay'],
+])('the balance of %j reads "%s"', async (fields, expectedText) => {
+  await renderDetail(fields);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Call dials the number without its formatting', async () => {
+  await renderDetail({ phone: '+49 (0) 555-010 2030' });
+
+  await pressControl('button', 'Call');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+495550102030');
+});
+
+test('Call without a number says why it is impossible', async () => {
+  await renderDetail({ phone: null });
+
+  await pressControl('button', 'Call');
+
+  expect(await screen.findByText('No phone number')).toBeOnTheScreen();
+});
+
+test('a device without a phone app says so', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('No handler for the URL.'));
+  await renderDetail();
+
+  await pressControl('button', 'Call');
+
+  expect(await screen.findByText('This device can’t make calls.')).toBeOnTheScreen();
+});
+
+test.each([
+  [/Text message/, 'sms:+495550102030'],
+  [/E-mail/, 'mailto:lena@example.com?subject=Your%20stay%20at%20Vila%20Jezero%20(KR-7F3K9Q)'],
+])('the message option %s opens %s', async (optionName, expectedUrl) => {
+  await renderDetail();
+
+  await pressControl('button', 'Message');
+  await pressControl('button', optionName);
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});

@@ -1,0 +1,9 @@
+/** A stay that is still ahead or under way. */
+export function isActive({ status }) {
+  return status === 'confirmed' || status === 'checked_in';
+}
+
+/** A stay that takes place or took place, unlike a cancellation or a no-show. */
+export function isSold(reservation) {
+  return isActive(reservation) || reservation.status === 'checked_out';
+}
