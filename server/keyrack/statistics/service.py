@@ -1,0 +1,44 @@
+"""Assembles the statistics of a period."""
+
+from keyrack.access.scope import PropertyScope
+from keyrack.core.money import round_amount
+from keyrack.occupancy.service import list_daily_occupancy
+from keyrack.statistics.bookings import count_sold_reservations, load_booking_figures
+from keyrack.statistics.comparison import load_comparison
+from keyrack.statistics.figures import calculate_headline_figures, list_weekday_occupancy
+from keyrack.statistics.payments import list_method_payments
+from keyrack.statistics.periods import Period
+from keyrack.statistics.revenue import list_channel_revenue, list_unit_revenue
+from keyrack.statistics.schemas import CountryReservations, StatisticsResponse
+
+
+async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsResponse:
+    days = await list_daily_occupancy(scope, period.first_date, period.last_date)
+    booking_figures = await load_booking_figures(scope, period)
+    counts = await count_sold_reservations(scope, period)
+    units = await list_unit_revenue(scope, period)
+    channels = await list_channel_revenue(scope, period, counts.by_channel)
+    payments = await list_method_payments(scope, period)
+
+    currency = scope.property.currency
+    revenue = round_amount(sum(channel.revenue for channel in channels), currency)
+    commission = round_amount(sum(channel.commission for channel in channels), currency)
+    headline_figures = calculate_headline_figures(days, revenue, currency)
+    return StatisticsResponse(
+        **headline_figures.model_dump(),
+        **booking_figures.model_dump(),
+        currency=currency,
+        commission=commission,
+        net_revenue=revenue - commission,
+        payment_total=round_amount(sum(method.amount for method in payments), currency),
+        revenue_by_unit=units,
+        reservations_by_channel=channels,
+        reservations_by_country=[
+            CountryReservations(country_code=country_code, reservation_count=reservation_count)
+            for country_code, reservation_count in counts.by_country.most_common()
+        ],
+        payments_by_method=payments,
+        daily_occupancy=days,
+        occupancy_by_weekday=list_weekday_occupancy(days),
+        comparison=await load_comparison(scope, period, headline_figures),
+    )
