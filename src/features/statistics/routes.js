@@ -1,1 +1,5 @@
-export const statisticsRoutes = [];
+import { RankingScreen } from './screens/RankingScreen';
+
+export const statisticsRoutes = [
+  { name: 'StatisticsRanking', component: RankingScreen, isOwnerOnly: true },
+];

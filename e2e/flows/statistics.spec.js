@@ -1,0 +1,95 @@
+import { readFile } from 'node:fs/promises';
+
+import { getButton, getVisibleText, openApp, openDemoApp, openTab } from '../support/app';
+import { getDateThisYear, getRelativeDate, pickDateRange } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+
+function getDateThisMonth(dayOfMonth) {
+  return `${getRelativeDate(0).slice(0, 8)}${String(dayOfMonth).padStart(2, '0')}`;
+}
+
+function bookStay(hotel, arrivalDay, departureDay, fields) {
+  return hotel.createReservation({
+    arrival: getDateThisMonth(arrivalDay),
+    departure: getDateThisMonth(departureDay),
+    ...fields,
+  });
+}
+
+test('acceptance check 8: Occupancy', async ({ page, hotel }) => {
+  const arrival = getDateThisYear('06-01');
+  await hotel.createReservation({ arrival, departure: getDateThisYear('06-11') });
+  await hotel.createReservation({
+    unitId: hotel.units[1].id,
+    arrival,
+    departure: getDateThisYear('06-06'),
+  });
+  await openApp(page, hotel.session);
+
+  await openTab(page, 'Statistics');
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await pickDateRange(page, arrival, getDateThisYear('06-30'));
+
+  await expect(getButton(page, /^Occupancy,/)).toContainText('25.0%');
+});
+
+for (const title of ['Revenue per unit', 'Reservations by channel', 'Reservations by country']) {
+  test(`${title}: an entry opens as many reservations as it counts`, async ({ page }) => {
+    await openDemoApp(page, 'owner', '/statistics');
+    await getButton(page, new RegExp(`^${title}: show all`)).click();
+    await expect(getButton(page, 'Back')).toBeVisible();
+    const entry = getButton(page, /\d+ reservations/).first();
+    const [countText] = (await entry.getAttribute('aria-label')).match(/\d+ reservations/);
+
+    await entry.click();
+
+    await expect(page.getByRole('heading', { name: title })).toBeHidden();
+    await expect(getVisibleText(page, new RegExp(`^${countText}$`))).toBeVisible();
+  });
+}
+
+test('dragging along the line shows the value of a day', async ({ page, hotel }) => {
+  await bookStay(hotel, 1, 2);
+  await openApp(page, hotel.session, '/statistics');
+  const chart = page.getByRole('img', { name: 'Daily occupancy chart' });
+  const { x, y, height } = await chart.boundingBox();
+
+  await chart.hover();
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + height / 2, { steps: 10 });
+
+  await expect(getVisibleText(page, /^\w+ 1 \w+ · 1 of 2 units$/)).toBeVisible();
+});
+
+test('tapping a slice shows its group in the centre of the donut', async ({ page, hotel }) => {
+  await bookStay(hotel, 1, 2, { guestCountry: 'DE' });
+  await bookStay(hotel, 2, 3, { guestCountry: 'IT' });
+  await openApp(page, hotel.session, '/statistics');
+  const donut = page.getByRole('img', { name: 'Reservations by country chart' });
+  const { height } = await donut.boundingBox();
+
+  await donut.click({ position: { x: 12, y: height / 2 } });
+
+  await expect(donut).toContainText('Italy');
+});
+
+test('the exported file is UTF-8 with a byte order mark', async ({ page, hotel }) => {
+  await bookStay(hotel, 1, 2, { mainGuestName: 'Žiga Kovačič' });
+  await openApp(page, hotel.session, '/statistics');
+  const downloadEvent = page.waitForEvent('download');
+
+  await getButton(page, 'Export').click();
+  await getButton(page.getByRole('dialog'), /^Nights/).click();
+
+  const download = await downloadEvent;
+  const content = await readFile(await download.path(), 'utf8');
+  expect(content).toMatch(/^\uFEFFDate,Unit,/);
+  expect(content).toContain('Žiga Kovačič');
+});
+
+test('staff have no Statistics tab', async ({ page }) => {
+  await openDemoApp(page, 'staff');
+
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Statistics' })).toBeHidden();
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowsCard } from './RowsCard';
+import { ValueRow } from './ValueRow';
+import { IconTile } from '../../../components';
+import { formatPercentage } from '../../../utils/numberFormats';
+import { joinDetails } from '../../../utils/text';
+import { useDrillDown } from '../hooks/useDrillDown';
+
+export function BookingFiguresCard({ statistics, period }) {
+  const { t } = useTranslation();
+  const { openReservations } = useDrillDown(period);
+  const { comparison, cancelledCount, reservationCount } = statistics;
+
+  const formatStay = (figures) => t('statistics.nightCount', { count: figures.averageStayNights });
+  const formatLeadTime = (figures) =>
+    t('statistics.dayCount', { count: figures.averageLeadTimeDays });
+  const formatCancellationRate = (figures) => formatPercentage(figures.cancellationPct);
+  const describeLastYear = (formatFigure) =>
+    comparison && t('statistics.lastYearValue', { value: formatFigure(comparison) });
+  const openCancelledReservations = () =>
+    openReservations(t('statistics.cancelledTitle'), { status: ['cancelled'] });
+
+  return (
+    <RowsCard title={t('statistics.bookingsTitle')}>
+      {reservationCount > 0 && (
+        <>
+          <ValueRow
+            leading={<IconTile icon="weather-night" tint="blue" />}
+            title={t('statistics.figures.averageStay.name')}
+            subtitle={describeLastYear(formatStay)}
+            value={formatStay(statistics)}
+          />
+          <ValueRow
+            leading={<IconTile icon="calendar-clock" tint="purple" />}
+            title={t('statistics.figures.leadTime.name')}
+            subtitle={describeLastYear(formatLeadTime)}
+            value={formatLeadTime(statistics)}
+          />
+        </>
+      )}
+      <ValueRow
+        leading={<IconTile icon="calendar-remove" tint="red" />}
+        title={t('statistics.figures.cancellationRate.name')}
+        subtitle={joinDetails(
+          t('statistics.cancelledCount', { count: cancelledCount }),
+          describeLastYear(formatCancellationRate),
+        )}
+        value={formatCancellationRate(statistics)}
+        onPress={cancelledCount > 0 ? openCancelledReservations : undefined}
+      />
+    </RowsCard>
+  );
+}
