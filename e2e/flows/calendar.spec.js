@@ -96,7 +96,7 @@ test('a bar held at the bottom edge scrolls to units out of view', async ({ page
   await createStay(hotel);
   await openApp(page, hotel.session, '/calendar');
 
-  await holdAndDrag(page, getBar(page, 'Lena Hoffmann'), { rowCount: 11 });
+  await holdAndDrag(page, getBar(page, 'Lena Hoffmann'), { rowCount: 10.4 });
   await expect(getButton(page, 'Room 20, Sleeps 2')).toBeInViewport({ ratio: 1 });
   await page.mouse.up();
 

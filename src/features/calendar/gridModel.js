@@ -26,6 +26,13 @@ export function coversColumn(span, column) {
   return span.firstColumn <= column && column <= span.lastColumn;
 }
 
+/** Stays are drawn over blocks, so a block's label starts at its first column without a stay. */
+function findLabelColumn(blockSpan, stays, days) {
+  const isUncovered = (column) =>
+    coversColumn(blockSpan, column) && !stays.some((stay) => coversColumn(stay, column));
+  return [...days.keys()].find(isUncovered) ?? blockSpan.firstColumn;
+}
+
 /** Returns a unit's stays and blocks as spans, and a cell for each column that none covers. */
 export function buildRow(unit, days) {
   const getSpan = (firstNight, lastNight) => ({
@@ -36,7 +43,10 @@ export function buildRow(unit, days) {
     ...stay,
     ...getSpan(stay.firstNight, stay.lastNight),
   }));
-  const blocks = unit.blocks.map((block) => ({ ...block, ...getSpan(block.from, block.to) }));
+  const blocks = unit.blocks.map((block) => {
+    const span = getSpan(block.from, block.to);
+    return { ...block, ...span, labelColumn: findLabelColumn(span, stays, days) };
+  });
   const spans = [...stays, ...blocks];
   const cells = days
     .map(({ date }, column) => ({

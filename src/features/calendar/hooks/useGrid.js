@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const GridContext = createContext(null);
 
-/** Returns the fields of `calculateGridMetrics`, the `days` and the shared value `scrollX`. */
+/** Returns the grid's metrics, its `days`, and the shared values `scrollX` and `isPressSuppressed`. */
 export function useGrid() {
   return useContext(GridContext);
 }

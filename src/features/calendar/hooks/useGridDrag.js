@@ -16,7 +16,7 @@ export const RETURN_DURATION_MS = 240;
  * the visible cells. Once a bar is dropped, `drag.fixedTarget` holds it in place.
  * `onMoveStay` resolves to whether the stay moved; if it did not, the bar returns.
  */
-export function useGridDrag({ grid, units, scrollY, onSelectNights, onMoveStay }) {
+export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNights, onMoveStay }) {
   const { days, dayWidth, unitColumnWidth, scrollX } = grid;
   const isOffline = useIsOffline();
   const finger = useSharedValue({ x: 0, y: 0, translationX: 0, translationY: 0 });
@@ -88,6 +88,7 @@ export function useGridDrag({ grid, units, scrollY, onSelectNights, onMoveStay }
     onUpdate: trackFinger,
     onDeactivate: ({ canceled }) => {
       'worklet';
+      suppressPress();
       scheduleOnRN(endDrag, getFingerPoint(), canceled);
     },
   });

@@ -18,7 +18,7 @@ const SLIDE_DISTANCE = 96;
 const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 /** Scrolls the days sideways on the UI thread. Pulling past either end turns the page. */
-export function useGridSwipe({ page, turnPage }, maxScrollX) {
+export function useGridSwipe({ page, turnPage }, maxScrollX, suppressPress) {
   const scrollX = useSharedValue(0);
 
   useLayoutEffect(() => {
@@ -47,6 +47,7 @@ export function useGridSwipe({ page, turnPage }, maxScrollX) {
     },
     onDeactivate: ({ velocityX, canceled }) => {
       'worklet';
+      suppressPress();
       const boundedScrollX = clamp(scrollX.get(), 0, maxScrollX);
       const overscroll = scrollX.get() - boundedScrollX;
       if (overscroll === 0) {

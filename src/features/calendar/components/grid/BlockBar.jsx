@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BarLabel } from './BarLabel';
+import { GridTouchable } from './GridTouchable';
 import { Hatching } from './Hatching';
-import { Touchable } from '../../../../components';
 import { createStyles } from '../../../../theme';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { getSpanFrame } from '../../gridMetrics';
@@ -15,25 +15,27 @@ const BLOCK_HEIGHT = 46;
 
 export function BlockBar({ block, unitName, onPress }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const frame = getSpanFrame(block, useGrid().dayWidth);
+  const { dayWidth } = useGrid();
+  const frame = getSpanFrame(block, dayWidth);
+  const labelFrame = getSpanFrame({ ...block, firstColumn: block.labelColumn }, dayWidth);
   const reason = t(`blocks.reasons.${block.reason}`);
   const dates = formatDateRange(block.from, block.to);
   return (
-    <Touchable
+    <GridTouchable
+      frame={frame}
       aria-label={[t('blocks.blocked'), reason, unitName, dates].join(', ')}
       onPress={onPress}
-      style={[styles.touchTarget, frame]}
     >
       <BlockShape width={frame.width - 3} height={BLOCK_HEIGHT}>
         <BarLabel
-          frame={frame}
+          frame={labelFrame}
+          style={{ marginLeft: labelFrame.left - frame.left }}
           icon={BLOCK_REASON_ICONS[block.reason]}
           color="purple"
           getText={(maxLength) => (reason.length <= maxLength ? reason : '')}
         />
       </BlockShape>
-    </Touchable>
+    </GridTouchable>
   );
 }
 
@@ -48,14 +50,8 @@ export function BlockShape({ width, height, children }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  touchTarget: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    paddingLeft: 1,
-    justifyContent: 'center',
-  },
   shape: {
+    marginLeft: 1,
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: 6,

@@ -15,6 +15,7 @@ import { GridContext } from '../../hooks/useGrid';
 import { useGridDrag } from '../../hooks/useGridDrag';
 import { useGridSwipe } from '../../hooks/useGridSwipe';
 import { useListScroll } from '../../hooks/useListScroll';
+import { usePressSuppression } from '../../hooks/usePressSuppression';
 
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList);
 
@@ -40,10 +41,11 @@ export function CalendarGrid({
     () => calculateGridMetrics(width, view.isZoomedOut),
     [width, view.isZoomedOut],
   );
-  const { scrollX, swipeGesture } = useGridSwipe(view, metrics.maxScrollX);
+  const { isPressSuppressed, suppressPress } = usePressSuppression();
+  const { scrollX, swipeGesture } = useGridSwipe(view, metrics.maxScrollX, suppressPress);
   const grid = useMemo(
-    () => ({ ...metrics, scrollX, days: buildDays(dailyOccupancy, today) }),
-    [metrics, scrollX, dailyOccupancy, today],
+    () => ({ ...metrics, scrollX, isPressSuppressed, days: buildDays(dailyOccupancy, today) }),
+    [metrics, scrollX, isPressSuppressed, dailyOccupancy, today],
   );
   const listScroll = useListScroll();
   const { listRef, scrollY, handleScroll, handleLayout } = listScroll;
@@ -51,6 +53,7 @@ export function CalendarGrid({
     grid,
     units,
     scrollY,
+    suppressPress,
     onSelectNights,
     onMoveStay,
   });

@@ -38,7 +38,10 @@ function DayHeading({ day: { date, label, occupancyPct, isToday }, onPress }) {
   const badgeSize = Math.min(DAY_BADGE_SIZE, dayWidth - 1);
   return (
     <Touchable
-      aria-label={t('calendar.dayLabel', { date: label, occupancy })}
+      aria-label={t(isToday ? 'calendar.todayLabel' : 'calendar.dayLabel', {
+        date: label,
+        occupancy,
+      })}
       accessibilityHint={t('calendar.dayHint')}
       onPress={onPress}
       style={styles.day}

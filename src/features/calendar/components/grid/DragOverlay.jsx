@@ -35,6 +35,7 @@ export function DragOverlay({ drag, finger, listScroll }) {
     },
   );
 
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
   const frameStyle = useAnimatedStyle(() => {
     const { rowIndex, firstColumn, lastColumn } = target.get();
     return {
@@ -45,8 +46,10 @@ export function DragOverlay({ drag, finger, listScroll }) {
 
   return (
     <DayTrackLayer>
-      <SelectionFrame style={frameStyle} />
-      {drag.stay && <DraggedBar drag={drag} point={point} />}
+      <Animated.View style={scrollStyle}>
+        <SelectionFrame style={frameStyle} />
+        {drag.stay && <DraggedBar drag={drag} point={point} />}
+      </Animated.View>
     </DayTrackLayer>
   );
 }

@@ -4,11 +4,10 @@ import { Text } from '../../../../components';
 import { useGrid } from '../../hooks/useGrid';
 
 /** Text in a cell of fixed size. It shrinks with the zoom and follows the font scale only so far. */
-export function GridText({ variant, style, ...props }) {
+export function GridText({ style, ...props }) {
   const { isCompact } = useGrid();
   return (
     <Text
-      variant={variant}
       numberOfLines={1}
       maxFontSizeMultiplier={isCompact ? 1 : 1.15}
       style={[style, isCompact && styles.compact]}

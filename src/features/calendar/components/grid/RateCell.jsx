@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GridText } from './GridText';
+import { GridTouchable } from './GridTouchable';
 import { Hatching } from './Hatching';
-import { Icon, Touchable } from '../../../../components';
+import { Icon } from '../../../../components';
 import { createStyles, fonts } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
@@ -26,20 +27,22 @@ export function RateCell({ cell, unitName, onPress }) {
 
   if (cell.price === null) {
     return (
-      <Touchable
+      <GridTouchable
+        frame={frame}
         aria-label={buildLabel(t('calendar.notInService'))}
         disabled
-        style={[styles.cell, styles.notInService, frame]}
+        style={[styles.cell, styles.notInService]}
       >
         <Icon name="minus" size={14} />
-      </Touchable>
+      </GridTouchable>
     );
   }
   return (
-    <Touchable
+    <GridTouchable
+      frame={frame}
       aria-label={buildLabel(formatMoney(cell.price, currency), ...listRestrictionLabels(cell))}
       onPress={onPress}
-      style={[styles.cell, frame]}
+      style={styles.cell}
     >
       {!cell.open && <Hatching width={dayWidth} height={ROW_HEIGHT} />}
       <GridText
@@ -50,7 +53,7 @@ export function RateCell({ cell, unitName, onPress }) {
         {formatCellPrice(cell.price, isCompact ? MAX_COMPACT_PRICE_LENGTH : MAX_PRICE_LENGTH)}
       </GridText>
       <RestrictionMarks cell={cell} />
-    </Touchable>
+    </GridTouchable>
   );
 }
 
@@ -81,7 +84,7 @@ function RestrictionMarks({ cell: { open, minStay, closedToArrival, closedToDepa
 }
 
 const useStyles = createStyles((colors) => ({
-  cell: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
+  cell: { alignItems: 'center' },
   notInService: { backgroundColor: colors.tints.grey.background },
   price: { fontFamily: fonts.medium },
   closedPrice: { textDecorationLine: 'line-through' },

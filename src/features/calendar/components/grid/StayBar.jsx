@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BarLabel } from './BarLabel';
+import { GridTouchable } from './GridTouchable';
 import { StayShape } from './StayShape';
-import { Touchable } from '../../../../components';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { getSpanFrame, PAGE_DAY_COUNT } from '../../gridMetrics';
 import { shortenGuestName } from '../../gridText';
@@ -21,10 +21,11 @@ export function StayBar({ stay, unitName, isDragged }) {
   const { reservationId, mainGuestName, status, arrival, departure } = stay;
   const dates = formatDateRange(arrival, departure);
   return (
-    <Touchable
+    <GridTouchable
+      frame={frame}
       aria-label={[mainGuestName, t(`reservations.status.${status}`), unitName, dates].join(', ')}
       onPress={() => navigation.navigate('ReservationDetail', { reservationId })}
-      style={[styles.touchTarget, frame, isDragged && styles.dragged]}
+      style={isDragged && styles.dragged}
     >
       <LabelledStayShape
         stay={stay}
@@ -32,7 +33,7 @@ export function StayBar({ stay, unitName, isDragged }) {
         isStartCut={stay.firstColumn < 0}
         isEndCut={stay.lastColumn >= PAGE_DAY_COUNT}
       />
-    </Touchable>
+    </GridTouchable>
   );
 }
 
@@ -56,7 +57,4 @@ export function LabelledStayShape({ stay: { status, mainGuestName }, frame, ...s
   );
 }
 
-const styles = StyleSheet.create({
-  touchTarget: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
-  dragged: { opacity: 0.3 },
-});
+const styles = StyleSheet.create({ dragged: { opacity: 0.3 } });
