@@ -1,7 +1,7 @@
 export const SESSION = {
   accessToken: 'access-1',
   refreshToken: 'refresh-1',
-  user: { id: 'user-1', email: 'maja@example.com', displayName: 'Maja Zupan' },
+  user: { id: 'user-1', email: 'maja@example.com', displayName: 'Maja Zupan', language: 'en' },
 };
 
 export const PROPERTY = {

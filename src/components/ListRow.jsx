@@ -12,6 +12,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   value,
   trailing,
   style,
@@ -27,7 +28,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}
