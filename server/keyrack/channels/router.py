@@ -1,10 +1,12 @@
 from fastapi import APIRouter
 
 from keyrack.access.dependency import RequestAccess
-from keyrack.access.parameters import PropertyId
-from keyrack.channels import service
-from keyrack.channels.schemas import ChannelResponse
+from keyrack.access.parameters import PropertyId, RecordId
+from keyrack.channels import editing, service
+from keyrack.channels.models import Channel
+from keyrack.channels.schemas import ChannelCreate, ChannelFields, ChannelResponse
 from keyrack.core.schemas import ItemList
+from keyrack.idempotency.dependency import RequestIdempotency
 
 router = APIRouter(prefix="/channels", tags=["channels"])
 
@@ -15,3 +17,32 @@ async def list_channels(
 ) -> ItemList[ChannelResponse]:
     """List a property's channels, the default channel first."""
     return ItemList(items=await service.list_channels(access.get_member_scope(property_id)))
+
+
+@router.post("", status_code=201)
+async def create_channel(
+    body: ChannelCreate, access: RequestAccess, idempotency: RequestIdempotency
+) -> ChannelResponse:
+    scope = access.get_owner_scope(body.property_id)
+    await scope.lock_property()
+    return await idempotency.run_once(
+        body, ChannelResponse, lambda: editing.create_channel(scope, body)
+    )
+
+
+@router.put("/{id}")
+async def update_channel(
+    channel_id: RecordId, body: ChannelFields, access: RequestAccess
+) -> ChannelResponse:
+    """Edit a channel. Existing reservations keep the commission that they were booked with."""
+    scope, channel = await access.lock_record(Channel, channel_id)
+    scope.require_owner()
+    return await editing.update_channel(scope, channel, body)
+
+
+@router.delete("/{id}", status_code=204)
+async def delete_channel(channel_id: RecordId, access: RequestAccess) -> None:
+    """Delete a channel that is not the default and has no reservation."""
+    scope, channel = await access.lock_record(Channel, channel_id)
+    scope.require_owner()
+    await editing.delete_channel(scope, channel)

@@ -1,9 +1,20 @@
 from decimal import Decimal
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
+from keyrack.core.fields import Name
 from keyrack.core.schemas import Schema
+
+
+class ChannelFields(Schema):
+    name: Name
+    commission_pct: Annotated[Decimal, Field(ge=0, le=100, decimal_places=2)] = Decimal(0)
+
+
+class ChannelCreate(ChannelFields):
+    property_id: UUID
 
 
 class ChannelResponse(Schema):

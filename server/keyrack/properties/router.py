@@ -1,10 +1,16 @@
 from fastapi import APIRouter
 
 from keyrack.access.dependency import RequestAccess
+from keyrack.access.parameters import RecordId
 from keyrack.core.schemas import ItemList
 from keyrack.idempotency.dependency import RequestIdempotency
-from keyrack.properties import service
-from keyrack.properties.schemas import PropertyCreate, PropertyResponse
+from keyrack.properties import editing, service
+from keyrack.properties.schemas import (
+    PropertyCreate,
+    PropertyDetail,
+    PropertyFields,
+    PropertyResponse,
+)
 
 router = APIRouter(prefix="/properties", tags=["properties"])
 
@@ -23,3 +29,20 @@ async def create_property(
     return await idempotency.run_once(
         body, PropertyResponse, lambda: service.create_property(access, body)
     )
+
+
+@router.get("/{id}")
+async def get_property(property_id: RecordId, access: RequestAccess) -> PropertyDetail:
+    """Read a property with the facts that its owner's forms depend on."""
+    return await editing.load_property_detail(access.get_owner_scope(property_id))
+
+
+@router.put("/{id}")
+async def update_property(
+    property_id: RecordId, body: PropertyFields, access: RequestAccess
+) -> PropertyDetail:
+    """Edit a property. The currency is fixed once the property has a reservation."""
+    scope = access.get_owner_scope(property_id)
+    await scope.lock_property()
+    await editing.update_property(scope, body)
+    return await editing.load_property_detail(scope)

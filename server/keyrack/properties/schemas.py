@@ -29,3 +29,8 @@ class PropertyResponse(Schema):
     currency: str
     time_zone: str
     role: Role
+
+
+class PropertyDetail(PropertyResponse):
+    has_reservations: bool = Field(description="True once the currency can no longer change.")
+    has_past_stays: bool = Field(description="True if a night before today was sold.")

@@ -1,7 +1,18 @@
-from tests.support.access import SIGNED_IN, AccessCase
+from tests.support.access import OWNER_ONLY, SIGNED_IN, AccessCase
 from tests.support.hotel import PROPERTY_BODY
+
+
+def build_read_request(hotel):
+    return {"path_params": {"id": hotel.id}}
+
+
+def build_update_request(hotel):
+    return build_read_request(hotel) | {"json": PROPERTY_BODY}
+
 
 ACCESS_CASES = [
     AccessCase("GET /properties", SIGNED_IN),
     AccessCase("POST /properties", SIGNED_IN, lambda hotel: {"json": PROPERTY_BODY}),
+    AccessCase("GET /properties/{id}", OWNER_ONLY, build_read_request),
+    AccessCase("PUT /properties/{id}", OWNER_ONLY, build_update_request),
 ]

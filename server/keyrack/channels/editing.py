@@ -1,0 +1,66 @@
+"""An owner's changes to channels. Callers hold the property's lock."""
+
+from sqlalchemy import exists, select
+
+from keyrack.access.scope import PropertyScope
+from keyrack.channels.models import Channel
+from keyrack.channels.schemas import ChannelCreate, ChannelFields, ChannelResponse
+from keyrack.channels.service import build_channel_response, list_channels
+from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.reservations.models import Reservation
+
+MAX_CHANNELS_PER_PROPERTY = 50
+
+
+class ChannelLimitError(ApiError):
+    code = "channel_limit_reached"
+
+
+class DefaultChannelError(ApiError):
+    code = "channel_is_default"
+
+
+class ChannelInUseError(ApiError):
+    code = "channel_in_use"
+
+
+def validate_unique_name(name: str, other_channels: list[ChannelResponse]) -> None:
+    if any(channel.name.casefold() == name.casefold() for channel in other_channels):
+        raise InvalidFieldError("name", "duplicate_name", f"Another channel is named {name!r}.")
+
+
+async def save_channel(scope: PropertyScope, channel: Channel) -> ChannelResponse:
+    scope.session.add(channel)
+    await scope.session.flush()
+    # The column's type gives commission_pct its two fraction digits.
+    await scope.session.refresh(channel)
+    return build_channel_response(scope, channel)
+
+
+async def create_channel(scope: PropertyScope, request: ChannelCreate) -> ChannelResponse:
+    channels = await list_channels(scope)
+    if len(channels) >= MAX_CHANNELS_PER_PROPERTY:
+        raise ChannelLimitError(
+            f"A property can have at most {MAX_CHANNELS_PER_PROPERTY} channels."
+        )
+    validate_unique_name(request.name, channels)
+    return await save_channel(scope, Channel(**request.model_dump()))
+
+
+async def update_channel(
+    scope: PropertyScope, channel: Channel, request: ChannelFields
+) -> ChannelResponse:
+    other_channels = [other for other in await list_channels(scope) if other.id != channel.id]
+    validate_unique_name(request.name, other_channels)
+    channel.name = request.name
+    if "commission_pct" in request.model_fields_set:
+        channel.commission_pct = request.commission_pct
+    return await save_channel(scope, channel)
+
+
+async def delete_channel(scope: PropertyScope, channel: Channel) -> None:
+    if channel.is_default:
+        raise DefaultChannelError(f"Channel {channel.id} is the property's default channel.")
+    if await scope.session.scalar(select(exists().where(Reservation.channel_id == channel.id))):
+        raise ChannelInUseError(f"Channel {channel.id} has reservations.")
+    await scope.session.delete(channel)
