@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from './TabBar';
 import { CalendarScreen } from '../features/calendar/screens/CalendarScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
+import { useCloseRevokedScreens } from '../features/offline/hooks/useCloseRevokedScreens';
+import { useReservationPrefetch } from '../features/offline/hooks/useReservationPrefetch';
 import { useCurrentProperty } from '../features/properties/hooks/useCurrentProperty';
 import { ReservationListScreen } from '../features/reservations/screens/ReservationListScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
@@ -14,6 +16,8 @@ const Tabs = createBottomTabNavigator();
 export function MainTabs() {
   const { t } = useTranslation();
   const property = useCurrentProperty();
+  useReservationPrefetch();
+  useCloseRevokedScreens();
   return (
     <Tabs.Navigator
       // Filters and dates belong to one property, so switching property remounts the tabs.

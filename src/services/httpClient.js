@@ -11,16 +11,31 @@ export const httpClient = create({
   paramsSerializer: { indexes: null },
 });
 
+let failureCount = 0;
+
+function recordFailure() {
+  failureCount += 1;
+  useConnectionStore.setState({ isServerReachable: false });
+}
+
+/** A response does not hide the failure of a concurrent request, whose screen shows old data. */
+function recordResponse(failureCountAtStart) {
+  if (failureCount === failureCountAtStart)
+    useConnectionStore.setState({ isServerReachable: true });
+}
+
 /** Sends a request without a token. Resolves to the response body, or rejects with an ApiError. */
 export async function sendPublicRequest(config) {
+  const failureCountAtStart = failureCount;
   try {
     const response = await httpClient.request(config);
-    useConnectionStore.setState({ isServerReachable: true });
+    recordResponse(failureCountAtStart);
     return response.data;
   } catch (error) {
     if (isCancel(error)) throw error;
     const apiError = convertAxiosError(error);
-    useConnectionStore.setState({ isServerReachable: !apiError.isUnreachable });
+    if (apiError.isUnreachable) recordFailure();
+    else recordResponse(failureCountAtStart);
     throw apiError;
   }
 }

@@ -1,0 +1,35 @@
+import { apiMock } from '../../../../jest/apiMock';
+import { buildReservation, PROPERTY } from '../../../../jest/fixtures';
+import { createQueryClient } from '../../../config/queryClient';
+import {
+  buildReservationQuery,
+  cacheReservation,
+} from '../../reservations/hooks/useReservationQuery';
+import { prefetchReservations } from '../prefetchReservations';
+
+const TODAY = '2027-06-10';
+
+test('300 reservations take three requests', async () => {
+  const items = Array.from({ length: 300 }, (_, index) => buildReservation({ id: `id-${index}` }));
+  apiMock.onGet('/dashboard').reply(200, {});
+  apiMock.onGet('/offline/reservations').reply(200, { items });
+
+  await prefetchReservations(createQueryClient(), PROPERTY.id, TODAY);
+
+  expect(apiMock.history.get).toHaveLength(3);
+});
+
+test('the result of a write during the prefetch is kept', async () => {
+  const queryClient = createQueryClient();
+  apiMock.onGet('/dashboard').reply(200, {});
+  apiMock.onGet('/offline/reservations').reply(() => {
+    jest.advanceTimersByTime(1);
+    cacheReservation(queryClient, buildReservation({ version: 2 }));
+    return [200, { items: [buildReservation({ version: 1 })] }];
+  });
+
+  await prefetchReservations(queryClient, PROPERTY.id, TODAY);
+
+  const { queryKey } = buildReservationQuery(PROPERTY.id, 'reservation-1');
+  expect(queryClient.getQueryData(queryKey).version).toBe(2);
+});

@@ -1,0 +1,18 @@
+import { createQueryClient } from '../../../config/queryClient';
+import { eraseRevokedData } from '../revokedAccess';
+
+const OWNED = { id: 'property-1', name: 'Vila Jezero', role: 'owner' };
+const STATISTICS_KEY = ['property', OWNED.id, 'statistics'];
+
+test.each([
+  ['removal erases', [], undefined],
+  ['demotion to staff erases', [{ ...OWNED, role: 'staff' }], undefined],
+  ['unchanged access keeps', [OWNED], 'revenue'],
+])('%s the cached data of the property', (_, properties, expected) => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(STATISTICS_KEY, 'revenue');
+
+  eraseRevokedData(queryClient, [OWNED], properties);
+
+  expect(queryClient.getQueryData(STATISTICS_KEY)).toBe(expected);
+});

@@ -1,0 +1,78 @@
+// The stored form of the offline cache: bounded in size and age, and without document data.
+import { hashKey } from '@tanstack/react-query';
+
+import { PROPERTIES_QUERY_KEY } from './queryKeys';
+
+export const MAX_DATA_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+// Android cannot read an AsyncStorage value that exceeds SQLite's 2 MB cursor window.
+const MAX_BYTE_COUNT = 1_800_000;
+const PROPERTIES_QUERY_HASH = hashKey(PROPERTIES_QUERY_KEY);
+const DOCUMENT_FIELDS = new Set([
+  'birthDate',
+  'documentType',
+  'documentNumber',
+  'documentNumberSuffix',
+]);
+
+function omitDocumentFields(key, value) {
+  return DOCUMENT_FIELDS.has(key) ? undefined : value;
+}
+
+// The cache's own timestamp is renewed by each offline launch, so the age is checked per query.
+function isUnexpired(query) {
+  return Date.now() - query.state.dataUpdatedAt <= MAX_DATA_AGE_MS;
+}
+
+/** No screen opens without the property list. Other queries rank by the time of their data. */
+function getPriority(query) {
+  return query.queryHash === PROPERTIES_QUERY_HASH ? Infinity : query.state.dataUpdatedAt;
+}
+
+/** Stores the query as stale and successful, even if its last refetch failed. */
+function serializeQuery(query) {
+  const state = {
+    ...query.state,
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+    isInvalidated: true,
+  };
+  const json = JSON.stringify({ ...query, state }, omitDocumentFields);
+  return { state, json, byteCount: new TextEncoder().encode(json).length };
+}
+
+/** Returns a function that serializes a cache, reusing the JSON of queries whose data is unchanged. */
+export function createCacheSerializer() {
+  let previousEntries = new Map();
+
+  function getEntry(query) {
+    const entry = previousEntries.get(query.queryHash);
+    const isUnchanged =
+      entry?.state.data === query.state.data &&
+      entry.state.dataUpdatedAt === query.state.dataUpdatedAt;
+    return isUnchanged ? entry : serializeQuery(query);
+  }
+
+  return function serializeCache({ clientState, ...header }) {
+    const queries = clientState.queries
+      .filter(isUnexpired)
+      .sort((first, second) => getPriority(second) - getPriority(first));
+    const entries = new Map(queries.map((query) => [query.queryHash, getEntry(query)]));
+    previousEntries = entries;
+
+    const lines = [JSON.stringify(header)];
+    let freeByteCount = MAX_BYTE_COUNT;
+    for (const { json, byteCount } of entries.values()) {
+      if (byteCount > freeByteCount) continue;
+      lines.push(json);
+      freeByteCount -= byteCount;
+    }
+    return lines.join('\n');
+  };
+}
+
+/** `text` is JSON Lines: a header, then one query per line. */
+export function deserializeCache(text) {
+  const [header, ...queries] = text.split('\n').map((line) => JSON.parse(line));
+  return { ...header, clientState: { queries: queries.filter(isUnexpired), mutations: [] } };
+}

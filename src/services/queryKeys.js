@@ -1,0 +1,1 @@
+export const PROPERTIES_QUERY_KEY = ['properties'];
