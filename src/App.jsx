@@ -3,20 +3,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { AppProviders } from './AppProviders';
-import { applyLanguage } from './i18n';
+import { loadPreferences } from './features/settings/preferences';
+import { UnlockGate } from './features/unlock/components/UnlockGate';
 import { linking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
 import { httpClient } from './services/httpClient';
-import { restoreSession } from './services/session';
-import { usePreferencesStore } from './stores/preferencesStore';
+import { prepareSession } from './services/session';
 import { fontAssets } from './theme';
 
 SplashScreen.preventAutoHideAsync();
-
-async function loadPreferences() {
-  await usePreferencesStore.persist.rehydrate();
-  await applyLanguage(usePreferencesStore.getState().language);
-}
 
 /** A step that fails leaves its default in force: system fonts, or the Sign in screen. */
 function prepareApp(apiUrl, services) {
@@ -24,7 +19,7 @@ function prepareApp(apiUrl, services) {
   return Promise.allSettled([
     loadAsync(fontAssets),
     loadPreferences(),
-    restoreSession(services.tokenStorage),
+    prepareSession(services.tokenStorage),
   ]);
 }
 
@@ -42,7 +37,9 @@ export function App({ apiUrl, services }) {
   if (!isReady) return null;
   return (
     <AppProviders services={services} linking={linking}>
-      <RootNavigator />
+      <UnlockGate>
+        <RootNavigator />
+      </UnlockGate>
     </AppProviders>
   );
 }

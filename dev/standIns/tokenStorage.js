@@ -1,8 +1,17 @@
 const SESSION_KEY = 'dev.session';
+const UNLOCK_SETTINGS_KEY = 'dev.unlockSettings';
+
+const loadJson = async (key) => JSON.parse(localStorage.getItem(key));
+const saveJson = async (key, value) => localStorage.setItem(key, JSON.stringify(value));
 
 /** Keeps the session in localStorage, because a browser has no secure store. */
 export const tokenStorage = {
-  loadSession: async () => JSON.parse(localStorage.getItem(SESSION_KEY)),
-  saveSession: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
-  deleteSession: async () => localStorage.removeItem(SESSION_KEY),
+  loadSession: () => loadJson(SESSION_KEY),
+  saveSession: (session) => saveJson(SESSION_KEY, session),
+  loadUnlockSettings: () => loadJson(UNLOCK_SETTINGS_KEY),
+  saveUnlockSettings: (settings) => saveJson(UNLOCK_SETTINGS_KEY, settings),
+  async deleteSession() {
+    localStorage.removeItem(SESSION_KEY);
+    localStorage.removeItem(UNLOCK_SETTINGS_KEY);
+  },
 };

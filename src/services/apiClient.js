@@ -1,5 +1,5 @@
 import { sendPublicRequest } from './httpClient';
-import { getCurrentSession, refreshSession } from './session';
+import { getCurrentSession, refreshSession, storeUnsavedSession } from './session';
 
 function sendWithSession({ idempotencyKey, ...config }, session) {
   const headers = {
@@ -16,6 +16,7 @@ function sendWithSession({ idempotencyKey, ...config }, session) {
  * @param {import('axios').AxiosRequestConfig & { idempotencyKey?: string }} config
  */
 export async function sendRequest(config) {
+  storeUnsavedSession();
   const session = getCurrentSession();
   const isSameUser = () => session !== null && getCurrentSession()?.user.id === session.user.id;
   try {

@@ -5,3 +5,17 @@ export async function fetchChannels(propertyId) {
   const { items } = await sendRequest({ url: '/channels', params: { propertyId } });
   return items;
 }
+
+/** @param {import('./schema').ChannelCreate} data */
+export function createChannel(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/channels', data, idempotencyKey });
+}
+
+/** @param {import('./schema').ChannelFields} data */
+export function updateChannel(channelId, data) {
+  return sendRequest({ method: 'PUT', url: `/channels/${channelId}`, data });
+}
+
+export function deleteChannel(channelId) {
+  return sendRequest({ method: 'DELETE', url: `/channels/${channelId}` });
+}

@@ -13,3 +13,16 @@ export async function fetchProperties() {
 export function createProperty(data, idempotencyKey) {
   return sendRequest({ method: 'POST', url: '/properties', data, idempotencyKey });
 }
+
+/** @returns {Promise<import('./schema').PropertyDetail>} */
+export function fetchProperty(propertyId) {
+  return sendRequest({ url: `/properties/${propertyId}` });
+}
+
+/**
+ * @param {import('./schema').PropertyFields} data
+ * @returns {Promise<import('./schema').PropertyDetail>}
+ */
+export function updateProperty(propertyId, data) {
+  return sendRequest({ method: 'PUT', url: `/properties/${propertyId}`, data });
+}

@@ -1,10 +1,12 @@
 import { sendPublicRequest } from './httpClient';
 import { eraseOfflineCache } from './offlineCache';
+import { selectProperty } from '../stores/preferencesStore';
 import { useSessionStore } from '../stores/sessionStore';
 
 let tokenStorage = null;
 /** @type {import('./schema').SessionResponse | null} */
 let currentSession = null;
+let hasUnsavedSession = false;
 let pendingRefresh = null;
 
 function setCurrentSession(session) {
@@ -22,14 +24,56 @@ export async function restoreSession(storage) {
   setCurrentSession(await storage.loadSession());
 }
 
+/** At launch: restores the session, unless biometric unlock has to permit reading it first. */
+export async function prepareSession(storage) {
+  tokenStorage = storage;
+  const unlockSettings = await storage.loadUnlockSettings();
+  useSessionStore.setState({ unlockSettings });
+  if (!unlockSettings?.isEnabled) await restoreSession(storage);
+}
+
+/** Reads the tokens after a successful biometric check. Without them, the user has to sign in. */
+export async function unlockSession() {
+  await restoreSession(tokenStorage);
+  if (!currentSession) await endSession();
+}
+
+/** Returns the refresh token to revoke, also while locked. It is undefined if none can be read. */
+export async function loadRefreshToken() {
+  const session = currentSession ?? (await tokenStorage.loadSession().catch(() => null));
+  return session?.refreshToken;
+}
+
+export async function saveUnlockSettings({ isEnabled }) {
+  const unlockSettings = { email: currentSession.user.email, isEnabled };
+  await tokenStorage.saveUnlockSettings(unlockSettings);
+  useSessionStore.setState({ unlockSettings });
+}
+
+/** The session is used even if storing it fails, because the server has already issued it. */
 export async function saveSession(session) {
-  await tokenStorage.saveSession(session);
   setCurrentSession(session);
+  hasUnsavedSession = true;
+  await storeUnsavedSession();
+}
+
+/** The Keychain refuses writes while the phone is locked, so each request retries a failed one. */
+export async function storeUnsavedSession() {
+  if (!hasUnsavedSession || !currentSession) return;
+  hasUnsavedSession = false;
+  try {
+    await tokenStorage.saveSession(currentSession);
+  } catch {
+    hasUnsavedSession = true;
+  }
 }
 
 export async function endSession() {
-  setCurrentSession(null);
-  await Promise.all([tokenStorage.deleteSession(), eraseOfflineCache()]);
+  useSessionStore.setState({ user: null, unlockSettings: null });
+  currentSession = null;
+  selectProperty(null);
+  // A storage failure must not keep the caller from revoking the tokens.
+  await Promise.allSettled([tokenStorage.deleteSession(), eraseOfflineCache()]);
 }
 
 /** Concurrent callers share one request. Only a rejected refresh token ends the session. */

@@ -5,3 +5,27 @@ export async function fetchUnits(propertyId) {
   const { items } = await sendRequest({ url: '/units', params: { propertyId } });
   return items;
 }
+
+/** @param {import('./schema').UnitCreate} data */
+export function createUnit(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/units', data, idempotencyKey });
+}
+
+/** @param {import('./schema').UnitUpdate} data */
+export function updateUnit(unitId, data) {
+  return sendRequest({ method: 'PUT', url: `/units/${unitId}`, data });
+}
+
+/** @param {import('./schema').UnitOrder} data */
+export function reorderUnits(data) {
+  return sendRequest({ method: 'POST', url: '/units/reorder', data });
+}
+
+/** @param {import('./schema').UnitDeactivation} data */
+export function deactivateUnit(unitId, data) {
+  return sendRequest({ method: 'POST', url: `/units/${unitId}/deactivate`, data });
+}
+
+export function reactivateUnit(unitId) {
+  return sendRequest({ method: 'POST', url: `/units/${unitId}/reactivate` });
+}

@@ -13,13 +13,18 @@ function buildTimeZoneOption({ id, city, countryCode }) {
   return { value: id, label: city, description: getCountryName(countryCode) };
 }
 
-export function PropertyFields({ form, localeOptions }) {
+function getCurrencyHint(t, { hasReservations }) {
+  return hasReservations ? t('fieldErrors.currency_fixed') : t('property.currencyHint');
+}
+
+/** `savedProperty` is the PropertyDetail being edited. A new country leaves its currency alone. */
+export function PropertyFields({ form, localeOptions, savedProperty }) {
   const { t } = useTranslation();
   const { control, setValue } = form;
 
   function applyCountryDefaults(countryCode) {
     const { currency, timeZone } = getCountryDefaults(localeOptions, countryCode);
-    setValue('currency', currency, { shouldValidate: currency !== null });
+    if (!savedProperty) setValue('currency', currency, { shouldValidate: currency !== null });
     setValue('timeZone', timeZone, { shouldValidate: timeZone !== null });
   }
 
@@ -43,6 +48,8 @@ export function PropertyFields({ form, localeOptions }) {
         name="currency"
         label={t('property.currency')}
         placeholder={t('property.currencyPlaceholder')}
+        hint={savedProperty && getCurrencyHint(t, savedProperty)}
+        disabled={savedProperty?.hasReservations}
         options={localeOptions.currencies.map(buildCurrencyOption)}
       />
       <SelectField

@@ -1,8 +1,46 @@
-import { ScreenHeader } from '../../../components';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PropertySwitcher } from './PropertySwitcher';
+import { HeaderTitle, Icon, ScreenHeader, Sheet, Touchable } from '../../../components';
+import { sizes } from '../../../theme';
 import { useCurrentProperty } from '../hooks/useCurrentProperty';
 
-/** The header of a tab: its title above the current property's name. */
+/** The header of a tab: its title above the current property's name, which opens the switcher. */
 export function PropertyHeader({ title, left, right }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const property = useCurrentProperty();
-  return <ScreenHeader title={title} subtitle={property.name} left={left} right={right} />;
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const closeSwitcher = () => setIsSwitcherOpen(false);
+
+  function openProperties() {
+    closeSwitcher();
+    navigation.navigate('Properties');
+  }
+
+  return (
+    <ScreenHeader left={left} right={right}>
+      <Touchable
+        aria-label={t('properties.switcherLabel', { title, name: property.name })}
+        onPress={() => setIsSwitcherOpen(true)}
+        style={styles.button}
+      >
+        <HeaderTitle
+          title={title}
+          subtitle={property.name}
+          subtitleAccessory={<Icon name="chevron-down" size={16} color="onHeaderMuted" />}
+        />
+      </Touchable>
+      <Sheet isOpen={isSwitcherOpen} onClose={closeSwitcher} title={t('properties.switch')}>
+        <PropertySwitcher onSelect={closeSwitcher} onManage={openProperties} />
+      </Sheet>
+    </ScreenHeader>
+  );
 }
+
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

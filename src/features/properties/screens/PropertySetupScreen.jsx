@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
   BackButton,
   Button,
   Card,
+  CloseButton,
+  DiscardGuard,
   ErrorNotice,
   FormLayout,
+  HeaderButton,
   QueryContent,
   Screen,
   ScreenHeader,
@@ -13,14 +17,18 @@ import {
   SkeletonCard,
   SkeletonRow,
 } from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { SignOutButton } from '../../auth/components/SignOutButton';
+import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { PropertyFields } from '../components/PropertyFields';
 import { SetupIntroduction } from '../components/SetupIntroduction';
 import { SetupUnitList } from '../components/SetupUnitList';
+import { useCurrentProperty } from '../hooks/useCurrentProperty';
 import { useLocaleOptionsQuery } from '../hooks/useLocaleOptionsQuery';
 import { usePropertySetupForm } from '../hooks/usePropertySetupForm';
 
+/** Creates the user's first property, or a further one from Settings. */
 export function PropertySetupScreen() {
   const localeOptionsQuery = useLocaleOptionsQuery();
   if (localeOptionsQuery.data) return <SetupSteps localeOptions={localeOptionsQuery.data} />;
@@ -41,22 +49,51 @@ export function PropertySetupScreen() {
 
 function SetupHeader({ step, onBack }) {
   const { t } = useTranslation();
+  const hasProperty = Boolean(useCurrentProperty());
+  const firstStepButton = hasProperty ? <CloseButton /> : <AccountButton />;
   return (
     <ScreenHeader
       title={t('propertySetup.title')}
       subtitle={t('propertySetup.step', { step })}
-      left={onBack && <BackButton onPress={onBack} />}
-      right={<SignOutButton />}
+      left={onBack ? <BackButton onPress={onBack} /> : firstStepButton}
+      right={!hasProperty && <SignOutButton />}
+    />
+  );
+}
+
+function AccountButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <HeaderButton
+      icon="account-circle-outline"
+      label={t('propertySetup.account')}
+      onPress={() => navigation.navigate('Account')}
     />
   );
 }
 
 function SetupSteps({ localeOptions }) {
   const setup = usePropertySetupForm(localeOptions);
-  return setup.currency ? (
-    <UnitsStep setup={setup} />
-  ) : (
-    <DetailsStep setup={setup} localeOptions={localeOptions} />
+  const navigation = useNavigation();
+  const hasProperty = Boolean(useCurrentProperty());
+
+  // After the first property, the navigator itself replaces this screen with the tabs.
+  useAfterSuccess(setup.mutation, () => {
+    if (hasProperty) navigation.popTo('Tabs', { screen: 'Dashboard' });
+  });
+
+  return (
+    <>
+      {hasProperty && (
+        <DiscardGuard control={setup.form.control} isSaved={setup.mutation.isSuccess} />
+      )}
+      {setup.currency ? (
+        <UnitsStep setup={setup} />
+      ) : (
+        <DetailsStep setup={setup} localeOptions={localeOptions} />
+      )}
+    </>
   );
 }
 
@@ -75,6 +112,7 @@ function DetailsStep({ setup, localeOptions }) {
         <Card>
           <PropertyFields form={setup.form} localeOptions={localeOptions} />
         </Card>
+        <JoinPropertyButton />
       </FormLayout>
     </Screen>
   );

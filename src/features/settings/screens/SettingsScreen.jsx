@@ -1,34 +1,38 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Avatar,
   IconTile,
   ListCard,
   ListRow,
   Screen,
   ScreenHeader,
   ScreenScrollView,
-  StatusPill,
+  Text,
 } from '../../../components';
-import { useCurrentUser } from '../../../stores/sessionStore';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { confirmSignOut } from '../../auth/confirmSignOut';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
+import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
+import { OwnerGroup } from '../components/OwnerGroup';
+import { PhoneGroup } from '../components/PhoneGroup';
+import { ProfileCard } from '../components/ProfileCard';
+import { StaffGroup } from '../components/StaffGroup';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  const property = useCurrentProperty();
+  const isOwner = useIsOwner();
+  const propertiesQuery = usePropertiesQuery();
+  useRefetchOnFocus(propertiesQuery);
   return (
-    <Screen header={<ScreenHeader title={t('tabs.settings')} />}>
+    <Screen
+      header={<ScreenHeader title={t('tabs.settings')} />}
+      dataUpdatedAt={propertiesQuery.dataUpdatedAt}
+    >
       <ScreenScrollView>
-        <ListCard>
-          <ListRow
-            leading={<Avatar name={user.displayName} tint="green" size={56} />}
-            title={user.displayName}
-            subtitle={user.email}
-            trailing={<StatusPill label={t(`roles.${property.role}`)} tint="green" />}
-          />
-        </ListCard>
+        <ProfileCard />
+        {isOwner ? <OwnerGroup /> : <StaffGroup />}
+        <PhoneGroup />
         <ListCard>
           <ListRow
             leading={<IconTile icon="logout" tint="red" />}
@@ -38,6 +42,9 @@ export function SettingsScreen() {
             onPress={confirmSignOut}
           />
         </ListCard>
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
       </ScreenScrollView>
     </Screen>
   );

@@ -1,0 +1,130 @@
+import { createHotel } from '../support/api';
+import {
+  getButton,
+  getInput,
+  getVisibleText,
+  openApp,
+  openDemoApp,
+  restoreApiRequests,
+  stallApiRequests,
+  waitForSheet,
+} from '../support/app';
+import {
+  acceptUnlockOffer,
+  openAppWithUnlockOffer,
+  relaunchWithBiometrics,
+} from '../support/biometrics';
+import { getRelativeDate } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, emulateSafeArea } from '../support/screenshots';
+
+const LONG_NAME = 'Apartmaji in sobe pri Blejskem jezeru 12';
+
+function createLargeHotel() {
+  const rooms = Array.from({ length: 199 }, (_, index) => ({
+    name: `Room ${index + 1}`,
+    maxGuests: 2,
+    basePrice: '95',
+  }));
+  const house = { name: LONG_NAME, type: 'house', maxGuests: 12, basePrice: '1234567' };
+  return createHotel({ name: LONG_NAME, units: [house, ...rooms] });
+}
+
+test.beforeEach(emulateSafeArea);
+
+test('Settings', async ({ page, context }) => {
+  await openDemoApp(page, 'owner', '/settings');
+  await expect(getButton(page, /^Units \d/)).toBeVisible();
+  await captureScreen(page, 'settings');
+
+  await getButton(page, /^Units/).click();
+  await captureScreen(page, 'units');
+
+  await context.setOffline(true);
+  await captureScreen(page, 'units-offline');
+});
+
+test('Settings of staff', async ({ page }) => {
+  await openDemoApp(page, 'staff', '/settings');
+  await expect(getButton(page, /^Properties/)).toBeVisible();
+  await captureScreen(page, 'settings-staff');
+
+  await getButton(page, /^Appearance/).click();
+  await captureScreen(page, 'settings-appearance');
+});
+
+test('Properties', async ({ page, hotel }) => {
+  await hotel.createReservation({ arrival: getRelativeDate(0), departure: getRelativeDate(2) });
+  await hotel.sendRequest('POST', '/properties', { ...hotel.property, name: LONG_NAME });
+  await openApp(page, hotel.session);
+  await getButton(page, /Switch property/).click();
+  await waitForSheet(page.getByRole('dialog'));
+  await captureScreen(page, 'property-switcher');
+
+  await getButton(page, 'Manage properties').click();
+  await captureScreen(page, 'properties');
+
+  await getButton(page, 'Edit Vila Jezero').click();
+  await expect(getInput(page, 'Property name')).toBeVisible();
+  await captureScreen(page, 'property-edit');
+});
+
+test('Units of a large property', async ({ page }) => {
+  const hotel = await createLargeHotel();
+  await hotel.createReservation({ arrival: getRelativeDate(1), departure: getRelativeDate(4) });
+  await hotel.sendRequest('POST', `/units/${hotel.units[2].id}/deactivate`, {});
+  await hotel.sendRequest('POST', `/units/${hotel.units[3].id}/deactivate`, {
+    fromDate: getRelativeDate(9),
+  });
+  await openApp(page, hotel.session, '/settings');
+  await getButton(page, /^Units \d/).click();
+  await captureScreen(page, 'units-large');
+
+  await getButton(page, 'Reorder units').click();
+  await captureScreen(page, 'units-reorder');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Room 3 /).click();
+  await captureScreen(page, 'unit-edit-inactive');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Apartmaji/).click();
+  await getButton(page, 'Deactivate unit').click();
+  await getButton(page, 'Deactivate').click();
+  await expect(getButton(page, /^Use /)).toBeVisible();
+  await captureScreen(page, 'unit-deactivate');
+});
+
+test('Units without data', async ({ page }) => {
+  const hotel = await createHotel({ units: [] });
+  await stallApiRequests(page, '/units');
+  await openApp(page, hotel.session, '/settings');
+  await getButton(page, 'Units').click();
+  await captureScreen(page, 'units-loading');
+
+  await restoreApiRequests(page);
+  await page.goto('/settings');
+  await getButton(page, 'Units 0').click();
+  await captureScreen(page, 'units-empty');
+});
+
+test('Channels', async ({ page }) => {
+  await openDemoApp(page, 'owner', '/settings');
+  await getButton(page, /^Channels \d/).click();
+  await captureScreen(page, 'channels');
+
+  await getButton(page, /^Booking.com/).click();
+  await captureScreen(page, 'channel-edit');
+});
+
+test('Biometric unlock', async ({ page, hotel }) => {
+  await openAppWithUnlockOffer(page, hotel.session);
+  await captureScreen(page, 'unlock-offer');
+  await acceptUnlockOffer(page);
+
+  for (const outcome of ['cancelled', 'failed']) {
+    await relaunchWithBiometrics(page, outcome);
+    await expect(getVisibleText(page, 'Keyrack is locked')).toBeVisible();
+    await captureScreen(page, `unlock-${outcome}`);
+  }
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, ListRow } from '../../../components';
+import { formatNumber } from '../../../utils/numberFormats';
+
+function describeCommission(t, commissionPct) {
+  if (Number(commissionPct) === 0) return t('channels.noCommission');
+  const percentage = formatNumber(commissionPct / 100, {
+    style: 'percent',
+    maximumFractionDigits: 2,
+  });
+  return t('channels.commissionValue', { percentage });
+}
+
+export function ChannelRow({ channel }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Avatar name={channel.name} />}
+      title={channel.name}
+      subtitle={describeCommission(t, channel.commissionPct)}
+      value={channel.isDefault ? t('channels.default') : undefined}
+      onPress={() => navigation.navigate('ChannelForm', { channel })}
+    />
+  );
+}

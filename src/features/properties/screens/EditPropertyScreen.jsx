@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, CloseButton, QueryContent, Screen, ScreenHeader } from '../../../components';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { updateProperty } from '../../../services/properties';
+import { SettingsForm, SettingsFormSkeleton } from '../../settings/components/SettingsForm';
+import { PropertyFields } from '../components/PropertyFields';
+import { useLocaleOptionsQuery } from '../hooks/useLocaleOptionsQuery';
+import { usePropertyQuery } from '../hooks/usePropertyQuery';
+import { propertyDetailsSchema } from '../propertySchemas';
+
+export function EditPropertyScreen({ route }) {
+  const { t } = useTranslation();
+  const propertyQuery = usePropertyQuery(route.params.propertyId);
+  const localeOptionsQuery = useLocaleOptionsQuery();
+  const skeleton = <SettingsFormSkeleton fieldCount={4} />;
+  return (
+    <Screen header={<ScreenHeader title={t('properties.edit')} left={<CloseButton />} />}>
+      <QueryContent query={propertyQuery} skeleton={skeleton}>
+        {(property) => (
+          <QueryContent query={localeOptionsQuery} skeleton={skeleton}>
+            {(localeOptions) => <PropertyForm property={property} localeOptions={localeOptions} />}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function PropertyForm({ property, localeOptions }) {
+  const { t } = useTranslation();
+  const { name, countryCode, currency, timeZone } = property;
+  const editor = useMutationForm({
+    schema: propertyDetailsSchema,
+    defaultValues: { name, countryCode, currency, timeZone },
+    mutationFn: (values) => updateProperty(property.id, values),
+  });
+  return (
+    <SettingsForm {...editor} successMessage={t('properties.saved')}>
+      <Card>
+        <PropertyFields form={editor.form} localeOptions={localeOptions} savedProperty={property} />
+      </Card>
+    </SettingsForm>
+  );
+}

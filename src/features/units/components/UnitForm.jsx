@@ -1,0 +1,51 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card, DateField, TextButton } from '../../../components';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { UnitFields } from '../../properties/components/UnitFields';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useToday } from '../../properties/hooks/useToday';
+import { createUnitSchema } from '../../properties/propertySchemas';
+import { SettingsForm } from '../../settings/components/SettingsForm';
+
+/** `saveUnit(values, idempotencyKey)` sends the request. `children` follow the fields. */
+export function UnitForm({ defaultValues, saveUnit, children }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  const editor = useMutationForm({
+    schema: createUnitSchema(currency).extend({ firstServiceDate: z.string().nullable() }),
+    defaultValues,
+    mutationFn: saveUnit,
+  });
+  return (
+    <SettingsForm {...editor} successMessage={t('units.saved')}>
+      <Card>
+        <UnitFields control={editor.form.control} currency={currency} />
+        <FirstServiceDateField control={editor.form.control} />
+      </Card>
+      {children}
+    </SettingsForm>
+  );
+}
+
+function FirstServiceDateField({ control }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { field } = useController({ control, name: 'firstServiceDate' });
+  return (
+    <DateField
+      control={control}
+      name="firstServiceDate"
+      label={t('units.firstServiceDate')}
+      hint={t('units.firstServiceDateHint')}
+      today={today}
+      action={
+        field.value && (
+          <TextButton label={t('units.clearDate')} isInline onPress={() => field.onChange(null)} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { CloseButton, EmptyState, QueryContent, Screen, ScreenHeader } from '../../../components';
+import { updateUnit } from '../../../services/units';
+import { formatAmountText } from '../../../utils/amounts';
+import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { SettingsFormSkeleton } from '../../settings/components/SettingsForm';
+import { UnitActivation } from '../components/UnitActivation';
+import { UnitForm } from '../components/UnitForm';
+
+function getFormValues({ name, type, maxGuests, basePrice, firstServiceDate }) {
+  return { name, type, maxGuests, basePrice: formatAmountText(basePrice), firstServiceDate };
+}
+
+export function EditUnitScreen({ route }) {
+  const { t } = useTranslation();
+  const unitsQuery = useUnitsQuery();
+
+  function renderForm(units) {
+    const unit = units.find(({ id }) => id === route.params.unitId);
+    if (!unit) return <EmptyState icon="door" tint="grey" title={t('errors.not_found')} />;
+    return (
+      <UnitForm
+        defaultValues={getFormValues(unit)}
+        saveUnit={(values) => updateUnit(unit.id, values)}
+      >
+        <UnitActivation unit={unit} />
+      </UnitForm>
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('units.edit')} left={<CloseButton />} />}
+      dataUpdatedAt={unitsQuery.dataUpdatedAt}
+    >
+      <QueryContent query={unitsQuery} skeleton={<SettingsFormSkeleton fieldCount={4} />}>
+        {renderForm}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import {
+  BottomBar,
+  Button,
+  CloseButton,
+  DiscardGuard,
+  ErrorNotice,
+  Notice,
+  QueryContent,
+  Row,
+  Screen,
+  ScreenHeader,
+  showSuccessToast,
+  Skeleton,
+  SkeletonCard,
+  Text,
+  TextButton,
+} from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { reorderUnits } from '../../../services/units';
+import { spacing } from '../../../theme';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { SortableUnitList } from '../components/SortableUnitList';
+import { listUnitIdsByName } from '../unitOrder';
+
+const orderSchema = z.object({ unitIds: z.array(z.string()) });
+
+export function ReorderUnitsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const unitsQuery = useUnitsQuery();
+  return (
+    <Screen header={<ScreenHeader title={t('units.reorder.title')} left={<CloseButton />} />}>
+      <QueryContent
+        query={unitsQuery}
+        skeleton={
+          <Skeleton>
+            <SkeletonCard rowCount={6} />
+          </Skeleton>
+        }
+      >
+        {/* The order must name every unit, so one that is added on another phone restarts the form. */}
+        {(units) => <OrderForm key={units.length} units={units} onSaved={navigation.goBack} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function OrderForm({ units, onSaved }) {
+  const { t } = useTranslation();
+  const propertyId = useCurrentProperty().id;
+  const { form, mutation, submitForm } = useMutationForm({
+    schema: orderSchema,
+    defaultValues: { unitIds: units.map((unit) => unit.id) },
+    mutationFn: ({ unitIds }) => reorderUnits({ propertyId, unitIds }),
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'unitIds' });
+
+  useAfterSuccess(mutation, () => {
+    showSuccessToast(t('units.reorder.saved'));
+    onSaved();
+  });
+
+  return (
+    <>
+      <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
+      <Row isSpread gap="lg" style={styles.toolbar}>
+        <Text variant="secondary" color="textSecondary">
+          {t('units.reorder.hint')}
+        </Text>
+        <TextButton
+          icon="sort-alphabetical-ascending"
+          label={t('units.reorder.sortByName')}
+          onPress={() => field.onChange(listUnitIdsByName(units))}
+        />
+      </Row>
+      <SortableUnitList units={units} unitIds={field.value} onChange={field.onChange} />
+      <BottomBar>
+        {fieldState.error ? (
+          <Notice message={fieldState.error.message} />
+        ) : (
+          <ErrorNotice error={mutation.error} />
+        )}
+        <Button
+          label={t('units.reorder.submit')}
+          requiresConnection
+          isLoading={mutation.isPending}
+          onPress={submitForm}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

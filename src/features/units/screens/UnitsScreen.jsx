@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BackButton,
+  BottomBar,
+  Button,
+  Column,
+  EmptyState,
+  HeaderButton,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonCard,
+  Text,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useIsOffline } from '../../../stores/connectionStore';
+import { spacing } from '../../../theme';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useToday } from '../../properties/hooks/useToday';
+import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { UnitCard } from '../components/UnitCard';
+
+export function UnitsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const isOffline = useIsOffline();
+  const unitsQuery = useUnitsQuery();
+  const reorderButton = unitsQuery.data?.length > 1 && (
+    <HeaderButton
+      icon="swap-vertical"
+      label={t('units.reorder.title')}
+      disabled={isOffline}
+      onPress={() => navigation.navigate('ReorderUnits')}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('units.title')}
+          subtitle={property.name}
+          left={<BackButton />}
+          right={reorderButton}
+        />
+      }
+      dataUpdatedAt={unitsQuery.dataUpdatedAt}
+    >
+      <Column isFlexible>
+        <QueryContent query={unitsQuery} skeleton={<UnitListSkeleton />}>
+          {(units) => <UnitList units={units} onRefresh={unitsQuery.refetch} />}
+        </QueryContent>
+      </Column>
+      <BottomBar>
+        <Button
+          label={t('units.add')}
+          icon="plus"
+          requiresConnection
+          onPress={() => navigation.navigate('AddUnit')}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+function UnitList({ units, onRefresh }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const refreshControl = useRefreshControl(onRefresh);
+  if (units.length === 0) {
+    return (
+      <EmptyState icon="door" title={t('units.emptyTitle')} message={t('units.emptyMessage')} />
+    );
+  }
+  return (
+    <FlashList
+      data={units}
+      keyExtractor={(unit) => unit.id}
+      renderItem={({ item }) => <UnitCard unit={item} today={today} />}
+      ListHeaderComponent={
+        <Text variant="captionStrong" color="textMuted">
+          {t('units.activeCount', { count: units.filter((unit) => unit.active).length })}
+        </Text>
+      }
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function UnitListSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: 6 }, (_, index) => (
+        <SkeletonCard key={index} rowCount={1} />
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: spacing.lg } });
