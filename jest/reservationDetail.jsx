@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { apiMock } from './apiMock';
@@ -50,5 +50,5 @@ export async function findRouteParams(routeName) {
 /** Presses the last match, which is the one in a sheet or a dialog if that is open. */
 export async function pressControl(role, name) {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await fireEvent.press(controls.at(-1));
+  await userEvent.press(controls.at(-1));
 }

@@ -1,15 +1,6 @@
 import { getButton, openApp, waitForSheet } from './app';
 import { getRelativeDate } from './dates';
-
-const GUEST_FIELDS = {
-  firstName: 'Lena',
-  lastName: 'Hoffmann',
-  birthDate: '1988-03-14',
-  sex: 'F',
-  nationality: 'DE',
-  documentType: 'passport',
-  documentNumber: 'C01X00T47',
-};
+import { addGuest } from './guests';
 
 /** Books four nights from `arrivalOffset` days after today. In Unit A they cost €400. */
 export function bookStay(hotel, arrivalOffset, fields) {
@@ -23,7 +14,7 @@ export function bookStay(hotel, arrivalOffset, fields) {
 /** Books four nights, of which two have passed, and checks the guest in. */
 export async function bookInHouseStay(hotel, fields) {
   const { id, version } = await bookStay(hotel, -2, fields);
-  await hotel.sendRequest('POST', '/guests', { reservationId: id, ...GUEST_FIELDS });
+  await addGuest(hotel, { id });
   return hotel.sendRequest('POST', `/reservations/${id}/check-in`, { version });
 }
 

@@ -59,7 +59,7 @@ test('offline, changes are disabled and calling is not', async () => {
 test('an overdue arrival is pointed out', async () => {
   await renderDetail({ arrival: '2027-06-09' });
 
-  expect(await screen.findByText(/was due on 9 Jun/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Due on 9 Jun/)).toBeOnTheScreen();
 });
 
 test('an estimated price is marked', async () => {

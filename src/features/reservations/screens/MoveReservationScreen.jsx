@@ -51,12 +51,12 @@ function MoveForm({ reservation }) {
       <Button
         icon="swap-horizontal"
         label={
-          selectedQuote
+          selectedQuote?.isBookable
             ? t('reservations.move.confirm', { unitName: selectedQuote.unitName })
             : t('reservations.move.chooseUnit')
         }
         requiresConnection
-        disabled={!selectedQuote}
+        disabled={!selectedQuote?.isBookable}
         isLoading={mutation.isPending}
         onPress={() => saveMove(false)}
       />

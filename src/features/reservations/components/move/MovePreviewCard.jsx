@@ -14,7 +14,7 @@ import { StaySegments } from '../detail/StaySegments';
 export function MovePreviewCard({ form, reservation }) {
   const { t } = useTranslation();
   const { selectedQuote, fromDate } = useMoveQuotes(form.control, reservation);
-  if (!selectedQuote) {
+  if (!selectedQuote?.isBookable) {
     return (
       <Card title={t('reservations.move.currentStay')}>
         <StaySegments segments={reservation.segments} />
