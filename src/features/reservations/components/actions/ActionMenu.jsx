@@ -27,6 +27,7 @@ export function ActionMenu({ reservation, actions }) {
         {rowActions.map(({ name, icon, tint, worksOffline }) => (
           <ListRow
             key={name}
+            aria-label={t(`reservations.actions.${name}`)}
             leading={<IconTile icon={icon} tint={tint} />}
             title={t(`reservations.actions.${name}`)}
             trailing={

@@ -15,17 +15,19 @@ export function ActionTiles({ reservation, actions }) {
   return (
     <Row style={styles.row}>
       {tileActions.map(({ name, icon, tint, worksOffline }) => {
+        const label = t(`reservations.actions.${name}`);
         const isDisabled = isOffline && !worksOffline;
         return (
           <Touchable
             key={name}
+            aria-label={label}
             disabled={isDisabled}
             onPress={() => actions.runAction(name, reservation)}
             style={[styles.tile, isDisabled && styles.disabled]}
           >
             <IconTile icon={icon} tint={isDisabled ? 'grey' : tint} size={48} />
             <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`reservations.actions.${name}`)}
+              {label}
             </Text>
           </Touchable>
         );
