@@ -16,6 +16,9 @@ from keyrack.reservations.models import Night, Reservation
 from keyrack.reservations.schemas import DateField, ReservationPage, ReservationQuery
 from keyrack.reservations.summaries import SUMMARY_QUERY, load_summaries
 
+# The first letters of a name match a large share of all rows, and counting reads each of them.
+MAX_SEARCH_COUNT = 1000
+
 
 async def list_reservations(scope: PropertyScope, query: ReservationQuery) -> ReservationPage:
     """List in date order under a filter on stay dates, and otherwise newest first."""
@@ -39,11 +42,23 @@ async def list_reservations(scope: PropertyScope, query: ReservationQuery) -> Re
 
     summaries = await load_summaries(scope.session, statement)
     items, next_cursor = split_page(summaries, query.limit, attrgetter(sort_field, "id"))
-    total_count = len(items)
-    if query.cursor or next_cursor:
-        counts = await scope.session.scalars(select(func.count()).where(*conditions))
-        total_count = counts.one()
-    return ReservationPage(items=items, next_cursor=next_cursor, total_count=total_count)
+    match_count = await count_matches(scope, query) if query.cursor or next_cursor else len(items)
+    is_count_capped = bool(query.search_text) and match_count > MAX_SEARCH_COUNT
+    return ReservationPage(
+        items=items,
+        next_cursor=next_cursor,
+        total_count=MAX_SEARCH_COUNT if is_count_capped else match_count,
+        is_count_capped=is_count_capped,
+    )
+
+
+async def count_matches(scope: PropertyScope, query: ReservationQuery) -> int:
+    """Count the matches on all pages. A search stops at `MAX_SEARCH_COUNT + 1`."""
+    matches = select(Reservation.property_id).where(*build_conditions(scope, query))
+    if query.search_text:
+        matches = matches.limit(MAX_SEARCH_COUNT + 1)
+    counts = await scope.session.scalars(select(func.count()).select_from(matches.subquery()))
+    return counts.one()
 
 
 def has_period(query: ReservationQuery) -> bool:

@@ -1,5 +1,6 @@
 import pytest
 
+from keyrack.reservations import listing
 from tests.support.clients import read_field_errors
 
 
@@ -157,3 +158,19 @@ def test_invalid_query_is_refused(hotel, owner, params, expected):
     response = owner.get("/reservations", {"propertyId": hotel.id, **params})
 
     assert read_field_errors(response) == expected
+
+
+@pytest.mark.parametrize(
+    ("search_text", "max_search_count", "expected"),
+    [("Lena", 1, (1, True)), ("Lena", 2, (2, False)), ("", 1, (2, False))],
+)
+def test_count_is_capped_only_for_search_above_limit(
+    hotel, monkeypatch, search_text, max_search_count, expected
+):
+    monkeypatch.setattr(listing, "MAX_SEARCH_COUNT", max_search_count)
+    hotel.create_reservation()
+    hotel.create_reservation(unitId=hotel.unit_b_id)
+
+    page = hotel.load_resource("/reservations", {"q": search_text, "limit": 1})
+
+    assert (page["totalCount"], page["isCountCapped"]) == expected
