@@ -11,46 +11,89 @@ import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { spacing } from '../theme';
 import { matchesSearchText } from '../utils/text';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 
 /** Picks one of `options`, each `{ value, label, description?, symbol? }`. */
-export function OptionSheet({ isOpen, onClose, title, options, value, onChange }) {
-  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-
+export function OptionSheet({ value, onChange, ...sheetProps }) {
   function renderOption(option) {
-    const isSelected = option.value === value;
     return (
-      <ListRow
+      <OptionRow
         key={String(option.value)}
         role="radio"
-        aria-checked={isSelected}
-        leading={
-          option.symbol && (
-            <Text aria-hidden variant="figure">
-              {option.symbol}
-            </Text>
-          )
-        }
-        title={option.label}
-        titleColor={isSelected ? 'primary' : 'text'}
-        subtitle={option.description}
-        trailing={isSelected ? <Icon name="check" color="primary" /> : null}
+        option={option}
+        isSelected={option.value === value}
+        trailing={option.value === value ? <Icon name="check" color="primary" /> : null}
         onPress={() => {
           onChange(option.value);
-          onClose();
+          sheetProps.onClose();
         }}
       />
     );
   }
 
+  return <OptionListSheet renderOption={renderOption} {...sheetProps} />;
+}
+
+/** Picks any number of `options`. Each tap calls `onChange`; `footer` is shown below the list. */
+export function MultiOptionSheet({ values, onChange, ...sheetProps }) {
+  function renderOption(option) {
+    const isSelected = values.includes(option.value);
+    const otherValues = values.filter((value) => value !== option.value);
+    return (
+      <OptionRow
+        key={option.value}
+        role="checkbox"
+        option={option}
+        isSelected={isSelected}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={24}
+            color={isSelected ? 'primary' : 'textMuted'}
+          />
+        }
+        onPress={() => onChange(isSelected ? otherValues : [...values, option.value])}
+      />
+    );
+  }
+
+  return <OptionListSheet renderOption={renderOption} {...sheetProps} />;
+}
+
+function OptionRow({ option, isSelected, ...props }) {
+  return (
+    <ListRow
+      aria-checked={isSelected}
+      leading={
+        option.symbol && (
+          <Text aria-hidden variant="figure">
+            {option.symbol}
+          </Text>
+        )
+      }
+      title={option.label}
+      titleColor={isSelected ? 'primary' : 'text'}
+      subtitle={option.description}
+      {...props}
+    />
+  );
+}
+
+function OptionListSheet({ isOpen, onClose, title, options, renderOption, footer }) {
+  const insets = useSafeAreaInsets();
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isFullHeight={isSearchable}>
       {isSearchable ? (
         <SearchableOptions options={options} renderOption={renderOption} />
       ) : (
         <View>{options.map(renderOption)}</View>
+      )}
+      {footer && (
+        <View style={isSearchable && { paddingBottom: insets.bottom + spacing.lg }}>{footer}</View>
       )}
     </Sheet>
   );

@@ -4,18 +4,22 @@ import { Chip } from '../Chip';
 import { Row } from '../Layout';
 import { Field } from './Field';
 
-/** Picks one of a few `options`, each `{ value, label }`. */
-export function ChipField({ control, name, label, hint, options }) {
-  const { field, fieldState } = useController({ control, name });
+/** Picks one of a few `options`, each `{ value, label }`. A null value selects `fallbackValue`. */
+export function ChipField({ control, name, label, hint, options, fallbackValue = null }) {
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
+  const selectedValue = field.value ?? fallbackValue;
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error}>
       <Row role="radiogroup" aria-label={label} isWrapping>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
             role="radio"
-            aria-checked={option.value === field.value}
-            isSelected={option.value === field.value}
+            aria-checked={option.value === selectedValue}
+            isSelected={option.value === selectedValue}
             label={option.label}
             onPress={() => field.onChange(option.value)}
           />

@@ -10,10 +10,13 @@ import { DateSheet } from '../dates/DateSheet';
 /** `sheetProps` are `today`, `minDate` and `maxDate` of DateSheet. */
 export function DateField({ control, name, label, hint, action, ...sheetProps }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <Field label={label} hint={hint} action={action} error={fieldState.error}>
+    <Field ref={ref} label={label} hint={hint} action={action} error={fieldState.error}>
       <PickerButton
         label={label}
         icon="calendar-outline"

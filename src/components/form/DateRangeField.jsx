@@ -18,13 +18,18 @@ export function DateRangeField({ control, startName, endName, label, kind, today
   const endDate = end.field.value;
   const error = start.fieldState.error ?? end.fieldState.error;
 
+  function registerFieldHandle(handle) {
+    start.field.ref(handle);
+    end.field.ref(handle);
+  }
+
   function setRange(range) {
     start.field.onChange(range.startDate);
     end.field.onChange(range.endDate);
   }
 
   return (
-    <Field error={error}>
+    <Field ref={registerFieldHandle} error={error}>
       <PickerButton
         label={label}
         icon="calendar-range"

@@ -1,12 +1,21 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../Layout';
 import { Text } from '../Text';
+import { ScrollToFieldContext } from './ScrollToFieldContext';
 
-/** The label, hint and error around an input. `error` is a react-hook-form field error. */
-export function Field({ label, action, hint, error, style, children }) {
+/**
+ * The label, hint and error around an input. `error` is a react-hook-form field error. An input
+ * that cannot take the focus passes its `field.ref`, so that the form scrolls to its error.
+ */
+export function Field({ ref, label, action, hint, error, style, children }) {
+  const viewRef = useRef(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollToField?.(viewRef.current) }));
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       {label && (
         <Row isSpread>
           <Text variant="label" color="textSecondary">

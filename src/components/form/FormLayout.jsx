@@ -1,24 +1,39 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
 import { BottomBar } from '../BottomBar';
+import { ScrollToFieldContext } from './ScrollToFieldContext';
 
-/** Scrolling fields above a `footer`. The footer and the focused field stay above the keyboard. */
-export function FormLayout({ footer, scrollViewRef, children }) {
+/**
+ * Scrolling fields above a `footer`. The footer and the focused field stay above the keyboard, with
+ * `focusClearance` points visible between them.
+ */
+export function FormLayout({ footer, focusClearance = spacing.xxl, scrollViewRef, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const ownScrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  useImperativeHandle(scrollViewRef, () => ownScrollViewRef.current);
+
+  const scrollToField = useCallback((fieldView) => {
+    fieldView?.measureLayout(contentRef.current, (_left, top) => {
+      ownScrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) });
+    });
+  }, []);
+
   return (
     <>
       <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={footerHeight - insets.bottom + spacing.xxl}
+        ref={ownScrollViewRef}
+        bottomOffset={footerHeight - insets.bottom + focusClearance}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>

@@ -16,7 +16,10 @@ export function SelectField({
   onSelect,
   disabled,
 }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption =
     field.value !== null && options.find((option) => option.value === field.value);
@@ -27,7 +30,7 @@ export function SelectField({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error}>
       <PickerButton
         label={label}
         text={selectedOption && [selectedOption.symbol, selectedOption.label].join(' ').trim()}

@@ -4,9 +4,12 @@ import { Field } from './Field';
 import { Stepper } from './Stepper';
 
 export function StepperField({ control, name, label, min, max }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Field label={label} error={fieldState.error}>
+    <Field ref={ref} label={label} error={fieldState.error}>
       <Stepper
         label={label}
         value={field.value}
