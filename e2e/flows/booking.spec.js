@@ -91,3 +91,30 @@ test.describe('New reservation for tonight', () => {
     await expect(getInput(page, 'Name')).toHaveValue('Žiga Kovačič');
   });
 });
+
+test('a walk-in for one adult is booked in five taps plus the name', async ({ page, hotel }) => {
+  await openApp(page, hotel.session);
+
+  await getButton(page, 'New reservation').click();
+  await getButton(page, 'Adults: fewer').click();
+  await page.getByRole('radio', { name: 'Unit B' }).click();
+  await getInput(page, 'Name').click();
+  await page.keyboard.type('Ana Novak');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Ana Novak' })).toBeVisible();
+});
+
+test('the form scrolls to a field error that is out of view', async ({ page, hotel }) => {
+  await openApp(page, hotel.session);
+  await getButton(page, 'New reservation').click();
+  await page.getByRole('radio', { name: 'Unit A' }).click();
+  await getButton(page, 'Adults: more').click();
+  await getInput(page, 'Name').fill('Ana Novak');
+  await getInput(page, 'Note').click();
+  await expect(getButton(page, 'Adults: more')).not.toBeInViewport();
+
+  await getButton(page, 'Save').click();
+
+  await expect(getVisibleText(page, 'That’s more guests than this unit sleeps')).toBeInViewport();
+});

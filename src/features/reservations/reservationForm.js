@@ -10,6 +10,9 @@ import {
 } from '../../utils/validation';
 
 export const MAX_NIGHT_COUNT = 365;
+// The space under the focused name field that keeps a suggested guest above the keyboard.
+export const SUGGESTION_CLEARANCE = 100;
+export const STAY_FIELD_NAMES = ['arrival', 'departure', 'adults', 'children', 'unitId'];
 
 export function createReservationSchema(currency) {
   return z
@@ -56,4 +59,22 @@ export function getNewReservationValues({
     totalPrice: null,
     note: '',
   };
+}
+
+/** A null `totalPrice` keeps the stored price, and leaves an estimate unconfirmed. */
+export function getEditReservationValues(reservation) {
+  return {
+    arrival: reservation.arrival,
+    departure: reservation.departure,
+    unitId: reservation.unitId,
+    ...getPartyValues(reservation),
+    channelId: reservation.channelId,
+    externalReference: reservation.externalReference ?? '',
+    totalPrice: null,
+    note: reservation.note,
+  };
+}
+
+export function isStayEditable(reservation) {
+  return reservation.status !== 'cancelled' && reservation.status !== 'no_show';
 }

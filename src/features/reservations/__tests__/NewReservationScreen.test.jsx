@@ -16,7 +16,7 @@ const MIN_STAY_REFUSAL = {
   violations: [{ code: 'min_stay', date: '2027-06-10', minStay: 3 }],
 };
 
-async function renderFilledForm(role = 'owner') {
+async function renderForm(options) {
   apiMock.onGet('/availability').reply(200, { items: QUOTES });
   apiMock.onGet('/channels').reply(200, { items: CHANNELS });
   const routes = [
@@ -27,8 +27,12 @@ async function renderFilledForm(role = 'owner') {
       },
     },
   ];
-  await renderScreen(NewReservationScreen, { property: { role }, routes });
+  await renderScreen(NewReservationScreen, { routes, ...options });
   await screen.findByText('Unit · 2 free');
+}
+
+async function renderFilledForm(role = 'owner') {
+  await renderForm({ property: { role } });
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Marco Bianchi');
 }
 
@@ -117,4 +121,15 @@ test('a retry after a lost response reuses the idempotency key', async () => {
   );
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
+});
+
+test('a prefilled guest is saved with their contact', async () => {
+  apiMock.onPost('/reservations').reply(201, buildReservation());
+  const prefill = { mainGuestName: 'Ana Novak', contactId: 'contact-1', adults: 1, phone: null };
+  await renderForm({ params: { prefill } });
+
+  await pressButton('Save');
+
+  await screen.findByText('Reservation saved');
+  expect(listRequestBodies('post', '/reservations')).toMatchObject([{ ...prefill, phone: '' }]);
 });

@@ -5,12 +5,14 @@ import { fetchReservations } from '../../../services/reservations';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 function mergePages({ pages }) {
-  return { reservations: pages.flatMap((page) => page.items), totalCount: pages[0].totalCount };
+  const { totalCount, isCountCapped } = pages[0];
+  return { reservations: pages.flatMap((page) => page.items), totalCount, isCountCapped };
 }
 
-/** `filters` are query parameters of `GET /reservations`. Searches are not kept offline. */
+/** `filters` are query parameters of `GET /reservations`. Only the full list is kept offline. */
 export function useReservationListQuery(filters) {
   const propertyId = useCurrentProperty().id;
+  const isFiltered = Object.values(filters).flat().some(Boolean);
   return useInfiniteQuery({
     queryKey: ['property', propertyId, 'reservations', filters],
     queryFn: ({ pageParam }) => fetchReservations({ propertyId, ...filters, cursor: pageParam }),
@@ -18,6 +20,6 @@ export function useReservationListQuery(filters) {
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
     placeholderData: keepPreviousData,
-    ...(filters.q ? {} : PERSISTED_QUERY),
+    ...(isFiltered ? {} : PERSISTED_QUERY),
   });
 }

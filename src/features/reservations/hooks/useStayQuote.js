@@ -8,19 +8,20 @@ import { MAX_NIGHT_COUNT } from '../reservationForm';
 
 /**
  * Quotes each unit for the form's dates and party. `selectedQuote` is that of the form's `unitId`
- * or, while that is null, of the first unit that can be booked.
+ * or, while that is null, of the first unit that can be booked. `reservationId` is set in an edit.
  */
-export function useStayQuote(control) {
+export function useStayQuote(control, reservationId) {
   const propertyId = useCurrentProperty().id;
   const [arrival, departure, adults, children, unitId] = useWatch({
     control,
     name: ['arrival', 'departure', 'adults', 'children', 'unitId'],
   });
-  const nightCount = countDaysBetween(arrival, departure);
-  const isTooLong = nightCount > MAX_NIGHT_COUNT;
+
+  const isTooLong = countDaysBetween(arrival, departure) > MAX_NIGHT_COUNT;
+  const params = { propertyId, arrival, departure, reservationId, keepEarlierUnits: true };
   const availabilityQuery = useQuery({
-    queryKey: ['property', propertyId, 'availability', arrival, departure],
-    queryFn: () => fetchAvailability({ propertyId, arrival, departure }),
+    queryKey: ['property', propertyId, 'availability', params],
+    queryFn: () => fetchAvailability(params),
     enabled: !isTooLong,
     placeholderData: isTooLong ? undefined : keepPreviousData,
   });
@@ -32,7 +33,7 @@ export function useStayQuote(control) {
   const selectedQuote = unitId
     ? quotes.find((quote) => quote.unitId === unitId)
     : proposeQuote(quotes);
-  return { availabilityQuery, quotes, selectedQuote, nightCount, isTooLong };
+  return { availabilityQuery, quotes, selectedQuote, isTooLong };
 }
 
 function proposeQuote(quotes) {

@@ -1,3 +1,56 @@
-export function EditReservationScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  CloseButton,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonBlock,
+} from '../../../components';
+import { radii, sizes } from '../../../theme';
+import { EditReservationForm } from '../components/form/EditReservationForm';
+import { useUncachedReservationQuery } from '../hooks/useEditReservationForm';
+
+export function EditReservationScreen({ route }) {
+  const { t } = useTranslation();
+  const reservationQuery = useUncachedReservationQuery(route.params.reservationId);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('reservationForm.editTitle')}
+          subtitle={reservationQuery.data?.reference}
+          left={<CloseButton />}
+        />
+      }
+    >
+      <QueryContent
+        query={reservationQuery}
+        skeleton={
+          <Skeleton>
+            <FieldCardSkeleton />
+            <FieldCardSkeleton />
+          </Skeleton>
+        }
+      >
+        {(reservation) => (
+          <EditReservationForm key={reservation.id} initialReservation={reservation} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function FieldCardSkeleton() {
+  return (
+    <Card>
+      <SkeletonBlock width={96} height={18} />
+      {[0, 1, 2, 3].map((index) => (
+        <SkeletonBlock key={index} height={sizes.input} radius={radii.control} />
+      ))}
+    </Card>
+  );
 }

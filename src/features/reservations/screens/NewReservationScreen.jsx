@@ -11,9 +11,11 @@ import {
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { BookingFields } from '../components/form/BookingFields';
 import { MainGuestFields } from '../components/form/MainGuestFields';
-import { SaveBar } from '../components/form/SaveBar';
+import { NewReservationFooter } from '../components/form/NewReservationFooter';
+import { PriceField } from '../components/form/PriceField';
 import { StayFields } from '../components/form/StayFields';
 import { useNewReservationForm } from '../hooks/useNewReservationForm';
+import { SUGGESTION_CLEARANCE } from '../reservationForm';
 
 /**
  * The optional route parameters `arrival`, `departure` and `unitId` set the stay. `prefill` sets any
@@ -31,10 +33,13 @@ export function NewReservationScreen({ route, navigation }) {
   return (
     <Screen header={<ScreenHeader title={t('reservations.add')} left={<CloseButton />} />}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
-      <FormLayout footer={<SaveBar form={form} mutation={mutation} />}>
+      <FormLayout
+        focusClearance={SUGGESTION_CLEARANCE}
+        footer={<NewReservationFooter form={form} mutation={mutation} />}
+      >
         <StayFields control={form.control} />
         <MainGuestFields form={form} />
-        <BookingFields form={form} />
+        <BookingFields form={form} priceField={<PriceField form={form} />} />
       </FormLayout>
     </Screen>
   );

@@ -1,48 +1,92 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Screen, SearchField } from '../../../components';
+import { HeaderButton, Screen, SearchField } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { spacing } from '../../../theme';
 import { PropertyHeader } from '../../properties/components/PropertyHeader';
+import { FilterBar } from '../components/list/FilterBar';
+import { FilterButton } from '../components/list/FilterButton';
+import { NoMatchesState, NoReservationsState } from '../components/list/ListEmptyState';
 import { ReservationList } from '../components/list/ReservationList';
 import { NewReservationButton } from '../components/NewReservationButton';
+import { useListFilters } from '../hooks/useListFilters';
 import { useReservationListQuery } from '../hooks/useReservationListQuery';
 
-export function ReservationListScreen() {
+/** The route parameter `shouldFocusSearch` focuses the search field once. */
+export function ReservationListScreen({ route, navigation }) {
   const { t } = useTranslation();
+  const searchInputRef = useRef(null);
+  const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
-  const listQuery = useReservationListQuery({ q: searchText });
+  const [isOverviewOpen, setIsOverviewOpen] = useState(false);
+  const listFilters = useListFilters();
+  const hasFilters = listFilters.activeCount > 0;
+  const params = { ...listFilters.params, q: searchText };
+  const listQuery = useReservationListQuery(params);
   useRefetchOnFocus(listQuery);
 
-  const emptyState = searchText ? (
-    <EmptyState
-      icon="magnify"
-      tint="grey"
-      title={t('common.noMatches')}
-      message={t('reservations.noMatchesMessage')}
-    />
-  ) : (
-    <EmptyState
-      icon="book-open-page-variant-outline"
-      title={t('reservations.emptyTitle')}
-      message={t('reservations.emptyMessage')}
+  const shouldFocusSearch = route.params?.shouldFocusSearch;
+  useEffect(() => {
+    if (!shouldFocusSearch) return undefined;
+    // An input cannot take the focus until its tab is attached, which happens after this render.
+    const frameId = requestAnimationFrame(() => {
+      searchInputRef.current.focus();
+      navigation.setParams({ shouldFocusSearch: undefined });
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [shouldFocusSearch, navigation]);
+
+  const serializedParams = JSON.stringify(params);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [serializedParams]);
+
+  const header = (
+    <PropertyHeader
+      title={t('tabs.reservations')}
+      left={
+        <HeaderButton
+          icon="account-group-outline"
+          label={t('reservations.guestDirectory')}
+          onPress={() => navigation.navigate('GuestDirectory')}
+        />
+      }
+      right={
+        <FilterButton
+          activeCount={listFilters.activeCount}
+          onPress={() => setIsOverviewOpen(true)}
+        />
+      }
     />
   );
+  const emptyState =
+    hasFilters || searchText ? (
+      <NoMatchesState hasFilters={hasFilters} onClearFilters={listFilters.clearFilters} />
+    ) : (
+      <NoReservationsState />
+    );
 
   return (
-    <Screen
-      header={<PropertyHeader title={t('tabs.reservations')} />}
-      dataUpdatedAt={listQuery.dataUpdatedAt}
-    >
+    <Screen header={header} dataUpdatedAt={listQuery.dataUpdatedAt}>
       <View style={styles.search}>
-        <SearchField placeholder={t('reservations.searchPlaceholder')} onSearch={setSearchText} />
+        <SearchField
+          ref={searchInputRef}
+          placeholder={t('reservations.searchPlaceholder')}
+          onSearch={setSearchText}
+        />
       </View>
-      <ReservationList listQuery={listQuery} emptyState={emptyState} />
+      <FilterBar
+        listFilters={listFilters}
+        listQuery={listQuery}
+        isOverviewOpen={isOverviewOpen}
+        onCloseOverview={() => setIsOverviewOpen(false)}
+      />
+      <ReservationList ref={listRef} listQuery={listQuery} emptyState={emptyState} />
       <NewReservationButton />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ search: { padding: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ search: { padding: spacing.lg, paddingBottom: spacing.sm } });

@@ -1,22 +1,21 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PriceField } from './PriceField';
 import { Card, ChipField, QueryContent, SkeletonBlock, TextField } from '../../../../components';
 import { useChannelsQuery } from '../../../channels/hooks/useChannelsQuery';
 
-function buildChannelOption(channel) {
-  return { value: channel.isDefault ? null : channel.id, label: channel.name };
-}
-
-export function BookingFields({ form }) {
+export function BookingFields({ form, priceField }) {
   const { t } = useTranslation();
   const { control } = form;
   const channelsQuery = useChannelsQuery();
-  const hasBookingNumber = useWatch({
+  const [channelId, externalReference] = useWatch({
     control,
-    compute: (values) => values.channelId !== null || values.externalReference !== '',
+    name: ['channelId', 'externalReference'],
   });
+  const hasBookingNumber =
+    channelsQuery.data?.some((channel) => channel.id === channelId && !channel.isDefault) ||
+    externalReference !== '' ||
+    form.formState.defaultValues.externalReference !== '';
 
   return (
     <Card title={t('reservationForm.booking')}>
@@ -26,7 +25,8 @@ export function BookingFields({ form }) {
             control={control}
             name="channelId"
             label={t('reservationForm.channel')}
-            options={channels.map(buildChannelOption)}
+            options={channels.map((channel) => ({ value: channel.id, label: channel.name }))}
+            fallbackValue={channels.find((channel) => channel.isDefault).id}
           />
         )}
       </QueryContent>
@@ -39,7 +39,7 @@ export function BookingFields({ form }) {
           autoCorrect={false}
         />
       )}
-      <PriceField form={form} />
+      {priceField}
       <TextField
         control={control}
         name="note"

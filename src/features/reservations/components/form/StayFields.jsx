@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { UnitField } from './UnitField';
 import { Card, DateRangeField, FieldRow, Notice, StepperField } from '../../../../components';
+import { formatDate } from '../../../../utils/dateFormats';
 import { useToday } from '../../../properties/hooks/useToday';
 import { MAX_GUESTS_PER_UNIT } from '../../../properties/propertySchemas';
 
-export function StayFields({ control }) {
+/** `reservation` is the stored reservation when one is edited. */
+export function StayFields({ control, reservation }) {
   const { t } = useTranslation();
   const today = useToday();
   const arrival = useWatch({ control, name: 'arrival' });
@@ -20,7 +22,7 @@ export function StayFields({ control }) {
         kind="stay"
         today={today}
       />
-      {arrival < today && (
+      {arrival < today && arrival !== reservation?.arrival && (
         <Notice tint="amber" icon="history" message={t('reservationForm.pastArrival')} />
       )}
       <FieldRow>
@@ -39,7 +41,16 @@ export function StayFields({ control }) {
           max={MAX_GUESTS_PER_UNIT}
         />
       </FieldRow>
-      <UnitField control={control} />
+      <UnitField control={control} reservation={reservation} />
+      {reservation?.segments.length > 1 && (
+        <Notice
+          tint="blue"
+          icon="swap-horizontal"
+          message={t('reservationForm.movedStay', {
+            date: formatDate(reservation.segments.at(-1).arrival),
+          })}
+        />
+      )}
     </Card>
   );
 }

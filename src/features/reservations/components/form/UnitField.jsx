@@ -8,10 +8,16 @@ import { radii } from '../../../../theme';
 import { useStayQuote } from '../../hooks/useStayQuote';
 import { describeViolations } from '../../refusalMessages';
 
-export function UnitField({ control }) {
+export function UnitField({ control, reservation }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'unitId' });
-  const { availabilityQuery, quotes, selectedQuote, isTooLong } = useStayQuote(control);
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'unitId' });
+  const { availabilityQuery, quotes, selectedQuote, isTooLong } = useStayQuote(
+    control,
+    reservation?.id,
+  );
   if (isTooLong) return <Notice tint="amber" message={t('fieldErrors.invalid_night_count')} />;
 
   return (
@@ -19,6 +25,7 @@ export function UnitField({ control }) {
       {() => (
         <>
           <UnitPicker
+            ref={ref}
             quotes={quotes}
             initialUnitId={field.value}
             selectedUnitId={selectedQuote?.unitId}

@@ -17,7 +17,7 @@ function sortQuotes(quotes, pinnedUnitId) {
 }
 
 /** A row of units with their prices that starts at `initialUnitId`, and a sheet of all units. */
-export function UnitPicker({ quotes, initialUnitId, selectedUnitId, onChange, error }) {
+export function UnitPicker({ ref, quotes, initialUnitId, selectedUnitId, onChange, error }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const listRef = useRef(null);
@@ -38,6 +38,7 @@ export function UnitPicker({ quotes, initialUnitId, selectedUnitId, onChange, er
 
   return (
     <Field
+      ref={ref}
       label={t('reservationForm.freeUnitCount', {
         count: quotes.filter((quote) => quote.isBookable).length,
       })}

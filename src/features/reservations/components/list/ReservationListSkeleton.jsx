@@ -5,7 +5,7 @@ import { spacing } from '../../../../theme';
 
 const CARD_COUNT = 6;
 
-export function ReservationCardSkeleton() {
+function ReservationCardSkeleton() {
   return (
     <Card>
       <SkeletonRow />

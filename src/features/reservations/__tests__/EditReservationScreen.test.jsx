@@ -1,0 +1,183 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { buildHistoryEntry, RESERVATION_URL } from '../../../../jest/reservationDetail';
+import { Button } from '../../../components';
+import { cacheReservation } from '../hooks/useReservationQuery';
+import { EditReservationScreen } from '../screens/EditReservationScreen';
+
+jest.mock('../../../components/Sheet', () => require('../../../../jest/sheetMock'));
+
+const QUOTE = { maxGuests: 4, isFree: true, violations: [] };
+const QUOTES = [
+  { ...QUOTE, unitId: 'unit-1', unitName: 'Lake Suite', totalPrice: '700.00' },
+  { ...QUOTE, unitId: 'unit-2', unitName: 'Attic', totalPrice: '480.00' },
+];
+const HISTORY_ENTRY = buildHistoryEntry({
+  changes: [{ field: 'phone', before: '+49 555 010 2030', after: '+386 40 111 222' }],
+});
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Opens the form from a screen that has cached version 1. Returns the query client. */
+async function renderForm(fields, quotes = QUOTES) {
+  apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(fields));
+  apiMock.onGet('/availability').reply(200, { items: quotes });
+  apiMock.onGet('/channels').reply(200, { items: CHANNELS });
+  const onOpen = jest.fn((queryClient) => cacheReservation(queryClient, buildReservation()));
+
+  function PreviousScreen({ navigation }) {
+    const queryClient = useQueryClient();
+    function openForm() {
+      onOpen(queryClient);
+      navigation.navigate('EditReservation', { reservationId: 'reservation-1' });
+    }
+    return <Button label="Edit" onPress={openForm} />;
+  }
+
+  const routes = [{ name: 'EditReservation', component: EditReservationScreen }];
+  await renderScreen(PreviousScreen, { routes });
+  await pressButton('Edit');
+  await screen.findByRole('radio', { name: 'Direct' });
+  return onOpen.mock.lastCall[0];
+}
+
+/** Saves successfully, and returns the request's body. */
+async function saveForm(buttonName = 'Save') {
+  apiMock.onPut(RESERVATION_URL).reply(200, buildReservation());
+  await pressButton(buttonName);
+  await screen.findByText('Changes saved');
+  return listRequestBodies('put', RESERVATION_URL).at(-1);
+}
+
+async function selectUnit(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+test("the form starts from the server's version, not the cached one", async () => {
+  await renderForm({ version: 5 });
+
+  expect(await saveForm()).toMatchObject({ version: 5 });
+});
+
+test('the form keeps its version when the reservation is refetched', async () => {
+  const queryClient = await renderForm();
+  apiMock.onGet(RESERVATION_URL).reply(200, buildReservation({ version: 2, reference: 'KR-2' }));
+
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText('KR-2');
+
+  expect(await saveForm()).toMatchObject({ version: 1 });
+});
+
+test('a stay in a unit without a quote can be saved', async () => {
+  await renderForm({}, []);
+
+  expect(await saveForm()).toMatchObject({ unitId: 'unit-1' });
+});
+
+test.each(['cancelled', 'no_show'])('the stay is read-only with status %s', async (status) => {
+  await renderForm({ status });
+
+  expect(screen.getByText(/can’t be changed/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Dates/ })).toBeNull();
+});
+
+test('an owner can override a restriction', async () => {
+  const violations = [{ code: 'closed', date: '2027-06-11' }];
+  apiMock.onPut(RESERVATION_URL).replyOnce(422, { code: 'restriction_violation', violations });
+  await renderForm();
+  await selectUnit(/Attic/);
+
+  await pressButton('Save');
+
+  expect(await saveForm('Save anyway')).toMatchObject({ overrideRestrictions: true });
+});
+
+describe('the price', () => {
+  test('gets no proposal while the stay is unchanged', async () => {
+    await renderForm();
+    await screen.findByText('Unit · 2 free');
+
+    expect(screen.queryByText('New price for the changed stay')).toBeNull();
+  });
+
+  test('is kept after a change of unit', async () => {
+    await renderForm();
+
+    await selectUnit(/Attic/);
+
+    expect(await saveForm()).toMatchObject({ unitId: 'unit-2', totalPrice: null });
+  });
+
+  test('changes when the proposal is accepted', async () => {
+    await renderForm();
+
+    await selectUnit(/Attic/);
+    await pressButton('Use €480.00');
+
+    expect(await saveForm()).toMatchObject({ totalPrice: '480.00' });
+  });
+
+  test('is not sent while it is an estimate', async () => {
+    await renderForm({ priceEstimated: true });
+
+    expect(await saveForm()).toMatchObject({ totalPrice: null });
+  });
+
+  test('is sent once the estimate is confirmed', async () => {
+    await renderForm({ priceEstimated: true });
+
+    await pressButton('Confirm this price');
+
+    expect(await saveForm()).toMatchObject({ totalPrice: '670.00' });
+  });
+});
+
+describe('after a version conflict', () => {
+  beforeEach(async () => {
+    apiMock.onPut(RESERVATION_URL).replyOnce(409, {
+      code: 'version_conflict',
+      latestReservation: buildReservation({ version: 2, phone: '+386 40 111 222' }),
+      history: [HISTORY_ENTRY],
+    });
+    await renderForm();
+    await fireEvent.changeText(screen.getByLabelText('Note'), 'Late arrival');
+    await pressButton('Save');
+    await screen.findByText('Changed by someone else');
+  });
+
+  test('the sheet shows who changed what', () => {
+    expect(screen.getByText(/Luka Kranjc/)).toBeOnTheScreen();
+    expect(screen.getByText(/\+386 40 111 222/)).toBeOnTheScreen();
+  });
+
+  test('Reload replaces the input with the latest version', async () => {
+    await pressButton('Reload');
+
+    expect(await saveForm()).toMatchObject({ version: 2, phone: '+386 40 111 222', note: '' });
+  });
+
+  test('the input can be kept on top of the latest version', async () => {
+    await pressButton('Keep my changes');
+
+    expect(await saveForm()).toMatchObject({
+      version: 2,
+      phone: '+386 40 111 222',
+      note: 'Late arrival',
+    });
+  });
+
+  test('kept input still counts as unsaved', async () => {
+    await pressButton('Keep my changes');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,107 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { apiMock, createPendingReply } from '../../../../jest/apiMock';
+import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { FilteredReservationsScreen } from '../screens/FilteredReservationsScreen';
+import { ReservationListScreen } from '../screens/ReservationListScreen';
+
+jest.mock('../../../components/Sheet', () => require('../../../../jest/sheetMock'));
+
+const PAGE = { items: [buildReservation()], nextCursor: null, totalCount: 1 };
+const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };
+
+beforeEach(() => {
+  apiMock.onGet('/channels').reply(200, { items: CHANNELS });
+  apiMock.onGet('/units').reply(200, { items: [{ id: 'unit-1', name: 'Lake Suite' }] });
+});
+
+async function renderList(page = PAGE) {
+  apiMock.onGet('/reservations').reply(200, page);
+  await renderScreen(ReservationListScreen);
+  await screen.findByRole('button', { name: 'Unit' });
+}
+
+async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function expectLastParams(expected) {
+  return waitFor(() => {
+    const request = apiMock.history.get.findLast(({ url }) => url === '/reservations');
+    expect(request.params).toMatchObject(expected);
+  });
+}
+
+test('a skeleton is shown while the first page loads', async () => {
+  apiMock.onGet('/reservations').reply(createPendingReply);
+  await renderScreen(ReservationListScreen);
+  await screen.findByRole('button', { name: 'Unit' });
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('a property without reservations offers to add one', async () => {
+  await renderList(EMPTY_PAGE);
+
+  expect(await screen.findByRole('button', { name: 'Add a reservation' })).toBeOnTheScreen();
+});
+
+test('a search without results says that nothing matches', async () => {
+  await renderList(EMPTY_PAGE);
+
+  await fireEvent.changeText(screen.getByRole('searchbox'), 'Novak');
+
+  expect(await screen.findByText('Nothing matches your search')).toBeOnTheScreen();
+});
+
+test('a capped count is shown as a lower bound', async () => {
+  await renderList({ ...PAGE, totalCount: 1000, isCountCapped: true });
+
+  expect(await screen.findByText('More than 1,000 reservations')).toBeOnTheScreen();
+});
+
+test('several statuses can be selected', async () => {
+  await renderList();
+
+  await pressControl('button', 'Status');
+  await pressControl('checkbox', /^Cancelled/);
+  await pressControl('checkbox', /^No-show/);
+
+  await expectLastParams({ status: ['cancelled', 'no_show'] });
+});
+
+test.each([
+  ['Arrival', 'Next 7 days', { dateField: 'arrival', from: '2027-06-10', to: '2027-06-16' }],
+  ['Departure', 'Next month', { dateField: 'departure', from: '2027-07-01', to: '2027-07-31' }],
+  ['Created', 'Yesterday', { dateField: 'created', from: '2027-06-09', to: '2027-06-09' }],
+])('%s can be filtered by the preset %s', async (dateFieldLabel, presetLabel, expected) => {
+  await renderList();
+
+  await pressControl('button', 'Dates');
+  await pressControl('radio', dateFieldLabel);
+  await pressControl('radio', presetLabel);
+
+  await expectLastParams(expected);
+});
+
+test('a failed next page can be retried', async () => {
+  const nextItems = [buildReservation({ id: 'reservation-2', mainGuestName: 'Ana Novak' })];
+  apiMock.onGet('/reservations').replyOnce(200, { ...PAGE, nextCursor: 'next', totalCount: 2 });
+  apiMock.onGet('/reservations').replyOnce(429, { code: 'rate_limited' });
+  await renderList({ ...PAGE, items: nextItems });
+
+  await pressControl('button', 'Retry');
+
+  expect(await screen.findByRole('button', { name: /^Ana Novak/ })).toBeOnTheScreen();
+});
+
+test('the filtered list requests the filters of its route', async () => {
+  const filters = { dateField: 'stay', from: '2027-06-01', to: '2027-06-30', country: ['DE'] };
+  apiMock.onGet('/reservations').reply(200, PAGE);
+
+  await renderScreen(FilteredReservationsScreen, { params: { title: 'Germany', filters } });
+  await screen.findByText('1 reservation');
+
+  await expectLastParams(filters);
+});

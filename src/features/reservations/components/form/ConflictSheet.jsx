@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, Notice, Sheet, Text } from '../../../../components';
+import { HistoryEntryRow } from '../../../history/components/HistoryEntryRow';
+import { ReservationSummary } from '../list/ReservationSummary';
+
+/** Shows what others changed during an edit. Closing it leaves the form as it is. */
+export function ConflictSheet({ isOpen, onClose, conflict, onKeepChanges, onReload }) {
+  const { t } = useTranslation();
+  const { latestReservation, history, merge } = conflict;
+  const hasOwnChanges = merge.keptInputs.length > 0;
+
+  function joinLabels(inputs) {
+    return inputs.map(({ labelKey }) => t(`reservationForm.${labelKey}`)).join(', ');
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('reservationForm.conflict.title')}
+      subtitle={t('reservationForm.conflict.subtitle')}
+    >
+      <Column>
+        <Text role="heading" variant="label" color="textSecondary">
+          {t('reservationForm.conflict.history')}
+        </Text>
+        {history.map((entry) => (
+          <HistoryEntryRow key={entry.id} entry={entry} currency={latestReservation.currency} />
+        ))}
+      </Column>
+      <Column gap="sm">
+        <Text role="heading" variant="label" color="textSecondary">
+          {t('reservationForm.conflict.latest')}
+        </Text>
+        <Card>
+          <ReservationSummary reservation={latestReservation} />
+        </Card>
+      </Column>
+      {hasOwnChanges && (
+        <Notice
+          tint="blue"
+          icon="pencil-outline"
+          title={t('reservationForm.conflict.ownChanges', { fields: joinLabels(merge.keptInputs) })}
+          message={t('reservationForm.conflict.explanation')}
+        />
+      )}
+      {merge.conflictingInputs.length > 0 && (
+        <Notice
+          tint="amber"
+          message={t('reservationForm.conflict.overlap', {
+            fields: joinLabels(merge.conflictingInputs),
+          })}
+        />
+      )}
+      {merge.dropsStayChanges && (
+        <Notice tint="amber" message={t('reservationForm.conflict.stayDropped')} />
+      )}
+      <Column gap="sm">
+        {hasOwnChanges && (
+          <Button label={t('reservationForm.conflict.keep')} onPress={onKeepChanges} />
+        )}
+        <Button
+          label={t('reservationForm.conflict.reload')}
+          icon="refresh"
+          variant={hasOwnChanges ? 'neutral' : 'primary'}
+          onPress={onReload}
+        />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookingFields } from './BookingFields';
+import { ConflictSheet } from './ConflictSheet';
+import { EditReservationFooter } from './EditReservationFooter';
+import { MainGuestFields } from './MainGuestFields';
+import { ReadOnlyStay } from './ReadOnlyStay';
+import { StayFields } from './StayFields';
+import { StoredPriceField } from './StoredPriceField';
+import { DiscardGuard, FormLayout, Notice, showSuccessToast } from '../../../../components';
+import { useAfterSuccess } from '../../../../hooks/useAfterSuccess';
+import { useEditReservationForm } from '../../hooks/useEditReservationForm';
+import { isStayEditable, SUGGESTION_CLEARANCE } from '../../reservationForm';
+
+export function EditReservationForm({ initialReservation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edit = useEditReservationForm(initialReservation);
+  const { form, mutation, reservation } = edit;
+  const [isMergeUnsaved, setIsMergeUnsaved] = useState(false);
+
+  useAfterSuccess(mutation, () => {
+    showSuccessToast(t('reservationForm.changesSaved'));
+    navigation.goBack();
+  });
+
+  function keepOwnChanges() {
+    setIsMergeUnsaved(true);
+    edit.keepOwnChanges();
+  }
+
+  function saveChanges(overrideRestrictions) {
+    setIsMergeUnsaved(false);
+    return edit.saveChanges(overrideRestrictions);
+  }
+
+  const footer = (
+    <>
+      {isMergeUnsaved && <Notice tint="blue" message={t('reservationForm.conflict.merged')} />}
+      <EditReservationFooter
+        form={form}
+        reservation={reservation}
+        refusal={edit.hasConflict ? null : mutation.error}
+        isSaving={mutation.isPending}
+        onSave={saveChanges}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
+      <FormLayout focusClearance={SUGGESTION_CLEARANCE} footer={footer}>
+        {isStayEditable(reservation) ? (
+          <StayFields key={reservation.version} control={form.control} reservation={reservation} />
+        ) : (
+          <ReadOnlyStay reservation={reservation} />
+        )}
+        <MainGuestFields form={form} />
+        <BookingFields
+          form={form}
+          priceField={<StoredPriceField form={form} reservation={reservation} />}
+        />
+      </FormLayout>
+      {edit.lastConflict && (
+        <ConflictSheet
+          isOpen={edit.hasConflict}
+          onClose={mutation.reset}
+          conflict={edit.lastConflict}
+          onKeepChanges={keepOwnChanges}
+          onReload={edit.reloadLatestVersion}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState } from '../../../../components';
+
+export function NoReservationsState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="book-open-page-variant-outline"
+      title={t('reservations.emptyTitle')}
+      message={t('reservations.emptyMessage')}
+    >
+      <Button
+        icon="plus"
+        label={t('reservations.addFirst')}
+        requiresConnection
+        onPress={() => navigation.navigate('NewReservation')}
+      />
+    </EmptyState>
+  );
+}
+
+export function NoMatchesState({ hasFilters, onClearFilters }) {
+  const { t } = useTranslation();
+  if (!hasFilters) {
+    return (
+      <EmptyState
+        icon="magnify"
+        tint="grey"
+        title={t('common.noMatches')}
+        message={t('reservations.noMatchesMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="filter-off-outline"
+      tint="grey"
+      title={t('reservations.noFilterMatchesTitle')}
+      message={t('reservations.noFilterMatchesMessage')}
+    >
+      <Button label={t('reservations.filters.clear')} variant="tinted" onPress={onClearFilters} />
+    </EmptyState>
+  );
+}

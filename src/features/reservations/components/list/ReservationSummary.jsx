@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Column, IconLabel, Row, Text } from '../../../../components';
+import { appendCountryFlag } from '../../../../utils/countries';
+import { formatDateRange } from '../../../../utils/dateFormats';
+import { countDaysBetween } from '../../../../utils/dates';
+import { formatMoney } from '../../../../utils/numberFormats';
+import { joinDetails } from '../../../../utils/text';
+import { ReservationStatusPill } from '../ReservationStatusPill';
+
+function describePrice(t, { totalPrice, currency, priceEstimated }) {
+  const price = formatMoney(totalPrice, currency);
+  return priceEstimated ? t('reservations.estimatedPrice', { price }) : price;
+}
+
+/** Returns the content of ReservationSummary as one label for screen readers. */
+export function describeReservation(t, reservation) {
+  const { arrival, departure, adults, children } = reservation;
+  return [
+    reservation.mainGuestName,
+    t(`reservations.status.${reservation.status}`),
+    reservation.unitName,
+    formatDateRange(arrival, departure),
+    t('common.nightCount', { count: countDaysBetween(arrival, departure) }),
+    t('common.guestCount', { count: adults + children }),
+    describePrice(t, reservation),
+  ].join(', ');
+}
+
+/** The two rows of a reservation's card. */
+export function ReservationSummary({ reservation }) {
+  const { t } = useTranslation();
+  const { arrival, departure, adults, children } = reservation;
+  return (
+    <>
+      <Row gap="md">
+        <Avatar name={reservation.mainGuestName} />
+        <Column isFlexible>
+          <Text variant="title" numberOfLines={1}>
+            {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
+          </Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {joinDetails(reservation.unitName, reservation.channelName)}
+          </Text>
+        </Column>
+        <ReservationStatusPill status={reservation.status} />
+      </Row>
+      <Row>
+        <Row gap="md" isFlexible isWrapping>
+          <IconLabel icon="calendar-range" text={formatDateRange(arrival, departure)} />
+          <IconLabel icon="weather-night" text={countDaysBetween(arrival, departure)} />
+          <IconLabel icon="account-multiple-outline" text={adults + children} />
+        </Row>
+        <Text variant="section" isTabular>
+          {describePrice(t, reservation)}
+        </Text>
+      </Row>
+    </>
+  );
+}

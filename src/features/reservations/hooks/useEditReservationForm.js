@@ -1,0 +1,75 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { playErrorHaptic } from '../../../device/haptics';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { fetchReservation, updateReservation } from '../../../services/reservations';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { mergeEdit } from '../editConflict';
+import { createReservationSchema, getEditReservationValues } from '../reservationForm';
+import { useRefusalReset } from './useRefusalReset';
+import { cacheReservation } from './useReservationQuery';
+
+/** Bypasses the cached detail, because editing a stale version would end in a conflict. */
+export function useUncachedReservationQuery(reservationId) {
+  const propertyId = useCurrentProperty().id;
+  return useQuery({
+    queryKey: ['property', propertyId, 'uncachedReservation', reservationId],
+    queryFn: () => fetchReservation(reservationId),
+    gcTime: 0,
+  });
+}
+
+/** The returned `reservation` is the version being edited. Only resolving a conflict replaces it. */
+export function useEditReservationForm(initialReservation) {
+  const queryClient = useQueryClient();
+  const [reservation, setReservation] = useState(initialReservation);
+  // It outlives the mutation's error, so that the sheet keeps its content while it closes.
+  const [lastConflict, setLastConflict] = useState(null);
+  const { form, mutation } = useMutationForm({
+    schema: createReservationSchema(reservation.currency),
+    defaultValues: getEditReservationValues(reservation),
+    mutationFn: (body) => updateReservation(reservation.id, body),
+    onSuccess: (savedReservation) => cacheReservation(queryClient, savedReservation),
+  });
+  useRefusalReset(form, mutation);
+
+  function recordConflict(error) {
+    if (error.code !== 'version_conflict') return;
+    const { latestReservation, history } = error.details;
+    const merge = mergeEdit(reservation, form.getValues(), latestReservation);
+    cacheReservation(queryClient, latestReservation);
+    setLastConflict({ latestReservation, history, merge });
+  }
+
+  function saveChanges(overrideRestrictions) {
+    const sendValues = (values) =>
+      mutation.mutate(
+        { ...values, version: reservation.version, overrideRestrictions },
+        { onError: recordConflict },
+      );
+    return form.handleSubmit(sendValues, playErrorHaptic)();
+  }
+
+  function reloadLatestVersion() {
+    mutation.reset();
+    setReservation(lastConflict.latestReservation);
+    form.reset(getEditReservationValues(lastConflict.latestReservation));
+  }
+
+  function keepOwnChanges() {
+    reloadLatestVersion();
+    form.reset(lastConflict.merge.values, { keepDefaultValues: true });
+  }
+
+  return {
+    form,
+    mutation,
+    reservation,
+    lastConflict,
+    hasConflict: mutation.error?.code === 'version_conflict',
+    saveChanges,
+    reloadLatestVersion,
+    keepOwnChanges,
+  };
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDateRange } from '../../../utils/dateFormats';
+import { useChannelsQuery } from '../../channels/hooks/useChannelsQuery';
+import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { buildFilterParams, EMPTY_FILTERS } from '../listFilters';
+
+const STATUSES = ['confirmed', 'checked_in', 'checked_out', 'cancelled', 'no_show'];
+
+function buildOptions(records = []) {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+function describePeriod(t, period) {
+  if (period === null) return null;
+  const dates = formatDateRange(period.from, period.to);
+  return t(`reservations.filters.periods.${period.dateField}`, { dates });
+}
+
+function describeSelection(t, values, options) {
+  if (values.length === 0) return null;
+  const firstOption = options.find((option) => values.includes(option.value));
+  const first = firstOption?.label ?? t('reservations.filters.deletedOption');
+  if (values.length === 1) return first;
+  return t('reservations.filters.selection', { first, otherCount: values.length - 1 });
+}
+
+/**
+ * The state of the list's filters. Each of `filters` has a `summary`, which is null while the
+ * filter is not in use. `params` are the query parameters of `GET /reservations`.
+ */
+export function useListFilters() {
+  const { t } = useTranslation();
+  const [values, setValues] = useState(EMPTY_FILTERS);
+  const optionsByName = {
+    status: STATUSES.map((value) => ({ value, label: t(`reservations.status.${value}`) })),
+    channel: buildOptions(useChannelsQuery().data),
+    unit: buildOptions(useUnitsQuery().data),
+  };
+
+  const filters = Object.entries(values).map(([name, value]) => {
+    const options = optionsByName[name];
+    const setValue = (nextValue) => setValues((current) => ({ ...current, [name]: nextValue }));
+    return {
+      name,
+      title: t(`reservations.filters.${name}`),
+      value,
+      options,
+      summary: options ? describeSelection(t, value, options) : describePeriod(t, value),
+      setValue,
+      clearValue: () => setValue(EMPTY_FILTERS[name]),
+    };
+  });
+
+  return {
+    // A filter is offered once its options have loaded.
+    filters: filters.filter(({ options }) => options?.length !== 0),
+    activeCount: filters.filter(({ summary }) => summary !== null).length,
+    params: buildFilterParams(values),
+    clearFilters: () => setValues(EMPTY_FILTERS),
+  };
+}

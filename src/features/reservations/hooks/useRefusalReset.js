@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+
+import { STAY_FIELD_NAMES } from '../reservationForm';
+
+/** A refusal describes one stay, so it is cleared when the dates, the party or the unit change. */
+export function useRefusalReset({ subscribe, clearErrors }, { isError, reset }) {
+  useEffect(() => {
+    if (!isError) return undefined;
+    return subscribe({
+      name: STAY_FIELD_NAMES,
+      formState: { values: true },
+      callback({ type }) {
+        if (type !== 'change') return;
+        reset();
+        clearErrors(STAY_FIELD_NAMES);
+      },
+    });
+  }, [isError, reset, subscribe, clearErrors]);
+}
