@@ -19,7 +19,7 @@ import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 
-const ICONS_BY_METHOD = {
+export const ICONS_BY_METHOD = {
   cash: 'cash',
   card: 'credit-card-outline',
   transfer: 'bank-outline',
