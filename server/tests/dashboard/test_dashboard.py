@@ -1,9 +1,6 @@
-def load_dashboard(hotel, **params):
-    return hotel.load_resource("/dashboard", params)
+import pytest
 
-
-def list_names(reservations):
-    return [reservation["mainGuestName"] for reservation in reservations]
+from tests.support.dashboard import list_names, load_dashboard
 
 
 def test_date_defaults_to_today_in_property_time_zone(hotel, clock):
@@ -66,3 +63,112 @@ def test_newest_reservations_are_last_five_created(hotel, clock):
         )
 
     assert list_names(load_dashboard(hotel)["newestReservations"]) == ["6", "5", "4", "3", "2"]
+
+
+@pytest.mark.parametrize(
+    ("current_time", "expected_date"),
+    [
+        ("2027-03-27T22:59:00Z", "2027-03-27"),
+        ("2027-03-28T22:00:00Z", "2027-03-29"),
+        ("2027-10-30T22:00:00Z", "2027-10-31"),
+        ("2027-10-31T22:59:00Z", "2027-10-31"),
+    ],
+)
+def test_today_follows_both_clock_changes(request, clock, current_time, expected_date):
+    clock.set_time(current_time)
+
+    assert load_dashboard(request.getfixturevalue("hotel"))["date"] == expected_date
+
+
+@pytest.mark.parametrize(
+    ("picked_date", "expected_first_date"),
+    [("2027-06-09", "2027-06-03"), ("2027-06-16", "2027-06-10"), ("2027-06-17", "2027-06-17")],
+)
+def test_daily_occupancy_is_paged_in_weeks_from_today(hotel, picked_date, expected_first_date):
+    days = load_dashboard(hotel, date=picked_date)["dailyOccupancy"]
+
+    assert days[0]["date"] == expected_first_date
+
+
+def test_occupancy_is_that_of_requested_date(hotel):
+    hotel.create_reservation(arrival="2027-06-13", departure="2027-06-14")
+
+    assert load_dashboard(hotel, date="2027-06-13")["occupancyPct"] == 50.0
+
+
+def test_stay_is_not_in_house_on_its_departure_date(hotel):
+    hotel.create_reservation(departure="2027-06-12")
+
+    assert load_dashboard(hotel, date="2027-06-12")["inHouse"] == []
+
+
+def test_longest_stay_is_listed_on_its_arrival_date(hotel):
+    hotel.create_reservation(arrival="2029-01-01", departure="2030-01-01")
+
+    assert len(load_dashboard(hotel, date="2029-01-01")["arrivals"]) == 1
+
+
+def test_stays_are_ordered_by_name_without_accents(hotel):
+    hotel.create_reservation(mainGuestName="Dana Kos")
+    hotel.create_reservation(mainGuestName="Črt Novak", unitId=hotel.unit_b_id)
+
+    assert list_names(load_dashboard(hotel)["arrivals"]) == ["Črt Novak", "Dana Kos"]
+
+
+@pytest.mark.parametrize(
+    ("picked_date", "list_name", "expected_unit_name"),
+    [
+        ("2027-06-10", "newestReservations", "Unit A"),
+        ("2027-06-20", "arrivals", "Unit A"),
+        ("2027-06-21", "inHouse", "Unit A"),
+        ("2027-06-22", "inHouse", "Unit B"),
+        ("2027-06-24", "departures", "Unit B"),
+    ],
+)
+def test_moved_stay_has_unit_of_requested_date(hotel, picked_date, list_name, expected_unit_name):
+    reservation = hotel.create_reservation(arrival="2027-06-20", departure="2027-06-24")
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-22")
+
+    [stay] = load_dashboard(hotel, date=picked_date)[list_name]
+
+    assert stay["unitName"] == expected_unit_name
+
+
+def test_cancelled_reservation_stays_among_newest(hotel):
+    hotel.apply_action(hotel.create_reservation(), "cancel")
+
+    assert load_dashboard(hotel)["newestReservations"][0]["status"] == "cancelled"
+
+
+@pytest.mark.parametrize(
+    ("arrival", "expected"), [("2027-06-10", "check_in"), ("2027-06-11", None)]
+)
+def test_check_in_is_due_from_arrival_date(hotel, arrival, expected):
+    hotel.create_reservation(arrival=arrival)
+
+    assert load_dashboard(hotel, date=arrival)["arrivals"][0]["dueAction"] == expected
+
+
+@pytest.mark.parametrize(
+    ("departure", "expected"), [("2027-06-10", "check_out"), ("2027-06-11", None)]
+)
+def test_check_out_is_due_from_departure_date(hotel, departure, expected):
+    hotel.create_checked_in_reservation(arrival="2027-06-08", departure=departure)
+
+    assert load_dashboard(hotel, date=departure)["departures"][0]["dueAction"] == expected
+
+
+def test_date_without_arrivals_names_next_sold_arrival(hotel):
+    hotel.apply_action(hotel.create_reservation(arrival="2027-06-11"), "cancel")
+    hotel.create_reservation(arrival="2027-06-20", departure="2027-06-21")
+    hotel.create_reservation(arrival="2027-06-15", departure="2027-06-16")
+
+    assert load_dashboard(hotel)["nextArrival"]["arrival"] == "2027-06-15"
+
+
+def test_stays_of_another_property_are_not_listed(hotel, other_hotel):
+    other_hotel.create_reservation()
+
+    dashboard = load_dashboard(hotel)
+
+    assert (dashboard["arrivals"], dashboard["newestReservations"]) == ([], [])

@@ -1,1 +1,3 @@
-export const dashboardRoutes = [];
+import { DashboardListScreen } from './screens/DashboardListScreen';
+
+export const dashboardRoutes = [{ name: 'DashboardList', component: DashboardListScreen }];

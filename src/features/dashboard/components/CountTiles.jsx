@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Row, Text } from '../../../components';
+import { Icon, Row, Text, Touchable } from '../../../components';
 import { radii, spacing, useTheme } from '../../../theme';
 
 const TILES = [
@@ -11,30 +12,41 @@ const TILES = [
 ];
 
 export function CountTiles({ dashboard }) {
-  const { t } = useTranslation();
-  const { tints } = useTheme().colors;
   return (
     <Row>
-      {TILES.map(({ listName, icon, tint }) => (
-        <Column
-          key={listName}
-          accessible
-          isFlexible
-          style={[styles.tile, { backgroundColor: tints[tint].background }]}
-        >
-          <Row isSpread>
-            <Text variant="figure" color={tint}>
-              {dashboard[listName].length}
-            </Text>
-            <Icon name={icon} size={22} color={tint} />
-          </Row>
-          <Text variant="label" color={tint} numberOfLines={1}>
-            {t(`dashboard.${listName}`)}
-          </Text>
-        </Column>
+      {TILES.map((tile) => (
+        <CountTile key={tile.listName} dashboard={dashboard} {...tile} />
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: spacing.md, borderRadius: radii.control } });
+function CountTile({ dashboard, listName, icon, tint }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const backgroundColor = useTheme().colors.tints[tint].background;
+  const title = t(`dashboard.titles.${listName}`);
+  const count = dashboard[listName].length;
+  return (
+    <Touchable
+      aria-label={`${title}: ${count}`}
+      onPress={() => navigation.navigate('DashboardList', { date: dashboard.date, listName })}
+      style={[styles.tile, { backgroundColor }]}
+    >
+      <Row gap="xs" isSpread style={styles.figure}>
+        <Text variant="figure" color={tint} numberOfLines={1} adjustsFontSizeToFit>
+          {count}
+        </Text>
+        <Icon name={icon} color={tint} />
+      </Row>
+      <Text variant="label" color={tint} numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, padding: spacing.md, paddingRight: spacing.xs, borderRadius: radii.control },
+  figure: { paddingRight: spacing.sm },
+});

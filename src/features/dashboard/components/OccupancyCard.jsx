@@ -1,23 +1,58 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, ProgressBar, Text } from '../../../components';
-import { formatDate } from '../../../utils/dateFormats';
-import { formatPercentage } from '../../../utils/numberFormats';
+import { DateStepper } from './DateStepper';
+import { OccupancyRing } from './OccupancyRing';
+import { WeekBars } from './WeekBars';
+import { Card, Column, Row, SkeletonBlock, Text } from '../../../components';
+import { spacing } from '../../../theme';
 
-export function OccupancyCard({ occupancy }) {
-  const { t } = useTranslation();
+/** The date stays changeable when `dashboardQuery` fails, so that a cached date can be reached. */
+export function OccupancyCard({ dashboardQuery, date, today, onDateChange }) {
+  const { data: dashboard, isFetched } = dashboardQuery;
   return (
-    <Card
-      title={t('dashboard.todayTitle', { date: formatDate(occupancy.date, 'weekdayDayMonth') })}
-      action={<Text variant="figure">{formatPercentage(occupancy.occupancyPct, 0)}</Text>}
-    >
-      <ProgressBar fraction={occupancy.occupancyPct / 100} />
-      <Text variant="secondary" color="textSecondary">
-        {t('dashboard.occupiedUnits', {
-          soldCount: occupancy.soldUnitCount,
-          count: occupancy.activeUnitCount,
-        })}
-      </Text>
+    <Card style={styles.card}>
+      <DateStepper date={date} today={today} onChange={onDateChange} />
+      {dashboard && <Occupancy dashboard={dashboard} date={date} onDateChange={onDateChange} />}
+      {!dashboard && !isFetched && <OccupancySkeleton />}
     </Card>
   );
 }
+
+function Occupancy({ dashboard: { dailyOccupancy }, date, onDateChange }) {
+  const { t } = useTranslation();
+  const day = dailyOccupancy.find((occupancy) => occupancy.date === date);
+  // Placeholder data can be of another week.
+  if (!day) return <OccupancySkeleton />;
+  return (
+    <Row gap="lg" style={styles.occupancy}>
+      <OccupancyRing percentage={day.occupancyPct} />
+      <Column gap="sm" isFlexible>
+        <Text variant="title">
+          {t('dashboard.occupiedUnits', {
+            soldCount: day.soldUnitCount,
+            count: day.activeUnitCount,
+          })}
+        </Text>
+        <WeekBars days={dailyOccupancy} selectedDate={date} onSelect={onDateChange} />
+      </Column>
+    </Row>
+  );
+}
+
+function OccupancySkeleton() {
+  return (
+    <Row aria-hidden gap="lg" style={styles.occupancy}>
+      <OccupancyRing percentage={null} />
+      <Column gap="md" isFlexible>
+        <SkeletonBlock width="70%" />
+        <SkeletonBlock height={60} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xs, gap: 0 },
+  occupancy: { paddingHorizontal: spacing.md, paddingBottom: 10 },
+});

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchDashboard } from '../../../services/dashboard';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
+import { useIsOffline } from '../../../stores/connectionStore';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 export function buildDashboardQuery(propertyId, date) {
@@ -12,6 +13,13 @@ export function buildDashboardQuery(propertyId, date) {
   };
 }
 
+/** While `date` loads, the same property's previous date is the placeholder data. */
 export function useDashboardQuery(date) {
-  return useQuery(buildDashboardQuery(useCurrentProperty().id, date));
+  const propertyId = useCurrentProperty().id;
+  const isOffline = useIsOffline();
+  return useQuery({
+    ...buildDashboardQuery(propertyId, date),
+    placeholderData: (previousData, previousQuery) =>
+      !isOffline && previousQuery?.queryKey.includes(propertyId) ? previousData : undefined,
+  });
 }

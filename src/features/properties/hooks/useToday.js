@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useCurrentProperty } from './useCurrentProperty';
@@ -6,20 +6,18 @@ import { getDateInTimeZone } from '../../../utils/dates';
 
 const CHECK_INTERVAL_MS = 10_000;
 
+// Timers stop while the app is in the background, so the date is also read when it returns.
+function subscribeToClock(onTick) {
+  const interval = setInterval(onTick, CHECK_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', onTick);
+  return () => {
+    clearInterval(interval);
+    subscription.remove();
+  };
+}
+
 /** Returns the current date at the property. It changes at the property's midnight. */
 export function useToday() {
   const { timeZone } = useCurrentProperty();
-  const [today, setToday] = useState(() => getDateInTimeZone(new Date(), timeZone));
-
-  useEffect(() => {
-    const updateToday = () => setToday(getDateInTimeZone(new Date(), timeZone));
-    const interval = setInterval(updateToday, CHECK_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', updateToday);
-    return () => {
-      clearInterval(interval);
-      subscription.remove();
-    };
-  }, [timeZone]);
-
-  return today;
+  return useSyncExternalStore(subscribeToClock, () => getDateInTimeZone(new Date(), timeZone));
 }

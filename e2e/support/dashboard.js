@@ -1,0 +1,31 @@
+import { getRelativeDate } from './dates';
+
+const GUEST_FIELDS = {
+  firstName: 'Lena',
+  lastName: 'Hoffmann',
+  birthDate: '1988-03-14',
+  sex: 'F',
+  nationality: 'DE',
+  documentType: 'passport',
+  documentNumber: 'C01X00T47',
+};
+
+/** Creates a stay that can be checked in. The offsets are days from today. */
+export async function createStayWithGuest(hotel, [arrivalOffset, departureOffset], fields) {
+  const reservation = await hotel.createReservation({
+    arrival: getRelativeDate(arrivalOffset),
+    departure: getRelativeDate(departureOffset),
+    ...fields,
+  });
+  await hotel.sendRequest('POST', '/guests', { reservationId: reservation.id, ...GUEST_FIELDS });
+  return reservation;
+}
+
+export async function createCheckedInStay(hotel, dayOffsets, fields) {
+  const { id, version } = await createStayWithGuest(hotel, dayOffsets, fields);
+  return hotel.sendRequest('POST', `/reservations/${id}/check-in`, { version });
+}
+
+export function getSection(page, name) {
+  return page.getByRole('group', { name, exact: true });
+}

@@ -1,0 +1,93 @@
+"""What needs attention today. Each AttentionKind has one function in ITEM_LOADERS."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, bindparam, func, select
+
+from keyrack.access.scope import PropertyScope
+from keyrack.dashboard.schemas import (
+    MAX_ATTENTION_STAY_COUNT,
+    AttentionItem,
+    AttentionKind,
+    DashboardStay,
+)
+from keyrack.dashboard.stays import STAY_QUERY, load_stays
+from keyrack.payments.balance import calculate_balance
+from keyrack.payments.models import Payment
+from keyrack.reservations.models import Reservation, ReservationStatus
+
+PAID_AMOUNTS_QUERY = (
+    select(Reservation, func.coalesce(func.sum(Payment.signed_amount), 0))
+    .outerjoin(Payment)
+    .where(Reservation.id == any_(bindparam("reservation_ids", type_=ARRAY(Uuid))))
+    .group_by(Reservation.id)
+)
+
+
+def build_item(kind: AttentionKind, stays: list[DashboardStay]) -> AttentionItem:
+    return AttentionItem(kind=kind, count=len(stays), stays=stays[:MAX_ATTENTION_STAY_COUNT])
+
+
+async def load_item(
+    scope: PropertyScope, kind: AttentionKind, condition: ColumnElement[bool]
+) -> AttentionItem:
+    """Count the reservations that match `condition`, and list those that arrived last."""
+    query = (
+        STAY_QUERY.where(condition)
+        .order_by(Reservation.arrival.desc(), Reservation.id)
+        .limit(MAX_ATTENTION_STAY_COUNT)
+    )
+    item = build_item(kind, await load_stays(scope, query, scope.get_today()))
+    if item.count == MAX_ATTENTION_STAY_COUNT:
+        counts = await scope.session.scalars(
+            select(func.count()).where(Reservation.property_id == scope.property.id, condition)
+        )
+        item.count = counts.one()
+    return item
+
+
+async def load_overdue_arrivals(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
+    is_overdue = and_(
+        Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < scope.get_today()
+    )
+    return await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, is_overdue)
+
+
+async def load_overdue_departures(
+    scope: PropertyScope, stays: list[DashboardStay]
+) -> AttentionItem:
+    today = scope.get_today()
+    overdue_stays = [stay for stay in stays if stay.departure < today]
+    return build_item(AttentionKind.OVERDUE_DEPARTURE, overdue_stays)
+
+
+async def load_due_balances(scope: PropertyScope, stays: list[DashboardStay]) -> AttentionItem:
+    """A balance is due on the departure day, and after it while the stay is checked in."""
+    today = scope.get_today()
+    departing_stays = [stay for stay in stays if stay.departure <= today]
+    balances = await load_balances(scope, [stay.id for stay in departing_stays])
+    unpaid_stays = [stay for stay in departing_stays if balances[stay.id] > 0]
+    item = build_item(AttentionKind.BALANCE_DUE, unpaid_stays)
+    item.balances = {stay.id: balances[stay.id] for stay in item.stays}
+    return item
+
+
+async def load_balances(scope: PropertyScope, reservation_ids: list[UUID]) -> dict[UUID, Decimal]:
+    rows = await scope.session.execute(PAID_AMOUNTS_QUERY, {"reservation_ids": reservation_ids})
+    return {
+        reservation.id: calculate_balance(reservation, paid_amount)
+        for reservation, paid_amount in rows
+    }
+
+
+# In display order.
+ITEM_LOADERS = [load_overdue_arrivals, load_overdue_departures, load_due_balances]
+
+
+async def list_attention_items(
+    scope: PropertyScope, stays: list[DashboardStay]
+) -> list[AttentionItem]:
+    """`stays` are today's arrivals and departures and all checked-in stays."""
+    items = [await item_loader(scope, stays) for item_loader in ITEM_LOADERS]
+    return [item for item in items if item.count > 0]

@@ -1,0 +1,68 @@
+"""Reservations as dashboard rows, read without ORM entities."""
+
+from datetime import date
+from typing import Any
+
+from sqlalchemy import Date, Select, bindparam, func, select, true
+
+from keyrack.access.scope import PropertyScope
+from keyrack.dashboard.schemas import DashboardStay
+from keyrack.reservations.actions import list_allowed_actions
+from keyrack.reservations.models import Night, Reservation
+from keyrack.reservations.schemas import ReservationAction
+from keyrack.units.models import Unit
+
+PICKED_DATE = bindparam("picked_date", type_=Date)
+
+# The last night up to the picked date, or the first night of a later stay. A reservation whose
+# nights have been released has none. The limit keeps this an index lookup per reservation.
+NEAREST_NIGHT = (
+    select(Night.unit_id)
+    .where(
+        Night.reservation_id == Reservation.id,
+        Night.date
+        == func.least(func.greatest(PICKED_DATE, Reservation.arrival), Reservation.departure - 1),
+    )
+    .limit(1)
+    .lateral()
+)
+
+STAY_QUERY = (
+    select(
+        Reservation.id,
+        Reservation.reference,
+        Reservation.main_guest_name,
+        Reservation.guest_country,
+        Reservation.status,
+        Reservation.nights_released,
+        Reservation.arrival,
+        Reservation.departure,
+        Reservation.version,
+        Unit.id.label("unit_id"),
+        Unit.name.label("unit_name"),
+    )
+    .outerjoin_from(Reservation, NEAREST_NIGHT, true())
+    .join(Unit, Unit.id == func.coalesce(NEAREST_NIGHT.c.unit_id, Reservation.unit_id))
+    .where(Reservation.property_id == bindparam("property_id"))
+)
+
+
+async def load_stays(
+    scope: PropertyScope, query: Select[*tuple[Any, ...]], picked_date: date
+) -> list[DashboardStay]:
+    """Run `query`, which extends STAY_QUERY."""
+    today = scope.get_today()
+    rows = await scope.session.execute(
+        query, {"property_id": scope.property.id, "picked_date": picked_date}
+    )
+    return [DashboardStay(**row._asdict(), due_action=get_due_action(row, today)) for row in rows]
+
+
+def get_due_action(row: Any, today: date) -> ReservationAction | None:
+    """`row` has the Reservation attributes that STAY_QUERY selects."""
+    allowed_actions = list_allowed_actions(row, today)
+    if ReservationAction.CHECK_IN in allowed_actions:
+        return ReservationAction.CHECK_IN
+    if ReservationAction.CHECK_OUT in allowed_actions and row.departure <= today:
+        return ReservationAction.CHECK_OUT
+    return None
