@@ -33,18 +33,18 @@ async def load_item(
     scope: PropertyScope, kind: AttentionKind, condition: ColumnElement[bool]
 ) -> AttentionItem:
     """Count the reservations that match `condition`, and list those that arrived last."""
+    count = await scope.session.scalar(
+        select(func.count()).where(Reservation.property_id == scope.property.id, condition)
+    )
+    if not count:
+        return build_item(kind, [])
     query = (
         STAY_QUERY.where(condition)
         .order_by(Reservation.arrival.desc(), Reservation.id)
         .limit(MAX_ATTENTION_STAY_COUNT)
     )
-    item = build_item(kind, await load_stays(scope, query, scope.get_today()))
-    if item.count == MAX_ATTENTION_STAY_COUNT:
-        counts = await scope.session.scalars(
-            select(func.count()).where(Reservation.property_id == scope.property.id, condition)
-        )
-        item.count = counts.one()
-    return item
+    stays = await load_stays(scope, query, scope.get_today())
+    return AttentionItem(kind=kind, count=count, stays=stays)
 
 
 async def load_overdue_arrivals(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:

@@ -17,15 +17,17 @@ export function AttentionStrip({ dashboard }) {
     <Column role="group" aria-label={t('dashboard.needsAttention')} style={styles.strip}>
       {items.map((item) => {
         const { icon, openItem } = ATTENTION_KINDS[item.kind];
+        const label = t(`dashboard.attention.${item.kind}`, { count: item.count });
         return (
           <Touchable
             key={item.kind}
+            aria-label={label}
             onPress={() => openItem(navigation, item, dashboard.date)}
             style={styles.item}
           >
             <Icon name={icon} size={18} color="amber" />
             <Text variant="label" color="amber" style={styles.label}>
-              {t(`dashboard.attention.${item.kind}`, { count: item.count })}
+              {label}
             </Text>
             <Icon name="chevron-right" size={18} color="amber" />
           </Touchable>

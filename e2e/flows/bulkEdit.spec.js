@@ -1,0 +1,82 @@
+import { isWeekend, parseISO } from 'date-fns';
+
+import { addStaffMember } from '../support/api';
+import { getButton, getInput, getVisibleText, openApp } from '../support/app';
+import { pickBulkEditDates, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
+import { getCell } from '../support/calendar';
+import { getDateThisYear, getRelativeDate, pickDate } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+import { fillNewReservation } from '../support/forms';
+
+const JULY_DATES = [1, 2, 3, 4, 5, 6, 7].map((day) => getDateThisYear(`07-0${day}`));
+
+test.beforeEach(async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/calendar');
+  await getButton(page, 'Bulk edit').click();
+  await page.getByRole('checkbox', { name: 'Unit A' }).click();
+});
+
+test('acceptance check 4: Bulk edit', async ({ page }) => {
+  await page.getByRole('checkbox', { name: 'Unit B' }).click();
+  await pickBulkEditDates(page, JULY_DATES[0], JULY_DATES[6]);
+  await pickWeekdayPreset(page, 'Weekends');
+  await turnOnChange(page, 'Price');
+  await getInput(page, 'Price per night').fill('80');
+  await expect(getVisibleText(page, /^4 unit-days$/)).toBeVisible();
+
+  await getButton(page, 'Apply').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, /go to date/).click();
+  await pickDate(page.getByRole('dialog', { name: 'Go to date' }), JULY_DATES[0]);
+
+  for (const date of JULY_DATES.filter((isoDate) => isWeekend(parseISO(isoDate)))) {
+    await expect(getCell(page, 'Unit A', date)).toHaveAccessibleName(/€80\.00/);
+    await expect(getCell(page, 'Unit B', date)).toHaveAccessibleName(/€80\.00/);
+  }
+  await expect(getButton(page, /€80\.00/)).toHaveCount(4);
+});
+
+test('acceptance check 5: Minimum stay', async ({ page, hotel }) => {
+  async function saveTwoNightStay(session) {
+    await openApp(page, session);
+    await fillNewReservation(page, {
+      arrival: JULY_DATES[0],
+      departure: JULY_DATES[2],
+      unitName: 'Unit A',
+      guestName: 'Marco Bianchi',
+    });
+    await getButton(page, 'Save').click();
+  }
+
+  await pickBulkEditDates(page, JULY_DATES[0], JULY_DATES[0]);
+  await turnOnChange(page, 'Minimum stay');
+  await getButton(page, 'Minimum stay: more').click();
+  await getButton(page, 'Apply').click();
+  await expect(getVisibleText(page, '1 unit-day updated')).toBeVisible();
+
+  await saveTwoNightStay(await addStaffMember(hotel));
+  await expect(page.getByRole('alert')).toContainText('must stay at least 3 nights');
+  await expect(getButton(page, 'Save anyway')).toBeHidden();
+
+  await saveTwoNightStay(hotel.session);
+  await getButton(page, 'Save anyway').click();
+  await expect(page.getByRole('heading', { name: 'Marco Bianchi' })).toBeVisible();
+});
+
+test('a retry after a lost response raises the price once', async ({ page }) => {
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  await page.route('**/bulk-edit', dropResponse, { times: 1 });
+  await turnOnChange(page, 'Price');
+  await page.getByRole('radio', { name: 'Raise' }).click();
+  await getInput(page, 'Raise by').fill('10');
+  await getButton(page, 'Apply').click();
+  await expect(page.getByRole('alert')).toContainText('Can’t reach Keyrack');
+
+  await getButton(page, 'Apply').click();
+  await getButton(page, 'Done').click();
+
+  await expect(getCell(page, 'Unit A', getRelativeDate(1))).toHaveAccessibleName(/€110\.00/);
+});

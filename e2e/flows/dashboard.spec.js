@@ -1,0 +1,43 @@
+import { getButton, openApp } from '../support/app';
+import { createCheckedInStay, createStayWithGuest, getSection } from '../support/dashboard';
+import { getRelativeDate, pickDate } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+
+test('Check in on a row advances the progress of the arrivals', async ({ page, hotel }) => {
+  await createStayWithGuest(hotel, [0, 2]);
+  await openApp(page, hotel.session);
+
+  await getButton(page, 'Check in Lena Hoffmann').click();
+
+  await expect(getSection(page, 'Arrivals')).toContainText('1 of 1 arrived');
+});
+
+test('Check out on a row advances the progress of the departures', async ({ page, hotel }) => {
+  await createCheckedInStay(hotel, [-2, 0], { totalPrice: '0' });
+  await openApp(page, hotel.session);
+
+  await getButton(page, 'Check out Lena Hoffmann').click();
+  await getButton(page.getByRole('dialog'), 'Check out').click();
+
+  await expect(getSection(page, 'Departures')).toContainText('1 of 1 departed');
+});
+
+test('the lists follow the picked date', async ({ page, hotel }) => {
+  await createStayWithGuest(hotel, [10, 12]);
+  await openApp(page, hotel.session);
+
+  await getButton(page, /choose another date/).click();
+  await pickDate(page.getByRole('dialog'), getRelativeDate(12));
+
+  await expect(getSection(page, 'Departures')).toContainText('Lena Hoffmann');
+});
+
+test('balances due today lead to their stays and amounts', async ({ page, hotel }) => {
+  await createCheckedInStay(hotel, [-2, 0]);
+  await createCheckedInStay(hotel, [-1, 0], { unitId: hotel.units[1].id });
+  await openApp(page, hotel.session);
+
+  await getButton(page, '2 balances to collect today').click();
+
+  await expect(getButton(page, /Unit B.*€150\.00/)).toBeVisible();
+});
