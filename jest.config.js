@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@formatjs',
+  '@gorhom/bottom-sheet',
 ];
 
 module.exports = {

@@ -17,3 +17,11 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   await i18n.changeLanguage('en-GB');
 });
+
+// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, which only warns about it.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes('Dependencies should only be used on the web')) {
+    printWarning(message, ...details);
+  }
+};
