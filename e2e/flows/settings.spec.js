@@ -14,6 +14,11 @@ async function openSetting(page, hotel, rowName) {
   await getButton(page, new RegExp(`^${rowName}`)).click();
 }
 
+async function listUnitNames(hotel) {
+  const { items } = await hotel.sendRequest('GET', `/units?propertyId=${hotel.property.id}`);
+  return items.map((unit) => unit.name);
+}
+
 test('a second property is added from Settings and becomes the current one', async ({
   page,
   hotel,
@@ -101,7 +106,18 @@ test('dragging a unit changes the order', async ({ page, hotel }) => {
   await page.mouse.up();
   await getButton(page, 'Save order').click();
 
-  await expect(getButton(page, /per night$/)).toContainText(['Unit B', 'Unit A']);
+  await expect.poll(() => listUnitNames(hotel)).toEqual(['Unit B', 'Unit A']);
+});
+
+test('a unit can be moved without dragging', async ({ page, hotel }) => {
+  await openSetting(page, hotel, 'Units');
+  await getButton(page, 'Reorder units').click();
+
+  await getButton(page, 'Unit B, position 2').click();
+  await page.getByRole('radio', { name: '1. Unit A' }).click();
+  await getButton(page, 'Save order').click();
+
+  await expect.poll(() => listUnitNames(hotel)).toEqual(['Unit B', 'Unit A']);
 });
 
 test('an added channel appears with its commission', async ({ page, hotel }) => {

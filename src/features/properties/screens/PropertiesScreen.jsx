@@ -73,7 +73,7 @@ export function PropertiesScreen({ navigation }) {
               />
               <ListRow
                 leading={<IconTile icon="email-open-outline" />}
-                title={t('properties.join')}
+                title={t('joinProperty.action')}
                 disabled={isOffline}
                 onPress={() => navigation.navigate('JoinProperty')}
               />

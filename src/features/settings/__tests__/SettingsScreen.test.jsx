@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+
+import { apiMock } from '../../../../jest/apiMock';
+import { CHANNELS, PROPERTY } from '../../../../jest/fixtures';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+
+async function renderSettings({ role = 'owner', availability = 'available' } = {}) {
+  apiMock.onGet('/properties').reply(200, { items: [PROPERTY] });
+  apiMock.onGet('/units').reply(200, { items: [{ active: true }, { active: false }] });
+  apiMock.onGet('/channels').reply(200, { items: CHANNELS });
+  apiMock.onGet('/team').reply(200, { members: [], invites: [] });
+  const biometrics = { getAvailability: async () => availability };
+  await renderScreen(SettingsScreen, { property: { role }, services: { biometrics } });
+  await screen.findByRole('button', { name: /Properties.*1/ });
+}
+
+test('an owner sees the number of active units', async () => {
+  await renderSettings();
+
+  expect(await screen.findByRole('button', { name: /Units.*1/ })).toBeOnTheScreen();
+});
+
+test('staff see no settings of owners', async () => {
+  await renderSettings({ role: 'staff' });
+
+  expect(screen.queryByText(/^(Units|Channels|Team)$/)).toBeNull();
+});
+
+test.each([
+  ['not_enrolled', /First set up a face or fingerprint/],
+  ['no_hardware', 'Not available on this phone'],
+])(
+  'with availability %p, biometric unlock is disabled with its reason',
+  async (availability, expected) => {
+    await renderSettings({ availability });
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Biometric unlock' })).toBeDisabled();
+  },
+);
