@@ -14,7 +14,7 @@ export function ProfileCard() {
       <Row gap="md">
         <Avatar name={user.displayName} tint="green" size={56} />
         <Column isFlexible>
-          <Row>
+          <Row isWrapping>
             <Text variant="section" numberOfLines={2}>
               {user.displayName}
             </Text>
