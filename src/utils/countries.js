@@ -7,8 +7,11 @@ const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
 registerLocale(englishNames);
 
+/** The `countryNames` translations replace formal ISO names, such as "Russian Federation". */
 export function getCountryName(countryCode) {
-  return getName(countryCode, i18n.resolvedLanguage);
+  const language = i18n.resolvedLanguage;
+  const commonName = i18n.getResource(language, 'translation', `countryNames.${countryCode}`);
+  return commonName ?? getName(countryCode, language);
 }
 
 export function getCountryFlag(countryCode) {
@@ -25,7 +28,7 @@ export function appendCountryFlag(name, countryCode) {
 
 export function listCountryOptions() {
   const collator = new Intl.Collator(i18n.language);
-  return Object.entries(getNames(i18n.resolvedLanguage))
-    .map(([code, name]) => ({ value: code, label: name, symbol: getCountryFlag(code) }))
+  return Object.keys(getNames(i18n.resolvedLanguage))
+    .map((code) => ({ value: code, label: getCountryName(code), symbol: getCountryFlag(code) }))
     .sort((first, second) => collator.compare(first.label, second.label));
 }

@@ -46,8 +46,8 @@ export function insertDateSeparators(text) {
     (partName) => PROBE_DIGITS[partName].length,
   );
   const [, first, firstGap, second, secondGap, third] = new RegExp(
-    `^\\D*(\\d{0,${firstLength}})(\\D? *)(\\d{0,${secondLength}})(\\D? *)(\\d{0,${thirdLength}})`,
-  ).exec(text);
+    `^(\\d{0,${firstLength}})(\\D? *)(\\d{0,${secondLength}})(\\D? *)(\\d{0,${thirdLength}})`,
+  ).exec(text.trimStart());
   if (third || secondGap) return [first, second, third].join(separator);
   if (second || firstGap) return [first, second].join(separator);
   return first;

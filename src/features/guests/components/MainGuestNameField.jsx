@@ -23,11 +23,12 @@ export function MainGuestNameField({ form, ...inputProps }) {
   function changeName(name) {
     nameField.onChange(name);
     contactField.onChange(null);
-    setChoice(null);
     setIsSuggesting(true);
   }
 
   function chooseContact(contact) {
+    // The phone or e-mail address of an earlier choice must not be saved for this person.
+    if (choice) setFormValues(choice.previousEntries);
     const entries = Object.entries(getMainGuestValues(contact)).filter(([, value]) => value);
     setChoice({ contact, previousEntries: entries.map(([name]) => [name, form.getValues(name)]) });
     setFormValues(entries);
@@ -45,7 +46,7 @@ export function MainGuestNameField({ form, ...inputProps }) {
     <Field error={fieldState.error}>
       <TextField control={control} name="mainGuestName" onChangeText={changeName} {...inputProps} />
       {isSuggesting && <ContactSuggestions typedName={nameField.value} onChoose={chooseContact} />}
-      {choice && <ChosenContact contact={choice.contact} onUndo={undoChoice} />}
+      {choice && !isSuggesting && <ChosenContact contact={choice.contact} onUndo={undoChoice} />}
     </Field>
   );
 }

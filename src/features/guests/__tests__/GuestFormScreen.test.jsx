@@ -1,0 +1,109 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { buildReservation } from '../../../../jest/fixtures';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { Button } from '../../../components';
+import { guestRoutes } from '../routes';
+
+const CHECK_IN_URL = '/reservations/reservation-1/check-in';
+const GUEST_BODY = {
+  reservationId: 'reservation-1',
+  firstName: 'Lena',
+  lastName: 'Hoffmann',
+  birthDate: '1988-03-14',
+  sex: 'F',
+  nationality: 'DE',
+  addressCountry: 'DE',
+  documentType: 'passport',
+  documentNumber: 'C01X00T47',
+};
+const GUEST = { id: 'guest-1', ...GUEST_BODY };
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function selectFirstSexOption() {
+  if (Platform.OS === 'ios') {
+    await pressButton('Sex: Choose');
+    await pressButton('Done');
+  } else {
+    await fireEvent(screen.getByLabelText('Sex'), 'select', { nativeEvent: { position: 1 } });
+  }
+}
+
+async function renderFilledForm({ reply = [201, GUEST], reservation, isCheckingIn } = {}) {
+  apiMock.onGet('/reservations/reservation-1').reply(200, buildReservation(reservation));
+  apiMock.onPost('/guests').reply(...reply);
+  function PreviousScreen({ navigation }) {
+    const params = { reservationId: 'reservation-1', isCheckingIn };
+    return <Button label="Open" onPress={() => navigation.navigate('GuestForm', params)} />;
+  }
+  await renderScreen(PreviousScreen, { routes: guestRoutes });
+  await pressButton('Open');
+  await fireEvent.changeText(await screen.findByLabelText('Date of birth'), '14031988');
+  await fireEvent.changeText(screen.getByLabelText('Document number'), 'C01X00T47');
+  await selectFirstSexOption();
+}
+
+test('the first guest is prefilled from the main guest', async () => {
+  await renderFilledForm();
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Open' });
+  expect(listRequestBodies('post', '/guests')).toEqual([GUEST_BODY]);
+});
+
+test('a complete birth date shows the age', async () => {
+  await renderFilledForm();
+
+  expect(screen.getByText('39 years old')).toBeOnTheScreen();
+});
+
+test('"Save and add next" keeps the surname and the nationality', async () => {
+  await renderFilledForm({ reply: [201, { ...GUEST, lastName: 'Gruber', nationality: 'AT' }] });
+
+  await pressButton('Save and add next');
+
+  await screen.findByDisplayValue('Gruber');
+  expect(screen.getByRole('button', { name: /^Nationality:.*Austria/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Document number')).toHaveDisplayValue('');
+});
+
+test('the last guest of the party has no "Save and add next"', async () => {
+  await renderFilledForm({ reservation: { adults: 1, children: 0 } });
+
+  expect(screen.queryByRole('button', { name: 'Save and add next' })).toBeNull();
+});
+
+test('a refused birth date is reported at its field', async () => {
+  const fieldErrors = [{ field: 'birthDate', code: 'invalid_birth_date' }];
+  await renderFilledForm({ reply: [422, { code: 'validation_error', fieldErrors }] });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a date between 1900 and today')).toBeOnTheScreen();
+});
+
+test('saving during a check-in completes it', async () => {
+  apiMock.onPost(CHECK_IN_URL).reply(200, buildReservation({ status: 'checked_in' }));
+  await renderFilledForm({ isCheckingIn: true });
+
+  await pressButton('Save and check in');
+
+  await screen.findByRole('button', { name: 'Open' });
+  expect(listRequestBodies('post', CHECK_IN_URL)).toEqual([{ version: 1 }]);
+});
+
+test('a failed check-in closes the form and reports that the guest is saved', async () => {
+  apiMock.onPost(CHECK_IN_URL).reply(409, { code: 'version_conflict' });
+  await renderFilledForm({ isCheckingIn: true });
+
+  await pressButton('Save and check in');
+
+  await screen.findByRole('button', { name: 'Open' });
+  expect(screen.getByText(/The guest is saved, but the check-in/)).toBeOnTheScreen();
+});
