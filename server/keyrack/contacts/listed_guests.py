@@ -4,7 +4,7 @@ from sqlalchemy import exists, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.contacts.models import Contact
-from keyrack.contacts.stays import select_stay_links
+from keyrack.contacts.stays import select_reservation_ids
 from keyrack.contacts.storage import (
     ContactDetails,
     delete_unused_contact,
@@ -73,8 +73,8 @@ async def replace_duplicate_contact(
     scope: PropertyScope, reservation: Reservation, duplicate: Contact, original: Contact
 ) -> None:
     """Move `reservation` to `original`, unless `duplicate` has other stays too."""
-    stay_links = await scope.session.execute(select_stay_links([duplicate.id]))
-    if any(link.reservation_id != reservation.id for link in stay_links):
+    reservation_ids = await scope.session.scalars(select_reservation_ids(duplicate.id))
+    if set(reservation_ids) != {reservation.id}:
         return
     details = get_main_guest_details(reservation)
     reservation.contact_id = await save_contact(scope, original, details)

@@ -11,7 +11,8 @@ class Contact(PropertyRecord):
 
     __tablename__ = "contact"
     __table_args__ = (
-        Index(None, "property_id", "last_booked_at", "id"),
+        # A common name is found by scanning this index alone, and a rare one by the trigram index.
+        Index(None, "property_id", "last_booked_at", "id", postgresql_include=["search_text"]),
         Index(None, "email_key", postgresql_where="email_key IS NOT NULL"),
         Index(None, "phone_key", postgresql_where="phone_key IS NOT NULL"),
         Index(

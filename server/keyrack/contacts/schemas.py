@@ -15,21 +15,18 @@ class ContactQuery(PageQuery):
     search_text: Annotated[str, limit_text(100)] = Field(default="", alias="q")
 
 
-class StayTotals(Schema):
-    """Cancellations and no-shows are not counted."""
+class ContactSummary(Schema):
+    """The totals exclude cancellations and no-shows."""
 
-    stay_count: int
-    earlier_stay_count: int = Field(description="The stays that began before today.")
-    night_count: int
-    latest_arrival: date | None
-
-
-class ContactSummary(StayTotals):
     id: UUID
     name: str
     country: str | None
     phone: str | None
     email: str | None
+    stay_count: int
+    earlier_stay_count: int = Field(description="The stays that began before today.")
+    night_count: int
+    latest_arrival: date | None
 
 
 class ContactProfile(ContactSummary):

@@ -20,11 +20,6 @@ async def list_guests(session: AsyncSession, reservation_id: UUID) -> Sequence[G
     return guests.all()
 
 
-async def list_guest_summaries(scope: PropertyScope, reservation_id: UUID) -> list[GuestSummary]:
-    guests = await list_guests(scope.session, reservation_id)
-    return [build_guest_summary(scope, guest) for guest in guests]
-
-
 def build_guest_summary(scope: PropertyScope, guest: Guest) -> GuestSummary:
     document_number = scope.context.cipher.decrypt_text(guest.encrypted_document_number)
     suffix_length = min(MAX_SUFFIX_LENGTH, len(document_number) // 2)

@@ -15,7 +15,7 @@ from keyrack.reservations.models import SOLD_STATUSES, Reservation, ReservationS
 from keyrack.reservations.pricing import apply_entered_price
 from keyrack.reservations.revisions import Revision, revise_reservation
 from keyrack.reservations.schemas import MoveRequest, ReservationAction, ReservationUpdate
-from keyrack.reservations.stay import Stay, move_stay, revise_stay
+from keyrack.reservations.stay import Stay, move_stay, revise_stay, validate_move_date
 from keyrack.units.models import Unit
 
 
@@ -47,10 +47,7 @@ async def move_reservation(
         scope, reservation, HistoryAction.MOVED, expected_version=request.version
     ) as revision:
         require_action(reservation, ReservationAction.MOVE, scope.get_today())
-        if request.from_date not in revision.stay.unit_ids_by_night:
-            raise InvalidFieldError(
-                "fromDate", "date_outside_stay", f"{request.from_date} is not a night of the stay."
-            )
+        validate_move_date(revision.stay, request.from_date)
         apply_entered_price(reservation, request.total_price)
         stay = move_stay(revision.stay, request.unit_id, request.from_date)
         await change_stay(scope, reservation, revision, stay, request.override_restrictions)

@@ -45,7 +45,7 @@ class Reservation(PropertyRecord):
         Index(None, "property_id", "arrival"),
         Index(None, "property_id", "departure", "arrival"),
         Index(None, "property_id", "created_at", "id"),
-        Index(None, "property_id", "status"),
+        Index(None, "property_id", "status", "arrival"),
         Index(
             None,
             "property_id",

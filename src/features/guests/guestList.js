@@ -1,4 +1,4 @@
-const STATUSES_WITHOUT_STAY = ['cancelled', 'no_show'];
+import { isSold } from '../reservations/reservationStatus';
 
 export function formatGuestName(guest) {
   return `${guest.firstName} ${guest.lastName}`;
@@ -13,7 +13,5 @@ export function countUnlistedGuests(reservation) {
 }
 
 export function canAddGuest(reservation) {
-  return (
-    !STATUSES_WITHOUT_STAY.includes(reservation.status) && countUnlistedGuests(reservation) > 0
-  );
+  return isSold(reservation) && countUnlistedGuests(reservation) > 0;
 }
