@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
@@ -28,7 +28,7 @@ async function openProfile(revenue) {
   apiMock.onGet('/contacts/contact-1').reply(200, { ...CONTACT, revenue });
   apiMock.onGet('/contacts/contact-1/stays').reply(200, stays);
   await renderDirectory([CONTACT]);
-  await fireEvent.press(await screen.findByText('Last stay 1 May'));
+  await userEvent.press(await screen.findByText('Last stay 1 May'));
   await screen.findByText('Nights');
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
@@ -22,7 +22,7 @@ const GUEST_BODY = {
 const GUEST = { id: 'guest-1', ...GUEST_BODY };
 
 async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function selectFirstSexOption() {
