@@ -2,6 +2,8 @@ import { TextInput } from 'react-native';
 
 import { biometrics } from './biometrics';
 import { camera } from './camera';
+import { filePicker } from './filePicker';
+import { pushService } from './pushService';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -9,4 +11,11 @@ import { tokenStorage } from './tokenStorage';
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 /** The browser preview's stand-ins for `src/device/deviceServices.js`. */
-export const browserServices = { biometrics, camera, sharing, tokenStorage };
+export const browserServices = {
+  biometrics,
+  camera,
+  filePicker,
+  pushService,
+  sharing,
+  tokenStorage,
+};

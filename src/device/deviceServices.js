@@ -1,7 +1,16 @@
 import { biometrics } from './biometrics';
 import { camera } from './camera';
+import { filePicker } from './filePicker';
+import { pushService } from './pushService';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 /** The phone's implementations of the services that App takes. */
-export const deviceServices = { biometrics, camera, sharing, tokenStorage };
+export const deviceServices = {
+  biometrics,
+  camera,
+  filePicker,
+  pushService,
+  sharing,
+  tokenStorage,
+};

@@ -3,9 +3,13 @@ import auth from './auth.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import feeds from './feeds.json';
 import guests from './guests.json';
+import imports from './imports.json';
+import notifications from './notifications.json';
 import properties from './properties.json';
 import rates from './rates.json';
+import registration from './registration.json';
 import reservationDetail from './reservationDetail.json';
 import reservationForm from './reservationForm.json';
 import reservations from './reservations.json';
@@ -20,9 +24,13 @@ export const englishBundles = [
   calendar,
   common,
   dashboard,
+  feeds,
   guests,
+  imports,
+  notifications,
   properties,
   rates,
+  registration,
   reservationDetail,
   reservationForm,
   reservations,
