@@ -4,13 +4,15 @@ from operator import attrgetter
 
 from sqlalchemy import select
 
-from keyrack.access.scope import PropertyScope
 from keyrack.channels.models import Channel
 from keyrack.exports.csv_files import Columns
 from keyrack.exports.tables import ExportTable, ResultRow
 from keyrack.reservations.models import Night, Reservation
-from keyrack.statistics.periods import Period, match_reservations, match_sold_nights
-from keyrack.statistics.revenue import build_night_commission
+from keyrack.statistics.queries import (
+    NIGHT_COMMISSION,
+    RESERVATION_IN_PERIOD,
+    SOLD_NIGHT_IN_PERIOD,
+)
 from keyrack.units.models import Unit
 
 COLUMNS: Columns[ResultRow] = {
@@ -29,25 +31,25 @@ COLUMNS: Columns[ResultRow] = {
 }
 
 
-def build_night_table(scope: PropertyScope, period: Period) -> ExportTable:
-    query = (
-        select(
-            Night.date,
-            Night.amount,
-            build_night_commission(scope.property.currency).label("commission"),
-            Unit.name.label("unit_name"),
-            Channel.name.label("channel_name"),
-            Reservation.reference,
-            Reservation.main_guest_name,
-            Reservation.guest_country,
-            Reservation.adults,
-            Reservation.children,
-            Reservation.currency,
-        )
-        .join_from(Night, Reservation)
-        .join(Unit, Unit.id == Night.unit_id)
-        .join(Channel, Channel.id == Reservation.channel_id)
-        .where(match_sold_nights(scope, period), match_reservations(scope, period))
-        .order_by(Night.date, Unit.sort_index)
+QUERY = (
+    select(
+        Night.date,
+        Night.amount,
+        NIGHT_COMMISSION.label("commission"),
+        Unit.name.label("unit_name"),
+        Channel.name.label("channel_name"),
+        Reservation.reference,
+        Reservation.main_guest_name,
+        Reservation.guest_country,
+        Reservation.adults,
+        Reservation.children,
+        Reservation.currency,
     )
-    return ExportTable(query, COLUMNS)
+    .join_from(Night, Reservation)
+    .join(Unit, Unit.id == Night.unit_id)
+    .join(Channel, Channel.id == Reservation.channel_id)
+    .where(SOLD_NIGHT_IN_PERIOD, RESERVATION_IN_PERIOD)
+    .order_by(Night.date, Unit.sort_index)
+)
+
+NIGHT_TABLE = ExportTable(QUERY, COLUMNS)

@@ -4,12 +4,13 @@ from operator import attrgetter
 
 from sqlalchemy import select
 
-from keyrack.access.scope import PropertyScope
 from keyrack.exports.csv_files import Columns
 from keyrack.exports.tables import ExportTable, ResultRow
 from keyrack.payments.models import Payment
 from keyrack.reservations.models import Reservation
-from keyrack.statistics.periods import Period, match_payments
+from keyrack.statistics.queries import (
+    PAYMENT_IN_PERIOD,
+)
 
 COLUMNS: Columns[ResultRow] = {
     "Date": attrgetter("date"),
@@ -22,19 +23,19 @@ COLUMNS: Columns[ResultRow] = {
 }
 
 
-def build_payment_table(scope: PropertyScope, period: Period) -> ExportTable:
-    query = (
-        select(
-            Payment.date,
-            Payment.kind,
-            Payment.method,
-            Payment.signed_amount,
-            Reservation.reference,
-            Reservation.main_guest_name,
-            Reservation.currency,
-        )
-        .join_from(Payment, Reservation)
-        .where(match_payments(scope, period))
-        .order_by(Payment.date, Payment.created_at, Payment.id)
+QUERY = (
+    select(
+        Payment.date,
+        Payment.kind,
+        Payment.method,
+        Payment.signed_amount,
+        Reservation.reference,
+        Reservation.main_guest_name,
+        Reservation.currency,
     )
-    return ExportTable(query, COLUMNS)
+    .join_from(Payment, Reservation)
+    .where(PAYMENT_IN_PERIOD)
+    .order_by(Payment.date, Payment.created_at, Payment.id)
+)
+
+PAYMENT_TABLE = ExportTable(QUERY, COLUMNS)

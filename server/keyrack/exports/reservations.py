@@ -3,18 +3,20 @@
 from datetime import timedelta
 from itertools import pairwise
 from operator import attrgetter
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from keyrack.access.scope import PropertyScope
-from keyrack.core.money import round_amount
 from keyrack.exports.csv_files import Columns
 from keyrack.exports.tables import ExportTable, ResultRow
 from keyrack.reservations.models import Night, Reservation
 from keyrack.reservations.summaries import SUMMARY_QUERY
-from keyrack.statistics.periods import Period, match_reservations, match_sold_nights
+from keyrack.statistics.queries import (
+    FRACTION_DIGITS,
+    RESERVATION_IN_PERIOD,
+    SOLD_NIGHT_IN_PERIOD,
+    TIME_ZONE,
+)
 from keyrack.units.models import Unit
 
 
@@ -34,54 +36,55 @@ def format_unit_moves(row: ResultRow) -> str:
     )
 
 
-def build_columns(scope: PropertyScope) -> Columns[ResultRow]:
-    time_zone = ZoneInfo(scope.property.time_zone)
-    no_revenue = round_amount(0, scope.property.currency)
-    return {
-        "Reference": attrgetter("reference"),
-        "Booking number": attrgetter("external_reference"),
-        "Status": attrgetter("status"),
-        "Guest": attrgetter("main_guest_name"),
-        "Country": attrgetter("guest_country"),
-        "Arrival": attrgetter("arrival"),
-        "Departure": attrgetter("departure"),
-        "Nights": lambda row: (row.departure - row.arrival).days,
-        "Unit": get_arrival_unit_name,
-        "Unit moves": format_unit_moves,
-        "Adults": attrgetter("adults"),
-        "Children": attrgetter("children"),
-        "Channel": attrgetter("channel_name"),
-        "Commission %": attrgetter("commission_pct"),
-        "Total price": attrgetter("total_price"),
-        "Currency": attrgetter("currency"),
-        "Sold nights in period": attrgetter("sold_nights"),
-        "Revenue in period": lambda row: row.revenue or no_revenue,
-        "Price estimated": attrgetter("price_estimated"),
-        "Nights released": attrgetter("nights_released"),
-        "Created": lambda row: f"{row.created_at.astimezone(time_zone):%Y-%m-%d %H:%M:%S}",
-        "Phone": attrgetter("phone"),
-        "E-mail": attrgetter("email"),
-        "Note": attrgetter("note"),
-    }
+COLUMNS: Columns[ResultRow] = {
+    "Reference": attrgetter("reference"),
+    "Booking number": attrgetter("external_reference"),
+    "Status": attrgetter("status"),
+    "Guest": attrgetter("main_guest_name"),
+    "Country": attrgetter("guest_country"),
+    "Arrival": attrgetter("arrival"),
+    "Departure": attrgetter("departure"),
+    "Nights": lambda row: (row.departure - row.arrival).days,
+    "Unit": get_arrival_unit_name,
+    "Unit moves": format_unit_moves,
+    "Adults": attrgetter("adults"),
+    "Children": attrgetter("children"),
+    "Channel": attrgetter("channel_name"),
+    "Commission %": attrgetter("commission_pct"),
+    "Total price": attrgetter("total_price"),
+    "Currency": attrgetter("currency"),
+    "Sold nights in period": attrgetter("sold_nights"),
+    "Revenue in period": attrgetter("revenue"),
+    "Price estimated": attrgetter("price_estimated"),
+    "Nights released": attrgetter("nights_released"),
+    "Created": lambda row: row.local_created_at.isoformat(" ", "seconds"),
+    "Phone": attrgetter("phone"),
+    "E-mail": attrgetter("email"),
+    "Note": attrgetter("note"),
+}
 
 
-def build_reservation_table(scope: PropertyScope, period: Period) -> ExportTable:
-    is_sold_in_period = match_sold_nights(scope, period)
-    nights = (
-        select(
-            func.array_agg(aggregate_order_by(Unit.name, Night.date)).label("night_unit_names"),
-            func.count().filter(is_sold_in_period).label("sold_nights"),
-            func.sum(Night.amount).filter(is_sold_in_period).label("revenue"),
-        )
-        .join_from(Night, Unit)
-        .where(Night.reservation_id == Reservation.id)
-        .correlate(Reservation)
-        .lateral()
+PERIOD_REVENUE = func.coalesce(func.sum(Night.amount).filter(SOLD_NIGHT_IN_PERIOD), 0)
+NIGHT_TOTALS = (
+    select(
+        func.array_agg(aggregate_order_by(Unit.name, Night.date)).label("night_unit_names"),
+        func.count().filter(SOLD_NIGHT_IN_PERIOD).label("sold_nights"),
+        func.round(PERIOD_REVENUE, FRACTION_DIGITS).label("revenue"),
     )
-    query = (
-        SUMMARY_QUERY.add_columns(Reservation.commission_pct, *nights.c)
-        .join_from(Reservation, nights, true())
-        .where(match_reservations(scope, period))
-        .order_by(Reservation.arrival, Reservation.reference)
+    .join_from(Night, Unit)
+    .where(Night.reservation_id == Reservation.id)
+    .correlate(Reservation)
+    .lateral()
+)
+QUERY = (
+    SUMMARY_QUERY.add_columns(
+        Reservation.commission_pct,
+        func.timezone(TIME_ZONE, Reservation.created_at).label("local_created_at"),
+        *NIGHT_TOTALS.c,
     )
-    return ExportTable(query, build_columns(scope))
+    .join_from(Reservation, NIGHT_TOTALS, true())
+    .where(RESERVATION_IN_PERIOD)
+    .order_by(Reservation.arrival, Reservation.reference)
+)
+
+RESERVATION_TABLE = ExportTable(QUERY, COLUMNS)

@@ -1,18 +1,14 @@
-"""The period of a report, and the rows that belong to it. Exports select the same rows."""
+"""The period of a report, and the period that it is compared with."""
 
 import calendar
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from typing import Annotated
 
 from fastapi import Depends, Query
-from sqlalchemy import ColumnElement, and_
 
-from keyrack.access.scope import PropertyScope
 from keyrack.core.dates import validate_period
 from keyrack.core.fields import CalendarDate
-from keyrack.payments.models import Payment
-from keyrack.reservations.models import MAX_NIGHT_COUNT, Night, Reservation
 
 # Five years can contain two leap days.
 MAX_DAY_COUNT = 5 * 365 + 2
@@ -53,29 +49,3 @@ def get_comparison_period(period: Period) -> Period:
     if first_date.day == 1 and last_date == get_month_end(last_date.year, last_date.month):
         return Period(subtract_year(first_date), get_month_end(last_date.year - 1, last_date.month))
     return Period(subtract_year(first_date), subtract_year(last_date))
-
-
-def match_sold_nights(scope: PropertyScope, period: Period) -> ColumnElement[bool]:
-    return and_(
-        Night.property_id == scope.property.id,
-        Night.date.between(period.first_date, period.last_date),
-        Night.sold,
-    )
-
-
-def match_reservations(scope: PropertyScope, period: Period) -> ColumnElement[bool]:
-    """Match the reservations of any status whose dates include a night of `period`."""
-    return and_(
-        Reservation.property_id == scope.property.id,
-        Reservation.arrival <= period.last_date,
-        Reservation.departure > period.first_date,
-        # Implied by the condition on `arrival`, but it ends the index scan early.
-        Reservation.departure <= period.last_date + timedelta(days=MAX_NIGHT_COUNT),
-    )
-
-
-def match_payments(scope: PropertyScope, period: Period) -> ColumnElement[bool]:
-    return and_(
-        Payment.property_id == scope.property.id,
-        Payment.date.between(period.first_date, period.last_date),
-    )

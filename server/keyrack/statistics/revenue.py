@@ -4,64 +4,70 @@ from collections import Counter
 from decimal import Decimal
 from uuid import UUID
 
-from babel.numbers import get_currency_precision
-from sqlalchemy import ColumnElement, cast, func, or_, select
-from sqlalchemy.dialects.postgresql import DATERANGE, Range
+from sqlalchemy import func, or_, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.channels.models import Channel
 from keyrack.core.money import round_amount
 from keyrack.reservations.models import Night, Reservation
-from keyrack.statistics.periods import Period, match_reservations, match_sold_nights
+from keyrack.statistics.periods import Period
+from keyrack.statistics.queries import (
+    FIRST_DATE,
+    LAST_DATE,
+    NIGHT_COMMISSION,
+    PROPERTY_ID,
+    RESERVATION_IN_PERIOD,
+    SOLD_NIGHT_IN_PERIOD,
+    build_parameters,
+)
 from keyrack.statistics.schemas import ChannelReservations, UnitRevenue
 from keyrack.units.models import Unit
 
-ONE_PERCENT = Decimal("0.01")
+TOTAL_QUERY = select(func.sum(Night.amount)).where(SOLD_NIGHT_IN_PERIOD)
 
+UNIT_TOTALS = (
+    select(
+        Night.unit_id,
+        func.sum(Night.amount).label("revenue"),
+        func.count().label("nights"),
+        func.count(Night.reservation_id.distinct()).label("stays"),
+    )
+    .where(SOLD_NIGHT_IN_PERIOD)
+    .group_by(Night.unit_id)
+    .subquery()
+)
+IS_IN_SERVICE = Unit.service_dates.overlaps(func.daterange(FIRST_DATE, LAST_DATE, "[]"))
+UNIT_QUERY = (
+    select(Unit.id, Unit.name, *UNIT_TOTALS.c["revenue", "nights", "stays"])
+    .outerjoin(UNIT_TOTALS, UNIT_TOTALS.c.unit_id == Unit.id)
+    .where(Unit.property_id == PROPERTY_ID, or_(IS_IN_SERVICE, UNIT_TOTALS.c.nights > 0))
+    .order_by(UNIT_TOTALS.c.revenue.desc().nulls_last(), Unit.sort_index)
+)
 
-def build_night_commission(currency: str) -> ColumnElement[Decimal]:
-    """Commission is rounded per night, so that adjacent periods add up."""
-    commission = Night.amount * Reservation.commission_pct * ONE_PERCENT
-    return func.round(commission, get_currency_precision(currency))
+CHANNEL_TOTALS = (
+    select(
+        Reservation.channel_id,
+        func.sum(Night.amount).label("revenue"),
+        func.sum(NIGHT_COMMISSION).label("commission"),
+    )
+    .join_from(Night, Reservation)
+    .where(SOLD_NIGHT_IN_PERIOD, RESERVATION_IN_PERIOD)
+    .group_by(Reservation.channel_id)
+    .subquery()
+)
+CHANNEL_QUERY = select(Channel.id, Channel.name, *CHANNEL_TOTALS.c["revenue", "commission"]).join(
+    CHANNEL_TOTALS, CHANNEL_TOTALS.c.channel_id == Channel.id
+)
 
 
 async def sum_revenue(scope: PropertyScope, period: Period) -> Decimal:
-    revenue = await scope.session.scalar(
-        select(func.sum(Night.amount)).where(match_sold_nights(scope, period))
-    )
+    revenue = await scope.session.scalar(TOTAL_QUERY, build_parameters(scope, period))
     return round_amount(revenue or 0, scope.property.currency)
 
 
 async def list_unit_revenue(scope: PropertyScope, period: Period) -> list[UnitRevenue]:
     """List every unit that was in service during `period`, even if it earned nothing."""
-    stays = (
-        select(Night.unit_id, func.sum(Night.amount).label("revenue"), func.count().label("nights"))
-        .where(match_sold_nights(scope, period))
-        .group_by(Night.unit_id, Night.reservation_id)
-        .subquery()
-    )
-    totals = (
-        select(
-            stays.c.unit_id,
-            func.sum(stays.c.revenue).label("revenue"),
-            func.sum(stays.c.nights).label("sold_nights"),
-            func.count().label("reservation_count"),
-        )
-        .group_by(stays.c.unit_id)
-        .subquery()
-    )
-    dates = cast(Range(period.first_date, period.last_date, bounds="[]"), DATERANGE)
-    rows = await scope.session.execute(
-        select(
-            Unit.id, Unit.name, totals.c.revenue, totals.c.sold_nights, totals.c.reservation_count
-        )
-        .outerjoin(totals, totals.c.unit_id == Unit.id)
-        .where(
-            Unit.property_id == scope.property.id,
-            or_(Unit.service_dates.overlaps(dates), totals.c.sold_nights > 0),
-        )
-        .order_by(totals.c.revenue.desc().nulls_last(), Unit.sort_index)
-    )
+    rows = await scope.session.execute(UNIT_QUERY, build_parameters(scope, period))
     no_revenue = round_amount(0, scope.property.currency)
     return [
         UnitRevenue(
@@ -79,22 +85,7 @@ async def list_channel_revenue(
     scope: PropertyScope, period: Period, reservation_counts: Counter[UUID]
 ) -> list[ChannelReservations]:
     """List the channels that sold a night, ordered by their `reservation_counts`."""
-    totals = (
-        select(
-            Reservation.channel_id,
-            func.sum(Night.amount).label("revenue"),
-            func.sum(build_night_commission(scope.property.currency)).label("commission"),
-        )
-        .join_from(Night, Reservation)
-        .where(match_sold_nights(scope, period), match_reservations(scope, period))
-        .group_by(Reservation.channel_id)
-        .subquery()
-    )
-    rows = await scope.session.execute(
-        select(Channel.id, Channel.name, totals.c.revenue, totals.c.commission).join(
-            totals, totals.c.channel_id == Channel.id
-        )
-    )
+    rows = await scope.session.execute(CHANNEL_QUERY, build_parameters(scope, period))
     channels = [
         ChannelReservations(
             channel_id=channel_id,
