@@ -16,7 +16,7 @@ test.beforeEach(emulateSafeArea);
 function scrollToCard(page, title) {
   return page.getByRole('heading', { name: title }).evaluate((heading) => {
     heading.style.scrollMarginTop = '32px';
-    heading.scrollIntoView();
+    heading.scrollIntoView({ container: 'nearest' });
   });
 }
 
@@ -93,6 +93,8 @@ test('Statistics with 200 units and large amounts', async ({ page }) => {
   await openApp(page, hotel.session, '/statistics');
   await expect(getLineChart(page)).toBeVisible();
   await captureScreen(page, 'statistics-large');
+  await scrollToCard(page, 'Net revenue per channel');
+  await captureScreen(page, 'statistics-large-net-revenue');
 
   await getButton(page, /^Revenue per unit: show all/).click();
   await captureScreen(page, 'statistics-large-ranking');

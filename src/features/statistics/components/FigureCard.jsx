@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Icon, IconTile, Row, Text } from '../../../components';
-import { spacing } from '../../../theme';
+import { spacing, typography } from '../../../theme';
 
 const MAX_LARGE_VALUE_LENGTH = 8;
 
@@ -44,6 +44,7 @@ export function FigureCard({ figure, statistics, onPress }) {
         variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'header' : 'figure'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={styles.value}
       >
         {value}
       </Text>
@@ -66,5 +67,6 @@ export function FigureCard({ figure, statistics, onPress }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, gap: 0 },
+  value: { lineHeight: typography.figure.lineHeight },
   change: { columnGap: 0 },
 });

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { RowsCard } from './RowsCard';
-import { ValueRow } from './ValueRow';
-import { Divider } from '../../../components';
+import { RowValue } from './ValueRow';
+import { Divider, Row, Text, Touchable } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
 import { useDrillDown } from '../hooks/useDrillDown';
 
@@ -14,32 +16,44 @@ export function NetRevenueCard({ statistics, period }) {
     (first, second) => second.netRevenue - first.netRevenue,
   );
 
-  function describeCommission({ revenue, commission }) {
-    if (Number(commission) === 0) return t('statistics.netRevenue.noCommission');
-    return t('statistics.netRevenue.calculation', {
-      revenue: formatMoney(revenue, currency),
-      commission: formatMoney(commission, currency),
-    });
-  }
-
   return (
     <RowsCard title={t('statistics.netRevenue.title')}>
       {channels.map((channel) => (
-        <ValueRow
+        <Touchable
           key={channel.channelId}
-          title={channel.channelName}
-          subtitle={describeCommission(channel)}
-          value={formatMoney(channel.netRevenue, currency)}
           onPress={() => openReservations(channel.channelName, { channel: [channel.channelId] })}
-        />
+          style={styles.row}
+        >
+          <NetRevenue name={channel.channelName} amounts={channel} currency={currency} />
+        </Touchable>
       ))}
       <Divider />
-      <ValueRow
-        title={t('statistics.total')}
-        subtitle={describeCommission(statistics)}
-        value={formatMoney(statistics.netRevenue, currency)}
-        isTotal
-      />
+      <View accessible style={styles.row}>
+        <NetRevenue name={t('statistics.total')} amounts={statistics} currency={currency} isTotal />
+      </View>
     </RowsCard>
   );
 }
+
+function NetRevenue({ name, amounts, currency, isTotal }) {
+  const { t } = useTranslation();
+  const calculation = t('statistics.netRevenue.calculation', {
+    revenue: formatMoney(amounts.revenue, currency),
+    commission: formatMoney(amounts.commission, currency),
+  });
+  return (
+    <>
+      <Row isSpread>
+        <Text variant="title" numberOfLines={2}>
+          {name}
+        </Text>
+        <RowValue value={formatMoney(amounts.netRevenue, currency)} isTotal={isTotal} />
+      </Row>
+      <Text variant="secondary" color="textSecondary">
+        {Number(amounts.commission) > 0 ? calculation : t('statistics.netRevenue.noCommission')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

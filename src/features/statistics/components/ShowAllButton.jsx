@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../../components';
 import { useDrillDown } from '../hooks/useDrillDown';
@@ -15,7 +16,10 @@ export function ShowAllButton({ dimension, period, count }) {
       label={t('statistics.showAll', { count })}
       aria-label={t('statistics.showAllLabel', { title, count })}
       isInline
+      style={styles.button}
       onPress={() => openRanking(dimension)}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { justifyContent: 'flex-end' } });

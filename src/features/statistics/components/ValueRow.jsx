@@ -2,24 +2,23 @@ import { StyleSheet } from 'react-native';
 
 import { ListRow, Text } from '../../../components';
 
-/** A list row that ends in a figure, which is never truncated. */
-export function ValueRow({ value, isTotal = false, ...props }) {
+/** A list row that ends in a figure. */
+export function ValueRow({ value, isTotal, ...props }) {
+  const trailing = <RowValue value={value} isTotal={isTotal} />;
+  return <ListRow accessible trailing={trailing} style={styles.row} {...props} />;
+}
+
+export function RowValue({ value, isTotal }) {
   return (
-    <ListRow
-      accessible
-      trailing={
-        <Text
-          variant={isTotal ? 'section' : 'title'}
-          color={isTotal ? 'primary' : 'text'}
-          isTabular
-        >
-          {value}
-        </Text>
-      }
-      style={styles.row}
-      {...props}
-    />
+    <Text
+      variant={isTotal ? 'section' : 'title'}
+      color={isTotal ? 'primary' : 'text'}
+      isTabular
+      style={styles.value}
+    >
+      {value}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 48 } });
+const styles = StyleSheet.create({ row: { minHeight: 48 }, value: { flexShrink: 0 } });

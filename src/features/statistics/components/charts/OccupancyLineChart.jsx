@@ -12,8 +12,8 @@ import { OccupancyPlot } from './OccupancyPlot';
 import { useTheme } from '../../../../theme';
 import { createLineScale } from '../../chartGeometry';
 
-const HEIGHT = 144;
-const MARGINS = { left: 38, right: 8, top: 8, bottom: 22 };
+const HEIGHT = 148;
+const MARGINS = { left: 38, right: 8, top: 12, bottom: 22 };
 
 /** `onSelect` gets the index of the day under a tap or a drag. */
 export function OccupancyLineChart({
