@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from keyrack.core.context import Runtime
 from keyrack.core.database import build_driver_url
 from keyrack.core.settings import Settings
+from keyrack.mail.jobs import send_queued_mail
 from keyrack.main import create_app
 from keyrack.migrations.runner import migrate_database
 from keyrack.properties.models import Membership, Role
@@ -17,6 +18,7 @@ from tests.support.clients import ApiClient, sign_up_user
 from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.hotel import create_hotel
+from tests.support.mail import run_smtp_server
 from tests.support.settings import ENCRYPTION_KEY, SECRET_KEY
 
 
@@ -48,12 +50,25 @@ def clock():
     return FakeClock(datetime(2027, 6, 10, 10, 0, tzinfo=UTC))
 
 
+@pytest.fixture(scope="session")
+def shared_smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
 @pytest.fixture
-def settings(database_url, tmp_path):
+def smtp_server(shared_smtp_server):
+    shared_smtp_server.reset_state()
+    return shared_smtp_server
+
+
+@pytest.fixture
+def settings(database_url, smtp_server, tmp_path):
     return Settings(
         database_url=database_url,
         secret_key=SECRET_KEY,
         encryption_key=ENCRYPTION_KEY,
+        smtp_url=smtp_server.url,
         storage_directory=tmp_path,
     )
 
@@ -73,6 +88,17 @@ def http_client(settings, runtime, database):
 def run_job(http_client):
     """Run a job function once. The scheduler itself has no jobs in tests."""
     return lambda job_function: http_client.portal.call(job_function, http_client.app.state.context)
+
+
+@pytest.fixture
+def deliver_mail(run_job, smtp_server):
+    """Send the mail that is due, and return every message received during the test."""
+
+    def send_and_list_messages():
+        run_job(send_queued_mail)
+        return smtp_server.messages
+
+    return send_and_list_messages
 
 
 @pytest.fixture

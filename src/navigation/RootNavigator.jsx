@@ -1,5 +1,5 @@
 import { MainTabs } from './MainTabs';
-import { propertyRoutes, setupRoutes, signedOutRoutes } from './routes';
+import { invitedRoutes, propertyRoutes, setupRoutes, signedOutRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { useAccountLanguageSync } from '../features/account/hooks/useAccountLanguageSync';
 import { CurrentPropertyContext } from '../features/properties/hooks/useCurrentProperty';
@@ -28,13 +28,10 @@ function SignedInNavigator() {
     return <PropertiesLoadingScreen query={inviteQuery} />;
 
   const property = properties.find(({ id }) => id === selectedPropertyId) ?? properties[0];
-  const isInvited = hasNoProperty && inviteQuery.data?.hasPendingInvite;
+  const routesWithoutProperty = inviteQuery.data?.hasPendingInvite ? invitedRoutes : setupRoutes;
   return (
     <CurrentPropertyContext value={property}>
-      <RouteStack
-        routes={property ? listRoutesForRole(property.role) : setupRoutes}
-        initialRouteName={isInvited ? 'JoinProperty' : undefined}
-      />
+      <RouteStack routes={property ? listRoutesForRole(property.role) : routesWithoutProperty} />
     </CurrentPropertyContext>
   );
 }

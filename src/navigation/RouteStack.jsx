@@ -3,14 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 const Stack = createNativeStackNavigator();
 
-/**
- * A stack that starts at `initialRouteName`, or else at the first of `routes`. Sheets open above all
- * of its screens.
- */
-export function RouteStack({ routes, initialRouteName }) {
+/** A stack that starts at the first of `routes`. Sheets open above all of its screens. */
+export function RouteStack({ routes }) {
   return (
     <BottomSheetModalProvider>
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {routes.map(({ name, component, options, initialParams }) => (
           <Stack.Screen
             key={name}

@@ -5,7 +5,7 @@ import { calendarRoutes } from '../features/calendar/routes';
 import { channelRoutes } from '../features/channels/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
 import { guestRoutes } from '../features/guests/routes';
-import { setupRoutes } from '../features/properties/routes';
+import { invitedRoutes, setupRoutes } from '../features/properties/routes';
 import { rateRoutes } from '../features/rates/routes';
 import { reservationRoutes } from '../features/reservations/routes';
 import { scannerRoutes } from '../features/scanner/routes';
@@ -13,7 +13,7 @@ import { settingsRoutes } from '../features/settings/routes';
 import { statisticsRoutes } from '../features/statistics/routes';
 import { teamRoutes } from '../features/team/routes';
 
-export { setupRoutes, signedOutRoutes };
+export { invitedRoutes, setupRoutes, signedOutRoutes };
 
 /** The screens above the tabs, for a user who has a property. */
 export const propertyRoutes = [

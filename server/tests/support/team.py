@@ -22,3 +22,8 @@ def add_member(hotel, role):
     member = sign_up_user(anonymous, "member@example.com", "Nina Vidmar")
     read_body(post_acceptance(member, create_invite(hotel, email="member@example.com", role=role)))
     return member
+
+
+def list_roles(client):
+    """Return the role of the client's user by property id."""
+    return {item["id"]: item["role"] for item in read_body(client.get("/properties"))["items"]}

@@ -5,7 +5,7 @@ import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { FORM_SCREEN_OPTIONS } from '../../config/screenOptions';
 
 export const accountRoutes = [
-  { name: 'Account', component: AccountScreen },
+  { name: 'Account', component: AccountScreen, path: 'account' },
   { name: 'ChangeName', component: ChangeNameScreen, options: FORM_SCREEN_OPTIONS },
   { name: 'ChangePassword', component: ChangePasswordScreen, options: FORM_SCREEN_OPTIONS },
   { name: 'DeleteAccount', component: DeleteAccountScreen, options: FORM_SCREEN_OPTIONS },

@@ -19,6 +19,7 @@ export function MemberRow({ member }) {
         leading={<Avatar name={name} tint={isCurrentUser ? 'green' : undefined} />}
         title={isCurrentUser ? t('team.currentUserName', { name }) : name}
         subtitle={member.email}
+        subtitleLineCount={1}
         trailing={
           <Row gap="xs">
             <RolePill role={member.role} />

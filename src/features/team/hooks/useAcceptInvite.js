@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { RECEIVED_INVITE_QUERY_KEY } from './useReceivedInviteQuery';
 import { showSuccessToast } from '../../../components';
 import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
+import { PROPERTIES_QUERY_KEY } from '../../../services/queryKeys';
 import { acceptInvite } from '../../../services/team';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { PROPERTIES_QUERY_KEY } from '../../properties/hooks/usePropertiesQuery';
 
 /** A mutation that takes an invite code and ends on the Dashboard of the joined property. */
 export function useAcceptInvite() {

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showErrorToast, showSuccessToast } from '../../../components';
@@ -6,19 +6,14 @@ import { removeMember } from '../../../services/team';
 import { useCurrentUser } from '../../../stores/sessionStore';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { PROPERTIES_QUERY_KEY } from '../../properties/hooks/usePropertiesQuery';
 
 export function useLeaveProperty() {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const user = useCurrentUser();
   const currentProperty = useCurrentProperty();
   const mutation = useMutation({
     mutationFn: (property) => removeMember(property.id, user.id),
     onSuccess(_response, property) {
-      queryClient.setQueryData(PROPERTIES_QUERY_KEY, (properties) =>
-        properties.filter(({ id }) => id !== property.id),
-      );
       showSuccessToast(t('team.leave.done', { propertyName: property.name }));
     },
     onError: (error) => showErrorToast(getErrorMessage(error)),

@@ -9,5 +9,7 @@ export function useReceivedInviteQuery({ enabled }) {
     queryKey: RECEIVED_INVITE_QUERY_KEY,
     queryFn: fetchReceivedInviteStatus,
     enabled,
+    // A changed result would replace the stack, and discard a half-filled Property setup.
+    staleTime: 'static',
   });
 }

@@ -1,0 +1,125 @@
+import { addStaffMember, createHotel, generateEmail, PASSWORD, signUpUser } from '../support/api';
+import {
+  getButton,
+  getInput,
+  getVisibleText,
+  openApp,
+  openTab,
+  readOfflineCache,
+} from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { findInMail } from '../support/mail';
+import { createInvite } from '../support/team';
+
+/** Returns the app's path that the link in the invite mail to `email` opens. */
+async function resolveInviteLink(email) {
+  const response = await fetch(await findInMail(email, /^http\S+/m));
+  return (await response.text()).match(/href="keyrack:\/(\/[^"]+)"/)[1];
+}
+
+async function expectDashboard(page, propertyName = 'Vila Jezero') {
+  await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
+  await expect(getVisibleText(page, new RegExp(`^${propertyName}$`))).toBeVisible();
+}
+
+test('a person invited by mail works as staff until removed', async ({ page, browser, hotel }) => {
+  const email = generateEmail();
+  const staffPage = await browser.newPage();
+
+  await test.step('the owner sends the invite', async () => {
+    await openApp(page, hotel.session, '/team');
+    await getButton(page, 'Invite someone').click();
+    await getInput(page, 'E-mail').fill(email);
+    await getButton(page, 'Send invite').click();
+    await getButton(page, 'Done').click();
+    await expect(getButton(page, new RegExp(email))).toBeVisible();
+  });
+
+  await test.step('the link leads through sign-up to the Dashboard', async () => {
+    await staffPage.goto(await resolveInviteLink(email));
+    await getButton(staffPage, 'Create an account to join').click();
+    await getInput(staffPage, 'Your name').fill('Ana Horvat');
+    await getInput(staffPage, 'Password').fill(PASSWORD);
+    await getButton(staffPage, 'Create account').click();
+    await expectDashboard(staffPage);
+  });
+
+  await test.step('staff see neither Statistics nor Team', async () => {
+    await openTab(staffPage, 'Settings');
+    await expect(getVisibleText(staffPage, email)).toBeVisible();
+    await expect(staffPage.getByRole('tab', { name: 'Statistics' })).toBeHidden();
+    await expect(getButton(staffPage, /^Team/)).toBeHidden();
+  });
+
+  await test.step('removal ends access and erases the offline cache', async () => {
+    await page.reload();
+    await getButton(page, /Ana Horvat/).click();
+    await getButton(page, 'Remove from team').click();
+    await getButton(page, 'Remove').click();
+    await expect(getVisibleText(page, 'It’s just you so far')).toBeVisible();
+
+    await openTab(staffPage, 'Reservations');
+    await expect(staffPage.getByRole('heading', { name: 'Property setup' })).toBeVisible();
+    await expect.poll(() => readOfflineCache(staffPage)).not.toContain(hotel.property.id);
+  });
+  await staffPage.close();
+});
+
+test('an invited user without a property is asked for the code', async ({ page, hotel }) => {
+  const session = await signUpUser('Ana Horvat');
+  const { inviteCode } = await createInvite(hotel, { email: session.user.email });
+
+  await openApp(page, session);
+  await getInput(page, 'Invite code').fill(inviteCode.toLowerCase());
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Join the team').click();
+
+  await expectDashboard(page);
+});
+
+test('a link switches a signed-in user to the joined property', async ({ page, hotel }) => {
+  const { session } = await createHotel({ name: 'Hotel Planina' });
+  const { inviteCode } = await createInvite(hotel);
+
+  await openApp(page, session, `/invites/${inviteCode}`);
+  await getButton(page, 'Join the team').click();
+
+  await expectDashboard(page);
+});
+
+test('signing in from a link opens the joined property', async ({ page, hotel }) => {
+  const newerHotel = await createHotel({ name: 'Hotel Planina' });
+  const { inviteCode } = await createInvite(newerHotel, { email: hotel.session.user.email });
+
+  await page.goto(`/invites/${inviteCode}`);
+  await getButton(page, 'I already have an account').click();
+  await getInput(page, 'Password').fill(PASSWORD);
+  await getButton(page, 'Sign in').click();
+
+  await expectDashboard(page, 'Hotel Planina');
+});
+
+test('an invalid link leads back to Sign in', async ({ page }) => {
+  await page.goto('/invites/AAAA-AAAA-AAAA');
+  await expect(getVisibleText(page, 'This invite no longer works')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
+test('an owner leaves after promoting another member', async ({ page, hotel }) => {
+  await addStaffMember(hotel);
+  await openApp(page, hotel.session, '/team');
+  await getButton(page, /Luka Kranjc/).click();
+  await page.getByRole('radio', { name: /^Owner/ }).click();
+  await getButton(page, 'Change role').click();
+  await expect(getButton(page, /Luka Kranjc.*Owner/)).toBeVisible();
+
+  await getButton(page, /Maja Zupan/).click();
+  await getButton(page, 'Leave this property').click();
+  await getButton(page, 'Leave').click();
+
+  await expect(page.getByRole('heading', { name: 'Property setup' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

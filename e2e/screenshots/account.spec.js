@@ -1,0 +1,34 @@
+import { getButton, getInput, getVisibleText, openDemoApp } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, emulateSafeArea } from '../support/screenshots';
+
+test.beforeEach(emulateSafeArea);
+
+test('Account', async ({ page }) => {
+  await openDemoApp(page, 'owner', '/account');
+  await expect(getButton(page, 'Change name')).toBeVisible();
+  await captureScreen(page, 'account');
+
+  await getButton(page, 'Change name').click();
+  await captureScreen(page, 'account-name');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Change password').click();
+  await captureScreen(page, 'account-password');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Delete account').click();
+  await expect(getVisibleText(page, 'What will be deleted')).toBeVisible();
+  await captureScreen(page, 'account-deletion');
+});
+
+test('Password reset', async ({ page }) => {
+  await page.goto('/');
+  await getInput(page, 'E-mail').fill('ana@example.com');
+  await getButton(page, 'Forgot password?').click();
+  await captureScreen(page, 'forgot-password');
+
+  await getButton(page, 'Send code').click();
+  await expect(getInput(page, '8-digit code')).toBeVisible();
+  await captureScreen(page, 'reset-password');
+});

@@ -1,0 +1,53 @@
+from tests.support.clients import PASSWORD, read_body, read_error, read_field_errors
+from tests.support.password_reset import NEW_PASSWORD
+
+
+def put_password(client, current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return client.put("/account/password", body)
+
+
+def post_sign_in(anonymous, password):
+    return anonymous.post("/auth/sign-in", {"email": "owner@example.com", "password": password})
+
+
+def test_update_keeps_omitted_fields(owner):
+    owner.put("/account", {"language": "sl"})
+
+    user = read_body(owner.put("/account", {"displayName": "Maja Novak"}))
+
+    assert (user["displayName"], user["language"]) == ("Maja Novak", "sl")
+
+
+def test_blank_name_and_unknown_language_are_rejected(owner):
+    response = owner.put("/account", {"displayName": " ", "language": "xx"})
+
+    assert read_field_errors(response).keys() == {"displayName", "language"}
+
+
+def test_changed_password_signs_in(owner, anonymous):
+    put_password(owner)
+
+    assert post_sign_in(anonymous, NEW_PASSWORD).status_code == 200
+
+
+def test_password_change_requires_the_current_password(owner):
+    response = put_password(owner, "incorrect")
+
+    assert read_field_errors(response) == {"currentPassword": "incorrect_password"}
+
+
+def test_password_change_signs_out_only_other_devices(owner, anonymous):
+    other_session = read_body(post_sign_in(anonymous, PASSWORD))
+
+    put_password(owner)
+
+    assert anonymous.post("/auth/refresh", other_session).status_code == 401
+    assert anonymous.post("/auth/refresh", owner.session).status_code == 200
+
+
+def test_password_checks_are_rate_limited(owner):
+    for _ in range(10):
+        put_password(owner, "incorrect")
+
+    assert read_error(put_password(owner)) == (429, "rate_limited")
