@@ -5,8 +5,11 @@ import { calendarRoutes } from '../features/calendar/routes';
 import { channelRoutes } from '../features/channels/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
 import { guestRoutes } from '../features/guests/routes';
+import { importRoutes } from '../features/imports/routes';
+import { notificationRoutes } from '../features/notifications/routes';
 import { invitedRoutes, setupRoutes } from '../features/properties/routes';
 import { rateRoutes } from '../features/rates/routes';
+import { registrationRoutes } from '../features/registration/routes';
 import { reservationRoutes } from '../features/reservations/routes';
 import { scannerRoutes } from '../features/scanner/routes';
 import { settingsRoutes } from '../features/settings/routes';
@@ -22,7 +25,10 @@ export const propertyRoutes = [
   ...channelRoutes,
   ...dashboardRoutes,
   ...guestRoutes,
+  ...importRoutes,
+  ...notificationRoutes,
   ...rateRoutes,
+  ...registrationRoutes,
   ...reservationRoutes,
   ...scannerRoutes,
   ...settingsRoutes,
