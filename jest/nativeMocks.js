@@ -20,3 +20,5 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Ljubljana', firstWeekday: 2 }]),
 }));
+// Metro bundles the source. In the CommonJS build, worklets capture the whole of react-native.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
