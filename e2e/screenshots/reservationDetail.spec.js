@@ -48,7 +48,7 @@ test('Reservation from a move to its check-out', async ({ page, hotel }) => {
   await page.getByRole('radio', { name: 'Unit B' }).click();
   await captureScreen(page, 'move');
 
-  await getButton(page, /^Use €500/).click();
+  await getButton(page, 'Use €500.00').click();
   await getButton(page, 'Move to Unit B').click();
   await captureScreen(page, 'detail-moved');
 

@@ -63,7 +63,7 @@ test('the proposed price is sent once it is accepted', async () => {
   await renderMoveForm();
   await pressControl('radio', /Loft/);
 
-  await pressControl('button', /Use €720.00/);
+  await pressControl('button', 'Use €720.00');
   await pressControl('button', 'Move to Loft');
 
   expect(await findPendingBody()).toMatchObject({ totalPrice: '720.00' });

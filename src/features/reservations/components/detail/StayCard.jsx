@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { StaySegments } from './StaySegments';
 import {
@@ -10,6 +11,7 @@ import {
   Row,
   Text,
 } from '../../../../components';
+import { spacing } from '../../../../theme';
 import { getCountryFlag, getCountryName } from '../../../../utils/countries';
 import { joinDetails } from '../../../../utils/text';
 import { ReservationStatusPill } from '../ReservationStatusPill';
@@ -26,15 +28,17 @@ export function StayCard({ reservation }) {
     <Card>
       <Row gap="md">
         <Avatar name={reservation.mainGuestName} />
-        <Column isFlexible>
-          <Text role="heading" variant="section">
-            {reservation.mainGuestName}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {joinDetails(country, reservation.channelName)}
-          </Text>
-        </Column>
-        <ReservationStatusPill status={reservation.status} />
+        <Row isFlexible isSpread isWrapping style={styles.heading}>
+          <Column style={styles.guest}>
+            <Text role="heading" variant="section">
+              {reservation.mainGuestName}
+            </Text>
+            <Text variant="secondary" color="textSecondary">
+              {joinDetails(country, reservation.channelName)}
+            </Text>
+          </Column>
+          <ReservationStatusPill status={reservation.status} />
+        </Row>
       </Row>
       <DateRangeSummary
         kind="stay"
@@ -49,3 +53,6 @@ export function StayCard({ reservation }) {
     </Card>
   );
 }
+
+// The status moves below a name that would otherwise have to wrap beside it.
+const styles = StyleSheet.create({ heading: { rowGap: spacing.xs }, guest: { maxWidth: '100%' } });

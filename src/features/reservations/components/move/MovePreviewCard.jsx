@@ -1,14 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AmountField, Card, Divider, TextButton } from '../../../../components';
-import { spacing } from '../../../../theme';
+import { Card, Divider } from '../../../../components';
 import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
-import { formatMoney } from '../../../../utils/numberFormats';
 import { useMoveQuotes } from '../../hooks/useMoveQuotes';
 import { previewSegments } from '../../moveForm';
 import { StaySegments } from '../detail/StaySegments';
+import { PriceProposal } from '../form/PriceProposal';
+import { StoredPriceField } from '../form/StoredPriceField';
 
 /** The stay as it is until a unit is chosen, and then the stay and its price after the move. */
 export function MovePreviewCard({ form, reservation }) {
@@ -35,7 +34,6 @@ export function MovePreviewCard({ form, reservation }) {
 }
 
 function MovePriceField({ form, reservation, proposedPrice }) {
-  const { t } = useTranslation();
   const { totalPrice: agreedPrice, currency } = reservation;
   const typedText = useWatch({ control: form.control, name: 'totalPrice' });
   const price = typedText === null ? agreedPrice : parseAmountText(typedText, currency);
@@ -46,29 +44,17 @@ function MovePriceField({ form, reservation, proposedPrice }) {
   }
 
   return (
-    <View>
-      <AmountField
-        control={form.control}
-        name="totalPrice"
-        label={t('reservations.move.totalPrice')}
-        hint={typedText === null && t('reservations.move.priceHint')}
-        currency={currency}
-        fallbackText={formatAmountText(agreedPrice)}
-      />
+    <>
+      <StoredPriceField form={form} reservation={reservation} />
       {Number(price) !== Number(proposedPrice) && (
-        <TextButton
-          icon="tag-outline"
-          label={t('reservations.move.useProposedPrice', {
-            price: formatMoney(proposedPrice, currency),
-          })}
-          onPress={applyProposedPrice}
-          style={styles.proposalButton}
+        <PriceProposal
+          key={proposedPrice}
+          currentPrice={price ?? agreedPrice}
+          proposedPrice={proposedPrice}
+          currency={currency}
+          onAccept={applyProposedPrice}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  proposalButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-});
