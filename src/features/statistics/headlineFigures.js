@@ -6,6 +6,14 @@ import {
   formatWholeMoney,
 } from '../../utils/numberFormats';
 
+// From this amount, a rate with its minor unit does not fit a card on a small phone.
+const MIN_ROUNDED_RATE = 100_000;
+
+function formatRate(amount, currency) {
+  const isRounded = Number(amount) >= MIN_ROUNDED_RATE;
+  return isRounded ? formatWholeMoney(amount, currency) : formatMoney(amount, currency);
+}
+
 function formatPoints(points) {
   const value = formatNumber(points, { minimumFractionDigits: 1 });
   return i18n.t('statistics.change.points', { value });
@@ -41,6 +49,7 @@ export const HEADLINE_FIGURES = [
     tint: 'blue',
     field: 'adr',
     formatValue: formatMoney,
+    formatRounded: formatRate,
     changeField: 'adrChangePct',
     formatChange: formatPercentage,
   },
@@ -50,6 +59,7 @@ export const HEADLINE_FIGURES = [
     tint: 'purple',
     field: 'revpar',
     formatValue: formatMoney,
+    formatRounded: formatRate,
     changeField: 'revparChangePct',
     formatChange: formatPercentage,
   },

@@ -4,13 +4,7 @@ import { RowsCard } from './RowsCard';
 import { ValueRow } from './ValueRow';
 import { Divider, IconTile } from '../../../components';
 import { formatMoney } from '../../../utils/numberFormats';
-
-const METHOD_ICONS = {
-  cash: 'cash',
-  card: 'credit-card-outline',
-  transfer: 'bank-outline',
-  channel: 'web',
-};
+import { ICONS_BY_METHOD } from '../../payments/components/PaymentRow';
 
 export function PaymentsCard({ statistics }) {
   const { t } = useTranslation();
@@ -20,7 +14,7 @@ export function PaymentsCard({ statistics }) {
       {paymentsByMethod.map(({ method, amount }) => (
         <ValueRow
           key={method}
-          leading={<IconTile icon={METHOD_ICONS[method]} size={32} />}
+          leading={<IconTile icon={ICONS_BY_METHOD[method]} size={32} />}
           title={t(`payments.methods.${method}`)}
           value={formatMoney(amount, currency)}
         />
