@@ -5,9 +5,6 @@ import { apiMock } from './apiMock';
 import { buildReservation } from './fixtures';
 import { renderScreen } from './renderScreen';
 
-// Metro bundles the source. In the CommonJS build, worklets capture the whole of react-native.
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
-
 export const RESERVATION_URL = '/reservations/reservation-1';
 
 export function buildHistoryEntry(fields) {

@@ -12,7 +12,6 @@ import { useConnectionStore } from '../../../stores/connectionStore';
 import { ReservationDetailScreen } from '../screens/ReservationDetailScreen';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
 const params = { reservationId: 'reservation-1' };
 const renderDetail = (fields) => renderReservationScreen(ReservationDetailScreen, fields);
