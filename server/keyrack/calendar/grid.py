@@ -15,48 +15,52 @@ from keyrack.occupancy.service import list_daily_occupancy
 
 MAX_DAY_COUNT = 62
 
-PRICES_SUBQUERY = """
-    SELECT CASE WHEN unit.service_dates @> day.date
-        THEN coalesce(rate.price, unit.base_price)::text END
+RATES_SUBQUERY = """
+    SELECT
+        array_agg(
+            CASE WHEN unit.service_dates @> date THEN coalesce(price, unit.base_price)::text END
+            ORDER BY date
+        ) AS prices,
+        json_agg(
+            json_build_object(
+                'date', date,
+                'open', open IS NOT FALSE,
+                'minStay', coalesce(min_stay, 1),
+                'closedToArrival', closed_to_arrival IS TRUE,
+                'closedToDeparture', closed_to_departure IS TRUE
+            ) ORDER BY date
+        ) FILTER (
+            WHERE NOT open OR min_stay > 1 OR closed_to_arrival OR closed_to_departure
+        ) AS restrictions
     FROM day LEFT JOIN (
-        SELECT date, price FROM day_rate
-        WHERE unit_id = unit.id AND date BETWEEN :first_date AND :last_date
+        SELECT * FROM day_rate WHERE unit_id = unit.id AND date BETWEEN :first_date AND :last_date
     ) AS rate USING (date)
-    ORDER BY day.date
 """
 
-RESTRICTIONS_SUBQUERY = """
-    SELECT
-        date,
-        open IS NOT FALSE AS open,
-        coalesce(min_stay, 1) AS "minStay",
-        closed_to_arrival IS TRUE AS "closedToArrival",
-        closed_to_departure IS TRUE AS "closedToDeparture"
-    FROM day_rate
-    WHERE unit_id = unit.id AND date BETWEEN :first_date AND :last_date
-        AND (NOT open OR min_stay > 1 OR closed_to_arrival OR closed_to_departure)
-    ORDER BY date
-"""
-
-# One night beyond each end of the period tells whether a stay continues there.
-STAYS_SUBQUERY = """
-    SELECT
-        reservation.id AS "reservationId",
-        main_guest_name AS "mainGuestName",
-        status,
-        arrival,
-        departure,
-        lower(nights) AS "firstNight",
-        upper(nights) - 1 AS "lastNight"
+# One night beyond each end of the period tells whether a stay continues there. The conditions on
+# the reservation's property and dates select no fewer rows, but they prevent a scan of its table.
+STAYS_BY_UNIT_SUBQUERY = """
+    SELECT segment.unit_id, array_to_json(array_agg(stay ORDER BY nights)) AS stays
     FROM (
-        SELECT reservation_id, unnest(range_agg(daterange(date, date + 1))) AS nights
+        SELECT unit_id, reservation_id, unnest(range_agg(daterange(date, date + 1))) AS nights
         FROM night
-        WHERE unit_id = unit.id AND date BETWEEN :first_date - 1 AND :last_date + 1
-        GROUP BY reservation_id
+        WHERE property_id = :property_id AND date BETWEEN :first_date - 1 AND :last_date + 1
+        GROUP BY unit_id, reservation_id
     ) AS segment
-    JOIN reservation ON reservation.id = segment.reservation_id
+    JOIN reservation ON reservation.id = reservation_id
+        AND property_id = :property_id AND departure > :first_date AND arrival <= :last_date
+    CROSS JOIN LATERAL (
+        SELECT
+            reservation_id AS "reservationId",
+            main_guest_name AS "mainGuestName",
+            status,
+            arrival,
+            departure,
+            lower(nights) AS "firstNight",
+            upper(nights) - 1 AS "lastNight"
+    ) AS stay
     WHERE nights && daterange(:first_date, :last_date, '[]')
-    ORDER BY nights
+    GROUP BY segment.unit_id
 """
 
 BLOCKS_SUBQUERY = """
@@ -69,18 +73,20 @@ BLOCKS_SUBQUERY = """
 UNITS_JSON_QUERY = text(f"""
     WITH day AS MATERIALIZED (
         SELECT :first_date + generate_series(0, :last_date - :first_date) AS date
-    )
+    ), unit_stays AS MATERIALIZED ({STAYS_BY_UNIT_SUBQUERY})
     SELECT array_to_json(ARRAY(SELECT calendar_unit FROM (
         SELECT
             id,
             name,
             max_guests AS "maxGuests",
             base_price::text AS "basePrice",
-            ARRAY({PRICES_SUBQUERY}) AS prices,
-            ARRAY(SELECT item FROM ({RESTRICTIONS_SUBQUERY}) AS item) AS restrictions,
-            ARRAY(SELECT item FROM ({STAYS_SUBQUERY}) AS item) AS stays,
-            ARRAY(SELECT item FROM ({BLOCKS_SUBQUERY}) AS item) AS blocks
+            prices,
+            coalesce(restrictions, '[]') AS restrictions,
+            coalesce(stays, '[]') AS stays,
+            ARRAY(SELECT unit_block FROM ({BLOCKS_SUBQUERY}) AS unit_block) AS blocks
         FROM unit
+        LEFT JOIN unit_stays ON unit_stays.unit_id = unit.id
+        CROSS JOIN LATERAL ({RATES_SUBQUERY}) AS rates
         WHERE property_id = :property_id
             AND service_dates && daterange(:first_date, :last_date, '[]')
         ORDER BY sort_index

@@ -4,10 +4,10 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from typing import Any
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.blocks.models import Block
@@ -15,8 +15,7 @@ from keyrack.rates.models import DayRate
 from keyrack.units.models import Unit
 
 
-@dataclass(frozen=True)
-class EffectiveRate:
+class EffectiveRate(NamedTuple):
     price: Decimal
     open: bool = True
     min_stay: int = 1
@@ -37,14 +36,9 @@ class RateTable:
         return any(block.first_date <= night <= block.last_date for block in self.blocks[unit_id])
 
 
-def apply_overrides(base_rate: EffectiveRate, day_rate: Row[*tuple[Any, ...]]) -> EffectiveRate:
-    return EffectiveRate(
-        price=base_rate.price if day_rate.price is None else day_rate.price,
-        open=base_rate.open if day_rate.open is None else day_rate.open,
-        min_stay=day_rate.min_stay or base_rate.min_stay,
-        closed_to_arrival=bool(day_rate.closed_to_arrival),
-        closed_to_departure=bool(day_rate.closed_to_departure),
-    )
+def build_any_of(unit_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Send the ids as one array, which is faster than IN with a parameter for each of 200."""
+    return any_(literal(list(unit_ids), ARRAY(Uuid)))
 
 
 async def load_rate_table(
@@ -53,15 +47,30 @@ async def load_rate_table(
     """Load the rates of `units` from `first_date` to `last_date`, both inclusive."""
     base_rates = {unit.id: EffectiveRate(price=unit.base_price) for unit in units}
     rows = await session.execute(
-        select(DayRate.__table__).where(
-            DayRate.unit_id.in_(base_rates), DayRate.date.between(first_date, last_date)
+        select(
+            DayRate.unit_id,
+            DayRate.date,
+            DayRate.price,
+            DayRate.open,
+            DayRate.min_stay,
+            DayRate.closed_to_arrival,
+            DayRate.closed_to_departure,
+        ).where(
+            DayRate.unit_id == build_any_of(base_rates), DayRate.date.between(first_date, last_date)
         )
     )
-    return RateTable(
-        base_rates,
-        {(row.unit_id, row.date): apply_overrides(base_rates[row.unit_id], row) for row in rows},
-        await load_blocks(session, base_rates, first_date, last_date),
-    )
+    day_rates = {
+        (unit_id, day): EffectiveRate(
+            price=base_rates[unit_id].price if price is None else price,
+            open=is_open is not False,
+            min_stay=min_stay or 1,
+            closed_to_arrival=bool(closed_to_arrival),
+            closed_to_departure=bool(closed_to_departure),
+        )
+        for unit_id, day, price, is_open, min_stay, closed_to_arrival, closed_to_departure in rows
+    }
+    blocks = await load_blocks(session, base_rates, first_date, last_date)
+    return RateTable(base_rates, day_rates, blocks)
 
 
 async def load_blocks(
@@ -69,7 +78,9 @@ async def load_blocks(
 ) -> dict[UUID, list[Block]]:
     blocks: dict[UUID, list[Block]] = {unit_id: [] for unit_id in unit_ids}
     query = select(Block).where(
-        Block.unit_id.in_(unit_ids), Block.last_date >= first_date, Block.first_date <= last_date
+        Block.unit_id == build_any_of(unit_ids),
+        Block.last_date >= first_date,
+        Block.first_date <= last_date,
     )
     for block in await session.scalars(query):
         blocks[block.unit_id].append(block)
