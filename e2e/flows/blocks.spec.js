@@ -1,5 +1,5 @@
 import { getButton, getVisibleText, openApp } from '../support/app';
-import { getCell } from '../support/calendar';
+import { dragAndDrop, getBar, getCell } from '../support/calendar';
 import { getRelativeDate, pickDateRange } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { fillNewReservation } from '../support/forms';
@@ -38,6 +38,24 @@ test('a block refuses a booking', async ({ page, hotel }) => {
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('alert')).toContainText('The unit is blocked on');
+});
+
+test('the owner moves a stay onto a block at its agreed price, after a warning', async ({
+  page,
+  hotel,
+}) => {
+  await blockTomorrow(hotel);
+  const dates = { arrival: getRelativeDate(0), departure: getRelativeDate(2) };
+  const { id } = await hotel.createReservation({ unitId: hotel.units[1].id, ...dates });
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getBar(page, 'Lena Hoffmann'), { rowCount: -1 });
+  await expect(page.getByRole('dialog')).toContainText('The unit is blocked on');
+  await getButton(page, 'Move anyway').click();
+
+  await expect(getBar(page, 'Lena Hoffmann')).toHaveAccessibleName(/Unit A/);
+  const reservation = await hotel.sendRequest('GET', `/reservations/${id}`);
+  expect(reservation).toMatchObject({ ...dates, totalPrice: '300.00' });
 });
 
 test('removing a block puts its night back on sale', async ({ page, hotel }) => {

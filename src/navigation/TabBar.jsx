@@ -1,11 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../components';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { createStyles, fonts, radii, spacing } from '../theme';
 
 const ICON_SIZE = 26;
 const RAISED_BUTTON_SIZE = 64;
-const NARROW_SCREEN_WIDTH = 360;
 
 /** Gives both sides of the raised tab the same width, however many tabs each side has. */
 function getTabFlex(index, raisedIndex, tabCount) {
@@ -45,7 +45,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
 function TabButton({ options: { title, icon, isRaised }, flex, isSelected, onPress }) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const color = isSelected ? 'primary' : 'textMuted';
   return (
     <Touchable

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, DateSheet, Icon, IconButton, Row, Text, Touchable } from '../../../components';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { createStyles, sizes, spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/dateFormats';
 
@@ -14,23 +15,23 @@ export function CalendarToolbar({ view, today }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { startDate, endDate, isZoomedOut } = view;
   const longRange = formatDateRange(startDate, endDate, 'dayLongMonth');
+  const isNarrow = useIsNarrowScreen();
+  const fitsLongRange = !isNarrow && longRange.length <= MAX_LONG_RANGE_LENGTH;
 
   return (
-    <Row style={styles.toolbar}>
+    <Row style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
       <Touchable
         aria-label={t('calendar.rangeLabel', { dates: longRange })}
         onPress={() => setIsPickerOpen(true)}
         style={styles.range}
       >
         <Text
-          variant="section"
+          variant={isNarrow ? 'label' : 'section'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.15}
           style={styles.rangeText}
         >
-          {longRange.length <= MAX_LONG_RANGE_LENGTH
-            ? longRange
-            : formatDateRange(startDate, endDate)}
+          {fitsLongRange ? longRange : formatDateRange(startDate, endDate)}
         </Text>
         <Icon name="menu-down" color="text" />
       </Touchable>
@@ -72,6 +73,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowToolbar: { paddingLeft: spacing.sm, paddingRight: 0 },
   range: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   rangeText: { lineHeight: 19 },
 }));

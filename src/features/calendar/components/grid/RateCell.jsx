@@ -15,6 +15,8 @@ import { RESTRICTION_ICONS } from '../../icons';
 
 const MAX_PRICE_LENGTH = 5;
 const MAX_COMPACT_PRICE_LENGTH = 3;
+// In a narrower cell, three digits would run into the next price.
+const MIN_UNCONDENSED_WIDTH = 22;
 
 /** A night without a stay or a block: its price, and a mark for each restriction. */
 export function RateCell({ cell, unitName, onPress }) {
@@ -48,7 +50,11 @@ export function RateCell({ cell, unitName, onPress }) {
       <GridText
         variant="secondary"
         color="textSecondary"
-        style={[styles.price, !cell.open && styles.closedPrice]}
+        style={[
+          styles.price,
+          dayWidth < MIN_UNCONDENSED_WIDTH && styles.condensedPrice,
+          !cell.open && styles.closedPrice,
+        ]}
       >
         {formatCellPrice(cell.price, isCompact ? MAX_COMPACT_PRICE_LENGTH : MAX_PRICE_LENGTH)}
       </GridText>
@@ -87,6 +93,7 @@ const useStyles = createStyles((colors) => ({
   cell: { alignItems: 'center' },
   notInService: { backgroundColor: colors.tints.grey.background },
   price: { fontFamily: fonts.medium },
+  condensedPrice: { transform: [{ scaleX: 0.85 }] },
   closedPrice: { textDecorationLine: 'line-through' },
   marks: {
     flexDirection: 'row',

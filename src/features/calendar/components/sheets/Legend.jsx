@@ -97,7 +97,7 @@ function LegendItem({ label, children }) {
 
 const useStyles = createStyles((colors) => ({
   items: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  item: { width: '50%' },
+  item: { width: '50%', paddingRight: spacing.sm },
   tip: { width: '100%' },
   tipIcon: { width: SAMPLE_SIZE.width, flexShrink: 0, textAlign: 'center' },
   barIcon: { marginLeft: 12 },
