@@ -7,10 +7,10 @@ import {
 } from '../dateText';
 
 describe.each([
-  ['en-GB', 'DD/MM/YYYY', '04031988', '04/03/1988'],
-  ['en-US', 'MM/DD/YYYY', '03041988', '03/04/1988'],
-  ['en-SE', 'YYYY-MM-DD', '19880304', '1988-03-04'],
-  ['en-CH', 'DD.MM.YYYY', '04031988', '04.03.1988'],
+  ['en-GB', 'dd/mm/yyyy', '04031988', '04/03/1988'],
+  ['en-US', 'mm/dd/yyyy', '03041988', '03/04/1988'],
+  ['en-SE', 'yyyy-mm-dd', '19880304', '1988-03-04'],
+  ['en-CH', 'dd.mm.yyyy', '04031988', '04.03.1988'],
 ])('in %s', (locale, placeholder, digits, text) => {
   beforeEach(() => i18n.changeLanguage(locale));
 
