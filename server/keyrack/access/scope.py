@@ -1,9 +1,11 @@
 """The argument that every property-level service function takes."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime
+from typing import Self
 from uuid import UUID
 
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.auth.models import User
@@ -11,7 +13,15 @@ from keyrack.core.context import AppContext
 from keyrack.core.dates import get_local_date
 from keyrack.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from keyrack.core.models import PropertyRecord
+from keyrack.live_updates.events import EVENT_CHANNEL, PropertyChanged
 from keyrack.properties.models import Property, Role
+
+LOCK_PROPERTY_AND_QUEUE_EVENT = (
+    select(Property, func.pg_notify(EVENT_CHANNEL, bindparam("event")))
+    .where(Property.id == bindparam("property_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -29,6 +39,11 @@ class PropertyScope:
     session: AsyncSession
     property: Property
     actor: Actor | None = None
+    notifications_suppressed: bool = False
+
+    def suppress_notifications(self) -> Self:
+        """Return a scope whose reservation changes notify nobody. Alerts are still sent."""
+        return replace(self, notifications_suppressed=True)
 
     def get_current_time(self) -> datetime:
         return self.context.get_current_time()
@@ -38,6 +53,9 @@ class PropertyScope:
 
     def get_user_id(self) -> UUID | None:
         return self.actor.user.id if self.actor else None
+
+    def get_device_session_id(self) -> UUID | None:
+        return self.actor.device_session_id if self.actor else None
 
     def is_owner(self) -> bool:
         return self.actor is not None and self.actor.role is Role.OWNER
@@ -51,9 +69,16 @@ class PropertyScope:
 
         Call it before reading the state that a write depends on. There is one lock per property,
         so no lock order can cause a deadlock.
+
+        Because every write takes the lock, it also queues the property's change event.
+        PostgreSQL delivers the event once, and only if the transaction commits.
         """
-        locked_property = await self.session.get(
-            Property, self.property.id, with_for_update={"key_share": True}, populate_existing=True
+        event = PropertyChanged(
+            property_id=self.property.id, origin_session_id=self.get_device_session_id()
+        )
+        locked_property = await self.session.scalar(
+            LOCK_PROPERTY_AND_QUEUE_EVENT,
+            {"property_id": self.property.id, "event": event.model_dump_json()},
         )
         if locked_property is None:
             raise NotFoundError(f"Property {self.property.id} was not found.")

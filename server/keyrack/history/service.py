@@ -11,6 +11,7 @@ from keyrack.core.pagination import PageQuery, decode_cursor, split_page
 from keyrack.core.schemas import Page
 from keyrack.history.models import HistoryAction, HistoryEntry
 from keyrack.history.schemas import FieldChange, HistoryEntryResponse
+from keyrack.notifications.sending import notify_reservation_change
 from keyrack.reservations.models import Reservation
 from keyrack.reservations.restrictions import Violation
 
@@ -49,6 +50,7 @@ async def record_history(
         )
     )
     await scope.session.flush()
+    await notify_reservation_change(scope, reservation.id, action)
 
 
 async def list_history(
