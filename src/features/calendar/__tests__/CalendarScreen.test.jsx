@@ -1,0 +1,173 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { BLOCK, buildDailyOccupancy, buildUnit, STAY } from './calendarFixtures';
+import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { useConnectionStore } from '../../../stores/connectionStore';
+import { CalendarScreen } from '../screens/CalendarScreen';
+
+const TODAY_CELL_LABEL = /^Lake Suite, Thursday 10 June 2027/;
+
+async function renderCalendar({ units = [buildUnit()], role = 'owner' } = {}) {
+  apiMock
+    .onGet('/calendar')
+    .reply(({ params }) => [200, { units, dailyOccupancy: buildDailyOccupancy(params.from) }]);
+  await renderScreen(CalendarScreen, { property: { role } });
+}
+
+async function pressButton(label) {
+  await userEvent.press(await screen.findByLabelText(label));
+}
+
+async function countMountedCells(unitCount) {
+  const units = Array.from({ length: unitCount }, (_, index) => buildUnit({ id: `unit-${index}` }));
+  await renderCalendar({ units });
+  await screen.findByLabelText('Legend');
+  await act(() => jest.advanceTimersByTime(1000));
+  const cellCount = screen.getAllByLabelText(/€160\.00$/).length;
+  await screen.unmount();
+  return cellCount;
+}
+
+async function saveRateChanges() {
+  apiMock.onPost('/bulk-edit').reply(200, {});
+  await pressButton('Save');
+  await screen.findByText('Changes saved');
+  return listRequestBodies('post', '/bulk-edit')[0];
+}
+
+test('shows a skeleton while loading', async () => {
+  apiMock.onGet('/calendar').reply(createPendingReply);
+  await renderScreen(CalendarScreen);
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('offers Retry after a failed load', async () => {
+  apiMock.onGet('/calendar').reply(404, { code: 'not_found' });
+  await renderScreen(CalendarScreen);
+
+  expect(await screen.findByLabelText('Retry')).toBeOnTheScreen();
+});
+
+test('says so when no unit is in service', async () => {
+  await renderCalendar({ units: [] });
+
+  expect(await screen.findByText('No units on these dates')).toBeOnTheScreen();
+});
+
+test('labels a free night with its unit, date, price and restrictions', async () => {
+  const restrictions = [
+    {
+      date: '2027-06-10',
+      open: false,
+      minStay: 2,
+      closedToArrival: true,
+      closedToDeparture: false,
+    },
+  ];
+  await renderCalendar({ units: [buildUnit({ restrictions })] });
+
+  expect(await screen.findByLabelText(TODAY_CELL_LABEL)).toHaveAccessibleName(
+    'Lake Suite, Thursday 10 June 2027, €160.00, Closed, At least 2 nights, No arrivals',
+  );
+});
+
+test('a stay covers its nights and leaves its departure day free', async () => {
+  await renderCalendar({ units: [buildUnit({ stays: [STAY] })] });
+
+  expect(await screen.findByLabelText(/^Lake Suite, Monday 14 June/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Lake Suite, Sunday 13 June/)).toBeNull();
+});
+
+test('200 units mount no more cells than 20', async () => {
+  const cellCountOf20Units = await countMountedCells(20);
+
+  expect(await countMountedCells(200)).toBeLessThanOrEqual(cellCountOf20Units);
+});
+
+test('prefetches the pages after and before the visible one', async () => {
+  await renderCalendar();
+
+  await waitFor(() => {
+    const requests = apiMock.history.get.filter(({ url }) => url === '/calendar');
+    expect(requests.map(({ params }) => [params.from, params.to])).toEqual([
+      ['2027-06-09', '2027-06-22'],
+      ['2027-06-23', '2027-07-06'],
+      ['2027-05-26', '2027-06-08'],
+    ]);
+  });
+});
+
+test('Today returns from another page', async () => {
+  await renderCalendar();
+  await pressButton('Next 14 days');
+  await screen.findByLabelText('Wednesday 23 June 2027, 75% occupied');
+
+  await pressButton('Today');
+
+  expect(await screen.findByLabelText(TODAY_CELL_LABEL)).toBeOnTheScreen();
+});
+
+test('saves only the changed fields of a night', async () => {
+  await renderCalendar();
+  await pressButton(TODAY_CELL_LABEL);
+
+  await pressButton('Minimum stay: more');
+
+  expect(await saveRateChanges()).toEqual({
+    propertyId: 'property-1',
+    unitIds: ['unit-1'],
+    from: '2027-06-10',
+    to: '2027-06-10',
+    changes: { minStay: 2 },
+  });
+});
+
+test('an emptied price returns the night to the base price', async () => {
+  await renderCalendar();
+  await pressButton(TODAY_CELL_LABEL);
+
+  await fireEvent.changeText(await screen.findByLabelText('Price per night'), '');
+
+  expect((await saveRateChanges()).changes).toEqual({ price: null });
+});
+
+test('an invalid price is explained and not sent', async () => {
+  await renderCalendar();
+  await pressButton(TODAY_CELL_LABEL);
+
+  await fireEvent.changeText(await screen.findByLabelText('Price per night'), '8o');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter an amount like 80 or 80.50')).toBeOnTheScreen();
+  expect(listRequestBodies('post', '/bulk-edit')).toEqual([]);
+});
+
+test('staff can book a night but not reprice or block it', async () => {
+  await renderCalendar({ role: 'staff' });
+
+  await pressButton(TODAY_CELL_LABEL);
+
+  expect(await screen.findByLabelText('New reservation')).toBeEnabled();
+  expect(screen.queryByLabelText(/Price per night|Block dates|Bulk edit/)).toBeNull();
+});
+
+test('staff can read a block but not change it', async () => {
+  await renderCalendar({ units: [buildUnit({ blocks: [BLOCK] })], role: 'staff' });
+
+  await pressButton('Blocked, Repair, Lake Suite, 16 – 17 Jun');
+
+  expect(await screen.findByText('New shower')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Edit block|Remove block/)).toBeNull();
+});
+
+test('booking and blocking are disabled offline', async () => {
+  await renderCalendar();
+  await pressButton(TODAY_CELL_LABEL);
+
+  await act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  expect(await screen.findByLabelText('New reservation')).toBeDisabled();
+  expect(screen.getByLabelText('Block dates')).toBeDisabled();
+});
