@@ -1,14 +1,5 @@
 import { getRelativeDate } from './dates';
-
-const GUEST_FIELDS = {
-  firstName: 'Lena',
-  lastName: 'Hoffmann',
-  birthDate: '1988-03-14',
-  sex: 'F',
-  nationality: 'DE',
-  documentType: 'passport',
-  documentNumber: 'C01X00T47',
-};
+import { addGuest } from './guests';
 
 /** Creates a stay that can be checked in. The offsets are days from today. */
 export async function createStayWithGuest(hotel, [arrivalOffset, departureOffset], fields) {
@@ -17,7 +8,7 @@ export async function createStayWithGuest(hotel, [arrivalOffset, departureOffset
     departure: getRelativeDate(departureOffset),
     ...fields,
   });
-  await hotel.sendRequest('POST', '/guests', { reservationId: reservation.id, ...GUEST_FIELDS });
+  await addGuest(hotel, reservation);
   return reservation;
 }
 

@@ -4,6 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, bindparam, func, select
+from sqlalchemy.orm import load_only
 
 from keyrack.access.scope import PropertyScope
 from keyrack.dashboard.schemas import (
@@ -17,8 +18,10 @@ from keyrack.payments.balance import calculate_balance
 from keyrack.payments.models import Payment
 from keyrack.reservations.models import Reservation, ReservationStatus
 
+# Loads only the attributes that calculate_balance reads.
 PAID_AMOUNTS_QUERY = (
     select(Reservation, func.coalesce(func.sum(Payment.signed_amount), 0))
+    .options(load_only(Reservation.status, Reservation.total_price, raiseload=True))
     .outerjoin(Payment)
     .where(Reservation.id == any_(bindparam("reservation_ids", type_=ARRAY(Uuid))))
     .group_by(Reservation.id)

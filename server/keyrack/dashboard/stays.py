@@ -3,6 +3,7 @@
 from datetime import date
 from typing import Any
 
+from pydantic import TypeAdapter
 from sqlalchemy import Date, Select, bindparam, func, select, true
 
 from keyrack.access.scope import PropertyScope
@@ -11,6 +12,8 @@ from keyrack.reservations.actions import list_allowed_actions
 from keyrack.reservations.models import Night, Reservation
 from keyrack.reservations.schemas import ReservationAction
 from keyrack.units.models import Unit
+
+STAY_LIST_ADAPTER = TypeAdapter(list[DashboardStay])
 
 PICKED_DATE = bindparam("picked_date", type_=Date)
 
@@ -55,7 +58,13 @@ async def load_stays(
     rows = await scope.session.execute(
         query, {"property_id": scope.property.id, "picked_date": picked_date}
     )
-    return [DashboardStay(**row._asdict(), due_action=get_due_action(row, today)) for row in rows]
+    column_names = tuple(rows.keys())
+    return STAY_LIST_ADAPTER.validate_python(
+        [
+            dict(zip(column_names, row, strict=True), due_action=get_due_action(row, today))
+            for row in rows
+        ]
+    )
 
 
 def get_due_action(row: Any, today: date) -> ReservationAction | None:

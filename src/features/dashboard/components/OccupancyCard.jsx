@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DateStepper } from './DateStepper';
 import { OccupancyRing } from './OccupancyRing';
 import { WeekBars } from './WeekBars';
 import { Card, Column, Row, SkeletonBlock, Text } from '../../../components';
 import { spacing } from '../../../theme';
+
+// On a narrower screen, bars beside the ring would be too thin to tap.
+const MIN_SINGLE_ROW_WIDTH = 370;
 
 /** The date stays changeable when `dashboardQuery` fails, so that a cached date can be reached. */
 export function OccupancyCard({ dashboardQuery, date, today, onDateChange }) {
@@ -21,22 +24,28 @@ export function OccupancyCard({ dashboardQuery, date, today, onDateChange }) {
 
 function Occupancy({ dashboard: { dailyOccupancy }, date, onDateChange }) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH;
   const day = dailyOccupancy.find((occupancy) => occupancy.date === date);
   // Placeholder data can be of another week.
   if (!day) return <OccupancySkeleton />;
+
+  const weekBars = <WeekBars days={dailyOccupancy} selectedDate={date} onSelect={onDateChange} />;
   return (
-    <Row gap="lg" style={styles.occupancy}>
-      <OccupancyRing percentage={day.occupancyPct} />
-      <Column gap="sm" isFlexible>
-        <Text variant="title">
-          {t('dashboard.occupiedUnits', {
-            soldCount: day.soldUnitCount,
-            count: day.activeUnitCount,
-          })}
-        </Text>
-        <WeekBars days={dailyOccupancy} selectedDate={date} onSelect={onDateChange} />
-      </Column>
-    </Row>
+    <Column gap="md" style={styles.occupancy}>
+      <Row gap="lg">
+        <OccupancyRing percentage={day.occupancyPct} />
+        <Column gap="sm" isFlexible>
+          <Text variant="title">
+            {t('dashboard.occupiedUnits', {
+              soldCount: day.soldUnitCount,
+              count: day.activeUnitCount,
+            })}
+          </Text>
+          {!isNarrow && weekBars}
+        </Column>
+      </Row>
+      {isNarrow && weekBars}
+    </Column>
   );
 }
 
