@@ -5,7 +5,7 @@ from datetime import date, datetime
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, tuple_, union
+from sqlalchemy import ColumnElement, and_, any_, func, select, tuple_, union
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY, get_day_start, validate_period
@@ -112,4 +112,6 @@ def match_units(query: ReservationQuery) -> ColumnElement[bool]:
     released_from_unit = select(Reservation.id).where(
         Reservation.unit_id.in_(query.unit_ids), Reservation.nights_released
     )
-    return Reservation.id.in_(union(with_night_in_unit, released_from_unit))
+    # An array of ids is looked up by primary key, whereas IN is planned as a scan of all rows.
+    reservation_ids = union(with_night_in_unit, released_from_unit).scalar_subquery()
+    return Reservation.id == any_(func.array(reservation_ids))

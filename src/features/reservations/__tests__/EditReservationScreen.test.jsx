@@ -9,8 +9,6 @@ import { Button } from '../../../components';
 import { cacheReservation } from '../hooks/useReservationQuery';
 import { EditReservationScreen } from '../screens/EditReservationScreen';
 
-jest.mock('../../../components/Sheet', () => require('../../../../jest/sheetMock'));
-
 const QUOTE = { maxGuests: 4, isFree: true, violations: [] };
 const QUOTES = [
   { ...QUOTE, unitId: 'unit-1', unitName: 'Lake Suite', totalPrice: '700.00' },
@@ -176,7 +174,7 @@ describe('after a version conflict', () => {
   test('kept input still counts as unsaved', async () => {
     await pressButton('Keep my changes');
 
-    await pressButton('Close');
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Close' })[0]);
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

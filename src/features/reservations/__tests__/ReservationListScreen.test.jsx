@@ -6,8 +6,6 @@ import { renderScreen } from '../../../../jest/renderScreen';
 import { FilteredReservationsScreen } from '../screens/FilteredReservationsScreen';
 import { ReservationListScreen } from '../screens/ReservationListScreen';
 
-jest.mock('../../../components/Sheet', () => require('../../../../jest/sheetMock'));
-
 const PAGE = { items: [buildReservation()], nextCursor: null, totalCount: 1 };
 const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };
 

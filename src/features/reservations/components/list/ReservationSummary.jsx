@@ -36,7 +36,7 @@ export function ReservationSummary({ reservation }) {
       <Row gap="md">
         <Avatar name={reservation.mainGuestName} />
         <Column isFlexible>
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={2}>
             {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
