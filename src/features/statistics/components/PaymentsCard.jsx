@@ -9,6 +9,8 @@ import { ICONS_BY_METHOD } from '../../payments/components/PaymentRow';
 export function PaymentsCard({ statistics }) {
   const { t } = useTranslation();
   const { paymentsByMethod, paymentTotal, currency } = statistics;
+  if (paymentsByMethod.length === 0) return null;
+
   return (
     <RowsCard title={t('statistics.figures.payments.name')}>
       {paymentsByMethod.map(({ method, amount }) => (
