@@ -1,0 +1,22 @@
+import { buildPresetPeriods, formatPeriod, isPeriodTooLong } from '../periods';
+
+test.each([
+  ['thisMonth', '2028-02-10', '2028-02-01', '2028-02-29'],
+  ['lastMonth', '2027-03-31', '2027-02-01', '2027-02-28'],
+  ['lastMonth', '2027-01-01', '2026-12-01', '2026-12-31'],
+  ['thisYear', '2027-06-10', '2027-01-01', '2027-12-31'],
+  ['lastYear', '2027-06-10', '2026-01-01', '2026-12-31'],
+  ['next90Days', '2027-01-01', '2027-01-01', '2027-03-31'],
+])('%s on %s is %s to %s', (name, today, startDate, endDate) => {
+  expect(buildPresetPeriods(today)[name]).toEqual({ startDate, endDate });
+});
+
+test('a period can be five years long, but no longer', () => {
+  expect(isPeriodTooLong({ startDate: '2024-01-01', endDate: '2028-12-31' })).toBe(false);
+  expect(isPeriodTooLong({ startDate: '2024-01-01', endDate: '2029-01-01' })).toBe(true);
+});
+
+test('only a whole month is called by its name', () => {
+  expect(formatPeriod({ startDate: '2027-06-01', endDate: '2027-06-30' })).toBe('June 2027');
+  expect(formatPeriod({ startDate: '2027-06-02', endDate: '2027-06-30' })).toBe('2 – 30 Jun');
+});
