@@ -5,22 +5,8 @@ from sqlalchemy import select
 from keyrack.core.database import create_blocking_engine
 from keyrack.mail.jobs import MAX_ATTEMPTS
 from keyrack.mail.models import QueuedMail
-from keyrack.mail.outbox import queue_mail
-from keyrack.mail.rendering import MailContent
 
 TEMPORARY_FAILURE_REPLY = "451 Try again later"
-
-
-@pytest.fixture
-def queue_message(run_job):
-    def commit_message(subject="Subject", body="Body", recipient="ana@example.com"):
-        async def insert_row(context):
-            async with context.session_factory.begin() as session:
-                queue_mail(context, session, recipient, MailContent(subject, body))
-
-        run_job(insert_row)
-
-    return commit_message
 
 
 def list_outbox_rows(database):

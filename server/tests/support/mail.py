@@ -36,12 +36,17 @@ class SmtpServer:
 
 
 @contextmanager
-def run_smtp_server():
+def run_smtp_server(**controller_options):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
     server = SmtpServer(port)
     controller = Controller(
-        server, "127.0.0.1", port, authenticator=server.record_login, auth_require_tls=False
+        server,
+        "127.0.0.1",
+        port,
+        authenticator=server.record_login,
+        auth_require_tls=False,
+        **controller_options,
     )
     controller.start()
     try:
