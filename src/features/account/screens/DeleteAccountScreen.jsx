@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
-  CloseButton,
   confirmAction,
-  ErrorNotice,
   FormLayout,
+  FormScreen,
   PasswordField,
   QueryContent,
-  Screen,
-  ScreenHeader,
   Skeleton,
   SkeletonBlock,
   SkeletonCard,
+  SubmitFooter,
 } from '../../../components';
 import { DeletionStatement } from '../components/DeletionStatement';
 import { useAccountDeletionForm } from '../hooks/useAccountForms';
@@ -23,7 +20,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const query = useDeletionPreviewQuery();
   return (
-    <Screen header={<ScreenHeader title={t('account.deletion.title')} left={<CloseButton />} />}>
+    <FormScreen title={t('account.deletion.title')}>
       <QueryContent
         query={query}
         skeleton={
@@ -35,7 +32,7 @@ export function DeleteAccountScreen() {
       >
         {(preview) => <DeletionForm preview={preview} />}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -57,16 +54,12 @@ function DeletionForm({ preview }) {
   return (
     <FormLayout
       footer={
-        <>
-          <ErrorNotice error={mutation.error} />
-          <Button
-            label={t('account.deletion.submit')}
-            variant="danger"
-            requiresConnection
-            isLoading={mutation.isPending}
-            onPress={form.handleSubmit(confirmDeletion)}
-          />
-        </>
+        <SubmitFooter
+          label={t('account.deletion.submit')}
+          variant="danger"
+          mutation={mutation}
+          onPress={form.handleSubmit(confirmDeletion)}
+        />
       }
     >
       <DeletionStatement preview={preview} />

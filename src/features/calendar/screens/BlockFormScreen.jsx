@@ -3,22 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  Button,
   Card,
   ChipField,
-  CloseButton,
   DateRangeField,
-  DiscardGuard,
-  ErrorNotice,
   Field,
-  FormLayout,
-  Screen,
-  ScreenHeader,
-  showSuccessToast,
+  FormScreen,
+  SaveForm,
   Text,
   TextField,
 } from '../../../components';
-import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { createBlock, updateBlock } from '../../../services/blocks';
 import { formatDate } from '../../../utils/dateFormats';
@@ -34,38 +27,20 @@ const blockSchema = z.looseObject({ note: createTextSchema(200) });
  * The route parameters are `unitId`, `unitName`, `from` and `to`. With `blockId`, `reason` and
  * `note`, it edits that block.
  */
-export function BlockFormScreen({ route, navigation }) {
+export function BlockFormScreen({ route }) {
   const { t } = useTranslation();
   const { blockId, unitName, ...initialValues } = route.params;
-  const { form, mutation, submitForm } = useMutationForm({
+  const editor = useMutationForm({
     schema: blockSchema,
     defaultValues: { reason: 'repair', note: '', ...initialValues },
     mutationFn: blockId ? (values) => updateBlock(blockId, values) : createBlock,
   });
-  const { control } = form;
-
-  useAfterSuccess(mutation, () => {
-    showSuccessToast(t('blocks.saved'));
-    navigation.goBack();
-  });
+  const { control } = editor.form;
 
   const title = blockId ? t('blocks.edit') : t('blocks.add');
   return (
-    <Screen header={<ScreenHeader title={title} left={<CloseButton />} />}>
-      <DiscardGuard control={control} isSaved={mutation.isSuccess} />
-      <FormLayout
-        footer={
-          <>
-            <ErrorNotice error={mutation.error} />
-            <Button
-              label={t('common.save')}
-              requiresConnection
-              isLoading={mutation.isPending}
-              onPress={submitForm}
-            />
-          </>
-        }
-      >
+    <FormScreen title={title}>
+      <SaveForm {...editor} successMessage={t('blocks.saved')}>
         <Card title={unitName}>
           <Text variant="secondary" color="textSecondary">
             {t('blocks.introduction')}
@@ -88,8 +63,8 @@ export function BlockFormScreen({ route, navigation }) {
             multiline
           />
         </Card>
-      </FormLayout>
-    </Screen>
+      </SaveForm>
+    </FormScreen>
   );
 }
 

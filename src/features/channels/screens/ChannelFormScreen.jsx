@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  CloseButton,
   ErrorNotice,
+  FormScreen,
   Icon,
-  Screen,
-  ScreenHeader,
+  SaveForm,
   TextField,
 } from '../../../components';
-import { SettingsForm } from '../../settings/components/SettingsForm';
 import { useChannelForm } from '../hooks/useChannelForm';
 import { useChannelRemoval } from '../hooks/useChannelRemoval';
 
@@ -23,8 +21,8 @@ export function ChannelFormScreen({ route }) {
   const title = channel ? t('channels.edit') : t('channels.add');
 
   return (
-    <Screen header={<ScreenHeader title={title} left={<CloseButton />} />}>
-      <SettingsForm {...editor} successMessage={t('channels.saved')} isDeleted={removal.isSuccess}>
+    <FormScreen title={title}>
+      <SaveForm {...editor} successMessage={t('channels.saved')} isDeleted={removal.isSuccess}>
         <Card>
           <TextField
             control={editor.form.control}
@@ -59,7 +57,7 @@ export function ChannelFormScreen({ route }) {
             onPress={confirmRemoval}
           />
         )}
-      </SettingsForm>
-    </Screen>
+      </SaveForm>
+    </FormScreen>
   );
 }

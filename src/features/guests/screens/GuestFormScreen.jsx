@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CloseButton, QueryContent, Screen, ScreenHeader } from '../../../components';
+import { FormScreen, QueryContent } from '../../../components';
 import { useReservationQuery } from '../../reservations/hooks/useReservationQuery';
 import { EditGuestForm } from '../components/EditGuestForm';
 import { GuestFormSkeleton } from '../components/GuestFormSkeleton';
@@ -27,21 +27,13 @@ export function GuestFormScreen({ route }) {
     });
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={guestId ? t('guestForm.editTitle') : t('guests.add')}
-          subtitle={subtitle}
-          left={<CloseButton />}
-        />
-      }
-    >
+    <FormScreen title={guestId ? t('guestForm.editTitle') : t('guests.add')} subtitle={subtitle}>
       {guestId ? (
         <StoredGuestContent guestId={guestId} />
       ) : (
         <NewGuestContent reservationQuery={reservationQuery} isCheckingIn={isCheckingIn} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
-  Button,
   Card,
   ChipField,
   DateField,
   DiscardGuard,
-  ErrorNotice,
   FormLayout,
   SegmentedControl,
   showSuccessToast,
+  SubmitFooter,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
@@ -54,17 +53,7 @@ function PaymentForm({ reservation }) {
     navigation.goBack();
   });
 
-  const footer = (
-    <>
-      <ErrorNotice error={mutation.error} />
-      <Button
-        label={t('common.save')}
-        requiresConnection
-        isLoading={mutation.isPending}
-        onPress={submitForm}
-      />
-    </>
-  );
+  const footer = <SubmitFooter label={t('common.save')} mutation={mutation} onPress={submitForm} />;
 
   return (
     <FormLayout footer={footer}>

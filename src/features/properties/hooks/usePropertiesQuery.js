@@ -5,8 +5,6 @@ import { fetchProperties } from '../../../services/properties';
 import { PROPERTIES_QUERY_KEY } from '../../../services/queryKeys';
 import { eraseRevokedData } from '../../offline/revokedAccess';
 
-export { PROPERTIES_QUERY_KEY };
-
 async function loadProperties({ client, signal }) {
   const properties = await fetchProperties();
   // A superseded request may lack a property that the user has just added.

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { playSuccessHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { createProperty } from '../../../services/properties';
+import { PROPERTIES_QUERY_KEY } from '../../../services/queryKeys';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { getInitialPropertyValues } from '../propertyDefaults';
 import { createUnitSchema, propertyDetailsSchema } from '../propertySchemas';
-import { PROPERTIES_QUERY_KEY } from './usePropertiesQuery';
 
 /** The form of both setup steps. `currency` is null until the details step is confirmed. */
 export function usePropertySetupForm(localeOptions) {

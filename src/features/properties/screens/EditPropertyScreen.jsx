@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, CloseButton, QueryContent, Screen, ScreenHeader } from '../../../components';
+import { Card, FormScreen, FormSkeleton, QueryContent, SaveForm } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { updateProperty } from '../../../services/properties';
-import { SettingsForm, SettingsFormSkeleton } from '../../settings/components/SettingsForm';
 import { PropertyFields } from '../components/PropertyFields';
 import { useLocaleOptionsQuery } from '../hooks/useLocaleOptionsQuery';
 import { usePropertyQuery } from '../hooks/usePropertyQuery';
@@ -13,9 +12,9 @@ export function EditPropertyScreen({ route }) {
   const { t } = useTranslation();
   const propertyQuery = usePropertyQuery(route.params.propertyId);
   const localeOptionsQuery = useLocaleOptionsQuery();
-  const skeleton = <SettingsFormSkeleton fieldCount={4} />;
+  const skeleton = <FormSkeleton fieldCount={4} />;
   return (
-    <Screen header={<ScreenHeader title={t('properties.edit')} left={<CloseButton />} />}>
+    <FormScreen title={t('properties.edit')}>
       <QueryContent query={propertyQuery} skeleton={skeleton}>
         {(property) => (
           <QueryContent query={localeOptionsQuery} skeleton={skeleton}>
@@ -23,7 +22,7 @@ export function EditPropertyScreen({ route }) {
           </QueryContent>
         )}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -36,10 +35,10 @@ function PropertyForm({ property, localeOptions }) {
     mutationFn: (values) => updateProperty(property.id, values),
   });
   return (
-    <SettingsForm {...editor} successMessage={t('properties.saved')}>
+    <SaveForm {...editor} successMessage={t('properties.saved')}>
       <Card>
         <PropertyFields form={editor.form} localeOptions={localeOptions} savedProperty={property} />
       </Card>
-    </SettingsForm>
+    </SaveForm>
   );
 }

@@ -7,7 +7,6 @@ import {
   Card,
   CloseButton,
   DiscardGuard,
-  ErrorNotice,
   FormLayout,
   HeaderButton,
   QueryContent,
@@ -16,6 +15,7 @@ import {
   Skeleton,
   SkeletonCard,
   SkeletonRow,
+  SubmitFooter,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
@@ -125,15 +125,11 @@ function UnitsStep({ setup }) {
     <Screen header={<SetupHeader step={2} onBack={setup.reopenDetails} />}>
       <FormLayout
         footer={
-          <>
-            <ErrorNotice error={setup.mutation.error} />
-            <Button
-              label={t('propertySetup.submit')}
-              requiresConnection
-              isLoading={setup.mutation.isPending}
-              onPress={setup.submitForm}
-            />
-          </>
+          <SubmitFooter
+            label={t('propertySetup.submit')}
+            mutation={setup.mutation}
+            onPress={setup.submitForm}
+          />
         }
       >
         <SetupIntroduction

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  CloseButton,
   DiscardGuard,
   EmptyState,
   FormLayout,
+  FormScreen,
   QueryContent,
-  Screen,
-  ScreenHeader,
 } from '../../../components';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { ApplyBar } from '../components/ApplyBar';
@@ -59,11 +57,11 @@ export function BulkEditScreen({ route }) {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('bulkEdit.title')} left={<CloseButton />} />}>
+    <FormScreen title={t('bulkEdit.title')}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <QueryContent query={unitsQuery} skeleton={<BulkEditSkeleton />}>
         {renderContent}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }

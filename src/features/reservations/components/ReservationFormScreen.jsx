@@ -1,11 +1,4 @@
-import {
-  CloseButton,
-  QueryContent,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  SkeletonCard,
-} from '../../../components';
+import { FormScreen, QueryContent, Skeleton, SkeletonCard } from '../../../components';
 import { useReservationQuery } from '../hooks/useReservationQuery';
 
 /** The frame of a form about one reservation. It renders `children(detail)` once that is loaded. */
@@ -20,10 +13,10 @@ export function ReservationFormScreen({ title, reservationId, children }) {
   );
 
   return (
-    <Screen header={<ScreenHeader title={title} subtitle={subtitle} left={<CloseButton />} />}>
+    <FormScreen title={title} subtitle={subtitle} dataUpdatedAt={reservationQuery.dataUpdatedAt}>
       <QueryContent query={reservationQuery} skeleton={skeleton}>
         {children}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }

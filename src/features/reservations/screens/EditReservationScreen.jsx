@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  CloseButton,
-  QueryContent,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  SkeletonBlock,
-} from '../../../components';
+import { Card, FormScreen, QueryContent, Skeleton, SkeletonBlock } from '../../../components';
 import { radii, sizes } from '../../../theme';
 import { EditReservationForm } from '../components/form/EditReservationForm';
 import { useUncachedReservationQuery } from '../hooks/useEditReservationForm';
@@ -18,15 +10,7 @@ export function EditReservationScreen({ route }) {
   const reservationQuery = useUncachedReservationQuery(route.params.reservationId);
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('reservationForm.editTitle')}
-          subtitle={reservationQuery.data?.reference}
-          left={<CloseButton />}
-        />
-      }
-    >
+    <FormScreen title={t('reservationForm.editTitle')} subtitle={reservationQuery.data?.reference}>
       <QueryContent
         query={reservationQuery}
         skeleton={
@@ -40,7 +24,7 @@ export function EditReservationScreen({ route }) {
           <EditReservationForm key={reservation.id} initialReservation={reservation} />
         )}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,13 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  CloseButton,
-  DiscardGuard,
-  FormLayout,
-  Screen,
-  ScreenHeader,
-  showSuccessToast,
-} from '../../../components';
+import { DiscardGuard, FormLayout, FormScreen, showSuccessToast } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { BookingFields } from '../components/form/BookingFields';
 import { MainGuestFields } from '../components/form/MainGuestFields';
@@ -31,7 +24,7 @@ export function NewReservationScreen({ route, navigation }) {
   });
 
   return (
-    <Screen header={<ScreenHeader title={t('reservations.add')} left={<CloseButton />} />}>
+    <FormScreen title={t('reservations.add')}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <FormLayout
         focusClearance={SUGGESTION_CLEARANCE}
@@ -41,6 +34,6 @@ export function NewReservationScreen({ route, navigation }) {
         <MainGuestFields form={form} />
         <BookingFields form={form} priceField={<PriceField form={form} />} />
       </FormLayout>
-    </Screen>
+    </FormScreen>
   );
 }

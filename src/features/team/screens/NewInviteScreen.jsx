@@ -5,15 +5,13 @@ import {
   BottomBar,
   Button,
   Card,
-  CloseButton,
   DiscardGuard,
   EmailField,
   EmptyState,
-  ErrorNotice,
   FormLayout,
-  Screen,
-  ScreenHeader,
+  FormScreen,
   ScreenScrollView,
+  SubmitFooter,
 } from '../../../components';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { InviteCodePanel } from '../components/InviteCodePanel';
@@ -25,22 +23,14 @@ export function NewInviteScreen({ navigation }) {
   const property = useCurrentProperty();
   const { form, mutation, submitForm } = useNewInviteForm();
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('newInvite.title')}
-          subtitle={property.name}
-          left={<CloseButton />}
-        />
-      }
-    >
+    <FormScreen title={t('newInvite.title')} subtitle={property.name}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       {mutation.isSuccess ? (
         <SentInvite invite={mutation.data} onDone={navigation.goBack} />
       ) : (
         <InviteForm control={form.control} mutation={mutation} onSubmit={submitForm} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -48,17 +38,7 @@ function InviteForm({ control, mutation, onSubmit }) {
   const { t } = useTranslation();
   return (
     <FormLayout
-      footer={
-        <>
-          <ErrorNotice error={mutation.error} />
-          <Button
-            label={t('newInvite.submit')}
-            requiresConnection
-            isLoading={mutation.isPending}
-            onPress={onSubmit}
-          />
-        </>
-      }
+      footer={<SubmitFooter label={t('newInvite.submit')} mutation={mutation} onPress={onSubmit} />}
     >
       <Card>
         <EmailField

@@ -2,13 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Card, DateField, TextButton } from '../../../components';
+import { Card, DateField, SaveForm, TextButton } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { UnitFields } from '../../properties/components/UnitFields';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { useToday } from '../../properties/hooks/useToday';
 import { createUnitSchema } from '../../properties/propertySchemas';
-import { SettingsForm } from '../../settings/components/SettingsForm';
 
 /** `saveUnit(values, idempotencyKey)` sends the request. `children` follow the fields. */
 export function UnitForm({ defaultValues, saveUnit, children }) {
@@ -20,13 +19,13 @@ export function UnitForm({ defaultValues, saveUnit, children }) {
     mutationFn: saveUnit,
   });
   return (
-    <SettingsForm {...editor} successMessage={t('units.saved')}>
+    <SaveForm {...editor} successMessage={t('units.saved')}>
       <Card>
         <UnitFields control={editor.form.control} currency={currency} />
         <FirstServiceDateField control={editor.form.control} />
       </Card>
       {children}
-    </SettingsForm>
+    </SaveForm>
   );
 }
 

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { CloseButton, QueryContent, Screen, ScreenHeader } from '../../../components';
+import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
 import { createUnit } from '../../../services/units';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { usePropertyQuery } from '../../properties/hooks/usePropertyQuery';
 import { useToday } from '../../properties/hooks/useToday';
 import { EMPTY_UNIT } from '../../properties/propertyDefaults';
-import { SettingsFormSkeleton } from '../../settings/components/SettingsForm';
 import { UnitForm } from '../components/UnitForm';
 
 export function AddUnitScreen() {
@@ -15,8 +14,8 @@ export function AddUnitScreen() {
   const propertyId = useCurrentProperty().id;
   const propertyQuery = usePropertyQuery(propertyId);
   return (
-    <Screen header={<ScreenHeader title={t('units.add')} left={<CloseButton />} />}>
-      <QueryContent query={propertyQuery} skeleton={<SettingsFormSkeleton fieldCount={4} />}>
+    <FormScreen title={t('units.add')}>
+      <QueryContent query={propertyQuery} skeleton={<FormSkeleton fieldCount={4} />}>
         {({ hasPastStays }) => (
           <UnitForm
             // Without a first date, a new unit would lower the occupancy of past periods.
@@ -25,6 +24,6 @@ export function AddUnitScreen() {
           />
         )}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }

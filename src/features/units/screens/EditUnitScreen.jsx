@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { CloseButton, EmptyState, QueryContent, Screen, ScreenHeader } from '../../../components';
+import { EmptyState, FormScreen, FormSkeleton, QueryContent } from '../../../components';
 import { updateUnit } from '../../../services/units';
 import { formatAmountText } from '../../../utils/amounts';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
-import { SettingsFormSkeleton } from '../../settings/components/SettingsForm';
 import { UnitActivation } from '../components/UnitActivation';
 import { UnitForm } from '../components/UnitForm';
 
@@ -30,13 +29,10 @@ export function EditUnitScreen({ route }) {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('units.edit')} left={<CloseButton />} />}
-      dataUpdatedAt={unitsQuery.dataUpdatedAt}
-    >
-      <QueryContent query={unitsQuery} skeleton={<SettingsFormSkeleton fieldCount={4} />}>
+    <FormScreen title={t('units.edit')} dataUpdatedAt={unitsQuery.dataUpdatedAt}>
+      <QueryContent query={unitsQuery} skeleton={<FormSkeleton fieldCount={4} />}>
         {renderForm}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -6,14 +6,12 @@ import { z } from 'zod';
 import {
   BottomBar,
   Button,
-  CloseButton,
   DiscardGuard,
   ErrorNotice,
+  FormScreen,
   Notice,
   QueryContent,
   Row,
-  Screen,
-  ScreenHeader,
   showSuccessToast,
   Skeleton,
   SkeletonCard,
@@ -35,7 +33,7 @@ export function ReorderUnitsScreen({ navigation }) {
   const { t } = useTranslation();
   const unitsQuery = useUnitsQuery();
   return (
-    <Screen header={<ScreenHeader title={t('units.reorder.title')} left={<CloseButton />} />}>
+    <FormScreen title={t('units.reorder.title')}>
       <QueryContent
         query={unitsQuery}
         skeleton={
@@ -47,7 +45,7 @@ export function ReorderUnitsScreen({ navigation }) {
         {/* The order must name every unit, so one that is added on another phone restarts the form. */}
         {(units) => <OrderForm key={units.length} units={units} onSaved={navigation.goBack} />}
       </QueryContent>
-    </Screen>
+    </FormScreen>
   );
 }
 
