@@ -9,6 +9,7 @@ import uvicorn
 from keyrack.core.database import check_database_connection
 from keyrack.core.errors import StartupError
 from keyrack.core.settings import load_settings
+from keyrack.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
 from keyrack.main import build_api
 from keyrack.migrations.runner import check_database_version, migrate_database
 
@@ -33,6 +34,9 @@ def run_server(arguments: argparse.Namespace) -> None:
         workers=arguments.workers,
         # The access log would record query strings, which hold guest names.
         access_log=False,
+        ws_max_size=MAX_CLIENT_MESSAGE_SIZE_BYTES,
+        # Compression keeps buffers for each socket, and the messages are short.
+        ws_per_message_deflate=False,
     )
 
 

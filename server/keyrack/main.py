@@ -13,6 +13,8 @@ from keyrack.core.features import import_feature_modules
 from keyrack.core.scheduler import Job, start_scheduler
 from keyrack.core.schemas import ErrorResponse
 from keyrack.core.settings import Settings, load_settings
+from keyrack.live_updates.hub import Hub
+from keyrack.live_updates.listener import EventListener
 
 # An upload route sets its own `max_body_size`.
 MAX_BODY_SIZE_BYTES = 256 * 1024
@@ -23,8 +25,10 @@ ALL_JOBS = tuple(job for module in import_feature_modules("jobs") for job in mod
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     scheduler = start_scheduler(app.state.context, app.state.jobs)
+    app.state.event_listener = EventListener(Hub(app.state.context))
     yield
     scheduler.shutdown()
+    await app.state.event_listener.stop_listening()
     await app.state.context.close_connections()
 
 

@@ -20,6 +20,12 @@ class PushesQueued(Schema):
     property_id: UUID
 
 
+class NotificationsRead(Schema):
+    type: Literal["notifications_read"] = "notifications_read"
+    user_id: UUID
+    origin_session_id: UUID
+
+
 class MembershipChanged(Schema):
     """Sent by a trigger on `membership`, so that cascading deletes send it too."""
 
@@ -34,4 +40,6 @@ class DeviceSessionEnded(Schema):
     device_session_id: UUID
 
 
-type Event = PropertyChanged | PushesQueued | MembershipChanged | DeviceSessionEnded
+type Event = (
+    PropertyChanged | PushesQueued | NotificationsRead | MembershipChanged | DeviceSessionEnded
+)

@@ -1,0 +1,90 @@
+import pytest
+from sqlalchemy import select
+
+from keyrack.notifications.jobs import delete_old_notifications
+from keyrack.notifications.models import DeviceToken
+from tests.support.clients import read_error
+from tests.support.notifications import (
+    acknowledge_pushes,
+    build_device_headers,
+    list_notifications,
+    list_pushes,
+    register_device,
+    sign_in_second_device,
+)
+
+
+@pytest.fixture
+def staff_with_push(hotel, staff):
+    register_device(staff)
+    hotel.create_reservation()
+    return staff
+
+
+def test_every_device_but_origin_is_alerted(hotel, staff):
+    devices = [hotel.owner, sign_in_second_device(hotel.owner), staff]
+    for device in devices:
+        register_device(device)
+
+    hotel.create_reservation()
+
+    assert [len(list_pushes(device)) for device in devices] == [0, 1, 1]
+
+
+def test_acknowledgement_removes_push_from_one_device(hotel, staff):
+    devices = [staff, sign_in_second_device(staff)]
+    for device in devices:
+        register_device(device)
+    hotel.create_reservation()
+
+    acknowledge_pushes(staff, list_pushes(staff))
+
+    assert [len(list_pushes(device)) for device in devices] == [0, 1]
+
+
+def test_read_notification_is_not_pushed(staff_with_push):
+    staff_with_push.post("/notifications/read-all")
+
+    assert list_pushes(staff_with_push) == []
+
+
+def test_removed_member_loses_queued_pushes(hotel, staff_with_push):
+    hotel.owner.delete(f"/team/members/{staff_with_push.user_id}", {"propertyId": hotel.id})
+
+    assert list_pushes(staff_with_push) == []
+
+
+def test_week_old_push_remains_only_in_inbox(staff_with_push, clock, run_job):
+    clock.advance_time(days=7)
+
+    run_job(delete_old_notifications)
+
+    assert (len(list_pushes(staff_with_push)), len(list_notifications(staff_with_push))) == (0, 1)
+
+
+def test_repeated_registration_returns_same_token(owner):
+    assert register_device(owner) == register_device(owner)
+
+
+def test_sign_out_deletes_device_token(owner, anonymous, database):
+    headers = build_device_headers(owner)
+
+    owner.post("/auth/sign-out", owner.session)
+
+    assert database.scalars(select(DeviceToken)).all() == []
+    assert read_error(anonymous.get("/pushes", headers=headers)) == (401, "unauthorized")
+
+
+def test_device_token_cannot_read_reservations(hotel, anonymous):
+    token = register_device(hotel.owner)
+    headers = {"X-Device-Token": token, "Authorization": f"Bearer {token}"}
+
+    response = anonymous.get("/reservations", {"propertyId": hotel.id}, headers=headers)
+
+    assert read_error(response) == (401, "unauthorized")
+
+
+def test_device_token_is_not_refresh_token(owner, anonymous):
+    response = anonymous.post("/auth/refresh", {"refreshToken": register_device(owner)})
+
+    assert read_error(response) == (401, "unauthorized")
