@@ -17,7 +17,7 @@ logger = logging.getLogger(__name__)
 
 
 class EventListener:
-    """The first socket starts it. When it fails, all sockets close, and the next one restarts it."""
+    """The first socket starts it. If it fails, all sockets close, and the next one restarts it."""
 
     def __init__(self, hub: Hub) -> None:
         self.hub = hub
