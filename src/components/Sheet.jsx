@@ -16,7 +16,8 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 /**
  * A bottom sheet that is as tall as its content and scrolls when that overflows. With
  * `isFullHeight` it fills the screen, and `children` supply their own scrolling list. Content with
- * a vertical gesture of its own sets `isContentDraggable` to false.
+ * a vertical gesture of its own sets `isContentDraggable` to false. While `isCloseGuarded`, a swipe
+ * or a tap outside does not dismiss the sheet by itself, so `onClose` can ask first.
  *
  * `children` render in a portal above the stack, outside the screen's own context providers.
  */
@@ -27,6 +28,7 @@ export function Sheet({
   subtitle,
   isFullHeight = false,
   isContentDraggable = true,
+  isCloseGuarded = false,
   children,
 }) {
   const styles = useStyles();
@@ -48,6 +50,11 @@ export function Sheet({
     isPresented.current = false;
     onClose();
   }
+
+  // A numeric `pressBehavior` is the index of the snap point to stay at.
+  const renderGuardedBackdrop = (props) => (
+    <SheetBackdrop {...props} pressBehavior={0} onPress={onClose} />
+  );
 
   const content = (
     <IsInSheetContext value>
@@ -72,11 +79,12 @@ export function Sheet({
       onDismiss={handleDismiss}
       stackBehavior="push"
       enableContentPanningGesture={isContentDraggable}
+      enablePanDownToClose={!isCloseGuarded}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       topInset={insets.top + spacing.md}
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
+      backdropComponent={isCloseGuarded ? renderGuardedBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       // By default the sheet is one accessibility element, which hides its children on iOS.
