@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from keyrack.channels.models import Channel
 from keyrack.core.models import PropertyRecord
 from keyrack.units.models import Unit
 
@@ -29,6 +30,10 @@ class Block(PropertyRecord):
     )
 
     unit_id: Mapped[UUID] = mapped_column(ForeignKey(Unit.id, ondelete="CASCADE"))
+    # The channel whose calendar feed maintains the block. Null for the owner's own.
+    channel_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Channel.id, ondelete="CASCADE"), index=True
+    )
     first_date: Mapped[date]
     last_date: Mapped[date]
     reason: Mapped[BlockReason]

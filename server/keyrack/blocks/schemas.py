@@ -27,3 +27,4 @@ class BlockResponse(Schema):
     last_date: Annotated[date, Field(alias="to")]
     reason: BlockReason
     note: str
+    channel_name: str | None = Field(default=None, description="Set if a feed maintains it.")

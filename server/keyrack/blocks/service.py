@@ -6,12 +6,22 @@ from keyrack.access.scope import PropertyScope
 from keyrack.blocks.models import Block
 from keyrack.blocks.schemas import BlockFields, BlockPeriod
 from keyrack.core.dates import validate_period
+from keyrack.core.errors import ApiError
 from keyrack.reservations.models import Night, Reservation
 from keyrack.reservations.schemas import ReservationSummary
 from keyrack.reservations.summaries import SUMMARY_QUERY, load_summaries
 from keyrack.units.models import Unit
 
 MAX_BLOCKED_NIGHT_COUNT = 3 * 366
+
+
+class ChannelBlockError(ApiError):
+    code = "block_from_channel"
+
+
+def require_own_block(block: Block) -> None:
+    if block.channel_id is not None:
+        raise ChannelBlockError(f"Block {block.id} follows the feed of channel {block.channel_id}.")
 
 
 async def create_block(scope: PropertyScope, fields: BlockFields) -> Block:
@@ -25,6 +35,7 @@ async def create_block(scope: PropertyScope, fields: BlockFields) -> Block:
 
 
 async def update_block(scope: PropertyScope, block: Block, fields: BlockFields) -> None:
+    require_own_block(block)
     await validate_block_period(scope, fields)
     for name, value in fields.model_dump(exclude_unset=True).items():
         setattr(block, name, value)
@@ -32,6 +43,7 @@ async def update_block(scope: PropertyScope, block: Block, fields: BlockFields) 
 
 
 async def delete_block(scope: PropertyScope, block: Block) -> None:
+    require_own_block(block)
     await scope.session.delete(block)
     await scope.session.flush()
 

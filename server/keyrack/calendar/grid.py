@@ -64,7 +64,9 @@ STAYS_BY_UNIT_SUBQUERY = """
 """
 
 BLOCKS_SUBQUERY = """
-    SELECT id, unit_id AS "unitId", first_date AS "from", last_date AS "to", reason, note
+    SELECT
+        id, unit_id AS "unitId", first_date AS "from", last_date AS "to", reason, note,
+        (SELECT name FROM channel WHERE channel.id = channel_id) AS "channelName"
     FROM block
     WHERE unit_id = unit.id AND last_date >= :first_date AND first_date <= :last_date
     ORDER BY first_date, last_date DESC, id

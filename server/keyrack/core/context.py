@@ -1,7 +1,7 @@
 """The resources of one server process, and the dependencies that hand them to routes."""
 
 from collections.abc import AsyncIterator, Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from typing import Annotated
 
@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from keyrack.core.database import create_pooled_engine
 from keyrack.core.encryption import Cipher
+from keyrack.core.network import Network
 from keyrack.core.settings import Settings
 
 
@@ -24,6 +25,7 @@ class Runtime:
 
     get_current_time: Callable[[], datetime] = get_system_time
     rate_limit_multiplier: int = 1
+    feed_network: Network = field(default_factory=Network)
 
 
 class AppContext:

@@ -14,6 +14,11 @@ from keyrack.dashboard.schemas import (
     DashboardStay,
 )
 from keyrack.dashboard.stays import STAY_QUERY, load_stays
+from keyrack.feeds.attention import (
+    build_extension_condition,
+    count_alerted_feeds,
+    count_double_bookings,
+)
 from keyrack.payments.balance import calculate_balance
 from keyrack.payments.models import Payment
 from keyrack.reservations.models import Reservation, ReservationStatus
@@ -84,8 +89,29 @@ async def load_balances(scope: PropertyScope, reservation_ids: list[UUID]) -> di
     }
 
 
+async def load_double_bookings(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
+    count = await count_double_bookings(scope)
+    return AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=count)
+
+
+async def load_feed_problems(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
+    count = await count_alerted_feeds(scope) if scope.is_owner() else 0
+    return AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=count)
+
+
+async def load_extended_stays(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
+    return await load_item(scope, AttentionKind.EXTENDED_STAY, build_extension_condition(scope))
+
+
 # In display order.
-ITEM_LOADERS = [load_overdue_arrivals, load_overdue_departures, load_due_balances]
+ITEM_LOADERS = [
+    load_double_bookings,
+    load_feed_problems,
+    load_extended_stays,
+    load_overdue_arrivals,
+    load_overdue_departures,
+    load_due_balances,
+]
 
 
 async def list_attention_items(

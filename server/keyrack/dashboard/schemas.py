@@ -30,6 +30,9 @@ class DashboardStay(Schema):
 
 
 class AttentionKind(StrEnum):
+    DOUBLE_BOOKING = "double_booking"
+    FEED_PROBLEM = "feed_problem"
+    EXTENDED_STAY = "extended_stay"
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
     BALANCE_DUE = "balance_due"

@@ -159,6 +159,14 @@ class EarlyCheckOut(Schema):
     reduced_balance: Decimal = Field(description="The balance at `reducedPrice`.")
 
 
+class FeedLink(Schema):
+    """A reservation's origin in a channel's calendar feed."""
+
+    channel_name: str
+    previous_arrival: date | None = Field(description="Before an unconfirmed extension.")
+    previous_departure: date | None = Field(description="Before an unconfirmed extension.")
+
+
 class ReservationDetail(ReservationSummary):
     segments: list[StaySegment] = Field(description="Empty when the nights are released.")
     guests: list[GuestSummary]
@@ -167,6 +175,7 @@ class ReservationDetail(ReservationSummary):
     balance: Decimal = Field(description="The amount still to pay; negative when overpaid.")
     allowed_actions: list[ReservationAction]
     early_check_out: EarlyCheckOut | None
+    feed_link: FeedLink | None = None
 
 
 class AvailabilityQuery(Schema):

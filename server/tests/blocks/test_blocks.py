@@ -72,7 +72,7 @@ def test_update_changes_the_sent_fields_and_keeps_an_omitted_note(hotel):
 
     hotel.owner.put(f"/blocks/{block['id']}", body)
 
-    assert list_blocks(hotel) == [body | {"id": block["id"], "note": "New shower"}]
+    assert list_blocks(hotel) == [block | body | {"note": "New shower"}]
 
 
 def test_update_refuses_a_unit_of_another_property(hotel, other_hotel):

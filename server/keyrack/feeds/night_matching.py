@@ -1,0 +1,95 @@
+"""Pairs listed events with stored ones by their nights.
+
+Booking.com's events are not bookings: they merge, split, overlap and change their UID daily. So
+each listed night goes to exactly one match, and to its stored event first.
+"""
+
+from dataclasses import replace
+from datetime import date
+
+from keyrack.feeds.echoes import find_echo_nights
+from keyrack.feeds.listing import (
+    ListedEvent,
+    NightRange,
+    collect_nights,
+    group_nights,
+    is_overlapping,
+    is_within,
+)
+from keyrack.feeds.matching import Match
+from keyrack.feeds.models import FeedEvent
+from keyrack.feeds.placement import has_final_reservation
+
+
+def match_by_nights(
+    listed_events: list[ListedEvent],
+    stored_events: list[FeedEvent],
+    exported_ranges: list[NightRange],
+    today: date,
+) -> list[Match]:
+    unmatched_nights = collect_nights(listed_events, today)
+    # A night that is listed both ways is sold, so bookings choose before closures.
+    listed_events = sorted(listed_events, key=lambda event: not event.is_booking)
+    matches = []
+    for stored in sorted(stored_events, key=lambda event: not event.is_booking):
+        if match := match_stored_event(stored, listed_events, unmatched_nights, today):
+            matches.append(match)
+            unmatched_nights -= collect_nights([match.listed], today)
+
+    for listed in listed_events:
+        nights = collect_nights([listed], today) & unmatched_nights
+        unmatched_nights -= nights
+        echo_nights = nights & find_echo_nights(listed, exported_ranges, today)
+        matches += [Match(replace_dates(listed, dates)) for dates in group_nights(echo_nights)]
+        for dates in group_nights(nights - echo_nights):
+            add_new_nights(matches, listed, dates)
+    return matches
+
+
+def replace_dates(listed: ListedEvent, dates: NightRange) -> ListedEvent:
+    return replace(listed, arrival=dates.arrival, departure=dates.departure)
+
+
+def match_stored_event(
+    stored: FeedEvent, listed_events: list[ListedEvent], unmatched_nights: set[date], today: date
+) -> Match | None:
+    """Keep the longest range of the event's nights that is still listed."""
+    sources = [listed for listed in listed_events if is_overlapping(listed, stored)]
+    new_bookings = [listed for listed in sources if is_booked_over_closure(listed, stored, today)]
+    nights = collect_nights([stored], today) - collect_nights(new_bookings, today)
+    ranges = group_nights(nights & unmatched_nights)
+    if not ranges:
+        return None
+    dates = max(ranges, key=lambda dates: dates.departure - dates.arrival)
+    source = next(listed for listed in sources if is_overlapping(listed, dates))
+    return Match(replace(replace_dates(source, dates), is_booking=stored.is_booking), stored)
+
+
+def is_booked_over_closure(listed: ListedEvent, stored: FeedEvent, today: date) -> bool:
+    if stored.is_booking or stored.reclassified or not listed.is_booking:
+        return False
+    # A closure in progress loses a night each day, until it is as short as a booking.
+    is_rest_of_closure = listed.arrival <= today and listed.departure >= stored.departure
+    return not is_rest_of_closure
+
+
+def add_new_nights(matches: list[Match], listed: ListedEvent, dates: NightRange) -> None:
+    """Extend the stored event that has grown by `dates`, or else add them as a new event."""
+    neighbours = [
+        match
+        for match in matches
+        if match.stored
+        and not has_final_reservation(match.stored)
+        and match.listed.is_booking == listed.is_booking
+        and is_within(match.listed, listed)
+        and (match.listed.departure == dates.arrival or match.listed.arrival == dates.departure)
+    ]
+    # Nights that close the gap between two events belong to neither.
+    if len(neighbours) != 1:
+        matches.append(Match(replace_dates(listed, dates)))
+        return
+    [match] = neighbours
+    arrival = min(match.listed.arrival, dates.arrival)
+    departure = max(match.listed.departure, dates.departure)
+    match.listed = replace_dates(listed, NightRange(arrival, departure))
+    match.is_uncertain_extension = listed.is_booking

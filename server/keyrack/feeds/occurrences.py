@@ -1,0 +1,76 @@
+"""The dates of a VEVENT, with its recurrences."""
+
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from dateutil.rrule import rrulestr
+from icalendar import Event, vDDDLists, vRecur
+
+from keyrack.feeds.listing import NightRange
+
+RECURRENCE_HORIZON = timedelta(days=366)
+SUPPORTED_FREQUENCIES = ("DAILY", "WEEKLY", "MONTHLY", "YEARLY")
+# UNTIL is applied separately, because dateutil refuses it unless its type matches DTSTART.
+OMITTED_RULE_PARTS = ("UNTIL", "BYHOUR", "BYMINUTE", "BYSECOND")
+
+
+def get_property_date(value: date, time_zone: ZoneInfo) -> date:
+    """A DATE never changes with the time zone, and a floating time is the property's own."""
+    if not isinstance(value, datetime):
+        return value
+    return value.astimezone(time_zone).date() if value.tzinfo else value.date()
+
+
+def is_recurring(event: Event) -> bool:
+    return any(name in event for name in ("RRULE", "RDATE", "RECURRENCE-ID"))
+
+
+def list_occurrences(event: Event, time_zone: ZoneInfo, today: date) -> list[NightRange]:
+    """An occurrence that ends on the date on which it starts has an empty range."""
+    first_start = event.start
+    duration = event.end - first_start
+    if duration < timedelta(0):
+        raise ValueError("DTEND is before DTSTART.")
+    starts = [first_start, *list_date_values(event, "RDATE")]
+    for rule in event.rrules:
+        starts += expand_rule(rule, first_start, time_zone, today + RECURRENCE_HORIZON)
+    excluded_dates = {
+        get_property_date(value, time_zone) for value in list_date_values(event, "EXDATE")
+    }
+    ranges = {
+        NightRange(
+            get_property_date(start, time_zone), get_property_date(start + duration, time_zone)
+        )
+        for start in starts
+    }
+    return sorted(dates for dates in ranges if dates.arrival not in excluded_dates)
+
+
+def list_date_values(event: Event, property_name: str) -> list[date]:
+    """Read all EXDATE or RDATE lines, and skip those that are invalid."""
+    lines = event.get(property_name, [])
+    return [
+        value.dt
+        for line in (lines if isinstance(lines, list) else [lines])
+        if isinstance(line, vDDDLists)
+        for value in line.dts
+        if isinstance(value.dt, date)
+    ]
+
+
+def expand_rule(rule: vRecur, first_start: date, time_zone: ZoneInfo, horizon: date) -> list[date]:
+    if rule["FREQ"][0] not in SUPPORTED_FREQUENCIES or rule.get("INTERVAL", [1])[0] < 1:
+        raise ValueError("RRULE must repeat at an interval of at least one day.")
+    until_dates = [get_property_date(until, time_zone) for until in rule.get("UNTIL", [])]
+    last_date = min([horizon, *until_dates])
+    parts = {name: value for name, value in rule.items() if name not in OMITTED_RULE_PARTS}
+    rule_text = vRecur(parts).to_ical().decode()  # type: ignore[no-untyped-call]
+    if not isinstance(first_start, datetime):
+        first_start = datetime.combine(first_start, time.min)
+
+    starts: list[date] = []
+    for start in rrulestr(rule_text, dtstart=first_start):
+        if get_property_date(start, time_zone) > last_date:
+            break
+        starts.append(start)
+    return starts

@@ -1,0 +1,127 @@
+"""Brings reservations and blocks in line with a listing. The caller holds the property's lock."""
+
+from datetime import timedelta
+
+from keyrack.access.scope import PropertyScope
+from keyrack.feeds.alerts import send_import_summary
+from keyrack.feeds.double_bookings import place_bookings
+from keyrack.feeds.echoes import delete_withdrawn_ranges, is_echo, load_exported_ranges
+from keyrack.feeds.empty_calendars import handle_empty_calendar
+from keyrack.feeds.events import (
+    apply_listed_dates,
+    build_adoption_candidates,
+    build_event,
+    copy_listed_details,
+    load_current_events,
+)
+from keyrack.feeds.listing import ListedEvent, Listing, NightRange, get_range, is_overlapping
+from keyrack.feeds.matching import match_by_identity
+from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
+from keyrack.feeds.night_matching import match_by_nights
+from keyrack.feeds.placement import remove_event, write_event_block
+
+MIN_MISSING_POLL_COUNT = 3
+MIN_MISSING_DURATION = timedelta(minutes=15)
+ECHO_RECHECK_INTERVAL = timedelta(hours=1)
+MAX_RECONCILE_INTERVAL = timedelta(days=1)
+
+
+async def reconcile_feed(scope: PropertyScope, feed: CalendarFeed, listing: Listing) -> None:
+    is_first_import = feed.listing_digest is None
+    feed.listing_digest = listing.compute_digest()
+    feed.reconcile_at = scope.get_current_time() + MAX_RECONCILE_INTERVAL
+    if listing.is_empty:
+        await handle_empty_calendar(scope, feed)
+        return
+    feed.empty_since = feed.empty_question = None
+
+    if is_first_import:
+        scope = scope.suppress_notifications()
+    events = await update_events(scope, feed, listing)
+    if any(event.missing_since for event in events):
+        feed.reconcile_at = scope.get_current_time()
+    elif any(event.status is EventStatus.ECHO for event in events):
+        feed.reconcile_at = scope.get_current_time() + ECHO_RECHECK_INTERVAL
+
+    new_bookings = [event for event in events if event.is_booking and not event.reservation]
+    await place_bookings(scope, feed, events)
+    for event in events:
+        if event.status is EventStatus.CLOSURE:
+            write_event_block(scope, feed, event)
+
+    created_count = sum(event.reservation is not None for event in new_bookings)
+    if is_first_import and created_count:
+        await send_import_summary(scope, feed, created_count)
+
+
+async def update_events(
+    scope: PropertyScope, feed: CalendarFeed, listing: Listing
+) -> list[FeedEvent]:
+    """Store `listing`, and return the feed's current events."""
+    today = scope.get_today()
+    current_events = await load_current_events(scope, feed)
+    stored_events = [event for event in current_events if event.status is not EventStatus.ECHO]
+    echoes = {get_range(item): item for item in current_events if item.status is EventStatus.ECHO}
+    candidates = stored_events + await build_adoption_candidates(scope, feed, listing)
+    exported_ranges = await load_exported_ranges(scope, feed)
+    if listing.has_stable_uids:
+        matches = match_by_identity(listing.events, candidates, today)
+    else:
+        matches = match_by_nights(listing.events, candidates, exported_ranges, today)
+
+    def find_or_build_event(listed: ListedEvent) -> FeedEvent:
+        if is_echo(listed, exported_ranges, today):
+            return echoes.pop(get_range(listed), build_event(feed, listed, EventStatus.ECHO))
+        status = EventStatus.PENDING if listed.is_booking else EventStatus.CLOSURE
+        return build_event(feed, listed, status)
+
+    events = [match.stored or find_or_build_event(match.listed) for match in matches]
+    for event, match in zip(events, matches, strict=True):
+        copy_listed_details(event, match.listed)
+        apply_listed_dates(event, match, today)
+    scope.session.add_all(events)
+    await remove_echoes(scope, feed, list(echoes.values()), listing, exported_ranges)
+
+    listed_events = set(events)
+    for event in stored_events:
+        # An event that seems missing may be one of those that could not be read.
+        if event not in listed_events and not listing.has_invalid_events:
+            record_absence(scope, event)
+            if is_absence_confirmed(scope, event):
+                await remove_event(scope, event)
+            else:
+                events.append(event)
+    return events
+
+
+async def remove_echoes(
+    scope: PropertyScope,
+    feed: CalendarFeed,
+    echoes: list[FeedEvent],
+    listing: Listing,
+    exported_ranges: list[NightRange],
+) -> None:
+    for echo in echoes:
+        await scope.session.delete(echo)
+    reopened_ranges = [
+        dates
+        for dates in exported_ranges
+        if any(is_overlapping(dates, echo) for echo in echoes)
+        and not any(is_overlapping(dates, listed) for listed in listing.events)
+    ]
+    if reopened_ranges:
+        await delete_withdrawn_ranges(scope, feed, reopened_ranges)
+
+
+def record_absence(scope: PropertyScope, event: FeedEvent) -> None:
+    event.missing_count += 1
+    event.missing_since = event.missing_since or scope.get_current_time()
+
+
+def is_absence_confirmed(scope: PropertyScope, event: FeedEvent) -> bool:
+    """A plain closure needs no confirmation, because the next poll can restore it."""
+    if not event.is_booking and not event.reclassified:
+        return True
+    now = scope.get_current_time()
+    duration = now - (event.missing_since or now)
+    return event.missing_count >= MIN_MISSING_POLL_COUNT and duration >= MIN_MISSING_DURATION
