@@ -6,7 +6,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.access.scope import PropertyScope
@@ -23,6 +23,18 @@ from keyrack.reservations.schemas import EarlyCheckOut, ReservationDetail, StayS
 from keyrack.reservations.summaries import SUMMARY_QUERY, load_summaries
 from keyrack.units.models import Unit
 
+# Every write ends with these queries, and building one takes as long as running it.
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+SUMMARIES_BY_IDS = SUMMARY_QUERY.where(Reservation.id == ANY_ID)
+GUESTS_BY_IDS = select(Guest).where(Guest.reservation_id == ANY_ID).order_by(Guest.sort_index)
+PAYMENTS_BY_IDS = PAYMENTS_QUERY.where(Payment.reservation_id == ANY_ID)
+NIGHTS_BY_IDS = (
+    select(Night.reservation_id, Night.date, Unit.id, Unit.name)
+    .join_from(Night, Unit)
+    .where(Night.reservation_id == ANY_ID)
+    .order_by(Night.date)
+)
+
 
 async def load_detail(scope: PropertyScope, reservation: Reservation) -> ReservationDetail:
     [detail] = await load_details(scope, [reservation])
@@ -35,15 +47,11 @@ async def load_details(
     """Return the details in the order of `reservations`, with four queries for any number."""
     session = scope.session
     ids = [reservation.id for reservation in reservations]
-    summaries = await load_summaries(session, SUMMARY_QUERY.where(Reservation.id.in_(ids)))
+    summaries = await load_summaries(session, SUMMARIES_BY_IDS, {"ids": ids})
     summaries_by_id = {summary.id: summary for summary in summaries}
     segments_by_id = await load_segments(session, ids)
-    guests_by_id = await group_by_reservation(
-        session, select(Guest).where(Guest.reservation_id.in_(ids)).order_by(Guest.sort_index)
-    )
-    payments_by_id = await group_by_reservation(
-        session, PAYMENTS_QUERY.where(Payment.reservation_id.in_(ids))
-    )
+    guests_by_id = await group_by_reservation(session, GUESTS_BY_IDS, ids)
+    payments_by_id = await group_by_reservation(session, PAYMENTS_BY_IDS, ids)
     today = scope.get_today()
 
     def build_detail(reservation: Reservation) -> ReservationDetail:
@@ -78,10 +86,10 @@ def plan_early_check_out(
 
 
 async def group_by_reservation[Record: (Guest, Payment)](
-    session: AsyncSession, query: Select[Record]
+    session: AsyncSession, query: Select[Record], reservation_ids: list[UUID]
 ) -> defaultdict[UUID, list[Record]]:
     records_by_id = defaultdict(list)
-    for record in await session.scalars(query):
+    for record in await session.scalars(query, {"ids": reservation_ids}):
         records_by_id[record.reservation_id].append(record)
     return records_by_id
 
@@ -89,12 +97,7 @@ async def group_by_reservation[Record: (Guest, Payment)](
 async def load_segments(
     session: AsyncSession, reservation_ids: list[UUID]
 ) -> defaultdict[UUID, list[StaySegment]]:
-    rows = await session.execute(
-        select(Night.reservation_id, Night.date, Unit.id, Unit.name)
-        .join_from(Night, Unit)
-        .where(Night.reservation_id.in_(reservation_ids))
-        .order_by(Night.date)
-    )
+    rows = await session.execute(NIGHTS_BY_IDS, {"ids": reservation_ids})
     segments_by_id: defaultdict[UUID, list[StaySegment]] = defaultdict(list)
     for reservation_id, night, unit_id, unit_name in rows:
         segments = segments_by_id[reservation_id]

@@ -29,7 +29,10 @@ async def update_reservation(
         previous_guest_count = count_guests(reservation)
         await change_plain_fields(scope, reservation, request)
         apply_entered_price(reservation, request.total_price)
-        if "channel_id" in request.model_fields_set:
+        if (
+            "channel_id" in request.model_fields_set
+            and request.channel_id != reservation.channel_id
+        ):
             await change_channel(scope, reservation, request)
 
         stay = revise_stay(revision.stay, unit.id, request.arrival, request.departure)

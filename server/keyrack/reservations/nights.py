@@ -47,11 +47,15 @@ def sum_amounts_before(reservation: Reservation, end_date: date) -> Decimal:
     return sum(amounts[: (end_date - reservation.arrival).days], Decimal(0))
 
 
-async def write_stay(session: AsyncSession, reservation: Reservation, stay: Stay) -> None:
-    """Store `reservation` with the dates and units of `stay`, and replace its night rows."""
+def apply_stay(reservation: Reservation, stay: Stay) -> None:
     reservation.unit_id = stay.departure_unit_id
     reservation.arrival = stay.arrival
     reservation.departure = stay.departure
+
+
+async def write_stay(session: AsyncSession, reservation: Reservation, stay: Stay) -> None:
+    """Store `reservation` with the dates and units of `stay`, and replace its night rows."""
+    apply_stay(reservation, stay)
     session.add(reservation)
     await session.flush()
     await session.execute(delete(Night).where(Night.reservation_id == reservation.id))

@@ -5,16 +5,15 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 
 from keyrack.access.scope import PropertyScope
-from keyrack.history.changes import list_field_changes
+from keyrack.history.changes import get_field_values, list_field_changes
 from keyrack.history.models import HistoryAction
 from keyrack.history.service import list_history_since, record_history
 from keyrack.reservations.detail import load_detail
 from keyrack.reservations.errors import VersionConflictError
 from keyrack.reservations.models import Reservation
-from keyrack.reservations.nights import load_stay, write_stay
+from keyrack.reservations.nights import apply_stay, build_night_rows, load_stay, write_stay
 from keyrack.reservations.restrictions import Violation
 from keyrack.reservations.stay import Stay
-from keyrack.reservations.summaries import load_summary
 
 
 @dataclass
@@ -35,23 +34,26 @@ async def revise_reservation(
     The caller holds the property's lock. A block that changes nothing leaves the version as it is.
     """
     await check_version(scope, reservation, expected_version)
-    previous_summary = await load_summary(scope.session, reservation.id)
+    previous_values = get_field_values(reservation)
     previous_stay = await load_stay(scope.session, reservation)
+    previous_night_rows = build_night_rows(reservation, previous_stay)
     revision = Revision(previous_stay)
 
     yield revision
 
-    await write_stay(scope.session, reservation, revision.stay)
-    summary = await load_summary(scope.session, reservation.id)
-    if summary == previous_summary and revision.stay == previous_stay:
+    apply_stay(reservation, revision.stay)
+    values = get_field_values(reservation)
+    if values == previous_values and revision.stay == previous_stay:
         return
     reservation.version += 1
     reservation.updated_at = scope.get_current_time()
+    if build_night_rows(reservation, revision.stay) != previous_night_rows:
+        await write_stay(scope.session, reservation, revision.stay)
     await record_history(
         scope,
         reservation,
         action,
-        changes=list_field_changes(previous_summary, summary),
+        changes=await list_field_changes(scope.session, previous_values, values),
         overridden_violations=revision.overridden_violations,
         details=revision.history_details,
     )

@@ -11,26 +11,24 @@ from keyrack.reservations.models import Reservation
 from keyrack.reservations.schemas import ReservationSummary
 from keyrack.units.models import Unit
 
+SUMMARY_COLUMNS = [
+    column
+    for column in Reservation.__table__.columns
+    if column.name in ReservationSummary.model_fields
+]
+
 SUMMARY_QUERY = (
-    select(
-        *(
-            column
-            for column in Reservation.__table__.columns
-            if column.name in ReservationSummary.model_fields
-        ),
-        Unit.name.label("unit_name"),
-        Channel.name.label("channel_name"),
-    )
+    select(*SUMMARY_COLUMNS, Unit.name.label("unit_name"), Channel.name.label("channel_name"))
     .join(Unit, Unit.id == Reservation.unit_id)
     .join(Channel, Channel.id == Reservation.channel_id)
 )
 
 
 async def load_summaries(
-    session: AsyncSession, query: Select[*tuple[Any, ...]]
+    session: AsyncSession, query: Select[*tuple[Any, ...]], parameters: dict[str, Any] | None = None
 ) -> list[ReservationSummary]:
     """Run `query`, which extends SUMMARY_QUERY."""
-    result = await session.execute(query)
+    result = await session.execute(query, parameters)
     return [ReservationSummary.model_validate(dict(row)) for row in result.mappings()]
 
 
