@@ -9,6 +9,7 @@ from random import Random
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.server.demo_feeds import insert_demo_feeds
 from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
 from dev.server.sample_data.reservations import insert_reservations
@@ -44,4 +45,5 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
         for stay in takewhile(lambda stay: stay.arrival >= first_date, generate_stays(sample, unit))
     ]
     insert_reservations(sample, stays)
+    insert_demo_feeds(sample)
     insert_notifications(sample)

@@ -19,6 +19,7 @@ from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.hotel import create_hotel
 from tests.support.mail import run_smtp_server
+from tests.support.network import FakeNetwork
 from tests.support.settings import ENCRYPTION_KEY, SECRET_KEY
 
 
@@ -75,7 +76,7 @@ def settings(database_url, smtp_server, tmp_path):
 
 @pytest.fixture
 def runtime(clock):
-    return Runtime(get_current_time=clock.get_current_time)
+    return Runtime(get_current_time=clock.get_current_time, feed_network=FakeNetwork())
 
 
 @pytest.fixture
