@@ -7,6 +7,8 @@ from pydantic import (
     AfterValidator,
     AnyUrl,
     EmailStr,
+    Field,
+    FilePath,
     HttpUrl,
     SecretStr,
     UrlConstraints,
@@ -45,6 +47,12 @@ class Settings(BaseSettings):
     # Defaults to no-reply at the host of `public_url`.
     mail_from: EmailStr | None = None
     invite_only_sign_up: bool = False
+    eturizem_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["https"])] = AnyUrl(
+        "https://www.ajpes.si/wsrno/eTurizem/wsETurizemPorocanje.asmx"
+    )
+    # Replaces the public certificate authorities for `eturizem_url`.
+    eturizem_ca_file: FilePath | None = None
+    eturizem_timeout_seconds: float = Field(default=10, gt=0, le=60)
     storage_directory: Path = Path("storage")
     host: str = "127.0.0.1"
     port: int = 8000
