@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,22 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
  *
  * `children` render in a portal above the stack, outside the screen's own context providers.
  */
-export function Sheet({
+export function Sheet(props) {
+  // BottomSheetModal ignores `present()` while it is closing, so each opening gets a new instance.
+  return <SheetModal key={useOpeningCount(props.isOpen)} {...props} />;
+}
+
+function useOpeningCount(isOpen) {
+  const [openingCount, setOpeningCount] = useState(0);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setOpeningCount(openingCount + 1);
+  }
+  return openingCount;
+}
+
+function SheetModal({
   isOpen,
   onClose,
   title,
