@@ -3,13 +3,23 @@ import { useForm } from 'react-hook-form';
 
 import { useIdempotentMutation } from './useIdempotentMutation';
 import { playErrorHaptic } from '../device/haptics';
+import { getIsOffline } from '../stores/connectionStore';
 import { applyFieldErrors } from '../utils/errorMessages';
 
 /**
  * A form that `schema` validates and `mutationFn(values, idempotencyKey)` saves. The server's field
  * errors appear under their fields, and the typed values are kept.
+ *
+ * The keyboard's enter key cannot be disabled, so `submitForm` itself sends nothing during a request
+ * or, with `requiresConnection`, while offline.
  */
-export function useMutationForm({ schema, defaultValues, mutationFn, onSuccess }) {
+export function useMutationForm({
+  schema,
+  defaultValues,
+  mutationFn,
+  onSuccess,
+  requiresConnection = false,
+}) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const mutation = useIdempotentMutation({
     mutationFn,
@@ -19,6 +29,12 @@ export function useMutationForm({ schema, defaultValues, mutationFn, onSuccess }
       applyFieldErrors(form, error);
     },
   });
-  const submitForm = form.handleSubmit((values) => mutation.mutate(values), playErrorHaptic);
+
+  function sendValues(values) {
+    if (mutation.isPending || (requiresConnection && getIsOffline())) return;
+    mutation.mutate(values);
+  }
+
+  const submitForm = form.handleSubmit(sendValues, playErrorHaptic);
   return { form, mutation, submitForm };
 }

@@ -19,6 +19,7 @@ export function useNameChangeForm() {
     schema: nameChangeSchema,
     defaultValues: { displayName },
     mutationFn: updateAccount,
+    requiresConnection: true,
   });
 }
 
@@ -27,6 +28,7 @@ export function usePasswordChangeForm() {
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     mutationFn: changePassword,
+    requiresConnection: true,
   });
 }
 
