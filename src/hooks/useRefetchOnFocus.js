@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-/** Refetches a stale query when its screen regains focus. A tab stays mounted while hidden. */
-export function useRefetchOnFocus({ isStale, refetch }) {
+/** Refetches a stale or failed query when its screen regains focus. A hidden tab stays mounted. */
+export function useRefetchOnFocus({ isStale, isError, refetch }) {
   const navigation = useNavigation();
-  const refetchIfStale = useEffectEvent(() => {
-    if (isStale) refetch({ cancelRefetch: false });
+  const refetchIfNeeded = useEffectEvent(() => {
+    if (isStale || isError) refetch({ cancelRefetch: false });
   });
 
-  useEffect(() => navigation.addListener('focus', () => refetchIfStale()), [navigation]);
+  useEffect(() => navigation.addListener('focus', () => refetchIfNeeded()), [navigation]);
 }

@@ -1,6 +1,8 @@
-import { keepPreviousData, noop, useQuery, useQueryClient } from '@tanstack/react-query';
+import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { usePreviousDataWhileOnline } from '../../../hooks/usePreviousDataWhileOnline';
+import { useRetryWhileFocused } from '../../../hooks/useRetryWhileFocused';
 import { fetchCalendar } from '../../../services/calendar';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { useIsOffline } from '../../../stores/connectionStore';
@@ -31,7 +33,8 @@ export function useCalendarQuery({ startDate, defaultStartDate }) {
   const isOffline = useIsOffline();
   const pageQuery = useQuery({
     ...buildPageQuery(propertyId, startDate),
-    placeholderData: isOffline ? undefined : keepPreviousData,
+    enabled: useRetryWhileFocused(),
+    placeholderData: usePreviousDataWhileOnline(),
   });
   const isLoaded = pageQuery.isSuccess && !pageQuery.isFetching && !isOffline;
 

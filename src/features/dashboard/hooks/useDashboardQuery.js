@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useRetryWhileFocused } from '../../../hooks/useRetryWhileFocused';
 import { fetchDashboard } from '../../../services/dashboard';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { useIsOffline } from '../../../stores/connectionStore';
@@ -19,6 +20,7 @@ export function useDashboardQuery(date) {
   const isOffline = useIsOffline();
   return useQuery({
     ...buildDashboardQuery(propertyId, date),
+    enabled: useRetryWhileFocused(),
     placeholderData: (previousData, previousQuery) =>
       !isOffline && previousQuery?.queryKey.includes(propertyId) ? previousData : undefined,
   });

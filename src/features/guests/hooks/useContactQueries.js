@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
+import { usePreviousDataWhileOnline } from '../../../hooks/usePreviousDataWhileOnline';
 import { fetchContact, fetchContacts, fetchContactStays } from '../../../services/contacts';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
@@ -21,7 +22,7 @@ export function useContactListQuery(searchText) {
   return useInfiniteQuery({
     queryKey: ['property', propertyId, 'contacts', searchText],
     queryFn: ({ pageParam }) => fetchContacts({ propertyId, q: searchText, cursor: pageParam }),
-    placeholderData: keepPreviousData,
+    placeholderData: usePreviousDataWhileOnline(),
     ...PAGED_QUERY,
     ...(searchText ? {} : PERSISTED_QUERY),
   });

@@ -1,5 +1,7 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
+import { usePreviousDataWhileOnline } from '../../../hooks/usePreviousDataWhileOnline';
+import { useRetryWhileFocused } from '../../../hooks/useRetryWhileFocused';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { fetchReservations } from '../../../services/reservations';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
@@ -19,7 +21,8 @@ export function useReservationListQuery(filters) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
-    placeholderData: keepPreviousData,
+    enabled: useRetryWhileFocused(),
+    placeholderData: usePreviousDataWhileOnline(),
     ...(isFiltered ? {} : PERSISTED_QUERY),
   });
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useRetryWhileFocused } from '../../../hooks/useRetryWhileFocused';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { fetchStatistics } from '../../../services/statistics';
 import { countDaysBetween } from '../../../utils/dates';
@@ -14,6 +15,7 @@ export function useStatisticsQuery(period) {
   return useQuery({
     queryKey: ['property', propertyId, 'statistics', period],
     queryFn: () => fetchStatistics(propertyId, period),
+    enabled: useRetryWhileFocused(),
     ...(dayCount <= MAX_PERSISTED_DAY_COUNT ? PERSISTED_QUERY : {}),
   });
 }
