@@ -1,5 +1,6 @@
 """Routes events to the sockets of this server process."""
 
+import asyncio
 from collections.abc import Callable
 
 from keyrack.core.context import AppContext
@@ -14,7 +15,7 @@ from keyrack.live_updates.events import (
 from keyrack.live_updates.schemas import ChangedMessage, CloseCode
 from keyrack.live_updates.subscription import Subscription
 from keyrack.notifications.devices import Device
-from keyrack.notifications.pushes import load_push_batches
+from keyrack.notifications.pushes import PushKey, acknowledge_pushes, load_push_batches
 
 # A device can reconnect before its previous socket is known to be dead.
 MAX_SOCKETS_PER_DEVICE = 5
@@ -24,6 +25,8 @@ class Hub:
     def __init__(self, context: AppContext) -> None:
         self.context = context
         self._subscriptions: set[Subscription] = set()
+        self._acknowledged_keys: list[PushKey] = []
+        self._acknowledgement_lock = asyncio.Lock()
 
     def add_subscription(self, subscription: Subscription) -> None:
         session_id = subscription.device.session_id
@@ -57,6 +60,15 @@ class Hub:
             batches = await load_push_batches(session, [item.device for item in subscriptions])
         for subscription in subscriptions:
             subscription.queue_pushes(batches[subscription.device.session_id])
+
+    async def store_acknowledgements(self, push_keys: list[PushKey]) -> None:
+        """All devices acknowledge a push at once, so those that wait share one transaction."""
+        self._acknowledged_keys += push_keys
+        async with self._acknowledgement_lock:
+            batch, self._acknowledged_keys = self._acknowledged_keys, []
+            if batch:
+                async with self.context.session_factory.begin() as session:
+                    await acknowledge_pushes(session, batch)
 
     def _find_subscriptions(self, is_match: Callable[[Device], bool]) -> list[Subscription]:
         return [item for item in self._subscriptions if is_match(item.device)]

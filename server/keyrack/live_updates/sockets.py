@@ -18,7 +18,7 @@ from keyrack.live_updates.schemas import (
 )
 from keyrack.live_updates.subscription import Subscription
 from keyrack.notifications.devices import Device, load_device
-from keyrack.notifications.pushes import acknowledge_pushes
+from keyrack.notifications.pushes import list_push_keys
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # A client cannot see WebSocket pings, so it needs messages to detect a dead connection.
@@ -77,8 +77,7 @@ async def receive_acknowledgements(
 ) -> NoReturn:
     while True:
         message = await receive_message(websocket, AcknowledgeMessage)
-        async with hub.context.session_factory.begin() as session:
-            await acknowledge_pushes(session, subscription.device, message.notification_ids)
+        await hub.store_acknowledgements(list_push_keys(subscription.device, message))
         if subscription.has_more_pushes:
             await hub.deliver_pushes([subscription])
 

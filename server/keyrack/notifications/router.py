@@ -77,4 +77,4 @@ async def list_pushes(
 async def acknowledge_pushes(
     body: Acknowledgement, device: RequestDevice, session: RequestSession
 ) -> None:
-    await pushes.acknowledge_pushes(session, device, body.notification_ids)
+    await pushes.acknowledge_pushes(session, pushes.list_push_keys(device, body))
