@@ -51,7 +51,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.config.js', 'e2e/**', 'scripts/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.config.js', 'e2e/**', 'plugins/**', 'scripts/**'],
+    languageOptions: { globals: globals.node },
+  },
   // A Playwright fixture must destructure its first parameter, even if it uses no other fixture.
   {
     files: ['e2e/**'],

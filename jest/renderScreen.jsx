@@ -1,6 +1,7 @@
 import { render } from '@testing-library/react-native';
 
 import { createMemoryTokenStorage, PROPERTY, SESSION } from './fixtures';
+import { createTestPushService } from './pushService';
 import { AppProviders } from '../src/AppProviders';
 import { CurrentPropertyContext } from '../src/features/properties/hooks/useCurrentProperty';
 import { RouteStack } from '../src/navigation/RouteStack';
@@ -17,7 +18,7 @@ export async function buildScreenElement(
   const tokenStorage = createMemoryTokenStorage(session);
   await restoreSession(tokenStorage);
   return (
-    <AppProviders services={{ tokenStorage, ...services }}>
+    <AppProviders services={{ tokenStorage, pushService: createTestPushService(), ...services }}>
       <CurrentPropertyContext value={{ ...PROPERTY, ...property }}>
         <RouteStack
           routes={[{ name: 'TestedScreen', component, initialParams: params }, ...routes]}

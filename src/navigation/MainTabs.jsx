@@ -4,6 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from './TabBar';
 import { CalendarScreen } from '../features/calendar/screens/CalendarScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
+import { NotificationOpener } from '../features/notifications/components/NotificationOpener';
+import { useForegroundService } from '../features/notifications/hooks/useForegroundService';
+import { useLiveUpdates } from '../features/notifications/hooks/useLiveUpdates';
+import { useUnreadCount } from '../features/notifications/hooks/useUnreadCount';
+import { InboxScreen } from '../features/notifications/screens/InboxScreen';
 import { useCloseRevokedScreens } from '../features/offline/hooks/useCloseRevokedScreens';
 import { useReservationPrefetch } from '../features/offline/hooks/useReservationPrefetch';
 import { useCurrentProperty } from '../features/properties/hooks/useCurrentProperty';
@@ -14,10 +19,22 @@ import { StatisticsScreen } from '../features/statistics/screens/StatisticsScree
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
-  const { t } = useTranslation();
-  const property = useCurrentProperty();
   useReservationPrefetch();
   useCloseRevokedScreens();
+  useLiveUpdates();
+  useForegroundService();
+  return (
+    <>
+      <TabNavigator />
+      <NotificationOpener />
+    </>
+  );
+}
+
+function TabNavigator() {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const { unreadCount, inboxLabel } = useUnreadCount();
   return (
     <Tabs.Navigator
       // Filters and dates belong to one property, so switching property remounts the tabs.
@@ -40,11 +57,22 @@ export function MainTabs() {
         component={CalendarScreen}
         options={{ title: t('tabs.calendar'), icon: 'calendar-month', isRaised: true }}
       />
-      {property.role === 'owner' && (
+      {property.role === 'owner' ? (
         <Tabs.Screen
           name="Statistics"
           component={StatisticsScreen}
           options={{ title: t('tabs.statistics'), icon: 'chart-box' }}
+        />
+      ) : (
+        <Tabs.Screen
+          name="InboxTab"
+          component={InboxScreen}
+          options={{
+            title: t('notifications.inbox'),
+            icon: 'bell',
+            tabBarBadge: unreadCount,
+            tabBarAccessibilityLabel: inboxLabel,
+          }}
         />
       )}
       <Tabs.Screen

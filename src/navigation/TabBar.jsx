@@ -1,24 +1,16 @@
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../components';
+import { CountBadge } from '../components/CountBadge';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { createStyles, fonts, radii, spacing } from '../theme';
 
 const ICON_SIZE = 26;
 const RAISED_BUTTON_SIZE = 64;
 
-/** Gives both sides of the raised tab the same width, however many tabs each side has. */
-function getTabFlex(index, raisedIndex, tabCount) {
-  if (index === raisedIndex) return 1;
-  const leftCount = raisedIndex;
-  const rightCount = tabCount - raisedIndex - 1;
-  return Math.max(leftCount, rightCount) / (index < raisedIndex ? leftCount : rightCount);
-}
-
-/** Reads the screen options `title`, `icon` and `isRaised`. */
+/** Besides the navigator's own screen options, it reads `icon` and `isRaised`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
-  const raisedIndex = state.routes.findIndex((route) => descriptors[route.key].options.isRaised);
 
   function openTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -34,7 +26,6 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         <TabButton
           key={route.key}
           options={descriptors[route.key].options}
-          flex={getTabFlex(index, raisedIndex, state.routes.length)}
           isSelected={index === state.index}
           onPress={() => openTab(route)}
         />
@@ -43,17 +34,18 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-function TabButton({ options: { title, icon, isRaised }, flex, isSelected, onPress }) {
+function TabButton({ options, isSelected, onPress }) {
+  const { title, icon, isRaised, tabBarBadge, tabBarAccessibilityLabel = title } = options;
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
   const color = isSelected ? 'primary' : 'textMuted';
   return (
     <Touchable
       role="tab"
-      aria-label={title}
+      aria-label={tabBarAccessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, { flex }]}
+      style={styles.tab}
     >
       {isRaised ? (
         <View style={styles.raisedButton}>
@@ -71,6 +63,7 @@ function TabButton({ options: { title, icon, isRaised }, flex, isSelected, onPre
       >
         {title}
       </Text>
+      <CountBadge count={tabBarBadge} style={styles.badge} />
     </Touchable>
   );
 }
@@ -82,7 +75,8 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { paddingTop: spacing.sm, alignItems: 'center', gap: spacing.xs },
+  badge: { top: 3, left: '54%' },
+  tab: { flex: 1, paddingTop: spacing.sm, alignItems: 'center', gap: spacing.xs },
   raisedButton: {
     width: RAISED_BUTTON_SIZE,
     height: RAISED_BUTTON_SIZE,

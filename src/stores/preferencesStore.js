@@ -4,12 +4,21 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Settings of this phone. App loads them with `persist.rehydrate()` before the first screen. */
 export const usePreferencesStore = create(
-  persist(() => ({ appearance: 'system', language: 'system', selectedPropertyId: null }), {
-    name: 'preferences',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    () => ({
+      appearance: 'system',
+      language: 'system',
+      selectedPropertyId: null,
+      staysConnected: false,
+      hasRequestedNotifications: false,
+    }),
+    {
+      name: 'preferences',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );
 
 export function selectProperty(selectedPropertyId) {

@@ -1,1 +1,7 @@
-export const notificationRoutes = [];
+import { InboxScreen } from './screens/InboxScreen';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+
+export const notificationRoutes = [
+  { name: 'Inbox', component: InboxScreen, path: 'inbox' },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+];

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { InboxButton } from '../../notifications/components/InboxButton';
 import { PropertyHeader } from '../../properties/components/PropertyHeader';
 import { NewReservationButton } from '../../reservations/components/NewReservationButton';
 import { SearchReservationsButton } from '../../reservations/components/SearchReservationsButton';
@@ -55,7 +56,13 @@ export function DashboardScreen() {
 
   return (
     <Screen
-      header={<PropertyHeader title={t('tabs.dashboard')} left={<SearchReservationsButton />} />}
+      header={
+        <PropertyHeader
+          title={t('tabs.dashboard')}
+          left={<SearchReservationsButton />}
+          right={<InboxButton />}
+        />
+      }
       dataUpdatedAt={dashboardQuery.dataUpdatedAt}
     >
       <ScreenScrollView

@@ -21,6 +21,7 @@ import { NextStepBar } from '../components/detail/NextStepBar';
 import { StatusNotice } from '../components/detail/StatusNotice';
 import { StayCard } from '../components/detail/StayCard';
 import { useReservationActions } from '../hooks/useReservationActions';
+import { useReservationLink } from '../hooks/useReservationLink';
 import { useReservationQuery } from '../hooks/useReservationQuery';
 
 export function ReservationDetailScreen({ route }) {
@@ -29,6 +30,7 @@ export function ReservationDetailScreen({ route }) {
   const refreshControl = useRefreshControl(reservationQuery.refetch);
   const actions = useReservationActions({ offersRebooking: false });
   useRefetchOnFocus(reservationQuery);
+  useReservationLink(route, reservationQuery.data);
 
   const header = (
     <ScreenHeader

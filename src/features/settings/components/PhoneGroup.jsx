@@ -4,6 +4,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { SettingsGroup } from './SettingsGroup';
 import { SUPPORTED_LANGUAGES } from '../../../i18n';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
+import { NotificationSettingsRow } from '../../notifications/components/NotificationSettingsRow';
 import { BiometricUnlockRow } from '../../unlock/components/BiometricUnlockRow';
 import { changeAppearance, changeLanguage } from '../preferences';
 
@@ -14,6 +15,7 @@ export function PhoneGroup() {
   const description = t('settings.followsPhone');
   return (
     <SettingsGroup title={t('settings.thisPhone')}>
+      <NotificationSettingsRow />
       <BiometricUnlockRow />
       <ChoiceRow
         icon="theme-light-dark"

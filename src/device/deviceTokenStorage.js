@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+const TOKEN_KEY = 'device-token';
+// Unlike the session, the token is read by the background task while the phone is locked.
+const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const deviceTokenStorage = {
+  loadToken: () => SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS),
+  saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
+};

@@ -1,0 +1,72 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import { createTestPushService } from '../../../../jest/pushService';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { useForegroundService } from '../hooks/useForegroundService';
+import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen';
+
+const PREFERENCES_URL = '/notification-preferences';
+
+function SettingsWithService() {
+  useForegroundService();
+  return <NotificationSettingsScreen />;
+}
+
+async function renderSettings({ role = 'owner', ...parts } = {}) {
+  apiMock.onGet(PREFERENCES_URL).reply(200, { kinds: { modified: true }, mailFallback: true });
+  const pushService = createTestPushService(parts);
+  await renderScreen(SettingsWithService, { property: { role }, services: { pushService } });
+  await screen.findByText('Changes');
+  return pushService;
+}
+
+function getSwitch(name) {
+  return screen.getByRole('switch', { name });
+}
+
+test.each([
+  ['Changes', { kinds: { modified: false } }],
+  ['E-mail what I miss', { mailFallback: false }],
+])('the switch "%s" moves at once and saves only its value', async (name, expectedBody) => {
+  apiMock.onPut(PREFERENCES_URL).reply(createPendingReply);
+  await renderSettings();
+
+  await userEvent.press(getSwitch(name));
+
+  await waitFor(() => expect(getSwitch(name)).not.toBeChecked());
+  expect(listRequestBodies('put', PREFERENCES_URL)).toEqual([expectedBody]);
+});
+
+test('a switch moves back when saving fails', async () => {
+  apiMock.onPut(PREFERENCES_URL).networkError();
+  await renderSettings();
+
+  await userEvent.press(getSwitch('Changes'));
+
+  await screen.findByText('Offline');
+  await waitFor(() => expect(getSwitch('Changes')).toBeChecked());
+});
+
+test('staff have no switch for the alert that only owners get', async () => {
+  await renderSettings({ role: 'staff' });
+
+  expect(screen.queryByText('Guest registration stops')).toBeNull();
+});
+
+test('"Stay connected" starts the foreground service', async () => {
+  AppState.currentState = 'active';
+  const { foregroundService } = await renderSettings();
+
+  await userEvent.press(getSwitch('Stay connected'));
+
+  expect(foregroundService.startService).toHaveBeenCalledTimes(1);
+});
+
+test('a phone without a foreground service is told about the delay instead', async () => {
+  await renderSettings({ foregroundService: null });
+
+  expect(screen.getByText(/hours late/)).toBeOnTheScreen();
+  expect(screen.queryByText('Stay connected')).toBeNull();
+});

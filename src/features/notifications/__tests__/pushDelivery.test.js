@@ -1,0 +1,102 @@
+import { AppState } from 'react-native';
+
+import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { createMemoryTokenStorage, SESSION } from '../../../../jest/fixtures';
+import {
+  buildNotification,
+  createTestPushService,
+  mockWebSocket,
+} from '../../../../jest/pushService';
+import { endSession, restoreSession } from '../../../services/session';
+import { startPushDelivery } from '../pushDelivery';
+
+const ACKNOWLEDGEMENT = { type: 'acknowledge', notificationIds: ['notification-1'] };
+const PUSH_MESSAGE = { type: 'notifications', items: [buildNotification()] };
+
+async function startRegisteredDevice({ permission, appState = 'background' } = {}) {
+  AppState.currentState = appState;
+  const webSockets = mockWebSocket();
+  const backgroundFetch = { defineTask: jest.fn(), scheduleTask: jest.fn(), cancelTask: jest.fn() };
+  const pushService = createTestPushService({ permission, backgroundFetch });
+  startPushDelivery('https://keyrack.example', pushService);
+  await pushService.registerDevice('token-1');
+  const [runBackgroundTask] = backgroundFetch.defineTask.mock.lastCall;
+  return { ...pushService, webSocket: webSockets[0], runBackgroundTask };
+}
+
+test('a push is displayed in the app’s words, then acknowledged', async () => {
+  const { tray, webSocket } = await startRegisteredDevice();
+
+  await webSocket.receiveMessage(PUSH_MESSAGE);
+
+  expect(tray.displayAlert.mock.lastCall[0]).toMatchObject({
+    title: 'New reservation',
+    message: 'Lena Hoffmann\nLake Suite · 10 – 14 Jun · Airbnb',
+  });
+  expect(webSocket.sentMessages).toEqual([ACKNOWLEDGEMENT]);
+});
+
+test('a repeated push is displayed once', async () => {
+  const { tray, webSocket } = await startRegisteredDevice();
+
+  await webSocket.receiveMessage(PUSH_MESSAGE);
+  await webSocket.receiveMessage(PUSH_MESSAGE);
+
+  expect(tray.displayAlert).toHaveBeenCalledTimes(1);
+});
+
+test('six pushes at once are displayed as one summary', async () => {
+  const { tray, webSocket } = await startRegisteredDevice();
+  const items = Array.from({ length: 6 }, (_, index) => buildNotification({ id: `id-${index}` }));
+
+  await webSocket.receiveMessage({ type: 'notifications', items });
+
+  expect(tray.displayAlert.mock.calls).toMatchObject([[{ title: '6 new notifications' }]]);
+});
+
+test.each([
+  ['active', [ACKNOWLEDGEMENT]],
+  ['background', []],
+])('without the permission, only an open app acknowledges: %s', async (appState, expected) => {
+  const { webSocket } = await startRegisteredDevice({ permission: 'denied', appState });
+
+  await webSocket.receiveMessage(PUSH_MESSAGE);
+
+  expect(webSocket.sentMessages).toEqual(expected);
+});
+
+test('the background task delivers missed pushes with the device token alone', async () => {
+  apiMock.onGet('/pushes').reply(200, { items: [buildNotification()] });
+  apiMock.onPost('/pushes/acknowledge').reply(204);
+  const { tray, runBackgroundTask } = await startRegisteredDevice();
+
+  await runBackgroundTask();
+
+  const { headers } = apiMock.history.get[0];
+  expect([headers['X-Device-Token'], headers.Authorization]).toEqual(['token-1', undefined]);
+  expect(tray.displayAlert).toHaveBeenCalledTimes(1);
+  expect(listRequestBodies('post', '/pushes/acknowledge')).toEqual([
+    { notificationIds: ['notification-1'] },
+  ]);
+});
+
+test('the background task forgets a revoked token', async () => {
+  apiMock.onGet('/pushes').reply(401, { code: 'unauthorized' });
+  const { runBackgroundTask } = await startRegisteredDevice();
+
+  await runBackgroundTask();
+  await runBackgroundTask();
+
+  expect(apiMock.history.get).toHaveLength(1);
+});
+
+test('sign-out closes the socket, stops the service and removes the alerts', async () => {
+  await restoreSession(createMemoryTokenStorage(SESSION));
+  const { tray, foregroundService, webSocket } = await startRegisteredDevice();
+
+  await endSession();
+
+  expect(webSocket.close).toHaveBeenCalled();
+  expect(foregroundService.stopService).toHaveBeenCalled();
+  expect(tray.dismissAlerts).toHaveBeenCalled();
+});

@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, TextButton } from '../../../components';
+import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { playSuccessHaptic } from '../../../device/haptics';
+import { markAllNotificationsRead } from '../../../services/notifications';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { useUnreadCount } from '../hooks/useUnreadCount';
+
+export function MarkAllReadButton() {
+  const { t } = useTranslation();
+  const { tray } = useDeviceServices().pushService;
+  const { unreadCount } = useUnreadCount();
+  const mutation = useMutation({
+    mutationFn: markAllNotificationsRead,
+    onSuccess() {
+      playSuccessHaptic();
+      tray.dismissAlerts();
+    },
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  if (unreadCount === 0) return null;
+
+  return (
+    <TextButton
+      icon="check-all"
+      label={t('notifications.markAllRead')}
+      isInline
+      requiresConnection
+      disabled={mutation.isPending}
+      onPress={() => mutation.mutate()}
+    />
+  );
+}

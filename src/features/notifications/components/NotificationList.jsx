@@ -1,0 +1,68 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MarkAllReadButton } from './MarkAllReadButton';
+import { NotificationRow } from './NotificationRow';
+import { PermissionCard } from './PermissionCard';
+import { EmptyState, ScreenScrollView, SectionHeader } from '../../../components';
+import { PagedList } from '../../../components/PagedList';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../theme';
+import { buildInboxItems, formatDayTitle } from '../inboxItems';
+
+export function NotificationList({ inboxQuery, notifications }) {
+  const { t } = useTranslation();
+  const refreshControl = useRefreshControl(inboxQuery.refetch);
+  const items = useMemo(() => buildInboxItems(notifications), [notifications]);
+  const showsProperty = new Set(notifications.map(({ propertyId }) => propertyId)).size > 1;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  function renderItem({ item: { type, date, notification, isFirst, isLast }, index }) {
+    if (type === 'day') {
+      const action = index === 0 && <MarkAllReadButton />;
+      return <SectionHeader title={formatDayTitle(date)} action={action} style={styles.day} />;
+    }
+    return (
+      <NotificationRow
+        notification={notification}
+        isFirst={isFirst}
+        isLast={isLast}
+        showsProperty={showsProperty}
+      />
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <ScreenScrollView refreshControl={refreshControl}>
+        <PermissionCard />
+        <EmptyState
+          icon="bell-check-outline"
+          title={t('notifications.emptyTitle')}
+          message={t('notifications.emptyMessage')}
+        />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <PagedList
+      ref={listRef}
+      query={inboxQuery}
+      data={items}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      ListHeaderComponent={<PermissionCard style={styles.permissionCard} />}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: 2 * spacing.xxl },
+  permissionCard: { marginTop: spacing.lg },
+  day: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+});

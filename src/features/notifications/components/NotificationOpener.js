@@ -1,0 +1,62 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { showErrorToast } from '../../../components';
+import { i18n } from '../../../i18n';
+import { markNotificationRead } from '../../../services/notifications';
+import { selectProperty } from '../../../stores/preferencesStore';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
+import { getNotificationTarget } from '../notificationTargets';
+import { clearOpenedNotification, useOpenedNotificationStore } from '../openedNotificationStore';
+
+const PROPERTY_INDEPENDENT_ROUTES = ['Tabs', 'Inbox'];
+
+/** Opens the tapped notification's screen, after switching to its property if that is needed. */
+export function NotificationOpener() {
+  const navigation = useNavigation();
+  const notification = useOpenedNotificationStore((state) => state.notification);
+  const property = useCurrentProperty();
+  const { data: properties } = usePropertiesQuery();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
+  const readMutation = useMutation({ mutationFn: markNotificationRead });
+  const canSwitchProperty = useNavigationState((state) =>
+    state.routes.every(({ name }) => PROPERTY_INDEPENDENT_ROUTES.includes(name)),
+  );
+
+  function openTarget() {
+    clearOpenedNotification();
+    if (!notification.read) readMutation.mutate(notification.id);
+    const { routeNames } = navigation.getState();
+    navigation.navigate(
+      ...getNotificationTarget(notification, { role: property.role, routeNames }),
+    );
+  }
+
+  const runNextStep = useEffectEvent(() => {
+    const { propertyId = property.id } = notification;
+    dismissSheets();
+    if (propertyId === property.id) {
+      openTarget();
+    } else if (!properties.some(({ id }) => id === propertyId)) {
+      clearOpenedNotification();
+      showErrorToast(i18n.t('offline.accessRemoved', { name: notification.propertyName }));
+    } else if (canSwitchProperty) {
+      selectProperty(propertyId);
+    } else {
+      // The open screens show the current property. A changed form asks before it closes.
+      navigation.popToTop();
+    }
+  });
+
+  useEffect(() => {
+    if (!notification) return undefined;
+    // A navigator that is mounting stores its initial state after this effect, undoing a navigation.
+    const timeout = setTimeout(() => runNextStep());
+    return () => clearTimeout(timeout);
+  }, [notification, property.id, canSwitchProperty]);
+
+  return null;
+}

@@ -1,0 +1,16 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { fetchNotifications } from '../../../services/notifications';
+import { PERSISTED_QUERY } from '../../../services/offlineCache';
+
+/** The query's data is the list of the notifications loaded so far, newest first. */
+export function useInboxQuery() {
+  return useInfiniteQuery({
+    queryKey: ['notifications', 'inbox'],
+    queryFn: ({ pageParam }) => fetchNotifications(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...PERSISTED_QUERY,
+  });
+}

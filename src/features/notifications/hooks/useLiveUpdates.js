@@ -1,0 +1,38 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+
+import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { requestDeviceToken } from '../../../services/pushes';
+
+const REFETCH_INTERVAL_MS = 400;
+
+/** Registers this device for pushes, and refetches the queries when another device writes. */
+export function useLiveUpdates() {
+  const { pushService } = useDeviceServices();
+  const queryClient = useQueryClient();
+  const refetchQueries = useThrottledCallback(
+    () => queryClient.invalidateQueries(),
+    REFETCH_INTERVAL_MS,
+  );
+
+  // As a query, a failed registration is retried with the others when the connection returns.
+  useQuery({
+    queryKey: ['deviceRegistration'],
+    async queryFn({ signal }) {
+      await pushService.registerDevice(await requestDeviceToken(pushService.platform, signal));
+      return true;
+    },
+    enabled: (query) => !query.state.data,
+  });
+
+  useEffect(() => pushService.onChange(refetchQueries), [pushService, refetchQueries]);
+
+  useEffect(
+    () =>
+      pushService.onReceive(() => {
+        queryClient.invalidateQueries({ queryKey: ['notifications'] });
+      }),
+    [pushService, queryClient],
+  );
+}

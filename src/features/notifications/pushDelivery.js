@@ -1,0 +1,48 @@
+import { describeNotification } from './notificationKinds';
+import { clearOpenedNotification, openNotification } from './openedNotificationStore';
+import { i18n } from '../../i18n';
+import { httpClient } from '../../services/httpClient';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import { loadPreferences } from '../settings/preferences';
+
+const MAX_SEPARATE_ALERT_COUNT = 5;
+
+function buildAlerts(notifications) {
+  if (notifications.length <= MAX_SEPARATE_ALERT_COUNT) {
+    return notifications.map((notification) => ({
+      ...describeNotification(notification),
+      notification,
+    }));
+  }
+  const { id, sentAt } = notifications.at(-1);
+  const title = i18n.t('notifications.summary.title', { count: notifications.length });
+  // Without a kind and a reservation, a tap opens the inbox.
+  const notification = { id, sentAt, read: true };
+  return [{ title, message: i18n.t('notifications.summary.message'), notification }];
+}
+
+async function displayAlerts(tray, notifications) {
+  // After a launch for the background task, nothing else has loaded the language.
+  if (!usePreferencesStore.persist.hasHydrated()) await loadPreferences();
+  if ((await tray.getPermission()) !== 'granted') return;
+  for (const alert of buildAlerts(notifications)) await tray.displayAlert(alert);
+}
+
+/** A locked session has no `user`, but still receives pushes. */
+function hasSession({ user, unlockSettings }) {
+  return Boolean(user || unlockSettings);
+}
+
+/** Entry points call this outside React, because pushes also arrive while no screen is mounted. */
+export function startPushDelivery(apiUrl, pushService) {
+  httpClient.defaults.baseURL = apiUrl;
+  pushService.onReceive((notifications) => displayAlerts(pushService.tray, notifications));
+  pushService.onOpen(openNotification);
+  pushService.startListening();
+  useSessionStore.subscribe((state, previousState) => {
+    if (hasSession(state) || !hasSession(previousState)) return;
+    clearOpenedNotification();
+    pushService.unregisterDevice();
+  });
+}
