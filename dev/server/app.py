@@ -4,6 +4,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
 from dev.server.mail import start_smtp_server
+from dev.server.sample_documents.router import router as document_photo_router
 from dev.server.settings import load_dev_settings
 from keyrack.core.context import Runtime
 from keyrack.main import create_app
@@ -13,6 +14,7 @@ def create_dev_app() -> ASGIApp:
     settings = load_dev_settings()
     settings.smtp_url = start_smtp_server()
     app = create_app(settings, Runtime(rate_limit_multiplier=1000))
+    app.include_router(document_photo_router)
     # The browser preview is served from another port. A phone needs no CORS headers.
     return CORSMiddleware(
         app,

@@ -1,0 +1,22 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.models import PropertyRecord
+from keyrack.guests.models import Guest
+
+
+class DocumentCopy(PropertyRecord):
+    """A photo that a guest agreed to have kept.
+
+    It is a column instead of a file, so that a rollback or a cascade cannot leave it behind.
+    """
+
+    __tablename__ = "document_copy"
+    __table_args__ = (Index(None, "property_id"),)
+
+    guest_id: Mapped[UUID] = mapped_column(ForeignKey(Guest.id, ondelete="CASCADE"), unique=True)
+    encrypted_jpeg: Mapped[bytes] = mapped_column(deferred=True)
+    created_at: Mapped[datetime]

@@ -1,0 +1,29 @@
+"""Processes photos off the event loop, one at a time, which bounds a server process's memory."""
+
+import asyncio
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+
+from fastapi import UploadFile
+
+from keyrack.access.scope import PropertyScope
+from keyrack.rate_limits.service import RateLimit, enforce_rate_limit
+from keyrack.scanner.photos import validate_photo
+
+PHOTO_LIMIT = RateLimit("document_photo", max_attempts=30, window=timedelta(minutes=1))
+
+executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="scanner")
+
+
+async def process_photo[Result](
+    scope: PropertyScope, upload: UploadFile, process: Callable[[bytes], Result]
+) -> Result:
+    """End the request's transaction and return `process(content)`.
+
+    Queued photos would otherwise hold every pooled connection, and block other requests.
+    """
+    await enforce_rate_limit(scope.context, PHOTO_LIMIT, str(scope.get_user_id()))
+    await scope.session.close()
+    await asyncio.to_thread(validate_photo, upload.file)
+    return await asyncio.wrap_future(executor.submit(lambda: process(upload.file.read())))

@@ -1,0 +1,92 @@
+from base64 import b64decode
+from io import BytesIO
+
+import pytest
+from PIL import Image
+from sqlalchemy import func, select
+
+from keyrack.scanner.models import DocumentCopy
+from tests.support.clients import PASSWORD, read_body
+from tests.support.documents import post_photo, put_copy, store_copy, take_photo
+
+
+@pytest.fixture
+def guest(hotel):
+    return hotel.add_guest(hotel.create_reservation())
+
+
+def count_copies(database):
+    return database.scalar(select(func.count()).select_from(DocumentCopy))
+
+
+def list_copies(hotel, guest):
+    return read_body(hotel.owner.get("/document-copies", {"guestId": guest["id"]}))["items"]
+
+
+def download_jpeg(hotel, copy):
+    data_uri = read_body(hotel.owner.get(f"/document-copies/{copy['id']}"))["dataUri"]
+    return b64decode(data_uri.removeprefix("data:image/jpeg;base64,"))
+
+
+def test_scan_stores_nothing(hotel, database):
+    read_body(post_photo(hotel, take_photo()))
+
+    assert count_copies(database) == 0
+
+
+def test_copy_is_upright_and_has_no_metadata(hotel, guest):
+    copy = read_body(put_copy(hotel, guest, take_photo()))
+
+    image = Image.open(BytesIO(download_jpeg(hotel, copy)))
+
+    assert (image.size, dict(image.getexif())) == ((1200, 1600), {})
+
+
+def test_copy_is_stored_encrypted(hotel, guest, database):
+    jpeg = download_jpeg(hotel, store_copy(hotel, guest))
+
+    assert jpeg[:16] not in database.scalar(select(DocumentCopy.encrypted_jpeg))
+
+
+def test_copy_must_not_be_cached(hotel, guest):
+    response = hotel.owner.get(f"/document-copies/{store_copy(hotel, guest)['id']}")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+def test_second_copy_replaces_the_first(hotel, guest):
+    store_copy(hotel, guest)
+
+    second_copy = store_copy(hotel, guest)
+
+    assert list_copies(hotel, guest) == [second_copy]
+
+
+def test_refused_upload_keeps_the_previous_copy(hotel, guest):
+    copy = store_copy(hotel, guest)
+
+    put_copy(hotel, guest, b"no image")
+
+    assert list_copies(hotel, guest) == [copy]
+
+
+def test_copy_can_be_deleted(hotel, guest):
+    hotel.owner.delete(f"/document-copies/{store_copy(hotel, guest)['id']}")
+
+    assert list_copies(hotel, guest) == []
+
+
+def test_copy_is_deleted_with_its_guest(hotel, guest, database):
+    store_copy(hotel, guest)
+
+    hotel.owner.delete(f"/guests/{guest['id']}")
+
+    assert count_copies(database) == 0
+
+
+def test_copy_is_deleted_with_the_account(hotel, guest, database):
+    store_copy(hotel, guest)
+
+    hotel.owner.post("/account/deletion", {"currentPassword": PASSWORD})
+
+    assert count_copies(database) == 0
