@@ -63,6 +63,7 @@ test('a no-show keeps its nights until they are released', async ({ page, hotel 
 test('a mid-stay move shows both parts of the stay', async ({ page, hotel }) => {
   await openDetail(page, hotel, await bookInHouseStay(hotel));
 
+  await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
   await page.getByRole('radio', { name: 'Unit B' }).click();
   await getButton(page, 'Move to Unit B').click();

@@ -44,6 +44,7 @@ test('Reservation from a move to its check-out', async ({ page, hotel }) => {
   });
   await recordPayment(hotel, reservation, { amount: '120', date: getRelativeDate(-2) });
   await openDetail(page, hotel, reservation);
+  await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
   await page.getByRole('radio', { name: 'Unit B' }).click();
   await captureScreen(page, 'move');

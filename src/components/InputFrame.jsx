@@ -4,13 +4,14 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 import { Touchable } from './Touchable';
 
 /** The border that all inputs share. `onPress` makes it a button. */
-export function InputFrame({ isFocused, hasError, style, ...props }) {
+export function InputFrame({ isFocused, hasError, hasWarning, style, ...props }) {
   const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container
       style={[
         styles.frame,
+        hasWarning && styles.doubtful,
         isFocused && styles.focused,
         hasError && styles.invalid,
         props.disabled && styles.disabled,
@@ -32,6 +33,10 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
+  },
+  doubtful: {
+    borderColor: colors.tints.amber.foreground,
+    backgroundColor: colors.tints.amber.background,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },

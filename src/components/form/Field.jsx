@@ -9,7 +9,7 @@ import { ScrollToFieldContext } from './ScrollToFieldContext';
  * The label, hint and error around an input. `error` is a react-hook-form field error. An input
  * that cannot take the focus passes its `field.ref`, so that the form scrolls to its error.
  */
-export function Field({ ref, label, action, hint, error, style, children }) {
+export function Field({ ref, label, action, hint, warning, error, style, children }) {
   const viewRef = useRef(null);
   const scrollToField = useContext(ScrollToFieldContext);
   useImperativeHandle(ref, () => ({ focus: () => scrollToField?.(viewRef.current) }));
@@ -30,7 +30,12 @@ export function Field({ ref, label, action, hint, error, style, children }) {
           {error.message}
         </Text>
       )}
-      {hint && !error && (
+      {warning && !error && (
+        <Text variant="secondary" color="amber">
+          {warning}
+        </Text>
+      )}
+      {hint && !error && !warning && (
         <Text variant="caption" color="textMuted">
           {hint}
         </Text>

@@ -8,6 +8,7 @@ import { createStyles, fonts, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Field } from './Field';
+import { useFieldWarning } from './fieldWarnings';
 import { PickerButton } from './PickerButton';
 
 const NO_VALUE = '';
@@ -15,12 +16,19 @@ const NO_VALUE = '';
 /** Picks one of a few `options` with the platform's picker: a wheel on iOS, a menu on Android. */
 export function NativePickerField({ control, name, label, hint, placeholder, options }) {
   const { field, fieldState } = useController({ control, name });
+  const warning = useFieldWarning(name, fieldState);
   const PlatformPicker = Platform.OS === 'ios' ? WheelPicker : MenuPicker;
   const text = options.find((option) => option.value === field.value)?.label;
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field label={label} hint={hint} warning={warning} error={fieldState.error}>
       <PlatformPicker
-        buttonProps={{ label, text, placeholder, hasError: fieldState.invalid }}
+        buttonProps={{
+          label,
+          text,
+          placeholder,
+          hasError: fieldState.invalid,
+          hasWarning: Boolean(warning),
+        }}
         options={options}
         value={field.value}
         onChange={field.onChange}

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { OptionSheet } from '../OptionSheet';
 import { Field } from './Field';
+import { useFieldWarning } from './fieldWarnings';
 import { PickerButton } from './PickerButton';
 
 /** Picks one of `options` in an OptionSheet. `onSelect` is called after the value is set. */
@@ -20,6 +21,7 @@ export function SelectField({
     field: { ref, ...field },
     fieldState,
   } = useController({ control, name });
+  const warning = useFieldWarning(name, fieldState);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption =
     field.value !== null && options.find((option) => option.value === field.value);
@@ -30,12 +32,13 @@ export function SelectField({
   }
 
   return (
-    <Field ref={ref} label={label} hint={hint} error={fieldState.error}>
+    <Field ref={ref} label={label} hint={hint} warning={warning} error={fieldState.error}>
       <PickerButton
         label={label}
         text={selectedOption && [selectedOption.symbol, selectedOption.label].join(' ').trim()}
         placeholder={placeholder}
         hasError={fieldState.invalid}
+        hasWarning={Boolean(warning)}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
       />

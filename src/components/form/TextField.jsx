@@ -2,15 +2,18 @@ import { useController } from 'react-hook-form';
 
 import { TextInput } from '../TextInput';
 import { Field } from './Field';
+import { useFieldWarning } from './fieldWarnings';
 
 /** `fallbackText` is displayed while the field's value is null. */
 export function TextField({ control, name, label, hint, fallbackText = '', ...inputProps }) {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error },
+    fieldState,
   } = useController({ control, name });
+  const { error } = fieldState;
+  const warning = useFieldWarning(name, fieldState);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} warning={warning} error={error}>
       <TextInput
         ref={ref}
         aria-label={label}
@@ -18,6 +21,7 @@ export function TextField({ control, name, label, hint, fallbackText = '', ...in
         onChangeText={onChange}
         onBlur={onBlur}
         hasError={Boolean(error)}
+        hasWarning={Boolean(warning)}
         {...inputProps}
       />
     </Field>

@@ -21,6 +21,7 @@ const ACTIONS = [
     worksOffline: true,
     isAvailable: () => true,
   },
+  { name: 'scan_id', icon: 'line-scan', tint: 'purple', isAvailable: canAddGuest },
   {
     name: 'add_guest',
     icon: 'account-plus-outline',
@@ -35,7 +36,7 @@ const ACTIONS = [
   { name: 'history', icon: 'history', tint: 'grey', worksOffline: true, isAvailable: () => true },
 ];
 
-export const TILE_ACTION_NAMES = ['call', 'message', 'move', 'edit', 'cancel'];
+export const TILE_ACTION_NAMES = ['call', 'message', 'scan_id', 'edit', 'cancel'];
 
 export function listActions(reservation) {
   return ACTIONS.filter(({ name, isAvailable }) =>

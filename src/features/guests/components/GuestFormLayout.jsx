@@ -1,9 +1,10 @@
 import { DocumentFields } from './DocumentFields';
 import { PersonFields } from './PersonFields';
 import { ErrorNotice, FormLayout } from '../../../components';
+import { FieldWarningsContext } from '../../../components/form/fieldWarnings';
 
-/** The guest's fields under `notice`, with `error` and `buttons` in the bottom bar. */
-export function GuestFormLayout({ form, notice, error, buttons }) {
+/** The guest's fields between `notice` and `children`, with `error` and `buttons` in the bottom bar. */
+export function GuestFormLayout({ form, notice, warnings, error, buttons, children }) {
   const isShownAtFields = Boolean(error?.details?.fieldErrors);
   return (
     <FormLayout
@@ -15,8 +16,11 @@ export function GuestFormLayout({ form, notice, error, buttons }) {
       }
     >
       {notice}
-      <PersonFields form={form} />
-      <DocumentFields control={form.control} />
+      <FieldWarningsContext value={warnings}>
+        <PersonFields form={form} />
+        <DocumentFields control={form.control} />
+      </FieldWarningsContext>
+      {children}
     </FormLayout>
   );
 }

@@ -6,11 +6,25 @@ import { ButtonRow } from './ButtonRow';
 import { GuestFormLayout } from './GuestFormLayout';
 import { Button, DiscardGuard, Notice } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { ScanOffer } from '../../scanner/components/ScanOffer';
 import { countUnlistedGuests } from '../guestList';
 import { useNewGuestForm } from '../hooks/useNewGuestForm';
 
-/** "Save and add next" calls `onAddNext(savedGuest)` instead of closing the screen. */
-export function NewGuestForm({ reservation, defaultValues, isCheckingIn, onAddNext }) {
+/**
+ * "Save and add next" calls `onAddNext(savedGuest)` instead of closing the screen. `notice` replaces
+ * the offer to scan, `warnings` highlights fields by name, and `children` follow the fields.
+ */
+export function NewGuestForm({
+  reservation,
+  defaultValues,
+  isCheckingIn,
+  notice,
+  warnings,
+  addNextLabel,
+  onAdded,
+  onAddNext,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isAddingNext, setIsAddingNext] = useState(false);
@@ -18,6 +32,7 @@ export function NewGuestForm({ reservation, defaultValues, isCheckingIn, onAddNe
     reservation,
     defaultValues,
     isCheckingIn,
+    onAdded,
   });
   useAfterSuccess(mutation, (guest) => (isAddingNext ? onAddNext(guest) : navigation.goBack()));
 
@@ -39,20 +54,24 @@ export function NewGuestForm({ reservation, defaultValues, isCheckingIn, onAddNe
       <GuestFormLayout
         form={form}
         error={mutation.error}
+        warnings={warnings}
         notice={
-          isCheckingIn && (
-            <Notice
-              tint="blue"
-              title={t('guestForm.checkInTitle')}
-              message={t('guestForm.checkInMessage')}
-            />
-          )
+          <>
+            {isCheckingIn && !notice && (
+              <Notice
+                tint="blue"
+                title={t('guestForm.checkInTitle')}
+                message={t('guestForm.checkInMessage')}
+              />
+            )}
+            {notice ?? <ScanOffer reservation={reservation} isCheckingIn={isCheckingIn} />}
+          </>
         }
         buttons={
           <ButtonRow>
             {countUnlistedGuests(reservation) > 1 && (
               <Button
-                label={t('guestForm.saveAndAddNext')}
+                label={addNextLabel ?? t('guestForm.saveAndAddNext')}
                 variant="tinted"
                 {...buildButtonProps({ addsNext: true })}
               />
@@ -63,7 +82,9 @@ export function NewGuestForm({ reservation, defaultValues, isCheckingIn, onAddNe
             />
           </ButtonRow>
         }
-      />
+      >
+        {children}
+      </GuestFormLayout>
     </>
   );
 }

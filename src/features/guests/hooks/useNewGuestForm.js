@@ -8,8 +8,11 @@ import { checkInReservation } from '../../../services/reservationActions';
 import { buildReservationQuery } from '../../reservations/hooks/useReservationQuery';
 import { guestSchema } from '../guestForm';
 
-/** Adds a guest to `reservation`. With `isCheckingIn`, it then checks the reservation in. */
-export function useNewGuestForm({ reservation, defaultValues, isCheckingIn }) {
+/**
+ * Adds a guest to `reservation`. With `isCheckingIn`, it then checks the reservation in. Saving
+ * lasts until the optional `onAdded(savedGuest)` resolves.
+ */
+export function useNewGuestForm({ reservation, defaultValues, isCheckingIn, onAdded }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const checkInMutation = useMutation({
@@ -36,9 +39,10 @@ export function useNewGuestForm({ reservation, defaultValues, isCheckingIn }) {
     defaultValues,
     mutationFn: (values, idempotencyKey) =>
       addGuest({ ...values, reservationId: reservation.id }, idempotencyKey),
-    async onSuccess() {
+    async onSuccess(guest) {
       if (isCheckingIn) await completeCheckIn();
       else showSuccessToast(t('guestForm.added'));
+      await onAdded?.(guest);
       await waitForGuestList();
     },
   });

@@ -19,6 +19,7 @@ const SCREENS_BY_ACTION = {
   history: 'ReservationHistory',
   move: 'MoveReservation',
   record_payment: 'PaymentForm',
+  scan_id: 'ScanDocument',
 };
 
 /**

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, IconTile, ListCard, ListRow, Notice } from '../../../components';
+import { formatDate } from '../../../utils/dateFormats';
+import { formatGuestName } from '../../guests/guestList';
+import { useToday } from '../../properties/hooks/useToday';
+import { useDuplicateGuest } from '../hooks/useDuplicateGuest';
+import { getFieldWarnings } from '../scanValues';
+
+export function ScanNotices({ scan, otherGuests, onScanAgain }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const duplicateGuest = useDuplicateGuest(otherGuests, scan.guest.documentNumber);
+  const warningCount = Object.keys(getFieldWarnings(scan)).length;
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="check-bold" />}
+          title={t('scanner.scannedTitle')}
+          subtitle={
+            warningCount > 0
+              ? t('scanner.scannedWithWarnings', { count: warningCount })
+              : t('scanner.scannedMessage')
+          }
+          trailing={
+            <IconButton
+              icon="camera-retake-outline"
+              label={t('scanner.scanAgain')}
+              color="primary"
+              onPress={onScanAgain}
+            />
+          }
+        />
+      </ListCard>
+      {duplicateGuest && (
+        <Notice
+          tint="amber"
+          icon="account-multiple-outline"
+          title={t('scanner.duplicateTitle')}
+          message={t('scanner.duplicateMessage', { name: formatGuestName(duplicateGuest) })}
+        />
+      )}
+      {scan.expiryDate !== null && scan.expiryDate < today && (
+        <Notice
+          tint="amber"
+          icon="calendar-alert-outline"
+          title={t('scanner.expiredTitle')}
+          message={t('scanner.expiredMessage', {
+            date: formatDate(scan.expiryDate, 'dayLongMonthWithYear'),
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScanNotices } from './ScanNotices';
+import { ListCard, ListRow, showErrorToast, Switch } from '../../../components';
+import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { storeDocumentCopy } from '../../../services/documents';
+import { NewGuestForm } from '../../guests/components/NewGuestForm';
+import { useOpenScanner } from '../hooks/useOpenScanner';
+import { getFieldWarnings, getScannedGuestValues } from '../scanValues';
+
+/** The Guest form, prefilled from `scan`. It deletes `photo`, if there is one, when it closes. */
+export function ScannedGuestForm({
+  scan,
+  photo,
+  otherGuests,
+  defaultAddressCountry,
+  ...formProps
+}) {
+  const { t } = useTranslation();
+  const { camera } = useDeviceServices();
+  const openScanner = useOpenScanner(formProps);
+  const [keepsCopy, setKeepsCopy] = useState(false);
+
+  useEffect(() => {
+    if (!photo) return undefined;
+    return () => camera.deletePhoto(photo);
+  }, [camera, photo]);
+
+  // A failed upload must not fail the form: its guest is stored, and would be added twice.
+  async function storeCopy(guest) {
+    try {
+      await storeDocumentCopy(guest.id, photo);
+    } catch {
+      showErrorToast(t('scanner.keepCopyFailed'));
+    }
+  }
+
+  return (
+    <NewGuestForm
+      {...formProps}
+      defaultValues={getScannedGuestValues(scan, defaultAddressCountry)}
+      warnings={getFieldWarnings(scan)}
+      notice={<ScanNotices scan={scan} otherGuests={otherGuests} onScanAgain={openScanner} />}
+      onAdded={keepsCopy ? storeCopy : undefined}
+    >
+      {photo && (
+        <ListCard>
+          <ListRow
+            title={t('scanner.keepCopy')}
+            subtitle={keepsCopy ? t('scanner.keepCopyOn') : t('scanner.keepCopyOff')}
+            trailing={
+              <Switch
+                label={t('scanner.keepCopy')}
+                value={keepsCopy}
+                onValueChange={setKeepsCopy}
+              />
+            }
+          />
+        </ListCard>
+      )}
+    </NewGuestForm>
+  );
+}

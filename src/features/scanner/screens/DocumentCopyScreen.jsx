@@ -1,0 +1,77 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+
+import {
+  BackButton,
+  BottomBar,
+  Button,
+  confirmAction,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  showErrorToast,
+  showSuccessToast,
+} from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { deleteDocumentCopy } from '../../../services/documents';
+import { createStyles } from '../../../theme';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { CameraSkeleton } from '../components/CameraSkeleton';
+import { useDocumentCopyQuery } from '../hooks/useDocumentCopyQueries';
+
+export function DocumentCopyScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { copyId } = route.params;
+  const copyQuery = useDocumentCopyQuery(copyId);
+  const deleteMutation = useMutation({
+    mutationFn: () => deleteDocumentCopy(copyId),
+    onSuccess: () => showSuccessToast(t('documentCopy.deleted')),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  useAfterSuccess(deleteMutation, () => navigation.goBack());
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      icon: 'trash-can-outline',
+      title: t('documentCopy.deleteTitle'),
+      message: t('documentCopy.deleteMessage'),
+      confirmLabel: t('documentCopy.deleteConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate();
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('documentCopy.title')} left={<BackButton />} />}>
+      <QueryContent query={copyQuery} skeleton={<CameraSkeleton />}>
+        {(copy) => (
+          <>
+            <Image
+              accessible
+              aria-label={t('documentCopy.photoLabel')}
+              source={{ uri: copy.dataUri }}
+              resizeMode="contain"
+              style={styles.photo}
+            />
+            <BottomBar>
+              <Button
+                label={t('documentCopy.delete')}
+                icon="trash-can-outline"
+                variant="dangerTinted"
+                requiresConnection
+                isLoading={deleteMutation.isPending}
+                onPress={confirmDeletion}
+              />
+            </BottomBar>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  photo: { flex: 1, backgroundColor: colors.camera.background },
+}));
