@@ -4,6 +4,7 @@ import { signedOutRoutes } from '../features/auth/routes';
 import { calendarRoutes } from '../features/calendar/routes';
 import { channelRoutes } from '../features/channels/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
+import { feedRoutes } from '../features/feeds/routes';
 import { guestRoutes } from '../features/guests/routes';
 import { importRoutes } from '../features/imports/routes';
 import { notificationRoutes } from '../features/notifications/routes';
@@ -24,6 +25,7 @@ export const propertyRoutes = [
   ...calendarRoutes,
   ...channelRoutes,
   ...dashboardRoutes,
+  ...feedRoutes,
   ...guestRoutes,
   ...importRoutes,
   ...notificationRoutes,

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from keyrack.access.scope import PropertyScope
 from keyrack.feeds.double_bookings import build_open_condition
 from keyrack.feeds.models import CalendarFeed, EmptyCalendarQuestion, FeedEvent
+from keyrack.feeds.placement import OPEN_STATUSES
 from keyrack.reservations.models import Reservation
 
 
@@ -24,7 +25,7 @@ async def count_alerted_feeds(scope: PropertyScope) -> int:
 
 def build_extension_condition(scope: PropertyScope) -> ColumnElement[bool]:
     """Match the reservations whose added nights may belong to another guest."""
-    return Reservation.id.in_(
+    return Reservation.status.in_(OPEN_STATUSES) & Reservation.id.in_(
         select(FeedEvent.reservation_id).where(
             FeedEvent.property_id == scope.property.id,
             FeedEvent.previous_departure.is_not(None),

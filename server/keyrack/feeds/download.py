@@ -54,7 +54,7 @@ async def download_feed(network: Network, url: str, headers: dict[str, str]) -> 
             return await follow_redirects(network, httpx.URL(url), headers)
     except (TimeoutError, httpx.TimeoutException):
         raise FeedError(FeedErrorCode.TIMEOUT) from None
-    except (OSError, UnicodeError, httpx.HTTPError, httpx.InvalidURL):
+    except (OSError, ValueError, httpx.HTTPError, httpx.InvalidURL):
         raise FeedError(FeedErrorCode.UNREACHABLE) from None
     except zlib.error:
         raise FeedError(FeedErrorCode.INVALID_CALENDAR) from None

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, func, or_, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.feeds.listing import (
@@ -16,7 +16,7 @@ from keyrack.feeds.listing import (
 )
 from keyrack.feeds.matching import Match
 from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
-from keyrack.reservations.models import SOLD_STATUSES, Reservation
+from keyrack.reservations.models import SOLD_STATUSES, Night, Reservation, ReservationStatus
 
 
 def build_event(feed: CalendarFeed, dates: HasDates, status: EventStatus) -> FeedEvent:
@@ -41,8 +41,21 @@ async def load_current_events(scope: PropertyScope, feed: CalendarFeed) -> list[
     return list(events)
 
 
+async def load_earliest_arrival(scope: PropertyScope, feed: CalendarFeed) -> date:
+    """Return the day after the unit's last past night that a stay or an event accounts for."""
+    today = scope.get_today()
+    after_last_night = select(func.max(Night.date) + 1).where(
+        Night.unit_id == feed.unit_id, Night.date < today
+    )
+    after_last_event = select(func.max(FeedEvent.departure)).where(
+        FeedEvent.feed_id == feed.id, FeedEvent.departure <= today
+    )
+    latest = func.greatest(after_last_night.scalar_subquery(), after_last_event.scalar_subquery())
+    return await scope.session.scalar(select(latest)) or date.min
+
+
 async def build_adoption_candidates(
-    scope: PropertyScope, feed: CalendarFeed, listing: Listing
+    scope: PropertyScope, feed: CalendarFeed, listing: Listing, exported_ranges: list[NightRange]
 ) -> list[FeedEvent]:
     """Build unsaved events for the channel's reservations that did not come from a feed.
 
@@ -63,10 +76,11 @@ async def build_adoption_candidates(
             ~exists().where(FeedEvent.reservation_id == Reservation.id),
         )
     )
-    possible_bookings = [
-        event for event in listing.events if event.is_booking or event.is_ambiguous
-    ]
-    listed_nights = collect_nights(possible_bookings, today)
+    bookings = [event for event in listing.events if event.is_booking]
+    # A reservation linked to its own echo would leave the export, and then seem cancelled.
+    ambiguous_nights = collect_nights((event for event in bookings if event.is_ambiguous), today)
+    echo_nights = ambiguous_nights & collect_nights(exported_ranges, today)
+    listed_nights = collect_nights(bookings, today) - echo_nights
     candidates = []
     for reservation in reservations:
         has_listed_number = reservation.external_reference in booking_numbers
@@ -110,6 +124,10 @@ def apply_listed_dates(event: FeedEvent, match: Match, today: date) -> None:
     else:
         event.previous_arrival = event.previous_departure = None
 
+    # New nights on a booking that was cancelled only here show that its guest is still coming.
+    is_cancelled = event.reservation and event.reservation.status is ReservationStatus.CANCELLED
+    if is_cancelled and not is_within(dates, event):
+        event.reservation = None
     event.arrival, event.departure = dates
     if event.is_booking:
         event.status = EventStatus.PENDING

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.channels.models import Channel
@@ -16,6 +16,7 @@ LINKS_QUERY = (
     )
     .join_from(FeedEvent, CalendarFeed)
     .join(Channel, Channel.id == CalendarFeed.channel_id)
+    .where(FeedEvent.reservation_id == any_(bindparam("reservation_ids", type_=ARRAY(Uuid))))
 )
 
 
@@ -23,5 +24,5 @@ async def load_feed_links(
     session: AsyncSession, reservation_ids: list[UUID]
 ) -> dict[UUID, FeedLink]:
     """Return the link of each reservation that a calendar feed lists, by reservation id."""
-    rows = await session.execute(LINKS_QUERY.where(FeedEvent.reservation_id.in_(reservation_ids)))
+    rows = await session.execute(LINKS_QUERY, {"reservation_ids": reservation_ids})
     return {row.reservation_id: FeedLink.model_validate(row) for row in rows}

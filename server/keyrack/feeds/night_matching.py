@@ -26,7 +26,9 @@ def match_by_nights(
     stored_events: list[FeedEvent],
     exported_ranges: list[NightRange],
     today: date,
+    earliest_arrival: date,
 ) -> list[Match]:
+    """A new stay in progress keeps its listed past nights, back to `earliest_arrival`."""
     unmatched_nights = collect_nights(listed_events, today)
     # A night that is listed both ways is sold, so bookings choose before closures.
     listed_events = sorted(listed_events, key=lambda event: not event.is_booking)
@@ -42,7 +44,10 @@ def match_by_nights(
         echo_nights = nights & find_echo_nights(listed, exported_ranges, today)
         matches += [Match(replace_dates(listed, dates)) for dates in group_nights(echo_nights)]
         for dates in group_nights(nights - echo_nights):
-            add_new_nights(matches, listed, dates)
+            if not extend_match(matches, listed, dates):
+                is_in_progress = dates.arrival == today
+                arrival = max(listed.arrival, earliest_arrival) if is_in_progress else dates.arrival
+                matches.append(Match(replace_dates(listed, NightRange(arrival, dates.departure))))
     return matches
 
 
@@ -73,8 +78,8 @@ def is_booked_over_closure(listed: ListedEvent, stored: FeedEvent, today: date) 
     return not is_rest_of_closure
 
 
-def add_new_nights(matches: list[Match], listed: ListedEvent, dates: NightRange) -> None:
-    """Extend the stored event that has grown by `dates`, or else add them as a new event."""
+def extend_match(matches: list[Match], listed: ListedEvent, dates: NightRange) -> bool:
+    """Extend the stored event that has grown by `dates`. Return False if there is none."""
     neighbours = [
         match
         for match in matches
@@ -86,10 +91,10 @@ def add_new_nights(matches: list[Match], listed: ListedEvent, dates: NightRange)
     ]
     # Nights that close the gap between two events belong to neither.
     if len(neighbours) != 1:
-        matches.append(Match(replace_dates(listed, dates)))
-        return
+        return False
     [match] = neighbours
     arrival = min(match.listed.arrival, dates.arrival)
     departure = max(match.listed.departure, dates.departure)
     match.listed = replace_dates(listed, NightRange(arrival, departure))
     match.is_uncertain_extension = listed.is_booking
+    return True

@@ -61,7 +61,9 @@ def list_date_values(event: Event, property_name: str) -> list[date]:
 def expand_rule(rule: vRecur, first_start: date, time_zone: ZoneInfo, horizon: date) -> list[date]:
     if rule["FREQ"][0] not in SUPPORTED_FREQUENCIES or rule.get("INTERVAL", [1])[0] < 1:
         raise ValueError("RRULE must repeat at an interval of at least one day.")
-    until_dates = [get_property_date(until, time_zone) for until in rule.get("UNTIL", [])]
+    # An all-day rule can have its UNTIL in UTC, and then that date is meant.
+    until_zone = time_zone if isinstance(first_start, datetime) else ZoneInfo("UTC")
+    until_dates = [get_property_date(until, until_zone) for until in rule.get("UNTIL", [])]
     last_date = min([horizon, *until_dates])
     parts = {name: value for name, value in rule.items() if name not in OMITTED_RULE_PARTS}
     rule_text = vRecur(parts).to_ical().decode()  # type: ignore[no-untyped-call]

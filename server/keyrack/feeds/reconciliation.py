@@ -13,9 +13,10 @@ from keyrack.feeds.events import (
     build_event,
     copy_listed_details,
     load_current_events,
+    load_earliest_arrival,
 )
 from keyrack.feeds.listing import ListedEvent, Listing, NightRange, get_range, is_overlapping
-from keyrack.feeds.matching import match_by_identity
+from keyrack.feeds.matching import Match, match_by_identity
 from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
 from keyrack.feeds.night_matching import match_by_nights
 from keyrack.feeds.placement import remove_event, write_event_block
@@ -62,12 +63,8 @@ async def update_events(
     current_events = await load_current_events(scope, feed)
     stored_events = [event for event in current_events if event.status is not EventStatus.ECHO]
     echoes = {get_range(item): item for item in current_events if item.status is EventStatus.ECHO}
-    candidates = stored_events + await build_adoption_candidates(scope, feed, listing)
     exported_ranges = await load_exported_ranges(scope, feed)
-    if listing.has_stable_uids:
-        matches = match_by_identity(listing.events, candidates, today)
-    else:
-        matches = match_by_nights(listing.events, candidates, exported_ranges, today)
+    matches = await match_events(scope, feed, listing, stored_events, exported_ranges)
 
     def find_or_build_event(listed: ListedEvent) -> FeedEvent:
         if is_echo(listed, exported_ranges, today):
@@ -92,6 +89,21 @@ async def update_events(
             else:
                 events.append(event)
     return events
+
+
+async def match_events(
+    scope: PropertyScope,
+    feed: CalendarFeed,
+    listing: Listing,
+    stored_events: list[FeedEvent],
+    exported_ranges: list[NightRange],
+) -> list[Match]:
+    today = scope.get_today()
+    events = stored_events + await build_adoption_candidates(scope, feed, listing, exported_ranges)
+    if listing.has_stable_uids:
+        return match_by_identity(listing.events, events, today)
+    earliest_arrival = await load_earliest_arrival(scope, feed)
+    return match_by_nights(listing.events, events, exported_ranges, today, earliest_arrival)
 
 
 async def remove_echoes(

@@ -48,6 +48,7 @@ CHANNEL_TOTALS = (
     select(
         Reservation.channel_id,
         func.sum(Night.amount).label("revenue"),
+        func.sum(Night.amount).filter(Reservation.price_estimated).label("estimate"),
         func.sum(NIGHT_COMMISSION).label("commission"),
     )
     .join_from(Night, Reservation)
@@ -55,9 +56,9 @@ CHANNEL_TOTALS = (
     .group_by(Reservation.channel_id)
     .subquery()
 )
-CHANNEL_QUERY = select(Channel.id, Channel.name, *CHANNEL_TOTALS.c["revenue", "commission"]).join(
-    CHANNEL_TOTALS, CHANNEL_TOTALS.c.channel_id == Channel.id
-)
+CHANNEL_QUERY = select(
+    Channel.id, Channel.name, *CHANNEL_TOTALS.c["revenue", "estimate", "commission"]
+).join(CHANNEL_TOTALS, CHANNEL_TOTALS.c.channel_id == Channel.id)
 
 
 async def sum_revenue(scope: PropertyScope, period: Period) -> Decimal:
@@ -92,9 +93,10 @@ async def list_channel_revenue(
             channel_name=channel_name,
             reservation_count=reservation_counts[channel_id],
             revenue=revenue,
+            estimated_revenue=round_amount(estimate or 0, scope.property.currency),
             commission=commission,
             net_revenue=revenue - commission,
         )
-        for channel_id, channel_name, revenue, commission in rows
+        for channel_id, channel_name, revenue, estimate, commission in rows
     ]
     return sorted(channels, key=lambda channel: (-channel.reservation_count, channel.channel_name))

@@ -53,6 +53,7 @@ class ChannelReservations(Schema):
     channel_name: str
     reservation_count: int
     revenue: Decimal
+    estimated_revenue: Decimal
     commission: Decimal
     net_revenue: Decimal
 
@@ -76,6 +77,7 @@ class StatisticsResponse(BookingFigures, HeadlineFigures):
     """Each breakdown by unit, channel, country or method starts with its largest item."""
 
     currency: str
+    estimated_revenue: Decimal = Field(description="The part of `revenue` at unconfirmed prices.")
     commission: Decimal
     net_revenue: Decimal
     payment_total: Decimal

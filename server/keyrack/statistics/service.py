@@ -28,6 +28,7 @@ async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsRes
         **headline_figures.model_dump(),
         **booking_figures.model_dump(),
         currency=currency,
+        estimated_revenue=round_amount(sum(item.estimated_revenue for item in channels), currency),
         commission=commission,
         net_revenue=revenue - commission,
         payment_total=round_amount(sum(method.amount for method in payments), currency),

@@ -7,6 +7,10 @@ export const STATUS_ICONS = {
 
 export const BLOCK_REASON_ICONS = { repair: 'wrench', own_use: 'home-account', other: 'cancel' };
 
+export function getBlockIcon({ reason, channelName }) {
+  return channelName ? 'sync' : BLOCK_REASON_ICONS[reason];
+}
+
 export const RESTRICTION_ICONS = {
   closed: 'lock-outline',
   minStay: 'weather-night',

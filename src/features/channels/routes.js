@@ -3,7 +3,7 @@ import { ChannelsScreen } from './screens/ChannelsScreen';
 import { FORM_SCREEN_OPTIONS } from '../../config/screenOptions';
 
 export const channelRoutes = [
-  { name: 'Channels', component: ChannelsScreen, isOwnerOnly: true },
+  { name: 'Channels', component: ChannelsScreen, path: 'channels', isOwnerOnly: true },
   {
     name: 'ChannelForm',
     component: ChannelFormScreen,

@@ -2,11 +2,12 @@ import { confirmAction } from '../../components';
 import { i18n } from '../../i18n';
 import { formatDateRange } from '../../utils/dateFormats';
 
-export function confirmCancellation({ mainGuestName, arrival, departure }) {
+export function confirmCancellation({ mainGuestName, arrival, departure, feedLink }) {
   return confirmAction({
     icon: 'close-circle-outline',
     title: i18n.t('reservations.cancellation.title'),
-    message: i18n.t('reservations.cancellation.message', {
+    message: i18n.t(feedLink ? 'feeds.cancellation' : 'reservations.cancellation.message', {
+      channelName: feedLink?.channelName,
       guestName: mainGuestName,
       dates: formatDateRange(arrival, departure),
     }),

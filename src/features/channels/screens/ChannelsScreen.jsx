@@ -5,61 +5,60 @@ import {
   BottomBar,
   Button,
   Column,
-  ListCard,
   QueryContent,
   Screen,
   ScreenHeader,
   ScreenScrollView,
   Skeleton,
   SkeletonCard,
-  Text,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useFeedsQuery } from '../../feeds/hooks/useFeedQueries';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { ChannelRow } from '../components/ChannelRow';
+import { ChannelList } from '../components/ChannelList';
 import { useChannelsQuery } from '../hooks/useChannelsQuery';
 
 export function ChannelsScreen({ navigation }) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
   const channelsQuery = useChannelsQuery();
-  const refreshControl = useRefreshControl(channelsQuery.refetch);
+  const feedsQuery = useFeedsQuery();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([channelsQuery.refetch(), feedsQuery.refetch()]),
+  );
+  const skeleton = (
+    <Skeleton>
+      <SkeletonCard />
+      <SkeletonCard />
+    </Skeleton>
+  );
+
   return (
     <Screen
       header={
         <ScreenHeader title={t('channels.title')} subtitle={property.name} left={<BackButton />} />
       }
-      dataUpdatedAt={channelsQuery.dataUpdatedAt}
+      dataUpdatedAt={feedsQuery.dataUpdatedAt}
     >
       <Column isFlexible>
-        <QueryContent
-          query={channelsQuery}
-          skeleton={
-            <Skeleton>
-              <SkeletonCard />
-            </Skeleton>
-          }
-        >
+        <QueryContent query={channelsQuery} skeleton={skeleton}>
           {(channels) => (
-            <ScreenScrollView refreshControl={refreshControl}>
-              <Text variant="secondary" color="textSecondary">
-                {t('channels.introduction')}
-              </Text>
-              <ListCard>
-                {channels.map((channel) => (
-                  <ChannelRow key={channel.id} channel={channel} />
-                ))}
-              </ListCard>
-            </ScreenScrollView>
+            <QueryContent query={feedsQuery} skeleton={skeleton}>
+              {(feeds) => (
+                <ScreenScrollView refreshControl={refreshControl}>
+                  <ChannelList channels={channels} feeds={feeds} />
+                </ScreenScrollView>
+              )}
+            </QueryContent>
           )}
         </QueryContent>
       </Column>
       <BottomBar>
         <Button
-          label={t('channels.add')}
-          icon="plus"
+          label={t('feeds.connect')}
+          icon="link-plus"
           requiresConnection
-          onPress={() => navigation.navigate('ChannelForm')}
+          onPress={() => navigation.navigate('NewFeed')}
         />
       </BottomBar>
     </Screen>

@@ -116,9 +116,9 @@ test('a retry after a lost response reuses the idempotency key', async () => {
   await pressButton('Save');
 
   await screen.findByText('Reservation saved');
-  const [firstKey, secondKey] = apiMock.history.post.map(
-    ({ headers }) => headers['Idempotency-Key'],
-  );
+  const [firstKey, secondKey] = apiMock.history.post
+    .filter(({ url }) => url === '/reservations')
+    .map(({ headers }) => headers['Idempotency-Key']);
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
 });

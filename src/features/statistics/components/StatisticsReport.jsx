@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BookingFiguresCard } from './BookingFiguresCard';
 import { DailyOccupancyCard } from './DailyOccupancyCard';
 import { DonutCard } from './DonutCard';
+import { EstimateNotice } from './EstimateNotice';
 import { HeadlineGrid } from './HeadlineGrid';
 import { NetRevenueCard } from './NetRevenueCard';
 import { PaymentsCard } from './PaymentsCard';
@@ -22,6 +23,7 @@ export function StatisticsReport({ statistics, period, onChoosePeriod }) {
   return (
     <>
       <HeadlineGrid statistics={statistics} period={period} />
+      <EstimateNotice statistics={statistics} />
       <DailyOccupancyCard statistics={statistics} />
       {!isFirstRender && (
         <>

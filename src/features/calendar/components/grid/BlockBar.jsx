@@ -8,7 +8,7 @@ import { createStyles } from '../../../../theme';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { getSpanFrame } from '../../gridMetrics';
 import { useGrid } from '../../hooks/useGrid';
-import { BLOCK_REASON_ICONS } from '../../icons';
+import { getBlockIcon } from '../../icons';
 
 // Taller than a stay's bar, so that it shows behind one.
 const BLOCK_HEIGHT = 46;
@@ -18,7 +18,7 @@ export function BlockBar({ block, unitName, onPress }) {
   const { dayWidth } = useGrid();
   const frame = getSpanFrame(block, dayWidth);
   const labelFrame = getSpanFrame({ ...block, firstColumn: block.labelColumn }, dayWidth);
-  const reason = t(`blocks.reasons.${block.reason}`);
+  const reason = block.channelName ?? t(`blocks.reasons.${block.reason}`);
   const dates = formatDateRange(block.from, block.to);
   return (
     <GridTouchable
@@ -30,7 +30,7 @@ export function BlockBar({ block, unitName, onPress }) {
         <BarLabel
           frame={labelFrame}
           style={{ marginLeft: labelFrame.left - frame.left }}
-          icon={BLOCK_REASON_ICONS[block.reason]}
+          icon={getBlockIcon(block)}
           color="purple"
           getText={(maxLength) => (reason.length <= maxLength ? reason : '')}
         />

@@ -4,14 +4,15 @@ import { IconTile, ListRow } from '../../../../components';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
 import { joinDetails } from '../../../../utils/text';
-import { BLOCK_REASON_ICONS } from '../../icons';
+import { getBlockIcon } from '../../icons';
 
-export function BlockRow({ block: { from, to, reason }, onPress }) {
+export function BlockRow({ block, onPress }) {
   const { t } = useTranslation();
+  const { from, to, reason, channelName } = block;
   return (
     <ListRow
-      leading={<IconTile icon={BLOCK_REASON_ICONS[reason]} tint="purple" />}
-      title={t(`blocks.reasons.${reason}`)}
+      leading={<IconTile icon={getBlockIcon(block)} tint="purple" />}
+      title={channelName ?? t(`blocks.reasons.${reason}`)}
       subtitle={joinDetails(
         formatDateRange(from, to, 'weekdayDayMonth'),
         t('common.nightCount', { count: countDaysBetween(from, to) + 1 }),

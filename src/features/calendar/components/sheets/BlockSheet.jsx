@@ -14,6 +14,7 @@ import {
 } from '../../../../components';
 import { deleteBlock } from '../../../../services/blocks';
 import { getErrorMessage } from '../../../../utils/errorMessages';
+import { ChannelBlockActions } from '../../../feeds/components/ChannelBlockActions';
 import { useIsOwner } from '../../../properties/hooks/useCurrentProperty';
 
 /** Shows a block. An owner can edit or remove it. */
@@ -59,7 +60,8 @@ export function BlockSheet({ unit, block, isOpen, onClose }) {
     <Sheet isOpen={isOpen} onClose={onClose} title={t('blocks.blocked')} subtitle={unit.name}>
       <BlockRow block={block} />
       {block.note !== '' && <Text color="textSecondary">{block.note}</Text>}
-      {isOwner && (
+      {block.channelName && <ChannelBlockActions block={block} onConverted={onClose} />}
+      {isOwner && !block.channelName && (
         <Column gap="sm">
           <Button
             icon="pencil-outline"

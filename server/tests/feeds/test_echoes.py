@@ -1,0 +1,103 @@
+import pytest
+
+from tests.support.clients import read_body
+from tests.support.feeds import (
+    PAST_EVENT,
+    build_airbnb_stay,
+    build_booking_com_event,
+    create_direct_stay,
+    list_double_bookings,
+    list_stay_dates,
+)
+
+ECHO = build_booking_com_event("06-20", "06-23")
+
+
+@pytest.fixture
+def exported_stay(hotel, booking_com):
+    reservation = create_direct_stay(hotel, "06-20", "06-23")
+    booking_com.download_export()
+    return reservation
+
+
+@pytest.fixture
+def withdrawn_stay(hotel, booking_com, exported_stay):
+    booking_com.sync_events(ECHO)
+    hotel.apply_action(exported_stay, "cancel")
+    booking_com.download_export()
+
+
+def test_echo_is_listed_on_the_feed_and_is_no_double_booking(booking_com, hotel, exported_stay):
+    detail = booking_com.sync_events(ECHO)
+
+    assert [echo["arrival"] for echo in detail["echoes"]] == ["2027-06-20"]
+    assert list_double_bookings(hotel) == []
+
+
+@pytest.mark.parametrize(("hours", "expected"), [(71, []), (72, [("06-20", "06-23")])])
+def test_withdrawn_range_counts_as_an_echo_for_72_hours(
+    booking_com, hotel, withdrawn_stay, hours, expected
+):
+    booking_com.sync_repeatedly(1, interval_minutes=hours * 60)
+
+    assert list_stay_dates(hotel) == expected
+
+
+def test_event_after_the_echo_has_ended_is_a_booking(booking_com, hotel, withdrawn_stay):
+    booking_com.sync_events(PAST_EVENT)
+
+    booking_com.sync_events(ECHO)
+
+    assert list_stay_dates(hotel) == [("06-20", "06-23")]
+
+
+def test_booking_merged_with_an_echo_gets_only_its_own_nights(booking_com, hotel, exported_stay):
+    booking_com.sync_events(build_booking_com_event("06-20", "06-26"))
+
+    assert list_stay_dates(hotel) == [("06-20", "06-23"), ("06-23", "06-26")]
+
+
+@pytest.mark.parametrize(
+    "event",
+    [build_airbnb_stay("06-20", "06-23"), build_booking_com_event("06-22", "06-25")],
+    ids=["marked as reserved", "partly covered"],
+)
+def test_event_that_cannot_be_an_echo_is_a_double_booking(booking_com, hotel, exported_stay, event):
+    booking_com.sync_events(event)
+
+    assert len(list_double_bookings(hotel)) == 1
+
+
+def test_range_that_the_channel_has_not_downloaded_has_no_echo(booking_com, hotel):
+    create_direct_stay(hotel, "06-20", "06-23")
+
+    booking_com.sync_events(ECHO)
+
+    assert len(list_double_bookings(hotel)) == 1
+
+
+def test_feed_with_bookings_only_has_no_echo(booking_com, hotel, owner, exported_stay):
+    read_body(owner.put(booking_com.path, {"bookingsOnly": True}))
+
+    booking_com.sync_events(ECHO)
+
+    assert len(list_double_bookings(hotel)) == 1
+
+
+def test_owner_can_declare_an_echo_a_real_booking(booking_com, hotel, owner, exported_stay):
+    [echo] = booking_com.sync_events(ECHO)["echoes"]
+
+    owner.post(f"/feed-echoes/{echo['id']}/convert-to-booking")
+    booking_com.sync_until_settled(ECHO)
+
+    assert len(list_double_bookings(hotel)) == 1
+
+
+def test_reservation_of_the_same_channel_stays_exported_despite_its_echo(booking_com, hotel):
+    booking_com.sync_events(PAST_EVENT)
+    create_direct_stay(hotel, "06-20", "06-23", channelId=hotel.find_channel_id("Booking.com"))
+    booking_com.download_export()
+
+    booking_com.sync_events(ECHO)
+
+    assert booking_com.download_export() == [("06-20", "06-23", "Reserved")]

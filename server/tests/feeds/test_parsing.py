@@ -1,0 +1,103 @@
+from datetime import date
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from keyrack.feeds.errors import FeedError
+from keyrack.feeds.parsing import ParseOptions, parse_listing
+from tests.support.feeds import (
+    PAST_EVENT,
+    build_airbnb_stay,
+    build_calendar,
+    build_event,
+    shorten_date,
+)
+
+OPTIONS = ParseOptions(ZoneInfo("Europe/Ljubljana"), date(2027, 6, 10), own_uid_prefix="own-")
+
+
+def parse_events(*events):
+    return parse_listing(build_calendar(*events), OPTIONS).events
+
+
+def parse_dates(*events):
+    return [
+        (shorten_date(item.arrival), shorten_date(item.departure)) for item in parse_events(*events)
+    ]
+
+
+@pytest.mark.parametrize(
+    ("lines", "expected"),
+    [
+        (["DTSTART;VALUE=DATE:20270620"], ("06-20", "06-21")),
+        (["DTSTART;VALUE=DATE:20270620", "DTEND;VALUE=DATE:20270620"], ("06-20", "06-21")),
+        (["DTSTART;VALUE=DATE:20270620", "DURATION:P3D"], ("06-20", "06-23")),
+        (["DTSTART:20270619T220000Z", "DTEND:20270622T220000Z"], ("06-20", "06-23")),
+        (["DTSTART:20270620T230000", "DTEND:20270623T230000"], ("06-20", "06-23")),
+        (["DTSTART;TZID=America/New_York:20270619T200000", "DURATION:P3D"], ("06-20", "06-23")),
+    ],
+)
+def test_dates_are_read_in_the_property_time_zone(lines, expected):
+    assert parse_dates(lines) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("summary", "description", "is_booking", "guest_name"),
+    [
+        ("Reserved", "", True, None),
+        ("Reserved - Ana", "", True, "Ana"),
+        ("Reserved on Expedia", "Reserved by Ana Novak", True, "Ana Novak"),
+        ("CLOSED - Ana Novak", "", True, "Ana Novak"),
+        ("Novak family", "", True, "Novak family"),
+        ("Airbnb (Not available)", "", False, None),
+        ("Unavailable on Expedia", "", False, None),
+        ("Blocked", "", False, None),
+    ],
+)
+def test_summary_decides_the_kind_and_the_guest(summary, description, is_booking, guest_name):
+    [event] = parse_events(
+        build_event("06-20", "06-23", summary, "1", f"DESCRIPTION:{description}")
+    )
+
+    assert (event.is_booking, event.guest_name) == (is_booking, guest_name)
+
+
+@pytest.mark.parametrize(
+    "event",
+    [
+        build_event("06-20", "06-23", "Reserved", "1", "STATUS:CANCELLED"),
+        build_event("06-20", "06-23", "Reserved", "own-1"),
+        build_event("06-07", "06-10", "Reserved", "1"),
+        build_event("06-23", "06-24", "Check-out Ana Novak", "1"),
+    ],
+    ids=["cancelled", "our own", "ended", "marker"],
+)
+def test_event_is_skipped(event):
+    assert parse_events(event) == []
+
+
+def test_byte_order_mark_blank_lines_line_feeds_and_nul_bytes_are_tolerated():
+    content = build_calendar(build_airbnb_stay()).replace(b"\r\n", b"\n")
+
+    assert len(parse_listing(b"\xef\xbb\xbf\n\n" + content + b"\n\0", OPTIONS).events) == 1
+
+
+@pytest.mark.parametrize("content", [b"", b"<html></html>", build_calendar(PAST_EVENT)[:-5]])
+def test_body_that_is_not_a_whole_calendar_is_refused(content):
+    with pytest.raises(FeedError, match="invalid_calendar"):
+        parse_listing(content, OPTIONS)
+
+
+def test_recurrence_is_expanded_without_its_excluded_dates():
+    rule_lines = ["RRULE:FREQ=WEEKLY;COUNT=3", "EXDATE;VALUE=DATE:20270626"]
+
+    dates = parse_dates(build_event("06-19", "06-21", "Family", "1", *rule_lines))
+
+    assert dates == [("06-19", "06-21"), ("07-03", "07-05")]
+
+
+@pytest.mark.parametrize("rule", ["FREQ=SECONDLY", "FREQ=DAILY;INTERVAL=0"])
+def test_rule_that_would_not_end_is_invalid(rule):
+    content = build_calendar(build_event("06-20", "06-21", "Family", "1", f"RRULE:{rule}"))
+
+    assert parse_listing(content, OPTIONS).has_invalid_events

@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { buildFeed } from '../../../../jest/feedFixtures';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { pressControl } from '../../../../jest/reservationDetail';
+import { useConnectionStore } from '../../../stores/connectionStore';
+import { FeedScreen } from '../screens/FeedScreen';
+
+const FEED_URL = '/calendar-feeds/feed-1';
+
+async function renderFeed(fields, services) {
+  apiMock.onGet(FEED_URL).reply(200, buildFeed(fields));
+  apiMock.onPost().reply(200, buildFeed());
+  await renderScreen(FeedScreen, { params: { feedId: 'feed-1' }, services });
+  await screen.findByText('From Booking.com to Keyrack');
+}
+
+test('the time of the last read is shown for both directions', async () => {
+  await renderFeed();
+
+  expect(screen.getByText(/^Synced 1 min ago/)).toBeOnTheScreen();
+  expect(screen.getByText('Booking.com read it 2 h ago')).toBeOnTheScreen();
+});
+
+test('a failure is explained in plain words', async () => {
+  await renderFeed({ status: 'failing', errorCode: 'not_found' });
+
+  expect(screen.getByText(/^Booking.com doesn’t accept this address/)).toBeOnTheScreen();
+});
+
+test('a new address is synced without a press', async () => {
+  await renderFeed({ status: 'pending', lastImportedAt: null });
+
+  expect(await screen.findByText('Calendar synced')).toBeOnTheScreen();
+});
+
+test('Share hands over our address', async () => {
+  const sharing = { shareText: jest.fn() };
+  await renderFeed({}, { sharing });
+
+  await pressControl('button', 'Share');
+
+  expect(sharing.shareText).toHaveBeenCalledWith(buildFeed().exportUrl);
+});
+
+test('replacing our address asks first', async () => {
+  await renderFeed();
+
+  await pressControl('button', /Replace your Keyrack address/);
+
+  expect(await screen.findByText(/^The current one stops working/)).toBeOnTheScreen();
+  expect(apiMock.history.post).toHaveLength(0);
+});
+
+test('the stays of an empty calendar can be kept', async () => {
+  await renderFeed({ status: 'empty' });
+
+  await pressControl('button', 'No, keep them');
+
+  await screen.findByText('Nothing was cancelled');
+  expect(listRequestBodies('post', `${FEED_URL}/empty-calendar-answer`)).toEqual([
+    { staysCancelled: false },
+  ]);
+});
+
+test('Sync now is disabled offline', async () => {
+  await renderFeed();
+
+  await act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled();
+});

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  IconTile,
+  ListRow,
+  Notice,
+  Text,
+  TextButton,
+} from '../../../components';
+import { dismissDoubleBooking } from '../../../services/feedEvents';
+import { formatDateRange } from '../../../utils/dateFormats';
+import { countDaysBetween } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { useFeedAction } from '../hooks/useFeedAction';
+
+export function describeDates(t, { arrival, departure }) {
+  const nightCount = t('common.nightCount', { count: countDaysBetween(arrival, departure) });
+  return joinDetails(formatDateRange(arrival, departure), nightCount);
+}
+
+export function DoubleBookingCard({ doubleBooking, onAssignPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { channelName, guestName, externalReference, conflictingReservations } = doubleBooking;
+  const dismissal = useFeedAction({
+    mutationFn: () => dismissDoubleBooking(doubleBooking.id),
+    confirmation: {
+      icon: 'check-circle-outline',
+      title: t('doubleBookings.dismiss.title'),
+      message: t('doubleBookings.dismiss.message', { channelName }),
+      confirmLabel: t('doubleBookings.dismiss.confirm'),
+    },
+    successMessage: t('doubleBookings.resolved'),
+  });
+
+  return (
+    <Card title={doubleBooking.unitName}>
+      <Column>
+        <Text variant="captionStrong" color="red">
+          {doubleBooking.reservationId
+            ? t('doubleBookings.changed', { channelName })
+            : t('doubleBookings.incoming', { channelName })}
+        </Text>
+        <ListRow
+          leading={<IconTile icon="calendar-alert" tint="red" size={40} isRound />}
+          title={guestName ?? t('doubleBookings.unnamedGuest', { channelName })}
+          subtitle={joinDetails(describeDates(t, doubleBooking), externalReference)}
+        />
+      </Column>
+      {conflictingReservations.length === 0 ? (
+        <Notice tint="amber" message={t('doubleBookings.noOverlap')} />
+      ) : (
+        <Column>
+          <Text variant="captionStrong" color="textSecondary">
+            {t('doubleBookings.existing')}
+          </Text>
+          {conflictingReservations.map((reservation) => (
+            <ListRow
+              key={reservation.id}
+              leading={<Avatar name={reservation.mainGuestName} />}
+              title={reservation.mainGuestName}
+              subtitle={joinDetails(describeDates(t, reservation), reservation.channelName)}
+              onPress={() =>
+                navigation.navigate('ReservationDetail', { reservationId: reservation.id })
+              }
+            />
+          ))}
+        </Column>
+      )}
+      <Column gap="xs">
+        <Button
+          label={t('doubleBookings.assign')}
+          icon="swap-horizontal"
+          requiresConnection
+          onPress={onAssignPress}
+        />
+        <TextButton
+          label={t('doubleBookings.dismiss.action')}
+          requiresConnection
+          disabled={dismissal.isPending}
+          onPress={() => dismissal.runAction()}
+        />
+      </Column>
+    </Card>
+  );
+}

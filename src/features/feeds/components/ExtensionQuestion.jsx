@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { QuestionCard } from './QuestionCard';
+import { answerExtension } from '../../../services/feedEvents';
+import { formatDateRange } from '../../../utils/dateFormats';
+import { useFeedAction } from '../hooks/useFeedAction';
+
+/** Asks whose nights a channel has added to `reservation`. It renders nothing if there are none. */
+export function ExtensionQuestion({ reservation }) {
+  const { t } = useTranslation();
+  const keeping = useFeedAction({
+    mutationFn: () => answerExtension(reservation, true),
+    successMessage: t('feeds.extension.kept'),
+  });
+  const splitting = useFeedAction({
+    mutationFn: () => answerExtension(reservation, false),
+    successMessage: t('feeds.extension.split'),
+  });
+  if (!reservation.feedLink?.previousDeparture || reservation.nightsReleased) return null;
+
+  const { channelName, previousArrival, previousDeparture } = reservation.feedLink;
+  const dates = formatDateRange(previousArrival, previousDeparture);
+  return (
+    <QuestionCard
+      icon="account-question-outline"
+      title={t('feeds.extension.title')}
+      message={t('feeds.extension.message', { channelName, dates })}
+      answers={[
+        { label: t('feeds.extension.sameGuest'), variant: 'tinted', action: keeping },
+        { label: t('feeds.extension.otherGuest'), variant: 'neutral', action: splitting },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon, ListCard, ListRow } from '../../../components';
+import { convertReservationToBlock } from '../../../services/feedEvents';
+import { useIsOffline } from '../../../stores/connectionStore';
+import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
+import { useFeedAction } from '../hooks/useFeedAction';
+
+/** Says that `reservation` follows a channel's calendar. It renders nothing for any other. */
+export function FeedLinkCard({ reservation }) {
+  const { t } = useTranslation();
+  const isOwner = useIsOwner();
+  const isOffline = useIsOffline();
+  const conversion = useFeedAction({
+    mutationFn: () => convertReservationToBlock(reservation),
+    confirmation: {
+      icon: 'calendar-lock-outline',
+      title: t('feeds.toBlock.title'),
+      message: t('feeds.toBlock.message'),
+      confirmLabel: t('feeds.toBlock.confirm'),
+    },
+    successMessage: t('feeds.toBlock.done'),
+  });
+  if (!reservation.feedLink) return null;
+
+  const { channelName } = reservation.feedLink;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Icon name="sync" />}
+        title={t('feeds.link.title', { channelName })}
+        subtitle={t('feeds.link.hint', { channelName })}
+      />
+      {isOwner && reservation.allowedActions.includes('cancel') && (
+        <ListRow
+          leading={<Icon name="calendar-lock-outline" />}
+          title={t('feeds.toBlock.action')}
+          subtitle={t('feeds.toBlock.hint', { channelName })}
+          disabled={isOffline || conversion.isPending}
+          onPress={() => conversion.runAction()}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Column,
+  EmptyState,
+  IconTile,
+  ListRow,
+  QueryContent,
+  Skeleton,
+  SkeletonRow,
+} from '../../../components';
+import { assignDoubleBooking } from '../../../services/feedEvents';
+import { joinDetails } from '../../../utils/text';
+import { useFeedAction } from '../hooks/useFeedAction';
+import { useFreeUnitsQuery } from '../hooks/useFeedQueries';
+
+function isOffSale(quote) {
+  return quote.violations.some(({ code }) => code === 'blocked' || code === 'closed');
+}
+
+/** The units that `doubleBooking` fits into. A press puts it there. */
+export function FreeUnitList({ doubleBooking, onAssigned }) {
+  const { t } = useTranslation();
+  const freeUnitsQuery = useFreeUnitsQuery(doubleBooking);
+  const assignment = useFeedAction({
+    mutationFn: (body, idempotencyKey) =>
+      assignDoubleBooking(doubleBooking.id, body, idempotencyKey),
+    successMessage: t('doubleBookings.resolved'),
+    onSuccess: onAssigned,
+  });
+
+  function renderUnit(quote) {
+    return (
+      <ListRow
+        key={quote.unitId}
+        leading={<IconTile icon="door" tint={isOffSale(quote) ? 'amber' : 'green'} />}
+        title={quote.unitName}
+        subtitle={joinDetails(
+          t('doubleBookings.capacity', { count: quote.maxGuests }),
+          isOffSale(quote) && t('doubleBookings.offSale'),
+        )}
+        disabled={assignment.isPending}
+        onPress={() => assignment.runAction({ unitId: quote.unitId })}
+      />
+    );
+  }
+
+  return (
+    <QueryContent
+      query={freeUnitsQuery}
+      skeleton={
+        <Skeleton>
+          <SkeletonRow />
+        </Skeleton>
+      }
+    >
+      {(quotes) =>
+        quotes.length > 0 ? (
+          <Column>{quotes.map(renderUnit)}</Column>
+        ) : (
+          <EmptyState
+            icon="door-closed-lock"
+            tint="amber"
+            title={t('doubleBookings.noFreeUnitTitle')}
+            message={t('doubleBookings.noFreeUnitMessage')}
+          />
+        )
+      }
+    </QueryContent>
+  );
+}

@@ -1,0 +1,48 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SiteSteps } from './SiteSteps';
+import { Card, ListRow, Switch, TextButton, TextField } from '../../../components';
+import { getSite } from '../sites';
+
+export function ImportFields({ form, channelName, hint }) {
+  const { t } = useTranslation();
+  const { field: bookingsOnly } = useController({ control: form.control, name: 'bookingsOnly' });
+
+  async function pasteAddress() {
+    const text = await getStringAsync();
+    if (text) form.setValue('importUrl', text.trim(), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Card title={t('feeds.import.title', { channelName })}>
+      <SiteSteps channelName={channelName} direction="import" />
+      <TextField
+        control={form.control}
+        name="importUrl"
+        label={t('feeds.form.address')}
+        hint={hint}
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        trailing={<TextButton label={t('feeds.form.paste')} onPress={pasteAddress} />}
+      />
+      {getSite(channelName) === 'bookingCom' && (
+        <ListRow
+          title={t('feeds.form.bookingsOnly')}
+          subtitle={t('feeds.form.bookingsOnlyHint')}
+          trailing={
+            <Switch
+              label={t('feeds.form.bookingsOnly')}
+              value={bookingsOnly.value}
+              onValueChange={bookingsOnly.onChange}
+            />
+          }
+        />
+      )}
+    </Card>
+  );
+}

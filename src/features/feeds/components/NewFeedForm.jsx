@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ImportFields } from './ImportFields';
+import {
+  Card,
+  ChipField,
+  DiscardGuard,
+  FormLayout,
+  SelectField,
+  SubmitFooter,
+} from '../../../components';
+import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { createFeed } from '../../../services/feeds';
+import { newFeedSchema } from '../feedSchemas';
+
+function buildOption({ id, name }) {
+  return { value: id, label: name };
+}
+
+export function NewFeedForm({ channels, units }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sortedChannels = [...channels].sort((first, second) => first.isDefault - second.isDefault);
+  const { form, mutation, submitForm } = useMutationForm({
+    schema: newFeedSchema,
+    defaultValues: {
+      channelId: sortedChannels[0].id,
+      unitId: units.length === 1 ? units[0].id : null,
+      importUrl: '',
+      bookingsOnly: false,
+    },
+    mutationFn: createFeed,
+  });
+  const { control } = form;
+  const channelId = useWatch({ control, name: 'channelId' });
+  const channel = channels.find(({ id }) => id === channelId) ?? sortedChannels[0];
+
+  useAfterSuccess(mutation, (feed) => navigation.replace('Feed', { feedId: feed.id }));
+
+  return (
+    <FormLayout
+      footer={
+        <SubmitFooter label={t('feeds.form.connect')} mutation={mutation} onPress={submitForm} />
+      }
+    >
+      <DiscardGuard control={control} isSaved={mutation.isSuccess} />
+      <Card>
+        <ChipField
+          control={control}
+          name="channelId"
+          label={t('feeds.form.channel')}
+          options={sortedChannels.map(buildOption)}
+        />
+        <SelectField
+          control={control}
+          name="unitId"
+          label={t('feeds.form.unit')}
+          placeholder={t('feeds.form.unitPlaceholder')}
+          options={units.map(buildOption)}
+        />
+      </Card>
+      <ImportFields form={form} channelName={channel.name} hint={t('feeds.form.newAddressHint')} />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  BackButton,
+  EmptyState,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Sheet,
+  Skeleton,
+  SkeletonCard,
+  Text,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../theme';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { describeDates, DoubleBookingCard } from '../components/DoubleBookingCard';
+import { FreeUnitList } from '../components/FreeUnitList';
+import { useDoubleBookingsQuery } from '../hooks/useFeedQueries';
+
+export function DoubleBookingsScreen() {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const query = useDoubleBookingsQuery();
+  const refreshControl = useRefreshControl(query.refetch);
+  // `selection` outlives `isSheetOpen`, so that the sheet keeps its content while it slides out.
+  const [selection, setSelection] = useState(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+
+  function openSheet(doubleBooking) {
+    setSelection(doubleBooking);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('doubleBookings.title')}
+          subtitle={property.name}
+          left={<BackButton />}
+        />
+      }
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <QueryContent
+        query={query}
+        skeleton={
+          <Skeleton>
+            <SkeletonCard />
+          </Skeleton>
+        }
+      >
+        {(doubleBookings) => (
+          <ScreenScrollView
+            refreshControl={refreshControl}
+            contentContainerStyle={{ paddingBottom }}
+          >
+            {doubleBookings.length === 0 ? (
+              <EmptyState
+                icon="calendar-check-outline"
+                title={t('doubleBookings.emptyTitle')}
+                message={t('doubleBookings.emptyMessage')}
+              />
+            ) : (
+              <Text variant="secondary" color="textSecondary">
+                {t('doubleBookings.introduction')}
+              </Text>
+            )}
+            {doubleBookings.map((doubleBooking) => (
+              <DoubleBookingCard
+                key={doubleBooking.id}
+                doubleBooking={doubleBooking}
+                onAssignPress={() => openSheet(doubleBooking)}
+              />
+            ))}
+          </ScreenScrollView>
+        )}
+      </QueryContent>
+      {selection && (
+        <Sheet
+          isOpen={isSheetOpen}
+          onClose={closeSheet}
+          title={t('doubleBookings.freeUnits')}
+          subtitle={describeDates(t, selection)}
+        >
+          <FreeUnitList key={selection.id} doubleBooking={selection} onAssigned={closeSheet} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  BackButton,
+  Notice,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Skeleton,
+  SkeletonCard,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../theme';
+import { EchoesCard } from '../components/EchoesCard';
+import { EmptyCalendarQuestion } from '../components/EmptyCalendarQuestion';
+import { ExportCard } from '../components/ExportCard';
+import { FeedActionsCard } from '../components/FeedActionsCard';
+import { ImportCard } from '../components/ImportCard';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useFeedQuery } from '../hooks/useFeedQueries';
+
+export function FeedScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const feedQuery = useFeedQuery(route.params.feedId);
+  const refreshControl = useRefreshControl(feedQuery.refetch);
+  const now = useCurrentTime();
+
+  function openEditForm() {
+    const { id: feedId, unitName, channelName, importHost, bookingsOnly } = feedQuery.data;
+    navigation.navigate('EditFeed', { feedId, unitName, channelName, importHost, bookingsOnly });
+  }
+
+  const header = (
+    <ScreenHeader
+      title={feedQuery.data?.channelName ?? t('feeds.title')}
+      subtitle={feedQuery.data?.unitName}
+      left={<BackButton />}
+    />
+  );
+  const skeleton = (
+    <Skeleton>
+      <SkeletonCard rowCount={2} />
+      <SkeletonCard />
+    </Skeleton>
+  );
+
+  return (
+    <Screen header={header} dataUpdatedAt={feedQuery.dataUpdatedAt}>
+      <QueryContent query={feedQuery} skeleton={skeleton}>
+        {(feed) => (
+          <ScreenScrollView
+            refreshControl={refreshControl}
+            contentContainerStyle={{ paddingBottom }}
+          >
+            {feed.status === 'empty' && <EmptyCalendarQuestion feed={feed} />}
+            <ImportCard feed={feed} now={now} onEditPress={openEditForm} />
+            <ExportCard feed={feed} now={now} />
+            <Notice tint="blue" message={t('feeds.datesOnly')} />
+            {feed.echoes.length > 0 && <EchoesCard feed={feed} />}
+            <FeedActionsCard feed={feed} onEditPress={openEditForm} />
+          </ScreenScrollView>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
+import { useChannelsQuery } from '../../channels/hooks/useChannelsQuery';
+import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { NewFeedForm } from '../components/NewFeedForm';
+
+export function NewFeedScreen() {
+  const { t } = useTranslation();
+  const channelsQuery = useChannelsQuery();
+  const unitsQuery = useUnitsQuery();
+  const skeleton = <FormSkeleton fieldCount={3} />;
+  return (
+    <FormScreen title={t('feeds.connect')}>
+      <QueryContent query={channelsQuery} skeleton={skeleton}>
+        {(channels) => (
+          <QueryContent query={unitsQuery} skeleton={skeleton}>
+            {(units) => (
+              <NewFeedForm channels={channels} units={units.filter((unit) => unit.active)} />
+            )}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { sendRequest } from './apiClient';
+
+/** @returns {Promise<import('./schema').DoubleBooking[]>} */
+export async function fetchDoubleBookings(propertyId) {
+  const { items } = await sendRequest({ url: '/double-bookings', params: { propertyId } });
+  return items;
+}
+
+/**
+ * @param {import('./schema').UnitAssignment} data
+ * @returns {Promise<import('./schema').ReservationDetail>}
+ */
+export function assignDoubleBooking(doubleBookingId, data, idempotencyKey) {
+  const url = `/double-bookings/${doubleBookingId}/assign`;
+  return sendRequest({ method: 'POST', url, data, idempotencyKey });
+}
+
+export function dismissDoubleBooking(doubleBookingId) {
+  return sendRequest({ method: 'POST', url: `/double-bookings/${doubleBookingId}/dismiss` });
+}
+
+export function convertEchoToBooking(echoId) {
+  return sendRequest({ method: 'POST', url: `/feed-echoes/${echoId}/convert-to-booking` });
+}
+
+/** @returns {Promise<import('./schema').ReservationDetail>} */
+export function convertBlockToReservation(blockId) {
+  return sendRequest({ method: 'POST', url: `/blocks/${blockId}/convert-to-reservation` });
+}
+
+export function convertReservationToBlock({ id, version }) {
+  const url = `/reservations/${id}/convert-to-block`;
+  return sendRequest({ method: 'POST', url, data: { version } });
+}
+
+export function answerExtension({ id, version }, sameGuest) {
+  const url = `/reservations/${id}/extension-answer`;
+  return sendRequest({ method: 'POST', url, data: { version, sameGuest } });
+}

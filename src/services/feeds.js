@@ -1,0 +1,49 @@
+import { sendRequest } from './apiClient';
+
+/**
+ * Omits `exportUrl`, a secret, so that the list can be kept in the offline cache.
+ *
+ * @returns {Promise<Omit<import('./schema').FeedResponse, 'exportUrl'>[]>}
+ */
+export async function fetchFeeds(propertyId) {
+  const { items } = await sendRequest({ url: '/calendar-feeds', params: { propertyId } });
+  return items.map(({ exportUrl, ...feed }) => feed);
+}
+
+/** @returns {Promise<import('./schema').FeedDetail>} */
+export function fetchFeed(feedId) {
+  return sendRequest({ url: `/calendar-feeds/${feedId}` });
+}
+
+/** @param {import('./schema').FeedCreate} data */
+export function createFeed(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/calendar-feeds', data, idempotencyKey });
+}
+
+/** @param {import('./schema').FeedFields} data */
+export function updateFeed(feedId, data) {
+  return sendRequest({ method: 'PUT', url: `/calendar-feeds/${feedId}`, data });
+}
+
+export function deleteFeed(feedId) {
+  return sendRequest({ method: 'DELETE', url: `/calendar-feeds/${feedId}` });
+}
+
+/** @returns {Promise<import('./schema').FeedDetail>} */
+export function syncFeed(feedId) {
+  return sendRequest({ method: 'POST', url: `/calendar-feeds/${feedId}/sync` });
+}
+
+export function refreshStaleFeeds(propertyId) {
+  return sendRequest({ method: 'POST', url: '/calendar-feeds/refresh', params: { propertyId } });
+}
+
+export function replaceExportUrl(feedId) {
+  return sendRequest({ method: 'POST', url: `/calendar-feeds/${feedId}/replace-export-url` });
+}
+
+/** @param {import('./schema').EmptyCalendarAnswer} data */
+export function answerEmptyCalendar(feedId, data) {
+  const url = `/calendar-feeds/${feedId}/empty-calendar-answer`;
+  return sendRequest({ method: 'POST', url, data });
+}
