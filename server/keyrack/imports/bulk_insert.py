@@ -1,0 +1,36 @@
+"""Inserts rows with PostgreSQL's COPY, which is several times as fast as INSERT."""
+
+from collections.abc import Mapping, Sequence
+from enum import Enum
+from typing import Any, cast
+
+from psycopg import AsyncConnection, sql
+from sqlalchemy import inspect
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.core.models import Base
+
+
+def get_assigned_values(record: Base) -> dict[str, Any]:
+    columns = record.__table__.columns
+    return {name: value for name, value in inspect(record).dict.items() if name in columns}
+
+
+async def copy_rows(
+    session: AsyncSession, model: type[Base], rows: Sequence[Mapping[str, Any]]
+) -> None:
+    """A column that no row has takes its server default. One that only some rows lack is null."""
+    if not rows:
+        return
+    names = list({name for row in rows for name in row})
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, names))
+    )
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = cast(AsyncConnection, pooled_connection.driver_connection)
+    async with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            values = map(row.get, names)
+            await copy.write_row(
+                [item.value if isinstance(item, Enum) else item for item in values]
+            )

@@ -1,0 +1,63 @@
+"""Matches the channel names of a file to channels. An unknown name becomes a new channel."""
+
+from decimal import Decimal
+
+from keyrack.access.scope import PropertyScope
+from keyrack.channels.editing import MAX_CHANNELS_PER_PROPERTY, ChannelLimitError, create_channel
+from keyrack.channels.schemas import ChannelCreate, ChannelResponse
+from keyrack.imports.rows import ImportRow, Problem
+from keyrack.imports.schemas import ImportField, RowOutcome
+from keyrack.imports.texts import build_key, index_synonyms
+
+DIRECT_KEY = "direct"
+CHANNEL_KEYS_BY_ALIAS = index_synonyms(
+    {"bookingcom": "booking, booking.com", DIRECT_KEY: "directly, direktno, neposredno"}
+)
+
+
+def build_channel_key(name: str) -> str:
+    return CHANNEL_KEYS_BY_ALIAS.get(build_key(name), build_key(name))
+
+
+def assign_channels(rows: list[ImportRow], channels: list[ChannelResponse]) -> None:
+    """A row without a channel takes the default one, and one without commission its channel's."""
+    default_channel = next(channel for channel in channels if channel.is_default)
+    channels_by_name = {channel.name: channel for channel in channels}
+    channels_by_key = {DIRECT_KEY: default_channel} | {
+        build_channel_key(channel.name): channel for channel in channels
+    }
+    new_names_by_key: dict[str, str] = {}
+    for row in rows:
+        name = row.channel_name or default_channel.name
+        key = build_channel_key(name)
+        channel = channels_by_name.get(name) or channels_by_key.get(key)
+        if channel:
+            row.channel_id, row.channel_name = channel.id, channel.name
+        elif (
+            key in new_names_by_key
+            or len(channels) + len(new_names_by_key) < MAX_CHANNELS_PER_PROPERTY
+        ):
+            row.channel_name = new_names_by_key.setdefault(key, name)
+        else:
+            row.add_error(Problem(ChannelLimitError.code, ImportField.CHANNEL, name))
+        if row.commission_pct is None:
+            row.commission_pct = channel.commission_pct if channel else Decimal("0.00")
+
+
+def list_new_channel_names(rows: list[ImportRow]) -> list[str]:
+    return sorted(
+        {
+            row.channel_name
+            for row in rows
+            if row.outcome is RowOutcome.CREATE and row.channel_name and row.channel_id is None
+        }
+    )
+
+
+async def create_new_channels(scope: PropertyScope, rows: list[ImportRow]) -> None:
+    for name in list_new_channel_names(rows):
+        request = ChannelCreate(property_id=scope.property.id, name=name)
+        channel = await create_channel(scope, request)
+        for row in rows:
+            if row.channel_name == name:
+                row.channel_id = channel.id

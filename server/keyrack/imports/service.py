@@ -1,0 +1,79 @@
+from typing import BinaryIO
+
+from fastapi.concurrency import run_in_threadpool
+
+from keyrack.access.scope import PropertyScope
+from keyrack.imports.channels import list_new_channel_names
+from keyrack.imports.limits import MAX_LISTED_ROW_COUNT
+from keyrack.imports.planning import ImportPlan, plan_import
+from keyrack.imports.reading import ParsedFile, parse_file
+from keyrack.imports.row_parser import CHANNEL_NAMES_BY_LAYOUT
+from keyrack.imports.rows import ImportRow
+from keyrack.imports.schemas import ImportOptions, ImportPreview, ImportResult, PreviewRow
+from keyrack.imports.writing import write_plan
+from keyrack.notifications.models import NotificationKind
+from keyrack.notifications.sending import notify_members
+
+
+async def preview_import(
+    scope: PropertyScope, file: BinaryIO, options: ImportOptions
+) -> ImportPreview:
+    parsed_file = await run_in_threadpool(
+        parse_file, file, options, scope.property, scope.get_today()
+    )
+    plan = await plan_import(scope, parsed_file.rows, options)
+    return await run_in_threadpool(build_preview, parsed_file, plan)
+
+
+def build_preview_row(plan: ImportPlan, row: ImportRow) -> PreviewRow:
+    preview_row = PreviewRow.model_validate(row)
+    if row.unit_id:
+        preview_row.unit_name = plan.listing_map.units[row.unit_id].name
+    return preview_row
+
+
+def list_error_rows(plan: ImportPlan) -> list[ImportRow]:
+    return [row for row in plan.rows if row.errors][:MAX_LISTED_ROW_COUNT]
+
+
+def build_preview(parsed_file: ParsedFile, plan: ImportPlan) -> ImportPreview:
+    # Rows with a warning are the last to be cut off.
+    other_rows = sorted(
+        (row for row in plan.rows if not row.errors), key=lambda row: not row.warnings
+    )
+    listed_rows = {*list_error_rows(plan), *other_rows[:MAX_LISTED_ROW_COUNT]}
+    return ImportPreview(
+        **plan.count_outcomes().model_dump(),
+        layout=parsed_file.layout,
+        sheet_names=parsed_file.sheet_names,
+        sheet_index=parsed_file.sheet_index,
+        columns=parsed_file.columns,
+        date_ambiguity=parsed_file.date_ambiguity,
+        amount_ambiguity=parsed_file.amount_ambiguity,
+        listings=plan.listing_map.listings,
+        new_channel_names=list_new_channel_names(plan.rows),
+        rows=[build_preview_row(plan, row) for row in plan.rows if row in listed_rows],
+        unlisted_row_count=len(plan.rows) - len(listed_rows),
+    )
+
+
+async def import_file(
+    scope: PropertyScope, file: BinaryIO, file_name: str, options: ImportOptions
+) -> ImportResult:
+    """Store every row that has no error. The lock comes first, because it fixes the currency."""
+    await scope.lock_property()
+    parsed_file = await run_in_threadpool(
+        parse_file, file, options, scope.property, scope.get_today()
+    )
+    plan = await plan_import(scope, parsed_file.rows, options)
+    await write_plan(scope, plan)
+    counts = plan.count_outcomes()
+    if saved_count := counts.create_count + counts.update_count:
+        source_name = CHANNEL_NAMES_BY_LAYOUT.get(parsed_file.layout, file_name)
+        await notify_members(
+            scope,
+            NotificationKind.IMPORT_SUMMARY,
+            {"count": saved_count, "sourceName": source_name},
+        )
+    error_rows = [build_preview_row(plan, row) for row in list_error_rows(plan)]
+    return ImportResult(**counts.model_dump(), error_rows=error_rows)

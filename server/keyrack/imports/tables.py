@@ -1,0 +1,131 @@
+"""Finds the table in a sheet, and reads its rows."""
+
+import csv
+import io
+import re
+from collections.abc import Iterator
+from contextlib import suppress
+from dataclasses import dataclass, replace
+from itertools import chain, islice
+
+from keyrack.imports.columns import count_known_fields
+from keyrack.imports.dates import is_date
+from keyrack.imports.errors import EmptyFileError, FileTooLargeError, UnclosedQuoteError
+from keyrack.imports.files import Sheet
+from keyrack.imports.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from keyrack.imports.schemas import ImportField
+from keyrack.imports.texts import clean_cell
+
+DELIMITERS = ",;\t|"
+HEADER_SEARCH_ROW_COUNT = 30
+# One known word can also be a title or a guest's name.
+MIN_KNOWN_FIELD_COUNT = 2
+MAX_EXCERPT_LENGTH = 80
+EMPTY_VALUES = {"", "-", "–", "—", "/", "n/a", "N/A", "NULL", "null"}
+
+
+@dataclass(frozen=True)
+class Table:
+    sheet: Sheet
+    delimiter: str
+    header_row_number: int
+    headers: list[str]
+
+
+@dataclass(frozen=True)
+class Record:
+    """The non-empty cells of one row."""
+
+    row_number: int
+    cells: dict[ImportField, str]
+    has_extra_cells: bool
+
+
+def iterate_rows(sheet: Sheet, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+    """Yield each non-empty row with its number as a spreadsheet shows it."""
+    lines = io.TextIOWrapper(io.BytesIO(sheet.content), encoding="utf-8")
+    # The appended line is an empty last row, unless an unclosed quote absorbs it.
+    reader = csv.reader(chain(lines, ["\n"]), delimiter=delimiter, skipinitialspace=True)
+    row_number = 0
+    cells: list[str] = []
+    try:
+        for row_number, cells in enumerate(reader, start=1):
+            if clean_cell("".join(cells)):
+                yield row_number, cells
+    except csv.Error:
+        raise build_quote_error(row_number + 1) from None
+    if cells:
+        raise build_quote_error(row_number)
+
+
+def build_quote_error(row_number: int) -> UnclosedQuoteError:
+    return UnclosedQuoteError(f"A cell in row {row_number} does not end.", row_number=row_number)
+
+
+def list_candidate_tables(sheet: Sheet, delimiter: str) -> list[Table]:
+    tables = []
+    # Quotes need not pair up under a wrong delimiter. Reading the rows reports a real error.
+    with suppress(UnclosedQuoteError):
+        for row_number, cells in islice(iterate_rows(sheet, delimiter), HEADER_SEARCH_ROW_COUNT):
+            headers = [clean_cell(cell)[:MAX_EXCERPT_LENGTH] for cell in cells[:MAX_COLUMN_COUNT]]
+            tables.append(Table(sheet, delimiter, row_number, headers))
+    return tables
+
+
+def score_header(table: Table) -> tuple[int, int]:
+    """Rank by known headers, then by cells without a digit, of which a data row has fewer."""
+    known_count = count_known_fields(table.headers)
+    word_count = sum(bool(re.fullmatch(r"\D+", header)) for header in table.headers)
+    return (known_count if known_count >= MIN_KNOWN_FIELD_COUNT else 0, word_count)
+
+
+def find_table(sheets: list[Sheet]) -> Table:
+    """Choose the sheet, the delimiter and the row that give the best header."""
+    candidates = (
+        table
+        for sheet in sheets
+        for delimiter in DELIMITERS
+        for table in list_candidate_tables(sheet, delimiter)
+    )
+    table = max(candidates, key=score_header, default=None)
+    if table is None:
+        raise EmptyFileError("file has no rows.")
+    if any(is_date(header) for header in table.headers) and score_header(table)[0] == 0:
+        # The sheet has no header row, so its first row is a reservation.
+        return replace(table, header_row_number=0, headers=[""] * len(table.headers))
+    return table
+
+
+def iterate_data_rows(table: Table) -> Iterator[tuple[int, list[str]]]:
+    """Joined files and printed pages repeat the header, which is skipped."""
+    header_cells = None
+    for row_number, cells in iterate_rows(table.sheet, table.delimiter):
+        if row_number == table.header_row_number:
+            header_cells = cells
+        elif row_number > table.header_row_number and cells != header_cells:
+            yield row_number, cells
+
+
+def check_row_count(table: Table) -> None:
+    if next(islice(iterate_data_rows(table), MAX_ROW_COUNT, None), None):
+        raise FileTooLargeError
+
+
+def list_examples(table: Table) -> list[str]:
+    """Return each column's first value among the first rows."""
+    examples = [""] * len(table.headers)
+    for _, cells in islice(iterate_data_rows(table), HEADER_SEARCH_ROW_COUNT):
+        for index, cell in enumerate(cells[: len(examples)]):
+            examples[index] = examples[index] or clean_cell(cell)[:MAX_EXCERPT_LENGTH]
+    return examples
+
+
+def iterate_records(table: Table, fields: list[ImportField | None]) -> Iterator[Record]:
+    for row_number, cells in iterate_data_rows(table):
+        texts = {
+            field: text
+            for field, cell in zip(fields, cells, strict=False)
+            if field and cell and (text := clean_cell(cell)) not in EMPTY_VALUES
+        }
+        extra_text = "".join(cells[len(table.headers) : MAX_COLUMN_COUNT])
+        yield Record(row_number, texts, has_extra_cells=bool(extra_text.strip()))

@@ -1,0 +1,35 @@
+"""Normalization of cell texts."""
+
+import re
+import unicodedata
+from collections.abc import Mapping
+
+INVISIBLE_CHARACTERS = re.compile("[\x1a\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+# Exports put an apostrophe before text that a spreadsheet would read as a formula or a number.
+ESCAPED_TEXT = re.compile(r"'[-+=@|%\d]")
+TEXT_FORMULA = re.compile(r'="(.*)"')
+
+
+def clean_cell(cell: str) -> str:
+    text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell))
+    text = text.replace("\N{NO-BREAK SPACE}", " ").strip()
+    if ESCAPED_TEXT.match(text):
+        return text[1:].replace("\\|", "|")
+    formula = TEXT_FORMULA.fullmatch(text)
+    return formula[1] if formula else text
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
+def build_key(text: str) -> str:
+    """Drop case, accents, spaces and punctuation: "Št. noči" gives "stnoci"."""
+    return re.sub(r"[^\w%]|_", "", unicodedata.normalize("NFKD", text.casefold()))
+
+
+def index_synonyms[Value](synonyms: Mapping[Value, str]) -> dict[str, Value]:
+    """Map the key of each of a value's comma-separated synonyms to that value."""
+    return {
+        build_key(synonym): value for value, text in synonyms.items() for synonym in text.split(",")
+    }
