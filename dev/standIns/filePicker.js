@@ -9,4 +9,7 @@ export const filePicker = {
       input.click();
     });
   },
+
+  // The browser makes no copy.
+  releaseFile() {},
 };

@@ -1,1 +1,12 @@
-export const importRoutes = [];
+import { ImportScreen } from './screens/ImportScreen';
+import { FORM_SCREEN_OPTIONS } from '../../config/screenOptions';
+
+export const importRoutes = [
+  {
+    name: 'Import',
+    component: ImportScreen,
+    options: FORM_SCREEN_OPTIONS,
+    path: 'import',
+    isOwnerOnly: true,
+  },
+];

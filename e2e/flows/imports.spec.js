@@ -1,0 +1,62 @@
+import { API_URL } from '../support/addresses';
+import { getButton, getVisibleText, openApp, openTab } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { assignColumn, BOOKING_EXPORT, chooseImportFile, matchListing } from '../support/imports';
+
+async function listReservations(hotel) {
+  return (await hotel.sendRequest('GET', `/reservations?propertyId=${hotel.property.id}`)).items;
+}
+
+async function previewBookingExport(page) {
+  await chooseImportFile(page, BOOKING_EXPORT);
+  await matchListing(page, 'Double Room', ['Unit A', 'Unit B']);
+  await getButton(page, 'Continue').click();
+}
+
+test('an owner imports a Booking.com export from the empty list', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/reservations');
+  await getButton(page, 'Import from a file').click();
+  await previewBookingExport(page);
+
+  await getButton(page, 'Import 2 reservations').click();
+  await getButton(page, 'See calendar').click();
+  await openTab(page, 'Reservations');
+
+  await expect(getVisibleText(page, 'Marco Rossi')).toBeVisible();
+});
+
+test('an owner assigns a column and answers the date question', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/settings');
+  await getButton(page, 'Import reservations').click();
+  await chooseImportFile(page, ['Who;Room;From;To', 'Ana Novak;Unit A;03/04/2031;05/04/2031']);
+
+  await assignColumn(page, 'Who', 'Guest name');
+  await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: 'The day comes first' }).click();
+  await getButton(page, 'Continue').click();
+  await expect(getVisibleText(page, 'Match rooms to your units')).toBeVisible();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Import 1 reservation').click();
+
+  await expect(getVisibleText(page, '1 reservation imported')).toBeVisible();
+  expect(await listReservations(hotel)).toMatchObject([
+    { mainGuestName: 'Ana Novak', arrival: '2031-04-03', departure: '2031-04-05' },
+  ]);
+});
+
+test('a retry after a lost response imports once', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/import');
+  await previewBookingExport(page);
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  await page.route(`${API_URL}/imports`, dropResponse, { times: 1 });
+  await getButton(page, 'Import 2 reservations').click();
+  await expect(getVisibleText(page, 'The connection was lost')).toBeVisible();
+
+  await getButton(page, 'Import 2 reservations').click();
+
+  await expect(getVisibleText(page, '2 reservations imported')).toBeVisible();
+  expect(await listReservations(hotel)).toHaveLength(2);
+});

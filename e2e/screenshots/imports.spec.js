@@ -1,0 +1,84 @@
+import { API_URL } from '../support/addresses';
+import { getButton, getVisibleText, openApp, stallApiRequests } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import {
+  assignColumn,
+  BOOKING_EXPORT,
+  chooseImportFile,
+  matchListing,
+  openRowSheet,
+} from '../support/imports';
+import { captureScreen, emulateSafeArea } from '../support/screenshots';
+
+const EXPORT_WITH_PROBLEMS = [
+  ...BOOKING_EXPORT,
+  '4100000003,Maximiliane von Hohenberg-Schwarzenbrunn,2031-07-05,2031-07-07,ok,1,2,1234567 EUR,15,Double Room',
+  '4100000004,Tom de Vries,2031-08-01,2031-08-04,ok,2,4,900 EUR,15,Double Room',
+  '4100000005,Sophie Martin,2031-08-10,2031-08-12,on hold,1,2,240 USD,15,Family Room with Lake View',
+];
+
+test.beforeEach(emulateSafeArea);
+test.beforeEach(({ page, hotel }) => openApp(page, hotel.session, '/import'));
+
+test('Import: file', async ({ page, context }) => {
+  await expect(getButton(page, 'Choose a file')).toBeVisible();
+  await captureScreen(page, 'import-file');
+
+  await chooseImportFile(page, ['Confirmation code,Gross earnings'], 'airbnb_earnings.csv');
+  await expect(getVisibleText(page, 'earnings report')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'import-file-error-offline');
+
+  await context.setOffline(false);
+  await stallApiRequests(page, '/imports');
+  await chooseImportFile(page, BOOKING_EXPORT);
+  await captureScreen(page, 'import-reading');
+});
+
+test('Import: own sheet', async ({ page }) => {
+  await chooseImportFile(page, [
+    'Kdo;Soba;Prihod;Odhod;Cena;Akontacija',
+    'Žiga Kovačič;Unit A;03/04/2031;05/04/2031;1.200 €;100',
+  ]);
+  await expect(getVisibleText(page, 'Check the columns')).toBeVisible();
+  await captureScreen(page, 'import-columns');
+
+  await assignColumn(page, 'Kdo', 'Guest name');
+  await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: 'The day comes first' }).click();
+  await captureScreen(page, 'import-questions');
+});
+
+test('Import: Booking.com export', async ({ page }) => {
+  await chooseImportFile(page, EXPORT_WITH_PROBLEMS, 'Check-in 2031-01-01 to 2031-12-31.csv');
+  await matchListing(page, 'Double Room', ['Unit A', 'Unit B']);
+  await captureScreen(page, 'import-units');
+  const sheet = await openRowSheet(page, 'Double Room');
+  await captureScreen(page, 'import-units-sheet');
+  await getButton(sheet, 'Done').click();
+
+  await getButton(page, 'Continue').click();
+  await expect(getVisibleText(page, 'Ready to import')).toBeVisible();
+  await captureScreen(page, 'import-preview');
+  await page.getByRole('radio', { name: 'All rows' }).click();
+  await page.mouse.wheel(0, 700);
+  await captureScreen(page, 'import-preview-rows');
+
+  await getButton(page, 'Import 4 reservations').click();
+  await expect(getVisibleText(page, '4 reservations imported')).toBeVisible();
+  await captureScreen(page, 'import-result');
+});
+
+test('Import: progress', async ({ page }) => {
+  await chooseImportFile(page, BOOKING_EXPORT);
+  await matchListing(page, 'Double Room', ['Unit A', 'Unit B']);
+  await getButton(page, 'Continue').click();
+  await page.route(`${API_URL}/imports`, () => {});
+  await page.route(`${API_URL}/imports/progress*`, async (route) =>
+    route.fulfill({ json: { savedCount: 1, totalCount: 2 } }),
+  );
+
+  await getButton(page, 'Import 2 reservations').click();
+  await expect(getVisibleText(page, '1 of 2 saved')).toBeVisible();
+  await captureScreen(page, 'import-progress');
+});

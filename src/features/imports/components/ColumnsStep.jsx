@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceLabel } from './ChoiceLabel';
+import { FileCard } from './FileCard';
+import { SheetPicker } from './SheetPicker';
+import { StepFooter } from './StepFooter';
+import { StepHeading } from './StepHeading';
+import { ListCard, ListRow, Notice, OptionSheet, ScreenScrollView } from '../../../components';
+import {
+  ASSIGNABLE_FIELDS,
+  assignField,
+  listColumnFields,
+  listMissingFields,
+} from '../columnFields';
+
+export function ColumnsStep({ flow }) {
+  const { t } = useTranslation();
+  const { file, preview, options } = flow;
+  const { columns, sheetNames, sheetIndex } = preview;
+  const [columnIndex, setColumnIndex] = useState(0);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const fields = options.columns ?? listColumnFields(preview);
+  const missingFields = listMissingFields(fields);
+
+  const getFieldName = (field) =>
+    field ? t(`imports.fields.${field}`) : t('imports.columns.unused');
+  const getColumnName = (index) =>
+    columns[index].header || t('imports.columns.unnamed', { number: index + 1 });
+
+  function openColumn(index) {
+    setColumnIndex(index);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <ScreenScrollView>
+        <FileCard file={file} preview={preview} />
+        {sheetNames.length > 1 && (
+          <SheetPicker
+            sheetNames={sheetNames}
+            sheetIndex={sheetIndex}
+            onChange={flow.selectSheet}
+          />
+        )}
+        <StepHeading title={t('imports.columns.title')} message={t('imports.columns.message')} />
+        <ListCard>
+          {columns.map(({ header, example }, index) =>
+            header || example ? (
+              <ListRow
+                key={index}
+                title={getColumnName(index)}
+                subtitle={example}
+                subtitleLineCount={1}
+                trailing={
+                  <ChoiceLabel
+                    label={getFieldName(fields[index])}
+                    tint={fields[index] ? 'green' : 'grey'}
+                  />
+                }
+                onPress={() => openColumn(index)}
+              />
+            ) : null,
+          )}
+        </ListCard>
+      </ScreenScrollView>
+      <StepFooter flow={flow} disabled={missingFields.length > 0}>
+        {missingFields.length > 0 && (
+          <Notice
+            tint="amber"
+            message={t('imports.columns.missing', {
+              names: missingFields.map(getFieldName).join(', '),
+            })}
+          />
+        )}
+      </StepFooter>
+      <OptionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={getColumnName(columnIndex)}
+        options={[null, ...ASSIGNABLE_FIELDS].map((value) => ({
+          value,
+          label: getFieldName(value),
+        }))}
+        value={fields[columnIndex]}
+        onChange={(field) =>
+          flow.changeOptions({ columns: assignField(fields, columnIndex, field) })
+        }
+      />
+    </>
+  );
+}

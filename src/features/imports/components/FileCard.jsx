@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, ListCard, ListRow } from '../../../components';
+import { joinDetails } from '../../../utils/text';
+import { TILES_BY_LAYOUT } from '../layouts';
+
+export function FileCard({ file, preview, onPress }) {
+  const { t } = useTranslation();
+  const { layout, createCount, updateCount, duplicateCount, errorCount } = preview;
+  const count = createCount + updateCount + duplicateCount + errorCount;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile {...TILES_BY_LAYOUT[layout]} />}
+        title={file.name}
+        subtitle={joinDetails(
+          t(`imports.layouts.${layout}.name`),
+          t('imports.reservationCount', { count }),
+        )}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CardList } from './CardList';
+import { OutcomeCounts } from './OutcomeCounts';
+import { RowCard } from './RowCard';
+import { StepHeading } from './StepHeading';
+import { BottomBar, Button, Column, EmptyState, Row } from '../../../components';
+
+export function ImportResult({ flow }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const result = flow.importMutation.data;
+  return (
+    <>
+      <CardList items={result.errorRows} renderCard={(row) => <RowCard row={row} />}>
+        <Column role="status" aria-live="polite">
+          <EmptyState
+            icon="check"
+            title={t('imports.result.title', { count: result.createCount + result.updateCount })}
+            message={t('imports.result.message')}
+          />
+          <OutcomeCounts counts={result} />
+        </Column>
+        {result.errorCount > 0 && (
+          <StepHeading title={t('imports.result.skipped')} message={t('imports.fixAndRepeat')} />
+        )}
+      </CardList>
+      <BottomBar>
+        <Row gap="md">
+          <Button
+            label={t('imports.result.importMore')}
+            variant="tinted"
+            onPress={flow.restartFlow}
+            style={styles.button}
+          />
+          <Button
+            label={t('imports.result.openCalendar')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
+            style={styles.button}
+          />
+        </Row>
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

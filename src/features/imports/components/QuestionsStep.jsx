@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { StepFooter } from './StepFooter';
+import { StepHeading } from './StepHeading';
+import { Card, ScreenScrollView } from '../../../components';
+import { RadioCards } from '../../../components/RadioCards';
+import { formatDate } from '../../../utils/dateFormats';
+import { formatMoney } from '../../../utils/numberFormats';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { hasOpenQuestion } from '../steps';
+
+export function QuestionsStep({ flow }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  const { preview, options } = flow;
+  const { dateAmbiguity, amountAmbiguity } = preview;
+  return (
+    <>
+      <ScreenScrollView>
+        <StepHeading
+          title={t('imports.questions.title')}
+          message={t('imports.questions.message')}
+        />
+        {dateAmbiguity && (
+          <QuestionCard
+            label={t('imports.questions.date', dateAmbiguity)}
+            options={Object.entries(dateAmbiguity.readings).map(([value, date]) => ({
+              value,
+              label: formatDate(date, 'dayLongMonthWithYear'),
+              description: t(`imports.questions.dateOrders.${value}`),
+            }))}
+            value={options.dateOrder}
+            onChange={(dateOrder) => flow.changeOptions({ dateOrder })}
+          />
+        )}
+        {amountAmbiguity && (
+          <QuestionCard
+            label={t('imports.questions.amount', amountAmbiguity)}
+            options={Object.entries(amountAmbiguity.readings).map(([value, amount]) => ({
+              value,
+              label: formatMoney(amount, currency),
+            }))}
+            value={options.decimalSeparator}
+            onChange={(decimalSeparator) => flow.changeOptions({ decimalSeparator })}
+          />
+        )}
+      </ScreenScrollView>
+      <StepFooter flow={flow} disabled={hasOpenQuestion(preview, options)} />
+    </>
+  );
+}
+
+function QuestionCard({ label, ...radioProps }) {
+  return (
+    <Card title={label}>
+      <RadioCards label={label} {...radioProps} />
+    </Card>
+  );
+}

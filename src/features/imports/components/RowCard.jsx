@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, Icon, IconLabel, Row, StatusPill, Text } from '../../../components';
+import { formatDate, formatDateRange } from '../../../utils/dateFormats';
+import { formatMoney } from '../../../utils/numberFormats';
+import { joinDetails } from '../../../utils/text';
+import { ReservationStatusPill } from '../../reservations/components/ReservationStatusPill';
+import { describeRowError, describeRowWarning } from '../problemMessages';
+
+const TINTS_BY_OUTCOME = { update: 'blue', duplicate: 'grey', error: 'red' };
+
+function describeDates({ arrival, departure }) {
+  if (!arrival) return null;
+  return departure ? formatDateRange(arrival, departure) : formatDate(arrival);
+}
+
+export function RowCard({ row }) {
+  const { t } = useTranslation();
+  const { outcome, errors, warnings } = row;
+  const price = row.totalPrice && formatMoney(row.totalPrice, row.currency);
+  const details = joinDetails(
+    t('imports.row.number', { number: row.rowNumber }),
+    describeDates(row),
+  );
+  const unitName = row.unitName ?? row.listingName;
+  return (
+    <Card accessible>
+      <Column gap="xs">
+        <Row isSpread>
+          <Text variant="title" color={row.mainGuestName ? 'text' : 'textMuted'} numberOfLines={1}>
+            {row.mainGuestName || t('imports.row.noName')}
+          </Text>
+          {outcome === 'create' ? (
+            <ReservationStatusPill status={row.status} />
+          ) : (
+            <StatusPill
+              label={t(`imports.row.outcomes.${outcome}`)}
+              tint={TINTS_BY_OUTCOME[outcome]}
+            />
+          )}
+        </Row>
+        <Text variant="secondary" color="textSecondary">
+          {details}
+        </Text>
+        <Row isSpread isWrapping>
+          {Boolean(unitName) && <IconLabel icon="door" text={unitName} />}
+          {price && (
+            <Text variant="label" isTabular>
+              {row.priceEstimated ? t('imports.row.estimatedPrice', { price }) : price}
+            </Text>
+          )}
+        </Row>
+      </Column>
+      {errors.length > 0 && (
+        <Problems icon="alert-circle-outline" color="red" messages={errors.map(describeRowError)} />
+      )}
+      {warnings.length > 0 && (
+        <Problems icon="alert-outline" color="amber" messages={warnings.map(describeRowWarning)} />
+      )}
+    </Card>
+  );
+}
+
+// A Notice would make a screen reader announce each row that scrolls into view.
+function Problems({ icon, color, messages }) {
+  return (
+    <Row style={styles.problems}>
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="secondary" color={color}>
+        {messages.join('\n')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ problems: { alignItems: 'flex-start' } });

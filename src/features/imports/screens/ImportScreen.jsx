@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '../../../components';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { ColumnsStep } from '../components/ColumnsStep';
+import { FileStep } from '../components/FileStep';
+import { ImportProgress } from '../components/ImportProgress';
+import { ImportResult } from '../components/ImportResult';
+import { PreviewStep } from '../components/PreviewStep';
+import { QuestionsStep } from '../components/QuestionsStep';
+import { ReadingSkeleton } from '../components/ReadingSkeleton';
+import { StepIndicator } from '../components/StepIndicator';
+import { UnitsStep } from '../components/UnitsStep';
+import { useImportFlow } from '../hooks/useImportFlow';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+
+const STEP_COMPONENTS = {
+  file: FileStep,
+  columns: ColumnsStep,
+  questions: QuestionsStep,
+  units: UnitsStep,
+  preview: PreviewStep,
+};
+
+export function ImportScreen() {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const isFocused = useIsFocused();
+  const flow = useImportFlow();
+  const { step, previewMutation, importMutation } = flow;
+  const hasStarted = importMutation.isPending || importMutation.isSuccess;
+  useLeaveGuard(flow);
+  useAndroidBack(isFocused && step !== 'file' && !hasStarted, flow.showPreviousStep);
+
+  function renderContent() {
+    if (importMutation.isSuccess) return <ImportResult flow={flow} />;
+    if (importMutation.isPending) return <ImportProgress file={flow.file} preview={flow.preview} />;
+    if (previewMutation.isPending) return <ReadingSkeleton />;
+    const Step = STEP_COMPONENTS[step];
+    return <Step flow={flow} />;
+  }
+
+  return (
+    <FormScreen title={t('imports.title')} subtitle={property.name}>
+      {!hasStarted && <StepIndicator step={step} />}
+      {renderContent()}
+    </FormScreen>
+  );
+}
