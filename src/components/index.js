@@ -42,6 +42,7 @@ export * from './ListRow';
 export * from './Logo';
 export * from './Notice';
 export * from './OfflineBanner';
+export * from './OfflineNotice';
 export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './QueryContent';

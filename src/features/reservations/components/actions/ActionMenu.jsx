@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { ActionTiles } from './ActionTiles';
-import { Divider, IconTile, ListRow, Notice } from '../../../../components';
+import { Divider, IconTile, ListRow, OfflineNotice } from '../../../../components';
 import { useIsOffline } from '../../../../stores/connectionStore';
 import { useTheme } from '../../../../theme';
 import { listActions, TILE_ACTION_NAMES } from '../../reservationActions';
@@ -18,9 +18,7 @@ export function ActionMenu({ reservation, actions }) {
 
   return (
     <>
-      {isOffline && (
-        <Notice tint="amber" icon="cloud-off-outline" message={t('offline.writesDisabled')} />
-      )}
+      <OfflineNotice />
       <ActionTiles reservation={reservation} actions={actions} />
       <View>
         <Divider />
