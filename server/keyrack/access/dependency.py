@@ -62,8 +62,12 @@ class Access:
         self, model: type[Model], record_id: UUID
     ) -> tuple[PropertyScope, Model]:
         """Lock the record's property, and return the record as it is once the lock is held."""
-        scope, _ = await self.load_record(model, record_id)
-        await scope.lock_property()
+        property_id = await self.session.scalar(
+            select(model.property_id).where(model.id == record_id)
+        )
+        if property_id is None or property_id not in self.scopes:
+            raise NotFoundError(f"{model.__name__} {record_id} was not found.")
+        await self.scopes[property_id].lock_property()
         return await self.load_record(model, record_id)
 
 

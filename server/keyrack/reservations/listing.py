@@ -5,7 +5,7 @@ from datetime import date, datetime
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, func, select, tuple_, union
+from sqlalchemy import ColumnElement, and_, any_, func, or_, select, tuple_
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY, get_day_start, validate_period
@@ -106,12 +106,12 @@ def match_period(scope: PropertyScope, query: ReservationQuery) -> ColumnElement
 
 def match_units(query: ReservationQuery) -> ColumnElement[bool]:
     """Match a moved stay under each of its units. With `dateField=stay`, only within the period."""
+    matches_last_unit: ColumnElement[bool] = Reservation.unit_id.in_(query.unit_ids)
     with_night_in_unit = select(Night.reservation_id).where(Night.unit_id.in_(query.unit_ids))
     if query.date_field is DateField.STAY:
         with_night_in_unit = with_night_in_unit.where(Night.date.between(*get_period(query)))
-    released_from_unit = select(Reservation.id).where(
-        Reservation.unit_id.in_(query.unit_ids), Reservation.nights_released
-    )
+        # The last night can be outside the period, so it decides only for a stay without nights.
+        matches_last_unit = and_(matches_last_unit, Reservation.nights_released)
+    other_ids = with_night_in_unit.except_(select(Reservation.id).where(matches_last_unit))
     # An array of ids is looked up by primary key, whereas IN is planned as a scan of all rows.
-    reservation_ids = union(with_night_in_unit, released_from_unit).scalar_subquery()
-    return Reservation.id == any_(func.array(reservation_ids))
+    return or_(matches_last_unit, Reservation.id == any_(func.array(other_ids.scalar_subquery())))

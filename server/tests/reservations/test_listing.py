@@ -94,6 +94,15 @@ def test_unit_filter_includes_stay_that_moved_out(hotel):
     assert list_names(hotel, {"unit": hotel.unit_a_id}) == ["Moved"]
 
 
+@pytest.mark.parametrize(("night", "expected"), [("2027-06-10", []), ("2027-06-11", ["Moved"])])
+def test_unit_filter_with_stay_period_needs_night_in_that_unit(hotel, night, expected):
+    reservation = hotel.create_reservation(mainGuestName="Moved")
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-11")
+
+    params = {"unit": hotel.unit_b_id, "dateField": "stay", "from": night, "to": night}
+    assert list_names(hotel, params) == expected
+
+
 @pytest.mark.parametrize(("country", "expected"), [("DE", ["German"]), ("unknown", ["Unknown"])])
 def test_country_filter(hotel, country, expected):
     hotel.create_reservation(mainGuestName="German", guestCountry="DE")
