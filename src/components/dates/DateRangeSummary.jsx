@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createStyles, radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dateFormats';
 import { countDaysBetween } from '../../utils/dates';
@@ -19,11 +20,12 @@ export function describeRangeLength(t, kind, startDate, endDate) {
 export function DateRangeSummary({ kind, startDate, endDate }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Row style={styles.summary}>
       <RangeEnd label={t(`datePicker.${kind}.start`)} date={startDate} />
       {endDate && (
-        <View style={styles.length}>
+        <View style={[styles.length, isNarrowScreen && styles.narrowLength]}>
           <Text variant="captionStrong" color="textSecondary">
             {describeRangeLength(t, kind, startDate, endDate)}
           </Text>
@@ -36,8 +38,9 @@ export function DateRangeSummary({ kind, startDate, endDate }) {
 
 function RangeEnd({ label, date, textStyle }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Column accessible isFlexible>
+    <Column accessible isFlexible style={styles.end}>
       <Text variant="caption" color="textMuted" style={textStyle}>
         {label}
       </Text>
@@ -50,6 +53,7 @@ function RangeEnd({ label, date, textStyle }) {
 
 const useStyles = createStyles((colors) => ({
   summary: {
+    justifyContent: 'center',
     padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
@@ -60,5 +64,13 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  // Between the labels, which leaves the whole width to the dates.
+  narrowLength: {
+    position: 'absolute',
+    top: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+  },
+  end: { alignSelf: 'flex-start' },
   endText: { textAlign: 'right' },
 }));

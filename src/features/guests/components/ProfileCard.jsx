@@ -32,8 +32,11 @@ export function ProfileCard({ contact }) {
         </Column>
       </Row>
       <Row isWrapping style={styles.totals}>
-        <Total label={t('contacts.stays')} value={formatNumber(stayCount)} />
-        <Total label={t('contacts.nights')} value={formatNumber(nightCount)} />
+        <Total label={t('contacts.stays', { count: stayCount })} value={formatNumber(stayCount)} />
+        <Total
+          label={t('contacts.nights', { count: nightCount })}
+          value={formatNumber(nightCount)}
+        />
         {revenue !== null && (
           <Total label={t('contacts.revenue')} value={formatWholeMoney(revenue, currency)} />
         )}

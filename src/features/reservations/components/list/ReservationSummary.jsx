@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Column, IconLabel, Row, Text } from '../../../../components';
+import { useIsNarrowScreen } from '../../../../hooks/useIsNarrowScreen';
 import { appendCountryFlag } from '../../../../utils/countries';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
@@ -30,11 +31,12 @@ export function describeReservation(t, reservation) {
 /** The two rows of a reservation's card. */
 export function ReservationSummary({ reservation }) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { arrival, departure, adults, children } = reservation;
   return (
     <>
       <Row gap="md">
-        <Avatar name={reservation.mainGuestName} />
+        {!isNarrowScreen && <Avatar name={reservation.mainGuestName} />}
         <Column isFlexible>
           <Text variant="title" numberOfLines={2}>
             {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
