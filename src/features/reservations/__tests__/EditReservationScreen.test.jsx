@@ -63,6 +63,15 @@ test("the form starts from the server's version, not the cached one", async () =
   expect(await saveForm()).toMatchObject({ version: 5 });
 });
 
+test('another unit for an in-house stay warns that past nights move too', async () => {
+  const stay = { unitId: 'unit-1', arrival: '2027-06-08', departure: '2027-06-14' };
+  await renderForm({ ...stay, status: 'checked_in', segments: [stay] });
+
+  await selectUnit(/^Attic/);
+
+  expect(await screen.findByText(/nights already spent in Lake Suite/)).toBeOnTheScreen();
+});
+
 test('the form keeps its version when the reservation is refetched', async () => {
   const queryClient = await renderForm();
   apiMock.onGet(RESERVATION_URL).reply(200, buildReservation({ version: 2, reference: 'KR-2' }));

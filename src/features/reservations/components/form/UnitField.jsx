@@ -5,11 +5,17 @@ import { StyleSheet } from 'react-native';
 import { UnitPicker } from './UnitPicker';
 import { Notice, QueryContent, Row, Skeleton, SkeletonBlock } from '../../../../components';
 import { radii } from '../../../../theme';
+import { useToday } from '../../../properties/hooks/useToday';
 import { useStayQuote } from '../../hooks/useStayQuote';
 import { describeViolations } from '../../refusalMessages';
 
+function hasPastNightsInUnit(reservation, today) {
+  return reservation?.status === 'checked_in' && reservation.segments.at(-1).arrival < today;
+}
+
 export function UnitField({ control, reservation }) {
   const { t } = useTranslation();
+  const today = useToday();
   const {
     field: { ref, ...field },
     fieldState,
@@ -32,6 +38,13 @@ export function UnitField({ control, reservation }) {
             onChange={field.onChange}
             error={fieldState.error}
           />
+          {hasPastNightsInUnit(reservation, today) && field.value !== reservation.unitId && (
+            <Notice
+              tint="amber"
+              icon="history"
+              message={t('reservationForm.movesPastNights', { unitName: reservation.unitName })}
+            />
+          )}
           {!quotes.some((quote) => quote.isBookable) && (
             <Notice tint="amber" message={t('reservationForm.noFreeUnit')} />
           )}
