@@ -53,6 +53,26 @@ test('a search without results says that nothing matches', async () => {
   expect(await screen.findByText('Nothing matches your search')).toBeOnTheScreen();
 });
 
+test('an offline search lists the cached reservations that match', async () => {
+  const other = buildReservation({ id: 'reservation-2', mainGuestName: 'Ana Novak' });
+  await renderList({ ...PAGE, items: [...PAGE.items, other], totalCount: 2 });
+  apiMock.onGet('/reservations').networkError();
+
+  await fireEvent.changeText(screen.getByRole('searchbox'), 'Novak');
+
+  expect(await screen.findByText(/^1 match saved on this phone/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Ana Novak/ })).toBeOnTheScreen();
+});
+
+test('an offline search without a cached match does not say that nothing matches', async () => {
+  await renderList();
+  apiMock.onGet('/reservations').networkError();
+
+  await fireEvent.changeText(screen.getByRole('searchbox'), 'Novak');
+
+  expect(await screen.findByText('Can’t reach Keyrack')).toBeOnTheScreen();
+});
+
 test('a capped count is shown as a lower bound', async () => {
   await renderList({ ...PAGE, totalCount: 1000, isCountCapped: true });
 

@@ -20,6 +20,7 @@ export function FilteredReservationsScreen({ route, navigation }) {
       <Column isFlexible style={styles.content}>
         <ReservationList
           listQuery={listQuery}
+          filters={filters}
           emptyState={
             <EmptyState
               icon="book-open-page-variant-outline"

@@ -83,7 +83,12 @@ export function ReservationListScreen({ route, navigation }) {
         isOverviewOpen={isOverviewOpen}
         onCloseOverview={() => setIsOverviewOpen(false)}
       />
-      <ReservationList ref={listRef} listQuery={listQuery} emptyState={emptyState} />
+      <ReservationList
+        ref={listRef}
+        listQuery={listQuery}
+        filters={params}
+        emptyState={emptyState}
+      />
       <NewReservationButton />
     </Screen>
   );

@@ -12,20 +12,27 @@ import {
 import { PagedList } from '../../../../components/PagedList';
 import { useRefreshControl } from '../../../../hooks/useRefreshControl';
 import { spacing } from '../../../../theme';
+import { useOfflineMatches } from '../../hooks/useOfflineMatches';
 import { useReservationActions } from '../../hooks/useReservationActions';
 
-/** Every state of a `useReservationListQuery` result. `ref` is that of the FlashList. */
-export function ReservationList({ ref, listQuery, emptyState }) {
+/** Every state of `useReservationListQuery(filters)`. `ref` is that of the FlashList. */
+export function ReservationList({ ref, listQuery, filters, emptyState }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(listQuery.refetch);
   const actions = useReservationActions();
+  const offlineMatches = useOfflineMatches(listQuery, filters);
 
-  function renderList({ reservations, totalCount, isCountCapped }) {
+  function renderResult({ reservations, totalCount, isCountCapped }) {
     // The previous filters' empty result says nothing about the current filters.
     if (totalCount === 0 && listQuery.isPlaceholderData) return <ReservationListSkeleton />;
     if (totalCount === 0) {
       return <ScreenScrollView refreshControl={refreshControl}>{emptyState}</ScreenScrollView>;
     }
+    const captionKey = isCountCapped ? 'reservations.cappedCount' : 'reservations.count';
+    return renderList(reservations, t(captionKey, { count: totalCount }));
+  }
+
+  function renderList(reservations, caption) {
     return (
       <PagedList
         ref={ref}
@@ -36,9 +43,7 @@ export function ReservationList({ ref, listQuery, emptyState }) {
         )}
         ListHeaderComponent={
           <Text aria-live="polite" variant="captionStrong" color="textMuted" style={styles.count}>
-            {t(isCountCapped ? 'reservations.cappedCount' : 'reservations.count', {
-              count: totalCount,
-            })}
+            {caption}
           </Text>
         }
         refreshControl={refreshControl}
@@ -49,9 +54,13 @@ export function ReservationList({ ref, listQuery, emptyState }) {
 
   return (
     <>
-      <QueryContent query={listQuery} skeleton={<ReservationListSkeleton />}>
-        {renderList}
-      </QueryContent>
+      {offlineMatches.length > 0 ? (
+        renderList(offlineMatches, t('reservations.offlineCount', { count: offlineMatches.length }))
+      ) : (
+        <QueryContent query={listQuery} skeleton={<ReservationListSkeleton />}>
+          {renderResult}
+        </QueryContent>
+      )}
       {actions.sheets}
     </>
   );
