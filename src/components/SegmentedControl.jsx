@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 const TRACK_PADDING = 3;
 
 /** `options` is a list of `{ value, label }`. */
-export function SegmentedControl({ label, options, value, onChange }) {
+export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
 
   function selectOption(option) {
@@ -17,7 +17,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -36,7 +36,7 @@ router = APIRouter(prefix="/dev/document-photos", include_in_schema=False)
 @cache
 def render_photo(name: PhotoName) -> bytes:
     conditions = Conditions(
-        coverage=0.74,
+        coverage=0.62,
         rotation_degrees=-2,
         tilt_degrees=(-8, 4),
         blur_sigma=12 if name == "blurred-passport" else 0.8,

@@ -4,6 +4,7 @@ Points and vectors are complex numbers, x + yj, so multiplying by 1j turns "righ
 """
 
 from dataclasses import dataclass
+from heapq import nlargest
 
 import cv2
 import numpy as np
@@ -44,17 +45,17 @@ def compute_darkness(image: MatLike) -> MatLike:
 def find_components(darkness: MatLike, threshold_ratio: float) -> Components:
     """A pixel is print if it exceeds `threshold_ratio` times the darkest pixel near it."""
     threshold = cv2.convertScaleAbs(cv2.dilate(darkness, BACKGROUND_KERNEL), alpha=threshold_ratio)
-    mask = (darkness > np.maximum(threshold, MIN_DARKNESS)).astype(np.uint8)
-    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
-    sizes = statistics[:, [cv2.CC_STAT_WIDTH, cv2.CC_STAT_HEIGHT]].max(axis=1)
-    candidates = np.flatnonzero((sizes >= MIN_DIAMETER) & (sizes <= MAX_DIAMETER))
-    largest_first = candidates[np.argsort(-statistics[candidates, cv2.CC_STAT_AREA])]
-
-    centers, diameters = [], []
-    for label in largest_first[:MAX_COMPONENT_COUNT]:
-        left, top, width, height, _ = statistics[label]
-        pixels = np.argwhere(labels[top : top + height, left : left + width] == label)
-        (row, column), radius = cv2.minEnclosingCircle(pixels.astype(np.int32))
-        centers.append(complex(left + column, top + row))
-        diameters.append(2 * radius)
-    return Components(np.array(centers, np.complex128), np.array(diameters))
+    mask = (darkness > np.maximum(threshold, MIN_DARKNESS)).view(np.uint8)
+    contours, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
+    # The contour of a hole runs in the opposite direction.
+    outlines = [contour for contour in contours if cv2.contourArea(contour, oriented=True) < 0]
+    circles = [
+        (complex(*center), 2 * radius)
+        for center, radius in map(cv2.minEnclosingCircle, outlines)
+        if MIN_DIAMETER <= 2 * radius <= MAX_DIAMETER
+    ]
+    largest_circles = nlargest(MAX_COMPONENT_COUNT, circles, key=lambda circle: circle[1])
+    return Components(
+        centers=np.array([center for center, _ in largest_circles], np.complex128),
+        diameters=np.array([diameter for _, diameter in largest_circles]),
+    )

@@ -95,6 +95,7 @@ export function parseAamvaBarcode(payload) {
       nationality: country,
       addressCountry: country,
       documentType: subfile.type === 'ID' ? 'id_card' : 'other',
+      documentKind: subfile.type === 'ID' ? undefined : 'driving_licence',
       documentNumber,
     },
     uncertainFields: Object.keys(isUncertain).filter((name) => isUncertain[name]),

@@ -28,6 +28,7 @@ test('a US licence yields every field, with a presumed nationality', () => {
       nationality: 'US',
       addressCountry: 'US',
       documentType: 'other',
+      documentKind: 'driving_licence',
       documentNumber: 'T64235789',
     },
     uncertainFields: ['nationality'],

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { viewfinderTheme } from '../../../theme/viewfinderTheme';
 import { useDocumentReader } from '../hooks/useDocumentReader';
 
 const MODES = ['barcode', 'mrz'];
+const READ_TIMEOUT_MS = 10_000;
 
 /** Barcodes are read in both modes. The mode selects the guide and the shutter button. */
 export function CameraStep({ subtitle, onRead, onEnterManually, onFailure }) {
@@ -23,6 +24,12 @@ export function CameraStep({ subtitle, onRead, onEnterManually, onFailure }) {
   const { isReading, error, readPhoto, readBarcode } = useDocumentReader(viewfinderRef, onRead);
   const [mode, setMode] = useState('mrz');
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasTimedOut(true), READ_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   return (
     <ScannerLayout
@@ -43,17 +50,21 @@ export function CameraStep({ subtitle, onRead, onEnterManually, onFailure }) {
           onFailure={onFailure}
         />
         <ThemeContext value={viewfinderTheme}>
-          <View style={styles.modes}>
-            <SegmentedControl
-              label={t('scanner.modeLabel')}
-              options={MODES.map((value) => ({ value, label: t(`scanner.modes.${value}.label`) }))}
-              value={mode}
-              onChange={setMode}
-            />
-          </View>
+          <SegmentedControl
+            label={t('scanner.modeLabel')}
+            options={MODES.map((value) => ({ value, label: t(`scanner.modes.${value}.label`) }))}
+            value={mode}
+            onChange={setMode}
+            style={styles.modes}
+          />
           <View style={styles.guide}>
             <GuideFrame mode={mode} />
-            <ScanInstructions mode={mode} isReading={isReading} error={error} />
+            <ScanInstructions
+              mode={mode}
+              isReading={isReading}
+              error={error}
+              hasTimedOut={hasTimedOut}
+            />
           </View>
           <View style={styles.shutter}>
             {mode === 'mrz' && <ShutterButton isReading={isReading} onPress={readPhoto} />}
@@ -64,7 +75,7 @@ export function CameraStep({ subtitle, onRead, onEnterManually, onFailure }) {
         <Button
           label={t('scanner.enterManually')}
           icon="keyboard-outline"
-          variant="tinted"
+          variant={hasTimedOut ? 'primary' : 'tinted'}
           onPress={onEnterManually}
         />
       </BottomBar>
@@ -81,7 +92,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.camera.background,
   },
   // Above the scrim that the guide frame casts.
-  modes: { zIndex: 1 },
+  modes: { zIndex: 1, backgroundColor: colors.camera.control },
   guide: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   shutter: { height: SHUTTER_SIZE, alignItems: 'center' },
 }));

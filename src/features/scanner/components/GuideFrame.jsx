@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, Text } from '../../../components';
 import { createStyles, radii, spacing } from '../../../theme';
 
-const DOCUMENT_ASPECT_RATIO = 1.55;
+const DOCUMENT_ASPECT_RATIO = 1.5;
 const FILLER_LINE = '<'.repeat(60);
 const SCRIM_SPREAD = 1000;
 

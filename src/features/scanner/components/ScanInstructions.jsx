@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,17 +6,9 @@ import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessages';
 
-const READ_TIMEOUT_MS = 10_000;
-
-export function ScanInstructions({ mode, isReading, error }) {
+export function ScanInstructions({ mode, isReading, error, hasTimedOut }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setHasTimedOut(true), READ_TIMEOUT_MS);
-    return () => clearTimeout(timeout);
-  }, []);
 
   function getContent() {
     if (isReading) return { title: t('scanner.reading') };
@@ -52,4 +43,6 @@ export function ScanInstructions({ mode, isReading, error }) {
 }
 
 // The minimum height keeps the guide frame still when the text changes.
-const styles = StyleSheet.create({ instructions: { minHeight: 64, gap: spacing.xs } });
+const styles = StyleSheet.create({
+  instructions: { minHeight: 64, maxWidth: 320, gap: spacing.xs },
+});
