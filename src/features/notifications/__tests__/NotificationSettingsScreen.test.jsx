@@ -49,7 +49,7 @@ test('a switch moves back when saving fails', async () => {
   await waitFor(() => expect(getSwitch('Changes')).toBeChecked());
 });
 
-test('staff have no switch for the alert that only owners get', async () => {
+test('staff have no switch for an alert that only owners get', async () => {
   await renderSettings({ role: 'staff' });
 
   expect(screen.queryByText('Guest registration stops')).toBeNull();

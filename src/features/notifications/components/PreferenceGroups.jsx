@@ -9,8 +9,13 @@ import { SettingsGroup } from '../../settings/components/SettingsGroup';
 import { getKindOptions } from '../notificationKinds';
 
 const RESERVATION_KINDS = ['new', 'modified', 'cancelled', 'arrival_today', 'import_summary'];
-const STAFF_PROBLEM_KINDS = ['double_booking', 'feed_failing', 'feed_empty'];
-const OWNER_PROBLEM_KINDS = [...STAFF_PROBLEM_KINDS, 'registration_stopped'];
+const STAFF_PROBLEM_KINDS = ['double_booking'];
+const OWNER_PROBLEM_KINDS = [
+  ...STAFF_PROBLEM_KINDS,
+  'feed_failing',
+  'feed_empty',
+  'registration_stopped',
+];
 
 export function PreferenceGroups({ preferences }) {
   const { t } = useTranslation();
