@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from dev.server.demo_feeds import insert_demo_feeds
 from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
+from dev.server.sample_data.registration import insert_registration
 from dev.server.sample_data.reservations import insert_reservations
 from dev.server.sample_data.stays import generate_stays
 from keyrack.auth.models import User
@@ -46,4 +47,5 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
     ]
     insert_reservations(sample, stays)
     insert_demo_feeds(sample)
+    insert_registration(sample, first_date)
     insert_notifications(sample)

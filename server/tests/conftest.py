@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import create_engine
 from sqlalchemy.orm import Session
 
+from dev.server.eturizem.server import start_stand_in
 from keyrack.core.context import Runtime
 from keyrack.core.database import build_driver_url
 from keyrack.core.settings import Settings
@@ -63,13 +64,29 @@ def smtp_server(shared_smtp_server):
     return shared_smtp_server
 
 
+@pytest.fixture(scope="session")
+def eturizem_server(tmp_path_factory):
+    with start_stand_in(tmp_path_factory.mktemp("eturizem")) as server:
+        yield server
+        server.shutdown()
+
+
 @pytest.fixture
-def settings(database_url, smtp_server, tmp_path):
+def eturizem(eturizem_server):
+    """The stand-in for the guest registration service."""
+    eturizem_server.service.reset_state()
+    return eturizem_server.service
+
+
+@pytest.fixture
+def settings(database_url, smtp_server, eturizem_server, eturizem, tmp_path):
     return Settings(
         database_url=database_url,
         secret_key=SECRET_KEY,
         encryption_key=ENCRYPTION_KEY,
         smtp_url=smtp_server.url,
+        eturizem_url=eturizem_server.url,
+        eturizem_ca_file=eturizem_server.ca_file,
         storage_directory=tmp_path,
     )
 

@@ -1,4 +1,4 @@
-"""What needs attention today. Each AttentionKind has one function in ITEM_LOADERS."""
+"""What needs attention today."""
 
 from decimal import Decimal
 from uuid import UUID
@@ -21,7 +21,9 @@ from keyrack.feeds.attention import (
 )
 from keyrack.payments.balance import calculate_balance
 from keyrack.payments.models import Payment
+from keyrack.registration.attention import list_registration_items
 from keyrack.reservations.models import Reservation, ReservationStatus
+from keyrack.tourist_tax.reservations import load_reservation_taxes
 
 # Loads only the attributes that calculate_balance reads.
 PAID_AMOUNTS_QUERY = (
@@ -82,9 +84,10 @@ async def load_due_balances(scope: PropertyScope, stays: list[DashboardStay]) ->
 
 
 async def load_balances(scope: PropertyScope, reservation_ids: list[UUID]) -> dict[UUID, Decimal]:
+    taxes = await load_reservation_taxes(scope, reservation_ids)
     rows = await scope.session.execute(PAID_AMOUNTS_QUERY, {"reservation_ids": reservation_ids})
     return {
-        reservation.id: calculate_balance(reservation, paid_amount)
+        reservation.id: calculate_balance(reservation, taxes.get(reservation.id), paid_amount)
         for reservation, paid_amount in rows
     }
 
@@ -119,4 +122,5 @@ async def list_attention_items(
 ) -> list[AttentionItem]:
     """`stays` are today's arrivals and departures and all checked-in stays."""
     items = [await item_loader(scope, stays) for item_loader in ITEM_LOADERS]
+    items += await list_registration_items(scope, stays)
     return [item for item in items if item.count > 0]

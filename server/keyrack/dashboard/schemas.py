@@ -36,6 +36,12 @@ class AttentionKind(StrEnum):
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
     BALANCE_DUE = "balance_due"
+    FAILED_REGISTRATION = "failed_registration"
+    UNREGISTERED_GUEST = "unregistered_guest"
+    REGISTRATION_STOPPED = "registration_stopped"
+    MONTHLY_REPORT_DUE = "monthly_report_due"
+    CERTIFICATE_EXPIRING = "certificate_expiring"
+    GUEST_DATA_EXPIRED = "guest_data_expired"
 
 
 class AttentionItem(Schema):
@@ -43,6 +49,8 @@ class AttentionItem(Schema):
     count: int
     stays: list[DashboardStay] = Field(default=[], max_length=MAX_ATTENTION_STAY_COUNT)
     balances: dict[UUID, Decimal] = Field(default={}, description="Amounts due, by stay id.")
+    stay_count: int | None = Field(default=None, description="Set where `count` counts guests.")
+    due_at: datetime.datetime | None = Field(default=None, description="The earliest deadline.")
 
 
 class DashboardResponse(Schema):

@@ -2,11 +2,12 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.contacts.models import Contact
 from keyrack.core.models import PropertyRecord
+from keyrack.registration.problems import RegistrationProblem
 from keyrack.reservations.models import Reservation
 
 
@@ -22,6 +23,17 @@ class DocumentType(StrEnum):
     OTHER = "other"
 
 
+class DocumentKind(StrEnum):
+    """The documents of type OTHER that eTurizem accepts."""
+
+    DRIVING_LICENCE = "driving_licence"
+    BORDER_PASS = "border_pass"
+    TREATY_TRAVEL_DOCUMENT = "treaty_travel_document"
+    FIREARMS_LICENCE = "firearms_licence"
+    ADMINISTRATIVE_DOCUMENT = "administrative_document"
+    CHILD_WITHOUT_DOCUMENT = "child_without_document"
+
+
 class RegistrationStatus(StrEnum):
     NOT_SENT = "not_sent"
     SENT = "sent"
@@ -32,7 +44,15 @@ class Guest(PropertyRecord):
     """One person on one reservation."""
 
     __tablename__ = "guest"
-    __table_args__ = (Index(None, "property_id"),)
+    __table_args__ = (
+        Index(None, "property_id"),
+        Index(
+            None,
+            "property_id",
+            "registration_due_at",
+            postgresql_where="registration_due_at IS NOT NULL",
+        ),
+    )
 
     reservation_id: Mapped[UUID] = mapped_column(
         ForeignKey(Reservation.id, ondelete="CASCADE"), index=True
@@ -48,13 +68,21 @@ class Guest(PropertyRecord):
     nationality: Mapped[str]
     address_country: Mapped[str | None]
     document_type: Mapped[DocumentType]
+    document_kind: Mapped[DocumentKind | None]
     encrypted_document_number: Mapped[bytes]
     # A keyed hash, which finds the same document on another stay without decrypting any.
     document_digest: Mapped[str | None] = mapped_column(index=True)
     registration_status: Mapped[RegistrationStatus] = mapped_column(
         server_default=RegistrationStatus.NOT_SENT.value
     )
+    registration_problem: Mapped[RegistrationProblem | None]
     registration_error: Mapped[str | None]
+    registration_error_code: Mapped[str | None]
+    registration_pending: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Set from the arrival, or from a change, until the service has accepted the guest.
+    registration_due_at: Mapped[datetime | None]
+    # Null follows the guest's age.
+    tax_category: Mapped[int | None]
     created_at: Mapped[datetime]
 
     @property

@@ -35,5 +35,6 @@ def build_guest_response(scope: PropertyScope, guest: Guest) -> GuestResponse:
         birth_date=guest.birth_date,
         sex=guest.sex,
         address_country=guest.address_country,
+        document_kind=guest.document_kind,
         document_number=scope.context.cipher.decrypt_text(guest.encrypted_document_number),
     )

@@ -12,6 +12,7 @@ from keyrack.guests.queries import build_guest_response, list_guests
 from keyrack.guests.schemas import GuestFields, GuestResponse
 from keyrack.history.models import HistoryAction
 from keyrack.history.service import record_history
+from keyrack.registration.changes import queue_registration_changes
 from keyrack.reservations.errors import InvalidTransitionError
 from keyrack.reservations.models import SOLD_STATUSES, Reservation, ReservationStatus
 
@@ -53,12 +54,11 @@ async def add_guest(
 async def update_guest(scope: PropertyScope, guest: Guest, request: GuestFields) -> GuestResponse:
     previous_response = build_guest_response(scope, guest)
     apply_guest_fields(scope, guest, request)
-    response = build_guest_response(scope, guest)
-    if response != previous_response:
+    if build_guest_response(scope, guest) != previous_response:
         reservation = await scope.session.get_one(Reservation, guest.reservation_id)
         await link_listed_guest(scope, reservation, guest)
         await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
-    return response
+    return build_guest_response(scope, guest)
 
 
 async def remove_guest(scope: PropertyScope, guest: Guest) -> None:
@@ -94,3 +94,4 @@ async def record_guest_change(
     listed_guests = await list_guests(scope.session, reservation.id)
     reservation.guest_names = " ".join(listed.full_name for listed in listed_guests)
     await record_history(scope, reservation, action, details={"guestName": guest.full_name})
+    await queue_registration_changes(scope, reservation, action)

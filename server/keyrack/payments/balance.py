@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from keyrack.core.money import round_amount
 from keyrack.payments.models import Payment
 from keyrack.reservations.models import SOLD_STATUSES, Reservation
+from keyrack.tourist_tax.schemas import ReservationTax
 
 PAYMENTS_QUERY = select(Payment).order_by(Payment.date, Payment.created_at, Payment.id)
 
@@ -23,7 +24,10 @@ def calculate_paid_amount(payments: Sequence[Payment], currency: str) -> Decimal
     return round_amount(sum(payment.signed_amount for payment in payments), currency)
 
 
-def calculate_balance(reservation: Reservation, paid_amount: Decimal) -> Decimal:
+def calculate_balance(
+    reservation: Reservation, tax: ReservationTax | None, paid_amount: Decimal
+) -> Decimal:
     """Nothing is due on a cancelled or no-show reservation, so its payments are a credit."""
-    amount_due = reservation.total_price if reservation.status in SOLD_STATUSES else Decimal(0)
+    total = tax.total_with_tax if tax else reservation.total_price
+    amount_due = total if reservation.status in SOLD_STATUSES else Decimal(0)
     return amount_due - paid_amount

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.auth.models import User
@@ -21,6 +21,8 @@ class Property(Record):
     country_code: Mapped[str]
     currency: Mapped[str]
     time_zone: Mapped[str]
+    registration_username: Mapped[str | None]
+    registration_enabled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[datetime]
 
 

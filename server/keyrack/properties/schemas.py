@@ -29,6 +29,8 @@ class PropertyResponse(Schema):
     currency: str
     time_zone: str
     role: Role
+    registration_enabled: bool
+    registration_username: str | None = Field(description="Null for staff, and before set-up.")
 
 
 class PropertyDetail(PropertyResponse):

@@ -3,6 +3,7 @@ from keyrack.channels.service import build_default_channels
 from keyrack.core.errors import ApiError
 from keyrack.properties.models import Membership, Property, Role
 from keyrack.properties.schemas import PropertyCreate, PropertyResponse
+from keyrack.registration.availability import is_enabled
 from keyrack.units.service import build_initial_units
 
 MAX_PROPERTIES_PER_USER = 100
@@ -20,6 +21,8 @@ def build_property_response(property: Property, role: Role) -> PropertyResponse:
         currency=property.currency,
         time_zone=property.time_zone,
         role=role,
+        registration_enabled=is_enabled(property),
+        registration_username=property.registration_username if role is Role.OWNER else None,
     )
 
 

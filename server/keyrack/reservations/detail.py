@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY
+from keyrack.feeds.links import load_feed_links
 from keyrack.guests.models import Guest
 from keyrack.guests.queries import build_guest_summary
 from keyrack.payments.balance import PAYMENTS_QUERY, calculate_balance, calculate_paid_amount
@@ -21,6 +22,9 @@ from keyrack.reservations.models import Night, Reservation
 from keyrack.reservations.nights import sum_amounts_before
 from keyrack.reservations.schemas import EarlyCheckOut, ReservationDetail, StaySegment
 from keyrack.reservations.summaries import SUMMARY_QUERY, load_summaries
+from keyrack.tourist_tax.calculation import calculate_reservation_tax
+from keyrack.tourist_tax.models import TaxRate
+from keyrack.tourist_tax.rates import list_charged_rates
 from keyrack.units.models import Unit
 
 # Every write ends with these queries, and building one takes as long as running it.
@@ -44,7 +48,7 @@ async def load_detail(scope: PropertyScope, reservation: Reservation) -> Reserva
 async def load_details(
     scope: PropertyScope, reservations: Sequence[Reservation]
 ) -> list[ReservationDetail]:
-    """Return the details in the order of `reservations`, with four queries for any number."""
+    """Return the details in the order of `reservations`, with the same queries for any number."""
     session = scope.session
     ids = [reservation.id for reservation in reservations]
     summaries = await load_summaries(session, SUMMARIES_BY_IDS, {"ids": ids})
@@ -52,36 +56,53 @@ async def load_details(
     segments_by_id = await load_segments(session, ids)
     guests_by_id = await group_by_reservation(session, GUESTS_BY_IDS, ids)
     payments_by_id = await group_by_reservation(session, PAYMENTS_BY_IDS, ids)
+    feed_links_by_id = await load_feed_links(session, ids)
+    tax_rates = await list_charged_rates(scope)
     today = scope.get_today()
 
     def build_detail(reservation: Reservation) -> ReservationDetail:
         payments = payments_by_id[reservation.id]
         paid_amount = calculate_paid_amount(payments, reservation.currency)
-        balance = calculate_balance(reservation, paid_amount)
+        guests = guests_by_id[reservation.id]
+        tax = calculate_reservation_tax(tax_rates, reservation, guests, reservation.departure)
         return ReservationDetail(
             **dict(summaries_by_id[reservation.id]),
             segments=segments_by_id[reservation.id],
-            guests=[build_guest_summary(scope, guest) for guest in guests_by_id[reservation.id]],
+            guests=[build_guest_summary(scope, guest) for guest in guests],
+            tourist_tax=tax,
             payments=[PaymentResponse.model_validate(payment) for payment in payments],
             paid_amount=paid_amount,
-            balance=balance,
+            balance=calculate_balance(reservation, tax, paid_amount),
             allowed_actions=list_allowed_actions(reservation, today),
-            early_check_out=plan_early_check_out(reservation, balance, today),
+            early_check_out=plan_early_check_out(
+                reservation, guests, tax_rates, paid_amount, today
+            ),
+            feed_link=feed_links_by_id.get(reservation.id),
         )
 
     return [build_detail(reservation) for reservation in reservations]
 
 
 def plan_early_check_out(
-    reservation: Reservation, balance: Decimal, today: date
+    reservation: Reservation,
+    guests: Sequence[Guest],
+    tax_rates: Sequence[TaxRate],
+    paid_amount: Decimal,
+    today: date,
 ) -> EarlyCheckOut | None:
     departure = find_early_departure(reservation, today)
     if departure is None:
         return None
     reduced_price = sum_amounts_before(reservation, departure)
     reduction = reservation.total_price - reduced_price
+    tax = calculate_reservation_tax(tax_rates, reservation, guests, departure)
+    balance = calculate_balance(reservation, tax, paid_amount)
     return EarlyCheckOut(
-        departure=departure, reduced_price=reduced_price, reduced_balance=balance - reduction
+        departure=departure,
+        tourist_tax_amount=tax.amount if tax else None,
+        balance=balance,
+        reduced_price=reduced_price,
+        reduced_balance=balance - reduction,
     )
 
 

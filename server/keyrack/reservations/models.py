@@ -46,6 +46,7 @@ class Reservation(PropertyRecord):
         Index(None, "property_id", "departure", "arrival"),
         Index(None, "property_id", "created_at", "id"),
         Index(None, "property_id", "status", "arrival"),
+        Index(None, "property_id", "departure", postgresql_where="guest_names <> ''"),
         Index(
             None,
             "property_id",
@@ -83,6 +84,9 @@ class Reservation(PropertyRecord):
     currency: Mapped[str]
     # The channel's commission at the time of booking.
     commission_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    # The tourist tax of guests whose data has been erased, and its municipal part.
+    erased_tax_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
+    erased_municipal_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
     note: Mapped[str]
     status: Mapped[ReservationStatus]
     # True once a cancellation or a released no-show has put the nights back on sale.

@@ -8,6 +8,7 @@ from keyrack.access.scope import PropertyScope
 from keyrack.history.changes import get_field_values, list_field_changes
 from keyrack.history.models import HistoryAction
 from keyrack.history.service import list_history_since, record_history
+from keyrack.registration.changes import queue_registration_changes
 from keyrack.reservations.detail import load_detail
 from keyrack.reservations.errors import VersionConflictError
 from keyrack.reservations.models import Reservation
@@ -57,6 +58,7 @@ async def revise_reservation(
         overridden_violations=revision.overridden_violations,
         details=revision.history_details,
     )
+    await queue_registration_changes(scope, reservation, action)
 
 
 async def check_version(

@@ -22,6 +22,7 @@ from keyrack.guests.schemas import GuestSummary
 from keyrack.payments.schemas import PaymentFields, PaymentResponse
 from keyrack.reservations.models import ReservationStatus
 from keyrack.reservations.restrictions import Violation
+from keyrack.tourist_tax.schemas import ReservationTax
 from keyrack.units.schemas import MAX_GUESTS_PER_UNIT, MAX_UNITS_PER_PROPERTY
 
 
@@ -155,6 +156,8 @@ class EarlyCheckOut(Schema):
     """The result of a check-out today with `shortenStay`."""
 
     departure: date
+    tourist_tax_amount: Decimal | None
+    balance: Decimal = Field(description="The balance at the unchanged price.")
     reduced_price: Decimal = Field(description="The amounts of the nights before `departure`.")
     reduced_balance: Decimal = Field(description="The balance at `reducedPrice`.")
 
@@ -171,6 +174,7 @@ class ReservationDetail(ReservationSummary):
     segments: list[StaySegment] = Field(description="Empty when the nights are released.")
     guests: list[GuestSummary]
     payments: list[PaymentResponse]
+    tourist_tax: ReservationTax | None = Field(description="Null if no guest has a taxed night.")
     paid_amount: Decimal
     balance: Decimal = Field(description="The amount still to pay; negative when overpaid.")
     allowed_actions: list[ReservationAction]

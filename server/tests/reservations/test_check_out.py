@@ -24,6 +24,8 @@ def test_detail_proposes_early_check_out(hotel, reservation):
 
     assert hotel.reload_reservation(reservation)["earlyCheckOut"] == {
         "departure": "2027-06-10",
+        "touristTaxAmount": None,
+        "balance": "150.00",
         "reducedPrice": "200.00",
         "reducedBalance": "-50.00",
     }

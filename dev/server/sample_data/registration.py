@@ -1,0 +1,160 @@
+"""Registration against the stand-in: an account, reported guests and monthly reports."""
+
+from collections import Counter, defaultdict
+from datetime import date, datetime, timedelta
+from decimal import Decimal
+from uuid import uuid4
+
+from sqlalchemy import Date, cast, func, select, update
+
+from dev.server.eturizem.certificates import TEST_ACCOUNT, create_authority, issue_pkcs12_file
+from dev.server.sample_data.properties import SampleProperty
+from keyrack.core.dates import get_day_start
+from keyrack.guests.models import Guest, RegistrationStatus
+from keyrack.payments.models import Payment
+from keyrack.registration.accounts import store_certificate
+from keyrack.registration.arrivals import REPORTING_PERIOD
+from keyrack.registration.certificates import read_pkcs12_file
+from keyrack.registration.guest_rows import ReportedStay, build_guest_row, encrypt_row
+from keyrack.registration.models import (
+    GuestRecord,
+    MonthlyReport,
+    RegistrationAccount,
+    SerialCounter,
+)
+from keyrack.registration.monthly_reports import OPEN_WITH_GUESTS
+from keyrack.reservations.models import Night, Reservation, ReservationStatus
+from keyrack.statistics.periods import get_month_end
+from keyrack.tourist_tax.calculation import calculate_reservation_tax
+from keyrack.tourist_tax.models import TaxRate
+
+FACILITY_ID = 10482
+TAX_RATE = Decimal("2.50")
+CHECK_IN_TIME = timedelta(hours=15, minutes=30)
+# The time since the check-in of the stay that is still to be registered.
+UNREGISTERED_PERIOD = timedelta(hours=2, minutes=30)
+
+
+def insert_registration(sample: SampleProperty, first_date: date) -> None:
+    """Guests from the month of `first_date` on have records. Earlier ones count as registered."""
+    first_month = first_date.replace(day=1)
+    rate = TaxRate(
+        property_id=sample.property.id, valid_from=first_month, amount=TAX_RATE, partial_pct=50
+    )
+    sample.session.add_all([rate, build_account(sample, first_month)])
+    sample.property.registration_username = TEST_ACCOUNT["username"]
+    sample.property.registration_enabled = True
+    sample.session.execute(
+        update(Guest)
+        .filter_by(property_id=sample.property.id)
+        .values(registration_status=RegistrationStatus.SENT)
+    )
+    guests_by_stay = load_guests_by_stay(sample, first_month)
+    add_tax_to_final_payments(sample, rate, guests_by_stay)
+    _, latest_guests = guests_by_stay.popitem()
+    for guest in latest_guests:
+        guest.registration_status = RegistrationStatus.NOT_SENT
+        guest.registration_due_at = sample.now - UNREGISTERED_PERIOD + REPORTING_PERIOD
+    insert_guest_records(sample, guests_by_stay)
+    insert_monthly_reports(sample, first_month)
+
+
+def build_account(sample: SampleProperty, first_month: date) -> RegistrationAccount:
+    account = RegistrationAccount(
+        property_id=sample.property.id,
+        encrypted_password=sample.cipher.encrypt_text(TEST_ACCOUNT["password"]),
+        facility_id=FACILITY_ID,
+        register_at_check_in=False,
+        created_at=get_day_start(first_month, sample.property.time_zone),
+    )
+    file = issue_pkcs12_file(create_authority())
+    store_certificate(sample.cipher, account, read_pkcs12_file(file, TEST_ACCOUNT["passphrase"]))
+    return account
+
+
+def load_guests_by_stay(sample: SampleProperty, first_date: date) -> dict[Reservation, list[Guest]]:
+    rows = sample.session.execute(
+        select(Reservation, Guest)
+        .join_from(Reservation, Guest)
+        .where(Reservation.property_id == sample.property.id, Reservation.departure > first_date)
+        .order_by(Reservation.arrival, Reservation.created_at, Guest.sort_index)
+    )
+    guests_by_stay = defaultdict(list)
+    for reservation, guest in rows:
+        guests_by_stay[reservation].append(guest)
+    return guests_by_stay
+
+
+def add_tax_to_final_payments(
+    sample: SampleProperty, rate: TaxRate, guests_by_stay: dict[Reservation, list[Guest]]
+) -> None:
+    taxes_by_id = {
+        stay.id: calculate_reservation_tax([rate], stay, guests, stay.departure)
+        for stay, guests in guests_by_stay.items()
+        if stay.status is ReservationStatus.CHECKED_OUT
+    }
+    payments = sample.session.scalars(
+        select(Payment).where(Payment.reservation_id.in_(taxes_by_id))
+    )
+    for payment in payments:
+        payment.amount += taxes_by_id[payment.reservation_id].amount
+
+
+def get_afternoon(sample: SampleProperty, day: date) -> datetime:
+    return min(get_day_start(day, sample.property.time_zone) + CHECK_IN_TIME, sample.now)
+
+
+def insert_guest_records(
+    sample: SampleProperty, guests_by_stay: dict[Reservation, list[Guest]]
+) -> None:
+    facility_key = {"property_id": sample.property.id, "facility_id": FACILITY_ID}
+    counts_by_year: Counter[int] = Counter()
+    for reservation, guests in guests_by_stay.items():
+        year, arrived_at = reservation.arrival.year, get_afternoon(sample, reservation.arrival)
+        stay = ReportedStay(reservation, FACILITY_ID, arrived_at, TAX_RATE)
+        for guest in guests:
+            counts_by_year[year] += 1
+            record = GuestRecord(
+                **facility_key,
+                reservation_id=reservation.id,
+                guest_id=guest.id,
+                year=year,
+                serial_number=counts_by_year[year],
+                arrived_at=arrived_at,
+                accepted_at=arrived_at,
+                is_possibly_stored=True,
+                package_guid=str(uuid4()),
+            )
+            row = build_guest_row(sample.cipher, stay, guest, record)
+            record.encrypted_row = encrypt_row(sample.cipher, row)
+            sample.session.add(record)
+    sample.session.add_all(
+        SerialCounter(**facility_key, year=year, next_serial_number=count + 1)
+        for year, count in counts_by_year.items()
+    )
+
+
+def insert_monthly_reports(sample: SampleProperty, first_month: date) -> None:
+    rows = sample.session.execute(
+        select(cast(func.date_trunc("month", Night.date), Date).label("month"), func.count())
+        .where(
+            Night.property_id == sample.property.id,
+            Night.date >= first_month,
+            Night.date < sample.today.replace(day=1),
+            Night.sold,
+        )
+        .group_by("month")
+    )
+    for month, night_count in rows.all():
+        month_end = get_month_end(month.year, month.month)
+        report = MonthlyReport(
+            property_id=sample.property.id,
+            month=month,
+            facility_id=FACILITY_ID,
+            operating_status=OPEN_WITH_GUESTS,
+            extra_bed_count=0,
+            sold_night_count=night_count,
+            open_day_count=month_end.day,
+            sent_at=get_afternoon(sample, month_end + timedelta(days=2)),
+        )
+        sample.session.add(report)

@@ -1,0 +1,100 @@
+"""Facilities and their serial numbers. The caller of a write holds the property's lock."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, delete, func, select, union
+
+from keyrack.access.scope import PropertyScope
+from keyrack.core.errors import InvalidFieldError
+from keyrack.properties.models import Membership
+from keyrack.registration.availability import require_set_up
+from keyrack.registration.models import (
+    GuestRecord,
+    RegistrationAccount,
+    SerialCounter,
+    UnitFacility,
+)
+from keyrack.registration.schemas import UnitFacilityUpdate
+from keyrack.units.models import Unit
+
+
+def select_facility_ids(property_ids: Collection[UUID]) -> CompoundSelect[int]:
+    return union(
+        select(RegistrationAccount.facility_id).where(
+            RegistrationAccount.property_id.in_(property_ids)
+        ),
+        select(UnitFacility.facility_id).where(UnitFacility.property_id.in_(property_ids)),
+    )
+
+
+async def load_unit_facility_ids(scope: PropertyScope) -> dict[UUID, int]:
+    rows = await scope.session.scalars(
+        select(UnitFacility).where(UnitFacility.property_id == scope.property.id)
+    )
+    return {row.unit_id: row.facility_id for row in rows}
+
+
+async def load_counter(scope: PropertyScope, facility_id: int, year: int) -> SerialCounter:
+    key = {"property_id": scope.property.id, "facility_id": facility_id, "year": year}
+    counter = await scope.session.get(SerialCounter, key)
+    if counter is None:
+        counter = SerialCounter(**key, next_serial_number=1)
+        scope.session.add(counter)
+    return counter
+
+
+async def allocate_serial_number(scope: PropertyScope, facility_id: int, year: int) -> int:
+    counter = await load_counter(scope, facility_id, year)
+    serial_number = counter.next_serial_number
+    counter.next_serial_number += 1
+    return serial_number
+
+
+async def configure_facility(
+    scope: PropertyScope, facility_id: int, next_serial_number: int | None
+) -> None:
+    await check_facility_is_unshared(scope, facility_id)
+    if next_serial_number is None:
+        return
+    year = scope.get_today().year
+    last_used_number = await scope.session.scalar(
+        select(func.max(GuestRecord.serial_number)).where(
+            GuestRecord.property_id == scope.property.id,
+            GuestRecord.year == year,
+            GuestRecord.facility_id == facility_id,
+        )
+    )
+    if last_used_number and next_serial_number <= last_used_number:
+        raise InvalidFieldError(
+            "nextSerialNumber",
+            "serial_number_used",
+            f"nextSerialNumber must be greater than {last_used_number}.",
+        )
+    counter = await load_counter(scope, facility_id, year)
+    counter.next_serial_number = next_serial_number
+
+
+async def check_facility_is_unshared(scope: PropertyScope, facility_id: int) -> None:
+    """Two properties would count separately and overwrite each other's records."""
+    other_property_ids = await scope.session.scalars(
+        select(Membership.property_id).where(
+            Membership.user_id == scope.get_user_id(), Membership.property_id != scope.property.id
+        )
+    )
+    used_ids = await scope.session.scalars(select_facility_ids(other_property_ids.all()))
+    if facility_id in used_ids.all():
+        raise InvalidFieldError(
+            "facilityId", "facility_in_use", f"Another property has facilityId {facility_id}."
+        )
+
+
+async def set_unit_facility(scope: PropertyScope, unit: Unit, request: UnitFacilityUpdate) -> None:
+    require_set_up(scope.property)
+    if request.facility_id is None:
+        await scope.session.execute(delete(UnitFacility).where(UnitFacility.unit_id == unit.id))
+        return
+    await configure_facility(scope, request.facility_id, request.next_serial_number)
+    await scope.session.merge(
+        UnitFacility(unit_id=unit.id, property_id=unit.property_id, facility_id=request.facility_id)
+    )
