@@ -12,6 +12,9 @@ const DOCUMENT_FIELDS = new Set([
   'documentType',
   'documentNumber',
   'documentNumberSuffix',
+  // eTurizem's error text can quote a document, and a category can reveal a health condition.
+  'registrationError',
+  'taxCategory',
 ]);
 
 function omitDocumentFields(key, value) {

@@ -1,8 +1,12 @@
 /** Opens the item's only stay, or the list of its stays. */
 function openStays(navigation, item, date) {
-  if (item.count === 1)
+  if (item.stays.length === 1)
     navigation.navigate('ReservationDetail', { reservationId: item.stays[0].id });
   else navigation.navigate('DashboardList', { date, listName: item.kind });
+}
+
+function createRouteOpener(routeName) {
+  return (navigation) => navigation.navigate(routeName);
 }
 
 /**
@@ -10,7 +14,27 @@ function openStays(navigation, item, date) {
  * and, if it lists stays, `dashboard.titles.<kind>`.
  */
 export const ATTENTION_KINDS = {
+  double_booking: {
+    icon: 'calendar-alert',
+    tint: 'red',
+    openItem: createRouteOpener('DoubleBookings'),
+  },
+  feed_problem: { icon: 'sync-alert', openItem: createRouteOpener('Channels') },
+  extended_stay: { icon: 'account-question-outline', openItem: openStays },
   overdue_arrival: { icon: 'account-clock-outline', openItem: openStays },
   overdue_departure: { icon: 'clock-alert-outline', openItem: openStays },
   balance_due: { icon: 'cash-clock', openItem: openStays },
+  failed_registration: { icon: 'shield-alert-outline', tint: 'red', openItem: openStays },
+  unregistered_guest: { icon: 'shield-account-outline', openItem: openStays },
+  registration_stopped: {
+    icon: 'shield-off-outline',
+    tint: 'red',
+    openItem: createRouteOpener('RegistrationSettings'),
+  },
+  monthly_report_due: { icon: 'file-clock-outline', openItem: createRouteOpener('MonthlyReport') },
+  certificate_expiring: {
+    icon: 'certificate-outline',
+    openItem: createRouteOpener('RegistrationSettings'),
+  },
+  guest_data_expired: { icon: 'delete-clock-outline', openItem: createRouteOpener('GuestBook') },
 };

@@ -22,9 +22,8 @@ const COMPLETED_STATUSES = {
 export function getStayList(dashboard, listName) {
   const stays = dashboard[listName];
   if (!stays) {
-    return (
-      dashboard.attentionItems.find(({ kind }) => kind === listName) ?? { stays: [], count: 0 }
-    );
+    const item = dashboard.attentionItems.find(({ kind }) => kind === listName);
+    return item ? { ...item, count: item.stayCount ?? item.count } : { stays: [], count: 0 };
   }
   const statuses = COMPLETED_STATUSES[listName];
   if (!statuses) return { stays, count: stays.length };

@@ -31,6 +31,7 @@ export const guestSchema = z.object({
   nationality: choiceSchema,
   addressCountry: z.string().nullable(),
   documentType: choiceSchema,
+  documentKind: z.string().nullish(),
   documentNumber: createRequiredTextSchema(40),
 });
 

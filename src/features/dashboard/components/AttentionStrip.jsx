@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Text, Touchable } from '../../../components';
-import { createStyles, radii, sizes, spacing } from '../../../theme';
+import { radii, sizes, spacing, useTheme } from '../../../theme';
+import { TimeLeft } from '../../registration/components/TimeLeft';
 import { ATTENTION_KINDS } from '../attentionKinds';
 
 export function AttentionStrip({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
+  const { colors } = useTheme();
   // A newer server can send kinds that this version of the app does not have.
   const items = dashboard.attentionItems.filter((item) => item.kind in ATTENTION_KINDS);
   if (items.length === 0) return null;
@@ -16,20 +18,20 @@ export function AttentionStrip({ dashboard }) {
   return (
     <Column role="group" aria-label={t('dashboard.needsAttention')} style={styles.strip}>
       {items.map((item) => {
-        const { icon, openItem } = ATTENTION_KINDS[item.kind];
+        const { icon, tint = 'amber', openItem } = ATTENTION_KINDS[item.kind];
         const label = t(`dashboard.attention.${item.kind}`, { count: item.count });
         return (
           <Touchable
             key={item.kind}
-            aria-label={label}
             onPress={() => openItem(navigation, item, dashboard.date)}
-            style={styles.item}
+            style={[styles.item, { backgroundColor: colors.tints[tint].background }]}
           >
-            <Icon name={icon} size={18} color="amber" />
-            <Text variant="label" color="amber" style={styles.label}>
+            <Icon name={icon} size={18} color={tint} />
+            <Text variant="label" color={tint} style={styles.label}>
               {label}
             </Text>
-            <Icon name="chevron-right" size={18} color="amber" />
+            {item.dueAt && <TimeLeft dueAt={item.dueAt} color={tint} />}
+            <Icon name="chevron-right" size={18} color={tint} />
           </Touchable>
         );
       })}
@@ -37,7 +39,7 @@ export function AttentionStrip({ dashboard }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   strip: { gap: 2, borderRadius: radii.control, overflow: 'hidden' },
   item: {
     minHeight: sizes.touchTarget,
@@ -46,7 +48,6 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    backgroundColor: colors.tints.amber.background,
   },
   label: { flex: 1 },
-}));
+});

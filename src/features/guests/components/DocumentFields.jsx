@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CountryField, FieldRow, TextField } from '../../../components';
 import { NativePickerField } from '../../../components/form/NativePickerField';
+import { DocumentKindField } from '../../registration/components/DocumentKindField';
 import { DOCUMENT_TYPES } from '../guestForm';
 
 export function DocumentFields({ control }) {
@@ -30,6 +31,7 @@ export function DocumentFields({ control }) {
           spellCheck={false}
         />
       </FieldRow>
+      <DocumentKindField control={control} />
       <CountryField
         control={control}
         name="addressCountry"

@@ -15,6 +15,8 @@ import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { removeGuest, updateGuest } from '../../../services/guests';
 import { getErrorMessage } from '../../../utils/errorMessages';
+import { useProblemFieldError } from '../../registration/hooks/useProblemFieldError';
+import { DocumentCopyCard } from '../../scanner/components/DocumentCopyCard';
 import { getStoredGuestValues, guestSchema } from '../guestForm';
 import { formatGuestName } from '../guestList';
 
@@ -32,6 +34,7 @@ export function EditGuestForm({ guest }) {
     onSuccess: () => showSuccessToast(t('guestForm.removed')),
     onError: (error) => showErrorToast(getErrorMessage(error)),
   });
+  useProblemFieldError(form, guest);
   useAfterSuccess(mutation, () => navigation.goBack());
   useAfterSuccess(removeMutation, () => navigation.goBack());
 
@@ -74,7 +77,9 @@ export function EditGuestForm({ guest }) {
             />
           </ButtonRow>
         }
-      />
+      >
+        <DocumentCopyCard guestId={guest.id} />
+      </GuestFormLayout>
     </>
   );
 }

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GuestRow } from './GuestRow';
 import { ListCard, SectionHeader, Text, TextButton } from '../../../components';
 import { spacing } from '../../../theme';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { GuestProblemNotice } from '../../registration/components/GuestProblemNotice';
+import { RegisterRow } from '../../registration/components/RegisterRow';
+import { canRegister } from '../../registration/registrationStatus';
 import { canAddGuest, getPartySize } from '../guestList';
 
 /** The listed guests of a ReservationDetail. */
 export function GuestListCard({ reservation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const property = useCurrentProperty();
   const { guests } = reservation;
   if (guests.length === 0 && !canAddGuest(reservation)) return null;
 
@@ -35,13 +40,17 @@ export function GuestListCard({ reservation }) {
         style={styles.row}
       />
       {guests.map((guest) => (
-        <GuestRow key={guest.id} guest={guest} />
+        <View key={guest.id}>
+          <GuestRow guest={guest} />
+          {guest.registrationProblem && <GuestProblemNotice guest={guest} guests={guests} />}
+        </View>
       ))}
       {guests.length === 0 && (
         <Text variant="secondary" color="textSecondary" style={styles.row}>
           {t('guests.emptyList')}
         </Text>
       )}
+      {canRegister(property, reservation) && <RegisterRow reservation={reservation} />}
     </ListCard>
   );
 }

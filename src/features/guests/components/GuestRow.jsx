@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { appendCountryFlag, getCountryName } from '../../../utils/countries';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { RegistrationPill } from '../../registration/components/RegistrationPill';
 import { formatGuestName } from '../guestList';
 
 /** The offline cache holds no document data, so a cached guest shows the nationality instead. */
 export function GuestRow({ guest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { registrationEnabled } = useCurrentProperty();
   const isOffline = useIsOffline();
   const subtitle = guest.documentType
     ? t(`guests.maskedDocument.${guest.documentType}`, { suffix: guest.documentNumberSuffix })
@@ -23,6 +26,7 @@ export function GuestRow({ guest }) {
     <ListRow
       title={appendCountryFlag(formatGuestName(guest), guest.nationality)}
       subtitle={subtitle}
+      trailing={registrationEnabled ? <RegistrationPill guest={guest} /> : undefined}
       onPress={isOffline ? undefined : openGuestForm}
     />
   );

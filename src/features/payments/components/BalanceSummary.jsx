@@ -9,7 +9,8 @@ import { describeBalance } from '../balance';
 /** The total price, how much of it is paid, and what is still due. */
 export function BalanceSummary({ reservation }) {
   const { t } = useTranslation();
-  const { totalPrice, paidAmount, balance, currency } = reservation;
+  const { totalPrice, paidAmount, balance, touristTax, currency } = reservation;
+  const total = touristTax?.totalWithTax ?? totalPrice;
   const isCharged = isSold(reservation);
   const isSettled = !isCharged || Number(balance) === 0;
 
@@ -23,11 +24,19 @@ export function BalanceSummary({ reservation }) {
             color={isCharged ? 'text' : 'textMuted'}
             style={!isCharged && styles.uncharged}
           >
-            {formatMoney(totalPrice, currency)}
+            {formatMoney(total, currency)}
           </Text>
         }
       />
-      {isCharged && <ProgressBar fraction={balance > 0 ? paidAmount / totalPrice : 1} />}
+      {touristTax && (
+        <Text variant="secondary" color="textSecondary">
+          {t('touristTax.includedInTotal', {
+            price: formatMoney(totalPrice, currency),
+            amount: formatMoney(touristTax.amount, currency),
+          })}
+        </Text>
+      )}
+      {isCharged && <ProgressBar fraction={balance > 0 ? paidAmount / total : 1} />}
       <Row isSpread isWrapping>
         <Text variant="secondary" color="textSecondary">
           {t('payments.paidAmount', { amount: formatMoney(paidAmount, currency) })}

@@ -11,6 +11,7 @@ import { PAYMENT_METHODS } from '../paymentForm';
 export function SettlementFields({
   balance,
   totalPrice,
+  taxAmount,
   paidAmount,
   currency,
   method,
@@ -32,6 +33,8 @@ export function SettlementFields({
           </Text>
           <Text variant="secondary" color={tint}>
             {t('payments.paidOfTotal', {
+              context: taxAmount && 'withTax',
+              taxAmount: taxAmount && formatMoney(taxAmount, currency),
               paidAmount: formatMoney(paidAmount, currency),
               totalPrice: formatMoney(totalPrice, currency),
             })}

@@ -18,7 +18,12 @@ const EARLY_CHECK_OUT_FIELDS = {
   paidAmount: '400.00',
   balance: '270.00',
   allowedActions: ['check_out', 'move'],
-  earlyCheckOut: { departure: '2027-06-10', reducedPrice: '335.00', reducedBalance: '-65.00' },
+  earlyCheckOut: {
+    departure: '2027-06-10',
+    balance: '270.00',
+    reducedPrice: '335.00',
+    reducedBalance: '-65.00',
+  },
 };
 
 /** Starts the action `methodName` from a screen that knows only the reservation's id. */

@@ -12,8 +12,11 @@ import {
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { ExtensionQuestion } from '../../feeds/components/ExtensionQuestion';
+import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
 import { GuestListCard } from '../../guests/components/GuestListCard';
 import { BalanceCard } from '../../payments/components/BalanceCard';
+import { TouristTaxCard } from '../../registration/components/TouristTaxCard';
 import { ActionTiles } from '../components/actions/ActionTiles';
 import { BookingDetailsCard } from '../components/detail/BookingDetailsCard';
 import { DetailSkeleton } from '../components/detail/DetailSkeleton';
@@ -56,6 +59,7 @@ export function ReservationDetailScreen({ route }) {
           <>
             <ScreenScrollView refreshControl={refreshControl}>
               <StatusNotice reservation={reservation} actions={actions} />
+              <ExtensionQuestion reservation={reservation} />
               <StayCard reservation={reservation} />
               <ActionTiles reservation={reservation} actions={actions} />
               {reservation.note !== '' && (
@@ -68,6 +72,8 @@ export function ReservationDetailScreen({ route }) {
                 reservation={reservation}
                 onRecordPress={() => actions.runAction('record_payment', reservation)}
               />
+              {reservation.touristTax && <TouristTaxCard reservation={reservation} />}
+              <FeedLinkCard reservation={reservation} />
               <BookingDetailsCard reservation={reservation} actions={actions} />
             </ScreenScrollView>
             <NextStepBar reservation={reservation} actions={actions} />

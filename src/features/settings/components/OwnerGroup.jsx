@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { PropertiesRow } from './PropertiesRow';
 import { SettingsGroup } from './SettingsGroup';
 import { IconTile, ListRow } from '../../../components';
-import { useChannelsQuery } from '../../channels/hooks/useChannelsQuery';
+import { ChannelsRow } from '../../feeds/components/ChannelsRow';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { RegistrationSettingsRow } from '../../registration/components/RegistrationSettingsRow';
+import { isInSlovenia } from '../../registration/registrationStatus';
 import { useTeamQuery } from '../../team/hooks/useTeamQuery';
 
 export function OwnerGroup() {
@@ -14,7 +16,6 @@ export function OwnerGroup() {
   const navigation = useNavigation();
   const property = useCurrentProperty();
   const { data: units } = useUnitsQuery();
-  const { data: channels } = useChannelsQuery();
   const { data: team } = useTeamQuery();
   return (
     <SettingsGroup title={property.name}>
@@ -25,17 +26,18 @@ export function OwnerGroup() {
         value={units?.filter((unit) => unit.active).length}
         onPress={() => navigation.navigate('Units')}
       />
-      <ListRow
-        leading={<IconTile icon="sync" />}
-        title={t('channels.title')}
-        value={channels?.length}
-        onPress={() => navigation.navigate('Channels')}
-      />
+      <ChannelsRow />
       <ListRow
         leading={<IconTile icon="account-group-outline" />}
         title={t('settings.team')}
         value={team?.members.length}
         onPress={() => navigation.navigate('Team')}
+      />
+      {isInSlovenia(property) && <RegistrationSettingsRow property={property} />}
+      <ListRow
+        leading={<IconTile icon="file-import-outline" />}
+        title={t('imports.title')}
+        onPress={() => navigation.navigate('Import')}
       />
     </SettingsGroup>
   );

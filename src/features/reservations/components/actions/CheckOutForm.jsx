@@ -11,15 +11,28 @@ import { SettlementFields } from '../../../payments/components/SettlementFields'
 import { useToday } from '../../../properties/hooks/useToday';
 
 /** Returns the ways to check out, each with its request fields and the balance that results. */
-function listPlans({ totalPrice, balance, earlyCheckOut }) {
-  const unchangedPlan = { name: 'keepStay', totalPrice, balance, fields: {} };
+function listPlans({ totalPrice, balance, touristTax, earlyCheckOut }) {
+  const unchangedPlan = {
+    name: 'keepStay',
+    totalPrice,
+    taxAmount: touristTax?.amount,
+    balance,
+    fields: {},
+  };
   if (!earlyCheckOut) return [unchangedPlan];
-  const { reducedPrice, reducedBalance } = earlyCheckOut;
+  const { reducedPrice, reducedBalance, touristTaxAmount: taxAmount } = earlyCheckOut;
   return [
-    { name: 'keepPrice', totalPrice, balance, fields: { shortenStay: true } },
+    {
+      name: 'keepPrice',
+      totalPrice,
+      taxAmount,
+      balance: earlyCheckOut.balance,
+      fields: { shortenStay: true },
+    },
     {
       name: 'reducePrice',
       totalPrice: reducedPrice,
+      taxAmount,
       balance: reducedBalance,
       fields: { shortenStay: true, totalPrice: reducedPrice },
     },
@@ -54,6 +67,7 @@ export function CheckOutForm({ reservation, actions }) {
       <SettlementFields
         balance={plan.balance}
         totalPrice={plan.totalPrice}
+        taxAmount={plan.taxAmount}
         paidAmount={reservation.paidAmount}
         currency={reservation.currency}
         method={method}

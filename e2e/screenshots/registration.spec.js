@@ -1,0 +1,121 @@
+import {
+  failApiRequests,
+  getButton,
+  getInput,
+  getVisibleText,
+  openApp,
+  openDemoApp,
+  openTab,
+  stallApiRequests,
+} from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { addExpiredGuest, checkInGuests, setUpRegistration } from '../support/registration';
+import { openDetail, openSheet } from '../support/reservationDetail';
+import { captureScreen, emulateSafeArea } from '../support/screenshots';
+
+test.beforeEach(emulateSafeArea);
+
+async function captureFromHeading(page, heading, name) {
+  await page.getByRole('heading', { name: heading }).evaluate((element) => {
+    element.style.scrollMarginTop = '32px';
+    element.scrollIntoView();
+  });
+  await captureScreen(page, name);
+}
+
+async function captureWithText(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('Set-up', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/registration');
+  await captureWithText(page, 'What you need', 'registration-introduction');
+
+  await getButton(page, 'Set up registration').click();
+  await captureScreen(page, 'registration-setup');
+  await getButton(page, 'Save').click();
+  await captureFromHeading(page, 'Digital certificate', 'registration-setup-errors');
+});
+
+test('Demo guesthouse', async ({ page }) => {
+  await openDemoApp(page, 'owner');
+  await captureWithText(page, /to register$/, 'registration-dashboard');
+  await openTab(page, 'Settings');
+  await getButton(page, /^Guest registration/).click();
+  await captureWithText(page, 'Report to eTurizem', 'registration-settings');
+  await captureFromHeading(page, 'Facility', 'registration-settings-end');
+
+  for (const [buttonName, name] of [
+    [/^Portal sign-in/, 'registration-account'],
+    ['Add a rate', 'registration-tax-rate'],
+    ['Add a unit with its own ID', 'registration-unit-facility'],
+  ]) {
+    await getButton(page, buttonName).click();
+    await captureScreen(page, name);
+    await getButton(page, 'Close').click();
+  }
+
+  await getButton(page, /^Monthly report/).click();
+  await captureWithText(page, 'Total to pay', 'monthly-report');
+});
+
+test('Guests', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
+  const reservation = await checkInGuests(hotel, [
+    {},
+    { firstName: 'Maximilian Alexander', lastName: 'Hoffmann-Schäfer', documentNumber: '7' },
+    {
+      firstName: 'Mia',
+      birthDate: `${new Date().getFullYear() - 10}-01-01`,
+      documentNumber: 'SERVERERROR',
+    },
+  ]);
+  await openDetail(page, hotel, reservation);
+  await captureFromHeading(page, /^Guests/, 'registration-guests');
+  await captureFromHeading(page, 'Total', 'registration-tax');
+
+  await getButton(page, 'Register').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureFromHeading(page, /^Guests/, 'registration-failures');
+
+  await getButton(page, 'Edit guest').click();
+  await captureWithText(page, 'Personal details', 'registration-correction');
+  await getButton(page, 'Close').click();
+  await openSheet(page, /Age 7 to 18/, /^Tourist tax for/);
+  await captureScreen(page, 'registration-tax-category');
+});
+
+test('Stopped account', async ({ page, hotel }) => {
+  await setUpRegistration(hotel, { password: 'another' });
+  await openApp(page, hotel.session, '/registration');
+  await getButton(page, /^Monthly report/).click();
+  await getButton(page, 'Review and send').click();
+  await getInput(page, 'Extra beds').fill('2');
+  await getButton(page, 'Send to eTurizem').click();
+  await captureWithText(page, /message \(413\)/, 'monthly-report-refused');
+
+  await page.goto('/registration');
+  await captureWithText(page, 'Registration has stopped', 'registration-stopped');
+});
+
+test('Guest book', async ({ page, hotel }) => {
+  await addExpiredGuest(hotel);
+  await openApp(page, hotel.session);
+  await getButton(page, 'Old guest data needs erasing').click();
+  await captureWithText(page, 'Export as CSV', 'guest-book');
+  await getButton(page, 'Erase old guest data').click();
+  await captureScreen(page, 'guest-book-erasure');
+  await getButton(page, 'Erase for good').click();
+  await captureWithText(page, 'Deletion records', 'guest-book-erased');
+});
+
+test('Loading and offline', async ({ page, hotel }) => {
+  await stallApiRequests(page, '/registration');
+  await openApp(page, hotel.session, '/registration');
+  await captureWithText(page, 'Guest registration', 'registration-loading');
+
+  await failApiRequests(page, '/registration');
+  await page.reload();
+  await captureWithText(page, 'Retry', 'registration-offline');
+});

@@ -1,0 +1,41 @@
+import { randomInt } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
+
+import { API_URL } from './addresses';
+import { addGuest } from './guests';
+import { bookStay } from './reservationDetail';
+import testAccount from '../../dev/eturizem.json';
+
+// The development server writes this file when it starts the stand-in.
+export const CERTIFICATE_PATH = 'dev/storage/eturizem/client.p12';
+
+/** Tests share the stand-in, so each needs its own facility. */
+export function generateFacilityId() {
+  return String(randomInt(100_000, 999_999));
+}
+
+export async function setUpRegistration(hotel, fields) {
+  const defaults = {
+    propertyId: hotel.property.id,
+    facilityId: generateFacilityId(),
+    taxRate: '2.50',
+  };
+  const body = new FormData();
+  Object.entries({ ...defaults, ...testAccount, ...fields }).forEach((entry) => body.set(...entry));
+  body.set('certificate', await openAsBlob(CERTIFICATE_PATH));
+  const headers = { Authorization: `Bearer ${hotel.session.accessToken}` };
+  const response = await fetch(`${API_URL}/registration/account`, { method: 'PUT', headers, body });
+  if (!response.ok) throw new Error(`PUT /registration/account failed: ${await response.text()}`);
+}
+
+/** Checks in a stay of four nights from today, with one guest for each item of `guestFields`. */
+export async function checkInGuests(hotel, guestFields) {
+  const stayFields = { unitId: hotel.units[1].id, adults: guestFields.length };
+  const { id, version } = await bookStay(hotel, 0, stayFields);
+  for (const fields of guestFields) await addGuest(hotel, { id }, fields);
+  return hotel.sendRequest('POST', `/reservations/${id}/check-in`, { version });
+}
+
+export async function addExpiredGuest(hotel) {
+  return addGuest(hotel, await bookStay(hotel, -3 * 365));
+}

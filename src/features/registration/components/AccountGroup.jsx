@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, ListRow } from '../../../components';
+import { formatDate } from '../../../utils/dateFormats';
+import { SettingsGroup } from '../../settings/components/SettingsGroup';
+
+export function AccountGroup({ account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openForm = () => navigation.navigate('RegistrationAccountForm', { account });
+  return (
+    <SettingsGroup title={t('registration.account.title')}>
+      <ListRow
+        leading={<IconTile icon="account-key-outline" tint="purple" />}
+        title={t('registration.account.login')}
+        subtitle={account.username}
+        onPress={openForm}
+      />
+      <ListRow
+        leading={<IconTile icon="certificate-outline" tint="purple" />}
+        title={t('registration.account.certificate')}
+        subtitle={t('registration.account.validUntil', {
+          date: formatDate(account.certificateExpiresAt, 'dayMonthWithYear'),
+        })}
+        onPress={openForm}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  DateRangeSheet,
+  ErrorNotice,
+  Field,
+  PickerButton,
+} from '../../../components';
+import { CsvDialectPicker, getDefaultCsvDialect } from '../../../components/CsvDialectPicker';
+import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { fetchGuestBook } from '../../../services/registration';
+import { formatDateRange } from '../../../utils/dateFormats';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useToday } from '../../properties/hooks/useToday';
+
+export function GuestBookExportCard() {
+  const { t } = useTranslation();
+  const propertyId = useCurrentProperty().id;
+  const { sharing } = useDeviceServices();
+  const today = useToday();
+  const [period, setPeriod] = useState({ startDate: `${today.slice(0, 4)}-01-01`, endDate: today });
+  const [dialect, setDialect] = useState(getDefaultCsvDialect);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const mutation = useMutation({
+    mutationFn: async () => sharing.shareFile(await fetchGuestBook(propertyId, period, dialect)),
+  });
+  const label = t('guestBook.period');
+
+  return (
+    <Card title={t('guestBook.export')}>
+      <Field label={label} hint={t('guestBook.exportHint')}>
+        <PickerButton
+          label={label}
+          icon="calendar-outline"
+          text={formatDateRange(period.startDate, period.endDate)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Field>
+      <CsvDialectPicker value={dialect} onChange={setDialect} />
+      <ErrorNotice error={mutation.error} />
+      <Button
+        label={t('guestBook.share')}
+        icon="export-variant"
+        variant="tinted"
+        requiresConnection
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate()}
+      />
+      <DateRangeSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={label}
+        kind="period"
+        today={today}
+        value={period}
+        onChange={setPeriod}
+      />
+    </Card>
+  );
+}

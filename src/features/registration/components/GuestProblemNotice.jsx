@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ProblemNotice } from './ProblemNotice';
+import { confirmAction, showErrorToast } from '../../../components';
+import { markGuestRegistered } from '../../../services/registration';
+import { spacing } from '../../../theme';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { formatGuestName } from '../../guests/guestList';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { getCorrectionRoute, isSharedProblem } from '../problems';
+
+/** The failure of `guest`. A problem that several of `guests` share is shown under the last. */
+export function GuestProblemNotice({ guest, guests }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useCurrentProperty();
+  const markMutation = useMutation({
+    mutationFn: () => markGuestRegistered(guest.id),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  const problem = guest.registrationProblem;
+  const isShared = isSharedProblem(problem);
+  const lastAffectedGuest = guests.findLast((other) => other.registrationProblem === problem);
+  if (isShared && guest !== lastAffectedGuest) return null;
+
+  async function confirmMarking() {
+    const isConfirmed = await confirmAction({
+      icon: 'shield-check-outline',
+      title: t('registration.mark.title', { name: formatGuestName(guest) }),
+      message: t('registration.mark.message'),
+      confirmLabel: t('registration.mark.confirm'),
+    });
+    if (isConfirmed) markMutation.mutate();
+  }
+
+  const route = getCorrectionRoute(guest, role);
+  const actions = [
+    route && {
+      label: t(`registration.corrections.${route.name}`),
+      onPress: () => navigation.navigate(route.name, route.params),
+    },
+    !isShared && { label: t('registration.mark.action'), onPress: confirmMarking },
+  ];
+  return (
+    <View style={styles.container}>
+      <ProblemNotice
+        failure={guest}
+        hint={isShared && t('registration.automaticRetry', { context: problem })}
+        actions={actions.filter(Boolean)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { paddingBottom: spacing.md } });

@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, OptionSheet, showErrorToast } from '../../../components';
+import { setTaxCategory } from '../../../services/touristTax';
+import { useIsOffline } from '../../../stores/connectionStore';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { formatMoney } from '../../../utils/numberFormats';
+import { formatGuestName } from '../../guests/guestList';
+import { TAX_CATEGORIES_BY_SHARE } from '../codeLists';
+
+function listCategoryOptions(t) {
+  const options = Object.entries(TAX_CATEGORIES_BY_SHARE).flatMap(([share, categories]) =>
+    categories.map((value) => ({
+      value,
+      label: t(`touristTax.categories.${value}`),
+      description: t(`touristTax.shares.${share}`),
+    })),
+  );
+  const ageOption = {
+    value: null,
+    label: t('touristTax.byAge'),
+    description: t('touristTax.byAgeHint'),
+  };
+  return [ageOption, ...options];
+}
+
+/** The offline cache holds no `taxCategory`, because a category can reveal a health condition. */
+export function GuestTaxRow({ guest, guestTax, currency }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [isOpen, setIsOpen] = useState(false);
+  const mutation = useMutation({
+    mutationFn: (category) => setTaxCategory(guest.id, category),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  const { taxCategory, isProposed, amount } = guestTax;
+  const name = formatGuestName(guest);
+  return (
+    <>
+      <ListRow
+        title={name}
+        subtitle={taxCategory !== undefined && t(`touristTax.categories.${taxCategory}`)}
+        value={formatMoney(amount, currency)}
+        disabled={mutation.isPending}
+        onPress={isOffline ? undefined : () => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('touristTax.categoryTitle', { name })}
+        options={listCategoryOptions(t)}
+        value={isProposed ? null : taxCategory}
+        onChange={mutation.mutate}
+      />
+    </>
+  );
+}

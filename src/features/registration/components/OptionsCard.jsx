@@ -1,0 +1,49 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, ListCard, ListRow, showErrorToast, Switch } from '../../../components';
+import { updateRegistrationOptions } from '../../../services/registration';
+import { useIsOffline } from '../../../stores/connectionStore';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { buildSettingsQueryKey } from '../hooks/useRegistrationQueries';
+
+export function OptionsCard({ settings }) {
+  const { registrationEnabled, account } = settings;
+  return (
+    <ListCard>
+      <OptionRow
+        name="registrationEnabled"
+        icon="shield-check-outline"
+        value={registrationEnabled}
+      />
+      {registrationEnabled && (
+        <OptionRow name="registerAtCheckIn" icon="login" value={account.registerAtCheckIn} />
+      )}
+    </ListCard>
+  );
+}
+
+function OptionRow({ name, icon, value }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const propertyId = useCurrentProperty().id;
+  const isOffline = useIsOffline();
+  const mutation = useMutation({
+    mutationFn: (nextValue) => updateRegistrationOptions({ propertyId, [name]: nextValue }),
+    onSuccess: (settings) => queryClient.setQueryData(buildSettingsQueryKey(propertyId), settings),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+  const isOn = mutation.isPending ? mutation.variables : value;
+  const title = t(`registration.options.${name}.title`);
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} />}
+      title={title}
+      subtitle={t(`registration.options.${name}.${isOn ? 'on' : 'off'}`)}
+      trailing={
+        <Switch label={title} value={isOn} disabled={isOffline} onValueChange={mutation.mutate} />
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  confirmAction,
+  ErrorNotice,
+  Notice,
+  showSuccessToast,
+  Text,
+} from '../../../components';
+import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
+import { eraseGuestData } from '../../../services/registration';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+
+export function RetentionCard({ retention }) {
+  const { t } = useTranslation();
+  const propertyId = useCurrentProperty().id;
+  const { lastYear, hasExpiredData, expiredGuestCount: count } = retention;
+  const mutation = useIdempotentMutation({
+    mutationFn: eraseGuestData,
+    onSuccess: () => showSuccessToast(t('retention.erased')),
+  });
+
+  async function confirmErasure() {
+    const isConfirmed = await confirmAction({
+      icon: 'delete-clock-outline',
+      title: t('retention.question', { year: lastYear }),
+      message: t('retention.consequences'),
+      confirmLabel: t('retention.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) mutation.mutate({ propertyId, lastYear });
+  }
+
+  return (
+    <Card title={t('retention.title')}>
+      <Text variant="secondary" color="textSecondary">
+        {t('retention.rule')}
+      </Text>
+      {hasExpiredData ? (
+        <>
+          <Notice tint="amber" message={t('retention.expired', { count, year: lastYear })} />
+          <ErrorNotice error={mutation.error} />
+          <Button
+            label={t('retention.erase')}
+            icon="delete-clock-outline"
+            variant="dangerTinted"
+            requiresConnection
+            isLoading={mutation.isPending}
+            onPress={confirmErasure}
+          />
+        </>
+      ) : (
+        <Notice tint="green" message={t('retention.nothingExpired')} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showSuccessToast } from '../../../components';
+import { registerGuest } from '../../../services/registration';
+import { getErrorMessage } from '../../../utils/errorMessages';
+import { buildReservationQuery } from '../../reservations/hooks/useReservationQuery';
+import { isAccountProblem } from '../problems';
+import { isRegistered } from '../registrationStatus';
+
+/** Sends the unregistered guests of `reservation` in turn, and shows each result as it arrives. */
+export function useRegisterGuests(reservation) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { queryKey } = buildReservationQuery(reservation.propertyId, reservation.id);
+
+  async function registerGuests() {
+    const results = [];
+    for (const guest of reservation.guests.filter((guest) => !isRegistered(guest))) {
+      const result = await registerGuest(guest.id);
+      results.push(result);
+      await queryClient.invalidateQueries({ queryKey });
+      // More attempts with a wrong password could lock the AJPES account.
+      if (isAccountProblem(result.registrationProblem)) break;
+    }
+    return results;
+  }
+
+  return useMutation({
+    mutationFn: registerGuests,
+    onSuccess(results) {
+      if (results.every(isRegistered)) {
+        showSuccessToast(t('registration.registered', { count: results.length }));
+      } else if (results.some((guest) => guest.registrationStatus === 'failed')) {
+        showErrorToast(t('registration.notAllRegistered'));
+      }
+    },
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+}

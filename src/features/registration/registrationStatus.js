@@ -1,0 +1,38 @@
+import { isSold } from '../reservations/reservationStatus';
+
+const PILLS = {
+  not_sent: { tint: 'grey' },
+  sending: { tint: 'blue' },
+  updating: { tint: 'blue' },
+  sent: { tint: 'green', icon: 'check' },
+  retrying: { tint: 'amber' },
+  unconfirmed: { tint: 'amber' },
+  failed: { tint: 'red', icon: 'alert-circle-outline' },
+};
+
+export function isInSlovenia(property) {
+  return property.countryCode === 'SI';
+}
+
+export function isRegistered(guest) {
+  return guest.registrationStatus === 'sent';
+}
+
+export function canRegister(property, reservation) {
+  const { guests } = reservation;
+  const isComplete = guests.length > 0 && guests.every(isRegistered);
+  return isInSlovenia(property) && isSold(reservation) && !isComplete;
+}
+
+function getPillName({ registrationStatus, registrationPending, registrationProblem }) {
+  if (registrationProblem === 'service_unavailable') return 'retrying';
+  if (registrationProblem === 'unconfirmed') return 'unconfirmed';
+  if (registrationStatus === 'failed' || !registrationPending) return registrationStatus;
+  return registrationStatus === 'sent' ? 'updating' : 'sending';
+}
+
+/** Returns `{ name, tint, icon }`. The label is the translation `registration.status.<name>`. */
+export function getRegistrationPill(guest) {
+  const name = getPillName(guest);
+  return { name, ...PILLS[name] };
+}

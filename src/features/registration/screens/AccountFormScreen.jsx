@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountField,
+  Card,
+  FormScreen,
+  Notice,
+  PasswordField,
+  SaveForm,
+  TextField,
+} from '../../../components';
+import { TAX_CURRENCY } from '../codeLists';
+import { CertificateFields } from '../components/CertificateFields';
+import { FacilityFields } from '../components/FacilityFields';
+import { useAccountForm } from '../hooks/useAccountForm';
+
+/** Edits the route parameter `account`, or sets registration up if it is null. */
+export function AccountFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { account } = route.params;
+  const editor = useAccountForm(account);
+  const { control, setFocus } = editor.form;
+  const title = account ? t('registration.account.title') : t('registration.setup.start');
+
+  return (
+    <FormScreen title={title}>
+      <SaveForm {...editor} successMessage={t('registration.account.saved')}>
+        <Card title={t('registration.account.login')}>
+          <TextField
+            control={control}
+            name="username"
+            label={t('registration.account.username')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoComplete="off"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('password')}
+          />
+          <PasswordField
+            control={control}
+            name="password"
+            label={t('registration.account.password')}
+            hint={account && t('registration.account.passwordHint')}
+            autoComplete="off"
+          />
+        </Card>
+        <Card title={t('registration.account.certificate')}>
+          <CertificateFields control={control} account={account} />
+        </Card>
+        <Card title={t('registration.facility.title')}>
+          <FacilityFields control={control} />
+        </Card>
+        {!account && (
+          <Card title={t('touristTax.title')}>
+            <AmountField
+              control={control}
+              name="taxRate"
+              currency={TAX_CURRENCY}
+              label={t('touristTax.rate.amount')}
+              hint={t('touristTax.rate.amountHint')}
+            />
+          </Card>
+        )}
+        <Notice tint="grey" icon="lock-outline" message={t('registration.account.privacy')} />
+      </SaveForm>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  BackButton,
+  FormSkeleton,
+  IconTile,
+  ListRow,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { formatDate } from '../../../utils/dateFormats';
+import { joinDetails } from '../../../utils/text';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { SettingsGroup } from '../../settings/components/SettingsGroup';
+import { GuestBookExportCard } from '../components/GuestBookExportCard';
+import { RetentionCard } from '../components/RetentionCard';
+import { useRetentionQuery } from '../hooks/useRegistrationQueries';
+
+export function GuestBookScreen() {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const retentionQuery = useRetentionQuery();
+  const refreshControl = useRefreshControl(retentionQuery.refetch);
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('guestBook.title')} subtitle={property.name} left={<BackButton />} />
+      }
+      dataUpdatedAt={retentionQuery.dataUpdatedAt}
+    >
+      <QueryContent query={retentionQuery} skeleton={<FormSkeleton fieldCount={3} />}>
+        {(retention) => (
+          <ScreenScrollView refreshControl={refreshControl}>
+            <RetentionCard retention={retention} />
+            <GuestBookExportCard />
+            <DeletionRecordsGroup records={retention.deletionRecords} />
+          </ScreenScrollView>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function DeletionRecordsGroup({ records }) {
+  const { t } = useTranslation();
+  if (records.length === 0) return null;
+  return (
+    <SettingsGroup title={t('retention.records')}>
+      {records.map(({ id, lastYear, guestCount, userName, createdAt }) => (
+        <ListRow
+          key={id}
+          leading={<IconTile icon="file-check-outline" tint="grey" />}
+          title={t('retention.record', { count: guestCount, year: lastYear })}
+          subtitle={joinDetails(userName, formatDate(createdAt, 'dayMonthWithYear'))}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}

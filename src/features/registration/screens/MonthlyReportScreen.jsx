@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BackButton,
+  BottomBar,
+  Button,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Skeleton,
+  SkeletonCard,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../theme';
+import { getMonthStart, shiftMonth } from '../../../utils/dates';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useToday } from '../../properties/hooks/useToday';
+import { FacilityReportCard } from '../components/FacilityReportCard';
+import { MonthStepper } from '../components/MonthStepper';
+import { MonthTaxCard } from '../components/MonthTaxCard';
+import { useMonthlyReportQuery } from '../hooks/useRegistrationQueries';
+
+export function MonthlyReportScreen({ navigation }) {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const currentMonth = getMonthStart(useToday());
+  const [month, setMonth] = useState(shiftMonth(currentMonth, -1));
+  const reportQuery = useMonthlyReportQuery(month);
+  const refreshControl = useRefreshControl(reportQuery.refetch);
+
+  function renderReviewButton(report) {
+    return (
+      <Button
+        label={report.sentAt ? t('monthlyReport.correct') : t('monthlyReport.review')}
+        variant={report.sentAt ? 'tinted' : 'primary'}
+        requiresConnection
+        onPress={() => navigation.navigate('MonthlyReportForm', { month, report })}
+      />
+    );
+  }
+
+  function renderOverview(overview) {
+    const { reports, hasEnded, touristTax } = overview;
+    const hasOneFacility = reports.length === 1;
+    return (
+      <>
+        <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+          {reports.map((report) => (
+            <FacilityReportCard
+              key={report.facilityId}
+              overview={overview}
+              report={report}
+              action={hasEnded && !hasOneFacility && renderReviewButton(report)}
+            />
+          ))}
+          <MonthTaxCard tax={touristTax} />
+        </ScreenScrollView>
+        {hasEnded && hasOneFacility && <BottomBar>{renderReviewButton(reports[0])}</BottomBar>}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('monthlyReport.title')}
+          subtitle={property.name}
+          left={<BackButton />}
+        />
+      }
+      dataUpdatedAt={reportQuery.dataUpdatedAt}
+    >
+      <MonthStepper
+        month={month}
+        lastMonth={currentMonth}
+        onChange={setMonth}
+        style={styles.stepper}
+      />
+      <QueryContent
+        query={reportQuery}
+        skeleton={
+          <Skeleton style={styles.content}>
+            <SkeletonCard />
+            <SkeletonCard rowCount={4} />
+          </Skeleton>
+        }
+      >
+        {renderOverview}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ stepper: { padding: spacing.sm }, content: { paddingTop: 0 } });

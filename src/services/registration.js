@@ -1,0 +1,65 @@
+import { sendRequest } from './apiClient';
+import { fetchCsvFile } from './exports';
+
+// Longer than the server waits for eTurizem, or takes to erase several years.
+const SLOW_REQUEST = { timeout: 90_000 };
+
+/** @returns {Promise<import('./schema').GuestResponse>} */
+export function registerGuest(guestId) {
+  return sendRequest({ method: 'POST', url: `/guests/${guestId}/register`, ...SLOW_REQUEST });
+}
+
+export function markGuestRegistered(guestId) {
+  return sendRequest({ method: 'POST', url: `/guests/${guestId}/mark-registered` });
+}
+
+/** @returns {Promise<import('./schema').RegistrationSettings>} */
+export function fetchRegistrationSettings(propertyId) {
+  return sendRequest({ url: '/registration/settings', params: { propertyId } });
+}
+
+/** @param {import('./schema').OptionsUpdate} data */
+export function updateRegistrationOptions(data) {
+  return sendRequest({ method: 'PUT', url: '/registration/settings', data });
+}
+
+/** `fields` are those of AccountUpdate, with a picked file as `certificate`. Null omits a field. */
+export function saveRegistrationAccount(fields) {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== null) data.append(name, value);
+  }
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return sendRequest({ method: 'PUT', url: '/registration/account', data, headers });
+}
+
+/** @param {import('./schema').UnitFacilityUpdate} data */
+export function setUnitFacility(unitId, data) {
+  return sendRequest({ method: 'PUT', url: `/units/${unitId}/facility`, data });
+}
+
+/** @returns {Promise<import('./schema').MonthOverview>} */
+export function fetchMonthlyReport(propertyId, month) {
+  return sendRequest({ url: '/registration/monthly-report', params: { propertyId, month } });
+}
+
+/** @param {import('./schema').ReportSubmission} data */
+export function sendMonthlyReport(data) {
+  return sendRequest({ method: 'PUT', url: '/registration/monthly-report', data, ...SLOW_REQUEST });
+}
+
+export function fetchGuestBook(propertyId, { startDate, endDate }, dialect) {
+  const params = { propertyId, from: startDate, to: endDate, dialect };
+  return fetchCsvFile(`guest-book_${startDate}_${endDate}.csv`, '/registration/guest-book', params);
+}
+
+/** @returns {Promise<import('./schema').RetentionStatus>} */
+export function fetchRetentionStatus(propertyId) {
+  return sendRequest({ url: '/registration/retention', params: { propertyId } });
+}
+
+/** @param {import('./schema').ErasureRequest} data */
+export function eraseGuestData(data, idempotencyKey) {
+  const url = '/registration/erasures';
+  return sendRequest({ method: 'POST', url, data, idempotencyKey, ...SLOW_REQUEST });
+}
