@@ -4,6 +4,7 @@ from typing import Any
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.channels.models import Channel
@@ -14,6 +15,7 @@ from keyrack.units.models import Unit
 
 # The version and the time belong to the entry itself.
 UNRECORDED_FIELDS = {"contact_id", "version", "updated_at"}
+MODELS_BY_FOREIGN_KEY: dict[str, type[Unit | Channel]] = {"unit_id": Unit, "channel_id": Channel}
 
 
 def get_field_values(reservation: Reservation) -> dict[str, Any]:
@@ -34,14 +36,12 @@ async def build_field_change(
     session: AsyncSession, name: str, before: object, after: object
 ) -> FieldChange:
     """A unit or a channel is recorded by its name, which outlives the record."""
-    if name == "unit_id":
-        name = "unit_name"
-        before = (await session.get_one(Unit, before)).name
-        after = (await session.get_one(Unit, after)).name
-    elif name == "channel_id":
-        name = "channel_name"
-        before = (await session.get_one(Channel, before)).name
-        after = (await session.get_one(Channel, after)).name
+    if model := MODELS_BY_FOREIGN_KEY.get(name):
+        rows = await session.execute(
+            select(model.id, model.name).where(model.id.in_([before, after]))
+        )
+        names_by_id = {row.id: row.name for row in rows}
+        name, before, after = name.replace("_id", "_name"), names_by_id[before], names_by_id[after]
     return FieldChange(
         field=to_camel(name), before=to_jsonable_python(before), after=to_jsonable_python(after)
     )
