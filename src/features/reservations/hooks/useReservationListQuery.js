@@ -11,10 +11,9 @@ function mergePages({ pages }) {
   return { reservations: pages.flatMap((page) => page.items), totalCount, isCountCapped };
 }
 
-/** `filters` are query parameters of `GET /reservations`. Only the full list is kept offline. */
+/** `filters` are query parameters of `GET /reservations`. Searches are not kept offline. */
 export function useReservationListQuery(filters) {
   const propertyId = useCurrentProperty().id;
-  const isFiltered = Object.values(filters).flat().some(Boolean);
   return useInfiniteQuery({
     queryKey: ['property', propertyId, 'reservations', filters],
     queryFn: ({ pageParam }) => fetchReservations({ propertyId, ...filters, cursor: pageParam }),
@@ -23,6 +22,6 @@ export function useReservationListQuery(filters) {
     select: mergePages,
     enabled: useRetryWhileFocused(),
     placeholderData: usePreviousDataWhileOnline(),
-    ...(isFiltered ? {} : PERSISTED_QUERY),
+    ...(filters.q ? {} : PERSISTED_QUERY),
   });
 }
