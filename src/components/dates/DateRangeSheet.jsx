@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
+import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { DatePicker } from './DatePicker';
 import { DateRangeSummary } from './DateRangeSummary';
 
 /**
  * Picks `{ startDate, endDate }`. A range of `kind` "stay" has at least one night; a "period" can
- * be a single day. `children` are shown above the calendar.
+ * be a single day. `children` are shown above the calendar. The optional `validateRange` takes a
+ * complete range and returns an error message, or null.
  */
 export function DateRangeSheet({ isOpen, onClose, title, onChange, children, ...pickerProps }) {
   function confirmRange(range) {
@@ -24,9 +26,10 @@ export function DateRangeSheet({ isOpen, onClose, title, onChange, children, ...
   );
 }
 
-function DateRangePicker({ kind, value, onConfirm, ...pickerProps }) {
+function DateRangePicker({ kind, value, validateRange, onConfirm, ...pickerProps }) {
   const { t } = useTranslation();
   const [{ startDate, endDate }, setRange] = useState(value ?? { startDate: null, endDate: null });
+  const errorMessage = endDate && validateRange?.({ startDate, endDate });
 
   function selectDay(date) {
     const completesRange = startDate && !endDate && date > startDate;
@@ -37,9 +40,10 @@ function DateRangePicker({ kind, value, onConfirm, ...pickerProps }) {
     <>
       <DateRangeSummary kind={kind} startDate={startDate} endDate={endDate} />
       <DatePicker startDate={startDate} endDate={endDate} onDayPress={selectDay} {...pickerProps} />
+      {errorMessage && <Notice message={errorMessage} />}
       <Button
         label={t('common.done')}
-        disabled={kind === 'stay' ? !endDate : !startDate}
+        disabled={Boolean(errorMessage) || (kind === 'stay' ? !endDate : !startDate)}
         onPress={() => onConfirm({ startDate, endDate: endDate ?? startDate })}
       />
     </>

@@ -58,6 +58,20 @@ test('Last month requests the previous calendar month', async () => {
   expect(apiMock.history.get.at(-1).params).toMatchObject({ from: '2027-05-01', to: '2027-05-31' });
 });
 
+test('the picker refuses a period of more than five years', async () => {
+  await renderStatistics();
+  await userEvent.press(await screen.findByRole('radio', { name: 'Custom' }));
+
+  await userEvent.press(await screen.findByLabelText('Thursday 10 June 2027'));
+  await pressButton(/June 2027/);
+  for (let index = 0; index < 5; index += 1) await pressButton('Next year');
+  await pressButton('June 2032');
+  await userEvent.press(screen.getByLabelText('Thursday 10 June 2032'));
+
+  expect(screen.getByText('Choose a period of at most 5 years')).toBeOnTheScreen();
+  expect(await findButton('Done')).toBeDisabled();
+});
+
 test('a period without sold nights has not enough data', async () => {
   await renderStatistics({ soldNights: 0, reservationCount: 0, adr: null });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, DateRangeSheet, Row, showErrorToast } from '../../../components';
+import { Chip, DateRangeSheet, Row } from '../../../components';
 import { useToday } from '../../properties/hooks/useToday';
 import { buildPresetPeriods, isPeriodTooLong, isSamePeriod } from '../periods';
 
@@ -16,11 +16,6 @@ export function CustomPeriodSheet({ isOpen, onClose, period, onChange }) {
     onClose();
   }
 
-  function selectRange(range) {
-    if (isPeriodTooLong(range)) showErrorToast(t('statistics.period.tooLong'));
-    else onChange(range);
-  }
-
   return (
     <DateRangeSheet
       isOpen={isOpen}
@@ -29,7 +24,8 @@ export function CustomPeriodSheet({ isOpen, onClose, period, onChange }) {
       kind="period"
       today={today}
       value={period}
-      onChange={selectRange}
+      validateRange={(range) => (isPeriodTooLong(range) ? t('statistics.period.tooLong') : null)}
+      onChange={onChange}
     >
       <Row isWrapping>
         {PRESET_NAMES.map((name) => (
