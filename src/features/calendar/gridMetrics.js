@@ -20,6 +20,7 @@ export function calculateGridMetrics(width, isZoomedOut) {
     viewportWidth,
     dayWidth,
     contentWidth,
+    visibleColumnCount: Math.min(Math.ceil(viewportWidth / dayWidth), PAGE_DAY_COUNT),
     maxScrollX: Math.max(0, contentWidth - viewportWidth),
     isCompact: dayWidth < MIN_DAY_WIDTH,
   };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { shiftDate } from '../../../utils/dates';
 import { PAGE_DAY_COUNT } from '../gridMetrics';
@@ -14,9 +14,17 @@ export function useCalendarView(today) {
   const defaultStartDate = shiftDate(today, -1);
   const startDate = page.startDate ?? defaultStartDate;
 
-  function goToDate(date) {
-    setPage({ ...INITIAL_PAGE, startDate: date === today ? null : date });
-  }
+  const goToDate = useCallback(
+    (date) => setPage({ ...INITIAL_PAGE, startDate: date === today ? null : date }),
+    [today],
+  );
+  const zoomInOnDate = useCallback(
+    (date) => {
+      goToDate(date);
+      setIsZoomedOut(false);
+    },
+    [goToDate],
+  );
 
   return {
     page,
@@ -26,10 +34,7 @@ export function useCalendarView(today) {
     isZoomedOut,
     goToDate,
     toggleZoom: () => setIsZoomedOut(!isZoomedOut),
-    zoomInOnDate(date) {
-      goToDate(date);
-      setIsZoomedOut(false);
-    },
+    zoomInOnDate,
     /** `direction` is 1 for the next page and -1 for the previous one. */
     turnPage(direction, { opensAtEnd = false } = {}) {
       setPage({

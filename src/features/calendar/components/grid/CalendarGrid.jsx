@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -9,7 +10,12 @@ import { DayHeader } from './DayHeader';
 import { DragOverlay } from './DragOverlay';
 import { UnitRow } from './UnitRow';
 import { createStyles } from '../../../../theme';
-import { calculateGridMetrics, GRID_BOTTOM_PADDING, ROW_HEIGHT } from '../../gridMetrics';
+import {
+  calculateGridMetrics,
+  GRID_BOTTOM_PADDING,
+  PAGE_DAY_COUNT,
+  ROW_HEIGHT,
+} from '../../gridMetrics';
 import { buildDays } from '../../gridModel';
 import { GridContext } from '../../hooks/useGrid';
 import { useGridDrag } from '../../hooks/useGridDrag';
@@ -18,6 +24,8 @@ import { useListScroll } from '../../hooks/useListScroll';
 import { usePressSuppression } from '../../hooks/usePressSuppression';
 
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList);
+// By default the list fills the screen two rows at a time, with a layout pass after each batch.
+const LIST_OVERRIDES = { initialDrawBatchSize: 16 };
 
 /**
  * Units as rows and days as columns. `selection` is the `{ unit, cells }` to highlight.
@@ -35,17 +43,20 @@ export function CalendarGrid({
   onPressBlock,
   onMoveStay,
 }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const metrics = useMemo(
     () => calculateGridMetrics(width, view.isZoomedOut),
     [width, view.isZoomedOut],
   );
+  // The columns out of view mount after the first paint.
+  const mountedColumnCount = useDeferredValue(PAGE_DAY_COUNT, metrics.visibleColumnCount);
   const { isPressSuppressed, suppressPress } = usePressSuppression();
   const { scrollX, swipeGesture } = useGridSwipe(view, metrics.maxScrollX, suppressPress);
   const grid = useMemo(
-    () => ({ ...metrics, scrollX, isPressSuppressed, days: buildDays(dailyOccupancy, today) }),
-    [metrics, scrollX, isPressSuppressed, dailyOccupancy, today],
+    () => ({ ...metrics, t, scrollX, isPressSuppressed, days: buildDays(dailyOccupancy, today) }),
+    [metrics, t, scrollX, isPressSuppressed, dailyOccupancy, today],
   );
   const listScroll = useListScroll();
   const { listRef, scrollY, handleScroll, handleLayout } = listScroll;
@@ -62,6 +73,7 @@ export function CalendarGrid({
   const renderRow = ({ item: unit, index }) => (
     <UnitRow
       unit={unit}
+      mountedColumnCount={mountedColumnCount}
       draggedNight={drag?.rowIndex === index ? drag.stay?.firstNight : undefined}
       selectedCells={selection?.unit.id === unit.id ? selection.cells : undefined}
       onSelectNights={onSelectNights}
@@ -74,7 +86,7 @@ export function CalendarGrid({
     <GridContext value={grid}>
       <View aria-busy={isLoading} style={[styles.grid, isLoading && styles.loading]}>
         <DayColumns rowCount={units.length} />
-        <DayHeader onPressDate={view.zoomInOnDate} />
+        <DayHeader mountedColumnCount={mountedColumnCount} onPressDate={view.zoomInOnDate} />
         <GestureDetector gesture={gesture}>
           <View collapsable={false} onLayout={handleLayout} style={styles.rows}>
             <AnimatedFlashList
@@ -83,6 +95,7 @@ export function CalendarGrid({
               keyExtractor={(unit) => unit.id}
               renderItem={renderRow}
               drawDistance={3 * ROW_HEIGHT}
+              overrideProps={LIST_OVERRIDES}
               onScroll={handleScroll}
               scrollEventThrottle={16}
               refreshControl={refreshControl}

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { DayTrack } from './DayTrack';
@@ -13,7 +13,7 @@ import { useGrid } from '../../hooks/useGrid';
 
 const DAY_BADGE_SIZE = 26;
 
-export function DayHeader({ onPressDate }) {
+export function DayHeader({ mountedColumnCount, onPressDate }) {
   const styles = useStyles();
   const { days, unitColumnWidth } = useGrid();
   return (
@@ -22,18 +22,18 @@ export function DayHeader({ onPressDate }) {
         <LegendButton />
       </View>
       <DayTrack>
-        {days.map((day) => (
-          <DayHeading key={day.date} day={day} onPress={() => onPressDate(day.date)} />
+        {days.slice(0, mountedColumnCount).map((day, column) => (
+          <DayHeading key={column} day={day} onPressDate={onPressDate} />
         ))}
       </DayTrack>
     </View>
   );
 }
 
-function DayHeading({ day: { date, label, occupancyPct, isToday }, onPress }) {
-  const { t } = useTranslation();
+const DayHeading = memo(function DayHeading({ day, onPressDate }) {
+  const { date, label, occupancyPct, isToday } = day;
   const styles = useStyles();
-  const { dayWidth, isCompact } = useGrid();
+  const { t, dayWidth, isCompact } = useGrid();
   const occupancy = formatPercentage(occupancyPct, 0);
   const badgeSize = Math.min(DAY_BADGE_SIZE, dayWidth - 1);
   return (
@@ -43,8 +43,8 @@ function DayHeading({ day: { date, label, occupancyPct, isToday }, onPress }) {
         occupancy,
       })}
       accessibilityHint={t('calendar.dayHint')}
-      onPress={onPress}
-      style={styles.day}
+      onPress={() => onPressDate(date)}
+      style={[styles.day, { width: dayWidth }]}
     >
       <GridText variant="caption" color="textMuted">
         {formatDate(date, isCompact ? 'weekdayInitial' : 'weekday')}
@@ -61,7 +61,7 @@ function DayHeading({ day: { date, label, occupancyPct, isToday }, onPress }) {
       </GridText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   header: {
@@ -71,7 +71,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   corner: { borderRightWidth: 1, borderRightColor: colors.border },
-  day: { flex: 1, paddingVertical: 4, alignItems: 'center', justifyContent: 'space-evenly' },
+  day: { paddingVertical: 4, alignItems: 'center', justifyContent: 'space-evenly' },
   badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   today: { backgroundColor: colors.primary },
   dayNumber: { fontFamily: fonts.bold },

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { GridText } from './GridText';
@@ -19,13 +19,12 @@ const MAX_COMPACT_PRICE_LENGTH = 3;
 const MIN_UNCONDENSED_WIDTH = 22;
 
 /** A night without a stay or a block: its price, and a mark for each restriction. */
-export function RateCell({ cell, unitName, onPress }) {
-  const { t } = useTranslation();
+export const RateCell = memo(function RateCell({ cell, unit, onSelectNights }) {
   const styles = useStyles();
   const { currency } = useCurrentProperty();
-  const { days, dayWidth, isCompact } = useGrid();
+  const { t, days, dayWidth, isCompact } = useGrid();
   const frame = { left: cell.column * dayWidth, width: dayWidth };
-  const buildLabel = (...details) => [unitName, days[cell.column].label, ...details].join(', ');
+  const buildLabel = (...details) => [unit.name, days[cell.column].label, ...details].join(', ');
 
   if (cell.price === null) {
     return (
@@ -43,7 +42,7 @@ export function RateCell({ cell, unitName, onPress }) {
     <GridTouchable
       frame={frame}
       aria-label={buildLabel(formatMoney(cell.price, currency), ...listRestrictionLabels(cell))}
-      onPress={onPress}
+      onPress={() => onSelectNights({ unit, cells: [cell] })}
       style={styles.cell}
     >
       {!cell.open && <Hatching width={dayWidth} height={ROW_HEIGHT} />}
@@ -61,7 +60,7 @@ export function RateCell({ cell, unitName, onPress }) {
       <RestrictionMarks cell={cell} />
     </GridTouchable>
   );
-}
+});
 
 function RestrictionMarks({ cell: { open, minStay, closedToArrival, closedToDeparture } }) {
   const styles = useStyles();

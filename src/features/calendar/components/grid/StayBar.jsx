@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BarLabel } from './BarLabel';
@@ -14,10 +14,10 @@ import { STATUS_ICONS } from '../../icons';
 const BAR_HEIGHT = 36;
 
 /** Its touch target is exactly its nights, so the cell of the departure day stays tappable. */
-export function StayBar({ stay, unitName, isDragged }) {
-  const { t } = useTranslation();
+export const StayBar = memo(function StayBar({ stay, unitName, isDragged }) {
+  const { t, dayWidth } = useGrid();
   const navigation = useNavigation();
-  const frame = getSpanFrame(stay, useGrid().dayWidth);
+  const frame = getSpanFrame(stay, dayWidth);
   const { reservationId, mainGuestName, status, arrival, departure } = stay;
   const dates = formatDateRange(arrival, departure);
   return (
@@ -35,7 +35,7 @@ export function StayBar({ stay, unitName, isDragged }) {
       />
     </GridTouchable>
   );
-}
+});
 
 export function LabelledStayShape({ stay: { status, mainGuestName }, frame, ...shapeProps }) {
   const { isCompact } = useGrid();

@@ -1,5 +1,4 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { BlockBar } from './BlockBar';
@@ -17,6 +16,7 @@ import { useGrid } from '../../hooks/useGrid';
 /** `draggedNight` is the first night of the bar that is being dragged out of this row. */
 export const UnitRow = memo(function UnitRow({
   unit,
+  mountedColumnCount,
   draggedNight,
   selectedCells,
   onSelectNights,
@@ -25,7 +25,9 @@ export const UnitRow = memo(function UnitRow({
 }) {
   const styles = useStyles();
   const { days, dayWidth } = useGrid();
-  const { cells, blocks, stays } = buildRow(unit, days);
+  const row = useMemo(() => buildRow(unit, days), [unit, days]);
+  const cells = row.cells.filter(({ column }) => column < mountedColumnCount);
+  const stays = row.stays.filter(({ firstColumn }) => firstColumn < mountedColumnCount);
 
   // Positions serve as keys, so that a row which the list recycles keeps its views.
   return (
@@ -33,14 +35,9 @@ export const UnitRow = memo(function UnitRow({
       <UnitHeading unit={unit} onPress={() => onPressUnit(unit)} />
       <DayTrack>
         {cells.map((cell, index) => (
-          <RateCell
-            key={index}
-            cell={cell}
-            unitName={unit.name}
-            onPress={() => onSelectNights({ unit, cells: [cell] })}
-          />
+          <RateCell key={index} cell={cell} unit={unit} onSelectNights={onSelectNights} />
         ))}
-        {blocks.map((block, index) => (
+        {row.blocks.map((block, index) => (
           <BlockBar
             key={index}
             block={block}
@@ -70,9 +67,8 @@ export const UnitRow = memo(function UnitRow({
 });
 
 function UnitHeading({ unit, onPress }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { unitColumnWidth, isCompact } = useGrid();
+  const { t, unitColumnWidth, isCompact } = useGrid();
   return (
     <Touchable
       aria-label={[unit.name, t('calendar.sleeps', { count: unit.maxGuests })].join(', ')}
