@@ -36,6 +36,11 @@ export function useGridSwipe({ page, turnPage }, maxScrollX, suppressPress) {
     // Below the 10 pt at which the list's own scrolling would take the touch.
     activeOffsetX: [-8, 8],
     failOffsetY: [-10, 10],
+    onBegin: () => {
+      'worklet';
+      // A touch stops a fling, so that the cells do not drift under a long press.
+      if (scrollX.get() > 0 && scrollX.get() < maxScrollX) cancelAnimation(scrollX);
+    },
     onActivate: () => {
       'worklet';
       cancelAnimation(scrollX);

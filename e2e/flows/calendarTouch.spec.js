@@ -1,0 +1,48 @@
+import { createHotel } from '../support/api';
+import { getButton, openApp } from '../support/app';
+import { DAY_WIDTH, getBar, getCell, getDayHeading, ROW_HEIGHT } from '../support/calendar';
+import { getRelativeDate } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+import { dragByTouch } from '../support/touch';
+
+const HOLD_MS = 700;
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ page }) => {
+  const units = Array.from({ length: 20 }, (_, index) => ({
+    name: `Room ${index + 1}`,
+    maxGuests: 2,
+    basePrice: '90',
+  }));
+  const hotel = await createHotel({ units });
+  await hotel.createReservation({ arrival: getRelativeDate(0), departure: getRelativeDate(3) });
+  await openApp(page, hotel.session, '/calendar');
+});
+
+test('a vertical touch scrolls the units', async ({ page }) => {
+  await dragByTouch(getCell(page, 'Room 9', getRelativeDate(1)), { offsetY: -7 * ROW_HEIGHT });
+
+  await expect(getButton(page, 'Room 16, Sleeps 2')).toBeInViewport();
+});
+
+test('a horizontal touch scrolls the days', async ({ page }) => {
+  await dragByTouch(getCell(page, 'Room 2', getRelativeDate(3)), { offsetX: -5 * DAY_WIDTH });
+
+  await expect(getDayHeading(page, getRelativeDate(8))).toBeInViewport();
+});
+
+test('a held touch selects several nights', async ({ page }) => {
+  const cell = getCell(page, 'Room 2', getRelativeDate(1));
+
+  await dragByTouch(cell, { holdMs: HOLD_MS, offsetX: 2 * DAY_WIDTH });
+
+  await expect(page.getByRole('dialog', { name: 'Room 2' })).toContainText('3 nights');
+});
+
+// A browser always gives a vertical touch to the list, so only the mouse tests change a bar's unit.
+test('a held touch drags a bar instead of scrolling the days', async ({ page }) => {
+  await dragByTouch(getBar(page, 'Lena Hoffmann'), { holdMs: HOLD_MS, offsetX: DAY_WIDTH });
+
+  await expect(page.getByRole('dialog', { name: 'Move this stay?' })).toBeVisible();
+});
