@@ -43,6 +43,22 @@ test('the owner reprices and closes the night of a departure day', async ({ page
   await expect(getCell(page, 'Unit A', getRelativeDate(3))).toHaveAccessibleName(/€100\.00$/);
 });
 
+test('a typed price survives a tap outside the sheet', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/calendar');
+  const cell = getCell(page, 'Unit A', getRelativeDate(1));
+  await cell.click();
+  await waitForSheet(page.getByRole('dialog', { name: 'Unit A' }));
+  await getInput(page, 'Price per night').fill('80');
+  // Waits until the form has registered the change.
+  await getButton(page, 'Save').click({ trial: true });
+
+  await page.mouse.click(200, 20);
+  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Save').click();
+
+  await expect(cell).toHaveAccessibleName(/€80\.00$/);
+});
+
 test('dragging over free nights books them', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/calendar');
 

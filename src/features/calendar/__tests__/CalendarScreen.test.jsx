@@ -144,6 +144,16 @@ test('an invalid price is explained and not sent', async () => {
   expect(listRequestBodies('post', '/bulk-edit')).toEqual([]);
 });
 
+test.each(['Close', 'New reservation'])('%s asks before it discards a change', async (label) => {
+  await renderCalendar();
+  await pressButton(TODAY_CELL_LABEL);
+  await pressButton('Minimum stay: more');
+
+  await pressButton(label);
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('staff can book a night but not reprice or block it', async () => {
   await renderCalendar({ role: 'staff' });
 

@@ -1,9 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RateForm } from './RateForm';
-import { Button, Column, Divider, ListRow, Sheet, Text } from '../../../../components';
+import {
+  Button,
+  Column,
+  confirmDiscard,
+  Divider,
+  ListRow,
+  OfflineNotice,
+  Sheet,
+  Text,
+} from '../../../../components';
 import { formatDate, formatDateRange } from '../../../../utils/dateFormats';
 import { shiftDate } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
@@ -16,24 +26,33 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
+  const [isDirty, setIsDirty] = useState(false);
   const from = cells[0].date;
   const to = cells.at(-1).date;
 
-  function openForm(routeName, params) {
+  /** Asks before it discards changed rates. Resolves to whether the sheet closed. */
+  async function requestClose() {
+    if (isDirty && !(await confirmDiscard())) return false;
     onClose();
-    navigation.navigate(routeName, { unitId: unit.id, ...params });
+    return true;
+  }
+
+  async function openForm(routeName, params) {
+    if (await requestClose()) navigation.navigate(routeName, { unitId: unit.id, ...params });
   }
 
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={requestClose}
+      isCloseGuarded={isDirty}
       title={unit.name}
       subtitle={joinDetails(
         formatDateRange(from, to, 'weekdayDayMonth'),
         t('common.nightCount', { count: cells.length }),
       )}
     >
+      <OfflineNotice />
       {!isOwner && <RateList cells={cells} />}
       <Column gap="sm">
         <Button
@@ -55,7 +74,13 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
       {isOwner && (
         <>
           <Divider />
-          <RateForm key={`${unit.id} ${from} ${to}`} unit={unit} cells={cells} onSaved={onClose} />
+          <RateForm
+            key={`${unit.id} ${from} ${to}`}
+            unit={unit}
+            cells={cells}
+            onDirtyChange={setIsDirty}
+            onSaved={onClose}
+          />
         </>
       )}
     </Sheet>

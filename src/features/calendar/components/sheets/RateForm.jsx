@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,13 +21,17 @@ import { MAX_NIGHT_COUNT } from '../../../reservations/reservationForm';
 import { useRateForm } from '../../hooks/useRateForm';
 
 /** Edits the rate and the restrictions of `cells`. It saves only the fields that were changed. */
-export function RateForm({ unit, cells, onSaved }) {
+export function RateForm({ unit, cells, onDirtyChange, onSaved }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const { form, mutation, submitForm } = useRateForm(unit, cells, onSaved);
   const { control } = form;
   const { isDirty, dirtyFields, defaultValues } = form.formState;
   const hasVaryingPrice = defaultValues.price === null && !dirtyFields.price;
+
+  useEffect(() => {
+    onDirtyChange(isDirty);
+  }, [isDirty, onDirtyChange]);
 
   return (
     <>
