@@ -18,7 +18,7 @@ test.beforeEach(emulateSafeArea);
 async function captureFromHeading(page, heading, name) {
   await page.getByRole('heading', { name: heading }).evaluate((element) => {
     element.style.scrollMarginTop = '32px';
-    element.scrollIntoView();
+    element.scrollIntoView({ container: 'nearest' });
   });
   await captureScreen(page, name);
 }

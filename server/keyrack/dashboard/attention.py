@@ -106,7 +106,6 @@ async def load_extended_stays(scope: PropertyScope, _stays: list[DashboardStay])
     return await load_item(scope, AttentionKind.EXTENDED_STAY, build_extension_condition(scope))
 
 
-# In display order.
 ITEM_LOADERS = [
     load_double_bookings,
     load_feed_problems,
@@ -123,4 +122,5 @@ async def list_attention_items(
     """`stays` are today's arrivals and departures and all checked-in stays."""
     items = [await item_loader(scope, stays) for item_loader in ITEM_LOADERS]
     items += await list_registration_items(scope, stays)
+    items.sort(key=lambda item: list(AttentionKind).index(item.kind))
     return [item for item in items if item.count > 0]

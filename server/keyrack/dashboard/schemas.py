@@ -30,15 +30,17 @@ class DashboardStay(Schema):
 
 
 class AttentionKind(StrEnum):
+    """In display order."""
+
     DOUBLE_BOOKING = "double_booking"
+    REGISTRATION_STOPPED = "registration_stopped"
+    FAILED_REGISTRATION = "failed_registration"
+    UNREGISTERED_GUEST = "unregistered_guest"
     FEED_PROBLEM = "feed_problem"
     EXTENDED_STAY = "extended_stay"
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
     BALANCE_DUE = "balance_due"
-    FAILED_REGISTRATION = "failed_registration"
-    UNREGISTERED_GUEST = "unregistered_guest"
-    REGISTRATION_STOPPED = "registration_stopped"
     MONTHLY_REPORT_DUE = "monthly_report_due"
     CERTIFICATE_EXPIRING = "certificate_expiring"
     GUEST_DATA_EXPIRED = "guest_data_expired"

@@ -9,10 +9,11 @@ from keyrack.access.scope import PropertyScope
 from keyrack.guests.models import Guest, RegistrationStatus
 from keyrack.guests.queries import list_guests
 from keyrack.history.models import HistoryAction
+from keyrack.registration.accounts import load_account
 from keyrack.registration.arrivals import ARRIVED_STATUSES
 from keyrack.registration.availability import is_enabled, is_set_up
 from keyrack.registration.guest_status import mark_settled
-from keyrack.registration.models import GuestRecord, RegistrationAccount
+from keyrack.registration.models import GuestRecord
 from keyrack.registration.records import (
     cancel_record,
     load_reported_stay,
@@ -26,7 +27,8 @@ async def queue_registration_changes(
     scope: PropertyScope, reservation: Reservation, action: HistoryAction
 ) -> None:
     """Queue what `action` requires, in its transaction. The caller holds the property's lock."""
-    if not is_set_up(scope.property):
+    concerns_guests = reservation.guest_names != "" or action is HistoryAction.GUEST_REMOVED
+    if not is_set_up(scope.property) or not concerns_guests:
         return
     guests = await list_guests(scope.session, reservation.id)
     if reservation.status not in SOLD_STATUSES or reservation.arrival > scope.get_today():
@@ -38,15 +40,15 @@ async def queue_registration_changes(
         return
 
     stay = await load_reported_stay(scope, reservation)
-    account = await scope.session.get_one(RegistrationAccount, scope.property.id)
     arriving_guests = list_arriving_guests(scope, reservation, guests, action)
+    is_automatic = bool(arriving_guests) and (await load_account(scope)).register_at_check_in
     for guest in guests:
         record = records_by_guest_id.get(guest.id)
         if record or guest.registration_status is RegistrationStatus.FAILED:
             await update_record(scope, stay, guest, record)
         elif guest in arriving_guests and guest.registration_status is RegistrationStatus.NOT_SENT:
             set_deadline(scope, stay, guest, None)
-            if account.register_at_check_in:
+            if is_automatic:
                 await update_record(scope, stay, guest, None)
 
 

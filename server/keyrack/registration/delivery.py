@@ -1,6 +1,6 @@
 """One attempt to send a record: a committed lease, the call, then a transaction for the result."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import timedelta
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from keyrack.core.context import AppContext
 from keyrack.guests.models import Guest, RegistrationStatus
 from keyrack.registration.accounts import load_credentials, open_locked_scope, update_stop_problem
 from keyrack.registration.client import Credentials, submit_row
-from keyrack.registration.guest_rows import decrypt_row
+from keyrack.registration.guest_rows import CANCELLED_STATUS, decrypt_row
 from keyrack.registration.guest_status import mark_failed, mark_settled
 from keyrack.registration.models import GuestRecord
 from keyrack.registration.problems import (
@@ -55,9 +55,21 @@ async def start_attempt(scope: PropertyScope, record: GuestRecord) -> Attempt | 
     return attempt
 
 
+async def submit_attempt(context: AppContext, attempt: Attempt) -> Receipt | Failure:
+    outcome = await submit_row(context, attempt.credentials, GUEST_BOOK_TAG, attempt.row)
+    # A cancellation keeps its former facility, so it would stop the account after every correction.
+    if (
+        isinstance(outcome, Failure)
+        and outcome.problem is RegistrationProblem.FACILITY_REFUSED
+        and attempt.row["status"] == CANCELLED_STATUS
+    ):
+        return replace(outcome, problem=RegistrationProblem.REJECTED)
+    return outcome
+
+
 async def complete_attempt(context: AppContext, attempt: Attempt) -> Guest | None:
     """Send the row of a committed attempt. Return the record's guest, if it has one."""
-    outcome = await submit_row(context, attempt.credentials, GUEST_BOOK_TAG, attempt.row)
+    outcome = await submit_attempt(context, attempt)
 
     async with open_locked_scope(context, attempt.property_id) as scope:
         await update_stop_problem(scope, attempt.credentials, outcome)

@@ -8,6 +8,7 @@ from sqlalchemy import CompoundSelect, delete, func, select, union
 from keyrack.access.scope import PropertyScope
 from keyrack.core.errors import InvalidFieldError
 from keyrack.properties.models import Membership
+from keyrack.registration.accounts import load_account
 from keyrack.registration.availability import require_set_up
 from keyrack.registration.models import (
     GuestRecord,
@@ -15,6 +16,7 @@ from keyrack.registration.models import (
     SerialCounter,
     UnitFacility,
 )
+from keyrack.registration.problems import RegistrationProblem
 from keyrack.registration.schemas import UnitFacilityUpdate
 from keyrack.units.models import Unit
 
@@ -91,6 +93,9 @@ async def check_facility_is_unshared(scope: PropertyScope, facility_id: int) -> 
 
 async def set_unit_facility(scope: PropertyScope, unit: Unit, request: UnitFacilityUpdate) -> None:
     require_set_up(scope.property)
+    account = await load_account(scope)
+    if account.stop_problem is RegistrationProblem.FACILITY_REFUSED:
+        account.stop_problem = None
     if request.facility_id is None:
         await scope.session.execute(delete(UnitFacility).where(UnitFacility.unit_id == unit.id))
         return

@@ -110,6 +110,17 @@ def test_rejected_cancellation_is_shown_to_owner(
     assert hotel.load_resource("/registration/settings")["uncancelledSerialNumbers"] == [1]
 
 
+def test_cancellation_for_deleted_facility_does_not_stop_account(
+    hotel, registered_guest, eturizem, send_queued_records
+):
+    eturizem.faults.append(build_rejection("4140"))
+
+    remove_guest(hotel, registered_guest)
+    send_queued_records()
+
+    assert hotel.load_resource("/registration/settings")["account"]["stopProblem"] is None
+
+
 @pytest.mark.parametrize("action", ["cancel", "no-show"])
 def test_stay_that_does_not_happen_is_cancelled(
     hotel, reservation, registered_guest, eturizem, send_queued_records, action

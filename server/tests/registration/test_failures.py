@@ -10,6 +10,7 @@ from tests.support.registration import (
     build_key,
     register_guest,
     reload_guest,
+    set_unit_facility,
     set_up_registration,
     update_guest,
 )
@@ -172,9 +173,18 @@ def test_corrected_facility_applies_to_waiting_guest(hotel, guest, eturizem, sen
 
     set_up_registration(hotel, facilityId=900)
     send_queued_records()
-    send_queued_records()
 
     assert list(eturizem.guest_rows) == [build_key(1, facility_id=900)]
+
+
+def test_corrected_unit_facility_resumes_sending(hotel, guest, eturizem, send_queued_records):
+    eturizem.faults.append(build_rejection("4131"))
+    register_guest(hotel, guest)
+
+    set_unit_facility(hotel, hotel.unit_a_id, facilityId=900)
+    send_queued_records()
+
+    assert reload_guest(hotel, guest)["registrationStatus"] == "sent"
 
 
 def test_service_refuses_certificate_of_unknown_authority(hotel, guest, eturizem):

@@ -1,10 +1,11 @@
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from dev.server.eturizem.certificates import TEST_ACCOUNT, create_authority, issue_pkcs12_file
 from keyrack.core.settings import Settings
+from keyrack.properties.models import Property
 from keyrack.registration.models import RegistrationAccount
 from tests.support.clients import read_body, read_error, read_field_errors
 from tests.support.hotel import create_hotel
@@ -117,3 +118,11 @@ def test_two_properties_of_one_owner_cannot_share_facility(owner, account):
     response = put_account(create_hotel(owner, name="Hotel Planina"))
 
     assert read_field_errors(response) == {"facilityId": "facility_in_use"}
+
+
+def test_deleting_property_deletes_credentials(hotel, registered_guest, database):
+    set_unit_facility(hotel, hotel.unit_b_id, facilityId=900)
+
+    database.execute(delete(Property))
+
+    assert database.scalars(select(RegistrationAccount)).all() == []
