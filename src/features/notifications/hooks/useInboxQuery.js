@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
+import { useRetryWhileFocused } from '../../../hooks/useRetryWhileFocused';
 import { fetchNotifications } from '../../../services/notifications';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 
@@ -11,6 +12,7 @@ export function useInboxQuery() {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+    enabled: useRetryWhileFocused(),
     ...PERSISTED_QUERY,
   });
 }
