@@ -35,6 +35,10 @@ def test_unusable_url_is_refused(hotel, url, expected):
     assert read_field_errors(post_feed(hotel, importUrl=url)) == {"importUrl": expected}
 
 
+def test_oversized_body_is_refused(hotel):
+    assert post_feed(hotel, importUrl="a" * 300_000).status_code == 413
+
+
 def test_webcal_url_is_read_over_https(hotel, network):
     connect_feed(hotel, importUrl="webcal://channel.example/a.ics").sync_events()
 

@@ -10,3 +10,7 @@ export function getSite(channelName) {
   const sites = Object.keys(NAME_PATTERNS_BY_SITE);
   return sites.find((site) => NAME_PATTERNS_BY_SITE[site].test(channelName)) ?? 'other';
 }
+
+export function hasBookingsOnlyOption(channelName) {
+  return getSite(channelName) === 'bookingCom';
+}

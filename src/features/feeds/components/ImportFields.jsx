@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SiteSteps } from './SiteSteps';
 import { Card, ListRow, Switch, TextButton, TextField } from '../../../components';
-import { getSite } from '../sites';
+import { hasBookingsOnlyOption } from '../sites';
 
 export function ImportFields({ form, channelName, hint }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ImportFields({ form, channelName, hint }) {
         autoCorrect={false}
         trailing={<TextButton label={t('feeds.form.paste')} onPress={pasteAddress} />}
       />
-      {getSite(channelName) === 'bookingCom' && (
+      {hasBookingsOnlyOption(channelName) && (
         <ListRow
           title={t('feeds.form.bookingsOnly')}
           subtitle={t('feeds.form.bookingsOnlyHint')}

@@ -15,6 +15,7 @@ import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { createFeed } from '../../../services/feeds';
 import { newFeedSchema } from '../feedSchemas';
+import { hasBookingsOnlyOption } from '../sites';
 
 function buildOption({ id, name }) {
   return { value: id, label: name };
@@ -24,6 +25,7 @@ export function NewFeedForm({ channels, units }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sortedChannels = [...channels].sort((first, second) => first.isDefault - second.isDefault);
+  const findChannel = (id) => channels.find((channel) => channel.id === id) ?? sortedChannels[0];
   const { form, mutation, submitForm } = useMutationForm({
     schema: newFeedSchema,
     defaultValues: {
@@ -32,11 +34,18 @@ export function NewFeedForm({ channels, units }) {
       importUrl: '',
       bookingsOnly: false,
     },
-    mutationFn: createFeed,
+    mutationFn: connectUnit,
   });
   const { control } = form;
   const channelId = useWatch({ control, name: 'channelId' });
-  const channel = channels.find(({ id }) => id === channelId) ?? sortedChannels[0];
+  const channel = findChannel(channelId);
+
+  function connectUnit(values, idempotencyKey) {
+    // The switch keeps its value while another channel hides it.
+    const bookingsOnly =
+      values.bookingsOnly && hasBookingsOnlyOption(findChannel(values.channelId).name);
+    return createFeed({ ...values, bookingsOnly }, idempotencyKey);
+  }
 
   useAfterSuccess(mutation, (feed) => navigation.replace('Feed', { feedId: feed.id }));
 

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
-import { CHANNELS, PROPERTY } from '../../../../jest/fixtures';
+import { buildFeed } from '../../../../jest/feedFixtures';
+import { PROPERTY } from '../../../../jest/fixtures';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 
 async function renderSettings({ role = 'owner', availability = 'available' } = {}) {
   apiMock.onGet('/properties').reply(200, { items: [PROPERTY] });
   apiMock.onGet('/units').reply(200, { items: [{ active: true }, { active: false }] });
-  apiMock.onGet('/channels').reply(200, { items: CHANNELS });
+  apiMock.onGet('/calendar-feeds').reply(200, { items: [buildFeed()] });
   apiMock.onGet('/team').reply(200, { members: [], invites: [] });
   const biometrics = { getAvailability: async () => availability };
   await renderScreen(SettingsScreen, { property: { role }, services: { biometrics } });
@@ -39,3 +40,9 @@ test.each([
     expect(screen.getByRole('switch', { name: 'Biometric unlock' })).toBeDisabled();
   },
 );
+
+test('the Channels row says when the calendars were synced', async () => {
+  await renderSettings({ role: 'owner' });
+
+  expect(await screen.findByText('Synced 1 min ago')).toBeOnTheScreen();
+});
