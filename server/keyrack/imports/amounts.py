@@ -33,6 +33,7 @@ AMOUNT = re.compile(
 )
 # 1.234 is either a thousand or a little more than one.
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
+GROUP_SEPARATORS = {DecimalSeparator.POINT: ",", DecimalSeparator.COMMA: "."}
 NUMBER_PATTERNS = {
     DecimalSeparator.POINT: re.compile(r"(\d+|[1-9]\d{0,2}(,\d\d)*(,\d{3})+)(\.\d*)?|\.\d+"),
     DecimalSeparator.COMMA: re.compile(r"(\d+|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?|,\d+"),
@@ -48,7 +49,7 @@ def split_currency_sign(text: str) -> tuple[str, str]:
 def list_readings(number: str) -> dict[DecimalSeparator, Decimal]:
     """Return the value of `number` under each decimal separator with which it is well-formed."""
     return {
-        separator: Decimal(re.sub(rf"[^\d{separator}]", "", number).replace(",", "."))
+        separator: Decimal(number.replace(GROUP_SEPARATORS[separator], "").replace(",", "."))
         for separator, pattern in NUMBER_PATTERNS.items()
         if pattern.fullmatch(number)
     }

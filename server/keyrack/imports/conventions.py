@@ -4,13 +4,14 @@ from collections import Counter
 from dataclasses import dataclass, field
 
 from keyrack.imports.amounts import AMBIGUOUS_NUMBER, list_readings, split_currency_sign
-from keyrack.imports.dates import find_timestamp
+from keyrack.imports.dates import YEAR_LAST_DATE, find_timestamp
 from keyrack.imports.schemas import Ambiguity, DateOrder, DecimalSeparator, ImportField
 from keyrack.imports.tables import Record
 from keyrack.reservations.models import MAX_NIGHT_COUNT
 
 DATE_FIELDS = (ImportField.ARRIVAL, ImportField.DEPARTURE, ImportField.CREATED_AT)
 AMOUNT_FIELDS = (ImportField.TOTAL_PRICE, ImportField.NIGHTLY_PRICE, ImportField.COMMISSION_AMOUNT)
+INSPECTED_FIELDS = {*DATE_FIELDS, ImportField.NIGHT_COUNT, *AMOUNT_FIELDS}
 
 
 def fits_date_order(record: Record, order: DateOrder) -> bool:
@@ -49,6 +50,8 @@ class DateOrderDetector:
     first_ambiguity: Ambiguity | None = None
 
     def add_record(self, record: Record) -> None:
+        if not any(YEAR_LAST_DATE.match(record.cells.get(name, "")) for name in DATE_FIELDS):
+            return
         orders = [order for order in DateOrder if fits_date_order(record, order)]
         if len(orders) == 1:
             self.row_counts[orders[0]] += 1

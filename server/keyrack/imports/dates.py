@@ -88,7 +88,8 @@ def is_date(text: str) -> bool:
 
 def parse_timestamp(text: str, order: DateOrder | None) -> datetime:
     """Without `order`, `text` must have only one reading."""
-    orders = [order] if order else list(DateOrder)
+    is_order_open = order is None and YEAR_LAST_DATE.match(collapse_whitespace(text))
+    orders = list(DateOrder) if is_order_open else [order or DateOrder.DAY_FIRST]
     readings = {timestamp for item in orders if (timestamp := find_timestamp(text, item))}
     if len(readings) != 1:
         raise InvalidCellError("ambiguous_date" if readings else "invalid_date")

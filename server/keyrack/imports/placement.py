@@ -2,6 +2,7 @@
 
 from bisect import bisect_left, insort
 from collections import defaultdict
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from itertools import groupby
@@ -23,6 +24,8 @@ from keyrack.reservations.errors import OverlapError
 from keyrack.reservations.models import Night, ReservationStatus
 from keyrack.reservations.stay import Stay
 
+UNITS_PER_FETCH = 20
+
 
 class HeldRange(NamedTuple):
     arrival: date
@@ -39,13 +42,14 @@ get_arrival = attrgetter("arrival")
 
 async def load_held_ranges(scope: PropertyScope) -> HeldRanges:
     night_range = func.daterange(Night.date, Night.date + 1)
-    result = await scope.session.execute(
+    result = await scope.session.stream(
         select(Night.unit_id, func.range_agg(night_range, type_=DATEMULTIRANGE))
         .where(Night.property_id == scope.property.id)
         .group_by(Night.unit_id)
+        .execution_options(yield_per=UNITS_PER_FETCH)
     )
     held_ranges: HeldRanges = defaultdict(list)
-    for unit_id, date_ranges in result:
+    async for unit_id, date_ranges in result:
         held_ranges[unit_id] = [
             HeldRange(item.lower or date.min, item.upper or date.max) for item in date_ranges
         ]
@@ -71,7 +75,7 @@ class UnitAllocator:
             row.add_error(problem)
             return
         problems = {}
-        for unit_id in self.listing_map.list_unit_ids(*row.listing_names):
+        for unit_id in self.iterate_candidates(row):
             problem = self.hold_nights(row, unit_id)
             if problem is None:
                 row.unit_id = unit_id
@@ -86,6 +90,18 @@ class UnitAllocator:
             row.nights_released = True
         else:
             row.add_error(problems[row.unit_id])
+
+    def iterate_candidates(self, row: ImportRow) -> Iterator[UUID]:
+        """Yield the units that are taken on the first night last, to spare them the full check."""
+        arrival, _ = row.get_dates()
+        first_night = HeldRange(arrival, arrival + ONE_DAY)
+        taken_ids = []
+        for unit_id in self.listing_map.list_unit_ids(*row.listing_names):
+            if self.find_conflict(unit_id, first_night) and not row.nights_released:
+                taken_ids.append(unit_id)
+            else:
+                yield unit_id
+        yield from taken_ids
 
     def find_unmatched_listing(self, row: ImportRow) -> Problem | None:
         for names in [row.listing_names, *([move.listing_name] for move in row.moves)]:

@@ -11,7 +11,11 @@ from keyrack.core.errors import InvalidFieldError
 from keyrack.imports import tables
 from keyrack.imports.amounts import is_currency_sign
 from keyrack.imports.columns import detect_fields, detect_layout, get_header_suffix
-from keyrack.imports.conventions import DateOrderDetector, SeparatorDetector
+from keyrack.imports.conventions import (
+    INSPECTED_FIELDS,
+    DateOrderDetector,
+    SeparatorDetector,
+)
 from keyrack.imports.files import Sheet, read_sheets
 from keyrack.imports.row_parser import RowParser
 from keyrack.imports.rows import ImportRow
@@ -47,7 +51,8 @@ def parse_file(
     ]
 
     order_detector, separator_detector = DateOrderDetector(), SeparatorDetector()
-    for record in tables.iterate_records(table, fields):
+    inspected_fields = [field if field in INSPECTED_FIELDS else None for field in fields]
+    for record in tables.iterate_records(table, inspected_fields):
         order_detector.add_record(record)
         separator_detector.add_record(record)
     date_order = order_detector.detect_order()

@@ -22,6 +22,7 @@ from keyrack.imports.schemas import (
 # Leaves room for `options` and the multipart framing.
 MAX_BODY_SIZE_BYTES = MAX_FILE_SIZE_BYTES + 512 * 1024
 MAX_FILE_NAME_LENGTH = 100
+CHUNK_SIZE_BYTES = 256 * 1024
 
 router = APIRouter(prefix="/imports", tags=["imports"])
 
@@ -59,9 +60,11 @@ async def get_import_progress(property_id: PropertyId, access: RequestAccess) ->
 
 
 async def compute_digest(upload: UploadFile) -> str:
-    digest = hashlib.sha256(await upload.read()).hexdigest()
+    digest = hashlib.sha256()
+    while chunk := await upload.read(CHUNK_SIZE_BYTES):
+        digest.update(chunk)
     await upload.seek(0)
-    return digest
+    return digest.hexdigest()
 
 
 def get_display_name(upload: UploadFile) -> str:

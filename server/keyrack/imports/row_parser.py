@@ -12,14 +12,12 @@ from keyrack.core.money import round_amount
 from keyrack.imports import amounts, values
 from keyrack.imports.cells import CellReader
 from keyrack.imports.dates import parse_timestamp
-from keyrack.imports.errors import InvalidCellError
 from keyrack.imports.rows import ImportRow, Problem, UnitMove
 from keyrack.imports.schemas import DateOrder, DecimalSeparator, ImportField, Layout
 from keyrack.imports.tables import Record
 from keyrack.imports.values import parse_name, validate_field
 from keyrack.reservations.models import ReservationStatus
 from keyrack.reservations.stay import validate_stay_dates
-from keyrack.units.schemas import MAX_UNITS_PER_PROPERTY
 
 CHANNEL_NAMES_BY_LAYOUT = {Layout.BOOKING: "Booking.com", Layout.AIRBNB: "Airbnb"}
 
@@ -76,8 +74,10 @@ class RowParser:
             cells.report_problem(ImportField.NIGHT_COUNT, "night_count_mismatch")
 
     def read_units(self, cells: CellReader, row: ImportRow) -> None:
-        row.room_count = cells.read_value(ImportField.ROOM_COUNT, parse_room_count) or 1
-        names = cells.read_value(ImportField.UNIT, partial(parse_listing_names, row.room_count))
+        row.room_count = cells.read_value(ImportField.ROOM_COUNT, values.parse_room_count) or 1
+        names = cells.read_value(
+            ImportField.UNIT, partial(values.parse_listing_names, row.room_count)
+        )
         row.listing_names = names or ("",)
         row.moves = cells.read_value(ImportField.UNIT_MOVES, self.parse_moves) or ()
 
@@ -114,7 +114,7 @@ class RowParser:
     def read_commission(self, cells: CellReader, row: ImportRow) -> None:
         if self.layout is Layout.AIRBNB:
             # Earnings are already net of Airbnb's fee.
-            row.commission_pct = validate_commission(Decimal(0))
+            row.commission_pct = values.validate_commission(Decimal(0))
         elif cells.has_value(ImportField.COMMISSION_PCT):
             row.commission_pct = cells.read_value(ImportField.COMMISSION_PCT, self.parse_commission)
         elif row.total_price:
@@ -133,7 +133,7 @@ class RowParser:
         row.note = cells.read_value(ImportField.NOTE, self.parse_note) or ""
 
     def parse_date(self, text: str) -> date:
-        return validate_field("arrival", parse_timestamp(text, self.date_order).date())
+        return values.parse_stay_date(text, self.date_order)
 
     def parse_instant(self, text: str) -> datetime:
         timestamp = parse_timestamp(text, self.date_order)
@@ -156,10 +156,10 @@ class RowParser:
         percentage = amounts.parse_percentage(text)
         # A workbook stores a cell that shows 15% as 0.15.
         is_fraction = percentage < 1 and "%" not in text and self.layout is not Layout.KEYRACK
-        return validate_commission(percentage * 100 if is_fraction else percentage)
+        return values.validate_commission(percentage * 100 if is_fraction else percentage)
 
     def parse_commission_amount(self, total_price: Decimal, text: str) -> Decimal:
-        return validate_commission(self.parse_price(text) / total_price * 100)
+        return values.validate_commission(self.parse_price(text) / total_price * 100)
 
     def parse_note(self, text: str) -> str:
         return validate_field(
@@ -191,20 +191,3 @@ def read_guest_counts(cells: CellReader, row: ImportRow) -> None:
 
 def add_nights(arrival: date, text: str) -> date:
     return validate_field("departure", arrival + timedelta(days=amounts.parse_count(text)))
-
-
-def parse_room_count(text: str) -> int:
-    room_count = amounts.parse_count(text)
-    if room_count > MAX_UNITS_PER_PROPERTY:
-        raise InvalidCellError("invalid_value")
-    return room_count
-
-
-def parse_listing_names(room_count: int, text: str) -> tuple[str, ...]:
-    """Commas separate names only if there is a room for each, because a name can have a comma."""
-    names = [name for name in text.split(",") if name.strip()]
-    return tuple(map(parse_name, names if len(names) <= room_count else [text]))
-
-
-def validate_commission(percentage: Decimal) -> Decimal:
-    return validate_field("commission_pct", Decimal(f"{percentage:.2f}"))

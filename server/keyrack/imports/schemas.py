@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -96,25 +97,30 @@ class ImportIdentity(Schema):
     options: ImportOptions
 
 
-class RowProblem(Schema):
+# A response has up to 10,000 rows, and a dataclass takes a tenth of the memory of a Schema.
+@dataclass(frozen=True, slots=True)
+class RowProblem:
+    """`value` is the start of the cell's text, and `otherRowNumber` a conflicting row."""
+
     code: str
     message: str
     field: ImportField | None
-    value: str | None = Field(description="The start of the cell's text.")
-    other_row_number: int | None = Field(description="The row that this one conflicts with.")
+    value: str | None
+    other_row_number: int | None
 
 
-class PreviewRow(Schema):
+@dataclass(frozen=True, slots=True)
+class PreviewRow:
     """One reservation. A file row for several rooms gives several, with one `rowNumber`."""
 
     row_number: int
     outcome: RowOutcome
     errors: list[RowProblem]
-    warnings: list[RowProblem] = Field(description="Optional values that are left out.")
+    warnings: Annotated[list[RowProblem], Field(description="Optional values that are left out.")]
     listing_name: str
     unit_id: UUID | None
-    unit_name: str | None = None
-    channel_id: UUID | None = Field(description="Null for a channel that the import creates.")
+    unit_name: str | None
+    channel_id: Annotated[UUID | None, Field(description="Null for a new channel.")]
     channel_name: str | None
     arrival: date | None
     departure: date | None

@@ -1,3 +1,4 @@
+from dataclasses import asdict, fields
 from typing import BinaryIO
 
 from fastapi.concurrency import run_in_threadpool
@@ -8,11 +9,19 @@ from keyrack.imports.limits import MAX_LISTED_ROW_COUNT
 from keyrack.imports.planning import ImportPlan, plan_import
 from keyrack.imports.reading import ParsedFile, parse_file
 from keyrack.imports.row_parser import CHANNEL_NAMES_BY_LAYOUT
-from keyrack.imports.rows import ImportRow
-from keyrack.imports.schemas import ImportOptions, ImportPreview, ImportResult, PreviewRow
+from keyrack.imports.rows import ImportRow, Problem
+from keyrack.imports.schemas import (
+    ImportOptions,
+    ImportPreview,
+    ImportResult,
+    PreviewRow,
+    RowProblem,
+)
 from keyrack.imports.writing import write_plan
 from keyrack.notifications.models import NotificationKind
 from keyrack.notifications.sending import notify_members
+
+COPIED_FIELDS = {field.name for field in fields(PreviewRow)} - {"unit_name", "errors", "warnings"}
 
 
 async def preview_import(
@@ -25,11 +34,17 @@ async def preview_import(
     return await run_in_threadpool(build_preview, parsed_file, plan)
 
 
+def describe_problems(problems: tuple[Problem, ...]) -> list[RowProblem]:
+    return [RowProblem(**asdict(problem), message=problem.message) for problem in problems]
+
+
 def build_preview_row(plan: ImportPlan, row: ImportRow) -> PreviewRow:
-    preview_row = PreviewRow.model_validate(row)
-    if row.unit_id:
-        preview_row.unit_name = plan.listing_map.units[row.unit_id].name
-    return preview_row
+    return PreviewRow(
+        **{name: getattr(row, name) for name in COPIED_FIELDS},
+        unit_name=plan.listing_map.units[row.unit_id].name if row.unit_id else None,
+        errors=describe_problems(row.errors),
+        warnings=describe_problems(row.warnings),
+    )
 
 
 def list_error_rows(plan: ImportPlan) -> list[ImportRow]:

@@ -11,8 +11,14 @@ TEXT_FORMULA = re.compile(r'="(.*)"')
 
 
 def clean_cell(cell: str) -> str:
-    text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell))
-    text = text.replace("\N{NO-BREAK SPACE}", " ").strip()
+    if not (cell.isascii() and cell.isprintable()):
+        cell = INVISIBLE_CHARACTERS.sub("", cell).replace("\N{NO-BREAK SPACE}", " ")
+        cell = unicodedata.normalize("NFC", cell)
+    text = cell.strip()
+    return unescape_text(text) if text.startswith(("'", "=")) else text
+
+
+def unescape_text(text: str) -> str:
     if ESCAPED_TEXT.match(text):
         return text[1:].replace("\\|", "|")
     formula = TEXT_FORMULA.fullmatch(text)

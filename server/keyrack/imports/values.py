@@ -1,8 +1,9 @@
-"""Parsers of the cells that are neither dates nor amounts."""
+"""Parsers of single cells. Those of repetitive columns are cached, so that rows share values."""
 
 import re
+from datetime import date
 from decimal import Decimal
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 
 import pycountry
@@ -11,10 +12,15 @@ from pydantic import TypeAdapter, ValidationError
 
 from keyrack.channels.schemas import ChannelFields
 from keyrack.core.fields import COUNTRY_CODES
+from keyrack.imports.amounts import parse_count
+from keyrack.imports.dates import parse_timestamp
 from keyrack.imports.errors import InvalidCellError
+from keyrack.imports.limits import MAX_LISTING_COUNT
+from keyrack.imports.schemas import DateOrder
 from keyrack.imports.texts import build_key, collapse_whitespace, index_synonyms
 from keyrack.reservations.models import ReservationStatus
 from keyrack.reservations.schemas import ReservationCreate
+from keyrack.units.schemas import MAX_UNITS_PER_PROPERTY
 
 FIELD_ADAPTERS: dict[str, TypeAdapter[Any]] = {
     name: TypeAdapter(field.rebuild_annotation())
@@ -85,6 +91,7 @@ def parse_booker_name(text: str) -> str:
     return parse_name(f"{first_name} {last_name}")
 
 
+@lru_cache
 def parse_status(text: str) -> ReservationStatus:
     key = build_key(text)
     prefixed = (status for prefix, status in STATUSES_BY_PREFIX.items() if key.startswith(prefix))
@@ -114,6 +121,7 @@ def index_countries() -> dict[str, str]:
     return {build_key(name): code for name, code in names.items()} | COUNTRIES_BY_ALIAS
 
 
+@lru_cache
 def parse_country(text: str) -> str:
     country_code = index_countries().get(build_key(text))
     if country_code is None:
@@ -131,3 +139,27 @@ def parse_booking_number(text: str) -> str:
     if match := re.fullmatch(r"(\d+|\d{1,3}(?:[.,'\s]\d{3}){2,})(?:[.,]00?)?", text):
         text = re.sub(r"\D", "", match[1])
     return parse_name(text)
+
+
+@lru_cache(maxsize=4096)
+def parse_stay_date(text: str, order: DateOrder | None) -> date:
+    return validate_field("arrival", parse_timestamp(text, order).date())
+
+
+def parse_room_count(text: str) -> int:
+    room_count = parse_count(text)
+    if room_count > MAX_UNITS_PER_PROPERTY:
+        raise InvalidCellError("invalid_value")
+    return room_count
+
+
+@lru_cache(maxsize=MAX_LISTING_COUNT)
+def parse_listing_names(room_count: int, text: str) -> tuple[str, ...]:
+    """Commas separate names only if there is a room for each, because a name can have a comma."""
+    names = [name for name in text.split(",") if name.strip()]
+    return tuple(map(parse_name, names if len(names) <= room_count else [text]))
+
+
+@lru_cache
+def validate_commission(percentage: Decimal) -> Decimal:
+    return validate_field("commission_pct", Decimal(f"{percentage:.2f}"))

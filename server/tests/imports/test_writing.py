@@ -65,6 +65,14 @@ def test_unknown_channel_is_created(hotel):
     assert {item["channelName"] for item in list_reservations(hotel)} == {"Expedia"}
 
 
+def test_reference_that_is_in_use_is_replaced(hotel):
+    reference = hotel.create_reservation()["reference"]
+
+    import_records(hotel, SHEET_ROW | {"Reference": reference, "Unit moves": ""})
+
+    assert len({item["reference"] for item in list_reservations(hotel)}) == 2
+
+
 def test_history_records_the_import(hotel):
     import_records(hotel, SHEET_ROW)
     [reservation] = list_reservations(hotel)

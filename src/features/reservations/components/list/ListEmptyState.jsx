@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../../../components';
+import { useIsOwner } from '../../../properties/hooks/useCurrentProperty';
 
 export function NoReservationsState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOwner = useIsOwner();
   return (
     <EmptyState
       icon="book-open-page-variant-outline"
@@ -18,6 +20,15 @@ export function NoReservationsState() {
         requiresConnection
         onPress={() => navigation.navigate('NewReservation')}
       />
+      {isOwner && (
+        <Button
+          icon="file-import-outline"
+          label={t('imports.fromFile')}
+          variant="tinted"
+          requiresConnection
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
     </EmptyState>
   );
 }
