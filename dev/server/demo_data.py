@@ -14,6 +14,7 @@ from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
 from dev.server.sample_data.registration import insert_registration
 from dev.server.sample_data.reservations import insert_reservations
+from dev.server.sample_data.restrictions import insert_restrictions
 from dev.server.sample_data.stays import generate_stays
 from keyrack.auth.models import User
 from keyrack.core.database import create_blocking_engine
@@ -47,5 +48,6 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
     ]
     insert_reservations(sample, stays)
     insert_demo_feeds(sample)
+    insert_restrictions(sample)
     insert_registration(sample, first_date)
     insert_notifications(sample)
