@@ -8,6 +8,7 @@ import uvicorn
 
 from keyrack.core.database import check_database_connection
 from keyrack.core.errors import StartupError
+from keyrack.core.logs import LOG_CONFIG
 from keyrack.core.settings import load_settings
 from keyrack.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
 from keyrack.main import build_api
@@ -32,7 +33,10 @@ def run_server(arguments: argparse.Namespace) -> None:
         host=settings.host,
         port=settings.port,
         workers=arguments.workers,
-        # The access log would record query strings, which hold guest names.
+        # The default of 5 seconds kills a worker that is still importing on a busy machine.
+        timeout_worker_healthcheck=60,
+        log_config=LOG_CONFIG,
+        # RequestLogMiddleware replaces the access log, which would record URLs.
         access_log=False,
         ws_max_size=MAX_CLIENT_MESSAGE_SIZE_BYTES,
         # Compression keeps buffers for each socket, and the messages are short.

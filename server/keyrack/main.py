@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from keyrack.core.context import AppContext, Runtime
 from keyrack.core.error_handlers import register_error_handlers
 from keyrack.core.features import import_feature_modules
+from keyrack.core.request_log import RequestLogMiddleware
 from keyrack.core.scheduler import Job, start_scheduler
 from keyrack.core.schemas import ErrorResponse
 from keyrack.core.settings import Settings, load_settings
@@ -46,6 +47,7 @@ def build_api() -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(RequestLogMiddleware)
     for module in import_feature_modules("router"):
         app.include_router(module.router, max_body_size=MAX_BODY_SIZE_BYTES)
     return app

@@ -1,10 +1,15 @@
 """Connections to PostgreSQL."""
 
+import psycopg
 from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from keyrack.core.errors import StartupError
+
+# COPY and LISTEN use psycopg directly, so SQLAlchemy does not wrap their errors.
+CONNECTION_ERRORS = (OperationalError, psycopg.OperationalError, PoolTimeoutError)
 
 CONNECT_ARGUMENTS = {
     "connect_timeout": 5,

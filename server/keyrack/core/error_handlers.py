@@ -1,5 +1,6 @@
 """Converts every failure to a `{code, message, ...details}` response."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -10,8 +11,18 @@ from pydantic.alias_generators import to_camel
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from keyrack.core.errors import ApiError, InvalidInputError, PayloadTooLargeError
+from keyrack.core.database import CONNECTION_ERRORS
+from keyrack.core.errors import (
+    ApiError,
+    DatabaseUnavailableError,
+    InvalidInputError,
+    PayloadTooLargeError,
+)
+from keyrack.core.logs import current_request_id, describe_exception
+from keyrack.core.request_log import REQUEST_ID_HEADER
 from keyrack.core.schemas import FieldError
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
@@ -42,8 +53,14 @@ async def handle_http_error(_request: Request, error: HTTPException) -> JSONResp
     return JSONResponse(body, error.status_code, error.headers)
 
 
+async def handle_connection_error(_request: Request, error: Exception) -> JSONResponse:
+    logger.error("PostgreSQL is unavailable: %s", describe_exception(error.__cause__ or error))
+    return build_error_response(DatabaseUnavailableError("PostgreSQL does not answer."))
+
+
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-    return JSONResponse({"code": "internal_error", "message": "Internal server error."}, 500)
+    body = {"code": "internal_error", "message": "Internal server error."}
+    return JSONResponse(body, 500, {REQUEST_ID_HEADER: current_request_id.get()})
 
 
 class PayloadTooLargeMiddleware:
@@ -72,5 +89,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
+    for error_type in CONNECTION_ERRORS:
+        app.exception_handler(error_type)(handle_connection_error)
     app.exception_handler(Exception)(handle_unexpected_error)
     app.add_middleware(PayloadTooLargeMiddleware)

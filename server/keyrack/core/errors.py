@@ -42,6 +42,11 @@ class PayloadTooLargeError(ApiError):
     status_code = 413
 
 
+class DatabaseUnavailableError(ApiError):
+    code = "database_unavailable"
+    status_code = 503
+
+
 class RateLimitedError(ApiError):
     code = "rate_limited"
     status_code = 429

@@ -1,15 +1,9 @@
-from importlib import import_module
-from pathlib import Path
-
 import pytest
 
 from keyrack.main import build_api
+from tests.support.access import load_access_cases
 
-ACCESS_CASES = [
-    case
-    for path in sorted(Path(__file__).parents[1].glob("*/access_cases.py"))
-    for case in import_module(f"tests.{path.parent.name}.access_cases").ACCESS_CASES
-]
+ACCESS_CASES = load_access_cases()
 
 
 def test_access_table_lists_every_route():
@@ -23,10 +17,8 @@ def test_access_table_lists_every_route():
 @pytest.mark.parametrize("case", ACCESS_CASES, ids=lambda case: case.route)
 def test_route_admits_only_permitted_callers(case, caller_name, hotel, request):
     caller = request.getfixturevalue(caller_name)
-    method, path = case.route.split()
-    options = case.build_request(hotel)
 
-    response = caller.request(method, path.format(**options.pop("path_params", {})), **options)
+    response = case.send_request(caller, **case.build_request(hotel))
 
     outcome = "success" if response.is_success else response.status_code
     assert outcome == case.refusals.get(caller_name, "success"), response.text

@@ -2,6 +2,8 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from importlib import import_module
+from pathlib import Path
 
 # The refusal that each kind of caller gets. A caller who is not listed succeeds.
 PUBLIC = {}
@@ -20,6 +22,18 @@ class AccessCase:
     route: str
     refusals: dict[str, int]
     build_request: Callable = lambda hotel: {}
+
+    def send_request(self, caller, path_params=None, **options):
+        method, path = self.route.split()
+        return caller.request(method, path.format(**(path_params or {})), **options)
+
+
+def load_access_cases():
+    return [
+        case
+        for path in sorted(Path(__file__).parents[1].glob("*/access_cases.py"))
+        for case in import_module(f"tests.{path.parent.name}.access_cases").ACCESS_CASES
+    ]
 
 
 def build_property_query(**params):

@@ -1,0 +1,39 @@
+"""The routes are selected by their response schemas, so a new revenue field is tested too."""
+
+import re
+
+import pytest
+
+from tests.support.access import load_access_cases
+from tests.support.clients import read_body
+from tests.support.openapi import walk_responses
+
+OWNER_FIELD_PATTERN = re.compile("revenue|commission|revpar|^adr$", re.IGNORECASE)
+
+
+def has_owner_field(route):
+    names = {str(name) for path, _schema in walk_responses(route) for name in path}
+    return any(map(OWNER_FIELD_PATTERN.search, names))
+
+
+def list_filled_fields(value):
+    if isinstance(value, list):
+        return [name for item in value for name in list_filled_fields(item)]
+    if isinstance(value, dict):
+        names = [name for name, item in value.items() if item is not None]
+        return names + list_filled_fields(list(value.values()))
+    return []
+
+
+STAFF_CASES = [
+    case
+    for case in load_access_cases()
+    if "staff" not in case.refusals and has_owner_field(case.route)
+]
+
+
+@pytest.mark.parametrize("case", STAFF_CASES, ids=lambda case: case.route)
+def test_staff_response_holds_no_revenue_or_commission(case, hotel, staff):
+    body = read_body(case.send_request(staff, **case.build_request(hotel)))
+
+    assert list(filter(OWNER_FIELD_PATTERN.search, list_filled_fields(body))) == []
