@@ -90,3 +90,12 @@ def test_copy_is_deleted_with_the_account(hotel, guest, database):
     hotel.owner.post("/account/deletion", {"currentPassword": PASSWORD})
 
     assert count_copies(database) == 0
+
+
+def test_copy_is_deleted_by_retention_erasure(hotel, database):
+    reservation = hotel.create_reservation(arrival="2025-12-29", departure="2025-12-31")
+    store_copy(hotel, hotel.add_guest(reservation))
+
+    hotel.owner.post("/registration/erasures", {"propertyId": hotel.id, "lastYear": 2025})
+
+    assert count_copies(database) == 0
