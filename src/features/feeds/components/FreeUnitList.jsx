@@ -30,14 +30,16 @@ export function FreeUnitList({ doubleBooking, onAssigned }) {
   });
 
   function renderUnit(quote) {
+    // The block in the booking's own unit is the one that holds its nights.
+    const hasWarning = quote.unitId !== doubleBooking.unitId && isOffSale(quote);
     return (
       <ListRow
         key={quote.unitId}
-        leading={<IconTile icon="door" tint={isOffSale(quote) ? 'amber' : 'green'} />}
+        leading={<IconTile icon="door" tint={hasWarning ? 'amber' : 'green'} />}
         title={quote.unitName}
         subtitle={joinDetails(
           t('doubleBookings.capacity', { count: quote.maxGuests }),
-          isOffSale(quote) && t('doubleBookings.offSale'),
+          hasWarning && t('doubleBookings.offSale'),
         )}
         disabled={assignment.isPending}
         onPress={() => assignment.runAction({ unitId: quote.unitId })}
