@@ -36,6 +36,14 @@ DUE_GUESTS_QUERY = (
     .order_by(Guest.registration_due_at)
 )
 
+FACILITIES = select_facility_ids([bindparam("property_id")]).subquery()
+REPORTED_FACILITY_IDS = select(MonthlyReport.facility_id).filter_by(
+    property_id=bindparam("property_id"), month=bindparam("month")
+)
+ACCOUNT_STATE_QUERY = select(
+    RegistrationAccount, exists().where(FACILITIES.c.facility_id.not_in(REPORTED_FACILITY_IDS))
+).where(RegistrationAccount.property_id == bindparam("property_id"))
+
 
 async def list_registration_items(
     scope: PropertyScope, loaded_stays: list[DashboardStay]
@@ -78,16 +86,8 @@ async def find_stays(
 async def list_account_kinds(scope: PropertyScope) -> list[AttentionKind]:
     property = scope.property
     month_start = scope.get_today().replace(day=1)
-    reported_ids = select(MonthlyReport.facility_id).filter_by(
-        property_id=property.id, month=(month_start - ONE_DAY).replace(day=1)
-    )
-    facility_ids = select_facility_ids([property.id]).subquery()
-    has_unreported_facility = exists().where(facility_ids.c.facility_id.not_in(reported_ids))
-    result = await scope.session.execute(
-        select(RegistrationAccount, has_unreported_facility).where(
-            RegistrationAccount.property_id == property.id
-        )
-    )
+    parameters = {"property_id": property.id, "month": (month_start - ONE_DAY).replace(day=1)}
+    result = await scope.session.execute(ACCOUNT_STATE_QUERY, parameters)
     account, is_report_missing = result.one()
     # A month that ended before the set-up is presumed to have been reported otherwise.
     was_set_up_last_month = get_local_date(account.created_at, property.time_zone) < month_start

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, delete, func, select, union
+from sqlalchemy import BindParameter, CompoundSelect, delete, func, select, union
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.errors import InvalidFieldError
@@ -21,7 +21,9 @@ from keyrack.registration.schemas import UnitFacilityUpdate
 from keyrack.units.models import Unit
 
 
-def select_facility_ids(property_ids: Collection[UUID]) -> CompoundSelect[int]:
+def select_facility_ids(
+    property_ids: Collection[UUID | BindParameter[UUID]],
+) -> CompoundSelect[int]:
     return union(
         select(RegistrationAccount.facility_id).where(
             RegistrationAccount.property_id.in_(property_ids)

@@ -1,8 +1,21 @@
 """Erasure of the guest book, which is kept for the calendar year and one more."""
 
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select, update
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    delete,
+    exists,
+    func,
+    or_,
+    select,
+    update,
+)
 
 from keyrack.access.scope import PropertyScope
 from keyrack.contacts.models import Contact
@@ -28,38 +41,51 @@ def get_last_expired_year(today: date) -> int:
     return today.year - 2
 
 
-def match_ended_stays(scope: PropertyScope, last_year: int) -> ColumnElement[bool]:
+def get_year_end(year: int) -> date:
+    return date(year, 12, 31)
+
+
+def match_ended_stays(
+    property_id: UUID | BindParameter[UUID], last_date: date | BindParameter[date]
+) -> ColumnElement[bool]:
     """A stay over New Year is kept as long as the later year."""
-    return and_(
-        Reservation.property_id == scope.property.id,
-        Reservation.departure <= date(last_year, 12, 31),
-    )
+    return and_(Reservation.property_id == property_id, Reservation.departure <= last_date)
 
 
-def match_any_guest_data(scope: PropertyScope, last_year: int) -> ColumnElement[bool]:
-    has_ended = match_ended_stays(scope, last_year)
+def build_guest_data_query() -> Select[bool]:
+    has_ended = match_ended_stays(bindparam("property_id"), bindparam("last_date"))
     # With min(), PostgreSQL reads the partial index instead of scanning for a first match.
     first_departure = select(func.min(Reservation.departure)).where(
         has_ended, Reservation.guest_names != ""
     )
     # The record of a removed guest remains on a stay without listed guests.
     has_record = exists().where(
-        GuestRecord.property_id == scope.property.id,
-        GuestRecord.year <= last_year,
+        GuestRecord.property_id == bindparam("property_id"),
+        GuestRecord.year <= bindparam("last_year"),
         GuestRecord.guest_id.is_(None),
         GuestRecord.reservation_id == Reservation.id,
         has_ended,
     )
-    return or_(first_departure.scalar_subquery().is_not(None), has_record)
+    return select(or_(first_departure.scalar_subquery().is_not(None), has_record))
+
+
+# The Dashboard runs this query, and building it takes longer than running it.
+GUEST_DATA_QUERY = build_guest_data_query()
 
 
 async def has_guest_data(scope: PropertyScope, last_year: int) -> bool:
-    return bool(await scope.session.scalar(select(match_any_guest_data(scope, last_year))))
+    parameters = {
+        "property_id": scope.property.id,
+        "last_year": last_year,
+        "last_date": get_year_end(last_year),
+    }
+    return bool(await scope.session.scalar(GUEST_DATA_QUERY, parameters))
 
 
 async def count_guests(scope: PropertyScope, last_year: int) -> int:
-    query = select(func.count()).join_from(Guest, Reservation)
-    return await scope.session.scalar(query.where(match_ended_stays(scope, last_year))) or 0
+    has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
+    query = select(func.count()).join_from(Guest, Reservation).where(has_ended)
+    return await scope.session.scalar(query) or 0
 
 
 async def load_retention_status(scope: PropertyScope) -> RetentionStatus:
@@ -97,7 +123,7 @@ async def erase_guest_data(
         user_name=user_name,
         created_at=scope.get_current_time(),
     )
-    has_ended = match_ended_stays(scope, last_year)
+    has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
     reservation_ids = select(Reservation.id).where(has_ended)
     has_listed_guests = and_(has_ended, Reservation.guest_names != "")
     await store_tax_before_erasure(scope, has_listed_guests)

@@ -71,7 +71,7 @@ def calculate_reservation_tax(
                 guest_id=guest.id,
                 tax_category=category,
                 is_proposed=guest.tax_category is None,
-                amount=sum_night_taxes(night_taxes).amount,
+                amount=sum((tax.amount for tax in night_taxes), ZERO_AMOUNT),
             )
         )
     if erased_amount := reservation.erased_tax_amount:
