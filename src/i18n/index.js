@@ -2,6 +2,7 @@
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/sl.js';
 
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
@@ -9,9 +10,10 @@ import { initReactI18next } from 'react-i18next';
 
 import { englishBundles } from './en';
 import americanFormats from './en-US.json';
+import { slovenianBundles } from './sl';
 
 const FALLBACK_LANGUAGE = 'en';
-export const SUPPORTED_LANGUAGES = ['en'];
+export const SUPPORTED_LANGUAGES = ['en', 'sl'];
 
 export const i18n = createInstance();
 
@@ -22,6 +24,7 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 englishBundles.forEach((bundle) => i18n.addResourceBundle('en', 'translation', bundle, true));
+slovenianBundles.forEach((bundle) => i18n.addResourceBundle('sl', 'translation', bundle, true));
 
 /**
  * Applies a language code, or the phone's language for "system". The phone's region is kept,

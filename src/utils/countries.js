@@ -1,11 +1,13 @@
 import { getName, getNames, registerLocale } from 'i18n-iso-countries';
 import englishNames from 'i18n-iso-countries/langs/en.json';
+import slovenianNames from 'i18n-iso-countries/langs/sl.json';
 
 import { i18n } from '../i18n';
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
 registerLocale(englishNames);
+registerLocale(slovenianNames);
 
 /** The `countryNames` translations replace formal ISO names, such as "Russian Federation". */
 export function getCountryName(countryCode) {

@@ -1,9 +1,10 @@
 import { format, isSameMonth, isSameYear, isThisYear, parseISO } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
+import { sl } from 'date-fns/locale/sl';
 
 import { i18n } from '../i18n';
 
-const DATE_LOCALES = { en: enUS };
+const DATE_LOCALES = { en: enUS, sl };
 
 function applyFormat(date, formatName, hasYear = false) {
   const key = `dateFormats.${formatName}`;
