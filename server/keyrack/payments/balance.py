@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from keyrack.core.money import round_amount
 from keyrack.payments.models import Payment
 from keyrack.reservations.models import SOLD_STATUSES, Reservation
-from keyrack.tourist_tax.schemas import ReservationTax
+from keyrack.tourist_tax.schemas import TaxAmounts
 
 PAYMENTS_QUERY = select(Payment).order_by(Payment.date, Payment.created_at, Payment.id)
 
@@ -25,9 +25,9 @@ def calculate_paid_amount(payments: Sequence[Payment], currency: str) -> Decimal
 
 
 def calculate_balance(
-    reservation: Reservation, tax: ReservationTax | None, paid_amount: Decimal
+    reservation: Reservation, tax: TaxAmounts | None, paid_amount: Decimal
 ) -> Decimal:
     """Nothing is due on a cancelled or no-show reservation, so its payments are a credit."""
-    total = tax.total_with_tax if tax else reservation.total_price
+    total = reservation.total_price + (tax.amount if tax else 0)
     amount_due = total if reservation.status in SOLD_STATUSES else Decimal(0)
     return amount_due - paid_amount

@@ -1,57 +1,63 @@
 """The tax of many reservations at once."""
 
-from collections import defaultdict
 from collections.abc import Sequence
+from datetime import date
+from functools import cache
 from itertools import batched
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, select, update
 
 from keyrack.access.scope import PropertyScope
 from keyrack.guests.models import Guest
-from keyrack.reservations.models import Reservation
-from keyrack.tourist_tax.calculation import calculate_reservation_tax
+from keyrack.reservations.models import SOLD_STATUSES, Reservation
+from keyrack.tourist_tax.calculation import NightTax, calculate_taxes_by_night, sum_night_taxes
+from keyrack.tourist_tax.categories import resolve_category
 from keyrack.tourist_tax.rates import list_charged_rates
-from keyrack.tourist_tax.schemas import ReservationTax
+from keyrack.tourist_tax.schemas import TaxAmounts
 
 ERASURE_BATCH_SIZE = 500
 
-# A row has the attributes of a guest and a reservation that calculate_reservation_tax reads.
 TAXED_GUESTS_QUERY = (
     select(
-        Guest.id,
-        Guest.reservation_id,
-        Guest.tax_category,
-        Guest.birth_date,
-        Reservation.status,
+        Reservation.id,
         Reservation.arrival,
         Reservation.departure,
-        Reservation.total_price,
-        Reservation.erased_tax_amount,
         Reservation.erased_municipal_amount,
+        Reservation.erased_tax_amount,
+        Guest.tax_category,
+        Guest.birth_date,
     )
-    .join_from(Guest, Reservation)
-    .where(Guest.reservation_id == any_(bindparam("reservation_ids", type_=ARRAY(Uuid))))
+    .join_from(Reservation, Guest)
+    .where(
+        Reservation.id == any_(bindparam("reservation_ids", type_=ARRAY(Uuid))),
+        Reservation.status.in_(SOLD_STATUSES),
+    )
 )
 
 
 async def load_reservation_taxes(
     scope: PropertyScope, reservation_ids: Sequence[UUID]
-) -> dict[UUID, ReservationTax]:
-    """Return the tax of each reservation that has listed guests and a taxed night."""
+) -> dict[UUID, TaxAmounts]:
+    """Return the tax of each reservation that has a listed guest with a taxed night."""
     rates = await list_charged_rates(scope)
     if not rates:
         return {}
-    rows_by_id: defaultdict[UUID, list[Any]] = defaultdict(list)
+
+    @cache
+    def list_night_taxes(category: int, arrival: date, departure: date) -> list[NightTax]:
+        return list(calculate_taxes_by_night(rates, category, arrival, departure).values())
+
     parameters = {"reservation_ids": list(reservation_ids)}
-    for row in await scope.session.execute(TAXED_GUESTS_QUERY, parameters):
-        rows_by_id[row.reservation_id].append(row)
-    return {
-        reservation_id: tax
-        for reservation_id, rows in rows_by_id.items()
-        if (tax := calculate_reservation_tax(rates, rows[0], rows, rows[0].departure))
-    }
+    rows = await scope.session.execute(TAXED_GUESTS_QUERY, parameters)
+    taxes_by_id: dict[UUID, list[NightTax]] = {}
+    for row in rows:
+        category = resolve_category(row.tax_category, row.birth_date, row.arrival)
+        if night_taxes := list_night_taxes(category, row.arrival, row.departure):
+            if row.id not in taxes_by_id:
+                taxes_by_id[row.id] = [NightTax(row.erased_municipal_amount, row.erased_tax_amount)]
+            taxes_by_id[row.id] += night_taxes
+    return {reservation_id: sum_night_taxes(taxes) for reservation_id, taxes in taxes_by_id.items()}
 
 
 async def store_tax_before_erasure(scope: PropertyScope, is_erased: ColumnElement[bool]) -> None:
