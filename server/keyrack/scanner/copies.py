@@ -1,8 +1,10 @@
 """The photos that guests agreed to have kept."""
 
+import asyncio
 from base64 import b64encode
 from dataclasses import replace
 
+from cryptography.fernet import Fernet
 from fastapi import UploadFile
 from sqlalchemy import delete, select
 
@@ -12,6 +14,7 @@ from keyrack.guests.models import Guest
 from keyrack.scanner.models import DocumentCopy
 from keyrack.scanner.photos import encode_copy
 from keyrack.scanner.schemas import DocumentCopyResponse, DocumentCopySummary
+from keyrack.scanner.storage import get_copy_path, read_encrypted_file, write_encrypted_file
 from keyrack.scanner.worker import process_photo
 
 
@@ -26,14 +29,17 @@ async def replace_copy(scope: PropertyScope, guest: Guest, jpeg: bytes) -> Docum
     if await scope.session.get(Guest, guest.id) is None:
         raise NotFoundError(f"Guest {guest.id} was removed during the upload.")
     await scope.session.execute(delete(DocumentCopy).where(DocumentCopy.guest_id == guest.id))
+    file_key = Fernet.generate_key()
     copy = DocumentCopy(
         property_id=scope.property.id,
         guest_id=guest.id,
-        encrypted_jpeg=scope.context.cipher.encrypt_bytes(jpeg),
+        encrypted_file_key=scope.context.cipher.encrypt_bytes(file_key),
         created_at=scope.get_current_time(),
     )
     scope.session.add(copy)
     await scope.session.flush()
+    path = get_copy_path(scope.context.settings, copy.id)
+    await asyncio.to_thread(write_encrypted_file, path, jpeg, file_key)
     return DocumentCopySummary.model_validate(copy)
 
 
@@ -45,8 +51,12 @@ async def list_copies(scope: PropertyScope, guest: Guest) -> list[DocumentCopySu
 
 
 async def decrypt_copy(scope: PropertyScope, copy: DocumentCopy) -> DocumentCopyResponse:
-    await scope.session.refresh(copy, ["encrypted_jpeg"])
-    jpeg = scope.context.cipher.decrypt_bytes(copy.encrypted_jpeg)
+    path = get_copy_path(scope.context.settings, copy.id)
+    file_key = scope.context.cipher.decrypt_bytes(copy.encrypted_file_key)
+    try:
+        jpeg = await asyncio.to_thread(read_encrypted_file, path, file_key)
+    except FileNotFoundError:
+        raise NotFoundError(f"The file of document copy {copy.id} is missing.") from None
     return DocumentCopyResponse(
         id=copy.id,
         created_at=copy.created_at,

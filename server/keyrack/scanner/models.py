@@ -11,12 +11,12 @@ from keyrack.guests.models import Guest
 class DocumentCopy(PropertyRecord):
     """A photo that a guest agreed to have kept.
 
-    It is a column instead of a file, so that a rollback or a cascade cannot leave it behind.
+    The row holds the only key to the photo's file, so deleting it makes the file unreadable.
     """
 
     __tablename__ = "document_copy"
     __table_args__ = (Index(None, "property_id"),)
 
     guest_id: Mapped[UUID] = mapped_column(ForeignKey(Guest.id, ondelete="CASCADE"), unique=True)
-    encrypted_jpeg: Mapped[bytes] = mapped_column(deferred=True)
+    encrypted_file_key: Mapped[bytes]
     created_at: Mapped[datetime]

@@ -1,11 +1,15 @@
+import os
 from base64 import b64decode
 from io import BytesIO
 
 import pytest
+from cryptography.fernet import InvalidToken
 from PIL import Image
 from sqlalchemy import func, select
 
+from keyrack.scanner.jobs import delete_orphaned_files
 from keyrack.scanner.models import DocumentCopy
+from keyrack.scanner.storage import get_copy_directory
 from tests.support.clients import PASSWORD, read_body
 from tests.support.documents import post_photo, put_copy, store_copy, take_photo
 
@@ -19,6 +23,15 @@ def count_copies(database):
     return database.scalar(select(func.count()).select_from(DocumentCopy))
 
 
+def list_files(settings):
+    return list(get_copy_directory(settings).glob("*"))
+
+
+def backdate_files(settings):
+    for path in list_files(settings):
+        os.utime(path, (0, 0))
+
+
 def list_copies(hotel, guest):
     return read_body(hotel.owner.get("/document-copies", {"guestId": guest["id"]}))["items"]
 
@@ -28,10 +41,10 @@ def download_jpeg(hotel, copy):
     return b64decode(data_uri.removeprefix("data:image/jpeg;base64,"))
 
 
-def test_scan_stores_nothing(hotel, database):
+def test_scan_stores_nothing(hotel, database, settings):
     read_body(post_photo(hotel, take_photo()))
 
-    assert count_copies(database) == 0
+    assert (count_copies(database), list_files(settings)) == (0, [])
 
 
 def test_copy_is_upright_and_has_no_metadata(hotel, guest):
@@ -42,10 +55,26 @@ def test_copy_is_upright_and_has_no_metadata(hotel, guest):
     assert (image.size, dict(image.getexif())) == ((1200, 1600), {})
 
 
-def test_copy_is_stored_encrypted(hotel, guest, database):
+def test_copy_is_stored_encrypted(hotel, guest, settings):
     jpeg = download_jpeg(hotel, store_copy(hotel, guest))
 
-    assert jpeg[:16] not in database.scalar(select(DocumentCopy.encrypted_jpeg))
+    [path] = list_files(settings)
+    assert jpeg[:16] not in path.read_bytes()
+
+
+def test_encryption_key_alone_cannot_decrypt_a_file(hotel, guest, settings, http_client):
+    store_copy(hotel, guest)
+    [path] = list_files(settings)
+
+    with pytest.raises(InvalidToken):
+        http_client.app.state.context.cipher.decrypt_bytes(path.read_bytes())
+
+
+def test_copy_without_its_file_is_not_found(hotel, guest, settings):
+    copy = store_copy(hotel, guest)
+    list_files(settings)[0].unlink()
+
+    assert hotel.owner.get(f"/document-copies/{copy['id']}").status_code == 404
 
 
 def test_copy_must_not_be_cached(hotel, guest):
@@ -99,3 +128,31 @@ def test_copy_is_deleted_by_retention_erasure(hotel, database):
     hotel.owner.post("/registration/erasures", {"propertyId": hotel.id, "lastYear": 2025})
 
     assert count_copies(database) == 0
+
+
+def test_job_deletes_the_file_of_a_removed_guest(hotel, guest, settings, run_job):
+    store_copy(hotel, guest)
+    hotel.owner.delete(f"/guests/{guest['id']}")
+    backdate_files(settings)
+
+    run_job(delete_orphaned_files)
+
+    assert list_files(settings) == []
+
+
+def test_job_keeps_only_the_file_of_the_current_copy(hotel, guest, settings, run_job):
+    store_copy(hotel, guest)
+    current_copy = store_copy(hotel, guest)
+    backdate_files(settings)
+
+    run_job(delete_orphaned_files)
+
+    assert [path.name for path in list_files(settings)] == [current_copy["id"]]
+
+
+def test_job_keeps_a_new_file_without_a_row(hotel, guest, settings, run_job):
+    hotel.owner.delete(f"/document-copies/{store_copy(hotel, guest)['id']}")
+
+    run_job(delete_orphaned_files)
+
+    assert len(list_files(settings)) == 1

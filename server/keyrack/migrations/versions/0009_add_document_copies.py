@@ -13,7 +13,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column("guest_id", sa.Uuid(), nullable=False),
-        sa.Column("encrypted_jpeg", sa.LargeBinary(), nullable=False),
+        sa.Column("encrypted_file_key", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["guest_id"], ["guest.id"], name=op.f("document_copy_guest_id_fkey"), ondelete="CASCADE"
