@@ -8,6 +8,7 @@ import { ConfirmDialogHost, ToastHost } from './components';
 import { ConnectionMonitor } from './config/ConnectionMonitor';
 import { QueryProvider } from './config/QueryProvider';
 import { DeviceServicesContext } from './device/DeviceServicesContext';
+import { ErrorBoundary } from './features/recovery/components/ErrorBoundary';
 import { useCurrentUser } from './stores/sessionStore';
 import { ThemeContext, usePreferredTheme } from './theme';
 import { navigationThemes } from './theme/navigationThemes';
@@ -23,14 +24,16 @@ export function AppProviders({ services, linking, children }) {
           <DeviceServicesContext value={services}>
             <ThemeContext value={theme}>
               <StatusBar style="light" />
-              <QueryProvider key={userId} userId={userId}>
-                <ConnectionMonitor />
-                <NavigationContainer theme={navigationThemes[theme.name]} linking={linking}>
-                  {children}
-                </NavigationContainer>
-                <ConfirmDialogHost />
-                <ToastHost />
-              </QueryProvider>
+              <ErrorBoundary>
+                <QueryProvider key={userId} userId={userId}>
+                  <ConnectionMonitor />
+                  <NavigationContainer theme={navigationThemes[theme.name]} linking={linking}>
+                    {children}
+                  </NavigationContainer>
+                  <ConfirmDialogHost />
+                  <ToastHost />
+                </QueryProvider>
+              </ErrorBoundary>
             </ThemeContext>
           </DeviceServicesContext>
         </KeyboardProvider>
