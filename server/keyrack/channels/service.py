@@ -6,21 +6,23 @@ from sqlalchemy import select
 from keyrack.access.scope import PropertyScope
 from keyrack.channels.models import Channel
 from keyrack.channels.schemas import ChannelResponse
+from keyrack.locales.schemas import Language
 
-DEFAULT_CHANNEL_NAME = "Direct"
-INITIAL_CHANNEL_NAMES = (DEFAULT_CHANNEL_NAME, "Booking.com", "Airbnb")
+DEFAULT_CHANNEL_NAMES: dict[Language, str] = {"en": "Direct", "sl": "Neposredno"}
+BOOKING_SITE_NAMES = ("Booking.com", "Airbnb")
 
 
-def build_default_channels(property_id: UUID) -> list[Channel]:
+def build_default_channels(property_id: UUID, language: Language) -> list[Channel]:
     """Commission starts at 0, because it depends on the owner's contract with each channel."""
+    default_name = DEFAULT_CHANNEL_NAMES[language]
     return [
         Channel(
             property_id=property_id,
             name=name,
             commission_pct=Decimal(0),
-            is_default=name == DEFAULT_CHANNEL_NAME,
+            is_default=name == default_name,
         )
-        for name in INITIAL_CHANNEL_NAMES
+        for name in (default_name, *BOOKING_SITE_NAMES)
     ]
 
 

@@ -44,5 +44,5 @@ async def create_property(access: Access, request: PropertyCreate) -> PropertyRe
     await access.session.flush()
     access.session.add(Membership(user_id=access.user.id, property_id=property.id, role=Role.OWNER))
     access.session.add_all(build_initial_units(property, request.units))
-    access.session.add_all(build_default_channels(property.id))
+    access.session.add_all(build_default_channels(property.id, access.user.language))
     return build_property_response(property, Role.OWNER)

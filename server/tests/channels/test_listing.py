@@ -1,10 +1,19 @@
 from tests.support.clients import read_body
+from tests.support.hotel import create_hotel
 
 
 def test_new_property_has_default_channels(hotel):
     channels = hotel.load_resource("/channels")["items"]
 
     assert [channel["name"] for channel in channels] == ["Direct", "Airbnb", "Booking.com"]
+
+
+def test_default_channel_is_named_in_the_language_of_the_owner(owner):
+    read_body(owner.put("/account", {"language": "sl"}))
+
+    channels = create_hotel(owner).load_resource("/channels")["items"]
+
+    assert [channel["name"] for channel in channels if channel["isDefault"]] == ["Neposredno"]
 
 
 def test_owner_sees_commission(hotel):
