@@ -16,9 +16,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('expo-localization', () => ({
-  getLocales: jest.fn(() => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }]),
-  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Ljubljana', firstWeekday: 2 }]),
-}));
+jest.mock('expo-localization', () => {
+  const locales = [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }];
+  return {
+    getLocales: jest.fn(() => locales),
+    useLocales: jest.fn(() => locales),
+    getCalendars: jest.fn(() => [{ timeZone: 'Europe/Ljubljana', firstWeekday: 2 }]),
+  };
+});
 // Metro bundles the source. In the CommonJS build, worklets capture the whole of react-native.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));

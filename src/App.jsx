@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { AppProviders } from './AppProviders';
+import { DeviceLanguageMonitor } from './features/settings/components/DeviceLanguageMonitor';
 import { loadPreferences } from './features/settings/preferences';
 import { UnlockGate } from './features/unlock/components/UnlockGate';
 import { linking } from './navigation/linking';
@@ -37,6 +38,7 @@ export function App({ apiUrl, services }) {
   if (!isReady) return null;
   return (
     <AppProviders services={services} linking={linking}>
+      <DeviceLanguageMonitor />
       <UnlockGate>
         <RootNavigator />
       </UnlockGate>

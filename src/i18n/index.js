@@ -30,11 +30,12 @@ slovenianBundles.forEach((bundle) => i18n.addResourceBundle('sl', 'translation',
  * Applies a language code, or the phone's language for "system". The phone's region is kept,
  * because it decides the formats of dates and numbers.
  */
-export function applyLanguage(preference) {
-  const deviceLocales = getLocales();
+export async function applyLanguage(preference, deviceLocales = getLocales()) {
   const candidates = [preference, ...deviceLocales.map((locale) => locale.languageCode)];
   const language =
     candidates.find((code) => SUPPORTED_LANGUAGES.includes(code)) ?? FALLBACK_LANGUAGE;
   const { regionCode } = deviceLocales[0];
-  return i18n.changeLanguage(regionCode ? `${language}-${regionCode}` : language);
+  const locale = regionCode ? `${language}-${regionCode}` : language;
+  // changeLanguage renders every screen again, even for the current locale.
+  if (locale !== i18n.language) await i18n.changeLanguage(locale);
 }

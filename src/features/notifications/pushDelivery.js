@@ -1,6 +1,6 @@
 import { describeNotification } from './notificationKinds';
 import { clearOpenedNotification, openNotification } from './openedNotificationStore';
-import { i18n } from '../../i18n';
+import { applyLanguage, i18n } from '../../i18n';
 import { httpClient } from '../../services/httpClient';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -25,6 +25,8 @@ function buildAlerts(notifications) {
 async function displayAlerts(tray, notifications) {
   // After a launch for the background task, nothing else has loaded the language.
   if (!usePreferencesStore.persist.hasHydrated()) await loadPreferences();
+  // The phone's language can change while no screen is mounted.
+  await applyLanguage(usePreferencesStore.getState().language);
   if ((await tray.getPermission()) !== 'granted') return;
   for (const alert of buildAlerts(notifications)) await tray.displayAlert(alert);
 }
