@@ -54,6 +54,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './StatusPill';
+export * from './StepHeading';
 export * from './Switch';
 export * from './Text';
 export * from './TextButton';

@@ -5,8 +5,14 @@ import { ChoiceLabel } from './ChoiceLabel';
 import { FileCard } from './FileCard';
 import { SheetPicker } from './SheetPicker';
 import { StepFooter } from './StepFooter';
-import { StepHeading } from './StepHeading';
-import { ListCard, ListRow, Notice, OptionSheet, ScreenScrollView } from '../../../components';
+import {
+  ListCard,
+  ListRow,
+  Notice,
+  OptionSheet,
+  ScreenScrollView,
+  StepHeading,
+} from '../../../components';
 import {
   ASSIGNABLE_FIELDS,
   assignField,

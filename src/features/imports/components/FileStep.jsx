@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { FileCard } from './FileCard';
-import { StepHeading } from './StepHeading';
 import {
   BottomBar,
   Button,
@@ -10,6 +9,7 @@ import {
   ListRow,
   Notice,
   ScreenScrollView,
+  StepHeading,
   Text,
 } from '../../../components';
 import { TILES_BY_LAYOUT } from '../layouts';

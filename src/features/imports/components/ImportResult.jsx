@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CardList } from './CardList';
 import { OutcomeCounts } from './OutcomeCounts';
 import { RowCard } from './RowCard';
-import { StepHeading } from './StepHeading';
-import { BottomBar, Button, Column, EmptyState, Row } from '../../../components';
+import { BottomBar, Button, Column, EmptyState, Row, StepHeading } from '../../../components';
 
 export function ImportResult({ flow }) {
   const { t } = useTranslation();

@@ -5,8 +5,7 @@ import { CardList } from './CardList';
 import { OutcomeCounts } from './OutcomeCounts';
 import { RowCard } from './RowCard';
 import { StepFooter } from './StepFooter';
-import { StepHeading } from './StepHeading';
-import { Notice, SegmentedControl } from '../../../components';
+import { Notice, SegmentedControl, StepHeading } from '../../../components';
 
 export function PreviewStep({ flow }) {
   const { t } = useTranslation();

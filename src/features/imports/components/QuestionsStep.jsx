@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepFooter } from './StepFooter';
-import { StepHeading } from './StepHeading';
-import { Card, ScreenScrollView } from '../../../components';
+import { Card, ScreenScrollView, StepHeading } from '../../../components';
 import { RadioCards } from '../../../components/RadioCards';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';

@@ -6,7 +6,6 @@ import { ChoiceLabel } from './ChoiceLabel';
 import { FileCard } from './FileCard';
 import { ReadingSkeleton } from './ReadingSkeleton';
 import { StepFooter } from './StepFooter';
-import { StepHeading } from './StepHeading';
 import {
   Button,
   ListCard,
@@ -14,6 +13,7 @@ import {
   MultiOptionSheet,
   Notice,
   QueryContent,
+  StepHeading,
 } from '../../../components';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, IconTile, Row, Text } from '../../../components';
+import { Column, IconTile, Row, StepHeading } from '../../../components';
 import { spacing } from '../../../theme';
 
 export function SetupIntroduction({ icon, title, message }) {
@@ -8,12 +8,7 @@ export function SetupIntroduction({ icon, title, message }) {
     <Row gap="md" style={styles.introduction}>
       <IconTile icon={icon} size={52} />
       <Column isFlexible>
-        <Text role="heading" variant="header">
-          {title}
-        </Text>
-        <Text variant="secondary" color="textSecondary">
-          {message}
-        </Text>
+        <StepHeading title={title} message={message} />
       </Column>
     </Row>
   );

@@ -1,4 +1,5 @@
-import { Column, Text } from '../../../components';
+import { Column } from './Layout';
+import { Text } from './Text';
 
 export function StepHeading({ title, message }) {
   return (
