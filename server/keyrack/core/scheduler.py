@@ -1,5 +1,6 @@
 """Recurring background work."""
 
+import logging
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, timedelta
@@ -7,7 +8,10 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from keyrack.core.context import AppContext
-from keyrack.core.logs import assign_request_id
+from keyrack.core.database import CONNECTION_ERRORS
+from keyrack.core.logs import assign_request_id, describe_exception
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -20,7 +24,12 @@ class Job:
 
 async def run_job(job: Job, context: AppContext) -> None:
     assign_request_id()
-    await job.run(context)
+    try:
+        await job.run(context)
+    # During an outage, a traceback for each run would fill the log.
+    except CONNECTION_ERRORS as error:
+        cause = describe_exception(error.__cause__ or error)
+        logger.error("Job %s cannot reach PostgreSQL: %s", job.run.__name__, cause)
 
 
 def start_scheduler(context: AppContext, jobs: Sequence[Job]) -> AsyncIOScheduler:

@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, and_, or_, select, update
 
 from keyrack.core.context import AppContext
+from keyrack.core.database import CONNECTION_ERRORS
 from keyrack.core.errors import NotFoundError
 from keyrack.feeds.download import TIMEOUT_SECONDS
 from keyrack.feeds.models import CalendarFeed, FeedErrorCode
@@ -60,6 +61,9 @@ async def poll_feed(context: AppContext, lease: Lease) -> None:
         # NotFoundError means that the property was deleted during the download.
         with suppress(NotFoundError):
             await store_result(context, lease, await fetch_result(context, lease))
+    # The calendar is not at fault. The feed is polled again when its lease expires.
+    except CONNECTION_ERRORS:
+        raise
     # One feed's defect must neither stop the others nor go unnoticed by its owner.
     except Exception:
         logger.exception("The poll of feed %s failed unexpectedly.", lease.feed.id)

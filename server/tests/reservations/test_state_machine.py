@@ -1,7 +1,6 @@
 """Random sequences of requests must keep the night rows consistent with their reservations."""
 
 from datetime import date, timedelta
-from decimal import Decimal
 
 from hypothesis import HealthCheck, seed, strategies
 from hypothesis import settings as hypothesis_settings
@@ -18,7 +17,7 @@ from sqlalchemy import select
 
 from keyrack.reservations.models import Reservation
 from tests.support.hotel import create_hotel
-from tests.support.nights import list_night_rows
+from tests.support.nights import assert_nights_match, list_night_rows
 
 SEED = 20270610
 RUN_SETTINGS = hypothesis_settings(
@@ -116,19 +115,6 @@ class ReservationMachine(RuleBasedStateMachine):
                 assert nights == []
             else:
                 assert_nights_match(reservation, nights)
-
-
-def assert_nights_match(reservation, nights):
-    night_count = (reservation.departure - reservation.arrival).days
-    expected_dates = [reservation.arrival + timedelta(days=index) for index in range(night_count)]
-    amounts = [night.amount for night in nights]
-
-    assert [night.date for night in nights] == expected_dates
-    assert nights[-1].unit_id == reservation.unit_id
-    assert {night.sold for night in nights} == {reservation.status != "no_show"}
-    assert sum(amounts) == reservation.total_price
-    assert amounts == sorted(amounts, reverse=True)
-    assert amounts[0] - amounts[-1] <= Decimal("0.01")
 
 
 def test_night_rows_match_their_reservations(owner, database, clock):

@@ -1,11 +1,12 @@
 """A real SMTP server on a loopback port."""
 
-import socket
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
+
+from dev.server.ports import find_free_port
 
 ACCEPTED_REPLY = "250 OK"
 
@@ -36,9 +37,8 @@ class SmtpServer:
 
 
 @contextmanager
-def run_smtp_server(**controller_options):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
+def run_smtp_server(port=None, **controller_options):
+    port = port or find_free_port()
     server = SmtpServer(port)
     controller = Controller(
         server,
