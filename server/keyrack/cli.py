@@ -10,6 +10,7 @@ from keyrack.core.database import check_database_connection
 from keyrack.core.errors import StartupError
 from keyrack.core.logs import LOG_CONFIG
 from keyrack.core.settings import load_settings
+from keyrack.guests.key_check import check_encryption_key
 from keyrack.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
 from keyrack.main import build_api
 from keyrack.migrations.runner import check_database_version, migrate_database
@@ -27,6 +28,7 @@ def run_server(arguments: argparse.Namespace) -> None:
     database_url = settings.database_url.get_secret_value()
     check_database_connection(database_url)
     check_database_version(database_url)
+    check_encryption_key(settings)
     uvicorn.run(
         "keyrack.main:create_production_app",
         factory=True,

@@ -48,6 +48,13 @@ def test_serve_refuses_unmigrated_database(run_command):
         run_command("serve", DATABASE_URL=url)
 
 
+def test_serve_refuses_key_that_does_not_decrypt_stored_data(run_command, hotel):
+    hotel.add_guest(hotel.create_reservation())
+
+    with pytest.raises(SystemExit, match="ENCRYPTION_KEY does not decrypt"):
+        run_command("serve", ENCRYPTION_KEY=f"other-{ENCRYPTION_KEY}")
+
+
 def test_migrate_accepts_current_database(run_command, capsys):
     run_command("migrate")
 
