@@ -8,6 +8,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@shopify/flash-list',
   '@formatjs',
   '@gorhom/bottom-sheet',
+  'fast-check',
+  'pure-rand',
 ];
 
 module.exports = {

@@ -9,6 +9,8 @@ from icalendar import Event, vDDDLists, vRecur
 from keyrack.feeds.listing import NightRange
 
 RECURRENCE_HORIZON = timedelta(days=366)
+# Past occurrences count too, so a daily rule may have started about 50 years ago.
+MAX_OCCURRENCE_COUNT = 20_000
 SUPPORTED_FREQUENCIES = ("DAILY", "WEEKLY", "MONTHLY", "YEARLY")
 # UNTIL is applied separately, because dateutil refuses it unless its type matches DTSTART.
 OMITTED_RULE_PARTS = ("UNTIL", "BYHOUR", "BYMINUTE", "BYSECOND")
@@ -31,6 +33,9 @@ def list_occurrences(event: Event, time_zone: ZoneInfo, today: date) -> list[Nig
     duration = event.end - first_start
     if duration < timedelta(0):
         raise ValueError("DTEND is before DTSTART.")
+    # A rule that never matches takes seconds, and the timeout is checked only between events.
+    if len(event.rrules) > 1:
+        raise ValueError("The event has more than one RRULE.")
     starts = [first_start, *list_date_values(event, "RDATE")]
     for rule in event.rrules:
         starts += expand_rule(rule, first_start, time_zone, today + RECURRENCE_HORIZON)
@@ -74,5 +79,7 @@ def expand_rule(rule: vRecur, first_start: date, time_zone: ZoneInfo, horizon: d
     for start in rrulestr(rule_text, dtstart=first_start):
         if get_property_date(start, time_zone) > last_date:
             break
+        if len(starts) == MAX_OCCURRENCE_COUNT:
+            raise ValueError(f"RRULE has more than {MAX_OCCURRENCE_COUNT} occurrences.")
         starts.append(start)
     return starts

@@ -2,6 +2,7 @@
 
 import re
 import time
+from contextlib import suppress
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
@@ -25,8 +26,15 @@ MAX_CURRENT_EVENT_COUNT = 2000
 MAX_UID_LENGTH = 255
 TIMEOUT_SECONDS = 20
 
-# icalendar and dateutil report malformed values with all of these.
-MALFORMED_VALUE_ERRORS = (ValueError, TypeError, LookupError, AttributeError, OverflowError)
+# icalendar and dateutil report malformed values with all of these. A TZID is opened as a file.
+MALFORMED_VALUE_ERRORS = (
+    ValueError,
+    TypeError,
+    LookupError,
+    AttributeError,
+    OverflowError,
+    OSError,
+)
 # Smoobu adds two such events to each stay.
 MARKER_SUMMARY = re.compile(r"\bCheck-(?:in|out)\b")
 
@@ -68,9 +76,13 @@ def parse_calendar(content: bytes) -> Calendar:
     if not text.upper().startswith("BEGIN:VCALENDAR") or not text.upper().endswith("END:VCALENDAR"):
         raise FeedError(FeedErrorCode.INVALID_CALENDAR)
     try:
-        return Calendar.from_ical(remove_time_zone_definitions(text).encode())
+        calendar = Calendar.from_ical(remove_time_zone_definitions(text).encode())
     except MALFORMED_VALUE_ERRORS:
         raise FeedError(FeedErrorCode.INVALID_CALENDAR) from None
+    # The result has the type that its BEGIN line names.
+    if not isinstance(calendar, Calendar):
+        raise FeedError(FeedErrorCode.INVALID_CALENDAR)
+    return calendar
 
 
 def remove_time_zone_definitions(text: str) -> str:
@@ -100,7 +112,9 @@ def list_overrides(components: list[Event], time_zone: ZoneInfo) -> set[tuple[st
     for component in components:
         line = component.get("RECURRENCE-ID")
         if isinstance(line, vDDDTypes) and isinstance(line.dt, date):
-            overrides.add((read_text(component, "UID"), get_property_date(line.dt, time_zone)))
+            # A time at the end of the year 9999 has no local date, and replaces nothing.
+            with suppress(OverflowError):
+                overrides.add((read_text(component, "UID"), get_property_date(line.dt, time_zone)))
     return overrides
 
 

@@ -101,3 +101,25 @@ def test_rule_that_would_not_end_is_invalid(rule):
     content = build_calendar(build_event("06-20", "06-21", "Family", "1", f"RRULE:{rule}"))
 
     assert parse_listing(content, OPTIONS).has_invalid_events
+
+
+@pytest.mark.parametrize(
+    "event",
+    [
+        ["DTSTART;VALUE=DATE:00010101", "RRULE:FREQ=DAILY"],
+        ["DTSTART;VALUE=DATE:20270620", "RRULE:FREQ=DAILY", "RRULE:FREQ=WEEKLY"],
+    ],
+)
+def test_recurrence_that_is_too_costly_to_expand_is_invalid(event):
+    assert parse_listing(build_calendar(event), OPTIONS).has_invalid_events
+
+
+def test_time_zone_id_that_names_a_directory_is_refused():
+    with pytest.raises(FeedError, match="invalid_calendar"):
+        parse_events(["DTSTART;TZID=Europe:20270620T100000"])
+
+
+def test_recurrence_id_without_a_local_date_is_ignored():
+    event = build_event("06-20", "06-21", "Family", "1", "RECURRENCE-ID:99991231T235959Z")
+
+    assert parse_dates(event) == [("06-20", "06-21")]

@@ -6,8 +6,8 @@ const HEADER_MARKER = /(?:ANSI ?|AAMVA)\d{6}/;
 const SUBFILE_TYPE = /(?:DL|ID|EN)(?=D[A-Z]{2})/;
 const ELEMENT_ID_LENGTH = 3;
 const PLACEHOLDER_NAMES = ['NONE', 'UNAVL', 'UNAVAIL'];
-const SEXES_BY_CODE = { 1: 'M', 2: 'F', M: 'M', F: 'F', X: 'X' };
-const COUNTRIES_BY_CODE = { USA: 'US', CAN: 'CA' };
+const SEXES_BY_CODE = new Map(Object.entries({ 1: 'M', 2: 'F', M: 'M', F: 'F', X: 'X' }));
+const COUNTRIES_BY_CODE = new Map(Object.entries({ USA: 'US', CAN: 'CA' }));
 const CANADIAN_PROVINCES = 'AB BC MB NB NL NS NT NU ON PE QC SK YT'.split(' ');
 
 /** Returns the subfile type and the values by element id, or null for another kind of payload. */
@@ -61,7 +61,7 @@ function parseNames(elements) {
 
 function parseCountry({ DCG: countryCode, DAJ: jurisdiction }) {
   const isCanadian = CANADIAN_PROVINCES.includes(jurisdiction);
-  return COUNTRIES_BY_CODE[countryCode] ?? (isCanadian ? 'CA' : 'US');
+  return COUNTRIES_BY_CODE.get(countryCode) ?? (isCanadian ? 'CA' : 'US');
 }
 
 /** @returns {import('../../services/schema').DocumentScan | null} */
@@ -91,7 +91,7 @@ export function parseAamvaBarcode(payload) {
       firstName,
       lastName,
       birthDate: parseDate(birthDate),
-      sex: SEXES_BY_CODE[sexCode] ?? null,
+      sex: SEXES_BY_CODE.get(sexCode) ?? null,
       nationality: country,
       addressCountry: country,
       documentType: subfile.type === 'ID' ? 'id_card' : 'other',

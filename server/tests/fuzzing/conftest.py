@@ -1,0 +1,23 @@
+from dataclasses import replace
+
+import pytest
+
+from keyrack.core.context import RequestContext, open_transaction
+
+
+@pytest.fixture
+def runtime(runtime):
+    return replace(runtime, rate_limit_multiplier=10_000)
+
+
+async def open_discarded_transaction(context: RequestContext):
+    async with context.session_factory() as session:
+        yield session
+        await session.flush()
+
+
+@pytest.fixture
+def discard_writes(http_client):
+    """After a call, each request is rolled back, so that every input meets the same data."""
+    overrides = http_client.app.dependency_overrides
+    return lambda: overrides.update({open_transaction: open_discarded_transaction})

@@ -1,0 +1,51 @@
+"""Every route gets variants of its valid request from the access table, so with real ids.
+
+The feed network is fake and the other services are stand-ins, so no request leaves the machine.
+"""
+
+import pytest
+import schemathesis
+from hypothesis import given, strategies
+
+from tests.fuzzing.support import limit_examples
+from tests.fuzzing.variants import build_variant, list_boundary_changes, list_generated_changes
+from tests.support.access import load_access_cases
+from tests.support.openapi import load_document, walk_request
+
+CASES_WITH_INPUT = [case for case in load_access_cases() if any(walk_request(case.route))]
+
+
+@pytest.fixture(scope="module")
+def api_schema():
+    return schemathesis.openapi.from_dict(load_document())
+
+
+def generate_changes(operation):
+    changes = []
+
+    @limit_examples(6)
+    @given(strategies.one_of(*map(operation.as_strategy, schemathesis.GenerationMode)))
+    def collect_changes(generated_case):
+        changes.extend(
+            item for item in list_generated_changes(generated_case) if item not in changes
+        )
+
+    collect_changes()
+    return changes
+
+
+@pytest.mark.parametrize("case", CASES_WITH_INPUT, ids=lambda case: case.route)
+def test_route_answers_every_variant_within_its_schema(case, api_schema, hotel, discard_writes):
+    method, path = case.route.split()
+    operation = api_schema[path][method]
+    valid_request = case.build_request(hotel)
+    discard_writes()
+
+    for change in list_boundary_changes(case.route) + generate_changes(operation):
+        # pytest shows this output on a failure, and its last line is the cause.
+        print(ascii(change)[:200])
+        response = case.send_request(hotel.owner, **build_variant(valid_request, *change))
+
+        assert not response.is_server_error
+        if method != "HEAD":
+            operation.validate_response(response)
