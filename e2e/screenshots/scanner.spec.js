@@ -56,7 +56,7 @@ test('Scanner with manual entry', async ({ page, hotel }) => {
   await captureScreen(page, 'scanner-manual');
 
   await page.evaluate(() => localStorage.setItem('dev.camera', 'denied'));
-  await getButton(page, 'Scan document').click();
+  await getButton(page, /^Scan document/).click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'scanner-denied');
 });

@@ -13,8 +13,9 @@ export function PickerButton({
   textVariant = 'body',
   ...props
 }) {
+  const content = [text || placeholder, detail].filter(Boolean).join(', ');
   return (
-    <InputFrame aria-label={`${label}: ${text || placeholder}`} {...props}>
+    <InputFrame aria-label={`${label}: ${content}`} {...props}>
       {icon && <Icon name={icon} size={18} color="text" />}
       <Column isFlexible>
         <Text

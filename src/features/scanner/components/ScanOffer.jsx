@@ -10,7 +10,6 @@ export function ScanOffer({ reservation, isCheckingIn }) {
   return (
     <ListCard>
       <ListRow
-        aria-label={t('scanner.title')}
         leading={<IconTile icon="line-scan" tint="purple" />}
         title={t('scanner.title')}
         subtitle={t('scanner.scanOffer')}

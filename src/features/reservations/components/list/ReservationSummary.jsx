@@ -21,6 +21,7 @@ export function describeReservation(t, reservation) {
     reservation.mainGuestName,
     t(`reservations.status.${reservation.status}`),
     reservation.unitName,
+    reservation.channelName,
     formatDateRange(arrival, departure),
     t('common.nightCount', { count: countDaysBetween(arrival, departure) }),
     t('common.guestCount', { count: adults + children }),
