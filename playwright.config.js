@@ -40,6 +40,7 @@ export default defineConfig({
       command: 'npm run --silent dev:server -- --reset',
       url: `${API_URL}/health`,
       env: { PORT: String(API_PORT), DATABASE_URL },
+      reuseExistingServer: Boolean(process.env.TEST_API_URL),
       timeout: 180_000,
     },
     { command: `npx sirv dev/build --single --quiet --port ${PREVIEW_PORT}`, url: PREVIEW_URL },
