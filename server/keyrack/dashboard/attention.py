@@ -1,10 +1,11 @@
 """What needs attention today."""
 
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, bindparam, func, select
-from sqlalchemy.orm import load_only
+from sqlalchemy import ARRAY, ColumnElement, ScalarSelect, Uuid, and_, any_, bindparam, func, select
+from sqlalchemy.orm import Bundle
 
 from keyrack.access.scope import PropertyScope
 from keyrack.dashboard.schemas import (
@@ -13,25 +14,39 @@ from keyrack.dashboard.schemas import (
     AttentionKind,
     DashboardStay,
 )
-from keyrack.dashboard.stays import STAY_QUERY, load_stays
-from keyrack.feeds.attention import (
-    build_extension_condition,
-    count_alerted_feeds,
-    count_double_bookings,
-)
+from keyrack.dashboard.stays import PICKED_DATE, STAY_QUERY, load_stays
+from keyrack.feeds.attention import IS_ALERTED_FEED, IS_EXTENDED_STAY, count_double_bookings
 from keyrack.payments.balance import calculate_balance
 from keyrack.payments.models import Payment
 from keyrack.registration.attention import list_registration_items
 from keyrack.reservations.models import Reservation, ReservationStatus
 from keyrack.tourist_tax.reservations import load_reservation_taxes
 
-# Loads only the attributes that calculate_balance reads.
+IS_IN_PROPERTY = Reservation.property_id == bindparam("property_id")
+IS_OVERDUE_ARRIVAL = and_(
+    Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < PICKED_DATE
+)
+
+# The bundle has the attributes of a reservation that calculate_balance reads.
 PAID_AMOUNTS_QUERY = (
-    select(Reservation, func.coalesce(func.sum(Payment.signed_amount), 0))
-    .options(load_only(Reservation.status, Reservation.total_price, raiseload=True))
-    .outerjoin(Payment)
+    select(
+        Bundle("reservation", Reservation.id, Reservation.status, Reservation.total_price),
+        func.coalesce(func.sum(Payment.signed_amount), 0),
+    )
+    .outerjoin_from(Reservation, Payment)
     .where(Reservation.id == any_(bindparam("reservation_ids", type_=ARRAY(Uuid))))
     .group_by(Reservation.id)
+)
+
+
+def select_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+    return select(func.count()).where(*conditions).scalar_subquery()
+
+
+COUNTS_QUERY = select(
+    select_count(IS_ALERTED_FEED),
+    select_count(IS_IN_PROPERTY, IS_EXTENDED_STAY),
+    select_count(IS_IN_PROPERTY, IS_OVERDUE_ARRIVAL),
 )
 
 
@@ -40,12 +55,9 @@ def build_item(kind: AttentionKind, stays: list[DashboardStay]) -> AttentionItem
 
 
 async def load_item(
-    scope: PropertyScope, kind: AttentionKind, condition: ColumnElement[bool]
+    scope: PropertyScope, kind: AttentionKind, condition: ColumnElement[bool], count: int
 ) -> AttentionItem:
-    """Count the reservations that match `condition`, and list those that arrived last."""
-    count = await scope.session.scalar(
-        select(func.count()).where(Reservation.property_id == scope.property.id, condition)
-    )
+    """`count` reservations match `condition`. List those that arrived last."""
     if not count:
         return build_item(kind, [])
     query = (
@@ -57,17 +69,19 @@ async def load_item(
     return AttentionItem(kind=kind, count=count, stays=stays)
 
 
-async def load_overdue_arrivals(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
-    is_overdue = and_(
-        Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < scope.get_today()
-    )
-    return await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, is_overdue)
+async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
+    parameters = {"property_id": scope.property.id, "picked_date": scope.get_today()}
+    result = await scope.session.execute(COUNTS_QUERY, parameters)
+    feed_count, extended_count, overdue_count = result.one()
+    return [
+        AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=await count_double_bookings(scope)),
+        AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=feed_count if scope.is_owner() else 0),
+        await load_item(scope, AttentionKind.EXTENDED_STAY, IS_EXTENDED_STAY, extended_count),
+        await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, IS_OVERDUE_ARRIVAL, overdue_count),
+    ]
 
 
-async def load_overdue_departures(
-    scope: PropertyScope, stays: list[DashboardStay]
-) -> AttentionItem:
-    today = scope.get_today()
+def find_overdue_departures(stays: list[DashboardStay], today: date) -> AttentionItem:
     overdue_stays = [stay for stay in stays if stay.departure < today]
     return build_item(AttentionKind.OVERDUE_DEPARTURE, overdue_stays)
 
@@ -92,35 +106,15 @@ async def load_balances(scope: PropertyScope, reservation_ids: list[UUID]) -> di
     }
 
 
-async def load_double_bookings(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
-    count = await count_double_bookings(scope)
-    return AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=count)
-
-
-async def load_feed_problems(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
-    count = await count_alerted_feeds(scope) if scope.is_owner() else 0
-    return AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=count)
-
-
-async def load_extended_stays(scope: PropertyScope, _stays: list[DashboardStay]) -> AttentionItem:
-    return await load_item(scope, AttentionKind.EXTENDED_STAY, build_extension_condition(scope))
-
-
-ITEM_LOADERS = [
-    load_double_bookings,
-    load_feed_problems,
-    load_extended_stays,
-    load_overdue_arrivals,
-    load_overdue_departures,
-    load_due_balances,
-]
-
-
 async def list_attention_items(
     scope: PropertyScope, stays: list[DashboardStay]
 ) -> list[AttentionItem]:
     """`stays` are today's arrivals and departures and all checked-in stays."""
-    items = [await item_loader(scope, stays) for item_loader in ITEM_LOADERS]
-    items += await list_registration_items(scope, stays)
+    items = [
+        *await load_counted_items(scope),
+        find_overdue_departures(stays, scope.get_today()),
+        await load_due_balances(scope, stays),
+        *await list_registration_items(scope, stays),
+    ]
     items.sort(key=lambda item: list(AttentionKind).index(item.kind))
     return [item for item in items if item.count > 0]

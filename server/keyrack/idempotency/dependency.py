@@ -6,6 +6,7 @@ from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 
 from keyrack.access.dependency import Access, RequestAccess
@@ -14,6 +15,21 @@ from keyrack.core.schemas import Schema
 from keyrack.idempotency.models import IdempotencyKey
 
 KEY_LIFETIME = timedelta(hours=24)
+
+INSERT_KEY = insert(IdempotencyKey)
+CLAIM_KEY = (
+    INSERT_KEY.on_conflict_do_update(
+        index_elements=[IdempotencyKey.user_id, IdempotencyKey.key],
+        set_={
+            "request_digest": INSERT_KEY.excluded.request_digest,
+            "encrypted_response": None,
+            "expires_at": INSERT_KEY.excluded.expires_at,
+        },
+        where=IdempotencyKey.expires_at <= bindparam("now"),
+    )
+    .returning(IdempotencyKey)
+    .execution_options(dml_strategy="orm")
+)
 
 
 class IdempotencyKeyReusedError(ApiError):
@@ -55,21 +71,14 @@ class Idempotency:
 async def claim_key(access: Access, key: str, request_digest: str) -> IdempotencyKey:
     """Insert the key or return its stored row. The insert waits for a concurrent duplicate."""
     now = access.context.get_current_time()
-    values = {
+    parameters = {
+        "user_id": access.user.id,
+        "key": key,
         "request_digest": request_digest,
-        "encrypted_response": None,
         "expires_at": now + KEY_LIFETIME,
+        "now": now,
     }
-    claimed_key = await access.session.scalar(
-        insert(IdempotencyKey)
-        .values(user_id=access.user.id, key=key, **values)
-        .on_conflict_do_update(
-            index_elements=[IdempotencyKey.user_id, IdempotencyKey.key],
-            set_=values,
-            where=IdempotencyKey.expires_at <= now,
-        )
-        .returning(IdempotencyKey)
-    )
+    claimed_key = await access.session.scalar(CLAIM_KEY, parameters)
     return claimed_key or await access.session.get_one(IdempotencyKey, (access.user.id, key))
 
 

@@ -7,12 +7,32 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.blocks.models import Block
 from keyrack.rates.models import DayRate
 from keyrack.units.models import Unit
+
+# One array is faster than IN with a parameter for each of 200 units.
+ANY_UNIT_ID = any_(bindparam("unit_ids", type_=ARRAY(Uuid)))
+DAY_RATES_QUERY = select(
+    DayRate.unit_id,
+    DayRate.date,
+    DayRate.price,
+    DayRate.open,
+    DayRate.min_stay,
+    DayRate.closed_to_arrival,
+    DayRate.closed_to_departure,
+).where(
+    DayRate.unit_id == ANY_UNIT_ID,
+    DayRate.date.between(bindparam("first_date"), bindparam("last_date")),
+)
+BLOCKS_QUERY = select(Block).where(
+    Block.unit_id == ANY_UNIT_ID,
+    Block.last_date >= bindparam("first_date"),
+    Block.first_date <= bindparam("last_date"),
+)
 
 
 class EffectiveRate(NamedTuple):
@@ -36,29 +56,13 @@ class RateTable:
         return any(block.first_date <= night <= block.last_date for block in self.blocks[unit_id])
 
 
-def build_any_of(unit_ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Send the ids as one array, which is faster than IN with a parameter for each of 200."""
-    return any_(literal(list(unit_ids), ARRAY(Uuid)))
-
-
 async def load_rate_table(
     session: AsyncSession, units: Collection[Unit], first_date: date, last_date: date
 ) -> RateTable:
     """Load the rates of `units` from `first_date` to `last_date`, both inclusive."""
     base_rates = {unit.id: EffectiveRate(price=unit.base_price) for unit in units}
-    rows = await session.execute(
-        select(
-            DayRate.unit_id,
-            DayRate.date,
-            DayRate.price,
-            DayRate.open,
-            DayRate.min_stay,
-            DayRate.closed_to_arrival,
-            DayRate.closed_to_departure,
-        ).where(
-            DayRate.unit_id == build_any_of(base_rates), DayRate.date.between(first_date, last_date)
-        )
-    )
+    parameters = {"unit_ids": list(base_rates), "first_date": first_date, "last_date": last_date}
+    rows = await session.execute(DAY_RATES_QUERY, parameters)
     day_rates = {
         (unit_id, day): EffectiveRate(
             price=base_rates[unit_id].price if price is None else price,
@@ -69,19 +73,7 @@ async def load_rate_table(
         )
         for unit_id, day, price, is_open, min_stay, closed_to_arrival, closed_to_departure in rows
     }
-    blocks = await load_blocks(session, base_rates, first_date, last_date)
-    return RateTable(base_rates, day_rates, blocks)
-
-
-async def load_blocks(
-    session: AsyncSession, unit_ids: Collection[UUID], first_date: date, last_date: date
-) -> dict[UUID, list[Block]]:
-    blocks: dict[UUID, list[Block]] = {unit_id: [] for unit_id in unit_ids}
-    query = select(Block).where(
-        Block.unit_id == build_any_of(unit_ids),
-        Block.last_date >= first_date,
-        Block.first_date <= last_date,
-    )
-    for block in await session.scalars(query):
+    blocks: dict[UUID, list[Block]] = {unit_id: [] for unit_id in base_rates}
+    for block in await session.scalars(BLOCKS_QUERY, parameters):
         blocks[block.unit_id].append(block)
-    return blocks
+    return RateTable(base_rates, day_rates, blocks)

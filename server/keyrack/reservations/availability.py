@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.errors import InvalidFieldError
@@ -15,6 +15,13 @@ from keyrack.reservations.restrictions import Violation, find_violations
 from keyrack.reservations.stay import Stay, get_added_nights
 from keyrack.reservations.summaries import load_summary
 from keyrack.units.models import Unit
+
+FIRST_CONFLICT_QUERY = (
+    select(Night.reservation_id)
+    .where(tuple_(Night.date, Night.unit_id).in_(bindparam("nights")))
+    .order_by(Night.date)
+    .limit(1)
+)
 
 
 async def check_availability(
@@ -64,12 +71,8 @@ def check_service_dates(units: dict[UUID, Unit], unit_ids_by_night: dict[date, U
 async def check_overlap(scope: PropertyScope, unit_ids_by_night: dict[date, UUID]) -> None:
     if not unit_ids_by_night:
         return
-    conflicting_id = await scope.session.scalar(
-        select(Night.reservation_id)
-        .where(tuple_(Night.date, Night.unit_id).in_(unit_ids_by_night.items()))
-        .order_by(Night.date)
-        .limit(1)
-    )
+    parameters = {"nights": list(unit_ids_by_night.items())}
+    conflicting_id = await scope.session.scalar(FIRST_CONFLICT_QUERY, parameters)
     if conflicting_id is not None:
         conflict = await load_summary(scope.session, conflicting_id)
         raise OverlapError(

@@ -4,22 +4,24 @@ from datetime import date
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, delete, insert, inspect, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.core.money import split_amount
 from keyrack.reservations.models import SOLD_STATUSES, Night, Reservation
 from keyrack.reservations.stay import Stay, build_stay
 
+IS_OF_RESERVATION = Night.reservation_id == bindparam("reservation_id")
+STAY_QUERY = select(Night.date, Night.unit_id).where(IS_OF_RESERVATION).order_by(Night.date)
+# No Night is loaded as an entity, so the session has nothing to synchronize.
+DELETE_NIGHTS = delete(Night).where(IS_OF_RESERVATION).execution_options(synchronize_session=False)
+INSERT_NIGHTS = insert(Night).execution_options(dml_strategy="raw")
+
 
 async def load_stay(session: AsyncSession, reservation: Reservation) -> Stay:
     if reservation.nights_released:
         return build_stay(reservation.unit_id, reservation.arrival, reservation.departure)
-    rows = await session.execute(
-        select(Night.date, Night.unit_id)
-        .where(Night.reservation_id == reservation.id)
-        .order_by(Night.date)
-    )
+    rows = await session.execute(STAY_QUERY, {"reservation_id": reservation.id})
     return Stay({row.date: row.unit_id for row in rows})
 
 
@@ -56,8 +58,10 @@ def apply_stay(reservation: Reservation, stay: Stay) -> None:
 async def write_stay(session: AsyncSession, reservation: Reservation, stay: Stay) -> None:
     """Store `reservation` with the dates and units of `stay`, and replace its night rows."""
     apply_stay(reservation, stay)
+    is_stored = inspect(reservation).persistent
     session.add(reservation)
     await session.flush()
-    await session.execute(delete(Night).where(Night.reservation_id == reservation.id))
+    if is_stored:
+        await session.execute(DELETE_NIGHTS, {"reservation_id": reservation.id})
     if night_rows := build_night_rows(reservation, stay):
-        await session.execute(insert(Night), night_rows)
+        await session.execute(INSERT_NIGHTS, night_rows)

@@ -2,13 +2,20 @@
 
 import secrets
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.reservations.models import Reservation
 
 # Omits 0, 1, I, L and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+
+IS_USED_QUERY = select(
+    exists().where(
+        Reservation.property_id == bindparam("property_id"),
+        Reservation.reference == bindparam("reference"),
+    )
+)
 
 
 def generate_reference() -> str:
@@ -18,8 +25,6 @@ def generate_reference() -> str:
 async def generate_unused_reference(scope: PropertyScope) -> str:
     while True:
         reference = generate_reference()
-        is_used = exists().where(
-            Reservation.property_id == scope.property.id, Reservation.reference == reference
-        )
-        if not await scope.session.scalar(select(is_used)):
+        parameters = {"property_id": scope.property.id, "reference": reference}
+        if not await scope.session.scalar(IS_USED_QUERY, parameters):
             return reference
