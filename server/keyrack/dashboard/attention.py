@@ -2,9 +2,21 @@
 
 from datetime import date
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, ScalarSelect, Uuid, and_, any_, bindparam, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.orm import Bundle
 
 from keyrack.access.scope import PropertyScope
@@ -28,7 +40,7 @@ IS_OVERDUE_ARRIVAL = and_(
 )
 
 # The bundle has the attributes of a reservation that calculate_balance reads.
-PAID_AMOUNTS_QUERY = (
+PAID_AMOUNTS_QUERY: Select[Any, Decimal] = (
     select(
         Bundle("reservation", Reservation.id, Reservation.status, Reservation.total_price),
         func.coalesce(func.sum(Payment.signed_amount), 0),
