@@ -29,7 +29,9 @@ export async function prepareSession(storage) {
   tokenStorage = storage;
   const unlockSettings = await storage.loadUnlockSettings();
   useSessionStore.setState({ unlockSettings });
-  if (!unlockSettings?.isEnabled) await restoreSession(storage);
+  // On Android the process can outlive a closed app, with the session still in memory.
+  if (unlockSettings?.isEnabled) setCurrentSession(null);
+  else await restoreSession(storage);
 }
 
 /** Reads the tokens after a successful biometric check. Without them, the user has to sign in. */

@@ -53,6 +53,14 @@ test('a failed check leaves the tokens unread', async () => {
   expect(tokenStorage.loadSession).not.toHaveBeenCalled();
 });
 
+test('a launch is locked although the process has kept the session in memory', async () => {
+  await restoreSession(createMemoryTokenStorage(SESSION));
+
+  await launchApp('failed');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
+
 test('a cancelled check offers the password', async () => {
   await launchApp('cancelled');
 
