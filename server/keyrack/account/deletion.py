@@ -4,7 +4,7 @@ from sqlalchemy import delete, func, select
 
 from keyrack.access.dependency import Access
 from keyrack.account.schemas import AccountDeletionPreview, AffectedProperty
-from keyrack.account.service import require_current_password
+from keyrack.account.service import lock_member_properties, require_current_password
 from keyrack.mail.models import QueuedMail
 from keyrack.properties.models import Membership, Property, Role
 from keyrack.reservations.models import Reservation
@@ -40,9 +40,7 @@ async def preview_account_deletion(access: Access) -> AccountDeletionPreview:
 
 async def delete_account(access: Access, current_password: str) -> None:
     await require_current_password(access, current_password)
-    # Locking in id order prevents a deadlock with another member's account deletion.
-    for property_id in sorted(access.scopes):
-        await access.scopes[property_id].lock_property()
+    await lock_member_properties(access)
     preview = await preview_account_deletion(access)
     property_ids = [property.id for property in preview.deleted_properties]
 

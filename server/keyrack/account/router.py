@@ -15,7 +15,7 @@ router = APIRouter(prefix="/account", tags=["account"])
 
 @router.put("")
 async def update_account(body: AccountUpdate, access: RequestAccess) -> UserResponse:
-    service.update_account(access.user, body)
+    await service.update_account(access, body)
     return UserResponse.model_validate(access.user)
 
 

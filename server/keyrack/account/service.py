@@ -2,7 +2,6 @@ from datetime import timedelta
 
 from keyrack.access.dependency import Access
 from keyrack.account.schemas import AccountUpdate, PasswordChangeRequest
-from keyrack.auth.models import User
 from keyrack.auth.passwords import verify_password
 from keyrack.auth.service import replace_password
 from keyrack.core.errors import InvalidFieldError
@@ -11,8 +10,18 @@ from keyrack.rate_limits.service import RateLimit, enforce_rate_limit
 PASSWORD_CHECKS_PER_USER = RateLimit("password_checks_per_user", 10, timedelta(minutes=15))
 
 
-def update_account(user: User, request: AccountUpdate) -> None:
-    user.display_name = request.display_name or user.display_name
+async def lock_member_properties(access: Access) -> None:
+    # Locking in id order prevents a deadlock with another member who does the same.
+    for property_id in sorted(access.scopes):
+        await access.scopes[property_id].lock_property()
+
+
+async def update_account(access: Access, request: AccountUpdate) -> None:
+    user = access.user
+    if request.display_name:
+        # Each property's team lists the name, so each needs a change event.
+        await lock_member_properties(access)
+        user.display_name = request.display_name
     user.language = request.language or user.language
 
 

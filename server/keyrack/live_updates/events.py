@@ -20,8 +20,10 @@ class PushesQueued(Schema):
     property_id: UUID
 
 
-class NotificationsRead(Schema):
-    type: Literal["notifications_read"] = "notifications_read"
+class InboxChanged(Schema):
+    """A user has read notifications, or has changed their toggles."""
+
+    type: Literal["inbox_changed"] = "inbox_changed"
     user_id: UUID
     origin_session_id: UUID
 
@@ -40,6 +42,4 @@ class DeviceSessionEnded(Schema):
     device_session_id: UUID
 
 
-type Event = (
-    PropertyChanged | PushesQueued | NotificationsRead | MembershipChanged | DeviceSessionEnded
-)
+type Event = PropertyChanged | PushesQueued | InboxChanged | MembershipChanged | DeviceSessionEnded

@@ -7,8 +7,8 @@ from keyrack.core.context import AppContext
 from keyrack.live_updates.events import (
     DeviceSessionEnded,
     Event,
+    InboxChanged,
     MembershipChanged,
-    NotificationsRead,
     PropertyChanged,
     PushesQueued,
 )
@@ -25,7 +25,7 @@ class Hub:
     def __init__(self, context: AppContext) -> None:
         self.context = context
         self._subscriptions: set[Subscription] = set()
-        self._acknowledged_keys: list[PushKey] = []
+        self._unstored_keys: set[PushKey] = set()
         self._acknowledgement_lock = asyncio.Lock()
 
     def add_subscription(self, subscription: Subscription) -> None:
@@ -44,7 +44,7 @@ class Hub:
     async def dispatch_event(self, event: Event) -> None:
         subscriptions = self._find_subscriptions(build_device_filter(event))
         match event:
-            case PropertyChanged() | NotificationsRead():
+            case PropertyChanged() | InboxChanged():
                 report_change(subscriptions, event)
             case PushesQueued():
                 await self.deliver_pushes(subscriptions)
@@ -63,12 +63,14 @@ class Hub:
 
     async def store_acknowledgements(self, push_keys: list[PushKey]) -> None:
         """All devices acknowledge a push at once, so those that wait share one transaction."""
-        self._acknowledged_keys += push_keys
+        self._unstored_keys.update(push_keys)
         async with self._acknowledgement_lock:
-            batch, self._acknowledged_keys = self._acknowledged_keys, []
+            batch = list(self._unstored_keys)
             if batch:
                 async with self.context.session_factory.begin() as session:
                     await acknowledge_pushes(session, batch)
+                # Only after the commit: a closing socket cancels this call, and another retries.
+                self._unstored_keys.difference_update(batch)
 
     def _find_subscriptions(self, is_match: Callable[[Device], bool]) -> list[Subscription]:
         return [item for item in self._subscriptions if is_match(item.device)]
@@ -83,15 +85,13 @@ def build_device_filter(event: Event) -> Callable[[Device], bool]:
     match event:
         case PropertyChanged(property_id=property_id) | PushesQueued(property_id=property_id):
             return lambda device: property_id in device.property_ids
-        case NotificationsRead(user_id=user_id) | MembershipChanged(user_id=user_id):
+        case InboxChanged(user_id=user_id) | MembershipChanged(user_id=user_id):
             return lambda device: device.user_id == user_id
         case DeviceSessionEnded(device_session_id=session_id):
             return lambda device: device.session_id == session_id
 
 
-def report_change(
-    subscriptions: list[Subscription], event: PropertyChanged | NotificationsRead
-) -> None:
+def report_change(subscriptions: list[Subscription], event: PropertyChanged | InboxChanged) -> None:
     """The device that made the change is skipped, because it refetches after its own write."""
     property_id = event.property_id if isinstance(event, PropertyChanged) else None
     message = ChangedMessage(property_id=property_id)

@@ -43,7 +43,7 @@ class ChangedMessage(Schema):
     """It holds no data, because a device token must not read any. The client refetches."""
 
     type: Literal["changed"] = "changed"
-    # None when the user's inbox has changed.
+    # None when the user's inbox or notification toggles have changed.
     property_id: UUID | None
 
 

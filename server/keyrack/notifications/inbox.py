@@ -8,7 +8,7 @@ from keyrack.access.dependency import Access
 from keyrack.core.errors import NotFoundError
 from keyrack.core.pagination import PageQuery, decode_cursor, split_page
 from keyrack.core.schemas import Page
-from keyrack.live_updates.events import EVENT_CHANNEL, NotificationsRead
+from keyrack.live_updates.events import EVENT_CHANNEL, InboxChanged
 from keyrack.notifications.models import Notification
 from keyrack.notifications.responses import NOTIFICATION_QUERY, build_response
 from keyrack.notifications.schemas import NotificationResponse
@@ -60,16 +60,16 @@ async def mark_notification_read(access: Access, notification_id: UUID) -> None:
     )
     if updated_id is None:
         raise NotFoundError(f"Notification {notification_id} was not found.")
-    await publish_read_event(access)
+    await publish_inbox_change(access)
 
 
 async def mark_all_notifications_read(access: Access) -> None:
     await access.session.execute(
         MARK_AS_READ.where(Notification.user_id == access.user.id, ~Notification.read)
     )
-    await publish_read_event(access)
+    await publish_inbox_change(access)
 
 
-async def publish_read_event(access: Access) -> None:
-    event = NotificationsRead(user_id=access.user.id, origin_session_id=access.device_session_id)
+async def publish_inbox_change(access: Access) -> None:
+    event = InboxChanged(user_id=access.user.id, origin_session_id=access.device_session_id)
     await access.session.execute(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))

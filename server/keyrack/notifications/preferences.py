@@ -1,6 +1,7 @@
 """A user's notification toggles. They apply to all of the user's properties and devices."""
 
 from keyrack.access.dependency import Access
+from keyrack.notifications.inbox import publish_inbox_change
 from keyrack.notifications.models import NotificationKind, NotificationPreferences
 from keyrack.notifications.schemas import PreferencesResponse, PreferencesUpdate
 
@@ -28,4 +29,5 @@ async def update_preferences(access: Access, request: PreferencesUpdate) -> Pref
             mail_fallback=preferences.mail_fallback,
         )
     )
+    await publish_inbox_change(access)
     return preferences

@@ -17,6 +17,7 @@ from tests.support.notifications import (
     register_device,
     run_in_job_scope,
     sign_in_second_device,
+    update_preferences,
 )
 from tests.support.team import create_invite
 
@@ -27,6 +28,7 @@ WRITES = {
     "payment": lambda hotel, reservation: hotel.add_payment(reservation),
     "guest": lambda hotel, reservation: hotel.add_guest(reservation),
     "team": lambda hotel, _: create_invite(hotel),
+    "member_name": lambda hotel, _: hotel.owner.put("/account", {"displayName": "Maja Zupan"}),
 }
 
 
@@ -77,6 +79,14 @@ def test_socket_receives_nothing_of_own_change_or_other_property(
     hotel.create_reservation()
     other_hotel.create_reservation()
     sign_in_second_device(hotel.owner).post("/notifications/read-all")
+
+    assert socket.receive_json() == {"type": "changed", "propertyId": None}
+
+
+def test_toggle_sends_change_event_to_second_device(owner, connect_device):
+    socket = connect_device(sign_in_second_device(owner))
+
+    update_preferences(owner, mailFallback=False)
 
     assert socket.receive_json() == {"type": "changed", "propertyId": None}
 
