@@ -90,7 +90,7 @@ test('Loading inbox', async ({ page, hotel }) => {
   await captureScreen(page, 'inbox-loading');
 });
 
-test('Notification settings', async ({ page, hotel }) => {
+test('Notification settings', async ({ page, context, hotel }) => {
   await openApp(page, hotel.session, '/settings');
   await getButton(page, /^Notifications/).click();
   await page.getByRole('switch', { name: 'Changes' }).click();
@@ -98,4 +98,7 @@ test('Notification settings', async ({ page, hotel }) => {
 
   await page.getByRole('switch', { name: 'Stay connected' }).click();
   await captureScreen(page, 'notification-settings-closed-app');
+
+  await context.setOffline(true);
+  await captureScreen(page, 'notification-settings-offline');
 });

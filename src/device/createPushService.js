@@ -30,15 +30,22 @@ export function createPushService({
   const receiveEmitter = createEmitter();
   const openEmitter = createEmitter();
   const changeEmitter = createEmitter();
-  // The server repeats a push whose acknowledgement was lost.
-  const receivedIds = new Set();
+  // Until it is acknowledged, a push is repeated to each new socket and to the background task.
+  const deliveriesById = new Map();
   let socket = null;
+  let pendingCleanup = null;
+
+  function startDelivery(notifications) {
+    const delivery = receiveEmitter.emit(notifications);
+    notifications.forEach(({ id }) => deliveriesById.set(id, delivery));
+    delivery.catch(() => notifications.forEach(({ id }) => deliveriesById.delete(id)));
+  }
 
   /** Passes new notifications to the handlers, and resolves to the ids to acknowledge. */
   async function receiveNotifications(notifications) {
-    const newNotifications = notifications.filter(({ id }) => !receivedIds.has(id));
-    if (newNotifications.length > 0) await receiveEmitter.emit(newNotifications);
-    newNotifications.forEach(({ id }) => receivedIds.add(id));
+    const newNotifications = notifications.filter(({ id }) => !deliveriesById.has(id));
+    if (newNotifications.length > 0) startDelivery(newNotifications);
+    await Promise.all(notifications.map(({ id }) => deliveriesById.get(id)));
     // What the user cannot have seen stays unacknowledged, so that the server mails it.
     const isVisible =
       AppState.currentState === 'active' || (await tray.getPermission()) === 'granted';
@@ -78,6 +85,8 @@ export function createPushService({
       onMessage: handleMessage,
       onRevoked: handleRevocation,
     });
+    // Unlocking with the password revokes the previous token just before this call.
+    await pendingCleanup;
     await deviceTokenStorage.saveToken(deviceToken);
     await backgroundFetch.scheduleTask();
   }
@@ -85,13 +94,14 @@ export function createPushService({
   async function unregisterDevice() {
     socket?.close();
     socket = null;
-    receivedIds.clear();
-    await Promise.allSettled([
+    deliveriesById.clear();
+    pendingCleanup = Promise.allSettled([
       deviceTokenStorage.deleteToken(),
       backgroundFetch.cancelTask(),
       foregroundService?.stopService(),
       tray.dismissAlerts(),
     ]);
+    await pendingCleanup;
   }
 
   /** Call once, at module scope of the entry point: the system can launch the app without a UI. */

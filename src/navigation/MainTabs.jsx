@@ -21,8 +21,8 @@ const Tabs = createBottomTabNavigator();
 export function MainTabs() {
   useReservationPrefetch();
   useCloseRevokedScreens();
-  useLiveUpdates();
-  useForegroundService();
+  const { isRegistered } = useLiveUpdates();
+  useForegroundService({ isRegistered });
   return (
     <>
       <TabNavigator />

@@ -10,7 +10,7 @@ import { NotificationSettingsScreen } from '../screens/NotificationSettingsScree
 const PREFERENCES_URL = '/notification-preferences';
 
 function SettingsWithService() {
-  useForegroundService();
+  useForegroundService({ isRegistered: true });
   return <NotificationSettingsScreen />;
 }
 

@@ -45,6 +45,17 @@ test('a repeated push is displayed once', async () => {
   expect(tray.displayAlert).toHaveBeenCalledTimes(1);
 });
 
+test('a push that is repeated while it is being displayed is displayed once', async () => {
+  const { tray, webSocket } = await startRegisteredDevice();
+
+  await Promise.all([
+    webSocket.receiveMessage(PUSH_MESSAGE),
+    webSocket.receiveMessage(PUSH_MESSAGE),
+  ]);
+
+  expect(tray.displayAlert).toHaveBeenCalledTimes(1);
+});
+
 test('six pushes at once are displayed as one summary', async () => {
   const { tray, webSocket } = await startRegisteredDevice();
   const items = Array.from({ length: 6 }, (_, index) => buildNotification({ id: `id-${index}` }));
@@ -88,6 +99,27 @@ test('the background task forgets a revoked token', async () => {
   await runBackgroundTask();
 
   expect(apiMock.history.get).toHaveLength(1);
+});
+
+test('a registration that overlaps a revocation leaves the background task scheduled', async () => {
+  mockWebSocket();
+  let isScheduled = true;
+  const backgroundFetch = {
+    async scheduleTask() {
+      isScheduled = true;
+    },
+    async cancelTask() {
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      isScheduled = false;
+    },
+  };
+  const pushService = createTestPushService({ backgroundFetch });
+
+  pushService.unregisterDevice();
+  pushService.registerDevice('token-2');
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(isScheduled).toBe(true);
 });
 
 test('sign-out closes the socket, stops the service and removes the alerts', async () => {

@@ -7,6 +7,7 @@ import { showErrorToast } from '../../../components';
 import { i18n } from '../../../i18n';
 import { markNotificationRead } from '../../../services/notifications';
 import { selectProperty } from '../../../stores/preferencesStore';
+import { getErrorMessage } from '../../../utils/errorMessages';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
 import { getNotificationTarget } from '../notificationTargets';
@@ -19,12 +20,23 @@ export function NotificationOpener() {
   const navigation = useNavigation();
   const notification = useOpenedNotificationStore((state) => state.notification);
   const property = useCurrentProperty();
-  const { data: properties } = usePropertiesQuery();
+  const { data: properties, refetch: refetchProperties } = usePropertiesQuery();
   const { dismissAll: dismissSheets } = useBottomSheetModal();
   const readMutation = useMutation({ mutationFn: markNotificationRead });
   const canSwitchProperty = useNavigationState((state) =>
     state.routes.every(({ name }) => PROPERTY_INDEPENDENT_ROUTES.includes(name)),
   );
+  const isTargetProperty = ({ id }) => id === notification?.propertyId;
+  const isMember = properties.some(isTargetProperty);
+
+  /** The cached list lacks a property that the user has joined on another phone since. */
+  async function recheckMembership() {
+    const { data, error } = await refetchProperties();
+    if (data.some(isTargetProperty)) return;
+    clearOpenedNotification();
+    const name = notification.propertyName;
+    showErrorToast(error ? getErrorMessage(error) : i18n.t('offline.accessRemoved', { name }));
+  }
 
   function openTarget() {
     clearOpenedNotification();
@@ -40,9 +52,8 @@ export function NotificationOpener() {
     dismissSheets();
     if (propertyId === property.id) {
       openTarget();
-    } else if (!properties.some(({ id }) => id === propertyId)) {
-      clearOpenedNotification();
-      showErrorToast(i18n.t('offline.accessRemoved', { name: notification.propertyName }));
+    } else if (!isMember) {
+      recheckMembership();
     } else if (canSwitchProperty) {
       selectProperty(propertyId);
     } else {
@@ -56,7 +67,7 @@ export function NotificationOpener() {
     // A navigator that is mounting stores its initial state after this effect, undoing a navigation.
     const timeout = setTimeout(() => runNextStep());
     return () => clearTimeout(timeout);
-  }, [notification, property.id, canSwitchProperty]);
+  }, [notification, property.id, isMember, canSwitchProperty]);
 
   return null;
 }

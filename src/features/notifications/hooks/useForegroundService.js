@@ -5,7 +5,7 @@ import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 
 /** Applies "Stay connected". Unmounting leaves the service running: closing the app unmounts too. */
-export function useForegroundService() {
+export function useForegroundService({ isRegistered }) {
   const { foregroundService } = useDeviceServices().pushService;
   const staysConnected = usePreferencesStore((state) => state.staysConnected);
 
@@ -14,6 +14,8 @@ export function useForegroundService() {
       foregroundService?.stopService();
       return undefined;
     }
+    // Before the registration, the revocation of a previous device token could stop the service again.
+    if (!isRegistered) return undefined;
     // Android refuses to start the service from the background.
     function startIfActive() {
       if (AppState.currentState === 'active') foregroundService?.startService();
@@ -21,5 +23,5 @@ export function useForegroundService() {
     startIfActive();
     const subscription = AppState.addEventListener('change', startIfActive);
     return () => subscription.remove();
-  }, [foregroundService, staysConnected]);
+  }, [foregroundService, staysConnected, isRegistered]);
 }

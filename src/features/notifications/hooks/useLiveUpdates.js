@@ -7,17 +7,27 @@ import { requestDeviceToken } from '../../../services/pushes';
 
 const REFETCH_INTERVAL_MS = 400;
 
+/** Invalidation does not restart a query's first request, whose response may predate the change. */
+async function refetchAfterChange(queryClient) {
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    fetchStatus: 'fetching',
+    predicate: (query) => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** Registers this device for pushes, and refetches the queries when another device writes. */
 export function useLiveUpdates() {
   const { pushService } = useDeviceServices();
   const queryClient = useQueryClient();
   const refetchQueries = useThrottledCallback(
-    () => queryClient.invalidateQueries(),
+    () => refetchAfterChange(queryClient),
     REFETCH_INTERVAL_MS,
   );
 
   // As a query, a failed registration is retried with the others when the connection returns.
-  useQuery({
+  const { data: isRegistered = false } = useQuery({
     queryKey: ['deviceRegistration'],
     async queryFn({ signal }) {
       await pushService.registerDevice(await requestDeviceToken(pushService.platform, signal));
@@ -35,4 +45,6 @@ export function useLiveUpdates() {
       }),
     [pushService, queryClient],
   );
+
+  return { isRegistered };
 }
