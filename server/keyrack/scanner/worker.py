@@ -1,6 +1,8 @@
 """Processes photos off the event loop, one at a time, which bounds a server process's memory."""
 
 import asyncio
+import ctypes
+import platform
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
@@ -13,7 +15,23 @@ from keyrack.scanner.photos import validate_photo
 
 PHOTO_LIMIT = RateLimit("document_photo", max_attempts=30, window=timedelta(minutes=1))
 
-executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="scanner")
+# The parameter's number in glibc's malloc.h.
+M_MMAP_THRESHOLD = -3
+MMAP_THRESHOLD_BYTES = 1024 * 1024
+
+
+def set_mmap_threshold() -> None:
+    """Make glibc return freed images to the operating system. See mallopt(3).
+
+    By default it raises the threshold to the largest freed block, and retains up to 60 MB.
+    """
+    if platform.libc_ver()[0] == "glibc":
+        ctypes.CDLL(None).mallopt(M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES)
+
+
+executor = ThreadPoolExecutor(
+    max_workers=1, thread_name_prefix="scanner", initializer=set_mmap_threshold
+)
 
 
 async def process_photo[Result](
