@@ -22,17 +22,21 @@ function choosePictureSize(pictureSizes) {
 /** Fills its parent. `ref.current.takePhoto()` resolves to a file that FormData accepts. */
 export function Viewfinder({ ref, isTorchOn, onBarcode, onFailure }) {
   const cameraRef = useRef(null);
+  const isReadyRef = useRef(false);
   const [pictureSize, setPictureSize] = useState();
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
+      // On Android, takePictureAsync never settles if the camera is not yet bound.
+      if (!isReadyRef.current) throw new Error('takePhoto was called before onCameraReady.');
       const options = { quality: JPEG_QUALITY, shutterSound: false };
       const { uri } = await cameraRef.current.takePictureAsync(options);
       return { uri, name: 'document.jpg', type: 'image/jpeg' };
     },
   }));
 
-  async function limitPictureSize() {
+  async function handleCameraReady() {
+    isReadyRef.current = true;
     setPictureSize(choosePictureSize(await cameraRef.current.getAvailablePictureSizesAsync()));
   }
 
@@ -44,7 +48,7 @@ export function Viewfinder({ ref, isTorchOn, onBarcode, onFailure }) {
       barcodeScannerSettings={BARCODE_SETTINGS}
       // On Android, `data` is a display value, which can be just the holder's name.
       onBarcodeScanned={({ raw, data }) => onBarcode(raw ?? data ?? '')}
-      onCameraReady={limitPictureSize}
+      onCameraReady={handleCameraReady}
       onMountError={onFailure}
       style={StyleSheet.absoluteFill}
     />

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 
 import { Viewfinder } from '../Viewfinder';
 
@@ -29,4 +30,11 @@ test('photos have the largest size of at most 9 megapixels', async () => {
   await fireEvent(screen.getByTestId('camera'), 'cameraReady');
 
   expect(screen.getByTestId('camera')).toHaveProp('pictureSize', '3264x2448');
+});
+
+test('taking a photo fails until the camera is ready', async () => {
+  const ref = createRef();
+  await render(<Viewfinder ref={ref} />);
+
+  await expect(ref.current.takePhoto()).rejects.toThrow('before onCameraReady');
 });
