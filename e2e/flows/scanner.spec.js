@@ -42,7 +42,7 @@ test('acceptance check 7: Scanned guest, from an MRZ photo', async ({ page, hote
 test('a check-in scans one guest after another', async ({ page, hotel }) => {
   await openDetail(page, hotel, await bookStay(hotel, 0));
   await getButton(page, 'Check in').click();
-  await getButton(page, 'Scan document').click();
+  await getButton(page, /^Scan document/).click();
 
   await photographTestDocument(page, 'Passport photo');
   await getButton(page, 'Save and scan next guest').click();
@@ -79,4 +79,18 @@ test('a kept copy can be deleted', async ({ page, hotel }) => {
 
   await expect(getInput(page, 'Document number')).toBeVisible();
   await expect(getVisibleText(page, 'Copy of the document')).toBeHidden();
+});
+
+test('a barcode that is scanned offline is saved after reconnecting', async ({ page, hotel }) => {
+  await openScanner(page, hotel);
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Take photo')).toBeDisabled();
+
+  await showTestDocument(page, 'US licence barcode');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await page.context().setOffline(false);
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /Michael Carter/)).toBeVisible();
 });
