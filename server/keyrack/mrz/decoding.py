@@ -17,6 +17,10 @@ MAX_SCORE_DEFICIT = 0.09
 
 # A margin is the difference between a cell's two best scores.
 MIN_CERTAIN_MARGIN = 0.012
+# No check digit or code list verifies a name, so its characters need a larger margin.
+MIN_CERTAIN_NAME_MARGIN = 0.05
+# A close match needs less: this multiple of its distance from a perfect score.
+NAME_MARGIN_FACTOR = 0.8
 MAX_SUBSTITUTION_MARGIN = 0.04
 MAX_SUBSTITUTION_CELL_COUNT = 8
 MAX_SUBSTITUTION_COUNT = 2
@@ -63,9 +67,16 @@ def choose_text(scores: FloatArray, layout: Layout) -> tuple[str, set[int]]:
     if loss >= MIN_CERTAIN_MARGIN:
         ambiguous_indexes |= find_differences(text, best_text)
     for other_loss, other_text in valid_readings:
-        if other_loss - loss < MIN_CERTAIN_MARGIN:
-            ambiguous_indexes |= find_differences(text, other_text)
+        differences = find_differences(text, other_text)
+        if other_loss - loss < MIN_CERTAIN_MARGIN * len(differences):
+            ambiguous_indexes |= differences
     return text, ambiguous_indexes
+
+
+def find_ambiguous_name_indexes(scores: FloatArray, layout: Layout) -> set[int]:
+    min_margins = np.minimum(MIN_CERTAIN_NAME_MARGIN, NAME_MARGIN_FACTOR * (1 - scores.max(axis=1)))
+    is_ambiguous = compute_margins(scores) < min_margins
+    return {index for index in (*layout.name, *layout.given_names) if is_ambiguous[index]}
 
 
 def find_illegible_indexes(scores: FloatArray, layout: Layout) -> set[int]:
@@ -84,5 +95,6 @@ def decode_zone(scores: FloatArray, layout: Layout) -> Zone | None:
     is_alphanumeric = np.array([key == "*" for key in "".join(layout.line_patterns)])
     weighted_scores[is_alphanumeric, ALPHABET.index("O")] -= LETTER_O_PENALTY
     text, ambiguous_indexes = choose_text(weighted_scores, layout)
+    ambiguous_indexes |= find_ambiguous_name_indexes(scores, layout)
     zone = Zone(layout, text, ambiguous_indexes | find_illegible_indexes(scores, layout))
     return zone if zone.is_plausible() else None

@@ -83,3 +83,19 @@ def test_close_characters_with_the_same_check_digit_are_uncertain():
     scores[len(NAME_LINE) + DATA_LINE.index("8"), ALPHABET.index("S")] = 0.945
 
     assert find_uncertain_fields(decode_zone(scores, TD3)) == {"document_number"}
+
+
+def test_name_character_with_a_small_margin_is_uncertain():
+    scores = build_scores(NAME_LINE + DATA_LINE)
+    scores[NAME_LINE.index("I"), ALPHABET.index("T")] = 0.92
+
+    assert find_uncertain_fields(decode_zone(scores, TD3)) == {"first_name"}
+
+
+def test_two_close_digits_whose_errors_cancel_out_are_uncertain():
+    scores = build_scores(NAME_LINE + DATA_LINE)
+    # The weights are 3 and 1, so these add 3 and -3 to the sum.
+    for digit, close_digit in (("4", "5"), ("8", "5")):
+        scores[len(NAME_LINE) + DATA_LINE.index(digit), ALPHABET.index(close_digit)] = 0.942
+
+    assert find_uncertain_fields(decode_zone(scores, TD3)) == {"document_number"}
