@@ -134,7 +134,7 @@ test('an attention item with one stay opens its detail', async () => {
     attentionItems: [{ kind: 'overdue_arrival', count: 1, stays: [ARRIVING_STAY] }],
   });
 
-  await pressButton('1 arrival is overdue');
+  await pressButton(/1 arrival is overdue/);
 
   expect(await screen.findByText('Detail of reservation-1')).toBeOnTheScreen();
 });
