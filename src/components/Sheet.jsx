@@ -22,13 +22,15 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
  * `children` render in a portal above the stack, outside the screen's own context providers.
  */
 export function Sheet(props) {
+  const openingCount = useOpeningCount(props.isOpen);
+  if (openingCount === 0) return null;
   // BottomSheetModal ignores `present()` while it is closing, so each opening gets a new instance.
-  return <SheetModal key={useOpeningCount(props.isOpen)} {...props} />;
+  return <SheetModal key={openingCount} {...props} />;
 }
 
 function useOpeningCount(isOpen) {
   const [openingCount, setOpeningCount] = useState(0);
-  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [wasOpen, setWasOpen] = useState(false);
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
     if (isOpen) setOpeningCount(openingCount + 1);

@@ -67,6 +67,8 @@ export function UnitPicker({ ref, quotes, initialUnitId, selectedUnitId, onChang
             onPress={() => selectFromRow(item.unitId)}
           />
         )}
+        initialNumToRender={5}
+        windowSize={5}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
