@@ -28,3 +28,12 @@ export async function sendRequest(config) {
     return sendWithSession(config, getCurrentSession());
   }
 }
+
+/** Sends `fields`, which can include a picked file, as multipart form data. Null omits a field. */
+export function sendMultipartRequest({ fields, ...config }) {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== null) data.append(name, value);
+  }
+  return sendRequest({ ...config, data, headers: { 'Content-Type': 'multipart/form-data' } });
+}

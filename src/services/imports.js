@@ -1,4 +1,4 @@
-import { sendRequest } from './apiClient';
+import { sendMultipartRequest, sendRequest } from './apiClient';
 import { ApiError } from './ApiError';
 
 const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
@@ -9,11 +9,14 @@ async function uploadFile(url, { propertyId, file, options }, config) {
   if (file.size > MAX_FILE_SIZE_BYTES) {
     throw new ApiError(413, { code: 'payload_too_large', message: `file has ${file.size} bytes.` });
   }
-  const data = new FormData();
-  data.append('propertyId', propertyId);
-  data.append('options', JSON.stringify(options));
-  data.append('file', file);
-  return sendRequest({ method: 'POST', url, data, timeout: IMPORT_TIMEOUT_MS, ...config });
+  const fields = { propertyId, options: JSON.stringify(options), file };
+  return sendMultipartRequest({
+    method: 'POST',
+    url,
+    fields,
+    timeout: IMPORT_TIMEOUT_MS,
+    ...config,
+  });
 }
 
 /**

@@ -1,8 +1,9 @@
-import { sendRequest } from './apiClient';
+import { sendMultipartRequest, sendRequest } from './apiClient';
 import { fetchCsvFile } from './exports';
 
-// Longer than the server waits for eTurizem, or takes to erase several years.
+// Longer than the server waits for eTurizem.
 const SLOW_REQUEST = { timeout: 90_000 };
+const ERASURE_TIMEOUT_MS = 300_000;
 
 /** @returns {Promise<import('./schema').GuestResponse>} */
 export function registerGuest(guestId) {
@@ -25,12 +26,7 @@ export function updateRegistrationOptions(data) {
 
 /** `fields` are those of AccountUpdate, with a picked file as `certificate`. Null omits a field. */
 export function saveRegistrationAccount(fields) {
-  const data = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== null) data.append(name, value);
-  }
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return sendRequest({ method: 'PUT', url: '/registration/account', data, headers });
+  return sendMultipartRequest({ method: 'PUT', url: '/registration/account', fields });
 }
 
 /** @param {import('./schema').UnitFacilityUpdate} data */
@@ -61,5 +57,5 @@ export function fetchRetentionStatus(propertyId) {
 /** @param {import('./schema').ErasureRequest} data */
 export function eraseGuestData(data, idempotencyKey) {
   const url = '/registration/erasures';
-  return sendRequest({ method: 'POST', url, data, idempotencyKey, ...SLOW_REQUEST });
+  return sendRequest({ method: 'POST', url, data, idempotencyKey, timeout: ERASURE_TIMEOUT_MS });
 }
