@@ -11,6 +11,7 @@ from keyrack.guests.schemas import GuestResponse
 from keyrack.idempotency.dependency import RequestIdempotency
 from keyrack.registration import (
     configuration,
+    erasure,
     facilities,
     guest_actions,
     guest_book,
@@ -129,9 +130,8 @@ async def erase_guest_data(
 ) -> DeletionRecordResponse:
     """Erase the listed guests of the stays that ended in `lastYear` or earlier."""
     scope = access.get_owner_scope(body.property_id)
-    await scope.lock_property()
     return await idempotency.run_once(
         body,
         DeletionRecordResponse,
-        lambda: retention.erase_guest_data(scope, body.last_year, access.user.display_name),
+        lambda: erasure.erase_guest_data(scope, body.last_year, access.user.display_name),
     )

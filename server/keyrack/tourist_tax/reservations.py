@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 from datetime import date
 from functools import cache
-from itertools import batched
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, update
 
 from keyrack.access.scope import PropertyScope
 from keyrack.guests.models import Guest
@@ -15,8 +14,6 @@ from keyrack.tourist_tax.calculation import NightTax, calculate_taxes_by_night, 
 from keyrack.tourist_tax.categories import resolve_category
 from keyrack.tourist_tax.rates import list_charged_rates
 from keyrack.tourist_tax.schemas import TaxAmounts
-
-ERASURE_BATCH_SIZE = 500
 
 TAXED_GUESTS_QUERY = (
     select(
@@ -60,17 +57,15 @@ async def load_reservation_taxes(
     return {reservation_id: sum_night_taxes(taxes) for reservation_id, taxes in taxes_by_id.items()}
 
 
-async def store_tax_before_erasure(scope: PropertyScope, is_erased: ColumnElement[bool]) -> None:
-    """Copy the tax to the reservations that match `is_erased`, so that no balance changes."""
-    reservation_ids = await scope.session.scalars(select(Reservation.id).where(is_erased))
-    for batch_ids in batched(reservation_ids.all(), ERASURE_BATCH_SIZE):
-        values = [
-            {
-                "id": reservation_id,
-                "erased_tax_amount": tax.amount,
-                "erased_municipal_amount": tax.municipal_amount,
-            }
-            for reservation_id, tax in (await load_reservation_taxes(scope, batch_ids)).items()
-        ]
-        if values:
-            await scope.session.execute(update(Reservation), values)
+async def store_tax_before_erasure(scope: PropertyScope, reservation_ids: Sequence[UUID]) -> None:
+    """Copy the guests' tax to their reservations, so that no balance changes."""
+    values = [
+        {
+            "id": reservation_id,
+            "erased_tax_amount": tax.amount,
+            "erased_municipal_amount": tax.municipal_amount,
+        }
+        for reservation_id, tax in (await load_reservation_taxes(scope, reservation_ids)).items()
+    ]
+    if values:
+        await scope.session.execute(update(Reservation), values)

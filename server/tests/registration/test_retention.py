@@ -1,22 +1,30 @@
 import pytest
 from sqlalchemy import func, select
 
+from keyrack.core.models import Base
+from keyrack.guests.models import Guest
 from keyrack.registration.models import GuestRecord
-from tests.support.clients import read_body, read_error, read_field_errors
+from tests.support.clients import PASSWORD, read_body, read_error, read_field_errors
 from tests.support.registration import (
     find_attention_item,
     register_guest,
     remove_guest,
-    save_tax_rate,
+    set_up_registration,
 )
 
 
 @pytest.fixture
-def old_reservation(hotel, account):
+def old_reservation(hotel, anonymous, clock):
+    clock.set_time("2025-12-29T15:00:00Z")
+    set_up_registration(hotel)
     reservation = hotel.create_reservation(
         arrival="2025-12-29", departure="2025-12-31", guestCountry="DE"
     )
     register_guest(hotel, hotel.add_guest(reservation, firstName="Jonas", lastName="Vogel"))
+    clock.set_time("2027-06-10T10:00:00Z")
+    # The refresh token from 2025 has expired.
+    login = {"email": hotel.owner.session["user"]["email"], "password": PASSWORD}
+    hotel.owner.session = read_body(anonymous.post("/auth/sign-in", login))
     return hotel.reload_reservation(reservation)
 
 
@@ -49,6 +57,26 @@ def test_erasure_removes_guest_from_every_view(hotel, old_reservation):
     ]
     assert "Vogel" not in str(views)
     assert hotel.load_resource("/reservations", {"q": "Vogel"})["items"] == []
+
+
+def test_erasure_leaves_no_name_or_document_digest_in_any_table(hotel, old_reservation, database):
+    document_digest = database.scalar(select(Guest.document_digest))
+
+    post_erasure(hotel)
+
+    dump = str([database.execute(table.select()).all() for table in Base.metadata.sorted_tables])
+    assert "vogel" not in dump.lower()
+    assert document_digest not in dump
+
+
+def test_batches_share_one_deletion_record(hotel, old_reservation, monkeypatch):
+    monkeypatch.setattr("keyrack.registration.erasure.BATCH_RESERVATION_COUNT", 1)
+    hotel.add_guest(hotel.create_reservation(arrival="2025-06-10", departure="2025-06-12"))
+
+    post_erasure(hotel)
+
+    records = hotel.load_resource("/registration/retention")["deletionRecords"]
+    assert [record["guestCount"] for record in records] == [2]
 
 
 def test_erasure_removes_record_of_removed_guest(hotel, old_reservation, database):
@@ -85,7 +113,6 @@ def test_erasure_changes_no_statistics(hotel, old_reservation):
 
 
 def test_erasure_keeps_balance(hotel, old_reservation):
-    save_tax_rate(hotel, "2025-01-01", "2.50")
     hotel.add_payment(old_reservation, amount="206.26")
 
     read_body(post_erasure(hotel))

@@ -1,0 +1,98 @@
+"""Erasure of expired guest data. Reservations and nights remain, and nothing is sent."""
+
+from collections.abc import Sequence
+from itertools import batched
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select, update
+
+from keyrack.access.scope import PropertyScope
+from keyrack.contacts.models import Contact
+from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.guests.models import Guest
+from keyrack.history.models import HistoryAction, HistoryEntry
+from keyrack.registration.accounts import open_locked_scope
+from keyrack.registration.availability import require_slovenia
+from keyrack.registration.models import DeletionRecord, GuestRecord
+from keyrack.registration.retention import (
+    get_last_expired_year,
+    get_year_end,
+    has_guest_data,
+    match_ended_stays,
+)
+from keyrack.registration.schemas import DeletionRecordResponse
+from keyrack.reservations.models import Reservation
+from keyrack.tourist_tax.reservations import store_tax_before_erasure
+
+BATCH_RESERVATION_COUNT = 1000
+# The history entries that name a listed guest.
+GUEST_ACTIONS = (HistoryAction.GUEST_ADDED, HistoryAction.GUEST_EDITED, HistoryAction.GUEST_REMOVED)
+
+
+class NothingToEraseError(ApiError):
+    code = "nothing_to_erase"
+
+
+async def validate_erasure(scope: PropertyScope, last_year: int) -> None:
+    require_slovenia(scope.property)
+    if last_year > get_last_expired_year(scope.get_today()):
+        raise InvalidFieldError(
+            "lastYear", "retention_not_ended", f"The legal term of {last_year} has not ended."
+        )
+    if not await has_guest_data(scope, last_year):
+        raise NothingToEraseError(f"No guest data remains from {last_year} or earlier.")
+
+
+async def erase_guest_data(
+    scope: PropertyScope, last_year: int, user_name: str
+) -> DeletionRecordResponse:
+    """The caller must not hold the property's lock.
+
+    Each batch takes the lock in its own transaction, so other writes wait for one batch at most.
+    It also updates the deletion record, which is therefore correct after an interruption.
+    """
+    await validate_erasure(scope, last_year)
+    record = DeletionRecord(
+        property_id=scope.property.id,
+        last_year=last_year,
+        guest_count=0,
+        user_name=user_name,
+        created_at=scope.get_current_time(),
+    )
+    has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
+    query = select(Reservation.id).where(has_ended).order_by(Reservation.departure)
+    for batch_ids in batched(await scope.session.scalars(query), BATCH_RESERVATION_COUNT):
+        async with open_locked_scope(scope.context, scope.property.id) as batch_scope:
+            # A stay's dates can have changed since the query without the lock.
+            ids = await batch_scope.session.scalars(query.where(Reservation.id.in_(batch_ids)))
+            batch_scope.session.add(record)
+            record.guest_count += await erase_guests(batch_scope, ids.all())
+    return DeletionRecordResponse.model_validate(record)
+
+
+async def erase_guests(scope: PropertyScope, reservation_ids: Sequence[UUID]) -> int:
+    """Erase the listed guests of `reservation_ids`, and return their count."""
+    session = scope.session
+    await store_tax_before_erasure(scope, reservation_ids)
+    await session.execute(
+        delete(GuestRecord).where(GuestRecord.reservation_id.in_(reservation_ids))
+    )
+    deleted_rows = await session.scalars(
+        delete(Guest).where(Guest.reservation_id.in_(reservation_ids)).returning(Guest.contact_id)
+    )
+    contact_ids = deleted_rows.all()
+    for statement in (
+        delete(HistoryEntry).where(
+            HistoryEntry.reservation_id.in_(reservation_ids), HistoryEntry.action.in_(GUEST_ACTIONS)
+        ),
+        update(Reservation)
+        .where(Reservation.id.in_(reservation_ids), Reservation.guest_names != "")
+        .values(guest_names=""),
+        delete(Contact).where(
+            Contact.id.in_(contact_ids),
+            ~exists().where(Reservation.contact_id == Contact.id),
+            ~exists().where(Guest.contact_id == Contact.id),
+        ),
+    ):
+        await session.execute(statement, execution_options={"synchronize_session": False})
+    return len(contact_ids)
