@@ -1,3 +1,4 @@
+import { addStaffMember } from '../support/api';
 import {
   failApiRequests,
   getButton,
@@ -84,6 +85,36 @@ test('Guests', async ({ page, hotel }) => {
   await getButton(page, 'Close').click();
   await openSheet(page, /Age 7 to 18/, /^Tourist tax for/);
   await captureScreen(page, 'registration-tax-category');
+});
+
+test('Staff', async ({ page, context, hotel }) => {
+  await setUpRegistration(hotel, { password: 'another' });
+  const { id } = await checkInGuests(hotel, [{ sex: 'X' }, { firstName: 'Mia' }]);
+  await openApp(page, await addStaffMember(hotel), `/reservations/${id}`);
+  await getButton(page, 'Register').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureFromHeading(page, /^Guests/, 'registration-staff');
+
+  await context.setOffline(true);
+  await expect(getButton(page, 'Try again')).toBeDisabled();
+  await captureFromHeading(page, /^Guests/, 'registration-staff-offline');
+});
+
+test('Rate of a past stay', async ({ page, context, hotel }) => {
+  await setUpRegistration(hotel);
+  const { id, version } = await checkInGuests(hotel, [{}]);
+  await hotel.sendRequest('POST', `/reservations/${id}/check-out`, { version });
+  await openApp(page, hotel.session, '/registration');
+  await getButton(page, /per person and night/).click();
+  await getInput(page, /^Rate per person and night/).fill('2.80');
+  await getButton(page, 'Save').click();
+  await captureWithText(page, 'Change the tax of 1 past stay?', 'registration-past-stays');
+  await getButton(page, 'Change past stays too').click();
+  await expect(getButton(page, /2\.80 per person/)).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(getButton(page, 'Add a rate')).toBeDisabled();
+  await captureScreen(page, 'registration-settings-offline');
 });
 
 test('Stopped account', async ({ page, hotel }) => {

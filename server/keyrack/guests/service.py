@@ -15,6 +15,7 @@ from keyrack.history.service import record_history
 from keyrack.registration.changes import queue_registration_changes
 from keyrack.reservations.errors import InvalidTransitionError
 from keyrack.reservations.models import SOLD_STATUSES, Reservation, ReservationStatus
+from keyrack.tourist_tax.past_stays import keep_charged_category
 
 MIN_BIRTH_DATE = date(1900, 1, 1)
 
@@ -56,6 +57,7 @@ async def update_guest(scope: PropertyScope, guest: Guest, request: GuestFields)
     apply_guest_fields(scope, guest, request)
     if build_guest_response(scope, guest) != previous_response:
         reservation = await scope.session.get_one(Reservation, guest.reservation_id)
+        keep_charged_category(reservation, guest, previous_response.birth_date)
         await link_listed_guest(scope, reservation, guest)
         await record_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
     return build_guest_response(scope, guest)

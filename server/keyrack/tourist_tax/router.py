@@ -8,6 +8,7 @@ from keyrack.history.models import HistoryAction
 from keyrack.reservations.models import Reservation
 from keyrack.tourist_tax import rates
 from keyrack.tourist_tax.models import TaxRate
+from keyrack.tourist_tax.past_stays import check_past_stays_are_unaffected
 from keyrack.tourist_tax.schemas import TaxCategoryUpdate, TaxRateResponse, TaxRateUpdate
 
 router = APIRouter(tags=["tourist tax"])
@@ -18,6 +19,8 @@ async def save_tax_rate(body: TaxRateUpdate, access: RequestAccess) -> TaxRateRe
     """Set the rate of the nights from `validFrom` until the next rate. Owner only."""
     scope = access.get_owner_scope(body.property_id)
     await scope.lock_property()
+    if not body.change_past_stays:
+        await check_past_stays_are_unaffected(scope, body)
     return TaxRateResponse.model_validate(await rates.save_rate(scope, body))
 
 

@@ -17,6 +17,9 @@ class TaxRateUpdate(Schema):
     valid_from: CalendarDate
     amount: RateAmount = Field(description="EUR per person and night, without the promotion tax.")
     partial_pct: int = Field(default=50, ge=0, le=100, description="The share of category 15.")
+    change_past_stays: bool = Field(
+        default=False, description="Confirms a change of the tax of checked-out stays."
+    )
 
 
 class TaxRateResponse(Schema):

@@ -36,9 +36,13 @@ def update_options(hotel, **options):
     return read_body(hotel.owner.put("/registration/settings", {"propertyId": hotel.id, **options}))
 
 
-def save_tax_rate(hotel, valid_from, amount, **fields):
+def put_tax_rate(hotel, valid_from, amount, **fields):
     body = {"propertyId": hotel.id, "validFrom": valid_from, "amount": amount, **fields}
-    return read_body(hotel.owner.put("/tax-rates", body))
+    return hotel.owner.put("/tax-rates", body)
+
+
+def save_tax_rate(hotel, valid_from, amount, **fields):
+    return read_body(put_tax_rate(hotel, valid_from, amount, **fields))
 
 
 def set_unit_facility(hotel, unit_id, **fields):

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AmountField,
   Card,
+  confirmAction,
   DateField,
   FormScreen,
   Icon,
@@ -28,6 +29,24 @@ export function TaxRateFormScreen({ route }) {
   const { rate, canDelete } = route.params ?? {};
   const propertyId = useCurrentProperty().id;
   const today = useToday();
+
+  async function saveWithConfirmation(values) {
+    try {
+      return await saveTaxRate({ propertyId, ...values });
+    } catch (error) {
+      if (error.code !== 'past_stays_affected') throw error;
+      const isConfirmed = await confirmAction({
+        icon: 'history',
+        title: t('touristTax.pastStays.question', { count: error.details.stayCount }),
+        message: t('touristTax.pastStays.message'),
+        confirmLabel: t('touristTax.pastStays.confirm'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) throw error;
+      return saveTaxRate({ propertyId, ...values, changePastStays: true });
+    }
+  }
+
   const editor = useMutationForm({
     schema: taxRateSchema,
     defaultValues: {
@@ -35,7 +54,7 @@ export function TaxRateFormScreen({ route }) {
       validFrom: rate?.validFrom ?? today,
       partialPct: String(rate?.partialPct ?? DEFAULT_PARTIAL_PCT),
     },
-    mutationFn: (values) => saveTaxRate({ propertyId, ...values }),
+    mutationFn: saveWithConfirmation,
   });
   const deletion = useMutation({ mutationFn: () => deleteTaxRate(rate.id) });
   const { control } = editor.form;
