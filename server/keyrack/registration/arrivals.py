@@ -6,7 +6,7 @@ from sqlalchemy import func, select, update
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.dates import get_day_start, get_local_date
-from keyrack.guests.models import Guest
+from keyrack.guests.models import Guest, RegistrationStatus
 from keyrack.history.models import HistoryAction, HistoryEntry
 from keyrack.reservations.models import Reservation, ReservationStatus
 
@@ -37,11 +37,13 @@ async def find_arrival_time(scope: PropertyScope, reservation: Reservation) -> d
 
 
 async def set_recent_arrival_deadlines(scope: PropertyScope) -> None:
-    """At set-up, guests whose deadline has passed are presumed to have been reported otherwise."""
+    """Guests whose deadline has already passed are presumed to have been reported otherwise."""
     await scope.session.execute(
         update(Guest)
         .where(
             Guest.reservation_id == Reservation.id,
+            Guest.registration_status == RegistrationStatus.NOT_SENT,
+            Guest.registration_due_at.is_(None),
             Reservation.property_id == scope.property.id,
             Reservation.status == ReservationStatus.CHECKED_IN,
             HistoryEntry.reservation_id == Reservation.id,

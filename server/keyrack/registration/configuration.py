@@ -87,6 +87,8 @@ async def save_account(
 
 async def update_options(scope: PropertyScope, request: OptionsUpdate) -> None:
     require_set_up(scope.property)
+    if request.registration_enabled:
+        await set_recent_arrival_deadlines(scope)
     if request.registration_enabled is not None:
         scope.property.registration_enabled = request.registration_enabled
     if request.register_at_check_in is not None:

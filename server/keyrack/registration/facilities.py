@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import BindParameter, CompoundSelect, delete, func, select, union
+from sqlalchemy import BindParameter, CompoundSelect, delete, exists, func, select, union
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.errors import InvalidFieldError
@@ -16,7 +16,7 @@ from keyrack.registration.models import (
     SerialCounter,
     UnitFacility,
 )
-from keyrack.registration.problems import RegistrationProblem
+from keyrack.registration.problems import Failure, RegistrationProblem
 from keyrack.registration.schemas import UnitFacilityUpdate
 from keyrack.units.models import Unit
 
@@ -48,6 +48,23 @@ async def load_counter(scope: PropertyScope, facility_id: int, year: int) -> Ser
     return counter
 
 
+async def find_numbering_failure(
+    scope: PropertyScope, facility_id: int, year: int
+) -> Failure | None:
+    """In a year before the facility's set-up, any number could overwrite another guest's record."""
+    if year >= scope.get_today().year:
+        return None
+    was_set_up = exists().where(
+        SerialCounter.property_id == scope.property.id,
+        SerialCounter.facility_id == facility_id,
+        SerialCounter.year <= year,
+    )
+    if await scope.session.scalar(select(was_set_up)):
+        return None
+    message = f"Facility {facility_id} was set up after {year}."
+    return Failure(RegistrationProblem.SERIAL_NUMBER_UNKNOWN, message)
+
+
 async def allocate_serial_number(scope: PropertyScope, facility_id: int, year: int) -> int:
     counter = await load_counter(scope, facility_id, year)
     serial_number = counter.next_serial_number
@@ -59,9 +76,10 @@ async def configure_facility(
     scope: PropertyScope, facility_id: int, next_serial_number: int | None
 ) -> None:
     await check_facility_is_unshared(scope, facility_id)
+    year = scope.get_today().year
+    counter = await load_counter(scope, facility_id, year)
     if next_serial_number is None:
         return
-    year = scope.get_today().year
     last_used_number = await scope.session.scalar(
         select(func.max(GuestRecord.serial_number)).where(
             GuestRecord.property_id == scope.property.id,
@@ -75,7 +93,6 @@ async def configure_facility(
             "serial_number_used",
             f"nextSerialNumber must be greater than {last_used_number}.",
         )
-    counter = await load_counter(scope, facility_id, year)
     counter.next_serial_number = next_serial_number
 
 

@@ -11,7 +11,6 @@ from keyrack.guests.models import DocumentKind, DocumentType, Guest, Sex
 from keyrack.registration.arrivals import SERVICE_TIME_ZONE
 from keyrack.registration.models import GuestRecord
 from keyrack.registration.problems import Failure, RegistrationProblem
-from keyrack.registration.schemas import FIRST_REPORTABLE_DATE
 from keyrack.registration.soap import Row
 from keyrack.reservations.models import Reservation
 from keyrack.tourist_tax.categories import resolve_category
@@ -46,7 +45,7 @@ def get_document_name(guest: Guest) -> str | None:
     return guest.document_kind if guest.document_type is DocumentType.OTHER else guest.document_type
 
 
-def find_unreportable_value(guest: Guest, reservation: Reservation) -> Failure | None:
+def find_unreportable_value(guest: Guest) -> Failure | None:
     """Find a value that the official schema has no representation for."""
     if len(guest.first_name) < MIN_NAME_LENGTH:
         return Failure(RegistrationProblem.INVALID_FIRST_NAME, "firstName has 1 character.")
@@ -57,10 +56,6 @@ def find_unreportable_value(guest: Guest, reservation: Reservation) -> Failure |
     if get_document_name(guest) is None:
         return Failure(
             RegistrationProblem.DOCUMENT_KIND_REQUIRED, "documentType other needs documentKind."
-        )
-    if reservation.arrival < FIRST_REPORTABLE_DATE:
-        return Failure(
-            RegistrationProblem.INVALID_STAY_DATES, f"arrival is before {FIRST_REPORTABLE_DATE}."
         )
     return None
 

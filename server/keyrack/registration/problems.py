@@ -12,6 +12,7 @@ class RegistrationProblem(StrEnum):
     SERVICE_UNAVAILABLE = auto()
     UNCONFIRMED = auto()
     SERIAL_NUMBER_TAKEN = auto()
+    SERIAL_NUMBER_UNKNOWN = auto()
     INVALID_FIRST_NAME = auto()
     INVALID_LAST_NAME = auto()
     INVALID_BIRTH_DATE = auto()

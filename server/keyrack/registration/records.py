@@ -1,11 +1,14 @@
 """Queues what the service should hold for one guest. Callers hold the property's lock."""
 
+from dataclasses import replace
+from decimal import Decimal
+
 from sqlalchemy import func, select
 
 from keyrack.access.scope import PropertyScope
-from keyrack.guests.models import Guest
+from keyrack.guests.models import Guest, RegistrationStatus
 from keyrack.registration.arrivals import REPORTING_PERIOD, find_arrival_time, is_on_arrival_day
-from keyrack.registration.facilities import allocate_serial_number
+from keyrack.registration.facilities import allocate_serial_number, find_numbering_failure
 from keyrack.registration.guest_rows import (
     CANCELLED_STATUS,
     ReportedStay,
@@ -18,7 +21,7 @@ from keyrack.registration.guest_status import mark_failed, mark_pending
 from keyrack.registration.models import GuestRecord, RegistrationAccount, UnitFacility
 from keyrack.registration.problems import INCONCLUSIVE_PROBLEMS
 from keyrack.registration.soap import Row
-from keyrack.reservations.models import Night, Reservation
+from keyrack.reservations.models import Night, Reservation, ReservationStatus
 from keyrack.tourist_tax.rates import find_rate, list_rates
 
 
@@ -50,15 +53,21 @@ async def update_record(
     scope: PropertyScope, stay: ReportedStay, guest: Guest, record: GuestRecord | None
 ) -> GuestRecord | None:
     """Queue the guest's row if it has changed. Return its record, or None if it is unreportable."""
-    if failure := find_unreportable_value(guest, stay.reservation):
+    if record and has_departed_registered(guest, stay.reservation):
+        # Later settings would otherwise turn any edit of the stay into a new, late registration.
+        reported_rate = Decimal(decrypt_row(scope.context.cipher, record)["ttVisina"])
+        stay = replace(stay, facility_id=record.facility_id, tax_rate=reported_rate)
+
+    year = stay.reservation.arrival.year
+    numbering_failure = await find_numbering_failure(scope, stay.facility_id, year)
+    if failure := numbering_failure or find_unreportable_value(guest):
         set_deadline(scope, stay, guest, record)
         mark_failed(guest, failure, will_retry=False)
         if record:
             record.next_attempt_at = None
         return None
 
-    expected_key = (stay.facility_id, stay.reservation.arrival.year)
-    if record and (record.facility_id, record.year) != expected_key:
+    if record and (record.facility_id, record.year) != (stay.facility_id, year):
         await cancel_record(scope, record)
         record = None
     previous_row = decrypt_row(scope.context.cipher, record) if record else None
@@ -77,8 +86,15 @@ async def update_record(
     return record
 
 
+def has_departed_registered(guest: Guest, reservation: Reservation) -> bool:
+    return (
+        guest.registration_status is RegistrationStatus.SENT
+        and reservation.status is ReservationStatus.CHECKED_OUT
+    )
+
+
 def was_unreportable(guest: Guest) -> bool:
-    """Return whether the guest's stored failure is a result of `find_unreportable_value`."""
+    """Return whether the guest's stored failure was found without a call to the service."""
     return (
         guest.registration_problem not in (None, *INCONCLUSIVE_PROBLEMS)
         and guest.registration_error_code is None

@@ -6,6 +6,7 @@ from tests.support.registration import (
     put_report,
     register_guest,
     set_up_registration,
+    update_options,
 )
 
 
@@ -54,6 +55,15 @@ def test_set_up_counts_only_guests_within_deadline(hotel, clock):
 
     stays = find_attention_item(hotel, "unregistered_guest")["stays"]
     assert [stay["id"] for stay in stays] == [recent_stay["id"]]
+
+
+def test_enabling_counts_guest_who_arrived_while_disabled(hotel, account):
+    update_options(hotel, registrationEnabled=False)
+    hotel.create_checked_in_reservation()
+
+    update_options(hotel, registrationEnabled=True)
+
+    assert find_attention_item(hotel, "unregistered_guest")["count"] == 1
 
 
 def test_stopped_account_needs_attention(hotel, guest):

@@ -7,10 +7,16 @@ from tests.support.registration import (
     register_guest,
     reload_guest,
     remove_guest,
+    save_tax_rate,
     set_unit_facility,
     update_guest,
     update_options,
 )
+
+
+@pytest.fixture
+def departed_stay(hotel, reservation, registered_guest):
+    return hotel.apply_action(hotel.apply_action(reservation, "check-in"), "check-out")
 
 
 def list_statuses(eturizem):
@@ -140,6 +146,28 @@ def test_changed_facility_replaces_key(
     send_queued_records()
 
     assert list_statuses(eturizem) == {build_key(1): "2", build_key(1, facility_id=900): "1"}
+
+
+def test_later_facility_does_not_register_departed_guest_again(
+    hotel, departed_stay, eturizem, send_queued_records
+):
+    set_unit_facility(hotel, hotel.unit_a_id, facilityId=900)
+
+    hotel.update_reservation(departed_stay, note="Left a scarf.")
+    send_queued_records()
+
+    assert list_statuses(eturizem) == {build_key(1): "1"}
+
+
+def test_later_tax_rate_does_not_register_departed_guest_again(
+    hotel, departed_stay, eturizem, send_queued_records
+):
+    save_tax_rate(hotel, "2027-06-10", "3.00", changePastStays=True)
+
+    hotel.update_reservation(departed_stay, note="Left a scarf.")
+    send_queued_records()
+
+    assert len(eturizem.envelopes) == 1
 
 
 def test_reverted_unreportable_value_restores_status(hotel, registered_guest, send_queued_records):

@@ -10,6 +10,7 @@ from tests.support.registration import (
     post_registration,
     register_guest,
     reload_guest,
+    set_up_registration,
     update_guest,
     update_options,
 )
@@ -80,12 +81,30 @@ def test_concurrent_guests_get_distinct_serial_numbers(hotel, account, eturizem)
     assert sorted(eturizem.guest_rows) == [build_key(number) for number in (1, 2, 3, 4)]
 
 
-def test_numbering_restarts_each_year(hotel, registered_guest, eturizem):
-    reservation = hotel.create_reservation(arrival="2026-12-31", departure="2027-01-02")
+@pytest.mark.parametrize(
+    ("arrival", "expected_key"),
+    [("2026-12-31", build_key(2, year=2026)), ("2027-01-01", build_key(1, year=2027))],
+)
+def test_numbering_restarts_each_year_of_arrival(hotel, eturizem, clock, arrival, expected_key):
+    clock.set_time("2026-12-30T12:00:00Z")
+    set_up_registration(hotel)
+    first_stay = hotel.create_reservation(arrival="2026-12-30", departure="2026-12-31")
+    register_guest(hotel, hotel.add_guest(first_stay))
+    clock.set_time("2027-01-01T12:00:00Z")
+    reservation = hotel.create_reservation(arrival=arrival, departure="2027-01-02")
 
     register_guest(hotel, hotel.add_guest(reservation))
 
-    assert list(eturizem.guest_rows) == [build_key(1), build_key(1, year=2026)]
+    assert list(eturizem.guest_rows) == [build_key(1, year=2026), expected_key]
+
+
+def test_guest_of_year_before_set_up_is_not_sent(hotel, account, eturizem):
+    reservation = hotel.create_reservation(arrival="2026-12-31", departure="2027-01-02")
+
+    guest = register_guest(hotel, hotel.add_guest(reservation))
+
+    assert guest["registrationProblem"] == "serial_number_unknown"
+    assert not eturizem.envelopes
 
 
 def test_registering_needs_set_up(hotel):
