@@ -35,6 +35,31 @@ test('our address stays out of the offline cache', async ({ page, hotel }) => {
   expect(await readOfflineCache(page)).not.toContain(exportUrl);
 });
 
+test.describe('with the clipboard', () => {
+  test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+  test('Copy copies our address', async ({ page, hotel }) => {
+    const { exportUrl } = await connectFeed(hotel, 'Airbnb', []);
+    await openFeed(page, hotel);
+
+    await getButton(page, 'Copy').click();
+
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(exportUrl);
+  });
+
+  test('pasting a new address repairs a failing feed', async ({ page, hotel }) => {
+    await connectFeed(hotel, 'Airbnb', [], { importUrl: 'https://airbnb.example/missing.ics' });
+    await openFeed(page, hotel);
+    await page.evaluate((url) => navigator.clipboard.writeText(url), await publishCalendar([]));
+
+    await getButton(page, 'Change the Airbnb address').click();
+    await getButton(page, 'Paste').click();
+    await getButton(page, /^Save/).click();
+
+    await expect(getVisibleText(page, 'Up to date')).toBeVisible();
+  });
+});
+
 test('a calendar can be disconnected', async ({ page, hotel }) => {
   await connectFeed(hotel, 'Airbnb', []);
   await openFeed(page, hotel);

@@ -38,6 +38,11 @@ test('Channels', async ({ page }) => {
   await page.goto('/channels');
   await expect(getButton(page, 'Connect a calendar')).toBeDisabled();
   await captureScreen(page, 'channels-offline');
+
+  await getButton(page, /^Lake Suite/)
+    .first()
+    .click();
+  await captureWithText(page, /Try again|Retry/, 'feed-offline');
 });
 
 test('Connect a calendar', async ({ page, hotel }) => {
@@ -60,6 +65,9 @@ test('Failing feed', async ({ page, hotel }) => {
   await connectFeed(hotel, 'Airbnb', [], { importUrl: 'https://airbnb.example/missing.ics' });
   await openFeed(page, hotel);
   await captureWithText(page, 'doesn’t accept this address', 'feed-failing');
+
+  await getButton(page, 'Change the Airbnb address').click();
+  await captureWithText(page, 'Leave it empty', 'feed-edit');
 });
 
 test('Empty calendar and echoes', async ({ page, hotel }) => {
