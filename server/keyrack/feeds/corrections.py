@@ -5,10 +5,9 @@ from sqlalchemy import ColumnElement, select
 from keyrack.access.scope import PropertyScope
 from keyrack.feeds.double_bookings import place_bookings
 from keyrack.feeds.errors import FeedStateError
-from keyrack.feeds.events import build_event, get_dates_before_extension
-from keyrack.feeds.listing import NightRange
+from keyrack.feeds.events import get_dates_before_extension, split_event
 from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
-from keyrack.feeds.placement import place_booking, write_event_block
+from keyrack.feeds.placement import ChangeKind, place_booking, write_event_block
 from keyrack.feeds.schemas import ExtensionAnswer
 from keyrack.reservations.models import Reservation
 from keyrack.reservations.revisions import check_version
@@ -28,7 +27,7 @@ async def convert_to_reservation(scope: PropertyScope, event: FeedEvent) -> Rese
     feed = await scope.session.get_one(CalendarFeed, event.feed_id)
     validate_stay_dates(event.arrival, event.departure)
     event.reclassified = event.exported = True
-    return await place_booking(scope, feed, event)
+    return await place_booking(scope, feed, event, ChangeKind.CONVERSION)
 
 
 async def convert_echo_to_booking(scope: PropertyScope, event: FeedEvent) -> None:
@@ -38,7 +37,7 @@ async def convert_echo_to_booking(scope: PropertyScope, event: FeedEvent) -> Non
     feed = await scope.session.get_one(CalendarFeed, event.feed_id)
     event.reclassified = True
     event.status = EventStatus.PENDING
-    await place_bookings(scope, feed, [event])
+    await place_bookings(scope, feed, [event], ChangeKind.SYNC)
 
 
 async def convert_to_block(
@@ -46,7 +45,10 @@ async def convert_to_block(
 ) -> None:
     event = await load_event(scope, FeedEvent.reservation_id == reservation.id)
     feed = await scope.session.get_one(CalendarFeed, event.feed_id)
-    await cancel_reservation(scope.suppress_notifications(), reservation, request)
+    await cancel_reservation(
+        scope.suppress_notifications(), reservation, request, {"kind": ChangeKind.CONVERSION}
+    )
+    reservation.converted_to_block = True
     event.reclassified = True
     event.status = EventStatus.CLOSURE
     event.reservation = event.previous_arrival = event.previous_departure = None
@@ -67,16 +69,7 @@ async def answer_extension(
         return
 
     feed = await scope.session.get_one(CalendarFeed, event.feed_id)
-    added_ranges = [
-        NightRange(event.arrival, previous_dates.arrival),
-        NightRange(previous_dates.departure, event.departure),
-    ]
-    new_events = [
-        build_event(feed, dates, EventStatus.PENDING)
-        for dates in added_ranges
-        if dates.arrival < dates.departure
-    ]
+    new_events = split_event(feed, event, previous_dates)
     scope.session.add_all(new_events)
-    event.arrival, event.departure = previous_dates
     event.status = EventStatus.PENDING
-    await place_bookings(scope, feed, [event, *new_events])
+    await place_bookings(scope, feed, [event, *new_events], ChangeKind.SPLIT)

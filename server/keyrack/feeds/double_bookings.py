@@ -11,7 +11,7 @@ from keyrack.feeds.alerts import alert_double_booking
 from keyrack.feeds.errors import FeedStateError
 from keyrack.feeds.listing import is_overlapping
 from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
-from keyrack.feeds.placement import is_cancellable, place_booking, write_event_block
+from keyrack.feeds.placement import ChangeKind, is_cancellable, place_booking, write_event_block
 from keyrack.feeds.schemas import DoubleBooking
 from keyrack.reservations.errors import OverlapError
 from keyrack.reservations.models import Night, Reservation
@@ -23,7 +23,9 @@ MAX_LISTED_COUNT = 100
 UNPLACED_STATUSES = (EventStatus.PENDING, EventStatus.CONFLICT)
 
 
-async def place_bookings(scope: PropertyScope, feed: CalendarFeed, events: list[FeedEvent]) -> None:
+async def place_bookings(
+    scope: PropertyScope, feed: CalendarFeed, events: list[FeedEvent], kind: ChangeKind
+) -> None:
     """Place the listed bookings among `events`, and alert about each new double booking."""
     unplaced_events = [
         event for event in events if event.status in UNPLACED_STATUSES and not event.missing_since
@@ -31,7 +33,7 @@ async def place_bookings(scope: PropertyScope, feed: CalendarFeed, events: list[
     # One booking's new dates can free the nights that another one needs.
     while True:
         failed_events = [
-            event for event in unplaced_events if not await try_placement(scope, feed, event)
+            event for event in unplaced_events if not await try_placement(scope, feed, event, kind)
         ]
         if len(failed_events) == len(unplaced_events):
             break
@@ -53,9 +55,11 @@ async def place_bookings(scope: PropertyScope, feed: CalendarFeed, events: list[
             await alert_double_booking(scope, feed, event)
 
 
-async def try_placement(scope: PropertyScope, feed: CalendarFeed, event: FeedEvent) -> bool:
+async def try_placement(
+    scope: PropertyScope, feed: CalendarFeed, event: FeedEvent, kind: ChangeKind
+) -> bool:
     try:
-        await place_booking(scope, feed, event)
+        await place_booking(scope, feed, event, kind)
     except (OverlapError, InvalidFieldError):
         return False
     return True
@@ -120,7 +124,7 @@ def require_conflict(event: FeedEvent) -> None:
 async def assign_unit(scope: PropertyScope, event: FeedEvent, unit_id: UUID) -> Reservation:
     require_conflict(event)
     feed = await scope.session.get_one(CalendarFeed, event.feed_id)
-    return await place_booking(scope, feed, event, unit_id)
+    return await place_booking(scope, feed, event, ChangeKind.RESOLUTION, unit_id)
 
 
 def dismiss_double_booking(event: FeedEvent) -> None:

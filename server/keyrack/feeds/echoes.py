@@ -3,14 +3,16 @@
 from collections.abc import Collection
 from datetime import date, timedelta
 
-from sqlalchemy import delete, or_, select, tuple_
+from sqlalchemy import delete, exists, or_, select, tuple_
 
 from keyrack.access.scope import PropertyScope
 from keyrack.feeds.listing import ListedEvent, NightRange, collect_nights, get_range, is_overlapping
-from keyrack.feeds.models import CalendarFeed, ExportedRange
+from keyrack.feeds.models import CalendarFeed, EventStatus, ExportedRange, FeedEvent
 
 # How long a channel may keep listing a range after it has downloaded a calendar without it.
 ECHO_LIFETIME = timedelta(hours=72)
+# How long a channel may take to start listing a range that it has downloaded.
+ECHO_DELAY = timedelta(minutes=15)
 
 
 async def record_exported_ranges(
@@ -37,10 +39,18 @@ async def load_exported_ranges(scope: PropertyScope, feed: CalendarFeed) -> list
     """Load the ranges that the feed's channel may be echoing."""
     if feed.bookings_only:
         return []
-    is_recent = ExportedRange.withdrawn_at > scope.get_current_time() - ECHO_LIFETIME
+    can_echo = ExportedRange.withdrawn_at > scope.get_current_time() - ECHO_LIFETIME
+    if feed.last_imported_at is not None:
+        is_listed = exists().where(
+            FeedEvent.feed_id == feed.id,
+            FeedEvent.status.in_([EventStatus.ECHO, EventStatus.CLOSURE]),
+            FeedEvent.arrival < ExportedRange.departure,
+            FeedEvent.departure > ExportedRange.arrival,
+        )
+        can_echo &= is_listed | (ExportedRange.withdrawn_at > feed.last_imported_at - ECHO_DELAY)
     rows = await scope.session.scalars(
         select(ExportedRange).where(
-            ExportedRange.feed_id == feed.id, or_(ExportedRange.withdrawn_at.is_(None), is_recent)
+            ExportedRange.feed_id == feed.id, or_(ExportedRange.withdrawn_at.is_(None), can_echo)
         )
     )
     return [get_range(row) for row in rows]

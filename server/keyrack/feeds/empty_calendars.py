@@ -7,7 +7,7 @@ from keyrack.feeds.alerts import alert_owners
 from keyrack.feeds.errors import FeedStateError
 from keyrack.feeds.events import load_current_events
 from keyrack.feeds.models import CalendarFeed, EmptyCalendarQuestion, EventStatus, FeedEvent
-from keyrack.feeds.placement import is_cancellable, remove_event
+from keyrack.feeds.placement import has_final_reservation, is_cancellable, remove_event
 from keyrack.notifications.models import NotificationKind
 
 QUESTION_DELAY = timedelta(hours=1)
@@ -25,18 +25,16 @@ async def handle_empty_calendar(scope: PropertyScope, feed: CalendarFeed) -> Non
         feed.empty_question = EmptyCalendarQuestion.OPEN
         await alert_owners(scope, feed, NotificationKind.FEED_EMPTY)
     else:
-        await remove_current_events(scope, feed)
+        # A stay in progress keeps its event, or the end of an outage would import it again.
+        for event in events:
+            if event.reservation is None or has_final_reservation(event):
+                await remove_event(scope, event)
 
 
 def is_upcoming_booking(scope: PropertyScope, event: FeedEvent) -> bool:
     if event.reservation is not None:
         return is_cancellable(scope, event.reservation)
     return event.status is EventStatus.CONFLICT
-
-
-async def remove_current_events(scope: PropertyScope, feed: CalendarFeed) -> None:
-    for event in await load_current_events(scope, feed):
-        await remove_event(scope, event)
 
 
 async def answer_empty_question(
@@ -46,4 +44,5 @@ async def answer_empty_question(
         raise FeedStateError(f"Feed {feed.id} has no open question about an empty calendar.")
     feed.empty_question = EmptyCalendarQuestion.ANSWERED
     if stays_cancelled:
-        await remove_current_events(scope, feed)
+        for event in await load_current_events(scope, feed):
+            await remove_event(scope, event)

@@ -16,6 +16,7 @@ from keyrack.feeds.listing import (
 )
 from keyrack.feeds.matching import Match
 from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
+from keyrack.feeds.placement import has_final_reservation
 from keyrack.reservations.models import SOLD_STATUSES, Night, Reservation, ReservationStatus
 
 
@@ -31,12 +32,43 @@ def build_event(feed: CalendarFeed, dates: HasDates, status: EventStatus) -> Fee
     )
 
 
+def split_event(feed: CalendarFeed, event: FeedEvent, dates: NightRange) -> list[FeedEvent]:
+    """Shrink `event` to `dates`, and return unsaved bookings for its other nights."""
+    remainders = [
+        NightRange(event.arrival, dates.arrival),
+        NightRange(dates.departure, event.departure),
+    ]
+    event.arrival, event.departure = dates
+    event.previous_arrival = event.previous_departure = None
+    return [
+        build_event(feed, remainder, EventStatus.PENDING)
+        for remainder in remainders
+        if remainder.arrival < remainder.departure
+    ]
+
+
 async def load_current_events(scope: PropertyScope, feed: CalendarFeed) -> list[FeedEvent]:
-    """Ended events drop out of a feed, so they are never compared with it."""
+    """Ended events drop out of a feed, so their absence means nothing."""
     events = await scope.session.scalars(
         select(FeedEvent)
         .where(FeedEvent.feed_id == feed.id, FeedEvent.departure > scope.get_today())
         .order_by(FeedEvent.arrival, FeedEvent.id)
+    )
+    return list(events)
+
+
+async def load_ended_bookings(
+    scope: PropertyScope, feed: CalendarFeed, listing: Listing
+) -> list[FeedEvent]:
+    """Load the ended bookings that a stay in progress may extend, as on the day of departure."""
+    today = scope.get_today()
+    events = await scope.session.scalars(
+        select(FeedEvent).where(
+            FeedEvent.feed_id == feed.id,
+            FeedEvent.reservation_id.is_not(None),
+            FeedEvent.departure > min((event.arrival for event in listing.events), default=today),
+            FeedEvent.departure <= today,
+        )
     )
     return list(events)
 
@@ -107,6 +139,14 @@ def get_dates_before_extension(event: FeedEvent) -> NightRange | None:
     return NightRange(event.previous_arrival, event.previous_departure)
 
 
+def needs_new_reservation(event: FeedEvent, new_dates: NightRange, today: date) -> bool:
+    """Return whether `new_dates` show that a guest is coming although the stay has ended here."""
+    if event.reservation and event.reservation.status is ReservationStatus.CANCELLED:
+        return True
+    added_nights = collect_nights([new_dates], today) - collect_nights([event], today)
+    return has_final_reservation(event) and bool(added_nights)
+
+
 def apply_listed_dates(event: FeedEvent, match: Match, today: date) -> None:
     listed = match.listed
     # A channel may advance the start of a stay in progress to the current day. Airbnb, whose
@@ -124,9 +164,7 @@ def apply_listed_dates(event: FeedEvent, match: Match, today: date) -> None:
     else:
         event.previous_arrival = event.previous_departure = None
 
-    # New nights on a booking that was cancelled only here show that its guest is still coming.
-    is_cancelled = event.reservation and event.reservation.status is ReservationStatus.CANCELLED
-    if is_cancelled and not is_within(dates, event):
+    if needs_new_reservation(event, dates, today):
         event.reservation = None
     event.arrival, event.departure = dates
     if event.is_booking:

@@ -4,7 +4,7 @@ from collections.abc import Callable, Hashable
 from dataclasses import dataclass
 from datetime import date
 
-from keyrack.feeds.listing import ListedEvent
+from keyrack.feeds.listing import ListedEvent, is_overlapping
 from keyrack.feeds.models import FeedEvent
 
 type GetKey = Callable[[ListedEvent | FeedEvent], Hashable | None]
@@ -43,13 +43,15 @@ def match_by_identity(
             if (
                 not match.stored
                 and key in candidates
-                and can_be_same(match.listed, candidates[key])
+                and can_be_same(match.listed, candidates[key], today)
             ):
                 match.stored = candidates.pop(key)
     return matches
 
 
-def can_be_same(listed: ListedEvent, stored: FeedEvent) -> bool:
+def can_be_same(listed: ListedEvent, stored: FeedEvent, today: date) -> bool:
+    if stored.departure <= today and not is_overlapping(listed, stored):
+        return False
     if listed.booking_number and stored.booking_number:
         return listed.booking_number == stored.booking_number
     return stored.reclassified or listed.is_ambiguous or listed.is_booking == stored.is_booking

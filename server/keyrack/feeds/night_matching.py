@@ -7,6 +7,7 @@ each listed night goes to exactly one match, and to its stored event first.
 from dataclasses import replace
 from datetime import date
 
+from keyrack.core.dates import ONE_DAY
 from keyrack.feeds.echoes import find_echo_nights
 from keyrack.feeds.listing import (
     ListedEvent,
@@ -19,6 +20,7 @@ from keyrack.feeds.listing import (
 from keyrack.feeds.matching import Match
 from keyrack.feeds.models import FeedEvent
 from keyrack.feeds.placement import has_final_reservation
+from keyrack.reservations.models import ReservationStatus
 
 
 def match_by_nights(
@@ -62,12 +64,27 @@ def match_stored_event(
     sources = [listed for listed in listed_events if is_overlapping(listed, stored)]
     new_bookings = [listed for listed in sources if is_booked_over_closure(listed, stored, today)]
     nights = collect_nights([stored], today) - collect_nights(new_bookings, today)
-    ranges = group_nights(nights & unmatched_nights)
+    latest_start = get_latest_start(stored, today)
+    ranges = [
+        dates for dates in group_nights(nights & unmatched_nights) if dates.arrival <= latest_start
+    ]
     if not ranges:
         return None
     dates = max(ranges, key=lambda dates: dates.departure - dates.arrival)
     source = next(listed for listed in sources if is_overlapping(listed, dates))
     return Match(replace(replace_dates(source, dates), is_booking=stored.is_booking), stored)
+
+
+def get_latest_start(stored: FeedEvent, today: date) -> date:
+    """A stay that has begun cannot resume after a gap, so a later range is another booking."""
+    match stored.reservation and stored.reservation.status:
+        case ReservationStatus.CHECKED_OUT | ReservationStatus.NO_SHOW:
+            return today
+        case ReservationStatus.CHECKED_IN:
+            # The channel's date can be a day ahead of the property's.
+            return today + ONE_DAY
+        case _:
+            return date.max
 
 
 def is_booked_over_closure(listed: ListedEvent, stored: FeedEvent, today: date) -> bool:

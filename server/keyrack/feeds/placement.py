@@ -1,6 +1,10 @@
 """Applies a feed's events to reservations and blocks. Callers hold the property's lock."""
 
+from datetime import date
+from enum import StrEnum
 from uuid import UUID
+
+from sqlalchemy import func, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.blocks.models import Block, BlockReason
@@ -12,7 +16,7 @@ from keyrack.history.models import HistoryAction
 from keyrack.rates.table import load_rate_table
 from keyrack.reservations.creation import create_reservation
 from keyrack.reservations.editing import change_stay
-from keyrack.reservations.models import Reservation, ReservationStatus
+from keyrack.reservations.models import Night, Reservation, ReservationStatus
 from keyrack.reservations.pricing import calculate_default_price
 from keyrack.reservations.revisions import revise_reservation
 from keyrack.reservations.schemas import ReservationCreate, VersionedRequest
@@ -21,6 +25,15 @@ from keyrack.reservations.transitions import cancel_reservation
 from keyrack.units.models import Unit
 
 OPEN_STATUSES = (ReservationStatus.CONFIRMED, ReservationStatus.CHECKED_IN)
+
+
+class ChangeKind(StrEnum):
+    """Why a feed changes a reservation. It is the `kind` in the history entry's details."""
+
+    SYNC = "sync"
+    RESOLUTION = "resolution"
+    CONVERSION = "conversion"
+    SPLIT = "split"
 
 
 def has_final_reservation(event: FeedEvent) -> bool:
@@ -34,36 +47,56 @@ def is_cancellable(scope: PropertyScope, reservation: Reservation) -> bool:
 
 
 async def place_booking(
-    scope: PropertyScope, feed: CalendarFeed, event: FeedEvent, unit_id: UUID | None = None
+    scope: PropertyScope,
+    feed: CalendarFeed,
+    event: FeedEvent,
+    kind: ChangeKind,
+    unit_id: UUID | None = None,
 ) -> Reservation:
     """Create the event's reservation or apply its dates, in `unit_id` if that is given.
 
     If the stay does not fit, this raises OverlapError or InvalidFieldError before it writes.
     """
     if event.reservation is None:
-        event.reservation = await create_booking(scope, feed, event, unit_id or feed.unit_id)
+        event.reservation = await create_booking(scope, feed, event, kind, unit_id or feed.unit_id)
     elif not has_final_reservation(event):
-        await revise_booking(scope, event, event.reservation, unit_id)
+        await revise_booking(scope, event, event.reservation, kind, unit_id)
     event.status = EventStatus.RESERVED
     await delete_event_block(scope, event)
     return event.reservation
 
 
+async def find_arrival(scope: PropertyScope, event: FeedEvent, unit_id: UUID) -> date:
+    """A stay in progress starts after the past nights that other stays had in the unit."""
+    today = scope.get_today()
+    if not event.arrival < today < event.departure:
+        return event.arrival
+    last_night = await scope.session.scalar(
+        select(func.max(Night.date)).where(
+            Night.unit_id == unit_id,
+            Night.date >= event.arrival,
+            Night.date < today,
+            Night.reservation_id.is_distinct_from(event.reservation and event.reservation.id),
+        )
+    )
+    return last_night + ONE_DAY if last_night else event.arrival
+
+
 async def create_booking(
-    scope: PropertyScope, feed: CalendarFeed, event: FeedEvent, unit_id: UUID
+    scope: PropertyScope, feed: CalendarFeed, event: FeedEvent, kind: ChangeKind, unit_id: UUID
 ) -> Reservation:
     channel = await scope.session.get_one(Channel, feed.channel_id)
     request = ReservationCreate(
         unit_id=unit_id,
         channel_id=channel.id,
-        arrival=event.arrival,
+        arrival=await find_arrival(scope, event, unit_id),
         departure=event.departure,
         adults=1,
         main_guest_name=event.guest_name or channel.name,
         external_reference=event.booking_number,
         override_restrictions=True,
     )
-    reservation = await create_reservation(scope, request)
+    reservation = await create_reservation(scope, request, {"kind": kind})
     reservation.price_estimated = True
     if event.guest_name is None:
         # The channel's name stands in for the guest's, and does not belong in the directory.
@@ -73,13 +106,19 @@ async def create_booking(
 
 
 async def revise_booking(
-    scope: PropertyScope, event: FeedEvent, reservation: Reservation, unit_id: UUID | None
+    scope: PropertyScope,
+    event: FeedEvent,
+    reservation: Reservation,
+    kind: ChangeKind,
+    unit_id: UUID | None,
 ) -> None:
     async with revise_reservation(
         scope, reservation, HistoryAction.EDITED, expected_version=reservation.version
     ) as revision:
-        has_arrived = reservation.status is ReservationStatus.CHECKED_IN
-        arrival = reservation.arrival if has_arrived else event.arrival
+        revision.history_details = {"kind": kind}
+        arrival = reservation.arrival
+        if reservation.status is not ReservationStatus.CHECKED_IN:
+            arrival = await find_arrival(scope, event, unit_id or reservation.unit_id)
         stay = revise_stay(revision.stay, reservation.unit_id, arrival, event.departure)
         if unit_id is not None:
             stay = move_stay(stay, unit_id, scope.get_today())
@@ -121,6 +160,7 @@ async def remove_event(scope: PropertyScope, event: FeedEvent) -> None:
     """Forget an event that the channel no longer has, and put its nights back on sale."""
     reservation = event.reservation
     if reservation is not None and is_cancellable(scope, reservation):
-        await cancel_reservation(scope, reservation, VersionedRequest(version=reservation.version))
+        request = VersionedRequest(version=reservation.version)
+        await cancel_reservation(scope, reservation, request, {"kind": ChangeKind.SYNC})
     await delete_event_block(scope, event)
     await scope.session.delete(event)

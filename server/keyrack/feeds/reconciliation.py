@@ -14,12 +14,14 @@ from keyrack.feeds.events import (
     copy_listed_details,
     load_current_events,
     load_earliest_arrival,
+    load_ended_bookings,
 )
 from keyrack.feeds.listing import ListedEvent, Listing, NightRange, get_range, is_overlapping
+from keyrack.feeds.local_changes import apply_local_changes, link_moved_reservations
 from keyrack.feeds.matching import Match, match_by_identity
 from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
 from keyrack.feeds.night_matching import match_by_nights
-from keyrack.feeds.placement import remove_event, write_event_block
+from keyrack.feeds.placement import ChangeKind, remove_event, write_event_block
 
 MIN_MISSING_POLL_COUNT = 3
 MIN_MISSING_DURATION = timedelta(minutes=15)
@@ -34,18 +36,21 @@ async def reconcile_feed(scope: PropertyScope, feed: CalendarFeed, listing: List
     if listing.is_empty:
         await handle_empty_calendar(scope, feed)
         return
+    await apply_local_changes(scope, feed)
     feed.empty_since = feed.empty_question = None
 
     if is_first_import:
         scope = scope.suppress_notifications()
     events = await update_events(scope, feed, listing)
-    if any(event.missing_since for event in events):
+    await link_moved_reservations(scope, feed, events)
+    # A user can release the nights of an unconfirmed extension at any time.
+    if any(event.missing_since or event.previous_departure for event in events):
         feed.reconcile_at = scope.get_current_time()
     elif any(event.status is EventStatus.ECHO for event in events):
         feed.reconcile_at = scope.get_current_time() + ECHO_RECHECK_INTERVAL
 
     new_bookings = [event for event in events if event.is_booking and not event.reservation]
-    await place_bookings(scope, feed, events)
+    await place_bookings(scope, feed, events, ChangeKind.SYNC)
     for event in events:
         if event.status is EventStatus.CLOSURE:
             write_event_block(scope, feed, event)
@@ -101,6 +106,7 @@ async def match_events(
     today = scope.get_today()
     events = stored_events + await build_adoption_candidates(scope, feed, listing, exported_ranges)
     if listing.has_stable_uids:
+        events += await load_ended_bookings(scope, feed, listing)
         return match_by_identity(listing.events, events, today)
     earliest_arrival = await load_earliest_arrival(scope, feed)
     return match_by_nights(listing.events, events, exported_ranges, today, earliest_arrival)

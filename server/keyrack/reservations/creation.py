@@ -26,7 +26,9 @@ PLAIN_FIELDS = {
 }
 
 
-async def create_reservation(scope: PropertyScope, request: ReservationCreate) -> Reservation:
+async def create_reservation(
+    scope: PropertyScope, request: ReservationCreate, history_details: dict[str, str] | None = None
+) -> Reservation:
     """The caller holds the property's lock."""
     stay = build_stay(request.unit_id, request.arrival, request.departure)
     channel = await load_channel(scope, request.channel_id)
@@ -54,6 +56,10 @@ async def create_reservation(scope: PropertyScope, request: ReservationCreate) -
     await link_main_guest(scope, reservation, request.contact_id)
     await write_stay(scope.session, reservation, stay)
     await record_history(
-        scope, reservation, HistoryAction.CREATED, overridden_violations=overridden_violations
+        scope,
+        reservation,
+        HistoryAction.CREATED,
+        overridden_violations=overridden_violations,
+        details=history_details,
     )
     return reservation

@@ -91,6 +91,8 @@ class Reservation(PropertyRecord):
     status: Mapped[ReservationStatus]
     # True once a cancellation or a released no-show has put the nights back on sale.
     nights_released: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # True if it was cancelled because its calendar event was a closure, not a booking.
+    converted_to_block: Mapped[bool] = mapped_column(default=False, server_default=false())
     version: Mapped[int]
     created_at: Mapped[datetime.datetime]
     updated_at: Mapped[datetime.datetime]

@@ -49,11 +49,15 @@ async def check_out_reservation(
 
 
 async def cancel_reservation(
-    scope: PropertyScope, reservation: Reservation, request: VersionedRequest
+    scope: PropertyScope,
+    reservation: Reservation,
+    request: VersionedRequest,
+    history_details: dict[str, str] | None = None,
 ) -> None:
     async with revise_reservation(
         scope, reservation, HistoryAction.CANCELLED, expected_version=request.version
-    ):
+    ) as revision:
+        revision.history_details = history_details or {}
         require_action(reservation, ReservationAction.CANCEL, scope.get_today())
         reservation.status = ReservationStatus.CANCELLED
         reservation.nights_released = True

@@ -29,7 +29,7 @@ TOTALS_QUERY = select(
     func.count().filter(IS_CANCELLED).label("cancelled_count"),
     func.sum(Reservation.departure - Reservation.arrival).filter(IS_SOLD).label("nights"),
     func.sum(LEAD_TIME_DAYS).filter(IS_SOLD).label("lead_time_days"),
-).where(RESERVATION_IN_PERIOD)
+).where(RESERVATION_IN_PERIOD, ~Reservation.converted_to_block)
 
 COUNTS_QUERY = (
     select(Reservation.channel_id, Reservation.guest_country, func.count())

@@ -2,7 +2,6 @@ import pytest
 
 from tests.support.clients import read_body, read_error
 from tests.support.feeds import (
-    build_booking_com_event,
     create_direct_stay,
     list_blocks,
     list_double_bookings,
@@ -10,17 +9,11 @@ from tests.support.feeds import (
     list_stay_dates,
     load_attention_counts,
     load_only_reservation,
+    settle_ranges,
+    sync_ranges,
 )
 
 BOOKING_WINDOW_END = ("2028-03-01", "2028-12-10")
-
-
-def sync_ranges(feed, *ranges):
-    feed.sync_events(*(build_booking_com_event(*dates) for dates in ranges))
-
-
-def settle_ranges(feed, *ranges):
-    feed.sync_until_settled(*(build_booking_com_event(*dates) for dates in ranges))
 
 
 @pytest.mark.parametrize(("departure", "expected_counts"), [("07-20", (1, 0)), ("07-21", (0, 1))])
@@ -168,6 +161,16 @@ def test_reservation_converted_to_a_block_stays_one(booking_com, hotel):
     settle_ranges(booking_com, ("06-20", "06-23"))
 
     assert (list_stay_dates(hotel), len(list_blocks(hotel))) == ([], 1)
+
+
+def test_reservation_converted_to_a_block_is_absent_from_the_cancellation_rate(booking_com, hotel):
+    sync_ranges(booking_com, ("06-20", "06-23"))
+    hotel.apply_action(load_only_reservation(hotel), "convert-to-block")
+    hotel.apply_action(hotel.create_reservation(), "cancel")
+
+    statistics = hotel.load_resource("/stats", {"from": "2027-06-01", "to": "2027-06-30"})
+
+    assert (statistics["cancelledCount"], statistics["cancellationPct"]) == (1, 100)
 
 
 def test_block_converted_to_a_reservation_stays_one(booking_com, hotel, owner):

@@ -51,6 +51,20 @@ def test_event_after_the_echo_has_ended_is_a_booking(booking_com, hotel, withdra
     assert list_stay_dates(hotel) == [("06-20", "06-23")]
 
 
+@pytest.mark.parametrize(("minutes", "expected"), [(14, []), (15, [("06-20", "06-23")])])
+def test_withdrawn_range_that_is_unlisted_after_15_minutes_has_no_echo(
+    booking_com, hotel, exported_stay, minutes, expected
+):
+    booking_com.sync_events(PAST_EVENT)
+    hotel.apply_action(exported_stay, "cancel")
+    booking_com.download_export()
+    booking_com.sync_repeatedly(1, interval_minutes=minutes)
+
+    booking_com.sync_events(ECHO)
+
+    assert list_stay_dates(hotel) == expected
+
+
 def test_booking_merged_with_an_echo_gets_only_its_own_nights(booking_com, hotel, exported_stay):
     booking_com.sync_events(build_booking_com_event("06-20", "06-26"))
 

@@ -97,6 +97,14 @@ class Feed:
         ]
 
 
+def sync_ranges(feed, *ranges):
+    feed.sync_events(*(build_booking_com_event(*dates) for dates in ranges))
+
+
+def settle_ranges(feed, *ranges):
+    feed.sync_until_settled(*(build_booking_com_event(*dates) for dates in ranges))
+
+
 def build_feed_body(hotel, channel_name="Airbnb", **fields):
     channel_id = hotel.find_channel_id(channel_name)
     return {"unitId": hotel.unit_a_id, "channelId": channel_id, "importUrl": IMPORT_URL, **fields}
