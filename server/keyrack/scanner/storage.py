@@ -1,5 +1,6 @@
 """The encrypted files of document copies, named by their row's id. These functions block."""
 
+import os
 import time
 from contextlib import suppress
 from datetime import timedelta
@@ -21,7 +22,11 @@ def get_copy_path(settings: Settings, copy_id: UUID) -> Path:
 
 def write_encrypted_file(path: Path, content: bytes, file_key: bytes) -> None:
     path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
-    path.write_bytes(Fernet(file_key).encrypt(content))
+    with path.open("wb") as file:
+        file.write(Fernet(file_key).encrypt(content))
+        # Otherwise a power loss could leave the committed row with an empty file.
+        file.flush()
+        os.fsync(file.fileno())
 
 
 def read_encrypted_file(path: Path, file_key: bytes) -> bytes:
