@@ -5,12 +5,15 @@ from uuid import UUID
 from pydantic import Field
 
 from keyrack.core.fields import Name
+from keyrack.core.money import BoundedExponent
 from keyrack.core.schemas import Schema
+
+CommissionPct = Annotated[Decimal, Field(ge=0, le=100, decimal_places=2), BoundedExponent]
 
 
 class ChannelFields(Schema):
     name: Name
-    commission_pct: Annotated[Decimal, Field(ge=0, le=100, decimal_places=2)] = Decimal(0)
+    commission_pct: CommissionPct = Decimal(0)
 
 
 class ChannelCreate(ChannelFields):

@@ -4,13 +4,27 @@ from decimal import ROUND_HALF_UP, Decimal
 from typing import Annotated
 
 from babel.numbers import get_currency_precision
-from pydantic import Field
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
 
 from keyrack.core.errors import InvalidFieldError
 
 MAX_AMOUNT = Decimal(999_999_999)
+MAX_EXPONENT = 20
 
-Amount = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT)]
+
+def validate_exponent(value: Decimal) -> Decimal:
+    """A value such as 0e-999999 is within every range, but PostgreSQL cannot represent it."""
+    if abs(int(value.as_tuple().exponent)) > MAX_EXPONENT:
+        raise PydanticCustomError(
+            "too_many_decimals", f"Expected an exponent from -{MAX_EXPONENT} to {MAX_EXPONENT}."
+        )
+    return value
+
+
+BoundedExponent = AfterValidator(validate_exponent)
+
+Amount = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT), BoundedExponent]
 
 
 def get_minor_unit(currency: str) -> Decimal:

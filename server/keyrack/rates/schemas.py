@@ -7,14 +7,14 @@ from uuid import UUID
 from pydantic import ConfigDict, Field
 
 from keyrack.core.fields import CalendarDate
-from keyrack.core.money import MAX_AMOUNT, Amount
+from keyrack.core.money import MAX_AMOUNT, Amount, BoundedExponent
 from keyrack.core.schemas import Schema
 from keyrack.reservations.models import MAX_NIGHT_COUNT
 from keyrack.units.schemas import MAX_UNITS_PER_PROPERTY
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
-PriceChangePct = Annotated[Decimal, Field(gt=-100, le=1000, decimal_places=2)]
-PriceChangeAmount = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT)]
+PriceChangePct = Annotated[Decimal, Field(gt=-100, le=1000, decimal_places=2), BoundedExponent]
+PriceChangeAmount = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT), BoundedExponent]
 
 
 class RateChanges(Schema):
