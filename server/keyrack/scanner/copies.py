@@ -3,19 +3,28 @@
 import asyncio
 from base64 import b64encode
 from dataclasses import replace
+from pathlib import Path
 
 from cryptography.fernet import Fernet
 from fastapi import UploadFile
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.access.scope import PropertyScope
+from keyrack.core.context import AppContext
 from keyrack.core.errors import NotFoundError
 from keyrack.guests.models import Guest
 from keyrack.scanner.models import DocumentCopy
 from keyrack.scanner.photos import encode_copy
 from keyrack.scanner.schemas import DocumentCopyResponse, DocumentCopySummary
-from keyrack.scanner.storage import get_copy_path, read_encrypted_file, write_encrypted_file
+from keyrack.scanner.storage import read_encrypted_file, write_encrypted_file
 from keyrack.scanner.worker import process_photo
+
+
+async def load_copy_directory(context: AppContext, session: AsyncSession) -> Path:
+    """Each database has its own directory, so that it never takes another's files for orphans."""
+    installation_id = await session.scalar(select(func.get_installation_id()))
+    return context.settings.storage_directory / "document-copies" / str(installation_id)
 
 
 async def store_copy(scope: PropertyScope, guest: Guest, upload: UploadFile) -> DocumentCopySummary:
@@ -38,7 +47,7 @@ async def replace_copy(scope: PropertyScope, guest: Guest, jpeg: bytes) -> Docum
     )
     scope.session.add(copy)
     await scope.session.flush()
-    path = get_copy_path(scope.context.settings, copy.id)
+    path = await load_copy_directory(scope.context, scope.session) / str(copy.id)
     await asyncio.to_thread(write_encrypted_file, path, jpeg, file_key)
     return DocumentCopySummary.model_validate(copy)
 
@@ -51,7 +60,7 @@ async def list_copies(scope: PropertyScope, guest: Guest) -> list[DocumentCopySu
 
 
 async def decrypt_copy(scope: PropertyScope, copy: DocumentCopy) -> DocumentCopyResponse:
-    path = get_copy_path(scope.context.settings, copy.id)
+    path = await load_copy_directory(scope.context, scope.session) / str(copy.id)
     file_key = scope.context.cipher.decrypt_bytes(copy.encrypted_file_key)
     try:
         jpeg = await asyncio.to_thread(read_encrypted_file, path, file_key)

@@ -9,16 +9,6 @@ from uuid import UUID
 
 from cryptography.fernet import Fernet
 
-from keyrack.core.settings import Settings
-
-
-def get_copy_directory(settings: Settings) -> Path:
-    return settings.storage_directory / "document-copies"
-
-
-def get_copy_path(settings: Settings, copy_id: UUID) -> Path:
-    return get_copy_directory(settings) / str(copy_id)
-
 
 def write_encrypted_file(path: Path, content: bytes, file_key: bytes) -> None:
     path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
@@ -33,11 +23,11 @@ def read_encrypted_file(path: Path, file_key: bytes) -> bytes:
     return Fernet(file_key).decrypt(path.read_bytes())
 
 
-def list_file_ids(settings: Settings, min_age: timedelta) -> list[UUID]:
+def list_file_ids(directory: Path, min_age: timedelta) -> list[UUID]:
     # The system clock, not the runtime's, sets a file's modification time.
     max_modified_time = time.time() - min_age.total_seconds()
     copy_ids = []
-    for path in get_copy_directory(settings).glob("*"):
+    for path in directory.glob("*"):
         # Another process has deleted the file, or its name is not an id.
         with suppress(FileNotFoundError, ValueError):
             if path.stat().st_mtime <= max_modified_time:
@@ -45,6 +35,6 @@ def list_file_ids(settings: Settings, min_age: timedelta) -> list[UUID]:
     return copy_ids
 
 
-def delete_files(settings: Settings, copy_ids: set[UUID]) -> None:
+def delete_files(directory: Path, copy_ids: set[UUID]) -> None:
     for copy_id in copy_ids:
-        get_copy_path(settings, copy_id).unlink(missing_ok=True)
+        (directory / str(copy_id)).unlink(missing_ok=True)

@@ -1,6 +1,7 @@
 import os
 from base64 import b64decode
 from io import BytesIO
+from uuid import uuid4
 
 import pytest
 from cryptography.fernet import InvalidToken
@@ -9,7 +10,6 @@ from sqlalchemy import func, select
 
 from keyrack.scanner.jobs import delete_orphaned_files
 from keyrack.scanner.models import DocumentCopy
-from keyrack.scanner.storage import get_copy_directory
 from tests.support.clients import PASSWORD, read_body
 from tests.support.documents import post_photo, put_copy, store_copy, take_photo
 
@@ -24,7 +24,7 @@ def count_copies(database):
 
 
 def list_files(settings):
-    return list(get_copy_directory(settings).glob("*"))
+    return list(settings.storage_directory.glob("document-copies/*/*"))
 
 
 def backdate_files(settings):
@@ -156,3 +156,14 @@ def test_job_keeps_a_new_file_without_a_row(hotel, guest, settings, run_job):
     run_job(delete_orphaned_files)
 
     assert len(list_files(settings)) == 1
+
+
+def test_file_of_another_database_is_kept(settings, run_job):
+    path = settings.storage_directory / "document-copies" / str(uuid4()) / str(uuid4())
+    path.parent.mkdir(parents=True)
+    path.touch()
+    backdate_files(settings)
+
+    run_job(delete_orphaned_files)
+
+    assert list_files(settings) == [path]

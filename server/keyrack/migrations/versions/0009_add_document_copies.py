@@ -1,5 +1,7 @@
 """Add document copies"""
 
+from uuid import uuid4
+
 import sqlalchemy as sa
 from alembic import op
 
@@ -8,6 +10,12 @@ down_revision = "0008"
 
 
 def upgrade() -> None:
+    # Names the database's directory of stored files. A restored backup keeps the value.
+    op.execute(f"""
+        CREATE FUNCTION get_installation_id() RETURNS uuid
+        LANGUAGE sql IMMUTABLE
+        RETURN '{uuid4()}'::uuid
+    """)
     op.create_table(
         "document_copy",
         sa.Column("id", sa.Uuid(), nullable=False),
