@@ -5,10 +5,9 @@ import { getButton, getInput, getVisibleText, openApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import {
   addExpiredGuest,
-  CERTIFICATE_PATH,
   checkInGuests,
-  generateFacilityId,
   setUpRegistration,
+  submitRegistrationForm,
 } from '../support/registration';
 import { openDetail, openSheet } from '../support/reservationDetail';
 
@@ -24,16 +23,7 @@ function getRegisteredPills(page) {
 test('Register leads to set-up, and then registers the guests', async ({ page, hotel }) => {
   await registerGuests(page, hotel, [{}, { firstName: 'Jonas' }]);
   await getButton(page, 'Set up registration').click();
-  await getInput(page, 'Username').fill(testAccount.username);
-  await getInput(page, 'Password').fill(testAccount.password);
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Certificate file/).click();
-  await (await fileChooser).setFiles(CERTIFICATE_PATH);
-  await getInput(page, 'Certificate passphrase').fill(testAccount.passphrase);
-  await getInput(page, 'Facility ID').fill(generateFacilityId());
-  await getInput(page, 'Next serial number').fill('1');
-  await getInput(page, 'Rate per person and night').fill('2,50');
-  await getButton(page, 'Save').click();
+  await submitRegistrationForm(page);
   await expect(getVisibleText(page, /^Valid until/)).toBeVisible();
 
   await getButton(page, 'Back').click();

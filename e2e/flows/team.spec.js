@@ -8,14 +8,7 @@ import {
   readOfflineCache,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { findInMail } from '../support/mail';
-import { createInvite } from '../support/team';
-
-/** Returns the app's path that the link in the invite mail to `email` opens. */
-async function resolveInviteLink(email) {
-  const response = await fetch(await findInMail(email, /^http\S+/m));
-  return (await response.text()).match(/href="keyrack:\/(\/[^"]+)"/)[1];
-}
+import { createInvite, signUpFromInvite } from '../support/team';
 
 async function expectDashboard(page, propertyName = 'Vila Jezero') {
   await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
@@ -36,11 +29,7 @@ test('a person invited by mail works as staff until removed', async ({ page, bro
   });
 
   await test.step('the link leads through sign-up to the Dashboard', async () => {
-    await staffPage.goto(await resolveInviteLink(email));
-    await getButton(staffPage, 'Create an account to join').click();
-    await getInput(staffPage, 'Your name').fill('Ana Horvat');
-    await getInput(staffPage, 'Password').fill(PASSWORD);
-    await getButton(staffPage, 'Create account').click();
+    await signUpFromInvite(staffPage, email);
     await expectDashboard(staffPage);
   });
 

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 
 import { API_URL } from './addresses';
+import { getButton, getInput } from './app';
 import { addGuest } from './guests';
 import { bookStay } from './reservationDetail';
 import testAccount from '../../dev/eturizem.json';
@@ -26,6 +27,19 @@ export async function setUpRegistration(hotel, fields) {
   const headers = { Authorization: `Bearer ${hotel.session.accessToken}` };
   const response = await fetch(`${API_URL}/registration/account`, { method: 'PUT', headers, body });
   if (!response.ok) throw new Error(`PUT /registration/account failed: ${await response.text()}`);
+}
+
+export async function submitRegistrationForm(page) {
+  await getInput(page, 'Username').fill(testAccount.username);
+  await getInput(page, 'Password').fill(testAccount.password);
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /^Certificate file/).click();
+  await (await fileChooser).setFiles(CERTIFICATE_PATH);
+  await getInput(page, 'Certificate passphrase').fill(testAccount.passphrase);
+  await getInput(page, 'Facility ID').fill(generateFacilityId());
+  await getInput(page, 'Next serial number').fill('1');
+  await getInput(page, 'Rate per person and night').fill('2,50');
+  await getButton(page, 'Save').click();
 }
 
 /** Checks in a stay of four nights from today, with one guest for each item of `guestFields`. */
