@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
@@ -8,6 +9,7 @@ import {
   mockWebSocket,
 } from '../../../../jest/pushService';
 import { endSession, restoreSession } from '../../../services/session';
+import { loadPreferences } from '../../settings/preferences';
 import { startPushDelivery } from '../pushDelivery';
 
 const ACKNOWLEDGEMENT = { type: 'acknowledge', notificationIds: ['notification-1'] };
@@ -34,6 +36,16 @@ test('a push is displayed in the app’s words, then acknowledged', async () => 
     message: 'Lena Hoffmann\nLake Suite · 10 – 14 Jun · Airbnb',
   });
   expect(webSocket.sentMessages).toEqual([ACKNOWLEDGEMENT]);
+});
+
+test('a push in the background follows a change of the device language', async () => {
+  const { tray, webSocket } = await startRegisteredDevice();
+  await loadPreferences();
+  getLocales.mockReturnValueOnce([{ languageCode: 'sl', regionCode: 'SI' }]);
+
+  await webSocket.receiveMessage(PUSH_MESSAGE);
+
+  expect(tray.displayAlert.mock.lastCall[0].title).toBe('Nova rezervacija');
 });
 
 test('a repeated push is displayed once', async () => {
