@@ -7,6 +7,7 @@ import {
   openApp,
   openDemoApp,
   openTab,
+  readOfflineCache,
   stallApiRequests,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
@@ -87,7 +88,7 @@ test('Guests', async ({ page, hotel }) => {
   await captureScreen(page, 'registration-tax-category');
 });
 
-test('Staff', async ({ page, context, hotel }) => {
+test('Staff', async ({ page, hotel }) => {
   await setUpRegistration(hotel, { password: 'another' });
   const { id } = await checkInGuests(hotel, [{ sex: 'X' }, { firstName: 'Mia' }]);
   await openApp(page, await addStaffMember(hotel), `/reservations/${id}`);
@@ -95,12 +96,14 @@ test('Staff', async ({ page, context, hotel }) => {
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureFromHeading(page, /^Guests/, 'registration-staff');
 
-  await context.setOffline(true);
+  await expect.poll(() => readOfflineCache(page)).toContain('wrong_credentials');
+  await failApiRequests(page);
+  await page.reload();
   await expect(getButton(page, 'Try again')).toBeDisabled();
   await captureFromHeading(page, /^Guests/, 'registration-staff-offline');
 });
 
-test('Rate of a past stay', async ({ page, context, hotel }) => {
+test('Rate of a past stay', async ({ page, hotel }) => {
   await setUpRegistration(hotel);
   const { id, version } = await checkInGuests(hotel, [{}]);
   await hotel.sendRequest('POST', `/reservations/${id}/check-out`, { version });
@@ -112,7 +115,8 @@ test('Rate of a past stay', async ({ page, context, hotel }) => {
   await getButton(page, 'Change past stays too').click();
   await expect(getButton(page, /2\.80 per person/)).toBeVisible();
 
-  await context.setOffline(true);
+  await failApiRequests(page);
+  await page.getByRole('switch', { name: 'Register at check-in' }).click({ force: true });
   await expect(getButton(page, 'Add a rate')).toBeDisabled();
   await captureScreen(page, 'registration-settings-offline');
 });
