@@ -6,10 +6,11 @@ from uuid import UUID
 from pydantic import Field
 
 from keyrack.core.fields import CalendarDate
+from keyrack.core.money import BoundedExponent
 from keyrack.core.schemas import Schema
 from keyrack.tourist_tax.categories import TaxCategory
 
-RateAmount = Annotated[Decimal, Field(gt=0, le=100, decimal_places=2)]
+RateAmount = Annotated[Decimal, Field(gt=0, le=100, decimal_places=2), BoundedExponent]
 
 
 class TaxRateUpdate(Schema):
