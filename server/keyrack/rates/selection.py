@@ -90,6 +90,13 @@ def select_unit_days(request: BulkEditRequest, currency: str) -> Subquery:
         (new_price < 0, FailureReason.PRICE_BELOW_ZERO.value),
         (new_price > MAX_AMOUNT, FailureReason.PRICE_TOO_HIGH.value),
     )
+    is_stored_rate = and_(
+        DayRate.unit_id == Unit.id,
+        DayRate.date == day.c.date,
+        # Redundant, but without them PostgreSQL reads the rates of every property for this join.
+        DayRate.unit_id.in_(request.unit_ids),
+        DayRate.date.between(request.first_date, request.last_date),
+    )
     return (
         select(
             Unit.id.label("unit_id"),
@@ -98,7 +105,7 @@ def select_unit_days(request: BulkEditRequest, currency: str) -> Subquery:
             failure_reason.label("failure_reason"),
         )
         .join_from(Unit, day, true())
-        .outerjoin(DayRate, and_(DayRate.unit_id == Unit.id, DayRate.date == day.c.date))
+        .outerjoin(DayRate, is_stored_rate)
         .where(Unit.id.in_(request.unit_ids))
         .subquery()
     )
