@@ -20,10 +20,10 @@ export function ChannelList({ channels, feeds }) {
           />
         </Card>
       )}
+      <Notice tint="blue" message={t('feeds.datesOnly')} />
       <Text variant="secondary" color="textSecondary">
         {t('channels.introduction')}
       </Text>
-      <Notice tint="blue" message={t('feeds.datesOnly')} />
       {channels.map((channel) => (
         <ChannelCard
           key={channel.id}

@@ -39,18 +39,19 @@ export function GuestListCard({ reservation }) {
         }
         style={styles.row}
       />
+      {guests.length === 0 && (
+        <Text variant="secondary" color="textSecondary" style={styles.row}>
+          {t('guests.emptyList')}
+        </Text>
+      )}
+      {/* Above the guests, so that a large party does not push it off the screen. */}
+      {canRegister(property, reservation) && <RegisterRow reservation={reservation} />}
       {guests.map((guest) => (
         <View key={guest.id}>
           <GuestRow guest={guest} />
           {guest.registrationProblem && <GuestProblemNotice guest={guest} guests={guests} />}
         </View>
       ))}
-      {guests.length === 0 && (
-        <Text variant="secondary" color="textSecondary" style={styles.row}>
-          {t('guests.emptyList')}
-        </Text>
-      )}
-      {canRegister(property, reservation) && <RegisterRow reservation={reservation} />}
     </ListCard>
   );
 }
