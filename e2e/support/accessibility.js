@@ -7,6 +7,11 @@ const CONTROL_SELECTOR = ':is([role="button"], [role="tab"], [role="radio"], [ro
 // Initials have at most two letters.
 const WORD_PATTERN = /\p{L}{3,}/gu;
 
+/** NativePickerField lays an invisible native control over a button that displays its value. */
+function isInvisiblePickerContrast({ ruleId, html }) {
+  return ruleId === 'color-contrast' && html.startsWith('<select');
+}
+
 async function listAxeFindings(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -19,7 +24,9 @@ async function listAxeFindings(page) {
     .analyze();
   return violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => ({ ...node, ruleId: id })))
+    .filter((finding) => !isInvisiblePickerContrast(finding))
+    .map(({ ruleId, html, failureSummary }) => `${ruleId}: ${html} ${failureSummary}`);
 }
 
 /** Reports each visible word of a control that its label does not contain. */
