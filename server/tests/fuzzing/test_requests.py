@@ -34,6 +34,12 @@ def generate_changes(operation):
     return changes
 
 
+def assert_valid_response(operation, response):
+    assert not response.is_server_error
+    if response.request.method != "HEAD":
+        operation.validate_response(response)
+
+
 @pytest.mark.parametrize("case", CASES_WITH_INPUT, ids=lambda case: case.route)
 def test_route_answers_every_variant_within_its_schema(case, api_schema, hotel, discard_writes):
     method, path = case.route.split()
@@ -44,8 +50,6 @@ def test_route_answers_every_variant_within_its_schema(case, api_schema, hotel, 
     for change in list_boundary_changes(case.route) + generate_changes(operation):
         # pytest shows this output on a failure, and its last line is the cause.
         print(ascii(change)[:200])
-        response = case.send_request(hotel.owner, **build_variant(valid_request, *change))
-
-        assert not response.is_server_error
-        if method != "HEAD":
-            operation.validate_response(response)
+        variant = build_variant(valid_request, *change)
+        assert_valid_response(operation, case.send_request(hotel.owner, **variant))
+    assert_valid_response(operation, case.send_request(hotel.owner, **valid_request))
