@@ -15,6 +15,8 @@ export function ProblemNotice({ failure, title, hint, actions = [] }) {
   const { t } = useTranslation();
   const { registrationProblem, registrationError, registrationErrorCode } = failure;
   const tint = UNCERTAIN_PROBLEMS.includes(registrationProblem) ? 'amber' : 'red';
+  // The offline cache has the code without the text.
+  const hasServiceText = Boolean(registrationErrorCode) && registrationError !== undefined;
   return (
     <Notice tint={tint} title={title} message={explainProblem(registrationProblem)}>
       {hint && (
@@ -22,7 +24,7 @@ export function ProblemNotice({ failure, title, hint, actions = [] }) {
           {hint}
         </Text>
       )}
-      {registrationErrorCode && (
+      {hasServiceText && (
         <Text selectable variant="caption" color={tint} style={styles.serviceText}>
           {t('registration.serviceText', { code: registrationErrorCode, text: registrationError })}
         </Text>
