@@ -27,7 +27,7 @@ from keyrack.dashboard.schemas import (
     DashboardStay,
 )
 from keyrack.dashboard.stays import PICKED_DATE, STAY_QUERY, load_stays
-from keyrack.feeds.attention import IS_ALERTED_FEED, IS_EXTENDED_STAY, count_double_bookings
+from keyrack.feeds.attention import IS_ALERTED_FEED, IS_DOUBLE_BOOKING, IS_EXTENDED_STAY
 from keyrack.payments.balance import calculate_balance
 from keyrack.payments.models import Payment
 from keyrack.registration.attention import list_registration_items
@@ -56,6 +56,7 @@ def select_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
 
 
 COUNTS_QUERY = select(
+    select_count(IS_DOUBLE_BOOKING),
     select_count(IS_ALERTED_FEED),
     select_count(IS_IN_PROPERTY, IS_EXTENDED_STAY),
     select_count(IS_IN_PROPERTY, IS_OVERDUE_ARRIVAL),
@@ -84,9 +85,9 @@ async def load_item(
 async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
     parameters = {"property_id": scope.property.id, "picked_date": scope.get_today()}
     result = await scope.session.execute(COUNTS_QUERY, parameters)
-    feed_count, extended_count, overdue_count = result.one()
+    double_booking_count, feed_count, extended_count, overdue_count = result.one()
     return [
-        AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=await count_double_bookings(scope)),
+        AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=double_booking_count),
         AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=feed_count if scope.is_owner() else 0),
         await load_item(scope, AttentionKind.EXTENDED_STAY, IS_EXTENDED_STAY, extended_count),
         await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, IS_OVERDUE_ARRIVAL, overdue_count),

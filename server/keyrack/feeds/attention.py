@@ -1,13 +1,14 @@
 """What the Dashboard points out about calendar feeds."""
 
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import bindparam, or_, select
 
-from keyrack.access.scope import PropertyScope
 from keyrack.dashboard.stays import PICKED_DATE
 from keyrack.feeds.double_bookings import build_open_condition
 from keyrack.feeds.models import CalendarFeed, EmptyCalendarQuestion, FeedEvent
 from keyrack.feeds.placement import OPEN_STATUSES
 from keyrack.reservations.models import Reservation
+
+IS_DOUBLE_BOOKING = build_open_condition(bindparam("property_id"), PICKED_DATE)
 
 # The feeds that have been failing or empty for an hour.
 IS_ALERTED_FEED = (CalendarFeed.property_id == bindparam("property_id")) & or_(
@@ -22,7 +23,3 @@ IS_EXTENDED_STAY = Reservation.status.in_(OPEN_STATUSES) & Reservation.id.in_(
         FeedEvent.departure > PICKED_DATE,
     )
 )
-
-
-async def count_double_bookings(scope: PropertyScope) -> int:
-    return await scope.session.scalar(select(func.count()).where(build_open_condition(scope))) or 0

@@ -1,8 +1,9 @@
 """Bookings that a channel has sold although their unit is taken or out of service."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import BindParameter, ColumnElement, and_, func, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.channels.models import Channel
@@ -65,11 +66,13 @@ async def try_placement(
     return True
 
 
-def build_open_condition(scope: PropertyScope) -> ColumnElement[bool]:
+def build_open_condition(
+    property_id: UUID | BindParameter[UUID], today: date | BindParameter[date]
+) -> ColumnElement[bool]:
     return and_(
-        FeedEvent.property_id == scope.property.id,
+        FeedEvent.property_id == property_id,
         FeedEvent.status == EventStatus.CONFLICT,
-        FeedEvent.departure > scope.get_today(),
+        FeedEvent.departure > today,
     )
 
 
@@ -98,7 +101,7 @@ async def list_double_bookings(scope: PropertyScope) -> list[DoubleBooking]:
         .join(Channel, Channel.id == CalendarFeed.channel_id)
         .outerjoin(Reservation, Reservation.id == FeedEvent.reservation_id)
         .join(Unit, Unit.id == func.coalesce(Reservation.unit_id, CalendarFeed.unit_id))
-        .where(build_open_condition(scope))
+        .where(build_open_condition(scope.property.id, scope.get_today()))
         .order_by(FeedEvent.arrival, Unit.sort_index, FeedEvent.id)
         .limit(MAX_LISTED_COUNT)
     )
