@@ -28,6 +28,8 @@ LOCAL_SIGNS = {
 
 # Spaces and apostrophes only group digits. "80,-" is 80.
 IGNORED_CHARACTERS = re.compile(r"[\s'’]|[.,]-+(?!\d)|^\+")
+# "80 90", or a number on each of two lines
+SEPARATE_NUMBERS = re.compile(r"\d\s+(?!\d{3}(?!\d))\d|\d *[\r\n]\s*\d")
 AMOUNT = re.compile(
     r"(?P<prefix>[^\d.,]*(?:(?<=[^\W\d])\.)?)(?P<number>[\d.,]{1,30})(?P<suffix>\D*)"
 )
@@ -42,6 +44,8 @@ NUMBER_PATTERNS = {
 
 def split_currency_sign(text: str) -> tuple[str, str]:
     """Return the number in `text` and whatever surrounds it. Both are empty without a number."""
+    if SEPARATE_NUMBERS.search(text):
+        return "", ""
     match = AMOUNT.fullmatch(IGNORED_CHARACTERS.sub("", text))
     return (match["number"], match["prefix"] + match["suffix"]) if match else ("", "")
 

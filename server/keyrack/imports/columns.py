@@ -90,6 +90,11 @@ EARNINGS_REPORT_SIGNATURE = {"confirmationcode", "grossearnings"}
 HEADER_SUFFIX = re.compile(
     r"[(\[]([^()\[\]]*)[)\]]$|(?: in| v)?(?:[ _](EUR|USD|GBP|CHF)| ?([€$£]))$", re.I
 )
+# Words with which a suffix changes a header's meaning: "Price (EUR/night)", "Children (ages)"
+NIGHTLY_SUFFIX = re.compile(r"\b(night|nightly|day|no[čc]|no[čc]itev|dan)\b", re.I)
+OTHER_QUANTITY_SUFFIX = re.compile(r"\b(person|oseb[oa]|ages?|starost|time|ura)\b", re.I)
+TOTAL_KEYS = {"total", "skupaj"}
+PRICE_FIELDS = {ImportField.TOTAL_PRICE, ImportField.NIGHTLY_PRICE}
 
 
 def get_header_suffix(header: str) -> str:
@@ -99,11 +104,31 @@ def get_header_suffix(header: str) -> str:
 
 def build_header_key(header: str) -> str:
     key = build_key(header)
-    return key if key in FIELDS_BY_HEADER else build_key(HEADER_SUFFIX.sub("", header))
+    suffix = get_header_suffix(header)
+    if key in FIELDS_BY_HEADER or OTHER_QUANTITY_SUFFIX.search(suffix):
+        return key
+    key = build_key(HEADER_SUFFIX.sub("", header))
+    is_price = FIELDS_BY_HEADER.get(key) is ImportField.TOTAL_PRICE
+    return "pricepernight" if is_price and NIGHTLY_SUFFIX.search(suffix) else key
+
+
+def find_field(header: str) -> ImportField | None:
+    return FIELDS_BY_HEADER.get(build_header_key(header))
 
 
 def count_known_fields(headers: list[str]) -> int:
-    return len({FIELDS_BY_HEADER.get(build_header_key(header)) for header in headers} - {None})
+    return len({find_field(header) for header in headers} - {None})
+
+
+def is_guest_total(headers: list[str], index: int) -> bool:
+    """In "Adults, Children, Total, Price", the total is a number of guests."""
+    return (
+        index > 0
+        and build_key(headers[index]) in TOTAL_KEYS
+        and not get_header_suffix(headers[index])
+        and find_field(headers[index - 1]) is ImportField.CHILDREN
+        and not PRICE_FIELDS.isdisjoint(map(find_field, headers[index + 1 :]))
+    )
 
 
 def detect_layout(headers: list[str]) -> Layout:
@@ -116,7 +141,10 @@ def detect_layout(headers: list[str]) -> Layout:
 
 def detect_fields(headers: list[str], layout: Layout) -> list[ImportField | None]:
     """Return each column's field. No field is given to two columns."""
-    keys = [build_header_key(header) for header in headers]
+    keys = [
+        "guests" if is_guest_total(headers, index) else build_header_key(header)
+        for index, header in enumerate(headers)
+    ]
     fields: list[ImportField | None] = [None] * len(headers)
     for key, field in (FIELDS_BY_HEADER | LAYOUT_FIELDS_BY_HEADER.get(layout, {})).items():
         if key in keys and field not in fields:

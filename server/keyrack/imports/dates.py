@@ -13,12 +13,17 @@ from keyrack.imports.texts import build_key, collapse_whitespace
 EXCEL_EPOCH = datetime.combine(date(1899, 12, 30), time.min)
 MAX_TIMESTAMP_LENGTH = 60
 
+# CLDR lacks the genitive of "3. julija 2027".
+SLOVENIAN_GENITIVE_MONTHS = (
+    "januarja februarja marca aprila maja junija julija avgusta septembra oktobra novembra decembra"
+)
 MONTHS_BY_NAME = {
     build_key(name): month
     for language in ("en", "sl", "de")
     for width in ("wide", "abbreviated")
     for month, name in get_month_names(width, locale=language).items()
 } | {"sept": 9}
+MONTHS_BY_NAME |= {name: month for month, name in enumerate(SLOVENIAN_GENITIVE_MONTHS.split(), 1)}
 
 SERIAL_NUMBER = re.compile(r"\d{5}([.,]\d+)?")
 TIME_SUFFIX = re.compile(

@@ -91,6 +91,14 @@ def reject_repeated_rows(rows: list[ImportRow]) -> None:
                 row.add_error(Problem("repeated_row", other_row_number=first_row_number))
 
 
+def add_sheet_unit_to_fingerprints(rows: list[ImportRow], listing_map: ListingMap) -> None:
+    """With a sheet per unit, a guest who booked two units has an equal row in two sheets."""
+    unit_ids = listing_map.list_unit_ids("")
+    for row in rows:
+        if len(unit_ids) == 1 and not row.listing_name:
+            row.fingerprint = row.compute_fingerprint(unit_ids[0])
+
+
 def get_dates(stay: ImportRow | StoredStay) -> Hashable:
     return (stay.arrival, stay.departure)
 
@@ -181,6 +189,8 @@ def record_match(row: ImportRow, stay: StoredStay) -> None:
         row.outcome, row.stored_reservation_id = RowOutcome.UPDATE, stay.id
     else:
         row.outcome = RowOutcome.DUPLICATE
+        if stay.fingerprint is None and not stay.is_incomplete_feed_stay:
+            row.stored_reservation_id = stay.id
 
 
 def reject_rescheduled_rows(rows: list[ImportRow], stays: list[StoredStay]) -> None:

@@ -18,7 +18,12 @@ from keyrack.imports.listings import (
     load_remembered_unit_ids,
     load_units,
 )
-from keyrack.imports.matching import StayMatcher, load_stored_stays, reject_repeated_rows
+from keyrack.imports.matching import (
+    StayMatcher,
+    add_sheet_unit_to_fingerprints,
+    load_stored_stays,
+    reject_repeated_rows,
+)
 from keyrack.imports.placement import UnitAllocator, load_held_ranges
 from keyrack.imports.rooms import detect_unit_lists, split_rows
 from keyrack.imports.rows import ImportRow, Problem, filter_rows
@@ -57,6 +62,7 @@ async def plan_import(
         listing_map = build_listing_map(
             file_rows, units, options.unit_ids_by_listing, remembered_ids
         )
+        add_sheet_unit_to_fingerprints(file_rows, listing_map)
         reject_repeated_rows(filter_rows(file_rows, RowOutcome.CREATE))
         assign_channels(filter_rows(file_rows, RowOutcome.CREATE), channels)
         return ImportPlan(listing_map, split_rows(file_rows, listing_map))

@@ -1,7 +1,7 @@
 """Splits a row for several rooms into one row per room."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Collection
 from dataclasses import replace
 
 from keyrack.core.money import split_amount
@@ -13,14 +13,24 @@ from keyrack.imports.texts import build_key
 from keyrack.units.models import Unit
 from keyrack.units.schemas import MAX_GUESTS_PER_UNIT
 
+LIST_SEPARATOR = re.compile(r"[,;+&]")
 
-def detect_unit_lists(rows: list[ImportRow], units: Iterable[Unit]) -> None:
+
+def detect_unit_lists(rows: list[ImportRow], units: Collection[Unit]) -> None:
     """An owner's sheet has no room count: "Room 1, Room 2" is two rooms if both are units."""
     unit_keys = {build_key(unit.name) for unit in units}
+    # "1 + 2" can be the name of one unit, but never means unit "12".
+    combined_unit_keys = {
+        build_key(unit.name) for unit in units if LIST_SEPARATOR.search(unit.name)
+    }
     for row in rows:
-        names = tuple(name.strip() for name in re.split(r"[,;+&]", row.listing_name))
+        names = tuple(name.strip() for name in LIST_SEPARATOR.split(row.listing_name))
         is_unit_list = len(names) > 1 and all(build_key(name) in unit_keys for name in names)
-        if is_unit_list and row.room_count == 1 and build_key(row.listing_name) not in unit_keys:
+        if (
+            is_unit_list
+            and row.room_count == 1
+            and build_key(row.listing_name) not in combined_unit_keys
+        ):
             row.listing_names, row.room_count = names, len(names)
 
 

@@ -35,7 +35,9 @@ class RowParser:
 
     def parse_record(self, record: Record) -> ImportRow:
         row = ImportRow(record.row_number, self.currency)
-        if record.has_extra_cells:
+        if record.has_other_header:
+            row.add_error(Problem("other_header"))
+        elif record.has_extra_cells:
             row.add_error(Problem("extra_cells"))
         if self.header_currency:
             record.cells.setdefault(ImportField.CURRENCY, self.header_currency)
@@ -177,7 +179,7 @@ def read_main_guest(cells: CellReader, row: ImportRow) -> None:
         or ""
     )
     row.guest_country = cells.read_value(ImportField.COUNTRY, values.parse_country)
-    row.phone = cells.read_value(ImportField.PHONE, partial(validate_field, "phone"))
+    row.phone = cells.read_value(ImportField.PHONE, values.parse_phone)
     row.email = cells.read_value(ImportField.EMAIL, partial(validate_field, "email"))
 
 

@@ -71,6 +71,7 @@ class ImportRow:
     channel_id: UUID | None = None
     # The unit at arrival.
     unit_id: UUID | None = None
+    # The matching reservation, if no earlier import has linked it to a row.
     stored_reservation_id: UUID | None = None
 
     @property
@@ -97,14 +98,14 @@ class ImportRow:
             raise ValueError(f"Row {self.row_number} has no unit.")
         return self.unit_id
 
-    def compute_fingerprint(self) -> bytes:
+    def compute_fingerprint(self, sheet_unit_id: UUID | None = None) -> bytes:
         identity = (
             self.reference,
             self.external_reference,
             normalize_name(self.main_guest_name),
             self.arrival,
             self.departure,
-            build_key(self.listing_name),
+            sheet_unit_id or build_key(self.listing_name),
         )
         return hashlib.blake2b("|".join(map(str, identity)).encode(), digest_size=16).digest()
 

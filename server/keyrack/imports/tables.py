@@ -6,9 +6,10 @@ import re
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass, replace
-from itertools import chain, islice
+from itertools import chain, islice, takewhile
+from typing import NamedTuple
 
-from keyrack.imports.columns import count_known_fields
+from keyrack.imports.columns import count_known_fields, find_field
 from keyrack.imports.dates import is_date
 from keyrack.imports.errors import EmptyFileError, FileTooLargeError, UnclosedQuoteError
 from keyrack.imports.files import Sheet
@@ -20,7 +21,10 @@ DELIMITERS = ",;\t|"
 HEADER_SEARCH_ROW_COUNT = 30
 # One known word can also be a title or a guest's name.
 MIN_KNOWN_FIELD_COUNT = 2
+# A guest, an arrival and a departure.
+MIN_TABLE_COLUMN_COUNT = 3
 MAX_EXCERPT_LENGTH = 80
+DIGIT = re.compile(r"\d")
 EMPTY_VALUES = {"", "-", "–", "—", "/", "n/a", "N/A", "NULL", "null"}
 
 
@@ -32,6 +36,12 @@ class Table:
     headers: list[str]
 
 
+class DataRow(NamedTuple):
+    row_number: int
+    cells: list[str]
+    has_other_header: bool
+
+
 @dataclass(frozen=True)
 class Record:
     """The non-empty cells of one row."""
@@ -39,6 +49,8 @@ class Record:
     row_number: int
     cells: dict[ImportField, str]
     has_extra_cells: bool
+    # The row is above the table's header, or below a later header with other columns.
+    has_other_header: bool
 
 
 def iterate_rows(sheet: Sheet, delimiter: str) -> Iterator[tuple[int, list[str]]]:
@@ -62,13 +74,32 @@ def build_quote_error(row_number: int) -> UnclosedQuoteError:
     return UnclosedQuoteError(f"A cell in row {row_number} does not end.", row_number=row_number)
 
 
+def is_header_row(cells: list[str]) -> bool:
+    if any(map(DIGIT.match, cells)) or any(map(is_date, cells)):
+        return False
+    return count_known_fields(list_excerpts(cells)) >= MIN_TABLE_COLUMN_COUNT
+
+
+def is_reservation_row(cells: list[str]) -> bool:
+    texts = list(filter(None, list_excerpts(cells)))
+    return len(texts) >= MIN_TABLE_COLUMN_COUNT and sum(map(is_date, texts)) >= 2
+
+
+def list_excerpts(cells: list[str]) -> list[str]:
+    return [clean_cell(cell)[:MAX_EXCERPT_LENGTH] for cell in cells[:MAX_COLUMN_COUNT]]
+
+
 def list_candidate_tables(sheet: Sheet, delimiter: str) -> list[Table]:
+    """The search ends in the first table, because a later table can have a wider header."""
     tables = []
+    has_header = False
     # Quotes need not pair up under a wrong delimiter. Reading the rows reports a real error.
     with suppress(UnclosedQuoteError):
         for row_number, cells in islice(iterate_rows(sheet, delimiter), HEADER_SEARCH_ROW_COUNT):
-            headers = [clean_cell(cell)[:MAX_EXCERPT_LENGTH] for cell in cells[:MAX_COLUMN_COUNT]]
-            tables.append(Table(sheet, delimiter, row_number, headers))
+            if has_header and is_reservation_row(cells):
+                break
+            has_header = has_header or is_header_row(cells)
+            tables.append(Table(sheet, delimiter, row_number, list_excerpts(cells)))
     return tables
 
 
@@ -90,20 +121,44 @@ def find_table(sheets: list[Sheet]) -> Table:
     table = max(candidates, key=score_header, default=None)
     if table is None:
         raise EmptyFileError("file has no rows.")
-    if any(is_date(header) for header in table.headers) and score_header(table)[0] == 0:
+    is_among_data = any(map(is_date, table.headers)) or list_rows_above_header(table)
+    if is_among_data and score_header(table)[0] == 0:
         # The sheet has no header row, so its first row is a reservation.
         return replace(table, header_row_number=0, headers=[""] * len(table.headers))
     return table
 
 
-def iterate_data_rows(table: Table) -> Iterator[tuple[int, list[str]]]:
+def list_rows_above_header(table: Table) -> list[DataRow]:
+    """Return the rows above the header that are reservations instead of titles."""
+    rows = iterate_rows(table.sheet, table.delimiter)
+    return [
+        DataRow(row_number, cells, has_other_header=True)
+        for row_number, cells in takewhile(lambda row: row[0] < table.header_row_number, rows)
+        if is_reservation_row(cells)
+    ]
+
+
+def has_other_columns(table: Table, header_cells: list[str]) -> bool:
+    return any(
+        header and other_header and find_field(header) != find_field(other_header)
+        for header, other_header in zip(table.headers, list_excerpts(header_cells), strict=False)
+    )
+
+
+def iterate_data_rows(table: Table) -> Iterator[DataRow]:
     """Joined files and printed pages repeat the header, which is skipped."""
+    yield from list_rows_above_header(table)
     header_cells = None
+    has_other_header = False
     for row_number, cells in iterate_rows(table.sheet, table.delimiter):
         if row_number == table.header_row_number:
             header_cells = cells
-        elif row_number > table.header_row_number and cells != header_cells:
-            yield row_number, cells
+        elif row_number < table.header_row_number:
+            continue
+        elif cells == header_cells or is_header_row(cells):
+            has_other_header = has_other_columns(table, cells)
+        else:
+            yield DataRow(row_number, cells, has_other_header)
 
 
 def check_row_count(table: Table) -> None:
@@ -114,18 +169,23 @@ def check_row_count(table: Table) -> None:
 def list_examples(table: Table) -> list[str]:
     """Return each column's first value among the first rows."""
     examples = [""] * len(table.headers)
-    for _, cells in islice(iterate_data_rows(table), HEADER_SEARCH_ROW_COUNT):
+    for _, cells, _ in islice(iterate_data_rows(table), HEADER_SEARCH_ROW_COUNT):
         for index, cell in enumerate(cells[: len(examples)]):
             examples[index] = examples[index] or clean_cell(cell)[:MAX_EXCERPT_LENGTH]
     return examples
 
 
 def iterate_records(table: Table, fields: list[ImportField | None]) -> Iterator[Record]:
-    for row_number, cells in iterate_data_rows(table):
+    for row_number, cells, has_other_header in iterate_data_rows(table):
         texts = {
             field: text
             for field, cell in zip(fields, cells, strict=False)
             if field and cell and (text := clean_cell(cell)) not in EMPTY_VALUES
         }
         extra_text = "".join(cells[len(table.headers) : MAX_COLUMN_COUNT])
-        yield Record(row_number, texts, has_extra_cells=bool(extra_text.strip()))
+        yield Record(
+            row_number,
+            texts,
+            has_extra_cells=bool(extra_text.strip()),
+            has_other_header=has_other_header,
+        )

@@ -129,13 +129,23 @@ def parse_country(text: str) -> str:
     return country_code
 
 
+def expand_scientific_notation(text: str) -> str:
+    """1.23E+09 has lost digits, and is refused."""
+    if not re.fullmatch(r"\d([.,]\d+)?E\+?\d\d?", text, re.IGNORECASE):
+        return text
+    number = Decimal(text.replace(",", "."))
+    if len(number.as_tuple().digits) <= number.adjusted():
+        raise InvalidCellError("invalid_value")
+    return str(int(number))
+
+
+def parse_phone(text: str) -> str:
+    return validate_field("phone", expand_scientific_notation(text))
+
+
 def parse_booking_number(text: str) -> str:
-    """Undo a spreadsheet's number formats. 1.23E+09 has lost digits, and is refused."""
-    if re.fullmatch(r"\d([.,]\d+)?E\+?\d\d?", text, re.IGNORECASE):
-        number = Decimal(text.replace(",", "."))
-        if len(number.as_tuple().digits) <= number.adjusted():
-            raise InvalidCellError("invalid_value")
-        return str(int(number))
+    """Undo a spreadsheet's number formats."""
+    text = expand_scientific_notation(text)
     if match := re.fullmatch(r"(\d+|\d{1,3}(?:[.,'\s]\d{3}){2,})(?:[.,]00?)?", text):
         text = re.sub(r"\D", "", match[1])
     return parse_name(text)

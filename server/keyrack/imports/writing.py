@@ -46,6 +46,7 @@ COPIED_FIELDS = PLAIN_FIELDS | {
 
 async def write_plan(scope: PropertyScope, plan: ImportPlan) -> None:
     await remember_listings(scope, plan.listing_map)
+    await remember_duplicates(scope, plan.rows)
     await create_new_channels(scope, plan.rows)
     for row in filter_rows(plan.rows, RowOutcome.UPDATE):
         await complete_feed_stay(scope.suppress_notifications(), row)
@@ -58,6 +59,16 @@ async def write_plan(scope: PropertyScope, plan: ImportPlan) -> None:
         for batch in batched(new_rows, BATCH_ROW_COUNT):
             await writer.write_rows(batch)
             await add_saved_count(len(batch))
+
+
+async def remember_duplicates(scope: PropertyScope, rows: list[ImportRow]) -> None:
+    """Link rows to reservations entered by hand, so that they still match after an edit."""
+    fingerprint_rows = [
+        {"reservation_id": row.stored_reservation_id, "fingerprint": row.fingerprint}
+        for row in filter_rows(rows, RowOutcome.DUPLICATE)
+        if row.stored_reservation_id
+    ]
+    await copy_rows(scope.session, ImportedRow, fingerprint_rows)
 
 
 @dataclass(frozen=True)

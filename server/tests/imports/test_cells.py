@@ -7,7 +7,7 @@ from keyrack.imports.amounts import parse_amount
 from keyrack.imports.dates import parse_timestamp
 from keyrack.imports.errors import InvalidCellError
 from keyrack.imports.schemas import DateOrder
-from keyrack.imports.values import parse_booking_number, parse_country
+from keyrack.imports.values import parse_booking_number, parse_country, parse_phone
 
 
 @pytest.mark.parametrize(
@@ -25,6 +25,7 @@ from keyrack.imports.values import parse_booking_number, parse_country
         "Sat, 3 Jul 2027",
         "03-Jul-27",
         "3. julij 2027",
+        "3. julija 2027",
         "46571",
     ],
 )
@@ -54,6 +55,8 @@ def test_amount_is_parsed(text):
         ("(80.00)", "negative_amount"),
         ("80 per night", "invalid_number"),
         ("2 x 80", "invalid_number"),
+        ("80 90", "invalid_number"),
+        ("120\n150", "invalid_number"),
         ("1.2.3", "invalid_number"),
         ("1.200", "ambiguous_amount"),
     ],
@@ -76,3 +79,8 @@ def test_formatted_booking_number_is_restored(text):
 def test_booking_number_that_lost_digits_is_refused():
     with pytest.raises(InvalidCellError):
         parse_booking_number("4.1E+09")
+
+
+def test_phone_number_that_lost_digits_is_refused():
+    with pytest.raises(InvalidCellError):
+        parse_phone("4,91711E+11")

@@ -112,6 +112,43 @@ def test_first_row_of_a_file_without_a_header_is_kept(hotel):
     assert [row["mainGuestName"] for row in rows] == ["Ana Novak", "Tina Kos"]
 
 
+def test_rows_above_a_second_wider_header_are_kept(hotel):
+    second_record = SHEET_ROW | {"Guest": "Ana Novak", "Unit": "Unit B", "Note": "Late"}
+    content = build_xlsx(Bookings=[*TYPED_ROWS, second_record, second_record.values()])
+
+    rows = load_preview(hotel, content)["rows"]
+
+    assert [row["rowNumber"] for row in rows if not row["errors"]] == [2, 4]
+
+
+def test_rows_below_a_header_with_other_columns_are_reported(hotel):
+    second_table = "Guest,Unit,Arrival,Departure,Price,Adults\nAna,Unit B,2027-07-03,2027-07-05,0,2"
+
+    rows = load_preview(hotel, CLEAN_CSV + second_table)["rows"]
+
+    assert list_error_codes(rows[-1]) == ["other_header"]
+
+
+def test_reservation_above_the_header_is_reported(hotel):
+    rows = load_preview(hotel, f"Ana,Unit B,2027-07-03,2027-07-05,2,80\n{CLEAN_CSV}")["rows"]
+
+    assert list_error_codes(rows[0]) == ["other_header"]
+
+
+def test_heading_in_a_file_without_a_header_hides_no_row(hotel):
+    content = "Ana,2027-07-03,2027-07-05\nAugust,high,season\nTina,2027-08-05,2027-08-06\n"
+
+    rows = load_preview(hotel, content, columns=["mainGuestName", "arrival", "departure"])["rows"]
+
+    assert [row["mainGuestName"] for row in rows] == ["Ana", "August", "Tina"]
+
+
+def test_period_above_the_header_is_not_the_table(hotel):
+    [row] = load_preview(hotel, f"From,To\n2027-01-01,2027-12-31\n{CLEAN_CSV}")["rows"]
+
+    assert (row["rowNumber"], row["errors"]) == (4, [])
+
+
 def test_field_in_two_columns_is_refused(hotel):
     response = post_preview(hotel, "Chi,Dal\n", columns=["arrival", "arrival"])
 

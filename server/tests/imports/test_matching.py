@@ -31,6 +31,10 @@ def feed_stay(hotel):
     return load_only_reservation(hotel)
 
 
+def import_unit_sheet(hotel, unit_id):
+    return import_records(hotel, SHEET_ROW | {"Unit": ""}, unitIdsByListing={"": [unit_id]})
+
+
 def post_with_key(hotel, record):
     upload = build_upload(hotel, build_csv(record))
     return hotel.owner.post("/imports", headers={"Idempotency-Key": "first"}, **upload)
@@ -65,6 +69,36 @@ def test_reservation_entered_by_hand_is_not_imported_again(hotel):
     hotel.create_reservation(**DATES, mainGuestName="Kovacic Ziga")
 
     assert import_records(hotel, SHEET_ROW)["duplicateCount"] == 1
+
+
+def test_row_is_recognized_after_its_reservation_was_cancelled(hotel):
+    import_records(hotel, SHEET_ROW)
+    [reservation] = list_reservations(hotel)
+    hotel.apply_action(reservation, "cancel")
+
+    assert import_records(hotel, SHEET_ROW)["duplicateCount"] == 1
+
+
+def test_reservation_entered_by_hand_is_recognized_after_an_edit_between_imports(hotel):
+    reservation = hotel.create_reservation(**DATES, mainGuestName=SHEET_ROW["Guest"])
+    import_records(hotel, SHEET_ROW)
+    hotel.update_reservation(reservation, arrival="2027-08-01", departure="2027-08-02")
+
+    assert import_records(hotel, SHEET_ROW)["duplicateCount"] == 1
+
+
+def test_guest_in_the_sheets_of_two_units_gets_both_units(hotel):
+    import_unit_sheet(hotel, hotel.unit_a_id)
+
+    assert import_unit_sheet(hotel, hotel.unit_b_id)["createCount"] == 1
+
+
+def test_sheet_of_one_unit_is_recognized_after_an_edit(hotel):
+    import_unit_sheet(hotel, hotel.unit_a_id)
+    [reservation] = list_reservations(hotel)
+    hotel.update_reservation(reservation, arrival="2027-08-01", departure="2027-08-02")
+
+    assert import_unit_sheet(hotel, hotel.unit_a_id)["duplicateCount"] == 1
 
 
 @pytest.mark.parametrize(

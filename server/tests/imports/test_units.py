@@ -7,7 +7,8 @@ from tests.imports.support import (
     post_preview,
     preview_records,
 )
-from tests.support.clients import read_field_errors
+from tests.support.clients import read_body, read_field_errors
+from tests.units.support import post_unit
 
 
 def match_both_units(hotel):
@@ -55,6 +56,15 @@ def test_list_of_unit_names_is_one_reservation_per_unit(hotel):
     rows = preview_records(hotel, SHEET_ROW | {"Unit": "Unit A + Unit B"})
 
     assert [row["unitId"] for row in rows] == [hotel.unit_a_id, hotel.unit_b_id]
+
+
+def test_list_of_unit_numbers_is_not_the_unit_with_those_digits(hotel):
+    for name in ("1", "2", "12"):
+        read_body(post_unit(hotel, name=name))
+
+    rows = preview_records(hotel, SHEET_ROW | {"Unit": "1 + 2"})
+
+    assert [row["unitName"] for row in rows] == ["1", "2"]
 
 
 def test_match_is_remembered_after_an_import(hotel):
