@@ -37,7 +37,8 @@ class RowParser:
         row = ImportRow(record.row_number, self.currency)
         if record.has_other_header:
             row.add_error(Problem("other_header"))
-        elif record.has_extra_cells:
+            return row
+        if record.has_extra_cells:
             row.add_error(Problem("extra_cells"))
         if self.header_currency:
             record.cells.setdefault(ImportField.CURRENCY, self.header_currency)

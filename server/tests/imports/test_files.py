@@ -129,6 +129,14 @@ def test_rows_below_a_header_with_other_columns_are_reported(hotel):
     assert list_error_codes(rows[-1]) == ["other_header"]
 
 
+def test_rows_below_a_header_with_other_columns_name_no_listing(hotel):
+    second_table = "Unit,Guest,Arrival,Departure\nUnit B,Ana,2027-07-03,2027-07-05"
+
+    listings = load_preview(hotel, CLEAN_CSV + second_table)["listings"]
+
+    assert [listing["name"] for listing in listings] == ["Unit A"]
+
+
 def test_reservation_above_the_header_is_reported(hotel):
     rows = load_preview(hotel, f"Ana,Unit B,2027-07-03,2027-07-05,2,80\n{CLEAN_CSV}")["rows"]
 
