@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
 import { renderScreen } from '../../../../jest/renderScreen';
+import { useConnectionStore } from '../../../stores/connectionStore';
 import { ImportScreen } from '../screens/ImportScreen';
 
 const FILE = { uri: 'file:///stays.csv', name: 'stays.csv', size: 500 };
@@ -96,6 +97,14 @@ test('a file without new rows cannot be imported', async () => {
 
   expect(screen.getByText('Nothing to import')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+});
+
+test('an import cannot start while offline', async () => {
+  await openPreview();
+
+  await act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  expect(screen.getByRole('button', { name: 'Import 1 reservation' })).toBeDisabled();
 });
 
 test('a running import shows its progress', async () => {
