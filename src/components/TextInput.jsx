@@ -11,9 +11,9 @@ export function TextInput({
   leading,
   trailing,
   hasError,
+  hasWarning,
   onFocus,
   onBlur,
-  frameStyle,
   style,
   ...props
 }) {
@@ -23,7 +23,7 @@ export function TextInput({
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput;
 
   return (
-    <InputFrame isFocused={isFocused} hasError={hasError} style={frameStyle}>
+    <InputFrame isFocused={isFocused} hasError={hasError} hasWarning={hasWarning}>
       {leading}
       <Input
         placeholderTextColor={theme.colors.textMuted}
