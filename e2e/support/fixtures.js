@@ -5,6 +5,12 @@ import { createHotel } from './api';
 export { expect };
 
 export const test = baseTest.extend({
+  // Chromium's headless shell fires no `navigator.connection` event on `setOffline`. Without that
+  // property, NetInfo listens to the window's `offline` event, which every build fires.
+  context: async ({ context }, runTest) => {
+    await context.addInitScript(() => delete Navigator.prototype.connection);
+    await runTest(context);
+  },
   // An uncaught exception in the app fails the test.
   page: async ({ page }, runTest) => {
     const pageErrors = [];
