@@ -1,6 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
+const DISABLED_RULES = [
+  // Requires a control's whole text verbatim in its label. VoiceOver and TalkBack read the label
+  // alone, so it must expand "Thu 7" or an icon with a number. `listLabelFindings` replaces it.
+  'label-content-name-mismatch',
+  // Requires a tab stop in a scrolling <div>. A native scroll view exposes its own scroll actions.
+  'scrollable-region-focusable',
+];
 // Hidden tabs and covered screens stay in the document.
 const HIDDEN_SELECTOR = '[aria-hidden="true"]';
 const CONTROL_SELECTOR = ':is([role="button"], [role="tab"], [role="radio"], [role="checkbox"])';
@@ -16,10 +23,7 @@ async function listAxeFindings(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    // This rule requires a control's whole text verbatim in its label. VoiceOver and TalkBack read
-    // the label alone, so it must expand "Thu 7" or an icon with a number. `listLabelFindings`
-    // replaces the rule.
-    .disableRules('label-content-name-mismatch')
+    .disableRules(DISABLED_RULES)
     .exclude(HIDDEN_SELECTOR)
     .analyze();
   return violations
