@@ -3,6 +3,7 @@
 from keyrack.access.scope import PropertyScope
 from keyrack.contacts.main_guests import relink_main_guest
 from keyrack.contacts.storage import get_main_guest_details
+from keyrack.guests.queries import list_guests
 from keyrack.history.models import HistoryAction
 from keyrack.imports.models import ImportedRow
 from keyrack.imports.rows import ImportRow
@@ -22,7 +23,9 @@ async def complete_feed_stay(scope: PropertyScope, row: ImportRow) -> None:
     ) as revision:
         revision.history_details = HISTORY_DETAILS
         reservation.main_guest_name = row.main_guest_name
-        reservation.adults, reservation.children = row.adults, row.children
+        listed_guests = await list_guests(scope.session, reservation.id)
+        if row.adults + row.children >= len(listed_guests):
+            reservation.adults, reservation.children = row.adults, row.children
         for name in FILLED_FIELDS:
             setattr(reservation, name, getattr(reservation, name) or getattr(row, name))
         if row.total_price is not None and reservation.price_estimated:
