@@ -1,10 +1,9 @@
 from contextlib import suppress
 
-import psycopg
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
+from keyrack.core.database import CONNECTION_ERRORS
 from keyrack.core.errors import UnauthorizedError
 from keyrack.live_updates.schemas import CloseCode
 from keyrack.live_updates.sockets import serve_socket
@@ -24,6 +23,6 @@ async def stream_live_updates(websocket: WebSocket) -> None:
             close_code = CloseCode.INVALID_MESSAGE
         except TimeoutError:
             close_code = CloseCode.AUTHENTICATION_TIMEOUT
-        except (OperationalError, psycopg.OperationalError):
+        except CONNECTION_ERRORS:
             close_code = CloseCode.TRY_AGAIN_LATER
         await websocket.close(close_code)

@@ -3,6 +3,7 @@ from contextlib import ExitStack
 import pytest
 from fastapi import WebSocketDisconnect
 from sqlalchemy import text
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from keyrack.live_updates.hub import MAX_SOCKETS_PER_DEVICE
 from keyrack.live_updates.listener import APPLICATION_NAME
@@ -193,3 +194,15 @@ def test_events_resume_after_listener_loses_connection(hotel, staff, connect_dev
     hotel.create_reservation()
 
     assert len(receive_notifications(second_socket)) == 1
+
+
+def test_exhausted_connection_pool_asks_the_client_to_retry(open_socket, monkeypatch):
+    async def raise_pool_timeout(_session, _token):
+        raise PoolTimeoutError
+
+    monkeypatch.setattr("keyrack.live_updates.sockets.load_device", raise_pool_timeout)
+    socket = open_socket()
+
+    socket.send_json({"type": "authenticate", "deviceToken": "any"})
+
+    assert receive_close_code(socket) == CloseCode.TRY_AGAIN_LATER
