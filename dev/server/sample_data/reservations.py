@@ -13,6 +13,7 @@ from dev.server.sample_data.properties import SampleProperty
 from dev.server.sample_data.seasons import get_seasonal_price
 from dev.server.sample_data.stays import SampleStay
 from keyrack.core.dates import get_day_start, list_nights
+from keyrack.registration.arrivals import ARRIVED_STATUSES
 from keyrack.reservations.models import Night, Reservation, ReservationStatus
 from keyrack.reservations.nights import build_night_rows
 from keyrack.reservations.references import generate_reference
@@ -21,7 +22,6 @@ from keyrack.reservations.stay import build_stay
 # In the order of the sample property's channels.
 CHANNEL_WEIGHTS = (24, 44, 24, 8)
 RETURNING_GUEST_SHARE = 0.12
-ARRIVED_STATUSES = (ReservationStatus.CHECKED_IN, ReservationStatus.CHECKED_OUT)
 NOTES = (
     "Arrives after 21:00. Leave the key in the box.",
     "Needs a cot.",

@@ -6,12 +6,11 @@ from keyrack.access.scope import PropertyScope
 from keyrack.calendar.schemas import MoveProposal, MoveProposalQuery
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError, InvalidFieldError
-from keyrack.core.money import split_amount
 from keyrack.reservations.actions import require_action
 from keyrack.reservations.availability import check_availability
 from keyrack.reservations.editing import count_guests
 from keyrack.reservations.models import Reservation, ReservationStatus
-from keyrack.reservations.nights import load_stay
+from keyrack.reservations.nights import load_stay, sum_amounts_before
 from keyrack.reservations.pricing import calculate_default_price
 from keyrack.reservations.schemas import ReservationAction
 from keyrack.reservations.stay import Stay, build_stay, move_stay
@@ -37,8 +36,8 @@ async def propose_move(
         override_restrictions=scope.is_owner(),
     )
 
-    night_amounts = split_amount(reservation.total_price, stay.night_count, reservation.currency)
-    kept_amount = sum(night_amounts[: (from_date - moved_stay.arrival).days])
+    has_same_dates = moved_stay.arrival == stay.arrival
+    kept_amount = sum_amounts_before(reservation, from_date) if has_same_dates else 0
     moved_nights = build_stay(query.unit_id, from_date, moved_stay.departure)
     proposed_price = kept_amount + calculate_default_price(rates, moved_nights)
     return MoveProposal(

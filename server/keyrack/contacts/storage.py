@@ -4,13 +4,18 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists
+from sqlalchemy import and_, delete, exists
 
 from keyrack.access.scope import PropertyScope
 from keyrack.contacts.matching import build_email_key, build_phone_key, is_same_name
 from keyrack.contacts.models import Contact
 from keyrack.guests.models import Guest
 from keyrack.reservations.models import Reservation
+
+IS_UNUSED_CONTACT = and_(
+    ~exists().where(Reservation.contact_id == Contact.id),
+    ~exists().where(Guest.contact_id == Contact.id),
+)
 
 
 @dataclass(frozen=True)
@@ -75,10 +80,4 @@ async def find_contact_with_name(
 
 async def delete_unused_contact(scope: PropertyScope, contact_id: UUID | None) -> None:
     """Delete the contact `contact_id` if no reservation or guest refers to it."""
-    await scope.session.execute(
-        delete(Contact).where(
-            Contact.id == contact_id,
-            ~exists().where(Reservation.contact_id == Contact.id),
-            ~exists().where(Guest.contact_id == Contact.id),
-        )
-    )
+    await scope.session.execute(delete(Contact).where(Contact.id == contact_id, IS_UNUSED_CONTACT))

@@ -14,6 +14,7 @@ from keyrack.imports.schemas import Listing
 from keyrack.imports.texts import build_key
 from keyrack.reservations.stay import Stay, build_stay, move_stay, validate_move_date
 from keyrack.units.models import Unit
+from keyrack.units.service import list_units
 
 
 class ListingMap:
@@ -37,8 +38,7 @@ class ListingMap:
 
 
 async def load_units(scope: PropertyScope) -> dict[UUID, Unit]:
-    query = select(Unit).where(Unit.property_id == scope.property.id).order_by(Unit.sort_index)
-    return {unit.id: unit for unit in await scope.session.scalars(query)}
+    return {unit.id: unit for unit in await list_units(scope)}
 
 
 async def load_remembered_unit_ids(scope: PropertyScope) -> dict[str, list[UUID]]:

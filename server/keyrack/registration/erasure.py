@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from itertools import batched
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, select, update
 
 from keyrack.access.scope import PropertyScope
 from keyrack.contacts.models import Contact
+from keyrack.contacts.storage import IS_UNUSED_CONTACT
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.guests.models import Guest
 from keyrack.history.models import HistoryAction, HistoryEntry
@@ -88,11 +89,7 @@ async def erase_guests(scope: PropertyScope, reservation_ids: Sequence[UUID]) ->
         update(Reservation)
         .where(Reservation.id.in_(reservation_ids), Reservation.guest_names != "")
         .values(guest_names=""),
-        delete(Contact).where(
-            Contact.id.in_(contact_ids),
-            ~exists().where(Reservation.contact_id == Contact.id),
-            ~exists().where(Guest.contact_id == Contact.id),
-        ),
+        delete(Contact).where(Contact.id.in_(contact_ids), IS_UNUSED_CONTACT),
     ):
         await session.execute(statement, execution_options={"synchronize_session": False})
     return len(contact_ids)
