@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { apiMock } from './apiMock';
@@ -45,10 +45,4 @@ export function renderReservationScreen(component, fields, property) {
 /** Waits until "GuestForm" or "NewReservation" is opened, and returns its parameters. */
 export async function findRouteParams(routeName) {
   return JSON.parse((await screen.findByTestId(routeName)).props.children);
-}
-
-/** Presses the last match, which is the one in a sheet or a dialog if that is open. */
-export async function pressControl(role, name) {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await userEvent.press(controls.at(-1));
 }

@@ -11,7 +11,7 @@ export function InputFrame({ isFocused, hasError, hasWarning, style, ...props })
     <Container
       style={[
         styles.frame,
-        hasWarning && styles.doubtful,
+        hasWarning && styles.warning,
         isFocused && styles.focused,
         hasError && styles.invalid,
         props.disabled && styles.disabled,
@@ -34,7 +34,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  doubtful: {
+  warning: {
     borderColor: colors.tints.amber.foreground,
     backgroundColor: colors.tints.amber.background,
   },

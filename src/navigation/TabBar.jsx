@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../components';
-import { CountBadge } from '../components/CountBadge';
+import { CountBadge, Icon, Text, Touchable } from '../components';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { createStyles, fonts, radii, spacing } from '../theme';
 

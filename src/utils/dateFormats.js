@@ -3,8 +3,10 @@ import { enUS } from 'date-fns/locale/en-US';
 import { sl } from 'date-fns/locale/sl';
 
 import { i18n } from '../i18n';
+import { shiftDate } from './dates';
 
 const DATE_LOCALES = { en: enUS, sl };
+const REFERENCE_MONDAY = '2024-01-01';
 
 function applyFormat(date, formatName, hasYear = false) {
   const key = `dateFormats.${formatName}`;
@@ -33,4 +35,9 @@ export function formatDateRange(startDate, endDate, formatName = 'dayMonth') {
   const startText = applyFormat(start, startFormat, spansYears);
   const endText = applyFormat(end, endFormat, spansYears || !isThisYear(end));
   return `${startText} – ${endText}`;
+}
+
+/** `weekday` is an ISO number: 1 is Monday and 7 is Sunday. */
+export function formatWeekday(weekday, formatName) {
+  return formatDate(shiftDate(REFERENCE_MONDAY, weekday - 1), formatName);
 }

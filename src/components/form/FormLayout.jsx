@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,23 +11,22 @@ import { ScrollToFieldContext } from './ScrollToFieldContext';
  * Scrolling fields above a `footer`. The footer and the focused field stay above the keyboard, with
  * `focusClearance` points visible between them.
  */
-export function FormLayout({ footer, focusClearance = spacing.xxl, scrollViewRef, children }) {
+export function FormLayout({ footer, focusClearance = spacing.xxl, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const ownScrollViewRef = useRef(null);
+  const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
-  useImperativeHandle(scrollViewRef, () => ownScrollViewRef.current);
 
   const scrollToField = useCallback((fieldView) => {
     fieldView?.measureLayout(contentRef.current, (_left, top) => {
-      ownScrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) });
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) });
     });
   }, []);
 
   return (
     <>
       <KeyboardAwareScrollView
-        ref={ownScrollViewRef}
+        ref={scrollViewRef}
         bottomOffset={footerHeight - insets.bottom + focusClearance}
         keyboardShouldPersistTaps="handled"
       >

@@ -1,8 +1,5 @@
 // Weekdays are ISO numbers: 1 is Monday and 7 is Sunday.
-import { formatDate } from '../../utils/dateFormats';
-import { shiftDate } from '../../utils/dates';
-
-const REFERENCE_MONDAY = '2024-01-01';
+import { formatWeekday } from '../../utils/dateFormats';
 
 export const WEEKDAY_PRESETS = {
   all: [1, 2, 3, 4, 5, 6, 7],
@@ -15,10 +12,6 @@ export function findPresetName(weekdays) {
   return Object.keys(WEEKDAY_PRESETS).find(
     (name) => WEEKDAY_PRESETS[name].join() === weekdays.join(),
   );
-}
-
-export function formatWeekday(weekday, formatName) {
-  return formatDate(shiftDate(REFERENCE_MONDAY, weekday - 1), formatName);
 }
 
 export function formatWeekdays(weekdays) {

@@ -31,8 +31,8 @@ function parseDate(text = '') {
   const digits = text.replace(/\D/g, '');
   if (digits.length !== 8) return null;
   const startsWithYear = Number(digits.slice(0, 2)) > 12;
-  const ordered = startsWithYear ? digits : digits.slice(4) + digits.slice(0, 4);
-  const isoDate = `${ordered.slice(0, 4)}-${ordered.slice(4, 6)}-${ordered.slice(6)}`;
+  const isoDigits = startsWithYear ? digits : digits.slice(4) + digits.slice(0, 4);
+  const isoDate = `${isoDigits.slice(0, 4)}-${isoDigits.slice(4, 6)}-${isoDigits.slice(6)}`;
   return isValid(parseISO(isoDate)) ? isoDate : null;
 }
 

@@ -1,7 +1,7 @@
 import { shiftDate } from '../../../utils/dates';
 import { PAGE_DAY_COUNT } from '../gridMetrics';
 
-export const FIRST_DATE = '2027-06-09';
+const FIRST_DATE = '2027-06-09';
 
 export const STAY = {
   reservationId: 'reservation-1',

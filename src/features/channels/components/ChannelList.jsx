@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChannelCard } from './ChannelCard';
 import { Button, Card, EmptyState, Notice, Text } from '../../../components';
-import { useCurrentTime } from '../../feeds/hooks/useCurrentTime';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 
 export function ChannelList({ channels, feeds }) {
   const { t } = useTranslation();

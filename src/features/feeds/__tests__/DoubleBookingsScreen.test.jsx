@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
-import { pressControl } from '../../../../jest/reservationDetail';
 import { DoubleBookingsScreen } from '../screens/DoubleBookingsScreen';
 
 const DOUBLE_BOOKING = {

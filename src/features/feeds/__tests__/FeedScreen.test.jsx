@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildFeed } from '../../../../jest/feedFixtures';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
-import { pressControl } from '../../../../jest/reservationDetail';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { FeedScreen } from '../screens/FeedScreen';
 

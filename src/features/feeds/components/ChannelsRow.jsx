@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '../../../components';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { describeOverallStatus, hasProblem, STATUS_STYLES } from '../feedStatus';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useFeedsQuery } from '../hooks/useFeedQueries';
 
 /** The row of Settings that opens Channels. */

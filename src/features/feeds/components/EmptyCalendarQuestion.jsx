@@ -6,11 +6,11 @@ import { useFeedAction } from '../hooks/useFeedAction';
 
 export function EmptyCalendarQuestion({ feed: { id, channelName, upcomingStayCount: count } }) {
   const { t } = useTranslation();
-  const keeping = useFeedAction({
+  const keepAction = useFeedAction({
     mutationFn: () => answerEmptyCalendar(id, { staysCancelled: false }),
     successMessage: t('feeds.empty.kept'),
   });
-  const cancellation = useFeedAction({
+  const cancelAction = useFeedAction({
     mutationFn: () => answerEmptyCalendar(id, { staysCancelled: true }),
     confirmation: {
       icon: 'close-circle-outline',
@@ -29,11 +29,11 @@ export function EmptyCalendarQuestion({ feed: { id, channelName, upcomingStayCou
       title={t('feeds.empty.title', { count })}
       message={t('feeds.empty.message', { channelName })}
       answers={[
-        { label: t('feeds.empty.keep', { count }), variant: 'tinted', action: keeping },
+        { label: t('feeds.empty.keep', { count }), variant: 'tinted', action: keepAction },
         {
           label: t('feeds.empty.cancel', { count }),
           variant: 'dangerTinted',
-          action: cancellation,
+          action: cancelAction,
         },
       ]}
     />

@@ -8,11 +8,11 @@ import { useFeedAction } from '../hooks/useFeedAction';
 /** Asks whose nights a channel has added to `reservation`. It renders nothing if there are none. */
 export function ExtensionQuestion({ reservation }) {
   const { t } = useTranslation();
-  const keeping = useFeedAction({
+  const keepAction = useFeedAction({
     mutationFn: () => answerExtension(reservation, true),
     successMessage: t('feeds.extension.kept'),
   });
-  const splitting = useFeedAction({
+  const splitAction = useFeedAction({
     mutationFn: () => answerExtension(reservation, false),
     successMessage: t('feeds.extension.split'),
   });
@@ -26,8 +26,8 @@ export function ExtensionQuestion({ reservation }) {
       title={t('feeds.extension.title')}
       message={t('feeds.extension.message', { channelName, dates })}
       answers={[
-        { label: t('feeds.extension.sameGuest'), variant: 'tinted', action: keeping },
-        { label: t('feeds.extension.otherGuest'), variant: 'neutral', action: splitting },
+        { label: t('feeds.extension.sameGuest'), variant: 'tinted', action: keepAction },
+        { label: t('feeds.extension.otherGuest'), variant: 'neutral', action: splitAction },
       ]}
     />
   );

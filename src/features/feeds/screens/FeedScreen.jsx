@@ -11,6 +11,7 @@ import {
   Skeleton,
   SkeletonCard,
 } from '../../../components';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { EchoesCard } from '../components/EchoesCard';
@@ -18,7 +19,6 @@ import { EmptyCalendarQuestion } from '../components/EmptyCalendarQuestion';
 import { ExportCard } from '../components/ExportCard';
 import { FeedActionsCard } from '../components/FeedActionsCard';
 import { ImportCard } from '../components/ImportCard';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useFeedQuery } from '../hooks/useFeedQueries';
 
 export function FeedScreen({ route, navigation }) {

@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Button } from '../../../components';
 import { guestRoutes } from '../routes';
@@ -20,10 +21,6 @@ const GUEST_BODY = {
   documentNumber: 'C01X00T47',
 };
 const GUEST = { id: 'guest-1', ...GUEST_BODY };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function selectFirstSexOption() {
   if (Platform.OS === 'ios') {

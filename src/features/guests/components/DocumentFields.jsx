@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, CountryField, FieldRow, TextField } from '../../../components';
-import { NativePickerField } from '../../../components/form/NativePickerField';
+import { Card, CountryField, FieldRow, NativePickerField, TextField } from '../../../components';
 import { DocumentKindField } from '../../registration/components/DocumentKindField';
 import { DOCUMENT_TYPES } from '../guestForm';
 

@@ -1,7 +1,6 @@
 import { DocumentFields } from './DocumentFields';
 import { PersonFields } from './PersonFields';
-import { ErrorNotice, FormLayout } from '../../../components';
-import { FieldWarningsContext } from '../../../components/form/fieldWarnings';
+import { ErrorNotice, FieldWarningsContext, FormLayout } from '../../../components';
 
 /** The guest's fields between `notice` and `children`, with `error` and `buttons` in the bottom bar. */
 export function GuestFormLayout({ form, notice, warnings, error, buttons, children }) {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BirthDateField } from './BirthDateField';
-import { Card, CountryField, FieldRow, TextField } from '../../../components';
-import { NativePickerField } from '../../../components/form/NativePickerField';
+import { Card, CountryField, FieldRow, NativePickerField, TextField } from '../../../components';
 import { SEXES } from '../guestForm';
 
 // Autofill is off, because the phone would offer its owner's name instead of the guest's.

@@ -6,6 +6,7 @@ import {
   BackButton,
   Button,
   EmptyState,
+  PagedList,
   QueryContent,
   Screen,
   ScreenHeader,
@@ -14,7 +15,6 @@ import {
   SkeletonCard,
   Text,
 } from '../../../components';
-import { PagedList } from '../../../components/PagedList';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';

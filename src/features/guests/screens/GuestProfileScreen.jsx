@@ -6,6 +6,7 @@ import {
   BottomBar,
   Button,
   Column,
+  PagedList,
   QueryContent,
   Screen,
   ScreenHeader,
@@ -13,7 +14,6 @@ import {
   Skeleton,
   SkeletonCard,
 } from '../../../components';
-import { PagedList } from '../../../components/PagedList';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ReservationCard } from '../../reservations/components/list/ReservationCard';

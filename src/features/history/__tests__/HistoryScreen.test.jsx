@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressControl } from '../../../../jest/interactions';
 import {
   buildHistoryEntry,
-  pressControl,
   renderReservationScreen,
   RESERVATION_URL,
 } from '../../../../jest/reservationDetail';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepFooter } from './StepFooter';
-import { Card, ScreenScrollView, StepHeading } from '../../../components';
-import { RadioCards } from '../../../components/RadioCards';
+import { Card, RadioCards, ScreenScrollView, StepHeading } from '../../../components';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';

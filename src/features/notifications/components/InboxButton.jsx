@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { HeaderButton } from '../../../components';
-import { CountBadge } from '../../../components/CountBadge';
+import { CountBadge, HeaderButton } from '../../../components';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { getInboxTarget } from '../notificationTargets';

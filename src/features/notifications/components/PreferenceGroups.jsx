@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { PreferenceToggleRow, ToggleRow } from './ToggleRow';
-import { Notice } from '../../../components';
+import { Notice, SettingsGroup } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
 import { getKindOptions } from '../notificationKinds';
 
 const RESERVATION_KINDS = ['new', 'modified', 'cancelled', 'arrival_today', 'import_summary'];

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
-import { pressControl, renderReservationScreen } from '../../../../jest/reservationDetail';
+import { pressControl } from '../../../../jest/interactions';
+import { renderReservationScreen } from '../../../../jest/reservationDetail';
 import { PaymentFormScreen } from '../screens/PaymentFormScreen';
 
 test.each([

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Text, Touchable } from '../../../components';
 import { playSelectionHaptic } from '../../../device/haptics';
 import { createStyles, radii, sizes } from '../../../theme';
+import { formatWeekday } from '../../../utils/dateFormats';
 import { toggleItem } from '../bulkEditForm';
-import { formatWeekday, WEEKDAY_PRESETS } from '../weekdays';
+import { WEEKDAY_PRESETS } from '../weekdays';
 
 export function WeekdayToggles({ weekdays, onChange }) {
   const { t } = useTranslation();

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
-import {
-  findRouteParams,
-  pressControl,
-  renderReservationScreen,
-} from '../../../../jest/reservationDetail';
+import { pressControl } from '../../../../jest/interactions';
+import { findRouteParams, renderReservationScreen } from '../../../../jest/reservationDetail';
 import { ReservationDetailScreen } from '../../reservations/screens/ReservationDetailScreen';
 
 const LENA = {

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
-import { pressControl } from '../../../../jest/reservationDetail';
 import { registrationRoutes } from '../routes';
 import { RegistrationSettingsScreen } from '../screens/RegistrationSettingsScreen';
 

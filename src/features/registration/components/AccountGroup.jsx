@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow } from '../../../components';
+import { IconTile, ListRow, SettingsGroup } from '../../../components';
 import { formatDate } from '../../../utils/dateFormats';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
 
 export function AccountGroup({ account }) {
   const { t } = useTranslation();

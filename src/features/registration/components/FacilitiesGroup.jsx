@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow, TextButton } from '../../../components';
+import { IconTile, ListRow, SettingsGroup, TextButton } from '../../../components';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
 
 export function FacilitiesGroup({ account, unitFacilities }) {
   const { t } = useTranslation();

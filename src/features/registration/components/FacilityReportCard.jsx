@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, ListCard, SectionHeader, StatusPill, Text } from '../../../components';
+import { Column, ListCard, SectionHeader, StatusPill, Text, ValueRow } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatNumber } from '../../../utils/numberFormats';
-import { ValueRow } from '../../statistics/components/ValueRow';
 import { REPORT_FIGURES } from '../codeLists';
 
 /** One of the `reports` of a MonthOverview. `action` is shown below the figures. */

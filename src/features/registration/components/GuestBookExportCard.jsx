@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  CsvDialectPicker,
   DateRangeSheet,
   ErrorNotice,
   Field,
+  getDefaultCsvDialect,
   PickerButton,
 } from '../../../components';
-import { CsvDialectPicker, getDefaultCsvDialect } from '../../../components/CsvDialectPicker';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { fetchGuestBook } from '../../../services/registration';
 import { formatDateRange } from '../../../utils/dateFormats';

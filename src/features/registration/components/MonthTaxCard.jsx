@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../../components';
+import { SettingsGroup, Text, ValueRow } from '../../../components';
 import { formatMoney, formatNumber } from '../../../utils/numberFormats';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
-import { ValueRow } from '../../statistics/components/ValueRow';
 import { TAX_CURRENCY } from '../codeLists';
 
 export function MonthTaxCard({ tax }) {

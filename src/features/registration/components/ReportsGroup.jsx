@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow } from '../../../components';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
+import { IconTile, ListRow, SettingsGroup } from '../../../components';
 
 export function ReportsGroup() {
   const { t } = useTranslation();

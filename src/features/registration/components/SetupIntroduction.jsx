@@ -9,8 +9,8 @@ import {
   IconTile,
   ListRow,
   ScreenScrollView,
+  SettingsGroup,
 } from '../../../components';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
 
 const REQUIREMENTS = [
   { name: 'account', icon: 'account-key-outline', tint: 'blue' },

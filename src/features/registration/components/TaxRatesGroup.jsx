@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow, TextButton } from '../../../components';
+import { IconTile, ListRow, SettingsGroup, TextButton } from '../../../components';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
 import { TAX_CURRENCY } from '../codeLists';
 
 export function TaxRatesGroup({ rates }) {

@@ -9,12 +9,12 @@ import {
   Screen,
   ScreenHeader,
   ScreenScrollView,
+  SettingsGroup,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { formatDate } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { SettingsGroup } from '../../settings/components/SettingsGroup';
 import { GuestBookExportCard } from '../components/GuestBookExportCard';
 import { RetentionCard } from '../components/RetentionCard';
 import { useRetentionQuery } from '../hooks/useRegistrationQueries';

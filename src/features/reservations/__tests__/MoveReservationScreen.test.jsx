@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import { pressControl } from '../../../../jest/interactions';
 import {
-  pressControl,
   renderReservationScreen,
   RESERVATION_URL,
   VERSION_CONFLICT,

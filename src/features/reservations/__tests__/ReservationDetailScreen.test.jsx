@@ -2,12 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
-import {
-  pressControl,
-  renderReservationScreen,
-  RESERVATION_URL,
-} from '../../../../jest/reservationDetail';
+import { renderReservationScreen, RESERVATION_URL } from '../../../../jest/reservationDetail';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { ReservationDetailScreen } from '../screens/ReservationDetailScreen';
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
+import { pressControl } from '../../../../jest/interactions';
 import {
   findRouteParams,
-  pressControl,
   renderReservationScreen,
   RESERVATION_URL,
   VERSION_CONFLICT,

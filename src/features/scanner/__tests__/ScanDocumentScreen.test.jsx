@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Button } from '../../../components';
 import { useConnectionStore } from '../../../stores/connectionStore';
@@ -30,10 +31,6 @@ const UNREADABLE_REPLY = [422, { code: 'unreadable_document' }];
 function Viewfinder({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => PHOTO }));
   return <View testID="viewfinder" {...props} />;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function showBarcode(payload) {

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { PropertiesRow } from './PropertiesRow';
-import { SettingsGroup } from './SettingsGroup';
-import { IconTile, ListRow } from '../../../components';
+import { IconTile, ListRow, SettingsGroup } from '../../../components';
 import { ChannelsRow } from '../../feeds/components/ChannelsRow';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
-import { SettingsGroup } from './SettingsGroup';
+import { SettingsGroup } from '../../../components';
 import { SUPPORTED_LANGUAGES } from '../../../i18n';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { NotificationSettingsRow } from '../../notifications/components/NotificationSettingsRow';

@@ -1,5 +1,5 @@
 import { PropertiesRow } from './PropertiesRow';
-import { SettingsGroup } from './SettingsGroup';
+import { SettingsGroup } from '../../../components';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { LeavePropertyRow } from '../../team/components/LeavePropertyRow';
 

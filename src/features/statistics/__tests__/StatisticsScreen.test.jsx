@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { buildStatistics, COMPARISON } from '../../../../jest/statisticsFixtures';
 import { statisticsRoutes } from '../routes';
@@ -21,10 +22,6 @@ async function renderStatistics(fields) {
 
 function findButton(name) {
   return screen.findByRole('button', { name });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await findButton(name));
 }
 
 function getOpenedFilters() {

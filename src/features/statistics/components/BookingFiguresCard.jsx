@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowsCard } from './RowsCard';
-import { ValueRow } from './ValueRow';
-import { IconTile } from '../../../components';
+import { IconTile, ValueRow } from '../../../components';
 import { formatPercentage } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { useDrillDown } from '../hooks/useDrillDown';

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import {
+  CsvDialectPicker,
   ErrorNotice,
+  getDefaultCsvDialect,
   HeaderButton,
   Icon,
   IconTile,
@@ -12,7 +14,6 @@ import {
   Notice,
   Sheet,
 } from '../../../components';
-import { CsvDialectPicker, getDefaultCsvDialect } from '../../../components/CsvDialectPicker';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { useTheme } from '../../../theme';
 import { useExport } from '../hooks/useExport';

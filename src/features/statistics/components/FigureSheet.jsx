@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ValueRow } from './ValueRow';
-import { ListCard, Sheet, Text } from '../../../components';
+import { ListCard, Sheet, Text, ValueRow } from '../../../components';
 import { formatPeriod } from '../periods';
 
 /** Explains one of HEADLINE_FIGURES, with its exact value now and a year earlier. */

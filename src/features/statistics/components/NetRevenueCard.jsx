@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowsCard } from './RowsCard';
-import { RowValue } from './ValueRow';
-import { Divider, Row, Text, Touchable } from '../../../components';
+import { Divider, Row, RowValue, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
 import { useDrillDown } from '../hooks/useDrillDown';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowsCard } from './RowsCard';
-import { ValueRow } from './ValueRow';
-import { Divider, IconTile } from '../../../components';
+import { Divider, IconTile, ValueRow } from '../../../components';
 import { formatMoney } from '../../../utils/numberFormats';
 import { ICONS_BY_METHOD } from '../../payments/components/PaymentRow';
 

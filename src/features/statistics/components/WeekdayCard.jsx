@@ -4,8 +4,8 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { Card, Column, Row, Text } from '../../../components';
 import { useTheme } from '../../../theme';
+import { formatWeekday } from '../../../utils/dateFormats';
 import { formatPercentage } from '../../../utils/numberFormats';
-import { formatWeekday } from '../../rates/weekdays';
 
 const BAR = { width: 26, height: 88, rx: 7 };
 

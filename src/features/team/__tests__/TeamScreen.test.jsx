@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { TeamScreen } from '../screens/TeamScreen';
@@ -31,10 +32,6 @@ async function renderTeam() {
   apiMock.onGet('/team').reply(200, { members: [OWNER, STAFF], invites: [INVITE] });
   await renderScreen(TeamScreen);
   await screen.findByText('Members · 2');
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a skeleton is shown while the team loads', async () => {

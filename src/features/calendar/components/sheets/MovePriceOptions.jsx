@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Text } from '../../../../components';
-import { RadioCards } from '../../../../components/RadioCards';
+import { ListRow, RadioCards, Text } from '../../../../components';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Field } from '../../../../components';
-import { RadioCards } from '../../../../components/RadioCards';
+import { Button, Field, RadioCards } from '../../../../components';
 import { formatDate } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Text } from '../../../../components';
-import { RadioCards } from '../../../../components/RadioCards';
+import { Button, RadioCards, Text } from '../../../../components';
 
 export function NoShowForm({ reservation, actions }) {
   const { t } = useTranslation();

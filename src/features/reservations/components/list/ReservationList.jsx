@@ -5,11 +5,11 @@ import { ReservationCard } from './ReservationCard';
 import { ReservationListSkeleton } from './ReservationListSkeleton';
 import {
   FLOATING_BUTTON_CLEARANCE,
+  PagedList,
   QueryContent,
   ScreenScrollView,
   Text,
 } from '../../../../components';
-import { PagedList } from '../../../../components/PagedList';
 import { useRefreshControl } from '../../../../hooks/useRefreshControl';
 import { spacing } from '../../../../theme';
 import { useOfflineMatches } from '../../hooks/useOfflineMatches';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { ListRow, Text } from '../../../components';
+import { ListRow } from './ListRow';
+import { Text } from './Text';
 
 /** A list row that ends in a figure. */
 export function ValueRow({ value, isTotal, ...props }) {

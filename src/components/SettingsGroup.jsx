@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { ListCard, SectionHeader } from '../../../components';
-import { spacing } from '../../../theme';
+import { spacing } from '../theme';
+import { ListCard } from './ListCard';
+import { SectionHeader } from './SectionHeader';
 
 export function SettingsGroup({ title, children }) {
   return (

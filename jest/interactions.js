@@ -1,0 +1,11 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Presses the last match, which is the one in a sheet or a dialog if that is open. */
+export async function pressControl(role, name) {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await userEvent.press(controls.at(-1));
+}
