@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { sl } from 'date-fns/locale/sl';
 
 import { i18n } from '../i18n';
-import { shiftDate } from './dates';
+import { countDaysBetween, shiftDate } from './dates';
 
 const DATE_LOCALES = { en: enUS, sl };
 const REFERENCE_MONDAY = '2024-01-01';
@@ -40,4 +40,9 @@ export function formatDateRange(startDate, endDate, formatName = 'dayMonth') {
 /** `weekday` is an ISO number: 1 is Monday and 7 is Sunday. */
 export function formatWeekday(weekday, formatName) {
   return formatDate(shiftDate(REFERENCE_MONDAY, weekday - 1), formatName);
+}
+
+/** Formats the length of a stay: "3 nights". */
+export function formatNightCount(arrival, departure) {
+  return i18n.t('common.nightCount', { count: countDaysBetween(arrival, departure) });
 }

@@ -31,7 +31,7 @@ function listAdjacentFreeCells(cells, column) {
   return freeCells.filter((cell, index) => cell.column - column === index - pressedIndex);
 }
 
-/** Returns the row and the span that `drag` covers while the finger is at `point`. */
+/** Returns the row and the span that `drag` covers while the touch is at `point`. */
 export function getDragTarget(drag, point) {
   'worklet';
   const { origin, dayWidth, column, stay, cells } = drag;

@@ -1,7 +1,6 @@
 // A list name is "arrivals", "departures", "inHouse", "newestReservations" or an attention kind.
 import { i18n } from '../../i18n';
-import { formatDate, formatDateRange } from '../../utils/dateFormats';
-import { countDaysBetween } from '../../utils/dates';
+import { formatDate, formatDateRange, formatNightCount } from '../../utils/dateFormats';
 
 const ROW_ACTIONS = {
   arrivals: 'check_in',
@@ -46,7 +45,7 @@ export function describeStayDates({ arrival, departure }, listName) {
   switch (listName) {
     case 'arrivals':
     case 'departures':
-      return i18n.t('common.nightCount', { count: countDaysBetween(arrival, departure) });
+      return formatNightCount(arrival, departure);
     case 'inHouse':
       return i18n.t('dashboard.untilDate', { date: formatDate(departure) });
     default:

@@ -7,22 +7,22 @@ const EDGE_SIZE = 28;
 const MIN_TRANSLATION = 16;
 const POINTS_PER_MS = 0.3;
 
-// The finger must have moved towards the edge, or a long press near one would scroll at once.
+// The touch must have moved towards the edge, or a long press near one would scroll at once.
 function getScrollDirection(position, translation, viewportSize) {
   'worklet';
   if (position < EDGE_SIZE && translation < -MIN_TRANSLATION) return -1;
   return position > viewportSize - EDGE_SIZE && translation > MIN_TRANSLATION ? 1 : 0;
 }
 
-/** Scrolls the grid while the finger of `drag` is at an edge of the visible cells. */
-export function useEdgeScroll(drag, finger, { listRef, listHeight, scrollY }) {
+/** Scrolls the grid while the touch of `drag` is at an edge of the visible cells. */
+export function useEdgeScroll(drag, touch, { listRef, listHeight, scrollY }) {
   const { scrollX, maxScrollX, viewportWidth } = useGrid();
   const isDropped = Boolean(drag.fixedTarget);
   const contentHeight = drag.rowCount * ROW_HEIGHT + GRID_BOTTOM_PADDING;
 
   useFrameCallback(({ timeSincePreviousFrame }) => {
     if (isDropped) return;
-    const { x, y, translationX, translationY } = finger.get();
+    const { x, y, translationX, translationY } = touch.get();
     const distance = (timeSincePreviousFrame ?? 0) * POINTS_PER_MS;
 
     const directionX = getScrollDirection(x, translationX, viewportWidth);

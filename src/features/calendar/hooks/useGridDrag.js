@@ -12,16 +12,16 @@ import { coversColumn } from '../gridModel';
 export const RETURN_DURATION_MS = 240;
 
 /**
- * A long press and drag, which selects free nights or moves a stay. `finger` is the touch within
+ * A long press and drag, which selects free nights or moves a stay. `touch` is its position within
  * the visible cells. Once a bar is dropped, `drag.fixedTarget` holds it in place.
  * `onMoveStay` resolves to whether the stay moved; if it did not, the bar returns.
  */
 export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNights, onMoveStay }) {
   const { days, dayWidth, unitColumnWidth, scrollX } = grid;
   const isOffline = useIsOffline();
-  const finger = useSharedValue({ x: 0, y: 0, translationX: 0, translationY: 0 });
+  const touch = useSharedValue({ x: 0, y: 0, translationX: 0, translationY: 0 });
   const [drag, setDrag] = useState(null);
-  // The finger can lift before `drag` has rendered.
+  // The touch can end before `drag` has rendered.
   const startedDrag = useRef(null);
 
   function startDrag(origin) {
@@ -65,14 +65,14 @@ export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNight
     setDrag(null);
   }
 
-  const trackFinger = ({ x, y, translationX, translationY }) => {
+  const trackTouch = ({ x, y, translationX, translationY }) => {
     'worklet';
-    finger.set({ x: x - unitColumnWidth, y, translationX, translationY });
+    touch.set({ x: x - unitColumnWidth, y, translationX, translationY });
   };
 
-  const getFingerPoint = () => {
+  const getTouchPoint = () => {
     'worklet';
-    return { x: finger.get().x + scrollX.get(), y: finger.get().y + scrollY.get() };
+    return { x: touch.get().x + scrollX.get(), y: touch.get().y + scrollY.get() };
   };
 
   const dragGesture = usePanGesture({
@@ -82,16 +82,16 @@ export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNight
     hitSlop: { left: -unitColumnWidth },
     onActivate: (event) => {
       'worklet';
-      trackFinger(event);
-      scheduleOnRN(startDrag, getFingerPoint());
+      trackTouch(event);
+      scheduleOnRN(startDrag, getTouchPoint());
     },
-    onUpdate: trackFinger,
+    onUpdate: trackTouch,
     onDeactivate: ({ canceled }) => {
       'worklet';
       suppressPress();
-      scheduleOnRN(endDrag, getFingerPoint(), canceled);
+      scheduleOnRN(endDrag, getTouchPoint(), canceled);
     },
   });
 
-  return { drag, finger, dragGesture };
+  return { drag, touch, dragGesture };
 }

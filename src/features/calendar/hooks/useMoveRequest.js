@@ -1,5 +1,5 @@
-import { useSheetState } from './useSheetState';
 import { showErrorToast } from '../../../components';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { i18n } from '../../../i18n';
 import { fetchMoveProposal } from '../../../services/calendar';
 import { describeRefusal } from '../../reservations/refusalMessages';

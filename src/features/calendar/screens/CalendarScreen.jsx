@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, HeaderButton, QueryContent, Screen } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { PropertyHeader } from '../../properties/components/PropertyHeader';
 import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
 import { useToday } from '../../properties/hooks/useToday';
@@ -17,7 +18,6 @@ import { UnitSheet } from '../components/sheets/UnitSheet';
 import { useCalendarQuery } from '../hooks/useCalendarQuery';
 import { useCalendarView } from '../hooks/useCalendarView';
 import { useMoveRequest } from '../hooks/useMoveRequest';
-import { useSheetState } from '../hooks/useSheetState';
 
 export function CalendarScreen({ navigation }) {
   const { t } = useTranslation();

@@ -13,14 +13,12 @@ import {
   TextButton,
 } from '../../../components';
 import { dismissDoubleBooking } from '../../../services/feedEvents';
-import { formatDateRange } from '../../../utils/dateFormats';
-import { countDaysBetween } from '../../../utils/dates';
+import { formatDateRange, formatNightCount } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
 import { useFeedAction } from '../hooks/useFeedAction';
 
-export function describeDates(t, { arrival, departure }) {
-  const nightCount = t('common.nightCount', { count: countDaysBetween(arrival, departure) });
-  return joinDetails(formatDateRange(arrival, departure), nightCount);
+export function describeDates({ arrival, departure }) {
+  return joinDetails(formatDateRange(arrival, departure), formatNightCount(arrival, departure));
 }
 
 export function DoubleBookingCard({ doubleBooking, onAssignPress }) {
@@ -49,7 +47,7 @@ export function DoubleBookingCard({ doubleBooking, onAssignPress }) {
         <ListRow
           leading={<IconTile icon="calendar-alert" tint="red" size={40} isRound />}
           title={guestName ?? t('doubleBookings.unnamedGuest', { channelName })}
-          subtitle={joinDetails(describeDates(t, doubleBooking), externalReference)}
+          subtitle={joinDetails(describeDates(doubleBooking), externalReference)}
         />
       </Column>
       {conflictingReservations.length === 0 ? (
@@ -64,7 +62,7 @@ export function DoubleBookingCard({ doubleBooking, onAssignPress }) {
               key={reservation.id}
               leading={<Avatar name={reservation.mainGuestName} />}
               title={reservation.mainGuestName}
-              subtitle={joinDetails(describeDates(t, reservation), reservation.channelName)}
+              subtitle={joinDetails(describeDates(reservation), reservation.channelName)}
               onPress={() =>
                 navigation.navigate('ReservationDetail', { reservationId: reservation.id })
               }

@@ -14,12 +14,9 @@ import {
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { createFeed } from '../../../services/feeds';
+import { buildNameOptions } from '../../../utils/options';
 import { newFeedSchema } from '../feedSchemas';
 import { hasBookingsOnlyOption } from '../sites';
-
-function buildOption({ id, name }) {
-  return { value: id, label: name };
-}
 
 export function NewFeedForm({ channels, units }) {
   const { t } = useTranslation();
@@ -61,14 +58,14 @@ export function NewFeedForm({ channels, units }) {
           control={control}
           name="channelId"
           label={t('feeds.form.channel')}
-          options={sortedChannels.map(buildOption)}
+          options={buildNameOptions(sortedChannels)}
         />
         <SelectField
           control={control}
           name="unitId"
           label={t('feeds.form.unit')}
           placeholder={t('feeds.form.unitPlaceholder')}
-          options={units.map(buildOption)}
+          options={buildNameOptions(units)}
         />
       </Card>
       <ImportFields form={form} channelName={channel.name} hint={t('feeds.form.newAddressHint')} />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +14,7 @@ import {
   Text,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { spacing } from '../../../theme';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { describeDates, DoubleBookingCard } from '../components/DoubleBookingCard';
@@ -27,15 +27,7 @@ export function DoubleBookingsScreen() {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const query = useDoubleBookingsQuery();
   const refreshControl = useRefreshControl(query.refetch);
-  // `selection` outlives `isSheetOpen`, so that the sheet keeps its content while it slides out.
-  const [selection, setSelection] = useState(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
-
-  function openSheet(doubleBooking) {
-    setSelection(doubleBooking);
-    setIsSheetOpen(true);
-  }
+  const { subject: selection, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
 
   return (
     <Screen
@@ -87,7 +79,7 @@ export function DoubleBookingsScreen() {
           isOpen={isSheetOpen}
           onClose={closeSheet}
           title={t('doubleBookings.freeUnits')}
-          subtitle={describeDates(t, selection)}
+          subtitle={describeDates(selection)}
         >
           <FreeUnitList key={selection.id} doubleBooking={selection} onAssigned={closeSheet} />
         </Sheet>

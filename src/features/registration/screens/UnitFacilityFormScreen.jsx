@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormScreen, SaveForm, SelectField, Text } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { setUnitFacility } from '../../../services/registration';
+import { buildNameOptions } from '../../../utils/options';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { DeleteButton } from '../components/DeleteButton';
 import { FacilityFields } from '../components/FacilityFields';
@@ -43,7 +44,7 @@ export function UnitFacilityFormScreen({ route }) {
             name="unitId"
             label={t('registration.facility.unit')}
             placeholder={t('registration.facility.chooseUnit')}
-            options={units.map((unit) => ({ value: unit.id, label: unit.name }))}
+            options={buildNameOptions(units)}
             disabled={Boolean(facility)}
           />
           <FacilityFields control={editor.form.control} />

@@ -2,15 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateRange } from '../../../utils/dateFormats';
+import { buildNameOptions } from '../../../utils/options';
 import { useChannelsQuery } from '../../channels/hooks/useChannelsQuery';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { buildFilterParams, EMPTY_FILTERS } from '../listFilters';
 
 const STATUSES = ['confirmed', 'checked_in', 'checked_out', 'cancelled', 'no_show'];
-
-function buildOptions(records = []) {
-  return records.map(({ id, name }) => ({ value: id, label: name }));
-}
 
 function describePeriod(t, period) {
   if (period === null) return null;
@@ -35,8 +32,8 @@ export function useListFilters() {
   const [values, setValues] = useState(EMPTY_FILTERS);
   const optionsByName = {
     status: STATUSES.map((value) => ({ value, label: t(`reservations.status.${value}`) })),
-    channel: buildOptions(useChannelsQuery().data),
-    unit: buildOptions(useUnitsQuery().data),
+    channel: buildNameOptions(useChannelsQuery().data),
+    unit: buildNameOptions(useUnitsQuery().data),
   };
 
   const filters = Object.entries(values).map(([name, value]) => {

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
 import { fetchMoveQuotes } from '../../../services/reservationActions';
+import { markBookableQuotes } from '../quotes';
 
 /** Quotes each other unit from the form's `fromDate`. `selectedQuote` is that of its `unitId`. */
 export function useMoveQuotes(control, { id, propertyId, adults, children }) {
@@ -11,10 +12,7 @@ export function useMoveQuotes(control, { id, propertyId, adults, children }) {
     queryFn: () => fetchMoveQuotes(id, fromDate),
     placeholderData: keepPreviousData,
   });
-  const quotes = (quotesQuery.data ?? []).map((quote) => ({
-    ...quote,
-    isBookable: quote.isFree && adults + children <= quote.maxGuests,
-  }));
+  const quotes = markBookableQuotes(quotesQuery.data ?? [], adults + children);
   const selectedQuote = quotes.find((quote) => quote.unitId === unitId);
   return { quotesQuery, quotes, selectedQuote, fromDate };
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useStatusChange } from './useStatusChange';
 import { showErrorToast } from '../../../components';
 import { playErrorHaptic, playImpactHaptic } from '../../../device/haptics';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { useToday } from '../../properties/hooks/useToday';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
@@ -31,19 +31,8 @@ const SCREENS_BY_ACTION = {
 export function useReservationActions({ offersRebooking = true } = {}) {
   const navigation = useNavigation();
   const today = useToday();
-  // `sheet` outlives `isSheetOpen`, so that the sheet keeps its content while it slides out.
-  const [sheet, setSheet] = useState(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { subject: sheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
   const statusChange = useStatusChange({ onSuccess: handleSuccess, onError: handleError });
-
-  function openSheet(name, reservation, error) {
-    setSheet({ name, reservation, error });
-    setIsSheetOpen(true);
-  }
-
-  function closeSheet() {
-    setIsSheetOpen(false);
-  }
 
   function openScreen(screenName, params) {
     closeSheet();
@@ -56,7 +45,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
 
   function handleSuccess(reservation, actionName) {
     if (offersRebooking && ACTIONS_OFFERING_REBOOKING.includes(actionName)) {
-      openSheet('rebooking', reservation);
+      openSheet({ name: 'rebooking', reservation });
     } else {
       closeSheet();
     }
@@ -67,7 +56,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       openScreen('GuestForm', { reservationId: reservation.id, isCheckingIn: true });
     } else if (error.code === 'version_conflict') {
       playErrorHaptic();
-      openSheet('conflict', reservation, error);
+      openSheet({ name: 'conflict', reservation, error });
     } else {
       showErrorToast(getErrorMessage(error));
     }
@@ -83,7 +72,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       case 'menu':
       case 'check_out':
       case 'no_show':
-        openSheet(actionName, reservation);
+        openSheet({ name: actionName, reservation });
         break;
       case 'cancel':
         if (await confirmCancellation(reservation)) changeStatus(actionName, reservation);
@@ -96,7 +85,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
         else if (await confirmAddingContact(actionName)) runAction('edit', reservation);
         break;
       case 'message':
-        if (phone || email) openSheet(actionName, reservation);
+        if (phone || email) openSheet({ name: actionName, reservation });
         else if (await confirmAddingContact(actionName)) runAction('edit', reservation);
         break;
       case 'book_again':

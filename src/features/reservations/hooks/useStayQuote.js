@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { fetchAvailability } from '../../../services/reservations';
 import { countDaysBetween } from '../../../utils/dates';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { markBookableQuotes } from '../quotes';
 import { MAX_NIGHT_COUNT } from '../reservationForm';
 
 /**
@@ -26,10 +27,7 @@ export function useStayQuote(control, reservationId) {
     placeholderData: isTooLong ? undefined : keepPreviousData,
   });
 
-  const quotes = (availabilityQuery.data ?? []).map((quote) => ({
-    ...quote,
-    isBookable: quote.isFree && adults + children <= quote.maxGuests,
-  }));
+  const quotes = markBookableQuotes(availabilityQuery.data ?? [], adults + children);
   const selectedQuote = unitId
     ? quotes.find((quote) => quote.unitId === unitId)
     : proposeQuote(quotes);

@@ -60,7 +60,7 @@ export function CalendarGrid({
   );
   const listScroll = useListScroll();
   const { listRef, scrollY, handleScroll, handleLayout } = listScroll;
-  const { drag, finger, dragGesture } = useGridDrag({
+  const { drag, touch, dragGesture } = useGridDrag({
     grid,
     units,
     scrollY,
@@ -101,7 +101,7 @@ export function CalendarGrid({
               refreshControl={refreshControl}
               contentContainerStyle={styles.listContent}
             />
-            {drag && <DragOverlay drag={drag} finger={finger} listScroll={listScroll} />}
+            {drag && <DragOverlay drag={drag} touch={touch} listScroll={listScroll} />}
           </View>
         </GestureDetector>
       </View>

@@ -18,13 +18,13 @@ import { useGrid } from '../../hooks/useGrid';
 import { RETURN_DURATION_MS } from '../../hooks/useGridDrag';
 
 /** Outlines the nights under a drag, and draws the dragged bar. It runs on the UI thread. */
-export function DragOverlay({ drag, finger, listScroll }) {
+export function DragOverlay({ drag, touch, listScroll }) {
   const { scrollX, dayWidth } = useGrid();
   const { scrollY } = listScroll;
-  useEdgeScroll(drag, finger, listScroll);
+  useEdgeScroll(drag, touch, listScroll);
   const point = useDerivedValue(() => ({
-    x: finger.get().x + scrollX.get(),
-    y: finger.get().y + scrollY.get(),
+    x: touch.get().x + scrollX.get(),
+    y: touch.get().y + scrollY.get(),
   }));
   const target = useDerivedValue(() => drag.fixedTarget ?? getDragTarget(drag, point.get()));
 

@@ -1,13 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, IconLabel, Row, Text } from '../../../../components';
-import { formatDateRange } from '../../../../utils/dateFormats';
-import { countDaysBetween } from '../../../../utils/dates';
+import { formatDateRange, formatNightCount } from '../../../../utils/dateFormats';
 import { joinDetails } from '../../../../utils/text';
 
 /** The parts of a stay, each with its unit and dates. */
 export function StaySegments({ segments }) {
-  const { t } = useTranslation();
   return (
     <Column gap="sm">
       {segments.map(({ unitName, arrival, departure }, index) => (
@@ -16,10 +12,7 @@ export function StaySegments({ segments }) {
             <IconLabel icon={index === 0 ? 'door' : 'subdirectory-arrow-right'} text={unitName} />
           </Column>
           <Text variant="secondary" color="textSecondary">
-            {joinDetails(
-              formatDateRange(arrival, departure),
-              t('common.nightCount', { count: countDaysBetween(arrival, departure) }),
-            )}
+            {joinDetails(formatDateRange(arrival, departure), formatNightCount(arrival, departure))}
           </Text>
         </Row>
       ))}

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipField, QueryContent, SkeletonBlock, TextField } from '../../../../components';
+import { buildNameOptions } from '../../../../utils/options';
 import { useChannelsQuery } from '../../../channels/hooks/useChannelsQuery';
 
 export function BookingFields({ form, priceField }) {
@@ -25,7 +26,7 @@ export function BookingFields({ form, priceField }) {
             control={control}
             name="channelId"
             label={t('reservationForm.channel')}
-            options={channels.map((channel) => ({ value: channel.id, label: channel.name }))}
+            options={buildNameOptions(channels)}
             fallbackValue={channels.find((channel) => channel.isDefault).id}
           />
         )}

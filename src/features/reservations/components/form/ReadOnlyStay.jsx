@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, IconLabel, Notice } from '../../../../components';
-import { formatDateRange } from '../../../../utils/dateFormats';
-import { countDaysBetween } from '../../../../utils/dates';
+import { formatDateRange, formatNightCount } from '../../../../utils/dateFormats';
 import { joinDetails } from '../../../../utils/text';
 import { ReservationStatusPill } from '../ReservationStatusPill';
 
@@ -17,7 +16,7 @@ export function ReadOnlyStay({ reservation }) {
           icon="calendar-range"
           text={joinDetails(
             formatDateRange(arrival, departure, 'weekdayDayMonth'),
-            t('common.nightCount', { count: countDaysBetween(arrival, departure) }),
+            formatNightCount(arrival, departure),
           )}
         />
         <IconLabel icon="bed-outline" text={reservation.unitName} />

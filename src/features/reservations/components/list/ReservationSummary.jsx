@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Column, IconLabel, Row, Text } from '../../../../components';
 import { useIsNarrowScreen } from '../../../../hooks/useIsNarrowScreen';
 import { appendCountryFlag } from '../../../../utils/countries';
-import { formatDateRange } from '../../../../utils/dateFormats';
+import { formatDateRange, formatNightCount } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
@@ -23,7 +23,7 @@ export function describeReservation(t, reservation) {
     reservation.unitName,
     reservation.channelName,
     formatDateRange(arrival, departure),
-    t('common.nightCount', { count: countDaysBetween(arrival, departure) }),
+    formatNightCount(arrival, departure),
     t('common.guestCount', { count: adults + children }),
     describePrice(t, reservation),
   ].join(', ');
