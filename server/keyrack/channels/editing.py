@@ -7,6 +7,8 @@ from keyrack.channels.models import Channel
 from keyrack.channels.schemas import ChannelCreate, ChannelFields, ChannelResponse
 from keyrack.channels.service import build_channel_response, list_channels
 from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.feeds.double_bookings import build_open_condition
+from keyrack.feeds.models import CalendarFeed, FeedEvent
 from keyrack.reservations.models import Reservation
 
 MAX_CHANNELS_PER_PROPERTY = 50
@@ -63,4 +65,11 @@ async def delete_channel(scope: PropertyScope, channel: Channel) -> None:
         raise DefaultChannelError(f"Channel {channel.id} is the property's default channel.")
     if await scope.session.scalar(select(exists().where(Reservation.channel_id == channel.id))):
         raise ChannelInUseError(f"Channel {channel.id} has reservations.")
+    has_double_booking = exists().where(
+        build_open_condition(scope.property.id, scope.get_today()),
+        FeedEvent.feed_id == CalendarFeed.id,
+        CalendarFeed.channel_id == channel.id,
+    )
+    if await scope.session.scalar(select(has_double_booking)):
+        raise ChannelInUseError(f"Channel {channel.id} has an unresolved double booking.")
     await scope.session.delete(channel)

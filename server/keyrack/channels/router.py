@@ -42,7 +42,7 @@ async def update_channel(
 
 @router.delete("/{id}", status_code=204)
 async def delete_channel(channel_id: RecordId, access: RequestAccess) -> None:
-    """Delete a channel that is not the default and has no reservation."""
+    """Delete a channel that is not the default and has no reservation or double booking."""
     scope, channel = await access.lock_record(Channel, channel_id)
     scope.require_owner()
     await editing.delete_channel(scope, channel)

@@ -106,3 +106,9 @@ def test_booking_of_an_inactive_unit_is_kept(airbnb, hotel, owner):
     airbnb.sync_events(INCOMING_STAY)
 
     assert [item["conflictingReservations"] for item in list_double_bookings(hotel)] == [[]]
+
+
+def test_channel_with_a_double_booking_cannot_be_deleted(hotel, owner, double_booking):
+    response = owner.delete(f"/channels/{hotel.find_channel_id('Airbnb')}")
+
+    assert read_error(response) == (422, "channel_in_use")
