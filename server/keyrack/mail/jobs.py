@@ -39,7 +39,9 @@ async def attempt_delivery(context: AppContext, session: AsyncSession, mail: Que
         await send_mail(context, mail)
     # An uncaught exception would leave this message first in the queue and block the others.
     except Exception as error:
-        logger.warning("Attempt %d to send mail %s failed: %r", mail.attempt_count, mail.id, error)
+        # The error's message can quote the recipient's address.
+        cause = f"{type(error).__name__}, SMTP code {getattr(error, 'code', None)}"
+        logger.warning("Attempt %d to send mail %s failed: %s", mail.attempt_count, mail.id, cause)
         if mail.attempt_count < MAX_ATTEMPTS and not is_permanent_failure(error):
             retry_delay = FIRST_RETRY_DELAY * 2 ** (mail.attempt_count - 1)
             mail.next_attempt_at = context.get_current_time() + retry_delay
