@@ -24,7 +24,7 @@ export function updateRegistrationOptions(data) {
   return sendRequest({ method: 'PUT', url: '/registration/settings', data });
 }
 
-/** `fields` are those of AccountUpdate, with a picked file as `certificate`. Null omits a field. */
+/** `fields` is a RegistrationAccountUpdate whose `certificate` is a picked file. Null is omitted. */
 export function saveRegistrationAccount(fields) {
   return sendMultipartRequest({ method: 'PUT', url: '/registration/account', fields });
 }

@@ -12,5 +12,4 @@ def build_app_link(
     settings: Settings, resource: LinkedResource, identifier: str, language: Language
 ) -> str:
     """Return the public URL of the page that opens `keyrack://<resource>/<identifier>`."""
-    base_url = str(settings.public_url).rstrip("/")
-    return f"{base_url}/open/{resource}/{identifier}?language={language}"
+    return settings.build_public_url(f"/open/{resource}/{identifier}?language={language}")

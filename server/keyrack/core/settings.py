@@ -57,6 +57,9 @@ class Settings(BaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
 
+    def build_public_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path
+
 
 def load_settings() -> Settings:
     """Read the environment. The error names each invalid variable and omits its value."""

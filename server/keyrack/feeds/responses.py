@@ -43,7 +43,6 @@ async def load_feed_detail(scope: PropertyScope, feed_id: UUID) -> FeedDetail:
 def build_response(
     context: AppContext, feed: CalendarFeed, unit_name: str, channel_name: str
 ) -> FeedResponse:
-    base_url = str(context.settings.public_url).rstrip("/")
     export_token = context.cipher.decrypt_text(feed.encrypted_export_token)
     return FeedResponse(
         id=feed.id,
@@ -52,7 +51,7 @@ def build_response(
         unit_name=unit_name,
         channel_id=feed.channel_id,
         channel_name=channel_name,
-        export_url=f"{base_url}/ical/{export_token}.ics",
+        export_url=context.settings.build_public_url(f"/ical/{export_token}.ics"),
         import_host=get_import_host(context, feed),
         bookings_only=feed.bookings_only,
         status=get_status(feed),

@@ -171,7 +171,7 @@ def has_same_guest(row: ImportRow, stay: StoredStay) -> bool:
 
 
 def is_same_feed_booking(row: ImportRow, stay: StoredStay) -> bool:
-    has_same_channel = row.channel_id == stay.channel_id or not row.names_channel
+    has_same_channel = row.channel_id == stay.channel_id or not row.has_channel_name
     return stay.is_incomplete_feed_stay and has_same_channel and not has_other_number(row, stay)
 
 

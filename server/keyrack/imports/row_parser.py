@@ -127,7 +127,7 @@ class RowParser:
     def read_booking(self, cells: CellReader, row: ImportRow) -> None:
         channel_name = cells.read_value(ImportField.CHANNEL, parse_name)
         row.channel_name = channel_name or CHANNEL_NAMES_BY_LAYOUT.get(self.layout)
-        row.names_channel = row.channel_name is not None
+        row.has_channel_name = row.channel_name is not None
         row.reference = cells.read_value(ImportField.REFERENCE, parse_name)
         row.external_reference = cells.read_value(
             ImportField.BOOKING_NUMBER, values.parse_booking_number

@@ -54,7 +54,7 @@ class ImportRow:
     external_reference: str | None = None
     channel_name: str | None = None
     # False if the row takes the default channel because the file names none.
-    names_channel: bool = False
+    has_channel_name: bool = False
     total_price: Decimal | None = None
     price_estimated: bool = False
     commission_pct: Decimal | None = None

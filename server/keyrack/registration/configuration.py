@@ -17,8 +17,8 @@ from keyrack.registration.facilities import configure_facility, load_unit_facili
 from keyrack.registration.models import GuestRecord, RegistrationAccount, SerialCounter
 from keyrack.registration.schemas import (
     AccountResponse,
-    AccountUpdate,
     OptionsUpdate,
+    RegistrationAccountUpdate,
     RegistrationSettings,
     UnitFacilityResponse,
 )
@@ -40,7 +40,7 @@ async def read_certificate(
     return certificate
 
 
-def check_first_request(request: AccountUpdate) -> None:
+def check_first_request(request: RegistrationAccountUpdate) -> None:
     values = {
         "password": request.password,
         "certificate": request.certificate,
@@ -56,7 +56,7 @@ def check_first_request(request: AccountUpdate) -> None:
 
 
 async def save_account(
-    scope: PropertyScope, request: AccountUpdate, certificate: ClientCertificate | None
+    scope: PropertyScope, request: RegistrationAccountUpdate, certificate: ClientCertificate | None
 ) -> None:
     """Saving resumes a stopped account. The service has no operation that checks credentials."""
     property, cipher = scope.property, scope.context.cipher

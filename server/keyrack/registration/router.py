@@ -19,13 +19,13 @@ from keyrack.registration import (
     retention,
 )
 from keyrack.registration.schemas import (
-    AccountUpdate,
     DeletionRecordResponse,
     ErasureRequest,
     FacilityReport,
     MonthOverview,
     MonthQuery,
     OptionsUpdate,
+    RegistrationAccountUpdate,
     RegistrationSettings,
     ReportSubmission,
     RetentionStatus,
@@ -71,7 +71,8 @@ async def update_registration_options(
 
 @router.put("/registration/account")
 async def save_registration_account(
-    body: Annotated[AccountUpdate, Form(media_type="multipart/form-data")], access: RequestAccess
+    body: Annotated[RegistrationAccountUpdate, Form(media_type="multipart/form-data")],
+    access: RequestAccess,
 ) -> RegistrationSettings:
     """Set up registration, or change its credentials. No secret is ever returned."""
     scope = access.get_owner_scope(body.property_id)

@@ -23,7 +23,7 @@ Month = Annotated[
 ]
 
 
-class AccountUpdate(Schema):
+class RegistrationAccountUpdate(Schema):
     """The first request needs `password`, `certificate` and `taxRate`. Later ones may omit them."""
 
     property_id: UUID
