@@ -110,7 +110,7 @@ test('Units without data', async ({ page }) => {
 
 test('Channels', async ({ page }) => {
   await openDemoApp(page, 'owner', '/settings');
-  await getButton(page, /^Channels \d/).click();
+  await getButton(page, /^Channels/).click();
   await captureScreen(page, 'channels');
 
   await getButton(page, /^Booking.com/).click();
