@@ -27,7 +27,7 @@ export function previewImport(upload) {
   return uploadFile('/imports/preview', upload);
 }
 
-/** @returns {Promise<import('./schema').ImportCounts>} */
+/** @returns {Promise<import('./schema').ImportResult>} */
 export function importFile(upload, idempotencyKey) {
   return uploadFile('/imports', upload, { idempotencyKey });
 }
