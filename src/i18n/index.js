@@ -8,9 +8,9 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { englishBundles } from './en';
 import americanFormats from './en-US.json';
-import { slovenianBundles } from './sl';
+import english from './en.json';
+import slovenian from './sl.json';
 
 const FALLBACK_LANGUAGE = 'en';
 export const SUPPORTED_LANGUAGES = ['en', 'sl'];
@@ -20,11 +20,13 @@ export const i18n = createInstance();
 i18n.use(initReactI18next).init({
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
-  resources: { 'en-US': { translation: americanFormats } },
+  resources: {
+    en: { translation: english },
+    'en-US': { translation: americanFormats },
+    sl: { translation: slovenian },
+  },
   interpolation: { escapeValue: false },
 });
-englishBundles.forEach((bundle) => i18n.addResourceBundle('en', 'translation', bundle, true));
-slovenianBundles.forEach((bundle) => i18n.addResourceBundle('sl', 'translation', bundle, true));
 
 /**
  * Applies a language code, or the phone's language for "system". The phone's region is kept,
