@@ -8,12 +8,11 @@ import { countDaysBetween } from '../../utils/dates';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
-/** A "stay" counts its nights. A "period" counts its days, including both ends. */
+/** A "stay" ends on its departure day. A "period" of days and a range of "nights" include both ends. */
 export function describeRangeLength(t, kind, startDate, endDate) {
   const dayDifference = countDaysBetween(startDate, endDate);
-  return kind === 'stay'
-    ? t('common.nightCount', { count: dayDifference })
-    : t('common.dayCount', { count: dayDifference + 1 });
+  const count = kind === 'stay' ? dayDifference : dayDifference + 1;
+  return kind === 'period' ? t('common.dayCount', { count }) : t('common.nightCount', { count });
 }
 
 /** Both ends of a range with its length between them. Either date can be null. */

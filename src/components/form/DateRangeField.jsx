@@ -8,7 +8,7 @@ import { formatDateRange } from '../../utils/dateFormats';
 import { DateRangeSheet } from '../dates/DateRangeSheet';
 import { describeRangeLength } from '../dates/DateRangeSummary';
 
-/** Edits the two date fields `startName` and `endName`. `kind` is "stay" or "period". */
+/** Edits the two date fields `startName` and `endName`. `kind` is "stay", "period" or "nights". */
 export function DateRangeField({ control, startName, endName, label, kind, today }) {
   const { t } = useTranslation();
   const start = useController({ control, name: startName });

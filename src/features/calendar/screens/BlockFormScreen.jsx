@@ -80,7 +80,7 @@ function NightsField({ control }) {
         startName="from"
         endName="to"
         label={t('blocks.nights')}
-        kind="period"
+        kind="nights"
         today={today}
       />
     </Field>
