@@ -56,7 +56,9 @@ export async function setUpProperty(page) {
 }
 
 export async function importPastStays(page) {
-  const rows = Array.from({ length: IMPORTED_MONTH_COUNT }, (_, index) => buildImportRow(index + 1));
+  const rows = Array.from({ length: IMPORTED_MONTH_COUNT }, (_, index) =>
+    buildImportRow(index + 1),
+  );
   await openSetting(page, 'Import reservations');
   await chooseImportFile(page, ['Guest;Room;Arrival;Departure;Total price;Country', ...rows]);
   await getButton(page, 'Continue').click();
