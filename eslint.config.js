@@ -25,6 +25,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes has no toSorted. Sort a copy instead.' },
+        { property: 'resolvedLanguage', message: 'It can be "en-US". Use getLanguageCode.' },
       ],
       'import/order': [
         'error',

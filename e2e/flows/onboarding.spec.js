@@ -9,7 +9,7 @@ import {
   selectOption,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { submitSignInForm } from '../support/forms';
+import { submitSignInForm, submitSignUpForm } from '../support/forms';
 
 test('acceptance check 1: New account', async ({ page }) => {
   const { user } = await signUpUser();
@@ -31,11 +31,7 @@ test('acceptance check 1: New account', async ({ page }) => {
 test('sign-up leads to Property setup', async ({ page }) => {
   await page.goto('/');
 
-  await getButton(page, 'Create an account').click();
-  await getInput(page, 'Your name').fill('Ana Horvat');
-  await getInput(page, 'E-mail').fill(generateEmail());
-  await getInput(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Create account').click();
+  await submitSignUpForm(page, { email: generateEmail(), password: PASSWORD });
 
   await expect(page.getByRole('heading', { name: 'Property setup' })).toBeVisible();
 });

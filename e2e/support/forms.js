@@ -7,6 +7,14 @@ export async function submitSignInForm(page, { email, password }) {
   await getButton(page, 'Sign in').click();
 }
 
+export async function submitSignUpForm(page, { email, password }) {
+  await getButton(page, 'Create an account').click();
+  await getInput(page, 'Your name').fill('Ana Horvat');
+  await getInput(page, 'E-mail').fill(email);
+  await getInput(page, 'Password').fill(password);
+  await getButton(page, 'Create account').click();
+}
+
 /** Opens New reservation with the "+" button and fills it in, without saving. */
 export async function fillNewReservation(page, { arrival, departure, unitName, guestName }) {
   await getButton(page, 'New reservation').click();

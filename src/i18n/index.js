@@ -6,7 +6,7 @@ import '@formatjs/intl-pluralrules/locale-data/sl.js';
 
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
 
 import americanFormats from './en-US.json';
 import english from './en.json';
@@ -40,4 +40,13 @@ export async function applyLanguage(preference, deviceLocales = getLocales()) {
   const locale = regionCode ? `${language}-${regionCode}` : language;
   // changeLanguage renders every screen again, even for the current locale.
   if (locale !== i18n.language) await i18n.changeLanguage(locale);
+}
+
+/** Returns one of SUPPORTED_LANGUAGES: the current locale without its region. */
+export function getLanguageCode(locale = i18n.language) {
+  return locale.split('-')[0];
+}
+
+export function useLanguageCode() {
+  return getLanguageCode(useTranslation().i18n.language);
 }

@@ -2,7 +2,7 @@ import { getName, getNames, registerLocale } from 'i18n-iso-countries';
 import englishNames from 'i18n-iso-countries/langs/en.json';
 import slovenianNames from 'i18n-iso-countries/langs/sl.json';
 
-import { i18n } from '../i18n';
+import { getLanguageCode, i18n } from '../i18n';
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
@@ -11,7 +11,7 @@ registerLocale(slovenianNames);
 
 /** The `countryNames` translations replace formal ISO names, such as "Russian Federation". */
 export function getCountryName(countryCode) {
-  const language = i18n.resolvedLanguage;
+  const language = getLanguageCode();
   const commonName = i18n.getResource(language, 'translation', `countryNames.${countryCode}`);
   return commonName ?? getName(countryCode, language);
 }
@@ -30,7 +30,7 @@ export function appendCountryFlag(name, countryCode) {
 
 export function listCountryOptions() {
   const collator = new Intl.Collator(i18n.language);
-  return Object.keys(getNames(i18n.resolvedLanguage))
+  return Object.keys(getNames(getLanguageCode()))
     .map((code) => ({ value: code, label: getCountryName(code), symbol: getCountryFlag(code) }))
     .sort((first, second) => collator.compare(first.label, second.label));
 }

@@ -2,7 +2,7 @@ import { format, isSameMonth, isSameYear, isThisYear, parseISO } from 'date-fns'
 import { enUS } from 'date-fns/locale/en-US';
 import { sl } from 'date-fns/locale/sl';
 
-import { i18n } from '../i18n';
+import { getLanguageCode, i18n } from '../i18n';
 import { countDaysBetween, shiftDate } from './dates';
 
 const DATE_LOCALES = { en: enUS, sl };
@@ -11,7 +11,7 @@ const REFERENCE_MONDAY = '2024-01-01';
 function applyFormat(date, formatName, hasYear = false) {
   const key = `dateFormats.${formatName}`;
   const pattern = i18n.t(hasYear ? [`${key}WithYear`, key] : key);
-  return format(date, pattern, { locale: DATE_LOCALES[i18n.resolvedLanguage] });
+  return format(date, pattern, { locale: DATE_LOCALES[getLanguageCode()] });
 }
 
 /**

@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useLanguageCode } from '../../../i18n';
 import { updateAccount } from '../../../services/account';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { useCurrentUser } from '../../../stores/sessionStore';
 
 /** Stores the app's language on the account, so that mail arrives in the same language. */
 export function useAccountLanguageSync() {
-  const language = useTranslation().i18n.resolvedLanguage;
+  const language = useLanguageCode();
   const accountLanguage = useCurrentUser().language;
   const isOffline = useIsOffline();
   const { mutate } = useMutation({ mutationFn: updateAccount });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { i18n } from '../../../i18n';
+import { getLanguageCode } from '../../../i18n';
 import { requestResetCode, resetPassword } from '../../../services/account';
 import { signIn, signUp } from '../../../services/auth';
 import { selectProperty } from '../../../stores/preferencesStore';
@@ -32,7 +32,7 @@ export function useSignUpForm(invite) {
     schema: signUpSchema,
     defaultValues: { displayName: '', email: invite?.email ?? '', password: '' },
     mutationFn: (values) =>
-      signUp({ ...values, language: i18n.resolvedLanguage, inviteCode: invite?.inviteCode }),
+      signUp({ ...values, language: getLanguageCode(), inviteCode: invite?.inviteCode }),
     onSuccess: () => selectInvitedProperty(invite),
   });
 }

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
+import { useLanguageCode } from '../../../i18n';
 import { fetchLocaleOptions } from '../../../services/locales';
 
 export function useLocaleOptionsQuery() {
-  const language = useTranslation().i18n.resolvedLanguage;
+  const language = useLanguageCode();
   return useQuery({
     queryKey: ['localeOptions', language],
     queryFn: () => fetchLocaleOptions(language),

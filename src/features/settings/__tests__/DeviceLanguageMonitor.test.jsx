@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 
-import { i18n } from '../../../i18n';
+import { getLanguageCode, i18n } from '../../../i18n';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { DeviceLanguageMonitor } from '../components/DeviceLanguageMonitor';
 
@@ -28,7 +28,7 @@ test('the app follows a change of the device language', async () => {
 test('the first supported device language applies', async () => {
   await changeDeviceLocales([GERMAN, SLOVENIAN, ENGLISH]);
 
-  expect(i18n.resolvedLanguage).toBe('sl');
+  expect(getLanguageCode()).toBe('sl');
 });
 
 test('an unsupported device language gives English with the device region', async () => {
@@ -42,5 +42,5 @@ test('a language chosen in Settings overrides the device language', async () => 
 
   await changeDeviceLocales([SLOVENIAN]);
 
-  expect(i18n.resolvedLanguage).toBe('en');
+  expect(getLanguageCode()).toBe('en');
 });
