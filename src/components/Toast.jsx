@@ -7,6 +7,7 @@ import { createStyles, radii, shadows, spacing } from '../theme';
 import { IconTile } from './IconTile';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { getErrorMessage } from '../utils/errorMessages';
 
 // Clears the tab bar or a bottom bar.
 const BOTTOM_OFFSET = 92;
@@ -29,6 +30,10 @@ export function showSuccessToast(message) {
 export function showErrorToast(message) {
   playErrorHaptic();
   showToast('error', message, 5000);
+}
+
+export function showToastForError(error) {
+  showErrorToast(getErrorMessage(error));
 }
 
 /** Displays the toasts. It is mounted once, at the root. */

@@ -1,9 +1,8 @@
 import { Platform } from 'react-native';
 
-import { showErrorToast, showSuccessToast } from '../../components';
+import { showErrorToast, showSuccessToast, showToastForError } from '../../components';
 import { i18n } from '../../i18n';
 import { saveUnlockSettings } from '../../services/session';
-import { getErrorMessage } from '../../utils/errorMessages';
 
 export const BIOMETRICS_ICON = Platform.select({
   android: 'fingerprint',
@@ -32,6 +31,6 @@ export async function changeBiometricUnlock(biometrics, isEnabled) {
   try {
     await (isEnabled ? enableBiometricUnlock(biometrics) : saveUnlockSettings({ isEnabled }));
   } catch (error) {
-    showErrorToast(getErrorMessage(error));
+    showToastForError(error);
   }
 }

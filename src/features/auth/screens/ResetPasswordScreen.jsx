@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ErrorNotice,
-  showErrorToast,
   showSuccessToast,
+  showToastForError,
   Text,
   TextField,
 } from '../../../components';
 import { requestResetCode } from '../../../services/account';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
 import { NewPasswordField } from '../components/NewPasswordField';
 import { usePasswordResetForm } from '../hooks/useAuthForms';
@@ -60,7 +59,7 @@ function ResendFooter({ email }) {
   const mutation = useMutation({
     mutationFn: () => requestResetCode({ email }),
     onSuccess: () => showSuccessToast(t('auth.resetPassword.resent')),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
   return (
     <AuthFooter

@@ -1,6 +1,5 @@
-import { confirmAction, showErrorToast, showSuccessToast } from '../../../components';
+import { confirmAction, showSuccessToast, showToastForError } from '../../../components';
 import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
-import { getErrorMessage } from '../../../utils/errorMessages';
 
 /**
  * A write that reports its outcome in a toast. With `confirmation`, the options of `confirmAction`,
@@ -9,7 +8,7 @@ import { getErrorMessage } from '../../../utils/errorMessages';
 export function useFeedAction({ mutationFn, confirmation, successMessage, onSuccess }) {
   const mutation = useIdempotentMutation({
     mutationFn,
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
     onSuccess(result) {
       showSuccessToast(successMessage);
       onSuccess?.(result);

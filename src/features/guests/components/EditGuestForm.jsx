@@ -8,13 +8,12 @@ import {
   Button,
   confirmAction,
   DiscardGuard,
-  showErrorToast,
   showSuccessToast,
+  showToastForError,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { removeGuest, updateGuest } from '../../../services/guests';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { useProblemFieldError } from '../../registration/hooks/useProblemFieldError';
 import { DocumentCopyCard } from '../../scanner/components/DocumentCopyCard';
 import { getStoredGuestValues, guestSchema } from '../guestForm';
@@ -32,7 +31,7 @@ export function EditGuestForm({ guest }) {
   const removeMutation = useMutation({
     mutationFn: () => removeGuest(guest.id),
     onSuccess: () => showSuccessToast(t('guestForm.removed')),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
   useProblemFieldError(form, guest);
   useAfterSuccess(mutation, () => navigation.goBack());

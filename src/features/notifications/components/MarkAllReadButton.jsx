@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, TextButton } from '../../../components';
+import { showToastForError, TextButton } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { playSuccessHaptic } from '../../../device/haptics';
 import { markAllNotificationsRead } from '../../../services/notifications';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 
 export function MarkAllReadButton() {
@@ -18,7 +17,7 @@ export function MarkAllReadButton() {
       playSuccessHaptic();
       tray.dismissAlerts();
     },
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
   if (unreadCount === 0) return null;
 

@@ -1,12 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { showErrorToast } from '../../../components';
+import { showToastForError } from '../../../components';
 import {
   fetchNotificationPreferences,
   updateNotificationPreferences,
 } from '../../../services/notifications';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
-import { getErrorMessage } from '../../../utils/errorMessages';
 
 const QUERY_KEY = ['notificationPreferences'];
 
@@ -24,6 +23,6 @@ export function useToggleMutation(buildUpdate) {
   return useMutation({
     mutationFn: (isEnabled) => updateNotificationPreferences(buildUpdate(isEnabled)),
     onSuccess: (preferences) => queryClient.setQueryData(QUERY_KEY, preferences),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
 }

@@ -8,14 +8,13 @@ import {
   IconButton,
   IconTile,
   ListRow,
-  showErrorToast,
   showSuccessToast,
+  showToastForError,
 } from '../../../components';
 import { deletePayment } from '../../../services/payments';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 
@@ -36,7 +35,7 @@ export function PaymentRow({ payment, currency }) {
   const removal = useMutation({
     mutationFn: () => deletePayment(payment.id),
     onSuccess: () => showSuccessToast(t('payments.removed', { context: kind })),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
 
   async function removePayment() {

@@ -2,10 +2,9 @@ import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field, PasswordField, PickerButton, showErrorToast } from '../../../components';
+import { Field, PasswordField, PickerButton, showToastForError } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { formatDate } from '../../../utils/dateFormats';
-import { getErrorMessage } from '../../../utils/errorMessages';
 
 /** `account` is null at set-up. Its certificate is kept until another file is picked. */
 export function CertificateFields({ control, account }) {
@@ -31,7 +30,7 @@ export function CertificateFields({ control, account }) {
       const pickedFile = await filePicker.pickFile();
       if (pickedFile) onChange(pickedFile);
     } catch (pickerError) {
-      showErrorToast(getErrorMessage(pickerError));
+      showToastForError(pickerError);
     }
   }
 

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProblemNotice } from './ProblemNotice';
-import { confirmAction, showErrorToast } from '../../../components';
+import { confirmAction, showToastForError } from '../../../components';
 import { markGuestRegistered } from '../../../services/registration';
 import { spacing } from '../../../theme';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatGuestName } from '../../guests/guestList';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { getCorrectionRoute, isSharedProblem } from '../problems';
@@ -19,7 +18,7 @@ export function GuestProblemNotice({ guest, guests }) {
   const { role } = useCurrentProperty();
   const markMutation = useMutation({
     mutationFn: () => markGuestRegistered(guest.id),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
   const problem = guest.registrationProblem;
   const isShared = isSharedProblem(problem);

@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, OptionSheet, showErrorToast } from '../../../components';
+import { ListRow, OptionSheet, showToastForError } from '../../../components';
 import { setTaxCategory } from '../../../services/touristTax';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatMoney } from '../../../utils/numberFormats';
 import { formatGuestName } from '../../guests/guestList';
 import { TAX_CATEGORIES_BY_SHARE } from '../codeLists';
@@ -33,7 +32,7 @@ export function GuestTaxRow({ guest, guestTax, currency }) {
   const [isOpen, setIsOpen] = useState(false);
   const mutation = useMutation({
     mutationFn: (category) => setTaxCategory(guest.id, category),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
   const { taxCategory, isProposed, amount } = guestTax;
   const name = formatGuestName(guest);

@@ -1,10 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListCard, ListRow, showErrorToast, Switch } from '../../../components';
+import { IconTile, ListCard, ListRow, showToastForError, Switch } from '../../../components';
 import { updateRegistrationOptions } from '../../../services/registration';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { buildSettingsQueryKey } from '../hooks/useRegistrationQueries';
 
@@ -32,7 +31,7 @@ function OptionRow({ name, icon, value }) {
   const mutation = useMutation({
     mutationFn: (nextValue) => updateRegistrationOptions({ propertyId, [name]: nextValue }),
     onSuccess: (settings) => queryClient.setQueryData(buildSettingsQueryKey(propertyId), settings),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
   const isOn = mutation.isPending ? mutation.variables : value;
   const title = t(`registration.options.${name}.title`);

@@ -1,9 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showSuccessToast } from '../../../components';
+import { showErrorToast, showSuccessToast, showToastForError } from '../../../components';
 import { registerGuest } from '../../../services/registration';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { buildReservationQuery } from '../../reservations/hooks/useReservationQuery';
 import { isAccountProblem } from '../problems';
 import { isRegistered } from '../registrationStatus';
@@ -35,6 +34,6 @@ export function useRegisterGuests(reservation) {
         showErrorToast(t('registration.notAllRegistered'));
       }
     },
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
 }

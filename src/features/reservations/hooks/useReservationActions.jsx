@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useStatusChange } from './useStatusChange';
-import { showErrorToast } from '../../../components';
+import { showToastForError } from '../../../components';
 import { playErrorHaptic, playImpactHaptic } from '../../../device/haptics';
 import { useSheetState } from '../../../hooks/useSheetState';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { useToday } from '../../properties/hooks/useToday';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
@@ -58,7 +57,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       playErrorHaptic();
       openSheet({ name: 'conflict', reservation, error });
     } else {
-      showErrorToast(getErrorMessage(error));
+      showToastForError(error);
     }
   }
 

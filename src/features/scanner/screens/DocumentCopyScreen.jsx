@@ -10,13 +10,12 @@ import {
   QueryContent,
   Screen,
   ScreenHeader,
-  showErrorToast,
   showSuccessToast,
+  showToastForError,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { deleteDocumentCopy } from '../../../services/documents';
 import { createStyles } from '../../../theme';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { CameraSkeleton } from '../components/CameraSkeleton';
 import { useDocumentCopyQuery } from '../hooks/useDocumentCopyQueries';
 
@@ -28,7 +27,7 @@ export function DocumentCopyScreen({ navigation, route }) {
   const deleteMutation = useMutation({
     mutationFn: () => deleteDocumentCopy(copyId),
     onSuccess: () => showSuccessToast(t('documentCopy.deleted')),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
   useAfterSuccess(deleteMutation, () => navigation.goBack());
 

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, showErrorToast, showSuccessToast } from '../../../components';
+import { confirmAction, showSuccessToast, showToastForError } from '../../../components';
 import { removeMember } from '../../../services/team';
 import { useCurrentUser } from '../../../stores/sessionStore';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 export function useLeaveProperty() {
@@ -16,7 +15,7 @@ export function useLeaveProperty() {
     onSuccess(_response, property) {
       showSuccessToast(t('team.leave.done', { propertyName: property.name }));
     },
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
 
   async function confirmLeaving() {

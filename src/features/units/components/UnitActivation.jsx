@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeactivationForm } from './DeactivationForm';
-import { Button, Notice, Sheet, showErrorToast, showSuccessToast } from '../../../components';
+import { Button, Notice, Sheet, showSuccessToast, showToastForError } from '../../../components';
 import { reactivateUnit } from '../../../services/units';
-import { getErrorMessage } from '../../../utils/errorMessages';
 import { useToday } from '../../properties/hooks/useToday';
 import { getUnitStatus } from '../unitStatus';
 
@@ -18,7 +17,7 @@ export function UnitActivation({ unit }) {
   const reactivation = useMutation({
     mutationFn: () => reactivateUnit(unit.id),
     onSuccess: () => showSuccessToast(t('units.reactivate.done')),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
   });
 
   return (

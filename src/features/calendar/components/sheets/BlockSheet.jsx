@@ -8,12 +8,11 @@ import {
   Column,
   confirmAction,
   Sheet,
-  showErrorToast,
   showSuccessToast,
+  showToastForError,
   Text,
 } from '../../../../components';
 import { deleteBlock } from '../../../../services/blocks';
-import { getErrorMessage } from '../../../../utils/errorMessages';
 import { ChannelBlockActions } from '../../../feeds/components/ChannelBlockActions';
 import { useIsOwner } from '../../../properties/hooks/useCurrentProperty';
 
@@ -24,7 +23,7 @@ export function BlockSheet({ unit, block, isOpen, onClose }) {
   const isOwner = useIsOwner();
   const deleteMutation = useMutation({
     mutationFn: () => deleteBlock(block.id),
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError: showToastForError,
     onSuccess() {
       showSuccessToast(t('blocks.removed'));
       onClose();
