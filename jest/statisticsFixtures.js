@@ -26,6 +26,7 @@ export function buildStatistics(fields) {
   const amounts = { revenue: '3000.30', commission: '450.00', netRevenue: '2550.30' };
   return {
     ...amounts,
+    estimatedRevenue: '0.00',
     currency: 'EUR',
     occupancyPct: 50,
     soldNights: 30,

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { getButton, getVisibleText, openApp, openDemoApp, openTab } from '../support/app';
 import { getDateThisYear, getRelativeDate, pickDateRange } from '../support/dates';
+import { connectFeed } from '../support/feeds';
 import { expect, test } from '../support/fixtures';
 
 function getDateThisMonth(dayOfMonth) {
@@ -71,6 +72,21 @@ test('tapping a slice shows its group in the centre of the donut', async ({ page
   await donut.click({ position: { x: 12, y: height / 2 } });
 
   await expect(donut).toContainText('Italy');
+});
+
+test('an estimated price is confirmed from the notice about estimates', async ({ page, hotel }) => {
+  await connectFeed(hotel, 'Airbnb', [[0, 1, 'Reserved - Ana']]);
+  await bookStay(hotel, 1, 2, { unitId: hotel.units[1].id });
+  await openApp(page, hotel.session, '/statistics');
+
+  await getButton(page, 'Review prices').click();
+  await getButton(page, /about €100\.00/).click();
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Confirm this price').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getVisibleText(page, 'No reservations here')).toBeVisible();
 });
 
 test('the exported file is UTF-8 with a byte order mark', async ({ page, hotel }) => {

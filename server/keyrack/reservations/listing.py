@@ -84,6 +84,8 @@ def build_conditions(
         yield match_units(query)
     if query.countries:
         yield func.coalesce(Reservation.guest_country, "unknown").in_(query.countries)
+    if query.price_estimated is not None:
+        yield Reservation.price_estimated == query.price_estimated
 
 
 def match_period(scope: PropertyScope, query: ReservationQuery) -> ColumnElement[bool]:

@@ -95,6 +95,7 @@ class ReservationQuery(PageQuery):
     countries: list[Literal["unknown"] | CountryCode] = Field(
         default=[], alias="country", max_length=300
     )
+    price_estimated: bool | None = None
     search_text: Annotated[str, limit_text(100)] = Field(default="", alias="q")
 
 

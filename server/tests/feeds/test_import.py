@@ -210,3 +210,15 @@ def test_statistics_count_an_estimate_until_its_price_is_confirmed(airbnb, hotel
     statistics = hotel.load_resource("/stats", {"from": "2027-06-01", "to": "2027-06-30"})
 
     assert (statistics["revenue"], statistics["estimatedRevenue"]) == ("500.00", "200.00")
+
+
+@pytest.mark.parametrize(("is_estimated", "arrival"), [(False, "2027-06-20"), (True, "2027-06-29")])
+def test_list_separates_estimated_from_confirmed_prices(airbnb, hotel, is_estimated, arrival):
+    airbnb.sync_events(
+        build_airbnb_stay("06-20", "06-23"), build_airbnb_stay("06-29", "07-03", "HMAAAA0002")
+    )
+    hotel.update_reservation(list_reservations(hotel)[0], totalPrice="300.00")
+
+    page = hotel.load_resource("/reservations", {"priceEstimated": is_estimated})
+
+    assert [item["arrival"] for item in page["items"]] == [arrival]

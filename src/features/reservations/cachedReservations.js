@@ -47,6 +47,7 @@ export function matchesFilters(reservation, filters, timeZone) {
     matchesSelection(reservation.channelId, filters.channel) &&
     matchesSelection(reservation.unitId, filters.unit) &&
     matchesSelection(reservation.guestCountry ?? 'unknown', filters.country) &&
+    (!filters.priceEstimated || reservation.priceEstimated) &&
     matchesPeriod(reservation, filters, timeZone) &&
     matchesSearchText(getSearchableText(reservation), filters.q ?? '')
   );

@@ -21,6 +21,7 @@ test.each([
   [{ channel: ['channel-2'] }, false],
   [{ unit: ['unit-2'] }, false],
   [{ country: ['unknown'] }, false],
+  [{ priceEstimated: true }, false],
   [{ dateField: 'arrival', from: '2027-06-10', to: '2027-06-10' }, true],
   [{ dateField: 'departure', from: '2027-06-10', to: '2027-06-13' }, false],
   [{ dateField: 'stay', from: '2027-06-13', to: '2027-06-30' }, true],

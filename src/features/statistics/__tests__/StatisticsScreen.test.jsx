@@ -151,3 +151,11 @@ test('Other opens the full ranking', async () => {
 
   expect(await findButton('France, 6.3%, 1 reservation')).toBeOnTheScreen();
 });
+
+test('the notice about estimates opens the stays with an estimated price', async () => {
+  await renderStatistics({ estimatedRevenue: '200.00' });
+
+  await pressButton('Review prices');
+
+  expect(getOpenedFilters()).toMatchObject({ from: '2027-06-01', priceEstimated: true });
+});

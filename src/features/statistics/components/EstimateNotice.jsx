@@ -1,16 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Notice } from '../../../components';
+import { Notice, TextButton } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
+import { useDrillDown } from '../hooks/useDrillDown';
 
-export function EstimateNotice({ statistics: { estimatedRevenue, currency } }) {
+export function EstimateNotice({ statistics: { estimatedRevenue, currency }, period }) {
   const { t } = useTranslation();
-  return Number(estimatedRevenue) > 0 ? (
+  const { openReservations } = useDrillDown(period);
+  if (Number(estimatedRevenue) === 0) return null;
+
+  return (
     <Notice
       tint="blue"
       icon="approximately-equal"
-      title={t('feeds.estimate.title', { amount: formatMoney(estimatedRevenue, currency) })}
-      message={t('feeds.estimate.message')}
-    />
-  ) : null;
+      title={t('statistics.estimates.title', { amount: formatMoney(estimatedRevenue, currency) })}
+      message={t('statistics.estimates.message')}
+    >
+      <TextButton
+        label={t('statistics.estimates.action')}
+        icon="tag-edit-outline"
+        color="blue"
+        onPress={() =>
+          openReservations(t('statistics.estimates.listTitle'), { priceEstimated: true })
+        }
+        style={styles.action}
+      />
+    </Notice>
+  );
 }
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+});

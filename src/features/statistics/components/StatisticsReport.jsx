@@ -23,7 +23,7 @@ export function StatisticsReport({ statistics, period, onChoosePeriod }) {
   return (
     <>
       <HeadlineGrid statistics={statistics} period={period} />
-      <EstimateNotice statistics={statistics} />
+      <EstimateNotice statistics={statistics} period={period} />
       <DailyOccupancyCard statistics={statistics} />
       {!isFirstRender && (
         <>
