@@ -4,6 +4,7 @@ import pytest
 
 from keyrack.core.dates import list_dates
 from tests.support.calendar import load_calendar
+from tests.support.dashboard import load_dashboard
 
 CLOCK_CHANGE_DATES = [date(2027, 3, 28), date(2027, 10, 31)]
 
@@ -23,7 +24,7 @@ def dates(request, hotel):
 
 def test_occupancy_agrees_on_each_day(hotel, dates):
     calendar = load_calendar(hotel, dates[0], dates[-1])
-    dashboards = [hotel.load_resource("/dashboard", {"date": day}) for day in dates]
+    dashboards = [load_dashboard(hotel, date=day) for day in dates]
 
     expected = [50, 50, 100, 100, 50, 50, 0]
     assert [day["occupancyPct"] for day in calendar["dailyOccupancy"]] == expected
@@ -43,6 +44,6 @@ def test_dashboard_list_agrees_with_the_bars_on_each_day(hotel, dates, list_name
     bars = [bar for unit in units for bar in unit["stays"]]
 
     for day in dates:
-        reservations = hotel.load_resource("/dashboard", {"date": day})[list_name]
+        reservations = load_dashboard(hotel, date=day)[list_name]
         expected_ids = {bar["reservationId"] for bar in bars if is_listed(bar, day)}
         assert {reservation["id"] for reservation in reservations} == expected_ids, day

@@ -1,16 +1,13 @@
-from datetime import date
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import update
-from sqlalchemy.dialects.postgresql import Range
 
 from keyrack.calendar.schemas import CalendarResponse
-from keyrack.units.models import Unit
 from tests.support.blocks import create_block
 from tests.support.calendar import load_calendar
 from tests.support.clients import read_field_errors
 from tests.support.rates import insert_day_rate
+from tests.units.support import put_unit
 
 
 def list_bars(hotel):
@@ -19,11 +16,6 @@ def list_bars(hotel):
         for unit in load_calendar(hotel)["units"]
         for stay in unit["stays"]
     ]
-
-
-def set_first_service_date(database, unit_id, first_date):
-    service_dates = [Range(first_date, None)]
-    database.execute(update(Unit).where(Unit.id == unit_id).values(service_dates=service_dates))
 
 
 def test_json_built_in_sql_equals_the_serialized_response_model(hotel, database):
@@ -108,14 +100,14 @@ def test_only_held_nights_have_a_bar(hotel, action, fields, expected_bar_count):
     assert len(list_bars(hotel)) == expected_bar_count
 
 
-def test_dates_before_a_unit_is_in_service_have_no_price(hotel, database):
-    set_first_service_date(database, hotel.unit_a_id, date(2027, 6, 12))
+def test_dates_before_a_unit_is_in_service_have_no_price(hotel):
+    put_unit(hotel, hotel.unit_a_id, basePrice="90", firstServiceDate="2027-06-12")
 
-    assert load_calendar(hotel)["units"][0]["prices"] == [None, None, "100.00", "100.00"]
+    assert load_calendar(hotel)["units"][0]["prices"] == [None, None, "90.00", "90.00"]
 
 
-def test_unit_out_of_service_for_the_whole_period_is_omitted(hotel, database):
-    set_first_service_date(database, hotel.unit_a_id, date(2027, 6, 14))
+def test_unit_out_of_service_for_the_whole_period_is_omitted(hotel):
+    put_unit(hotel, hotel.unit_a_id, firstServiceDate="2027-06-14")
 
     assert [unit["name"] for unit in load_calendar(hotel)["units"]] == ["Unit B"]
 

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from keyrack.channels.editing import MAX_CHANNELS_PER_PROPERTY
 from keyrack.reservations.models import Reservation
+from tests.support.channels import list_channel_names, put_channel
 from tests.support.clients import read_body, read_error, read_field_errors
 
 INITIAL_NAMES = ["Direct", "Airbnb", "Booking.com"]
@@ -14,17 +15,8 @@ def post_channel(hotel, **fields):
     return hotel.owner.post("/channels", {"propertyId": hotel.id, "name": "Expedia", **fields})
 
 
-def put_channel(hotel, current_name, **fields):
-    channel_id = hotel.find_channel_id(current_name)
-    return hotel.owner.put(f"/channels/{channel_id}", {"name": current_name, **fields})
-
-
 def delete_channel(hotel, name):
     return hotel.owner.delete(f"/channels/{hotel.find_channel_id(name)}")
-
-
-def list_channel_names(hotel):
-    return [channel["name"] for channel in hotel.load_resource("/channels")["items"]]
 
 
 def test_new_channel_has_commission_with_two_decimals(hotel):

@@ -1,11 +1,10 @@
+from tests.support.channels import list_channel_names
 from tests.support.clients import read_body
 from tests.support.hotel import create_hotel
 
 
 def test_new_property_has_default_channels(hotel):
-    channels = hotel.load_resource("/channels")["items"]
-
-    assert [channel["name"] for channel in channels] == ["Direct", "Airbnb", "Booking.com"]
+    assert list_channel_names(hotel) == ["Direct", "Airbnb", "Booking.com"]
 
 
 def test_default_channel_is_named_in_the_language_of_the_owner(owner):

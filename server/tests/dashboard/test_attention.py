@@ -1,10 +1,10 @@
-from tests.support.dashboard import list_names, load_dashboard
+from tests.support.dashboard import load_dashboard, read_guest_names
 
 DEPARTING_TODAY = {"arrival": "2027-06-08", "departure": "2027-06-10"}
 DEPARTING_YESTERDAY = {"arrival": "2027-06-08", "departure": "2027-06-09"}
 
 
-def find_item(hotel, kind):
+def find_attention_item(hotel, kind):
     items = load_dashboard(hotel)["attentionItems"]
     return next((item for item in items if item["kind"] == kind), None)
 
@@ -21,7 +21,9 @@ def test_arrival_is_overdue_after_property_midnight(hotel, clock):
 
     clock.set_time("2027-06-10T22:00:00Z")
 
-    assert list_names(find_item(hotel, "overdue_arrival")["stays"]) == ["Lena Hoffmann"]
+    assert read_guest_names(find_attention_item(hotel, "overdue_arrival")["stays"]) == [
+        "Lena Hoffmann"
+    ]
 
 
 def test_no_show_is_not_overdue(hotel):
@@ -35,7 +37,7 @@ def test_item_counts_more_stays_than_it_lists(hotel):
         month = f"{2020 + index // 12}-{index % 12 + 1:02}"
         hotel.create_reservation(arrival=f"{month}-01", departure=f"{month}-02")
 
-    item = find_item(hotel, "overdue_arrival")
+    item = find_attention_item(hotel, "overdue_arrival")
 
     assert (item["count"], len(item["stays"])) == (51, 50)
 
@@ -44,7 +46,7 @@ def test_departure_is_overdue_from_next_day(hotel):
     hotel.create_checked_in_reservation(**DEPARTING_YESTERDAY, mainGuestName="Overdue")
     hotel.create_checked_in_reservation(**DEPARTING_TODAY, unitId=hotel.unit_b_id)
 
-    assert list_names(find_item(hotel, "overdue_departure")["stays"]) == ["Overdue"]
+    assert read_guest_names(find_attention_item(hotel, "overdue_departure")["stays"]) == ["Overdue"]
 
 
 def test_unpaid_part_is_due_on_departure_date(hotel):
@@ -52,20 +54,20 @@ def test_unpaid_part_is_due_on_departure_date(hotel):
     hotel.add_payment(reservation, amount="150")
     hotel.add_payment(reservation, amount="20", kind="refund")
 
-    assert find_item(hotel, "balance_due")["balances"] == {reservation["id"]: "70.00"}
+    assert find_attention_item(hotel, "balance_due")["balances"] == {reservation["id"]: "70.00"}
 
 
 def test_paid_stay_has_no_balance_due(hotel):
     reservation = hotel.create_checked_in_reservation(**DEPARTING_TODAY, totalPrice="200")
     hotel.add_payment(reservation, amount="200")
 
-    assert find_item(hotel, "balance_due") is None
+    assert find_attention_item(hotel, "balance_due") is None
 
 
 def test_balance_of_overdue_departure_is_due(hotel):
     hotel.create_checked_in_reservation(**DEPARTING_YESTERDAY)
 
-    assert find_item(hotel, "balance_due")["count"] == 1
+    assert find_attention_item(hotel, "balance_due")["count"] == 1
 
 
 def test_another_date_has_no_items(hotel):

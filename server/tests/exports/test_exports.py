@@ -6,8 +6,9 @@ from decimal import Decimal
 import pytest
 
 from keyrack.exports.service import BATCH_ROW_COUNT
+from tests.support.channels import set_commission
 from tests.support.clients import read_field_errors
-from tests.support.statistics import JUNE, load_statistics, set_commission
+from tests.support.statistics import JUNE, load_statistics
 
 KINDS = ["reservations", "nights", "payments"]
 
@@ -63,9 +64,8 @@ def test_semicolon_dialect_has_decimal_commas(hotel):
     assert [row["Amount"] for row in rows] == ["80,50", "-20,25"]
 
 
-def test_reservation_row_has_every_booking_field(hotel, database):
-    channel_id = hotel.find_channel_id("Booking.com")
-    set_commission(database, channel_id, 15)
+def test_reservation_row_has_every_booking_field(hotel):
+    channel_id = set_commission(hotel, "Booking.com", 15)
     reservation = hotel.create_reservation(
         arrival="2027-06-30",
         departure="2027-07-03",
@@ -128,8 +128,8 @@ def test_cancelled_reservation_is_listed_without_revenue(hotel):
     assert (row["Status"], row["Unit"], row["Revenue in period"]) == ("cancelled", "Unit A", "0.00")
 
 
-def test_nights_add_up_to_the_statistics(hotel, database):
-    set_commission(database, hotel.find_channel_id("Direct"), Decimal("12.5"))
+def test_nights_add_up_to_the_statistics(hotel):
+    set_commission(hotel, "Direct", "12.5")
     hotel.create_reservation(arrival="2027-06-26", departure="2027-07-03", totalPrice="701.03")
     hotel.apply_action(hotel.create_reservation(), "no-show")
 

@@ -1,14 +1,17 @@
 import pytest
 
-from tests.support.bulk_edit import apply_bulk_edit, list_day_rates, list_prices, preview_bulk_edit
+from tests.support.bulk_edit import (
+    apply_bulk_edit,
+    build_bulk_edit_body,
+    list_day_rates,
+    list_prices,
+    preview_bulk_edit,
+)
+from tests.support.clients import read_body
 from tests.support.hotel import create_hotel
+from tests.support.quotes import list_quotes
 
 WEEKEND = [6, 7]
-
-
-def load_quote(hotel):
-    stay = {"arrival": "2027-07-01", "departure": "2027-07-02"}
-    return hotel.load_resource("/availability", stay)["items"][0]
 
 
 def test_preview_counts_units_times_selected_weekdays(hotel):
@@ -71,7 +74,9 @@ def test_result_has_one_item_per_day(hotel):
 def test_restriction_applies_to_new_stays(hotel, changes, expected_code):
     apply_bulk_edit(hotel, changes, last_date="2027-07-02")
 
-    assert [violation["code"] for violation in load_quote(hotel)["violations"]] == [expected_code]
+    quote = list_quotes(hotel, arrival="2027-07-01", departure="2027-07-02")[0]
+
+    assert [violation["code"] for violation in quote["violations"]] == [expected_code]
 
 
 def test_omitted_price_is_untouched(hotel, database):
@@ -120,3 +125,12 @@ def test_reservation_on_changed_days_is_untouched(hotel):
     apply_bulk_edit(hotel, {"price": "80", "open": False})
 
     assert hotel.reload_reservation(reservation) == reservation
+
+
+def test_repeated_request_is_applied_once(hotel, database):
+    body = build_bulk_edit_body(hotel, {"priceChangePct": "10"})
+
+    for _ in range(2):
+        read_body(hotel.owner.post("/bulk-edit", body, headers={"Idempotency-Key": "key-1"}))
+
+    assert list_prices(database) == ["110.00"]

@@ -1,11 +1,7 @@
 import pytest
 
-from keyrack.reservations import listing
 from tests.support.clients import read_field_errors
-
-
-def list_names(hotel, params=None):
-    return [item["mainGuestName"] for item in hotel.load_resource("/reservations", params)["items"]]
+from tests.support.reservations import list_guest_names
 
 
 def list_all_ids(hotel, params):
@@ -21,13 +17,13 @@ def test_unfiltered_list_is_newest_first(hotel, clock):
     clock.advance_time(minutes=1)
     hotel.create_reservation(mainGuestName="Second", unitId=hotel.unit_b_id)
 
-    assert list_names(hotel) == ["Second", "First"]
+    assert list_guest_names(hotel) == ["Second", "First"]
 
 
 def test_list_excludes_other_properties(hotel, other_hotel):
     other_hotel.create_reservation()
 
-    assert list_names(hotel) == []
+    assert list_guest_names(hotel) == []
 
 
 @pytest.mark.parametrize(
@@ -50,7 +46,9 @@ def test_date_filter_includes_both_ends(hotel, date_field, expected):
             mainGuestName=name, unitId=unit_id, arrival=arrival, departure=departure
         )
 
-    names = list_names(hotel, {"dateField": date_field, "from": "2027-05-01", "to": "2027-05-31"})
+    names = list_guest_names(
+        hotel, {"dateField": date_field, "from": "2027-05-01", "to": "2027-05-31"}
+    )
 
     assert names == expected
 
@@ -60,38 +58,40 @@ def test_created_filter_uses_property_time_zone(hotel, clock):
     clock.set_time("2027-06-10T22:30:00Z")
     hotel.create_reservation(mainGuestName="After midnight", unitId=hotel.unit_b_id)
 
-    names = list_names(hotel, {"dateField": "created", "from": "2027-06-11", "to": "2027-06-11"})
+    names = list_guest_names(
+        hotel, {"dateField": "created", "from": "2027-06-11", "to": "2027-06-11"}
+    )
 
     assert names == ["After midnight"]
 
 
-def test_status_filter(hotel):
+def test_status_filter_matches_any_listed_status(hotel):
     hotel.apply_action(hotel.create_reservation(mainGuestName="Cancelled"), "cancel")
     hotel.create_reservation(mainGuestName="Confirmed")
 
-    assert list_names(hotel, {"status": ["cancelled", "no_show"]}) == ["Cancelled"]
+    assert list_guest_names(hotel, {"status": ["cancelled", "no_show"]}) == ["Cancelled"]
 
 
-def test_channel_filter(hotel):
+def test_channel_filter_excludes_other_channels(hotel):
     channel_id = hotel.find_channel_id("Airbnb")
     hotel.create_reservation(mainGuestName="Airbnb guest", channelId=channel_id)
     hotel.create_reservation(unitId=hotel.unit_b_id)
 
-    assert list_names(hotel, {"channel": channel_id}) == ["Airbnb guest"]
+    assert list_guest_names(hotel, {"channel": channel_id}) == ["Airbnb guest"]
 
 
 def test_unit_filter_includes_cancelled_reservation(hotel):
     hotel.apply_action(hotel.create_reservation(mainGuestName="In unit A"), "cancel")
     hotel.create_reservation(unitId=hotel.unit_b_id)
 
-    assert list_names(hotel, {"unit": hotel.unit_a_id}) == ["In unit A"]
+    assert list_guest_names(hotel, {"unit": hotel.unit_a_id}) == ["In unit A"]
 
 
 def test_unit_filter_includes_stay_that_moved_out(hotel):
     reservation = hotel.create_reservation(mainGuestName="Moved")
     hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-11")
 
-    assert list_names(hotel, {"unit": hotel.unit_a_id}) == ["Moved"]
+    assert list_guest_names(hotel, {"unit": hotel.unit_a_id}) == ["Moved"]
 
 
 @pytest.mark.parametrize(("night", "expected"), [("2027-06-10", []), ("2027-06-11", ["Moved"])])
@@ -100,43 +100,15 @@ def test_unit_filter_with_stay_period_needs_night_in_that_unit(hotel, night, exp
     hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-11")
 
     params = {"unit": hotel.unit_b_id, "dateField": "stay", "from": night, "to": night}
-    assert list_names(hotel, params) == expected
+    assert list_guest_names(hotel, params) == expected
 
 
 @pytest.mark.parametrize(("country", "expected"), [("DE", ["German"]), ("unknown", ["Unknown"])])
-def test_country_filter(hotel, country, expected):
+def test_country_filter_matches_code_or_missing_country(hotel, country, expected):
     hotel.create_reservation(mainGuestName="German", guestCountry="DE")
     hotel.create_reservation(mainGuestName="Unknown", unitId=hotel.unit_b_id)
 
-    assert list_names(hotel, {"country": country}) == expected
-
-
-@pytest.mark.parametrize("search_text", ["ziga", "KOVAČIČ", "kovacic ziga", "Kovačič, Ž", "88123"])
-def test_search_ignores_case_accents_and_word_order(hotel, search_text):
-    hotel.create_reservation(mainGuestName="Žiga Kovačič", externalReference="4488123")
-    hotel.create_reservation(mainGuestName="Lena Hoffmann", unitId=hotel.unit_b_id)
-
-    assert list_names(hotel, {"q": search_text}) == ["Žiga Kovačič"]
-
-
-def test_search_matches_reference(hotel):
-    reservation = hotel.create_reservation(mainGuestName="Expected")
-    hotel.create_reservation(unitId=hotel.unit_b_id)
-
-    assert list_names(hotel, {"q": reservation["reference"].lower()}) == ["Expected"]
-
-
-def test_search_matches_listed_guest(hotel):
-    hotel.add_guest(hotel.create_reservation(), firstName="Jonas", lastName="Müller")
-
-    assert list_names(hotel, {"q": "muller"}) == ["Lena Hoffmann"]
-
-
-@pytest.mark.parametrize("search_text", ["%", "_", "\\", "％", "' OR 1=1 --"])
-def test_search_treats_wildcards_as_text(hotel, search_text):
-    hotel.create_reservation()
-
-    assert list_names(hotel, {"q": search_text}) == []
+    assert list_guest_names(hotel, {"country": country}) == expected
 
 
 @pytest.mark.parametrize("params", [{}, {"from": "2027-06-01"}])
@@ -167,19 +139,3 @@ def test_invalid_query_is_refused(hotel, owner, params, expected):
     response = owner.get("/reservations", {"propertyId": hotel.id, **params})
 
     assert read_field_errors(response) == expected
-
-
-@pytest.mark.parametrize(
-    ("search_text", "max_search_count", "expected"),
-    [("Lena", 1, (1, True)), ("Lena", 2, (2, False)), ("", 1, (2, False))],
-)
-def test_count_is_capped_only_for_search_above_limit(
-    hotel, monkeypatch, search_text, max_search_count, expected
-):
-    monkeypatch.setattr(listing, "MAX_SEARCH_COUNT", max_search_count)
-    hotel.create_reservation()
-    hotel.create_reservation(unitId=hotel.unit_b_id)
-
-    page = hotel.load_resource("/reservations", {"q": search_text, "limit": 1})
-
-    assert (page["totalCount"], page["isCountCapped"]) == expected

@@ -1,11 +1,7 @@
 import pytest
 
+from tests.support.quotes import list_quotes
 from tests.support.rates import insert_day_rate
-
-
-def list_quotes(hotel, **params):
-    dates = {"arrival": "2027-06-10", "departure": "2027-06-12"}
-    return hotel.load_resource("/availability", dates | params)["items"]
 
 
 def test_each_unit_has_its_default_price(hotel):

@@ -5,9 +5,9 @@ from datetime import date, timedelta
 from decimal import Decimal
 from random import Random
 
-from tests.support.clients import read_body
+from tests.support.channels import set_commission
 from tests.support.hotel import Hotel
-from tests.support.statistics import set_commission
+from tests.units.support import add_unit, deactivate_unit
 
 TODAY = date(2027, 6, 10)
 DATES = [TODAY + timedelta(days=offset) for offset in range(-30, 30)]
@@ -51,31 +51,20 @@ class Scenario:
         ]
 
 
-def add_unit(hotel, name, **fields):
-    body = {"propertyId": hotel.id, "name": name, "type": "room", "maxGuests": 2, "basePrice": "90"}
-    return read_body(hotel.owner.post("/units", body | fields))["id"]
-
-
-def deactivate_unit(hotel, unit_id, from_date):
-    read_body(hotel.owner.post(f"/units/{unit_id}/deactivate", {"fromDate": str(from_date)}))
-
-
-def create_scenario(hotel, database, seed):
+def create_scenario(hotel, seed):
     """Two units are always in service, one opens late, and one closes early."""
     random = Random(seed)
     late_dates = DATES[random.randrange(5, 40) :]
     early_dates = DATES[: random.randrange(30, 50)]
-    late_unit_id = add_unit(hotel, "Opens late", firstServiceDate=str(late_dates[0]))
-    early_unit_id = add_unit(hotel, "Closes early")
+    late_unit_id = add_unit(hotel, name="Opens late", firstServiceDate=str(late_dates[0]))
+    early_unit_id = add_unit(hotel, name="Closes early")
     service_dates_by_unit = {
         hotel.unit_a_id: DATES,
         hotel.unit_b_id: DATES,
         late_unit_id: late_dates,
         early_unit_id: early_dates,
     }
-    channel_ids = {name: hotel.find_channel_id(name) for name in COMMISSIONS}
-    for name, commission_pct in COMMISSIONS.items():
-        set_commission(database, channel_ids[name], commission_pct)
+    channel_ids = {name: set_commission(hotel, name, COMMISSIONS[name]) for name in COMMISSIONS}
 
     scenario = Scenario(hotel, random, service_dates_by_unit)
     for _ in range(BOOKING_ATTEMPT_COUNT):
@@ -108,11 +97,11 @@ def book_random_stay(scenario, channel_ids):
     )
     scenario.bookings.append(booking)
     if random.random() < 0.4:
-        reservation = move_randomly(scenario, booking, reservation)
+        reservation = move_stay_randomly(scenario, booking, reservation)
     booking.status = change_status_randomly(scenario, reservation)["status"]
 
 
-def move_randomly(scenario, booking, reservation):
+def move_stay_randomly(scenario, booking, reservation):
     nights = list(booking.unit_ids_by_night)
     moved_nights = nights[scenario.random.randrange(len(nights)) :]
     free_unit_ids = scenario.list_free_unit_ids(moved_nights)

@@ -1,8 +1,10 @@
 import pytest
 
+from tests.support.channels import set_commission
 from tests.support.clients import read_field_errors
 from tests.support.hotel import create_hotel
-from tests.support.statistics import load_statistics, set_commission
+from tests.support.statistics import load_statistics
+from tests.units.support import deactivate_unit, reactivate_unit
 
 
 def book_fifteen_nights(hotel):
@@ -16,6 +18,15 @@ def test_occupancy_is_sold_nights_over_available_nights(hotel):
 
     assert (statistics["soldNights"], statistics["availableNights"]) == (15, 60)
     assert statistics["occupancyPct"] == 25.0
+
+
+def test_reactivated_unit_is_unavailable_on_its_inactive_days(hotel, clock):
+    deactivate_unit(hotel, hotel.unit_b_id)
+    clock.advance_time(days=5)
+
+    reactivate_unit(hotel, hotel.unit_b_id)
+
+    assert load_statistics(hotel)["availableNights"] == 60 - 5
 
 
 def test_adr_and_revpar_are_rounded_to_the_cent(hotel):
@@ -62,20 +73,19 @@ def test_unit_without_sales_is_ranked_last(hotel):
     ]
 
 
-def test_commission_uses_the_rate_at_booking(hotel, database):
-    channel_id = hotel.find_channel_id("Booking.com")
-    set_commission(database, channel_id, 15)
+def test_commission_uses_the_rate_at_booking(hotel):
+    channel_id = set_commission(hotel, "Booking.com", 15)
     hotel.create_reservation(channelId=channel_id)
-    set_commission(database, channel_id, 20)
+    set_commission(hotel, "Booking.com", 20)
 
     [channel] = load_statistics(hotel)["reservationsByChannel"]
 
     assert (channel["commission"], channel["netRevenue"]) == ("30.00", "170.00")
 
 
-def test_currency_without_minor_unit_has_whole_amounts(owner, database):
+def test_currency_without_minor_unit_has_whole_amounts(owner):
     hotel = create_hotel(owner, currency="JPY")
-    set_commission(database, hotel.find_channel_id("Direct"), 15)
+    set_commission(hotel, "Direct", 15)
     hotel.create_reservation(totalPrice="10001")
 
     statistics = load_statistics(hotel)

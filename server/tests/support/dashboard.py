@@ -2,5 +2,5 @@ def load_dashboard(hotel, **params):
     return hotel.load_resource("/dashboard", params)
 
 
-def list_names(stays):
+def read_guest_names(stays):
     return [stay["mainGuestName"] for stay in stays]

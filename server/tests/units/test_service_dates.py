@@ -1,15 +1,14 @@
 from datetime import date, timedelta
 
-from tests.support.clients import read_body, read_error, read_field_errors
-from tests.units.support import post_unit, put_unit
-
-
-def post_deactivation(hotel, **body):
-    return hotel.owner.post(f"/units/{hotel.unit_a_id}/deactivate", body or None)
-
-
-def reactivate_unit(hotel):
-    return read_body(hotel.owner.post(f"/units/{hotel.unit_a_id}/reactivate"))
+from tests.support.clients import read_error, read_field_errors
+from tests.support.dashboard import load_dashboard
+from tests.units.support import (
+    add_unit,
+    deactivate_unit,
+    post_deactivation,
+    put_unit,
+    reactivate_unit,
+)
 
 
 def list_bookable_days(hotel, unit_id=None):
@@ -27,13 +26,13 @@ def list_bookable_days(hotel, unit_id=None):
 
 
 def test_unit_is_in_service_from_first_service_date(hotel):
-    unit = read_body(post_unit(hotel, firstServiceDate="2027-06-12"))
+    unit_id = add_unit(hotel, firstServiceDate="2027-06-12")
 
-    assert list_bookable_days(hotel, unit["id"]) == [12, 13]
+    assert list_bookable_days(hotel, unit_id) == [12, 13]
 
 
 def test_deactivation_starts_today_by_default(hotel):
-    post_deactivation(hotel)
+    deactivate_unit(hotel, hotel.unit_a_id)
 
     assert list_bookable_days(hotel) == [8, 9]
 
@@ -41,7 +40,7 @@ def test_deactivation_starts_today_by_default(hotel):
 def test_deactivation_can_start_on_last_departure_day(hotel):
     hotel.create_reservation(departure="2027-06-12")
 
-    unit = read_body(post_deactivation(hotel, fromDate="2027-06-12"))
+    unit = deactivate_unit(hotel, hotel.unit_a_id, "2027-06-12")
 
     assert (unit["active"], unit["deactivationDate"]) == (False, "2027-06-12")
 
@@ -49,13 +48,13 @@ def test_deactivation_can_start_on_last_departure_day(hotel):
 def test_deactivation_keeps_past_occupancy(hotel):
     hotel.create_reservation(arrival="2027-06-01", departure="2027-06-02")
 
-    read_body(post_deactivation(hotel))
+    deactivate_unit(hotel, hotel.unit_a_id)
 
-    assert hotel.load_resource("/dashboard", {"date": "2027-06-01"})["occupancyPct"] == 50
+    assert load_dashboard(hotel, date="2027-06-01")["occupancyPct"] == 50
 
 
 def test_deactivation_in_past_is_refused(hotel):
-    response = post_deactivation(hotel, fromDate="2027-06-09")
+    response = post_deactivation(hotel, hotel.unit_a_id, "2027-06-09")
 
     assert read_field_errors(response) == {"fromDate": "date_in_past"}
 
@@ -63,32 +62,32 @@ def test_deactivation_in_past_is_refused(hotel):
 def test_deactivation_is_refused_while_unit_has_future_stays(hotel):
     hotel.create_reservation(arrival="2027-07-01", departure="2027-07-04")
 
-    response = post_deactivation(hotel)
+    response = post_deactivation(hotel, hotel.unit_a_id)
 
     assert read_error(response) == (422, "unit_has_future_stays")
     assert response.json()["earliestFromDate"] == "2027-07-04"
 
 
 def test_repeated_deactivation_keeps_earlier_date(hotel, clock):
-    post_deactivation(hotel)
+    deactivate_unit(hotel, hotel.unit_a_id)
     clock.advance_time(days=2)
 
-    assert read_body(post_deactivation(hotel))["deactivationDate"] == "2027-06-10"
+    assert deactivate_unit(hotel, hotel.unit_a_id)["deactivationDate"] == "2027-06-10"
 
 
 def test_reactivation_keeps_past_nights_out_of_service(hotel, clock):
-    post_deactivation(hotel)
+    deactivate_unit(hotel, hotel.unit_a_id)
     clock.advance_time(days=2)
 
-    reactivate_unit(hotel)
+    reactivate_unit(hotel, hotel.unit_a_id)
 
     assert list_bookable_days(hotel) == [8, 9, 12, 13]
 
 
 def test_reactivation_cancels_scheduled_deactivation(hotel):
-    read_body(post_deactivation(hotel, fromDate="2027-06-12"))
+    deactivate_unit(hotel, hotel.unit_a_id, "2027-06-12")
 
-    reactivate_unit(hotel)
+    reactivate_unit(hotel, hotel.unit_a_id)
 
     assert list_bookable_days(hotel) == [8, 9, 10, 11, 12, 13]
 
@@ -108,7 +107,7 @@ def test_first_service_date_after_first_stay_is_refused(hotel):
 
 
 def test_first_service_date_on_deactivation_date_is_refused(hotel):
-    post_deactivation(hotel)
+    deactivate_unit(hotel, hotel.unit_a_id)
 
     response = put_unit(hotel, hotel.unit_a_id, firstServiceDate="2027-06-10")
 

@@ -1,4 +1,4 @@
-"""Properties that hold for any booking history, checked on seeded random ones."""
+"""Invariants that hold for any booking history, checked on seeded random ones."""
 
 from collections import Counter
 from decimal import Decimal
@@ -10,12 +10,11 @@ from tests.statistics.scenarios import (
     DATES,
     ONE_DAY,
     TODAY,
-    add_unit,
     create_scenario,
-    deactivate_unit,
 )
-from tests.support.clients import read_body
+from tests.support.dashboard import load_dashboard
 from tests.support.statistics import load_statistics
+from tests.units.support import add_unit, deactivate_unit
 
 SEEDS = range(3)
 PERIOD_COUNT = 8
@@ -23,8 +22,8 @@ SOLD_STATUSES = ["confirmed", "checked_in", "checked_out"]
 
 
 @pytest.fixture(params=SEEDS, ids="seed {}".format)
-def scenario(request, hotel, database):
-    return create_scenario(hotel, database, request.param)
+def scenario(request, hotel):
+    return create_scenario(hotel, request.param)
 
 
 def sample_periods(scenario):
@@ -52,19 +51,27 @@ def test_figures_equal_the_naive_calculation(scenario):
         assert {name: statistics[name] for name in expected} == expected
 
 
-def test_breakdowns_equal_the_naive_calculation(scenario):
+def test_unit_revenue_equals_the_naive_calculation(scenario):
     for dates, statistics in sample_periods(scenario):
-        sold_bookings = filter(naive.is_sold, naive.list_bookings(scenario, dates))
-
         assert naive.group_revenue(scenario, dates, "unit_id") == {
             unit["unitId"]: Decimal(unit["revenue"])
             for unit in statistics["revenueByUnit"]
             if unit["soldNights"]
         }
+
+
+def test_channel_revenue_equals_the_naive_calculation(scenario):
+    for dates, statistics in sample_periods(scenario):
         assert naive.group_revenue(scenario, dates, "channel_name") == {
             channel["channelName"]: Decimal(channel["revenue"])
             for channel in statistics["reservationsByChannel"]
         }
+
+
+def test_country_counts_equal_the_naive_calculation(scenario):
+    for dates, statistics in sample_periods(scenario):
+        sold_bookings = filter(naive.is_sold, naive.list_bookings(scenario, dates))
+
         assert Counter(booking.country_code for booking in sold_bookings) == {
             country["countryCode"]: country["reservationCount"]
             for country in statistics["reservationsByCountry"]
@@ -100,7 +107,7 @@ def test_unit_and_channel_revenue_each_sum_to_the_total(scenario):
 
 def test_daily_line_equals_the_dashboard(scenario):
     for day in load_statistics(scenario.hotel, DATES[0], DATES[-1])["dailyOccupancy"]:
-        dashboard = scenario.hotel.load_resource("/dashboard", {"date": day["date"]})
+        dashboard = load_dashboard(scenario.hotel, date=day["date"])
 
         assert day["occupancyPct"] == dashboard["occupancyPct"], day["date"]
 
@@ -124,13 +131,13 @@ def test_each_count_equals_its_filtered_reservation_list(scenario):
 def test_adding_a_unit_from_today_keeps_past_figures(scenario):
     expected = load_past_statistics(scenario.hotel)
 
-    add_unit(scenario.hotel, "New", firstServiceDate=str(TODAY))
+    add_unit(scenario.hotel, name="New", firstServiceDate=str(TODAY))
 
     assert load_past_statistics(scenario.hotel) == expected
 
 
 def test_deactivating_a_unit_keeps_past_figures(scenario):
-    unit_id = add_unit(scenario.hotel, "Annex")
+    unit_id = add_unit(scenario.hotel, name="Annex")
     scenario.hotel.create_reservation(unitId=unit_id, arrival="2027-06-01", departure=str(TODAY))
     expected = load_past_statistics(scenario.hotel)
 
@@ -139,18 +146,9 @@ def test_deactivating_a_unit_keeps_past_figures(scenario):
     assert load_past_statistics(scenario.hotel) == expected
 
 
-def test_reactivating_a_unit_keeps_its_inactive_days_unavailable(hotel, clock):
-    deactivate_unit(hotel, hotel.unit_b_id, TODAY)
-    clock.advance_time(days=5)
-
-    read_body(hotel.owner.post(f"/units/{hotel.unit_b_id}/reactivate", {}))
-
-    assert load_statistics(hotel)["availableNights"] == 60 - 5
-
-
 def test_moving_a_stay_from_today_keeps_past_figures(scenario):
     hotel = scenario.hotel
-    old_unit_id, new_unit_id = add_unit(hotel, "Annex"), add_unit(hotel, "Attic")
+    old_unit_id, new_unit_id = add_unit(hotel, name="Annex"), add_unit(hotel, name="Attic")
     reservation = hotel.create_reservation(
         unitId=old_unit_id, arrival="2027-06-05", totalPrice="1000.00"
     )

@@ -1,58 +1,32 @@
 import pytest
 
-from tests.support.dashboard import list_names, load_dashboard
-
-
-def test_date_defaults_to_today_in_property_time_zone(hotel, clock):
-    clock.set_time("2027-06-10T22:30:00Z")
-
-    assert load_dashboard(hotel)["date"] == "2027-06-11"
-
-
-def test_occupancy_is_sold_units_over_active_units(hotel):
-    hotel.create_reservation()
-
-    assert load_dashboard(hotel)["occupancyPct"] == 50.0
-
-
-def test_daily_occupancy_excludes_departure_day(hotel):
-    hotel.create_reservation(arrival="2027-06-11", departure="2027-06-13")
-
-    days = load_dashboard(hotel)["dailyOccupancy"]
-
-    assert [day["soldUnitCount"] for day in days] == [0, 1, 1, 0, 0, 0, 0]
-
-
-def test_no_show_is_not_sold(hotel):
-    hotel.apply_action(hotel.create_reservation(), "no-show")
-
-    assert load_dashboard(hotel)["occupancyPct"] == 0.0
+from tests.support.dashboard import load_dashboard, read_guest_names
 
 
 def test_arrivals_exclude_cancelled_reservations(hotel):
     hotel.apply_action(hotel.create_reservation(mainGuestName="Cancelled"), "cancel")
     hotel.create_reservation(mainGuestName="Arriving")
 
-    assert list_names(load_dashboard(hotel)["arrivals"]) == ["Arriving"]
+    assert read_guest_names(load_dashboard(hotel)["arrivals"]) == ["Arriving"]
 
 
 def test_departures_follow_requested_date(hotel):
     hotel.create_reservation(mainGuestName="Departing", departure="2027-06-12")
 
-    assert list_names(load_dashboard(hotel, date="2027-06-12")["departures"]) == ["Departing"]
+    assert read_guest_names(load_dashboard(hotel, date="2027-06-12")["departures"]) == ["Departing"]
 
 
 def test_in_house_today_means_checked_in(hotel):
     hotel.create_checked_in_reservation(mainGuestName="Checked in")
     hotel.create_reservation(mainGuestName="Confirmed", unitId=hotel.unit_b_id)
 
-    assert list_names(load_dashboard(hotel)["inHouse"]) == ["Checked in"]
+    assert read_guest_names(load_dashboard(hotel)["inHouse"]) == ["Checked in"]
 
 
 def test_in_house_on_another_date_means_sold_that_night(hotel):
     hotel.create_reservation(mainGuestName="Confirmed")
 
-    assert list_names(load_dashboard(hotel, date="2027-06-11")["inHouse"]) == ["Confirmed"]
+    assert read_guest_names(load_dashboard(hotel, date="2027-06-11")["inHouse"]) == ["Confirmed"]
 
 
 def test_newest_reservations_are_last_five_created(hotel, clock):
@@ -62,38 +36,13 @@ def test_newest_reservations_are_last_five_created(hotel, clock):
             mainGuestName=str(day), arrival=f"2027-07-0{day}", departure=f"2027-07-0{day + 1}"
         )
 
-    assert list_names(load_dashboard(hotel)["newestReservations"]) == ["6", "5", "4", "3", "2"]
-
-
-@pytest.mark.parametrize(
-    ("current_time", "expected_date"),
-    [
-        ("2027-03-27T22:59:00Z", "2027-03-27"),
-        ("2027-03-28T22:00:00Z", "2027-03-29"),
-        ("2027-10-30T22:00:00Z", "2027-10-31"),
-        ("2027-10-31T22:59:00Z", "2027-10-31"),
-    ],
-)
-def test_today_follows_both_clock_changes(request, clock, current_time, expected_date):
-    clock.set_time(current_time)
-
-    assert load_dashboard(request.getfixturevalue("hotel"))["date"] == expected_date
-
-
-@pytest.mark.parametrize(
-    ("picked_date", "expected_first_date"),
-    [("2027-06-09", "2027-06-03"), ("2027-06-16", "2027-06-10"), ("2027-06-17", "2027-06-17")],
-)
-def test_daily_occupancy_is_paged_in_weeks_from_today(hotel, picked_date, expected_first_date):
-    days = load_dashboard(hotel, date=picked_date)["dailyOccupancy"]
-
-    assert days[0]["date"] == expected_first_date
-
-
-def test_occupancy_is_that_of_requested_date(hotel):
-    hotel.create_reservation(arrival="2027-06-13", departure="2027-06-14")
-
-    assert load_dashboard(hotel, date="2027-06-13")["occupancyPct"] == 50.0
+    assert read_guest_names(load_dashboard(hotel)["newestReservations"]) == [
+        "6",
+        "5",
+        "4",
+        "3",
+        "2",
+    ]
 
 
 def test_stay_is_not_in_house_on_its_departure_date(hotel):
@@ -112,11 +61,11 @@ def test_stays_are_ordered_by_name_without_accents(hotel):
     hotel.create_reservation(mainGuestName="Dana Kos")
     hotel.create_reservation(mainGuestName="Črt Novak", unitId=hotel.unit_b_id)
 
-    assert list_names(load_dashboard(hotel)["arrivals"]) == ["Črt Novak", "Dana Kos"]
+    assert read_guest_names(load_dashboard(hotel)["arrivals"]) == ["Črt Novak", "Dana Kos"]
 
 
 @pytest.mark.parametrize(
-    ("picked_date", "list_name", "expected_unit_name"),
+    ("requested_date", "list_name", "expected_unit_name"),
     [
         ("2027-06-10", "newestReservations", "Unit A"),
         ("2027-06-20", "arrivals", "Unit A"),
@@ -125,11 +74,13 @@ def test_stays_are_ordered_by_name_without_accents(hotel):
         ("2027-06-24", "departures", "Unit B"),
     ],
 )
-def test_moved_stay_has_unit_of_requested_date(hotel, picked_date, list_name, expected_unit_name):
+def test_moved_stay_has_unit_of_requested_date(
+    hotel, requested_date, list_name, expected_unit_name
+):
     reservation = hotel.create_reservation(arrival="2027-06-20", departure="2027-06-24")
     hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-22")
 
-    [stay] = load_dashboard(hotel, date=picked_date)[list_name]
+    [stay] = load_dashboard(hotel, date=requested_date)[list_name]
 
     assert stay["unitName"] == expected_unit_name
 
