@@ -170,3 +170,13 @@ test('a copy that fails to upload is reported', async () => {
 
   expect(await screen.findByText(/the copy of the document isn’t/)).toBeOnTheScreen();
 });
+
+test('a duplicate is found among cached guests, who have no document data', async () => {
+  apiMock.onGet('/guests/guest-1').reply(200, { id: 'guest-1', ...GUEST });
+  const guests = [{ id: 'guest-1', firstName: 'Anna', lastName: 'Gruber' }];
+  await openScanner({ reservation: { guests } });
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByText('Anna Gruber has the same document number.')).toBeOnTheScreen();
+});

@@ -12,8 +12,9 @@ export function useDuplicateGuest(guests, documentNumber) {
   const propertyId = useCurrentProperty().id;
   const number = normalizeNumber(documentNumber);
   // A summary has only the end of the number, so the guests that match it are loaded in full.
+  // A summary from the offline cache lacks even that, and matches any number.
   const candidates = guests.filter((guest) =>
-    number.endsWith(normalizeNumber(guest.documentNumberSuffix)),
+    number.endsWith(normalizeNumber(guest.documentNumberSuffix ?? '')),
   );
   const queries = useQueries({
     queries: candidates.map((guest) => buildGuestQuery(propertyId, guest.id)),
