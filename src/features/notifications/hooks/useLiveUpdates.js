@@ -4,6 +4,7 @@ import { useThrottledCallback } from 'use-debounce';
 
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { requestDeviceToken } from '../../../services/pushes';
+import { NOTIFICATIONS_QUERY_KEY } from '../../../services/queryKeys';
 
 const REFETCH_INTERVAL_MS = 400;
 
@@ -41,7 +42,7 @@ export function useLiveUpdates() {
   useEffect(
     () =>
       pushService.onReceive(() => {
-        queryClient.invalidateQueries({ queryKey: ['notifications'] });
+        queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY });
       }),
     [pushService, queryClient],
   );

@@ -3,6 +3,7 @@ import { eraseRevokedData } from '../revokedAccess';
 
 const OWNED = { id: 'property-1', name: 'Vila Jezero', role: 'owner' };
 const STATISTICS_KEY = ['property', OWNED.id, 'statistics'];
+const INBOX_KEY = ['notifications', 'inbox'];
 
 test.each([
   ['removal erases', [], undefined],
@@ -15,4 +16,13 @@ test.each([
   eraseRevokedData(queryClient, [OWNED], properties);
 
   expect(queryClient.getQueryData(STATISTICS_KEY)).toBe(expected);
+});
+
+test('removal erases the cached inbox, which names the guests of the property', () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(INBOX_KEY, 'Lena Hoffmann');
+
+  eraseRevokedData(queryClient, [OWNED], []);
+
+  expect(queryClient.getQueryData(INBOX_KEY)).toBeUndefined();
 });
