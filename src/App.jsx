@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { AppProviders } from './AppProviders';
+import { waitForForegroundOnIos } from './device/appState';
 import { DeviceLanguageMonitor } from './features/settings/components/DeviceLanguageMonitor';
 import { loadPreferences } from './features/settings/preferences';
 import { UnlockGate } from './features/unlock/components/UnlockGate';
@@ -20,7 +21,7 @@ function prepareApp(apiUrl, services) {
   return Promise.allSettled([
     loadAsync(fontAssets),
     loadPreferences(),
-    prepareSession(services.tokenStorage),
+    waitForForegroundOnIos().then(() => prepareSession(services.tokenStorage)),
   ]);
 }
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from './TabBar';
+import { useClearOpenedLinks } from './useClearOpenedLinks';
 import { CalendarScreen } from '../features/calendar/screens/CalendarScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { NotificationOpener } from '../features/notifications/components/NotificationOpener';
@@ -19,6 +20,7 @@ import { StatisticsScreen } from '../features/statistics/screens/StatisticsScree
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
+  useClearOpenedLinks();
   useReservationPrefetch();
   useCloseRevokedScreens();
   const { isRegistered } = useLiveUpdates();
