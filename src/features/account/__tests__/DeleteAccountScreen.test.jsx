@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 
@@ -36,8 +37,8 @@ test('an incorrect password is reported as a field error', async () => {
   await renderStatement();
   await fireEvent.changeText(screen.getByLabelText('Password'), 'incorrect');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
-  await fireEvent.press(await screen.findByRole('button', { name: 'Delete for good' }));
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
 
   expect(await screen.findByText('This isn’t your current password')).toBeOnTheScreen();
 });

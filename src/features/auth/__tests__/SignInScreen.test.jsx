@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
 import { SESSION } from '../../../../jest/fixtures';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { getCurrentSession } from '../../../services/session';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -10,7 +11,7 @@ async function submitCredentials(email) {
   await renderScreen(SignInScreen, { session: null });
   await fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   await fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
-  await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressButton('Sign in');
 }
 
 test('accepted credentials start the session', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 
@@ -11,7 +12,7 @@ test('a refusal by an invite-only server offers to enter a code', async () => {
   await fireEvent.changeText(screen.getByLabelText('E-mail'), 'ana@example.com');
   await fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await pressButton('Create account');
 
   expect(await screen.findByRole('button', { name: 'Join with an invite code' })).toBeEnabled();
 });

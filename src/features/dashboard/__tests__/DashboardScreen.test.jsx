@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Text } from '../../../components';
 import { shiftDate } from '../../../utils/dates';
@@ -46,10 +47,6 @@ async function renderDashboard(fields, property) {
   const routes = [...dashboardRoutes, { name: 'ReservationDetail', component: DetailScreen }];
   await renderScreen(DashboardScreen, { routes, property });
   await screen.findByText('0 of 10 units occupied');
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('a skeleton is shown until the first response', async () => {

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { ImportScreen } from '../screens/ImportScreen';
@@ -31,10 +32,6 @@ const PREVIEW = {
   rows: [ROW],
   unlistedRowCount: 0,
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile(previewFields = {}, file = FILE) {
   const filePicker = { pickFile: async () => file, releaseFile: jest.fn() };

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { buildNotification, createTestPushService } from '../../../../jest/pushService';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { InboxScreen } from '../screens/InboxScreen';
@@ -81,7 +82,7 @@ test('the permission is requested only after its reason is accepted', async () =
 test('with notifications denied, the inbox lists them and offers the system settings', async () => {
   const { tray } = await renderInbox([buildNotification()], { permission: 'denied' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open phone settings' }));
+  await pressButton('Open phone settings');
 
   expect(await screen.findByText('New reservation')).toBeOnTheScreen();
   expect(tray.openSettings).toHaveBeenCalled();

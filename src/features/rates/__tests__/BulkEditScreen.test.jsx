@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { BulkEditScreen } from '../screens/BulkEditScreen';
 
@@ -18,10 +19,6 @@ async function renderForm(params) {
   apiMock.onPost('/bulk-edit').reply(200, { ...COUNTS, dayResults: [] });
   await renderScreen(BulkEditScreen, { params: { unitIds: ['unit-1'], ...params } });
   await screen.findByText(/7 unit-days|too long/);
-}
-
-function pressControl(role, name) {
-  return userEvent.press(screen.getByRole(role, { name }));
 }
 
 async function applyChanges() {

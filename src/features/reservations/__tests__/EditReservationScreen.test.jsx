@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { buildHistoryEntry, RESERVATION_URL } from '../../../../jest/reservationDetail';
 import { Button } from '../../../components';
@@ -17,10 +18,6 @@ const QUOTES = [
 const HISTORY_ENTRY = buildHistoryEntry({
   changes: [{ field: 'phone', before: '+49 555 010 2030', after: '+386 40 111 222' }],
 });
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 /** Opens the form from a screen that has cached version 1. Returns the query client. */
 async function renderForm(fields, quotes = QUOTES) {
@@ -40,7 +37,7 @@ async function renderForm(fields, quotes = QUOTES) {
 
   const routes = [{ name: 'EditReservation', component: EditReservationScreen }];
   await renderScreen(PreviousScreen, { routes });
-  await pressButton('Edit');
+  await pressControl('button', 'Edit');
   await screen.findByRole('radio', { name: 'Direct' });
   return onOpen.mock.lastCall[0];
 }
@@ -48,7 +45,7 @@ async function renderForm(fields, quotes = QUOTES) {
 /** Saves successfully, and returns the request's body. */
 async function saveForm(buttonName = 'Save') {
   apiMock.onPut(RESERVATION_URL).reply(200, buildReservation());
-  await pressButton(buttonName);
+  await pressControl('button', buttonName);
   await screen.findByText('Changes saved');
   return listRequestBodies('put', RESERVATION_URL).at(-1);
 }
@@ -101,7 +98,7 @@ test('an owner can override a restriction', async () => {
   await renderForm();
   await selectUnit(/Attic/);
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(await saveForm('Save anyway')).toMatchObject({ overrideRestrictions: true });
 });
@@ -126,7 +123,7 @@ describe('the price', () => {
     await renderForm();
 
     await selectUnit(/Attic/);
-    await pressButton('Use €480.00');
+    await pressControl('button', 'Use €480.00');
 
     expect(await saveForm()).toMatchObject({ totalPrice: '480.00' });
   });
@@ -140,7 +137,7 @@ describe('the price', () => {
   test('is sent once the estimate is confirmed', async () => {
     await renderForm({ priceEstimated: true });
 
-    await pressButton('Confirm this price');
+    await pressControl('button', 'Confirm this price');
 
     expect(await saveForm()).toMatchObject({ totalPrice: '670.00' });
   });
@@ -155,7 +152,7 @@ describe('after a version conflict', () => {
     });
     await renderForm();
     await fireEvent.changeText(screen.getByLabelText('Note'), 'Late arrival');
-    await pressButton('Save');
+    await pressControl('button', 'Save');
     await screen.findByText('Changed by someone else');
   });
 
@@ -165,13 +162,13 @@ describe('after a version conflict', () => {
   });
 
   test('Reload replaces the input with the latest version', async () => {
-    await pressButton('Reload');
+    await pressControl('button', 'Reload');
 
     expect(await saveForm()).toMatchObject({ version: 2, phone: '+386 40 111 222', note: '' });
   });
 
   test('the input can be kept on top of the latest version', async () => {
-    await pressButton('Keep my changes');
+    await pressControl('button', 'Keep my changes');
 
     expect(await saveForm()).toMatchObject({
       version: 2,
@@ -181,7 +178,7 @@ describe('after a version conflict', () => {
   });
 
   test('kept input still counts as unsaved', async () => {
-    await pressButton('Keep my changes');
+    await pressControl('button', 'Keep my changes');
 
     await fireEvent.press(screen.getAllByRole('button', { name: 'Close' })[0]);
 

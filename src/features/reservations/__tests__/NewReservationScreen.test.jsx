@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { NewReservationScreen } from '../screens/NewReservationScreen';
 
@@ -36,15 +37,11 @@ async function renderFilledForm(role = 'owner') {
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Marco Bianchi');
 }
 
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 test('the first free unit is booked for tonight at its rate', async () => {
   apiMock.onPost('/reservations').reply(201, buildReservation());
   await renderFilledForm();
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   await screen.findByText('Reservation saved');
   expect(listRequestBodies('post', '/reservations')).toMatchObject([
@@ -55,7 +52,7 @@ test('the first free unit is booked for tonight at its rate', async () => {
 test('a larger party moves the proposal to a unit that fits', async () => {
   await renderFilledForm();
 
-  await pressButton('Children: more');
+  await pressControl('button', 'Children: more');
 
   expect(screen.getByRole('radio', { name: /Large Room/ })).toBeChecked();
 });
@@ -64,7 +61,7 @@ test('an invalid price is reported at its field', async () => {
   await renderFilledForm();
 
   await fireEvent.changeText(screen.getByLabelText('Total price'), '-5');
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText('Enter an amount like 80 or 80.50')).toBeOnTheScreen();
 });
@@ -74,7 +71,7 @@ test("the server's field error is reported in the user's words", async () => {
   apiMock.onPost('/reservations').reply(422, { code: 'validation_error', fieldErrors });
   await renderFilledForm();
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText('That’s more guests than this unit sleeps')).toBeOnTheScreen();
 });
@@ -84,8 +81,8 @@ test('an owner can override a restriction', async () => {
   apiMock.onPost('/reservations').replyOnce(201, buildReservation());
   await renderFilledForm('owner');
 
-  await pressButton('Save');
-  await pressButton('Save anyway');
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Save anyway');
 
   await screen.findByText('Reservation saved');
   expect(listRequestBodies('post', '/reservations')).toMatchObject([
@@ -98,7 +95,7 @@ test('staff are told the restriction and get no override', async () => {
   apiMock.onPost('/reservations').reply(422, MIN_STAY_REFUSAL);
   await renderFilledForm('staff');
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(
     await screen.findByText('Arrivals on 10 Jun must stay at least 3 nights.'),
@@ -111,9 +108,9 @@ test('a retry after a lost response reuses the idempotency key', async () => {
   apiMock.onPost('/reservations').replyOnce(201, buildReservation());
   await renderFilledForm();
 
-  await pressButton('Save');
-  await pressButton('Retry');
-  await pressButton('Save');
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Retry');
+  await pressControl('button', 'Save');
 
   await screen.findByText('Reservation saved');
   const [firstKey, secondKey] = apiMock.history.post
@@ -128,7 +125,7 @@ test('a prefilled guest is saved with their contact', async () => {
   const prefill = { mainGuestName: 'Ana Novak', contactId: 'contact-1', adults: 1, phone: null };
   await renderForm({ params: { prefill } });
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   await screen.findByText('Reservation saved');
   expect(listRequestBodies('post', '/reservations')).toMatchObject([{ ...prefill, phone: '' }]);

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
 import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
+import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { FilteredReservationsScreen } from '../screens/FilteredReservationsScreen';
 import { ReservationListScreen } from '../screens/ReservationListScreen';
@@ -18,10 +19,6 @@ async function renderList(page = PAGE) {
   apiMock.onGet('/reservations').reply(200, page);
   await renderScreen(ReservationListScreen);
   await screen.findByRole('button', { name: 'Unit' });
-}
-
-async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function expectLastParams(expected) {

@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { ExportButton } from '../components/ExportButton';
 
@@ -15,8 +16,8 @@ async function startExport(decimalSeparator = '.') {
   sharing.shareFile.mockClear();
   getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'GB', decimalSeparator }]);
   await renderScreen(ExportScreen, { services: { sharing } });
-  await userEvent.press(await screen.findByRole('button', { name: 'Export' }));
-  await userEvent.press(await screen.findByRole('button', { name: /Nights/ }));
+  await pressButton('Export');
+  await pressButton(/Nights/);
 }
 
 function waitUntilShared() {

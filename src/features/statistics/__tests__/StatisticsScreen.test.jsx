@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
-import { pressButton } from '../../../../jest/interactions';
+import { pressButton, pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { buildStatistics, COMPARISON } from '../../../../jest/statisticsFixtures';
 import { statisticsRoutes } from '../routes';
@@ -49,7 +49,7 @@ test('a failed load can be retried', async () => {
 test('Last month requests the previous calendar month', async () => {
   await renderStatistics();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Last month' }));
+  await pressControl('radio', 'Last month');
   await findButton('Occupancy, 50.0%');
 
   expect(apiMock.history.get.at(-1).params).toMatchObject({ from: '2027-05-01', to: '2027-05-31' });
@@ -57,7 +57,7 @@ test('Last month requests the previous calendar month', async () => {
 
 test('the picker refuses a period of more than five years', async () => {
   await renderStatistics();
-  await userEvent.press(await screen.findByRole('radio', { name: 'Custom' }));
+  await pressControl('radio', 'Custom');
 
   await userEvent.press(await screen.findByLabelText('Thursday 10 June 2027'));
   await pressButton(/June 2027/);

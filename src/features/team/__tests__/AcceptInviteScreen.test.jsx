@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { clearInitialURL } from 'expo-linking';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 
@@ -24,7 +25,7 @@ test('a member is told that they have already joined', async () => {
   apiMock.onPost('/team/invites/accept').reply(422, { code: 'already_member' });
   await renderInvite();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Join the team' }));
+  await pressButton('Join the team');
 
   expect(await screen.findByText('You are already on this property’s team.')).toBeOnTheScreen();
 });

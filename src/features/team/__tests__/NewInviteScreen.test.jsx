@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { NewInviteScreen } from '../screens/NewInviteScreen';
 
 async function submitInvite(services) {
   await renderScreen(NewInviteScreen, { services });
   await fireEvent.changeText(screen.getByLabelText('E-mail'), 'ana@example.com');
-  await fireEvent.press(screen.getByRole('button', { name: 'Send invite' }));
+  await pressButton('Send invite');
 }
 
 test('a sent invite is shared with its link and code', async () => {
@@ -20,7 +21,7 @@ test('a sent invite is shared with its link and code', async () => {
   });
   await submitInvite({ sharing: { shareText } });
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Share invite' }));
+  await pressButton('Share invite');
 
   expect(shareText).toHaveBeenCalledWith(
     'Join Vila Jezero on Keyrack: https://example.com/invite\nInvite code: 7KQM-2XHD-9RTB',

@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { createMemoryTokenStorage, SESSION } from '../../../../jest/fixtures';
+import { pressButton } from '../../../../jest/interactions';
 import { AppProviders } from '../../../AppProviders';
 import { Text } from '../../../components';
 import { prepareSession, restoreSession } from '../../../services/session';
@@ -33,7 +34,7 @@ async function launchApp(outcome, unlockSettings = ENABLED_SETTINGS) {
 
 async function submitPassword() {
   await fireEvent.changeText(await screen.findByLabelText('Password'), 'a password');
-  await fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  await pressButton('Unlock');
 }
 
 // A launch starts without a session in memory.
@@ -64,7 +65,7 @@ test('a launch is locked although the process has kept the session in memory', a
 test('a cancelled check offers the password', async () => {
   await launchApp('cancelled');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Use password' }));
+  await pressButton('Use password');
 
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
@@ -107,7 +108,7 @@ test.each([
 ])('the answer %p to the offer is stored', async (answer, isEnabled) => {
   const tokenStorage = await launchApp('success', null);
 
-  await fireEvent.press(await screen.findByRole('button', { name: answer }));
+  await pressButton(answer);
 
   await waitFor(() =>
     expect(tokenStorage.saveUnlockSettings).toHaveBeenCalledWith({
