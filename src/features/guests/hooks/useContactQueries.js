@@ -4,17 +4,12 @@ import { useDebounce } from 'use-debounce';
 import { usePreviousDataWhileOnline } from '../../../hooks/usePreviousDataWhileOnline';
 import { fetchContact, fetchContacts, fetchContactStays } from '../../../services/contacts';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
+import { PAGED_QUERY } from '../../../services/pagedQuery';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 const SUGGESTION_DELAY_MS = 200;
 const MIN_SUGGESTION_TEXT_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 3;
-
-const PAGED_QUERY = {
-  initialPageParam: null,
-  getNextPageParam: (page) => page.nextCursor,
-  select: ({ pages }) => pages.flatMap((page) => page.items),
-};
 
 /** Searches are not kept offline. */
 export function useContactListQuery(searchText) {

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, QueryContent } from '../../../components';
+import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
 import { useReservationQuery } from '../../reservations/hooks/useReservationQuery';
 import { EditGuestForm } from '../components/EditGuestForm';
-import { GuestFormSkeleton } from '../components/GuestFormSkeleton';
 import { NewGuestForm } from '../components/NewGuestForm';
 import { getNewGuestValues, getNextGuestValues } from '../guestForm';
 import { getPartySize } from '../guestList';
@@ -69,4 +68,8 @@ function NewGuestContent({ reservationQuery, isCheckingIn }) {
       )}
     </QueryContent>
   );
+}
+
+function GuestFormSkeleton() {
+  return <FormSkeleton cardCount={2} fieldCount={3} />;
 }

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { fetchHistory } from '../../../services/history';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
+import { PAGED_QUERY } from '../../../services/pagedQuery';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 /** The query's data is the list of the entries loaded so far, newest first. */
@@ -9,9 +10,7 @@ export function useHistoryQuery(reservationId) {
   return useInfiniteQuery({
     queryKey: ['property', useCurrentProperty().id, 'history', reservationId],
     queryFn: ({ pageParam }) => fetchHistory(reservationId, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...PAGED_QUERY,
     ...PERSISTED_QUERY,
   });
 }

@@ -3,6 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { usePreviousDataWhileOnline } from '../../../hooks/usePreviousDataWhileOnline';
 import { useRetryWhileFocused } from '../../../hooks/useRetryWhileFocused';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
+import { PAGED_QUERY } from '../../../services/pagedQuery';
 import { fetchReservations } from '../../../services/reservations';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
@@ -17,8 +18,7 @@ export function useReservationListQuery(filters) {
   return useInfiniteQuery({
     queryKey: ['property', propertyId, 'reservations', filters],
     queryFn: ({ pageParam }) => fetchReservations({ propertyId, ...filters, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...PAGED_QUERY,
     select: mergePages,
     enabled: useRetryWhileFocused(),
     placeholderData: usePreviousDataWhileOnline(),

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormScreen, QueryContent, Skeleton, SkeletonBlock } from '../../../components';
-import { radii, sizes } from '../../../theme';
+import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
 import { EditReservationForm } from '../components/form/EditReservationForm';
 import { useUncachedReservationQuery } from '../hooks/useEditReservationForm';
 
@@ -13,28 +12,12 @@ export function EditReservationScreen({ route }) {
     <FormScreen title={t('reservationForm.editTitle')} subtitle={reservationQuery.data?.reference}>
       <QueryContent
         query={reservationQuery}
-        skeleton={
-          <Skeleton>
-            <FieldCardSkeleton />
-            <FieldCardSkeleton />
-          </Skeleton>
-        }
+        skeleton={<FormSkeleton cardCount={2} fieldCount={3} />}
       >
         {(reservation) => (
           <EditReservationForm key={reservation.id} initialReservation={reservation} />
         )}
       </QueryContent>
     </FormScreen>
-  );
-}
-
-function FieldCardSkeleton() {
-  return (
-    <Card>
-      <SkeletonBlock width={96} height={18} />
-      {[0, 1, 2, 3].map((index) => (
-        <SkeletonBlock key={index} height={sizes.input} radius={radii.control} />
-      ))}
-    </Card>
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { SOLD_STATUSES } from '../../reservations/reservationStatus';
 import { formatPeriod } from '../periods';
-
-const SOLD_STATUSES = ['confirmed', 'checked_in', 'checked_out'];
 
 /** Returns the functions that open what is behind a figure of `period`. */
 export function useDrillDown(period) {
