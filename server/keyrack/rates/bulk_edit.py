@@ -1,6 +1,6 @@
 """Changes the rates and restrictions of many unit-days in one transaction."""
 
-from sqlalchemy import Subquery, and_, cast, func, select
+from sqlalchemy import CTE, Insert, and_, cast, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from keyrack.access.scope import PropertyScope
@@ -58,9 +58,7 @@ async def apply_bulk_edit(scope: PropertyScope, request: BulkEditRequest) -> Bul
     await validate_request(scope, request)
     require_changes(request.changes)
     unit_days = select_unit_days(request, scope.property.currency)
-    # Read before the write, because a relative price change depends on the current price.
-    day_results = await list_day_results(scope, unit_days)
-    await write_day_rates(scope, unit_days, request.changes)
+    day_results = await write_day_rates(scope, unit_days, request.changes)
     failures = [failure for day_result in day_results for failure in day_result.failures]
     return BulkEditResult(
         unit_day_count=sum(day_result.applied_unit_count for day_result in day_results),
@@ -74,13 +72,17 @@ def require_changes(changes: RateChanges) -> None:
         raise InvalidFieldError("changes", "no_changes", "changes must set at least one field.")
 
 
-async def list_day_results(scope: PropertyScope, unit_days: Subquery) -> list[DayResult]:
+async def write_day_rates(
+    scope: PropertyScope, unit_days: CTE, changes: RateChanges
+) -> list[DayResult]:
+    """Store the rates and count them in one statement, which evaluates `unit_days` once."""
     failure_reason = unit_days.c.failure_reason
     failed_unit_ids = func.array_agg(unit_days.c.unit_id).filter(failure_reason.is_not(None))
     rows = await scope.session.execute(
         select(unit_days.c.date, failure_reason, func.count(), failed_unit_ids)
         .group_by(unit_days.c.date, failure_reason)
         .order_by(unit_days.c.date, failure_reason)
+        .add_cte(build_upsert(scope, unit_days, changes).cte())
     )
     day_results: list[DayResult] = []
     for day, reason, unit_count, unit_ids in rows:
@@ -93,7 +95,7 @@ async def list_day_results(scope: PropertyScope, unit_days: Subquery) -> list[Da
     return day_results
 
 
-async def write_day_rates(scope: PropertyScope, unit_days: Subquery, changes: RateChanges) -> None:
+def build_upsert(scope: PropertyScope, unit_days: CTE, changes: RateChanges) -> Insert:
     constant_values = {
         **changes.model_dump(include=RESTRICTION_FIELDS, exclude_unset=True),
         "updated_at": scope.get_current_time(),
@@ -110,9 +112,7 @@ async def write_day_rates(scope: PropertyScope, unit_days: Subquery, changes: Ra
         unit_days.c.failure_reason.is_(None)
     )
     statement = insert(DayRate).from_select(new_rows.selected_columns.keys(), new_rows)
-    await scope.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[DayRate.unit_id, DayRate.date],
-            set_={column.name: statement.excluded[column.name] for column in changed_columns},
-        )
+    return statement.on_conflict_do_update(
+        index_elements=[DayRate.unit_id, DayRate.date],
+        set_={column.name: statement.excluded[column.name] for column in changed_columns},
     )

@@ -17,6 +17,8 @@ class DayRate(Base):
     """
 
     __tablename__ = "day_rate"
+    # With room for a second version of each row on its page, an update writes no index entry.
+    __table_args__ = ({"postgresql_with": {"fillfactor": 45}},)
 
     unit_id: Mapped[UUID] = mapped_column(ForeignKey(Unit.id, ondelete="CASCADE"), primary_key=True)
     date: Mapped[datetime.date] = mapped_column(primary_key=True)

@@ -1,4 +1,4 @@
-"""The unit-days that a bulk edit selects, as a subquery that preview and apply share."""
+"""The unit-days that a bulk edit selects, as a query that preview and apply share."""
 
 from datetime import date
 from typing import Any
@@ -7,10 +7,10 @@ from uuid import UUID
 from babel.numbers import get_currency_precision
 from sqlalchemy import (
     ARRAY,
+    CTE,
     ColumnElement,
     Date,
     Numeric,
-    Subquery,
     and_,
     case,
     cast,
@@ -80,7 +80,7 @@ def build_new_price(changes: RateChanges, currency: str) -> ColumnElement[Any]:
     return func.round(new_price, get_currency_precision(currency))
 
 
-def select_unit_days(request: BulkEditRequest, currency: str) -> Subquery:
+def select_unit_days(request: BulkEditRequest, currency: str) -> CTE:
     """Return `unit_id`, `date`, the new `price` and a nullable `failure_reason` per unit-day."""
     day = func.unnest(cast(list_selected_dates(request), ARRAY(Date))).table_valued("date")
     day = day.render_derived()
@@ -107,5 +107,5 @@ def select_unit_days(request: BulkEditRequest, currency: str) -> Subquery:
         .join_from(Unit, day, true())
         .outerjoin(DayRate, is_stored_rate)
         .where(Unit.id.in_(request.unit_ids))
-        .subquery()
+        .cte()
     )
