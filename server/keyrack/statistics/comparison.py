@@ -5,7 +5,7 @@ from decimal import Decimal
 from keyrack.access.scope import PropertyScope
 from keyrack.core.dates import list_dates
 from keyrack.occupancy.service import calculate_percentage, list_daily_occupancy
-from keyrack.statistics.bookings import load_booking_figures
+from keyrack.statistics.bookings import calculate_booking_figures, list_reservation_groups
 from keyrack.statistics.figures import calculate_headline_figures
 from keyrack.statistics.periods import Period, get_comparison_period, subtract_year
 from keyrack.statistics.revenue import sum_revenue
@@ -28,11 +28,11 @@ async def load_comparison(
 
     revenue = await sum_revenue(scope, previous_period)
     previous = calculate_headline_figures(days, revenue, scope.property.currency)
-    booking_figures = await load_booking_figures(scope, previous_period)
+    reservation_groups = await list_reservation_groups(scope, previous_period)
     occupancy_by_date = {day.date: day.occupancy_pct for day in days}
     return Comparison(
         **previous.model_dump(),
-        **booking_figures.model_dump(),
+        **calculate_booking_figures(reservation_groups).model_dump(),
         first_date=previous_period.first_date,
         last_date=previous_period.last_date,
         occupancy_change_points=round(current.occupancy_pct - previous.occupancy_pct, 1),

@@ -3,7 +3,11 @@
 from keyrack.access.scope import PropertyScope
 from keyrack.core.money import round_amount
 from keyrack.occupancy.service import list_daily_occupancy
-from keyrack.statistics.bookings import count_sold_reservations, load_booking_figures
+from keyrack.statistics.bookings import (
+    calculate_booking_figures,
+    count_sold_reservations,
+    list_reservation_groups,
+)
 from keyrack.statistics.comparison import load_comparison
 from keyrack.statistics.figures import calculate_headline_figures, list_weekday_occupancy
 from keyrack.statistics.payments import list_method_payments
@@ -14,8 +18,8 @@ from keyrack.statistics.schemas import CountryReservations, StatisticsResponse
 
 async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsResponse:
     days = await list_daily_occupancy(scope, period.first_date, period.last_date)
-    booking_figures = await load_booking_figures(scope, period)
-    counts = await count_sold_reservations(scope, period)
+    reservation_groups = await list_reservation_groups(scope, period)
+    counts = count_sold_reservations(reservation_groups)
     units = await list_unit_revenue(scope, period)
     channels = await list_channel_revenue(scope, period, counts.by_channel)
     payments = await list_method_payments(scope, period)
@@ -26,7 +30,7 @@ async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsRes
     headline_figures = calculate_headline_figures(days, revenue, currency)
     return StatisticsResponse(
         **headline_figures.model_dump(),
-        **booking_figures.model_dump(),
+        **calculate_booking_figures(reservation_groups).model_dump(),
         currency=currency,
         estimated_revenue=round_amount(sum(item.estimated_revenue for item in channels), currency),
         commission=commission,
