@@ -1,6 +1,6 @@
 """The filtered, paged reservation list."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from datetime import date, datetime
 from operator import attrgetter
 from uuid import UUID
@@ -13,7 +13,12 @@ from keyrack.core.fields import MAX_DATE, MIN_DATE
 from keyrack.core.pagination import decode_cursor, split_page
 from keyrack.core.search import match_search_words
 from keyrack.reservations.models import Night, Reservation
-from keyrack.reservations.schemas import DateField, ReservationPage, ReservationQuery
+from keyrack.reservations.schemas import (
+    DateField,
+    ReservationPage,
+    ReservationQuery,
+    ReservationSummary,
+)
 from keyrack.reservations.summaries import SUMMARY_QUERY, load_summaries
 
 # The first letters of a name match a large share of all rows, and counting reads each of them.
@@ -23,26 +28,9 @@ MAX_SEARCH_COUNT = 1000
 async def list_reservations(scope: PropertyScope, query: ReservationQuery) -> ReservationPage:
     """List in date order under a filter on stay dates, and otherwise newest first."""
     conditions = list(build_conditions(scope, query))
-    statement = SUMMARY_QUERY.where(*conditions).limit(query.limit + 1)
-
-    if has_period(query) and query.date_field is not DateField.CREATED:
-        sort_field = "departure" if query.date_field is DateField.DEPARTURE else "arrival"
-        sort_columns = (getattr(Reservation, sort_field), Reservation.id)
-        statement = statement.order_by(*sort_columns)
-        if query.cursor:
-            last_date_and_id = decode_cursor(query.cursor, tuple[date, UUID])
-            statement = statement.where(tuple_(*sort_columns) > last_date_and_id)
-    else:
-        sort_field = "created_at"
-        sort_columns = (Reservation.created_at, Reservation.id)
-        statement = statement.order_by(*(column.desc() for column in sort_columns))
-        if query.cursor:
-            last_time_and_id = decode_cursor(query.cursor, tuple[datetime, UUID])
-            statement = statement.where(tuple_(*sort_columns) < last_time_and_id)
-
-    summaries = await load_summaries(scope.session, statement)
-    items, next_cursor = split_page(summaries, query.limit, attrgetter(sort_field, "id"))
-    match_count = await count_matches(scope, query) if query.cursor or next_cursor else len(items)
+    items, next_cursor = await load_page(scope, query, conditions)
+    has_other_pages = query.cursor or next_cursor
+    match_count = await count_matches(scope, query, conditions) if has_other_pages else len(items)
     is_count_capped = bool(query.search_text) and match_count > MAX_SEARCH_COUNT
     return ReservationPage(
         items=items,
@@ -52,9 +40,37 @@ async def list_reservations(scope: PropertyScope, query: ReservationQuery) -> Re
     )
 
 
-async def count_matches(scope: PropertyScope, query: ReservationQuery) -> int:
+async def load_page(
+    scope: PropertyScope, query: ReservationQuery, conditions: list[ColumnElement[bool]]
+) -> tuple[Sequence[ReservationSummary], str | None]:
+    # Selecting the ids first joins units and channels to one page instead of all matches.
+    page_ids = select(Reservation.id).where(*conditions).limit(query.limit + 1)
+
+    if has_period(query) and query.date_field is not DateField.CREATED:
+        sort_field = "departure" if query.date_field is DateField.DEPARTURE else "arrival"
+        sort_columns = (getattr(Reservation, sort_field), Reservation.id)
+        order = [column.asc() for column in sort_columns]
+        if query.cursor:
+            last_date_and_id = decode_cursor(query.cursor, tuple[date, UUID])
+            page_ids = page_ids.where(tuple_(*sort_columns) > last_date_and_id)
+    else:
+        sort_field = "created_at"
+        sort_columns = (Reservation.created_at, Reservation.id)
+        order = [column.desc() for column in sort_columns]
+        if query.cursor:
+            last_time_and_id = decode_cursor(query.cursor, tuple[datetime, UUID])
+            page_ids = page_ids.where(tuple_(*sort_columns) < last_time_and_id)
+
+    statement = SUMMARY_QUERY.where(Reservation.id.in_(page_ids.order_by(*order))).order_by(*order)
+    summaries = await load_summaries(scope.session, statement)
+    return split_page(summaries, query.limit, attrgetter(sort_field, "id"))
+
+
+async def count_matches(
+    scope: PropertyScope, query: ReservationQuery, conditions: list[ColumnElement[bool]]
+) -> int:
     """Count the matches on all pages. A search stops at `MAX_SEARCH_COUNT + 1`."""
-    matches = select(Reservation.property_id).where(*build_conditions(scope, query))
+    matches = select(Reservation.property_id).where(*conditions)
     if query.search_text:
         matches = matches.limit(MAX_SEARCH_COUNT + 1)
     counts = await scope.session.scalars(select(func.count()).select_from(matches.subquery()))

@@ -7,6 +7,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.channels.models import Channel
+from keyrack.core.database import list_dicts
 from keyrack.reservations.models import Reservation
 from keyrack.reservations.schemas import ReservationSummary
 from keyrack.units.models import Unit
@@ -29,7 +30,7 @@ async def load_summaries(
 ) -> list[ReservationSummary]:
     """Run `query`, which extends SUMMARY_QUERY."""
     result = await session.execute(query, parameters)
-    return [ReservationSummary.model_validate(dict(row)) for row in result.mappings()]
+    return [ReservationSummary.model_validate(row) for row in list_dicts(result)]
 
 
 async def load_summary(session: AsyncSession, reservation_id: UUID) -> ReservationSummary:
