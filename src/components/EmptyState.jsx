@@ -20,11 +20,16 @@ export function EmptyState({ icon, tint = 'green', title, message, children }) {
           </Text>
         )}
       </Column>
-      {children}
+      {children && (
+        <Column gap="sm" style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  actions: { minWidth: 160, maxWidth: '100%', marginTop: spacing.sm },
 });

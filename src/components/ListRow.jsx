@@ -1,43 +1,49 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+import { AccessoryRow } from './AccessoryRow';
 import { Icon } from './Icon';
-import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A row of a list. One with `onPress` ends in a chevron, unless `trailing` is given or null. */
+/**
+ * A row of a list. One with `onPress` ends in a chevron, unless it has an `accessory` or `trailing`
+ * is given or null. `accessory` and the text `value` move below the title when the row is crowded.
+ */
 export function ListRow({
   leading,
   title,
   titleColor,
+  isTitleSingleLine,
   subtitle,
-  subtitleLineCount,
+  isSubtitleSingleLine,
+  minTextWidth,
   value,
+  accessory,
   trailing,
   style,
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
-  const hasChevron = props.onPress && trailing === undefined;
+  const hasChevron = props.onPress && !accessory && trailing === undefined;
+  const valueText = value !== undefined && (
+    <Text variant="secondary" color="textSecondary">
+      {value}
+    </Text>
+  );
   return (
     <Container style={[styles.row, props.disabled && styles.disabled, style]} {...props}>
       {leading}
-      <Column isFlexible>
-        <Text variant="title" color={titleColor} numberOfLines={2}>
+      <AccessoryRow isFlexible accessory={accessory || valueText} minTextWidth={minTextWidth}>
+        <Text variant="title" color={titleColor} isSingleLine={isTitleSingleLine}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
+          <Text variant="secondary" color="textSecondary" isSingleLine={isSubtitleSingleLine}>
             {subtitle}
           </Text>
         )}
-      </Column>
-      {value !== undefined && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      </AccessoryRow>
       {hasChevron ? <Icon name="chevron-right" size={22} /> : trailing}
     </Container>
   );
@@ -52,5 +58,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   disabled: { opacity: 0.5 },
-  value: { maxWidth: '45%' },
 });

@@ -2,9 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { isToday } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useIsOffline } from '../stores/connectionStore';
 import { createStyles, spacing } from '../theme';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -21,7 +23,14 @@ export function OfflineBanner({ dataUpdatedAt = 0 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const queryClient = useQueryClient();
+  const isCompact = useIsCompactLayout();
   if (!useIsOffline()) return null;
+
+  const retryProps = {
+    label: t('common.retry'),
+    color: 'amber',
+    onPress: () => queryClient.invalidateQueries(),
+  };
 
   return (
     <Row role="status" aria-live="polite" style={styles.banner}>
@@ -41,12 +50,11 @@ export function OfflineBanner({ dataUpdatedAt = 0 }) {
           {t('offline.writesDisabled')}
         </Text>
       </Column>
-      <TextButton
-        label={t('common.retry')}
-        color="amber"
-        isInline
-        onPress={() => queryClient.invalidateQueries()}
-      />
+      {isCompact ? (
+        <IconButton icon="refresh" style={styles.retryIcon} {...retryProps} />
+      ) : (
+        <TextButton isInline {...retryProps} />
+      )}
     </Row>
   );
 }
@@ -57,4 +65,5 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 6,
     backgroundColor: colors.tints.amber.background,
   },
+  retryIcon: { margin: -spacing.sm },
 }));

@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+// The bar keeps its height, as the platforms' own navigation bars do.
+const MAX_HEADER_FONT_SCALE = 1.15;
+
 /** `left` and `right` are HeaderButtons. `children` replace the title and the subtitle. */
 export function ScreenHeader({ title, subtitle, left, right, children }) {
   const styles = useStyles();
@@ -29,12 +32,25 @@ export function HeaderTitle({ title, subtitle, subtitleAccessory }) {
   const styles = useStyles();
   return (
     <>
-      <Text role="heading" variant="header" color="onHeader" numberOfLines={1} isCentered>
+      <Text
+        role="heading"
+        variant="header"
+        color="onHeader"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        isCentered
+      >
         {title}
       </Text>
       {subtitle && (
         <Row gap="xs" style={styles.subtitle}>
-          <Text variant="captionStrong" color="onHeaderMuted" numberOfLines={1}>
+          <Text
+            variant="captionStrong"
+            color="onHeaderMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
           {subtitleAccessory}

@@ -3,7 +3,7 @@ import { Text } from './Text';
 
 export function SectionHeader({ title, action, style }) {
   return (
-    <Row isSpread style={style}>
+    <Row isSpread isWrapping style={style}>
       <Text role="heading" variant="section">
         {title}
       </Text>

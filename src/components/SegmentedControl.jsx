@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { playSelectionHaptic } from '../device/haptics';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { createStyles, radii, shadows, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,6 +11,7 @@ const TRACK_PADDING = 3;
 /** `options` is a list of `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const widthStyle = useIsCompactLayout() ? styles.labelWidth : styles.equalWidth;
 
   function selectOption(option) {
     playSelectionHaptic();
@@ -27,9 +29,15 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-checked={isSelected}
             hitSlop={TRACK_PADDING}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, widthStyle, isSelected && styles.selected]}
           >
-            <Text variant="label" color={isSelected ? 'primary' : 'textSecondary'} isCentered>
+            <Text
+              variant="label"
+              color={isSelected ? 'primary' : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              isCentered
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -47,8 +55,9 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.tints.grey.background,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     paddingHorizontal: spacing.xs,
     justifyContent: 'center',
     borderRadius: radii.control - TRACK_PADDING,

@@ -129,7 +129,7 @@ function SheetHeader({ title, subtitle, onClose }) {
   return (
     <Row>
       <Column isFlexible>
-        <Text role="heading" variant="header" numberOfLines={2}>
+        <Text role="heading" variant="header">
           {title}
         </Text>
         {subtitle && (
@@ -181,8 +181,7 @@ const useStyles = createStyles((colors) => ({
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
+    marginVertical: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },

@@ -2,8 +2,21 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { MAX_FONT_SCALE, typography, useForegroundColor } from '../theme';
 
-/** `variant` is a key of `typography`, and `color` a colour token or a tint name. */
-export function Text({ variant = 'body', color = 'text', isCentered, isTabular, style, ...props }) {
+const SINGLE_LINE_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle' };
+
+/**
+ * `variant` is a key of `typography`, and `color` a colour token or a tint name. `isSingleLine` is
+ * for text without spaces, such as an e-mail address: it keeps both ends instead of wrapping.
+ */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isTabular,
+  isSingleLine,
+  style,
+  ...props
+}) {
   const textColor = useForegroundColor(color);
   return (
     <NativeText
@@ -16,6 +29,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, isTabular, 
         isTabular && styles.tabular,
         style,
       ]}
+      {...(isSingleLine && SINGLE_LINE_PROPS)}
       {...props}
     />
   );

@@ -3,10 +3,20 @@ import { StyleSheet } from 'react-native';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 
+const MIN_TEXT_WIDTH = 76;
+
 /** A list row that ends in a figure. */
 export function ValueRow({ value, isTotal, ...props }) {
-  const trailing = <RowValue value={value} isTotal={isTotal} />;
-  return <ListRow accessible trailing={trailing} style={styles.row} {...props} />;
+  const accessory = <RowValue value={value} isTotal={isTotal} />;
+  return (
+    <ListRow
+      accessible
+      accessory={accessory}
+      minTextWidth={MIN_TEXT_WIDTH}
+      style={styles.row}
+      {...props}
+    />
+  );
 }
 
 export function RowValue({ value, isTotal }) {

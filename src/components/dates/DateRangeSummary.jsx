@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles, radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dateFormats';
 import { countDaysBetween } from '../../utils/dates';
@@ -19,12 +19,12 @@ export function describeRangeLength(t, kind, startDate, endDate) {
 export function DateRangeSummary({ kind, startDate, endDate }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isCompact = useIsCompactLayout();
   return (
     <Row style={styles.summary}>
       <RangeEnd label={t(`datePicker.${kind}.start`)} date={startDate} />
       {endDate && (
-        <View style={[styles.length, isNarrowScreen && styles.narrowLength]}>
+        <View style={[styles.length, isCompact && styles.compactLength]}>
           <Text variant="captionStrong" color="textSecondary">
             {describeRangeLength(t, kind, startDate, endDate)}
           </Text>
@@ -64,7 +64,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   // Between the labels, which leaves the whole width to the dates.
-  narrowLength: {
+  compactLength: {
     position: 'absolute',
     top: spacing.sm,
     paddingHorizontal: spacing.sm,

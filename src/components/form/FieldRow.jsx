@@ -1,17 +1,26 @@
 import { Children } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
+import { spacing } from '../../theme';
 import { Column, Row } from '../Layout';
 
-/** Puts fields side by side in columns of equal width. */
+// Holds a date or a document number.
+const MIN_FIELD_WIDTH = 116;
+
+/** Puts fields side by side in equal columns, or one above the other when the text is too large. */
 export function FieldRow({ children }) {
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" isWrapping style={styles.row}>
       {Children.map(children, (field) => (
-        <Column isFlexible>{field}</Column>
+        <Column style={[styles.field, { flexBasis }]}>{field}</Column>
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', rowGap: spacing.md },
+  field: { flexGrow: 1 },
+});

@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { InputFrame } from '../InputFrame';
-import { Column } from '../Layout';
+import { Row } from '../Layout';
 import { Text } from '../Text';
 
 /** An input that opens a sheet. It shows `placeholder` while `text` is empty. */
@@ -17,22 +20,19 @@ export function PickerButton({
   return (
     <InputFrame aria-label={`${label}: ${content}`} {...props}>
       {icon && <Icon name={icon} size={18} color="text" />}
-      <Column isFlexible>
-        <Text
-          variant={text ? textVariant : 'body'}
-          color={text ? 'text' : 'textMuted'}
-          numberOfLines={2}
-        >
+      <Row isFlexible isSpread isWrapping style={styles.texts}>
+        <Text variant={text ? textVariant : 'body'} color={text ? 'text' : 'textMuted'}>
           {text || placeholder}
         </Text>
-      </Column>
-      {detail ? (
-        <Text variant="secondary" color="textSecondary">
-          {detail}
-        </Text>
-      ) : (
-        <Icon name="menu-down" color="textMuted" />
-      )}
+        {Boolean(detail) && (
+          <Text variant="secondary" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </Row>
+      {!detail && <Icon name="menu-down" color="textMuted" />}
     </InputFrame>
   );
 }
+
+const styles = StyleSheet.create({ texts: { paddingVertical: spacing.sm } });

@@ -18,7 +18,7 @@ export function ChannelRow({ channel }) {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<Avatar name={channel.name} />}
+      leading={<Avatar name={channel.name} size={38} />}
       title={channel.name}
       subtitle={describeCommission(t, channel.commissionPct)}
       value={channel.isDefault ? t('channels.default') : undefined}

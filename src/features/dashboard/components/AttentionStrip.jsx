@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   item: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -31,7 +31,7 @@ export function DateStepper({ date, today, onChange }) {
         onPress={() => setIsSheetOpen(true)}
         style={styles.title}
       >
-        <Text variant="section" isCentered>
+        <Text variant="section" numberOfLines={1} adjustsFontSizeToFit isCentered>
           {title}
         </Text>
         <Icon name="menu-down" color="text" />

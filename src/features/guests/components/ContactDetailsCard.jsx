@@ -31,6 +31,7 @@ export function ContactDetailsCard({ contact: { phone, email }, reference }) {
           leading={<IconTile icon="email" tint="purple" />}
           title={t('reservations.contact.email')}
           subtitle={email}
+          isSubtitleSingleLine
           onPress={() => composeEmail({ email, reference }, property.name)}
         />
       )}

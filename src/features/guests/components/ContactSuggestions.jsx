@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Column, IconTile, Row, Text, TextButton, Touchable } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { createStyles, radii, spacing } from '../../../theme';
 import { appendCountryFlag } from '../../../utils/countries';
 import { joinDetails } from '../../../utils/text';
@@ -12,8 +13,7 @@ export function ContactSuggestions({ typedName, onChoose }) {
   return useContactSuggestions(typedName).map((contact) => (
     <Touchable key={contact.id} onPress={() => onChoose(contact)}>
       <Row gap="md" style={styles.row}>
-        <IconTile icon="history" tint="purple" />
-        <ContactDescription contact={contact} />
+        <ContactDescription contact={contact} icon="history" tint="purple" />
         <Text variant="title" color="primary">
           {t('contacts.useSuggestion')}
         </Text>
@@ -27,26 +27,27 @@ export function ChosenContact({ contact, onUndo }) {
   const styles = useStyles();
   return (
     <Row gap="md" style={styles.row}>
-      <IconTile icon="account-check" />
-      <ContactDescription contact={contact} />
+      <ContactDescription contact={contact} icon="account-check" tint="green" />
       <TextButton label={t('contacts.undoSuggestion')} isInline onPress={onUndo} />
     </Row>
   );
 }
 
 /** The e-mail address or phone distinguishes people who have the same name. */
-function ContactDescription({ contact }) {
+function ContactDescription({ contact, icon, tint }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { name, country, email, phone, earlierStayCount } = contact;
   return (
-    <Column isFlexible>
-      <Text variant="title" numberOfLines={1}>
-        {appendCountryFlag(name, country)}
-      </Text>
-      <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-        {joinDetails(t('contacts.earlierStayCount', { count: earlierStayCount }), email ?? phone)}
-      </Text>
-    </Column>
+    <>
+      {!isCompact && <IconTile icon={icon} tint={tint} />}
+      <Column isFlexible>
+        <Text variant="title">{appendCountryFlag(name, country)}</Text>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          {joinDetails(t('contacts.earlierStayCount', { count: earlierStayCount }), email ?? phone)}
+        </Text>
+      </Column>
+    </>
   );
 }
 

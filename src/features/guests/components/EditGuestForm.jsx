@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from './ButtonRow';
 import { GuestFormLayout } from './GuestFormLayout';
 import {
   Button,
+  ButtonRow,
   confirmAction,
   DiscardGuard,
   showSuccessToast,

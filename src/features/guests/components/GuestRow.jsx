@@ -8,6 +8,8 @@ import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { RegistrationPill } from '../../registration/components/RegistrationPill';
 import { formatGuestName } from '../guestList';
 
+const MIN_NAME_WIDTH = 128;
+
 /** The offline cache holds no document data, so a cached guest shows the nationality instead. */
 export function GuestRow({ guest }) {
   const { t } = useTranslation();
@@ -26,7 +28,8 @@ export function GuestRow({ guest }) {
     <ListRow
       title={appendCountryFlag(formatGuestName(guest), guest.nationality)}
       subtitle={subtitle}
-      trailing={registrationEnabled ? <RegistrationPill guest={guest} /> : undefined}
+      accessory={registrationEnabled && <RegistrationPill guest={guest} />}
+      minTextWidth={MIN_NAME_WIDTH}
       onPress={isOffline ? undefined : openGuestForm}
     />
   );

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from './ButtonRow';
 import { GuestFormLayout } from './GuestFormLayout';
-import { Button, DiscardGuard, Notice } from '../../../components';
+import { Button, ButtonRow, DiscardGuard, Notice } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { ScanOffer } from '../../scanner/components/ScanOffer';
 import { countUnlistedGuests } from '../guestList';

@@ -14,4 +14,4 @@ export function ChoiceLabel({ label, tint }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { maxWidth: '56%' }, pill: { flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { maxWidth: '100%' }, pill: { flexShrink: 1 } });

@@ -58,8 +58,8 @@ export function ColumnsStep({ flow }) {
                 key={index}
                 title={getColumnName(index)}
                 subtitle={example}
-                subtitleLineCount={1}
-                trailing={
+                isSubtitleSingleLine
+                accessory={
                   <ChoiceLabel
                     label={getFieldName(fields[index])}
                     tint={fields[index] ? 'green' : 'grey'}

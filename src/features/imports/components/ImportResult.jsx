@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { CardList } from './CardList';
 import { OutcomeCounts } from './OutcomeCounts';
 import { RowCard } from './RowCard';
-import { BottomBar, Button, Column, EmptyState, Row, StepHeading } from '../../../components';
+import { BottomBar, Button, ButtonRow, Column, EmptyState, StepHeading } from '../../../components';
 
 export function ImportResult({ flow }) {
   const { t } = useTranslation();
@@ -27,22 +26,18 @@ export function ImportResult({ flow }) {
         )}
       </CardList>
       <BottomBar>
-        <Row gap="md">
+        <ButtonRow>
           <Button
             label={t('imports.result.importMore')}
             variant="tinted"
             onPress={flow.restartFlow}
-            style={styles.button}
           />
           <Button
             label={t('imports.result.openCalendar')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
-            style={styles.button}
           />
-        </Row>
+        </ButtonRow>
       </BottomBar>
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

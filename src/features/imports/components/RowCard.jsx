@@ -28,7 +28,7 @@ export function RowCard({ row }) {
     <Card accessible>
       <Column gap="xs">
         <Row isSpread>
-          <Text variant="title" color={row.mainGuestName ? 'text' : 'textMuted'} numberOfLines={1}>
+          <Text variant="title" color={row.mainGuestName ? 'text' : 'textMuted'} numberOfLines={3}>
             {row.mainGuestName || t('imports.row.noName')}
           </Text>
           {outcome === 'create' ? (

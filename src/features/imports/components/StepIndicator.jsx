@@ -24,6 +24,7 @@ export function StepIndicator({ step }) {
             variant={index === currentIndex ? 'captionStrong' : 'caption'}
             color={index === currentIndex ? 'primary' : 'textMuted'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
           >
             {t(`imports.steps.${name}`)}
           </Text>

@@ -93,7 +93,7 @@ function ListingCard({ listing: { name, rowCount, unitIds }, units, onPress }) {
       <ListRow
         title={name || t('imports.units.unnamed')}
         subtitle={t('imports.reservationCount', { count: rowCount })}
-        trailing={
+        accessory={
           <ChoiceLabel label={describeUnits()} tint={unitIds.length > 0 ? 'green' : 'amber'} />
         }
         onPress={onPress}

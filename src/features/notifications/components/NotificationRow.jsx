@@ -7,7 +7,7 @@ import { formatDate } from '../../../utils/dateFormats';
 import { describeNotification, getKindOptions } from '../notificationKinds';
 import { openNotification } from '../openedNotificationStore';
 
-const UNREAD_MARK_SIZE = 10;
+const UNREAD_MARK_SIZE = 14;
 
 /** The rows of one day form a card, whose corners belong to the `isFirst` and `isLast` rows. */
 export function NotificationRow({ notification, isFirst, isLast, showsProperty }) {
@@ -24,27 +24,25 @@ export function NotificationRow({ notification, isFirst, isLast, showsProperty }
       <IconTile icon={icon} tint={tint} size={42} isRound />
       <Column isFlexible style={styles.texts}>
         <Row isSpread style={styles.titleLine}>
-          <Text variant="title" numberOfLines={2} style={isRead && styles.readTitle}>
+          <Text variant="title" style={isRead && styles.readTitle}>
             {title}
           </Text>
           <Text variant="caption" color="textSecondary" isTabular style={styles.time}>
             {formatDate(sentAt, 'time')}
           </Text>
         </Row>
-        <Row isSpread>
-          <Text variant="secondary" color="textSecondary">
-            {message}
-          </Text>
-          {!isRead && (
-            <View role="img" aria-label={t('notifications.unread')} style={styles.unreadMark} />
-          )}
-        </Row>
+        <Text variant="secondary" color="textSecondary">
+          {message}
+        </Text>
         {showsProperty && (
           <Text variant="captionStrong" color="textMuted" numberOfLines={1}>
             {propertyName}
           </Text>
         )}
       </Column>
+      {!isRead && (
+        <View role="img" aria-label={t('notifications.unread')} style={styles.unreadMark} />
+      )}
     </Touchable>
   );
 }
@@ -67,7 +65,13 @@ const useStyles = createStyles((colors) => ({
   titleLine: { alignItems: 'baseline' },
   readTitle: { fontFamily: fonts.medium },
   time: { flexShrink: 0 },
+  // On the corner of the icon.
   unreadMark: {
+    position: 'absolute',
+    top: spacing.md - 1,
+    left: spacing.md - 1,
+    borderWidth: 2,
+    borderColor: colors.primarySubtle,
     width: UNREAD_MARK_SIZE,
     height: UNREAD_MARK_SIZE,
     borderRadius: radii.pill,

@@ -7,12 +7,12 @@ import { RequestSummary } from './RequestSummary';
 import {
   BottomBar,
   Button,
+  ButtonRow,
   Card,
   Column,
   EmptyState,
   IconTile,
   ListRow,
-  Row,
   SectionHeader,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -58,15 +58,10 @@ export function BulkEditResult({ request, result, units, onEditMore }) {
         contentContainerStyle={styles.content}
       />
       <BottomBar>
-        <Row gap="md">
-          <Button
-            label={t('bulkEdit.editMore')}
-            variant="tinted"
-            onPress={onEditMore}
-            style={styles.button}
-          />
-          <Button label={t('common.done')} onPress={navigation.goBack} style={styles.button} />
-        </Row>
+        <ButtonRow>
+          <Button label={t('bulkEdit.editMore')} variant="tinted" onPress={onEditMore} />
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        </ButtonRow>
       </BottomBar>
     </>
   );
@@ -89,5 +84,4 @@ const styles = StyleSheet.create({
   content: { padding: spacing.lg },
   header: { marginBottom: spacing.md },
   failure: { marginBottom: spacing.sm, paddingVertical: 0 },
-  button: { flex: 1 },
 });

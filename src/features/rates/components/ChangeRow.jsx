@@ -2,8 +2,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row, Switch, Text } from '../../../components';
+import { AccessoryRow, Column, Row, Switch, Text } from '../../../components';
 import { spacing } from '../../../theme';
+
+const MIN_LABEL_WIDTH = 144;
 
 /**
  * A switch that sets the form field `name` to `initialValue`, or to null for no change. While it
@@ -13,17 +15,21 @@ export function ChangeRow({ control, name, label, initialValue, children }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
   const isChanged = field.value !== null;
+  const noChangeText = (
+    <Text variant="secondary" color="textMuted">
+      {t('bulkEdit.noChange')}
+    </Text>
+  );
   return (
     <Column style={isChanged && styles.expanded}>
       <Row gap="md" style={styles.header}>
-        <Column isFlexible>
+        <AccessoryRow
+          isFlexible
+          accessory={!isChanged && noChangeText}
+          minTextWidth={MIN_LABEL_WIDTH}
+        >
           <Text variant="title">{label}</Text>
-        </Column>
-        {!isChanged && (
-          <Text variant="secondary" color="textMuted">
-            {t('bulkEdit.noChange')}
-          </Text>
-        )}
+        </AccessoryRow>
         <Switch
           label={t('bulkEdit.changeField', { label })}
           value={isChanged}
@@ -36,6 +42,6 @@ export function ChangeRow({ control, name, label, initialValue, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52 },
+  header: { minHeight: 52, paddingVertical: spacing.sm },
   expanded: { paddingBottom: spacing.lg },
 });

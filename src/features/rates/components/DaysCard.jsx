@@ -70,5 +70,5 @@ function PresetPicker({ weekdays, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  presetButton: { flexDirection: 'row-reverse', maxWidth: '80%' },
+  presetButton: { flexDirection: 'row-reverse', maxWidth: '100%' },
 });

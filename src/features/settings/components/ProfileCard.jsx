@@ -1,29 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Avatar, Card, Column, Icon, Row, Text } from '../../../components';
+import { AccessoryRow, Avatar, Card, Icon, Row, Text } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useCurrentUser } from '../../../stores/sessionStore';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { RolePill } from '../../team/components/RolePill';
 
+const MIN_EMAIL_WIDTH = 140;
+
 export function ProfileCard() {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isCompact = useIsCompactLayout();
   const { role } = useCurrentProperty();
   return (
     <Card onPress={() => navigation.navigate('Account')}>
       <Row gap="md">
-        <Avatar name={user.displayName} tint="green" size={56} />
-        <Column isFlexible>
-          <Row isWrapping>
-            <Text variant="section" numberOfLines={2}>
-              {user.displayName}
-            </Text>
-            <RolePill role={role} />
-          </Row>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+        <Avatar name={user.displayName} tint="green" size={isCompact ? 44 : 56} />
+        <AccessoryRow
+          isFlexible
+          accessory={<RolePill role={role} />}
+          minTextWidth={MIN_EMAIL_WIDTH}
+        >
+          <Text variant="section">{user.displayName}</Text>
+          <Text variant="secondary" color="textSecondary" isSingleLine>
             {user.email}
           </Text>
-        </Column>
+        </AccessoryRow>
         <Icon name="chevron-right" size={22} />
       </Row>
     </Card>

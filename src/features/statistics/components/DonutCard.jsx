@@ -7,6 +7,7 @@ import { RowsCard } from './RowsCard';
 import { ShowAllButton } from './ShowAllButton';
 import { Row, Text, Touchable } from '../../../components';
 import { playSelectionHaptic } from '../../../device/haptics';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { createStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormats';
 import { useDrillDown } from '../hooks/useDrillDown';
@@ -17,6 +18,7 @@ export function DonutCard({ dimension, statistics, period }) {
   const { t } = useTranslation();
   const { chartSeries, chartOther } = useTheme().colors;
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { openEntry, openRanking } = useDrillDown(period);
   const [selectedId, setSelectedId] = useState(null);
 
@@ -53,11 +55,12 @@ export function DonutCard({ dimension, statistics, period }) {
           value={formatNumber(selectedSlice?.value ?? totalCount)}
           caption={selectedSlice?.name ?? t('statistics.stayUnit', { count: totalCount })}
         />
-        <View style={styles.legend}>
+        <View style={[styles.legend, isCompact && styles.fullWidthLegend]}>
           {slices.map((slice) => (
             <LegendRow
               key={slice.id}
               slice={slice}
+              isFullWidth={isCompact}
               isSelected={slice === selectedSlice}
               onPress={() => openSlice(slice)}
             />
@@ -68,7 +71,7 @@ export function DonutCard({ dimension, statistics, period }) {
   );
 }
 
-function LegendRow({ slice, isSelected, onPress }) {
+function LegendRow({ slice, isFullWidth, isSelected, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -80,11 +83,11 @@ function LegendRow({ slice, isSelected, onPress }) {
       <Text variant="secondary" numberOfLines={2} style={styles.name}>
         {slice.name}
       </Text>
-      <View style={styles.figures}>
+      <View style={isFullWidth ? styles.inlineFigures : styles.stackedFigures}>
         <Text variant="label" isTabular>
           {formatNumber(slice.value)}
         </Text>
-        <Text variant="small" color="textMuted" isTabular>
+        <Text variant="small" color="textMuted" isTabular style={isFullWidth && styles.share}>
           {slice.valueText}
         </Text>
       </View>
@@ -99,8 +102,8 @@ const useStyles = createStyles((colors) => ({
     rowGap: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  // On a narrow screen, the legend wraps below the donut.
   legend: { flexGrow: 1, flexBasis: 168, marginHorizontal: -spacing.sm },
+  fullWidthLegend: { flexBasis: '100%' },
   row: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
@@ -112,5 +115,7 @@ const useStyles = createStyles((colors) => ({
   selectedRow: { backgroundColor: colors.surfaceMuted },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   name: { flex: 1 },
-  figures: { alignItems: 'flex-end' },
+  stackedFigures: { alignItems: 'flex-end' },
+  inlineFigures: { flexDirection: 'row', alignItems: 'baseline' },
+  share: { minWidth: 60, textAlign: 'right' },
 }));

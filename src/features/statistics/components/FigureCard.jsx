@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Icon, IconTile, Row, Text } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { spacing, typography } from '../../../theme';
 
 const MAX_LARGE_VALUE_LENGTH = 8;
@@ -22,6 +23,7 @@ function describeChange(figure, comparison) {
 /** `figure` is one of HEADLINE_FIGURES. */
 export function FigureCard({ figure, statistics, onPress }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const name = t(`statistics.figures.${figure.name}.name`);
   const formatValue = figure.formatRounded ?? figure.formatValue;
   const value = formatValue(statistics[figure.field], statistics.currency);
@@ -35,7 +37,7 @@ export function FigureCard({ figure, statistics, onPress }) {
       style={styles.card}
     >
       <Row gap="xs" isSpread>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
           {name}
         </Text>
         <IconTile icon={figure.icon} tint={figure.tint} size={30} />
@@ -56,7 +58,7 @@ export function FigureCard({ figure, statistics, onPress }) {
               {change.text}
             </Text>
           </Row>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={isCompact && styles.fullLine}>
             {t('statistics.change.caption')}
           </Text>
         </Row>
@@ -69,4 +71,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, gap: 0 },
   value: { lineHeight: typography.figure.lineHeight },
   change: { columnGap: 0 },
+  fullLine: { width: '100%' },
 });

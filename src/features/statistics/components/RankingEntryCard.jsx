@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { HorizontalBar } from './charts/HorizontalBar';
-import { Card, Column, Icon, Row, Text } from '../../../components';
+import { AccessoryRow, Card, Column, Icon, RowValue, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { describeEntry } from '../rankings';
 
@@ -12,14 +12,9 @@ export function RankingEntryCard({ entry, maxValue, onPress }) {
         {entry.rank}
       </Text>
       <Column gap="xs" isFlexible>
-        <Row isSpread>
-          <Text variant="title" numberOfLines={2}>
-            {entry.name}
-          </Text>
-          <Text variant="title" isTabular style={styles.value}>
-            {entry.valueText}
-          </Text>
-        </Row>
+        <AccessoryRow accessory={<RowValue value={entry.valueText} />}>
+          <Text variant="title">{entry.name}</Text>
+        </AccessoryRow>
         <HorizontalBar value={entry.value} maxValue={maxValue} height={8} />
         <Text variant="caption" color="textSecondary">
           {entry.detail}
@@ -40,5 +35,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   rank: { minWidth: 28 },
-  value: { flexShrink: 0 },
 });

@@ -21,7 +21,7 @@ export function InviteCodePanel({ invite }) {
         <Text variant="captionStrong" color="textSecondary">
           {t('team.code.label')}
         </Text>
-        <Text variant="figure" isCentered selectable>
+        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit isCentered selectable>
           {inviteCode}
         </Text>
         <Text variant="caption" color="textSecondary" isCentered>

@@ -27,6 +27,7 @@ export function InviteRow({ invite }) {
           />
         }
         title={invite.email}
+        isTitleSingleLine
         subtitle={status}
         onPress={() => setIsSheetOpen(true)}
       />

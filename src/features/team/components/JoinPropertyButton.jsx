@@ -10,7 +10,7 @@ export function JoinPropertyButton() {
     <Button
       label={t('joinProperty.action')}
       icon="email-open-outline"
-      variant="neutral"
+      variant="tinted"
       onPress={() => navigation.navigate('JoinProperty')}
     />
   );

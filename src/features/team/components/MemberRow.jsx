@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberActions } from './MemberActions';
 import { RolePill } from './RolePill';
-import { Avatar, Icon, ListRow, Row, Sheet } from '../../../components';
+import { Avatar, ListRow, Sheet } from '../../../components';
 import { useCurrentUser } from '../../../stores/sessionStore';
+
+const MIN_EMAIL_WIDTH = 160;
 
 export function MemberRow({ member }) {
   const { t } = useTranslation();
@@ -19,13 +21,9 @@ export function MemberRow({ member }) {
         leading={<Avatar name={name} tint={isCurrentUser ? 'green' : undefined} />}
         title={isCurrentUser ? t('team.currentUserName', { name }) : name}
         subtitle={member.email}
-        subtitleLineCount={1}
-        trailing={
-          <Row gap="xs">
-            <RolePill role={member.role} />
-            <Icon name="chevron-right" size={22} />
-          </Row>
-        }
+        isSubtitleSingleLine
+        minTextWidth={MIN_EMAIL_WIDTH}
+        accessory={<RolePill role={member.role} />}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={name} subtitle={member.email}>

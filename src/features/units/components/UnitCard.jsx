@@ -2,13 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, IconTile, Row, StatusPill, Text } from '../../../components';
+import {
+  AccessoryRow,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  RowValue,
+  StatusPill,
+  Text,
+} from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { getUnitStatus } from '../unitStatus';
 
+const MIN_NAME_WIDTH = 76;
 const ICONS_BY_TYPE = {
   room: 'bed-outline',
   apartment: 'office-building-outline',
@@ -22,32 +33,33 @@ export function UnitCard({ unit, today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useCurrentProperty();
+  const isCompact = useIsCompactLayout();
   const status = getUnitStatus(unit, today);
   const capacity = t('common.guestCount', { count: unit.maxGuests });
+  const price = <RowValue value={formatMoney(unit.basePrice, currency)} />;
   return (
     <Card onPress={() => navigation.navigate('EditUnit', { unitId: unit.id })} style={styles.card}>
       <Row gap="md">
         <IconTile icon={ICONS_BY_TYPE[unit.type]} tint={unit.active ? 'green' : 'grey'} />
         <Column isFlexible>
-          <Text variant="title" numberOfLines={2}>
-            {unit.name}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {joinDetails(t(`unit.types.${unit.type}`), capacity)}
-          </Text>
+          <AccessoryRow accessory={price} minTextWidth={MIN_NAME_WIDTH}>
+            <Text variant="title">{unit.name}</Text>
+          </AccessoryRow>
+          <Row isSpread>
+            <Text variant="secondary" color="textSecondary">
+              {joinDetails(t(`unit.types.${unit.type}`), capacity)}
+            </Text>
+            {!isCompact && (
+              <Text variant="caption" color="textMuted">
+                {t('units.perNight')}
+              </Text>
+            )}
+          </Row>
           {status && (
             <Row style={styles.status}>
               <StatusPill {...status} />
             </Row>
           )}
-        </Column>
-        <Column style={styles.price}>
-          <Text variant="title" isTabular>
-            {formatMoney(unit.basePrice, currency)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t('units.perNight')}
-          </Text>
         </Column>
       </Row>
     </Card>
@@ -57,5 +69,4 @@ export function UnitCard({ unit, today }) {
 const styles = StyleSheet.create({
   card: { marginTop: spacing.sm, paddingVertical: spacing.md },
   status: { marginTop: spacing.xs },
-  price: { alignItems: 'flex-end' },
 });

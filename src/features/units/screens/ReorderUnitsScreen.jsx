@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import {
+  AccessoryRow,
   BottomBar,
   Button,
   DiscardGuard,
@@ -11,7 +12,6 @@ import {
   FormScreen,
   Notice,
   QueryContent,
-  Row,
   showSuccessToast,
   Skeleton,
   SkeletonCard,
@@ -27,6 +27,7 @@ import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { SortableUnitList } from '../components/SortableUnitList';
 import { listUnitIdsByName } from '../unitOrder';
 
+const MIN_HINT_WIDTH = 180;
 const orderSchema = z.object({ unitIds: z.array(z.string()) });
 
 export function ReorderUnitsScreen({ navigation }) {
@@ -67,16 +68,21 @@ function OrderForm({ units, onSaved }) {
   return (
     <>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
-      <Row isSpread gap="lg" style={styles.toolbar}>
+      <AccessoryRow
+        minTextWidth={MIN_HINT_WIDTH}
+        accessory={
+          <TextButton
+            icon="sort-alphabetical-ascending"
+            label={t('units.reorder.sortByName')}
+            onPress={() => field.onChange(listUnitIdsByName(units))}
+          />
+        }
+        style={styles.toolbar}
+      >
         <Text variant="secondary" color="textSecondary">
           {t('units.reorder.hint')}
         </Text>
-        <TextButton
-          icon="sort-alphabetical-ascending"
-          label={t('units.reorder.sortByName')}
-          onPress={() => field.onChange(listUnitIdsByName(units))}
-        />
-      </Row>
+      </AccessoryRow>
       <SortableUnitList units={units} unitIds={field.value} onChange={field.onChange} />
       <BottomBar>
         {fieldState.error ? (
@@ -96,5 +102,5 @@ function OrderForm({ units, onSaved }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -51,7 +51,9 @@ export function UnlockScreen({ email }) {
     >
       <Row gap="md">
         <IconTile icon="account-lock-outline" size={44} isRound />
-        <Text variant="title">{email}</Text>
+        <Text variant="title" isSingleLine>
+          {email}
+        </Text>
       </Row>
       {failureReason && <Notice tint="amber" message={t(`unlock.failures.${failureReason}`)} />}
       <ErrorNotice error={error} />

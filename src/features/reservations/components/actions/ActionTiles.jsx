@@ -26,7 +26,12 @@ export function ActionTiles({ reservation, actions }) {
             style={[styles.tile, isDisabled && styles.disabled]}
           >
             <IconTile icon={icon} tint={isDisabled ? 'grey' : tint} size={48} />
-            <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="captionStrong"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
+            >
               {label}
             </Text>
           </Touchable>
@@ -37,7 +42,7 @@ export function ActionTiles({ reservation, actions }) {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 0, paddingVertical: 2 },
+  row: { alignItems: 'flex-start', columnGap: 2, paddingVertical: 2 },
   tile: { flex: 1, alignItems: 'center', gap: 6 },
   disabled: { opacity: 0.5 },
 });

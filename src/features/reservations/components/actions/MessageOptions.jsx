@@ -22,6 +22,7 @@ export function MessageOptions({ reservation, onClose }) {
         leading={<IconTile icon="email" tint="purple" />}
         title={t('reservations.contact.email')}
         subtitle={email ?? t('reservations.contact.noEmail')}
+        isSubtitleSingleLine={Boolean(email)}
         disabled={!email}
         onPress={() => composeEmail(reservation, property.name).then(onClose)}
       />

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Column, IconLabel, Row, Text } from '../../../../components';
-import { useIsNarrowScreen } from '../../../../hooks/useIsNarrowScreen';
+import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { appendCountryFlag } from '../../../../utils/countries';
 import { formatDateRange, formatNightCount } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
@@ -32,32 +33,32 @@ export function describeReservation(t, reservation) {
 /** The two rows of a reservation's card. */
 export function ReservationSummary({ reservation }) {
   const { t } = useTranslation();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isCompact = useIsCompactLayout();
   const { arrival, departure, adults, children } = reservation;
   return (
     <>
       <Row gap="md">
-        {!isNarrowScreen && <Avatar name={reservation.mainGuestName} />}
+        {!isCompact && <Avatar name={reservation.mainGuestName} />}
         <Column isFlexible>
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="title" numberOfLines={3}>
             {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {joinDetails(reservation.unitName, reservation.channelName)}
           </Text>
         </Column>
         <ReservationStatusPill status={reservation.status} />
       </Row>
-      <Row>
-        <Row gap="md" isFlexible isWrapping>
-          <IconLabel icon="calendar-range" text={formatDateRange(arrival, departure)} />
-          <IconLabel icon="weather-night" text={countDaysBetween(arrival, departure)} />
-          <IconLabel icon="account-multiple-outline" text={adults + children} />
-        </Row>
-        <Text variant="section" isTabular>
+      <Row gap="md" isWrapping>
+        <IconLabel icon="calendar-range" text={formatDateRange(arrival, departure)} />
+        <IconLabel icon="weather-night" text={countDaysBetween(arrival, departure)} />
+        <IconLabel icon="account-multiple-outline" text={adults + children} />
+        <Text variant="section" isTabular style={styles.price}>
           {describePrice(t, reservation)}
         </Text>
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ price: { marginLeft: 'auto' } });

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { spacing } from '../theme';
 
 /** Puts buttons side by side, or one above the other when their labels do not fit. */
 export function ButtonRow({ children }) {
@@ -14,5 +14,5 @@ export function ButtonRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '35%' },
+  cell: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
 });
