@@ -23,7 +23,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.base,
-        typography[variant],
+        variantStyles[variant],
         { color: textColor },
         isCentered && styles.centered,
         isTabular && styles.tabular,
@@ -35,6 +35,7 @@ export function Text({
   );
 }
 
+const variantStyles = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },
   centered: { textAlign: 'center' },

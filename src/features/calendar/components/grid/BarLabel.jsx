@@ -16,34 +16,44 @@ const LABEL_OVERHANG = 2;
  * `getText` takes the number of characters that fit.
  */
 export function BarLabel({ frame: { left, width }, icon, color, getText, style }) {
-  const { scrollX, dayWidth, isCompact } = useGrid();
+  const { maxScrollX, dayWidth, isCompact } = useGrid();
   const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const maxLength = Math.floor((width - sizes.inset - sizes.icon - sizes.gap) / sizes.character);
-  const offset = useDerivedValue(() => clamp(scrollX.get() - left, 0, width - dayWidth));
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const boundsStyle = [styles.bounds, { width: width + LABEL_OVERHANG }, style];
+  const labelStyle = [styles.label, { paddingLeft: sizes.inset, gap: sizes.gap }];
+  const content = (
+    <>
+      <Icon name={icon} size={sizes.icon} color={color} />
+      {maxLength > 1 && (
+        <GridText variant={width > dayWidth ? 'label' : 'small'} color={color} style={styles.text}>
+          {getText(maxLength)}
+        </GridText>
+      )}
+    </>
+  );
 
+  // An animated view is slow to mount, so a label that can never move has none.
+  const maxOffset = Math.min(width - dayWidth, maxScrollX - left);
+  if (maxOffset <= 0) return <View style={[boundsStyle, labelStyle]}>{content}</View>;
   return (
-    <View style={[styles.bounds, { width: width + LABEL_OVERHANG }, style]}>
-      <Animated.View
-        style={[styles.label, { paddingLeft: sizes.inset, gap: sizes.gap }, offsetStyle]}
-      >
-        <Icon name={icon} size={sizes.icon} color={color} />
-        {maxLength > 1 && (
-          <GridText
-            variant={width > dayWidth ? 'label' : 'small'}
-            color={color}
-            style={styles.text}
-          >
-            {getText(maxLength)}
-          </GridText>
-        )}
-      </Animated.View>
+    <View style={boundsStyle}>
+      <StickyView left={left} maxOffset={maxOffset} style={labelStyle}>
+        {content}
+      </StickyView>
     </View>
   );
 }
 
+/** Follows the grid's horizontal scrolling past `left`, for at most `maxOffset` points. */
+function StickyView({ left, maxOffset, style, children }) {
+  const { scrollX } = useGrid();
+  const offset = useDerivedValue(() => clamp(scrollX.get() - left, 0, maxOffset));
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
+}
+
 const styles = StyleSheet.create({
-  bounds: { overflow: 'hidden' },
+  bounds: { overflow: 'hidden', pointerEvents: 'none' },
   label: { flexDirection: 'row', alignItems: 'center' },
   text: { fontFamily: fonts.semiBold },
 });

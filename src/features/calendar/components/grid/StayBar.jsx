@@ -40,20 +40,21 @@ export const StayBar = memo(function StayBar({ stay, unitName, isDragged }) {
 export function LabelledStayShape({ stay: { status, mainGuestName }, frame, ...shapeProps }) {
   const { isCompact } = useGrid();
   return (
-    <StayShape
-      status={status}
-      width={frame.width}
-      height={BAR_HEIGHT}
-      slant={isCompact ? 4 : 8}
-      {...shapeProps}
-    >
+    <>
+      <StayShape
+        status={status}
+        width={frame.width}
+        height={BAR_HEIGHT}
+        slant={isCompact ? 4 : 8}
+        {...shapeProps}
+      />
       <BarLabel
         frame={frame}
         icon={STATUS_ICONS[status]}
         color="onStatusBar"
         getText={(maxLength) => shortenGuestName(mainGuestName, maxLength)}
       />
-    </StayShape>
+    </>
   );
 }
 

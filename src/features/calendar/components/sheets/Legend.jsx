@@ -21,9 +21,10 @@ export function Legend() {
       <LegendSection title={t('calendar.legend.stays')}>
         {Object.entries(STATUS_ICONS).map(([status, icon]) => (
           <LegendItem key={status} label={t(`reservations.status.${status}`)}>
-            <StayShape status={status} slant={4} {...SAMPLE_SIZE}>
+            <View style={styles.bar}>
+              <StayShape status={status} slant={4} {...SAMPLE_SIZE} />
               <Icon name={icon} size={14} color="onStatusBar" style={styles.barIcon} />
-            </StayShape>
+            </View>
           </LegendItem>
         ))}
         <LegendItem label={t('blocks.blocked')}>
@@ -100,6 +101,7 @@ const useStyles = createStyles((colors) => ({
   item: { width: '50%', paddingRight: spacing.sm },
   tip: { width: '100%' },
   tipIcon: { width: SAMPLE_SIZE.width, flexShrink: 0, textAlign: 'center' },
+  bar: { ...SAMPLE_SIZE, justifyContent: 'center' },
   barIcon: { marginLeft: 12 },
   cell: {
     ...SAMPLE_SIZE,
