@@ -28,9 +28,17 @@ export function appendCountryFlag(name, countryCode) {
   return countryCode ? `${name} ${getCountryFlag(countryCode)}` : name;
 }
 
+export function buildCountryOption(countryCode) {
+  return {
+    value: countryCode,
+    label: getCountryName(countryCode),
+    symbol: getCountryFlag(countryCode),
+  };
+}
+
 export function listCountryOptions() {
   const collator = new Intl.Collator(i18n.language);
   return Object.keys(getNames(getLanguageCode()))
-    .map((code) => ({ value: code, label: getCountryName(code), symbol: getCountryFlag(code) }))
+    .map(buildCountryOption)
     .sort((first, second) => collator.compare(first.label, second.label));
 }

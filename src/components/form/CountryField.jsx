@@ -1,15 +1,31 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from './SelectField';
-import { listCountryOptions } from '../../utils/countries';
+import { buildCountryOption, listCountryOptions } from '../../utils/countries';
 
 /** The value is an ISO 3166 alpha-2 code. With `isOptional`, the user can set it back to null. */
-export function CountryField({ isOptional = false, ...props }) {
+export function CountryField({ control, name, isOptional = false, ...props }) {
   const { t } = useTranslation();
-  const options = useMemo(() => {
+  const countryCode = useWatch({ control, name });
+  const selectedOptions = countryCode ? [buildCountryOption(countryCode)] : [];
+  // Collating 250 names is slow, so the full list is built when the sheet opens.
+  const [allOptions, setAllOptions] = useState(null);
+
+  function buildAllOptions() {
     const emptyOptions = isOptional ? [{ value: null, label: t('countryField.none') }] : [];
-    return [...emptyOptions, ...listCountryOptions()];
-  }, [isOptional, t]);
-  return <SelectField options={options} placeholder={t('countryField.placeholder')} {...props} />;
+    setAllOptions([...emptyOptions, ...listCountryOptions()]);
+  }
+
+  return (
+    <SelectField
+      control={control}
+      name={name}
+      options={allOptions ?? selectedOptions}
+      placeholder={t('countryField.placeholder')}
+      onOpen={buildAllOptions}
+      {...props}
+    />
+  );
 }

@@ -14,6 +14,7 @@ export function SelectField({
   hint,
   placeholder,
   options,
+  onOpen,
   onSelect,
   disabled,
 }) {
@@ -25,6 +26,11 @@ export function SelectField({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption =
     field.value !== null && options.find((option) => option.value === field.value);
+
+  function openSheet() {
+    onOpen?.();
+    setIsOpen(true);
+  }
 
   function selectValue(value) {
     field.onChange(value);
@@ -40,7 +46,7 @@ export function SelectField({
         hasError={fieldState.invalid}
         hasWarning={Boolean(warning)}
         disabled={disabled}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <OptionSheet
         isOpen={isOpen}

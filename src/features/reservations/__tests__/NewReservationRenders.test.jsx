@@ -3,11 +3,11 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { apiMock } from '../../../../jest/apiMock';
 import { CHANNELS } from '../../../../jest/fixtures';
 import { renderScreen } from '../../../../jest/renderScreen';
-import { StayFields } from '../components/form/StayFields';
+import { NewReservationFooter } from '../components/form/NewReservationFooter';
 import { NewReservationScreen } from '../screens/NewReservationScreen';
 
-// StayFields is not memoized, so it renders whenever the screen does.
-jest.mock('../components/form/StayFields', () => ({ StayFields: jest.fn() }));
+// NewReservationFooter is not memoized, so it renders whenever the screen does.
+jest.mock('../components/form/NewReservationFooter', () => ({ NewReservationFooter: jest.fn() }));
 
 test.each(['Name', 'Phone', 'Note'])(
   'typing in %s does not re-render the screen',
@@ -16,11 +16,11 @@ test.each(['Name', 'Phone', 'Note'])(
     apiMock.onGet('/channels').reply(200, { items: CHANNELS });
     await renderScreen(NewReservationScreen);
     await screen.findByText(CHANNELS[0].name);
-    StayFields.mockClear();
+    NewReservationFooter.mockClear();
 
     await userEvent.type(screen.getByLabelText(label), '1');
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue('1');
-    expect(StayFields).not.toHaveBeenCalled();
+    expect(NewReservationFooter).not.toHaveBeenCalled();
   },
 );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard, FormLayout, FormScreen, showSuccessToast } from '../../../components';
@@ -30,10 +31,19 @@ export function NewReservationScreen({ route, navigation }) {
         focusClearance={SUGGESTION_CLEARANCE}
         footer={<NewReservationFooter form={form} mutation={mutation} />}
       >
-        <StayFields control={form.control} />
-        <MainGuestFields form={form} />
-        <BookingFields form={form} priceField={<PriceField form={form} />} />
+        <NewReservationFields form={form} />
       </FormLayout>
     </FormScreen>
   );
 }
+
+// useForm renders its screen a second time before the first paint.
+const NewReservationFields = memo(function NewReservationFields({ form }) {
+  return (
+    <>
+      <StayFields control={form.control} />
+      <MainGuestFields form={form} />
+      <BookingFields form={form} priceField={<PriceField form={form} />} />
+    </>
+  );
+});

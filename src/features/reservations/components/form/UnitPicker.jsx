@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { describeQuote, UnitOption } from './UnitOption';
 import { Field, OptionSheet, TextButton } from '../../../../components';
 import { playSelectionHaptic } from '../../../../device/haptics';
+import { useSheetState } from '../../../../hooks/useSheetState';
 import { spacing } from '../../../../theme';
 import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 
@@ -21,7 +22,8 @@ export function UnitPicker({ ref, quotes, initialUnitId, selectedUnitId, onChang
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const listRef = useRef(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The sheet's options format a price per unit, so they wait until it is first opened.
+  const { subject: hasSheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
   const [pinnedUnitId, setPinnedUnitId] = useState(initialUnitId);
   const sortedQuotes = sortQuotes(quotes, pinnedUnitId);
 
@@ -47,7 +49,7 @@ export function UnitPicker({ ref, quotes, initialUnitId, selectedUnitId, onChang
           <TextButton
             label={t('reservationForm.allUnits')}
             isInline
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => openSheet(true)}
           />
         )
       }
@@ -74,18 +76,20 @@ export function UnitPicker({ ref, quotes, initialUnitId, selectedUnitId, onChang
         style={styles.list}
         contentContainerStyle={styles.listContent}
       />
-      <OptionSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('reservationForm.unit')}
-        options={sortQuotes(quotes).map((quote) => ({
-          value: quote.unitId,
-          label: quote.unitName,
-          description: describeQuote(t, quote, currency),
-        }))}
-        value={selectedUnitId}
-        onChange={selectFromSheet}
-      />
+      {hasSheet && (
+        <OptionSheet
+          isOpen={isSheetOpen}
+          onClose={closeSheet}
+          title={t('reservationForm.unit')}
+          options={sortQuotes(quotes).map((quote) => ({
+            value: quote.unitId,
+            label: quote.unitName,
+            description: describeQuote(t, quote, currency),
+          }))}
+          value={selectedUnitId}
+          onChange={selectFromSheet}
+        />
+      )}
     </Field>
   );
 }
