@@ -25,12 +25,21 @@ export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
-export function getDateInTimeZone(instant, timeZone) {
+function formatInstant(instant, timeZone, pattern) {
   try {
-    return formatInTimeZone(instant, timeZone, ISO_DATE_FORMAT);
+    return formatInTimeZone(instant, timeZone, pattern);
   } catch (error) {
     // A phone whose time zone database lacks `timeZone` uses its own zone.
-    if (error instanceof RangeError) return toIsoDate(instant);
+    if (error instanceof RangeError) return lightFormat(instant, pattern);
     throw error;
   }
+}
+
+export function getDateInTimeZone(instant, timeZone) {
+  return formatInstant(instant, timeZone, ISO_DATE_FORMAT);
+}
+
+/** Returns the local date and time in `timeZone`, as an ISO timestamp without an offset. */
+export function getDateTimeInTimeZone(instant, timeZone) {
+  return formatInstant(instant, timeZone, `${ISO_DATE_FORMAT}'T'HH:mm`);
 }

@@ -30,6 +30,11 @@ export function formatPercentage(percentage, fractionDigits = 1) {
   });
 }
 
+/** Formats a percentage that a user has entered, without padding: "15%", "17.25%". */
+export function formatExactPercentage(percentage) {
+  return formatNumber(percentage / 100, { style: 'percent', maximumFractionDigits: 2 });
+}
+
 // Hermes on iOS has no NumberFormat.formatToParts.
 export function getCurrencySymbol(currency) {
   return formatWholeMoney(0, currency).replace(/[\d\s]/g, '');

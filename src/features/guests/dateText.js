@@ -14,7 +14,9 @@ function detectDatePattern(locale) {
   const probeText = new Intl.DateTimeFormat(locale, options).format(PROBE_DATE);
   const getOffset = (partName) => probeText.indexOf(PROBE_DIGITS[partName]);
   return {
-    partNames: Object.keys(PROBE_DIGITS).sort((a, b) => getOffset(a) - getOffset(b)),
+    partNames: Object.keys(PROBE_DIGITS).sort(
+      (first, second) => getOffset(first) - getOffset(second),
+    ),
     separator: /[./-]/.exec(probeText)?.[0] ?? '/',
   };
 }

@@ -1,8 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz';
-
 import { i18n } from '../../i18n';
 import { getCountryName } from '../../utils/countries';
 import { formatDate } from '../../utils/dateFormats';
+import { getDateTimeInTimeZone } from '../../utils/dates';
 import { formatMoney } from '../../utils/numberFormats';
 
 // A field that is absent here, such as `status`, is already told by the entry's title.
@@ -53,18 +52,8 @@ export function describeChanges(changes, currency) {
     .map((change) => describeChange(change, currency));
 }
 
-function getLocalTimestamp(instant, timeZone) {
-  try {
-    return formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm");
-  } catch (error) {
-    // A phone whose time zone database lacks `timeZone` uses its own zone.
-    if (error instanceof RangeError) return instant;
-    throw error;
-  }
-}
-
 export function describeAuthorAndTime({ userName, createdAt }, timeZone) {
-  const timestamp = getLocalTimestamp(createdAt, timeZone);
+  const timestamp = getDateTimeInTimeZone(createdAt, timeZone);
   return i18n.t(userName ? 'history.authorAndTime' : 'history.time', {
     userName,
     date: formatDate(timestamp),

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { getSettlement } from './balance';
+import { PAYMENT_METHODS } from './paymentMethods';
 import { formatAmountText } from '../../utils/amounts';
 import { choiceSchema, createAmountSchema, translateFieldError } from '../../utils/validation';
-
-export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'channel'];
 
 export function createPaymentSchema(currency) {
   return z.object({

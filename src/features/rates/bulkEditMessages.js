@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatMoney, formatNumber } from '../../utils/numberFormats';
+import { formatExactPercentage, formatMoney } from '../../utils/numberFormats';
 
 const MAX_LISTED_UNIT_COUNT = 3;
 
@@ -20,10 +20,8 @@ export function describeChange(field, value, currency) {
   switch (field) {
     case 'price':
       return value === null ? i18n.t('bulkEdit.basePrice') : formatMoney(value, currency);
-    case 'priceChangePct': {
-      const options = { style: 'percent', maximumFractionDigits: 2 };
-      return describeRelativeChange(value, formatNumber(Math.abs(value) / 100, options));
-    }
+    case 'priceChangePct':
+      return describeRelativeChange(value, formatExactPercentage(Math.abs(value)));
     case 'priceChangeAmount':
       return describeRelativeChange(value, formatMoney(Math.abs(value), currency));
     case 'minStay':

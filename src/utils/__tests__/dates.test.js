@@ -1,12 +1,18 @@
 import { i18n } from '../../i18n';
 import { formatDateRange } from '../dateFormats';
-import { countDaysBetween, getDateInTimeZone } from '../dates';
+import { countDaysBetween, getDateInTimeZone, getDateTimeInTimeZone } from '../dates';
 
 test.each([
   ['Europe/Ljubljana', '2027-06-11'],
   ['America/New_York', '2027-06-10'],
 ])('the date in %s at 22:30 UTC is %s', (timeZone, expected) => {
   expect(getDateInTimeZone(new Date('2027-06-10T22:30:00Z'), timeZone)).toBe(expected);
+});
+
+test('an unknown time zone falls back to that of the phone', () => {
+  const instant = new Date(2027, 5, 10, 22, 30).toISOString();
+
+  expect(getDateTimeInTimeZone(instant, 'Europe/Unknown')).toBe('2027-06-10T22:30');
 });
 
 test('countDaysBetween counts a leap day', () => {

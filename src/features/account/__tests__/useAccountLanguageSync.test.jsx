@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { SESSION } from '../../../../jest/fixtures';
@@ -25,6 +25,7 @@ test('an account in another language is set to the language of the app', async (
 
 test('an account in the language of the app causes no request', async () => {
   await renderWithAccountLanguage('en');
+  await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(apiMock.history.put).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormScreen, Notice, PasswordField, SaveForm } from '../../../components';
+import { Card, FormScreen, Notice, SaveForm } from '../../../components';
+import { CurrentPasswordField } from '../../auth/components/CurrentPasswordField';
 import { NewPasswordField } from '../../auth/components/NewPasswordField';
 import { usePasswordChangeForm } from '../hooks/useAccountForms';
 
@@ -12,21 +13,15 @@ export function ChangePasswordScreen() {
     <FormScreen title={t('account.password.title')}>
       <SaveForm {...mutationForm} successMessage={t('account.password.done')}>
         <Card>
-          <PasswordField
+          <CurrentPasswordField
             control={form.control}
             name="currentPassword"
             label={t('account.password.current')}
-            autoComplete="current-password"
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('newPassword')}
           />
-          <NewPasswordField
-            control={form.control}
-            name="newPassword"
-            label={t('auth.newPassword')}
-            onSubmitEditing={submitForm}
-          />
+          <NewPasswordField control={form.control} onSubmitEditing={submitForm} />
         </Card>
         <Notice tint="blue" message={t('auth.otherDevicesHint')} />
       </SaveForm>

@@ -5,13 +5,13 @@ import {
   confirmAction,
   FormLayout,
   FormScreen,
-  PasswordField,
   QueryContent,
   Skeleton,
   SkeletonBlock,
   SkeletonCard,
   SubmitFooter,
 } from '../../../components';
+import { CurrentPasswordField } from '../../auth/components/CurrentPasswordField';
 import { DeletionStatement } from '../components/DeletionStatement';
 import { useAccountDeletionForm } from '../hooks/useAccountForms';
 import { useDeletionPreviewQuery } from '../hooks/useDeletionPreviewQuery';
@@ -64,12 +64,10 @@ function DeletionForm({ preview }) {
     >
       <DeletionStatement preview={preview} />
       <Card>
-        <PasswordField
+        <CurrentPasswordField
           control={form.control}
           name="currentPassword"
-          label={t('auth.password')}
           hint={t('account.deletion.passwordHint')}
-          autoComplete="current-password"
           enterKeyHint="done"
         />
       </Card>

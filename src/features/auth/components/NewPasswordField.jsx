@@ -6,6 +6,8 @@ export function NewPasswordField(props) {
   const { t } = useTranslation();
   return (
     <PasswordField
+      name="newPassword"
+      label={t('auth.newPassword')}
       hint={t('auth.newPasswordHint')}
       autoComplete="new-password"
       enterKeyHint="go"

@@ -35,12 +35,7 @@ export function ResetPasswordScreen({ navigation, route }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <NewPasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        onSubmitEditing={submitForm}
-      />
+      <NewPasswordField control={form.control} onSubmitEditing={submitForm} />
       <ErrorNotice error={mutation.error} />
       <Button
         label={t('auth.resetPassword.submit')}

@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  EmailField,
-  ErrorNotice,
-  Notice,
-  PasswordField,
-  TextButton,
-} from '../../../components';
+import { Button, EmailField, TextButton } from '../../../components';
 import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
+import { CurrentPasswordField } from '../components/CurrentPasswordField';
 import { InviteNotice } from '../components/InviteNotice';
+import { SignInErrorNotice } from '../components/SignInErrorNotice';
 import { useSignInForm } from '../hooks/useAuthForms';
 
 export function SignInScreen({ navigation, route }) {
@@ -44,25 +39,17 @@ export function SignInScreen({ navigation, route }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <CurrentPasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
       <TextButton
         label={t('auth.forgotPassword.action')}
         isInline
         style={styles.forgotPassword}
         onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
       />
-      {error?.code === 'unauthorized' ? (
-        <Notice message={t('auth.signIn.wrongCredentials')} />
-      ) : (
-        <ErrorNotice error={error} />
-      )}
+      <SignInErrorNotice
+        error={error}
+        wrongCredentialsMessage={t('auth.signIn.wrongCredentials')}
+      />
       <Button
         label={error?.isUnreachable ? t('auth.signIn.retry') : t('auth.signIn.submit')}
         isLoading={mutation.isPending}

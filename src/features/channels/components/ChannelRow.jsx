@@ -2,15 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow } from '../../../components';
-import { formatNumber } from '../../../utils/numberFormats';
+import { formatExactPercentage } from '../../../utils/numberFormats';
 
 function describeCommission(t, commissionPct) {
   if (Number(commissionPct) === 0) return t('channels.noCommission');
-  const percentage = formatNumber(commissionPct / 100, {
-    style: 'percent',
-    maximumFractionDigits: 2,
-  });
-  return t('channels.commissionValue', { percentage });
+  return t('channels.commissionValue', { percentage: formatExactPercentage(commissionPct) });
 }
 
 export function ChannelRow({ channel }) {

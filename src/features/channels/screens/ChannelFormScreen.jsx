@@ -16,16 +16,20 @@ import { useChannelRemoval } from '../hooks/useChannelRemoval';
 export function ChannelFormScreen({ route }) {
   const { t } = useTranslation();
   const channel = route.params?.channel;
-  const editor = useChannelForm(channel);
+  const mutationForm = useChannelForm(channel);
   const { removal, confirmRemoval } = useChannelRemoval(channel);
   const title = channel ? t('channels.edit') : t('channels.add');
 
   return (
     <FormScreen title={title}>
-      <SaveForm {...editor} successMessage={t('channels.saved')} isDeleted={removal.isSuccess}>
+      <SaveForm
+        {...mutationForm}
+        successMessage={t('channels.saved')}
+        isDeleted={removal.isSuccess}
+      >
         <Card>
           <TextField
-            control={editor.form.control}
+            control={mutationForm.form.control}
             name="name"
             label={t('channels.name')}
             placeholder={t('channels.namePlaceholder')}
@@ -33,10 +37,10 @@ export function ChannelFormScreen({ route }) {
             autoCorrect={false}
             enterKeyHint="next"
             submitBehavior="submit"
-            onSubmitEditing={() => editor.form.setFocus('commissionPct')}
+            onSubmitEditing={() => mutationForm.form.setFocus('commissionPct')}
           />
           <TextField
-            control={editor.form.control}
+            control={mutationForm.form.control}
             name="commissionPct"
             label={t('channels.commission')}
             hint={t('channels.commissionHint')}

@@ -18,7 +18,7 @@ import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ReservationCard } from '../../reservations/components/list/ReservationCard';
 import { ContactDetailsCard } from '../components/ContactDetailsCard';
-import { ProfileCard } from '../components/ProfileCard';
+import { ContactSummaryCard } from '../components/ContactSummaryCard';
 import { getMainGuestValues } from '../contactValues';
 import { useContactQuery, useContactStaysQuery } from '../hooks/useContactQueries';
 
@@ -39,7 +39,7 @@ export function GuestProfileScreen({ route, navigation }) {
           renderItem={({ item }) => <ReservationCard reservation={item} />}
           ListHeaderComponent={
             <Column gap="md">
-              <ProfileCard contact={contact} />
+              <ContactSummaryCard contact={contact} />
               <ContactDetailsCard contact={contact} reference={stays[0]?.reference} />
               <SectionHeader title={t('contacts.reservations')} style={styles.sectionHeader} />
             </Column>

@@ -79,11 +79,16 @@ test('the permission is requested only after its reason is accepted', async () =
   await waitFor(() => expect(tray.requestPermission).toHaveBeenCalled());
 });
 
-test('with notifications denied, the inbox lists them and offers the system settings', async () => {
+test('with notifications denied, the inbox still lists them', async () => {
+  await renderInbox([buildNotification()], { permission: 'denied' });
+
+  expect(await screen.findByText('New reservation')).toBeOnTheScreen();
+});
+
+test('with notifications denied, the inbox leads to the system settings', async () => {
   const { tray } = await renderInbox([buildNotification()], { permission: 'denied' });
 
   await pressButton('Open phone settings');
 
-  expect(await screen.findByText('New reservation')).toBeOnTheScreen();
   expect(tray.openSettings).toHaveBeenCalled();
 });

@@ -26,7 +26,7 @@ async function startRegisteredDevice({ permission, appState = 'background' } = {
   return { ...pushService, webSocket: webSockets[0], runBackgroundTask };
 }
 
-test('a push is displayed in the app’s words, then acknowledged', async () => {
+test('a push is displayed in the app’s words', async () => {
   const { tray, webSocket } = await startRegisteredDevice();
 
   await webSocket.receiveMessage(PUSH_MESSAGE);
@@ -35,6 +35,13 @@ test('a push is displayed in the app’s words, then acknowledged', async () => 
     title: 'New reservation',
     message: 'Lena Hoffmann\nLake Suite · 10 – 14 Jun · Airbnb',
   });
+});
+
+test('a displayed push is acknowledged', async () => {
+  const { webSocket } = await startRegisteredDevice();
+
+  await webSocket.receiveMessage(PUSH_MESSAGE);
+
   expect(webSocket.sentMessages).toEqual([ACKNOWLEDGEMENT]);
 });
 
@@ -88,19 +95,31 @@ test.each([
   expect(webSocket.sentMessages).toEqual(expected);
 });
 
-test('the background task delivers missed pushes with the device token alone', async () => {
-  apiMock.onGet('/pushes').reply(200, { items: [buildNotification()] });
-  apiMock.onPost('/pushes/acknowledge').reply(204);
-  const { tray, runBackgroundTask } = await startRegisteredDevice();
+describe('with a missed push, the background task', () => {
+  let tray;
 
-  await runBackgroundTask();
+  beforeEach(async () => {
+    apiMock.onGet('/pushes').reply(200, { items: [buildNotification()] });
+    apiMock.onPost('/pushes/acknowledge').reply(204);
+    const device = await startRegisteredDevice();
+    tray = device.tray;
+    await device.runBackgroundTask();
+  });
 
-  const { headers } = apiMock.history.get[0];
-  expect([headers['X-Device-Token'], headers.Authorization]).toEqual(['token-1', undefined]);
-  expect(tray.displayAlert).toHaveBeenCalledTimes(1);
-  expect(listRequestBodies('post', '/pushes/acknowledge')).toEqual([
-    { notificationIds: ['notification-1'] },
-  ]);
+  test('authenticates with the device token alone', () => {
+    const { headers } = apiMock.history.get[0];
+    expect([headers['X-Device-Token'], headers.Authorization]).toEqual(['token-1', undefined]);
+  });
+
+  test('displays the push', () => {
+    expect(tray.displayAlert).toHaveBeenCalledTimes(1);
+  });
+
+  test('acknowledges the push', () => {
+    expect(listRequestBodies('post', '/pushes/acknowledge')).toEqual([
+      { notificationIds: ['notification-1'] },
+    ]);
+  });
 });
 
 test('the background task forgets a revoked token', async () => {

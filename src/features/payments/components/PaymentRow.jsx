@@ -17,13 +17,7 @@ import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
-
-export const ICONS_BY_METHOD = {
-  cash: 'cash',
-  card: 'credit-card-outline',
-  transfer: 'bank-outline',
-  channel: 'web',
-};
+import { ICONS_BY_METHOD } from '../paymentMethods';
 
 export function PaymentRow({ payment, currency }) {
   const { t } = useTranslation();

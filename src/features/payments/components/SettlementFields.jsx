@@ -5,7 +5,7 @@ import { Chip, Column, Field, Icon, Row, Text } from '../../../components';
 import { radii, spacing, useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
 import { describeBalance, getSettlement } from '../balance';
-import { PAYMENT_METHODS } from '../paymentForm';
+import { PAYMENT_METHODS } from '../paymentMethods';
 
 /** The balance at check-out, and the method that settles it. A null `method` records nothing. */
 export function SettlementFields({

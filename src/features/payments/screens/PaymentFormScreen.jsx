@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,19 +6,16 @@ import {
   Card,
   ChipField,
   DateField,
-  DiscardGuard,
-  FormLayout,
+  SaveForm,
   SegmentedControl,
-  showSuccessToast,
-  SubmitFooter,
 } from '../../../components';
-import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { createPayment } from '../../../services/payments';
 import { useToday } from '../../properties/hooks/useToday';
 import { ReservationFormScreen } from '../../reservations/components/ReservationFormScreen';
 import { BalanceSummary } from '../components/BalanceSummary';
-import { createPaymentSchema, getNewPaymentValues, PAYMENT_METHODS } from '../paymentForm';
+import { createPaymentSchema, getNewPaymentValues } from '../paymentForm';
+import { PAYMENT_METHODS } from '../paymentMethods';
 
 const PAYMENT_KINDS = ['payment', 'refund'];
 
@@ -37,27 +33,19 @@ export function PaymentFormScreen({ route }) {
 
 function PaymentForm({ reservation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const today = useToday();
   const { id: reservationId, currency } = reservation;
-  const { form, mutation, submitForm } = useMutationForm({
+  const mutationForm = useMutationForm({
     schema: createPaymentSchema(currency),
     defaultValues: getNewPaymentValues(reservation, today),
     mutationFn: (values, idempotencyKey) =>
       createPayment({ ...values, reservationId }, idempotencyKey),
   });
-  const { control } = form;
-
-  useAfterSuccess(mutation, (payment) => {
-    showSuccessToast(t('payments.saved', { context: payment.kind }));
-    navigation.goBack();
-  });
-
-  const footer = <SubmitFooter label={t('common.save')} mutation={mutation} onPress={submitForm} />;
+  const { control } = mutationForm.form;
+  const successMessage = t('payments.saved', { context: mutationForm.mutation.data?.kind });
 
   return (
-    <FormLayout footer={footer}>
-      <DiscardGuard control={control} isSaved={mutation.isSuccess} />
+    <SaveForm {...mutationForm} successMessage={successMessage}>
       <Card>
         <BalanceSummary reservation={reservation} />
       </Card>
@@ -100,6 +88,6 @@ function PaymentForm({ reservation }) {
           maxDate={today}
         />
       </Card>
-    </FormLayout>
+    </SaveForm>
   );
 }

@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,23 +16,25 @@ import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { confirmSignOut } from '../../auth/confirmSignOut';
 import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
 import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
+import { AccountCard } from '../components/AccountCard';
 import { OwnerGroup } from '../components/OwnerGroup';
 import { PhoneGroup } from '../components/PhoneGroup';
-import { ProfileCard } from '../components/ProfileCard';
 import { StaffGroup } from '../components/StaffGroup';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
   const propertiesQuery = usePropertiesQuery();
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   useRefetchOnFocus(propertiesQuery);
   return (
     <Screen
       header={<ScreenHeader title={t('tabs.settings')} />}
       dataUpdatedAt={propertiesQuery.dataUpdatedAt}
     >
-      <ScreenScrollView>
-        <ProfileCard />
+      <ScreenScrollView ref={scrollViewRef}>
+        <AccountCard />
         {isOwner ? <OwnerGroup /> : <StaffGroup />}
         <PhoneGroup />
         <ListCard>

@@ -11,12 +11,16 @@ test.each([
   expect(buildPresetPeriods(today)[name]).toEqual({ startDate, endDate });
 });
 
-test('a period can be five years long, but no longer', () => {
-  expect(isPeriodTooLong({ startDate: '2024-01-01', endDate: '2028-12-31' })).toBe(false);
-  expect(isPeriodTooLong({ startDate: '2024-01-01', endDate: '2029-01-01' })).toBe(true);
+test.each([
+  ['2028-12-31', false],
+  ['2029-01-01', true],
+])('the period from 2024-01-01 to %s is too long: %p', (endDate, expected) => {
+  expect(isPeriodTooLong({ startDate: '2024-01-01', endDate })).toBe(expected);
 });
 
-test('only a whole month is called by its name', () => {
-  expect(formatPeriod({ startDate: '2027-06-01', endDate: '2027-06-30' })).toBe('June 2027');
-  expect(formatPeriod({ startDate: '2027-06-02', endDate: '2027-06-30' })).toBe('2 – 30 Jun');
+test.each([
+  ['2027-06-01', 'June 2027'],
+  ['2027-06-02', '2 – 30 Jun'],
+])('the period from %s to the end of the month is called %p', (startDate, expected) => {
+  expect(formatPeriod({ startDate, endDate: '2027-06-30' })).toBe(expected);
 });

@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureCard } from './FigureCard';
 import { FigureSheet } from './FigureSheet';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { spacing } from '../../../theme';
 import { HEADLINE_FIGURES } from '../headlineFigures';
 
 export function HeadlineGrid({ statistics, period }) {
-  // The sheet keeps its figure while it slides out.
-  const [sheet, setSheet] = useState({ figure: HEADLINE_FIGURES[0], isOpen: false });
+  const sheet = useSheetState();
   return (
     <View style={styles.grid}>
       {HEADLINE_FIGURES.map((figure) => (
@@ -16,16 +15,18 @@ export function HeadlineGrid({ statistics, period }) {
           key={figure.name}
           figure={figure}
           statistics={statistics}
-          onPress={() => setSheet({ figure, isOpen: true })}
+          onPress={() => sheet.openSheet(figure)}
         />
       ))}
-      <FigureSheet
-        isOpen={sheet.isOpen}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
-        figure={sheet.figure}
-        statistics={statistics}
-        period={period}
-      />
+      {sheet.subject && (
+        <FigureSheet
+          isOpen={sheet.isOpen}
+          onClose={sheet.closeSheet}
+          figure={sheet.subject}
+          statistics={statistics}
+          period={period}
+        />
+      )}
     </View>
   );
 }

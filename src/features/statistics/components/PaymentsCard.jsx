@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowsCard } from './RowsCard';
 import { Divider, IconTile, ValueRow } from '../../../components';
 import { formatMoney } from '../../../utils/numberFormats';
-import { ICONS_BY_METHOD } from '../../payments/components/PaymentRow';
+import { ICONS_BY_METHOD } from '../../payments/paymentMethods';
 
 export function PaymentsCard({ statistics }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent, Screen, ScreenScrollView } from '../../../components';
@@ -20,6 +21,8 @@ export function StatisticsScreen() {
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
   const statisticsQuery = useStatisticsQuery(period);
   const refreshControl = useRefreshControl(statisticsQuery.refetch);
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   useRefetchOnFocus(statisticsQuery);
   const openPeriodSheet = () => setIsPeriodSheetOpen(true);
 
@@ -34,7 +37,7 @@ export function StatisticsScreen() {
       }
       dataUpdatedAt={statisticsQuery.dataUpdatedAt}
     >
-      <ScreenScrollView refreshControl={refreshControl}>
+      <ScreenScrollView ref={scrollViewRef} refreshControl={refreshControl}>
         <PeriodSelector
           mode={mode}
           period={period}

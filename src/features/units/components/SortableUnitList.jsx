@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { ROW_HEIGHT, SortableUnitRow } from './SortableUnitRow';
 import { OptionSheet } from '../../../components';
 import { playSelectionHaptic } from '../../../device/haptics';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { spacing } from '../../../theme';
 import { moveUnitId } from '../unitOrder';
 
@@ -13,7 +14,7 @@ export function SortableUnitList({ units, unitIds, onChange }) {
   const { t } = useTranslation();
   const pageHeight = useWindowDimensions().height;
   const [pageIndex, setPageIndex] = useState(0);
-  const [selectedUnitId, setSelectedUnitId] = useState(null);
+  const { subject: selectedUnitId, isOpen, openSheet, closeSheet } = useSheetState();
   const indexesById = new Map(unitIds.map((id, index) => [id, index]));
   const namesById = new Map(units.map((unit) => [unit.id, unit.name]));
 
@@ -44,13 +45,13 @@ export function SortableUnitList({ units, unitIds, onChange }) {
             index={indexesById.get(unit.id)}
             lastIndex={units.length - 1}
             onMove={moveUnit}
-            onPress={() => setSelectedUnitId(unit.id)}
+            onPress={() => openSheet(unit.id)}
           />
         ))}
       </ScrollView>
       <OptionSheet
-        isOpen={selectedUnitId !== null}
-        onClose={() => setSelectedUnitId(null)}
+        isOpen={isOpen}
+        onClose={closeSheet}
         title={t('units.reorder.moveTo')}
         options={unitIds.map((id, index) => ({
           value: index,

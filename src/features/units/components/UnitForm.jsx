@@ -13,16 +13,16 @@ import { createUnitSchema } from '../../properties/propertySchemas';
 export function UnitForm({ defaultValues, saveUnit, children }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
-  const editor = useMutationForm({
+  const mutationForm = useMutationForm({
     schema: createUnitSchema(currency).extend({ firstServiceDate: z.string().nullable() }),
     defaultValues,
     mutationFn: saveUnit,
   });
   return (
-    <SaveForm {...editor} successMessage={t('units.saved')}>
+    <SaveForm {...mutationForm} successMessage={t('units.saved')}>
       <Card>
-        <UnitFields control={editor.form.control} currency={currency} />
-        <FirstServiceDateField control={editor.form.control} />
+        <UnitFields control={mutationForm.form.control} currency={currency} />
+        <FirstServiceDateField control={mutationForm.form.control} />
       </Card>
       {children}
     </SaveForm>

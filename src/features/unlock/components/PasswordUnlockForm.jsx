@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Notice, PasswordField } from '../../../components';
+import { Button } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { unlockWithPassword } from '../../../services/auth';
 import { signInSchema } from '../../auth/authSchemas';
+import { CurrentPasswordField } from '../../auth/components/CurrentPasswordField';
+import { SignInErrorNotice } from '../../auth/components/SignInErrorNotice';
 
 export function PasswordUnlockForm({ email }) {
   const { t } = useTranslation();
@@ -14,19 +16,11 @@ export function PasswordUnlockForm({ email }) {
   });
   return (
     <>
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
+      <CurrentPasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
+      <SignInErrorNotice
+        error={mutation.error}
+        wrongCredentialsMessage={t('unlock.wrongPassword')}
       />
-      {mutation.error?.code === 'unauthorized' ? (
-        <Notice message={t('unlock.wrongPassword')} />
-      ) : (
-        <ErrorNotice error={mutation.error} />
-      )}
       <Button label={t('unlock.action')} isLoading={mutation.isPending} onPress={submitForm} />
     </>
   );

@@ -6,7 +6,7 @@ import { getCountryFlag, getCountryName } from '../../../utils/countries';
 import { formatNumber, formatWholeMoney } from '../../../utils/numberFormats';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
-export function ProfileCard({ contact }) {
+export function ContactSummaryCard({ contact }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { currency } = useCurrentProperty();

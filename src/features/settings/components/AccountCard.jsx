@@ -8,7 +8,7 @@ import { RolePill } from '../../team/components/RolePill';
 
 const MIN_EMAIL_WIDTH = 140;
 
-export function ProfileCard() {
+export function AccountCard() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isCompact = useIsCompactLayout();
