@@ -1,7 +1,7 @@
 import { isWeekend, parseISO } from 'date-fns';
 
 import { addStaffMember } from '../support/api';
-import { getButton, getInput, getVisibleText, openApp } from '../support/app';
+import { dropNextResponse, getButton, getInput, getVisibleText, openApp } from '../support/app';
 import { pickBulkEditDates, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
 import { getCell } from '../support/calendar';
 import { getDateThisYear, getRelativeDate, pickDate } from '../support/dates';
@@ -64,11 +64,7 @@ test('acceptance check 5: Minimum stay', async ({ page, hotel }) => {
 });
 
 test('a retry after a lost response raises the price once', async ({ page }) => {
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
-  await page.route('**/bulk-edit', dropResponse, { times: 1 });
+  await dropNextResponse(page, '/bulk-edit');
   await turnOnChange(page, 'Price');
   await page.getByRole('radio', { name: 'Raise' }).click();
   await getInput(page, 'Raise by').fill('10');

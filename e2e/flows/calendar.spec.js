@@ -1,4 +1,4 @@
-import { createHotel } from '../support/api';
+import { createHotelWithRooms } from '../support/api';
 import { getButton, getInput, getVisibleText, openApp, waitForSheet } from '../support/app';
 import {
   dragAndDrop,
@@ -68,8 +68,7 @@ test('dragging over free nights books them', async ({ page, hotel }) => {
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('Reservation saved')).toBeVisible();
-  const { items } = await hotel.sendRequest('GET', `/reservations?propertyId=${hotel.property.id}`);
-  expect(items).toMatchObject([
+  expect(await hotel.listReservations()).toMatchObject([
     { unitName: 'Unit B', arrival: getRelativeDate(1), departure: getRelativeDate(4) },
   ]);
 });
@@ -103,12 +102,7 @@ test('a refused move returns the bar and says why', async ({ page, hotel }) => {
 });
 
 test('a bar held at the bottom edge scrolls to units out of view', async ({ page }) => {
-  const units = Array.from({ length: 20 }, (_, index) => ({
-    name: `Room ${index + 1}`,
-    maxGuests: 2,
-    basePrice: '90',
-  }));
-  const hotel = await createHotel({ units });
+  const hotel = await createHotelWithRooms(20);
   await createStay(hotel);
   await openApp(page, hotel.session, '/calendar');
 

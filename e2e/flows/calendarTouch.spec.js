@@ -1,4 +1,4 @@
-import { createHotel } from '../support/api';
+import { createHotelWithRooms } from '../support/api';
 import { getButton, openApp } from '../support/app';
 import { DAY_WIDTH, getBar, getCell, getDayHeading, ROW_HEIGHT } from '../support/calendar';
 import { getRelativeDate } from '../support/dates';
@@ -10,12 +10,7 @@ const HOLD_MS = 700;
 test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page }) => {
-  const units = Array.from({ length: 20 }, (_, index) => ({
-    name: `Room ${index + 1}`,
-    maxGuests: 2,
-    basePrice: '90',
-  }));
-  const hotel = await createHotel({ units });
+  const hotel = await createHotelWithRooms(20);
   await hotel.createReservation({ arrival: getRelativeDate(0), departure: getRelativeDate(3) });
   await openApp(page, hotel.session, '/calendar');
 });

@@ -1,8 +1,8 @@
-import { PASSWORD, signInUser } from '../support/api';
 import { getButton, getInput, getVisibleText } from '../support/app';
 import { getRelativeDate, pickDateRange } from '../support/dates';
 import { openEditForm } from '../support/editForm';
 import { expect, test } from '../support/fixtures';
+import { signInSecondDevice } from '../support/notifications';
 
 const DATES = { arrival: getRelativeDate(3), departure: getRelativeDate(5) };
 
@@ -45,7 +45,7 @@ test.describe('when another device has saved first', () => {
     reservation = await hotel.createReservation(DATES);
     const otherContext = await browser.newContext();
     const otherPage = await otherContext.newPage();
-    const otherSession = await signInUser({ email: hotel.session.user.email, password: PASSWORD });
+    const otherSession = await signInSecondDevice(hotel);
     await openEditForm(otherPage, otherSession, reservation);
     await openEditForm(page, hotel.session, reservation);
 

@@ -1,11 +1,6 @@
-import { API_URL } from '../support/addresses';
-import { getButton, getVisibleText, openApp, openTab } from '../support/app';
+import { dropNextResponse, getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { assignColumn, BOOKING_EXPORT, chooseImportFile, matchListing } from '../support/imports';
-
-async function listReservations(hotel) {
-  return (await hotel.sendRequest('GET', `/reservations?propertyId=${hotel.property.id}`)).items;
-}
 
 async function previewBookingExport(page) {
   await chooseImportFile(page, BOOKING_EXPORT);
@@ -39,7 +34,7 @@ test('an owner assigns a column and answers the date question', async ({ page, h
   await getButton(page, 'Import 1 reservation').click();
 
   await expect(getVisibleText(page, '1 reservation imported')).toBeVisible();
-  expect(await listReservations(hotel)).toMatchObject([
+  expect(await hotel.listReservations()).toMatchObject([
     { mainGuestName: 'Ana Novak', arrival: '2031-04-03', departure: '2031-04-05' },
   ]);
 });
@@ -47,16 +42,12 @@ test('an owner assigns a column and answers the date question', async ({ page, h
 test('a retry after a lost response imports once', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/import');
   await previewBookingExport(page);
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
-  await page.route(`${API_URL}/imports`, dropResponse, { times: 1 });
+  await dropNextResponse(page, '/imports');
   await getButton(page, 'Import 2 reservations').click();
   await expect(getVisibleText(page, 'The connection was lost')).toBeVisible();
 
   await getButton(page, 'Import 2 reservations').click();
 
   await expect(getVisibleText(page, '2 reservations imported')).toBeVisible();
-  expect(await listReservations(hotel)).toHaveLength(2);
+  expect(await hotel.listReservations()).toHaveLength(2);
 });

@@ -38,8 +38,8 @@ test('acceptance check 9: Push notification', async ({ page, browser, hotel }) =
 
   await expect(getPushBanner(page)).toContainText('Marco Bianchi');
   await getPushBanner(page).click();
-  const { items } = await hotel.sendRequest('GET', `/reservations?propertyId=${hotel.property.id}`);
-  await expectReservationDetail(page, items[0]);
+  const [reservation] = await hotel.listReservations();
+  await expectReservationDetail(page, reservation);
   expect(await getPushBanner(ownerPage).count()).toBe(0);
   await ownerContext.close();
 });

@@ -1,5 +1,12 @@
-import { getButton, getInput, getVisibleText, readOfflineCache } from '../support/app';
+import {
+  getButton,
+  getInput,
+  getVisibleText,
+  readOfflineCache,
+  stallApiRequests,
+} from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { addGuest } from '../support/guests';
 import { bookStay, openDetail } from '../support/reservationDetail';
 import { openScanner, photographTestDocument, showTestDocument } from '../support/scanner';
 
@@ -93,4 +100,18 @@ test('a barcode that is scanned offline is saved after reconnecting', async ({ p
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, /Michael Carter/)).toBeVisible();
+});
+
+test('a second guest is scanned for a stay from the offline cache', async ({ page, hotel }) => {
+  const reservation = await bookStay(hotel, 0);
+  await addGuest(hotel, reservation);
+  await openDetail(page, hotel, reservation);
+  await expect.poll(() => readOfflineCache(page)).toContain('"firstName":"Lena"');
+  await stallApiRequests(page, '/');
+  await page.reload();
+
+  await getButton(page, 'Scan ID').click();
+  await showTestDocument(page, 'US licence barcode');
+
+  await expect(getInput(page, 'Last name')).toHaveValue('Carter');
 });

@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 
 test.use({ locale: 'sl-SI' });
 
-test('A guest is checked in on a phone set to Slovenian', async ({ page, hotel }) => {
+test('a guest is checked in on a phone set to Slovenian', async ({ page, hotel }) => {
   await createStayWithGuest(hotel, [0, 2], { mainGuestName: 'Ana Kovač' });
   await openApp(page, hotel.session);
 
@@ -13,7 +13,7 @@ test('A guest is checked in on a phone set to Slovenian', async ({ page, hotel }
   await expect(getVisibleText(page, 'Prispeli: 1 od 1')).toBeVisible();
 });
 
-test('Choosing English in Settings also changes the open tabs', async ({ page, hotel }) => {
+test('choosing English in Settings also changes the open tabs', async ({ page, hotel }) => {
   await createStayWithGuest(hotel, [0, 2]);
   await openApp(page, hotel.session);
   await expect(getVisibleText(page, '2 noči').first()).toBeVisible();

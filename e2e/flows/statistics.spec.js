@@ -9,7 +9,7 @@ function getDateThisMonth(dayOfMonth) {
   return `${getRelativeDate(0).slice(0, 8)}${String(dayOfMonth).padStart(2, '0')}`;
 }
 
-function bookStay(hotel, arrivalDay, departureDay, fields) {
+function bookStayThisMonth(hotel, arrivalDay, departureDay, fields) {
   return hotel.createReservation({
     arrival: getDateThisMonth(arrivalDay),
     departure: getDateThisMonth(departureDay),
@@ -50,7 +50,7 @@ for (const title of ['Revenue per unit', 'Reservations by channel', 'Reservation
 }
 
 test('dragging along the line shows the value of a day', async ({ page, hotel }) => {
-  await bookStay(hotel, 1, 2);
+  await bookStayThisMonth(hotel, 1, 2);
   await openApp(page, hotel.session, '/statistics');
   const chart = page.getByRole('img', { name: 'Daily occupancy chart' });
   const { x, y, height } = await chart.boundingBox();
@@ -63,8 +63,8 @@ test('dragging along the line shows the value of a day', async ({ page, hotel })
 });
 
 test('tapping a slice shows its group in the centre of the donut', async ({ page, hotel }) => {
-  await bookStay(hotel, 1, 2, { guestCountry: 'DE' });
-  await bookStay(hotel, 2, 3, { guestCountry: 'IT' });
+  await bookStayThisMonth(hotel, 1, 2, { guestCountry: 'DE' });
+  await bookStayThisMonth(hotel, 2, 3, { guestCountry: 'IT' });
   await openApp(page, hotel.session, '/statistics');
   const donut = page.getByRole('img', { name: 'Reservations by country chart' });
   const { height } = await donut.boundingBox();
@@ -76,7 +76,7 @@ test('tapping a slice shows its group in the centre of the donut', async ({ page
 
 test('an estimated price is confirmed from the notice about estimates', async ({ page, hotel }) => {
   await connectFeed(hotel, 'Airbnb', [[0, 1, 'Reserved - Ana']]);
-  await bookStay(hotel, 1, 2, { unitId: hotel.units[1].id });
+  await bookStayThisMonth(hotel, 1, 2, { unitId: hotel.units[1].id });
   await openApp(page, hotel.session, '/statistics');
 
   await getButton(page, 'Review prices').click();
@@ -90,7 +90,7 @@ test('an estimated price is confirmed from the notice about estimates', async ({
 });
 
 test('the exported file is UTF-8 with a byte order mark', async ({ page, hotel }) => {
-  await bookStay(hotel, 1, 2, { mainGuestName: 'Žiga Kovačič' });
+  await bookStayThisMonth(hotel, 1, 2, { mainGuestName: 'Žiga Kovačič' });
   await openApp(page, hotel.session, '/statistics');
   const downloadEvent = page.waitForEvent('download');
 

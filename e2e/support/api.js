@@ -59,7 +59,21 @@ export async function createHotel(propertyFields = {}) {
     return sendRequest('POST', '/reservations', { ...defaults, ...fields });
   }
 
-  return { session, sendRequest, property, units, createReservation };
+  async function listReservations() {
+    return (await sendRequest('GET', `/reservations?propertyId=${property.id}`)).items;
+  }
+
+  return { session, sendRequest, property, units, createReservation, listReservations };
+}
+
+/** Creates a new owner with a property whose units are "Room 1", "Room 2" and so on. */
+export function createHotelWithRooms(roomCount) {
+  const units = Array.from({ length: roomCount }, (_, index) => ({
+    name: `Room ${index + 1}`,
+    maxGuests: 2,
+    basePrice: '90',
+  }));
+  return createHotel({ units });
 }
 
 /** Signs up a new user, who joins the property of `hotel` as staff. Returns their session. */

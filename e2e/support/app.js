@@ -60,6 +60,15 @@ export function stallApiRequests(page, pathPrefix) {
   return page.route(matchApiPath(pathPrefix), () => {});
 }
 
+/** Lets the server handle the next request to `path`, and fails it as a network error. */
+export function dropNextResponse(page, path) {
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  return page.route(API_URL + path, dropResponse, { times: 1 });
+}
+
 export function restoreApiRequests(page) {
   return page.unrouteAll();
 }

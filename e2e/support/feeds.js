@@ -51,6 +51,6 @@ export async function openFeed(page, hotel, unitName = 'Unit A') {
 }
 
 export async function openNewestReservation(page, hotel) {
-  const { items } = await hotel.sendRequest('GET', `/reservations?propertyId=${hotel.property.id}`);
-  await openApp(page, hotel.session, `/reservations/${items[0].id}`);
+  const [reservation] = await hotel.listReservations();
+  await openApp(page, hotel.session, `/reservations/${reservation.id}`);
 }

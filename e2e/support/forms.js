@@ -7,9 +7,9 @@ export async function submitSignInForm(page, { email, password }) {
   await getButton(page, 'Sign in').click();
 }
 
-export async function submitSignUpForm(page, { email, password }) {
+export async function submitSignUpForm(page, { name = 'Ana Horvat', email, password }) {
   await getButton(page, 'Create an account').click();
-  await getInput(page, 'Your name').fill('Ana Horvat');
+  await getInput(page, 'Your name').fill(name);
   await getInput(page, 'E-mail').fill(email);
   await getInput(page, 'Password').fill(password);
   await getButton(page, 'Create account').click();

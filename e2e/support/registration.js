@@ -8,10 +8,10 @@ import { bookStay } from './reservationDetail';
 import testAccount from '../../dev/eturizem.json';
 
 // The development server writes this file when it starts the stand-in.
-export const CERTIFICATE_PATH = 'dev/storage/eturizem/client.p12';
+const CERTIFICATE_PATH = 'dev/storage/eturizem/client.p12';
 
 /** Tests share the stand-in, so each needs its own facility. */
-export function generateFacilityId() {
+function generateFacilityId() {
   return String(randomInt(100_000, 999_999));
 }
 

@@ -7,6 +7,7 @@ import { getButton, getInput, getVisibleText, openTab, selectOption } from '../.
 import { pickBulkEditDates, turnOnChange } from '../../support/bulkEdit';
 import { getDateThisYear, getRelativeDate } from '../../support/dates';
 import { expect } from '../../support/fixtures';
+import { submitSignUpForm } from '../../support/forms';
 import { chooseImportFile } from '../../support/imports';
 import { submitRegistrationForm } from '../../support/registration';
 
@@ -25,11 +26,7 @@ function buildImportRow(monthsAgo) {
 
 export async function signUp(page) {
   await page.goto('/');
-  await getButton(page, 'Create an account').click();
-  await getInput(page, 'Your name').fill('Maja Zupan');
-  await getInput(page, 'E-mail').fill(generateEmail());
-  await getInput(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Create account').click();
+  await submitSignUpForm(page, { name: 'Maja Zupan', email: generateEmail(), password: PASSWORD });
 }
 
 /** Creates Room 1 to Room 10 for two guests, and Apartment 1 and 2 for five. */
