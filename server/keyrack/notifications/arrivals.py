@@ -12,7 +12,8 @@ from keyrack.core.dates import get_local_date
 from keyrack.notifications.models import ArrivalAnnouncement, NotificationKind
 from keyrack.notifications.sending import notify_members
 from keyrack.properties.models import Property
-from keyrack.reservations.models import Reservation, ReservationStatus
+from keyrack.reservations.models import Night, Reservation, ReservationStatus
+from keyrack.units.models import Unit
 
 ANNOUNCEMENT_TIME = time(8)
 
@@ -35,9 +36,13 @@ async def announce_arrivals(context: AppContext) -> None:
 async def announce_property_arrivals(scope: PropertyScope, due_at: datetime) -> None:
     if not await claim_announcement(scope, due_at.date()):
         return
-    reservation_ids = await scope.session.scalars(
-        select(Reservation.id)
+    # After a planned move, the unit of the first night is not the reservation's `unit_id`.
+    arrivals = await scope.session.execute(
+        select(Reservation.id, Unit.name)
+        .join_from(Reservation, Night)
+        .join(Unit, Unit.id == Night.unit_id)
         .where(
+            Night.date == Reservation.arrival,
             Reservation.property_id == scope.property.id,
             Reservation.status == ReservationStatus.CONFIRMED,
             Reservation.arrival == due_at.date(),
@@ -46,8 +51,13 @@ async def announce_property_arrivals(scope: PropertyScope, due_at: datetime) -> 
         )
         .order_by(Reservation.created_at)
     )
-    for reservation_id in reservation_ids:
-        await notify_members(scope, NotificationKind.ARRIVAL_TODAY, reservation_id=reservation_id)
+    for reservation_id, unit_name in arrivals:
+        await notify_members(
+            scope,
+            NotificationKind.ARRIVAL_TODAY,
+            {"unitName": unit_name},
+            reservation_id=reservation_id,
+        )
 
 
 async def claim_announcement(scope: PropertyScope, today: date) -> bool:

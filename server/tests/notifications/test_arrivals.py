@@ -4,7 +4,7 @@ import pytest
 
 from keyrack.notifications.arrivals import announce_arrivals
 from tests.support.hotel import create_hotel
-from tests.support.notifications import list_kinds
+from tests.support.notifications import list_kinds, list_notifications
 
 TOMORROW_STAY = {"arrival": "2027-06-11", "departure": "2027-06-12"}
 
@@ -62,3 +62,14 @@ def test_booking_made_after_eight_is_not_announced(hotel, count_announcements_at
     hotel.create_reservation(arrival="2027-06-10")
 
     assert count_announcements_at("2027-06-10T12:01+02:00") == 0
+
+
+def test_stay_with_planned_move_is_announced_in_its_first_unit(hotel, clock, run_job):
+    reservation = hotel.create_reservation(arrival="2027-06-11", departure="2027-06-14")
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-12")
+    clock.set_time("2027-06-11T08:00+02:00")
+
+    run_job(announce_arrivals)
+
+    notification = list_notifications(hotel.owner)[0]
+    assert notification["title"] == "Arriving today: Lena Hoffmann, Unit A"
