@@ -34,6 +34,9 @@ async def deactivate_unit(scope: PropertyScope, unit: Unit, from_date: date | No
             f"The unit's last held night ({last_night}) is not before fromDate ({from_date}).",
             earliest_from_date=last_night + ONE_DAY,
         )
+    if unit.deactivation_date is not None and unit.deactivation_date >= today:
+        # from_date replaces the scheduled deactivation date, even if it is later.
+        reactivate_unit(unit, today)
     earlier_dates = Range(None, from_date)
     unit.service_dates = [
         date_range.intersection(earlier_dates)

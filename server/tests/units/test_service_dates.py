@@ -68,11 +68,19 @@ def test_deactivation_is_refused_while_unit_has_future_stays(hotel):
     assert response.json()["earliestFromDate"] == "2027-07-04"
 
 
-def test_repeated_deactivation_keeps_earlier_date(hotel, clock):
+def test_repeated_deactivation_keeps_past_date(hotel, clock):
     deactivate_unit(hotel, hotel.unit_a_id)
     clock.advance_time(days=2)
 
     assert deactivate_unit(hotel, hotel.unit_a_id)["deactivationDate"] == "2027-06-10"
+
+
+def test_scheduled_deactivation_can_be_postponed(hotel):
+    deactivate_unit(hotel, hotel.unit_a_id, "2027-06-11")
+
+    deactivate_unit(hotel, hotel.unit_a_id, "2027-06-13")
+
+    assert list_bookable_days(hotel) == [8, 9, 10, 11, 12]
 
 
 def test_reactivation_keeps_past_nights_out_of_service(hotel, clock):
