@@ -1,8 +1,8 @@
 """Validated field types for request bodies and query parameters."""
 
 from datetime import date
+from importlib.resources import files
 from typing import Annotated
-from zoneinfo import available_timezones
 
 import pycountry
 from babel.numbers import get_territory_currencies
@@ -17,7 +17,8 @@ COUNTRY_CODES = frozenset(country.alpha_2 for country in pycountry.countries) | 
 CURRENCY_CODES = frozenset(
     currency for country in COUNTRY_CODES for currency in get_territory_currencies(country)
 )
-TIME_ZONE_IDS = frozenset(available_timezones() - {"Factory", "localtime"})
+# zoneinfo.available_timezones() would add this machine's own files, which PostgreSQL lacks.
+TIME_ZONE_IDS = frozenset(files("tzdata").joinpath("zones").read_text().split()) - {"Factory"}
 
 
 def limit_line(max_length: int) -> StringConstraints:
