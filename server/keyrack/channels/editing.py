@@ -6,7 +6,8 @@ from keyrack.access.scope import PropertyScope
 from keyrack.channels.models import Channel
 from keyrack.channels.schemas import ChannelCreate, ChannelFields, ChannelResponse
 from keyrack.channels.service import build_channel_response, list_channels
-from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.core.errors import ApiError
+from keyrack.core.names import validate_unique_name
 from keyrack.feeds.double_bookings import build_open_condition
 from keyrack.feeds.models import CalendarFeed, FeedEvent
 from keyrack.reservations.models import Reservation
@@ -26,11 +27,6 @@ class ChannelInUseError(ApiError):
     code = "channel_in_use"
 
 
-def validate_unique_name(name: str, other_channels: list[ChannelResponse]) -> None:
-    if any(channel.name.casefold() == name.casefold() for channel in other_channels):
-        raise InvalidFieldError("name", "duplicate_name", f"Another channel is named {name!r}.")
-
-
 async def save_channel(scope: PropertyScope, channel: Channel) -> ChannelResponse:
     scope.session.add(channel)
     await scope.session.flush()
@@ -45,15 +41,15 @@ async def create_channel(scope: PropertyScope, request: ChannelCreate) -> Channe
         raise ChannelLimitError(
             f"A property can have at most {MAX_CHANNELS_PER_PROPERTY} channels."
         )
-    validate_unique_name(request.name, channels)
+    validate_unique_name(request.name, [channel.name for channel in channels])
     return await save_channel(scope, Channel(**request.model_dump()))
 
 
 async def update_channel(
     scope: PropertyScope, channel: Channel, request: ChannelFields
 ) -> ChannelResponse:
-    other_channels = [other for other in await list_channels(scope) if other.id != channel.id]
-    validate_unique_name(request.name, other_channels)
+    other_names = [other.name for other in await list_channels(scope) if other.id != channel.id]
+    validate_unique_name(request.name, other_names)
     channel.name = request.name
     if "commission_pct" in request.model_fields_set:
         channel.commission_pct = request.commission_pct

@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import Range
 from keyrack.access.scope import PropertyScope
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.core.money import validate_amount
+from keyrack.core.names import validate_unique_name
 from keyrack.properties.models import Property
 from keyrack.units.models import Unit
 from keyrack.units.schemas import MAX_UNITS_PER_PROPERTY, UnitCreate, UnitFields, UnitUpdate
@@ -24,15 +25,11 @@ async def list_units(scope: PropertyScope) -> Sequence[Unit]:
     return units.all()
 
 
-def validate_unique_name(name: str, other_units: Iterable[Unit], *, field: str) -> None:
-    if any(unit.name.casefold() == name.casefold() for unit in other_units):
-        raise InvalidFieldError(field, "duplicate_name", f"Another unit is named {name!r}.")
-
-
 def build_initial_units(property: Property, unit_requests: list[UnitFields]) -> list[Unit]:
     units: list[Unit] = []
     for index, request in enumerate(unit_requests):
-        validate_unique_name(request.name, units, field=f"units.{index}.name")
+        other_names = [unit.name for unit in units]
+        validate_unique_name(request.name, other_names, field=f"units.{index}.name")
         unit = Unit(**request.model_dump(), property_id=property.id, sort_index=index)
         unit.base_price = validate_amount(
             request.base_price, property.currency, field=f"units.{index}.basePrice"
@@ -46,7 +43,7 @@ async def create_unit(scope: PropertyScope, request: UnitCreate) -> Unit:
     units = await list_units(scope)
     if len(units) >= MAX_UNITS_PER_PROPERTY:
         raise UnitLimitError(f"A property can have at most {MAX_UNITS_PER_PROPERTY} units.")
-    validate_unique_name(request.name, units, field="name")
+    validate_unique_name(request.name, [unit.name for unit in units])
     unit = Unit(
         **request.model_dump(exclude={"base_price", "first_service_date"}),
         base_price=validate_amount(request.base_price, scope.property.currency, field="basePrice"),
@@ -59,8 +56,8 @@ async def create_unit(scope: PropertyScope, request: UnitCreate) -> Unit:
 
 
 async def update_unit(scope: PropertyScope, unit: Unit, request: UnitUpdate) -> None:
-    other_units = [other for other in await list_units(scope) if other.id != unit.id]
-    validate_unique_name(request.name, other_units, field="name")
+    other_names = [other.name for other in await list_units(scope) if other.id != unit.id]
+    validate_unique_name(request.name, other_names)
     unit.name = request.name
     unit.max_guests = request.max_guests
     unit.base_price = validate_amount(
