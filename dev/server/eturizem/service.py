@@ -93,7 +93,7 @@ class StandInService:
             rows = self.monthly_rows
             key = (int(row["idNO"]), int(row["leto"]), int(row["mesec"]))
 
-        fault = self.take_fault(key, row)
+        fault = self.consume_fault(key, row)
         if isinstance(fault, Reply):
             return fault
         if fault == SERVER_ERROR:
@@ -107,7 +107,7 @@ class StandInService:
             return None
         return build_reply(f'<data success="1" failure="0" packageGuid="{uuid4()}"/>')
 
-    def take_fault(self, key: tuple[int, int, int], row: dict[str, str]) -> Reply | str | None:
+    def consume_fault(self, key: tuple[int, int, int], row: dict[str, str]) -> Reply | str | None:
         if self.faults:
             return self.faults.pop(0)
         if row.get("idStDok") in (SERVER_ERROR, TIMEOUT) and key not in self.requested_keys:

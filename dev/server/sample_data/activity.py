@@ -13,7 +13,8 @@ from keyrack.history.models import HistoryAction, HistoryEntry
 from keyrack.payments.models import Payment, PaymentKind, PaymentMethod
 from keyrack.reservations.models import SOLD_STATUSES, ReservationStatus
 
-DEPOSIT_SHARE = 0.4
+DEPOSIT_PROBABILITY = 0.4
+DEPOSIT_PCT = 30
 
 
 def insert_guests(sample: SampleProperty, bookings: list[Booking]) -> None:
@@ -52,7 +53,10 @@ def insert_payments(sample: SampleProperty, bookings: list[Booking]) -> None:
         build_payment_row(sample, booking)
         for booking in bookings
         if booking.reservation.status is ReservationStatus.CHECKED_OUT
-        or (booking.reservation.status in SOLD_STATUSES and sample.random.random() < DEPOSIT_SHARE)
+        or (
+            booking.reservation.status in SOLD_STATUSES
+            and sample.random.random() < DEPOSIT_PROBABILITY
+        )
     ]
     copy_rows(sample.session, Payment, rows)
 
@@ -63,7 +67,9 @@ def build_payment_row(sample: SampleProperty, booking: Booking) -> dict[str, Any
         amount, payment_date = reservation.total_price, reservation.departure
         method = sample.random.choice([PaymentMethod.CARD, PaymentMethod.CARD, PaymentMethod.CASH])
     else:
-        amount = round_amount(round(reservation.total_price * 3 / 10), reservation.currency)
+        amount = round_amount(
+            round(reservation.total_price * DEPOSIT_PCT / 100), reservation.currency
+        )
         payment_date, method = reservation.created_at.date(), PaymentMethod.TRANSFER
     return {
         "id": uuid4(),

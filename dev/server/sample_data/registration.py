@@ -30,7 +30,8 @@ from keyrack.tourist_tax.models import TaxRate
 
 FACILITY_ID = 10482
 TAX_RATE = Decimal("2.50")
-CHECK_IN_TIME = timedelta(hours=15, minutes=30)
+# The local time of day at which guests arrive and reports are sent.
+SUBMISSION_TIME = timedelta(hours=15, minutes=30)
 # The time since the check-in of the stay that is still to be registered.
 UNREGISTERED_PERIOD = timedelta(hours=2, minutes=30)
 
@@ -100,8 +101,8 @@ def add_tax_to_final_payments(
         payment.amount += taxes_by_id[payment.reservation_id].amount
 
 
-def get_afternoon(sample: SampleProperty, day: date) -> datetime:
-    return min(get_day_start(day, sample.property.time_zone) + CHECK_IN_TIME, sample.now)
+def calculate_submission_time(sample: SampleProperty, day: date) -> datetime:
+    return min(get_day_start(day, sample.property.time_zone) + SUBMISSION_TIME, sample.now)
 
 
 def insert_guest_records(
@@ -110,7 +111,10 @@ def insert_guest_records(
     facility_key = {"property_id": sample.property.id, "facility_id": FACILITY_ID}
     counts_by_year: Counter[int] = Counter()
     for reservation, guests in guests_by_stay.items():
-        year, arrived_at = reservation.arrival.year, get_afternoon(sample, reservation.arrival)
+        year, arrived_at = (
+            reservation.arrival.year,
+            calculate_submission_time(sample, reservation.arrival),
+        )
         stay = ReportedStay(reservation, FACILITY_ID, arrived_at, TAX_RATE)
         for guest in guests:
             counts_by_year[year] += 1
@@ -155,6 +159,6 @@ def insert_monthly_reports(sample: SampleProperty, first_month: date) -> None:
             extra_bed_count=0,
             sold_night_count=night_count,
             open_day_count=month_end.day,
-            sent_at=get_afternoon(sample, month_end + timedelta(days=2)),
+            sent_at=calculate_submission_time(sample, month_end + timedelta(days=2)),
         )
         sample.session.add(report)

@@ -21,7 +21,7 @@ from keyrack.reservations.stay import build_stay
 
 # In the order of the sample property's channels.
 CHANNEL_WEIGHTS = (24, 44, 24, 8)
-RETURNING_GUEST_SHARE = 0.12
+RETURNING_GUEST_PROBABILITY = 0.12
 NOTES = (
     "Arrives after 21:00. Leave the key in the box.",
     "Needs a cot.",
@@ -39,7 +39,7 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
 
     bookings: list[Booking] = []
     for stay, reference in zip(stays, references, strict=True):
-        if bookings and sample.random.random() < RETURNING_GUEST_SHARE:
+        if bookings and sample.random.random() < RETURNING_GUEST_PROBABILITY:
             main_guest = sample.random.choice(bookings).main_guest
         else:
             main_guest = generate_main_guest(sample.random, sample.today)

@@ -37,6 +37,7 @@ def generate_readings(scores: FloatArray, layout: Layout) -> Iterator[tuple[floa
     """Yield (score loss, text): the best text, then those with second-best characters."""
     rankings = np.argsort(-scores, axis=1)
     margins = compute_margins(scores)
+    # The composite check digit follows the last character that it covers.
     checked_indexes = range(layout.composite[0], layout.composite[-1] + 2)
     close_indexes = [index for index in checked_indexes if margins[index] < MAX_SUBSTITUTION_MARGIN]
     close_indexes.sort(key=lambda index: margins[index])

@@ -27,6 +27,7 @@ class Layout:
     sex: range
     expiry_date: range
     nationality: range
+    # The characters that the final check digit covers.
     composite: Sequence[int]
     # Continues a document number of more than 9 characters.
     number_overflow: range = ABSENT
