@@ -1,6 +1,6 @@
 """Shared fixtures. Every test starts with an empty, migrated database and a fixed clock."""
 
-from datetime import UTC, datetime
+import socket
 
 import pytest
 from fastapi.testclient import TestClient
@@ -16,7 +16,7 @@ from keyrack.main import create_app
 from keyrack.migrations.runner import migrate_database
 from keyrack.properties.models import Membership, Role
 from tests.support.clients import ApiClient, sign_up_user
-from tests.support.clock import FakeClock
+from tests.support.clock import START_TIME, FakeClock
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.hotel import create_hotel
 from tests.support.mail import run_smtp_server
@@ -48,8 +48,15 @@ def database(database_engine):
 
 @pytest.fixture
 def clock():
-    """Thursday 10 June 2027, 12:00 in Ljubljana."""
-    return FakeClock(datetime(2027, 6, 10, 10, 0, tzinfo=UTC))
+    return FakeClock(START_TIME)
+
+
+@pytest.fixture
+def bound_socket():
+    """A loopback socket that is not listening, so that its port refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket
 
 
 @pytest.fixture(scope="session")

@@ -1,5 +1,3 @@
-import socket
-
 import pytest
 
 from keyrack.cli import main
@@ -23,15 +21,9 @@ def run_command(monkeypatch, database_url):
     return run_with_environment
 
 
-@pytest.fixture
-def closed_port():
-    """A port that is bound but not listening, so that it refuses connections."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
+def test_unreachable_database_stops_with_one_line_naming_setting(run_command, bound_socket):
+    _, closed_port = bound_socket.getsockname()
 
-
-def test_unreachable_database_stops_with_one_line_naming_setting(run_command, closed_port):
     with pytest.raises(SystemExit, match=r"\ACannot connect to PostgreSQL at DATABASE_URL .*\.\Z"):
         run_command("serve", DATABASE_URL=f"postgresql://127.0.0.1:{closed_port}/keyrack")
 

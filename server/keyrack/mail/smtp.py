@@ -25,8 +25,8 @@ def build_message(context: AppContext, mail: QueuedMail, sender: str) -> MIMETex
     message["From"] = formataddr((SENDER_NAME, sender))
     message["To"] = mail.recipient
     message["Subject"] = encode_subject(context.cipher.decrypt_text(mail.encrypted_subject))
-    message["Date"] = format_datetime(context.get_current_time())
-    # Constant across retries, so that a mailbox can discard a duplicate.
+    # A crash repeats the attempt with the same two headers, which identify a duplicate.
+    message["Date"] = format_datetime(mail.next_attempt_at)
     message["Message-ID"] = f"<{mail.id}@{context.settings.public_url.host}>"
     message["Auto-Submitted"] = "auto-generated"
     return message

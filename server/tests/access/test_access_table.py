@@ -1,13 +1,13 @@
 import pytest
 
-from keyrack.main import build_api
 from tests.support.access import load_access_cases
+from tests.support.openapi import load_document
 
 ACCESS_CASES = load_access_cases()
 
 
 def test_access_table_lists_every_route():
-    paths = build_api().openapi()["paths"]
+    paths = load_document()["paths"]
     routes = {f"{method.upper()} {path}" for path, methods in paths.items() for method in methods}
 
     assert {case.route for case in ACCESS_CASES} == routes

@@ -5,6 +5,7 @@ import re
 import pytest
 
 from tests.support.access import load_access_cases
+from tests.support.channels import set_commission
 from tests.support.clients import read_body
 from tests.support.openapi import walk_responses
 
@@ -25,6 +26,10 @@ def list_filled_fields(value):
     return []
 
 
+def read_owner_fields(response):
+    return list(filter(OWNER_FIELD_PATTERN.search, list_filled_fields(read_body(response))))
+
+
 STAFF_CASES = [
     case
     for case in load_access_cases()
@@ -33,7 +38,19 @@ STAFF_CASES = [
 
 
 @pytest.mark.parametrize("case", STAFF_CASES, ids=lambda case: case.route)
-def test_staff_response_holds_no_revenue_or_commission(case, hotel, staff):
-    body = read_body(case.send_request(staff, **case.build_request(hotel)))
+def test_only_owner_response_holds_revenue_or_commission(case, hotel, staff):
+    request = case.build_request(hotel)
 
-    assert list(filter(OWNER_FIELD_PATTERN.search, list_filled_fields(body))) == []
+    assert read_owner_fields(case.send_request(hotel.owner, **request)) != []
+    assert read_owner_fields(case.send_request(staff, **request)) == []
+
+
+def test_history_of_a_channel_change_holds_no_commission(hotel, staff):
+    """A history entry has its field's name as a value, which the schema does not show."""
+    channel_id = set_commission(hotel, "Airbnb", "15.25")
+    reservation = hotel.update_reservation(hotel.create_reservation(), channelId=channel_id)
+
+    history = staff.get(f"/reservations/{reservation['id']}/history").text
+
+    assert "Airbnb" in history
+    assert "15.25" not in history

@@ -1,3 +1,6 @@
+import pytest
+
+from tests.support.auth import post_sign_in
 from tests.support.clients import PASSWORD, read_body, read_error, read_field_errors
 from tests.support.password_reset import NEW_PASSWORD
 
@@ -5,10 +8,6 @@ from tests.support.password_reset import NEW_PASSWORD
 def put_password(client, current_password=PASSWORD):
     body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
     return client.put("/account/password", body)
-
-
-def post_sign_in(anonymous, password):
-    return anonymous.post("/auth/sign-in", {"email": "owner@example.com", "password": password})
 
 
 def test_update_keeps_omitted_fields(owner):
@@ -19,16 +18,15 @@ def test_update_keeps_omitted_fields(owner):
     assert (user["displayName"], user["language"]) == ("Maja Novak", "sl")
 
 
-def test_blank_name_and_unknown_language_are_rejected(owner):
-    response = owner.put("/account", {"displayName": " ", "language": "xx"})
-
-    assert read_field_errors(response).keys() == {"displayName", "language"}
+@pytest.mark.parametrize(("field", "value"), [("displayName", " "), ("language", "xx")])
+def test_invalid_field_is_refused(owner, field, value):
+    assert list(read_field_errors(owner.put("/account", {field: value}))) == [field]
 
 
 def test_changed_password_signs_in(owner, anonymous):
     put_password(owner)
 
-    assert post_sign_in(anonymous, NEW_PASSWORD).status_code == 200
+    assert post_sign_in(anonymous, password=NEW_PASSWORD).status_code == 200
 
 
 def test_password_change_requires_the_current_password(owner):
@@ -38,7 +36,7 @@ def test_password_change_requires_the_current_password(owner):
 
 
 def test_password_change_signs_out_only_other_devices(owner, anonymous):
-    other_session = read_body(post_sign_in(anonymous, PASSWORD))
+    other_session = read_body(post_sign_in(anonymous))
 
     put_password(owner)
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.auth import post_sign_in
 from tests.support.clients import PASSWORD, read_body, read_error, read_field_errors
 from tests.support.password_reset import (
     NEW_PASSWORD,
@@ -32,9 +33,7 @@ def test_mailed_code_signs_the_user_in(owner, anonymous, deliver_mail):
 def test_reset_replaces_the_password(owner, anonymous, password, expected_status):
     post_reset(anonymous, queue_reset_code(owner))
 
-    response = anonymous.post("/auth/sign-in", {"email": "owner@example.com", "password": password})
-
-    assert response.status_code == expected_status
+    assert post_sign_in(anonymous, password=password).status_code == expected_status
 
 
 def test_reset_signs_out_other_devices(owner, anonymous):

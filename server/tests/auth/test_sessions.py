@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from keyrack.auth.models import RefreshToken
 from keyrack.core.encryption import hash_token
-from tests.support.clients import PASSWORD, read_body, read_error
+from tests.support.auth import post_sign_in
+from tests.support.clients import read_body, read_error
 
 
 def post_refresh(client, session):
@@ -106,8 +107,7 @@ def test_sign_out_revokes_access_token(anonymous, owner):
 
 
 def test_sign_out_keeps_other_devices_signed_in(anonymous, owner):
-    credentials = {"email": "owner@example.com", "password": PASSWORD}
-    other_session = read_body(anonymous.post("/auth/sign-in", credentials))
+    other_session = read_body(post_sign_in(anonymous))
 
     anonymous.post("/auth/sign-out", owner.session)
 

@@ -1,12 +1,9 @@
 import pytest
 
-from tests.support.clients import PASSWORD, read_body, read_error
+from tests.support.auth import post_sign_in
+from tests.support.clients import read_body, read_error
 
 pytestmark = pytest.mark.usefixtures("owner")
-
-
-def post_sign_in(client, email="owner@example.com", password=PASSWORD):
-    return client.post("/auth/sign-in", {"email": email, "password": password})
 
 
 def fail_sign_in(client, attempt_count):

@@ -1,14 +1,11 @@
-from uuid import UUID
-
 import pytest
 
-from keyrack.access.scope import PropertyScope
 from keyrack.blocks import service
 from keyrack.blocks.schemas import BlockFields
-from keyrack.properties.models import Property
 from tests.support.blocks import build_block_body, create_block
 from tests.support.calendar import load_calendar
 from tests.support.clients import read_body, read_error, read_field_errors
+from tests.support.notifications import run_in_job_scope
 
 
 def list_blocks(hotel):
@@ -116,11 +113,6 @@ def test_affected_reservations_are_those_with_a_night_in_the_unit_and_period(hot
 def test_job_without_an_actor_can_block_18_months(hotel, run_job):
     fields = BlockFields.model_validate(build_block_body(hotel, "2027-06-10", "2028-12-10"))
 
-    async def block_unit(context):
-        async with context.session_factory.begin() as session:
-            property = await session.get_one(Property, UUID(hotel.id))
-            await service.create_block(PropertyScope(context, session, property), fields)
-
-    run_job(block_unit)
+    run_in_job_scope(run_job, hotel, lambda scope: service.create_block(scope, fields))
 
     assert [block["to"] for block in list_blocks(hotel)] == ["2028-12-10"]

@@ -1,11 +1,6 @@
-from sqlalchemy import func, select
-
 from keyrack.auth.models import DeviceSession
 from keyrack.cleanup.jobs import delete_expired_rows
-
-
-def count_device_sessions(database):
-    return database.scalar(select(func.count(DeviceSession.id)))
+from tests.support.databases import count_rows
 
 
 def test_expired_device_session_is_deleted(owner, clock, run_job, database):
@@ -13,7 +8,7 @@ def test_expired_device_session_is_deleted(owner, clock, run_job, database):
 
     run_job(delete_expired_rows)
 
-    assert count_device_sessions(database) == 0
+    assert count_rows(database, DeviceSession) == 0
 
 
 def test_valid_device_session_is_kept(owner, clock, run_job, database):
@@ -21,4 +16,4 @@ def test_valid_device_session_is_kept(owner, clock, run_job, database):
 
     run_job(delete_expired_rows)
 
-    assert count_device_sessions(database) == 1
+    assert count_rows(database, DeviceSession) == 1

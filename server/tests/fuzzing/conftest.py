@@ -1,6 +1,7 @@
 from dataclasses import replace
 
 import pytest
+from sqlalchemy import text
 
 from keyrack.core.context import RequestContext, open_transaction
 
@@ -14,6 +15,8 @@ async def open_discarded_transaction(context: RequestContext):
     async with context.session_factory() as session:
         yield session
         await session.flush()
+        # A commit would also check the deferred foreign keys.
+        await session.execute(text("SET CONSTRAINTS ALL IMMEDIATE"))
 
 
 @pytest.fixture

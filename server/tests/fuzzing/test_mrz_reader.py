@@ -8,15 +8,10 @@ from keyrack.mrz.layouts import ALPHABET
 from keyrack.mrz.parsing import parse_zone_text
 from keyrack.scanner.scans import build_scan, read_photo
 from tests.fuzzing.support import limit_examples, mutate_sample
-from tests.support.documents import build_mrz_text, create_blank_image
+from tests.support.documents import ICAO_EXAMPLES, create_blank_image
 
 TODAY = date(2027, 6, 10)
-# A passport, then the TD1 and TD2 specimens of ICAO 9303.
-ZONE_TEXTS = [
-    build_mrz_text().replace("\n", ""),
-    "I<UTOD231458907<<<<<<<<<<<<<<<7408122F1204159UTO<<<<<<<<<<<6ERIKSSON<<ANNA<MARIA<<<<<<<<<<",
-    "I<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<D231458907UTO7408122F1204159<<<<<<<6",
-]
+ZONE_TEXTS = ["".join(text.split()) for text in ICAO_EXAMPLES.values()]
 BLANK_IMAGES = [
     create_blank_image(),
     create_blank_image(progressive=True),

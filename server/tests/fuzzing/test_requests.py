@@ -10,6 +10,7 @@ from hypothesis import given, strategies
 from tests.fuzzing.support import limit_examples
 from tests.fuzzing.variants import build_variant, list_boundary_changes, list_generated_changes
 from tests.support.access import load_access_cases
+from tests.support.notifications import build_device_headers
 from tests.support.openapi import load_document, walk_request
 
 CASES_WITH_INPUT = [case for case in load_access_cases() if any(walk_request(case.route))]
@@ -18,6 +19,13 @@ CASES_WITH_INPUT = [case for case in load_access_cases() if any(walk_request(cas
 @pytest.fixture(scope="module")
 def api_schema():
     return schemathesis.openapi.from_dict(load_document())
+
+
+@pytest.fixture
+def owner(owner):
+    """Also sends a device token, which the push routes require."""
+    owner.http_client.headers.update(build_device_headers(owner))
+    return owner
 
 
 def generate_changes(operation):
@@ -47,9 +55,13 @@ def test_route_answers_every_variant_within_its_schema(case, api_schema, hotel, 
     valid_request = case.build_request(hotel)
     discard_writes()
 
+    responses = []
     for change in list_boundary_changes(case.route) + generate_changes(operation):
         # pytest shows this output on a failure, and its last line is the cause.
         print(ascii(change)[:200])
-        variant = build_variant(valid_request, *change)
-        assert_valid_response(operation, case.send_request(hotel.owner, **variant))
-    assert_valid_response(operation, case.send_request(hotel.owner, **valid_request))
+        responses.append(case.send_request(hotel.owner, **build_variant(valid_request, *change)))
+        assert_valid_response(operation, responses[-1])
+    responses.append(case.send_request(hotel.owner, **valid_request))
+    assert_valid_response(operation, responses[-1])
+
+    assert any(response.is_success for response in responses), "No request passed the checks."

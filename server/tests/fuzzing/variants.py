@@ -1,11 +1,13 @@
 """Variants of a valid request. Each differs in one value, so that it passes the other checks."""
 
 import json
+from base64 import urlsafe_b64encode
 from urllib.parse import quote
 
 from tests.support.openapi import walk_request
 
 LONE_SURROGATE = "\ud800"
+NIL_UUID = "00000000-0000-0000-0000-000000000000"
 BOUNDARY_VALUES_BY_TYPE = {
     "array": [[]],
     "boolean": [True, False],
@@ -14,7 +16,29 @@ BOUNDARY_VALUES_BY_TYPE = {
     "null": [None],
     "number": [0, 1e308, float("nan"), "0e-999999", "1e-999999"],
     "string": ["", "text with \0 in it", f"text with {LONE_SURROGATE} in it", "İß" * 2500],
-    "uuid": ["00000000-0000-0000-0000-000000000000"],
+    "uuid": [NIL_UUID],
+}
+BOUNDARY_SORT_KEYS = [
+    -(10**30),
+    10**30,
+    *(
+        [date_or_time, NIL_UUID]
+        for date_or_time in ("0001-01-01", "0001-01-01T00:00+23:59", "9999-12-31T23:59-23:59")
+    ),
+]
+# An arbitrary string is refused before these fields' content is read.
+ENCODED_VALUES_BY_FIELD = {
+    "cursor": [urlsafe_b64encode(json.dumps(key).encode()).decode() for key in BOUNDARY_SORT_KEYS],
+    "options": [
+        json.dumps(options)
+        for options in (
+            {"sheetIndex": 2**63},
+            {"columns": []},
+            {"columns": ["arrival"] * 200},
+            {"unitIdsByListing": {"Unit A": [NIL_UUID]}},
+            {"unitIdsByListing": {"text with \0 in it": []}},
+        )
+    ],
 }
 
 
@@ -25,12 +49,16 @@ def list_boundary_values(schema):
     return schema.get("enum") or BOUNDARY_VALUES_BY_TYPE.get(type_name, []) + limits + longest_texts
 
 
+def list_encoded_values(path, schema):
+    return ENCODED_VALUES_BY_FIELD.get(path[-1], []) if schema.get("type") == "string" else []
+
+
 def list_boundary_changes(route):
     """Return `(path, value)` pairs. Random generation rarely reaches these values."""
     return [
         (path, value)
         for path, schema in walk_request(route)
-        for value in list_boundary_values(schema)
+        for value in list_boundary_values(schema) + list_encoded_values(path, schema)
     ]
 
 

@@ -64,4 +64,5 @@ def test_stored_result_has_no_readable_document_number(hotel, owner, database):
 
     owner.post("/guests", body, headers=KEY_HEADER)
 
-    assert b"C01X00T47" not in database.scalar(select(IdempotencyKey.encrypted_response))
+    stored_result = database.scalar(select(IdempotencyKey.encrypted_response))
+    assert GUEST_FIELDS["documentNumber"].encode() not in stored_result

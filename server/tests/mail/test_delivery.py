@@ -48,6 +48,13 @@ def test_sender_is_a_setting(queue_message, deliver_mail, settings):
     assert deliver_mail()[0]["From"] == "Keyrack <desk@example.com>"
 
 
+def test_each_message_has_its_own_message_id(queue_message, deliver_mail):
+    queue_message()
+    queue_message()
+
+    assert len({message["Message-ID"] for message in deliver_mail()}) == 2
+
+
 def test_queued_content_is_encrypted(queue_message, database):
     queue_message(subject="Secret subject", body="Secret body")
 

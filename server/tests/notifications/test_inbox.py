@@ -13,6 +13,7 @@ from tests.support.notifications import (
     list_notifications,
     sign_in_second_device,
 )
+from tests.support.team import delete_member
 
 
 @pytest.fixture
@@ -39,7 +40,7 @@ def test_inbox_covers_all_properties(hotel):
 
 
 def test_removed_member_no_longer_sees_property_notifications(hotel, staff, reservations):
-    hotel.owner.delete(f"/team/members/{staff.user_id}", {"propertyId": hotel.id})
+    delete_member(hotel, staff)
 
     assert (list_notifications(staff), get_unread_count(staff)) == ([], 0)
 

@@ -4,12 +4,10 @@ from keyrack.notifications.models import NotificationKind
 from keyrack.notifications.sending import notify_members
 from keyrack.reservations.creation import create_reservation
 from keyrack.reservations.schemas import ReservationCreate
-from tests.support.clients import read_field_errors
 from tests.support.notifications import (
     list_kinds,
     list_notifications,
     run_in_job_scope,
-    update_preferences,
 )
 
 
@@ -64,33 +62,10 @@ def test_cancellation_notifies_members(hotel, staff):
     assert list_kinds(staff) == ["cancelled", "new"]
 
 
-def test_front_desk_routine_notifies_nobody(hotel, staff):
+def test_guest_check_in_and_payment_notify_nobody(hotel, staff):
     hotel.add_payment(hotel.create_checked_in_reservation())
 
     assert list_kinds(staff) == ["new"]
-
-
-def test_disabled_kind_skips_only_its_user(hotel, staff):
-    update_preferences(staff, kinds={"new": False})
-
-    hotel.apply_action(hotel.create_reservation(), "cancel")
-
-    assert (list_kinds(staff), list_kinds(hotel.owner)) == (["cancelled"], ["cancelled", "new"])
-
-
-def test_preferences_update_keeps_omitted_toggles(owner):
-    update_preferences(owner, kinds={"modified": False}, mailFallback=False)
-
-    preferences = update_preferences(owner, kinds={"cancelled": False})
-
-    disabled_kinds = [kind for kind, is_enabled in preferences["kinds"].items() if not is_enabled]
-    assert (disabled_kinds, preferences["mailFallback"]) == (["modified", "cancelled"], False)
-
-
-def test_preferences_update_refuses_unknown_kind(owner):
-    response = owner.put("/notification-preferences", {"kinds": {"weather": False}})
-
-    assert list(read_field_errors(response).values()) == ["enum"]
 
 
 def test_suppressed_scope_records_change_without_notification(hotel, run_job):

@@ -2,7 +2,7 @@ import json
 from contextlib import contextmanager
 from datetime import date, timedelta
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from websockets.sync.client import connect
 
 from tests.support.notifications import register_device, sign_in_second_device
@@ -41,10 +41,6 @@ def suspend_write(database_engine, lock_statement, start_write):
 def terminate_other_connections(connection):
     """Only connections to the database of `connection` are affected."""
     connection.execute(TERMINATE_OTHER_BACKENDS, {"timeout_ms": TIMEOUT_SECONDS * 1000})
-
-
-def count_rows(database, model, hotel):
-    return database.scalar(select(func.count()).where(model.property_id == hotel.id))
 
 
 def build_stay_dates(index):

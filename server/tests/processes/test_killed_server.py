@@ -12,9 +12,10 @@ from keyrack.rates.models import DayRate
 from keyrack.registration.delivery import LEASE_DURATION
 from keyrack.reservations.models import Night, Reservation
 from tests.imports.support import SHEET_ROW, import_records, list_reservations
-from tests.processes.support import build_stay_dates, build_table_lock, count_rows, suspend_write
+from tests.processes.support import build_stay_dates, build_table_lock, suspend_write
 from tests.support.bulk_edit import apply_bulk_edit
 from tests.support.clients import read_body
+from tests.support.databases import count_rows
 from tests.support.processes import wait_until
 from tests.support.registration import build_key, register_guest, reload_guest, set_up_registration
 
@@ -53,8 +54,8 @@ def test_repeating_a_killed_burst_stores_each_booking_once(
     assert {item["id"] for item in list_reservations(hotel)} == set(acknowledged_ids)
     repeated_ids = [book_stay(hotel, index) for index in range(16)]
     assert repeated_ids[:8] == acknowledged_ids
-    assert count_rows(database, Reservation, hotel) == 16
-    assert count_rows(database, Night, hotel) == 32
+    assert count_rows(database, Reservation, property_id=hotel.id) == 16
+    assert count_rows(database, Night, property_id=hotel.id) == 32
 
 
 def test_killed_bulk_edit_changes_no_day(

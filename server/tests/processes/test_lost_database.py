@@ -3,10 +3,11 @@
 from contextlib import contextmanager
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 from websockets.exceptions import ConnectionClosed
 
-from keyrack.core.database import create_blocking_engine
+from dev.server.databases import connect_to_server
+from keyrack.channels.models import Channel
 from keyrack.history.models import HistoryEntry
 from keyrack.live_updates.schemas import CloseCode
 from keyrack.reservations.models import Reservation
@@ -14,12 +15,11 @@ from tests.processes.support import (
     build_stay_dates,
     build_table_lock,
     connect_second_device,
-    count_rows,
     suspend_write,
     terminate_other_connections,
 )
 from tests.support.clients import read_body, read_error
-from tests.support.databases import build_database_url
+from tests.support.databases import SERVER_URL, count_rows
 from tests.support.feeds import build_airbnb_stay, build_calendar, build_feed_body
 from tests.support.processes import wait_until
 from tests.support.team import INVITED_EMAIL, create_invite
@@ -27,7 +27,7 @@ from tests.support.team import INVITED_EMAIL, create_invite
 
 def set_connections_allowed(database, is_allowed):
     name = database.get_bind().url.database
-    with create_blocking_engine(build_database_url("postgres")).begin() as connection:
+    with connect_to_server(SERVER_URL) as connection:
         connection.execute(text(f"ALTER DATABASE {name} ALLOW_CONNECTIONS {is_allowed}"))
 
 
@@ -53,7 +53,19 @@ def test_interrupted_write_answers_503_and_stores_nothing(
         terminate_other_connections(connection)
 
     assert read_error(pending_response.result()) == (503, "database_unavailable")
-    assert count_rows(database, Reservation, hotel) == 0
+    assert count_rows(database, Reservation, property_id=hotel.id) == 0
+
+
+def test_write_is_not_acknowledged_before_its_commit(hotel, executor, database_engine):
+    # A reservation's foreign key to its channel is deferred, so only the commit waits for this.
+    channel_lock = select(Channel.id).filter_by(property_id=hotel.id).with_for_update()
+
+    with suspend_write(
+        database_engine, channel_lock, lambda: executor.submit(hotel.post_reservation)
+    ) as (pending_response, connection):
+        terminate_other_connections(connection)
+
+    assert read_error(pending_response.result()) == (503, "database_unavailable")
 
 
 def test_interrupted_poll_does_not_mark_the_feed_as_failing(

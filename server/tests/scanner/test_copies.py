@@ -1,35 +1,14 @@
-import os
 from base64 import b64decode
 from io import BytesIO
-from uuid import uuid4
 
 import pytest
 from cryptography.fernet import InvalidToken
 from PIL import Image
-from sqlalchemy import func, select
 
-from keyrack.scanner.jobs import delete_orphaned_files
 from keyrack.scanner.models import DocumentCopy
 from tests.support.clients import PASSWORD, read_body
-from tests.support.documents import post_photo, put_copy, store_copy, take_photo
-
-
-@pytest.fixture
-def guest(hotel):
-    return hotel.add_guest(hotel.create_reservation())
-
-
-def count_copies(database):
-    return database.scalar(select(func.count()).select_from(DocumentCopy))
-
-
-def list_files(settings):
-    return list(settings.storage_directory.glob("document-copies/*/*"))
-
-
-def backdate_files(settings):
-    for path in list_files(settings):
-        os.utime(path, (0, 0))
+from tests.support.databases import count_rows
+from tests.support.documents import list_stored_files, post_photo, put_copy, store_copy, take_photo
 
 
 def list_copies(hotel, guest):
@@ -44,27 +23,33 @@ def download_jpeg(hotel, copy):
 def test_scan_stores_nothing(hotel, database, settings):
     read_body(post_photo(hotel, take_photo()))
 
-    assert (count_copies(database), list_files(settings)) == (0, [])
+    assert (count_rows(database, DocumentCopy), list_stored_files(settings)) == (0, [])
 
 
-def test_copy_is_upright_and_has_no_metadata(hotel, guest):
+@pytest.fixture
+def copied_photo(hotel, guest):
     copy = read_body(put_copy(hotel, guest, take_photo()))
+    return Image.open(BytesIO(download_jpeg(hotel, copy)))
 
-    image = Image.open(BytesIO(download_jpeg(hotel, copy)))
 
-    assert (image.size, dict(image.getexif())) == ((1200, 1600), {})
+def test_copy_is_rotated_by_its_exif_orientation(copied_photo):
+    assert copied_photo.size == (1200, 1600)
+
+
+def test_copy_has_no_metadata(copied_photo):
+    assert dict(copied_photo.getexif()) == {}
 
 
 def test_copy_is_stored_encrypted(hotel, guest, settings):
     jpeg = download_jpeg(hotel, store_copy(hotel, guest))
 
-    [path] = list_files(settings)
+    [path] = list_stored_files(settings)
     assert jpeg[:16] not in path.read_bytes()
 
 
 def test_encryption_key_alone_cannot_decrypt_a_file(hotel, guest, settings, http_client):
     store_copy(hotel, guest)
-    [path] = list_files(settings)
+    [path] = list_stored_files(settings)
 
     with pytest.raises(InvalidToken):
         http_client.app.state.context.cipher.decrypt_bytes(path.read_bytes())
@@ -72,7 +57,7 @@ def test_encryption_key_alone_cannot_decrypt_a_file(hotel, guest, settings, http
 
 def test_copy_without_its_file_is_not_found(hotel, guest, settings):
     copy = store_copy(hotel, guest)
-    list_files(settings)[0].unlink()
+    list_stored_files(settings)[0].unlink()
 
     assert hotel.owner.get(f"/document-copies/{copy['id']}").status_code == 404
 
@@ -110,7 +95,7 @@ def test_copy_is_deleted_with_its_guest(hotel, guest, database):
 
     hotel.owner.delete(f"/guests/{guest['id']}")
 
-    assert count_copies(database) == 0
+    assert count_rows(database, DocumentCopy) == 0
 
 
 def test_copy_is_deleted_with_the_account(hotel, guest, database):
@@ -118,7 +103,7 @@ def test_copy_is_deleted_with_the_account(hotel, guest, database):
 
     hotel.owner.post("/account/deletion", {"currentPassword": PASSWORD})
 
-    assert count_copies(database) == 0
+    assert count_rows(database, DocumentCopy) == 0
 
 
 def test_copy_is_deleted_by_retention_erasure(hotel, database):
@@ -127,43 +112,4 @@ def test_copy_is_deleted_by_retention_erasure(hotel, database):
 
     hotel.owner.post("/registration/erasures", {"propertyId": hotel.id, "lastYear": 2025})
 
-    assert count_copies(database) == 0
-
-
-def test_job_deletes_the_file_of_a_removed_guest(hotel, guest, settings, run_job):
-    store_copy(hotel, guest)
-    hotel.owner.delete(f"/guests/{guest['id']}")
-    backdate_files(settings)
-
-    run_job(delete_orphaned_files)
-
-    assert list_files(settings) == []
-
-
-def test_job_keeps_only_the_file_of_the_current_copy(hotel, guest, settings, run_job):
-    store_copy(hotel, guest)
-    current_copy = store_copy(hotel, guest)
-    backdate_files(settings)
-
-    run_job(delete_orphaned_files)
-
-    assert [path.name for path in list_files(settings)] == [current_copy["id"]]
-
-
-def test_job_keeps_a_new_file_without_a_row(hotel, guest, settings, run_job):
-    hotel.owner.delete(f"/document-copies/{store_copy(hotel, guest)['id']}")
-
-    run_job(delete_orphaned_files)
-
-    assert len(list_files(settings)) == 1
-
-
-def test_file_of_another_database_is_kept(settings, run_job):
-    path = settings.storage_directory / "document-copies" / str(uuid4()) / str(uuid4())
-    path.parent.mkdir(parents=True)
-    path.touch()
-    backdate_files(settings)
-
-    run_job(delete_orphaned_files)
-
-    assert list_files(settings) == [path]
+    assert count_rows(database, DocumentCopy) == 0

@@ -2,17 +2,9 @@ import pytest
 
 from dev.server.sample_documents.identities import append_check_digit
 from tests.support.clients import read_body, read_error
-from tests.support.documents import PASSPORT_GUEST, build_mrz_text, post_mrz_text
+from tests.support.documents import ICAO_EXAMPLES, PASSPORT_GUEST, build_mrz_text, post_mrz_text
 
 ID_CARD = {"format": "TD1", "document_code": "ID"}
-# The examples of ICAO 9303, parts 4 to 6.
-ICAO_EXAMPLES = {
-    "TD3": "P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<< "
-    "L898902C36UTO7408122F1204159ZE184226B<<<<<10",
-    "TD1": "I<UTOD231458907<<<<<<<<<<<<<<< 7408122F1204159UTO<<<<<<<<<<<6 "
-    "ERIKSSON<<ANNA<MARIA<<<<<<<<<<",
-    "TD2": "I<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<< D231458907UTO7408122F1204159<<<<<<<6",
-}
 
 
 def scan_identity(hotel, **fields):

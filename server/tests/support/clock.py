@@ -1,5 +1,8 @@
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+
+# Thursday 10 June 2027, 12:00 in Ljubljana.
+START_TIME = datetime(2027, 6, 10, 10, 0, tzinfo=UTC)
 
 
 @dataclass

@@ -2,29 +2,27 @@ import os
 from contextlib import contextmanager
 from uuid import uuid4
 
-from sqlalchemy import make_url, text
+from sqlalchemy import func, select, text
 
-from keyrack.core.database import create_blocking_engine
+from dev.server.databases import create_missing_database, drop_database, replace_database_name
 from keyrack.core.models import Base
 
 # Only the server's address and credentials are used, never the database that it names.
-SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432"))
-
-
-def build_database_url(database_name):
-    return SERVER_URL.set(database=database_name).render_as_string(hide_password=False)
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432")
 
 
 @contextmanager
 def create_temporary_database():
-    name = f"keyrack_test_{uuid4().hex}"
-    engine = create_blocking_engine(build_database_url("postgres"))
-    with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
-        try:
-            yield build_database_url(name)
-        finally:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+    database_url = replace_database_name(SERVER_URL, f"keyrack_test_{uuid4().hex}")
+    create_missing_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
+
+
+def count_rows(database, model, **filters):
+    return database.scalar(select(func.count()).select_from(model).filter_by(**filters))
 
 
 def delete_all_rows(engine):

@@ -19,6 +19,14 @@ PASSPORT_GUEST = {
     "documentType": "passport",
     "documentNumber": "U4821730",
 }
+# The examples of ICAO 9303, parts 4 to 6.
+ICAO_EXAMPLES = {
+    "TD3": "P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<< "
+    "L898902C36UTO7408122F1204159ZE184226B<<<<<10",
+    "TD1": "I<UTOD231458907<<<<<<<<<<<<<<< 7408122F1204159UTO<<<<<<<<<<<6 "
+    "ERIKSSON<<ANNA<MARIA<<<<<<<<<<",
+    "TD2": "I<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<< D231458907UTO7408122F1204159<<<<<<<6",
+}
 
 
 def build_mrz_text(**fields):
@@ -60,3 +68,7 @@ def put_copy(hotel, guest, content):
 
 def store_copy(hotel, guest):
     return read_body(put_copy(hotel, guest, create_blank_image()))
+
+
+def list_stored_files(settings):
+    return list(settings.storage_directory.glob("document-copies/*/*"))

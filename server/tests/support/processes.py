@@ -7,13 +7,14 @@ import sys
 import time
 from contextlib import contextmanager
 from dataclasses import dataclass, replace
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from pathlib import Path
 
 import httpx
 
 from keyrack.migrations.runner import migrate_database
 from tests.support.clients import ApiClient
+from tests.support.clock import START_TIME
 from tests.support.databases import create_temporary_database
 from tests.support.settings import ENCRYPTION_KEY, SECRET_KEY
 
@@ -52,7 +53,7 @@ class SharedClock:
 
     def __init__(self, path):
         self.path = path
-        self.current_time = datetime(2027, 6, 10, 10, 0, tzinfo=UTC)
+        self.current_time = START_TIME
         self.advance_time(seconds=0)
 
     def advance_time(self, **duration):

@@ -27,3 +27,9 @@ def add_member(hotel, role):
 def list_roles(client):
     """Return the role of the client's user by property id."""
     return {item["id"]: item["role"] for item in read_body(client.get("/properties"))["items"]}
+
+
+def delete_member(hotel, member, caller=None):
+    return (caller or hotel.owner).delete(
+        f"/team/members/{member.user_id}", {"propertyId": hotel.id}
+    )

@@ -1,18 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from tests.support.clients import read_error
-from tests.support.team import add_member, create_invite, list_roles, post_acceptance
+from tests.support.team import add_member, create_invite, delete_member, list_roles, post_acceptance
 
 
 def put_role(hotel, member, role):
     params = {"propertyId": hotel.id}
     return hotel.owner.put(f"/team/members/{member.user_id}", {"role": role}, params=params)
-
-
-def delete_member(hotel, member, caller=None):
-    return (caller or hotel.owner).delete(
-        f"/team/members/{member.user_id}", {"propertyId": hotel.id}
-    )
 
 
 def test_team_lists_owners_first(hotel, staff):
