@@ -12,6 +12,7 @@ from keyrack.access.scope import PropertyScope
 from keyrack.contacts.models import Contact
 from keyrack.contacts.schemas import ContactProfile, ContactQuery, ContactSummary
 from keyrack.contacts.stays import select_reservation_ids
+from keyrack.core.database import list_dicts
 from keyrack.core.money import round_amount
 from keyrack.core.pagination import decode_cursor, split_page
 from keyrack.core.schemas import Page
@@ -74,7 +75,7 @@ async def load_contact_summaries(
 ) -> list[ContactSummary]:
     parameters = {"contact_ids": contact_ids, "today": scope.get_today()}
     result = await scope.session.execute(SUMMARY_QUERY, parameters)
-    return [ContactSummary.model_validate(dict(row)) for row in result.mappings()]
+    return [ContactSummary.model_validate(row) for row in list_dicts(result)]
 
 
 async def calculate_revenue(scope: PropertyScope, contact_id: UUID) -> Decimal:

@@ -18,7 +18,9 @@ from keyrack.units.models import Unit
 NEWEST_RESERVATION_COUNT = 5
 DAYS_PER_WEEK = 7
 
-NAME_ORDER = (func.normalize_text(Reservation.main_guest_name), Unit.sort_index)
+# `search_text` starts with the normalized name, and normalizing it again is a third of the query.
+NORMALIZED_NAME = func.left(Reservation.search_text, func.length(Reservation.main_guest_name))
+NAME_ORDER = (NORMALIZED_NAME, Unit.sort_index)
 
 SOLD_STAYS_QUERY = STAY_QUERY.where(Reservation.status.in_(SOLD_STATUSES))
 

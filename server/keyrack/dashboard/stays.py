@@ -17,14 +17,14 @@ STAY_LIST_ADAPTER = TypeAdapter(list[DashboardStay])
 
 PICKED_DATE = bindparam("picked_date", type_=Date)
 
-# The last night up to the picked date, or the first night of a later stay. A reservation whose
-# nights have been released has none. The limit keeps this an index lookup per reservation.
+# The night of the picked date, or the first night of a later stay. From the last night on, and for
+# released nights, `Reservation.unit_id` applies. The limit keeps this an index lookup per row.
 NEAREST_NIGHT = (
     select(Night.unit_id)
     .where(
+        Reservation.departure > PICKED_DATE + 1,
         Night.reservation_id == Reservation.id,
-        Night.date
-        == func.least(func.greatest(PICKED_DATE, Reservation.arrival), Reservation.departure - 1),
+        Night.date == func.greatest(PICKED_DATE, Reservation.arrival),
     )
     .limit(1)
     .lateral()

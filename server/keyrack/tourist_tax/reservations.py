@@ -20,10 +20,10 @@ TAXED_GUESTS_QUERY = (
         Reservation.id,
         Reservation.arrival,
         Reservation.departure,
-        Reservation.erased_municipal_amount,
-        Reservation.erased_tax_amount,
         Guest.tax_category,
         Guest.birth_date,
+        Reservation.erased_municipal_amount,
+        Reservation.erased_tax_amount,
     )
     .join_from(Reservation, Guest)
     .where(
@@ -48,12 +48,12 @@ async def load_reservation_taxes(
     parameters = {"reservation_ids": list(reservation_ids)}
     rows = await scope.session.execute(TAXED_GUESTS_QUERY, parameters)
     taxes_by_id: dict[UUID, list[NightTax]] = {}
-    for row in rows:
-        category = resolve_category(row.tax_category, row.birth_date, row.arrival)
-        if night_taxes := list_night_taxes(category, row.arrival, row.departure):
-            if row.id not in taxes_by_id:
-                taxes_by_id[row.id] = [NightTax(row.erased_municipal_amount, row.erased_tax_amount)]
-            taxes_by_id[row.id] += night_taxes
+    for reservation_id, arrival, departure, chosen_category, birth_date, *erased_amounts in rows:
+        category = resolve_category(chosen_category, birth_date, arrival)
+        if night_taxes := list_night_taxes(category, arrival, departure):
+            if reservation_id not in taxes_by_id:
+                taxes_by_id[reservation_id] = [NightTax(*erased_amounts)]
+            taxes_by_id[reservation_id].extend(night_taxes)
     return {reservation_id: sum_night_taxes(taxes) for reservation_id, taxes in taxes_by_id.items()}
 
 
