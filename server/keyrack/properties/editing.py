@@ -5,10 +5,11 @@ from sqlalchemy import exists, func, select, update
 
 from keyrack.access.scope import PropertyScope
 from keyrack.core.errors import InvalidFieldError
-from keyrack.properties.models import Role
+from keyrack.properties.models import Property, Role
 from keyrack.properties.schemas import PropertyDetail, PropertyFields
 from keyrack.properties.service import build_property_response
 from keyrack.rates.models import DayRate
+from keyrack.registration.availability import is_set_up
 from keyrack.reservations.models import Night, Reservation
 from keyrack.units.models import Unit
 
@@ -36,9 +37,19 @@ async def load_property_detail(scope: PropertyScope) -> PropertyDetail:
 async def update_property(scope: PropertyScope, request: PropertyFields) -> None:
     if request.currency != scope.property.currency:
         await change_currency(scope, request.currency)
+    if request.country_code != scope.property.country_code:
+        change_country(scope.property, request.country_code)
     scope.property.name = request.name
-    scope.property.country_code = request.country_code
     scope.property.time_zone = request.time_zone
+
+
+def change_country(property: Property, country_code: str) -> None:
+    """The tourist tax of past stays and the guest book exist only in Slovenia."""
+    if is_set_up(property):
+        raise InvalidFieldError(
+            "countryCode", "country_fixed", "countryCode is fixed once registration is set up."
+        )
+    property.country_code = country_code
 
 
 async def change_currency(scope: PropertyScope, currency: str) -> None:

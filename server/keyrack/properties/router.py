@@ -41,7 +41,7 @@ async def get_property(property_id: RecordId, access: RequestAccess) -> Property
 async def update_property(
     property_id: RecordId, body: PropertyFields, access: RequestAccess
 ) -> PropertyDetail:
-    """Edit a property. The currency is fixed once the property has a reservation."""
+    """Edit a property. A reservation fixes its currency, and guest registration its country."""
     scope = access.get_owner_scope(property_id)
     await scope.lock_property()
     await editing.update_property(scope, body)

@@ -22,7 +22,8 @@ from keyrack.registration.schemas import (
     RegistrationSettings,
     UnitFacilityResponse,
 )
-from keyrack.tourist_tax.rates import list_rates, save_rate
+from keyrack.tourist_tax.editing import save_rate
+from keyrack.tourist_tax.rates import list_rates
 from keyrack.tourist_tax.schemas import TaxRateResponse, TaxRateUpdate
 
 REJECTED_CANCELLATION_DISPLAY_PERIOD = timedelta(days=30)

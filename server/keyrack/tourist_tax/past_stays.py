@@ -9,35 +9,27 @@ from keyrack.core.errors import ApiError
 from keyrack.guests.models import Guest
 from keyrack.reservations.models import Reservation, ReservationStatus
 from keyrack.tourist_tax.categories import resolve_category
-from keyrack.tourist_tax.rates import find_rate, list_charged_rates
-from keyrack.tourist_tax.schemas import TaxRateUpdate
+from keyrack.tourist_tax.rates import list_charged_rates
 
 
 class PastStaysAffectedError(ApiError):
     code = "past_stays_affected"
 
 
-async def count_affected_stays(scope: PropertyScope, request: TaxRateUpdate) -> int:
-    """Count the checked-out stays with listed guests that `request` gives another rate."""
+async def check_past_stays_are_unaffected(scope: PropertyScope, valid_from: date) -> None:
+    """Raise if a checked-out guest has a night from `valid_from` until the next rate."""
     rates = await list_charged_rates(scope)
     if not rates:
-        return 0
-    rate = find_rate(rates, request.valid_from)
-    if rate and (rate.amount, rate.partial_pct) == (request.amount, request.partial_pct):
-        return 0
-    later_dates = [other.valid_from for other in rates if other.valid_from > request.valid_from]
+        return
+    later_dates = [rate.valid_from for rate in rates if rate.valid_from > valid_from]
     query = select(func.count()).where(
         Reservation.property_id == scope.property.id,
         Reservation.status == ReservationStatus.CHECKED_OUT,
         Reservation.guest_names != "",
-        Reservation.departure > request.valid_from,
+        Reservation.departure > valid_from,
         Reservation.arrival < min(later_dates, default=date.max),
     )
-    return await scope.session.scalar(query) or 0
-
-
-async def check_past_stays_are_unaffected(scope: PropertyScope, request: TaxRateUpdate) -> None:
-    if stay_count := await count_affected_stays(scope, request):
+    if stay_count := await scope.session.scalar(query):
         raise PastStaysAffectedError(
             f"The rate applies to {stay_count} checked-out stays, which needs changePastStays.",
             stay_count=stay_count,

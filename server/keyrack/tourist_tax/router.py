@@ -1,4 +1,6 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from keyrack.access.dependency import RequestAccess
 from keyrack.access.parameters import RecordId
@@ -6,10 +8,14 @@ from keyrack.guests.models import Guest
 from keyrack.guests.service import record_guest_change
 from keyrack.history.models import HistoryAction
 from keyrack.reservations.models import Reservation
-from keyrack.tourist_tax import rates
+from keyrack.tourist_tax import editing
 from keyrack.tourist_tax.models import TaxRate
-from keyrack.tourist_tax.past_stays import check_past_stays_are_unaffected
-from keyrack.tourist_tax.schemas import TaxCategoryUpdate, TaxRateResponse, TaxRateUpdate
+from keyrack.tourist_tax.schemas import (
+    PastStaysConfirmation,
+    TaxCategoryUpdate,
+    TaxRateResponse,
+    TaxRateUpdate,
+)
 
 router = APIRouter(tags=["tourist tax"])
 
@@ -19,16 +25,17 @@ async def save_tax_rate(body: TaxRateUpdate, access: RequestAccess) -> TaxRateRe
     """Set the rate of the nights from `validFrom` until the next rate. Owner only."""
     scope = access.get_owner_scope(body.property_id)
     await scope.lock_property()
-    if not body.change_past_stays:
-        await check_past_stays_are_unaffected(scope, body)
-    return TaxRateResponse.model_validate(await rates.save_rate(scope, body))
+    return TaxRateResponse.model_validate(await editing.save_rate(scope, body))
 
 
 @router.delete("/tax-rates/{id}", status_code=204)
-async def delete_tax_rate(rate_id: RecordId, access: RequestAccess) -> None:
+async def delete_tax_rate(
+    rate_id: RecordId, query: Annotated[PastStaysConfirmation, Query()], access: RequestAccess
+) -> None:
+    """Give the rate's nights the previous rate, or no tax if there is none. Owner only."""
     scope, rate = await access.lock_record(TaxRate, rate_id)
     scope.require_owner()
-    await rates.delete_rate(scope, rate)
+    await editing.delete_rate(scope, rate, change_past_stays=query.change_past_stays)
 
 
 @router.put("/guests/{id}/tax-category", status_code=204)

@@ -13,14 +13,17 @@ from keyrack.tourist_tax.categories import TaxCategory
 RateAmount = Annotated[Decimal, Field(gt=0, le=100, decimal_places=2), BoundedExponent]
 
 
-class TaxRateUpdate(Schema):
+class PastStaysConfirmation(Schema):
+    change_past_stays: bool = Field(
+        default=False, description="Confirms a change of the tax of checked-out stays."
+    )
+
+
+class TaxRateUpdate(PastStaysConfirmation):
     property_id: UUID
     valid_from: CalendarDate
     amount: RateAmount = Field(description="EUR per person and night, without the promotion tax.")
     partial_pct: int = Field(default=50, ge=0, le=100, description="The share of category 15.")
-    change_past_stays: bool = Field(
-        default=False, description="Confirms a change of the tax of checked-out stays."
-    )
 
 
 class TaxRateResponse(Schema):

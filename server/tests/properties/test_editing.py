@@ -7,6 +7,7 @@ from keyrack.rates.models import DayRate
 from tests.support.clients import read_body, read_field_errors
 from tests.support.hotel import PROPERTY_BODY
 from tests.support.rates import insert_day_rate
+from tests.support.registration import set_up_registration
 from tests.units.support import post_unit
 
 
@@ -26,6 +27,12 @@ def test_edit_is_stored_despite_reservations(hotel, owner):
 
     [listed_property] = read_body(owner.get("/properties"))["items"]
     assert {field: listed_property[field] for field in changes} == changes
+
+
+def test_property_with_registration_can_be_renamed(hotel):
+    set_up_registration(hotel)
+
+    assert read_body(put_property(hotel, name="Vila Bled"))["name"] == "Vila Bled"
 
 
 def test_currency_is_fixed_by_first_reservation(hotel):
