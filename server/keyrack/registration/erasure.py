@@ -1,20 +1,15 @@
 """Erasure of expired guest data. Reservations and nights remain, and nothing is sent."""
 
-from collections.abc import Sequence
 from itertools import batched
-from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import select
 
 from keyrack.access.scope import PropertyScope
-from keyrack.contacts.models import Contact
-from keyrack.contacts.storage import IS_UNUSED_CONTACT
 from keyrack.core.errors import ApiError, InvalidFieldError
-from keyrack.guests.models import Guest
-from keyrack.history.models import HistoryAction, HistoryEntry
 from keyrack.registration.accounts import open_locked_scope
 from keyrack.registration.availability import require_slovenia
-from keyrack.registration.models import DeletionRecord, GuestRecord
+from keyrack.registration.guest_deletion import ANY_ID, delete_guests
+from keyrack.registration.models import DeletionRecord
 from keyrack.registration.retention import (
     get_last_expired_year,
     get_year_end,
@@ -23,11 +18,9 @@ from keyrack.registration.retention import (
 )
 from keyrack.registration.schemas import DeletionRecordResponse
 from keyrack.reservations.models import Reservation
-from keyrack.tourist_tax.reservations import store_tax_before_erasure
 
-BATCH_RESERVATION_COUNT = 1000
-# The history entries that name a listed guest.
-GUEST_ACTIONS = (HistoryAction.GUEST_ADDED, HistoryAction.GUEST_EDITED, HistoryAction.GUEST_REMOVED)
+# For larger batches, PostgreSQL scans whole tables instead of their indexes.
+BATCH_RESERVATION_COUNT = 250
 
 
 class NothingToEraseError(ApiError):
@@ -65,31 +58,9 @@ async def erase_guest_data(
     for batch_ids in batched(await scope.session.scalars(query), BATCH_RESERVATION_COUNT):
         async with open_locked_scope(scope.context, scope.property.id) as batch_scope:
             # A stay's dates can have changed since the query without the lock.
-            ids = await batch_scope.session.scalars(query.where(Reservation.id.in_(batch_ids)))
+            ids = await batch_scope.session.scalars(
+                query.where(Reservation.id == ANY_ID), {"ids": list(batch_ids)}
+            )
             batch_scope.session.add(record)
-            record.guest_count += await erase_guests(batch_scope, ids.all())
+            record.guest_count += await delete_guests(batch_scope, ids.all())
     return DeletionRecordResponse.model_validate(record)
-
-
-async def erase_guests(scope: PropertyScope, reservation_ids: Sequence[UUID]) -> int:
-    """Erase the listed guests of `reservation_ids`, and return their count."""
-    session = scope.session
-    await store_tax_before_erasure(scope, reservation_ids)
-    await session.execute(
-        delete(GuestRecord).where(GuestRecord.reservation_id.in_(reservation_ids))
-    )
-    deleted_rows = await session.scalars(
-        delete(Guest).where(Guest.reservation_id.in_(reservation_ids)).returning(Guest.contact_id)
-    )
-    contact_ids = deleted_rows.all()
-    for statement in (
-        delete(HistoryEntry).where(
-            HistoryEntry.reservation_id.in_(reservation_ids), HistoryEntry.action.in_(GUEST_ACTIONS)
-        ),
-        update(Reservation)
-        .where(Reservation.id.in_(reservation_ids), Reservation.guest_names != "")
-        .values(guest_names=""),
-        delete(Contact).where(Contact.id.in_(contact_ids), IS_UNUSED_CONTACT),
-    ):
-        await session.execute(statement, execution_options={"synchronize_session": False})
-    return len(contact_ids)

@@ -5,7 +5,7 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from keyrack.access.scope import PropertyScope
 from keyrack.guests.models import Guest
@@ -55,17 +55,3 @@ async def load_reservation_taxes(
                 taxes_by_id[reservation_id] = [NightTax(*erased_amounts)]
             taxes_by_id[reservation_id].extend(night_taxes)
     return {reservation_id: sum_night_taxes(taxes) for reservation_id, taxes in taxes_by_id.items()}
-
-
-async def store_tax_before_erasure(scope: PropertyScope, reservation_ids: Sequence[UUID]) -> None:
-    """Copy the guests' tax to their reservations, so that no balance changes."""
-    values = [
-        {
-            "id": reservation_id,
-            "erased_tax_amount": tax.amount,
-            "erased_municipal_amount": tax.municipal_amount,
-        }
-        for reservation_id, tax in (await load_reservation_taxes(scope, reservation_ids)).items()
-    ]
-    if values:
-        await scope.session.execute(update(Reservation), values)
