@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 
 from keyrack.access.scope import PropertyScope
+from keyrack.channels.models import Channel
 from keyrack.contacts.listed_guests import link_listed_guest
 from keyrack.contacts.matching import build_email_key, build_phone_key
 from keyrack.contacts.models import Contact
@@ -23,6 +24,9 @@ async def link_main_guest(
     scope: PropertyScope, reservation: Reservation, chosen_contact_id: UUID | None = None
 ) -> None:
     """Link to the chosen contact, else to a matching one, else to a new one."""
+    if chosen_contact_id is None and await is_named_after_channel(scope, reservation):
+        reservation.contact_id = None
+        return
     details = get_main_guest_details(reservation)
     contact = (
         await scope.load_referenced_record(Contact, chosen_contact_id, field="contactId")
@@ -30,6 +34,12 @@ async def link_main_guest(
         else await find_matching_contact(scope, details)
     )
     reservation.contact_id = await save_contact(scope, contact, details)
+
+
+async def is_named_after_channel(scope: PropertyScope, reservation: Reservation) -> bool:
+    """The channel's name is the placeholder for a guest whom a calendar feed does not name."""
+    channel = await scope.session.get_one(Channel, reservation.channel_id)
+    return reservation.main_guest_name == channel.name
 
 
 async def relink_main_guest(
@@ -41,7 +51,10 @@ async def relink_main_guest(
     """Update the directory after an edit. The stored link lasts only while the name does."""
     previous_contact_id = reservation.contact_id
     details = get_main_guest_details(reservation)
-    if requested_contact_id == previous_contact_id and details == previous_details:
+    keeps_placeholder = previous_contact_id is None and details.name == previous_details.name
+    if requested_contact_id == previous_contact_id and (
+        details == previous_details or keeps_placeholder
+    ):
         return
 
     if requested_contact_id != previous_contact_id:

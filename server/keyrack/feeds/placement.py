@@ -9,7 +9,6 @@ from sqlalchemy import func, select
 from keyrack.access.scope import PropertyScope
 from keyrack.blocks.models import Block, BlockReason
 from keyrack.channels.models import Channel
-from keyrack.contacts.storage import delete_unused_contact
 from keyrack.core.dates import ONE_DAY
 from keyrack.feeds.models import CalendarFeed, EventStatus, FeedEvent
 from keyrack.history.models import HistoryAction
@@ -98,10 +97,6 @@ async def create_booking(
     )
     reservation = await create_reservation(scope, request, {"kind": kind})
     reservation.price_estimated = True
-    if event.guest_name is None:
-        # The channel's name stands in for the guest's, and does not belong in the directory.
-        contact_id, reservation.contact_id = reservation.contact_id, None
-        await delete_unused_contact(scope, contact_id)
     return reservation
 
 

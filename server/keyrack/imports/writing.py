@@ -80,8 +80,16 @@ class ReservationWriter:
         session = self.scope.session
         reservations, night_rows = await run_in_threadpool(self.build_reservations, rows)
         await self.replace_used_references(reservations)
-        stored_contacts = await load_matching_contacts(self.scope, reservations)
-        new_contacts = await run_in_threadpool(link_main_guests, reservations, stored_contacts)
+        # In Keyrack's own export, a feed's stay without a guest name has its channel's name.
+        named_reservations = [
+            reservation
+            for reservation, row in zip(reservations, rows, strict=True)
+            if row.main_guest_name != row.channel_name
+        ]
+        stored_contacts = await load_matching_contacts(self.scope, named_reservations)
+        new_contacts = await run_in_threadpool(
+            link_main_guests, named_reservations, stored_contacts
+        )
         fingerprint_rows = [
             {"reservation_id": reservation.id, "fingerprint": row.fingerprint}
             for reservation, row in zip(reservations, rows, strict=True)

@@ -1,0 +1,42 @@
+"""A stay from a calendar feed without a guest name is named after its channel."""
+
+import pytest
+
+from tests.imports.support import SHEET_ROW, import_records
+from tests.support.feeds import build_airbnb_stay, connect_feed, load_only_reservation
+
+PHONE = "+49 555 010 2030"
+
+
+@pytest.fixture
+def unnamed_stay(hotel):
+    connect_feed(hotel, "Airbnb").sync_events(build_airbnb_stay())
+    return load_only_reservation(hotel)
+
+
+def list_contacts(hotel):
+    return [(item["name"], item["phone"]) for item in hotel.load_resource("/contacts")["items"]]
+
+
+def test_unnamed_stay_has_no_contact(hotel, unnamed_stay):
+    assert list_contacts(hotel) == []
+
+
+def test_added_phone_creates_no_contact(hotel, unnamed_stay):
+    hotel.update_reservation(unnamed_stay, phone=PHONE)
+
+    assert list_contacts(hotel) == []
+
+
+def test_added_name_creates_a_contact_with_the_earlier_phone(hotel, unnamed_stay):
+    stay = hotel.update_reservation(unnamed_stay, phone=PHONE)
+
+    hotel.update_reservation(stay, mainGuestName="Ana Novak")
+
+    assert list_contacts(hotel) == [("Ana Novak", PHONE)]
+
+
+def test_imported_unnamed_stay_has_no_contact(hotel):
+    import_records(hotel, SHEET_ROW | {"Guest": "Airbnb", "Channel": "Airbnb"})
+
+    assert load_only_reservation(hotel)["contactId"] is None
