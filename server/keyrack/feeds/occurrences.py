@@ -3,17 +3,14 @@
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from dateutil.rrule import rrulestr
 from icalendar import Event, vDDDLists, vRecur
 
 from keyrack.feeds.listing import NightRange
+from keyrack.feeds.recurrence import parse_rule
 
 RECURRENCE_HORIZON = timedelta(days=366)
 # Past occurrences count too, so a daily rule may have started about 50 years ago.
 MAX_OCCURRENCE_COUNT = 20_000
-SUPPORTED_FREQUENCIES = ("DAILY", "WEEKLY", "MONTHLY", "YEARLY")
-# UNTIL is applied separately, because dateutil refuses it unless its type matches DTSTART.
-OMITTED_RULE_PARTS = ("UNTIL", "BYHOUR", "BYMINUTE", "BYSECOND")
 
 
 def get_property_date(value: date, time_zone: ZoneInfo) -> date:
@@ -33,7 +30,7 @@ def list_occurrences(event: Event, time_zone: ZoneInfo, today: date) -> list[Nig
     duration = event.end - first_start
     if duration < timedelta(0):
         raise ValueError("DTEND is before DTSTART.")
-    # A rule that never matches takes seconds, and the timeout is checked only between events.
+    # The parser's timeout is checked only between events, so the work of one has to be bounded.
     if len(event.rrules) > 1:
         raise ValueError("The event has more than one RRULE.")
     starts = [first_start, *list_date_values(event, "RDATE")]
@@ -64,19 +61,15 @@ def list_date_values(event: Event, property_name: str) -> list[date]:
 
 
 def expand_rule(rule: vRecur, first_start: date, time_zone: ZoneInfo, horizon: date) -> list[date]:
-    if rule["FREQ"][0] not in SUPPORTED_FREQUENCIES or rule.get("INTERVAL", [1])[0] < 1:
-        raise ValueError("RRULE must repeat at an interval of at least one day.")
     # An all-day rule can have its UNTIL in UTC, and then that date is meant.
     until_zone = time_zone if isinstance(first_start, datetime) else ZoneInfo("UTC")
     until_dates = [get_property_date(until, until_zone) for until in rule.get("UNTIL", [])]
     last_date = min([horizon, *until_dates])
-    parts = {name: value for name, value in rule.items() if name not in OMITTED_RULE_PARTS}
-    rule_text = vRecur(parts).to_ical().decode()  # type: ignore[no-untyped-call]
     if not isinstance(first_start, datetime):
         first_start = datetime.combine(first_start, time.min)
 
     starts: list[date] = []
-    for start in rrulestr(rule_text, dtstart=first_start):
+    for start in parse_rule(rule, first_start):
         if get_property_date(start, time_zone) > last_date:
             break
         if len(starts) == MAX_OCCURRENCE_COUNT:

@@ -104,9 +104,30 @@ def test_rule_that_would_not_end_is_invalid(rule):
 
 
 @pytest.mark.parametrize(
+    "rule",
+    [
+        "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30",
+        "FREQ=DAILY;INTERVAL=7;BYDAY=MO",
+        "FREQ=MONTHLY;BYDAY=MO;BYSETPOS=6",
+    ],
+)
+def test_rule_that_never_matches_is_invalid(rule):
+    content = build_calendar(build_event("06-20", "06-21", "Family", "1", f"RRULE:{rule}"))
+
+    assert parse_listing(content, OPTIONS).has_invalid_events
+
+
+def test_rule_that_matches_once_in_28_years_is_expanded():
+    rule = "RRULE:FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=29;BYDAY=TU"
+
+    assert parse_dates(["DTSTART;VALUE=DATE:20000301", rule]) == [("2028-02-29", "2028-03-01")]
+
+
+@pytest.mark.parametrize(
     "event",
     [
         ["DTSTART;VALUE=DATE:00010101", "RRULE:FREQ=DAILY"],
+        ["DTSTART;VALUE=DATE:20270620", f"RRULE:FREQ=DAILY;BYSETPOS=1{',1' * 100}"],
         ["DTSTART;VALUE=DATE:20270620", "RRULE:FREQ=DAILY", "RRULE:FREQ=WEEKLY"],
     ],
 )
