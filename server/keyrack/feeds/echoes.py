@@ -15,11 +15,12 @@ ECHO_LIFETIME = timedelta(hours=72)
 ECHO_DELAY = timedelta(minutes=15)
 
 
-async def record_exported_ranges(
+async def record_download(
     scope: PropertyScope, feed: CalendarFeed, ranges: set[NightRange]
 ) -> None:
     """Store `ranges` as those that the channel has now. The caller holds the feed's row lock."""
     now = scope.get_current_time()
+    feed.last_exported_at = now
     query = select(ExportedRange).where(ExportedRange.feed_id == feed.id)
     rows = {get_range(row): row for row in await scope.session.scalars(query)}
     for dates, row in rows.items():

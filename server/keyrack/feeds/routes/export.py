@@ -7,8 +7,10 @@ from keyrack.access.scope import PropertyScope
 from keyrack.core.context import RequestContext, RequestSession
 from keyrack.core.encryption import hash_token
 from keyrack.core.errors import NotFoundError
-from keyrack.feeds import export
+from keyrack.feeds.echoes import record_download
+from keyrack.feeds.export import build_uid_prefix, serialize_calendar
 from keyrack.feeds.models import CalendarFeed
+from keyrack.feeds.unavailability import list_exported_events
 from keyrack.properties.models import Property
 
 router = APIRouter()
@@ -32,10 +34,10 @@ async def export_calendar(
     if feed is None:
         raise NotFoundError("No calendar has this token.")
     scope = PropertyScope(context, session, await session.get_one(Property, feed.property_id))
-    events = await export.list_exported_events(scope, feed)
+    events = await list_exported_events(scope, feed)
     if request.method == "GET":
-        await export.record_download(scope, feed, events)
+        await record_download(scope, feed, {event.dates for event in events})
     content = await asyncio.to_thread(
-        export.serialize_calendar, events, export.build_uid_prefix(feed), scope.get_current_time()
+        serialize_calendar, events, build_uid_prefix(feed), scope.get_current_time()
     )
     return Response(content, media_type="text/calendar", headers={"Cache-Control": "no-store"})
