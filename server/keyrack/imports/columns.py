@@ -7,7 +7,7 @@ from keyrack.imports.schemas import ImportField, Layout
 from keyrack.imports.texts import build_key, index_synonyms
 
 # English and Slovenian headers, and those of Booking.com in Croatian and German. Where a file has
-# two headers of one field, the one that is listed first here wins.
+# two headers of one field, the one that is listed first here wins. Notes are joined instead.
 FIELDS_BY_HEADER = index_synonyms(
     {
         ImportField.GUEST_NAME: """guest name(s), guest name, main guest name, main guest, guest,
@@ -140,12 +140,14 @@ def detect_layout(headers: list[str]) -> Layout:
 
 
 def detect_fields(headers: list[str], layout: Layout) -> list[ImportField | None]:
-    """Return each column's field. No field is given to two columns."""
+    """Return each column's field. No field but the note is given to two columns."""
     keys = [
         "guests" if is_guest_total(headers, index) else build_header_key(header)
         for index, header in enumerate(headers)
     ]
-    fields: list[ImportField | None] = [None] * len(headers)
+    fields: list[ImportField | None] = [
+        ImportField.NOTE if FIELDS_BY_HEADER.get(key) is ImportField.NOTE else None for key in keys
+    ]
     for key, field in (FIELDS_BY_HEADER | LAYOUT_FIELDS_BY_HEADER.get(layout, {})).items():
         if key in keys and field not in fields:
             fields[keys.index(key)] = field

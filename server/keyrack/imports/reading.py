@@ -93,12 +93,12 @@ def select_sheets(sheets: list[Sheet], sheet_index: int | None) -> list[Sheet]:
 
 
 def validate_fields(fields: list[ImportField | None], column_count: int) -> None:
-    assigned_fields = [field for field in fields if field]
+    assigned_fields = [field for field in fields if field not in (None, ImportField.NOTE)]
     if len(fields) != column_count or len(set(assigned_fields)) != len(assigned_fields):
         raise InvalidFieldError(
             "options.columns",
             "invalid_columns",
-            f"columns must have {column_count} items and name no field twice.",
+            f"columns must have {column_count} items and name no field but note twice.",
         )
 
 

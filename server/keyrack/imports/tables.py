@@ -175,17 +175,21 @@ def list_examples(table: Table) -> list[str]:
     return examples
 
 
+def read_texts(cells: list[str], fields: list[ImportField | None]) -> dict[ImportField, str]:
+    """The texts of several columns with one field are joined as lines."""
+    texts: dict[ImportField, str] = {}
+    for field, cell in zip(fields, cells, strict=False):
+        if field and cell and (text := clean_cell(cell)) not in EMPTY_VALUES:
+            texts[field] = f"{texts[field]}\n{text}" if field in texts else text
+    return texts
+
+
 def iterate_records(table: Table, fields: list[ImportField | None]) -> Iterator[Record]:
     for row_number, cells, has_other_header in iterate_data_rows(table):
-        texts = {
-            field: text
-            for field, cell in zip(fields, cells, strict=False)
-            if field and cell and (text := clean_cell(cell)) not in EMPTY_VALUES
-        }
         extra_text = "".join(cells[len(table.headers) : MAX_COLUMN_COUNT])
         yield Record(
             row_number,
-            texts,
+            read_texts(cells, fields),
             has_extra_cells=bool(extra_text.strip()),
             has_other_header=has_other_header,
         )

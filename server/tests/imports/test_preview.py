@@ -6,6 +6,7 @@ from tests.imports.support import (
     SHEET_ROW,
     list_error_codes,
     list_reservations,
+    load_preview,
     pick_fields,
     preview_records,
 )
@@ -105,6 +106,23 @@ def test_first_and_last_name_columns_are_joined(hotel):
     [row] = preview_records(hotel, SHEET_ROW | {"Guest": "Ana", "Priimek": "Novak"})
 
     assert row["mainGuestName"] == "Ana Novak"
+
+
+@pytest.mark.parametrize("headers", ["Remarks,Notes", "Notes,Remarks", "Notes,Notes"])
+def test_note_columns_are_joined(hotel, headers):
+    content = f"Guest,Arrival,Departure,{headers}\nAna,2027-07-03,2027-07-05,Late arrival,Cot"
+
+    [row] = load_preview(hotel, content)["rows"]
+
+    assert row["note"] == "Late arrival\nCot"
+
+
+def test_several_columns_can_be_assigned_to_the_note(hotel):
+    columns = ["mainGuestName", "note", "arrival", "departure", "note", None]
+
+    [row] = preview_records(hotel, SHEET_ROW, columns=columns)
+
+    assert row["note"] == "Unit A\n2"
 
 
 def test_booker_is_the_guest_of_a_row_without_a_guest_name(hotel):
