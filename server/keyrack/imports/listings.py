@@ -22,6 +22,7 @@ class ListingMap:
         self.listings = listings
         self.units = units
         self.unit_ids_by_name = {listing.name: listing.unit_ids for listing in listings}
+        self.matched_unit_ids = {unit_id for listing in listings for unit_id in listing.unit_ids}
 
     def list_unit_ids(self, *listing_names: str) -> list[UUID]:
         return [

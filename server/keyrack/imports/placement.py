@@ -2,7 +2,7 @@
 
 from bisect import bisect_left, insort
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 from itertools import groupby
@@ -10,11 +10,11 @@ from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Date, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import DATEMULTIRANGE
 
 from keyrack.access.scope import PropertyScope
-from keyrack.core.dates import ONE_DAY
+from keyrack.core.dates import ONE_DAY, list_nights
 from keyrack.core.errors import InvalidFieldError
 from keyrack.imports.listings import ListingMap
 from keyrack.imports.rows import ImportRow, Problem
@@ -40,11 +40,22 @@ type HeldRanges = defaultdict[UUID, list[HeldRange]]
 get_arrival = attrgetter("arrival")
 
 
-async def load_held_ranges(scope: PropertyScope) -> HeldRanges:
+def collect_nights(rows: Sequence[ImportRow]) -> set[date]:
+    return {night for dates in {row.get_dates() for row in rows} for night in list_nights(*dates)}
+
+
+async def load_held_ranges(
+    scope: PropertyScope, unit_ids: Collection[UUID], nights: Collection[date]
+) -> HeldRanges:
+    """Load those of `nights` that stored reservations hold in `unit_ids`."""
     night_range = func.daterange(Night.date, Night.date + 1)
     result = await scope.session.stream(
         select(Night.unit_id, func.range_agg(night_range, type_=DATEMULTIRANGE))
-        .where(Night.property_id == scope.property.id)
+        .where(
+            Night.property_id == scope.property.id,
+            Night.unit_id.in_(unit_ids),
+            Night.date == any_(literal(list(nights), ARRAY(Date))),
+        )
         .group_by(Night.unit_id)
         .execution_options(yield_per=UNITS_PER_FETCH)
     )

@@ -24,7 +24,7 @@ from keyrack.imports.matching import (
     load_stored_stays,
     reject_repeated_rows,
 )
-from keyrack.imports.placement import UnitAllocator, load_held_ranges
+from keyrack.imports.placement import UnitAllocator, collect_nights, load_held_ranges
 from keyrack.imports.rooms import detect_unit_lists, split_rows
 from keyrack.imports.rows import ImportRow, Problem, filter_rows
 from keyrack.imports.schemas import ImportCounts, ImportOptions, RowOutcome
@@ -68,19 +68,32 @@ async def plan_import(
         return ImportPlan(listing_map, split_rows(file_rows, listing_map))
 
     plan = await run_in_threadpool(prepare_plan)
-    matcher = StayMatcher(plan.listing_map)
-    allocator = UnitAllocator(plan.listing_map, await load_held_ranges(scope))
     # In order of arrival, stays fill the units of a room type without gaps that block later stays.
     # No-shows come last, so that they never take nights from a guest who came.
     valid_rows = sorted(
         filter_rows(plan.rows, RowOutcome.CREATE),
         key=lambda row: (row.status is ReservationStatus.NO_SHOW, row.arrival),
     )
-    for batch in batched(valid_rows, BATCH_ROW_COUNT):
-        await run_in_threadpool(matcher.match_rows, batch, await load_stored_stays(scope, batch))
-        await run_in_threadpool(assign_units, batch, allocator)
-        await estimate_missing_prices(scope, batch, plan.listing_map)
+    await match_stored_stays(scope, valid_rows, plan.listing_map)
+    await place_rows(scope, valid_rows, plan.listing_map)
     return plan
+
+
+async def match_stored_stays(
+    scope: PropertyScope, rows: list[ImportRow], listing_map: ListingMap
+) -> None:
+    matcher = StayMatcher(listing_map)
+    for batch in batched(rows, BATCH_ROW_COUNT):
+        await run_in_threadpool(matcher.match_rows, batch, await load_stored_stays(scope, batch))
+
+
+async def place_rows(scope: PropertyScope, rows: list[ImportRow], listing_map: ListingMap) -> None:
+    nights = await run_in_threadpool(collect_nights, filter_rows(rows, RowOutcome.CREATE))
+    held_ranges = await load_held_ranges(scope, listing_map.matched_unit_ids, nights)
+    allocator = UnitAllocator(listing_map, held_ranges)
+    for batch in batched(rows, BATCH_ROW_COUNT):
+        await run_in_threadpool(assign_units, batch, allocator)
+        await estimate_missing_prices(scope, batch, listing_map)
 
 
 def assign_units(rows: Sequence[ImportRow], allocator: UnitAllocator) -> None:
@@ -103,7 +116,8 @@ async def estimate_missing_prices(
     if not unpriced_rows:
         return
     dates = [day for row in unpriced_rows for day in row.get_dates()]
-    rates = await load_rate_table(scope.session, listing_map.units.values(), min(dates), max(dates))
+    units = [listing_map.units[unit_id] for unit_id in listing_map.matched_unit_ids]
+    rates = await load_rate_table(scope.session, units, min(dates), max(dates))
     for row in unpriced_rows:
         stay = listing_map.build_stay(row, row.get_unit_id())
         row.total_price = calculate_default_price(rates, stay)
