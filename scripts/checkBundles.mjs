@@ -1,6 +1,12 @@
-// Verifies that the exported iOS and Android bundles contain the app and nothing from dev/.
+// Exports the iOS and Android bundles, and verifies that they hold the app and nothing from dev/.
 import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
+
+execSync('expo export --platform ios --platform android --source-maps --output-dir build/native', {
+  env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://keyrack.example' },
+  stdio: 'inherit',
+});
 
 for (const platform of ['ios', 'android']) {
   const [sourceMapPath] = globSync(`build/native/_expo/static/js/${platform}/*.map`);
