@@ -5,8 +5,8 @@ export function saveTaxRate(data) {
   return sendRequest({ method: 'PUT', url: '/tax-rates', data });
 }
 
-export function deleteTaxRate(rateId) {
-  return sendRequest({ method: 'DELETE', url: `/tax-rates/${rateId}` });
+export function deleteTaxRate(rateId, params) {
+  return sendRequest({ method: 'DELETE', url: `/tax-rates/${rateId}`, params });
 }
 
 /** A null `taxCategory` follows the guest's age. */

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   AmountField,
   Card,
-  confirmAction,
   DateField,
   FormScreen,
   Icon,
@@ -20,6 +19,7 @@ import { useToday } from '../../properties/hooks/useToday';
 import { TAX_CURRENCY } from '../codeLists';
 import { DeleteButton } from '../components/DeleteButton';
 import { taxRateSchema } from '../formSchemas';
+import { sendWithPastStaysConfirmation } from '../pastStays';
 
 const DEFAULT_PARTIAL_PCT = 50;
 
@@ -30,21 +30,14 @@ export function TaxRateFormScreen({ route }) {
   const propertyId = useCurrentProperty().id;
   const today = useToday();
 
-  async function saveWithConfirmation(values) {
-    try {
-      return await saveTaxRate({ propertyId, ...values });
-    } catch (error) {
-      if (error.code !== 'past_stays_affected') throw error;
-      const isConfirmed = await confirmAction({
-        icon: 'history',
-        title: t('touristTax.pastStays.question', { count: error.details.stayCount }),
-        message: t('touristTax.pastStays.message'),
-        confirmLabel: t('touristTax.pastStays.confirm'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) throw error;
-      return saveTaxRate({ propertyId, ...values, changePastStays: true });
-    }
+  function saveRate(values) {
+    return sendWithPastStaysConfirmation((confirmation) =>
+      saveTaxRate({ propertyId, ...values, ...confirmation }),
+    );
+  }
+
+  function deleteRate() {
+    return sendWithPastStaysConfirmation((confirmation) => deleteTaxRate(rate.id, confirmation));
   }
 
   const editor = useMutationForm({
@@ -54,9 +47,9 @@ export function TaxRateFormScreen({ route }) {
       validFrom: rate?.validFrom ?? today,
       partialPct: String(rate?.partialPct ?? DEFAULT_PARTIAL_PCT),
     },
-    mutationFn: saveWithConfirmation,
+    mutationFn: saveRate,
   });
-  const deletion = useMutation({ mutationFn: () => deleteTaxRate(rate.id) });
+  const deletion = useMutation({ mutationFn: deleteRate });
   const { control } = editor.form;
 
   return (
