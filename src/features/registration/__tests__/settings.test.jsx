@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { apiMock } from '../../../../jest/apiMock';
+import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { registrationRoutes } from '../routes';
@@ -17,13 +17,13 @@ const ACCOUNT = {
   stopProblem: null,
 };
 
-function renderSettings(account) {
-  apiMock.onGet('/units').reply(200, { items: [] });
+function renderSettings(account, unitFacilities = []) {
+  apiMock.onGet('/units').reply(200, { items: [{ id: 'unit-1', name: 'Annex' }] });
   apiMock.onPut('/registration/account').reply(200, {});
   apiMock.onGet('/registration/settings').reply(200, {
     registrationEnabled: account !== null,
     account,
-    unitFacilities: [],
+    unitFacilities,
     taxRates: [],
     uncancelledSerialNumbers: [],
   });
@@ -71,4 +71,17 @@ test('a changed serial number is sent', async () => {
   await userEvent.type(screen.getByLabelText('Next serial number'), '0');
 
   expect((await saveAccountForm()).get('nextSerialNumber')).toBe('180');
+});
+
+test('the unchanged serial number of a unit is not sent', async () => {
+  apiMock.onPut('/units/unit-1/facility').reply(200, {});
+  await renderSettings(ACCOUNT, [{ unitId: 'unit-1', facilityId: 900, nextSerialNumber: 7 }]);
+  await pressControl('button', /Annex/);
+
+  await pressControl('button', 'Save');
+
+  await screen.findByText('Facility saved');
+  expect(listRequestBodies('put', '/units/unit-1/facility')).toEqual([
+    { facilityId: 900, nextSerialNumber: null },
+  ]);
 });

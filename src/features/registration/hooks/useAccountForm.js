@@ -1,6 +1,7 @@
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { saveRegistrationAccount } from '../../../services/registration';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { getFacilityFormValues, omitUnchangedSerialNumber } from '../facilityValues';
 import { newAccountSchema, storedAccountSchema } from '../formSchemas';
 
 /** Edits `account`, or sets registration up if it is null. */
@@ -8,12 +9,7 @@ export function useAccountForm(account) {
   const propertyId = useCurrentProperty().id;
 
   function saveAccount(values) {
-    // An unchanged number is omitted, because guests may have been registered since it was loaded.
-    const isNumberUnchanged =
-      values.facilityId === account?.facilityId &&
-      values.nextSerialNumber === account.nextSerialNumber;
-    const nextSerialNumber = isNumberUnchanged ? null : values.nextSerialNumber;
-    return saveRegistrationAccount({ propertyId, ...values, nextSerialNumber });
+    return saveRegistrationAccount({ propertyId, ...omitUnchangedSerialNumber(values, account) });
   }
 
   return useMutationForm({
@@ -23,8 +19,7 @@ export function useAccountForm(account) {
       password: '',
       certificate: null,
       passphrase: '',
-      facilityId: String(account?.facilityId ?? ''),
-      nextSerialNumber: String(account?.nextSerialNumber ?? ''),
+      ...getFacilityFormValues(account),
       taxRate: '',
     },
     mutationFn: saveAccount,

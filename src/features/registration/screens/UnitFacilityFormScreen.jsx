@@ -8,6 +8,7 @@ import { buildNameOptions } from '../../../utils/options';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { DeleteButton } from '../components/DeleteButton';
 import { FacilityFields } from '../components/FacilityFields';
+import { getFacilityFormValues, omitUnchangedSerialNumber } from '../facilityValues';
 import { unitFacilitySchema } from '../formSchemas';
 
 /** Edits the route parameter `facility`, or gives a unit its own facility without it. */
@@ -17,12 +18,9 @@ export function UnitFacilityFormScreen({ route }) {
   const { data: units = [] } = useUnitsQuery();
   const editor = useMutationForm({
     schema: unitFacilitySchema,
-    defaultValues: {
-      unitId: facility?.unitId ?? null,
-      facilityId: String(facility?.facilityId ?? ''),
-      nextSerialNumber: String(facility?.nextSerialNumber ?? ''),
-    },
-    mutationFn: ({ unitId, ...values }) => setUnitFacility(unitId, values),
+    defaultValues: { unitId: facility?.unitId ?? null, ...getFacilityFormValues(facility) },
+    mutationFn: ({ unitId, ...values }) =>
+      setUnitFacility(unitId, omitUnchangedSerialNumber(values, facility)),
   });
   const deletion = useMutation({
     mutationFn: () => setUnitFacility(facility.unitId, { facilityId: null }),

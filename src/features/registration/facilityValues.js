@@ -1,0 +1,15 @@
+/** Returns the values of FacilityFields. `facility` is absent in the form of a new one. */
+export function getFacilityFormValues(facility) {
+  return {
+    facilityId: String(facility?.facilityId ?? ''),
+    nextSerialNumber: String(facility?.nextSerialNumber ?? ''),
+  };
+}
+
+/** An unchanged number is omitted, because guests may have been registered since it was loaded. */
+export function omitUnchangedSerialNumber(values, facility) {
+  const isUnchanged =
+    values.facilityId === facility?.facilityId &&
+    values.nextSerialNumber === facility.nextSerialNumber;
+  return isUnchanged ? { ...values, nextSerialNumber: null } : values;
+}
