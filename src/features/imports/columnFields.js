@@ -42,10 +42,10 @@ export function listMissingFields(fields) {
   return REQUIRED_FIELD_GROUPS.filter(isMissing).map(([field]) => field);
 }
 
-/** Gives `field` to one column, and takes it from the column that had it. */
+/** Gives `field` to one column, and takes it from the column that had it, unless it is the note. */
 export function assignField(fields, columnIndex, field) {
   return fields.map((currentField, index) => {
     if (index === columnIndex) return field;
-    return currentField === field ? null : currentField;
+    return currentField === field && field !== 'note' ? null : currentField;
   });
 }

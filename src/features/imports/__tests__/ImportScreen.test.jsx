@@ -55,6 +55,15 @@ test('a file above the size limit is refused without an upload', async () => {
   expect(apiMock.history.post).toHaveLength(0);
 });
 
+test('a failure of the file picker is reported', async () => {
+  const filePicker = { pickFile: () => Promise.reject(new Error('The file is unreadable.')) };
+  await renderScreen(ImportScreen, { services: { filePicker } });
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+});
+
 test('a missing required column blocks the next step', async () => {
   await chooseFile({ columns: PREVIEW.columns.slice(1) });
 

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { showToastForError } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { playErrorHaptic, playSuccessHaptic } from '../../../device/haptics';
 import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
@@ -43,7 +44,7 @@ export function useImportFlow() {
   }
 
   async function pickFile() {
-    const pickedFile = await filePicker.pickFile();
+    const pickedFile = await filePicker.pickFile().catch(showToastForError);
     if (!pickedFile) return;
     setState({ ...INITIAL_STATE, file: pickedFile });
     loadPreview({ file: pickedFile, options: {} }, (result) => getNextStep('file', result));

@@ -26,12 +26,8 @@ export function CertificateFields({ control, account }) {
   useEffect(() => (file ? () => filePicker.releaseFile(file) : undefined), [file, filePicker]);
 
   async function pickCertificate() {
-    try {
-      const pickedFile = await filePicker.pickFile();
-      if (pickedFile) onChange(pickedFile);
-    } catch (pickerError) {
-      showToastForError(pickerError);
-    }
+    const pickedFile = await filePicker.pickFile().catch(showToastForError);
+    if (pickedFile) onChange(pickedFile);
   }
 
   return (
