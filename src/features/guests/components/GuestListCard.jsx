@@ -44,14 +44,13 @@ export function GuestListCard({ reservation }) {
           {t('guests.emptyList')}
         </Text>
       )}
-      {/* Above the guests, so that a large party does not push it off the screen. */}
-      {canRegister(property, reservation) && <RegisterRow reservation={reservation} />}
       {guests.map((guest) => (
         <View key={guest.id}>
           <GuestRow guest={guest} />
           {guest.registrationProblem && <GuestProblemNotice guest={guest} guests={guests} />}
         </View>
       ))}
+      {canRegister(property, reservation) && <RegisterRow reservation={reservation} />}
     </ListCard>
   );
 }
