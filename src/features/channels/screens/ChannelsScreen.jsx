@@ -1,26 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  BackButton,
   BottomBar,
   Button,
   Column,
   QueryContent,
-  Screen,
-  ScreenHeader,
   ScreenScrollView,
   Skeleton,
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useFeedsQuery } from '../../feeds/hooks/useFeedQueries';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { ChannelList } from '../components/ChannelList';
 import { useChannelsQuery } from '../hooks/useChannelsQuery';
 
 export function ChannelsScreen({ navigation }) {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
   const channelsQuery = useChannelsQuery();
   const feedsQuery = useFeedsQuery();
   const refreshControl = useRefreshControl(() =>
@@ -34,12 +30,7 @@ export function ChannelsScreen({ navigation }) {
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('channels.title')} subtitle={property.name} left={<BackButton />} />
-      }
-      dataUpdatedAt={feedsQuery.dataUpdatedAt}
-    >
+    <PropertyScreen title={t('channels.title')} dataUpdatedAt={feedsQuery.dataUpdatedAt}>
       <Column isFlexible>
         <QueryContent query={channelsQuery} skeleton={skeleton}>
           {(channels) => (
@@ -61,6 +52,6 @@ export function ChannelsScreen({ navigation }) {
           onPress={() => navigation.navigate('NewFeed')}
         />
       </BottomBar>
-    </Screen>
+    </PropertyScreen>
   );
 }

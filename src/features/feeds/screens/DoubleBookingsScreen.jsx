@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
-  BackButton,
   EmptyState,
   QueryContent,
-  Screen,
-  ScreenHeader,
   ScreenScrollView,
   Sheet,
   Skeleton,
@@ -15,31 +11,19 @@ import {
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useSheetState } from '../../../hooks/useSheetState';
-import { spacing } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { describeDates, DoubleBookingCard } from '../components/DoubleBookingCard';
 import { FreeUnitList } from '../components/FreeUnitList';
 import { useDoubleBookingsQuery } from '../hooks/useFeedQueries';
 
 export function DoubleBookingsScreen() {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const query = useDoubleBookingsQuery();
   const refreshControl = useRefreshControl(query.refetch);
   const { subject: selection, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('doubleBookings.title')}
-          subtitle={property.name}
-          left={<BackButton />}
-        />
-      }
-      dataUpdatedAt={query.dataUpdatedAt}
-    >
+    <PropertyScreen title={t('doubleBookings.title')} dataUpdatedAt={query.dataUpdatedAt}>
       <QueryContent
         query={query}
         skeleton={
@@ -49,10 +33,7 @@ export function DoubleBookingsScreen() {
         }
       >
         {(doubleBookings) => (
-          <ScreenScrollView
-            refreshControl={refreshControl}
-            contentContainerStyle={{ paddingBottom }}
-          >
+          <ScreenScrollView refreshControl={refreshControl}>
             {doubleBookings.length === 0 ? (
               <EmptyState
                 icon="calendar-check-outline"
@@ -84,6 +65,6 @@ export function DoubleBookingsScreen() {
           <FreeUnitList key={selection.id} doubleBooking={selection} onAssigned={closeSheet} />
         </Sheet>
       )}
-    </Screen>
+    </PropertyScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   BackButton,
@@ -13,7 +12,6 @@ import {
 } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { spacing } from '../../../theme';
 import { EchoesCard } from '../components/EchoesCard';
 import { EmptyCalendarQuestion } from '../components/EmptyCalendarQuestion';
 import { ExportCard } from '../components/ExportCard';
@@ -23,7 +21,6 @@ import { useFeedQuery } from '../hooks/useFeedQueries';
 
 export function FeedScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const feedQuery = useFeedQuery(route.params.feedId);
   const refreshControl = useRefreshControl(feedQuery.refetch);
   const now = useCurrentTime();
@@ -51,10 +48,7 @@ export function FeedScreen({ route, navigation }) {
     <Screen header={header} dataUpdatedAt={feedQuery.dataUpdatedAt}>
       <QueryContent query={feedQuery} skeleton={skeleton}>
         {(feed) => (
-          <ScreenScrollView
-            refreshControl={refreshControl}
-            contentContainerStyle={{ paddingBottom }}
-          >
+          <ScreenScrollView refreshControl={refreshControl}>
             {feed.status === 'empty' && <EmptyCalendarQuestion feed={feed} />}
             <ImportCard feed={feed} now={now} onEditPress={openEditForm} />
             <ExportCard feed={feed} now={now} />

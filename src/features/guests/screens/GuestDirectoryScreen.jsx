@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  BackButton,
   Button,
   EmptyState,
   PagedList,
   QueryContent,
-  Screen,
-  ScreenHeader,
   SearchField,
   Skeleton,
   SkeletonCard,
@@ -17,7 +14,7 @@ import {
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { useToday } from '../../properties/hooks/useToday';
 import { ContactCard } from '../components/ContactCard';
 import { useContactListQuery } from '../hooks/useContactQueries';
@@ -26,7 +23,6 @@ const SKELETON_CARD_COUNT = 8;
 
 export function GuestDirectoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
   const today = useToday();
   const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
@@ -86,19 +82,14 @@ export function GuestDirectoryScreen({ navigation }) {
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('contacts.title')} subtitle={property.name} left={<BackButton />} />
-      }
-      dataUpdatedAt={listQuery.dataUpdatedAt}
-    >
+    <PropertyScreen title={t('contacts.title')} dataUpdatedAt={listQuery.dataUpdatedAt}>
       <View style={styles.search}>
         <SearchField placeholder={t('contacts.searchPlaceholder')} onSearch={searchContacts} />
       </View>
       <QueryContent query={listQuery} skeleton={<DirectorySkeleton />}>
         {renderList}
       </QueryContent>
-    </Screen>
+    </PropertyScreen>
   );
 }
 

@@ -1,36 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  BackButton,
   FormSkeleton,
   IconTile,
   ListRow,
   QueryContent,
-  Screen,
-  ScreenHeader,
   ScreenScrollView,
   SettingsGroup,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { formatDate } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { GuestBookExportCard } from '../components/GuestBookExportCard';
 import { RetentionCard } from '../components/RetentionCard';
 import { useRetentionQuery } from '../hooks/useRegistrationQueries';
 
 export function GuestBookScreen() {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
   const retentionQuery = useRetentionQuery();
   const refreshControl = useRefreshControl(retentionQuery.refetch);
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('guestBook.title')} subtitle={property.name} left={<BackButton />} />
-      }
-      dataUpdatedAt={retentionQuery.dataUpdatedAt}
-    >
+    <PropertyScreen title={t('guestBook.title')} dataUpdatedAt={retentionQuery.dataUpdatedAt}>
       <QueryContent query={retentionQuery} skeleton={<FormSkeleton fieldCount={3} />}>
         {(retention) => (
           <ScreenScrollView refreshControl={refreshControl}>
@@ -40,7 +31,7 @@ export function GuestBookScreen() {
           </ScreenScrollView>
         )}
       </QueryContent>
-    </Screen>
+    </PropertyScreen>
   );
 }
 

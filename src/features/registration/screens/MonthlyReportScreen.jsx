@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  BackButton,
   BottomBar,
   Button,
   QueryContent,
-  Screen,
-  ScreenHeader,
   ScreenScrollView,
   Skeleton,
   SkeletonCard,
@@ -16,7 +13,7 @@ import {
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { getMonthStart, shiftMonth } from '../../../utils/dates';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { useToday } from '../../properties/hooks/useToday';
 import { FacilityReportCard } from '../components/FacilityReportCard';
 import { MonthStepper } from '../components/MonthStepper';
@@ -25,7 +22,6 @@ import { useMonthlyReportQuery } from '../hooks/useRegistrationQueries';
 
 export function MonthlyReportScreen({ navigation }) {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
   const currentMonth = getMonthStart(useToday());
   const [month, setMonth] = useState(shiftMonth(currentMonth, -1));
   const reportQuery = useMonthlyReportQuery(month);
@@ -64,16 +60,7 @@ export function MonthlyReportScreen({ navigation }) {
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('monthlyReport.title')}
-          subtitle={property.name}
-          left={<BackButton />}
-        />
-      }
-      dataUpdatedAt={reportQuery.dataUpdatedAt}
-    >
+    <PropertyScreen title={t('monthlyReport.title')} dataUpdatedAt={reportQuery.dataUpdatedAt}>
       <MonthStepper
         month={month}
         lastMonth={currentMonth}
@@ -91,7 +78,7 @@ export function MonthlyReportScreen({ navigation }) {
       >
         {renderOverview}
       </QueryContent>
-    </Screen>
+    </PropertyScreen>
   );
 }
 

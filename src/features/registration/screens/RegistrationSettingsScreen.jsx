@@ -1,16 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  BackButton,
-  QueryContent,
-  Screen,
-  ScreenHeader,
-  ScreenScrollView,
-  Skeleton,
-  SkeletonCard,
-} from '../../../components';
+import { QueryContent, ScreenScrollView, Skeleton, SkeletonCard } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { AccountGroup } from '../components/AccountGroup';
 import { FacilitiesGroup } from '../components/FacilitiesGroup';
 import { OptionsCard } from '../components/OptionsCard';
@@ -30,7 +22,6 @@ const SKELETON = (
 
 export function RegistrationSettingsScreen() {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
   const settingsQuery = useRegistrationSettingsQuery();
   const refreshControl = useRefreshControl(settingsQuery.refetch);
 
@@ -49,19 +40,10 @@ export function RegistrationSettingsScreen() {
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('registration.title')}
-          subtitle={property.name}
-          left={<BackButton />}
-        />
-      }
-      dataUpdatedAt={settingsQuery.dataUpdatedAt}
-    >
+    <PropertyScreen title={t('registration.title')} dataUpdatedAt={settingsQuery.dataUpdatedAt}>
       <QueryContent query={settingsQuery} skeleton={SKELETON}>
         {renderSettings}
       </QueryContent>
-    </Screen>
+    </PropertyScreen>
   );
 }

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  BackButton,
   BottomBar,
   Button,
   Column,
   EmptyState,
   ListCard,
   QueryContent,
-  Screen,
-  ScreenHeader,
   ScreenScrollView,
   SectionHeader,
   Skeleton,
@@ -17,22 +14,16 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { InviteRow } from '../components/InviteRow';
 import { MemberRow } from '../components/MemberRow';
 import { useTeamQuery } from '../hooks/useTeamQuery';
 
 export function TeamScreen({ navigation }) {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
   const query = useTeamQuery();
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('team.title')} subtitle={property.name} left={<BackButton />} />
-      }
-      dataUpdatedAt={query.dataUpdatedAt}
-    >
+    <PropertyScreen title={t('team.title')} dataUpdatedAt={query.dataUpdatedAt}>
       <Column isFlexible>
         <QueryContent
           query={query}
@@ -54,7 +45,7 @@ export function TeamScreen({ navigation }) {
           onPress={() => navigation.navigate('NewInvite')}
         />
       </BottomBar>
-    </Screen>
+    </PropertyScreen>
   );
 }
 

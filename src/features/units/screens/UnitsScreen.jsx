@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  BackButton,
   BottomBar,
   Button,
   Column,
   EmptyState,
   HeaderButton,
   QueryContent,
-  Screen,
-  ScreenHeader,
   Skeleton,
   SkeletonCard,
   Text,
@@ -19,14 +16,13 @@ import {
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { useToday } from '../../properties/hooks/useToday';
 import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { UnitCard } from '../components/UnitCard';
 
 export function UnitsScreen({ navigation }) {
   const { t } = useTranslation();
-  const property = useCurrentProperty();
   const isOffline = useIsOffline();
   const unitsQuery = useUnitsQuery();
   const reorderButton = unitsQuery.data?.length > 1 && (
@@ -39,15 +35,9 @@ export function UnitsScreen({ navigation }) {
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('units.title')}
-          subtitle={property.name}
-          left={<BackButton />}
-          right={reorderButton}
-        />
-      }
+    <PropertyScreen
+      title={t('units.title')}
+      headerRight={reorderButton}
       dataUpdatedAt={unitsQuery.dataUpdatedAt}
     >
       <Column isFlexible>
@@ -63,7 +53,7 @@ export function UnitsScreen({ navigation }) {
           onPress={() => navigation.navigate('AddUnit')}
         />
       </BottomBar>
-    </Screen>
+    </PropertyScreen>
   );
 }
 
