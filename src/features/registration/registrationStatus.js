@@ -14,6 +14,11 @@ export function isInSlovenia(property) {
   return property.countryCode === 'SI';
 }
 
+/** Only an owner's property has `registrationUsername`. */
+export function isRegistrationSetUp(property) {
+  return isInSlovenia(property) && Boolean(property.registrationUsername);
+}
+
 export function isRegistered(guest) {
   return guest.registrationStatus === 'sent';
 }

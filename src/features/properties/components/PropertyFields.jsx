@@ -1,8 +1,10 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CountryField, SelectField, TextField } from '../../../components';
 import { getCountryName } from '../../../utils/countries';
 import { joinDetails } from '../../../utils/text';
+import { isRegistrationSetUp } from '../../registration/registrationStatus';
 import { getCountryDefaults } from '../propertyDefaults';
 
 function buildCurrencyOption({ code, name, symbol }) {
@@ -21,8 +23,11 @@ function getCurrencyHint(t, { hasReservations }) {
 export function PropertyFields({ form, localeOptions, savedProperty }) {
   const { t } = useTranslation();
   const { control, setValue } = form;
+  const currentCountryCode = useWatch({ control, name: 'countryCode' });
+  const isCountryFixed = savedProperty && isRegistrationSetUp(savedProperty);
 
   function applyCountryDefaults(countryCode) {
+    if (countryCode === currentCountryCode) return;
     const { currency, timeZone } = getCountryDefaults(localeOptions, countryCode);
     if (!savedProperty) setValue('currency', currency, { shouldValidate: currency !== null });
     setValue('timeZone', timeZone, { shouldValidate: timeZone !== null });
@@ -41,6 +46,8 @@ export function PropertyFields({ form, localeOptions, savedProperty }) {
         control={control}
         name="countryCode"
         label={t('property.country')}
+        hint={isCountryFixed && t('fieldErrors.country_fixed')}
+        disabled={isCountryFixed}
         onSelect={applyCountryDefaults}
       />
       <SelectField

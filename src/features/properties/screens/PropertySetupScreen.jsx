@@ -22,7 +22,7 @@ import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { SignOutButton } from '../../auth/components/SignOutButton';
 import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { PropertyFields } from '../components/PropertyFields';
-import { SetupIntroduction } from '../components/SetupIntroduction';
+import { SetupStepHeading } from '../components/SetupStepHeading';
 import { SetupUnitList } from '../components/SetupUnitList';
 import { useCurrentProperty } from '../hooks/useCurrentProperty';
 import { useLocaleOptionsQuery } from '../hooks/useLocaleOptionsQuery';
@@ -104,7 +104,7 @@ function DetailsStep({ setup, localeOptions }) {
       <FormLayout
         footer={<Button label={t('propertySetup.next')} onPress={setup.confirmDetails} />}
       >
-        <SetupIntroduction
+        <SetupStepHeading
           icon="home-city-outline"
           title={t('propertySetup.detailsTitle')}
           message={t('propertySetup.detailsMessage')}
@@ -132,7 +132,7 @@ function UnitsStep({ setup }) {
           />
         }
       >
-        <SetupIntroduction
+        <SetupStepHeading
           icon="door"
           title={t('propertySetup.unitsTitle')}
           message={t('propertySetup.unitsMessage')}

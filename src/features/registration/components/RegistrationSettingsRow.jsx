@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '../../../components';
+import { isRegistrationSetUp } from '../registrationStatus';
 
-function getStateName({ registrationEnabled, registrationUsername }) {
-  if (!registrationUsername) return 'notSetUp';
-  return registrationEnabled ? 'on' : 'off';
+function getStateName(property) {
+  if (!isRegistrationSetUp(property)) return 'notSetUp';
+  return property.registrationEnabled ? 'on' : 'off';
 }
 
 export function RegistrationSettingsRow({ property }) {

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Column, IconTile, Row, StepHeading } from '../../../components';
 import { spacing } from '../../../theme';
 
-export function SetupIntroduction({ icon, title, message }) {
+export function SetupStepHeading({ icon, title, message }) {
   return (
-    <Row gap="md" style={styles.introduction}>
+    <Row gap="md" style={styles.heading}>
       <IconTile icon={icon} size={52} />
       <Column isFlexible>
         <StepHeading title={title} message={message} />
@@ -14,4 +14,4 @@ export function SetupIntroduction({ icon, title, message }) {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ heading: { paddingVertical: spacing.xs } });
