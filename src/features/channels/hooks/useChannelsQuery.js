@@ -4,11 +4,12 @@ import { fetchChannels } from '../../../services/channels';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
-export function useChannelsQuery() {
+export function useChannelsQuery(options) {
   const property = useCurrentProperty();
   return useQuery({
     queryKey: ['property', property.id, 'channels'],
     queryFn: () => fetchChannels(property.id),
     ...PERSISTED_QUERY,
+    ...options,
   });
 }

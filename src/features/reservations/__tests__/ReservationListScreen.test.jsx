@@ -76,6 +76,37 @@ test('a capped count is shown as a lower bound', async () => {
   expect(await screen.findByText('More than 1,000 reservations')).toBeOnTheScreen();
 });
 
+test('opening the list requests only its first page', async () => {
+  await renderList();
+  await screen.findByText('1 reservation');
+
+  expect(apiMock.history.get.map(({ url }) => url)).toEqual(['/reservations']);
+});
+
+test.each([
+  ['Channel', 'Booking.com', { channel: ['channel-2'] }],
+  ['Unit', 'Lake Suite', { unit: ['unit-1'] }],
+])('the %s filter can select %s', async (filterTitle, optionLabel, expected) => {
+  await renderList();
+
+  await pressControl('button', filterTitle);
+  await pressControl('checkbox', new RegExp(`^${optionLabel}`));
+
+  await expectLastParams(expected);
+});
+
+test("a failed load of a filter's options can be retried", async () => {
+  apiMock.onGet('/channels').reply(429, { code: 'rate_limited' });
+  await renderList();
+  await pressControl('button', 'Channel');
+  await screen.findByRole('button', { name: 'Retry' });
+  apiMock.onGet('/channels').reply(200, { items: CHANNELS });
+
+  await pressControl('button', 'Retry');
+
+  expect(await screen.findByRole('checkbox', { name: /^Direct/ })).toBeOnTheScreen();
+});
+
 test('several statuses can be selected', async () => {
   await renderList();
 

@@ -25,15 +25,22 @@ function describeSelection(t, values, options) {
 
 /**
  * The state of the list's filters. Each of `filters` has a `summary`, which is null while the
- * filter is not in use. `params` are the query parameters of `GET /reservations`.
+ * filter is not in use, and an `optionsQuery` if its options come from the server. That query runs
+ * when the filter is opened. `params` are the query parameters of `GET /reservations`.
  */
 export function useListFilters() {
   const { t } = useTranslation();
   const [values, setValues] = useState(EMPTY_FILTERS);
+  const [openFilterName, setOpenFilterName] = useState(null);
+  const needsOptions = (name) => name === openFilterName || values[name].length > 0;
+  const queriesByName = {
+    channel: useChannelsQuery({ enabled: needsOptions('channel') }),
+    unit: useUnitsQuery({ enabled: needsOptions('unit') }),
+  };
   const optionsByName = {
     status: STATUSES.map((value) => ({ value, label: t(`reservations.status.${value}`) })),
-    channel: buildNameOptions(useChannelsQuery().data),
-    unit: buildNameOptions(useUnitsQuery().data),
+    channel: buildNameOptions(queriesByName.channel.data),
+    unit: buildNameOptions(queriesByName.unit.data),
   };
 
   const filters = Object.entries(values).map(([name, value]) => {
@@ -44,6 +51,7 @@ export function useListFilters() {
       title: t(`reservations.filters.${name}`),
       value,
       options,
+      optionsQuery: queriesByName[name],
       summary: options ? describeSelection(t, value, options) : describePeriod(t, value),
       setValue,
       clearValue: () => setValue(EMPTY_FILTERS[name]),
@@ -51,8 +59,9 @@ export function useListFilters() {
   });
 
   return {
-    // A filter is offered once its options have loaded.
-    filters: filters.filter(({ options }) => options?.length !== 0),
+    filters,
+    openFilterName,
+    setOpenFilterName,
     activeCount: filters.filter(({ summary }) => summary !== null).length,
     params: buildFilterParams(values),
     clearFilters: () => setValues(EMPTY_FILTERS),

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterChips } from './FilterChips';
 import { PeriodFilterSheet } from './PeriodFilterSheet';
@@ -9,9 +8,13 @@ import {
   IconTile,
   ListRow,
   MultiOptionSheet,
+  QueryContent,
   Sheet,
+  Skeleton,
+  SkeletonBlock,
   TextButton,
 } from '../../../../components';
+import { spacing } from '../../../../theme';
 
 const TILES_BY_FILTER_NAME = {
   period: { icon: 'calendar-range', tint: 'blue' },
@@ -23,11 +26,10 @@ const TILES_BY_FILTER_NAME = {
 /** The chips of `listFilters`, the sheet of each filter, and an overview sheet of them all. */
 export function FilterBar({ listFilters, listQuery, isOverviewOpen, onCloseOverview }) {
   const { t } = useTranslation();
-  const { filters, activeCount, clearFilters } = listFilters;
-  const [openFilterName, setOpenFilterName] = useState(null);
+  const { filters, openFilterName, setOpenFilterName, activeCount, clearFilters } = listFilters;
   const closeFilter = () => setOpenFilterName(null);
 
-  function renderFilterSheet({ name, title, value, options, setValue }) {
+  function renderFilterSheet({ name, title, value, options, optionsQuery, setValue }) {
     const props = {
       title,
       isOpen: name === openFilterName,
@@ -35,14 +37,16 @@ export function FilterBar({ listFilters, listQuery, isOverviewOpen, onCloseOverv
       onChange: setValue,
     };
     if (name === 'period') return <PeriodFilterSheet key={name} period={value} {...props} />;
+    const resultsButton = <ShowResultsButton listQuery={listQuery} onPress={closeFilter} />;
+    const footer = optionsQuery ? (
+      <QueryContent query={optionsQuery} skeleton={<OptionsSkeleton />}>
+        {() => resultsButton}
+      </QueryContent>
+    ) : (
+      resultsButton
+    );
     return (
-      <MultiOptionSheet
-        key={name}
-        options={options}
-        values={value}
-        footer={<ShowResultsButton listQuery={listQuery} onPress={closeFilter} />}
-        {...props}
-      />
+      <MultiOptionSheet key={name} options={options} values={value} footer={footer} {...props} />
     );
   }
 
@@ -77,6 +81,16 @@ export function FilterBar({ listFilters, listQuery, isOverviewOpen, onCloseOverv
   );
 }
 
+function OptionsSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {['40%', '55%', '35%', '50%'].map((width) => (
+        <SkeletonBlock key={width} width={width} height={20} />
+      ))}
+    </Skeleton>
+  );
+}
+
 function ShowResultsButton({ listQuery, onPress }) {
   const { t } = useTranslation();
   const hasExactCount = listQuery.data && !listQuery.data.isCountCapped;
@@ -85,3 +99,5 @@ function ShowResultsButton({ listQuery, onPress }) {
     : t('common.done');
   return <Button label={label} onPress={onPress} />;
 }
+
+const styles = StyleSheet.create({ skeleton: { paddingHorizontal: 0, gap: spacing.xxl } });
