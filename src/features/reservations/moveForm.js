@@ -8,7 +8,6 @@ export function createMoveSchema(currency) {
   return z.object({
     version: z.number(),
     fromDate: choiceSchema,
-    unitId: choiceSchema,
     totalPrice: createAmountSchema(currency).nullable(),
   });
 }

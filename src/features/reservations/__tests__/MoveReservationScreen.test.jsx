@@ -18,6 +18,7 @@ const LOFT_QUOTE = {
   totalPrice: '720.00',
   violations: [],
 };
+const ATTIC_QUOTE = { ...LOFT_QUOTE, unitId: 'unit-3', unitName: 'Attic' };
 const IN_HOUSE_FIELDS = {
   status: 'checked_in',
   arrival: '2027-06-08',
@@ -26,8 +27,8 @@ const IN_HOUSE_FIELDS = {
   ],
 };
 
-function renderMoveForm(quoteFields) {
-  apiMock.onGet(`${MOVE_URL}-quotes`).reply(200, { items: [{ ...LOFT_QUOTE, ...quoteFields }] });
+function renderMoveForm(quotes = [LOFT_QUOTE, ATTIC_QUOTE]) {
+  apiMock.onGet(`${MOVE_URL}-quotes`).reply(200, { items: quotes });
   apiMock.onPost(MOVE_URL).reply(createPendingReply);
   return renderReservationScreen(MoveReservationScreen, IN_HOUSE_FIELDS);
 }
@@ -50,6 +51,25 @@ test('a checked-in guest moves from tonight at the agreed price', async () => {
   });
 });
 
+test.each([
+  ['booked', { isFree: false }],
+  ['too small', { maxGuests: 1 }],
+])('a unit is preselected when the only other one is %s', async (_reason, atticFields) => {
+  await renderMoveForm([{ ...ATTIC_QUOTE, ...atticFields }, LOFT_QUOTE]);
+
+  await pressControl('button', 'Move to Loft');
+
+  expect(await findPendingBody()).toMatchObject({ unitId: 'unit-2' });
+});
+
+test('no unit is preselected when several are free', async () => {
+  await renderMoveForm();
+
+  await screen.findByText('Unit · 2 free');
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
 test('the preview shows both parts of the stay', async () => {
   await renderMoveForm();
 
@@ -70,7 +90,7 @@ test('the proposed price is sent once it is accepted', async () => {
 });
 
 test('a full house says that no unit is free', async () => {
-  await renderMoveForm({ isFree: false });
+  await renderMoveForm([{ ...LOFT_QUOTE, isFree: false }]);
 
   expect(await screen.findByText(/No other unit is free/)).toBeOnTheScreen();
 });

@@ -18,8 +18,8 @@ export function useMoveForm(reservation) {
     onSuccess: (movedReservation) => cacheReservation(queryClient, movedReservation),
   });
 
-  function saveMove(overrideRestrictions) {
-    const sendValues = (values) => mutation.mutate({ ...values, overrideRestrictions });
+  function saveMove(unitId, overrideRestrictions) {
+    const sendValues = (values) => mutation.mutate({ ...values, unitId, overrideRestrictions });
     return form.handleSubmit(sendValues, playErrorHaptic)();
   }
 

@@ -34,7 +34,7 @@ function MoveForm({ reservation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, mutation, saveMove, acceptLatestVersion } = useMoveForm(reservation);
-  const { selectedQuote, fromDate } = useMoveQuotes(form.control, reservation);
+  const { quotesQuery, selectedQuote, fromDate } = useMoveQuotes(form.control, reservation);
   const { error, variables } = mutation;
   // A refusal describes one unit and date, so it is hidden once either changes.
   const isLastAttemptShown =
@@ -47,7 +47,9 @@ function MoveForm({ reservation }) {
 
   const footer = (
     <>
-      {isLastAttemptShown && <RefusalNotice error={error} onOverride={() => saveMove(true)} />}
+      {isLastAttemptShown && (
+        <RefusalNotice error={error} onOverride={() => saveMove(selectedQuote.unitId, true)} />
+      )}
       <Button
         icon="swap-horizontal"
         label={
@@ -57,8 +59,8 @@ function MoveForm({ reservation }) {
         }
         requiresConnection
         disabled={!selectedQuote?.isBookable}
-        isLoading={mutation.isPending}
-        onPress={() => saveMove(false)}
+        isLoading={mutation.isPending || quotesQuery.isPlaceholderData}
+        onPress={() => saveMove(selectedQuote.unitId, false)}
       />
     </>
   );

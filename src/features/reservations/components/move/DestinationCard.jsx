@@ -45,7 +45,7 @@ export function DestinationCard({ control, reservation }) {
           quotes.some((quote) => quote.isBookable) ? (
             <UnitPicker
               quotes={quotes}
-              selectedUnitId={field.value}
+              selectedUnitId={selectedQuote?.unitId}
               onChange={field.onChange}
               error={fieldState.error}
             />
