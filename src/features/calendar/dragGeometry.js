@@ -3,8 +3,7 @@ import { clamp } from 'react-native-reanimated';
 
 import { PAGE_DAY_COUNT, ROW_HEIGHT } from './gridMetrics';
 import { buildRow, coversColumn } from './gridModel';
-
-const MOVABLE_STATUSES = ['confirmed', 'checked_in'];
+import { isActive } from '../reservations/reservationStatus';
 
 /**
  * Returns the drag that a long press at `origin` starts, or null. It has either the `stay` to move,
@@ -18,7 +17,7 @@ export function createDrag(units, days, origin, dayWidth) {
   const drag = { origin, dayWidth, rowIndex, column, rowCount: units.length };
 
   const stay = row.stays.find((span) => coversColumn(span, column));
-  if (stay) return MOVABLE_STATUSES.includes(stay.status) ? { ...drag, stay } : null;
+  if (stay) return isActive(stay) ? { ...drag, stay } : null;
   const cells = listAdjacentFreeCells(row.cells, column);
   return cells.length > 0 ? { ...drag, cells } : null;
 }

@@ -19,7 +19,7 @@ export function listCachedReservations(queryClient, propertyId) {
     if (copy.version > newestVersion) reservationsById.set(copy.id, copy);
   }
   return [...reservationsById.values()].sort(
-    (a, b) => Date.parse(b.arrival) - Date.parse(a.arrival),
+    (first, second) => Date.parse(second.arrival) - Date.parse(first.arrival),
   );
 }
 

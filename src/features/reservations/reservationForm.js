@@ -74,7 +74,3 @@ export function getEditReservationValues(reservation) {
     note: reservation.note,
   };
 }
-
-export function isStayEditable(reservation) {
-  return reservation.status !== 'cancelled' && reservation.status !== 'no_show';
-}

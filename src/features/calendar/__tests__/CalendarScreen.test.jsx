@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BLOCK, buildDailyOccupancy, buildUnit, STAY } from './calendarFixtures';
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { CalendarScreen } from '../screens/CalendarScreen';
@@ -13,10 +14,6 @@ async function renderCalendar({ units = [buildUnit()], role = 'owner' } = {}) {
     .onGet('/calendar')
     .reply(({ params }) => [200, { units, dailyOccupancy: buildDailyOccupancy(params.from) }]);
   await renderScreen(CalendarScreen, { property: { role } });
-}
-
-async function pressButton(label) {
-  await userEvent.press(await screen.findByLabelText(label));
 }
 
 async function countMountedCells(unitCount) {

@@ -14,7 +14,7 @@ import { CalendarGrid } from '../components/grid/CalendarGrid';
 import { BlockSheet } from '../components/sheets/BlockSheet';
 import { MoveSheet } from '../components/sheets/MoveSheet';
 import { NightsSheet } from '../components/sheets/NightsSheet';
-import { UnitSheet } from '../components/sheets/UnitSheet';
+import { UnitActionsSheet } from '../components/sheets/UnitActionsSheet';
 import { useCalendarQuery } from '../hooks/useCalendarQuery';
 import { useCalendarView } from '../hooks/useCalendarView';
 import { useMoveRequest } from '../hooks/useMoveRequest';
@@ -89,7 +89,7 @@ export function CalendarScreen({ navigation }) {
         />
       )}
       {unitSheet.subject && (
-        <UnitSheet
+        <UnitActionsSheet
           unit={unitSheet.subject}
           view={view}
           today={today}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildQuote } from './quoteFixtures';
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
 import { pressControl } from '../../../../jest/interactions';
 import {
@@ -10,15 +11,8 @@ import {
 import { MoveReservationScreen } from '../screens/MoveReservationScreen';
 
 const MOVE_URL = `${RESERVATION_URL}/move`;
-const LOFT_QUOTE = {
-  unitId: 'unit-2',
-  unitName: 'Loft',
-  maxGuests: 4,
-  isFree: true,
-  totalPrice: '720.00',
-  violations: [],
-};
-const ATTIC_QUOTE = { ...LOFT_QUOTE, unitId: 'unit-3', unitName: 'Attic' };
+const LOFT_QUOTE = buildQuote({ unitId: 'unit-2', unitName: 'Loft', totalPrice: '720.00' });
+const ATTIC_QUOTE = buildQuote({ unitId: 'unit-3', unitName: 'Attic' });
 const IN_HOUSE_FIELDS = {
   status: 'checked_in',
   arrival: '2027-06-08',

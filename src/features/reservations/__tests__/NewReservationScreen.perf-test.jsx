@@ -1,22 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { measureRenders } from 'reassure';
 
+import { buildQuote } from './quoteFixtures';
 import { apiMock } from '../../../../jest/apiMock';
 import { CHANNELS } from '../../../../jest/fixtures';
 import { buildScreenElement } from '../../../../jest/renderScreen';
 import { NewReservationScreen } from '../screens/NewReservationScreen';
 
-const QUOTE = {
-  unitId: 'unit-1',
-  unitName: 'Room 1',
-  maxGuests: 2,
-  isFree: true,
-  totalPrice: '85.00',
-  violations: [],
-};
-
 test('New reservation: typing a name of ten letters', async () => {
-  apiMock.onGet('/availability').reply(200, { items: [QUOTE] });
+  apiMock.onGet('/availability').reply(200, { items: [buildQuote()] });
   apiMock.onGet('/channels').reply(200, { items: CHANNELS });
 
   await measureRenders(await buildScreenElement(NewReservationScreen), {

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildQuote } from './quoteFixtures';
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { NewReservationScreen } from '../screens/NewReservationScreen';
 
-const QUOTE = { maxGuests: 2, isFree: true, totalPrice: '85.00', violations: [] };
 const QUOTES = [
-  { ...QUOTE, unitId: 'unit-1', unitName: 'Booked Room', isFree: false },
-  { ...QUOTE, unitId: 'unit-2', unitName: 'Small Room' },
-  { ...QUOTE, unitId: 'unit-3', unitName: 'Large Room', maxGuests: 4, totalPrice: '140.00' },
+  buildQuote({ unitName: 'Booked Room', isFree: false }),
+  buildQuote({ unitId: 'unit-2', unitName: 'Small Room', maxGuests: 2 }),
+  buildQuote({ unitId: 'unit-3', unitName: 'Large Room', totalPrice: '140.00' }),
 ];
 const MIN_STAY_REFUSAL = {
   code: 'restriction_violation',
@@ -91,7 +91,7 @@ test('an owner can override a restriction', async () => {
   ]);
 });
 
-test('staff are told the restriction and get no override', async () => {
+test('a refusal names the violated restriction', async () => {
   apiMock.onPost('/reservations').reply(422, MIN_STAY_REFUSAL);
   await renderFilledForm('staff');
 
@@ -100,6 +100,15 @@ test('staff are told the restriction and get no override', async () => {
   expect(
     await screen.findByText('Arrivals on 10 Jun must stay at least 3 nights.'),
   ).toBeOnTheScreen();
+});
+
+test('staff cannot override a restriction', async () => {
+  apiMock.onPost('/reservations').reply(422, MIN_STAY_REFUSAL);
+  await renderFilledForm('staff');
+
+  await pressControl('button', 'Save');
+
+  await screen.findByText(/must stay at least 3 nights/);
   expect(screen.queryByRole('button', { name: 'Save anyway' })).toBeNull();
 });
 

@@ -42,15 +42,20 @@ test('an action that the server does not allow is absent', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
 
-test('offline, changes are disabled and calling is not', async () => {
-  await renderDetail();
-  await screen.findByRole('button', { name: 'Check in' });
+describe('offline', () => {
+  beforeEach(async () => {
+    await renderDetail();
+    await screen.findByRole('button', { name: 'Check in' });
+    await act(() => useConnectionStore.setState({ hasNetwork: false }));
+  });
 
-  await act(() => useConnectionStore.setState({ hasNetwork: false }));
+  test.each(['Check in', 'Edit'])('%s is disabled', (name) => {
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
 
-  expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Call' })).toBeEnabled();
+  test('Call stays enabled', () => {
+    expect(screen.getByRole('button', { name: 'Call' })).toBeEnabled();
+  });
 });
 
 test('an overdue arrival is pointed out', async () => {

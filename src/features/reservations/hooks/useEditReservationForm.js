@@ -1,24 +1,13 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { playErrorHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { fetchReservation, updateReservation } from '../../../services/reservations';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { updateReservation } from '../../../services/reservations';
 import { mergeEdit } from '../editConflict';
 import { createReservationSchema, getEditReservationValues } from '../reservationForm';
 import { useRefusalReset } from './useRefusalReset';
 import { cacheReservation } from './useReservationQuery';
-
-/** Bypasses the cached detail, because editing a stale version would end in a conflict. */
-export function useUncachedReservationQuery(reservationId) {
-  const propertyId = useCurrentProperty().id;
-  return useQuery({
-    queryKey: ['property', propertyId, 'uncachedReservation', reservationId],
-    queryFn: () => fetchReservation(reservationId),
-    gcTime: 0,
-  });
-}
 
 /** The returned `reservation` is the version being edited. Only resolving a conflict replaces it. */
 export function useEditReservationForm(initialReservation) {

@@ -21,3 +21,13 @@ export function cacheReservation(queryClient, reservation) {
 export function useReservationQuery(reservationId, options) {
   return useQuery({ ...buildReservationQuery(useCurrentProperty().id, reservationId), ...options });
 }
+
+/** Bypasses the cached detail, because editing a stale version would end in a conflict. */
+export function useUncachedReservationQuery(reservationId) {
+  const propertyId = useCurrentProperty().id;
+  return useQuery({
+    queryKey: ['property', propertyId, 'uncachedReservation', reservationId],
+    queryFn: () => fetchReservation(reservationId),
+    gcTime: 0,
+  });
+}

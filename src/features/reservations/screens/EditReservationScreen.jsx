@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
 import { EditReservationForm } from '../components/form/EditReservationForm';
-import { useUncachedReservationQuery } from '../hooks/useEditReservationForm';
+import { useUncachedReservationQuery } from '../hooks/useReservationQuery';
 
 export function EditReservationScreen({ route }) {
   const { t } = useTranslation();

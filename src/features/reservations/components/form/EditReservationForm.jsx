@@ -12,7 +12,8 @@ import { StoredPriceField } from './StoredPriceField';
 import { DiscardGuard, FormLayout, Notice, showSuccessToast } from '../../../../components';
 import { useAfterSuccess } from '../../../../hooks/useAfterSuccess';
 import { useEditReservationForm } from '../../hooks/useEditReservationForm';
-import { isStayEditable, SUGGESTION_CLEARANCE } from '../../reservationForm';
+import { SUGGESTION_CLEARANCE } from '../../reservationForm';
+import { isSold } from '../../reservationStatus';
 
 export function EditReservationForm({ initialReservation }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ export function EditReservationForm({ initialReservation }) {
     <>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <FormLayout focusClearance={SUGGESTION_CLEARANCE} footer={footer}>
-        {isStayEditable(reservation) ? (
+        {isSold(reservation) ? (
           <StayFields key={reservation.version} control={form.control} reservation={reservation} />
         ) : (
           <ReadOnlyStay reservation={reservation} />

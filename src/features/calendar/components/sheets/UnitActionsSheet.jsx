@@ -8,7 +8,7 @@ import { joinDetails } from '../../../../utils/text';
 import { useCurrentProperty, useIsOwner } from '../../../properties/hooks/useCurrentProperty';
 
 /** A unit's actions for the page in `view`, and its blocks there, which stays can cover. */
-export function UnitSheet({ unit, view, today, isOpen, onClose, onPressBlock }) {
+export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBlock }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useCurrentProperty();

@@ -1,0 +1,12 @@
+/** Returns the quote of a free unit without restrictions. */
+export function buildQuote(fields) {
+  return {
+    unitId: 'unit-1',
+    unitName: 'Lake Suite',
+    maxGuests: 4,
+    isFree: true,
+    totalPrice: '85.00',
+    violations: [],
+    ...fields,
+  };
+}
