@@ -131,6 +131,15 @@ test.each([
   await expectLastParams(expected);
 });
 
+test('the actions of a reservation that fails to load offer Retry', async () => {
+  apiMock.onGet('/reservations/reservation-1').reply(429, { code: 'rate_limited' });
+  await renderList();
+
+  await fireEvent(await screen.findByRole('button', { name: /^Lena Hoffmann/ }), 'longPress');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 test('a failed next page can be retried', async () => {
   const nextItems = [buildReservation({ id: 'reservation-2', mainGuestName: 'Ana Novak' })];
   apiMock.onGet('/reservations').replyOnce(200, { ...PAGE, nextCursor: 'next', totalCount: 2 });

@@ -32,10 +32,14 @@ export function useListFilters() {
   const { t } = useTranslation();
   const [values, setValues] = useState(EMPTY_FILTERS);
   const [openFilterName, setOpenFilterName] = useState(null);
-  const needsOptions = (name) => name === openFilterName || values[name].length > 0;
+  const buildQueryOptions = (name) => ({
+    enabled: name === openFilterName || values[name].length > 0,
+    // The request can fail before the sheet has mounted and tracked the error state.
+    notifyOnChangeProps: 'all',
+  });
   const queriesByName = {
-    channel: useChannelsQuery({ enabled: needsOptions('channel') }),
-    unit: useUnitsQuery({ enabled: needsOptions('unit') }),
+    channel: useChannelsQuery(buildQueryOptions('channel')),
+    unit: useUnitsQuery(buildQueryOptions('unit')),
   };
   const optionsByName = {
     status: STATUSES.map((value) => ({ value, label: t(`reservations.status.${value}`) })),

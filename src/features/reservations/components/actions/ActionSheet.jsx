@@ -25,7 +25,11 @@ const CONTENTS_BY_NAME = {
 /** The sheet of `useReservationActions`. It loads the detail of `reservation` for its content. */
 export function ActionSheet({ name, reservation, error, isOpen, onClose, actions }) {
   const { t } = useTranslation();
-  const reservationQuery = useReservationQuery(reservation.id, { enabled: isOpen });
+  const reservationQuery = useReservationQuery(reservation.id, {
+    enabled: isOpen,
+    // The request can fail before the sheet has mounted and tracked the error state.
+    notifyOnChangeProps: 'all',
+  });
   const { mainGuestName, unitName, arrival, departure } = reservationQuery.data ?? reservation;
   const dates = arrival && formatDateRange(arrival, departure);
   const isTitledByGuest = name === 'menu' && Boolean(mainGuestName);
