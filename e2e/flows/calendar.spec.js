@@ -6,10 +6,14 @@ import {
   getCell,
   getDayHeading,
   holdAndDrag,
+  ROW_HEIGHT,
   swipeGrid,
 } from '../support/calendar';
 import { getRelativeDate, pickDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
+
+// The movement at which react-native-gesture-handler rejects a long press in a browser.
+const TOUCH_SLOP = 15;
 
 function createStay(hotel, fields) {
   return hotel.createReservation({
@@ -99,6 +103,30 @@ test('a refused move returns the bar and says why', async ({ page, hotel }) => {
   await expect(page.getByText(/^Not moved\. Ana Horvat has this unit/)).toBeVisible();
   await expect(getBar(page, 'Lena Hoffmann')).toHaveCSS('opacity', '1');
   await expect(getBar(page, 'Lena Hoffmann')).toHaveAccessibleName(/Unit A/);
+});
+
+test('a movement of exactly the touch slop does not start a drag', async ({ page, hotel }) => {
+  await createStay(hotel);
+  await openApp(page, hotel.session, '/calendar');
+  const { x, y } = await getBar(page, 'Lena Hoffmann').boundingBox();
+  await page.mouse.move(x + 10, y + 10);
+
+  await page.mouse.down();
+  await page.mouse.move(x + 10, y + 10 + TOUCH_SLOP);
+  await page.mouse.move(x + 10, y + 10 + ROW_HEIGHT, { steps: 10 });
+
+  // A drag would draw a second bar under the pointer.
+  await expect(page.getByText('Hoffmann')).toHaveCount(1);
+});
+
+test("a long stay's name remains in view when its arrival scrolls out", async ({ page, hotel }) => {
+  await createStay(hotel, { departure: getRelativeDate(20) });
+  await openApp(page, hotel.session, '/calendar');
+
+  await swipeGrid(page, 1);
+
+  await expect(getDayHeading(page, getRelativeDate(2))).not.toBeInViewport();
+  await expect(page.getByText('Lena Hoffmann')).toBeInViewport({ ratio: 1 });
 });
 
 test('a bar held at the bottom edge scrolls to units out of view', async ({ page }) => {

@@ -35,9 +35,25 @@ test('a held touch selects several nights', async ({ page }) => {
   await expect(page.getByRole('dialog', { name: 'Room 2' })).toContainText('3 nights');
 });
 
-// A browser always gives a vertical touch to the list, so only the mouse tests change a bar's unit.
+test("a tap 22 pt above a bar's centre opens its reservation", async ({ page }) => {
+  const { x, y, width, height } = await getBar(page, 'Lena Hoffmann').boundingBox();
+
+  await page.touchscreen.tap(x + width / 2, y + height / 2 - 22);
+
+  await expect(getButton(page, 'Check in')).toBeVisible();
+});
+
 test('a held touch drags a bar instead of scrolling the days', async ({ page }) => {
   await dragByTouch(getBar(page, 'Lena Hoffmann'), { holdMs: HOLD_MS, offsetX: DAY_WIDTH });
 
   await expect(page.getByRole('dialog', { name: 'Move this stay?' })).toBeVisible();
+});
+
+test('a held touch drags a bar to another unit', async ({ page }) => {
+  // On a phone, an active gesture cancels the list's scrolling. A browser cancels the gesture.
+  await page.addStyleTag({ content: '* { touch-action: none !important }' });
+
+  await dragByTouch(getBar(page, 'Lena Hoffmann'), { holdMs: HOLD_MS, offsetY: 2 * ROW_HEIGHT });
+
+  await expect(page.getByRole('dialog', { name: 'Move this stay?' })).toContainText('Room 3');
 });

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { playImpactHaptic } from '../../../device/haptics';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { createDrag, getDragTarget } from '../dragGeometry';
-import { LONG_PRESS_MS } from '../gridMetrics';
+import { LONG_PRESS_MS, ROW_HEIGHT } from '../gridMetrics';
 import { coversColumn } from '../gridModel';
 
 export const RETURN_DURATION_MS = 240;
@@ -78,6 +78,9 @@ export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNight
   const dragGesture = usePanGesture({
     enabled: !drag?.fixedTarget,
     activateAfterLongPress: LONG_PRESS_MS,
+    // The default equals the touch slop, so a scroll that hit it exactly would start a drag at once.
+    // With a greater distance, moving before the long press always fails the gesture first.
+    minDistance: ROW_HEIGHT,
     maxPointers: 1,
     hitSlop: { left: -unitColumnWidth },
     onActivate: (event) => {
