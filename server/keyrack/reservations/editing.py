@@ -114,7 +114,7 @@ async def change_stay(
             f"The dates and unit of a reservation with status {reservation.status} are final."
         )
     has_arrived = reservation.status is not ReservationStatus.CONFIRMED
-    if has_arrived and stay.arrival > scope.get_today():
+    if has_arrived and stay.arrival != revision.stay.arrival and stay.arrival > scope.get_today():
         raise InvalidFieldError(
             "arrival",
             "arrival_after_check_in",

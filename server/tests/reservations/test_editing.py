@@ -3,8 +3,8 @@
 import pytest
 
 from keyrack.reservations.models import Reservation
-from tests.support.clients import read_error, read_field_errors
-from tests.support.hotel import build_update_body
+from tests.support.clients import read_body, read_error, read_field_errors
+from tests.support.hotel import PROPERTY_BODY, build_update_body
 from tests.support.nights import list_night_amounts
 
 
@@ -132,3 +132,12 @@ def test_arrival_of_checked_in_stay_cannot_move_to_future(hotel):
     response = hotel.put_reservation(hotel.create_checked_in_reservation(), arrival="2027-06-11")
 
     assert read_field_errors(response) == {"arrival": "arrival_after_check_in"}
+
+
+def test_checked_in_stay_can_be_extended_after_time_zone_change(hotel):
+    reservation = hotel.create_checked_in_reservation()
+    # It is still 9 June there, so the unchanged arrival is now in the future.
+    body = PROPERTY_BODY | {"timeZone": "Pacific/Pago_Pago"}
+    read_body(hotel.owner.put(f"/properties/{hotel.id}", body))
+
+    assert hotel.put_reservation(reservation, departure="2027-06-13").status_code == 200
