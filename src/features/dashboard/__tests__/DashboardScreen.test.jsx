@@ -15,6 +15,10 @@ function DetailScreen({ route }) {
   return <Text>Detail of {route.params.reservationId}</Text>;
 }
 
+function ImportScreen() {
+  return <Text>Import screen</Text>;
+}
+
 function buildStays(count) {
   return Array.from({ length: count }, (_, index) => ({
     ...ARRIVING_STAY,
@@ -44,7 +48,11 @@ function buildDashboard(date, fields) {
 
 async function renderDashboard(fields, property) {
   apiMock.onGet('/dashboard').reply(({ params }) => [200, buildDashboard(params.date, fields)]);
-  const routes = [...dashboardRoutes, { name: 'ReservationDetail', component: DetailScreen }];
+  const routes = [
+    ...dashboardRoutes,
+    { name: 'ReservationDetail', component: DetailScreen },
+    { name: 'Import', component: ImportScreen },
+  ];
   await renderScreen(DashboardScreen, { routes, property });
   await screen.findByText('0 of 10 units occupied');
 }
@@ -65,6 +73,26 @@ test('a date that fails to load offers Retry instead of the previous lists', asy
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.queryByText('Lena Hoffmann')).toBeNull();
+});
+
+test('a first step opens its screen', async () => {
+  await renderDashboard({ newestReservations: [] });
+
+  await pressButton(/Bring your bookings/);
+
+  expect(await screen.findByText('Import screen')).toBeOnTheScreen();
+});
+
+test('the first steps are hidden once the property has a reservation', async () => {
+  await renderDashboard({ newestReservations: [ARRIVING_STAY] });
+
+  expect(screen.queryByText('First steps')).toBeNull();
+});
+
+test('the first steps are hidden from staff', async () => {
+  await renderDashboard({ newestReservations: [] }, { role: 'staff' });
+
+  expect(screen.queryByText('First steps')).toBeNull();
 });
 
 test('a day without arrivals names the next one', async () => {

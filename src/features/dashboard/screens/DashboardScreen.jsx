@@ -20,6 +20,7 @@ import { useReservationActions } from '../../reservations/hooks/useReservationAc
 import { AttentionStrip } from '../components/AttentionStrip';
 import { CountTiles } from '../components/CountTiles';
 import { DashboardSkeleton } from '../components/DashboardSkeleton';
+import { FirstSteps } from '../components/FirstSteps';
 import { NoArrivals } from '../components/NoArrivals';
 import { OccupancyCard } from '../components/OccupancyCard';
 import { StaySection } from '../components/StaySection';
@@ -42,6 +43,7 @@ export function DashboardScreen() {
       <Column gap="md" style={dashboardQuery.isPlaceholderData && styles.placeholder}>
         <CountTiles dashboard={dashboard} />
         <AttentionStrip dashboard={dashboard} />
+        <FirstSteps dashboard={dashboard} />
         <StaySection
           listName="arrivals"
           emptyState={<NoArrivals dashboard={dashboard} today={today} />}
