@@ -10,7 +10,7 @@ export function EmptyState({ icon, tint = 'green', title, message, children }) {
   return (
     <Column gap="md" style={styles.container}>
       <IconTile icon={icon} tint={tint} size={64} isRound />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.texts}>
         <Text variant="section" isCentered>
           {title}
         </Text>
@@ -31,5 +31,6 @@ export function EmptyState({ icon, tint = 'green', title, message, children }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  texts: { maxWidth: 320 },
   actions: { minWidth: 160, maxWidth: '100%', marginTop: spacing.sm },
 });

@@ -20,6 +20,8 @@ export function ScreenScrollView({ contentContainerStyle, ...props }) {
   const styles = useStyles();
   return (
     <ScrollView
+      // A keyboard can scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}

@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, sizes, spacing } from '../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-
-// The bar keeps its height, as the platforms' own navigation bars do.
-const MAX_HEADER_FONT_SCALE = 1.15;
 
 /** `left` and `right` are HeaderButtons. `children` replace the title and the subtitle. */
 export function ScreenHeader({ title, subtitle, left, right, children }) {
@@ -38,7 +35,7 @@ export function HeaderTitle({ title, subtitle, subtitleAccessory }) {
         color="onHeader"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         isCentered
       >
         {title}
@@ -49,7 +46,7 @@ export function HeaderTitle({ title, subtitle, subtitleAccessory }) {
             variant="captionStrong"
             color="onHeaderMuted"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { playSelectionHaptic } from '../device/haptics';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
-import { createStyles, radii, shadows, sizes, spacing } from '../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,6 +36,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
               color={isSelected ? 'primary' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               isCentered
             >
               {option.label}

@@ -51,12 +51,22 @@ export function SkeletonRow() {
   );
 }
 
+/** A name and a figure. */
+export function SkeletonValueRow() {
+  return (
+    <Row isSpread>
+      <SkeletonBlock width="45%" height={20} />
+      <SkeletonBlock width="18%" height={20} />
+    </Row>
+  );
+}
+
 /** A card of `rowCount` skeleton rows. */
-export function SkeletonCard({ rowCount = 3 }) {
+export function SkeletonCard({ rowCount = 3, RowComponent = SkeletonRow }) {
   return (
     <Card style={styles.card}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <SkeletonRow key={index} />
+        <RowComponent key={index} />
       ))}
     </Card>
   );

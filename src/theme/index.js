@@ -5,7 +5,7 @@ import { darkColors, lightColors } from './colors';
 import { usePreferencesStore } from '../stores/preferencesStore';
 
 export { radii, shadows, sizes, spacing } from './metrics';
-export { fontAssets, fonts, MAX_FONT_SCALE, typography } from './typography';
+export { fontAssets, fonts, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, typography } from './typography';
 
 const THEMES = {
   light: { name: 'light', colors: lightColors },

@@ -14,6 +14,8 @@ export const fonts = {
 };
 
 export const MAX_FONT_SCALE = 1.5;
+// For labels that share one line and cannot wrap, as in the header or a segmented control.
+export const MAX_BAR_FONT_SCALE = 1.15;
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },

@@ -8,6 +8,7 @@ import { spacing } from '../../../theme';
 export function CardList({ items, renderCard, children }) {
   return (
     <FlashList
+      tabIndex={0}
       data={items}
       renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
       ListHeaderComponent={<Column gap="md">{children}</Column>}

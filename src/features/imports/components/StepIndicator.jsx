@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Column, ProgressBar, Row, Text } from '../../../components';
-import { createStyles, spacing } from '../../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, spacing } from '../../../theme';
 
 const SHOWN_STEPS = ['file', 'columns', 'units', 'preview'];
 
@@ -24,7 +24,8 @@ export function StepIndicator({ step }) {
             variant={index === currentIndex ? 'captionStrong' : 'caption'}
             color={index === currentIndex ? 'primary' : 'textMuted'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {t(`imports.steps.${name}`)}
           </Text>

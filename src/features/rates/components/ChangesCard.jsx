@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { ChangeRow } from './ChangeRow';
 import { PriceChangeFields } from './PriceChangeFields';
-import { ListCard, Row, SegmentedControl, Stepper, Text } from '../../../components';
+import { AccessoryRow, ListCard, SegmentedControl, Stepper, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { MAX_NIGHT_COUNT } from '../../reservations/reservationForm';
 
 export function ChangesCard({ control }) {
@@ -55,22 +56,26 @@ function MinStayChangeRow({ control }) {
   return (
     <ChangeRow control={control} name="restrictions.minStay" label={label} initialValue={2}>
       {({ value, onChange }) => (
-        <Row gap="md" isSpread>
+        <AccessoryRow
+          accessory={
+            <Stepper
+              label={label}
+              value={value}
+              onChange={onChange}
+              min={1}
+              max={MAX_NIGHT_COUNT}
+              style={styles.stepper}
+            />
+          }
+          style={styles.minStay}
+        >
           <Text variant="secondary" color="textSecondary">
             {value === 1 ? t('bulkEdit.noMinStay') : t('bulkEdit.minStayHint', { count: value })}
           </Text>
-          <Stepper
-            label={label}
-            value={value}
-            onChange={onChange}
-            min={1}
-            max={MAX_NIGHT_COUNT}
-            style={styles.stepper}
-          />
-        </Row>
+        </AccessoryRow>
       )}
     </ChangeRow>
   );
 }
 
-const styles = StyleSheet.create({ stepper: { minWidth: 132 } });
+const styles = StyleSheet.create({ minStay: { rowGap: spacing.sm }, stepper: { minWidth: 132 } });

@@ -9,6 +9,7 @@ import {
   ScreenScrollView,
   Skeleton,
   SkeletonCard,
+  SkeletonValueRow,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
@@ -71,8 +72,8 @@ export function MonthlyReportScreen({ navigation }) {
         query={reportQuery}
         skeleton={
           <Skeleton style={styles.content}>
-            <SkeletonCard />
-            <SkeletonCard rowCount={4} />
+            <SkeletonCard rowCount={5} RowComponent={SkeletonValueRow} />
+            <SkeletonCard rowCount={5} RowComponent={SkeletonValueRow} />
           </Skeleton>
         }
       >

@@ -36,4 +36,4 @@ export function FilteredReservationsScreen({ route, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ content: { paddingTop: spacing.md } });

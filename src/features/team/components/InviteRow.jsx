@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { InviteCodePanel } from './InviteCodePanel';
 import { Button, ErrorNotice, IconTile, ListRow, Notice, Sheet, Text } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { formatDate } from '../../../utils/dateFormats';
 import { useInviteActions } from '../hooks/useInviteActions';
 
 export function InviteRow({ invite }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCompact = useIsCompactLayout();
   const closeSheet = () => setIsSheetOpen(false);
   const status = t(invite.expired ? 'team.inviteExpired' : 'team.inviteExpires', {
     role: t(`roles.${invite.role}`),
@@ -19,12 +21,14 @@ export function InviteRow({ invite }) {
     <>
       <ListRow
         leading={
-          <IconTile
-            icon={invite.expired ? 'email-alert-outline' : 'email-outline'}
-            tint={invite.expired ? 'red' : 'amber'}
-            size={44}
-            isRound
-          />
+          !isCompact && (
+            <IconTile
+              icon={invite.expired ? 'email-alert-outline' : 'email-outline'}
+              tint={invite.expired ? 'red' : 'amber'}
+              size={44}
+              isRound
+            />
+          )
         }
         title={invite.email}
         isTitleSingleLine

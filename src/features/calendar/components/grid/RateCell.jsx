@@ -92,7 +92,11 @@ const useStyles = createStyles((colors) => ({
   cell: { alignItems: 'center' },
   notInService: { backgroundColor: colors.tints.grey.background },
   price: { fontFamily: fonts.medium },
-  condensedPrice: { transform: [{ scaleX: 0.85 }] },
+  condensedPrice: {
+    minWidth: MIN_UNCONDENSED_WIDTH,
+    textAlign: 'center',
+    transform: [{ scaleX: 0.85 }],
+  },
   closedPrice: { textDecorationLine: 'line-through' },
   marks: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconTile, Row, Text, Touchable } from '../../../../components';
 import { useIsOffline } from '../../../../stores/connectionStore';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { listActions, TILE_ACTION_NAMES } from '../../reservationActions';
 
 export function ActionTiles({ reservation, actions }) {
@@ -30,7 +31,7 @@ export function ActionTiles({ reservation, actions }) {
               variant="captionStrong"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {label}
             </Text>

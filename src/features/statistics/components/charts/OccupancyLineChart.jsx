@@ -13,7 +13,7 @@ import { useTheme } from '../../../../theme';
 import { createLineScale } from '../../chartGeometry';
 
 const HEIGHT = 148;
-const MARGINS = { left: 38, right: 8, top: 12, bottom: 22 };
+const MARGINS = { left: 42, right: 8, top: 12, bottom: 22 };
 
 /** `onSelect` gets the index of the day under a tap or a drag. */
 export function OccupancyLineChart({
