@@ -1,8 +1,8 @@
 import { getButton, getInput, getVisibleText, openDemoApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Account', async ({ page }) => {
   await openDemoApp(page, 'owner', '/account');

@@ -10,9 +10,9 @@ import {
 import { pickBulkEditDates, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Bulk edit', async ({ page, context }) => {
   await openDemoApp(page, 'owner', '/bulk-edit');

@@ -11,11 +11,11 @@ import {
 import { dragAndDrop, getBar, getCell, holdAndDrag, swipeGrid } from '../support/calendar';
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const LONG_GUEST_NAME = 'Maximiliane von Hohenzollern-Sigmaringen';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 /** 200 units, with a long name, a 7-digit price, a block and every restriction. */
 async function openLargeHotel(page) {

@@ -15,9 +15,9 @@ import {
 } from '../support/feeds';
 import { expect, test } from '../support/fixtures';
 import { bookStay, openSheet } from '../support/reservationDetail';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 async function captureWithText(page, text, name) {
   await getVisibleText(page, text).first().scrollIntoViewIfNeeded();

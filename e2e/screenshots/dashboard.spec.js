@@ -3,7 +3,7 @@ import { createHotel } from '../support/api';
 import { getButton, getVisibleText, openApp, openDemoApp, stallApiRequests } from '../support/app';
 import { createCheckedInStay, createStayWithGuest, getSection } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const LONG_NAME = 'Maximiliane von Hohenzollern-Sigmaringen';
 
@@ -25,7 +25,7 @@ async function createLargeHotel() {
   return hotel;
 }
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Dashboard', async ({ page, context }) => {
   await openDemoApp(page, 'owner');

@@ -2,11 +2,11 @@ import { getButton, getInput } from '../support/app';
 import { getRelativeDate, pickDateRange } from '../support/dates';
 import { openEditForm } from '../support/editForm';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const FIELDS = { arrival: getRelativeDate(0), departure: getRelativeDate(3), guestCountry: 'DE' };
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Edit reservation with a conflict', async ({ page, hotel }) => {
   const reservation = await hotel.createReservation(FIELDS);

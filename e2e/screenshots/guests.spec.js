@@ -11,9 +11,9 @@ import {
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { addGuest } from '../support/guests';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 function createArrival(hotel, fields) {
   return hotel.createReservation({

@@ -8,7 +8,7 @@ import {
   matchListing,
   openRowSheet,
 } from '../support/imports';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const EXPORT_WITH_PROBLEMS = [
   ...BOOKING_EXPORT,
@@ -17,7 +17,7 @@ const EXPORT_WITH_PROBLEMS = [
   '4100000005,Sophie Martin,2031-08-10,2031-08-12,on hold,1,2,240 USD,15,Family Room with Lake View',
 ];
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 test.beforeEach(({ page, hotel }) => openApp(page, hotel.session, '/import'));
 
 test('Import: file', async ({ page }) => {

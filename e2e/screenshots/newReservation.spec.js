@@ -9,9 +9,9 @@ import {
 import { getRelativeDate, pickDateRange } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { fillNewReservation } from '../support/forms';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('New reservation', async ({ page }) => {
   await openDemoApp(page, 'owner');
@@ -25,6 +25,10 @@ test('New reservation', async ({ page }) => {
   await captureScreen(page, 'new-reservation-dates');
 
   await getButton(page, 'Done').click();
+  await getButton(page, /^See all/).click();
+  await captureScreen(page, 'new-reservation-units');
+
+  await getButton(page.getByRole('dialog'), 'Close').click();
   await getInput(page, 'Note').fill('Arrives by the evening train.');
   await captureScreen(page, 'new-reservation-booking');
 

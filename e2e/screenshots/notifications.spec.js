@@ -10,7 +10,7 @@ import {
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { relaunchWithSetting } from '../support/notifications';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const KINDS = [
   'double_booking',
@@ -45,7 +45,7 @@ function buildNotification(kind, index) {
   };
 }
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Inbox', async ({ page, context }) => {
   await openDemoApp(page, 'owner');

@@ -9,9 +9,9 @@ import {
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { submitSignInForm } from '../support/forms';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Sign in', async ({ page }) => {
   await page.goto('/');

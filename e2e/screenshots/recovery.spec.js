@@ -1,9 +1,9 @@
 import { getButton, openApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { corruptDashboardResponse } from '../support/recovery';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Recovery', async ({ page, hotel }) => {
   await corruptDashboardResponse(page);

@@ -13,9 +13,9 @@ import {
 import { expect, test } from '../support/fixtures';
 import { addExpiredGuest, checkInGuests, setUpRegistration } from '../support/registration';
 import { openDetail, openSheet } from '../support/reservationDetail';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 async function captureFromHeading(page, heading, name) {
   await page.getByRole('heading', { name: heading }).evaluate((element) => {

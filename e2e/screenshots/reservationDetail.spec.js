@@ -8,7 +8,7 @@ import {
   openSheet,
   recordPayment,
 } from '../support/reservationDetail';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const BOOKING_FIELDS = {
   phone: '+49 555 010 2030',
@@ -16,7 +16,7 @@ const BOOKING_FIELDS = {
   externalReference: '4821 930 117',
 };
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Reservation on its arrival day', async ({ page, hotel }) => {
   const reservation = await bookStay(hotel, 0, BOOKING_FIELDS);
@@ -94,4 +94,41 @@ test('Reservation while loading', async ({ page, hotel }) => {
   await openDetail(page, hotel, await bookStay(hotel, 0));
   await expect(getButton(page, 'Back')).toBeVisible();
   await captureScreen(page, 'detail-loading');
+});
+
+test('Cancelled reservation', async ({ page, hotel }) => {
+  const { id, version } = await bookStay(hotel, 3);
+  await hotel.sendRequest('POST', `/reservations/${id}/cancel`, { version });
+  await openDetail(page, hotel, { id });
+  await expect(getButton(page, 'Book again')).toBeVisible();
+  await captureScreen(page, 'detail-cancelled');
+
+  await stallApiRequests(page, '/reservations');
+  await getButton(page, /^History/).click();
+  await captureScreen(page, 'history-loading');
+});
+
+test('Reservation that does not exist', async ({ page, hotel }) => {
+  await openDetail(page, hotel, { id: crypto.randomUUID() });
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'detail-not-found');
+});
+
+test('Refund', async ({ page, hotel }) => {
+  const reservation = await bookStay(hotel, 3);
+  await recordPayment(hotel, reservation, { amount: '120' });
+  await openDetail(page, hotel, reservation);
+  await getButton(page, 'Record payment').click();
+  await page.getByRole('radio', { name: 'Refund' }).click();
+  await getInput(page, 'Amount').fill('20');
+  const sheet = await openSheet(page, /^Date:/, 'Date');
+  await captureScreen(page, 'date-picker');
+
+  await getButton(sheet, /choose another month$/).click();
+  await captureScreen(page, 'date-picker-months');
+
+  await getButton(sheet, 'Close').click();
+  await stallApiRequests(page, '/payments');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'refund-saving');
 });

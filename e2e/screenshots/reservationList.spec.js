@@ -9,9 +9,9 @@ import {
 } from '../support/app';
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Reservation list and its filters', async ({ page }) => {
   await openDemoApp(page, 'owner', '/reservations');
@@ -80,4 +80,14 @@ test('Reservation list that did not load', async ({ page }) => {
   await openDemoApp(page, 'staff', '/reservations');
   await expect(getButton(page, 'Retry').last()).toBeVisible();
   await captureScreen(page, 'reservation-list-error');
+});
+
+test('Offer to book a cancelled guest again', async ({ page, hotel }) => {
+  await hotel.createReservation({ arrival: getRelativeDate(3), departure: getRelativeDate(5) });
+  await openApp(page, hotel.session, '/reservations');
+  await getButton(page, /^Lena Hoffmann/).click({ delay: 900 });
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Cancel reservation').click();
+  await expect(getButton(page, 'Book again')).toBeVisible();
+  await captureScreen(page, 'reservation-list-rebooking');
 });

@@ -1,9 +1,9 @@
 import { failApiRequests, getButton, stallApiRequests } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { openScanner, photographTestDocument } from '../support/scanner';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Scanner camera', async ({ page, hotel }) => {
   await openScanner(page, hotel);

@@ -16,7 +16,7 @@ import {
 } from '../support/biometrics';
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const LONG_NAME = 'Apartmaji in sobe pri Blejskem jezeru 12';
 
@@ -30,7 +30,7 @@ function createLargeHotel() {
   return createHotel({ name: LONG_NAME, units: [house, ...rooms] });
 }
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 test('Settings', async ({ page, context }) => {
   await openDemoApp(page, 'owner', '/settings');
@@ -67,6 +67,11 @@ test('Properties', async ({ page, hotel }) => {
   await getButton(page, 'Edit Vila Jezero').click();
   await expect(getInput(page, 'Property name')).toBeVisible();
   await captureScreen(page, 'property-edit');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add a property').click();
+  await expect(getButton(page, 'Next: units')).toBeVisible();
+  await captureScreen(page, 'property-new');
 });
 
 test('Units of a large property', async ({ page }) => {
@@ -106,6 +111,9 @@ test('Units without data', async ({ page }) => {
   await page.goto('/settings');
   await getButton(page, 'Units 0').click();
   await captureScreen(page, 'units-empty');
+
+  await getButton(page, 'Add unit').click();
+  await captureScreen(page, 'unit-new');
 });
 
 test('Channels', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { getButton, getVisibleText, openApp, openDemoApp, stallApiRequests } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { checkInGuests, setUpRegistration } from '../support/registration';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const DEMO_SCREENS = [
   { name: 'dashboard', path: '/', loadedText: /^Zasedeno/ },
@@ -14,7 +14,7 @@ const DEMO_SCREENS = [
 ];
 
 test.use({ locale: 'sl-SI' });
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 for (const { name, path, loadedText } of DEMO_SCREENS) {
   test(`Slovenian ${name}`, async ({ page }) => {

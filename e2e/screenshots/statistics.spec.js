@@ -9,9 +9,9 @@ import {
 } from '../support/app';
 import { getRelativeDate, pickDateRange } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 function scrollToCard(page, title) {
   return page.getByRole('heading', { name: title }).evaluate((heading) => {
@@ -47,6 +47,10 @@ test('Statistics', async ({ page }) => {
 
   await getButton(page, /^Revenue per unit: show all/).click();
   await captureScreen(page, 'statistics-ranking');
+
+  await getButton(page, /^Chalet/).click();
+  await expect(getVisibleText(page, /^\d+ reservations?$/)).toBeVisible();
+  await captureScreen(page, 'statistics-reservations');
 });
 
 test('Statistics sheets', async ({ page, context }) => {

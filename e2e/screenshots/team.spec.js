@@ -10,10 +10,10 @@ import {
   waitForSheet,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, emulateSafeArea } from '../support/screenshots';
+import { captureScreen, emulatePhone } from '../support/screenshots';
 import { createInvite } from '../support/team';
 
-test.beforeEach(emulateSafeArea);
+test.beforeEach(emulatePhone);
 
 async function captureRowSheet(page, rowName, screenshotName) {
   const sheet = page.getByRole('dialog');

@@ -1,35 +1,25 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
-const DISABLED_RULES = [
-  // Requires a control's whole text verbatim in its label. VoiceOver and TalkBack read the label
-  // alone, so it must expand "Thu 7" or an icon with a number. `listLabelFindings` replaces it.
-  'label-content-name-mismatch',
-  // Requires a tab stop in a scrolling <div>. A native scroll view exposes its own scroll actions.
-  'scrollable-region-focusable',
-];
+// Requires a control's whole text verbatim in its label. VoiceOver and TalkBack read the label
+// alone, so it must expand "Thu 7" or an icon with a number. `listLabelFindings` replaces it.
+const VERBATIM_LABEL_RULE = 'label-content-name-mismatch';
 // Hidden tabs and covered screens stay in the document.
 const HIDDEN_SELECTOR = '[aria-hidden="true"]';
 const CONTROL_SELECTOR = ':is([role="button"], [role="tab"], [role="radio"], [role="checkbox"])';
 // Initials have at most two letters.
 const WORD_PATTERN = /\p{L}{3,}/gu;
 
-/** NativePickerField lays an invisible native control over a button that displays its value. */
-function isInvisiblePickerContrast({ ruleId, html }) {
-  return ruleId === 'color-contrast' && html.startsWith('<select');
-}
-
 async function listAxeFindings(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(DISABLED_RULES)
+    .disableRules(VERBATIM_LABEL_RULE)
     .exclude(HIDDEN_SELECTOR)
     .analyze();
   return violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => ({ ...node, ruleId: id })))
-    .filter((finding) => !isInvisiblePickerContrast(finding))
     .map(({ ruleId, html, failureSummary }) => `${ruleId}: ${html} ${failureSummary}`);
 }
 
