@@ -13,7 +13,7 @@ import {
   TextField,
 } from '../../../components';
 import { SignOutButton } from '../../auth/components/SignOutButton';
-import { SetupIntroduction } from '../../properties/components/SetupIntroduction';
+import { SetupStepHeading } from '../../properties/components/SetupStepHeading';
 import { useInviteCodeForm } from '../hooks/useInviteForms';
 
 /** For an invited user who has no property, this is the first screen instead of Property setup. */
@@ -41,7 +41,7 @@ export function JoinPropertyScreen({ navigation, route }) {
           />
         }
       >
-        <SetupIntroduction
+        <SetupStepHeading
           icon="email-open-outline"
           title={t(isFirstScreen ? 'joinProperty.invitedHeading' : 'joinProperty.heading')}
           message={t('joinProperty.message')}
