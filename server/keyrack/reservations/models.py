@@ -42,6 +42,10 @@ class Reservation(PropertyRecord):
     __table_args__ = (
         UniqueConstraint("property_id", "reference"),
         CheckConstraint(f"departure - arrival BETWEEN 1 AND {MAX_NIGHT_COUNT}", "night_count"),
+        # The smallest index to count an unfiltered list from.
+        Index(None, "property_id"),
+        # Without `property_id`, a unit filter also scans the index of the whole property.
+        Index(None, "unit_id", "property_id", postgresql_include=["id"]),
         Index(None, "property_id", "arrival"),
         Index(None, "property_id", "departure", "arrival"),
         Index(None, "property_id", "created_at", "id"),
@@ -61,7 +65,7 @@ class Reservation(PropertyRecord):
     # The unit of the last night. Earlier nights are in another unit after a mid-stay move.
     # Both foreign keys are deferred so that deleting a property cascades in any order.
     unit_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Unit.id, deferrable=True, initially="DEFERRED"), index=True
+        ForeignKey(Unit.id, deferrable=True, initially="DEFERRED")
     )
     channel_id: Mapped[UUID] = mapped_column(
         ForeignKey(Channel.id, deferrable=True, initially="DEFERRED"), index=True
