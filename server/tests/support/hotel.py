@@ -99,7 +99,10 @@ class Hotel:
         return next(channel["id"] for channel in channels if channel["name"] == name)
 
 
-def create_hotel(owner, **fields):
-    property_id = read_body(owner.post("/properties", PROPERTY_BODY | fields))["id"]
+def load_hotel(owner, property_id):
     units = read_body(owner.get("/units", {"propertyId": property_id}))["items"]
     return Hotel(owner, property_id, units[0]["id"], units[1]["id"])
+
+
+def create_hotel(owner, **fields):
+    return load_hotel(owner, read_body(owner.post("/properties", PROPERTY_BODY | fields))["id"])

@@ -1,0 +1,88 @@
+"""Each file in `dumps/` holds the same hotel, as the revision in its name stored it."""
+
+from collections import Counter
+from pathlib import Path
+
+import pytest
+from alembic import command
+from fastapi.testclient import TestClient
+from pydantic import SecretStr
+
+from keyrack.core.database import create_blocking_engine
+from keyrack.core.models import Base
+from keyrack.main import create_app
+from keyrack.migrations.runner import build_alembic_config, migrate_database
+from tests.support.clients import PASSWORD, ApiClient, read_body
+from tests.support.databases import count_rows, create_temporary_database
+from tests.support.hotel import load_hotel
+
+DUMP_FILES = sorted(Path(__file__).with_name("dumps").glob("*.sql"))
+EXPORT_PATH = "/ical/4O_VDk-nADEUGpmnyqUYrDH3FIkFCcWh.ics"
+
+
+@pytest.fixture(scope="module", params=DUMP_FILES, ids=lambda file: file.stem)
+def dump_file(request):
+    return request.param
+
+
+@pytest.fixture(scope="module")
+def upgraded_database_url(dump_file):
+    with create_temporary_database() as database_url:
+        command.upgrade(build_alembic_config(database_url), dump_file.stem)
+        with create_blocking_engine(database_url).begin() as connection:
+            connection.exec_driver_sql(dump_file.read_text())
+        migrate_database(database_url)
+        yield database_url
+
+
+@pytest.fixture
+def http_client(settings, runtime, upgraded_database_url):
+    settings.database_url = SecretStr(upgraded_database_url)
+    with TestClient(create_app(settings, runtime, jobs=[])) as client:
+        yield client
+
+
+@pytest.fixture
+def hotel(anonymous):
+    login = {"email": "owner@example.com", "password": PASSWORD}
+    session = read_body(anonymous.post("/auth/sign-in", login))
+    owner = ApiClient(anonymous.http_client, anonymous.clock, session)
+    [property] = read_body(owner.get("/properties"))["items"]
+    return load_hotel(owner, property["id"])
+
+
+@pytest.fixture
+def reservation(hotel):
+    [summary] = hotel.load_resource("/reservations", {"q": "hoffmann"})["items"]
+    return hotel.reload_reservation(summary)
+
+
+def test_upgrade_loses_no_row(dump_file, upgraded_database_url):
+    inserts = [line for line in dump_file.read_text().splitlines() if line.startswith("INSERT")]
+    expected_counts = Counter(line.split()[2].removeprefix("public.") for line in inserts)
+
+    with create_blocking_engine(upgraded_database_url).connect() as connection:
+        tables = Base.metadata.sorted_tables
+        row_counts = Counter({table.name: count_rows(connection, table) for table in tables})
+
+    assert row_counts >= expected_counts
+
+
+def test_upgraded_reservation_keeps_its_balance(reservation):
+    assert reservation["balance"] == "196.26"
+
+
+def test_upgraded_guest_has_a_readable_document_number(hotel, reservation):
+    guest = read_body(hotel.owner.get(f"/guests/{reservation['guests'][0]['id']}"))
+
+    assert guest["documentNumber"] == "C01X00T47"
+
+
+def test_upgraded_nights_count_in_the_statistics(hotel):
+    statistics = hotel.load_resource("/stats", {"from": "2027-06-10", "to": "2027-06-11"})
+
+    assert (statistics["soldNights"], statistics["revenue"]) == (2, "240.00")
+
+
+def test_upgraded_feed_keeps_its_export_url(anonymous):
+    assert "DTSTART;VALUE=DATE:20270610" in anonymous.get(EXPORT_PATH).text
