@@ -24,12 +24,15 @@ from keyrack.notifications.sending import notify_members
 COPIED_FIELDS = {field.name for field in fields(PreviewRow)} - {"unit_name", "errors", "warnings"}
 
 
+async def parse_upload(scope: PropertyScope, file: BinaryIO, options: ImportOptions) -> ParsedFile:
+    file.seek(0)
+    return await run_in_threadpool(parse_file, file, options, scope.property, scope.get_today())
+
+
 async def preview_import(
     scope: PropertyScope, file: BinaryIO, options: ImportOptions
 ) -> ImportPreview:
-    parsed_file = await run_in_threadpool(
-        parse_file, file, options, scope.property, scope.get_today()
-    )
+    parsed_file = await parse_upload(scope, file, options)
     plan = await plan_import(scope, parsed_file.rows, options)
     return await run_in_threadpool(build_preview, parsed_file, plan)
 
@@ -75,11 +78,12 @@ def build_preview(parsed_file: ParsedFile, plan: ImportPlan) -> ImportPreview:
 async def import_file(
     scope: PropertyScope, file: BinaryIO, file_name: str, options: ImportOptions
 ) -> ImportResult:
-    """Store every row that has no error. The lock comes first, because it fixes the currency."""
+    """Store every row that has no error. Parsing can take seconds, so the lock follows it."""
+    parsed_file = await parse_upload(scope, file, options)
+    parsed_settings = (scope.property.currency, scope.property.time_zone)
     await scope.lock_property()
-    parsed_file = await run_in_threadpool(
-        parse_file, file, options, scope.property, scope.get_today()
-    )
+    if (scope.property.currency, scope.property.time_zone) != parsed_settings:
+        parsed_file = await parse_upload(scope, file, options)
     plan = await plan_import(scope, parsed_file.rows, options)
     await write_plan(scope, plan)
     counts = plan.count_outcomes()

@@ -1,7 +1,9 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
+from keyrack.imports.reading import parse_file
 from keyrack.notifications.models import Notification
+from keyrack.properties.models import Property
 from tests.imports.support import (
     AIRBNB_ROW,
     SHEET_ROW,
@@ -113,3 +115,29 @@ def test_finished_import_has_no_progress(hotel):
     import_records(hotel, SHEET_ROW)
 
     assert hotel.load_resource("/imports/progress") == {"savedCount": 0, "totalCount": 0}
+
+
+def test_property_is_not_locked_while_the_file_is_parsed(hotel, database, monkeypatch):
+    unlocked_ids = []
+
+    def parse_and_try_lock(*arguments):
+        unlocked_ids.extend(database.scalars(select(Property.id).with_for_update(skip_locked=True)))
+        return parse_file(*arguments)
+
+    monkeypatch.setattr("keyrack.imports.service.parse_file", parse_and_try_lock)
+
+    import_records(hotel, SHEET_ROW)
+
+    assert list(map(str, unlocked_ids)) == [hotel.id]
+
+
+def test_currency_changed_while_the_file_is_parsed_applies(hotel, database, monkeypatch):
+    def parse_and_change_currency(*arguments):
+        database.execute(update(Property).filter_by(currency="EUR").values(currency="CHF"))
+        return parse_file(*arguments)
+
+    monkeypatch.setattr("keyrack.imports.service.parse_file", parse_and_change_currency)
+
+    import_records(hotel, SHEET_ROW)
+
+    assert [item["currency"] for item in list_reservations(hotel)] == ["CHF"]
