@@ -174,7 +174,7 @@ def read_main_guest(cells: CellReader, row: ImportRow) -> None:
     cells.require_value(ImportField.GUEST_NAME, ImportField.LAST_NAME, ImportField.BOOKER_NAME)
     name = cells.read_value(ImportField.GUEST_NAME, parse_name) or ""
     row.main_guest_name = (
-        cells.read_value(ImportField.LAST_NAME, lambda text: parse_name(f"{name} {text}"))
+        cells.read_value(ImportField.LAST_NAME, partial(values.parse_full_name, name))
         or name
         or cells.read_value(ImportField.BOOKER_NAME, values.parse_booker_name)
         or ""

@@ -85,6 +85,12 @@ def parse_name(text: str) -> str:
     return validate_field("name", collapse_whitespace(text))
 
 
+def parse_full_name(name: str, last_name: str) -> str:
+    """`name` is a first name, or a full name that already includes `last_name`."""
+    is_full_name = set(name.casefold().split()) > set(last_name.casefold().split())
+    return name if is_full_name else parse_name(f"{name} {last_name}")
+
+
 def parse_booker_name(text: str) -> str:
     """Booking.com writes "Last, First"."""
     last_name, _, first_name = text.partition(",")

@@ -60,8 +60,11 @@ def test_row_problem_is_reported(hotel, cells, expected_code):
     assert list_error_codes(row) == [expected_code]
 
 
-def test_overlap_with_a_stored_reservation_is_reported(hotel):
-    hotel.create_reservation(arrival="2027-07-04", departure="2027-07-06")
+@pytest.mark.parametrize(
+    ("arrival", "departure"), [("2027-07-01", "2027-07-04"), ("2027-07-04", "2027-07-06")]
+)
+def test_overlap_with_a_stored_reservation_is_reported(hotel, arrival, departure):
+    hotel.create_reservation(arrival=arrival, departure=departure)
 
     [row] = preview_records(hotel, SHEET_ROW)
 
@@ -104,6 +107,12 @@ def test_zero_adults_become_one(hotel):
 
 def test_first_and_last_name_columns_are_joined(hotel):
     [row] = preview_records(hotel, SHEET_ROW | {"Guest": "Ana", "Priimek": "Novak"})
+
+    assert row["mainGuestName"] == "Ana Novak"
+
+
+def test_last_name_is_not_added_to_a_full_name(hotel):
+    [row] = preview_records(hotel, SHEET_ROW | {"Guest": "Ana Novak", "Surname": "NOVAK"})
 
     assert row["mainGuestName"] == "Ana Novak"
 
