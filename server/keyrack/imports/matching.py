@@ -3,82 +3,20 @@
 from collections import defaultdict
 from collections.abc import Callable, Hashable, Sequence
 from dataclasses import dataclass, field
-from datetime import date
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, LargeBinary, Text, and_, any_, exists, literal, or_, select
-
-from keyrack.access.scope import PropertyScope
 from keyrack.contacts.matching import is_same_name
-from keyrack.feeds.models import FeedEvent
 from keyrack.imports.listings import ListingMap
-from keyrack.imports.models import ImportedRow
 from keyrack.imports.rows import ImportRow, Problem, filter_rows
 from keyrack.imports.schemas import RowOutcome
-from keyrack.reservations.models import Reservation, ReservationStatus
+from keyrack.imports.stored_stays import StoredStay
 
 # A shorter number is a sheet's own counter, which the next year's sheet repeats.
 MIN_UNIQUE_NUMBER_LENGTH = 6
 
 
-class StoredStay(NamedTuple):
-    id: UUID
-    reference: str
-    external_reference: str | None
-    channel_id: UUID
-    unit_id: UUID
-    arrival: date
-    departure: date
-    main_guest_name: str
-    status: ReservationStatus
-    fingerprint: bytes | None
-    is_incomplete_feed_stay: bool
-
-    @property
-    def is_cancelled(self) -> bool:
-        return self.status is ReservationStatus.CANCELLED
-
-
-STORED_STAY_QUERY = select(
-    Reservation.id,
-    Reservation.reference,
-    Reservation.external_reference,
-    Reservation.channel_id,
-    Reservation.unit_id,
-    Reservation.arrival,
-    Reservation.departure,
-    Reservation.main_guest_name,
-    Reservation.status,
-    ImportedRow.fingerprint,
-    and_(
-        exists().where(FeedEvent.reservation_id == Reservation.id),
-        ImportedRow.fingerprint.is_(None),
-        or_(Reservation.price_estimated, Reservation.contact_id.is_(None)),
-    ),
-).outerjoin_from(Reservation, ImportedRow)
-
 type KeyFunction = Callable[[ImportRow | StoredStay], Hashable]
 type MatchCondition = Callable[[ImportRow, StoredStay], bool]
-
-
-async def load_stored_stays(scope: PropertyScope, rows: Sequence[ImportRow]) -> list[StoredStay]:
-    """Load the reservations that one of `rows` could match."""
-    references = [row.reference for row in rows if row.reference]
-    numbers = [row.external_reference for row in rows if row.external_reference]
-    fingerprints = [row.fingerprint for row in rows]
-    result = await scope.session.execute(
-        STORED_STAY_QUERY.where(
-            Reservation.property_id == scope.property.id,
-            or_(
-                Reservation.arrival.in_({row.arrival for row in rows}),
-                Reservation.reference == any_(literal(references, ARRAY(Text))),
-                Reservation.external_reference == any_(literal(numbers, ARRAY(Text))),
-                ImportedRow.fingerprint == any_(literal(fingerprints, ARRAY(LargeBinary))),
-            ),
-        )
-    )
-    return [StoredStay(*values) for values in result]
 
 
 def reject_repeated_rows(rows: list[ImportRow]) -> None:

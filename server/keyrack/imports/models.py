@@ -26,7 +26,7 @@ class ImportedRow(Base):
     reservation_id: Mapped[UUID] = mapped_column(
         ForeignKey(Reservation.id, ondelete="CASCADE"), primary_key=True
     )
-    fingerprint: Mapped[bytes]
+    fingerprint: Mapped[bytes] = mapped_column(index=True)
 
 
 class RunningImport(Base):

@@ -21,13 +21,13 @@ from keyrack.imports.listings import (
 from keyrack.imports.matching import (
     StayMatcher,
     add_sheet_unit_to_fingerprints,
-    load_stored_stays,
     reject_repeated_rows,
 )
 from keyrack.imports.placement import UnitAllocator, collect_nights, load_held_ranges
 from keyrack.imports.rooms import detect_unit_lists, split_rows
 from keyrack.imports.rows import ImportRow, Problem, filter_rows
 from keyrack.imports.schemas import ImportCounts, ImportOptions, RowOutcome
+from keyrack.imports.stored_stays import load_stored_stays
 from keyrack.rates.table import load_rate_table
 from keyrack.reservations.availability import check_capacity
 from keyrack.reservations.models import ReservationStatus

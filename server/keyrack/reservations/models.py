@@ -54,6 +54,12 @@ class Reservation(PropertyRecord):
         Index(
             None,
             "property_id",
+            "external_reference",
+            postgresql_where="external_reference IS NOT NULL",
+        ),
+        Index(
+            None,
+            "property_id",
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},

@@ -57,6 +57,12 @@ def test_second_import_adds_nothing(hotel, record):
     assert (counts["createCount"], counts["duplicateCount"]) == (0, first_counts["createCount"])
 
 
+def test_row_imported_into_another_property_is_no_duplicate(hotel, other_hotel):
+    import_records(other_hotel, AIRBNB_ROW)
+
+    assert import_records(hotel, AIRBNB_ROW)["createCount"] == 1
+
+
 def test_row_is_recognized_after_its_reservation_was_edited(hotel):
     import_records(hotel, SHEET_ROW)
     [reservation] = list_reservations(hotel)
