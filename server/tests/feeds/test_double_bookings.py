@@ -45,17 +45,17 @@ def test_dashboard_asks_for_attention(hotel, double_booking):
     assert load_attention_counts(hotel) == {"double_booking": 1}
 
 
-def test_its_other_nights_are_off_sale_here(hotel, double_booking):
+def test_other_nights_of_a_double_booking_are_off_sale(hotel, double_booking):
     response = hotel.post_reservation(arrival="2027-06-23", departure="2027-06-25")
 
     assert read_error(response) == (422, "restriction_violation")
 
 
-def test_its_nights_are_exported_to_other_channels(booking_com, double_booking):
+def test_double_booking_is_exported_to_other_channels(booking_com, double_booking):
     assert ("06-22", "06-25", "Not available") in booking_com.download_export()
 
 
-def test_staff_can_put_it_in_a_free_unit(staff, airbnb, hotel, double_booking):
+def test_staff_can_assign_a_free_unit(staff, airbnb, hotel, double_booking):
     reservation = read_body(assign_unit(staff, double_booking, hotel.unit_b_id))
     airbnb.sync_until_settled(INCOMING_STAY)
 
@@ -67,7 +67,7 @@ def test_taken_unit_is_refused(owner, hotel, double_booking):
     assert read_error(assign_unit(owner, double_booking, hotel.unit_a_id)) == (422, "overlap")
 
 
-def test_it_is_placed_once_its_unit_is_free(airbnb, hotel, direct_stay, double_booking):
+def test_double_booking_is_placed_once_its_unit_is_free(airbnb, hotel, direct_stay, double_booking):
     hotel.apply_action(direct_stay, "cancel")
 
     airbnb.sync_now()
@@ -75,7 +75,7 @@ def test_it_is_placed_once_its_unit_is_free(airbnb, hotel, direct_stay, double_b
     assert list_stay_dates(hotel) == [("06-22", "06-25")]
 
 
-def test_it_ends_when_the_channel_cancels_it(airbnb, hotel, double_booking):
+def test_double_booking_ends_when_the_channel_cancels_it(airbnb, hotel, double_booking):
     airbnb.sync_until_settled()
 
     assert list_double_bookings(hotel) == list_blocks(hotel) == []

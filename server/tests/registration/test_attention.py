@@ -80,9 +80,14 @@ def test_certificate_needs_attention_before_expiry(hotel):
     assert find_attention_item(hotel, "certificate_expiring")
 
 
-def test_monthly_report_is_due_until_sent(hotel, account, clock):
+def test_monthly_report_is_due_after_the_month(hotel, account, clock):
     clock.set_time("2027-07-01T08:00:00Z")
+
     assert find_attention_item(hotel, "monthly_report_due")
+
+
+def test_sent_monthly_report_is_not_due(hotel, account, clock):
+    clock.set_time("2027-07-01T08:00:00Z")
 
     put_report(hotel, month="2027-06-01", openDayCount=30)
 

@@ -170,8 +170,12 @@ def test_later_tax_rate_does_not_register_departed_guest_again(
     assert len(eturizem.envelopes) == 1
 
 
-def test_reverted_unreportable_value_restores_status(hotel, registered_guest, send_queued_records):
+def test_unreportable_value_fails_a_registered_guest(hotel, registered_guest):
     assert update_guest(hotel, registered_guest, sex="X")["registrationStatus"] == "failed"
+
+
+def test_reverted_unreportable_value_restores_status(hotel, registered_guest, send_queued_records):
+    update_guest(hotel, registered_guest, sex="X")
 
     update_guest(hotel, registered_guest, sex="F")
     send_queued_records()

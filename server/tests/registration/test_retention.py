@@ -33,10 +33,16 @@ def post_erasure(hotel, last_year=2025):
     return hotel.owner.post("/registration/erasures", body)
 
 
-def test_expired_data_needs_attention_until_erased(hotel, old_reservation):
+def erase_guest_data(hotel):
+    return read_body(post_erasure(hotel))
+
+
+def test_expired_data_needs_attention(hotel, old_reservation):
     assert find_attention_item(hotel, "guest_data_expired")
 
-    post_erasure(hotel)
+
+def test_erased_data_needs_no_attention(hotel, old_reservation):
+    erase_guest_data(hotel)
 
     assert find_attention_item(hotel, "guest_data_expired") is None
 
@@ -48,7 +54,7 @@ def test_staff_are_not_told_of_expired_data(hotel, old_reservation, staff):
 
 
 def test_erasure_removes_guest_from_every_view(hotel, old_reservation):
-    post_erasure(hotel)
+    erase_guest_data(hotel)
 
     views = [
         hotel.reload_reservation(old_reservation),
@@ -62,7 +68,7 @@ def test_erasure_removes_guest_from_every_view(hotel, old_reservation):
 def test_erasure_leaves_no_name_or_document_digest_in_any_table(hotel, old_reservation, database):
     document_digest = database.scalar(select(Guest.document_digest))
 
-    post_erasure(hotel)
+    erase_guest_data(hotel)
 
     dump = str([database.execute(table.select()).all() for table in Base.metadata.sorted_tables])
     assert "vogel" not in dump.lower()
@@ -73,7 +79,7 @@ def test_batches_share_one_deletion_record(hotel, old_reservation, monkeypatch):
     monkeypatch.setattr("keyrack.registration.erasure.BATCH_RESERVATION_COUNT", 1)
     hotel.add_guest(hotel.create_reservation(arrival="2025-06-10", departure="2025-06-12"))
 
-    post_erasure(hotel)
+    erase_guest_data(hotel)
 
     records = hotel.load_resource("/registration/retention")["deletionRecords"]
     assert [record["guestCount"] for record in records] == [2]
@@ -82,20 +88,20 @@ def test_batches_share_one_deletion_record(hotel, old_reservation, monkeypatch):
 def test_erasure_removes_record_of_removed_guest(hotel, old_reservation, database):
     remove_guest(hotel, old_reservation["guests"][0])
 
-    post_erasure(hotel)
+    erase_guest_data(hotel)
 
     assert database.scalar(select(func.count(GuestRecord.id))) == 0
 
 
 def test_erasure_writes_deletion_record(hotel, old_reservation):
-    record = read_body(post_erasure(hotel))
+    record = erase_guest_data(hotel)
 
     assert (record["lastYear"], record["guestCount"], record["userName"]) == (2025, 1, "Maja Zupan")
     assert hotel.load_resource("/registration/retention")["deletionRecords"] == [record]
 
 
 def test_erasure_sends_no_cancellation(hotel, old_reservation, eturizem, send_queued_records):
-    post_erasure(hotel)
+    erase_guest_data(hotel)
 
     hotel.update_reservation(old_reservation, note="Edited after the erasure.")
     send_queued_records()
@@ -107,7 +113,7 @@ def test_erasure_changes_no_statistics(hotel, old_reservation):
     period = {"from": "2025-01-01", "to": "2025-12-31"}
     statistics = hotel.load_resource("/stats", period)
 
-    read_body(post_erasure(hotel))
+    erase_guest_data(hotel)
 
     assert hotel.load_resource("/stats", period) == statistics
 
@@ -115,16 +121,31 @@ def test_erasure_changes_no_statistics(hotel, old_reservation):
 def test_erasure_keeps_balance(hotel, old_reservation):
     hotel.add_payment(old_reservation, amount="206.26")
 
-    read_body(post_erasure(hotel))
+    erase_guest_data(hotel)
 
     assert hotel.reload_reservation(old_reservation)["balance"] == "0.00"
+
+
+def test_erasure_keeps_municipal_part_of_tax(hotel, old_reservation):
+    erase_guest_data(hotel)
+
+    assert hotel.reload_reservation(old_reservation)["touristTax"]["municipalAmount"] == "5.00"
+
+
+def test_erasure_removes_guest_of_untaxed_stay_from_search(hotel):
+    stay = hotel.create_reservation(arrival="2025-06-10", departure="2025-06-12")
+    hotel.add_guest(stay, lastName="Vogel")
+
+    erase_guest_data(hotel)
+
+    assert hotel.load_resource("/reservations", {"q": "Vogel"})["items"] == []
 
 
 def test_erasure_keeps_stay_that_ended_in_later_year(hotel, old_reservation):
     later_stay = hotel.create_reservation(arrival="2025-12-31", departure="2026-01-01")
     hotel.add_guest(later_stay)
 
-    post_erasure(hotel)
+    erase_guest_data(hotel)
 
     assert len(hotel.reload_reservation(later_stay)["guests"]) == 1
 
@@ -133,7 +154,7 @@ def test_erasure_keeps_other_properties(hotel, old_reservation, other_hotel):
     other_stay = other_hotel.create_reservation(arrival="2025-06-10", departure="2025-06-12")
     other_hotel.add_guest(other_stay)
 
-    post_erasure(hotel)
+    erase_guest_data(hotel)
 
     assert len(other_hotel.reload_reservation(other_stay)["guests"]) == 1
 
