@@ -63,7 +63,10 @@ function measureTextElements() {
     });
   }
 
-  return [...document.querySelectorAll(TEXT_SELECTOR)].map((element) => ({
+  const elements = [...document.querySelectorAll(TEXT_SELECTOR)].filter(
+    (element) => element.textContent,
+  );
+  return elements.map((element) => ({
     text: element.textContent,
     isOverflowing: isOverflowing(element),
     isTruncated: isTruncated(element),

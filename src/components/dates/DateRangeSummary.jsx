@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { createStyles, radii, spacing } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dateFormats';
 import { countDaysBetween } from '../../utils/dates';
 import { Column, Row } from '../Layout';
@@ -25,7 +25,11 @@ export function DateRangeSummary({ kind, startDate, endDate }) {
       <RangeEnd label={t(`datePicker.${kind}.start`)} date={startDate} />
       {endDate && (
         <View style={[styles.length, isCompact && styles.compactLength]}>
-          <Text variant="captionStrong" color="textSecondary">
+          <Text
+            variant="captionStrong"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {describeRangeLength(t, kind, startDate, endDate)}
           </Text>
         </View>
@@ -40,10 +44,20 @@ function RangeEnd({ label, date, textStyle }) {
   const styles = useStyles();
   return (
     <Column accessible isFlexible style={styles.end}>
-      <Text variant="caption" color="textMuted" style={textStyle}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={textStyle}
+      >
         {label}
       </Text>
-      <Text variant="section" color={date ? 'text' : 'textMuted'} style={textStyle}>
+      <Text
+        variant="section"
+        color={date ? 'text' : 'textMuted'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={textStyle}
+      >
         {date ? formatDate(date, 'weekdayDayMonth') : t('datePicker.chooseDate')}
       </Text>
     </Column>

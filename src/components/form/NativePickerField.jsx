@@ -110,7 +110,7 @@ function MenuPicker({ buttonProps, options, value, onChange }) {
 const useStyles = createStyles((colors) => ({
   wheelItem: { fontFamily: fonts.medium, fontSize: 20, color: colors.text },
   // TalkBack skips a view whose opacity is 0.
-  menuAnchor: { opacity: 0.01, color: 'transparent' },
+  menuAnchor: { opacity: 0.01, color: 'transparent', backgroundColor: 'transparent' },
   menuItem: { color: colors.text, backgroundColor: colors.surface },
   menuPlaceholder: { color: colors.textMuted, backgroundColor: colors.surface },
 }));

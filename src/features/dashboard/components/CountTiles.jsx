@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '../../../components';
-import { radii, spacing, useTheme } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, useTheme } from '../../../theme';
 
 const TILES = [
   { listName: 'arrivals', icon: 'login', tint: 'blue' },
@@ -39,7 +39,13 @@ function CountTile({ dashboard, listName, icon, tint }) {
         </Text>
         <Icon name={icon} color={tint} />
       </Row>
-      <Text variant="label" color={tint} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="label"
+        color={tint}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </Text>
     </Touchable>
@@ -47,6 +53,12 @@ function CountTile({ dashboard, listName, icon, tint }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, padding: spacing.md, paddingRight: spacing.xs, borderRadius: radii.control },
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.control,
+  },
   figure: { paddingRight: spacing.sm },
 });

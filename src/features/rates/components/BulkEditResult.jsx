@@ -51,6 +51,7 @@ export function BulkEditResult({ request, result, units, onEditMore }) {
   return (
     <>
       <FlashList
+        tabIndex={0}
         data={failures}
         keyExtractor={({ date, reason }) => `${date} ${reason}`}
         renderItem={({ item }) => <FailureCard failure={item} units={units} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Column, IconLabel, Row, Text } from '../../../../components';
+import { AccessoryRow, Avatar, IconLabel, Row, Text } from '../../../../components';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { appendCountryFlag } from '../../../../utils/countries';
 import { formatDateRange, formatNightCount } from '../../../../utils/dateFormats';
@@ -9,6 +9,8 @@ import { countDaysBetween } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
 import { ReservationStatusPill } from '../ReservationStatusPill';
+
+const MIN_NAME_WIDTH = 120;
 
 function describePrice(t, { totalPrice, currency, priceEstimated }) {
   const price = formatMoney(totalPrice, currency);
@@ -39,15 +41,18 @@ export function ReservationSummary({ reservation }) {
     <>
       <Row gap="md">
         {!isCompact && <Avatar name={reservation.mainGuestName} />}
-        <Column isFlexible>
+        <AccessoryRow
+          isFlexible
+          accessory={<ReservationStatusPill status={reservation.status} />}
+          minTextWidth={MIN_NAME_WIDTH}
+        >
           <Text variant="title" numberOfLines={3}>
             {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {joinDetails(reservation.unitName, reservation.channelName)}
           </Text>
-        </Column>
-        <ReservationStatusPill status={reservation.status} />
+        </AccessoryRow>
       </Row>
       <Row gap="md" isWrapping>
         <IconLabel icon="calendar-range" text={formatDateRange(arrival, departure)} />
