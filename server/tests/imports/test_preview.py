@@ -10,7 +10,7 @@ from tests.imports.support import (
     pick_fields,
     preview_records,
 )
-from tests.support.statistics import set_commission
+from tests.support.channels import set_commission
 
 
 def test_row_has_the_reservation_fields(hotel):
@@ -158,16 +158,16 @@ def test_missing_price_is_estimated_from_the_rates(hotel):
     assert (row["totalPrice"], row["priceEstimated"]) == ("200.00", True)
 
 
-def test_airbnb_earnings_are_the_price_without_commission(hotel, database):
-    set_commission(database, hotel.find_channel_id("Airbnb"), 15)
+def test_airbnb_earnings_are_the_price_without_commission(hotel):
+    set_commission(hotel, "Airbnb", 15)
 
     [row] = preview_records(hotel, AIRBNB_ROW)
 
     assert (row["totalPrice"], row["commissionPct"]) == ("1096.50", "0.00")
 
 
-def test_row_without_commission_takes_its_channels(hotel, database):
-    set_commission(database, hotel.find_channel_id("Booking.com"), 15)
+def test_row_without_commission_takes_its_channels(hotel):
+    set_commission(hotel, "Booking.com", 15)
 
     [row] = preview_records(hotel, SHEET_ROW | {"Channel": "booking"})
 
