@@ -56,6 +56,6 @@ def check_database_connection(database_url: str) -> None:
 
 
 def list_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
-    """Several times faster than converting the items of `result.mappings()`."""
+    """Twice as fast as converting the items of `result.mappings()`."""
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result]
