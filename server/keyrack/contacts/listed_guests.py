@@ -3,6 +3,7 @@
 from sqlalchemy import exists, select
 
 from keyrack.access.scope import PropertyScope
+from keyrack.contacts.matching import is_same_name
 from keyrack.contacts.models import Contact
 from keyrack.contacts.stays import select_reservation_ids
 from keyrack.contacts.storage import (
@@ -26,13 +27,21 @@ async def link_listed_guest(scope: PropertyScope, reservation: Reservation, gues
         or main_contact
         or await find_contact_with_name(scope, previous_contact_id, guest.full_name)
     )
-    details = ContactDetails(guest.full_name, reservation.created_at, country=guest.nationality)
+    # A contact's match keys hold its name, and the next booking will omit the middle names again.
+    name = contact.name if contact and omits_middle_names(contact.name, guest) else guest.full_name
+    details = ContactDetails(name, reservation.created_at, country=guest.nationality)
     guest.contact_id = await save_contact(scope, contact, details)
 
     if document_contact and main_contact and document_contact is not main_contact:
         await replace_duplicate_contact(scope, reservation, main_contact, document_contact)
     if previous_contact_id not in (None, guest.contact_id):
         await delete_unused_contact(scope, previous_contact_id)
+
+
+def omits_middle_names(name: str, guest: Guest) -> bool:
+    """True for the `name` "Ana Novak" and a `guest` named Ana Marija Novak."""
+    given_name, _, middle_names = guest.first_name.partition(" ")
+    return bool(middle_names) and is_same_name(name, f"{given_name} {guest.last_name}")
 
 
 async def find_contact_by_document(scope: PropertyScope, guest: Guest) -> Contact | None:
@@ -54,8 +63,10 @@ async def find_main_guest_contact(
     scope: PropertyScope, reservation: Reservation, guest: Guest
 ) -> Contact | None:
     """The main guest is the first listed guest with that name. A child may have the same name."""
-    contact = await find_contact_with_name(scope, reservation.contact_id, guest.full_name)
-    if contact is None:
+    if reservation.contact_id is None:
+        return None
+    contact = await scope.session.get_one(Contact, reservation.contact_id)
+    if not (is_same_name(contact.name, guest.full_name) or omits_middle_names(contact.name, guest)):
         return None
     is_linked_to_other_guest = await scope.session.scalar(
         select(

@@ -1,6 +1,9 @@
 """Status changes of a reservation."""
 
 from keyrack.access.scope import PropertyScope
+from keyrack.contacts.main_guests import is_named_after_channel, relink_main_guest
+from keyrack.contacts.storage import get_main_guest_details
+from keyrack.guests.models import Guest
 from keyrack.guests.queries import list_guests
 from keyrack.history.models import HistoryAction
 from keyrack.payments.service import add_payment
@@ -25,9 +28,21 @@ async def check_in_reservation(
         scope, reservation, HistoryAction.CHECKED_IN, expected_version=request.version
     ):
         require_action(reservation, ReservationAction.CHECK_IN, scope.get_today())
-        if not await list_guests(scope.session, reservation.id):
+        guests = await list_guests(scope.session, reservation.id)
+        if not guests:
             raise GuestRequiredError(f"Reservation {reservation.reference} has no guest.")
+        await complete_main_guest(scope, reservation, guests[0])
         reservation.status = ReservationStatus.CHECKED_IN
+
+
+async def complete_main_guest(scope: PropertyScope, reservation: Reservation, guest: Guest) -> None:
+    """Replace a placeholder name and a missing country with those of `guest`."""
+    if await is_named_after_channel(scope, reservation):
+        previous_details = get_main_guest_details(reservation)
+        reservation.main_guest_name = guest.full_name
+        await relink_main_guest(scope, reservation, previous_details, reservation.contact_id)
+    if reservation.guest_country is None:
+        reservation.guest_country = guest.address_country or guest.nationality
 
 
 async def check_out_reservation(

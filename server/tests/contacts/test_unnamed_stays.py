@@ -10,7 +10,7 @@ PHONE = "+49 555 010 2030"
 
 @pytest.fixture
 def unnamed_stay(hotel):
-    connect_feed(hotel, "Airbnb").sync_events(build_airbnb_stay())
+    connect_feed(hotel, "Airbnb").sync_events(build_airbnb_stay("06-10", "06-13"))
     return load_only_reservation(hotel)
 
 
@@ -40,3 +40,18 @@ def test_imported_unnamed_stay_has_no_contact(hotel):
     import_records(hotel, SHEET_ROW | {"Guest": "Airbnb", "Channel": "Airbnb"})
 
     assert load_only_reservation(hotel)["contactId"] is None
+
+
+def test_check_in_names_the_stay_after_its_first_guest(hotel, unnamed_stay):
+    hotel.add_guest(unnamed_stay)
+
+    assert hotel.apply_action(unnamed_stay, "check-in")["mainGuestName"] == "Lena Hoffmann"
+
+
+def test_check_in_links_the_stay_to_its_first_guests_contact(hotel, unnamed_stay):
+    hotel.add_guest(unnamed_stay)
+
+    stay = hotel.apply_action(unnamed_stay, "check-in")
+
+    [contact] = hotel.load_resource("/contacts")["items"]
+    assert stay["contactId"] == contact["id"]

@@ -115,3 +115,22 @@ def test_other_actions_are_refused(hotel, history, allowed_actions):
     }
 
     assert errors == {(422, "invalid_transition")}
+
+
+@pytest.mark.parametrize(
+    ("guest_country", "address_country", "expected"),
+    [(None, None, "DE"), (None, "CH", "CH"), ("AT", "CH", "AT")],
+)
+def test_check_in_fills_a_missing_country_from_the_first_guest(
+    hotel, guest_country, address_country, expected
+):
+    reservation = hotel.create_reservation(guestCountry=guest_country)
+    hotel.add_guest(reservation, nationality="DE", addressCountry=address_country)
+
+    assert hotel.apply_action(reservation, "check-in")["guestCountry"] == expected
+
+
+def test_check_in_keeps_an_entered_main_guest_name(hotel):
+    reservation = hotel.create_checked_in_reservation(mainGuestName="Alpine Tours")
+
+    assert reservation["mainGuestName"] == "Alpine Tours"
