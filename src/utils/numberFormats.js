@@ -11,6 +11,12 @@ export function formatNumber(value, options = {}) {
   return cachedFormats.get(cacheKey).format(Number(value));
 }
 
+/** Intl.NumberFormat cannot do the rounding, because Hermes on iOS rounds half to even. */
+export function roundHalfUp(value, fractionDigits) {
+  const factor = 10 ** fractionDigits;
+  return Math.round(value * factor) / factor;
+}
+
 /** Formats a decimal string: "€670.00". `options` are those of Intl.NumberFormat. */
 export function formatMoney(amount, currency, options = {}) {
   return formatNumber(amount, { style: 'currency', currency, ...options });
@@ -18,12 +24,15 @@ export function formatMoney(amount, currency, options = {}) {
 
 /** Formats an amount without its minor unit: "€670". */
 export function formatWholeMoney(amount, currency) {
-  return formatMoney(amount, currency, { minimumFractionDigits: 0, maximumFractionDigits: 0 });
+  return formatMoney(roundHalfUp(amount, 0), currency, {
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
 }
 
 /** Formats a value from 0 to 100: "73.3%". */
 export function formatPercentage(percentage, fractionDigits = 1) {
-  return formatNumber(percentage / 100, {
+  return formatNumber(roundHalfUp(percentage, fractionDigits) / 100, {
     style: 'percent',
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,

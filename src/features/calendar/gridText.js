@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatNumber } from '../../utils/numberFormats';
+import { formatNumber, roundHalfUp } from '../../utils/numberFormats';
 import { getInitials } from '../../utils/text';
 
 const ABBREVIATIONS = [
@@ -8,7 +8,7 @@ const ABBREVIATIONS = [
 ];
 
 function formatDigits(value, fractionDigits) {
-  return formatNumber(value, {
+  return formatNumber(roundHalfUp(value, fractionDigits), {
     useGrouping: false,
     minimumFractionDigits: Number.isInteger(value) ? 0 : fractionDigits,
     maximumFractionDigits: fractionDigits,
