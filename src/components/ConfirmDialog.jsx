@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 
 import { createStyles, radii, shadows, spacing } from '../theme';
@@ -19,6 +19,8 @@ const useDialogStore = create(() => ({ isOpen: false, request: null }));
  *   icon?: string, isDestructive?: boolean }} options
  */
 export function confirmAction(options) {
+  // While an input has the focus, the dialog's ScrollView would consume the first tap.
+  Keyboard.dismiss();
   answerDialog(false);
   return new Promise((resolve) => {
     useDialogStore.setState({ isOpen: true, request: { ...options, resolve } });

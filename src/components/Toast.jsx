@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -44,23 +45,28 @@ export function ToastHost() {
       config={TOAST_RENDERERS}
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library avoids the keyboard only on iOS, so ToastCard does it instead.
+      avoidKeyboard={false}
     />
   );
 }
 
 function ToastCard({ icon, tint, message }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <Row gap="md" style={styles.card}>
-      <IconTile icon={icon} tint={tint} size={30} isRound />
-      <Text variant="title">{message}</Text>
-    </Row>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.container}>
+      <Row gap="md" style={styles.card}>
+        <IconTile icon={icon} tint={tint} size={30} isRound />
+        <Text variant="title">{message}</Text>
+      </Row>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { maxWidth: '92%', pointerEvents: 'none' },
   card: {
-    maxWidth: '92%',
     paddingVertical: 10,
     paddingLeft: spacing.md,
     paddingRight: spacing.lg,
@@ -69,6 +75,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
-    pointerEvents: 'none',
   },
 }));
