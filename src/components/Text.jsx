@@ -21,6 +21,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, the native Text ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live']}
       style={[
         styles.base,
         variantStyles[variant],
