@@ -8,6 +8,7 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStyles, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { getCoveredViewProps, useSheetRegistration } from './openSheets';
 import { IsInSheetContext } from './SheetContext';
 import { Text } from './Text';
 
@@ -52,6 +53,7 @@ function SheetModal({
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isPresented = useRef(false);
+  const { isCovered } = useSheetRegistration(isOpen);
   useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
@@ -83,6 +85,7 @@ function SheetModal({
         gap="md"
         isFlexible={isFullHeight}
         style={styles.content}
+        {...getCoveredViewProps(isCovered)}
       >
         <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
         {children}

@@ -61,6 +61,7 @@ export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SettingsGroup';
 export * from './Sheet';
+export * from './SheetProvider';
 export * from './Skeleton';
 export * from './StatusPill';
 export * from './StepHeading';

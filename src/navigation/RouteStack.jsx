@@ -1,13 +1,17 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SheetProvider } from '../components';
+
 const Stack = createNativeStackNavigator();
+
+// On iOS, a native screen overrides the style of the root StatusBar.
+const SCREEN_OPTIONS = { headerShown: false, statusBarStyle: 'light' };
 
 /** A stack that starts at the first of `routes`. Sheets open above all of its screens. */
 export function RouteStack({ routes }) {
   return (
-    <BottomSheetModalProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <SheetProvider>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {routes.map(({ name, component, options, initialParams }) => (
           <Stack.Screen
             key={name}
@@ -20,6 +24,6 @@ export function RouteStack({ routes }) {
           />
         ))}
       </Stack.Navigator>
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }
