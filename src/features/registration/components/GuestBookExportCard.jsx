@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +11,7 @@ import {
   getDefaultCsvDialect,
   PickerButton,
 } from '../../../components';
-import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useFileSharing } from '../../../hooks/useFileSharing';
 import { fetchGuestBook } from '../../../services/registration';
 import { formatDateRange } from '../../../utils/dateFormats';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
@@ -21,13 +20,12 @@ import { useToday } from '../../properties/hooks/useToday';
 export function GuestBookExportCard() {
   const { t } = useTranslation();
   const propertyId = useCurrentProperty().id;
-  const { sharing } = useDeviceServices();
   const today = useToday();
   const [period, setPeriod] = useState({ startDate: `${today.slice(0, 4)}-01-01`, endDate: today });
   const [dialect, setDialect] = useState(getDefaultCsvDialect);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const mutation = useMutation({
-    mutationFn: async () => sharing.shareFile(await fetchGuestBook(propertyId, period, dialect)),
+  const { shareFile, pendingRequest, error } = useFileSharing({
+    fetchFile: (requestedPeriod) => fetchGuestBook(propertyId, requestedPeriod, dialect),
   });
   const label = t('guestBook.period');
 
@@ -42,14 +40,14 @@ export function GuestBookExportCard() {
         />
       </Field>
       <CsvDialectPicker value={dialect} onChange={setDialect} />
-      <ErrorNotice error={mutation.error} />
+      <ErrorNotice error={error} />
       <Button
         label={t('guestBook.share')}
         icon="export-variant"
         variant="tinted"
         requiresConnection
-        isLoading={mutation.isPending}
-        onPress={() => mutation.mutate()}
+        isLoading={pendingRequest !== null}
+        onPress={() => shareFile(period)}
       />
       <DateRangeSheet
         isOpen={isSheetOpen}

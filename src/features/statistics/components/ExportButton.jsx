@@ -14,9 +14,11 @@ import {
   Notice,
   Sheet,
 } from '../../../components';
+import { useFileSharing } from '../../../hooks/useFileSharing';
+import { fetchExport } from '../../../services/exports';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { useTheme } from '../../../theme';
-import { useExport } from '../hooks/useExport';
+import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { formatPeriod } from '../periods';
 
 const EXPORTS = [
@@ -29,11 +31,19 @@ const EXPORTS = [
 export function ExportButton({ period }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const propertyId = useCurrentProperty().id;
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
   const [dialect, setDialect] = useState(getDefaultCsvDialect);
   const closeSheet = () => setIsOpen(false);
-  const { shareExport, pendingKind, error } = useExport(period, closeSheet);
+  const {
+    shareFile,
+    pendingRequest: pendingKind,
+    error,
+  } = useFileSharing({
+    fetchFile: (kind) => fetchExport(propertyId, kind, period, dialect),
+    onShared: closeSheet,
+  });
   const title = t('exports.title');
 
   return (
@@ -62,7 +72,7 @@ export function ExportButton({ period }) {
               }
               aria-busy={kind === pendingKind}
               disabled={isOffline || pendingKind !== null}
-              onPress={() => shareExport(kind, dialect)}
+              onPress={() => shareFile(kind)}
             />
           ))}
         </ListCard>
