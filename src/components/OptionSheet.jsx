@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from './Divider';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -37,7 +38,10 @@ export function OptionSheet({ value, onChange, ...sheetProps }) {
   return <OptionListSheet renderOption={renderOption} {...sheetProps} />;
 }
 
-/** Picks any number of `options`. Each tap calls `onChange`; `footer` is shown below the list. */
+/**
+ * Picks any number of `options`. Each tap calls `onChange`. `footer` is shown below the list, and
+ * `renderSearchAction(matchingOptions)` beside the search field of a long list.
+ */
 export function MultiOptionSheet({ values, onChange, ...sheetProps }) {
   function renderOption(option) {
     const isSelected = values.includes(option.value);
@@ -82,13 +86,17 @@ function OptionRow({ option, isSelected, ...props }) {
   );
 }
 
-function OptionListSheet({ isOpen, onClose, title, options, renderOption, footer }) {
+function OptionListSheet({ options, renderOption, renderSearchAction, footer, ...sheetProps }) {
   const insets = useSafeAreaInsets();
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} isFullHeight={isSearchable}>
+    <Sheet isFullHeight={isSearchable} {...sheetProps}>
       {isSearchable ? (
-        <SearchableOptions options={options} renderOption={renderOption} />
+        <SearchableOptions
+          options={options}
+          renderOption={renderOption}
+          renderSearchAction={renderSearchAction}
+        />
       ) : (
         <View>{options.map(renderOption)}</View>
       )}
@@ -99,7 +107,7 @@ function OptionListSheet({ isOpen, onClose, title, options, renderOption, footer
   );
 }
 
-function SearchableOptions({ options, renderOption }) {
+function SearchableOptions({ options, renderOption, renderSearchAction }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
@@ -109,7 +117,12 @@ function SearchableOptions({ options, renderOption }) {
 
   return (
     <>
-      <SearchField placeholder={t('common.search')} onSearch={setSearchText} delayMs={0} />
+      <Row gap="md">
+        <Column isFlexible>
+          <SearchField placeholder={t('common.search')} onSearch={setSearchText} delayMs={0} />
+        </Column>
+        {matchingOptions.length > 0 && renderSearchAction?.(matchingOptions)}
+      </Row>
       <BottomSheetFlatList
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
@@ -117,6 +130,7 @@ function SearchableOptions({ options, renderOption }) {
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState icon="magnify" tint="grey" title={t('common.noMatches')} />}
         initialNumToRender={15}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: insets.bottom }}

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '../../../components';
 
-/** Adds all `units` to `selectedIds`, or removes them once they are all selected. */
-export function SelectAllButton({ units, selectedIds, onChange, isInline }) {
+/** Adds all `unitIds` to `selectedIds`, or removes them once they are all selected. */
+export function SelectAllButton({ unitIds, selectedIds, onChange, isInline }) {
   const { t } = useTranslation();
-  const unitIds = units.map((unit) => unit.id);
   const otherIds = selectedIds.filter((id) => !unitIds.includes(id));
   const areAllSelected = unitIds.every((id) => selectedIds.includes(id));
   return (

@@ -16,7 +16,8 @@ export function UnitsCard({ control, units }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'unitIds' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selection = { units, selectedIds: field.value, onChange: field.onChange };
+  const unitIds = units.map((unit) => unit.id);
+  const selection = { selectedIds: field.value, onChange: field.onChange };
   const counts = { selectedCount: field.value.length, totalCount: units.length };
 
   function renderChip({ item: unit }) {
@@ -46,7 +47,10 @@ export function UnitsCard({ control, units }) {
   );
 
   return (
-    <Card title={t('bulkEdit.units')} action={<SelectAllButton isInline {...selection} />}>
+    <Card
+      title={t('bulkEdit.units')}
+      action={<SelectAllButton isInline unitIds={unitIds} {...selection} />}
+    >
       <Field error={fieldState.error}>
         <FlatList
           horizontal
@@ -60,7 +64,12 @@ export function UnitsCard({ control, units }) {
           contentContainerStyle={styles.chips}
         />
       </Field>
-      <UnitSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} {...selection} />
+      <UnitSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        units={units}
+        {...selection}
+      />
     </Card>
   );
 }
