@@ -27,7 +27,7 @@ test('a party is entered with "Save and add next"', async ({ page, hotel }) => {
 
   await fillGuestForm(page);
   await getButton(page, 'Save and add next').click();
-  await expect(page.getByText('2 of 2 guests')).toBeVisible();
+  await expect(page.getByText('Guest 2 of 2')).toBeVisible();
   await expect(getInput(page, 'First name')).toBeEmpty();
   await getInput(page, 'First name').fill('Mia');
   await fillGuestForm(page, { documentNumber: 'L9Z558K21' });

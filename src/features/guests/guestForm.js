@@ -45,10 +45,12 @@ export function splitFullName(fullName) {
 }
 
 /** The first guest of a reservation is presumed to be its main guest. */
-export function getNewGuestValues({ guests, mainGuestName, guestCountry }) {
+export function getNewGuestValues({ guests, mainGuestName, channelName, guestCountry }) {
+  // A synced stay without a guest's name has its channel's name.
+  const isNamed = mainGuestName !== channelName;
   return {
     ...EMPTY_VALUES,
-    ...(guests.length === 0 && splitFullName(mainGuestName)),
+    ...(guests.length === 0 && isNamed && splitFullName(mainGuestName)),
     nationality: guestCountry,
     addressCountry: guestCountry,
   };

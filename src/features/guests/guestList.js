@@ -15,3 +15,9 @@ export function countUnlistedGuests(reservation) {
 export function canAddGuest(reservation) {
   return isSold(reservation) && countUnlistedGuests(reservation) > 0;
 }
+
+/** A calendar feed has no number of guests, so its stays start with one adult. */
+export function isPartySizeAssumed(reservation) {
+  const isOpen = reservation.status === 'confirmed' || reservation.status === 'checked_in';
+  return isOpen && Boolean(reservation.feedLink) && getPartySize(reservation) === 1;
+}

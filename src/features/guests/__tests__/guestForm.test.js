@@ -1,4 +1,5 @@
-import { splitFullName } from '../guestForm';
+import { buildReservation } from '../../../../jest/fixtures';
+import { getNewGuestValues, splitFullName } from '../guestForm';
 
 test.each([
   ['Lena Hoffmann', 'Lena', 'Hoffmann'],
@@ -7,4 +8,10 @@ test.each([
   ['Novak', '', 'Novak'],
 ])('"%s" is split into "%s" and "%s"', (fullName, firstName, lastName) => {
   expect(splitFullName(fullName)).toEqual({ firstName, lastName });
+});
+
+test("a channel's name is not proposed as the first guest's name", () => {
+  const reservation = buildReservation({ mainGuestName: 'Airbnb', channelName: 'Airbnb' });
+
+  expect(getNewGuestValues(reservation)).toMatchObject({ firstName: '', lastName: '' });
 });

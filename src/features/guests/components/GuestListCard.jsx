@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GuestRow } from './GuestRow';
+import { PartySizeNotice } from './PartySizeNotice';
 import { ListCard, SectionHeader, Text, TextButton } from '../../../components';
 import { spacing } from '../../../theme';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { GuestProblemNotice } from '../../registration/components/GuestProblemNotice';
 import { RegisterRow } from '../../registration/components/RegisterRow';
 import { canRegister } from '../../registration/registrationStatus';
-import { canAddGuest, getPartySize } from '../guestList';
+import { canAddGuest, getPartySize, isPartySizeAssumed } from '../guestList';
 
 /** The listed guests of a ReservationDetail. */
 export function GuestListCard({ reservation }) {
@@ -50,6 +51,11 @@ export function GuestListCard({ reservation }) {
           {guest.registrationProblem && <GuestProblemNotice guest={guest} guests={guests} />}
         </View>
       ))}
+      {isPartySizeAssumed(reservation) && (
+        <View style={styles.row}>
+          <PartySizeNotice reservation={reservation} />
+        </View>
+      )}
       {canRegister(property, reservation) && <RegisterRow reservation={reservation} />}
     </ListCard>
   );

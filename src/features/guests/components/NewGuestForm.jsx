@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GuestFormLayout } from './GuestFormLayout';
+import { PartySizeNotice } from './PartySizeNotice';
 import { Button, ButtonRow, DiscardGuard, Notice } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { ScanOffer } from '../../scanner/components/ScanOffer';
-import { countUnlistedGuests } from '../guestList';
+import { countUnlistedGuests, isPartySizeAssumed } from '../guestList';
 import { useNewGuestForm } from '../hooks/useNewGuestForm';
 
 /**
@@ -63,6 +64,7 @@ export function NewGuestForm({
                 message={t('guestForm.checkInMessage')}
               />
             )}
+            {isPartySizeAssumed(reservation) && <PartySizeNotice reservation={reservation} />}
             {notice ?? <ScanOffer reservation={reservation} isCheckingIn={isCheckingIn} />}
           </>
         }

@@ -22,7 +22,7 @@ export function GuestFormScreen({ route }) {
     reservation &&
     t('guestForm.position', {
       position: getGuestPosition(reservation, guestId),
-      count: getPartySize(reservation),
+      partySize: getPartySize(reservation),
     });
 
   return (

@@ -27,7 +27,7 @@ export function GuestScan({ reservation, previousGuest, isCheckingIn, onAddNext 
 
   if (!canAddGuest(initialReservation)) return <ClosedGuestList reservation={reservation} />;
 
-  const subtitle = t('scanner.position', {
+  const subtitle = t('guestForm.position', {
     position: initialReservation.guests.length + 1,
     partySize: getPartySize(reservation),
   });

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Notice, TextButton } from '../../../components';
+import { spacing } from '../../../theme';
+
+/** Leads to the edit form of a synced stay, whose guest list would otherwise end at one guest. */
+export function PartySizeNotice({ reservation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { channelName } = reservation.feedLink;
+  return (
+    <Notice
+      tint="blue"
+      icon="account-multiple-outline"
+      title={t('guests.partySize.title')}
+      message={t('guests.partySize.message', { channelName })}
+    >
+      <TextButton
+        label={t('guests.partySize.action')}
+        color="blue"
+        requiresConnection
+        onPress={() => navigation.navigate('EditReservation', { reservationId: reservation.id })}
+        style={styles.button}
+      />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+});
