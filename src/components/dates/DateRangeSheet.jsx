@@ -38,7 +38,12 @@ function DateRangePicker({ kind, value, validateRange, onConfirm, ...pickerProps
 
   return (
     <>
-      <DateRangeSummary kind={kind} startDate={startDate} endDate={endDate} />
+      <DateRangeSummary
+        kind={kind}
+        startDate={startDate}
+        endDate={endDate}
+        onEndPress={() => setRange({ startDate, endDate: null })}
+      />
       <DatePicker startDate={startDate} endDate={endDate} onDayPress={selectDay} {...pickerProps} />
       {errorMessage && <Notice message={errorMessage} />}
       <Button

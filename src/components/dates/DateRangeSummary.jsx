@@ -5,8 +5,9 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dateFormats';
 import { countDaysBetween } from '../../utils/dates';
-import { Column, Row } from '../Layout';
+import { Row } from '../Layout';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 /** A "stay" ends on its departure day. A "period" of days and a range of "nights" include both ends. */
 export function describeRangeLength(t, kind, startDate, endDate) {
@@ -15,8 +16,11 @@ export function describeRangeLength(t, kind, startDate, endDate) {
   return kind === 'period' ? t('common.dayCount', { count }) : t('common.nightCount', { count });
 }
 
-/** Both ends of a range with its length between them. Either date can be null. */
-export function DateRangeSummary({ kind, startDate, endDate }) {
+/**
+ * Both ends of a range with its length between them. Either date can be null. With `onEndPress`,
+ * the end date is a button.
+ */
+export function DateRangeSummary({ kind, startDate, endDate, onEndPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
@@ -34,33 +38,34 @@ export function DateRangeSummary({ kind, startDate, endDate }) {
           </Text>
         </View>
       )}
-      <RangeEnd label={t(`datePicker.${kind}.end`)} date={endDate} textStyle={styles.endText} />
+      <RangeEnd
+        label={t(`datePicker.${kind}.end`)}
+        date={endDate}
+        textStyle={styles.endText}
+        onPress={endDate ? onEndPress : undefined}
+      />
     </Row>
   );
 }
 
-function RangeEnd({ label, date, textStyle }) {
+function RangeEnd({ label, date, textStyle, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const Container = onPress ? Touchable : View;
+  const dateColor = onPress ? 'primary' : 'text';
   return (
-    <Column accessible isFlexible style={styles.end}>
-      <Text
-        variant="caption"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={textStyle}
-      >
+    <Container accessible onPress={onPress} hitSlop={spacing.md} style={styles.end}>
+      <Text variant="caption" color="textMuted" style={textStyle}>
         {label}
       </Text>
       <Text
         variant="section"
-        color={date ? 'text' : 'textMuted'}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={textStyle}
+        color={date ? dateColor : 'textMuted'}
+        style={[textStyle, onPress && styles.pressableDate]}
       >
         {date ? formatDate(date, 'weekdayDayMonth') : t('datePicker.chooseDate')}
       </Text>
-    </Column>
+    </Container>
   );
 }
 
@@ -84,6 +89,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
   },
-  end: { alignSelf: 'flex-start' },
+  end: { flex: 1, minWidth: 0, alignSelf: 'flex-start' },
+  pressableDate: { textDecorationLine: 'underline' },
   endText: { textAlign: 'right' },
 }));

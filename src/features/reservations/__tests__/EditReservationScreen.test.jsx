@@ -103,6 +103,17 @@ test('an owner can override a restriction', async () => {
   expect(await saveForm('Save anyway')).toMatchObject({ overrideRestrictions: true });
 });
 
+test('a stay is extended without choosing its arrival again', async () => {
+  await renderForm({ arrival: '2027-06-08' });
+
+  await pressControl('button', /^Dates/);
+  await pressControl('button', /^Departure/);
+  await pressControl('checkbox', /20 June 2027/);
+  await pressControl('button', 'Done');
+
+  expect(await saveForm()).toMatchObject({ arrival: '2027-06-08', departure: '2027-06-20' });
+});
+
 describe('the price', () => {
   test('gets no proposal while the stay is unchanged', async () => {
     await renderForm();
