@@ -13,24 +13,22 @@ export function PriceProposal({ currentPrice, proposedPrice, currency, onAccept 
   if (isDeclined) return null;
 
   const price = formatMoney(proposedPrice, currency);
+  const keptPrice = formatMoney(currentPrice, currency);
   return (
     <Notice
       tint="blue"
       icon="tag-outline"
       title={t('reservationForm.proposal.title')}
-      message={t('reservationForm.proposal.message', { price })}
+      message={t('reservationForm.proposal.message', { price, keptPrice })}
     >
       <Row gap="xl" isWrapping style={styles.buttons}>
         <TextButton
-          icon="check"
           label={t('reservationForm.proposal.accept', { price })}
           color="blue"
           onPress={onAccept}
         />
         <TextButton
-          label={t('reservationForm.proposal.decline', {
-            price: formatMoney(currentPrice, currency),
-          })}
+          label={t('reservationForm.proposal.decline', { price: keptPrice })}
           color="blue"
           onPress={() => setIsDeclined(true)}
         />
