@@ -4,10 +4,10 @@ import { spacing } from '../theme';
 import { ListCard } from './ListCard';
 import { SectionHeader } from './SectionHeader';
 
-export function SettingsGroup({ title, children }) {
+export function SettingsGroup({ title, action, children }) {
   return (
     <>
-      <SectionHeader title={title} style={styles.header} />
+      <SectionHeader title={title} action={action} style={styles.header} />
       <ListCard>{children}</ListCard>
     </>
   );

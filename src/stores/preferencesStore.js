@@ -9,6 +9,7 @@ export const usePreferencesStore = create(
       appearance: 'system',
       language: 'system',
       selectedPropertyId: null,
+      firstStepsPropertyId: null,
       staysConnected: false,
       hasRequestedNotifications: false,
     }),

@@ -5,6 +5,7 @@ import { buildReservation } from '../../../../jest/fixtures';
 import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Text } from '../../../components';
+import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { shiftDate } from '../../../utils/dates';
 import { dashboardRoutes } from '../routes';
 import { DashboardScreen } from '../screens/DashboardScreen';
@@ -87,6 +88,31 @@ test('the first steps are hidden once the property has a reservation', async () 
   await renderDashboard({ newestReservations: [ARRIVING_STAY] });
 
   expect(screen.queryByText('First steps')).toBeNull();
+});
+
+test('opening a first step pins the first steps of the property', async () => {
+  await renderDashboard({ newestReservations: [] });
+
+  await pressButton(/Bring your bookings/);
+
+  expect(usePreferencesStore.getState().firstStepsPropertyId).toBe(ARRIVING_STAY.propertyId);
+});
+
+describe('pinned first steps', () => {
+  beforeEach(async () => {
+    usePreferencesStore.setState({ firstStepsPropertyId: ARRIVING_STAY.propertyId });
+    await renderDashboard({ newestReservations: [ARRIVING_STAY] });
+  });
+
+  test('are shown although the property has a reservation', () => {
+    expect(screen.getByText('First steps')).toBeOnTheScreen();
+  });
+
+  test('can be hidden', async () => {
+    await pressButton('Hide');
+
+    expect(screen.queryByText('First steps')).toBeNull();
+  });
 });
 
 test('the first steps are hidden from staff', async () => {

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow, SettingsGroup } from '../../../components';
-import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
+import { IconTile, ListRow, SettingsGroup, TextButton } from '../../../components';
+import { usePreferencesStore } from '../../../stores/preferencesStore';
+import { useCurrentProperty, useIsOwner } from '../../properties/hooks/useCurrentProperty';
 
 const STEPS = [
   { name: 'import', icon: 'file-import-outline', tint: 'blue', routeName: 'Import' },
@@ -11,22 +12,48 @@ const STEPS = [
   { name: 'team', icon: 'account-group-outline', tint: 'green', routeName: 'Team' },
 ];
 
-/** Leads an owner to the set-up screens until the property has a reservation. */
+function setPinnedProperty(firstStepsPropertyId) {
+  usePreferencesStore.setState({ firstStepsPropertyId });
+}
+
+/**
+ * Leads an owner to the set-up screens until the property has a reservation. Some steps create
+ * reservations, so opening a step pins the list until the owner hides it.
+ */
 export function FirstSteps({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  if (!isOwner || dashboard.newestReservations.length > 0) return null;
+  const propertyId = useCurrentProperty().id;
+  const isPinned = usePreferencesStore((state) => state.firstStepsPropertyId === propertyId);
+  const hasReservations = dashboard.newestReservations.length > 0;
+  if (!isOwner || (hasReservations && !isPinned)) return null;
+
+  function openStep(routeName) {
+    setPinnedProperty(propertyId);
+    navigation.navigate(routeName);
+  }
 
   return (
-    <SettingsGroup title={t('dashboard.firstSteps.title')}>
+    <SettingsGroup
+      title={t('dashboard.firstSteps.title')}
+      action={
+        hasReservations && (
+          <TextButton
+            label={t('dashboard.firstSteps.hide')}
+            isInline
+            onPress={() => setPinnedProperty(null)}
+          />
+        )
+      }
+    >
       {STEPS.map(({ name, icon, tint, routeName }) => (
         <ListRow
           key={name}
           leading={<IconTile icon={icon} tint={tint} />}
           title={t(`dashboard.firstSteps.${name}.title`)}
           subtitle={t(`dashboard.firstSteps.${name}.hint`)}
-          onPress={() => navigation.navigate(routeName)}
+          onPress={() => openStep(routeName)}
         />
       ))}
     </SettingsGroup>
