@@ -14,7 +14,10 @@ from keyrack.statistics.periods import Period
 from keyrack.statistics.queries import RESERVATION_IN_PERIOD, TIME_ZONE, build_parameters
 from keyrack.statistics.schemas import BookingFigures
 
-CREATED_DATE = cast(func.timezone(TIME_ZONE, Reservation.created_at), Date)
+LOCAL_CREATED_AT = func.timezone(TIME_ZONE, Reservation.created_at)
+LEAD_TIME_DAYS = func.greatest(Reservation.arrival - cast(LOCAL_CREATED_AT, Date), 0)
+# An import stores the start of the arrival day for a row without a booking date.
+HAS_BOOKING_DATE = Reservation.arrival != LOCAL_CREATED_AT
 GROUP_COLUMNS = (Reservation.status, Reservation.channel_id, Reservation.guest_country)
 
 GROUPS_QUERY = (
@@ -22,7 +25,8 @@ GROUPS_QUERY = (
         *GROUP_COLUMNS,
         func.count(),
         func.sum(cast(Reservation.departure - Reservation.arrival, Integer)),
-        func.sum(func.greatest(Reservation.arrival - CREATED_DATE, 0)),
+        func.sum(LEAD_TIME_DAYS),
+        func.count().filter(HAS_BOOKING_DATE),
     )
     .where(RESERVATION_IN_PERIOD, ~Reservation.converted_to_block)
     .group_by(*GROUP_COLUMNS)
@@ -40,6 +44,7 @@ class ReservationGroup(NamedTuple):
     reservation_count: int
     night_count: int
     lead_time_days: int
+    booking_date_count: int
 
 
 class ReservationCounts(NamedTuple):
@@ -66,12 +71,13 @@ def calculate_booking_figures(groups: list[ReservationGroup]) -> BookingFigures:
     cancelled_count = sum(group.reservation_count for group in cancelled_groups)
     night_count = sum(group.night_count for group in sold_groups)
     lead_time_days = sum(group.lead_time_days for group in sold_groups)
+    booking_date_count = sum(group.booking_date_count for group in sold_groups)
     return BookingFigures(
         reservation_count=sold_count,
         cancelled_count=cancelled_count,
         cancellation_pct=calculate_percentage(cancelled_count, total_count),
         average_stay_nights=calculate_average(night_count, sold_count),
-        average_lead_time_days=calculate_average(lead_time_days, sold_count),
+        average_lead_time_days=calculate_average(lead_time_days, booking_date_count),
     )
 
 

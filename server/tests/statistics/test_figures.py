@@ -1,5 +1,6 @@
 import pytest
 
+from tests.imports.support import SHEET_ROW, import_records
 from tests.support.channels import set_commission
 from tests.support.clients import read_field_errors
 from tests.support.hotel import create_hotel
@@ -98,6 +99,17 @@ def test_lead_time_starts_on_the_local_booking_date(hotel, clock):
     hotel.create_reservation(arrival="2027-06-20", departure="2027-06-21")
 
     assert load_statistics(hotel)["averageLeadTimeDays"] == 9.0
+
+
+@pytest.mark.parametrize(("booking_date", "expected"), [("", 10.0), ("2027-06-03", 5.0)])
+def test_lead_time_counts_only_imported_stays_with_a_booking_date(hotel, booking_date, expected):
+    import_records(
+        hotel,
+        SHEET_ROW | {"Arrival": "2027-06-01", "Departure": "2027-06-02", "Booked on": "2027-05-22"},
+        SHEET_ROW | {"Arrival": "2027-06-03", "Departure": "2027-06-04", "Booked on": booking_date},
+    )
+
+    assert load_statistics(hotel)["averageLeadTimeDays"] == expected
 
 
 def test_reservation_entered_after_arrival_has_no_lead_time(hotel):

@@ -159,3 +159,9 @@ test('the notice about estimates opens the stays with an estimated price', async
 
   expect(getOpenedFilters()).toMatchObject({ from: '2027-06-01', priceEstimated: true });
 });
+
+test('a lead time without booking dates is shown as not known', async () => {
+  await renderStatistics({ averageLeadTimeDays: null });
+
+  expect(await screen.findByText('Not known')).toBeOnTheScreen();
+});

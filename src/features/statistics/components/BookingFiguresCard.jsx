@@ -13,7 +13,9 @@ export function BookingFiguresCard({ statistics, period }) {
 
   const formatStay = (figures) => t('statistics.nightCount', { count: figures.averageStayNights });
   const formatLeadTime = (figures) =>
-    t('statistics.dayCount', { count: figures.averageLeadTimeDays });
+    figures.averageLeadTimeDays === null
+      ? t('statistics.unknownLeadTime')
+      : t('statistics.dayCount', { count: figures.averageLeadTimeDays });
   const formatCancellationRate = (figures) => formatPercentage(figures.cancellationPct);
   const describeLastYear = (formatFigure) =>
     comparison && t('statistics.lastYearValue', { value: formatFigure(comparison) });
