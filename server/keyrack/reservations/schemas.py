@@ -178,6 +178,9 @@ class ReservationDetail(ReservationSummary):
     tourist_tax: ReservationTax | None = Field(description="Null if no guest has a taxed night.")
     paid_amount: Decimal
     balance: Decimal = Field(description="The amount still to pay; negative when overpaid.")
+    payments_unknown: bool = Field(
+        description="True if the stay was imported after its end and has no recorded payment."
+    )
     allowed_actions: list[ReservationAction]
     early_check_out: EarlyCheckOut | None
     feed_link: FeedLink | None = None

@@ -9,10 +9,9 @@ import { describeBalance } from '../balance';
 /** The total price, how much of it is paid, and what is still due. */
 export function BalanceSummary({ reservation }) {
   const { t } = useTranslation();
-  const { totalPrice, paidAmount, balance, touristTax, currency } = reservation;
+  const { totalPrice, touristTax, currency } = reservation;
   const total = touristTax?.totalWithTax ?? totalPrice;
   const isCharged = isSold(reservation);
-  const isSettled = !isCharged || Number(balance) === 0;
 
   return (
     <Column gap="sm">
@@ -36,6 +35,24 @@ export function BalanceSummary({ reservation }) {
           })}
         </Text>
       )}
+      {reservation.paymentsUnknown ? (
+        <Text variant="secondary" color="textSecondary">
+          {t('payments.unknown')}
+        </Text>
+      ) : (
+        <PaymentProgress reservation={reservation} total={total} />
+      )}
+    </Column>
+  );
+}
+
+function PaymentProgress({ reservation, total }) {
+  const { t } = useTranslation();
+  const { paidAmount, balance, currency } = reservation;
+  const isCharged = isSold(reservation);
+  const isSettled = !isCharged || Number(balance) === 0;
+  return (
+    <>
       {isCharged && <ProgressBar fraction={balance > 0 ? paidAmount / total : 1} />}
       <Row isSpread isWrapping>
         <Text variant="secondary" color="textSecondary">
@@ -45,7 +62,7 @@ export function BalanceSummary({ reservation }) {
           {isCharged ? describeBalance(balance, currency) : t('payments.nothingDue')}
         </Text>
       </Row>
-    </Column>
+    </>
   );
 }
 

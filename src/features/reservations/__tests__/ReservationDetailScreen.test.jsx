@@ -35,6 +35,13 @@ test('before the arrival day, the bottom bar says when check-in opens', async ()
   expect(await screen.findByRole('button', { name: 'Check in from Sat 12 Jun' })).toBeDisabled();
 });
 
+test('an imported past stay shows no amount to pay', async () => {
+  await renderDetail({ status: 'checked_out', paymentsUnknown: true });
+
+  await screen.findByText('Imported without its payments');
+  expect(screen.queryByText(/to pay/)).toBeNull();
+});
+
 test('an action that the server does not allow is absent', async () => {
   await renderDetail({ status: 'checked_in', allowedActions: ['check_out', 'move'] });
 
