@@ -11,7 +11,7 @@ export function createChannel(data, idempotencyKey) {
   return sendRequest({ method: 'POST', url: '/channels', data, idempotencyKey });
 }
 
-/** @param {import('./schema').ChannelFields} data */
+/** @param {import('./schema').ChannelUpdate} data */
 export function updateChannel(channelId, data) {
   return sendRequest({ method: 'PUT', url: `/channels/${channelId}`, data });
 }

@@ -1,10 +1,10 @@
 """An owner's changes to channels. Callers hold the property's lock."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, select, update
 
 from keyrack.access.scope import PropertyScope
 from keyrack.channels.models import Channel
-from keyrack.channels.schemas import ChannelCreate, ChannelFields, ChannelResponse
+from keyrack.channels.schemas import ChannelCreate, ChannelResponse, ChannelUpdate
 from keyrack.channels.service import build_channel_response, list_channels
 from keyrack.core.errors import ApiError
 from keyrack.core.names import validate_unique_name
@@ -46,13 +46,23 @@ async def create_channel(scope: PropertyScope, request: ChannelCreate) -> Channe
 
 
 async def update_channel(
-    scope: PropertyScope, channel: Channel, request: ChannelFields
+    scope: PropertyScope, channel: Channel, request: ChannelUpdate
 ) -> ChannelResponse:
     other_names = [other.name for other in await list_channels(scope) if other.id != channel.id]
     validate_unique_name(request.name, other_names)
     channel.name = request.name
+    previous_pct = channel.commission_pct
     if "commission_pct" in request.model_fields_set:
         channel.commission_pct = request.commission_pct
+    if request.apply_to_reservations:
+        await scope.session.execute(
+            update(Reservation)
+            .where(
+                Reservation.channel_id == channel.id,
+                Reservation.commission_pct.in_([0, previous_pct]),
+            )
+            .values(commission_pct=channel.commission_pct)
+        )
     return await save_channel(scope, channel)
 
 

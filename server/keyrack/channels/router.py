@@ -4,7 +4,7 @@ from keyrack.access.dependency import RequestAccess
 from keyrack.access.parameters import PropertyId, RecordId
 from keyrack.channels import editing, service
 from keyrack.channels.models import Channel
-from keyrack.channels.schemas import ChannelCreate, ChannelFields, ChannelResponse
+from keyrack.channels.schemas import ChannelCreate, ChannelResponse, ChannelUpdate
 from keyrack.core.schemas import ItemList
 from keyrack.idempotency.dependency import RequestIdempotency
 
@@ -32,9 +32,9 @@ async def create_channel(
 
 @router.put("/{id}")
 async def update_channel(
-    channel_id: RecordId, body: ChannelFields, access: RequestAccess
+    channel_id: RecordId, body: ChannelUpdate, access: RequestAccess
 ) -> ChannelResponse:
-    """Edit a channel. Existing reservations keep the commission that they were booked with."""
+    """Edit a channel. Existing reservations keep their commission without `applyToReservations`."""
     scope, channel = await access.lock_record(Channel, channel_id)
     scope.require_owner()
     return await editing.update_channel(scope, channel, body)

@@ -20,6 +20,13 @@ class ChannelCreate(ChannelFields):
     property_id: UUID
 
 
+class ChannelUpdate(ChannelFields):
+    apply_to_reservations: bool = Field(
+        default=False,
+        description="Also change the reservations that have no commission or the previous one.",
+    )
+
+
 class ChannelResponse(Schema):
     id: UUID
     property_id: UUID

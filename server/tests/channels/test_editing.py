@@ -68,6 +68,27 @@ def test_new_commission_applies_only_to_later_bookings(hotel, database):
     assert set(database.scalars(select(Reservation.commission_pct))) == {Decimal(18), Decimal(20)}
 
 
+@pytest.mark.parametrize(("booked_pct", "expected"), [("0", 20), ("18", 20), ("12", 12)])
+def test_applied_commission_replaces_only_zero_and_the_previous_one(
+    hotel, database, booked_pct, expected
+):
+    channel_id = read_body(post_channel(hotel, commissionPct=booked_pct))["id"]
+    hotel.create_reservation(channelId=channel_id)
+    put_channel(hotel, "Expedia", commissionPct="18")
+
+    put_channel(hotel, "Expedia", commissionPct="20", applyToReservations=True)
+
+    assert database.scalar(select(Reservation.commission_pct)) == expected
+
+
+def test_applied_commission_leaves_the_reservations_of_other_channels(hotel, database):
+    hotel.create_reservation()
+
+    read_body(put_channel(hotel, "Airbnb", commissionPct="20", applyToReservations=True))
+
+    assert database.scalar(select(Reservation.commission_pct)) == 0
+
+
 def test_unused_channel_can_be_deleted(hotel):
     delete_channel(hotel, "Airbnb")
 

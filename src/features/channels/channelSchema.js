@@ -16,4 +16,5 @@ export const channelSchema = z.object({
       (value) => value !== null && Number(value) <= 100,
       translateFieldError('invalidPercentage'),
     ),
+  applyToReservations: z.boolean().optional(),
 });

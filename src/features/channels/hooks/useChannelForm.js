@@ -12,6 +12,7 @@ export function useChannelForm(channel) {
     defaultValues: {
       name: channel?.name ?? '',
       commissionPct: channel ? formatAmountText(String(Number(channel.commissionPct))) : '',
+      ...(channel && { applyToReservations: false }),
     },
     mutationFn: (values, idempotencyKey) =>
       channel

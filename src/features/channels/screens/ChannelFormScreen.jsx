@@ -1,3 +1,4 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -6,7 +7,9 @@ import {
   ErrorNotice,
   FormScreen,
   Icon,
+  ListRow,
   SaveForm,
+  Switch,
   TextField,
 } from '../../../components';
 import { useChannelForm } from '../hooks/useChannelForm';
@@ -49,6 +52,7 @@ export function ChannelFormScreen({ route }) {
             selectTextOnFocus
             trailing={<Icon name="percent-outline" size={18} color="textMuted" />}
           />
+          {channel && <ApplyToReservationsRow control={mutationForm.form.control} />}
         </Card>
         <ErrorNotice error={removal.error} />
         {channel && !channel.isDefault && (
@@ -63,5 +67,18 @@ export function ChannelFormScreen({ route }) {
         )}
       </SaveForm>
     </FormScreen>
+  );
+}
+
+function ApplyToReservationsRow({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'applyToReservations' });
+  const label = t('channels.applyToReservations');
+  return (
+    <ListRow
+      title={label}
+      subtitle={t('channels.applyToReservationsHint')}
+      trailing={<Switch label={label} value={field.value} onValueChange={field.onChange} />}
+    />
   );
 }
