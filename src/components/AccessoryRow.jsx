@@ -25,4 +25,8 @@ export function AccessoryRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 2 }, texts: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { rowGap: 2 },
+  // With `flexShrink`, Yoga would ignore the `flexBasis` of the only flexible child and never wrap.
+  texts: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, DateSheet, Icon, IconButton, Row, Text, Touchable } from '../../../components';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
-import { createStyles, sizes, spacing } from '../../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/dateFormats';
 
 const MAX_LONG_RANGE_LENGTH = 15;
@@ -28,7 +28,7 @@ export function CalendarToolbar({ view, today }) {
         <Text
           variant={isNarrow ? 'label' : 'section'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.rangeText}
         >
           {fitsLongRange ? longRange : formatDateRange(startDate, endDate)}
