@@ -56,7 +56,7 @@ export async function checkInFamily(page) {
   await fillGuestForm(page);
   for (const [index, firstName] of ['Clara', 'Mia', 'Emma', 'Ida'].entries()) {
     await getButton(page, 'Save and add next').click();
-    await expect(getVisibleText(page, `${index + 2} of 5 guests`)).toBeVisible();
+    await expect(getVisibleText(page, `Guest ${index + 2} of 5`)).toBeVisible();
     await expect(getInput(page, 'First name')).toBeEmpty();
     await getInput(page, 'First name').fill(firstName);
     await fillGuestForm(page, { documentNumber: `L9Z558K2${index}` });
