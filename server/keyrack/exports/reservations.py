@@ -36,6 +36,10 @@ def format_unit_moves(row: ResultRow) -> str:
     )
 
 
+def format_booking_time(row: ResultRow) -> str:
+    return "" if row.booking_date_unknown else f"{row.local_created_at:%Y-%m-%d %H:%M:%S}"
+
+
 COLUMNS: Columns[ResultRow] = {
     "Reference": attrgetter("reference"),
     "Booking number": attrgetter("external_reference"),
@@ -57,7 +61,7 @@ COLUMNS: Columns[ResultRow] = {
     "Revenue in period": attrgetter("revenue"),
     "Price estimated": attrgetter("price_estimated"),
     "Nights released": attrgetter("nights_released"),
-    "Created": lambda row: row.local_created_at.isoformat(" ", "seconds"),
+    "Created": format_booking_time,
     "Phone": attrgetter("phone"),
     "E-mail": attrgetter("email"),
     "Note": attrgetter("note"),
@@ -79,6 +83,7 @@ NIGHT_TOTALS = (
 QUERY = (
     SUMMARY_QUERY.add_columns(
         Reservation.commission_pct,
+        Reservation.booking_date_unknown,
         func.timezone(TIME_ZONE, Reservation.created_at).label("local_created_at"),
         *NIGHT_TOTALS.c,
     )

@@ -2,7 +2,7 @@
 
 import html
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from functools import partial
 from zoneinfo import ZoneInfo
@@ -143,9 +143,6 @@ class RowParser:
         validate_field("arrival", timestamp.date())
         if timestamp.tzinfo:
             return timestamp.astimezone(self.time_zone)
-        # Midnight on the arrival day stands for a missing booking date.
-        if timestamp.time() == time.min and ":" not in text:
-            timestamp = timestamp.replace(hour=12)
         return timestamp.replace(tzinfo=self.time_zone)
 
     def parse_moves(self, text: str) -> tuple[UnitMove, ...]:

@@ -25,7 +25,7 @@ from keyrack.imports.progress import track_progress
 from keyrack.imports.rows import ImportRow, filter_rows
 from keyrack.imports.schemas import RowOutcome
 from keyrack.reservations.creation import PLAIN_FIELDS
-from keyrack.reservations.models import Night, Reservation
+from keyrack.reservations.models import Night, Reservation, ReservationStatus
 from keyrack.reservations.nights import build_night_rows
 from keyrack.reservations.references import generate_reference
 from keyrack.reservations.stay import Stay
@@ -123,6 +123,8 @@ class ReservationWriter:
             property_id=self.scope.property.id,
             reference=row.reference or generate_reference(),
             unit_id=stay.departure_unit_id,
+            booking_date_unknown=row.created_at is None,
+            imported_as_checked_out=row.status is ReservationStatus.CHECKED_OUT,
             version=1,
             created_at=min(created_at, now),
             updated_at=now,

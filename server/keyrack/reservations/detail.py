@@ -14,12 +14,7 @@ from keyrack.core.dates import ONE_DAY
 from keyrack.feeds.links import load_feed_links
 from keyrack.guests.models import Guest
 from keyrack.guests.queries import build_guest_summary
-from keyrack.payments.balance import (
-    PAYMENTS_QUERY,
-    calculate_balance,
-    calculate_paid_amount,
-    find_imported_past_stay_ids,
-)
+from keyrack.payments.balance import PAYMENTS_QUERY, calculate_balance, calculate_paid_amount
 from keyrack.payments.models import Payment
 from keyrack.payments.schemas import PaymentResponse
 from keyrack.reservations.actions import find_early_departure, list_allowed_actions
@@ -61,7 +56,6 @@ async def load_details(
     segments_by_id = await load_segments(session, ids)
     guests_by_id = await group_by_reservation(session, GUESTS_BY_IDS, ids)
     payments_by_id = await group_by_reservation(session, PAYMENTS_BY_IDS, ids)
-    imported_past_stay_ids = await find_imported_past_stay_ids(session, reservations)
     feed_links_by_id = await load_feed_links(session, ids)
     tax_rates = await list_charged_rates(scope)
     today = scope.get_today()
@@ -79,7 +73,7 @@ async def load_details(
             payments=[PaymentResponse.model_validate(payment) for payment in payments],
             paid_amount=paid_amount,
             balance=calculate_balance(reservation, tax, paid_amount),
-            payments_unknown=reservation.id in imported_past_stay_ids and not payments,
+            payments_unknown=reservation.imported_as_checked_out and not payments,
             allowed_actions=list_allowed_actions(reservation, today),
             early_check_out=plan_early_check_out(
                 reservation, guests, tax_rates, paid_amount, today

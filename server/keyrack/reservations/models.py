@@ -103,6 +103,10 @@ class Reservation(PropertyRecord):
     nights_released: Mapped[bool] = mapped_column(default=False, server_default=false())
     # True if it was cancelled because its calendar event was a closure, not a booking.
     converted_to_block: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # True if it was imported without a booking date, which makes `created_at` a substitute.
+    booking_date_unknown: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # An import holds no payments, so such a stay may have been paid.
+    imported_as_checked_out: Mapped[bool] = mapped_column(default=False, server_default=false())
     version: Mapped[int]
     created_at: Mapped[datetime.datetime]
     updated_at: Mapped[datetime.datetime]

@@ -14,10 +14,9 @@ from keyrack.statistics.periods import Period
 from keyrack.statistics.queries import RESERVATION_IN_PERIOD, TIME_ZONE, build_parameters
 from keyrack.statistics.schemas import BookingFigures
 
-LOCAL_CREATED_AT = func.timezone(TIME_ZONE, Reservation.created_at)
-LEAD_TIME_DAYS = func.greatest(Reservation.arrival - cast(LOCAL_CREATED_AT, Date), 0)
-# An import stores the start of the arrival day for a row without a booking date.
-HAS_BOOKING_DATE = Reservation.arrival != LOCAL_CREATED_AT
+CREATED_DATE = cast(func.timezone(TIME_ZONE, Reservation.created_at), Date)
+LEAD_TIME_DAYS = func.greatest(Reservation.arrival - CREATED_DATE, 0)
+HAS_BOOKING_DATE = ~Reservation.booking_date_unknown
 GROUP_COLUMNS = (Reservation.status, Reservation.channel_id, Reservation.guest_country)
 
 GROUPS_QUERY = (
@@ -25,7 +24,7 @@ GROUPS_QUERY = (
         *GROUP_COLUMNS,
         func.count(),
         func.sum(cast(Reservation.departure - Reservation.arrival, Integer)),
-        func.sum(LEAD_TIME_DAYS),
+        func.coalesce(func.sum(LEAD_TIME_DAYS).filter(HAS_BOOKING_DATE), 0),
         func.count().filter(HAS_BOOKING_DATE),
     )
     .where(RESERVATION_IN_PERIOD, ~Reservation.converted_to_block)

@@ -17,7 +17,7 @@ from tests.support.databases import count_rows, create_temporary_database
 from tests.support.hotel import load_hotel
 
 DUMP_FILES = sorted(Path(__file__).with_name("dumps").glob("*.sql"))
-EXPORT_PATH = "/ical/4O_VDk-nADEUGpmnyqUYrDH3FIkFCcWh.ics"
+EXPORT_PATH = "/ical/toQUztfKUj7oX9AXJBYR1hBcMRGH7c2n.ics"
 
 
 @pytest.fixture(scope="module", params=DUMP_FILES, ids=lambda file: file.stem)
@@ -51,9 +51,8 @@ def hotel(anonymous):
     return load_hotel(owner, property["id"])
 
 
-@pytest.fixture
-def reservation(hotel):
-    [summary] = hotel.load_resource("/reservations", {"q": "hoffmann"})["items"]
+def find_reservation(hotel, guest_name):
+    [summary] = hotel.load_resource("/reservations", {"q": guest_name})["items"]
     return hotel.reload_reservation(summary)
 
 
@@ -68,12 +67,14 @@ def test_upgrade_loses_no_row(dump_file, upgraded_database_url):
     assert row_counts >= expected_counts
 
 
-def test_upgraded_reservation_keeps_its_balance(reservation):
-    assert reservation["balance"] == "196.26"
+def test_upgraded_reservation_keeps_its_balance(hotel):
+    assert find_reservation(hotel, "Hoffmann")["balance"] == "196.26"
 
 
-def test_upgraded_guest_has_a_readable_document_number(hotel, reservation):
-    guest = read_body(hotel.owner.get(f"/guests/{reservation['guests'][0]['id']}"))
+def test_upgraded_guest_has_a_readable_document_number(hotel):
+    [listed_guest] = find_reservation(hotel, "Hoffmann")["guests"]
+
+    guest = read_body(hotel.owner.get(f"/guests/{listed_guest['id']}"))
 
     assert guest["documentNumber"] == "C01X00T47"
 
@@ -81,8 +82,21 @@ def test_upgraded_guest_has_a_readable_document_number(hotel, reservation):
 def test_upgraded_nights_count_in_the_statistics(hotel):
     statistics = hotel.load_resource("/stats", {"from": "2027-06-10", "to": "2027-06-11"})
 
-    assert (statistics["soldNights"], statistics["revenue"]) == (2, "240.00")
+    assert (statistics["soldNights"], statistics["revenue"]) == (3, "540.00")
 
 
 def test_upgraded_feed_keeps_its_export_url(anonymous):
     assert "DTSTART;VALUE=DATE:20270610" in anonymous.get(EXPORT_PATH).text
+
+
+@pytest.mark.parametrize(("guest_name", "expected"), [("Novak", True), ("Weber", False)])
+def test_upgrade_marks_only_stays_imported_after_their_end(hotel, guest_name, expected):
+    """Both were imported and are checked out, but Weber was checked out in Keyrack."""
+    assert find_reservation(hotel, guest_name)["paymentsUnknown"] is expected
+
+
+def test_upgrade_marks_stays_imported_without_a_booking_date(hotel):
+    """May has one stay that was booked 10 days ahead, and one without a booking date."""
+    statistics = hotel.load_resource("/stats", {"from": "2027-05-01", "to": "2027-05-31"})
+
+    assert statistics["averageLeadTimeDays"] == 10.0
