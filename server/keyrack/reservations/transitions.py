@@ -37,7 +37,7 @@ async def check_in_reservation(
 
 async def complete_main_guest(scope: PropertyScope, reservation: Reservation, guest: Guest) -> None:
     """Replace a placeholder name and a missing country with those of `guest`."""
-    if await is_named_after_channel(scope, reservation):
+    if reservation.contact_id is None and await is_named_after_channel(scope, reservation):
         previous_details = get_main_guest_details(reservation)
         reservation.main_guest_name = guest.full_name
         await relink_main_guest(scope, reservation, previous_details, reservation.contact_id)

@@ -3,6 +3,8 @@
 import pytest
 
 from tests.imports.support import SHEET_ROW, import_records
+from tests.support.channels import put_channel
+from tests.support.clients import read_body
 from tests.support.feeds import build_airbnb_stay, connect_feed, load_only_reservation
 
 PHONE = "+49 555 010 2030"
@@ -55,3 +57,11 @@ def test_check_in_links_the_stay_to_its_first_guests_contact(hotel, unnamed_stay
 
     [contact] = hotel.load_resource("/contacts")["items"]
     assert stay["contactId"] == contact["id"]
+
+
+def test_check_in_keeps_a_contact_who_has_the_name_of_the_channel(hotel):
+    stay = hotel.create_reservation(mainGuestName="Kompas")
+    read_body(put_channel(hotel, "Direct", name="Kompas"))
+    hotel.add_guest(stay)
+
+    assert hotel.apply_action(stay, "check-in")["mainGuestName"] == "Kompas"
