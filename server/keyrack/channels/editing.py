@@ -60,6 +60,7 @@ async def update_channel(
             .where(
                 Reservation.channel_id == channel.id,
                 Reservation.commission_pct.in_([0, previous_pct]),
+                ~Reservation.price_is_payout,
             )
             .values(commission_pct=channel.commission_pct)
         )

@@ -31,11 +31,11 @@ async def complete_feed_stay(scope: PropertyScope, row: ImportRow) -> None:
         if row.total_price is not None and reservation.price_estimated:
             reservation.total_price = row.total_price
             reservation.price_estimated = row.price_estimated
+            reservation.price_is_payout = row.price_is_payout
             if row.commission_pct is not None and row.channel_id == reservation.channel_id:
                 reservation.commission_pct = row.commission_pct
         await relink_main_guest(scope, reservation, previous_details, reservation.contact_id)
         if row.created_at:
             # The feed only knows when Keyrack first saw the booking.
             reservation.created_at = min(reservation.created_at, row.created_at)
-            reservation.booking_date_unknown = False
     scope.session.add(ImportedRow(reservation_id=reservation.id, fingerprint=row.fingerprint))

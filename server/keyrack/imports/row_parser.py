@@ -118,6 +118,7 @@ class RowParser:
         if self.layout is Layout.AIRBNB:
             # Earnings are already net of Airbnb's fee.
             row.commission_pct = values.validate_commission(Decimal(0))
+            row.price_is_payout = row.total_price is not None
         elif cells.has_value(ImportField.COMMISSION_PCT):
             row.commission_pct = cells.read_value(ImportField.COMMISSION_PCT, self.parse_commission)
         elif row.total_price:

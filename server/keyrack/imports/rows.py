@@ -57,6 +57,7 @@ class ImportRow:
     has_channel_name: bool = False
     total_price: Decimal | None = None
     price_estimated: bool = False
+    price_is_payout: bool = False
     commission_pct: Decimal | None = None
     note: str = ""
     status: ReservationStatus | None = None

@@ -38,6 +38,7 @@ COPIED_FIELDS = PLAIN_FIELDS | {
     "commission_pct",
     "total_price",
     "price_estimated",
+    "price_is_payout",
     "currency",
     "status",
     "nights_released",

@@ -92,7 +92,9 @@ class Reservation(PropertyRecord):
     # True while the price is an estimate that no user has confirmed.
     price_estimated: Mapped[bool] = mapped_column(default=False, server_default=false())
     currency: Mapped[str]
-    # The channel's commission at the time of booking.
+    # True if an imported price is already net of the channel's commission.
+    price_is_payout: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The channel's commission at the time of booking, unless the owner has applied a later one.
     commission_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
     # The tourist tax of guests whose data has been erased, and its municipal part.
     erased_tax_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")

@@ -1,17 +1,20 @@
 """Each file in `dumps/` holds the same hotel, as the revision in its name stored it."""
 
 from collections import Counter
+from contextlib import contextmanager
 from pathlib import Path
 
 import pytest
 from alembic import command
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
+from sqlalchemy import select
 
 from keyrack.core.database import create_blocking_engine
 from keyrack.core.models import Base
 from keyrack.main import create_app
 from keyrack.migrations.runner import build_alembic_config, migrate_database
+from keyrack.reservations.models import Reservation
 from tests.support.clients import PASSWORD, ApiClient, read_body
 from tests.support.databases import count_rows, create_temporary_database
 from tests.support.hotel import load_hotel
@@ -25,13 +28,19 @@ def dump_file(request):
     return request.param
 
 
-@pytest.fixture(scope="module")
-def upgraded_database_url(dump_file):
+@contextmanager
+def create_upgraded_database(dump_file, extra_sql=""):
     with create_temporary_database() as database_url:
         command.upgrade(build_alembic_config(database_url), dump_file.stem)
         with create_blocking_engine(database_url).begin() as connection:
-            connection.exec_driver_sql(dump_file.read_text())
+            connection.exec_driver_sql(dump_file.read_text() + extra_sql)
         migrate_database(database_url)
+        yield database_url
+
+
+@pytest.fixture(scope="module")
+def upgraded_database_url(dump_file):
+    with create_upgraded_database(dump_file) as database_url:
         yield database_url
 
 
@@ -100,3 +109,18 @@ def test_upgrade_marks_stays_imported_without_a_booking_date(hotel):
     statistics = hotel.load_resource("/stats", {"from": "2027-05-01", "to": "2027-05-31"})
 
     assert statistics["averageLeadTimeDays"] == 10.0
+
+
+def test_upgrade_marks_only_an_imported_airbnb_price_as_a_payout(dump_file):
+    """The dump's own stay with a confirmation code came from a feed."""
+    extra_sql = """
+        UPDATE public.reservation SET external_reference = 'HMABCD1234'
+        WHERE main_guest_name ~ 'Novak'
+    """
+    query = select(Reservation.external_reference).where(Reservation.price_is_payout)
+
+    with (
+        create_upgraded_database(dump_file, extra_sql) as database_url,
+        create_blocking_engine(database_url).connect() as connection,
+    ):
+        assert connection.scalars(query).all() == ["HMABCD1234"]
