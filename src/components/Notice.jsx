@@ -4,6 +4,7 @@ import { radii, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { TextButton } from './TextButton';
 import { getErrorMessage } from '../utils/errorMessages';
 
 const ICONS_BY_TINT = {
@@ -41,6 +42,11 @@ export function Notice({ tint = 'red', icon = ICONS_BY_TINT[tint], title, messag
   );
 }
 
+/** A TextButton as the last child of a Notice. */
+export function NoticeButton(props) {
+  return <TextButton style={styles.button} {...props} />;
+}
+
 /** Shows why a request failed. It renders nothing while `error` is null. */
 export function ErrorNotice({ error }) {
   return error ? <Notice message={getErrorMessage(error)} /> : null;
@@ -48,4 +54,5 @@ export function ErrorNotice({ error }) {
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.control },
+  button: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

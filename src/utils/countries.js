@@ -24,8 +24,8 @@ export function getCountryFlag(countryCode) {
 }
 
 /** Returns `name` followed by the country's flag, or `name` alone without `countryCode`. */
-/** The no-break space keeps the flag from wrapping onto a line of its own. */
 export function appendCountryFlag(name, countryCode) {
+  // The no-break space keeps the flag from wrapping onto a line of its own.
   return countryCode ? `${name}\u00a0${getCountryFlag(countryCode)}` : name;
 }
 

@@ -1,4 +1,4 @@
-import { isSold } from '../reservations/reservationStatus';
+import { isActive, isSold } from '../reservations/reservationStatus';
 
 export function formatGuestName(guest) {
   return `${guest.firstName} ${guest.lastName}`;
@@ -18,6 +18,5 @@ export function canAddGuest(reservation) {
 
 /** A calendar feed has no number of guests, so its stays start with one adult. */
 export function isPartySizeAssumed(reservation) {
-  const isOpen = reservation.status === 'confirmed' || reservation.status === 'checked_in';
-  return isOpen && Boolean(reservation.feedLink) && getPartySize(reservation) === 1;
+  return isActive(reservation) && Boolean(reservation.feedLink) && getPartySize(reservation) === 1;
 }

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Notice, TextButton } from '../../../components';
-import { spacing } from '../../../theme';
+import { Notice, NoticeButton } from '../../../components';
 
 /** Leads to the edit form of a synced stay, whose guest list would otherwise end at one guest. */
 export function PartySizeNotice({ reservation }) {
@@ -17,17 +15,12 @@ export function PartySizeNotice({ reservation }) {
       title={t('guests.partySize.title')}
       message={t('guests.partySize.message', { channelName })}
     >
-      <TextButton
+      <NoticeButton
         label={t('guests.partySize.action')}
         color="blue"
         requiresConnection
         onPress={() => navigation.navigate('EditReservation', { reservationId: reservation.id })}
-        style={styles.button}
       />
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-});

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ErrorNotice, Notice, Text, TextButton } from '../../../components';
-import { spacing } from '../../../theme';
+import { ErrorNotice, Notice, Text, NoticeButton } from '../../../components';
 import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
 import { describeOverlap, describeViolations } from '../refusalMessages';
 
@@ -26,13 +24,12 @@ export function RefusalNotice({ error, onOverride }) {
       message={describeViolations(error.details.violations)}
     >
       {isOwner ? (
-        <TextButton
+        <NoticeButton
           icon="lock-open-variant-outline"
           label={t('reservationForm.override')}
           color="red"
           requiresConnection
           onPress={onOverride}
-          style={styles.overrideButton}
         />
       ) : (
         <Text variant="secondary" color="red">
@@ -42,7 +39,3 @@ export function RefusalNotice({ error, onOverride }) {
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  overrideButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-});

@@ -1,9 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Notice, TextButton } from '../../../components';
-import { spacing } from '../../../theme';
+import { Notice, NoticeButton } from '../../../components';
 
 /** Says why the manual form is shown. `status` is "denied" or "unavailable". */
 export function CameraNotice({ status }) {
@@ -16,18 +14,13 @@ export function CameraNotice({ status }) {
       message={t(`scanner.${status}Message`)}
     >
       {status === 'denied' && (
-        <TextButton
+        <NoticeButton
           label={t('scanner.openSettings')}
           icon="open-in-new"
           color="amber"
           onPress={() => openSettings()}
-          style={styles.action}
         />
       )}
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-});

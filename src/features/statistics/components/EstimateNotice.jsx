@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Notice, TextButton } from '../../../components';
-import { spacing } from '../../../theme';
+import { Notice, NoticeButton } from '../../../components';
 import { formatMoney } from '../../../utils/numberFormats';
 import { useDrillDown } from '../hooks/useDrillDown';
 
@@ -18,19 +16,14 @@ export function EstimateNotice({ statistics: { estimatedRevenue, currency }, per
       title={t('statistics.estimates.title', { amount: formatMoney(estimatedRevenue, currency) })}
       message={t('statistics.estimates.message')}
     >
-      <TextButton
+      <NoticeButton
         label={t('statistics.estimates.action')}
         icon="tag-edit-outline"
         color="blue"
         onPress={() =>
           openReservations(t('statistics.estimates.listTitle'), { priceEstimated: true })
         }
-        style={styles.action}
       />
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-});
