@@ -3,7 +3,7 @@ import re
 
 import pytest
 
-from tests.imports.support import import_content, list_reservations
+from tests.imports.support import SHEET_ROW, import_content, import_records, list_reservations
 from tests.support.clients import read_body
 from tests.support.statistics import JUNE, load_statistics
 
@@ -52,6 +52,15 @@ def test_export_imported_into_a_new_property_gives_equal_statistics(hotel, other
     import_content(other_hotel, export_reservations(hotel, dialect))
 
     assert remove_ids(load_statistics(other_hotel)) == remove_ids(load_statistics(hotel))
+
+
+def test_missing_booking_date_stays_out_of_the_lead_time(hotel, other_hotel):
+    import_records(hotel, SHEET_ROW | {"Arrival": "2027-06-01", "Departure": "2027-06-02"})
+
+    import_content(other_hotel, export_reservations(hotel))
+
+    expected = load_statistics(hotel)["averageLeadTimeDays"]
+    assert load_statistics(other_hotel)["averageLeadTimeDays"] == expected
 
 
 def test_details_of_an_export_carry_over(hotel, other_hotel):

@@ -98,7 +98,7 @@ def book_random_stay(scenario, channel_ids):
     scenario.bookings.append(booking)
     if random.random() < 0.4:
         reservation = move_stay_randomly(scenario, booking, reservation)
-    booking.status = change_status_randomly(scenario, reservation)["status"]
+    booking.status = change_status_randomly(scenario, booking, reservation)["status"]
 
 
 def move_stay_randomly(scenario, booking, reservation):
@@ -114,12 +114,13 @@ def move_stay_randomly(scenario, booking, reservation):
     )
 
 
-def change_status_randomly(scenario, reservation):
+def change_status_randomly(scenario, booking, reservation):
     action_sequences = [[], [], [], ["cancel"]]
     if reservation["arrival"] <= str(TODAY):
         action_sequences += [["no-show"], ["check-in"], ["check-in", "check-out"]]
     for action in scenario.random.choice(action_sequences):
         if action == "check-in":
-            scenario.hotel.add_guest(reservation)
+            guest = scenario.hotel.add_guest(reservation)
+            booking.country_code = booking.country_code or guest["nationality"]
         reservation = scenario.hotel.apply_action(reservation, action)
     return reservation
