@@ -1,4 +1,3 @@
-
 import pytest
 
 from tests.support.bulk_edit import (
