@@ -7,6 +7,7 @@ import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Button } from '../../../components';
 import { guestRoutes } from '../routes';
+import { GuestFormScreen } from '../screens/GuestFormScreen';
 
 const CHECK_IN_URL = '/reservations/reservation-1/check-in';
 const GUEST_BODY = {
@@ -20,7 +21,8 @@ const GUEST_BODY = {
   documentType: 'passport',
   documentNumber: 'C01X00T47',
 };
-const GUEST = { id: 'guest-1', ...GUEST_BODY };
+const GUEST = { id: 'guest-1', documentNumberSuffix: '0T47', ...GUEST_BODY };
+const DUPLICATE_WARNING = 'Lena Hoffmann has the same document number.';
 
 async function selectFirstSexOption() {
   if (Platform.OS === 'ios') {
@@ -103,4 +105,36 @@ test('a failed check-in closes the form and reports that the guest is saved', as
 
   await screen.findByRole('button', { name: 'Open' });
   expect(screen.getByText(/The guest is saved, but the check-in/)).toBeOnTheScreen();
+});
+
+test('the document number of a listed guest gets a warning', async () => {
+  apiMock.onGet('/guests/guest-1').reply(200, GUEST);
+
+  await renderFilledForm({ reservation: { guests: [GUEST] } });
+
+  expect(await screen.findByText(DUPLICATE_WARNING)).toBeOnTheScreen();
+});
+
+test('correcting a duplicate document number removes the warning', async () => {
+  apiMock.onGet('/guests/guest-1').reply(200, GUEST);
+  await renderFilledForm({ reservation: { guests: [GUEST] } });
+  await screen.findByText(DUPLICATE_WARNING);
+
+  await fireEvent.changeText(screen.getByLabelText('Document number'), 'D01X00T47');
+
+  expect(screen.queryByText(DUPLICATE_WARNING)).toBeNull();
+});
+
+test('an edited guest is compared with the other guests only', async () => {
+  const editedGuest = { ...GUEST, id: 'guest-2', firstName: 'Jonas' };
+  const reservation = buildReservation({ guests: [editedGuest, GUEST] });
+  apiMock.onGet('/reservations/reservation-1').reply(200, reservation);
+  apiMock.onGet('/guests/guest-1').reply(200, GUEST);
+  apiMock.onGet('/guests/guest-2').reply(200, editedGuest);
+
+  await renderScreen(GuestFormScreen, {
+    params: { reservationId: 'reservation-1', guestId: 'guest-2' },
+  });
+
+  expect(await screen.findByText(DUPLICATE_WARNING)).toBeOnTheScreen();
 });

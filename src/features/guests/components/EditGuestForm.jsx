@@ -19,7 +19,7 @@ import { DocumentCopyCard } from '../../scanner/components/DocumentCopyCard';
 import { getStoredGuestValues, guestSchema } from '../guestForm';
 import { formatGuestName } from '../guestList';
 
-export function EditGuestForm({ guest }) {
+export function EditGuestForm({ guest, listedGuests }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, mutation, submitForm } = useMutationForm({
@@ -56,6 +56,7 @@ export function EditGuestForm({ guest }) {
       />
       <GuestFormLayout
         form={form}
+        otherGuests={listedGuests.filter(({ id }) => id !== guest.id)}
         error={mutation.error}
         buttons={
           <ButtonRow>

@@ -28,6 +28,8 @@ export function NewGuestForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isAddingNext, setIsAddingNext] = useState(false);
+  // Saving adds this guest to `reservation` while the form is still on screen.
+  const [otherGuests] = useState(reservation.guests);
   const { form, mutation, submitForm } = useNewGuestForm({
     reservation,
     defaultValues,
@@ -53,6 +55,7 @@ export function NewGuestForm({
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <GuestFormLayout
         form={form}
+        otherGuests={otherGuests}
         error={mutation.error}
         warnings={warnings}
         notice={

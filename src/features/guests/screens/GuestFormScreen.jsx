@@ -28,7 +28,7 @@ export function GuestFormScreen({ route }) {
   return (
     <FormScreen title={guestId ? t('guestForm.editTitle') : t('guests.add')} subtitle={subtitle}>
       {guestId ? (
-        <StoredGuestContent guestId={guestId} />
+        <StoredGuestContent guestId={guestId} listedGuests={reservation?.guests ?? []} />
       ) : (
         <NewGuestContent reservationQuery={reservationQuery} isCheckingIn={isCheckingIn} />
       )}
@@ -43,10 +43,10 @@ function getGuestPosition(reservation, guestId) {
   return Math.min(reservation.guests.length + 1, getPartySize(reservation));
 }
 
-function StoredGuestContent({ guestId }) {
+function StoredGuestContent({ guestId, listedGuests }) {
   return (
     <QueryContent query={useGuestQuery(guestId)} skeleton={<GuestFormSkeleton />}>
-      {(guest) => <EditGuestForm guest={guest} />}
+      {(guest) => <EditGuestForm guest={guest} listedGuests={listedGuests} />}
     </QueryContent>
   );
 }

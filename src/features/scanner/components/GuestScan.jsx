@@ -48,7 +48,6 @@ export function GuestScan({ reservation, previousGuest, isCheckingIn, onAddNext 
           <ScannedGuestForm
             {...result}
             {...formProps}
-            otherGuests={initialReservation.guests}
             defaultAddressCountry={manualValues.addressCountry}
           />
         ) : (

@@ -2,15 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, IconTile, ListCard, ListRow, Notice } from '../../../components';
 import { formatDate } from '../../../utils/dateFormats';
-import { formatGuestName } from '../../guests/guestList';
 import { useToday } from '../../properties/hooks/useToday';
-import { useDuplicateGuest } from '../hooks/useDuplicateGuest';
 import { getFieldWarnings } from '../scanValues';
 
-export function ScanNotices({ scan, otherGuests, onScanAgain }) {
+export function ScanNotices({ scan, onScanAgain }) {
   const { t } = useTranslation();
   const today = useToday();
-  const duplicateGuest = useDuplicateGuest(otherGuests, scan.guest.documentNumber);
   const warningCount = Object.keys(getFieldWarnings(scan)).length;
   return (
     <>
@@ -33,14 +30,6 @@ export function ScanNotices({ scan, otherGuests, onScanAgain }) {
           }
         />
       </ListCard>
-      {duplicateGuest && (
-        <Notice
-          tint="amber"
-          icon="account-multiple-outline"
-          title={t('scanner.duplicateTitle')}
-          message={t('scanner.duplicateMessage', { name: formatGuestName(duplicateGuest) })}
-        />
-      )}
       {scan.expiryDate !== null && scan.expiryDate < today && (
         <Notice
           tint="amber"

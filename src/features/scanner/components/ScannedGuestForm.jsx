@@ -10,13 +10,7 @@ import { useOpenScanner } from '../hooks/useOpenScanner';
 import { getFieldWarnings, getScannedGuestValues } from '../scanValues';
 
 /** The Guest form, prefilled from `scan`. It deletes `photo`, if there is one, when it closes. */
-export function ScannedGuestForm({
-  scan,
-  photo,
-  otherGuests,
-  defaultAddressCountry,
-  ...formProps
-}) {
+export function ScannedGuestForm({ scan, photo, defaultAddressCountry, ...formProps }) {
   const { t } = useTranslation();
   const { camera } = useDeviceServices();
   const openScanner = useOpenScanner(formProps);
@@ -41,7 +35,7 @@ export function ScannedGuestForm({
       {...formProps}
       defaultValues={getScannedGuestValues(scan, defaultAddressCountry)}
       warnings={getFieldWarnings(scan)}
-      notice={<ScanNotices scan={scan} otherGuests={otherGuests} onScanAgain={openScanner} />}
+      notice={<ScanNotices scan={scan} onScanAgain={openScanner} />}
       onAdded={keepsCopy ? storeCopy : undefined}
     >
       {photo && (

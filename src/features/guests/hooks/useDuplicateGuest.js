@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 
-import { buildGuestQuery } from '../../guests/hooks/useGuestQuery';
+import { buildGuestQuery } from './useGuestQuery';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 function normalizeNumber(documentNumber) {
@@ -13,8 +13,8 @@ export function useDuplicateGuest(guests, documentNumber) {
   const number = normalizeNumber(documentNumber);
   // A summary has only the end of the number, so the guests that match it are loaded in full.
   // A summary from the offline cache lacks even that, and matches any number.
-  const candidates = guests.filter((guest) =>
-    number.endsWith(normalizeNumber(guest.documentNumberSuffix ?? '')),
+  const candidates = guests.filter(
+    (guest) => number !== '' && number.endsWith(normalizeNumber(guest.documentNumberSuffix ?? '')),
   );
   const queries = useQueries({
     queries: candidates.map((guest) => buildGuestQuery(propertyId, guest.id)),
