@@ -147,3 +147,16 @@ test('a cancellation offers to book the same guest and stay again', async () => 
     prefill: { mainGuestName: 'Lena Hoffmann', email: 'lena@example.com', children: 1 },
   });
 });
+
+test('the offer to book again states the result itself, without a toast', async () => {
+  mockAction('cancel', 200, buildReservation({ status: 'cancelled' }));
+  await startAction('openActionSheet');
+  await pressControl('button', 'Cancel');
+
+  await pressControl('button', 'Cancel reservation');
+
+  const sheet = await screen.findByLabelText('Book this guest again?');
+  expect(sheet).toContainElement(
+    screen.getByText('Reservation cancelled', { includeHiddenElements: true }),
+  );
+});

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { useStatusChange } from './useStatusChange';
-import { showToastForError } from '../../../components';
-import { playErrorHaptic, playImpactHaptic } from '../../../device/haptics';
+import { showSuccessToast, showToastForError } from '../../../components';
+import { playErrorHaptic, playImpactHaptic, playSuccessHaptic } from '../../../device/haptics';
 import { useSheetState } from '../../../hooks/useSheetState';
 import { useToday } from '../../properties/hooks/useToday';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
@@ -28,6 +29,7 @@ const SCREENS_BY_ACTION = {
  * ReservationDetail. A screen that has its own "Book again" button sets `offersRebooking` to false.
  */
 export function useReservationActions({ offersRebooking = true } = {}) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const { subject: sheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
@@ -43,9 +45,15 @@ export function useReservationActions({ offersRebooking = true } = {}) {
   }
 
   function handleSuccess(reservation, actionName) {
+    const resultMessage = t(`reservations.actionResults.${actionName}`, {
+      guestName: reservation.mainGuestName,
+    });
     if (offersRebooking && ACTIONS_OFFERING_REBOOKING.includes(actionName)) {
-      openSheet({ name: 'rebooking', reservation });
+      // The sheet states the result, because a toast would cover its buttons.
+      playSuccessHaptic();
+      openSheet({ name: 'rebooking', reservation, resultMessage });
     } else {
+      showSuccessToast(resultMessage);
       closeSheet();
     }
   }

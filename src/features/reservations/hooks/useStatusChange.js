@@ -1,8 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { cacheReservation } from './useReservationQuery';
-import { showSuccessToast } from '../../../components';
 import {
   cancelReservation,
   checkInReservation,
@@ -29,15 +27,11 @@ async function sendStatusChange({ actionName, reservation, fields }) {
 
 /** A mutation of `{ actionName, reservation, fields }`. A refusal due to stale data reloads it. */
 export function useStatusChange({ onSuccess, onError }) {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: sendStatusChange,
     onSuccess(reservation, { actionName }) {
       cacheReservation(queryClient, reservation);
-      showSuccessToast(
-        t(`reservations.actionResults.${actionName}`, { guestName: reservation.mainGuestName }),
-      );
       onSuccess(reservation, actionName);
     },
     onError(error, { reservation }) {

@@ -23,7 +23,7 @@ const CONTENTS_BY_NAME = {
 };
 
 /** The sheet of `useReservationActions`. It loads the detail of `reservation` for its content. */
-export function ActionSheet({ name, reservation, error, isOpen, onClose, actions }) {
+export function ActionSheet({ name, reservation, error, resultMessage, isOpen, onClose, actions }) {
   const { t } = useTranslation();
   const reservationQuery = useReservationQuery(reservation.id, {
     enabled: isOpen,
@@ -49,6 +49,7 @@ export function ActionSheet({ name, reservation, error, isOpen, onClose, actions
             reservation={detail}
             actions={actions}
             error={error}
+            resultMessage={resultMessage}
             onClose={onClose}
           />
         )}

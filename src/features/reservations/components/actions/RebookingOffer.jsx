@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Text } from '../../../../components';
+import { Button, Column, Notice, Text } from '../../../../components';
 
-export function RebookingOffer({ reservation, actions, onClose }) {
+export function RebookingOffer({ reservation, resultMessage, actions, onClose }) {
   const { t } = useTranslation();
   return (
     <>
+      <Notice tint="green" title={resultMessage} />
       <Text color="textSecondary">{t('reservations.rebooking.message')}</Text>
       <Column gap="sm">
         <Button
