@@ -45,6 +45,13 @@ test('Bulk edit', async ({ page, context }) => {
   await captureScreen(page, 'bulk-edit-offline');
 });
 
+test('Weekday presets', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/bulk-edit');
+  await getButton(page, /^Days of the week:/).click();
+  await waitForSheet(page.getByRole('dialog'));
+  await captureScreen(page, 'bulk-edit-weekdays');
+});
+
 test('Bulk edit with failed days', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/bulk-edit');
   await getButton(page, 'Select all').click();

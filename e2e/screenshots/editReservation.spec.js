@@ -1,5 +1,5 @@
-import { getButton, getInput } from '../support/app';
-import { getRelativeDate, pickDateRange } from '../support/dates';
+import { getButton, getInput, waitForSheet } from '../support/app';
+import { getRelativeDate, pickDate, pickDateRange } from '../support/dates';
 import { openEditForm } from '../support/editForm';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, emulatePhone } from '../support/screenshots';
@@ -48,4 +48,20 @@ test('Edit reservation of a no-show', async ({ page, hotel }) => {
   await hotel.sendRequest('POST', `/reservations/${id}/no-show`, { version });
   await openEditForm(page, hotel.session, reservation);
   await captureScreen(page, 'edit-reservation-no-show');
+});
+
+test('Change of the departure alone', async ({ page, hotel }) => {
+  await openEditForm(page, hotel.session, await hotel.createReservation(FIELDS));
+  await getButton(page, /^Dates:/).click();
+  const sheet = page.getByRole('dialog');
+  await waitForSheet(sheet);
+  await captureScreen(page, 'edit-reservation-dates');
+
+  await getButton(sheet, /^Departure/).click();
+  await captureScreen(page, 'edit-reservation-departure');
+
+  await pickDate(sheet, getRelativeDate(5));
+  await getButton(sheet, 'Done').click();
+  await getButton(page, 'Use €500.00').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'edit-reservation-proposal');
 });

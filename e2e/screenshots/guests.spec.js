@@ -9,8 +9,9 @@ import {
   stallApiRequests,
 } from '../support/app';
 import { getRelativeDate } from '../support/dates';
+import { connectFeed, openNewestReservation } from '../support/feeds';
 import { expect, test } from '../support/fixtures';
-import { addGuest } from '../support/guests';
+import { addGuest, fillGuestForm } from '../support/guests';
 import { captureScreen, emulatePhone } from '../support/screenshots';
 
 test.beforeEach(emulatePhone);
@@ -59,6 +60,27 @@ test('Listed guests', async ({ page, hotel }) => {
   await page.goto(`/reservations/${reservation.id}`);
   await expect(page.getByText('Guests · 2 of 3')).toBeVisible();
   await captureScreen(page, 'guest-list-offline');
+});
+
+test('Guest form with a duplicate document number', async ({ page, hotel }) => {
+  const reservation = await createArrival(hotel);
+  await addGuest(hotel, reservation);
+  await openApp(page, hotel.session, `/reservations/${reservation.id}`);
+  await getButton(page, 'Add guest').first().click();
+  await fillGuestForm(page);
+  await expect(page.getByText('has the same document number')).toBeInViewport();
+  await captureScreen(page, 'guest-form-duplicate');
+});
+
+test('Guests of a synced stay', async ({ page, hotel }) => {
+  await connectFeed(hotel, 'Airbnb', [[0, 3]]);
+  await openNewestReservation(page, hotel);
+  await getButton(page, 'Change the number of guests').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guest-list-party-size');
+
+  await getButton(page, 'Check in').click();
+  await expect(page.getByText('Add a guest first')).toBeVisible();
+  await captureScreen(page, 'guest-form-party-size');
 });
 
 test('Guest directory and profile', async ({ page }) => {

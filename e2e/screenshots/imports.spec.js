@@ -1,5 +1,7 @@
 import { API_URL } from '../support/addresses';
 import { getButton, getVisibleText, openApp, stallApiRequests } from '../support/app';
+import { getRelativeDate } from '../support/dates';
+import { openNewestReservation } from '../support/feeds';
 import { expect, test } from '../support/fixtures';
 import {
   assignColumn,
@@ -41,6 +43,10 @@ test('Import: own sheet', async ({ page }) => {
   await expect(getVisibleText(page, 'Check the columns')).toBeVisible();
   await captureScreen(page, 'import-columns');
 
+  const sheet = await openRowSheet(page, 'Akontacija');
+  await captureScreen(page, 'import-columns-sheet');
+  await getButton(sheet, 'Close').click();
+
   await assignColumn(page, 'Kdo', 'Guest name');
   await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: 'The day comes first' }).click();
@@ -79,4 +85,27 @@ test('Import: progress', async ({ page }) => {
   await getButton(page, 'Import 2 reservations').click();
   await expect(getVisibleText(page, '1 of 2 saved')).toBeVisible();
   await captureScreen(page, 'import-progress');
+});
+
+test('Import of a past stay from the first steps', async ({ page, hotel }) => {
+  const [header] = BOOKING_EXPORT;
+  const dates = [getRelativeDate(-10), getRelativeDate(-7)].join(',');
+  await page.goto('/');
+  await getButton(page, /^Bring your bookings/).click();
+  await chooseImportFile(page, [
+    header,
+    `4100000001,Lena Hoffmann,${dates},ok,1,2,420 EUR,15,Double Room`,
+  ]);
+  await matchListing(page, 'Double Room', ['Unit A']);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Import 1 reservation').click();
+  await expect(getButton(page, 'See calendar')).toBeVisible();
+
+  await page.goto('/');
+  await getButton(page, 'Hide').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-first-steps');
+
+  await openNewestReservation(page, hotel);
+  await getVisibleText(page, 'Imported without its payments').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-past-stay');
 });

@@ -89,6 +89,19 @@ test('Reservation of a guest who does not come', async ({ page, hotel }) => {
   await captureScreen(page, 'detail-no-show');
 });
 
+test('Action on a reservation that someone else changed', async ({ page, hotel }) => {
+  const reservation = await bookStay(hotel, 3);
+  await openDetail(page, hotel, reservation);
+  await getButton(page, 'Cancel').click();
+  await hotel.sendRequest('PUT', `/reservations/${reservation.id}`, {
+    ...reservation,
+    departure: getRelativeDate(6),
+    totalPrice: '300',
+  });
+  await openSheet(page, 'Cancel reservation', 'Changed by someone else');
+  await captureScreen(page, 'detail-conflict');
+});
+
 test('Reservation while loading', async ({ page, hotel }) => {
   await stallApiRequests(page, '/reservations');
   await openDetail(page, hotel, await bookStay(hotel, 0));

@@ -51,6 +51,11 @@ test('Settings of staff', async ({ page }) => {
 
   await getButton(page, /^Appearance/).click();
   await captureScreen(page, 'settings-appearance');
+
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await getButton(page, /^Language/).click();
+  await waitForSheet(page.getByRole('dialog', { name: 'Language' }));
+  await captureScreen(page, 'settings-language');
 });
 
 test('Properties', async ({ page, hotel }) => {
@@ -88,6 +93,13 @@ test('Units of a large property', async ({ page }) => {
   await getButton(page, 'Reorder units').click();
   await captureScreen(page, 'units-reorder');
 
+  await getButton(page, /^Room 1, position/).click();
+  const sheet = page.getByRole('dialog', { name: 'Move to position' });
+  await waitForSheet(sheet);
+  await captureScreen(page, 'units-position');
+  await getButton(sheet, 'Close').click();
+  await expect(sheet).toBeHidden();
+
   await getButton(page, 'Close').click();
   await getButton(page, /^Room 3 /).click();
   await captureScreen(page, 'unit-edit-inactive');
@@ -123,6 +135,10 @@ test('Channels', async ({ page }) => {
 
   await getButton(page, /^Booking.com/).click();
   await captureScreen(page, 'channel-edit');
+
+  await getInput(page, 'Commission').fill('18');
+  await page.getByRole('switch', { name: 'Also change existing reservations' }).click();
+  await captureScreen(page, 'channel-commission');
 });
 
 test('Biometric unlock', async ({ page, hotel }) => {
