@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { formatDateText, parseDateText } from './dateText';
+import { hasMainGuestName } from './guestList';
 import {
   choiceSchema,
   createRequiredTextSchema,
@@ -45,12 +46,11 @@ export function splitFullName(fullName) {
 }
 
 /** The first guest of a reservation is presumed to be its main guest. */
-export function getNewGuestValues({ guests, mainGuestName, channelName, guestCountry }) {
-  // A synced stay without a guest's name has its channel's name.
-  const isNamed = mainGuestName !== channelName;
+export function getNewGuestValues(reservation) {
+  const { guests, mainGuestName, guestCountry } = reservation;
   return {
     ...EMPTY_VALUES,
-    ...(guests.length === 0 && isNamed && splitFullName(mainGuestName)),
+    ...(guests.length === 0 && hasMainGuestName(reservation) && splitFullName(mainGuestName)),
     nationality: guestCountry,
     addressCountry: guestCountry,
   };

@@ -124,3 +124,9 @@ test.each([
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
+
+test('a stay that is named after its channel shows that name once', async () => {
+  await renderDetail({ mainGuestName: 'Airbnb', channelName: 'Airbnb', guestCountry: null });
+
+  expect(await screen.findAllByText('Airbnb')).toHaveLength(1);
+});

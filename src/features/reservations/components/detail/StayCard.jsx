@@ -14,6 +14,7 @@ import {
 import { spacing } from '../../../../theme';
 import { getCountryFlag, getCountryName } from '../../../../utils/countries';
 import { joinDetails } from '../../../../utils/text';
+import { hasMainGuestName } from '../../../guests/guestList';
 import { ReservationStatusPill } from '../ReservationStatusPill';
 
 export function StayCard({ reservation }) {
@@ -21,6 +22,7 @@ export function StayCard({ reservation }) {
   const { guestCountry, adults, children, segments } = reservation;
   const isSplit = segments.length > 1;
   const country = guestCountry && `${getCountryFlag(guestCountry)} ${getCountryName(guestCountry)}`;
+  const subtitle = joinDetails(country, hasMainGuestName(reservation) && reservation.channelName);
   const party = [t('reservations.detail.adultCount', { count: adults })];
   if (children > 0) party.push(t('reservations.detail.childCount', { count: children }));
 
@@ -33,9 +35,11 @@ export function StayCard({ reservation }) {
             <Text role="heading" variant="section">
               {reservation.mainGuestName}
             </Text>
-            <Text variant="secondary" color="textSecondary">
-              {joinDetails(country, reservation.channelName)}
-            </Text>
+            {subtitle !== '' && (
+              <Text variant="secondary" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
           </Column>
           <ReservationStatusPill status={reservation.status} />
         </Row>
