@@ -54,5 +54,5 @@ export function ErrorNotice({ error }) {
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.control },
-  button: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  button: { alignSelf: 'flex-start', paddingVertical: spacing.sm, marginBottom: -spacing.sm },
 });
