@@ -53,6 +53,23 @@ test('Import: own sheet', async ({ page }) => {
   await captureScreen(page, 'import-questions');
 });
 
+test('Import: workbook with several sheets', async ({ page }) => {
+  const sheetNames = ['2031', '2030', 'Rezervacije apartmajev ob jezeru'];
+  const lines = ['Kdo;Soba;Prihod;Odhod', 'Žiga Kovačič;Unit A;13/04/2031;15/04/2031'];
+  // The preview of a CSV file, with sheet names added, stands in for that of a workbook.
+  const response = page.waitForResponse(`${API_URL}/imports/preview`);
+  await chooseImportFile(page, lines);
+  const json = { ...(await (await response).json()), sheetNames };
+  await page.route(`${API_URL}/imports/preview`, (route) => route.fulfill({ json }));
+  await page.goto('/import');
+  await chooseImportFile(page, lines, 'reservations.xlsx');
+  await expect(getButton(page, /^Sheet/)).toBeVisible();
+  await captureScreen(page, 'import-workbook');
+
+  await openRowSheet(page, 'Sheet');
+  await captureScreen(page, 'import-workbook-sheets');
+});
+
 test('Import: Booking.com export', async ({ page }) => {
   await chooseImportFile(page, EXPORT_WITH_PROBLEMS, 'Check-in 2031-01-01 to 2031-12-31.csv');
   await matchListing(page, 'Double Room', ['Unit A', 'Unit B']);
@@ -106,6 +123,7 @@ test('Import of a past stay from the first steps', async ({ page, hotel }) => {
   await captureScreen(page, 'import-first-steps');
 
   await openNewestReservation(page, hotel);
-  await getVisibleText(page, 'Imported without its payments').scrollIntoViewIfNeeded();
+  await expect(getVisibleText(page, 'Imported without its payments')).toBeVisible();
+  await getButton(page, /^History/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-past-stay');
 });
