@@ -1,7 +1,9 @@
 import { PERSISTED_QUERY } from '../../services/offlineCache';
 import { fetchOfflineReservations } from '../../services/offlineReservations';
 import { shiftDate } from '../../utils/dates';
+import { buildChannelsQuery } from '../channels/hooks/useChannelsQuery';
 import { buildDashboardQuery } from '../dashboard/hooks/useDashboardQuery';
+import { buildUnitsQuery } from '../properties/hooks/useUnitsQuery';
 import { buildReservationQuery } from '../reservations/hooks/useReservationQuery';
 
 function storeReservation(queryClient, reservation, requestedAt) {
@@ -11,13 +13,15 @@ function storeReservation(queryClient, reservation, requestedAt) {
   queryClient.setQueryData(queryKey, reservation, { updatedAt: requestedAt });
 }
 
-/** Caches the Dashboard and every reservation of `today` and the next day, in three requests. */
+/** Caches the Dashboard and every reservation of `today` and the next day, and the filter options. */
 export async function prefetchReservations(queryClient, propertyId, today) {
-  await Promise.all(
-    [today, shiftDate(today, 1)].map((date) =>
-      queryClient.query(buildDashboardQuery(propertyId, date)),
-    ),
-  );
+  const queries = [
+    buildDashboardQuery(propertyId, today),
+    buildDashboardQuery(propertyId, shiftDate(today, 1)),
+    buildChannelsQuery(propertyId),
+    buildUnitsQuery(propertyId),
+  ];
+  await Promise.all(queries.map((query) => queryClient.query(query)));
   const requestedAt = Date.now();
   const reservations = await fetchOfflineReservations(propertyId);
 

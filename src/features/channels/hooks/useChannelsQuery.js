@@ -4,12 +4,14 @@ import { fetchChannels } from '../../../services/channels';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
-export function useChannelsQuery(options) {
-  const property = useCurrentProperty();
-  return useQuery({
-    queryKey: ['property', property.id, 'channels'],
-    queryFn: () => fetchChannels(property.id),
+export function buildChannelsQuery(propertyId) {
+  return {
+    queryKey: ['property', propertyId, 'channels'],
+    queryFn: () => fetchChannels(propertyId),
     ...PERSISTED_QUERY,
-    ...options,
-  });
+  };
+}
+
+export function useChannelsQuery(options) {
+  return useQuery({ ...buildChannelsQuery(useCurrentProperty().id), ...options });
 }

@@ -4,12 +4,14 @@ import { useCurrentProperty } from './useCurrentProperty';
 import { PERSISTED_QUERY } from '../../../services/offlineCache';
 import { fetchUnits } from '../../../services/units';
 
-export function useUnitsQuery(options) {
-  const property = useCurrentProperty();
-  return useQuery({
-    queryKey: ['property', property.id, 'units'],
-    queryFn: () => fetchUnits(property.id),
+export function buildUnitsQuery(propertyId) {
+  return {
+    queryKey: ['property', propertyId, 'units'],
+    queryFn: () => fetchUnits(propertyId),
     ...PERSISTED_QUERY,
-    ...options,
-  });
+  };
+}
+
+export function useUnitsQuery(options) {
+  return useQuery({ ...buildUnitsQuery(useCurrentProperty().id), ...options });
 }
