@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from dev.server.demo_feeds import insert_demo_feeds
 from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
-from dev.server.sample_data.registration import insert_registration
+from dev.server.sample_data.registration import FIRST_FACILITY_ID, insert_registration
 from dev.server.sample_data.reservations import insert_reservations
 from dev.server.sample_data.restrictions import insert_restrictions
 from dev.server.sample_data.stays import generate_stays
@@ -49,5 +49,5 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
     insert_reservations(sample, stays)
     insert_demo_feeds(sample)
     insert_restrictions(sample)
-    insert_registration(sample, first_date)
+    insert_registration(sample, FIRST_FACILITY_ID, first_date)
     insert_notifications(sample)

@@ -28,7 +28,7 @@ from keyrack.statistics.periods import get_month_end
 from keyrack.tourist_tax.calculation import calculate_reservation_tax
 from keyrack.tourist_tax.models import TaxRate
 
-FACILITY_ID = 10482
+FIRST_FACILITY_ID = 10482
 TAX_RATE = Decimal("2.50")
 # The local time of day at which guests arrive and reports are sent.
 SUBMISSION_TIME = timedelta(hours=15, minutes=30)
@@ -36,13 +36,13 @@ SUBMISSION_TIME = timedelta(hours=15, minutes=30)
 UNREGISTERED_PERIOD = timedelta(hours=2, minutes=30)
 
 
-def insert_registration(sample: SampleProperty, first_date: date) -> None:
+def insert_registration(sample: SampleProperty, facility_id: int, first_date: date) -> None:
     """Guests from the month of `first_date` on have records. Earlier ones count as registered."""
     first_month = first_date.replace(day=1)
     rate = TaxRate(
         property_id=sample.property.id, valid_from=first_month, amount=TAX_RATE, partial_pct=50
     )
-    sample.session.add_all([rate, build_account(sample, first_month)])
+    sample.session.add_all([rate, build_account(sample, facility_id, first_month)])
     sample.property.registration_username = TEST_ACCOUNT["username"]
     sample.property.registration_enabled = True
     sample.session.execute(
@@ -56,15 +56,17 @@ def insert_registration(sample: SampleProperty, first_date: date) -> None:
     for guest in latest_guests:
         guest.registration_status = RegistrationStatus.NOT_SENT
         guest.registration_due_at = sample.now - UNREGISTERED_PERIOD + REPORTING_PERIOD
-    insert_guest_records(sample, guests_by_stay)
-    insert_monthly_reports(sample, first_month)
+    insert_guest_records(sample, facility_id, guests_by_stay)
+    insert_monthly_reports(sample, facility_id, first_month)
 
 
-def build_account(sample: SampleProperty, first_month: date) -> RegistrationAccount:
+def build_account(
+    sample: SampleProperty, facility_id: int, first_month: date
+) -> RegistrationAccount:
     account = RegistrationAccount(
         property_id=sample.property.id,
         encrypted_password=sample.cipher.encrypt_text(TEST_ACCOUNT["password"]),
-        facility_id=FACILITY_ID,
+        facility_id=facility_id,
         register_at_check_in=False,
         created_at=get_day_start(first_month, sample.property.time_zone),
     )
@@ -106,16 +108,16 @@ def calculate_submission_time(sample: SampleProperty, day: date) -> datetime:
 
 
 def insert_guest_records(
-    sample: SampleProperty, guests_by_stay: dict[Reservation, list[Guest]]
+    sample: SampleProperty, facility_id: int, guests_by_stay: dict[Reservation, list[Guest]]
 ) -> None:
-    facility_key = {"property_id": sample.property.id, "facility_id": FACILITY_ID}
+    facility_key = {"property_id": sample.property.id, "facility_id": facility_id}
     counts_by_year: Counter[int] = Counter()
     for reservation, guests in guests_by_stay.items():
         year, arrived_at = (
             reservation.arrival.year,
             calculate_submission_time(sample, reservation.arrival),
         )
-        stay = ReportedStay(reservation, FACILITY_ID, arrived_at, TAX_RATE)
+        stay = ReportedStay(reservation, facility_id, arrived_at, TAX_RATE)
         for guest in guests:
             counts_by_year[year] += 1
             record = GuestRecord(
@@ -138,7 +140,7 @@ def insert_guest_records(
     )
 
 
-def insert_monthly_reports(sample: SampleProperty, first_month: date) -> None:
+def insert_monthly_reports(sample: SampleProperty, facility_id: int, first_month: date) -> None:
     rows = sample.session.execute(
         select(cast(func.date_trunc("month", Night.date), Date).label("month"), func.count())
         .where(
@@ -154,7 +156,7 @@ def insert_monthly_reports(sample: SampleProperty, first_month: date) -> None:
         report = MonthlyReport(
             property_id=sample.property.id,
             month=month,
-            facility_id=FACILITY_ID,
+            facility_id=facility_id,
             operating_status=OPEN_WITH_GUESTS,
             extra_bed_count=0,
             sold_night_count=night_count,
