@@ -16,11 +16,11 @@ from dev.server.sample_data.registration import FIRST_FACILITY_ID, insert_regist
 from dev.server.sample_data.reservations import insert_reservations
 from dev.server.sample_data.restrictions import insert_restrictions
 from dev.server.sample_data.stays import generate_stays
-from keyrack.auth.models import User
 from keyrack.core.database import create_blocking_engine
 from keyrack.core.encryption import Cipher
 from keyrack.core.settings import Settings
-from keyrack.properties.models import Membership, Role
+from keyrack.models.properties import Membership, Role
+from keyrack.models.users import User
 
 LOGINS = json.loads((Path(__file__).parents[1] / "logins.json").read_text())
 HISTORY_LENGTH = timedelta(days=2 * 365 + 31)

@@ -7,13 +7,13 @@ from sqlalchemy import select
 
 from dev.server.feeds import save_calendar
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.channels.models import Channel
 from keyrack.core.encryption import hash_token
-from keyrack.feeds.export import ExportedEvent, serialize_calendar
-from keyrack.feeds.listing import get_range
-from keyrack.feeds.models import CalendarFeed
-from keyrack.reservations.models import SOLD_STATUSES, Reservation
-from keyrack.units.models import Unit
+from keyrack.core.night_ranges import get_range
+from keyrack.integrations.icalendar.export import ExportedEvent, serialize_calendar
+from keyrack.models.channels import Channel
+from keyrack.models.feeds import CalendarFeed
+from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.units import Unit
 
 CONNECTED_UNIT_NAMES = ("Lake Suite", "Chalet", "Boathouse")
 # The host of the stand-in, and the SUMMARY of a stay.

@@ -5,15 +5,29 @@ import json
 import sys
 
 import uvicorn
+from cryptography.fernet import InvalidToken
+from sqlalchemy import select
 
-from keyrack.core.database import check_database_connection
+from keyrack.core.database import check_database_connection, create_blocking_engine
+from keyrack.core.encryption import Cipher
 from keyrack.core.errors import StartupError
 from keyrack.core.logs import LOG_CONFIG
-from keyrack.core.settings import load_settings
-from keyrack.guests.key_check import check_encryption_key
-from keyrack.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
+from keyrack.core.settings import Settings, load_settings
 from keyrack.main import build_api
+from keyrack.messaging.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
 from keyrack.migrations.runner import check_database_version, migrate_database
+from keyrack.models.guests import Guest
+
+
+def check_encryption_key(settings: Settings) -> None:
+    with create_blocking_engine(settings.database_url.get_secret_value()).connect() as connection:
+        ciphertext = connection.scalar(select(Guest.encrypted_document_number).limit(1))
+    if ciphertext is None:
+        return
+    try:
+        Cipher(settings.encryption_key.get_secret_value()).decrypt_bytes(ciphertext)
+    except InvalidToken:
+        raise StartupError("ENCRYPTION_KEY does not decrypt the data at DATABASE_URL.") from None
 
 
 def run_migrations(_arguments: argparse.Namespace) -> None:

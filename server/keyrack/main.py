@@ -1,35 +1,137 @@
-"""Assembles the ASGI application."""
+"""Assembles the ASGI application from its routers, jobs and event handlers."""
 
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
+from datetime import timedelta
 from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
-from keyrack.core.context import AppContext, Runtime
-from keyrack.core.error_handlers import register_error_handlers
-from keyrack.core.features import import_feature_modules
-from keyrack.core.request_log import RequestLogMiddleware
+from keyrack.accounts.access.scope import PropertyChanged
+from keyrack.accounts.cleanup import delete_expired_rows
+from keyrack.api import (
+    account,
+    app_links,
+    auth,
+    availability,
+    blocks,
+    bulk_edit,
+    calendar,
+    calendar_export,
+    calendar_feeds,
+    channels,
+    contacts,
+    dashboard,
+    exports,
+    feed_events,
+    guests,
+    health,
+    imports,
+    live_updates,
+    locales,
+    notifications,
+    offline,
+    payments,
+    properties,
+    registration,
+    reservation_actions,
+    reservations,
+    scanner,
+    statistics,
+    team,
+    tourist_tax,
+    units,
+)
+from keyrack.api.common.access import check_access_declarations
+from keyrack.api.common.error_handlers import register_error_handlers
+from keyrack.api.common.request_log import RequestLogMiddleware
+from keyrack.billing.payments import PaymentChanged
+from keyrack.core.context import AppContext, EventHandlers, Runtime
+from keyrack.core.mail.delivery import send_queued_mail
 from keyrack.core.scheduler import Job, start_scheduler
 from keyrack.core.schemas import ErrorResponse
 from keyrack.core.settings import Settings, load_settings
-from keyrack.live_updates.hub import Hub
-from keyrack.live_updates.listener import EventListener
+from keyrack.integrations.eturizem.changes import queue_registration_changes
+from keyrack.integrations.eturizem.delivery import send_due_records
+from keyrack.integrations.icalendar.scheduling import poll_due_feeds
+from keyrack.integrations.scanner.copies import delete_orphaned_files
+from keyrack.messaging.broadcasts import broadcast_property_change
+from keyrack.messaging.live_updates.hub import Hub
+from keyrack.messaging.live_updates.listener import BroadcastListener
+from keyrack.messaging.notifications.arrivals import announce_arrivals
+from keyrack.messaging.notifications.fallback_mail import queue_fallback_mail
+from keyrack.messaging.notifications.inbox import delete_old_notifications
+from keyrack.messaging.notifications.sending import notify_reservation_change
+from keyrack.reservations.events import ReservationChanged
+from keyrack.reservations.history import record_payment_history, record_reservation_history
 
 # An upload route sets its own `max_body_size`.
 MAX_BODY_SIZE_BYTES = 256 * 1024
 
-ALL_JOBS = tuple(job for module in import_feature_modules("jobs") for job in module.JOBS)
+ROUTERS = [
+    account.router,
+    app_links.router,
+    auth.router,
+    availability.router,
+    blocks.router,
+    bulk_edit.router,
+    calendar.router,
+    calendar_export.router,
+    calendar_feeds.router,
+    channels.router,
+    contacts.router,
+    dashboard.router,
+    exports.router,
+    feed_events.router,
+    guests.router,
+    health.router,
+    imports.router,
+    live_updates.router,
+    locales.router,
+    notifications.router,
+    offline.router,
+    payments.router,
+    properties.router,
+    registration.router,
+    reservation_actions.router,
+    reservations.router,
+    scanner.router,
+    statistics.router,
+    team.router,
+    tourist_tax.router,
+    units.router,
+]
+
+JOBS = [
+    Job(send_queued_mail, timedelta(seconds=2)),
+    Job(queue_fallback_mail, timedelta(seconds=2)),
+    Job(send_due_records, timedelta(seconds=3)),
+    Job(poll_due_feeds, timedelta(seconds=15)),
+    Job(announce_arrivals, timedelta(seconds=30)),
+    Job(delete_orphaned_files, timedelta(minutes=5)),
+    Job(delete_expired_rows, timedelta(hours=1)),
+    Job(delete_old_notifications, timedelta(hours=1)),
+]
+
+EVENT_HANDLERS: EventHandlers = {
+    PropertyChanged: [broadcast_property_change],
+    ReservationChanged: [
+        record_reservation_history,
+        notify_reservation_change,
+        queue_registration_changes,
+    ],
+    PaymentChanged: [record_payment_history],
+}
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     scheduler = start_scheduler(app.state.context, app.state.jobs)
-    app.state.event_listener = EventListener(Hub(app.state.context))
+    app.state.broadcast_listener = BroadcastListener(Hub(app.state.context))
     yield
     scheduler.shutdown()
-    await app.state.event_listener.stop_listening()
+    await app.state.broadcast_listener.stop_listening()
     await app.state.context.close_connections()
 
 
@@ -48,14 +150,15 @@ def build_api() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     app.add_middleware(RequestLogMiddleware)
-    for module in import_feature_modules("router"):
-        app.include_router(module.router, max_body_size=MAX_BODY_SIZE_BYTES)
+    for router in ROUTERS:
+        check_access_declarations(router)
+        app.include_router(router, max_body_size=MAX_BODY_SIZE_BYTES)
     return app
 
 
-def create_app(settings: Settings, runtime: Runtime, jobs: Sequence[Job] = ALL_JOBS) -> FastAPI:
+def create_app(settings: Settings, runtime: Runtime, jobs: Sequence[Job] = JOBS) -> FastAPI:
     app = build_api()
-    app.state.context = AppContext(settings, runtime)
+    app.state.context = AppContext(settings, runtime, EVENT_HANDLERS)
     app.state.jobs = jobs
     return app
 

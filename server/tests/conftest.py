@@ -8,13 +8,13 @@ from sqlalchemy import create_engine
 from sqlalchemy.orm import Session
 
 from dev.server.eturizem.server import start_stand_in
-from keyrack.core.context import Runtime
+from keyrack.core.context import AppContext, Runtime
 from keyrack.core.database import build_driver_url
+from keyrack.core.mail.delivery import send_queued_mail
 from keyrack.core.settings import Settings
-from keyrack.mail.jobs import send_queued_mail
-from keyrack.main import create_app
+from keyrack.main import EVENT_HANDLERS, build_api
 from keyrack.migrations.runner import migrate_database
-from keyrack.properties.models import Membership, Role
+from keyrack.models.properties import Membership, Role
 from tests.support.clients import ApiClient, sign_up_user
 from tests.support.clock import START_TIME, FakeClock
 from tests.support.databases import create_temporary_database, delete_all_rows
@@ -103,9 +103,18 @@ def runtime(clock):
     return Runtime(get_current_time=clock.get_current_time, feed_network=FakeNetwork())
 
 
+@pytest.fixture(scope="session")
+def api():
+    """One instance serves all tests, because preparing its routes takes longer than a test."""
+    return build_api()
+
+
 @pytest.fixture
-def http_client(settings, runtime, database):
-    with TestClient(create_app(settings, runtime, jobs=[])) as client:
+def http_client(api, settings, runtime, database):
+    api.state.context = AppContext(settings, runtime, EVENT_HANDLERS)
+    api.state.jobs = []
+    api.dependency_overrides.clear()
+    with TestClient(api) as client:
         yield client
 
 

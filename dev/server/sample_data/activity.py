@@ -6,12 +6,12 @@ from uuid import uuid4
 from dev.server.sample_data.bookings import Booking
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.contacts.matching import compute_document_digest
 from keyrack.core.money import round_amount
-from keyrack.guests.models import Guest
-from keyrack.history.models import HistoryAction, HistoryEntry
-from keyrack.payments.models import Payment, PaymentKind, PaymentMethod
-from keyrack.reservations.models import SOLD_STATUSES, ReservationStatus
+from keyrack.models.guests import Guest
+from keyrack.models.history import HistoryAction, HistoryEntry
+from keyrack.models.payments import Payment, PaymentKind, PaymentMethod
+from keyrack.models.reservations import SOLD_STATUSES, ReservationStatus
+from keyrack.reservations.contacts.matching import compute_document_digest
 
 DEPOSIT_PROBABILITY = 0.4
 DEPOSIT_PCT = 30

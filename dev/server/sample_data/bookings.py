@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from types import SimpleNamespace
 
 from dev.server.sample_data.people import Person
-from keyrack.channels.models import Channel
+from keyrack.models.channels import Channel
 
 
 @dataclass(frozen=True)

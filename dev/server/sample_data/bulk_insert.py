@@ -4,7 +4,7 @@ from typing import Any
 
 from sqlalchemy.orm import Session
 
-from keyrack.core.models import Base
+from keyrack.core.tables import Base
 
 
 def copy_rows(session: Session, model: type[Base], rows: Sequence[dict[str, Any]]) -> None:

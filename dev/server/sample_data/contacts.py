@@ -8,8 +8,8 @@ from dev.server.sample_data.bookings import Booking
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.people import Person
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.contacts.matching import build_email_key, build_phone_key
-from keyrack.contacts.models import Contact
+from keyrack.models.contacts import Contact
+from keyrack.reservations.contacts.matching import build_email_key, build_phone_key
 
 
 def insert_contacts(sample: SampleProperty, bookings: list[Booking]) -> None:

@@ -7,11 +7,11 @@ from sqlalchemy import select
 
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.notifications.jobs import NOTIFICATION_RETENTION
-from keyrack.notifications.models import ArrivalAnnouncement, Notification, NotificationKind
-from keyrack.properties.models import Membership
-from keyrack.reservations.models import Reservation, ReservationStatus
-from keyrack.reservations.summaries import SUMMARY_QUERY
+from keyrack.messaging.notifications.inbox import NOTIFICATION_RETENTION
+from keyrack.models.notifications import ArrivalAnnouncement, Notification, NotificationKind
+from keyrack.models.properties import Membership
+from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.reports.reservations.summaries import SUMMARY_QUERY
 
 UNREAD_COUNT = 3
 

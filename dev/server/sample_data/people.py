@@ -7,7 +7,7 @@ from random import Random
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from keyrack.guests.models import DocumentType, Sex
+from keyrack.models.guests import DocumentType, Sex
 
 
 class Country(NamedTuple):

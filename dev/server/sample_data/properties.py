@@ -9,15 +9,15 @@ from sqlalchemy.orm import Session
 
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.seasons import HIGH_SEASON_MONTHS, get_seasonal_price
-from keyrack.auth.models import User
-from keyrack.auth.passwords import PASSWORD_CONTEXT
-from keyrack.channels.models import Channel
+from keyrack.accounts.users.passwords import PASSWORD_CONTEXT
 from keyrack.core.context import get_system_time
 from keyrack.core.dates import get_local_date, list_dates
 from keyrack.core.encryption import Cipher
-from keyrack.properties.models import Membership, Property, Role
-from keyrack.rates.models import DayRate
-from keyrack.units.models import Unit, UnitType
+from keyrack.models.channels import Channel
+from keyrack.models.properties import Membership, Property, Role
+from keyrack.models.rates import DayRate
+from keyrack.models.units import Unit, UnitType
+from keyrack.models.users import User
 
 # Name, type, maximum guests, base price.
 UNIT_TEMPLATES = (

@@ -9,24 +9,23 @@ from sqlalchemy import Date, cast, func, select, update
 
 from dev.server.eturizem.certificates import TEST_ACCOUNT, create_authority, issue_pkcs12_file
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.core.dates import get_day_start
-from keyrack.guests.models import Guest, RegistrationStatus
-from keyrack.payments.models import Payment
-from keyrack.registration.accounts import store_certificate
-from keyrack.registration.arrivals import REPORTING_PERIOD
-from keyrack.registration.certificates import read_pkcs12_file
-from keyrack.registration.guest_rows import ReportedStay, build_guest_row, encrypt_row
-from keyrack.registration.models import (
+from keyrack.billing.tourist_tax.calculation import calculate_reservation_tax
+from keyrack.core.dates import get_day_start, get_month_end
+from keyrack.integrations.eturizem.accounts import store_certificate
+from keyrack.integrations.eturizem.arrivals import REPORTING_PERIOD
+from keyrack.integrations.eturizem.guest_rows import ReportedStay, build_guest_row, encrypt_row
+from keyrack.integrations.eturizem.monthly_reports import OPEN_WITH_GUESTS
+from keyrack.integrations.eturizem.protocol.certificates import read_pkcs12_file
+from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.models.payments import Payment
+from keyrack.models.registration import (
     GuestRecord,
     MonthlyReport,
     RegistrationAccount,
     SerialCounter,
 )
-from keyrack.registration.monthly_reports import OPEN_WITH_GUESTS
-from keyrack.reservations.models import Night, Reservation, ReservationStatus
-from keyrack.statistics.periods import get_month_end
-from keyrack.tourist_tax.calculation import calculate_reservation_tax
-from keyrack.tourist_tax.models import TaxRate
+from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.tax_rates import TaxRate
 
 FIRST_FACILITY_ID = 10482
 TAX_RATE = Decimal("2.50")

@@ -13,11 +13,10 @@ from dev.server.sample_data.properties import SampleProperty
 from dev.server.sample_data.seasons import get_seasonal_price
 from dev.server.sample_data.stays import SampleStay
 from keyrack.core.dates import get_day_start, list_nights
-from keyrack.registration.arrivals import ARRIVED_STATUSES
-from keyrack.reservations.models import Night, Reservation, ReservationStatus
-from keyrack.reservations.nights import build_night_rows
+from keyrack.inventory.allocations import build_allocation
+from keyrack.inventory.nights import build_night_rows
+from keyrack.models.reservations import ARRIVED_STATUSES, Night, Reservation, ReservationStatus
 from keyrack.reservations.references import generate_reference
-from keyrack.reservations.stay import build_stay
 
 # In the order of the sample property's channels.
 CHANNEL_WEIGHTS = (24, 44, 24, 8)
@@ -49,7 +48,9 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
     night_rows = [
         night_row
         for row in rows
-        for night_row in build_night_rows(row, build_stay(row.unit_id, row.arrival, row.departure))
+        for night_row in build_night_rows(
+            row, build_allocation(row.unit_id, row.arrival, row.departure)
+        )
     ]
     insert_contacts(sample, bookings)
     copy_rows(sample.session, Reservation, [vars(row) for row in rows])
@@ -96,6 +97,7 @@ def generate_booking(
         version=1,
         created_at=created_at,
         updated_at=created_at,
+        listed_guest_count=len(listed_guests),
         guest_names=" ".join(guest.full_name for guest in listed_guests),
     )
     return Booking(reservation, channel, main_guest, listed_guests)

@@ -7,11 +7,11 @@ from typing import NamedTuple
 from sqlalchemy import select, update
 
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.blocks.models import Block, BlockReason
 from keyrack.core.dates import list_dates
-from keyrack.rates.models import DayRate
-from keyrack.reservations.models import Night
-from keyrack.units.models import Unit
+from keyrack.models.blocks import Block, BlockReason
+from keyrack.models.rates import DayRate
+from keyrack.models.reservations import Night
+from keyrack.models.units import Unit
 
 MAX_NIGHT_COUNT = 3
 BLOCK_NOTES = {BlockReason.REPAIR: "New shower and tiles", BlockReason.OWN_USE: "Family visit"}

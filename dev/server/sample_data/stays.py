@@ -6,8 +6,8 @@ from datetime import date, timedelta
 
 from dev.server.sample_data.properties import SampleProperty
 from dev.server.sample_data.seasons import get_expected_occupancy
-from keyrack.reservations.models import ReservationStatus
-from keyrack.units.models import Unit
+from keyrack.models.reservations import ReservationStatus
+from keyrack.models.units import Unit
 
 BOOKING_HORIZON_DAYS = 183
 WEIGHT_BY_NIGHT_COUNT = {1: 16, 2: 32, 3: 26, 4: 14, 5: 7, 7: 5}

@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from random import Random
 from string import ascii_uppercase, digits
 
-from keyrack.mrz.check_digits import compute_check_digit
+from keyrack.integrations.scanner.mrz.check_digits import compute_check_digit
 
 COUNTRY_CODES = ("SVN", "SVK", "HRV", "AUT", "AUS", "ITA", "D<<", "FRA", "GBR", "NLD", "POL", "USA")
 FORMATS = ("TD1", "TD2", "TD3")

@@ -5,7 +5,7 @@ import math
 from PIL import Image, ImageDraw, ImageFont
 
 from dev.server.sample_documents.identities import Identity, build_mrz_lines
-from keyrack.mrz.glyphs import load_font
+from keyrack.integrations.scanner.mrz.glyphs import load_font
 
 PIXELS_PER_MM = 12
 MRZ_PITCH = 2.54 * PIXELS_PER_MM

@@ -1,18 +1,18 @@
-"""The resources of one server process, and the dependencies that hand them to routes."""
+"""The resources of one server process."""
 
-from collections.abc import AsyncIterator, Callable
+from collections.abc import Awaitable, Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
-from typing import Annotated
 
-from fastapi import Depends
-from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from keyrack.core.database import create_pooled_engine
 from keyrack.core.encryption import Cipher
 from keyrack.core.network import Network
 from keyrack.core.settings import Settings
+
+# Maps an event class to its handlers, each of which takes a LockedScope and the event.
+type EventHandlers = Mapping[type, Sequence[Callable[..., Awaitable[None]]]]
 
 
 def get_system_time() -> datetime:
@@ -29,10 +29,11 @@ class Runtime:
 
 
 class AppContext:
-    def __init__(self, settings: Settings, runtime: Runtime) -> None:
+    def __init__(self, settings: Settings, runtime: Runtime, event_handlers: EventHandlers) -> None:
         database_url = settings.database_url.get_secret_value()
         self.settings = settings
         self.runtime = runtime
+        self.event_handlers = event_handlers
         self.cipher = Cipher(settings.encryption_key.get_secret_value())
         self.engine = create_pooled_engine(database_url, pool_size=10)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
@@ -46,20 +47,3 @@ class AppContext:
     async def close_connections(self) -> None:
         await self.engine.dispose()
         await self.autonomous_engine.dispose()
-
-
-async def get_context(connection: HTTPConnection) -> AppContext:
-    context: AppContext = connection.app.state.context
-    return context
-
-
-RequestContext = Annotated[AppContext, Depends(get_context)]
-
-
-async def open_transaction(context: RequestContext) -> AsyncIterator[AsyncSession]:
-    async with context.session_factory.begin() as session:
-        yield session
-
-
-# scope="function" commits before the response is sent.
-RequestSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

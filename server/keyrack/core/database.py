@@ -1,12 +1,25 @@
 """Connections to PostgreSQL."""
 
+from collections.abc import Iterable
 from typing import Any
 
 import psycopg
-from sqlalchemy import URL, Engine, NullPool, Result, create_engine, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    Engine,
+    NullPool,
+    Result,
+    any_,
+    create_engine,
+    literal,
+    make_url,
+)
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import QueryableAttribute
 
 from keyrack.core.errors import StartupError
 
@@ -59,3 +72,10 @@ def list_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     """Twice as fast as converting the items of `result.mappings()`."""
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result]
+
+
+def match_any[Value](
+    column: QueryableAttribute[Value], values: Iterable[Value]
+) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter for any number of `values`."""
+    return column == any_(literal(list(values), ARRAY(column.type)))

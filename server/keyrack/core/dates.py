@@ -1,5 +1,7 @@
 """Calendar date arithmetic."""
 
+import calendar
+from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -38,3 +40,15 @@ def validate_period(first_date: date, last_date: date, *, max_day_count: int | N
         raise InvalidFieldError(
             "to", "period_too_long", f"The period has {day_count} days; limit {max_day_count}."
         )
+
+
+@dataclass(frozen=True)
+class Period:
+    """Both dates are inclusive."""
+
+    first_date: date
+    last_date: date
+
+
+def get_month_end(year: int, month: int) -> date:
+    return date(year, month, calendar.monthrange(year, month)[1])

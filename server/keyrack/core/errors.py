@@ -1,4 +1,4 @@
-"""Failures shared by all features. A feature defines its own as subclasses of ApiError."""
+"""Errors that all layers share. A layer defines its own as subclasses of ApiError."""
 
 from typing import ClassVar
 

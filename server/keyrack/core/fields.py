@@ -1,13 +1,16 @@
 """Validated field types for request bodies and query parameters."""
 
+from collections.abc import Iterable
 from datetime import date
 from importlib.resources import files
-from typing import Annotated
+from typing import Annotated, Literal
 
 import pycountry
 from babel.numbers import get_territory_currencies
 from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
 from pydantic_core import PydanticCustomError
+
+from keyrack.core.errors import InvalidFieldError
 
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2099, 12, 31)
@@ -19,6 +22,7 @@ CURRENCY_CODES = frozenset(
 )
 # zoneinfo.available_timezones() would add this machine's own files, which PostgreSQL lacks.
 TIME_ZONE_IDS = frozenset(files("tzdata").joinpath("zones").read_text().split()) - {"Factory"}
+Language = Literal["en", "sl"]
 
 
 def limit_line(max_length: int) -> StringConstraints:
@@ -57,6 +61,8 @@ def convert_blank_to_none(value: object) -> object:
 BlankAsNone = BeforeValidator(convert_blank_to_none)
 
 Name = Annotated[str, limit_line(100)]
+Phone = Annotated[str, limit_line(40)]
+Note = Annotated[str, limit_text(2000)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 CalendarDate = Annotated[date, AfterValidator(validate_date_bounds)]
 CountryCode = Annotated[
@@ -66,3 +72,12 @@ CurrencyCode = Annotated[
     str, StringConstraints(to_upper=True), require_one_of(CURRENCY_CODES, "unknown_currency")
 ]
 TimeZoneId = Annotated[str, require_one_of(TIME_ZONE_IDS, "unknown_time_zone")]
+
+
+OneTimeCode = Annotated[str, limit_line(100)]
+
+
+def validate_unique_name(name: str, other_names: Iterable[str], *, field: str = "name") -> None:
+    """Refuse a `name` that equals one of `other_names`, ignoring letter case."""
+    if name.casefold() in map(str.casefold, other_names):
+        raise InvalidFieldError(field, "duplicate_name", f"{field} ({name!r}) is already in use.")

@@ -18,7 +18,7 @@ def assign_request_id() -> str:
 
 
 def describe_exception(error: BaseException) -> str:
-    """Omit the message, which can quote a row, a request field or a feed's address."""
+    """Name the type of `error` without its message, which can quote user data or a feed URL."""
     type_name = f"{type(error).__module__}.{type(error).__qualname__}"
     match error:
         case psycopg.OperationalError():

@@ -53,3 +53,13 @@ def split_amount(total: Decimal, part_count: int, currency: str) -> list[Decimal
     quotient, remainder = divmod(int(total / minor_unit), part_count)
     larger_parts = [(quotient + 1) * minor_unit] * remainder
     return larger_parts + [quotient * minor_unit] * (part_count - remainder)
+
+
+def calculate_percentage(part: int | Decimal, total: int | Decimal) -> float:
+    """Return the percentage with one decimal, rounded half up. It is 0 when `total` is 0."""
+    if total == 0:
+        return 0.0
+    return float((Decimal(part) * 100 / total).quantize(Decimal("0.1"), ROUND_HALF_UP))
+
+
+CommissionPct = Annotated[Decimal, Field(ge=0, le=100, decimal_places=2), BoundedExponent]

@@ -4,11 +4,51 @@ import os
 
 from alembic import context
 
+from keyrack.core import idempotency, rate_limits
 from keyrack.core.database import create_blocking_engine
-from keyrack.core.features import import_feature_modules
-from keyrack.core.models import Base
+from keyrack.core.mail import outbox
+from keyrack.core.tables import Base
+from keyrack.models import (
+    blocks,
+    channels,
+    contacts,
+    feeds,
+    guests,
+    history,
+    imports,
+    notifications,
+    payments,
+    properties,
+    rates,
+    registration,
+    reservations,
+    tax_rates,
+    units,
+    users,
+)
 
-import_feature_modules("models")
+# Importing a module adds its tables to Base.metadata.
+TABLE_MODULES = [
+    idempotency,
+    outbox,
+    rate_limits,
+    blocks,
+    channels,
+    contacts,
+    feeds,
+    guests,
+    history,
+    imports,
+    notifications,
+    payments,
+    properties,
+    rates,
+    registration,
+    reservations,
+    tax_rates,
+    units,
+    users,
+]
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
 with create_blocking_engine(database_url).begin() as connection:

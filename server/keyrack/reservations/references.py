@@ -1,30 +1,34 @@
 """Short reservation references that can be read out over the phone."""
 
 import secrets
+from collections.abc import Sequence
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import select
 
-from keyrack.access.scope import PropertyScope
-from keyrack.reservations.models import Reservation
+from keyrack.accounts.access.scope import LockedScope
+from keyrack.core.database import match_any
+from keyrack.models.reservations import Reservation
 
 # Omits 0, 1, I, L and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-
-IS_USED_QUERY = select(
-    exists().where(
-        Reservation.property_id == bindparam("property_id"),
-        Reservation.reference == bindparam("reference"),
-    )
-)
 
 
 def generate_reference() -> str:
     return "KR-" + "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(6))
 
 
-async def generate_unused_reference(scope: PropertyScope) -> str:
+async def replace_used_references(scope: LockedScope, reservations: Sequence[Reservation]) -> None:
+    """Give each of the unsaved `reservations` a reference that is unique in the property."""
     while True:
-        reference = generate_reference()
-        parameters = {"property_id": scope.property.id, "reference": reference}
-        if not await scope.session.scalar(IS_USED_QUERY, parameters):
-            return reference
+        references = [reservation.reference for reservation in reservations]
+        query = select(Reservation.reference).where(
+            Reservation.property_id == scope.property.id,
+            match_any(Reservation.reference, references),
+        )
+        used_references = set(await scope.session.scalars(query))
+        if not used_references and len(set(references)) == len(references):
+            return
+        for reservation in reservations:
+            if reservation.reference in used_references:
+                reservation.reference = generate_reference()
+            used_references.add(reservation.reference)

@@ -8,8 +8,8 @@ from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
 from keyrack.core.logs import LogFormatter, format_traceback
-from keyrack.guests.models import Guest
 from keyrack.main import create_app
+from keyrack.models.guests import Guest
 from tests.support.feeds import IMPORT_URL, connect_feed
 from tests.support.hotel import GUEST_FIELDS
 

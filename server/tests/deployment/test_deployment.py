@@ -9,8 +9,8 @@ import pytest
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
-from keyrack.auth.service import SIGN_UP_PER_ADDRESS
-from keyrack.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
+from keyrack.accounts.users.authentication import SIGN_UP_PER_ADDRESS
+from keyrack.messaging.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
 from tests.deployment.support import FUTURE_STAY, install_package
 from tests.support.clients import PASSWORD, ApiClient, read_body, sign_up_user
 from tests.support.documents import store_copy

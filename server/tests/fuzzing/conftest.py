@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 from sqlalchemy import text
 
-from keyrack.core.context import RequestContext, open_transaction
+from keyrack.api.common.dependencies import RequestContext, open_transaction
 
 
 @pytest.fixture

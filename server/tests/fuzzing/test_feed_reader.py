@@ -5,8 +5,8 @@ from zoneinfo import ZoneInfo
 from hypothesis import given, strategies
 
 from keyrack.core.fields import MAX_DATE
-from keyrack.feeds.errors import FeedError
-from keyrack.feeds.parsing import ParseOptions, parse_listing
+from keyrack.integrations.icalendar.errors import FeedError
+from keyrack.integrations.icalendar.reading.parsing import ParseOptions, parse_snapshot
 from tests.fuzzing.support import limit_examples, mutate_sample
 from tests.support.feeds import build_airbnb_stay, build_booking_com_event, build_calendar
 
@@ -60,7 +60,7 @@ def generate_event(draw):
 
 def assert_refused_or_current(content):
     with suppress(FeedError):
-        for event in parse_listing(content, OPTIONS).events:
+        for event in parse_snapshot(content, OPTIONS).events:
             assert max(event.arrival, OPTIONS.today) < event.departure <= MAX_DATE
 
 

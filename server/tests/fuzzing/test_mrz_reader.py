@@ -4,9 +4,9 @@ from datetime import date
 from hypothesis import given, strategies
 
 from keyrack.core.errors import ApiError
-from keyrack.mrz.layouts import ALPHABET
-from keyrack.mrz.parsing import parse_zone_text
-from keyrack.scanner.scans import build_scan, read_photo
+from keyrack.integrations.scanner.mrz.layouts import ALPHABET
+from keyrack.integrations.scanner.mrz.parsing import parse_zone_text
+from keyrack.integrations.scanner.scans import build_scan, read_photo
 from tests.fuzzing.support import limit_examples, mutate_sample
 from tests.support.documents import ICAO_EXAMPLES, create_blank_image
 

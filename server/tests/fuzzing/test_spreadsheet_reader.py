@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given, strategies
 
 from tests.fuzzing.support import limit_examples, mutate_sample
-from tests.imports.support import (
+from tests.integrations.imports.support import (
     AIRBNB_ROW,
     BOOKING_ROW,
     SHEET_ROW,

@@ -1,7 +1,7 @@
 from alembic.autogenerate import compare_metadata
 from alembic.runtime.migration import MigrationContext
 
-from keyrack.core.models import Base
+from keyrack.core.tables import Base
 
 
 def test_migrated_schema_matches_models(database):

@@ -11,10 +11,10 @@ from pydantic import SecretStr
 from sqlalchemy import select
 
 from keyrack.core.database import create_blocking_engine
-from keyrack.core.models import Base
+from keyrack.core.tables import Base
 from keyrack.main import create_app
 from keyrack.migrations.runner import build_alembic_config, migrate_database
-from keyrack.reservations.models import Reservation
+from keyrack.models.reservations import Reservation
 from tests.support.clients import PASSWORD, ApiClient, read_body
 from tests.support.databases import count_rows, create_temporary_database
 from tests.support.hotel import load_hotel
@@ -124,3 +124,15 @@ def test_upgrade_marks_only_an_imported_airbnb_price_as_a_payout(dump_file):
         create_blocking_engine(database_url).connect() as connection,
     ):
         assert connection.scalars(query).all() == ["HMABCD1234"]
+
+
+def test_upgrade_marks_only_the_feed_stay_without_a_guest_as_unnamed(hotel):
+    reservations = hotel.load_resource("/reservations")["items"]
+
+    assert [item["mainGuestName"] for item in reservations if item["isUnnamed"]] == ["Airbnb"]
+
+
+def test_upgrade_gives_each_channel_its_site(hotel):
+    sites = {item["name"]: item["site"] for item in hotel.load_resource("/channels")["items"]}
+
+    assert sites == {"Direct": "other", "Airbnb": "airbnb", "Booking.com": "booking_com"}

@@ -6,12 +6,12 @@ import pytest
 from sqlalchemy import select
 
 from dev.server.eturizem.service import TIMEOUT
-from keyrack.history.models import HistoryEntry
-from keyrack.imports.models import ImportedRow
-from keyrack.rates.models import DayRate
-from keyrack.registration.delivery import LEASE_DURATION
-from keyrack.reservations.models import Night, Reservation
-from tests.imports.support import SHEET_ROW, import_records, list_reservations
+from keyrack.integrations.eturizem.delivery import LEASE_DURATION
+from keyrack.models.history import HistoryEntry
+from keyrack.models.imports import ImportedRow
+from keyrack.models.rates import DayRate
+from keyrack.models.reservations import Night, Reservation
+from tests.integrations.imports.support import SHEET_ROW, import_records, list_reservations
 from tests.processes.support import build_stay_dates, build_table_lock, suspend_write
 from tests.support.bulk_edit import apply_bulk_edit
 from tests.support.clients import read_body

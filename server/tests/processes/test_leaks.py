@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.server.eturizem.certificates import TEST_ACCOUNT
-from keyrack.core.models import Base
+from keyrack.core.tables import Base
 from tests.support.clients import PASSWORD, read_body
 from tests.support.documents import PASSPORT_GUEST, build_mrz_text, post_mrz_text, store_copy
 from tests.support.feeds import IMPORT_URL, build_airbnb_stay, build_calendar, build_feed_body

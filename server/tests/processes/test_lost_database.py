@@ -7,10 +7,10 @@ from sqlalchemy import select, text
 from websockets.exceptions import ConnectionClosed
 
 from dev.server.databases import connect_to_server
-from keyrack.channels.models import Channel
-from keyrack.history.models import HistoryEntry
-from keyrack.live_updates.schemas import CloseCode
-from keyrack.reservations.models import Reservation
+from keyrack.messaging.live_updates.schemas import CloseCode
+from keyrack.models.channels import Channel
+from keyrack.models.history import HistoryEntry
+from keyrack.models.reservations import Reservation
 from tests.processes.support import (
     build_stay_dates,
     build_table_lock,

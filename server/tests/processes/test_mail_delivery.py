@@ -1,8 +1,8 @@
 import pytest
 from sqlalchemy import select
 
-from keyrack.mail.jobs import FIRST_RETRY_DELAY
-from keyrack.mail.models import QueuedMail
+from keyrack.core.mail.delivery import FIRST_RETRY_DELAY
+from keyrack.core.mail.outbox import QueuedMail
 from tests.processes.support import build_table_lock, suspend_write
 from tests.support.databases import count_rows
 from tests.support.mail import run_smtp_server

@@ -5,8 +5,8 @@ from random import Random
 import pytest
 from sqlalchemy import select
 
-from keyrack.rates.models import DayRate
-from keyrack.reservations.models import Reservation
+from keyrack.models.rates import DayRate
+from keyrack.models.reservations import Reservation
 from tests.processes.support import build_stay_dates
 from tests.support.bulk_edit import post_bulk_edit
 from tests.support.clients import read_body

@@ -1,4 +1,4 @@
-from tests.support.access import MEMBERS, AccessCase, build_property_query
+from tests.support.access import OWNER_AND_STAFF, AccessCase, build_property_query
 from tests.support.hotel import build_update_body
 
 
@@ -43,21 +43,23 @@ def build_release_request(hotel):
 ACCESS_CASES = [
     AccessCase(
         "GET /availability",
-        MEMBERS,
+        OWNER_AND_STAFF,
         build_property_query(arrival="2027-06-10", departure="2027-06-12"),
     ),
-    AccessCase("GET /reservations", MEMBERS, build_property_query()),
+    AccessCase("GET /reservations", OWNER_AND_STAFF, build_property_query()),
     AccessCase(
-        "POST /reservations", MEMBERS, lambda hotel: {"json": hotel.build_reservation_body()}
+        "POST /reservations",
+        OWNER_AND_STAFF,
+        lambda hotel: {"json": hotel.build_reservation_body()},
     ),
-    AccessCase("GET /reservations/{id}", MEMBERS, build_read_request),
-    AccessCase("GET /reservations/{id}/history", MEMBERS, build_read_request),
-    AccessCase("PUT /reservations/{id}", MEMBERS, build_write_request),
-    AccessCase("GET /reservations/{id}/move-quotes", MEMBERS, build_move_quotes_request),
-    AccessCase("POST /reservations/{id}/move", MEMBERS, build_move_request),
-    AccessCase("POST /reservations/{id}/check-in", MEMBERS, build_check_in_request),
-    AccessCase("POST /reservations/{id}/check-out", MEMBERS, build_check_out_request),
-    AccessCase("POST /reservations/{id}/cancel", MEMBERS, build_write_request),
-    AccessCase("POST /reservations/{id}/no-show", MEMBERS, build_write_request),
-    AccessCase("POST /reservations/{id}/release-nights", MEMBERS, build_release_request),
+    AccessCase("GET /reservations/{id}", OWNER_AND_STAFF, build_read_request),
+    AccessCase("GET /reservations/{id}/history", OWNER_AND_STAFF, build_read_request),
+    AccessCase("PUT /reservations/{id}", OWNER_AND_STAFF, build_write_request),
+    AccessCase("GET /reservations/{id}/move-quotes", OWNER_AND_STAFF, build_move_quotes_request),
+    AccessCase("POST /reservations/{id}/move", OWNER_AND_STAFF, build_move_request),
+    AccessCase("POST /reservations/{id}/check-in", OWNER_AND_STAFF, build_check_in_request),
+    AccessCase("POST /reservations/{id}/check-out", OWNER_AND_STAFF, build_check_out_request),
+    AccessCase("POST /reservations/{id}/cancel", OWNER_AND_STAFF, build_write_request),
+    AccessCase("POST /reservations/{id}/no-show", OWNER_AND_STAFF, build_write_request),
+    AccessCase("POST /reservations/{id}/release-nights", OWNER_AND_STAFF, build_release_request),
 ]

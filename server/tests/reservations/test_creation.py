@@ -3,10 +3,10 @@ from decimal import Decimal
 
 import pytest
 
+from tests.inventory.units.support import deactivate_unit
 from tests.support.clients import read_field_errors
 from tests.support.nights import list_night_amounts
 from tests.support.rates import insert_day_rate
-from tests.units.support import deactivate_unit
 
 
 def test_new_reservation_is_confirmed_at_version_one(hotel):

@@ -2,7 +2,7 @@
 
 import pytest
 
-from keyrack.reservations.models import Reservation
+from keyrack.models.reservations import Reservation
 from tests.support.clients import read_body, read_error, read_field_errors
 from tests.support.hotel import PROPERTY_BODY, build_update_body
 from tests.support.nights import list_night_amounts

@@ -15,7 +15,7 @@ from hypothesis.stateful import (
 )
 from sqlalchemy import select
 
-from keyrack.reservations.models import Reservation
+from keyrack.models.reservations import Reservation
 from tests.support.hotel import create_hotel
 from tests.support.nights import assert_nights_match, list_night_rows
 

@@ -1,15 +1,25 @@
-"""A row of the access table. Each feature lists its rows in `tests/<feature>/access_cases.py`."""
+"""A row of the access table. Each test directory lists its rows in `access_cases.py`."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
 from importlib import import_module
 from pathlib import Path
 
+from keyrack.models.properties import Role
+
+
+def admit_roles(*roles):
+    """A role that is not named is refused, so a new role starts without access to any route."""
+    return {"anonymous": 401, "non_member": 404} | {
+        role.value: 403 for role in Role if role not in roles
+    }
+
+
 # The refusal that each kind of caller gets. A caller who is not listed succeeds.
 PUBLIC = {}
 SIGNED_IN = {"anonymous": 401}
-MEMBERS = {"anonymous": 401, "non_member": 404}
-OWNER_ONLY = {"anonymous": 401, "non_member": 404, "staff": 403}
+OWNER_AND_STAFF = admit_roles(Role.OWNER, Role.STAFF)
+OWNER_ONLY = admit_roles(Role.OWNER)
 
 
 @dataclass(frozen=True)
@@ -29,11 +39,12 @@ class AccessCase:
 
 
 def load_access_cases():
-    return [
-        case
-        for path in sorted(Path(__file__).parents[1].glob("*/access_cases.py"))
-        for case in import_module(f"tests.{path.parent.name}.access_cases").ACCESS_CASES
+    server_directory = Path(__file__).parents[2]
+    paths = sorted(server_directory.glob("tests/**/access_cases.py"))
+    module_names = [
+        ".".join(path.relative_to(server_directory).with_suffix("").parts) for path in paths
     ]
+    return [case for name in module_names for case in import_module(name).ACCESS_CASES]
 
 
 def build_property_query(**params):

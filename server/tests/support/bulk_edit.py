@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from keyrack.rates.models import DayRate
+from keyrack.models.rates import DayRate
 from tests.support.clients import read_body
 
 

@@ -5,7 +5,7 @@ from uuid import uuid4
 from sqlalchemy import func, select, text
 
 from dev.server.databases import create_missing_database, drop_database, replace_database_name
-from keyrack.core.models import Base
+from keyrack.core.tables import Base
 
 # Only the server's address and credentials are used, never the database that it names.
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432")

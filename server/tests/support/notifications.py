@@ -1,5 +1,5 @@
-from keyrack.access.scope import PropertyScope
-from keyrack.properties.models import Property
+from keyrack.accounts.access.scope import LockedScope
+from keyrack.models.properties import Property
 from tests.support.clients import PASSWORD, ApiClient, read_body
 
 
@@ -50,6 +50,6 @@ def run_in_job_scope(run_job, hotel, operation):
 
     async def run_operation(context):
         async with context.session_factory.begin() as session:
-            await operation(PropertyScope(context, session, await session.get(Property, hotel.id)))
+            await operation(LockedScope(context, session, await session.get(Property, hotel.id)))
 
     run_job(run_operation)

@@ -2,7 +2,7 @@ import re
 
 from sqlalchemy import delete
 
-from keyrack.mail.models import QueuedMail
+from keyrack.core.mail.outbox import QueuedMail
 
 NEW_PASSWORD = "a different password"
 

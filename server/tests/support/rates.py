@@ -1,6 +1,6 @@
 from datetime import UTC, date, datetime
 
-from keyrack.rates.models import DayRate
+from keyrack.models.rates import DayRate
 
 
 def insert_day_rate(database, unit_id, iso_date, **overrides):

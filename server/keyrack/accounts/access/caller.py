@@ -1,0 +1,96 @@
+"""The signed-in user of a request, and the only way from a route to a property's data."""
+
+from collections.abc import AsyncIterator
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from dataclasses import dataclass, field, replace
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.accounts.access.permissions import Permission
+from keyrack.accounts.access.scope import Actor, LockedScope, PropertyScope, change_property
+from keyrack.accounts.access.tokens import decode_access_token
+from keyrack.core.context import AppContext
+from keyrack.core.errors import NotFoundError, UnauthorizedError
+from keyrack.core.tables import PropertyRecord
+from keyrack.models.properties import Membership, Property
+from keyrack.models.users import DeviceSession, User
+
+
+@dataclass(frozen=True)
+class Caller:
+    context: AppContext
+    session: AsyncSession
+    user: User
+    device_session_id: UUID
+    # One scope for each property that `user` is a member of, oldest property first.
+    scopes: dict[UUID, PropertyScope]
+    # The scopes that PropertyAccess has granted during this request.
+    granted_scopes: list[PropertyScope] = field(default_factory=list)
+
+
+async def load_caller(context: AppContext, session: AsyncSession, access_token: str) -> Caller:
+    device_session_id = decode_access_token(context, access_token)
+    result = await session.execute(
+        select(User, Membership.role, Property)
+        .join_from(DeviceSession, User)
+        .outerjoin(Membership)
+        .outerjoin(Property)
+        .where(DeviceSession.id == device_session_id)
+        .order_by(Property.created_at, Property.name)
+    )
+    rows = result.all()
+    if not rows:
+        raise UnauthorizedError("The access token has been revoked.")
+    scopes = {
+        property.id: PropertyScope(
+            context, session, property, Actor(user.id, device_session_id, role)
+        )
+        for user, role, property in rows
+        if property is not None
+    }
+    return Caller(context, session, rows[0].User, device_session_id, scopes)
+
+
+@dataclass(frozen=True)
+class PropertyAccess:
+    """Grants the scopes in which `caller` has `permission`.
+
+    A property that `caller` is no member of, or a record of one, raises NotFoundError, so that ids
+    reveal nothing.
+    """
+
+    caller: Caller
+    permission: Permission
+
+    def get_scope(self, property_id: UUID) -> PropertyScope:
+        if property_id not in self.caller.scopes:
+            raise NotFoundError(f"Property {property_id} was not found.")
+        scope = replace(self.caller.scopes[property_id], route_permission=self.permission)
+        scope.require_permission(self.permission)
+        self.caller.granted_scopes.append(scope)
+        return scope
+
+    async def load_record[Model: PropertyRecord](
+        self, model: type[Model], record_id: UUID
+    ) -> tuple[PropertyScope, Model]:
+        record = await self.caller.session.get(model, record_id, populate_existing=True)
+        if record is None or record.property_id not in self.caller.scopes:
+            raise NotFoundError(f"{model.__name__} {record_id} was not found.")
+        return self.get_scope(record.property_id), record
+
+    def change_property(self, property_id: UUID) -> AbstractAsyncContextManager[LockedScope]:
+        return change_property(self.get_scope(property_id))
+
+    @asynccontextmanager
+    async def change_record[Model: PropertyRecord](
+        self, model: type[Model], record_id: UUID
+    ) -> AsyncIterator[tuple[LockedScope, Model]]:
+        """Run `change_property` on the record's property, and load the record under its lock."""
+        query = select(model.property_id).where(model.id == record_id)
+        property_id = await self.caller.session.scalar(query)
+        if property_id is None or property_id not in self.caller.scopes:
+            raise NotFoundError(f"{model.__name__} {record_id} was not found.")
+        async with self.change_property(property_id) as scope:
+            yield scope, await scope.reload_record(model, record_id)

@@ -1,0 +1,148 @@
+"""The first argument of every function that reads or changes a property."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, replace
+from datetime import date, datetime
+from typing import Self
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.accounts.access.permissions import PERMISSIONS_BY_ROLE, Permission
+from keyrack.core.context import AppContext
+from keyrack.core.dates import get_local_date
+from keyrack.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from keyrack.core.tables import PropertyRecord
+from keyrack.models.properties import Membership, Property, Role
+
+
+@dataclass(frozen=True)
+class Actor:
+    """Who acts in a scope. Without `user_id` it is the system, such as a job or a feed's poll."""
+
+    user_id: UUID | None = None
+    device_session_id: UUID | None = None
+    role: Role | None = None
+
+
+SYSTEM_ACTOR = Actor()
+
+
+@dataclass(frozen=True)
+class PropertyChanged:
+    """Event: any data of the scope's property has changed."""
+
+
+@dataclass(frozen=True)
+class PropertyScope:
+    """One transaction on one property."""
+
+    context: AppContext
+    session: AsyncSession
+    property: Property
+    actor: Actor = SYSTEM_ACTOR
+    # The permission that the request's route declares. `lock_property` checks it again.
+    route_permission: Permission | None = None
+    notifications_suppressed: bool = False
+
+    def suppress_notifications(self) -> Self:
+        """Return a scope whose ReservationChanged events notify nobody."""
+        return replace(self, notifications_suppressed=True)
+
+    def get_current_time(self) -> datetime:
+        return self.context.get_current_time()
+
+    def get_today(self) -> date:
+        return get_local_date(self.get_current_time(), self.property.time_zone)
+
+    def has_permission(self, permission: Permission) -> bool:
+        return self.actor.role is not None and permission in PERMISSIONS_BY_ROLE[self.actor.role]
+
+    def require_permission(self, permission: Permission) -> None:
+        if not self.has_permission(permission):
+            raise ForbiddenError(
+                f"Permission {permission} on property {self.property.id} is required."
+            )
+
+    async def load_referenced_record[Model: PropertyRecord](
+        self, model: type[Model], record_id: UUID, *, field: str
+    ) -> Model:
+        """Load the record that the request field `field` names. It must be this property's."""
+        record = await self.session.get(model, record_id)
+        if record is None or record.property_id != self.property.id:
+            raise InvalidFieldError(
+                field, "not_found", f"{model.__name__} {record_id} is not in this property."
+            )
+        return record
+
+
+class LockedScope(PropertyScope):
+    """A scope whose transaction holds the property's lock. Every command takes one."""
+
+    async def reload_record[Model: PropertyRecord](
+        self, model: type[Model], record_id: UUID
+    ) -> Model:
+        """Read a record of the property again, because it can change before the lock is held."""
+        record = await self.session.get(model, record_id, populate_existing=True)
+        if record is None or record.property_id != self.property.id:
+            raise NotFoundError(f"{model.__name__} {record_id} was not found.")
+        return record
+
+    async def publish_event(self, event: object) -> None:
+        """Call the handlers that `main.py` lists for `event`, in order, in this transaction."""
+        for handle_event in self.context.event_handlers[type(event)]:
+            await handle_event(self, event)
+
+
+async def lock_property(scope: PropertyScope) -> LockedScope:
+    """Serialize the transaction of `scope` with the property's other writes, until it ends.
+
+    There is one lock per property, so no lock order can cause a deadlock.
+    """
+    property = await scope.session.get(
+        Property, scope.property.id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if property is None:
+        raise NotFoundError(f"Property {scope.property.id} was not found.")
+    locked_scope = LockedScope(**vars(replace(scope, actor=await reload_actor(scope))))
+    if scope.route_permission is not None:
+        locked_scope.require_permission(scope.route_permission)
+    return locked_scope
+
+
+async def reload_actor(scope: PropertyScope) -> Actor:
+    """Read `actor.role` again, which can change while the transaction waits for the lock."""
+    if scope.actor.user_id is None:
+        return scope.actor
+    role = await scope.session.scalar(
+        select(Membership.role).filter_by(
+            user_id=scope.actor.user_id, property_id=scope.property.id
+        )
+    )
+    if role is None:
+        raise NotFoundError(f"Property {scope.property.id} was not found.")
+    return replace(scope.actor, role=role)
+
+
+@asynccontextmanager
+async def change_property(scope: PropertyScope) -> AsyncIterator[LockedScope]:
+    """Lock the property and publish PropertyChanged for the commands of the block."""
+    locked_scope = await lock_property(scope)
+    # Published first, so that a phone learns of the change before it receives any push about it.
+    await locked_scope.publish_event(PropertyChanged())
+    yield locked_scope
+
+
+@asynccontextmanager
+async def change_property_as_system(
+    context: AppContext, property_id: UUID
+) -> AsyncIterator[LockedScope]:
+    """Run `change_property` in a new transaction, which commits at the end of the block."""
+    async with context.session_factory.begin() as session:
+        property = await session.get(Property, property_id)
+        if property is None:
+            raise NotFoundError(f"Property {property_id} was not found.")
+        async with change_property(PropertyScope(context, session, property)) as scope:
+            yield scope

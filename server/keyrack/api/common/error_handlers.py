@@ -1,0 +1,95 @@
+"""Converts every failure to a `{code, message, ...details}` response."""
+
+import logging
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.encoders import jsonable_encoder
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic.alias_generators import to_camel
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from keyrack.api.common.request_log import REQUEST_ID_HEADER
+from keyrack.core.database import CONNECTION_ERRORS
+from keyrack.core.errors import (
+    ApiError,
+    DatabaseUnavailableError,
+    InvalidInputError,
+    PayloadTooLargeError,
+)
+from keyrack.core.logs import current_request_id, describe_exception
+from keyrack.core.schemas import FieldError
+
+logger = logging.getLogger(__name__)
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    details = {to_camel(name): jsonable_encoder(value) for name, value in error.details.items()}
+    body = {"code": error.code, "message": error.message, **details}
+    return JSONResponse(body, error.status_code, error.headers)
+
+
+async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    return build_error_response(error)
+
+
+async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    # The rejected input is omitted, because it can be a password or a document number.
+    field_errors = [
+        FieldError(
+            field=".".join(str(part) for part in item["loc"][1:]) or item["loc"][0],
+            code=item["type"],
+            message=item["msg"],
+        )
+        for item in error.errors()
+    ]
+    return build_error_response(InvalidInputError(field_errors))
+
+
+async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
+    return JSONResponse(body, error.status_code, error.headers)
+
+
+async def handle_connection_error(_request: Request, error: Exception) -> JSONResponse:
+    logger.error("PostgreSQL is unavailable: %s", describe_exception(error.__cause__ or error))
+    return build_error_response(DatabaseUnavailableError("PostgreSQL does not answer."))
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    body = {"code": "internal_error", "message": "Internal server error."}
+    return JSONResponse(body, 500, {REQUEST_ID_HEADER: current_request_id.get()})
+
+
+class PayloadTooLargeMiddleware:
+    """Replaces the plain-text response of Starlette's body size limit with an API error."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_too_large = False
+
+        async def send_unless_too_large(message: Message) -> None:
+            nonlocal is_too_large
+            if message["type"] == "http.response.start":
+                is_too_large = message["status"] == PayloadTooLargeError.status_code
+            if not is_too_large:
+                await send(message)
+
+        await self.app(scope, receive, send_unless_too_large)
+        if is_too_large:
+            error = PayloadTooLargeError(f"The request exceeds the size limit of {scope['path']}.")
+            await build_error_response(error)(scope, receive, send)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApiError)(handle_api_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_error)
+    for error_type in CONNECTION_ERRORS:
+        app.exception_handler(error_type)(handle_connection_error)
+    app.exception_handler(Exception)(handle_unexpected_error)
+    app.add_middleware(PayloadTooLargeMiddleware)

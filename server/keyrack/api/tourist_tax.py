@@ -1,0 +1,69 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+from pydantic import Field
+
+from keyrack.api.common.access import CanEditGuests, CanManageRegistration
+from keyrack.api.common.dependencies import RecordId
+from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.inputs import build_input
+from keyrack.billing.tourist_tax import editing
+from keyrack.billing.tourist_tax.categories import TaxCategory
+from keyrack.billing.tourist_tax.editing import DEFAULT_PARTIAL_PCT, TaxRateInput
+from keyrack.billing.tourist_tax.schemas import RateAmount, TaxRateResponse
+from keyrack.core.fields import CalendarDate
+from keyrack.core.schemas import Schema
+from keyrack.models.guests import Guest
+from keyrack.models.tax_rates import TaxRate
+from keyrack.reservations.commands import guests
+
+router = APIRouter(tags=["tourist tax"], route_class=IdempotentRoute)
+
+
+class PastStaysConfirmation(Schema):
+    change_past_stays: bool = Field(
+        default=False, description="Confirms a change of the tax of checked-out stays."
+    )
+
+
+class TaxRateUpdate(PastStaysConfirmation):
+    property_id: UUID
+    valid_from: CalendarDate
+    amount: RateAmount = Field(description="EUR per person and night, without the promotion tax.")
+    partial_pct: int = Field(
+        default=DEFAULT_PARTIAL_PCT, ge=0, le=100, description="The share of category 15."
+    )
+
+
+class TaxCategoryUpdate(Schema):
+    tax_category: TaxCategory | None = Field(description="Null follows the age on arrival.")
+
+
+@router.put("/tax-rates", dependencies=[RUN_ONCE])
+async def save_tax_rate(body: TaxRateUpdate, access: CanManageRegistration) -> TaxRateResponse:
+    """Set the rate of the nights from `validFrom` until the next rate. Owner only."""
+    async with access.change_property(body.property_id) as scope:
+        rate = await editing.save_tax_rate(
+            scope, build_input(TaxRateInput, body), change_past_stays=body.change_past_stays
+        )
+    return TaxRateResponse.model_validate(rate)
+
+
+@router.delete("/tax-rates/{id}", status_code=204, dependencies=[RUN_ONCE])
+async def delete_tax_rate(
+    rate_id: RecordId,
+    query: Annotated[PastStaysConfirmation, Query()],
+    access: CanManageRegistration,
+) -> None:
+    """Give the rate's nights the previous rate, or no tax if there is none. Owner only."""
+    async with access.change_record(TaxRate, rate_id) as (scope, rate):
+        await editing.delete_tax_rate(scope, rate, change_past_stays=query.change_past_stays)
+
+
+@router.put("/guests/{id}/tax-category", status_code=204, dependencies=[RUN_ONCE])
+async def set_tax_category(
+    guest_id: RecordId, body: TaxCategoryUpdate, access: CanEditGuests
+) -> None:
+    async with access.change_record(Guest, guest_id) as (scope, guest):
+        await guests.set_tax_category(scope, guest, body.tax_category)

@@ -1,0 +1,103 @@
+from datetime import date
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter
+from pydantic import Field
+
+from keyrack.api.common.access import CanManageUnits, CanViewInventory
+from keyrack.api.common.bodies import UnitFields
+from keyrack.api.common.dependencies import PropertyId, RecordId
+from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.inputs import build_input
+from keyrack.core.fields import CalendarDate
+from keyrack.core.schemas import ItemList, Schema
+from keyrack.inventory import service_dates, units
+from keyrack.inventory.units import UnitInput
+from keyrack.models.units import MAX_UNITS_PER_PROPERTY, Unit, UnitType
+
+router = APIRouter(prefix="/units", tags=["units"], route_class=IdempotentRoute)
+
+
+class UnitUpdate(UnitFields):
+    first_service_date: CalendarDate | None = Field(
+        default=None, description="Null: the unit counts towards occupancy on all past dates."
+    )
+
+
+class UnitCreate(UnitUpdate):
+    property_id: UUID
+
+
+class UnitDeactivation(Schema):
+    from_date: CalendarDate | None = Field(
+        default=None, description="The first night out of service: today (the default) or later."
+    )
+
+
+class UnitOrder(Schema):
+    property_id: UUID
+    unit_ids: Annotated[list[UUID], Field(max_length=MAX_UNITS_PER_PROPERTY)]
+
+
+class UnitResponse(Schema):
+    id: UUID
+    property_id: UUID
+    name: str
+    type: UnitType
+    max_guests: int
+    base_price: Decimal
+    active: bool
+    first_service_date: date | None
+    deactivation_date: date | None = Field(
+        description="The first night out of service of an inactive unit. It may be in the future."
+    )
+
+
+@router.get("")
+async def list_units(property_id: PropertyId, access: CanViewInventory) -> ItemList[UnitResponse]:
+    """List a property's units, active or not, in display order."""
+    records = await units.list_units(access.get_scope(property_id))
+    return ItemList(items=[UnitResponse.model_validate(unit) for unit in records])
+
+
+@router.post("", status_code=201, dependencies=[RUN_ONCE])
+async def create_unit(body: UnitCreate, access: CanManageUnits) -> UnitResponse:
+    """Add a unit at the end of the display order."""
+    async with access.change_property(body.property_id) as scope:
+        unit = await units.create_unit(scope, build_input(UnitInput, body))
+    return UnitResponse.model_validate(unit)
+
+
+@router.post("/reorder", status_code=204, dependencies=[RUN_ONCE])
+async def reorder_units(body: UnitOrder, access: CanManageUnits) -> None:
+    """Set the display order. `unitIds` names every unit of the property, active or not."""
+    async with access.change_property(body.property_id) as scope:
+        await units.reorder_units(scope, body.unit_ids)
+
+
+@router.put("/{id}", dependencies=[RUN_ONCE])
+async def update_unit(unit_id: RecordId, body: UnitUpdate, access: CanManageUnits) -> UnitResponse:
+    """Edit a unit. Existing reservations keep their price and their number of guests."""
+    async with access.change_record(Unit, unit_id) as (scope, unit):
+        await units.update_unit(scope, unit, build_input(UnitInput, body, unit))
+    return UnitResponse.model_validate(unit)
+
+
+@router.post("/{id}/deactivate", dependencies=[RUN_ONCE])
+async def deactivate_unit(
+    unit_id: RecordId, access: CanManageUnits, body: UnitDeactivation | None = None
+) -> UnitResponse:
+    """Take a unit out of service. It must hold no night on or after `fromDate`."""
+    async with access.change_record(Unit, unit_id) as (scope, unit):
+        await service_dates.deactivate_unit(scope, unit, body.from_date if body else None)
+    return UnitResponse.model_validate(unit)
+
+
+@router.post("/{id}/reactivate", dependencies=[RUN_ONCE])
+async def reactivate_unit(unit_id: RecordId, access: CanManageUnits) -> UnitResponse:
+    """Return a unit to service from today. Its past nights out of service remain so."""
+    async with access.change_record(Unit, unit_id) as (scope, unit):
+        service_dates.reactivate_unit(scope, unit)
+    return UnitResponse.model_validate(unit)

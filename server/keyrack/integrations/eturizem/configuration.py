@@ -1,0 +1,153 @@
+"""The owner's registration settings."""
+
+from datetime import timedelta
+
+from fastapi import UploadFile
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import select
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.accounts.properties.registration import (
+    is_registration_set_up,
+    require_registration_set_up,
+    require_slovenia,
+)
+from keyrack.billing.tourist_tax.editing import TaxRateInput, save_tax_rate
+from keyrack.billing.tourist_tax.rates import list_tax_rates
+from keyrack.billing.tourist_tax.schemas import TaxRateResponse
+from keyrack.core.errors import InvalidFieldError, InvalidInputError
+from keyrack.core.schemas import FieldError
+from keyrack.integrations.eturizem.accounts import (
+    is_certificate_expiring,
+    load_account,
+    store_certificate,
+)
+from keyrack.integrations.eturizem.arrivals import set_recent_arrival_deadlines
+from keyrack.integrations.eturizem.facilities import configure_facility, load_unit_facility_ids
+from keyrack.integrations.eturizem.protocol.certificates import ClientCertificate, read_pkcs12_file
+from keyrack.integrations.eturizem.schemas import (
+    AccountResponse,
+    OptionsUpdate,
+    RegistrationAccountUpdate,
+    RegistrationSettings,
+    UnitFacilityResponse,
+)
+from keyrack.models.registration import GuestRecord, RegistrationAccount, SerialCounter
+
+REJECTED_CANCELLATION_DISPLAY_PERIOD = timedelta(days=30)
+MAX_REJECTED_CANCELLATION_COUNT = 20
+
+
+async def read_certificate(
+    scope: PropertyScope, file: UploadFile | None, passphrase: str
+) -> ClientCertificate | None:
+    if file is None:
+        return None
+    certificate = await run_in_threadpool(read_pkcs12_file, await file.read(), passphrase)
+    if certificate.expires_at <= scope.get_current_time():
+        raise InvalidFieldError(
+            "certificate", "certificate_expired", f"certificate expired {certificate.expires_at}."
+        )
+    return certificate
+
+
+def check_first_request(request: RegistrationAccountUpdate) -> None:
+    values = {
+        "password": request.password,
+        "certificate": request.certificate,
+        "taxRate": request.tax_rate,
+    }
+    field_errors = [
+        FieldError(field=field, code="required", message=f"{field} is required for set-up.")
+        for field, value in values.items()
+        if not value
+    ]
+    if field_errors:
+        raise InvalidInputError(field_errors)
+
+
+async def save_account(
+    scope: LockedScope, request: RegistrationAccountUpdate, certificate: ClientCertificate | None
+) -> None:
+    """Store the account and clear `stop_problem`. eTurizem cannot verify credentials alone."""
+    property, cipher = scope.property, scope.context.cipher
+    require_slovenia(property)
+    await configure_facility(scope, request.facility_id, request.next_serial_number)
+    account = await scope.session.get(RegistrationAccount, property.id)
+    if account is None:
+        check_first_request(request)
+        await set_recent_arrival_deadlines(scope)
+        property.registration_enabled = True
+        account = RegistrationAccount(
+            property_id=property.id, register_at_check_in=False, created_at=scope.get_current_time()
+        )
+    property.registration_username = request.username
+    account.facility_id = request.facility_id
+    account.stop_problem = None
+    if request.password:
+        account.encrypted_password = cipher.encrypt_text(request.password)
+    if certificate:
+        store_certificate(cipher, account, certificate)
+    scope.session.add(account)
+    if request.tax_rate:
+        await save_tax_rate(scope, TaxRateInput(scope.get_today(), request.tax_rate))
+
+
+async def update_options(scope: LockedScope, request: OptionsUpdate) -> None:
+    require_registration_set_up(scope.property)
+    if request.registration_enabled:
+        await set_recent_arrival_deadlines(scope)
+    if request.registration_enabled is not None:
+        scope.property.registration_enabled = request.registration_enabled
+    if request.register_at_check_in is not None:
+        account = await load_account(scope)
+        account.register_at_check_in = request.register_at_check_in
+
+
+async def load_registration_settings(scope: PropertyScope) -> RegistrationSettings:
+    if not is_registration_set_up(scope.property):
+        return RegistrationSettings()
+    account = await load_account(scope)
+    counters = await scope.session.scalars(
+        select(SerialCounter).filter_by(property_id=scope.property.id, year=scope.get_today().year)
+    )
+    next_numbers = {counter.facility_id: counter.next_serial_number for counter in counters}
+    return RegistrationSettings(
+        registration_enabled=scope.property.registration_enabled,
+        account=AccountResponse(
+            username=scope.property.registration_username,
+            certificate_name=account.certificate_name,
+            certificate_expires_at=account.certificate_expires_at,
+            is_certificate_expiring=is_certificate_expiring(account, scope.get_current_time()),
+            facility_id=account.facility_id,
+            next_serial_number=next_numbers.get(account.facility_id, 1),
+            register_at_check_in=account.register_at_check_in,
+            stop_problem=account.stop_problem,
+        ),
+        unit_facilities=[
+            UnitFacilityResponse(
+                unit_id=unit_id,
+                facility_id=facility_id,
+                next_serial_number=next_numbers.get(facility_id, 1),
+            )
+            for unit_id, facility_id in (await load_unit_facility_ids(scope)).items()
+        ],
+        tax_rates=[TaxRateResponse.model_validate(rate) for rate in await list_tax_rates(scope)],
+        uncancelled_serial_numbers=await list_uncancelled_serial_numbers(scope),
+    )
+
+
+async def list_uncancelled_serial_numbers(scope: PropertyScope) -> list[int]:
+    earliest_time = scope.get_current_time() - REJECTED_CANCELLATION_DISPLAY_PERIOD
+    serial_numbers = await scope.session.scalars(
+        select(GuestRecord.serial_number)
+        .where(
+            GuestRecord.property_id == scope.property.id,
+            GuestRecord.rejected_at > earliest_time,
+            GuestRecord.is_cancelled,
+            GuestRecord.is_possibly_stored,
+        )
+        .order_by(GuestRecord.rejected_at.desc())
+        .limit(MAX_REJECTED_CANCELLATION_COUNT)
+    )
+    return list(serial_numbers)

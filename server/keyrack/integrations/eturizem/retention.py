@@ -1,0 +1,76 @@
+"""The legal term of the guest book: the calendar year and one more."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    and_,
+    exists,
+    func,
+    or_,
+    select,
+)
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.properties.registration import require_slovenia
+from keyrack.integrations.eturizem.schemas import DeletionRecordResponse, RetentionStatus
+from keyrack.models.guests import Guest
+from keyrack.models.registration import DeletionRecord, GuestRecord
+from keyrack.models.reservations import Reservation
+
+MAX_LISTED_DELETION_COUNT = 100
+
+
+def get_last_expired_year(today: date) -> int:
+    return today.year - 2
+
+
+def get_year_end(year: int) -> date:
+    return date(year, 12, 31)
+
+
+def match_ended_stays(property_id: UUID, last_date: date) -> ColumnElement[bool]:
+    """Match by `departure`, so that a reservation that spans two years counts in the later."""
+    return and_(Reservation.property_id == property_id, Reservation.departure <= last_date)
+
+
+async def has_guest_data(scope: PropertyScope, last_year: int) -> bool:
+    has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
+    # With min(), PostgreSQL reads the partial index instead of scanning for a first match.
+    first_departure = select(func.min(Reservation.departure)).where(
+        has_ended, Reservation.listed_guest_count > 0
+    )
+    # The GuestRecord of a removed guest remains on a reservation without listed guests.
+    has_record = exists().where(
+        GuestRecord.property_id == scope.property.id,
+        GuestRecord.year <= last_year,
+        GuestRecord.guest_id.is_(None),
+        GuestRecord.reservation_id == Reservation.id,
+        has_ended,
+    )
+    query = select(or_(first_departure.scalar_subquery().is_not(None), has_record))
+    return bool(await scope.session.scalar(query))
+
+
+async def count_guests(scope: PropertyScope, last_year: int) -> int:
+    has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
+    query = select(func.count()).join_from(Guest, Reservation).where(has_ended)
+    return await scope.session.scalar(query) or 0
+
+
+async def load_retention_status(scope: PropertyScope) -> RetentionStatus:
+    require_slovenia(scope.property)
+    last_year = get_last_expired_year(scope.get_today())
+    records = await scope.session.scalars(
+        select(DeletionRecord)
+        .filter_by(property_id=scope.property.id)
+        .order_by(DeletionRecord.created_at.desc())
+        .limit(MAX_LISTED_DELETION_COUNT)
+    )
+    return RetentionStatus(
+        last_year=last_year,
+        has_expired_data=await has_guest_data(scope, last_year),
+        expired_guest_count=await count_guests(scope, last_year),
+        deletion_records=[DeletionRecordResponse.model_validate(record) for record in records],
+    )

@@ -1,0 +1,118 @@
+"""Decides which feeds are polled, so that no two server processes poll the same one at once."""
+
+import asyncio
+import logging
+from contextlib import suppress
+from dataclasses import replace
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, and_, or_, select, update
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.context import AppContext
+from keyrack.core.database import CONNECTION_ERRORS
+from keyrack.core.errors import NotFoundError
+from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
+from keyrack.integrations.icalendar.polling import Lease, PollResult, fetch_result, store_result
+from keyrack.integrations.icalendar.reading.download import TIMEOUT_SECONDS
+from keyrack.integrations.icalendar.responses import FeedDetail, load_feed_detail
+from keyrack.models.feeds import CalendarFeed, FeedErrorCode
+from keyrack.models.properties import Property
+
+MAX_CONCURRENT_POLLS = 20
+# After this long, another process takes over the feed of one that has crashed.
+LEASE_DURATION = timedelta(minutes=2)
+LEASE_RETRY_SECONDS = 0.25
+STALE_AGE = timedelta(minutes=1)
+
+logger = logging.getLogger(__name__)
+SYNC_LIMIT = RateLimit("feed_sync", max_attempts=60, window=timedelta(minutes=5))
+
+
+async def claim_feeds(
+    context: AppContext, condition: ColumnElement[bool], limit: int
+) -> list[Lease]:
+    now = context.get_current_time()
+    claimable_feeds = (
+        select(CalendarFeed.id)
+        .where(
+            condition,
+            CalendarFeed.encrypted_import_url.is_not(None),
+            or_(CalendarFeed.lease_expires_at.is_(None), CalendarFeed.lease_expires_at <= now),
+        )
+        .order_by(CalendarFeed.next_poll_at)
+        .limit(limit)
+        .with_for_update(skip_locked=True, key_share=True)
+        .cte()
+    )
+    async with context.session_factory.begin() as session:
+        result = await session.scalars(
+            update(CalendarFeed)
+            .where(CalendarFeed.id == claimable_feeds.c.id)
+            .values(lease_id=uuid4(), lease_expires_at=now + LEASE_DURATION)
+            .returning(CalendarFeed)
+        )
+        feeds = result.all()
+        if not feeds:
+            return []
+        query = select(Property).where(Property.id.in_({feed.property_id for feed in feeds}))
+        properties = {property.id: property for property in await session.scalars(query)}
+    return [Lease(feed, properties[feed.property_id]) for feed in feeds]
+
+
+async def poll_feed(context: AppContext, lease: Lease) -> None:
+    try:
+        # NotFoundError means that the property was deleted during the download.
+        with suppress(NotFoundError):
+            await store_result(context, lease, await fetch_result(context, lease))
+    # A database outage is no FeedError. The feed is polled again after `lease_expires_at`.
+    except CONNECTION_ERRORS:
+        raise
+    # Store any other exception as the feed's `error_code`, so that the other polls continue.
+    except Exception:
+        logger.exception("The poll of feed %s failed unexpectedly.", lease.feed.id)
+        await store_result(context, lease, PollResult(FeedErrorCode.INVALID_CALENDAR))
+
+
+async def poll_matching_feeds(context: AppContext, condition: ColumnElement[bool]) -> None:
+    """Poll until no feed matches `condition`, which a poll must make false for its feed."""
+    tasks: set[asyncio.Task[None]] = set()
+    async with asyncio.TaskGroup() as group:
+        while leases := await claim_feeds(context, condition, MAX_CONCURRENT_POLLS - len(tasks)):
+            tasks |= {group.create_task(poll_feed(context, lease)) for lease in leases}
+            _, tasks = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+
+
+async def poll_due_feeds(context: AppContext) -> None:
+    await poll_matching_feeds(context, CalendarFeed.next_poll_at <= context.get_current_time())
+
+
+async def poll_stale_feeds(context: AppContext, property_id: UUID) -> None:
+    """Poll the feeds older than STALE_AGE. A feed with an `error_code` keeps its retry delay."""
+    is_stale = and_(
+        CalendarFeed.property_id == property_id,
+        CalendarFeed.error_code.is_(None),
+        CalendarFeed.last_imported_at <= context.get_current_time() - STALE_AGE,
+    )
+    await poll_matching_feeds(context, is_stale)
+
+
+async def poll_feed_now(context: AppContext, feed_id: UUID) -> None:
+    """Poll `feed_id` once its lease is free, because a running poll can have an older body."""
+    for _ in range(round(TIMEOUT_SECONDS / LEASE_RETRY_SECONDS)):
+        if leases := await claim_feeds(context, CalendarFeed.id == feed_id, limit=1):
+            await poll_feed(context, leases[0])
+            return
+        await asyncio.sleep(LEASE_RETRY_SECONDS)
+
+
+async def sync_feed(scope: PropertyScope, feed: CalendarFeed) -> FeedDetail:
+    """Poll `feed` at a user's request. This commits the transaction of `scope`."""
+    await enforce_rate_limit(scope.context, SYNC_LIMIT, str(scope.actor.user_id))
+    # The commit returns the connection to the pool for the duration of the download.
+    await scope.session.commit()
+    if feed.encrypted_import_url is not None:
+        await poll_feed_now(scope.context, feed.id)
+    async with scope.context.session_factory.begin() as session:
+        return await load_feed_detail(replace(scope, session=session), feed.id)

@@ -1,0 +1,160 @@
+"""Applies a feed's events to reservations and blocks."""
+
+from datetime import date
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.dates import ONE_DAY
+from keyrack.inventory.allocations import Allocation, move_allocation, revise_allocation
+from keyrack.inventory.rate_table import load_rate_table
+from keyrack.models.blocks import Block, BlockReason
+from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
+from keyrack.models.history import HistoryAction
+from keyrack.models.reservations import ACTIVE_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.units import Unit
+from keyrack.pricing.prices import calculate_default_price
+from keyrack.reservations.commands.creation import ReservationInput, create_reservation
+from keyrack.reservations.commands.editing import change_allocation
+from keyrack.reservations.commands.revisions import revise_reservation
+from keyrack.reservations.commands.transitions import cancel_reservation
+
+
+class ChangeKind(StrEnum):
+    """Why a feed changes a reservation. It is the `kind` in the history entry's details."""
+
+    SYNC = "sync"
+    RESOLUTION = "resolution"
+    CONVERSION = "conversion"
+    SPLIT = "split"
+
+
+def has_final_reservation(event: FeedEvent) -> bool:
+    return event.reservation is not None and event.reservation.status not in ACTIVE_STATUSES
+
+
+def is_cancellable(scope: PropertyScope, reservation: Reservation) -> bool:
+    """A feed may cancel only a confirmed `reservation` whose `arrival` is not in the past."""
+    is_confirmed = reservation.status is ReservationStatus.CONFIRMED
+    return is_confirmed and reservation.arrival >= scope.get_today()
+
+
+async def apply_booking(
+    scope: LockedScope,
+    feed: CalendarFeed,
+    event: FeedEvent,
+    kind: ChangeKind,
+    unit_id: UUID | None = None,
+) -> Reservation:
+    """Create the event's reservation or apply its dates, in `unit_id` if that is given.
+
+    If the stay does not fit, this raises OverlapError or InvalidFieldError before it writes.
+    """
+    if event.reservation is None:
+        event.reservation = await create_booking(scope, feed, event, kind, unit_id or feed.unit_id)
+    elif not has_final_reservation(event):
+        await revise_booking(scope, event, event.reservation, kind, unit_id)
+    event.status = EventStatus.RESERVED
+    await delete_event_block(scope, event)
+    return event.reservation
+
+
+async def find_arrival(scope: PropertyScope, event: FeedEvent, unit_id: UUID) -> date:
+    """Return `event.arrival`, or the day after the last past night that is held in `unit_id`."""
+    today = scope.get_today()
+    if not event.arrival < today < event.departure:
+        return event.arrival
+    last_night = await scope.session.scalar(
+        select(func.max(Night.date)).where(
+            Night.unit_id == unit_id,
+            Night.date >= event.arrival,
+            Night.date < today,
+            Night.reservation_id.is_distinct_from(event.reservation and event.reservation.id),
+        )
+    )
+    return last_night + ONE_DAY if last_night else event.arrival
+
+
+async def create_booking(
+    scope: LockedScope, feed: CalendarFeed, event: FeedEvent, kind: ChangeKind, unit_id: UUID
+) -> Reservation:
+    values = ReservationInput(
+        unit_id=unit_id,
+        channel_id=feed.channel_id,
+        arrival=await find_arrival(scope, event, unit_id),
+        departure=event.departure,
+        adults=1,
+        main_guest_name=event.guest_name,
+        external_reference=event.booking_number,
+    )
+    reservation = await create_reservation(
+        scope, values, override_restrictions=True, history_details={"kind": kind}
+    )
+    reservation.price_estimated = True
+    return reservation
+
+
+async def revise_booking(
+    scope: LockedScope,
+    event: FeedEvent,
+    reservation: Reservation,
+    kind: ChangeKind,
+    unit_id: UUID | None,
+) -> None:
+    async with revise_reservation(scope, reservation, HistoryAction.EDITED) as revision:
+        revision.history_details = {"kind": kind}
+        arrival = reservation.arrival
+        if reservation.status is not ReservationStatus.CHECKED_IN:
+            arrival = await find_arrival(scope, event, unit_id or reservation.unit_id)
+        allocation = revise_allocation(
+            revision.allocation, reservation.unit_id, arrival, event.departure
+        )
+        if unit_id is not None:
+            allocation = move_allocation(allocation, unit_id, scope.get_today())
+        await change_allocation(
+            scope, reservation, revision, allocation, override_restrictions=True
+        )
+        if reservation.price_estimated:
+            await estimate_price(scope, reservation, allocation)
+
+
+async def estimate_price(
+    scope: LockedScope, reservation: Reservation, allocation: Allocation
+) -> None:
+    unit_ids = set(allocation.unit_ids_by_night.values())
+    units = [await scope.session.get_one(Unit, unit_id) for unit_id in unit_ids]
+    rates = await load_rate_table(scope.session, units, allocation.arrival, allocation.last_night)
+    reservation.total_price = calculate_default_price(rates, allocation)
+
+
+def write_event_block(scope: LockedScope, feed: CalendarFeed, event: FeedEvent) -> None:
+    if event.block is None:
+        event.block = Block(
+            property_id=feed.property_id,
+            unit_id=feed.unit_id,
+            channel_id=feed.channel_id,
+            reason=BlockReason.OTHER,
+            note="",
+            created_at=scope.get_current_time(),
+        )
+    event.block.first_date = event.arrival
+    event.block.last_date = event.departure - ONE_DAY
+
+
+async def delete_event_block(scope: LockedScope, event: FeedEvent) -> None:
+    block, event.block = event.block, None
+    # Flush `event.block_id = None` first, because deleting the block cascades to its FeedEvent.
+    await scope.session.flush()
+    if block is not None:
+        await scope.session.delete(block)
+
+
+async def remove_event(scope: LockedScope, event: FeedEvent) -> None:
+    """Delete `event` and its block, and cancel its reservation if `is_cancellable` allows."""
+    reservation = event.reservation
+    if reservation is not None and is_cancellable(scope, reservation):
+        await cancel_reservation(scope, reservation, {"kind": ChangeKind.SYNC})
+    await delete_event_block(scope, event)
+    await scope.session.delete(event)

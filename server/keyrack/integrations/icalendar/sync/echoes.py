@@ -1,0 +1,92 @@
+"""Recognizes our own nights when a channel lists them back under its own UID."""
+
+from collections.abc import Collection
+from datetime import date, timedelta
+
+from sqlalchemy import delete, exists, or_, select, tuple_
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.night_ranges import NightRange, collect_nights, get_range, is_overlapping
+from keyrack.integrations.icalendar.reading.snapshot import ListedEvent
+from keyrack.models.feeds import CalendarFeed, EventStatus, ExportedRange, FeedEvent
+
+# How long a channel may keep listing a range after it has downloaded a calendar without it.
+ECHO_LIFETIME = timedelta(hours=72)
+# How long a channel may take to start listing a range that it has downloaded.
+ECHO_DELAY = timedelta(minutes=15)
+
+
+async def record_download(
+    scope: PropertyScope, feed: CalendarFeed, ranges: set[NightRange]
+) -> None:
+    """Store `ranges` as those that the channel has now."""
+    now = scope.get_current_time()
+    feed.last_exported_at = now
+    query = select(ExportedRange).where(ExportedRange.feed_id == feed.id)
+    rows = {get_range(row): row for row in await scope.session.scalars(query)}
+    for dates, row in rows.items():
+        if dates in ranges:
+            row.withdrawn_at = None
+        elif row.withdrawn_at is None:
+            row.withdrawn_at = now
+        elif row.withdrawn_at <= now - ECHO_LIFETIME:
+            await scope.session.delete(row)
+    scope.session.add_all(
+        ExportedRange(feed_id=feed.id, arrival=dates.arrival, departure=dates.departure)
+        for dates in ranges - rows.keys()
+    )
+
+
+async def load_exported_ranges(scope: PropertyScope, feed: CalendarFeed) -> list[NightRange]:
+    """Load the ranges that the feed's channel may be echoing."""
+    if feed.bookings_only:
+        return []
+    can_echo = ExportedRange.withdrawn_at > scope.get_current_time() - ECHO_LIFETIME
+    if feed.last_imported_at is not None:
+        is_listed = exists().where(
+            FeedEvent.feed_id == feed.id,
+            FeedEvent.status.in_([EventStatus.ECHO, EventStatus.CLOSURE]),
+            FeedEvent.arrival < ExportedRange.departure,
+            FeedEvent.departure > ExportedRange.arrival,
+        )
+        can_echo &= is_listed | (ExportedRange.withdrawn_at > feed.last_imported_at - ECHO_DELAY)
+    rows = await scope.session.scalars(
+        select(ExportedRange).where(
+            ExportedRange.feed_id == feed.id, or_(ExportedRange.withdrawn_at.is_(None), can_echo)
+        )
+    )
+    return [get_range(row) for row in rows]
+
+
+async def delete_withdrawn_ranges(
+    scope: LockedScope, feed: CalendarFeed, ranges: Collection[NightRange]
+) -> None:
+    """Call this when the echo of `ranges` has ended: a later event on their nights is real."""
+    await scope.session.execute(
+        delete(ExportedRange).where(
+            ExportedRange.feed_id == feed.id,
+            ExportedRange.withdrawn_at.is_not(None),
+            tuple_(ExportedRange.arrival, ExportedRange.departure).in_(ranges),
+        )
+    )
+
+
+def is_echo(listed: ListedEvent, exported_ranges: list[NightRange], today: date) -> bool:
+    if not listed.is_ambiguous:
+        return False
+    ranges = [dates for dates in exported_ranges if is_overlapping(dates, listed)]
+    return collect_nights([listed], today) <= collect_nights(ranges, today)
+
+
+def find_echo_nights(
+    listed: ListedEvent, exported_ranges: list[NightRange], today: date
+) -> set[date]:
+    """Return the nights of `listed` that repeat `exported_ranges`, even beside a booking."""
+    nights = collect_nights([listed], today)
+    if is_echo(listed, exported_ranges, today):
+        return nights
+    if not listed.is_booking:
+        return set()
+    ranges = [dates for dates in exported_ranges if is_overlapping(dates, listed)]
+    merged_ranges = [dates for dates in ranges if collect_nights([dates], today) <= nights]
+    return collect_nights(merged_ranges, today)

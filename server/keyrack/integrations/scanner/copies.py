@@ -1,0 +1,97 @@
+"""The photos that guests agreed to have kept."""
+
+import asyncio
+from base64 import b64encode
+from dataclasses import replace
+from datetime import timedelta
+from itertools import batched
+from pathlib import Path
+
+from cryptography.fernet import Fernet
+from fastapi import UploadFile
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property
+from keyrack.core.context import AppContext
+from keyrack.core.errors import NotFoundError
+from keyrack.integrations.scanner.photos import encode_copy
+from keyrack.integrations.scanner.schemas import DocumentCopyResponse, DocumentCopySummary
+from keyrack.integrations.scanner.storage import (
+    delete_files,
+    list_file_ids,
+    read_encrypted_file,
+    write_encrypted_file,
+)
+from keyrack.integrations.scanner.worker import process_photo
+from keyrack.models.guests import DocumentCopy, Guest
+
+# A newer file can belong to an upload whose row is not yet committed.
+MIN_ORPHAN_AGE = timedelta(minutes=5)
+BATCH_SIZE = 1000
+
+
+async def load_copy_directory(context: AppContext, session: AsyncSession) -> Path:
+    """Name the directory by installation id, so that no database deletes another's files."""
+    installation_id = await session.scalar(select(func.get_installation_id()))
+    return context.settings.storage_directory / "document-copies" / str(installation_id)
+
+
+async def store_copy(scope: PropertyScope, guest: Guest, upload: UploadFile) -> DocumentCopySummary:
+    jpeg = await process_photo(scope, upload, encode_copy)
+    async with (
+        scope.context.session_factory.begin() as session,
+        change_property(replace(scope, session=session)) as locked_scope,
+    ):
+        return await replace_copy(
+            locked_scope, await locked_scope.reload_record(Guest, guest.id), jpeg
+        )
+
+
+async def replace_copy(scope: LockedScope, guest: Guest, jpeg: bytes) -> DocumentCopySummary:
+    await scope.session.execute(delete(DocumentCopy).where(DocumentCopy.guest_id == guest.id))
+    file_key = Fernet.generate_key()
+    copy = DocumentCopy(
+        property_id=scope.property.id,
+        guest_id=guest.id,
+        encrypted_file_key=scope.context.cipher.encrypt_bytes(file_key),
+        created_at=scope.get_current_time(),
+    )
+    scope.session.add(copy)
+    await scope.session.flush()
+    path = await load_copy_directory(scope.context, scope.session) / str(copy.id)
+    await asyncio.to_thread(write_encrypted_file, path, jpeg, file_key)
+    return DocumentCopySummary.model_validate(copy)
+
+
+async def list_copies(scope: PropertyScope, guest: Guest) -> list[DocumentCopySummary]:
+    copies = await scope.session.scalars(
+        select(DocumentCopy).where(DocumentCopy.guest_id == guest.id)
+    )
+    return [DocumentCopySummary.model_validate(copy) for copy in copies]
+
+
+async def decrypt_copy(scope: PropertyScope, copy: DocumentCopy) -> DocumentCopyResponse:
+    path = await load_copy_directory(scope.context, scope.session) / str(copy.id)
+    file_key = scope.context.cipher.decrypt_bytes(copy.encrypted_file_key)
+    try:
+        jpeg = await asyncio.to_thread(read_encrypted_file, path, file_key)
+    except FileNotFoundError:
+        raise NotFoundError(f"The file of document copy {copy.id} is missing.") from None
+    return DocumentCopyResponse(
+        id=copy.id,
+        created_at=copy.created_at,
+        data_uri=f"data:image/jpeg;base64,{b64encode(jpeg).decode()}",
+    )
+
+
+async def delete_orphaned_files(context: AppContext) -> None:
+    """Delete the files of document copies whose row was deleted or rolled back."""
+    async with context.session_factory() as session:
+        directory = await load_copy_directory(context, session)
+    file_ids = await asyncio.to_thread(list_file_ids, directory, MIN_ORPHAN_AGE)
+    for batch in batched(file_ids, BATCH_SIZE):
+        async with context.session_factory() as session:
+            query = select(DocumentCopy.id).where(DocumentCopy.id.in_(batch))
+            row_ids = set(await session.scalars(query))
+        await asyncio.to_thread(delete_files, directory, set(batch) - row_ids)

@@ -1,0 +1,140 @@
+"""Whether units can take a party on given nights. The desk, feeds and imports all ask here."""
+
+from bisect import bisect_right, insort
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date
+from operator import attrgetter
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.database import match_any
+from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.inventory.allocations import Allocation, get_added_nights, list_segments
+from keyrack.inventory.rate_table import RateTable, load_rate_table
+from keyrack.inventory.restrictions import Violation, find_violations
+from keyrack.models.reservations import Night
+from keyrack.models.units import Unit
+
+
+class OverlapError(ApiError):
+    code = "overlap"
+
+    def __init__(self, reservation_id: UUID) -> None:
+        super().__init__("Another reservation holds a night of the stay.")
+        self.reservation_id = reservation_id
+
+
+class RestrictionViolationError(ApiError):
+    code = "restriction_violation"
+
+
+class Hold(NamedTuple):
+    """Consecutive nights that one reservation holds in one unit."""
+
+    arrival: date
+    departure: date
+    reservation_id: UUID
+
+
+@dataclass(frozen=True)
+class Availability:
+    units: dict[UUID, Unit]
+    # By unit id. The holds of one unit are disjoint and ordered by arrival.
+    holds: defaultdict[UUID, list[Hold]]
+
+    def find_night_out_of_service(self, unit_ids_by_night: dict[date, UUID]) -> date | None:
+        for night, unit_id in unit_ids_by_night.items():
+            if not self.units[unit_id].is_in_service(night):
+                return night
+        return None
+
+    def find_conflict(self, unit_ids_by_night: dict[date, UUID]) -> Hold | None:
+        """Return the hold on the earliest night of `unit_ids_by_night` that is not free."""
+        for segment in list_segments(unit_ids_by_night):
+            holds = self.holds[segment.unit_id]
+            index = bisect_right(holds, segment.arrival, key=attrgetter("departure"))
+            if index < len(holds) and holds[index].arrival < segment.departure:
+                return holds[index]
+        return None
+
+    def check_nights(self, unit_ids_by_night: dict[date, UUID], party_size: int) -> None:
+        """Apply the rules that nobody can override: capacity, service dates and overlap."""
+        for unit_id in set(unit_ids_by_night.values()):
+            check_capacity(self.units[unit_id], party_size)
+        if night := self.find_night_out_of_service(unit_ids_by_night):
+            message = f"Unit {unit_ids_by_night[night]} is not in service on {night}."
+            raise InvalidFieldError("unitId", "unit_not_in_service", message)
+        if conflict := self.find_conflict(unit_ids_by_night):
+            raise OverlapError(conflict.reservation_id)
+
+    def hold_nights(self, allocation: Allocation, reservation_id: UUID) -> None:
+        """Count a reservation that is not stored yet. `allocation` must pass `check_nights`."""
+        for unit_id, arrival, departure in list_segments(allocation.unit_ids_by_night):
+            insort(self.holds[unit_id], Hold(arrival, departure, reservation_id))
+
+
+def has_capacity(unit: Unit, party_size: int) -> bool:
+    return party_size <= unit.max_guests
+
+
+def check_capacity(unit: Unit, party_size: int) -> None:
+    if not has_capacity(unit, party_size):
+        raise InvalidFieldError(
+            "adults",
+            "too_many_guests",
+            f"adults + children is {party_size}; maxGuests of the unit is {unit.max_guests}.",
+        )
+
+
+async def load_availability(
+    scope: PropertyScope, units: Iterable[Unit], night_condition: ColumnElement[bool]
+) -> Availability:
+    """Load the holds on `units`. Only the Night rows that match `night_condition` count."""
+    units_by_id = {unit.id: unit for unit in units}
+    nights = func.unnest(func.range_agg(func.daterange(Night.date, Night.date + 1)))
+    rows = await scope.session.execute(
+        select(Night.unit_id, func.lower(nights), func.upper(nights), Night.reservation_id)
+        .where(
+            Night.property_id == scope.property.id,
+            match_any(Night.unit_id, units_by_id),
+            night_condition,
+        )
+        .group_by(Night.unit_id, Night.reservation_id)
+    )
+    holds: defaultdict[UUID, list[Hold]] = defaultdict(list)
+    for unit_id, arrival, departure, reservation_id in rows:
+        insort(holds[unit_id], Hold(arrival, departure, reservation_id))
+    return Availability(units_by_id, holds)
+
+
+async def check_availability(
+    scope: PropertyScope,
+    allocation: Allocation,
+    *,
+    party_size: int,
+    previous_allocation: Allocation | None = None,
+    override_restrictions: bool = False,
+) -> tuple[RateTable, list[Violation]]:
+    """Check the nights that `allocation` adds to `previous_allocation`, and its restrictions.
+
+    Return the rates of `allocation` and the violations that `override_restrictions` has allowed.
+    """
+    units = [
+        await scope.load_referenced_record(Unit, unit_id, field="unitId")
+        for unit_id in set(allocation.unit_ids_by_night.values())
+    ]
+    is_in_allocation = Night.date.between(allocation.arrival, allocation.last_night)
+    availability = await load_availability(scope, units, is_in_allocation)
+    availability.check_nights(get_added_nights(allocation, previous_allocation), party_size)
+
+    rates = await load_rate_table(scope.session, units, allocation.arrival, allocation.departure)
+    violations = find_violations(rates, allocation, previous_allocation)
+    if violations and not override_restrictions:
+        codes = ", ".join(sorted({violation.code for violation in violations}))
+        raise RestrictionViolationError(f"The stay violates: {codes}.", violations=violations)
+    return rates, violations

@@ -1,0 +1,62 @@
+"""Storage of an Allocation as one row per night."""
+
+from typing import Any
+
+from sqlalchemy import delete, insert, inspect, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.accounts.access.scope import LockedScope
+from keyrack.core.money import split_amount
+from keyrack.inventory.allocations import Allocation, build_allocation
+from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation
+
+
+async def load_allocation(session: AsyncSession, reservation: Reservation) -> Allocation:
+    if reservation.nights_released:
+        return build_allocation(reservation.unit_id, reservation.arrival, reservation.departure)
+    rows = await session.execute(
+        select(Night.date, Night.unit_id)
+        .where(Night.reservation_id == reservation.id)
+        .order_by(Night.date)
+    )
+    return Allocation({row.date: row.unit_id for row in rows})
+
+
+def build_night_rows(reservation: Reservation, allocation: Allocation) -> list[dict[str, Any]]:
+    if reservation.nights_released:
+        return []
+    amounts = split_amount(reservation.total_price, allocation.night_count, reservation.currency)
+    return [
+        {
+            "unit_id": unit_id,
+            "date": night,
+            "reservation_id": reservation.id,
+            "amount": amount,
+            "property_id": reservation.property_id,
+            "sold": reservation.status in SOLD_STATUSES,
+        }
+        for (night, unit_id), amount in zip(
+            allocation.unit_ids_by_night.items(), amounts, strict=True
+        )
+    ]
+
+
+def apply_allocation(reservation: Reservation, allocation: Allocation) -> None:
+    reservation.unit_id = allocation.departure_unit_id
+    reservation.arrival = allocation.arrival
+    reservation.departure = allocation.departure
+
+
+async def write_allocation(
+    scope: LockedScope, reservation: Reservation, allocation: Allocation
+) -> None:
+    """Store `reservation` with the dates and units of `allocation`, and replace its night rows."""
+    session = scope.session
+    apply_allocation(reservation, allocation)
+    is_stored = inspect(reservation).persistent
+    session.add(reservation)
+    await session.flush()
+    if is_stored:
+        await session.execute(delete(Night).where(Night.reservation_id == reservation.id))
+    if night_rows := build_night_rows(reservation, allocation):
+        await session.execute(insert(Night), night_rows)

@@ -1,0 +1,79 @@
+"""The rate, restrictions and blocks that apply to a unit on a date."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.core.database import match_any
+from keyrack.models.blocks import Block
+from keyrack.models.rates import DayRate
+from keyrack.models.units import Unit
+
+
+class EffectiveRate(NamedTuple):
+    """The defaults, and the unit's base price, apply where no DayRate overrides them."""
+
+    price: Decimal
+    open: bool = True
+    min_stay: int = 1
+    closed_to_arrival: bool = False
+    closed_to_departure: bool = False
+
+
+DEFAULT_RESTRICTIONS = EffectiveRate._field_defaults
+# The fields of EffectiveRate in SQL, for a query that joins DayRate to Unit.
+EFFECTIVE_PRICE = func.coalesce(DayRate.price, Unit.base_price)
+EFFECTIVE_RESTRICTIONS = [
+    func.coalesce(DayRate.__table__.c[name], default).label(name)
+    for name, default in DEFAULT_RESTRICTIONS.items()
+]
+
+
+@dataclass(frozen=True)
+class RateTable:
+    base_rates: dict[UUID, EffectiveRate]
+    day_rates: dict[tuple[UUID, date], EffectiveRate]
+    blocks: dict[UUID, list[Block]]
+
+    def get_rate(self, unit_id: UUID, day: date) -> EffectiveRate:
+        return self.day_rates.get((unit_id, day), self.base_rates[unit_id])
+
+    def is_blocked(self, unit_id: UUID, night: date) -> bool:
+        return any(block.first_date <= night <= block.last_date for block in self.blocks[unit_id])
+
+    def list_closed_nights(self, unit_id: UUID) -> list[date]:
+        return [
+            night
+            for (rate_unit_id, night), rate in self.day_rates.items()
+            if rate_unit_id == unit_id and not rate.open
+        ]
+
+
+async def load_rate_table(
+    session: AsyncSession, units: Collection[Unit], first_date: date, last_date: date
+) -> RateTable:
+    """Load the rates and blocks of `units` from `first_date` to `last_date`, both inclusive."""
+    base_rates = {unit.id: EffectiveRate(price=unit.base_price) for unit in units}
+    unit_ids = list(base_rates)
+    rows = await session.execute(
+        select(DayRate.unit_id, DayRate.date, EFFECTIVE_PRICE, *EFFECTIVE_RESTRICTIONS)
+        .join_from(DayRate, Unit)
+        .where(match_any(DayRate.unit_id, unit_ids), DayRate.date.between(first_date, last_date))
+    )
+    day_rates = {(unit_id, day): EffectiveRate._make(rate) for unit_id, day, *rate in rows}
+
+    blocks: dict[UUID, list[Block]] = {unit_id: [] for unit_id in unit_ids}
+    query = select(Block).where(
+        match_any(Block.unit_id, unit_ids),
+        Block.last_date >= first_date,
+        Block.first_date <= last_date,
+    )
+    for block in await session.scalars(query):
+        blocks[block.unit_id].append(block)
+    return RateTable(base_rates, day_rates, blocks)

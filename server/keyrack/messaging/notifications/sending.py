@@ -1,0 +1,154 @@
+"""Writes notifications in the transaction of the change that they report."""
+
+from datetime import datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import any_, insert, select
+
+from keyrack.accounts.access.permissions import Permission, list_roles_with
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.database import match_any
+from keyrack.messaging.broadcasts import PushBroadcast, send_broadcast
+from keyrack.models.channels import Channel
+from keyrack.models.history import HistoryAction
+from keyrack.models.notifications import (
+    DeviceToken,
+    Notification,
+    NotificationKind,
+    NotificationParameters,
+    NotificationPreferences,
+    PendingPush,
+)
+from keyrack.models.properties import Membership
+from keyrack.models.reservations import Reservation
+from keyrack.models.units import Unit
+from keyrack.reservations.events import ReservationChanged
+
+MAIL_FALLBACK_DELAY = timedelta(seconds=30)
+MAIL_FALLBACK_KINDS = {NotificationKind.NEW, NotificationKind.CANCELLED}
+# An action that is not listed sends no notification.
+KIND_BY_ACTION = {
+    HistoryAction.CREATED: NotificationKind.NEW,
+    HistoryAction.EDITED: NotificationKind.MODIFIED,
+    HistoryAction.MOVED: NotificationKind.MODIFIED,
+    HistoryAction.NO_SHOW: NotificationKind.MODIFIED,
+    HistoryAction.CANCELLED: NotificationKind.CANCELLED,
+}
+
+
+class Recipient(NamedTuple):
+    user_id: UUID
+    accepts_mail: bool
+
+
+async def notify_reservation_change(scope: LockedScope, event: ReservationChanged) -> None:
+    if event.action in KIND_BY_ACTION and not scope.notifications_suppressed:
+        reservation_id = event.reservation.id
+        parameters = await load_reservation_parameters(scope, reservation_id)
+        await notify_members(
+            scope, KIND_BY_ACTION[event.action], parameters, reservation_id=reservation_id
+        )
+
+
+async def load_reservation_parameters(
+    scope: PropertyScope, reservation_id: UUID
+) -> NotificationParameters:
+    result = await scope.session.execute(
+        select(
+            Reservation.main_guest_name,
+            Unit.name,
+            Channel.name,
+            Reservation.arrival,
+            Reservation.departure,
+        )
+        .join_from(Reservation, Unit)
+        .join_from(Reservation, Channel)
+        .where(Reservation.id == reservation_id)
+    )
+    guest_name, unit_name, channel_name, arrival, departure = result.one()
+    return {
+        "guestName": guest_name,
+        "unitName": unit_name,
+        "channelName": channel_name,
+        "arrival": arrival.isoformat(),
+        "departure": departure.isoformat(),
+    }
+
+
+async def notify_members(
+    scope: PropertyScope,
+    kind: NotificationKind,
+    parameters: NotificationParameters | None = None,
+    *,
+    reservation_id: UUID | None = None,
+    permission: Permission = Permission.VIEW_RESERVATIONS,
+) -> None:
+    """Notify the members who have `permission` and have not turned `kind` off.
+
+    `parameters` must not hold a document number or a birth date.
+    """
+    now = scope.get_current_time()
+
+    def get_mail_time(recipient: Recipient) -> datetime | None:
+        is_mailed = kind in MAIL_FALLBACK_KINDS and recipient.accepts_mail
+        return (
+            now + MAIL_FALLBACK_DELAY
+            if is_mailed and recipient.user_id != scope.actor.user_id
+            else None
+        )
+
+    notifications = [
+        Notification(
+            user_id=recipient.user_id,
+            property_id=scope.property.id,
+            reservation_id=reservation_id,
+            kind=kind,
+            parameters=parameters or {},
+            origin_session_id=scope.actor.device_session_id,
+            sent_at=now,
+            mail_due_at=get_mail_time(recipient),
+        )
+        for recipient in await list_recipients(scope, kind, permission)
+    ]
+    scope.session.add_all(notifications)
+    await scope.session.flush()
+    await queue_pushes(scope, [notification.id for notification in notifications])
+
+
+async def list_recipients(
+    scope: PropertyScope, kind: NotificationKind, permission: Permission
+) -> list[Recipient]:
+    rows = await scope.session.execute(
+        select(Membership.user_id, NotificationPreferences.mail_fallback.is_not(False))
+        .outerjoin(NotificationPreferences, NotificationPreferences.user_id == Membership.user_id)
+        .where(
+            Membership.property_id == scope.property.id,
+            Membership.role.in_(list_roles_with(permission)),
+            (any_(NotificationPreferences.disabled_kinds) == kind.value).is_not(True),
+        )
+        # FOR KEY SHARE skips a user who is being deleted, whose foreign key would fail.
+        .with_for_update(read=True, key_share=True, of=Membership)
+    )
+    return [Recipient(*row) for row in rows]
+
+
+async def queue_pushes(scope: PropertyScope, notification_ids: list[UUID]) -> None:
+    """Queue each notification for its user's devices, except the device that made the change."""
+    pushes = (
+        select(DeviceToken.device_session_id, Notification.id)
+        .join_from(Notification, DeviceToken, DeviceToken.user_id == Notification.user_id)
+        .where(
+            match_any(Notification.id, notification_ids),
+            DeviceToken.device_session_id.is_distinct_from(Notification.origin_session_id),
+        )
+        # FOR KEY SHARE skips a device that is signing out, whose foreign key would fail.
+        .with_for_update(read=True, key_share=True, of=DeviceToken)
+    )
+    queued_ids = await scope.session.scalars(
+        insert(PendingPush)
+        .from_select(["device_session_id", "notification_id"], pushes)
+        .returning(PendingPush.notification_id)
+    )
+    if queued_ids.first():
+        await send_broadcast(scope.session, PushBroadcast(property_id=scope.property.id))

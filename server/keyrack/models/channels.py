@@ -1,0 +1,26 @@
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import Numeric, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.tables import PropertyRecord
+
+
+class BookingSite(StrEnum):
+    AIRBNB = "airbnb"
+    BOOKING_COM = "booking_com"
+    EXPEDIA = "expedia"
+    VRBO = "vrbo"
+    OTHER = "other"
+
+
+class Channel(PropertyRecord):
+    __tablename__ = "channel"
+    __table_args__ = (UniqueConstraint("property_id", "name"),)
+
+    name: Mapped[str]
+    site: Mapped[BookingSite] = mapped_column(server_default=BookingSite.OTHER.value)
+    commission_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    # Exactly one channel per property: it takes the reservations that name no channel.
+    is_default: Mapped[bool] = mapped_column(default=False)

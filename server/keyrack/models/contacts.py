@@ -1,0 +1,36 @@
+from datetime import datetime
+
+from sqlalchemy import Computed, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.tables import PropertyRecord
+
+
+class Contact(PropertyRecord):
+    """One person of the guest directory: a main guest, a listed guest or both, on any stays."""
+
+    __tablename__ = "contact"
+    __table_args__ = (
+        # A search for a common name scans this index alone. A rare name uses the trigram index.
+        Index(None, "property_id", "last_booked_at", "id", postgresql_include=["search_text"]),
+        Index(None, "email_key", postgresql_where="email_key IS NOT NULL"),
+        Index(None, "phone_key", postgresql_where="phone_key IS NOT NULL"),
+        Index(
+            None,
+            "property_id",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
+
+    name: Mapped[str]
+    country: Mapped[str | None]
+    phone: Mapped[str | None]
+    email: Mapped[str | None]
+    # The keys of `keyrack.reservations.contacts.matching`. Each includes the name.
+    email_key: Mapped[str | None]
+    phone_key: Mapped[str | None]
+    # The creation time of the person's newest reservation, which orders the directory.
+    last_booked_at: Mapped[datetime]
+    search_text: Mapped[str] = mapped_column(Computed("normalize_text(name)", persisted=True))

@@ -1,0 +1,50 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint, false
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.tables import Base, PropertyRecord, Record
+from keyrack.models.users import User
+
+
+class Role(StrEnum):
+    OWNER = "owner"
+    STAFF = "staff"
+
+
+class Property(Record):
+    __tablename__ = "property"
+
+    name: Mapped[str]
+    country_code: Mapped[str]
+    currency: Mapped[str]
+    time_zone: Mapped[str]
+    registration_username: Mapped[str | None]
+    registration_enabled: Mapped[bool] = mapped_column(default=False, server_default=false())
+    created_at: Mapped[datetime]
+
+
+class Membership(Base):
+    __tablename__ = "membership"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    property_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Property.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    role: Mapped[Role]
+
+
+class Invite(PropertyRecord):
+    """A pending invite. Accepting or revoking it deletes the row."""
+
+    __tablename__ = "invite"
+    __table_args__ = (UniqueConstraint("property_id", "email"),)
+
+    email: Mapped[str] = mapped_column(index=True)
+    role: Mapped[Role]
+    code_digest: Mapped[str] = mapped_column(unique=True)
+    # The owner who was shown the current code.
+    inviter_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]

@@ -1,0 +1,50 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import DATEMULTIRANGE, Range
+from sqlalchemy.orm import Mapped, mapped_column
+
+from keyrack.core.tables import PropertyRecord
+
+MAX_UNITS_PER_PROPERTY = 500
+MAX_GUESTS_PER_UNIT = 50
+
+
+class UnitType(StrEnum):
+    ROOM = "room"
+    APARTMENT = "apartment"
+    STUDIO = "studio"
+    SUITE = "suite"
+    HOUSE = "house"
+    OTHER = "other"
+
+
+class Unit(PropertyRecord):
+    __tablename__ = "unit"
+    __table_args__ = (Index(None, "property_id"),)
+
+    name: Mapped[str]
+    type: Mapped[UnitType]
+    max_guests: Mapped[int]
+    base_price: Mapped[Decimal]
+    sort_index: Mapped[int]
+    # The nights on which the unit can be sold and counts towards occupancy, as ordered ranges
+    # with an exclusive upper bound. Deactivation closes the last range; reactivation adds one.
+    service_dates: Mapped[list[Range[date]]] = mapped_column(DATEMULTIRANGE, server_default="{(,)}")
+
+    @property
+    def active(self) -> bool:
+        return any(date_range.upper_inf for date_range in self.service_dates)
+
+    @property
+    def first_service_date(self) -> date | None:
+        return self.service_dates[0].lower if self.service_dates else None
+
+    @property
+    def deactivation_date(self) -> date | None:
+        return self.service_dates[-1].upper if self.service_dates else None
+
+    def is_in_service(self, night: date) -> bool:
+        return any(date_range.contains(night) for date_range in self.service_dates)

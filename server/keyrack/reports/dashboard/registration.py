@@ -1,0 +1,106 @@
+"""The Dashboard's attention items about registration."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from keyrack.accounts.access.permissions import Permission
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.properties.registration import is_in_slovenia, is_registration_enabled
+from keyrack.core.dates import ONE_DAY, get_local_date
+from keyrack.integrations.eturizem.accounts import is_certificate_expiring
+from keyrack.integrations.eturizem.facilities import select_facility_ids
+from keyrack.integrations.eturizem.retention import get_last_expired_year, has_guest_data
+from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.models.registration import MonthlyReport, RegistrationAccount
+from keyrack.models.reservations import Reservation
+from keyrack.reports.dashboard.schemas import (
+    MAX_ATTENTION_STAY_COUNT,
+    AttentionItem,
+    AttentionKind,
+    DashboardStay,
+)
+from keyrack.reports.dashboard.stays import load_stays
+
+KINDS_BY_STATUS = {
+    RegistrationStatus.FAILED: AttentionKind.FAILED_REGISTRATION,
+    RegistrationStatus.NOT_SENT: AttentionKind.UNREGISTERED_GUEST,
+}
+
+
+async def list_registration_items(
+    scope: PropertyScope, loaded_stays: list[DashboardStay]
+) -> list[AttentionItem]:
+    items = (
+        await list_guest_items(scope, loaded_stays)
+        if is_registration_enabled(scope.property)
+        else []
+    )
+    if scope.has_permission(Permission.MANAGE_REGISTRATION) and is_in_slovenia(scope.property):
+        kinds = await list_account_kinds(scope) if is_registration_enabled(scope.property) else []
+        if await has_guest_data(scope, get_last_expired_year(scope.get_today())):
+            kinds.append(AttentionKind.GUEST_DATA_EXPIRED)
+        items += [AttentionItem(kind=kind, count=1) for kind in kinds]
+    return items
+
+
+async def list_guest_items(
+    scope: PropertyScope, loaded_stays: list[DashboardStay]
+) -> list[AttentionItem]:
+    """Count guests, and list their stays with the earliest deadline first."""
+    result = await scope.session.execute(
+        select(Guest.reservation_id, Guest.registration_status, Guest.registration_due_at)
+        .where(
+            Guest.property_id == scope.property.id,
+            Guest.registration_due_at.is_not(None),
+            Guest.registration_status != RegistrationStatus.SENT,
+        )
+        .order_by(Guest.registration_due_at)
+    )
+    rows = result.all()
+    items = []
+    for status, kind in KINDS_BY_STATUS.items():
+        if guests := [row for row in rows if row.registration_status is status]:
+            ids = list(dict.fromkeys(guest.reservation_id for guest in guests))
+            stays = await find_stays(scope, ids[:MAX_ATTENTION_STAY_COUNT], loaded_stays)
+            item = AttentionItem(kind=kind, count=len(guests), stays=stays, stay_count=len(ids))
+            item.due_at = guests[0].registration_due_at
+            items.append(item)
+    return items
+
+
+async def find_stays(
+    scope: PropertyScope, ids: list[UUID], loaded_stays: list[DashboardStay]
+) -> list[DashboardStay]:
+    stays_by_id = {stay.id: stay for stay in loaded_stays}
+    if missing_ids := set(ids) - stays_by_id.keys():
+        stays = await load_stays(scope, scope.get_today(), Reservation.id.in_(missing_ids))
+        stays_by_id |= {stay.id: stay for stay in stays}
+    return [stays_by_id[stay_id] for stay_id in ids]
+
+
+async def list_account_kinds(scope: PropertyScope) -> list[AttentionKind]:
+    property = scope.property
+    month_start = scope.get_today().replace(day=1)
+    last_month = (month_start - ONE_DAY).replace(day=1)
+    facilities = select_facility_ids([property.id]).subquery()
+    reported_ids = select(MonthlyReport.facility_id).filter_by(
+        property_id=property.id, month=last_month
+    )
+    has_unreported_facility = exists().where(facilities.c.facility_id.not_in(reported_ids))
+    result = await scope.session.execute(
+        select(RegistrationAccount, has_unreported_facility).where(
+            RegistrationAccount.property_id == property.id
+        )
+    )
+    account, is_report_missing = result.one()
+    # No report is due for a month that ended before `account.created_at`.
+    was_set_up_last_month = get_local_date(account.created_at, property.time_zone) < month_start
+    conditions = {
+        AttentionKind.REGISTRATION_STOPPED: account.stop_problem is not None,
+        AttentionKind.MONTHLY_REPORT_DUE: is_report_missing and was_set_up_last_month,
+        AttentionKind.CERTIFICATE_EXPIRING: is_certificate_expiring(
+            account, scope.get_current_time()
+        ),
+    }
+    return [kind for kind, applies in conditions.items() if applies]

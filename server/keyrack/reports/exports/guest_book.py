@@ -1,0 +1,97 @@
+"""The guest book that a host has to keep, as CSV: one row per guest who arrived in a period."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+from operator import attrgetter
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import or_, select
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.billing.tourist_tax.calculation import calculate_taxes_by_night, sum_night_taxes
+from keyrack.billing.tourist_tax.categories import resolve_category
+from keyrack.billing.tourist_tax.rates import list_tax_rates
+from keyrack.core.dates import Period
+from keyrack.core.encryption import Cipher
+from keyrack.integrations.eturizem.arrivals import SERVICE_TIME_ZONE
+from keyrack.integrations.eturizem.guest_rows import get_document_name
+from keyrack.models.guests import Guest
+from keyrack.models.registration import GuestRecord
+from keyrack.models.reservations import ARRIVED_STATUSES, Reservation
+from keyrack.models.tax_rates import TaxRate
+from keyrack.reports.exports.csv_files import (
+    BATCH_ROW_COUNT,
+    Columns,
+    CsvDialect,
+    CsvResponse,
+    ResultRow,
+    build_csv_response,
+)
+
+GUEST_BOOK_QUERY = (
+    select(
+        Guest,
+        GuestRecord.facility_id,
+        GuestRecord.serial_number,
+        GuestRecord.arrived_at,
+        GuestRecord.package_guid,
+        Reservation.reference,
+        Reservation.arrival,
+        Reservation.departure,
+    )
+    .join_from(Reservation, Guest)
+    .outerjoin(GuestRecord, GuestRecord.guest_id == Guest.id)
+    .where(or_(Reservation.status.in_(ARRIVED_STATUSES), GuestRecord.id.is_not(None)))
+    .order_by(Reservation.arrival, GuestRecord.serial_number, Reservation.id, Guest.sort_index)
+    .execution_options(yield_per=BATCH_ROW_COUNT)
+)
+
+
+def format_arrival_time(row: ResultRow) -> str | None:
+    if row.arrived_at is None:
+        return None
+    return f"{row.arrived_at.astimezone(ZoneInfo(SERVICE_TIME_ZONE)):%H:%M}"
+
+
+def get_tax_category(row: ResultRow) -> int:
+    return resolve_category(row.Guest.tax_category, row.Guest.birth_date, row.arrival)
+
+
+def build_columns(cipher: Cipher, rates: Sequence[TaxRate]) -> Columns[ResultRow]:
+    def calculate_tax(row: ResultRow) -> Decimal:
+        taxes = calculate_taxes_by_night(rates, get_tax_category(row), row.arrival, row.departure)
+        return sum_night_taxes(list(taxes.values())).amount
+
+    return {
+        "Facility ID": attrgetter("facility_id"),
+        "Serial number": attrgetter("serial_number"),
+        "First name": attrgetter("Guest.first_name"),
+        "Last name": attrgetter("Guest.last_name"),
+        "Date of birth": attrgetter("Guest.birth_date"),
+        "Sex": attrgetter("Guest.sex"),
+        "Citizenship": attrgetter("Guest.nationality"),
+        "Document": lambda row: get_document_name(row.Guest) or row.Guest.document_type,
+        "Document number": lambda row: cipher.decrypt_text(row.Guest.encrypted_document_number),
+        "Arrival": attrgetter("arrival"),
+        "Arrival time": format_arrival_time,
+        "Departure": attrgetter("departure"),
+        "Tax category": get_tax_category,
+        "Tourist and promotion tax": calculate_tax,
+        "Reference": attrgetter("reference"),
+        "Registration": attrgetter("Guest.registration_status"),
+        "Receipt": attrgetter("package_guid"),
+    }
+
+
+async def export_guest_book(
+    scope: PropertyScope, period: Period, dialect: CsvDialect
+) -> CsvResponse:
+    columns = build_columns(scope.context.cipher, await list_tax_rates(scope))
+    result = await scope.session.stream(
+        GUEST_BOOK_QUERY.where(
+            Reservation.property_id == scope.property.id,
+            Reservation.arrival.between(period.first_date, period.last_date),
+        )
+    )
+    file_name = f"guest-book_{period.first_date}_{period.last_date}.csv"
+    return await build_csv_response(file_name, columns, result.partitions(), dialect)

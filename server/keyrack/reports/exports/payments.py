@@ -1,0 +1,43 @@
+"""One row per payment or refund. A refund has a negative amount."""
+
+from operator import attrgetter
+from typing import Any
+
+from sqlalchemy import Select, select
+
+from keyrack.core.dates import Period
+from keyrack.models.payments import Payment
+from keyrack.models.properties import Property
+from keyrack.models.reservations import Reservation
+from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
+from keyrack.reports.statistics.queries import match_payments
+
+COLUMNS: Columns[ResultRow] = {
+    "Date": attrgetter("date"),
+    "Reference": attrgetter("reference"),
+    "Guest": attrgetter("main_guest_name"),
+    "Type": attrgetter("kind"),
+    "Method": attrgetter("method"),
+    "Amount": attrgetter("signed_amount"),
+    "Currency": attrgetter("currency"),
+}
+
+
+def select_payments(property: Property, period: Period) -> Select[*tuple[Any, ...]]:
+    return (
+        select(
+            Payment.date,
+            Payment.kind,
+            Payment.method,
+            Payment.signed_amount,
+            Reservation.reference,
+            Reservation.main_guest_name,
+            Reservation.currency,
+        )
+        .join_from(Payment, Reservation)
+        .where(match_payments(property, period))
+        .order_by(Payment.date, Payment.created_at, Payment.id)
+    )
+
+
+PAYMENT_TABLE = ExportTable(select_payments, COLUMNS)

@@ -1,0 +1,39 @@
+"""The CSV exports of a period."""
+
+from enum import StrEnum
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.dates import Period
+from keyrack.reports.exports.csv_files import (
+    BATCH_ROW_COUNT,
+    CsvDialect,
+    CsvResponse,
+    build_csv_response,
+)
+from keyrack.reports.exports.nights import NIGHT_TABLE
+from keyrack.reports.exports.payments import PAYMENT_TABLE
+from keyrack.reports.exports.reservations import RESERVATION_TABLE
+
+
+class ExportKind(StrEnum):
+    RESERVATIONS = "reservations"
+    NIGHTS = "nights"
+    PAYMENTS = "payments"
+
+
+TABLES = {
+    ExportKind.RESERVATIONS: RESERVATION_TABLE,
+    ExportKind.NIGHTS: NIGHT_TABLE,
+    ExportKind.PAYMENTS: PAYMENT_TABLE,
+}
+
+
+async def export_period(
+    scope: PropertyScope, kind: ExportKind, period: Period, dialect: CsvDialect
+) -> CsvResponse:
+    table = TABLES[kind]
+    file_name = f"{kind}_{period.first_date}_{period.last_date}.csv"
+    result = await scope.session.stream(
+        table.select_rows(scope.property, period).execution_options(yield_per=BATCH_ROW_COUNT)
+    )
+    return await build_csv_response(file_name, table.columns, result.partitions(), dialect)

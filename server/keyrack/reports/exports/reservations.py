@@ -1,0 +1,96 @@
+"""One row per reservation, with every field that its statistics depend on."""
+
+from datetime import timedelta
+from itertools import pairwise
+from operator import attrgetter
+from typing import Any
+
+from babel.numbers import get_currency_precision
+from sqlalchemy import Select, func, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from keyrack.core.dates import Period
+from keyrack.models.properties import Property
+from keyrack.models.reservations import Night, Reservation
+from keyrack.models.units import Unit
+from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
+from keyrack.reports.reservations.summaries import SUMMARY_QUERY
+from keyrack.reports.statistics.queries import match_reservations, match_sold_nights
+
+
+def get_arrival_unit_name(row: ResultRow) -> str:
+    """Return the first night's unit, or `unit_name` if the reservation has no Night rows."""
+    unit_name: str = row.night_unit_names[0] if row.night_unit_names else row.unit_name
+    return unit_name
+
+
+def format_unit_moves(row: ResultRow) -> str:
+    """Return one line per move: the first night in the new unit, a space, and the unit's name."""
+    consecutive_names = pairwise(row.night_unit_names or [])
+    return "\n".join(
+        f"{row.arrival + timedelta(days=night_index)} {unit_name}"
+        for night_index, (previous_name, unit_name) in enumerate(consecutive_names, start=1)
+        if unit_name != previous_name
+    )
+
+
+def format_booking_time(row: ResultRow) -> str:
+    return "" if row.booking_date_unknown else f"{row.local_created_at:%Y-%m-%d %H:%M:%S}"
+
+
+COLUMNS: Columns[ResultRow] = {
+    "Reference": attrgetter("reference"),
+    "Booking number": attrgetter("external_reference"),
+    "Status": attrgetter("status"),
+    "Guest": lambda row: row.channel_name if row.is_unnamed else row.main_guest_name,
+    "Country": attrgetter("guest_country"),
+    "Arrival": attrgetter("arrival"),
+    "Departure": attrgetter("departure"),
+    "Nights": lambda row: (row.departure - row.arrival).days,
+    "Unit": get_arrival_unit_name,
+    "Unit moves": format_unit_moves,
+    "Adults": attrgetter("adults"),
+    "Children": attrgetter("children"),
+    "Channel": attrgetter("channel_name"),
+    "Commission %": attrgetter("commission_pct"),
+    "Total price": attrgetter("total_price"),
+    "Currency": attrgetter("currency"),
+    "Sold nights in period": attrgetter("sold_nights"),
+    "Revenue in period": attrgetter("revenue"),
+    "Price estimated": attrgetter("price_estimated"),
+    "Nights released": attrgetter("nights_released"),
+    "Created": format_booking_time,
+    "Phone": attrgetter("phone"),
+    "E-mail": attrgetter("email"),
+    "Note": attrgetter("note"),
+}
+
+
+def select_reservations(property: Property, period: Period) -> Select[*tuple[Any, ...]]:
+    is_sold_night = match_sold_nights(property, period)
+    revenue = func.coalesce(func.sum(Night.amount).filter(is_sold_night), 0)
+    night_totals = (
+        select(
+            func.array_agg(aggregate_order_by(Unit.name, Night.date)).label("night_unit_names"),
+            func.count().filter(is_sold_night).label("sold_nights"),
+            func.round(revenue, get_currency_precision(property.currency)).label("revenue"),
+        )
+        .join_from(Night, Unit)
+        .where(Night.reservation_id == Reservation.id)
+        .correlate(Reservation)
+        .lateral()
+    )
+    return (
+        SUMMARY_QUERY.add_columns(
+            Reservation.commission_pct,
+            Reservation.booking_date_unknown,
+            func.timezone(property.time_zone, Reservation.created_at).label("local_created_at"),
+            *night_totals.c,
+        )
+        .join_from(Reservation, night_totals, true())
+        .where(match_reservations(property, period))
+        .order_by(Reservation.arrival, Reservation.reference)
+    )
+
+
+RESERVATION_TABLE = ExportTable(select_reservations, COLUMNS)

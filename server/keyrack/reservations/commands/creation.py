@@ -1,0 +1,118 @@
+"""Booking a new reservation."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.inventory.allocations import Allocation, build_allocation
+from keyrack.inventory.availability import check_availability
+from keyrack.inventory.channels import load_channel
+from keyrack.inventory.nights import apply_allocation, write_allocation
+from keyrack.models.channels import Channel
+from keyrack.models.history import HistoryAction
+from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.pricing.prices import apply_entered_price, calculate_default_price
+from keyrack.reservations.contacts.main_guests import link_main_guest
+from keyrack.reservations.events import ReservationChanged
+from keyrack.reservations.references import generate_reference, replace_used_references
+
+# The attributes of ReservationInput that are stored as they are.
+PLAIN_FIELDS = (
+    "adults",
+    "children",
+    "guest_country",
+    "phone",
+    "email",
+    "external_reference",
+    "note",
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class ReservationInput:
+    unit_id: UUID
+    arrival: date
+    departure: date
+    adults: int
+    children: int = 0
+    # None if the source of the booking does not name the guest.
+    main_guest_name: str | None
+    guest_country: str | None = None
+    phone: str | None = None
+    email: str | None = None
+    # None matches a contact by name with `email` or `phone`.
+    contact_id: UUID | None = None
+    # None means the default channel.
+    channel_id: UUID | None = None
+    external_reference: str | None = None
+    note: str = ""
+
+
+async def create_reservation(
+    scope: LockedScope,
+    values: ReservationInput,
+    *,
+    total_price: Decimal | None = None,
+    override_restrictions: bool = False,
+    history_details: dict[str, str] | None = None,
+) -> Reservation:
+    """Without `total_price`, the price is the sum of the nights' rates."""
+    allocation = build_allocation(values.unit_id, values.arrival, values.departure)
+    channel = await load_channel(scope, values.channel_id)
+    rates, violations = await check_availability(
+        scope,
+        allocation,
+        party_size=values.adults + values.children,
+        override_restrictions=override_restrictions,
+    )
+    default_price = calculate_default_price(rates, allocation)
+    reservation = build_reservation(scope, values, channel, allocation, default_price)
+    apply_entered_price(reservation, total_price)
+    await replace_used_references(scope, [reservation])
+    await link_main_guest(scope, reservation, values.contact_id)
+    await write_allocation(scope, reservation, allocation)
+    await scope.publish_event(
+        ReservationChanged(
+            reservation,
+            HistoryAction.CREATED,
+            overridden_violations=violations,
+            details=history_details or {},
+        )
+    )
+    return reservation
+
+
+def build_reservation(
+    scope: PropertyScope,
+    values: ReservationInput,
+    channel: Channel,
+    allocation: Allocation,
+    total_price: Decimal,
+) -> Reservation:
+    """Build a confirmed reservation without checking or storing it."""
+    now = scope.get_current_time()
+    reservation = Reservation(
+        **{name: getattr(values, name) for name in PLAIN_FIELDS},
+        id=uuid4(),
+        property_id=scope.property.id,
+        reference=generate_reference(),
+        channel_id=channel.id,
+        commission_pct=channel.commission_pct,
+        total_price=total_price,
+        currency=scope.property.currency,
+        status=ReservationStatus.CONFIRMED,
+        version=1,
+        created_at=now,
+        updated_at=now,
+    )
+    apply_allocation(reservation, allocation)
+    set_main_guest_name(reservation, values.main_guest_name, channel)
+    return reservation
+
+
+def set_main_guest_name(reservation: Reservation, name: str | None, channel: Channel) -> None:
+    """`channel.name` is the placeholder for a missing `name`, in requests and in export files."""
+    reservation.main_guest_name = name or channel.name
+    reservation.is_unnamed = name in (None, channel.name)

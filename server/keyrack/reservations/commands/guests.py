@@ -1,0 +1,127 @@
+"""Changes to a reservation's guest list."""
+
+from dataclasses import dataclass, field, fields
+from datetime import date
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.billing.tourist_tax.past_stays import preserve_charged_category
+from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.models.guests import DocumentKind, DocumentType, Guest, Sex
+from keyrack.models.history import HistoryAction
+from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
+from keyrack.reservations.contacts.listed_guests import link_listed_guest
+from keyrack.reservations.contacts.matching import compute_document_digest
+from keyrack.reservations.contacts.storage import delete_unused_contact
+from keyrack.reservations.events import ReservationChanged
+from keyrack.reservations.guest_list import list_guests
+from keyrack.reservations.status import InvalidTransitionError
+
+MIN_BIRTH_DATE = date(1900, 1, 1)
+
+
+class GuestListFullError(ApiError):
+    code = "guest_list_full"
+
+
+class LastGuestRequiredError(ApiError):
+    code = "last_guest_required"
+
+
+@dataclass(frozen=True, kw_only=True)
+class GuestInput:
+    first_name: str
+    last_name: str
+    birth_date: date = field(repr=False)
+    sex: Sex
+    nationality: str
+    address_country: str | None = None
+    document_type: DocumentType
+    document_kind: DocumentKind | None = None
+    document_number: str = field(repr=False)
+
+
+UNENCRYPTED_FIELDS = [item.name for item in fields(GuestInput) if item.name != "document_number"]
+
+
+async def add_guest(scope: LockedScope, reservation: Reservation, values: GuestInput) -> Guest:
+    if reservation.status not in SOLD_STATUSES:
+        raise InvalidTransitionError(
+            f"A guest cannot be added to a reservation with status {reservation.status}."
+        )
+    listed_guests = await list_guests(scope.session, reservation.id)
+    guest = Guest(
+        property_id=scope.property.id,
+        reservation_id=reservation.id,
+        sort_index=listed_guests[-1].sort_index + 1 if listed_guests else 0,
+        created_at=scope.get_current_time(),
+    )
+    apply_guest_input(scope, guest, values)
+    if len(listed_guests) >= reservation.party_size:
+        raise GuestListFullError(
+            f"All {reservation.party_size} guests (adults + children) are listed."
+        )
+    scope.session.add(guest)
+    await link_listed_guest(scope, reservation, guest)
+    await complete_guest_change(scope, reservation, guest, HistoryAction.GUEST_ADDED)
+    return guest
+
+
+async def update_guest(scope: LockedScope, guest: Guest, values: GuestInput) -> None:
+    previous_values = read_guest_input(scope, guest)
+    apply_guest_input(scope, guest, values)
+    if values != previous_values:
+        reservation = await scope.session.get_one(Reservation, guest.reservation_id)
+        preserve_charged_category(reservation, guest, previous_values.birth_date)
+        await link_listed_guest(scope, reservation, guest)
+        await complete_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
+
+
+async def set_tax_category(scope: LockedScope, guest: Guest, tax_category: int | None) -> None:
+    if tax_category != guest.tax_category:
+        guest.tax_category = tax_category
+        reservation = await scope.session.get_one(Reservation, guest.reservation_id)
+        await complete_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
+
+
+async def remove_guest(scope: LockedScope, guest: Guest) -> None:
+    reservation = await scope.session.get_one(Reservation, guest.reservation_id)
+    if reservation.status is ReservationStatus.CHECKED_IN and reservation.listed_guest_count == 1:
+        raise LastGuestRequiredError("A reservation with status checked_in needs at least 1 guest.")
+    await scope.session.delete(guest)
+    await delete_unused_contact(scope, guest.contact_id)
+    await complete_guest_change(scope, reservation, guest, HistoryAction.GUEST_REMOVED)
+
+
+def read_guest_input(scope: PropertyScope, guest: Guest) -> GuestInput:
+    return GuestInput(
+        **{name: getattr(guest, name) for name in UNENCRYPTED_FIELDS},
+        document_number=scope.context.cipher.decrypt_text(guest.encrypted_document_number),
+    )
+
+
+def apply_guest_input(scope: PropertyScope, guest: Guest, values: GuestInput) -> None:
+    if not MIN_BIRTH_DATE <= values.birth_date <= scope.get_today():
+        raise InvalidFieldError(
+            "birthDate", "invalid_birth_date", f"birthDate must be from {MIN_BIRTH_DATE} to today."
+        )
+    for name in UNENCRYPTED_FIELDS:
+        setattr(guest, name, getattr(values, name))
+    guest.encrypted_document_number = scope.context.cipher.encrypt_text(values.document_number)
+    guest.document_digest = compute_document_digest(
+        scope.context.cipher,
+        document_number=values.document_number,
+        nationality=values.nationality,
+        birth_date=values.birth_date,
+    )
+
+
+async def complete_guest_change(
+    scope: LockedScope, reservation: Reservation, guest: Guest, action: HistoryAction
+) -> None:
+    """Copy the guest list's size and names to `reservation`, and publish ReservationChanged."""
+    listed_guests = await list_guests(scope.session, reservation.id)
+    reservation.listed_guest_count = len(listed_guests)
+    reservation.guest_names = " ".join(listed.full_name for listed in listed_guests)
+    await scope.publish_event(
+        ReservationChanged(reservation, action, details={"guestName": guest.full_name})
+    )

@@ -1,0 +1,92 @@
+"""Linking the guests that are listed on a reservation to contacts."""
+
+from sqlalchemy import exists, select
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.models.contacts import Contact
+from keyrack.models.guests import Guest
+from keyrack.models.reservations import Reservation
+from keyrack.reservations.contacts.matching import is_same_name
+from keyrack.reservations.contacts.storage import (
+    ContactDetails,
+    delete_unused_contact,
+    find_contact_with_name,
+    get_main_guest_details,
+    save_contact,
+    select_reservation_ids,
+)
+
+
+async def link_listed_guest(scope: LockedScope, reservation: Reservation, guest: Guest) -> None:
+    """Link `guest` by document, else as the reservation's main guest, else as a new person."""
+    previous_contact_id = guest.contact_id
+    document_contact = await find_contact_by_document(scope, guest)
+    main_contact = await find_main_guest_contact(scope, reservation, guest)
+    contact = (
+        document_contact
+        or main_contact
+        or await find_contact_with_name(scope, previous_contact_id, guest.full_name)
+    )
+    # Keep `contact.name` without middle names, because `email_key` and `phone_key` include it.
+    name = contact.name if contact and omits_middle_names(contact.name, guest) else guest.full_name
+    details = ContactDetails(name, reservation.created_at, country=guest.nationality)
+    guest.contact_id = await save_contact(scope, contact, details)
+
+    if document_contact and main_contact and document_contact is not main_contact:
+        await replace_duplicate_contact(scope, reservation, main_contact, document_contact)
+    if previous_contact_id not in (None, guest.contact_id):
+        await delete_unused_contact(scope, previous_contact_id)
+
+
+def omits_middle_names(name: str, guest: Guest) -> bool:
+    """True for the `name` "Ana Novak" and a `guest` named Ana Marija Novak."""
+    given_name, _, middle_names = guest.first_name.partition(" ")
+    return bool(middle_names) and is_same_name(name, f"{given_name} {guest.last_name}")
+
+
+async def find_contact_by_document(scope: PropertyScope, guest: Guest) -> Contact | None:
+    contacts = await scope.session.scalars(
+        select(Contact)
+        .join(Guest, Guest.contact_id == Contact.id)
+        .where(
+            Guest.property_id == scope.property.id,
+            Guest.document_digest == guest.document_digest,
+            Guest.reservation_id != guest.reservation_id,
+        )
+        .order_by(Guest.created_at)
+        .limit(1)
+    )
+    return contacts.first()
+
+
+async def find_main_guest_contact(
+    scope: PropertyScope, reservation: Reservation, guest: Guest
+) -> Contact | None:
+    """Return the contact of `reservation` if `guest` is the first listed with its name."""
+    if reservation.contact_id is None:
+        return None
+    contact = await scope.session.get_one(Contact, reservation.contact_id)
+    if not (is_same_name(contact.name, guest.full_name) or omits_middle_names(contact.name, guest)):
+        return None
+    is_linked_to_other_guest = await scope.session.scalar(
+        select(
+            exists().where(
+                Guest.reservation_id == reservation.id,
+                Guest.contact_id == contact.id,
+                Guest.id != guest.id,
+            )
+        )
+    )
+    return None if is_linked_to_other_guest else contact
+
+
+async def replace_duplicate_contact(
+    scope: LockedScope, reservation: Reservation, duplicate: Contact, original: Contact
+) -> None:
+    """Move `reservation` to `original`, unless `duplicate` has other stays too."""
+    reservation_ids = await scope.session.scalars(select_reservation_ids(duplicate.id))
+    if set(reservation_ids) != {reservation.id}:
+        return
+    details = get_main_guest_details(reservation)
+    reservation.contact_id = await save_contact(scope, original, details)
+    await delete_unused_contact(scope, duplicate.id)

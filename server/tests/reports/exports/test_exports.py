@@ -1,0 +1,162 @@
+import codecs
+import csv
+import io
+from decimal import Decimal
+
+import pytest
+
+from keyrack.reports.exports.csv_files import BATCH_ROW_COUNT
+from tests.support.channels import set_commission
+from tests.support.clients import read_field_errors
+from tests.support.statistics import JUNE, load_statistics
+
+KINDS = ["reservations", "nights", "payments"]
+
+
+def get_export(hotel, kind, **params):
+    return hotel.owner.get(f"/exports/{kind}", {"propertyId": hotel.id, **JUNE, **params})
+
+
+def load_rows(hotel, kind, delimiter=",", **params):
+    text = get_export(hotel, kind, **params).raise_for_status().content.decode("utf-8-sig")
+    return list(csv.DictReader(io.StringIO(text, newline=""), delimiter=delimiter))
+
+
+def sum_column(rows, header):
+    return str(sum(Decimal(row[header]) for row in rows))
+
+
+def test_empty_export_is_a_byte_order_mark_and_a_header(hotel):
+    expected = codecs.BOM_UTF8 + b"Date,Reference,Guest,Type,Method,Amount,Currency\r\n"
+
+    assert get_export(hotel, "payments").content == expected
+
+
+def test_export_is_a_named_csv_attachment(hotel):
+    headers = get_export(hotel, "nights").headers
+
+    assert headers["Content-Type"] == "text/csv; charset=utf-8"
+    assert 'filename="nights_2027-06-01_2027-06-30.csv"' in headers["Content-Disposition"]
+
+
+@pytest.mark.parametrize("kind", KINDS)
+def test_name_with_accents_and_delimiters_is_preserved(hotel, kind):
+    name = 'Kovačič, Žiga; "Miško"'
+    hotel.add_payment(hotel.create_reservation(mainGuestName=name))
+
+    assert load_rows(hotel, kind)[0]["Guest"] == name
+
+
+@pytest.mark.parametrize("name", ["=1+1", "+1+1", "-1+1", "@SUM(A1)"])
+def test_formula_stays_text(hotel, name):
+    hotel.create_reservation(mainGuestName=name)
+
+    assert load_rows(hotel, "reservations")[0]["Guest"] == f"'{name}"
+
+
+def test_semicolon_dialect_has_decimal_commas(hotel):
+    reservation = hotel.create_reservation()
+    hotel.add_payment(reservation, amount="80.50", date="2027-06-09")
+    hotel.add_payment(reservation, amount="20.25", kind="refund")
+
+    rows = load_rows(hotel, "payments", delimiter=";", dialect="semicolon")
+
+    assert [row["Amount"] for row in rows] == ["80,50", "-20,25"]
+
+
+def test_reservation_row_has_every_booking_field(hotel):
+    channel_id = set_commission(hotel, "Booking.com", 15)
+    reservation = hotel.create_reservation(
+        arrival="2027-06-30",
+        departure="2027-07-03",
+        adults=1,
+        children=1,
+        totalPrice="100.00",
+        channelId=channel_id,
+        externalReference="4711",
+        guestCountry="DE",
+        phone="040 123 456",
+        email="lena@example.com",
+        note="Late arrival\nCot",
+    )
+
+    assert load_rows(hotel, "reservations") == [
+        {
+            "Reference": reservation["reference"],
+            "Booking number": "4711",
+            "Status": "confirmed",
+            "Guest": "Lena Hoffmann",
+            "Country": "DE",
+            "Arrival": "2027-06-30",
+            "Departure": "2027-07-03",
+            "Nights": "3",
+            "Unit": "Unit A",
+            "Unit moves": "",
+            "Adults": "1",
+            "Children": "1",
+            "Channel": "Booking.com",
+            "Commission %": "15.00",
+            "Total price": "100.00",
+            "Currency": "EUR",
+            "Sold nights in period": "1",
+            "Revenue in period": "33.34",
+            "Price estimated": "no",
+            "Nights released": "no",
+            "Created": "2027-06-10 12:00:00",
+            "Phone": "040 123 456",
+            "E-mail": "lena@example.com",
+            "Note": "Late arrival\nCot",
+        }
+    ]
+
+
+def test_moved_stay_lists_each_move(hotel):
+    reservation = hotel.create_reservation(departure="2027-06-15")
+    moved = hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-12")
+    hotel.apply_action(moved, "move", unitId=hotel.unit_a_id, fromDate="2027-06-14")
+
+    [row] = load_rows(hotel, "reservations")
+
+    assert (row["Unit"], row["Unit moves"]) == ("Unit A", "2027-06-12 Unit B\n2027-06-14 Unit A")
+
+
+def test_cancelled_reservation_is_listed_without_revenue(hotel):
+    hotel.apply_action(hotel.create_reservation(), "cancel")
+
+    [row] = load_rows(hotel, "reservations")
+
+    assert (row["Status"], row["Unit"], row["Revenue in period"]) == ("cancelled", "Unit A", "0.00")
+
+
+def test_nights_add_up_to_the_statistics(hotel):
+    set_commission(hotel, "Direct", "12.5")
+    hotel.create_reservation(arrival="2027-06-26", departure="2027-07-03", totalPrice="701.03")
+    hotel.apply_action(hotel.create_reservation(), "no-show")
+
+    rows = load_rows(hotel, "nights")
+
+    statistics = load_statistics(hotel)
+    assert len(rows) == statistics["soldNights"]
+    assert sum_column(rows, "Revenue") == statistics["revenue"]
+    assert sum_column(rows, "Commission") == statistics["commission"]
+    assert sum_column(rows, "Net revenue") == statistics["netRevenue"]
+
+
+def test_export_longer_than_one_batch_is_complete(hotel):
+    for year in (2029, 2030, 2031):
+        hotel.create_reservation(arrival=f"{year}-01-01", departure=f"{year + 1}-01-01")
+
+    assert len(load_rows(hotel, "nights", to="2031-12-31")) == 3 * 365 > BATCH_ROW_COUNT
+
+
+@pytest.mark.parametrize("kind", KINDS)
+def test_another_property_is_not_exported(hotel, other_hotel, kind):
+    other_hotel.add_payment(other_hotel.create_reservation())
+
+    assert load_rows(hotel, kind) == []
+
+
+def test_period_over_five_years_is_refused(hotel):
+    response = get_export(hotel, "nights", to="2033-01-01")
+
+    assert read_field_errors(response) == {"to": "period_too_long"}
