@@ -2,18 +2,51 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const globals = require('globals');
+const { readdirSync } = require('node:fs');
 
-const SHARED_DIRECTORIES = [
-  'components',
-  'config',
-  'device',
-  'hooks',
-  'i18n',
-  'services',
-  'stores',
-  'theme',
-  'utils',
+// The directories of `src`, top layer first. A layer imports only from itself and those below it.
+const LAYERS = [
+  ['navigation'],
+  ['features'],
+  ['session'],
+  ['queries'],
+  ['components', 'hooks'],
+  ['config', 'device', 'i18n', 'services', 'stores', 'theme', 'utils'],
 ];
+
+// A feature imports only from the features after it in this list, which rules out a cycle.
+// No feature imports one that is not listed.
+const IMPORTED_FEATURES = [
+  'reservations',
+  'guests',
+  'team',
+  'properties',
+  'unlock',
+  'auth',
+  'feeds',
+  'history',
+  'notifications',
+  'payments',
+  'registration',
+];
+
+const DEV_ZONE = { target: ['./src', './index.js'], from: './dev' };
+
+function listLayerZones() {
+  const getPaths = (names) => names.map((name) => `./src/${name}`);
+  return LAYERS.slice(1).map((layer, index) => ({
+    target: getPaths(layer),
+    from: getPaths(LAYERS.slice(0, index + 1).flat()),
+  }));
+}
+
+function listFeatureZones() {
+  return readdirSync(`${__dirname}/src/features`).map((feature) => ({
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [feature, ...IMPORTED_FEATURES.slice(IMPORTED_FEATURES.indexOf(feature) + 1)],
+  }));
+}
 
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', '**/build', 'server', '**/.expo', 'src/services/schema.d.ts']),
@@ -40,17 +73,14 @@ module.exports = defineConfig([
       ],
       'import/no-restricted-paths': [
         'error',
-        {
-          zones: [
-            { target: ['./src', './index.js'], from: './dev' },
-            {
-              target: SHARED_DIRECTORIES.map((name) => `./src/${name}`),
-              from: ['./src/features', './src/navigation'],
-            },
-          ],
-        },
+        { zones: [DEV_ZONE, ...listLayerZones(), ...listFeatureZones()] },
       ],
     },
+  },
+  // A test can render a screen of any layer.
+  {
+    files: ['**/__tests__/**'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: [DEV_ZONE] }] },
   },
   {
     files: ['**/*.config.js', 'e2e/**', 'plugins/**', 'scripts/**'],

@@ -12,6 +12,7 @@ export function buildFeed(fields) {
     unitName: 'Unit A',
     channelId: 'channel-2',
     channelName: 'Booking.com',
+    channelSite: 'booking_com',
     exportUrl: 'https://keyrack.example/ical/secret.ics',
     importHost: 'ical.booking.com',
     bookingsOnly: false,

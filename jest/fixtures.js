@@ -1,3 +1,32 @@
+const STAFF_PERMISSIONS = [
+  'view_inventory',
+  'view_reservations',
+  'edit_reservations',
+  'edit_guests',
+  'register_guests',
+  'record_payments',
+  'leave_property',
+];
+const MANAGEMENT_PERMISSIONS = [
+  'override_restrictions',
+  'view_revenue',
+  'import_reservations',
+  'manage_blocks',
+  'manage_channels',
+  'manage_property',
+  'manage_rates',
+  'manage_registration',
+  'manage_team',
+  'manage_units',
+];
+
+/** The fields of a PropertyResponse that depend on the member's role. */
+export const AS_STAFF = { role: 'staff', permissions: STAFF_PERMISSIONS };
+export const AS_OWNER = {
+  role: 'owner',
+  permissions: [...STAFF_PERMISSIONS, ...MANAGEMENT_PERMISSIONS],
+};
+
 export const SESSION = {
   accessToken: 'access-1',
   refreshToken: 'refresh-1',
@@ -10,16 +39,23 @@ export const PROPERTY = {
   countryCode: 'SI',
   currency: 'EUR',
   timeZone: 'Europe/Ljubljana',
-  role: 'owner',
+  ...AS_OWNER,
 };
 
 export const CHANNELS = [
-  { id: 'channel-1', name: 'Direct', isDefault: true, commissionPct: '0.00' },
-  { id: 'channel-2', name: 'Booking.com', isDefault: false, commissionPct: '15.00' },
+  { id: 'channel-1', name: 'Direct', site: 'other', isDefault: true, commissionPct: '0.00' },
+  {
+    id: 'channel-2',
+    name: 'Booking.com',
+    site: 'booking_com',
+    isDefault: false,
+    commissionPct: '15.00',
+  },
 ];
 
 /** Returns a ReservationDetail that arrives on the tests' today. */
 export function buildReservation(fields) {
+  const status = fields?.status ?? 'confirmed';
   return {
     id: 'reservation-1',
     reference: 'KR-7F3K9Q',
@@ -34,6 +70,7 @@ export function buildReservation(fields) {
     adults: 2,
     children: 1,
     mainGuestName: 'Lena Hoffmann',
+    isUnnamed: false,
     guestCountry: 'DE',
     phone: '+49 555 010 2030',
     email: 'lena@example.com',
@@ -41,7 +78,9 @@ export function buildReservation(fields) {
     priceEstimated: false,
     currency: 'EUR',
     note: '',
-    status: 'confirmed',
+    status,
+    isSold: !['cancelled', 'no_show'].includes(status),
+    isActive: ['confirmed', 'checked_in'].includes(status),
     nightsReleased: false,
     version: 1,
     createdAt: '2027-05-01T08:00:00Z',

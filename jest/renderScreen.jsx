@@ -3,9 +3,9 @@ import { render } from '@testing-library/react-native';
 import { createMemoryTokenStorage, PROPERTY, SESSION } from './fixtures';
 import { createTestPushService } from './pushService';
 import { AppProviders } from '../src/AppProviders';
-import { CurrentPropertyContext } from '../src/features/properties/hooks/useCurrentProperty';
 import { RouteStack } from '../src/navigation/RouteStack';
 import { restoreSession } from '../src/services/session';
+import { CurrentPropertyContext } from '../src/stores/currentPropertyContext';
 
 /**
  * Returns `component` as the first screen of a stack, for a signed-in member of PROPERTY.

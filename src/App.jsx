@@ -5,17 +5,17 @@ import { useEffect, useState } from 'react';
 import { AppProviders } from './AppProviders';
 import { waitForForegroundOnIos } from './device/appState';
 import { DeviceLanguageMonitor } from './features/settings/components/DeviceLanguageMonitor';
-import { loadPreferences } from './features/settings/preferences';
 import { UnlockGate } from './features/unlock/components/UnlockGate';
 import { linking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
 import { httpClient } from './services/httpClient';
 import { prepareSession } from './services/session';
+import { loadPreferences } from './stores/preferences';
 import { fontAssets } from './theme';
 
 SplashScreen.preventAutoHideAsync();
 
-/** A step that fails leaves its default in force: system fonts, or the Sign in screen. */
+/** Loads fonts, preferences and the session. A failed step keeps its default. */
 function prepareApp(apiUrl, services) {
   httpClient.defaults.baseURL = apiUrl;
   return Promise.allSettled([

@@ -5,10 +5,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmDialogHost, ToastHost } from './components';
-import { ConnectionMonitor } from './config/ConnectionMonitor';
-import { QueryProvider } from './config/QueryProvider';
 import { DeviceServicesContext } from './device/DeviceServicesContext';
 import { ErrorBoundary } from './features/recovery/components/ErrorBoundary';
+import { ConnectionMonitor } from './queries/ConnectionMonitor';
+import { QueryProvider } from './queries/QueryProvider';
 import { useCurrentUser } from './stores/sessionStore';
 import { ThemeContext, usePreferredTheme } from './theme';
 import { navigationThemes } from './theme/navigationThemes';

@@ -1,13 +1,13 @@
-import english from '../../src/i18n/en.json';
-import slovenian from '../../src/i18n/sl.json';
+import { englishTexts } from '../../src/i18n/en';
+import { slovenianTexts } from '../../src/i18n/sl';
 
 function listStrings(value) {
   return typeof value === 'string' ? [value] : Object.values(value).flatMap(listStrings);
 }
 
 // A text that is the same in both languages is a name, such as "Booking.com".
-const APP_TEXTS = new Set(listStrings(english)).symmetricDifference(
-  new Set(listStrings(slovenian)),
+const APP_TEXTS = new Set(listStrings(englishTexts)).symmetricDifference(
+  new Set(listStrings(slovenianTexts)),
 );
 
 /**

@@ -72,3 +72,6 @@ export * from './TextInput';
 export * from './Toast';
 export * from './Touchable';
 export * from './ValueRow';
+export { ReservationCard } from './reservations/ReservationCard';
+export { ReservationFormScreen } from './reservations/ReservationFormScreen';
+export { ReservationStatusPill } from './reservations/ReservationStatusPill';

@@ -1,7 +1,7 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
-// In the order of opening.
+// `sheetIds` is ordered by the time of opening.
 const useOpenSheetStore = create(() => ({ sheetIds: [] }));
 
 export function useIsAnySheetOpen() {

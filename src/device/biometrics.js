@@ -24,7 +24,7 @@ export const biometrics = {
     const { success, error } = await LocalAuthentication.authenticateAsync({
       promptMessage,
       cancelLabel,
-      // Colleagues often know a phone's passcode, so the fallback is the account's password.
+      // The fallback is the account's password, because colleagues often know the device passcode.
       disableDeviceFallback: true,
       fallbackLabel: '',
     });

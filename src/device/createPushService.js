@@ -17,7 +17,7 @@ function createEmitter() {
 
 /**
  * Builds the PushService on the server's socket. The arguments are the platform's parts, with the
- * shapes of `notificationTray.js`, `deviceTokenStorage.js` and `backgroundFetch.js`.
+ * shapes of `notificationTray.js`, `pushService.js` and `backgroundFetch.js`.
  * `foregroundService` is null on a platform that has none.
  */
 export function createPushService({
@@ -46,7 +46,7 @@ export function createPushService({
     const newNotifications = notifications.filter(({ id }) => !deliveriesById.has(id));
     if (newNotifications.length > 0) startDelivery(newNotifications);
     await Promise.all(notifications.map(({ id }) => deliveriesById.get(id)));
-    // What the user cannot have seen stays unacknowledged, so that the server mails it.
+    // Unless `isVisible`, the notifications stay unacknowledged, and the server mails them.
     const isVisible =
       AppState.currentState === 'active' || (await tray.getPermission()) === 'granted';
     return isVisible ? notifications.map(({ id }) => id) : [];
@@ -62,7 +62,7 @@ export function createPushService({
 
   async function handleRevocation() {
     await unregisterDevice();
-    // The refetch is refused, which signs the user out.
+    // The change handlers refetch, get a 401 response and end the session.
     changeEmitter.emit();
   }
 
@@ -85,7 +85,8 @@ export function createPushService({
       onMessage: handleMessage,
       onRevoked: handleRevocation,
     });
-    // Unlocking with the password revokes the previous token just before this call.
+    // `unlockWithPassword` revokes the previous token just before this call, which starts
+    // `pendingCleanup`.
     await pendingCleanup;
     await deviceTokenStorage.saveToken(deviceToken);
     await backgroundFetch.scheduleTask();

@@ -2,10 +2,7 @@ import { useState } from 'react';
 
 import { useDeviceServices } from '../device/DeviceServicesContext';
 
-/**
- * `shareFile(request)` downloads `fetchFile(request)` and opens the share sheet. It is not a
- * mutation, because that would refetch every query.
- */
+/** `shareFile(request)` downloads `fetchFile(request)` and opens the share sheet. */
 export function useFileSharing({ fetchFile, onShared }) {
   const { sharing } = useDeviceServices();
   const [pendingRequest, setPendingRequest] = useState(null);

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { useIdempotentMutation } from './useIdempotentMutation';
+import { useWrite } from './useWrite';
 import { playErrorHaptic } from '../device/haptics';
 import { getIsOffline } from '../stores/connectionStore';
 import { applyFieldErrors } from '../utils/errorMessages';
@@ -21,7 +21,7 @@ export function useMutationForm({
   requiresConnection = false,
 }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const mutation = useIdempotentMutation({
+  const mutation = useWrite({
     mutationFn,
     onSuccess,
     onError(error) {

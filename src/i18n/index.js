@@ -8,9 +8,9 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
+import { englishTexts } from './en';
 import americanFormats from './en-US.json';
-import english from './en.json';
-import slovenian from './sl.json';
+import { slovenianTexts } from './sl';
 
 const FALLBACK_LANGUAGE = 'en';
 export const SUPPORTED_LANGUAGES = ['en', 'sl'];
@@ -21,9 +21,9 @@ i18n.use(initReactI18next).init({
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
   resources: {
-    en: { translation: english },
+    en: { translation: englishTexts },
     'en-US': { translation: americanFormats },
-    sl: { translation: slovenian },
+    sl: { translation: slovenianTexts },
   },
   interpolation: { escapeValue: false },
 });

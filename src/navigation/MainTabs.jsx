@@ -1,21 +1,24 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { addEventListener, clearInitialURL } from 'expo-linking';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from './TabBar';
-import { useClearOpenedLinks } from './useClearOpenedLinks';
 import { CalendarScreen } from '../features/calendar/screens/CalendarScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { NotificationOpener } from '../features/notifications/components/NotificationOpener';
 import { useForegroundService } from '../features/notifications/hooks/useForegroundService';
-import { useLiveUpdates } from '../features/notifications/hooks/useLiveUpdates';
-import { useUnreadCount } from '../features/notifications/hooks/useUnreadCount';
 import { InboxScreen } from '../features/notifications/screens/InboxScreen';
-import { useCloseRevokedScreens } from '../features/offline/hooks/useCloseRevokedScreens';
-import { useReservationPrefetch } from '../features/offline/hooks/useReservationPrefetch';
-import { useCurrentProperty } from '../features/properties/hooks/useCurrentProperty';
 import { ReservationListScreen } from '../features/reservations/screens/ReservationListScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { StatisticsScreen } from '../features/statistics/screens/StatisticsScreen';
+import { PROPERTIES_QUERY_KEY } from '../queries/keys';
+import { useLiveUpdates } from '../queries/liveUpdates';
+import { useUnreadCount } from '../queries/notifications';
+import { hasPermission, useCurrentProperty } from '../session/currentProperty';
+import { useReservationPrefetch } from '../session/useReservationPrefetch';
 
 const Tabs = createBottomTabNavigator();
 
@@ -59,7 +62,7 @@ function TabNavigator() {
         component={CalendarScreen}
         options={{ title: t('tabs.calendar'), icon: 'calendar-month', isRaised: true }}
       />
-      {property.role === 'owner' ? (
+      {hasPermission(property, 'view_revenue') ? (
         <Tabs.Screen
           name="Statistics"
           component={StatisticsScreen}
@@ -84,4 +87,34 @@ function TabNavigator() {
       />
     </Tabs.Navigator>
   );
+}
+
+/**
+ * The newest link is kept for as long as the process lives. Unless it is cleared, it opens again
+ * with each new navigator: after a sign-in, a recovery, or a launch that reuses the process.
+ */
+function useClearOpenedLinks() {
+  useEffect(() => {
+    clearInitialURL();
+    const subscription = addEventListener('url', clearInitialURL);
+    return () => subscription.remove();
+  }, []);
+}
+
+/** Closes the screens above the tabs when the user loses access to the property that they show. */
+function useCloseRevokedScreens() {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const propertyId = useCurrentProperty().id;
+  const previousPropertyId = useRef(propertyId);
+
+  useEffect(() => {
+    const previousId = previousPropertyId.current;
+    if (previousId === propertyId) return;
+    previousPropertyId.current = propertyId;
+    const hasAccess = queryClient
+      .getQueryData(PROPERTIES_QUERY_KEY)
+      .some(({ id }) => id === previousId);
+    if (!hasAccess && !navigation.isFocused()) navigation.popToTop();
+  }, [navigation, queryClient, propertyId]);
 }

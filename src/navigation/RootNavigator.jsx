@@ -2,10 +2,11 @@ import { MainTabs } from './MainTabs';
 import { invitedRoutes, propertyRoutes, setupRoutes, signedOutRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { useAccountLanguageSync } from '../features/account/hooks/useAccountLanguageSync';
-import { CurrentPropertyContext } from '../features/properties/hooks/useCurrentProperty';
-import { usePropertiesQuery } from '../features/properties/hooks/usePropertiesQuery';
 import { PropertiesLoadingScreen } from '../features/properties/screens/PropertiesLoadingScreen';
-import { useReceivedInviteQuery } from '../features/team/hooks/useReceivedInviteQuery';
+import { usePropertiesQuery } from '../queries/properties';
+import { useReceivedInviteQuery } from '../queries/team';
+import { hasPermission } from '../session/currentProperty';
+import { CurrentPropertyContext } from '../stores/currentPropertyContext';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useCurrentUser } from '../stores/sessionStore';
 
@@ -31,11 +32,12 @@ function SignedInNavigator() {
   const routesWithoutProperty = inviteQuery.data?.hasPendingInvite ? invitedRoutes : setupRoutes;
   return (
     <CurrentPropertyContext value={property}>
-      <RouteStack routes={property ? listRoutesForRole(property.role) : routesWithoutProperty} />
+      <RouteStack routes={property ? listPermittedRoutes(property) : routesWithoutProperty} />
     </CurrentPropertyContext>
   );
 }
 
-function listRoutesForRole(role) {
-  return [TABS_ROUTE, ...propertyRoutes.filter((route) => role === 'owner' || !route.isOwnerOnly)];
+function listPermittedRoutes(property) {
+  const isPermitted = ({ permission }) => !permission || hasPermission(property, permission);
+  return [TABS_ROUTE, ...propertyRoutes.filter(isPermitted)];
 }

@@ -7,7 +7,8 @@ const linkedRoutes = propertyRoutes.filter((route) => route.path);
 /** Maps addresses such as `keyrack://reservations/<id>` to the routes that declare a `path`. */
 export const linking = {
   prefixes: [createURL('/')],
-  // The newest link, so that one that arrives while signed out opens after the sign-in.
+  // `getLinkingURL` returns the newest link, so one that arrives while signed out opens after sign-
+  // in.
   getInitialURL: getLinkingURL,
   config: {
     initialRouteName: 'Tabs',

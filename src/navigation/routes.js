@@ -1,6 +1,6 @@
-// A route is `{ name, component, options?, path?, isOwnerOnly? }`.
+// A route is `{ name, component, options?, path?, permission? }`.
 import { accountRoutes } from '../features/account/routes';
-import { signedOutRoutes } from '../features/auth/routes';
+import { authRoutes } from '../features/auth/routes';
 import { calendarRoutes } from '../features/calendar/routes';
 import { channelRoutes } from '../features/channels/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
@@ -8,16 +8,25 @@ import { feedRoutes } from '../features/feeds/routes';
 import { guestRoutes } from '../features/guests/routes';
 import { importRoutes } from '../features/imports/routes';
 import { notificationRoutes } from '../features/notifications/routes';
-import { invitedRoutes, setupRoutes } from '../features/properties/routes';
+import { propertySettingsRoutes } from '../features/properties/routes';
+import { PropertySetupScreen } from '../features/properties/screens/PropertySetupScreen';
 import { rateRoutes } from '../features/rates/routes';
 import { registrationRoutes } from '../features/registration/routes';
 import { reservationRoutes } from '../features/reservations/routes';
 import { scannerRoutes } from '../features/scanner/routes';
-import { settingsRoutes } from '../features/settings/routes';
 import { statisticsRoutes } from '../features/statistics/routes';
-import { teamRoutes } from '../features/team/routes';
+import { joinRoutes, teamRoutes } from '../features/team/routes';
+import { unitRoutes } from '../features/units/routes';
 
-export { invitedRoutes, setupRoutes, signedOutRoutes };
+const PROPERTY_SETUP_ROUTE = { name: 'PropertySetup', component: PropertySetupScreen };
+
+export const signedOutRoutes = [...authRoutes, ...joinRoutes];
+
+/** The screens of a signed-in user who has no property. */
+export const setupRoutes = [PROPERTY_SETUP_ROUTE, ...joinRoutes, ...accountRoutes];
+
+/** The same screens, starting at JoinProperty, for a user whose e-mail has a pending invite. */
+export const invitedRoutes = [...joinRoutes, PROPERTY_SETUP_ROUTE, ...accountRoutes];
 
 /** The screens above the tabs, for a user who has a property. */
 export const propertyRoutes = [
@@ -33,7 +42,8 @@ export const propertyRoutes = [
   ...registrationRoutes,
   ...reservationRoutes,
   ...scannerRoutes,
-  ...settingsRoutes,
+  ...propertySettingsRoutes,
   ...statisticsRoutes,
   ...teamRoutes,
+  ...unitRoutes,
 ];

@@ -3,16 +3,16 @@ import { sendPublicRequest } from './httpClient';
 import { endSession, getCurrentSession, saveSession } from './session';
 
 /** @param {import('./schema').AccountUpdate} data */
-export async function updateAccount(data) {
-  const user = await sendRequest({ method: 'PUT', url: '/account', data });
+export async function updateAccount(data, idempotencyKey) {
+  const user = await sendRequest({ method: 'PUT', url: '/account', data, idempotencyKey });
   const session = getCurrentSession();
   // The user can sign out while the request is in flight.
   if (session?.user.id === user.id) await saveSession({ ...session, user });
 }
 
 /** @param {import('./schema').PasswordChangeRequest} data */
-export function changePassword(data) {
-  return sendRequest({ method: 'PUT', url: '/account/password', data });
+export function changePassword(data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: '/account/password', data, idempotencyKey });
 }
 
 /** @param {import('./schema').ResetCodeRequest} data */

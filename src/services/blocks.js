@@ -21,10 +21,10 @@ export function createBlock(data, idempotencyKey) {
  * @param {import('./schema').BlockFields} data
  * @returns {Promise<import('./schema').BlockResponse>}
  */
-export function updateBlock(blockId, data) {
-  return sendRequest({ method: 'PUT', url: `/blocks/${blockId}`, data });
+export function updateBlock(blockId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/blocks/${blockId}`, data, idempotencyKey });
 }
 
-export function deleteBlock(blockId) {
-  return sendRequest({ method: 'DELETE', url: `/blocks/${blockId}` });
+export function deleteBlock(blockId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/blocks/${blockId}`, idempotencyKey });
 }

@@ -12,10 +12,10 @@ export function createChannel(data, idempotencyKey) {
 }
 
 /** @param {import('./schema').ChannelUpdate} data */
-export function updateChannel(channelId, data) {
-  return sendRequest({ method: 'PUT', url: `/channels/${channelId}`, data });
+export function updateChannel(channelId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/channels/${channelId}`, data, idempotencyKey });
 }
 
-export function deleteChannel(channelId) {
-  return sendRequest({ method: 'DELETE', url: `/channels/${channelId}` });
+export function deleteChannel(channelId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/channels/${channelId}`, idempotencyKey });
 }

@@ -30,6 +30,6 @@ export function fetchDocumentCopy(copyId) {
   return sendRequest({ url: `/document-copies/${copyId}` });
 }
 
-export function deleteDocumentCopy(copyId) {
-  return sendRequest({ method: 'DELETE', url: `/document-copies/${copyId}` });
+export function deleteDocumentCopy(copyId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/document-copies/${copyId}`, idempotencyKey });
 }

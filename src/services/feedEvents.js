@@ -15,25 +15,37 @@ export function assignDoubleBooking(doubleBookingId, data, idempotencyKey) {
   return sendRequest({ method: 'POST', url, data, idempotencyKey });
 }
 
-export function dismissDoubleBooking(doubleBookingId) {
-  return sendRequest({ method: 'POST', url: `/double-bookings/${doubleBookingId}/dismiss` });
+export function dismissDoubleBooking(doubleBookingId, idempotencyKey) {
+  return sendRequest({
+    method: 'POST',
+    url: `/double-bookings/${doubleBookingId}/dismiss`,
+    idempotencyKey,
+  });
 }
 
-export function convertEchoToBooking(echoId) {
-  return sendRequest({ method: 'POST', url: `/feed-echoes/${echoId}/convert-to-booking` });
+export function convertEchoToBooking(echoId, idempotencyKey) {
+  return sendRequest({
+    method: 'POST',
+    url: `/feed-echoes/${echoId}/convert-to-booking`,
+    idempotencyKey,
+  });
 }
 
 /** @returns {Promise<import('./schema').ReservationDetail>} */
-export function convertBlockToReservation(blockId) {
-  return sendRequest({ method: 'POST', url: `/blocks/${blockId}/convert-to-reservation` });
+export function convertBlockToReservation(blockId, idempotencyKey) {
+  return sendRequest({
+    method: 'POST',
+    url: `/blocks/${blockId}/convert-to-reservation`,
+    idempotencyKey,
+  });
 }
 
-export function convertReservationToBlock({ id, version }) {
+export function convertReservationToBlock({ id, version }, idempotencyKey) {
   const url = `/reservations/${id}/convert-to-block`;
-  return sendRequest({ method: 'POST', url, data: { version } });
+  return sendRequest({ method: 'POST', url, data: { version }, idempotencyKey });
 }
 
-export function answerExtension({ id, version }, sameGuest) {
+export function answerExtension({ id, version }, sameGuest, idempotencyKey) {
   const url = `/reservations/${id}/extension-answer`;
-  return sendRequest({ method: 'POST', url, data: { version, sameGuest } });
+  return sendRequest({ method: 'POST', url, data: { version, sameGuest }, idempotencyKey });
 }

@@ -21,12 +21,12 @@ export function createFeed(data, idempotencyKey) {
 }
 
 /** @param {import('./schema').FeedFields} data */
-export function updateFeed(feedId, data) {
-  return sendRequest({ method: 'PUT', url: `/calendar-feeds/${feedId}`, data });
+export function updateFeed(feedId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/calendar-feeds/${feedId}`, data, idempotencyKey });
 }
 
-export function deleteFeed(feedId) {
-  return sendRequest({ method: 'DELETE', url: `/calendar-feeds/${feedId}` });
+export function deleteFeed(feedId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/calendar-feeds/${feedId}`, idempotencyKey });
 }
 
 /** @returns {Promise<import('./schema').FeedDetail>} */
@@ -38,12 +38,16 @@ export function refreshStaleFeeds(propertyId) {
   return sendRequest({ method: 'POST', url: '/calendar-feeds/refresh', params: { propertyId } });
 }
 
-export function replaceExportUrl(feedId) {
-  return sendRequest({ method: 'POST', url: `/calendar-feeds/${feedId}/replace-export-url` });
+export function replaceExportUrl(feedId, idempotencyKey) {
+  return sendRequest({
+    method: 'POST',
+    url: `/calendar-feeds/${feedId}/replace-export-url`,
+    idempotencyKey,
+  });
 }
 
 /** @param {import('./schema').EmptyCalendarAnswer} data */
-export function answerEmptyCalendar(feedId, data) {
+export function answerEmptyCalendar(feedId, data, idempotencyKey) {
   const url = `/calendar-feeds/${feedId}/empty-calendar-answer`;
-  return sendRequest({ method: 'POST', url, data });
+  return sendRequest({ method: 'POST', url, data, idempotencyKey });
 }

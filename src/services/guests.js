@@ -17,10 +17,10 @@ export function addGuest(data, idempotencyKey) {
  * @param {import('./schema').GuestFields} data
  * @returns {Promise<import('./schema').GuestResponse>}
  */
-export function updateGuest(guestId, data) {
-  return sendRequest({ method: 'PUT', url: `/guests/${guestId}`, data });
+export function updateGuest(guestId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/guests/${guestId}`, data, idempotencyKey });
 }
 
-export function removeGuest(guestId) {
-  return sendRequest({ method: 'DELETE', url: `/guests/${guestId}` });
+export function removeGuest(guestId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/guests/${guestId}`, idempotencyKey });
 }

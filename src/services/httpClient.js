@@ -18,7 +18,7 @@ function recordFailure() {
   useConnectionStore.setState({ isServerReachable: false });
 }
 
-/** A response does not hide the failure of a concurrent request, whose screen shows old data. */
+/** Sets `isServerReachable`, unless another request has failed since `failureCountAtStart`. */
 function recordResponse(failureCountAtStart) {
   if (failureCount === failureCountAtStart)
     useConnectionStore.setState({ isServerReachable: true });

@@ -5,7 +5,8 @@ const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 const IMPORT_TIMEOUT_MS = 300_000;
 
 async function uploadFile(url, { propertyId, file, options }, config) {
-  // The server would close the connection during the upload, which looks like being offline.
+  // The server would close the connection during the upload, which the client reports as
+  // `unreachable`.
   if (file.size > MAX_FILE_SIZE_BYTES) {
     throw new ApiError(413, { code: 'payload_too_large', message: `file has ${file.size} bytes.` });
   }

@@ -6,7 +6,7 @@ import { useSessionStore } from '../stores/sessionStore';
 
 const STORAGE_KEY = 'offline-cache';
 // Increase this when a cached response changes shape. A cache of another version is discarded.
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 
 /** Returns the options that persist the queries with `meta.isPersisted` for one user. */
 export function createOfflineCacheOptions(userId) {
@@ -39,6 +39,3 @@ export function createOfflineCacheOptions(userId) {
 export function eraseOfflineCache() {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
-
-/** Spread into a query's options to keep its data readable offline. */
-export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: MAX_DATA_AGE_MS };

@@ -1,12 +1,8 @@
 // The stored form of the offline cache: bounded in size and age, and without document data.
-import { hashKey } from '@tanstack/react-query';
-
-import { PROPERTIES_QUERY_KEY } from './queryKeys';
 
 export const MAX_DATA_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value that exceeds SQLite's 2 MB cursor window.
 const MAX_BYTE_COUNT = 1_800_000;
-const PROPERTIES_QUERY_HASH = hashKey(PROPERTIES_QUERY_KEY);
 const DOCUMENT_FIELDS = new Set([
   'birthDate',
   'documentType',
@@ -21,14 +17,14 @@ function omitDocumentFields(key, value) {
   return DOCUMENT_FIELDS.has(key) ? undefined : value;
 }
 
-// The cache's own timestamp is renewed by each offline launch, so the age is checked per query.
+// Checks `dataUpdatedAt` of each query, because each save renews the timestamp of the whole cache.
 function isUnexpired(query) {
   return Date.now() - query.state.dataUpdatedAt <= MAX_DATA_AGE_MS;
 }
 
-/** No screen opens without the property list. Other queries rank by the time of their data. */
+/** Queries with `meta.isEssential` come first. The others rank by the time of their data. */
 function getPriority(query) {
-  return query.queryHash === PROPERTIES_QUERY_HASH ? Infinity : query.state.dataUpdatedAt;
+  return query.meta?.isEssential ? Infinity : query.state.dataUpdatedAt;
 }
 
 /** Stores the query as stale and successful, even if its last refetch failed. */

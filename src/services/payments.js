@@ -8,6 +8,6 @@ export function createPayment(data, idempotencyKey) {
   return sendRequest({ method: 'POST', url: '/payments', data, idempotencyKey });
 }
 
-export function deletePayment(paymentId) {
-  return sendRequest({ method: 'DELETE', url: `/payments/${paymentId}` });
+export function deletePayment(paymentId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/payments/${paymentId}`, idempotencyKey });
 }

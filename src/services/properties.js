@@ -23,6 +23,6 @@ export function fetchProperty(propertyId) {
  * @param {import('./schema').PropertyFields} data
  * @returns {Promise<import('./schema').PropertyDetail>}
  */
-export function updateProperty(propertyId, data) {
-  return sendRequest({ method: 'PUT', url: `/properties/${propertyId}`, data });
+export function updateProperty(propertyId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/properties/${propertyId}`, data, idempotencyKey });
 }

@@ -10,8 +10,8 @@ export function registerGuest(guestId) {
   return sendRequest({ method: 'POST', url: `/guests/${guestId}/register`, ...SLOW_REQUEST });
 }
 
-export function markGuestRegistered(guestId) {
-  return sendRequest({ method: 'POST', url: `/guests/${guestId}/mark-registered` });
+export function markGuestRegistered(guestId, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: `/guests/${guestId}/mark-registered`, idempotencyKey });
 }
 
 /** @returns {Promise<import('./schema').RegistrationSettings>} */
@@ -20,18 +20,23 @@ export function fetchRegistrationSettings(propertyId) {
 }
 
 /** @param {import('./schema').OptionsUpdate} data */
-export function updateRegistrationOptions(data) {
-  return sendRequest({ method: 'PUT', url: '/registration/settings', data });
+export function updateRegistrationOptions(data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: '/registration/settings', data, idempotencyKey });
 }
 
 /** `fields` is a RegistrationAccountUpdate whose `certificate` is a picked file. Null is omitted. */
-export function saveRegistrationAccount(fields) {
-  return sendMultipartRequest({ method: 'PUT', url: '/registration/account', fields });
+export function saveRegistrationAccount(fields, idempotencyKey) {
+  return sendMultipartRequest({
+    method: 'PUT',
+    url: '/registration/account',
+    fields,
+    idempotencyKey,
+  });
 }
 
 /** @param {import('./schema').UnitFacilityUpdate} data */
-export function setUnitFacility(unitId, data) {
-  return sendRequest({ method: 'PUT', url: `/units/${unitId}/facility`, data });
+export function setUnitFacility(unitId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/units/${unitId}/facility`, data, idempotencyKey });
 }
 
 /** @returns {Promise<import('./schema').MonthOverview>} */

@@ -1,38 +1,43 @@
 import { sendRequest } from './apiClient';
 
 /** @returns {Promise<import('./schema').ReservationDetail>} */
-function postAction(reservationId, action, data) {
-  return sendRequest({ method: 'POST', url: `/reservations/${reservationId}/${action}`, data });
+function postAction(reservationId, action, data, idempotencyKey) {
+  return sendRequest({
+    method: 'POST',
+    url: `/reservations/${reservationId}/${action}`,
+    data,
+    idempotencyKey,
+  });
 }
 
 /** @param {import('./schema').VersionedRequest} data */
-export function checkInReservation(reservationId, data) {
-  return postAction(reservationId, 'check-in', data);
+export function checkInReservation(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'check-in', data, idempotencyKey);
 }
 
 /** @param {import('./schema').CheckOutRequest} data */
-export function checkOutReservation(reservationId, data) {
-  return postAction(reservationId, 'check-out', data);
+export function checkOutReservation(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'check-out', data, idempotencyKey);
 }
 
 /** @param {import('./schema').VersionedRequest} data */
-export function cancelReservation(reservationId, data) {
-  return postAction(reservationId, 'cancel', data);
+export function cancelReservation(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'cancel', data, idempotencyKey);
 }
 
 /** @param {import('./schema').NoShowRequest} data */
-export function markNoShow(reservationId, data) {
-  return postAction(reservationId, 'no-show', data);
+export function markNoShow(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'no-show', data, idempotencyKey);
 }
 
 /** @param {import('./schema').VersionedRequest} data */
-export function releaseNights(reservationId, data) {
-  return postAction(reservationId, 'release-nights', data);
+export function releaseNights(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'release-nights', data, idempotencyKey);
 }
 
 /** @param {import('./schema').MoveRequest} data */
-export function moveReservation(reservationId, data) {
-  return postAction(reservationId, 'move', data);
+export function moveReservation(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'move', data, idempotencyKey);
 }
 
 /** @returns {Promise<import('./schema').UnitAvailability[]>} */

@@ -34,6 +34,22 @@ export function createReservation(data, idempotencyKey) {
  * @param {import('./schema').ReservationUpdate} data
  * @returns {Promise<import('./schema').ReservationDetail>}
  */
-export function updateReservation(reservationId, data) {
-  return sendRequest({ method: 'PUT', url: `/reservations/${reservationId}`, data });
+export function updateReservation(reservationId, data, idempotencyKey) {
+  return sendRequest({
+    method: 'PUT',
+    url: `/reservations/${reservationId}`,
+    data,
+    idempotencyKey,
+  });
+}
+
+/** Fetches a page of a reservation's history entries, newest first. */
+export function fetchHistory(reservationId, cursor) {
+  return sendRequest({ url: `/reservations/${reservationId}/history`, params: { cursor } });
+}
+
+/** @returns {Promise<import('./schema').ReservationDetail[]>} */
+export async function fetchOfflineReservations(propertyId) {
+  const { items } = await sendRequest({ url: '/offline/reservations', params: { propertyId } });
+  return items;
 }

@@ -52,14 +52,17 @@ export async function saveUnlockSettings({ isEnabled }) {
   useSessionStore.setState({ unlockSettings });
 }
 
-/** The session is used even if storing it fails, because the server has already issued it. */
+/** Sets `currentSession` even if storing it fails, because the server has already issued it. */
 export async function saveSession(session) {
   setCurrentSession(session);
   hasUnsavedSession = true;
   await storeUnsavedSession();
 }
 
-/** The Keychain refuses writes while the phone is locked, so each request retries a failed one. */
+/**
+ * Retries a failed `tokenStorage.saveSession`. The Keychain refuses writes while the phone is
+ * locked.
+ */
 export async function storeUnsavedSession() {
   if (!hasUnsavedSession || !currentSession) return;
   hasUnsavedSession = false;

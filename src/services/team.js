@@ -7,13 +7,24 @@ export function fetchTeam(propertyId) {
 }
 
 /** @returns {Promise<import('./schema').MemberResponse>} */
-export function changeMemberRole(propertyId, userId, role) {
+export function changeMemberRole(propertyId, userId, role, idempotencyKey) {
   const url = `/team/members/${userId}`;
-  return sendRequest({ method: 'PUT', url, params: { propertyId }, data: { role } });
+  return sendRequest({
+    method: 'PUT',
+    url,
+    params: { propertyId },
+    data: { role },
+    idempotencyKey,
+  });
 }
 
-export function removeMember(propertyId, userId) {
-  return sendRequest({ method: 'DELETE', url: `/team/members/${userId}`, params: { propertyId } });
+export function removeMember(propertyId, userId, idempotencyKey) {
+  return sendRequest({
+    method: 'DELETE',
+    url: `/team/members/${userId}`,
+    params: { propertyId },
+    idempotencyKey,
+  });
 }
 
 /**
@@ -25,12 +36,12 @@ export function createInvite(data, idempotencyKey) {
 }
 
 /** @returns {Promise<import('./schema').IssuedInvite>} */
-export function resendInvite(inviteId) {
-  return sendRequest({ method: 'POST', url: `/team/invites/${inviteId}/resend` });
+export function resendInvite(inviteId, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: `/team/invites/${inviteId}/resend`, idempotencyKey });
 }
 
-export function revokeInvite(inviteId) {
-  return sendRequest({ method: 'DELETE', url: `/team/invites/${inviteId}` });
+export function revokeInvite(inviteId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/team/invites/${inviteId}`, idempotencyKey });
 }
 
 /** @returns {Promise<import('./schema').ReceivedInviteStatus>} */

@@ -1,16 +1,16 @@
 import { sendRequest } from './apiClient';
 
 /** @param {import('./schema').TaxRateUpdate} data */
-export function saveTaxRate(data) {
-  return sendRequest({ method: 'PUT', url: '/tax-rates', data });
+export function saveTaxRate(data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: '/tax-rates', data, idempotencyKey });
 }
 
-export function deleteTaxRate(rateId, params) {
-  return sendRequest({ method: 'DELETE', url: `/tax-rates/${rateId}`, params });
+export function deleteTaxRate(rateId, params, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/tax-rates/${rateId}`, params, idempotencyKey });
 }
 
 /** A null `taxCategory` follows the guest's age. */
-export function setTaxCategory(guestId, taxCategory) {
+export function setTaxCategory(guestId, taxCategory, idempotencyKey) {
   const url = `/guests/${guestId}/tax-category`;
-  return sendRequest({ method: 'PUT', url, data: { taxCategory } });
+  return sendRequest({ method: 'PUT', url, data: { taxCategory }, idempotencyKey });
 }

@@ -12,20 +12,20 @@ export function createUnit(data, idempotencyKey) {
 }
 
 /** @param {import('./schema').UnitUpdate} data */
-export function updateUnit(unitId, data) {
-  return sendRequest({ method: 'PUT', url: `/units/${unitId}`, data });
+export function updateUnit(unitId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/units/${unitId}`, data, idempotencyKey });
 }
 
 /** @param {import('./schema').UnitOrder} data */
-export function reorderUnits(data) {
-  return sendRequest({ method: 'POST', url: '/units/reorder', data });
+export function reorderUnits(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/units/reorder', data, idempotencyKey });
 }
 
 /** @param {import('./schema').UnitDeactivation} data */
-export function deactivateUnit(unitId, data) {
-  return sendRequest({ method: 'POST', url: `/units/${unitId}/deactivate`, data });
+export function deactivateUnit(unitId, data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: `/units/${unitId}/deactivate`, data, idempotencyKey });
 }
 
-export function reactivateUnit(unitId) {
-  return sendRequest({ method: 'POST', url: `/units/${unitId}/reactivate` });
+export function reactivateUnit(unitId, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: `/units/${unitId}/reactivate`, idempotencyKey });
 }

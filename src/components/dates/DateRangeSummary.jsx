@@ -9,7 +9,7 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** A "stay" ends on its departure day. A "period" of days and a range of "nights" include both ends. */
+/** The `kind` "stay" excludes `endDate`. The kinds "period" and "nights" include it. */
 export function describeRangeLength(t, kind, startDate, endDate) {
   const dayDifference = countDaysBetween(startDate, endDate);
   const count = kind === 'stay' ? dayDifference : dayDifference + 1;
@@ -82,7 +82,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  // Between the labels, which leaves the whole width to the dates.
+  // Positions the length between the labels, so that the dates get the full width.
   compactLength: {
     position: 'absolute',
     top: spacing.sm,

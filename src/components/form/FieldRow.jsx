@@ -5,7 +5,7 @@ import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme';
 import { Column, Row } from '../Layout';
 
-// Holds a date or a document number.
+// The width that a date or a document number needs.
 const MIN_FIELD_WIDTH = 116;
 
 /** Puts fields side by side in equal columns, or one above the other when the text is too large. */

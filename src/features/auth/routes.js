@@ -1,13 +1,11 @@
-import { joinRoutes } from '../team/routes';
 import { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
-export const signedOutRoutes = [
+export const authRoutes = [
   { name: 'SignIn', component: SignInScreen },
   { name: 'SignUp', component: SignUpScreen },
   { name: 'ForgotPassword', component: ForgotPasswordScreen },
   { name: 'ResetPassword', component: ResetPasswordScreen },
-  ...joinRoutes,
 ];

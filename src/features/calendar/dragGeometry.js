@@ -1,9 +1,9 @@
 // Points are relative to the top left corner of the first cell, so scrolling does not change them.
 import { clamp } from 'react-native-reanimated';
 
-import { PAGE_DAY_COUNT, ROW_HEIGHT } from './gridMetrics';
+import { ROW_HEIGHT } from './gridMetrics';
 import { buildRow, coversColumn } from './gridModel';
-import { isActive } from '../reservations/reservationStatus';
+import { CALENDAR_PAGE_DAY_COUNT } from '../../config/limits';
 
 /**
  * Returns the drag that a long press at `origin` starts, or null. It has either the `stay` to move,
@@ -17,7 +17,7 @@ export function createDrag(units, days, origin, dayWidth) {
   const drag = { origin, dayWidth, rowIndex, column, rowCount: units.length };
 
   const stay = row.stays.find((span) => coversColumn(span, column));
-  if (stay) return isActive(stay) ? { ...drag, stay } : null;
+  if (stay) return stay.isActive ? { ...drag, stay } : null;
   const cells = listAdjacentFreeCells(row.cells, column);
   return cells.length > 0 ? { ...drag, cells } : null;
 }
@@ -26,7 +26,7 @@ function listAdjacentFreeCells(cells, column) {
   const freeCells = cells.filter((cell) => cell.price !== null);
   const pressedIndex = freeCells.findIndex((cell) => cell.column === column);
   if (pressedIndex === -1) return [];
-  // Without a gap between two cells, their columns differ by as much as their indexes.
+  // In a contiguous run, the difference of two cells' `column` equals that of their indexes.
   return freeCells.filter((cell, index) => cell.column - column === index - pressedIndex);
 }
 
@@ -49,7 +49,7 @@ export function getDragTarget(drag, point) {
   const columnOffset =
     stay.status === 'checked_in'
       ? 0
-      : clamp(draggedColumnCount, -column, PAGE_DAY_COUNT - 1 - column);
+      : clamp(draggedColumnCount, -column, CALENDAR_PAGE_DAY_COUNT - 1 - column);
   return {
     rowIndex: clamp(drag.rowIndex + rowOffset, 0, drag.rowCount - 1),
     firstColumn: stay.firstColumn + columnOffset,

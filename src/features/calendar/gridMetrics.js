@@ -1,4 +1,5 @@
-export const PAGE_DAY_COUNT = 14;
+import { CALENDAR_PAGE_DAY_COUNT } from '../../config/limits';
+
 export const HEADER_HEIGHT = 68;
 export const ROW_HEIGHT = 54;
 // Lets the last row scroll clear of the raised tab button.
@@ -13,14 +14,17 @@ const MIN_DAY_WIDTH = 48;
 export function calculateGridMetrics(width, isZoomedOut) {
   const unitColumnWidth = isZoomedOut ? ZOOMED_OUT_UNIT_COLUMN_WIDTH : UNIT_COLUMN_WIDTH;
   const viewportWidth = width - unitColumnWidth;
-  const dayWidth = Math.max(viewportWidth / PAGE_DAY_COUNT, isZoomedOut ? 0 : MIN_DAY_WIDTH);
-  const contentWidth = dayWidth * PAGE_DAY_COUNT;
+  const dayWidth = Math.max(
+    viewportWidth / CALENDAR_PAGE_DAY_COUNT,
+    isZoomedOut ? 0 : MIN_DAY_WIDTH,
+  );
+  const contentWidth = dayWidth * CALENDAR_PAGE_DAY_COUNT;
   return {
     unitColumnWidth,
     viewportWidth,
     dayWidth,
     contentWidth,
-    visibleColumnCount: Math.min(Math.ceil(viewportWidth / dayWidth), PAGE_DAY_COUNT),
+    visibleColumnCount: Math.min(Math.ceil(viewportWidth / dayWidth), CALENDAR_PAGE_DAY_COUNT),
     maxScrollX: Math.max(0, contentWidth - viewportWidth),
     isCompact: dayWidth < MIN_DAY_WIDTH,
   };
@@ -29,6 +33,6 @@ export function calculateGridMetrics(width, isZoomedOut) {
 /** Returns the position of the columns of `span` that are on the page. */
 export function getSpanFrame({ firstColumn, lastColumn }, dayWidth) {
   const startColumn = Math.max(firstColumn, 0);
-  const endColumn = Math.min(lastColumn + 1, PAGE_DAY_COUNT);
+  const endColumn = Math.min(lastColumn + 1, CALENDAR_PAGE_DAY_COUNT);
   return { left: startColumn * dayWidth, width: (endColumn - startColumn) * dayWidth };
 }

@@ -26,7 +26,7 @@ export function coversColumn(span, column) {
   return span.firstColumn <= column && column <= span.lastColumn;
 }
 
-/** Stays are drawn over blocks, so a block's label starts at its first column without a stay. */
+/** Returns the first column of `blockSpan` that none of `stays` covers. */
 function findLabelColumn(blockSpan, stays, days) {
   const isUncovered = (column) =>
     coversColumn(blockSpan, column) && !stays.some((stay) => coversColumn(stay, column));

@@ -31,7 +31,7 @@ export function formatCellPrice(price, maxLength) {
   return texts.find((text) => text.length <= maxLength) ?? '…';
 }
 
-// A last name that is cut to fewer characters says less than the initials.
+// If fewer characters of the last name fit, the label shows the initials.
 const MIN_LAST_NAME_LENGTH = 5;
 
 /** Returns the full name if it has at most `maxLength` characters, else the last name or initials. */

@@ -6,6 +6,6 @@ export const calendarRoutes = [
     name: 'BlockForm',
     component: BlockFormScreen,
     options: FORM_SCREEN_OPTIONS,
-    isOwnerOnly: true,
+    permission: 'manage_blocks',
   },
 ];

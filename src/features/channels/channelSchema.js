@@ -16,5 +16,6 @@ export const channelSchema = z.object({
       (value) => value !== null && Number(value) <= 100,
       translateFieldError('invalidPercentage'),
     ),
+  site: z.string().optional(),
   applyToReservations: z.boolean().optional(),
 });

@@ -3,11 +3,11 @@ import { ChannelsScreen } from './screens/ChannelsScreen';
 import { FORM_SCREEN_OPTIONS } from '../../config/screenOptions';
 
 export const channelRoutes = [
-  { name: 'Channels', component: ChannelsScreen, path: 'channels', isOwnerOnly: true },
+  { name: 'Channels', component: ChannelsScreen, path: 'channels', permission: 'manage_channels' },
   {
     name: 'ChannelForm',
     component: ChannelFormScreen,
     options: FORM_SCREEN_OPTIONS,
-    isOwnerOnly: true,
+    permission: 'manage_channels',
   },
 ];

@@ -13,3 +13,7 @@ export const importSchema = z.object({
 });
 
 export const newFeedSchema = importSchema.extend({ channelId: choiceSchema, unitId: choiceSchema });
+
+export function hasBookingsOnlyOption(site) {
+  return site === 'booking_com';
+}

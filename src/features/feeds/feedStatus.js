@@ -32,7 +32,7 @@ export function describeStatus(feed, now) {
     : i18n.t(`feeds.status.${feed.status}`);
 }
 
-/** Sums up all feeds by their problems, or else by the one that was read longest ago. */
+/** Describes the number of `feeds` with a problem, or else the oldest `lastImportedAt`. */
 export function describeOverallStatus(feeds, now) {
   if (feeds.length === 0) return i18n.t('feeds.notConnected');
   const problemCount = feeds.filter(hasProblem).length;

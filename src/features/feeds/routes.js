@@ -5,8 +5,18 @@ import { NewFeedScreen } from './screens/NewFeedScreen';
 import { FORM_SCREEN_OPTIONS } from '../../config/screenOptions';
 
 export const feedRoutes = [
-  { name: 'Feed', component: FeedScreen, isOwnerOnly: true },
-  { name: 'NewFeed', component: NewFeedScreen, options: FORM_SCREEN_OPTIONS, isOwnerOnly: true },
-  { name: 'EditFeed', component: EditFeedScreen, options: FORM_SCREEN_OPTIONS, isOwnerOnly: true },
+  { name: 'Feed', component: FeedScreen, permission: 'manage_channels' },
+  {
+    name: 'NewFeed',
+    component: NewFeedScreen,
+    options: FORM_SCREEN_OPTIONS,
+    permission: 'manage_channels',
+  },
+  {
+    name: 'EditFeed',
+    component: EditFeedScreen,
+    options: FORM_SCREEN_OPTIONS,
+    permission: 'manage_channels',
+  },
   { name: 'DoubleBookings', component: DoubleBookingsScreen, path: 'double-bookings' },
 ];

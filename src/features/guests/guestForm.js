@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { formatDateText, parseDateText } from './dateText';
-import { hasMainGuestName } from './guestList';
 import {
   choiceSchema,
   createRequiredTextSchema,
@@ -50,7 +49,7 @@ export function getNewGuestValues(reservation) {
   const { guests, mainGuestName, guestCountry } = reservation;
   return {
     ...EMPTY_VALUES,
-    ...(guests.length === 0 && hasMainGuestName(reservation) && splitFullName(mainGuestName)),
+    ...(guests.length === 0 && !reservation.isUnnamed && splitFullName(mainGuestName)),
     nationality: guestCountry,
     addressCountry: guestCountry,
   };

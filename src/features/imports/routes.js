@@ -7,6 +7,6 @@ export const importRoutes = [
     component: ImportScreen,
     options: FORM_SCREEN_OPTIONS,
     path: 'import',
-    isOwnerOnly: true,
+    permission: 'import_reservations',
   },
 ];

@@ -19,7 +19,7 @@ function needsColumnReview(preview) {
   );
 }
 
-/** The columns of a known export are skipped, but Back still leads to them. */
+/** Returns the step after `step`. The columns step is skipped for a known `preview.layout`. */
 export function getNextStep(step, preview) {
   const completedStep = step === 'file' && !needsColumnReview(preview) ? 'columns' : step;
   const steps = listSteps(preview);

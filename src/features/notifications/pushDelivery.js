@@ -2,9 +2,9 @@ import { describeNotification } from './notificationKinds';
 import { clearOpenedNotification, openNotification } from './openedNotificationStore';
 import { applyLanguage, i18n } from '../../i18n';
 import { httpClient } from '../../services/httpClient';
+import { loadPreferences } from '../../stores/preferences';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { loadPreferences } from '../settings/preferences';
 
 const MAX_SEPARATE_ALERT_COUNT = 5;
 

@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { choiceSchema, createAmountSchema, createRequiredTextSchema } from '../../utils/validation';
 
-export const MAX_GUESTS_PER_UNIT = 50;
-
 export const propertyDetailsSchema = z.object({
   name: createRequiredTextSchema(),
   countryCode: choiceSchema,

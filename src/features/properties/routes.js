@@ -1,11 +1,10 @@
-import { accountRoutes } from '../account/routes';
-import { joinRoutes } from '../team/routes';
+import { EditPropertyScreen } from './screens/EditPropertyScreen';
+import { PropertiesScreen } from './screens/PropertiesScreen';
 import { PropertySetupScreen } from './screens/PropertySetupScreen';
+import { FORM_SCREEN_OPTIONS } from '../../config/screenOptions';
 
-const PROPERTY_SETUP_ROUTE = { name: 'PropertySetup', component: PropertySetupScreen };
-
-/** The screens of a signed-in user who has no property. */
-export const setupRoutes = [PROPERTY_SETUP_ROUTE, ...joinRoutes, ...accountRoutes];
-
-/** The same screens, starting at JoinProperty, for a user whose e-mail has a pending invite. */
-export const invitedRoutes = [...joinRoutes, PROPERTY_SETUP_ROUTE, ...accountRoutes];
+export const propertySettingsRoutes = [
+  { name: 'Properties', component: PropertiesScreen },
+  { name: 'AddProperty', component: PropertySetupScreen, options: FORM_SCREEN_OPTIONS },
+  { name: 'EditProperty', component: EditPropertyScreen, options: FORM_SCREEN_OPTIONS },
+];

@@ -17,7 +17,7 @@ export function getBulkEditValues({ unitIds, from, to = shiftDate(from, 6) }) {
     weekdays: WEEKDAY_PRESETS.all,
     priceMode: null,
     relativePriceField: 'priceChangePct',
-    // Typed text, under the names that the server's field errors use.
+    // The typed texts, keyed by the field names of the server's `fieldErrors`.
     changes: { price: '', priceChangePct: '', priceChangeAmount: '' },
     restrictions: { open: null, minStay: null, closedToArrival: null, closedToDeparture: null },
   };

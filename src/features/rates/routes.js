@@ -7,6 +7,6 @@ export const rateRoutes = [
     component: BulkEditScreen,
     options: FORM_SCREEN_OPTIONS,
     path: 'bulk-edit',
-    isOwnerOnly: true,
+    permission: 'manage_rates',
   },
 ];

@@ -6,7 +6,9 @@ export function getFacilityFormValues(facility) {
   };
 }
 
-/** An unchanged number is omitted, because guests may have been registered since it was loaded. */
+/**
+ * Omits an unchanged `nextSerialNumber`, which the server can have advanced since the form opened.
+ */
 export function omitUnchangedSerialNumber(values, facility) {
   const isUnchanged =
     values.facilityId === facility?.facilityId &&

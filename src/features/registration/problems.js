@@ -35,13 +35,13 @@ export function explainProblem(problem) {
 }
 
 /** Returns the `{ name, params }` of the route where the user can correct the problem, or null. */
-export function getCorrectionRoute(guest, role) {
+export function getCorrectionRoute(guest, { canManageRegistration }) {
   const { id: guestId, reservationId, registrationProblem: problem } = guest;
   if (problem in FIELDS_BY_PROBLEM)
     return { name: 'GuestForm', params: { reservationId, guestId } };
   if (problem === 'invalid_stay_dates')
     return { name: 'EditReservation', params: { reservationId } };
-  if (role !== 'owner') return null;
+  if (!canManageRegistration) return null;
   if (problem === 'monthly_report_missing') return { name: 'MonthlyReport' };
   return SETTINGS_PROBLEMS.includes(problem) ? { name: 'RegistrationSettings' } : null;
 }

@@ -1,5 +1,3 @@
-import { isSold } from '../reservations/reservationStatus';
-
 const PILLS = {
   not_sent: { tint: 'grey' },
   sending: { tint: 'blue' },
@@ -26,7 +24,7 @@ export function isRegistered(guest) {
 export function canRegister(property, reservation) {
   const { guests } = reservation;
   const isComplete = guests.length > 0 && guests.every(isRegistered);
-  return isInSlovenia(property) && isSold(reservation) && !isComplete;
+  return isInSlovenia(property) && reservation.isSold && !isComplete;
 }
 
 function getPillName({ registrationStatus, registrationPending, registrationProblem }) {

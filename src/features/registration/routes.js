@@ -15,4 +15,4 @@ export const registrationRoutes = [
   { name: 'MonthlyReport', component: MonthlyReportScreen },
   { name: 'MonthlyReportForm', component: ReportFormScreen, options: FORM_SCREEN_OPTIONS },
   { name: 'GuestBook', component: GuestBookScreen },
-].map((route) => ({ ...route, isOwnerOnly: true }));
+].map((route) => ({ ...route, permission: 'manage_registration' }));

@@ -1,27 +1,6 @@
-// The offline substitute for `GET /reservations`: the same filters, applied to the cached data.
 import { getDateInTimeZone } from '../../utils/dates';
+import { formatGuestName } from '../../utils/guestList';
 import { matchesSearchText } from '../../utils/text';
-import { formatGuestName } from '../guests/guestList';
-
-/** Returns the newest cached version of each reservation, latest arrival first. */
-export function listCachedReservations(queryClient, propertyId) {
-  const listCachedData = (resource) =>
-    queryClient
-      .getQueriesData({ queryKey: ['property', propertyId, resource] })
-      .flatMap(([, data]) => data ?? []);
-  const pages = listCachedData('reservations').flatMap((list) => list.pages);
-  // Details come first, because only they have the listed guests.
-  const copies = [...listCachedData('reservation'), ...pages.flatMap((page) => page.items)];
-
-  const reservationsById = new Map();
-  for (const copy of copies) {
-    const newestVersion = reservationsById.get(copy.id)?.version ?? 0;
-    if (copy.version > newestVersion) reservationsById.set(copy.id, copy);
-  }
-  return [...reservationsById.values()].sort(
-    (first, second) => Date.parse(second.arrival) - Date.parse(first.arrival),
-  );
-}
 
 function getSearchableText({ mainGuestName, guests = [], reference, externalReference }) {
   return [mainGuestName, ...guests.map(formatGuestName), reference, externalReference].join(' ');
@@ -41,12 +20,14 @@ function matchesSelection(value, selectedValues = []) {
   return selectedValues.length === 0 || selectedValues.includes(value);
 }
 
+/** Applies the `filters` of `GET /reservations` to a cached `reservation`, for use offline. */
 export function matchesFilters(reservation, filters, timeZone) {
   return (
     matchesSelection(reservation.status, filters.status) &&
     matchesSelection(reservation.channelId, filters.channel) &&
     matchesSelection(reservation.unitId, filters.unit) &&
     matchesSelection(reservation.guestCountry ?? 'unknown', filters.country) &&
+    (filters.isSold === undefined || filters.isSold === reservation.isSold) &&
     (!filters.priceEstimated || reservation.priceEstimated) &&
     matchesPeriod(reservation, filters, timeZone) &&
     matchesSearchText(getSearchableText(reservation), filters.q ?? '')

@@ -1,5 +1,4 @@
 import { getEditReservationValues, STAY_FIELD_NAMES } from './reservationForm';
-import { isSold } from './reservationStatus';
 
 // The values of one input are merged together, so that a merge cannot reverse the dates or link a
 // name to another person. `labelKey` is a key of the `reservationForm` translations.
@@ -30,7 +29,7 @@ function isStayInput({ names }) {
 export function mergeEdit(baseReservation, values, latestReservation) {
   const changedInputs = listChangedInputs(getEditReservationValues(baseReservation), values);
   const keptInputs = changedInputs.filter(
-    (input) => isSold(latestReservation) || !isStayInput(input),
+    (input) => latestReservation.isSold || !isStayInput(input),
   );
   const remotelyChangedInputs = listChangedInputs(baseReservation, latestReservation);
   const keptEntries = keptInputs.flatMap(({ names }) => names.map((name) => [name, values[name]]));

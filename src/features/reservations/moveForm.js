@@ -16,7 +16,7 @@ export function getLastNight({ departure }) {
   return shiftDate(departure, -1);
 }
 
-/** A guest who has checked in moves from tonight, and any other for the whole stay. */
+/** `fromDate` is the current night for a checked-in `reservation`, and otherwise its `arrival`. */
 export function getNewMoveValues(reservation, today) {
   const { status, arrival, version } = reservation;
   const currentNight = today < reservation.departure ? today : getLastNight(reservation);

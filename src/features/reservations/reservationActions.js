@@ -1,6 +1,5 @@
 // The actions that the detail and the action sheet offer. The server decides which are allowed.
-import { isActive, isSold } from './reservationStatus';
-import { canAddGuest } from '../guests/guestList';
+import { canAddGuest } from '../../utils/guestList';
 
 /** An action without `isAvailable` is available when `allowedActions` has its name. */
 const ACTIONS = [
@@ -10,7 +9,7 @@ const ACTIONS = [
     name: 'book_again',
     icon: 'calendar-refresh-outline',
     tint: 'green',
-    isAvailable: (reservation) => !isActive(reservation),
+    isAvailable: (reservation) => !reservation.isActive,
   },
   { name: 'release_nights', icon: 'lock-open-variant-outline', tint: 'blue' },
   { name: 'call', icon: 'phone', tint: 'green', worksOffline: true, isAvailable: () => true },
@@ -48,7 +47,7 @@ export function listActions(reservation) {
 export function buildRebookingParams(reservation, today) {
   const { mainGuestName, guestCountry, phone, email, adults, children, contactId } = reservation;
   const prefill = { mainGuestName, guestCountry, phone, email, adults, children, contactId };
-  if (isSold(reservation) || reservation.departure <= today) return { prefill };
+  if (reservation.isSold || reservation.departure <= today) return { prefill };
   return {
     prefill,
     arrival: reservation.arrival < today ? today : reservation.arrival,

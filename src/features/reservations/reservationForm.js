@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_NIGHT_COUNT } from '../../config/limits';
 import { countDaysBetween, shiftDate } from '../../utils/dates';
 import {
   createAmountSchema,
@@ -9,7 +10,6 @@ import {
   translateFieldError,
 } from '../../utils/validation';
 
-export const MAX_NIGHT_COUNT = 365;
 // The space under the focused name field that keeps a suggested guest above the keyboard.
 export const SUGGESTION_CLEARANCE = 100;
 export const STAY_FIELD_NAMES = ['arrival', 'departure', 'adults', 'children', 'unitId'];

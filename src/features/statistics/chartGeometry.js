@@ -23,7 +23,7 @@ export function listDateTicks(dates) {
     .map((date) => ({ index: dates.indexOf(date), label: formatDate(date, formatName) }));
 }
 
-/** A long period has more days than the chart has points, so its line is a moving average. */
+/** Returns the window size of the moving average that fits `dayCount` days into the chart. */
 export function chooseWindowSize(dayCount) {
   if (dayCount > 731) return 28;
   return dayCount > 92 ? 7 : 1;

@@ -1,5 +1,5 @@
 import { RankingScreen } from './screens/RankingScreen';
 
 export const statisticsRoutes = [
-  { name: 'StatisticsRanking', component: RankingScreen, isOwnerOnly: true },
+  { name: 'StatisticsRanking', component: RankingScreen, permission: 'view_revenue' },
 ];

@@ -11,12 +11,12 @@ export const joinRoutes = [
 ];
 
 export const teamRoutes = [
-  { name: 'Team', component: TeamScreen, path: 'team', isOwnerOnly: true },
+  { name: 'Team', component: TeamScreen, path: 'team', permission: 'manage_team' },
   {
     name: 'NewInvite',
     component: NewInviteScreen,
     options: FORM_SCREEN_OPTIONS,
-    isOwnerOnly: true,
+    permission: 'manage_team',
   },
   ...joinRoutes,
 ];

@@ -9,4 +9,4 @@ export const unitRoutes = [
   { name: 'AddUnit', component: AddUnitScreen, options: FORM_SCREEN_OPTIONS },
   { name: 'EditUnit', component: EditUnitScreen, options: FORM_SCREEN_OPTIONS },
   { name: 'ReorderUnits', component: ReorderUnitsScreen, options: FORM_SCREEN_OPTIONS },
-].map((route) => ({ ...route, isOwnerOnly: true }));
+].map((route) => ({ ...route, permission: 'manage_units' }));

@@ -16,7 +16,7 @@ export function showBiometricPrompt(biometrics) {
   });
 }
 
-/** Turning the lock on takes one successful check, which proves that it can be opened again. */
+/** Sets `isEnabled` only after a successful prompt, which shows that unlocking will work. */
 async function enableBiometricUnlock(biometrics) {
   const outcome = await showBiometricPrompt(biometrics);
   if (outcome === 'success') {

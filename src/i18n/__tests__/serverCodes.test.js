@@ -43,7 +43,7 @@ test('each field error code has a text', () => {
 
 test('each error code of an imported row has a text', () => {
   const codes = searchSources(
-    'server/keyrack/imports/**/*.py',
+    'server/keyrack/integrations/imports/**/*.py',
     /(?:InvalidCellError|Problem)\("(\w+)"/g,
   );
 

@@ -33,7 +33,7 @@ test('the oldest data is dropped when the cache exceeds its size limit', () => {
 test('the property list is kept before newer data', () => {
   const text = serializeQueries([
     buildQuery('newer', ONE_MEGABYTE_TEXT),
-    buildQuery('properties', ONE_MEGABYTE_TEXT, 1000),
+    { ...buildQuery('properties', ONE_MEGABYTE_TEXT, 1000), meta: { isEssential: true } },
   ]);
 
   expect(listStoredNames(text)).toEqual(['properties']);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { changePassword, deleteAccount, updateAccount } from '../../../services/account';
+import { buildAccountUpdate } from '../../../queries/account';
+import { changePassword, deleteAccount } from '../../../services/account';
 import { useCurrentUser } from '../../../stores/sessionStore';
 import { createRequiredTextSchema } from '../../../utils/validation';
 import { newPasswordSchema, passwordSchema } from '../../auth/authSchemas';
@@ -18,7 +19,7 @@ export function useNameChangeForm() {
   return useMutationForm({
     schema: nameChangeSchema,
     defaultValues: { displayName },
-    mutationFn: updateAccount,
+    ...buildAccountUpdate(),
     requiresConnection: true,
   });
 }

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useWrite } from '../../../hooks/useWrite';
 import { useLanguageCode } from '../../../i18n';
-import { updateAccount } from '../../../services/account';
+import { buildAccountUpdate } from '../../../queries/account';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { useCurrentUser } from '../../../stores/sessionStore';
 
@@ -11,7 +11,7 @@ export function useAccountLanguageSync() {
   const language = useLanguageCode();
   const accountLanguage = useCurrentUser().language;
   const isOffline = useIsOffline();
-  const { mutate } = useMutation({ mutationFn: updateAccount });
+  const { mutate } = useWrite(buildAccountUpdate());
 
   useEffect(() => {
     if (!isOffline && language !== accountLanguage) mutate({ language });

@@ -11,10 +11,10 @@ import {
   SkeletonCard,
   SubmitFooter,
 } from '../../../components';
+import { useDeletionPreviewQuery } from '../../../queries/account';
 import { CurrentPasswordField } from '../../auth/components/CurrentPasswordField';
 import { DeletionStatement } from '../components/DeletionStatement';
 import { useAccountDeletionForm } from '../hooks/useAccountForms';
-import { useDeletionPreviewQuery } from '../hooks/useDeletionPreviewQuery';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();

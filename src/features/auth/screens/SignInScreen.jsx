@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmailField, TextButton } from '../../../components';
-import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
 import { CurrentPasswordField } from '../components/CurrentPasswordField';
 import { InviteNotice } from '../components/InviteNotice';
+import { JoinPropertyButton } from '../components/JoinPropertyButton';
 import { SignInErrorNotice } from '../components/SignInErrorNotice';
 import { useSignInForm } from '../hooks/useAuthForms';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmailField, ErrorNotice, TextField } from '../../../components';
-import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
 import { InviteNotice } from '../components/InviteNotice';
+import { JoinPropertyButton } from '../components/JoinPropertyButton';
 import { NewPasswordField } from '../components/NewPasswordField';
 import { useSignUpForm } from '../hooks/useAuthForms';
 

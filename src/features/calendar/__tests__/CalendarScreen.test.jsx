@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BLOCK, buildDailyOccupancy, buildUnit, STAY } from './calendarFixtures';
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import { AS_STAFF } from '../../../../jest/fixtures';
 import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { useConnectionStore } from '../../../stores/connectionStore';
@@ -9,11 +10,11 @@ import { CalendarScreen } from '../screens/CalendarScreen';
 
 const TODAY_CELL_LABEL = /^Lake Suite, Thursday 10 June 2027/;
 
-async function renderCalendar({ units = [buildUnit()], role = 'owner' } = {}) {
+async function renderCalendar({ units = [buildUnit()], property } = {}) {
   apiMock
     .onGet('/calendar')
     .reply(({ params }) => [200, { units, dailyOccupancy: buildDailyOccupancy(params.from) }]);
-  await renderScreen(CalendarScreen, { property: { role } });
+  await renderScreen(CalendarScreen, { property });
 }
 
 async function countMountedCells(unitCount) {
@@ -152,7 +153,7 @@ test.each(['Close', 'New reservation'])('%s asks before it discards a change', a
 });
 
 test('staff can book a night but not reprice or block it', async () => {
-  await renderCalendar({ role: 'staff' });
+  await renderCalendar({ property: AS_STAFF });
 
   await pressButton(TODAY_CELL_LABEL);
 
@@ -161,7 +162,7 @@ test('staff can book a night but not reprice or block it', async () => {
 });
 
 test('staff can read a block but not change it', async () => {
-  await renderCalendar({ units: [buildUnit({ blocks: [BLOCK] })], role: 'staff' });
+  await renderCalendar({ units: [buildUnit({ blocks: [BLOCK] })], property: AS_STAFF });
 
   await pressButton('Blocked, Repair, Lake Suite, 16 – 17 Jun');
 

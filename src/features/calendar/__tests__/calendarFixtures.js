@@ -1,5 +1,5 @@
+import { CALENDAR_PAGE_DAY_COUNT } from '../../../config/limits';
 import { shiftDate } from '../../../utils/dates';
-import { PAGE_DAY_COUNT } from '../gridMetrics';
 
 const FIRST_DATE = '2027-06-09';
 
@@ -7,6 +7,7 @@ export const STAY = {
   reservationId: 'reservation-1',
   mainGuestName: 'Lena Hoffmann',
   status: 'confirmed',
+  isActive: true,
   arrival: '2027-06-12',
   departure: '2027-06-14',
   firstNight: '2027-06-12',
@@ -28,7 +29,7 @@ export function buildUnit(fields) {
     name: 'Lake Suite',
     maxGuests: 4,
     basePrice: '160.00',
-    prices: Array(PAGE_DAY_COUNT).fill('160.00'),
+    prices: Array(CALENDAR_PAGE_DAY_COUNT).fill('160.00'),
     restrictions: [],
     stays: [],
     blocks: [],
@@ -37,7 +38,7 @@ export function buildUnit(fields) {
 }
 
 export function buildDailyOccupancy(firstDate = FIRST_DATE) {
-  return Array.from({ length: PAGE_DAY_COUNT }, (_, index) => ({
+  return Array.from({ length: CALENDAR_PAGE_DAY_COUNT }, (_, index) => ({
     date: shiftDate(firstDate, index),
     soldUnitCount: 3,
     activeUnitCount: 4,

@@ -9,8 +9,8 @@ function getCellCenter(rowIndex, column) {
 }
 
 /** The first of two rows has a stay in columns 3 and 4, and a block in columns 7 and 8. */
-function startDragAt(rowIndex, column, status = 'confirmed') {
-  const units = [buildUnit({ stays: [{ ...STAY, status }], blocks: [BLOCK] }), buildUnit()];
+function startDragAt(rowIndex, column, stayFields) {
+  const units = [buildUnit({ stays: [{ ...STAY, ...stayFields }], blocks: [BLOCK] }), buildUnit()];
   return createDrag(units, buildDailyOccupancy(), getCellCenter(rowIndex, column), DAY_WIDTH);
 }
 
@@ -33,7 +33,7 @@ test('a dragged stay keeps its length', () => {
 });
 
 test('a checked-in stay keeps its dates', () => {
-  const target = getDragTarget(startDragAt(0, 4, 'checked_in'), getCellCenter(1, 6));
+  const target = getDragTarget(startDragAt(0, 4, { status: 'checked_in' }), getCellCenter(1, 6));
 
   expect(target).toEqual({ rowIndex: 1, firstColumn: 3, lastColumn: 4 });
 });
@@ -45,7 +45,7 @@ test('the held night of a dragged stay remains on the grid', () => {
 });
 
 test.each([
-  ['a checked-out stay', [0, 3, 'checked_out']],
+  ['a checked-out stay', [0, 3, { status: 'checked_out', isActive: false }]],
   ['a block', [0, 7]],
   ['the space below the last row', [2, 0]],
 ])('a long press on %s starts no drag', (_name, dragArguments) => {

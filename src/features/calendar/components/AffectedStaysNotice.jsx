@@ -1,24 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
-import { fetchAffectedReservations } from '../../../services/blocks';
+import { useAffectedReservationsQuery } from '../../../queries/blocks';
 import { formatDateRange } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 const MAX_LISTED_STAY_COUNT = 3;
 
 /** Warns about the stays on the unit and the nights of a block form. */
 export function AffectedStaysNotice({ control }) {
   const { t } = useTranslation();
-  const propertyId = useCurrentProperty().id;
   const [unitId, from, to] = useWatch({ control, name: ['unitId', 'from', 'to'] });
-  const { data: reservations = [], isError } = useQuery({
-    queryKey: ['property', propertyId, 'affectedReservations', unitId, from, to],
-    queryFn: () => fetchAffectedReservations({ unitId, from, to }),
-  });
+  const { data: reservations = [], isError } = useAffectedReservationsQuery({ unitId, from, to });
   if (isError) return <Notice tint="amber" message={t('blocks.affectedUnknown')} />;
   if (reservations.length === 0) return null;
 

@@ -1,6 +1,7 @@
 import { Row, Skeleton, SkeletonBlock } from '../../../components';
+import { CALENDAR_PAGE_DAY_COUNT } from '../../../config/limits';
 import { createStyles, spacing } from '../../../theme';
-import { HEADER_HEIGHT, PAGE_DAY_COUNT, ROW_HEIGHT } from '../gridMetrics';
+import { HEADER_HEIGHT, ROW_HEIGHT } from '../gridMetrics';
 
 const ROW_COUNT = 12;
 const BARS = [
@@ -16,7 +17,7 @@ export function CalendarSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       <Row gap="lg" style={styles.header}>
-        {Array.from({ length: PAGE_DAY_COUNT }, (_, index) => (
+        {Array.from({ length: CALENDAR_PAGE_DAY_COUNT }, (_, index) => (
           <SkeletonBlock key={index} width={32} height={44} />
         ))}
       </Row>

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
+import { CALENDAR_PAGE_DAY_COUNT } from '../../../config/limits';
 import { shiftDate } from '../../../utils/dates';
-import { PAGE_DAY_COUNT } from '../gridMetrics';
 
 // A null `startDate` follows today. `direction` is the side from which the page slides in.
 const INITIAL_PAGE = { startDate: null, direction: 0, opensAtEnd: false };
@@ -30,7 +30,7 @@ export function useCalendarView(today) {
     page,
     startDate,
     defaultStartDate,
-    endDate: shiftDate(startDate, PAGE_DAY_COUNT - 1),
+    endDate: shiftDate(startDate, CALENDAR_PAGE_DAY_COUNT - 1),
     isZoomedOut,
     goToDate,
     toggleZoom: () => setIsZoomedOut(!isZoomedOut),
@@ -38,7 +38,7 @@ export function useCalendarView(today) {
     /** `direction` is 1 for the next page and -1 for the previous one. */
     turnPage(direction, { opensAtEnd = false } = {}) {
       setPage({
-        startDate: shiftDate(startDate, direction * PAGE_DAY_COUNT),
+        startDate: shiftDate(startDate, direction * CALENDAR_PAGE_DAY_COUNT),
         direction,
         opensAtEnd,
       });

@@ -7,7 +7,8 @@ const EDGE_SIZE = 28;
 const MIN_TRANSLATION = 16;
 const POINTS_PER_MS = 0.3;
 
-// The touch must have moved towards the edge, or a long press near one would scroll at once.
+// Returns 0 unless `translation` points to the nearby edge, so that a long press alone does not
+// scroll.
 function getScrollDirection(position, translation, viewportSize) {
   'worklet';
   if (position < EDGE_SIZE && translation < -MIN_TRANSLATION) return -1;

@@ -2,7 +2,7 @@ import { showErrorToast } from '../../../components';
 import { useSheetState } from '../../../hooks/useSheetState';
 import { i18n } from '../../../i18n';
 import { fetchMoveProposal } from '../../../services/calendar';
-import { describeRefusal } from '../../reservations/refusalMessages';
+import { describeRefusal } from '../../../utils/refusalMessages';
 
 export function showMoveRefusal(error) {
   showErrorToast(i18n.t('calendar.move.refused', { reason: describeRefusal(error) }));

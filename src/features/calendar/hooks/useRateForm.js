@@ -1,13 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { showSuccessToast } from '../../../components';
 import { playErrorHaptic } from '../../../device/haptics';
-import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
-import { applyBulkEdit } from '../../../services/rates';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { createRateSchema, getRateValues } from '../rateForm';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildBulkEdit } from '../../../queries/rates';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { formatAmountText } from '../../../utils/amounts';
+import { createAmountSchema } from '../../../utils/validation';
+
+// In the form, null stands for a field that varies between the nights and has not been set.
+
+const RATE_FIELD_NAMES = ['price', 'open', 'minStay', 'closedToArrival', 'closedToDeparture'];
 
 /** A form that saves its changed fields as a bulk edit of `cells`. */
 export function useRateForm(unit, cells, onSaved) {
@@ -18,8 +24,8 @@ export function useRateForm(unit, cells, onSaved) {
     defaultValues: getRateValues(cells),
   });
   const { dirtyFields } = form.formState;
-  const mutation = useIdempotentMutation({
-    mutationFn: applyBulkEdit,
+  const mutation = useWrite({
+    ...buildBulkEdit(property.id),
     onError: playErrorHaptic,
     onSuccess() {
       showSuccessToast(t('calendar.rates.saved'));
@@ -29,7 +35,6 @@ export function useRateForm(unit, cells, onSaved) {
 
   function saveChanges(values) {
     mutation.mutate({
-      propertyId: property.id,
       unitIds: [unit.id],
       from: cells[0].date,
       to: cells.at(-1).date,
@@ -38,4 +43,21 @@ export function useRateForm(unit, cells, onSaved) {
   }
 
   return { form, mutation, submitForm: form.handleSubmit(saveChanges, playErrorHaptic) };
+}
+
+/** An emptied price becomes null, which returns the nights to the base price. */
+function createRateSchema(currency) {
+  return z.looseObject({
+    price: z.preprocess((text) => text?.trim() || null, createAmountSchema(currency).nullable()),
+  });
+}
+
+function getRateValues(cells) {
+  const values = Object.fromEntries(
+    RATE_FIELD_NAMES.map((name) => {
+      const isShared = cells.every((cell) => cell[name] === cells[0][name]);
+      return [name, isShared ? cells[0][name] : null];
+    }),
+  );
+  return { ...values, price: values.price && formatAmountText(values.price) };
 }

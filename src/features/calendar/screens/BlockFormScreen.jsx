@@ -13,11 +13,11 @@ import {
   TextField,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { createBlock, updateBlock } from '../../../services/blocks';
+import { buildBlockCreation, buildBlockUpdate } from '../../../queries/blocks';
+import { useToday } from '../../../session/useToday';
 import { formatDate } from '../../../utils/dateFormats';
 import { shiftDate } from '../../../utils/dates';
 import { createTextSchema } from '../../../utils/validation';
-import { useToday } from '../../properties/hooks/useToday';
 import { AffectedStaysNotice } from '../components/AffectedStaysNotice';
 
 const REASONS = ['repair', 'own_use', 'other'];
@@ -33,7 +33,7 @@ export function BlockFormScreen({ route }) {
   const editor = useMutationForm({
     schema: blockSchema,
     defaultValues: { reason: 'repair', note: '', ...initialValues },
-    mutationFn: blockId ? (values) => updateBlock(blockId, values) : createBlock,
+    ...(blockId ? buildBlockUpdate(blockId) : buildBlockCreation()),
   });
   const { control } = editor.form;
 

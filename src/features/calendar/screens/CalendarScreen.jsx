@@ -4,9 +4,10 @@ import { EmptyState, HeaderButton, QueryContent, Screen } from '../../../compone
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useSheetState } from '../../../hooks/useSheetState';
-import { PropertyHeader } from '../../properties/components/PropertyHeader';
-import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
-import { useToday } from '../../properties/hooks/useToday';
+import { useCalendarQuery } from '../../../queries/calendar';
+import { useHasPermission } from '../../../session/currentProperty';
+import { PropertyHeader } from '../../../session/PropertyHeader';
+import { useToday } from '../../../session/useToday';
 import { SearchReservationsButton } from '../../reservations/components/SearchReservationsButton';
 import { CalendarSkeleton } from '../components/CalendarSkeleton';
 import { CalendarToolbar } from '../components/CalendarToolbar';
@@ -15,13 +16,12 @@ import { BlockSheet } from '../components/sheets/BlockSheet';
 import { MoveSheet } from '../components/sheets/MoveSheet';
 import { NightsSheet } from '../components/sheets/NightsSheet';
 import { UnitActionsSheet } from '../components/sheets/UnitActionsSheet';
-import { useCalendarQuery } from '../hooks/useCalendarQuery';
 import { useCalendarView } from '../hooks/useCalendarView';
 import { useMoveRequest } from '../hooks/useMoveRequest';
 
 export function CalendarScreen({ navigation }) {
   const { t } = useTranslation();
-  const isOwner = useIsOwner();
+  const canManageRates = useHasPermission('manage_rates');
   const today = useToday();
   const view = useCalendarView(today);
   const calendarQuery = useCalendarQuery(view);
@@ -32,7 +32,7 @@ export function CalendarScreen({ navigation }) {
   const blockSheet = useSheetState();
   const moveRequest = useMoveRequest();
 
-  const bulkEditButton = isOwner && (
+  const bulkEditButton = canManageRates && (
     <HeaderButton
       icon="playlist-edit"
       label={t('calendar.bulkEdit')}

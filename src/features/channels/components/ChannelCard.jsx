@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChannelRow } from './ChannelRow';
-import { ListCard, TextButton } from '../../../components';
-import { FeedRow } from '../../feeds/components/FeedRow';
-import { hasProblem } from '../../feeds/feedStatus';
+import { Avatar, IconTile, ListCard, ListRow, TextButton } from '../../../components';
+import { formatExactPercentage } from '../../../utils/numberFormats';
+import { describeStatus, hasProblem, STATUS_STYLES } from '../../feeds/feedStatus';
 
 const COLLAPSED_FEED_COUNT = 5;
 
@@ -27,5 +27,36 @@ export function ChannelCard({ channel, feeds, now }) {
         />
       )}
     </ListCard>
+  );
+}
+
+function describeCommission(t, commissionPct) {
+  if (Number(commissionPct) === 0) return t('channels.noCommission');
+  return t('channels.commissionValue', { percentage: formatExactPercentage(commissionPct) });
+}
+
+function ChannelRow({ channel }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Avatar name={channel.name} size={38} />}
+      title={channel.name}
+      subtitle={describeCommission(t, channel.commissionPct)}
+      value={channel.isDefault ? t('channels.default') : undefined}
+      onPress={() => navigation.navigate('ChannelForm', { channel })}
+    />
+  );
+}
+
+function FeedRow({ feed, now }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<IconTile {...STATUS_STYLES[feed.status]} />}
+      title={feed.unitName}
+      subtitle={describeStatus(feed, now)}
+      onPress={() => navigation.navigate('Feed', { feedId: feed.id })}
+    />
   );
 }

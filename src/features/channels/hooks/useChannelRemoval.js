@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showSuccessToast } from '../../../components';
 import { playErrorHaptic } from '../../../device/haptics';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
-import { deleteChannel } from '../../../services/channels';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildChannelDeletion } from '../../../queries/channels';
 
 /** `confirmRemoval` asks, deletes `channel` and closes the screen. */
 export function useChannelRemoval(channel) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const removal = useMutation({
-    mutationFn: () => deleteChannel(channel.id),
+  const removal = useWrite({
+    ...buildChannelDeletion(channel?.id),
     onError: playErrorHaptic,
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  ChipField,
   ErrorNotice,
   FormScreen,
   Icon,
@@ -12,8 +13,14 @@ import {
   Switch,
   TextField,
 } from '../../../components';
-import { useChannelForm } from '../hooks/useChannelForm';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { buildChannelCreation, buildChannelUpdate } from '../../../queries/channels';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { formatAmountText } from '../../../utils/amounts';
+import { channelSchema } from '../channelSchema';
 import { useChannelRemoval } from '../hooks/useChannelRemoval';
+
+const SITES = ['airbnb', 'booking_com', 'expedia', 'vrbo', 'other'];
 
 /** Edits the route parameter `channel`, or adds a channel without it. */
 export function ChannelFormScreen({ route }) {
@@ -54,6 +61,7 @@ export function ChannelFormScreen({ route }) {
           />
           {channel && <ApplyToReservationsRow control={mutationForm.form.control} />}
         </Card>
+        {channel && !channel.isDefault && <SiteCard control={mutationForm.form.control} />}
         <ErrorNotice error={removal.error} />
         {channel && !channel.isDefault && (
           <Button
@@ -81,4 +89,29 @@ function ApplyToReservationsRow({ control }) {
       trailing={<Switch label={label} value={field.value} onValueChange={field.onChange} />}
     />
   );
+}
+
+/** The server proposes `site` from a new channel's name, so only an edit shows this card. */
+function SiteCard({ control }) {
+  const { t } = useTranslation();
+  const options = SITES.map((value) => ({ value, label: t(`channels.sites.${value}`) }));
+  return (
+    <Card>
+      <ChipField control={control} name="site" label={t('channels.site')} options={options} />
+    </Card>
+  );
+}
+
+/** Edits `channel`, or adds a channel if it is undefined. */
+function useChannelForm(channel) {
+  const propertyId = useCurrentProperty().id;
+  return useMutationForm({
+    schema: channelSchema,
+    defaultValues: {
+      name: channel?.name ?? '',
+      commissionPct: channel ? formatAmountText(String(Number(channel.commissionPct))) : '',
+      ...(channel && { site: channel.site, applyToReservations: false }),
+    },
+    ...(channel ? buildChannelUpdate(channel.id) : buildChannelCreation(propertyId)),
+  });
 }

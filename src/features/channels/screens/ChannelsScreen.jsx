@@ -10,10 +10,10 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { useFeedsQuery } from '../../feeds/hooks/useFeedQueries';
-import { PropertyScreen } from '../../properties/components/PropertyScreen';
+import { useChannelsQuery } from '../../../queries/channels';
+import { useFeedsQuery } from '../../../queries/feeds';
+import { PropertyScreen } from '../../../session/PropertyScreen';
 import { ChannelList } from '../components/ChannelList';
-import { useChannelsQuery } from '../hooks/useChannelsQuery';
 
 export function ChannelsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
-import { buildReservation } from '../../../../jest/fixtures';
+import { AS_STAFF, buildReservation } from '../../../../jest/fixtures';
 import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Text } from '../../../components';
@@ -116,7 +116,7 @@ describe('pinned first steps', () => {
 });
 
 test('the first steps are hidden from staff', async () => {
-  await renderDashboard({ newestReservations: [] }, { role: 'staff' });
+  await renderDashboard({ newestReservations: [] }, AS_STAFF);
 
   expect(screen.queryByText('First steps')).toBeNull();
 });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Text, Touchable } from '../../../components';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
-import { TimeLeft } from '../../registration/components/TimeLeft';
+import { describeTimeLeft } from '../../registration/deadlines';
 import { ATTENTION_KINDS } from '../attentionKinds';
 
 export function AttentionStrip({ dashboard }) {
@@ -36,6 +37,15 @@ export function AttentionStrip({ dashboard }) {
         );
       })}
     </Column>
+  );
+}
+
+function TimeLeft({ dueAt, color }) {
+  const now = useCurrentTime();
+  return (
+    <Text variant="secondary" color={color} isTabular>
+      {describeTimeLeft(dueAt, now)}
+    </Text>
   );
 }
 

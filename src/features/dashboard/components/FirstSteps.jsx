@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, SettingsGroup, TextButton } from '../../../components';
+import { useCurrentProperty, useHasPermission } from '../../../session/currentProperty';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
-import { useCurrentProperty, useIsOwner } from '../../properties/hooks/useCurrentProperty';
 
 const STEPS = [
   { name: 'import', icon: 'file-import-outline', tint: 'blue', routeName: 'Import' },
@@ -23,11 +23,11 @@ function setPinnedProperty(firstStepsPropertyId) {
 export function FirstSteps({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
+  const canManageProperty = useHasPermission('manage_property');
   const propertyId = useCurrentProperty().id;
   const isPinned = usePreferencesStore((state) => state.firstStepsPropertyId === propertyId);
   const hasReservations = dashboard.newestReservations.length > 0;
-  if (!isOwner || (hasReservations && !isPinned)) return null;
+  if (!canManageProperty || (hasReservations && !isPinned)) return null;
 
   function openStep(routeName) {
     setPinnedProperty(propertyId);

@@ -26,7 +26,7 @@ function Occupancy({ dashboard: { dailyOccupancy }, date, onDateChange }) {
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH;
   const day = dailyOccupancy.find((occupancy) => occupancy.date === date);
-  // Placeholder data can be of another week.
+  // `day` is undefined while the placeholder data belongs to another week.
   if (!day) return <OccupancySkeleton />;
 
   const weekBars = <WeekBars days={dailyOccupancy} selectedDate={date} onSelect={onDateChange} />;

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { RowActionButton } from './RowActionButton';
-import { Avatar, ListRow, Row, Text } from '../../../components';
+import { Avatar, ListRow, ReservationStatusPill, Row, Text } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { appendCountryFlag } from '../../../utils/countries';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { ReservationStatusPill } from '../../reservations/components/ReservationStatusPill';
 import { describeStayDates, getRowAction } from '../stayLists';
+import { RowActionButton } from './RowActionButton';
 
 /** `actions` is the result of `useReservationActions`. `balance` is optional. */
 export function StayRow({ stay, listName, balance, actions }) {

@@ -11,11 +11,11 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useDashboardQuery } from '../../../queries/dashboard';
+import { useToday } from '../../../session/useToday';
 import { formatDate } from '../../../utils/dateFormats';
-import { useToday } from '../../properties/hooks/useToday';
 import { useReservationActions } from '../../reservations/hooks/useReservationActions';
 import { FullStayList } from '../components/FullStayList';
-import { useDashboardQuery } from '../hooks/useDashboardQuery';
 import { describeEmptyList, getStayList } from '../stayLists';
 
 /** All stays of one list of the Dashboard. The route parameters are `date` and `listName`. */

@@ -1,31 +1,38 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
   Column,
+  EmptyState,
   FLOATING_BUTTON_CLEARANCE,
   QueryContent,
+  Row,
   Screen,
   ScreenScrollView,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useDashboardQuery } from '../../../queries/dashboard';
+import { PropertyHeader } from '../../../session/PropertyHeader';
+import { useToday } from '../../../session/useToday';
+import { radii } from '../../../theme';
+import { formatDate } from '../../../utils/dateFormats';
+import { shiftDate } from '../../../utils/dates';
 import { InboxButton } from '../../notifications/components/InboxButton';
-import { PropertyHeader } from '../../properties/components/PropertyHeader';
 import { NewReservationButton } from '../../reservations/components/NewReservationButton';
 import { SearchReservationsButton } from '../../reservations/components/SearchReservationsButton';
 import { useReservationActions } from '../../reservations/hooks/useReservationActions';
 import { AttentionStrip } from '../components/AttentionStrip';
 import { CountTiles } from '../components/CountTiles';
-import { DashboardSkeleton } from '../components/DashboardSkeleton';
 import { FirstSteps } from '../components/FirstSteps';
-import { NoArrivals } from '../components/NoArrivals';
 import { OccupancyCard } from '../components/OccupancyCard';
 import { StaySection } from '../components/StaySection';
-import { useDashboardQuery } from '../hooks/useDashboardQuery';
-import { usePickedDate } from '../hooks/usePickedDate';
+import { describeEmptyList } from '../stayLists';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
@@ -88,7 +95,51 @@ export function DashboardScreen() {
   );
 }
 
+/** The count tiles and the first list. */
+function DashboardSkeleton() {
+  const tile = <SkeletonBlock height={70} radius={radii.control} style={styles.tile} />;
+  return (
+    <Skeleton style={styles.skeleton}>
+      <Row>
+        {tile}
+        {tile}
+        {tile}
+      </Row>
+      <SkeletonBlock width="30%" height={20} />
+      <SkeletonCard rowCount={4} />
+    </Skeleton>
+  );
+}
+
+function NoArrivals({ dashboard: { date, nextArrival }, today }) {
+  const { t } = useTranslation();
+
+  function describeNextArrival({ arrival, unitName }) {
+    return arrival === shiftDate(today, 1)
+      ? t('dashboard.nextArrivalTomorrow', { unitName })
+      : t('dashboard.nextArrival', { date: formatDate(arrival, 'weekdayDayMonth'), unitName });
+  }
+
+  return (
+    <EmptyState
+      icon="bag-suitcase-outline"
+      title={describeEmptyList('arrivals', date === today)}
+      message={nextArrival ? describeNextArrival(nextArrival) : t('dashboard.noArrivalsHint')}
+    />
+  );
+}
+
+/** While `date` is today, it moves on with `today` at the property's midnight. */
+function usePickedDate() {
+  const today = useToday();
+  const [otherDate, setOtherDate] = useState(null);
+  if (otherDate === today) setOtherDate(null);
+  return { today, date: otherDate ?? today, pickDate: setOtherDate };
+}
+
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   placeholder: { opacity: 0.5, pointerEvents: 'none' },
+  skeleton: { padding: 0 },
+  tile: { flex: 1 },
 });

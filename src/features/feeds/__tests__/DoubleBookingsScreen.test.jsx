@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
-import { buildReservation } from '../../../../jest/fixtures';
+import { AS_STAFF, buildReservation } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { DoubleBookingsScreen } from '../screens/DoubleBookingsScreen';
@@ -22,7 +22,7 @@ const QUOTE = { unitId: 'unit-2', unitName: 'Unit B', maxGuests: 4, violations: 
 async function openFreeUnits(quote) {
   apiMock.onGet('/double-bookings').reply(200, { items: [DOUBLE_BOOKING] });
   apiMock.onGet('/availability').reply(200, { items: [quote] });
-  await renderScreen(DoubleBookingsScreen, { property: { role: 'staff' } });
+  await renderScreen(DoubleBookingsScreen, { property: AS_STAFF });
   await pressControl('button', 'Choose a free unit');
 }
 

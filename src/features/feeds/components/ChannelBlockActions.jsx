@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Text } from '../../../components';
-import { convertBlockToReservation } from '../../../services/feedEvents';
+import { MAX_NIGHT_COUNT } from '../../../config/limits';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildConversionToReservation } from '../../../queries/feedEvents';
+import { useHasPermission } from '../../../session/currentProperty';
 import { countDaysBetween } from '../../../utils/dates';
-import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
-import { MAX_NIGHT_COUNT } from '../../reservations/reservationForm';
-import { useFeedAction } from '../hooks/useFeedAction';
 
 /** Explains a block that a feed maintains, and lets an owner turn it into a reservation. */
 export function ChannelBlockActions({ block, onConverted }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
-  const conversion = useFeedAction({
-    mutationFn: () => convertBlockToReservation(block.id),
+  const canManageChannels = useHasPermission('manage_channels');
+  const conversion = useWriteAction({
+    ...buildConversionToReservation(block.id),
     successMessage: t('feeds.toReservation.done'),
     onSuccess(reservation) {
       onConverted();
@@ -27,7 +27,7 @@ export function ChannelBlockActions({ block, onConverted }) {
       <Text variant="secondary" color="textSecondary">
         {t('feeds.toReservation.hint', { channelName: block.channelName })}
       </Text>
-      {isOwner && countDaysBetween(block.from, block.to) < MAX_NIGHT_COUNT && (
+      {canManageChannels && countDaysBetween(block.from, block.to) < MAX_NIGHT_COUNT && (
         <Button
           icon="bed-outline"
           label={t('feeds.toReservation.action')}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFeedsQuery } from '../../../queries/feeds';
 import { describeOverallStatus, hasProblem, STATUS_STYLES } from '../feedStatus';
-import { useFeedsQuery } from '../hooks/useFeedQueries';
 
 /** The row of Settings that opens Channels. */
 export function ChannelsRow() {

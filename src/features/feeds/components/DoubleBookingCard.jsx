@@ -12,10 +12,10 @@ import {
   Text,
   TextButton,
 } from '../../../components';
-import { dismissDoubleBooking } from '../../../services/feedEvents';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildDoubleBookingDismissal } from '../../../queries/feedEvents';
 import { formatDateRange, formatNightCount } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
-import { useFeedAction } from '../hooks/useFeedAction';
 
 export function describeDates({ arrival, departure }) {
   return joinDetails(formatDateRange(arrival, departure), formatNightCount(arrival, departure));
@@ -25,8 +25,8 @@ export function DoubleBookingCard({ doubleBooking, onAssignPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { channelName, guestName, externalReference, conflictingReservations } = doubleBooking;
-  const dismissal = useFeedAction({
-    mutationFn: () => dismissDoubleBooking(doubleBooking.id),
+  const dismissal = useWriteAction({
+    ...buildDoubleBookingDismissal(doubleBooking.id),
     confirmation: {
       icon: 'check-circle-outline',
       title: t('doubleBookings.dismiss.title'),

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Row, Text, TextButton } from '../../../components';
-import { convertEchoToBooking } from '../../../services/feedEvents';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildEchoConversion } from '../../../queries/feedEvents';
 import { formatDateRange } from '../../../utils/dateFormats';
-import { useFeedAction } from '../hooks/useFeedAction';
 
-/** A real double booking looks the same as an echo, so the ignored dates stay visible. */
+/** Lists the ignored `echoes`, because a real double booking can have the same dates. */
 export function EchoesCard({ feed: { channelName, echoes } }) {
   const { t } = useTranslation();
-  const conversion = useFeedAction({
-    mutationFn: convertEchoToBooking,
+  const conversion = useWriteAction({
+    ...buildEchoConversion(),
     confirmation: {
       icon: 'calendar-alert',
       title: t('feeds.echoes.confirmTitle', { channelName }),

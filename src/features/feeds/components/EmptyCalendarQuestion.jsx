@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { QuestionCard } from './QuestionCard';
-import { answerEmptyCalendar } from '../../../services/feeds';
-import { useFeedAction } from '../hooks/useFeedAction';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildEmptyCalendarAnswer } from '../../../queries/feeds';
 
 export function EmptyCalendarQuestion({ feed: { id, channelName, upcomingStayCount: count } }) {
   const { t } = useTranslation();
-  const keepAction = useFeedAction({
-    mutationFn: () => answerEmptyCalendar(id, { staysCancelled: false }),
+  const keepAction = useWriteAction({
+    ...buildEmptyCalendarAnswer(id, { staysCancelled: false }),
     successMessage: t('feeds.empty.kept'),
   });
-  const cancelAction = useFeedAction({
-    mutationFn: () => answerEmptyCalendar(id, { staysCancelled: true }),
+  const cancelAction = useWriteAction({
+    ...buildEmptyCalendarAnswer(id, { staysCancelled: true }),
     confirmation: {
       icon: 'close-circle-outline',
       title: t('feeds.empty.cancelTitle', { count }),

@@ -18,7 +18,7 @@ import { describeAge, STATUS_STYLES } from '../feedStatus';
 
 const UNREAD_STYLE = { icon: 'clock-outline', tint: 'amber' };
 
-export function ExportCard({ feed: { channelName, exportUrl, lastExportedAt }, now }) {
+export function ExportCard({ feed: { channelName, channelSite, exportUrl, lastExportedAt }, now }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sharing } = useDeviceServices();
@@ -36,7 +36,7 @@ export function ExportCard({ feed: { channelName, exportUrl, lastExportedAt }, n
         title={describeAge('feeds.export.read', lastExportedAt, now, { channelName })}
         subtitle={isUnread ? t('feeds.export.unreadHint') : t('feeds.export.readHint')}
       />
-      {isUnread && <SiteSteps channelName={channelName} direction="export" />}
+      {isUnread && <SiteSteps site={channelSite} direction="export" />}
       <Column gap="xs" style={styles.address}>
         <Text variant="captionStrong" color="textSecondary">
           {t('feeds.export.address')}

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { QuestionCard } from './QuestionCard';
-import { answerExtension } from '../../../services/feedEvents';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildExtensionAnswer } from '../../../queries/feedEvents';
 import { formatDateRange } from '../../../utils/dateFormats';
-import { useFeedAction } from '../hooks/useFeedAction';
 
 /** Asks whose nights a channel has added to `reservation`. It renders nothing if there are none. */
 export function ExtensionQuestion({ reservation }) {
   const { t } = useTranslation();
-  const keepAction = useFeedAction({
-    mutationFn: () => answerExtension(reservation, true),
+  const keepAction = useWriteAction({
+    ...buildExtensionAnswer(reservation, { sameGuest: true }),
     successMessage: t('feeds.extension.kept'),
   });
-  const splitAction = useFeedAction({
-    mutationFn: () => answerExtension(reservation, false),
+  const splitAction = useWriteAction({
+    ...buildExtensionAnswer(reservation, { sameGuest: false }),
     successMessage: t('feeds.extension.split'),
   });
   if (!reservation.feedLink?.previousDeparture || reservation.nightsReleased) return null;

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListCard, ListRow } from '../../../components';
-import { deleteFeed, replaceExportUrl } from '../../../services/feeds';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildExportUrlReplacement, buildFeedDeletion } from '../../../queries/feeds';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { useFeedAction } from '../hooks/useFeedAction';
 
 export function FeedActionsCard({ feed: { id, channelName, unitName }, onEditPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const replacement = useFeedAction({
-    mutationFn: () => replaceExportUrl(id),
+  const replacement = useWriteAction({
+    ...buildExportUrlReplacement(id),
     confirmation: {
       icon: 'lock-reset',
       title: t('feeds.replace.title'),
@@ -21,8 +21,8 @@ export function FeedActionsCard({ feed: { id, channelName, unitName }, onEditPre
     },
     successMessage: t('feeds.replace.done'),
   });
-  const disconnection = useFeedAction({
-    mutationFn: () => deleteFeed(id),
+  const disconnection = useWriteAction({
+    ...buildFeedDeletion(id),
     confirmation: {
       icon: 'link-off',
       title: t('feeds.disconnect.title', { unitName, channelName }),

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListCard, ListRow } from '../../../components';
-import { convertReservationToBlock } from '../../../services/feedEvents';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildConversionToBlock } from '../../../queries/feedEvents';
+import { useHasPermission } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
-import { useFeedAction } from '../hooks/useFeedAction';
 
 /** Says that `reservation` follows a channel's calendar. It renders nothing for any other. */
 export function FeedLinkCard({ reservation }) {
   const { t } = useTranslation();
-  const isOwner = useIsOwner();
+  const canManageChannels = useHasPermission('manage_channels');
   const isOffline = useIsOffline();
-  const conversion = useFeedAction({
-    mutationFn: () => convertReservationToBlock(reservation),
+  const conversion = useWriteAction({
+    ...buildConversionToBlock(reservation),
     confirmation: {
       icon: 'calendar-lock-outline',
       title: t('feeds.toBlock.title'),
@@ -31,7 +31,7 @@ export function FeedLinkCard({ reservation }) {
         title={t('feeds.link.title', { channelName })}
         subtitle={t('feeds.link.hint', { channelName })}
       />
-      {isOwner && reservation.allowedActions.includes('cancel') && (
+      {canManageChannels && reservation.allowedActions.includes('cancel') && (
         <ListRow
           leading={<Icon name="calendar-lock-outline" />}
           title={t('feeds.toBlock.action')}

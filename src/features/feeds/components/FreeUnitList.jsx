@@ -9,10 +9,10 @@ import {
   Skeleton,
   SkeletonRow,
 } from '../../../components';
-import { assignDoubleBooking } from '../../../services/feedEvents';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { useAvailabilityQuery } from '../../../queries/availability';
+import { buildDoubleBookingAssignment } from '../../../queries/feedEvents';
 import { joinDetails } from '../../../utils/text';
-import { useFeedAction } from '../hooks/useFeedAction';
-import { useFreeUnitsQuery } from '../hooks/useFeedQueries';
 
 function isOffSale(quote) {
   return quote.violations.some(({ code }) => code === 'blocked' || code === 'closed');
@@ -21,16 +21,19 @@ function isOffSale(quote) {
 /** The units that `doubleBooking` fits into. A press puts it there. */
 export function FreeUnitList({ doubleBooking, onAssigned }) {
   const { t } = useTranslation();
-  const freeUnitsQuery = useFreeUnitsQuery(doubleBooking);
-  const assignment = useFeedAction({
-    mutationFn: (body, idempotencyKey) =>
-      assignDoubleBooking(doubleBooking.id, body, idempotencyKey),
+  const { arrival, departure, reservationId } = doubleBooking;
+  const freeUnitsQuery = useAvailabilityQuery(
+    { arrival, departure, reservationId },
+    { select: (quotes) => quotes.filter((quote) => quote.isFree) },
+  );
+  const assignment = useWriteAction({
+    ...buildDoubleBookingAssignment(doubleBooking.id),
     successMessage: t('doubleBookings.resolved'),
     onSuccess: onAssigned,
   });
 
   function renderUnit(quote) {
-    // The block in the booking's own unit is the one that holds its nights.
+    // The unit of `doubleBooking` is blocked by that booking itself, so it gets no warning.
     const hasWarning = quote.unitId !== doubleBooking.unitId && isOffSale(quote);
     return (
       <ListRow

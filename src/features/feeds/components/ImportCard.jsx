@@ -1,9 +1,20 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, IconTile, ListRow, Notice } from '../../../components';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListRow,
+  Notice,
+  showErrorToast,
+  showSuccessToast,
+  showToastForError,
+} from '../../../components';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildFeedSync } from '../../../queries/feeds';
 import { joinDetails } from '../../../utils/text';
 import { describeAge, STATUS_STYLES } from '../feedStatus';
-import { useFeedSync } from '../hooks/useFeedSync';
 
 export function ImportCard({ feed, now, onEditPress }) {
   const { t } = useTranslation();
@@ -31,4 +42,23 @@ export function ImportCard({ feed, now, onEditPress }) {
       />
     </Card>
   );
+}
+
+/** The "Sync now" write. It also runs when `feed.status` is "pending". */
+function useFeedSync(feed) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useWrite({
+    ...buildFeedSync(feed.id),
+    onError: showToastForError,
+    onSuccess({ errorCode }) {
+      if (errorCode) showErrorToast(t('feeds.sync.failed'));
+      else showSuccessToast(t('feeds.sync.done'));
+    },
+  });
+
+  useEffect(() => {
+    if (feed.status === 'pending') mutate();
+  }, [feed.status, mutate]);
+
+  return { startSync: () => mutate(), isSyncing: isPending };
 }

@@ -2,11 +2,11 @@ import { getStringAsync } from 'expo-clipboard';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SiteSteps } from './SiteSteps';
 import { Card, ListRow, Switch, TextButton, TextField } from '../../../components';
-import { hasBookingsOnlyOption } from '../sites';
+import { hasBookingsOnlyOption } from '../feedSchemas';
+import { SiteSteps } from './SiteSteps';
 
-export function ImportFields({ form, channelName, hint }) {
+export function ImportFields({ form, channelName, site, hint }) {
   const { t } = useTranslation();
   const { field: bookingsOnly } = useController({ control: form.control, name: 'bookingsOnly' });
 
@@ -17,7 +17,7 @@ export function ImportFields({ form, channelName, hint }) {
 
   return (
     <Card title={t('feeds.import.title', { channelName })}>
-      <SiteSteps channelName={channelName} direction="import" />
+      <SiteSteps site={site} direction="import" />
       <TextField
         control={form.control}
         name="importUrl"
@@ -30,7 +30,7 @@ export function ImportFields({ form, channelName, hint }) {
         autoCorrect={false}
         trailing={<TextButton label={t('feeds.form.paste')} onPress={pasteAddress} />}
       />
-      {hasBookingsOnlyOption(channelName) && (
+      {hasBookingsOnlyOption(site) && (
         <ListRow
           title={t('feeds.form.bookingsOnly')}
           subtitle={t('feeds.form.bookingsOnlyHint')}

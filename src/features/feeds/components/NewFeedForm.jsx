@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ImportFields } from './ImportFields';
 import {
   Card,
   ChipField,
@@ -13,10 +12,10 @@ import {
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { createFeed } from '../../../services/feeds';
+import { buildFeedCreation } from '../../../queries/feeds';
 import { buildNameOptions } from '../../../utils/options';
-import { newFeedSchema } from '../feedSchemas';
-import { hasBookingsOnlyOption } from '../sites';
+import { hasBookingsOnlyOption, newFeedSchema } from '../feedSchemas';
+import { ImportFields } from './ImportFields';
 
 export function NewFeedForm({ channels, units }) {
   const { t } = useTranslation();
@@ -24,24 +23,24 @@ export function NewFeedForm({ channels, units }) {
   const sortedChannels = [...channels].sort((first, second) => first.isDefault - second.isDefault);
   const findChannel = (id) => channels.find((channel) => channel.id === id) ?? sortedChannels[0];
   const { form, mutation, submitForm } = useMutationForm({
-    schema: newFeedSchema,
+    schema: newFeedSchema.transform(clearHiddenSwitch),
     defaultValues: {
       channelId: sortedChannels[0].id,
       unitId: units.length === 1 ? units[0].id : null,
       importUrl: '',
       bookingsOnly: false,
     },
-    mutationFn: connectUnit,
+    ...buildFeedCreation(),
   });
   const { control } = form;
   const channelId = useWatch({ control, name: 'channelId' });
   const channel = findChannel(channelId);
 
-  function connectUnit(values, idempotencyKey) {
-    // The switch keeps its value while another channel hides it.
+  function clearHiddenSwitch(values) {
+    // `bookingsOnly` keeps its value while the selected channel hides its switch.
     const bookingsOnly =
-      values.bookingsOnly && hasBookingsOnlyOption(findChannel(values.channelId).name);
-    return createFeed({ ...values, bookingsOnly }, idempotencyKey);
+      values.bookingsOnly && hasBookingsOnlyOption(findChannel(values.channelId).site);
+    return { ...values, bookingsOnly };
   }
 
   useAfterSuccess(mutation, (feed) => navigation.replace('Feed', { feedId: feed.id }));
@@ -68,7 +67,12 @@ export function NewFeedForm({ channels, units }) {
           options={buildNameOptions(units)}
         />
       </Card>
-      <ImportFields form={form} channelName={channel.name} hint={t('feeds.form.newAddressHint')} />
+      <ImportFields
+        form={form}
+        channelName={channel.name}
+        site={channel.site}
+        hint={t('feeds.form.newAddressHint')}
+      />
     </FormLayout>
   );
 }

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { Column, Row, Text } from '../../../components';
 import { createStyles, radii } from '../../../theme';
-import { getSite } from '../sites';
 
 /** What to do on the channel's site to get its address ("import") or to add ours ("export"). */
-export function SiteSteps({ channelName, direction }) {
+export function SiteSteps({ site, direction }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const site = getSite(channelName);
+
   return (
     <Column role="list" gap="sm">
       {['open', direction].map((step, index) => (

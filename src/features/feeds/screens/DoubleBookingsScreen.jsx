@@ -11,10 +11,10 @@ import {
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useSheetState } from '../../../hooks/useSheetState';
-import { PropertyScreen } from '../../properties/components/PropertyScreen';
+import { useDoubleBookingsQuery } from '../../../queries/feedEvents';
+import { PropertyScreen } from '../../../session/PropertyScreen';
 import { describeDates, DoubleBookingCard } from '../components/DoubleBookingCard';
 import { FreeUnitList } from '../components/FreeUnitList';
-import { useDoubleBookingsQuery } from '../hooks/useFeedQueries';
 
 export function DoubleBookingsScreen() {
   const { t } = useTranslation();

@@ -12,12 +12,12 @@ import {
 } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useFeedQuery } from '../../../queries/feeds';
 import { EchoesCard } from '../components/EchoesCard';
 import { EmptyCalendarQuestion } from '../components/EmptyCalendarQuestion';
 import { ExportCard } from '../components/ExportCard';
 import { FeedActionsCard } from '../components/FeedActionsCard';
 import { ImportCard } from '../components/ImportCard';
-import { useFeedQuery } from '../hooks/useFeedQueries';
 
 export function FeedScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -26,8 +26,22 @@ export function FeedScreen({ route, navigation }) {
   const now = useCurrentTime();
 
   function openEditForm() {
-    const { id: feedId, unitName, channelName, importHost, bookingsOnly } = feedQuery.data;
-    navigation.navigate('EditFeed', { feedId, unitName, channelName, importHost, bookingsOnly });
+    const {
+      id: feedId,
+      unitName,
+      channelName,
+      channelSite,
+      importHost,
+      bookingsOnly,
+    } = feedQuery.data;
+    navigation.navigate('EditFeed', {
+      feedId,
+      unitName,
+      channelName,
+      channelSite,
+      importHost,
+      bookingsOnly,
+    });
   }
 
   const header = (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
-import { useChannelsQuery } from '../../channels/hooks/useChannelsQuery';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { useChannelsQuery } from '../../../queries/channels';
+import { useUnitsQuery } from '../../../queries/units';
 import { NewFeedForm } from '../components/NewFeedForm';
 
 export function NewFeedScreen() {

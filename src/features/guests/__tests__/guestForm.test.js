@@ -11,7 +11,11 @@ test.each([
 });
 
 test("a channel's name is not proposed as the first guest's name", () => {
-  const reservation = buildReservation({ mainGuestName: 'Airbnb', channelName: 'Airbnb' });
+  const reservation = buildReservation({
+    mainGuestName: 'Airbnb',
+    isUnnamed: true,
+    channelName: 'Airbnb',
+  });
 
   expect(getNewGuestValues(reservation)).toMatchObject({ firstName: '', lastName: '' });
 });

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components';
-import { useToday } from '../../properties/hooks/useToday';
+import { useToday } from '../../../session/useToday';
 import { getDatePlaceholder, insertDateSeparators, parseDateText } from '../dateText';
 
 /** Shows the age under a complete date, which makes a mistyped year obvious. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListCard, ListRow } from '../../../components';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { composeEmail, composeTextMessage, startCall } from '../../reservations/contactLinks';
+import { composeEmail, composeTextMessage, startCall } from '../../../components/contactLinks';
+import { useCurrentProperty } from '../../../session/currentProperty';
 
 /** `reference` is that of the latest reservation, for the subject of an e-mail. */
 export function ContactDetailsCard({ contact: { phone, email }, reference }) {

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, IconTile, Row, Text, TextButton, Touchable } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useContactSuggestions } from '../../../queries/contacts';
 import { createStyles, radii, spacing } from '../../../theme';
 import { appendCountryFlag } from '../../../utils/countries';
 import { joinDetails } from '../../../utils/text';
-import { useContactSuggestions } from '../hooks/useContactQueries';
 
 export function ContactSuggestions({ typedName, onChoose }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Card, Column, Row, StatusPill, Text } from '../../../components';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { createStyles, radii, spacing } from '../../../theme';
 import { getCountryFlag, getCountryName } from '../../../utils/countries';
 import { formatNumber, formatWholeMoney } from '../../../utils/numberFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 export function ContactSummaryCard({ contact }) {
   const { t } = useTranslation();

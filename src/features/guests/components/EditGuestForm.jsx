@@ -1,23 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GuestFormLayout } from './GuestFormLayout';
 import {
   Button,
   ButtonRow,
   confirmAction,
   DiscardGuard,
+  IconTile,
+  ListCard,
+  ListRow,
   showSuccessToast,
   showToastForError,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { removeGuest, updateGuest } from '../../../services/guests';
-import { useProblemFieldError } from '../../registration/hooks/useProblemFieldError';
-import { DocumentCopyCard } from '../../scanner/components/DocumentCopyCard';
+import { useWrite } from '../../../hooks/useWrite';
+import { useDocumentCopiesQuery } from '../../../queries/documents';
+import { buildGuestRemoval, buildGuestUpdate } from '../../../queries/guests';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { formatDate } from '../../../utils/dateFormats';
+import { getDateInTimeZone } from '../../../utils/dates';
+import { formatGuestName } from '../../../utils/guestList';
+import { explainProblem, FIELDS_BY_PROBLEM } from '../../registration/problems';
 import { getStoredGuestValues, guestSchema } from '../guestForm';
-import { formatGuestName } from '../guestList';
+import { GuestFormLayout } from './GuestFormLayout';
 
 export function EditGuestForm({ guest, listedGuests }) {
   const { t } = useTranslation();
@@ -25,11 +32,11 @@ export function EditGuestForm({ guest, listedGuests }) {
   const { form, mutation, submitForm } = useMutationForm({
     schema: guestSchema,
     defaultValues: getStoredGuestValues(guest),
-    mutationFn: (values) => updateGuest(guest.id, values),
+    ...buildGuestUpdate(guest.id),
     onSuccess: () => showSuccessToast(t('guestForm.saved')),
   });
-  const removeMutation = useMutation({
-    mutationFn: () => removeGuest(guest.id),
+  const removeMutation = useWrite({
+    ...buildGuestRemoval(guest.id),
     onSuccess: () => showSuccessToast(t('guestForm.removed')),
     onError: showToastForError,
   });
@@ -81,5 +88,35 @@ export function EditGuestForm({ guest, listedGuests }) {
         <DocumentCopyCard guestId={guest.id} />
       </GuestFormLayout>
     </>
+  );
+}
+
+/** Opens the Guest `form` with the error and the focus on the field that registration refused. */
+function useProblemFieldError({ setError }, guest) {
+  const [problem] = useState(guest.registrationProblem);
+  useEffect(() => {
+    const field = FIELDS_BY_PROBLEM[problem];
+    if (field) setError(field, { message: explainProblem(problem) }, { shouldFocus: true });
+  }, [problem, setError]);
+}
+
+/** Opens the kept copy of a guest's document. It renders nothing if there is none. */
+function DocumentCopyCard({ guestId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useCurrentProperty();
+  const copy = useDocumentCopiesQuery(guestId).data?.items[0];
+  if (!copy) return null;
+
+  const date = formatDate(getDateInTimeZone(new Date(copy.createdAt), timeZone));
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="card-account-details-outline" tint="purple" />}
+        title={t('documentCopy.title')}
+        subtitle={t('documentCopy.keptOn', { date })}
+        onPress={() => navigation.navigate('DocumentCopy', { copyId: copy.id })}
+      />
+    </ListCard>
   );
 }

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { GuestRow } from './GuestRow';
 import { PartySizeNotice } from './PartySizeNotice';
 import { ListCard, SectionHeader, Text, TextButton } from '../../../components';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { canAddGuest, getPartySize, isPartySizeAssumed } from '../../../utils/guestList';
 import { GuestProblemNotice } from '../../registration/components/GuestProblemNotice';
 import { RegisterRow } from '../../registration/components/RegisterRow';
 import { canRegister } from '../../registration/registrationStatus';
-import { canAddGuest, getPartySize, isPartySizeAssumed } from '../guestList';
 
 /** The listed guests of a ReservationDetail. */
 export function GuestListCard({ reservation }) {

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components';
+import { ListRow, StatusPill } from '../../../components';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { appendCountryFlag, getCountryName } from '../../../utils/countries';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { RegistrationPill } from '../../registration/components/RegistrationPill';
-import { formatGuestName } from '../guestList';
+import { formatGuestName } from '../../../utils/guestList';
+import { getRegistrationPill } from '../../registration/registrationStatus';
 
 const MIN_NAME_WIDTH = 128;
 
-/** The offline cache holds no document data, so a cached guest shows the nationality instead. */
+/** Shows the nationality if `guest` comes from the offline cache, which has no document fields. */
 export function GuestRow({ guest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,4 +33,10 @@ export function GuestRow({ guest }) {
       onPress={isOffline ? undefined : openGuestForm}
     />
   );
+}
+
+function RegistrationPill({ guest }) {
+  const { t } = useTranslation();
+  const { name, tint, icon } = getRegistrationPill(guest);
+  return <StatusPill label={t(`registration.status.${name}`)} tint={tint} icon={icon} />;
 }

@@ -27,7 +27,8 @@ export function MainGuestNameField({ form, ...inputProps }) {
   }
 
   function chooseContact(contact) {
-    // The phone or e-mail address of an earlier choice must not be saved for this person.
+    // Restores `previousEntries`, so that the earlier contact's phone and e-mail are not saved for
+    // this one.
     if (choice) setFormValues(choice.previousEntries);
     const entries = Object.entries(getMainGuestValues(contact)).filter(([, value]) => value);
     setChoice({ contact, previousEntries: entries.map(([name]) => [name, form.getValues(name)]) });

@@ -4,11 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { GuestFormLayout } from './GuestFormLayout';
 import { PartySizeNotice } from './PartySizeNotice';
-import { Button, ButtonRow, DiscardGuard, Notice } from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  DiscardGuard,
+  IconTile,
+  ListCard,
+  ListRow,
+  Notice,
+} from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
-import { ScanOffer } from '../../scanner/components/ScanOffer';
-import { countUnlistedGuests, isPartySizeAssumed } from '../guestList';
+import { countUnlistedGuests, isPartySizeAssumed } from '../../../utils/guestList';
 import { useNewGuestForm } from '../hooks/useNewGuestForm';
+import { useOpenScanner } from '../hooks/useOpenScanner';
 
 /**
  * "Save and add next" calls `onAddNext(savedGuest)` instead of closing the screen. `notice` replaces
@@ -90,5 +98,21 @@ export function NewGuestForm({
         {children}
       </GuestFormLayout>
     </>
+  );
+}
+
+/** Leads from an empty Guest form to the camera. */
+function ScanOffer({ reservation, isCheckingIn }) {
+  const { t } = useTranslation();
+  const openScanner = useOpenScanner({ reservation, isCheckingIn });
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="line-scan" tint="purple" />}
+        title={t('scanner.title')}
+        subtitle={t('scanner.scanOffer')}
+        onPress={openScanner}
+      />
+    </ListCard>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, NoticeButton } from '../../../components';
 
-/** Leads to the edit form of a synced stay, whose guest list would otherwise end at one guest. */
+/** Links to the edit form, because the assumed party size of 1 limits the guest list. */
 export function PartySizeNotice({ reservation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,11 +1,12 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showSuccessToast } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { addGuest } from '../../../services/guests';
-import { checkInReservation } from '../../../services/reservationActions';
-import { buildReservationQuery } from '../../reservations/hooks/useReservationQuery';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildGuestCreation } from '../../../queries/guests';
+import { waitForReservation } from '../../../queries/reservations';
+import { buildStatusChange } from '../../../queries/reservationWrites';
 import { guestSchema } from '../guestForm';
 
 /**
@@ -15,35 +16,27 @@ import { guestSchema } from '../guestForm';
 export function useNewGuestForm({ reservation, defaultValues, isCheckingIn, onAdded }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const checkInMutation = useMutation({
-    mutationFn: () => checkInReservation(reservation.id, { version: reservation.version }),
-  });
+  const checkInMutation = useWrite(buildStatusChange());
 
-  // A failed check-in must not fail the form: its guest is stored, and would be added twice.
+  // Catches its error, because a retry of the form would add the stored guest again.
   async function completeCheckIn() {
     try {
-      await checkInMutation.mutateAsync();
+      await checkInMutation.mutateAsync({ actionName: 'check_in', reservation });
       showSuccessToast(t('guestForm.checkedIn'));
     } catch {
       showErrorToast(t('guestForm.checkInFailed'));
     }
   }
 
-  function waitForGuestList() {
-    const { queryKey } = buildReservationQuery(reservation.propertyId, reservation.id);
-    return queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
-  }
-
   return useMutationForm({
     schema: guestSchema,
     defaultValues,
-    mutationFn: (values, idempotencyKey) =>
-      addGuest({ ...values, reservationId: reservation.id }, idempotencyKey),
+    ...buildGuestCreation(reservation.id),
     async onSuccess(guest) {
       if (isCheckingIn) await completeCheckIn();
       else showSuccessToast(t('guestForm.added'));
       await onAdded?.(guest);
-      await waitForGuestList();
+      await waitForReservation(queryClient, reservation);
     },
   });
 }

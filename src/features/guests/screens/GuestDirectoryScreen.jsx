@@ -13,11 +13,11 @@ import {
   Text,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useContactListQuery } from '../../../queries/contacts';
+import { PropertyScreen } from '../../../session/PropertyScreen';
+import { useToday } from '../../../session/useToday';
 import { spacing } from '../../../theme';
-import { PropertyScreen } from '../../properties/components/PropertyScreen';
-import { useToday } from '../../properties/hooks/useToday';
 import { ContactCard } from '../components/ContactCard';
-import { useContactListQuery } from '../hooks/useContactQueries';
 
 const SKELETON_CARD_COUNT = 8;
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
-import { useReservationQuery } from '../../reservations/hooks/useReservationQuery';
+import { useGuestQuery } from '../../../queries/guests';
+import { useReservationQuery } from '../../../queries/reservations';
+import { getPartySize } from '../../../utils/guestList';
 import { EditGuestForm } from '../components/EditGuestForm';
 import { NewGuestForm } from '../components/NewGuestForm';
 import { getNewGuestValues, getNextGuestValues } from '../guestForm';
-import { getPartySize } from '../guestList';
-import { useGuestQuery } from '../hooks/useGuestQuery';
 
 /**
  * Edits the guest of the route parameter `guestId`, or adds one to `reservationId`. With

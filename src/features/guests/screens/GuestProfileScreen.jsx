@@ -8,6 +8,7 @@ import {
   Column,
   PagedList,
   QueryContent,
+  ReservationCard,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -15,12 +16,11 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useContactQuery, useContactStaysQuery } from '../../../queries/contacts';
 import { spacing } from '../../../theme';
-import { ReservationCard } from '../../reservations/components/list/ReservationCard';
 import { ContactDetailsCard } from '../components/ContactDetailsCard';
 import { ContactSummaryCard } from '../components/ContactSummaryCard';
 import { getMainGuestValues } from '../contactValues';
-import { useContactQuery, useContactStaysQuery } from '../hooks/useContactQueries';
 
 export function GuestProfileScreen({ route, navigation }) {
   const { t } = useTranslation();

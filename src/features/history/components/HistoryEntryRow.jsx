@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, IconTile, Row, Text } from '../../../components';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { describeViolations } from '../../reservations/refusalMessages';
+import { describeViolations } from '../../../utils/refusalMessages';
 import { describeAction, describeAuthorAndTime, describeChanges } from '../historyTexts';
 
 const TILES_BY_ACTION = {

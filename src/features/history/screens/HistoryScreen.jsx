@@ -14,10 +14,9 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { useReservationQuery } from '../../reservations/hooks/useReservationQuery';
+import { useHistoryQuery, useReservationQuery } from '../../../queries/reservations';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { HistoryEntryRow } from '../components/HistoryEntryRow';
-import { useHistoryQuery } from '../hooks/useHistoryQuery';
 
 export function HistoryScreen({ route }) {
   const { t } = useTranslation();

@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceLabel } from './ChoiceLabel';
-import { FileCard } from './FileCard';
-import { SheetPicker } from './SheetPicker';
-import { StepFooter } from './StepFooter';
 import {
+  Card,
   ListCard,
   ListRow,
   Notice,
   OptionSheet,
+  PickerButton,
   ScreenScrollView,
   StepHeading,
+  Text,
 } from '../../../components';
 import {
   ASSIGNABLE_FIELDS,
@@ -19,6 +18,9 @@ import {
   listColumnFields,
   listMissingFields,
 } from '../columnFields';
+import { ChoiceLabel } from './ChoiceLabel';
+import { FileCard } from './FileCard';
+import { StepFooter } from './StepFooter';
 
 export function ColumnsStep({ flow }) {
   const { t } = useTranslation();
@@ -95,5 +97,28 @@ export function ColumnsStep({ flow }) {
         }
       />
     </>
+  );
+}
+
+/** Chooses among the sheets of a workbook. */
+function SheetPicker({ sheetNames, sheetIndex, onChange }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('imports.columns.sheet');
+  return (
+    <Card title={label}>
+      <PickerButton label={label} text={sheetNames[sheetIndex]} onPress={() => setIsOpen(true)} />
+      <Text variant="secondary" color="textSecondary">
+        {t('imports.columns.sheetHint')}
+      </Text>
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        options={sheetNames.map((name, index) => ({ value: index, label: name }))}
+        value={sheetIndex}
+        onChange={onChange}
+      />
+    </Card>
   );
 }

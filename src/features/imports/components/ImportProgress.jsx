@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -12,24 +11,13 @@ import {
   ScreenScrollView,
   Text,
 } from '../../../components';
-import { fetchImportProgress } from '../../../services/imports';
+import { useImportProgressQuery } from '../../../queries/imports';
 import { useTheme } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-
-const POLL_INTERVAL_MS = 700;
 
 export function ImportProgress({ file, preview }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const property = useCurrentProperty();
-  const { data: progress } = useQuery({
-    queryKey: ['property', property.id, 'importProgress'],
-    queryFn: () => fetchImportProgress(property.id),
-    refetchInterval: POLL_INTERVAL_MS,
-    gcTime: 0,
-    // The server reports no progress while it commits, which must not empty the bar.
-    structuralSharing: (previous, next) => (previous && next.totalCount === 0 ? previous : next),
-  });
+  const { data: progress } = useImportProgressQuery();
   const isSaving = progress?.totalCount > 0;
   const status = isSaving ? t('imports.progress.saved', progress) : t('imports.progress.checking');
   return (

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { StepFooter } from './StepFooter';
 import { Card, RadioCards, ScreenScrollView, StepHeading } from '../../../components';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { hasOpenQuestion } from '../steps';
+import { StepFooter } from './StepFooter';
 
 export function QuestionsStep({ flow }) {
   const { t } = useTranslation();

@@ -1,11 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Icon, IconLabel, Row, StatusPill, Text } from '../../../components';
+import {
+  Card,
+  Column,
+  Icon,
+  IconLabel,
+  ReservationStatusPill,
+  Row,
+  StatusPill,
+  Text,
+} from '../../../components';
 import { formatDate, formatDateRange } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
-import { ReservationStatusPill } from '../../reservations/components/ReservationStatusPill';
 import { describeRowError, describeRowWarning } from '../problemMessages';
 
 const TINTS_BY_OUTCOME = { update: 'blue', duplicate: 'grey', error: 'red' };

@@ -15,7 +15,7 @@ import {
   QueryContent,
   StepHeading,
 } from '../../../components';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { useUnitsQuery } from '../../../queries/units';
 
 export function UnitsStep({ flow }) {
   return (

@@ -4,9 +4,10 @@ import { useEffect, useState } from 'react';
 import { showToastForError } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { playErrorHaptic, playSuccessHaptic } from '../../../device/haptics';
-import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
-import { importFile, previewImport } from '../../../services/imports';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildImport } from '../../../queries/imports';
+import { previewImport } from '../../../services/imports';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { getNextStep, getPreviousStep } from '../steps';
 
 // `isPreviewStale` is true once `options` differ from those that `preview` was made with.
@@ -24,8 +25,8 @@ export function useImportFlow() {
   const [state, setState] = useState(INITIAL_STATE);
   const { step, file, options, preview, isPreviewStale } = state;
   const previewMutation = useMutation({ mutationFn: previewImport, onError: playErrorHaptic });
-  const importMutation = useIdempotentMutation({
-    mutationFn: importFile,
+  const importMutation = useWrite({
+    ...buildImport(),
     onSuccess: playSuccessHaptic,
     onError: playErrorHaptic,
   });

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '../../../components';
+import { confirmAction, FormScreen } from '../../../components';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { ColumnsStep } from '../components/ColumnsStep';
 import { FileStep } from '../components/FileStep';
 import { ImportProgress } from '../components/ImportProgress';
@@ -14,7 +14,6 @@ import { ReadingSkeleton } from '../components/ReadingSkeleton';
 import { StepIndicator } from '../components/StepIndicator';
 import { UnitsStep } from '../components/UnitsStep';
 import { useImportFlow } from '../hooks/useImportFlow';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 const STEP_COMPONENTS = {
   file: FileStep,
@@ -48,4 +47,21 @@ export function ImportScreen() {
       {renderContent()}
     </FormScreen>
   );
+}
+
+/** Asks before the screen is left with a file that has been read but not yet imported. */
+function useLeaveGuard({ step, importMutation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  usePreventRemove(step !== 'file' && !importMutation.isSuccess, async ({ data }) => {
+    const context = importMutation.isPending ? 'running' : undefined;
+    const isConfirmed = await confirmAction({
+      icon: 'file-import-outline',
+      title: t('imports.leave.title', { context }),
+      message: t('imports.leave.message', { context }),
+      confirmLabel: t('imports.leave.confirm'),
+      cancelLabel: t('imports.leave.cancel'),
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
 }

@@ -6,8 +6,8 @@ import { PROPERTY } from '../../../../jest/fixtures';
 import { buildNotification } from '../../../../jest/pushService';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Text } from '../../../components';
+import { usePropertiesQuery } from '../../../queries/properties';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
-import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
 import { NotificationOpener } from '../components/NotificationOpener';
 import { openNotification } from '../openedNotificationStore';
 

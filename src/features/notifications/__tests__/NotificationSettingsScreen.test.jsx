@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import { AS_STAFF } from '../../../../jest/fixtures';
 import { createTestPushService } from '../../../../jest/pushService';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { useForegroundService } from '../hooks/useForegroundService';
@@ -14,10 +15,10 @@ function SettingsWithService() {
   return <NotificationSettingsScreen />;
 }
 
-async function renderSettings({ role = 'owner', ...parts } = {}) {
+async function renderSettings({ property, ...parts } = {}) {
   apiMock.onGet(PREFERENCES_URL).reply(200, { kinds: { modified: true }, mailFallback: true });
   const pushService = createTestPushService(parts);
-  await renderScreen(SettingsWithService, { property: { role }, services: { pushService } });
+  await renderScreen(SettingsWithService, { property, services: { pushService } });
   await screen.findByText('Changes');
   return pushService;
 }
@@ -50,7 +51,7 @@ test('a switch moves back when saving fails', async () => {
 });
 
 test('staff have no switch for an alert that only owners get', async () => {
-  await renderSettings({ role: 'staff' });
+  await renderSettings({ property: AS_STAFF });
 
   expect(screen.queryByText('Guest registration stops')).toBeNull();
 });

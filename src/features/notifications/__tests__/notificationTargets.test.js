@@ -1,6 +1,10 @@
+import { AS_OWNER, AS_STAFF } from '../../../../jest/fixtures';
 import { getNotificationTarget } from '../notificationTargets';
 
-const OWNER = { role: 'owner', routeNames: ['Channels', 'DoubleBookings', 'RegistrationSettings'] };
+const OWNER = {
+  property: AS_OWNER,
+  routeNames: ['Channels', 'DoubleBookings', 'RegistrationSettings'],
+};
 
 test.each([
   ['cancelled', 'id-1', ['ReservationDetail', { reservationId: 'id-1' }]],
@@ -15,7 +19,10 @@ test.each([
 });
 
 test('staff get their inbox instead of a screen for owners', () => {
-  const target = getNotificationTarget({ kind: 'feed_failing' }, { role: 'staff', routeNames: [] });
+  const target = getNotificationTarget(
+    { kind: 'feed_failing' },
+    { property: AS_STAFF, routeNames: [] },
+  );
 
   expect(target).toEqual(['Tabs', { screen: 'InboxTab' }, { pop: true }]);
 });

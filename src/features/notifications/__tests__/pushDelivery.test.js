@@ -9,7 +9,7 @@ import {
   mockWebSocket,
 } from '../../../../jest/pushService';
 import { endSession, restoreSession } from '../../../services/session';
-import { loadPreferences } from '../../settings/preferences';
+import { loadPreferences } from '../../../stores/preferences';
 import { startPushDelivery } from '../pushDelivery';
 
 const ACKNOWLEDGEMENT = { type: 'acknowledge', notificationIds: ['notification-1'] };

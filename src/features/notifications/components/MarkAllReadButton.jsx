@@ -1,18 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showToastForError, TextButton } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { playSuccessHaptic } from '../../../device/haptics';
-import { markAllNotificationsRead } from '../../../services/notifications';
-import { useUnreadCount } from '../hooks/useUnreadCount';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildAllNotificationsRead, useUnreadCount } from '../../../queries/notifications';
 
 export function MarkAllReadButton() {
   const { t } = useTranslation();
   const { tray } = useDeviceServices().pushService;
   const { unreadCount } = useUnreadCount();
-  const mutation = useMutation({
-    mutationFn: markAllNotificationsRead,
+  const mutation = useWrite({
+    ...buildAllNotificationsRead(),
     onSuccess() {
       playSuccessHaptic();
       tray.dismissAlerts();

@@ -1,4 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
+import { parseISO } from 'date-fns';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,8 +9,10 @@ import { NotificationRow } from './NotificationRow';
 import { PermissionCard } from './PermissionCard';
 import { EmptyState, PagedList, ScreenScrollView, SectionHeader } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { i18n } from '../../../i18n';
 import { spacing } from '../../../theme';
-import { buildInboxItems, formatDayTitle } from '../inboxItems';
+import { formatDate } from '../../../utils/dateFormats';
+import { shiftDate, toIsoDate } from '../../../utils/dates';
 
 export function NotificationList({ inboxQuery, notifications }) {
   const { t } = useTranslation();
@@ -58,6 +61,27 @@ export function NotificationList({ inboxQuery, notifications }) {
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/** Returns the list's items: a `day` item, then a `notification` item for each of that day. */
+function buildInboxItems(notifications) {
+  const dates = notifications.map(({ sentAt }) => toIsoDate(parseISO(sentAt)));
+  return notifications.flatMap((notification, index) => {
+    const { id } = notification;
+    const date = dates[index];
+    const isFirst = date !== dates[index - 1];
+    const isLast = date !== dates[index + 1];
+    const item = { type: 'notification', id, notification, isFirst, isLast };
+    return isFirst ? [{ type: 'day', id: `day-${id}`, date }, item] : [item];
+  });
+}
+
+/** The inbox spans all properties, so its days are those of the phone's time zone. */
+function formatDayTitle(date) {
+  const today = toIsoDate(new Date());
+  if (date === today) return i18n.t('common.today');
+  if (date === shiftDate(today, -1)) return i18n.t('notifications.yesterday');
+  return formatDate(date, 'weekdayDayMonth');
 }
 
 const styles = StyleSheet.create({

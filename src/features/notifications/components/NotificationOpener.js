@@ -1,15 +1,15 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showErrorToast } from '../../../components';
+import { useWrite } from '../../../hooks/useWrite';
 import { i18n } from '../../../i18n';
-import { markNotificationRead } from '../../../services/notifications';
+import { buildNotificationRead } from '../../../queries/notifications';
+import { usePropertiesQuery } from '../../../queries/properties';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { getErrorMessage } from '../../../utils/errorMessages';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
 import { getNotificationTarget } from '../notificationTargets';
 import { clearOpenedNotification, useOpenedNotificationStore } from '../openedNotificationStore';
 
@@ -22,7 +22,7 @@ export function NotificationOpener() {
   const property = useCurrentProperty();
   const { data: properties, refetch: refetchProperties } = usePropertiesQuery();
   const { dismissAll: dismissSheets } = useBottomSheetModal();
-  const readMutation = useMutation({ mutationFn: markNotificationRead });
+  const readMutation = useWrite(buildNotificationRead());
   const canSwitchProperty = useNavigationState((state) =>
     state.routes.every(({ name }) => PROPERTY_INDEPENDENT_ROUTES.includes(name)),
   );
@@ -42,9 +42,7 @@ export function NotificationOpener() {
     clearOpenedNotification();
     if (!notification.read) readMutation.mutate(notification.id);
     const { routeNames } = navigation.getState();
-    navigation.navigate(
-      ...getNotificationTarget(notification, { role: property.role, routeNames }),
-    );
+    navigation.navigate(...getNotificationTarget(notification, { property, routeNames }));
   }
 
   const runNextStep = useEffectEvent(() => {
@@ -57,7 +55,8 @@ export function NotificationOpener() {
     } else if (canSwitchProperty) {
       selectProperty(propertyId);
     } else {
-      // The open screens show the current property. A changed form asks before it closes.
+      // The screens above the tabs show the current property, so they close first. DiscardGuard can
+      // prevent that.
       navigation.popToTop();
     }
   });

@@ -65,7 +65,7 @@ const useStyles = createStyles((colors) => ({
   titleLine: { alignItems: 'baseline' },
   readTitle: { fontFamily: fonts.medium },
   time: { flexShrink: 0 },
-  // On the corner of the icon.
+  // Positions the mark on the corner of the icon.
   unreadMark: {
     position: 'absolute',
     top: spacing.md - 1,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, IconTile, Row, Text } from '../../../components';
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useNotificationPermission } from '../../../queries/device';
 
 const APPEARANCES_BY_PERMISSION = {
   undetermined: { icon: 'bell-ring-outline', tint: 'green', buttonVariant: 'primary' },

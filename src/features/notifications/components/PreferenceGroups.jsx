@@ -1,26 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
-import { PreferenceToggleRow, ToggleRow } from './ToggleRow';
-import { Notice, SettingsGroup } from '../../../components';
+import { IconTile, ListRow, Notice, SettingsGroup, Switch } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useToggleMutation } from '../../../queries/notifications';
+import { hasPermission, useCurrentProperty } from '../../../session/currentProperty';
+import { useIsOffline } from '../../../stores/connectionStore';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
-import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
 import { getKindOptions } from '../notificationKinds';
 
 const RESERVATION_KINDS = ['new', 'modified', 'cancelled', 'arrival_today', 'import_summary'];
-const STAFF_PROBLEM_KINDS = ['double_booking'];
-const OWNER_PROBLEM_KINDS = [
-  ...STAFF_PROBLEM_KINDS,
-  'feed_failing',
-  'feed_empty',
-  'registration_stopped',
-];
+
+const PERMISSIONS_BY_PROBLEM_KIND = {
+  double_booking: 'view_reservations',
+  feed_failing: 'manage_channels',
+  feed_empty: 'manage_channels',
+  registration_stopped: 'manage_registration',
+};
 
 export function PreferenceGroups({ preferences }) {
   const { t } = useTranslation();
   const { foregroundService } = useDeviceServices().pushService;
   const staysConnected = usePreferencesStore((state) => state.staysConnected);
-  const problemKinds = useIsOwner() ? OWNER_PROBLEM_KINDS : STAFF_PROBLEM_KINDS;
+  const property = useCurrentProperty();
+  const problemKinds = Object.keys(PERMISSIONS_BY_PROBLEM_KIND).filter((kind) =>
+    hasPermission(property, PERMISSIONS_BY_PROBLEM_KIND[kind]),
+  );
 
   function renderKindRow(kind) {
     const { icon, tint } = getKindOptions(kind);
@@ -64,5 +68,30 @@ export function PreferenceGroups({ preferences }) {
       </SettingsGroup>
       {!foregroundService && <Notice tint="blue" message={t('notifications.settings.iosDelay')} />}
     </>
+  );
+}
+
+function ToggleRow({ icon, tint, title, subtitle, ...switchProps }) {
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tint={tint} />}
+      title={title}
+      subtitle={subtitle}
+      trailing={<Switch label={title} {...switchProps} />}
+    />
+  );
+}
+
+/** A toggle that the server stores. It moves at once, and moves back if saving fails. */
+function PreferenceToggleRow({ value, buildUpdate, ...props }) {
+  const isOffline = useIsOffline();
+  const mutation = useToggleMutation(buildUpdate);
+  return (
+    <ToggleRow
+      value={mutation.isPending ? mutation.variables : value}
+      disabled={isOffline}
+      onValueChange={(isEnabled) => mutation.mutate(isEnabled)}
+      {...props}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 
-/** Applies "Stay connected". Unmounting leaves the service running: closing the app unmounts too. */
+/** Applies `staysConnected`. The effect has no cleanup, because the service must outlive the UI. */
 export function useForegroundService({ isRegistered }) {
   const { foregroundService } = useDeviceServices().pushService;
   const staysConnected = usePreferencesStore((state) => state.staysConnected);
@@ -14,7 +14,7 @@ export function useForegroundService({ isRegistered }) {
       foregroundService?.stopService();
       return undefined;
     }
-    // Before the registration, the revocation of a previous device token could stop the service again.
+    // Until `isRegistered`, the revocation of a previous device token could stop the service again.
     if (!isRegistered) return undefined;
     // Android refuses to start the service from the background.
     function startIfActive() {

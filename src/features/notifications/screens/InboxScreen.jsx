@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BackButton, HeaderButton, QueryContent, Screen, ScreenHeader } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { useInboxQuery } from '../../../queries/notifications';
 import { GroupsSkeleton } from '../components/GroupsSkeleton';
 import { NotificationList } from '../components/NotificationList';
-import { useInboxQuery } from '../hooks/useInboxQuery';
 
 /** Owners open it above the tabs, as the route `Inbox`. For staff it is the tab `InboxTab`. */
 export function InboxScreen({ navigation, route }) {

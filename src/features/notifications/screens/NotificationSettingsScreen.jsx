@@ -7,10 +7,10 @@ import {
   ScreenHeader,
   ScreenScrollView,
 } from '../../../components';
+import { useNotificationPreferencesQuery } from '../../../queries/notifications';
 import { GroupsSkeleton } from '../components/GroupsSkeleton';
 import { PermissionCard } from '../components/PermissionCard';
 import { PreferenceGroups } from '../components/PreferenceGroups';
-import { useNotificationPreferencesQuery } from '../hooks/useNotificationPreferences';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();

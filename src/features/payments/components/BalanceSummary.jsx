@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Column, ProgressBar, Row, SectionHeader, Text } from '../../../components';
 import { formatMoney } from '../../../utils/numberFormats';
-import { isSold } from '../../reservations/reservationStatus';
 import { describeBalance } from '../balance';
 
 /** The total price, how much of it is paid, and what is still due. */
@@ -11,7 +10,7 @@ export function BalanceSummary({ reservation }) {
   const { t } = useTranslation();
   const { totalPrice, touristTax, currency } = reservation;
   const total = touristTax?.totalWithTax ?? totalPrice;
-  const isCharged = isSold(reservation);
+  const isCharged = reservation.isSold;
 
   return (
     <Column gap="sm">
@@ -49,7 +48,7 @@ export function BalanceSummary({ reservation }) {
 function PaymentProgress({ reservation, total }) {
   const { t } = useTranslation();
   const { paidAmount, balance, currency } = reservation;
-  const isCharged = isSold(reservation);
+  const isCharged = reservation.isSold;
   const isSettled = !isCharged || Number(balance) === 0;
   return (
     <>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +10,8 @@ import {
   showSuccessToast,
   showToastForError,
 } from '../../../components';
-import { deletePayment } from '../../../services/payments';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildPaymentDeletion } from '../../../queries/payments';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
@@ -26,8 +26,8 @@ export function PaymentRow({ payment, currency }) {
   const isRefund = kind === 'refund';
   const amount = formatMoney(payment.amount, currency);
   const date = formatDate(payment.date);
-  const removal = useMutation({
-    mutationFn: () => deletePayment(payment.id),
+  const removal = useWrite({
+    ...buildPaymentDeletion(payment.id),
     onSuccess: () => showSuccessToast(t('payments.removed', { context: kind })),
     onError: showToastForError,
   });

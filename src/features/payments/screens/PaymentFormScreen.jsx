@@ -6,13 +6,14 @@ import {
   Card,
   ChipField,
   DateField,
+  ReservationFormScreen,
   SaveForm,
   SegmentedControl,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { createPayment } from '../../../services/payments';
-import { useToday } from '../../properties/hooks/useToday';
-import { ReservationFormScreen } from '../../reservations/components/ReservationFormScreen';
+import { buildPaymentCreation } from '../../../queries/payments';
+import { useReservationQuery } from '../../../queries/reservations';
+import { useToday } from '../../../session/useToday';
 import { BalanceSummary } from '../components/BalanceSummary';
 import { createPaymentSchema, getNewPaymentValues } from '../paymentForm';
 import { PAYMENT_METHODS } from '../paymentMethods';
@@ -21,11 +22,9 @@ const PAYMENT_KINDS = ['payment', 'refund'];
 
 export function PaymentFormScreen({ route }) {
   const { t } = useTranslation();
+  const reservationQuery = useReservationQuery(route.params.reservationId);
   return (
-    <ReservationFormScreen
-      title={t('payments.formTitle')}
-      reservationId={route.params.reservationId}
-    >
+    <ReservationFormScreen title={t('payments.formTitle')} reservationQuery={reservationQuery}>
       {(reservation) => <PaymentForm reservation={reservation} />}
     </ReservationFormScreen>
   );
@@ -38,8 +37,7 @@ function PaymentForm({ reservation }) {
   const mutationForm = useMutationForm({
     schema: createPaymentSchema(currency),
     defaultValues: getNewPaymentValues(reservation, today),
-    mutationFn: (values, idempotencyKey) =>
-      createPayment({ ...values, reservationId }, idempotencyKey),
+    ...buildPaymentCreation(reservationId),
   });
   const { control } = mutationForm.form;
   const successMessage = t('payments.saved', { context: mutationForm.mutation.data?.kind });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AmountField, ChipField, FieldRow, StepperField, TextField } from '../../../components';
-import { MAX_GUESTS_PER_UNIT } from '../propertySchemas';
+import { MAX_GUESTS_PER_UNIT } from '../../../config/limits';
 
 const UNIT_TYPES = ['room', 'apartment', 'studio', 'suite', 'house', 'other'];
 

@@ -4,8 +4,7 @@ import { z } from 'zod';
 
 import { playSuccessHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { createProperty } from '../../../services/properties';
-import { PROPERTIES_QUERY_KEY } from '../../../services/queryKeys';
+import { buildPropertyCreation, cacheNewProperty } from '../../../queries/properties';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { getInitialPropertyValues } from '../propertyDefaults';
 import { createUnitSchema, propertyDetailsSchema } from '../propertySchemas';
@@ -19,10 +18,10 @@ export function usePropertySetupForm(localeOptions) {
       ? propertyDetailsSchema.extend({ units: z.array(createUnitSchema(currency)) })
       : propertyDetailsSchema,
     defaultValues: getInitialPropertyValues(localeOptions),
-    mutationFn: createProperty,
+    ...buildPropertyCreation(),
     onSuccess(property) {
       playSuccessHaptic();
-      queryClient.setQueryData(PROPERTIES_QUERY_KEY, (properties) => [...properties, property]);
+      cacheNewProperty(queryClient, property);
       selectProperty(property.id);
     },
   });

@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, FormScreen, FormSkeleton, QueryContent, SaveForm } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { updateProperty } from '../../../services/properties';
+import {
+  buildPropertyUpdate,
+  useLocaleOptionsQuery,
+  usePropertyQuery,
+} from '../../../queries/properties';
 import { PropertyFields } from '../components/PropertyFields';
-import { useLocaleOptionsQuery } from '../hooks/useLocaleOptionsQuery';
-import { usePropertyQuery } from '../hooks/usePropertyQuery';
 import { propertyDetailsSchema } from '../propertySchemas';
 
 export function EditPropertyScreen({ route }) {
@@ -32,7 +34,7 @@ function PropertyForm({ property, localeOptions }) {
   const editor = useMutationForm({
     schema: propertyDetailsSchema,
     defaultValues: { name, countryCode, currency, timeZone },
-    mutationFn: (values) => updateProperty(property.id, values),
+    ...buildPropertyUpdate(property.id),
   });
   return (
     <SaveForm {...editor} successMessage={t('properties.saved')}>

@@ -17,10 +17,11 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { usePropertiesQuery } from '../../../queries/properties';
+import { hasPermission } from '../../../session/currentProperty';
+import { PropertyOption } from '../../../session/PropertyOption';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
-import { PropertyOption } from '../components/PropertyOption';
-import { usePropertiesQuery } from '../hooks/usePropertiesQuery';
 
 export function PropertiesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function PropertiesScreen({ navigation }) {
         <Column isFlexible>
           <PropertyOption property={property} />
         </Column>
-        {property.role === 'owner' && (
+        {hasPermission(property, 'manage_property') && (
           <IconButton
             icon="pencil-outline"
             size={22}

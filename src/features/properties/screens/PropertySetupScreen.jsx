@@ -19,13 +19,13 @@ import {
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { useLocaleOptionsQuery } from '../../../queries/properties';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { JoinPropertyButton } from '../../auth/components/JoinPropertyButton';
 import { SignOutButton } from '../../auth/components/SignOutButton';
-import { JoinPropertyButton } from '../../team/components/JoinPropertyButton';
 import { PropertyFields } from '../components/PropertyFields';
 import { SetupStepHeading } from '../components/SetupStepHeading';
 import { SetupUnitList } from '../components/SetupUnitList';
-import { useCurrentProperty } from '../hooks/useCurrentProperty';
-import { useLocaleOptionsQuery } from '../hooks/useLocaleOptionsQuery';
 import { usePropertySetupForm } from '../hooks/usePropertySetupForm';
 
 /** Creates the user's first property, or a further one from Settings. */

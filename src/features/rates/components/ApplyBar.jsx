@@ -1,10 +1,14 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { Button, Column, ErrorNotice, Icon, Row, Text } from '../../../components';
-import { findSelectionError, hasChanges } from '../bulkEditForm';
-import { useBulkEditPreview } from '../hooks/useBulkEditPreview';
+import { useBulkEditPreviewQuery } from '../../../queries/rates';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { findSelectionError, hasChanges, parsePriceChange } from '../bulkEditForm';
+
+const TYPING_DELAY_MS = 300;
 
 /** The live preview of the selection, beside the Apply button. */
 export function ApplyBar({ control, mutation, onApply }) {
@@ -66,6 +70,21 @@ function Warning({ text }) {
       </Text>
     </Row>
   );
+}
+
+/** Counts the unit-days of the form's `values`. It has no data while the selection is invalid. */
+function useBulkEditPreview(values) {
+  const { currency } = useCurrentProperty();
+  const { unitIds, from, to, weekdays } = values;
+  const isSelectionValid = findSelectionError(values) === null;
+
+  // Only a relative price change can make a unit-day fail, so no other change affects the counts.
+  const { change } = parsePriceChange(values, currency);
+  const [priceChangePct] = useDebounce(change?.priceChangePct, TYPING_DELAY_MS);
+  const [priceChangeAmount] = useDebounce(change?.priceChangeAmount, TYPING_DELAY_MS);
+  const request = { unitIds, from, to, weekdays, changes: { priceChangePct, priceChangeAmount } };
+
+  return useBulkEditPreviewQuery(request, { enabled: isSelectionValid });
 }
 
 const styles = StyleSheet.create({ applyButton: { minWidth: '38%' } });

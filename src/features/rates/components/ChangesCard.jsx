@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { ChangeRow } from './ChangeRow';
 import { PriceChangeFields } from './PriceChangeFields';
 import { AccessoryRow, ListCard, SegmentedControl, Stepper, Text } from '../../../components';
+import { MAX_NIGHT_COUNT } from '../../../config/limits';
 import { spacing } from '../../../theme';
-import { MAX_NIGHT_COUNT } from '../../reservations/reservationForm';
 
 export function ChangesCard({ control }) {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { WeekdayToggles } from './WeekdayToggles';
 import { Card, DateRangeField, Notice, OptionSheet, TextButton } from '../../../components';
-import { useToday } from '../../properties/hooks/useToday';
+import { useToday } from '../../../session/useToday';
 import { isPeriodTooLong, MAX_DAY_COUNT } from '../bulkEditForm';
 import { findPresetName, formatWeekdays, WEEKDAY_PRESETS } from '../weekdays';
+import { WeekdayToggles } from './WeekdayToggles';
 
 export function DaysCard({ control }) {
   const { t } = useTranslation();

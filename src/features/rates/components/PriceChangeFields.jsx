@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AmountField, Column, Row, SegmentedControl, Text, TextField } from '../../../components';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { sizes } from '../../../theme';
 import { getCurrencySymbol } from '../../../utils/numberFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 const PRICE_MODES = ['fixed', 'increase', 'decrease', 'base'];
 const RELATIVE_MODE_SIGNS = { increase: '+', decrease: '−' };

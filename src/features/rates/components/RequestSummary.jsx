@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ListCard, Row, Text } from '../../../components';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/dateFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { describeChange, describeUnits } from '../bulkEditMessages';
 import { findPresetName, formatWeekdays } from '../weekdays';
 

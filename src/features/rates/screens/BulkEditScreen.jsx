@@ -1,20 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  Card,
   DiscardGuard,
   EmptyState,
   FormLayout,
   FormScreen,
   QueryContent,
+  Skeleton,
+  SkeletonBlock,
 } from '../../../components';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { playSuccessHaptic } from '../../../device/haptics';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { buildBulkEdit } from '../../../queries/rates';
+import { useUnitsQuery } from '../../../queries/units';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
+import { radii } from '../../../theme';
+import { createBulkEditSchema, getBulkEditValues } from '../bulkEditForm';
 import { ApplyBar } from '../components/ApplyBar';
 import { BulkEditResult } from '../components/BulkEditResult';
-import { BulkEditSkeleton } from '../components/BulkEditSkeleton';
 import { ChangesCard } from '../components/ChangesCard';
 import { DaysCard } from '../components/DaysCard';
 import { UnitsCard } from '../components/UnitsCard';
-import { useBulkEditForm } from '../hooks/useBulkEditForm';
+
+const ROW_COUNTS = { units: 1, days: 2, changes: 4 };
 
 /** The optional route parameters `unitIds`, `from` and `to` set the selection. */
 export function BulkEditScreen({ route }) {
@@ -64,4 +74,39 @@ export function BulkEditScreen({ route }) {
       </QueryContent>
     </FormScreen>
   );
+}
+
+function BulkEditSkeleton() {
+  return (
+    <Skeleton>
+      {Object.entries(ROW_COUNTS).map(([cardName, rowCount]) => (
+        <Card key={cardName}>
+          <SkeletonBlock width="25%" height={18} />
+          {Array.from({ length: rowCount }, (_, index) => (
+            <SkeletonBlock key={index} height={44} radius={radii.control} />
+          ))}
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** Without arguments, no unit is selected and the period is the coming seven days. */
+function useBulkEditForm({ unitIds = [], from, to } = {}) {
+  const property = useCurrentProperty();
+  const today = useToday();
+  const { form, mutation, submitForm } = useMutationForm({
+    schema: createBulkEditSchema(property.currency),
+    defaultValues: getBulkEditValues({ unitIds, from: from ?? today, to }),
+    ...buildBulkEdit(property.id),
+    onSuccess: () => playSuccessHaptic(),
+  });
+
+  /** Keeps the units and the period. The changes are cleared, so that none is applied twice. */
+  function startNextEdit() {
+    form.reset(getBulkEditValues(mutation.variables));
+    mutation.reset();
+  }
+
+  return { form, mutation, submitForm, startNextEdit };
 }

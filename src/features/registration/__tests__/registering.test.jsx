@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { AS_STAFF } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
 import { findRouteParams, renderReservationScreen } from '../../../../jest/reservationDetail';
 import { ReservationDetailScreen } from '../../reservations/screens/ReservationDetailScreen';
@@ -51,7 +52,7 @@ test('a property outside Slovenia has no Register button', async () => {
 });
 
 test('staff are told to ask an owner for the set-up', async () => {
-  await renderGuests([LENA], { role: 'staff' });
+  await renderGuests([LENA], AS_STAFF);
 
   await pressControl('button', 'Register');
 

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../../components';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { DOCUMENT_KINDS } from '../codeLists';
 
 /** Asks which of eTurizem's kinds a document of type "other" is. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, SettingsGroup, TextButton } from '../../../components';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
+import { useUnitsQuery } from '../../../queries/units';
+import { useCurrentProperty } from '../../../session/currentProperty';
 
 export function FacilitiesGroup({ account, unitFacilities }) {
   const { t } = useTranslation();

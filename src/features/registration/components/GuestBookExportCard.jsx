@@ -13,9 +13,9 @@ import {
 } from '../../../components';
 import { useFileSharing } from '../../../hooks/useFileSharing';
 import { fetchGuestBook } from '../../../services/registration';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { formatDateRange } from '../../../utils/dateFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { useToday } from '../../properties/hooks/useToday';
 
 export function GuestBookExportCard() {
   const { t } = useTranslation();

@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProblemNotice } from './ProblemNotice';
 import { confirmAction, showToastForError } from '../../../components';
-import { markGuestRegistered } from '../../../services/registration';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildManualRegistration } from '../../../queries/registration';
+import { useHasPermission } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
-import { formatGuestName } from '../../guests/guestList';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { formatGuestName } from '../../../utils/guestList';
 import { getCorrectionRoute, isSharedProblem } from '../problems';
+import { ProblemNotice } from './ProblemNotice';
 
 /** The failure of `guest`. A problem that several of `guests` share is shown under the last. */
 export function GuestProblemNotice({ guest, guests }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useCurrentProperty();
-  const markMutation = useMutation({
-    mutationFn: () => markGuestRegistered(guest.id),
+  const canManageRegistration = useHasPermission('manage_registration');
+  const markMutation = useWrite({
+    ...buildManualRegistration(guest.id),
     onError: showToastForError,
   });
   const problem = guest.registrationProblem;
@@ -35,7 +35,7 @@ export function GuestProblemNotice({ guest, guests }) {
     if (isConfirmed) markMutation.mutate();
   }
 
-  const route = getCorrectionRoute(guest, role);
+  const route = getCorrectionRoute(guest, { canManageRegistration });
   const actions = [
     route && {
       label: t(`registration.corrections.${route.name}`),

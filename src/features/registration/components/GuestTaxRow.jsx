@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, OptionSheet, showToastForError } from '../../../components';
-import { setTaxCategory } from '../../../services/touristTax';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildTaxCategoryUpdate } from '../../../queries/guests';
 import { useIsOffline } from '../../../stores/connectionStore';
+import { formatGuestName } from '../../../utils/guestList';
 import { formatMoney } from '../../../utils/numberFormats';
-import { formatGuestName } from '../../guests/guestList';
 import { TAX_CATEGORIES_BY_SHARE } from '../codeLists';
 
 function listCategoryOptions(t) {
@@ -30,8 +30,8 @@ export function GuestTaxRow({ guest, guestTax, currency }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
-  const mutation = useMutation({
-    mutationFn: (category) => setTaxCategory(guest.id, category),
+  const mutation = useWrite({
+    ...buildTaxCategoryUpdate(guest.id),
     onError: showToastForError,
   });
   const { taxCategory, isProposed, amount } = guestTax;

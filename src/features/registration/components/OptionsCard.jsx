@@ -1,11 +1,14 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListCard, ListRow, showToastForError, Switch } from '../../../components';
-import { updateRegistrationOptions } from '../../../services/registration';
+import { useWrite } from '../../../hooks/useWrite';
+import {
+  buildRegistrationOptionUpdate,
+  cacheRegistrationSettings,
+} from '../../../queries/registration';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { buildSettingsQueryKey } from '../hooks/useRegistrationQueries';
 
 export function OptionsCard({ settings }) {
   const { registrationEnabled, account } = settings;
@@ -28,9 +31,9 @@ function OptionRow({ name, icon, value }) {
   const queryClient = useQueryClient();
   const propertyId = useCurrentProperty().id;
   const isOffline = useIsOffline();
-  const mutation = useMutation({
-    mutationFn: (nextValue) => updateRegistrationOptions({ propertyId, [name]: nextValue }),
-    onSuccess: (settings) => queryClient.setQueryData(buildSettingsQueryKey(propertyId), settings),
+  const mutation = useWrite({
+    ...buildRegistrationOptionUpdate(propertyId, name),
+    onSuccess: (settings) => cacheRegistrationSettings(queryClient, propertyId, settings),
     onError: showToastForError,
   });
   const isOn = mutation.isPending ? mutation.variables : value;

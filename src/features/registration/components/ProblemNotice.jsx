@@ -15,7 +15,7 @@ export function ProblemNotice({ failure, title, hint, actions = [] }) {
   const { t } = useTranslation();
   const { registrationProblem, registrationError, registrationErrorCode } = failure;
   const tint = UNCERTAIN_PROBLEMS.includes(registrationProblem) ? 'amber' : 'red';
-  // The offline cache has the code without the text.
+  // The offline cache stores `registrationErrorCode` but not `registrationError`.
   const hasServiceText = Boolean(registrationErrorCode) && registrationError !== undefined;
   return (
     <Notice tint={tint} title={title} message={explainProblem(registrationProblem)}>

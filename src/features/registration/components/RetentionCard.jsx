@@ -9,16 +9,16 @@ import {
   showSuccessToast,
   Text,
 } from '../../../components';
-import { useIdempotentMutation } from '../../../hooks/useIdempotentMutation';
-import { eraseGuestData } from '../../../services/registration';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildGuestDataErasure } from '../../../queries/registration';
+import { useCurrentProperty } from '../../../session/currentProperty';
 
 export function RetentionCard({ retention }) {
   const { t } = useTranslation();
   const propertyId = useCurrentProperty().id;
   const { lastYear, hasExpiredData, expiredGuestCount: count } = retention;
-  const mutation = useIdempotentMutation({
-    mutationFn: eraseGuestData,
+  const mutation = useWrite({
+    ...buildGuestDataErasure(),
     onSuccess: () => showSuccessToast(t('retention.erased')),
   });
 

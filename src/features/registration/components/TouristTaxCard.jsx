@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { GuestTaxRow } from './GuestTaxRow';
 import { Column, ListCard, SectionHeader, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { countUnlistedGuests } from '../../../utils/guestList';
 import { formatMoney } from '../../../utils/numberFormats';
-import { countUnlistedGuests } from '../../guests/guestList';
 
 /** The tourist tax of a ReservationDetail that has one. */
 export function TouristTaxCard({ reservation }) {

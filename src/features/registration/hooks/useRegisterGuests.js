@@ -1,9 +1,12 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showSuccessToast, showToastForError } from '../../../components';
+import { useWrite } from '../../../hooks/useWrite';
+import { GUEST_VIEWS } from '../../../queries/guests';
+import { buildReservationQuery } from '../../../queries/reservations';
+import { buildWrite } from '../../../queries/writes';
 import { registerGuest } from '../../../services/registration';
-import { buildReservationQuery } from '../../reservations/hooks/useReservationQuery';
 import { isAccountProblem } from '../problems';
 import { isRegistered } from '../registrationStatus';
 
@@ -25,8 +28,8 @@ export function useRegisterGuests(reservation) {
     return results;
   }
 
-  return useMutation({
-    mutationFn: registerGuests,
+  return useWrite({
+    ...buildWrite(GUEST_VIEWS, registerGuests),
     onSuccess(results) {
       if (results.every(isRegistered)) {
         showSuccessToast(t('registration.registered', { count: results.length }));

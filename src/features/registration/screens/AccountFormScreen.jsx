@@ -9,10 +9,14 @@ import {
   SaveForm,
   TextField,
 } from '../../../components';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { buildRegistrationAccountUpdate } from '../../../queries/registration';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { TAX_CURRENCY } from '../codeLists';
 import { CertificateFields } from '../components/CertificateFields';
 import { FacilityFields } from '../components/FacilityFields';
-import { useAccountForm } from '../hooks/useAccountForm';
+import { getFacilityFormValues, omitUnchangedSerialNumber } from '../facilityValues';
+import { newAccountSchema, storedAccountSchema } from '../formSchemas';
 
 /** Edits the route parameter `account`, or sets registration up if it is null. */
 export function AccountFormScreen({ route }) {
@@ -66,4 +70,23 @@ export function AccountFormScreen({ route }) {
       </SaveForm>
     </FormScreen>
   );
+}
+
+/** Edits `account`, or sets registration up if it is null. */
+function useAccountForm(account) {
+  const propertyId = useCurrentProperty().id;
+  const schema = account ? storedAccountSchema : newAccountSchema;
+
+  return useMutationForm({
+    schema: schema.transform((values) => omitUnchangedSerialNumber(values, account)),
+    defaultValues: {
+      username: account?.username ?? '',
+      password: '',
+      certificate: null,
+      passphrase: '',
+      ...getFacilityFormValues(account),
+      taxRate: '',
+    },
+    ...buildRegistrationAccountUpdate(propertyId),
+  });
 }

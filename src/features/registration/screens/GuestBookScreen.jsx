@@ -9,12 +9,12 @@ import {
   SettingsGroup,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useRetentionQuery } from '../../../queries/registration';
+import { PropertyScreen } from '../../../session/PropertyScreen';
 import { formatDate } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
-import { PropertyScreen } from '../../properties/components/PropertyScreen';
 import { GuestBookExportCard } from '../components/GuestBookExportCard';
 import { RetentionCard } from '../components/RetentionCard';
-import { useRetentionQuery } from '../hooks/useRegistrationQueries';
 
 export function GuestBookScreen() {
   const { t } = useTranslation();

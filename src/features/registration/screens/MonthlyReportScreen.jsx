@@ -12,14 +12,14 @@ import {
   SkeletonValueRow,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useMonthlyReportQuery } from '../../../queries/registration';
+import { PropertyScreen } from '../../../session/PropertyScreen';
+import { useToday } from '../../../session/useToday';
 import { spacing } from '../../../theme';
 import { getMonthStart, shiftMonth } from '../../../utils/dates';
-import { PropertyScreen } from '../../properties/components/PropertyScreen';
-import { useToday } from '../../properties/hooks/useToday';
 import { FacilityReportCard } from '../components/FacilityReportCard';
 import { MonthStepper } from '../components/MonthStepper';
 import { MonthTaxCard } from '../components/MonthTaxCard';
-import { useMonthlyReportQuery } from '../hooks/useRegistrationQueries';
 
 export function MonthlyReportScreen({ navigation }) {
   const { t } = useTranslation();

@@ -14,9 +14,9 @@ import {
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { sendMonthlyReport } from '../../../services/registration';
+import { buildMonthlyReportSubmission } from '../../../queries/registration';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatDate } from '../../../utils/dateFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { OPERATING_STATUSES, REPORT_FIGURES } from '../codeLists';
 import { ProblemNotice } from '../components/ProblemNotice';
 import { reportSchema } from '../formSchemas';
@@ -33,7 +33,7 @@ export function ReportFormScreen({ route, navigation }) {
       operatingStatus: report.operatingStatus,
       ...Object.fromEntries(REPORT_FIGURES.map((name) => [name, String(report[name])])),
     },
-    mutationFn: (values) => sendMonthlyReport({ propertyId, month, facilityId, ...values }),
+    ...buildMonthlyReportSubmission({ propertyId, month, facilityId }),
     onSuccess: () => showSuccessToast(t('monthlyReport.accepted')),
   });
   useAfterSuccess(mutation, () => navigation.goBack());

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
   Card,
+  confirmAction,
   DateField,
   FormScreen,
   Icon,
@@ -11,15 +11,17 @@ import {
   TextField,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
+import { useWrite } from '../../../hooks/useWrite';
+import { i18n } from '../../../i18n';
+import { buildTaxRateWrite } from '../../../queries/registration';
 import { deleteTaxRate, saveTaxRate } from '../../../services/touristTax';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { formatAmountText } from '../../../utils/amounts';
 import { formatDate } from '../../../utils/dateFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { useToday } from '../../properties/hooks/useToday';
 import { TAX_CURRENCY } from '../codeLists';
 import { DeleteButton } from '../components/DeleteButton';
 import { taxRateSchema } from '../formSchemas';
-import { sendWithPastStaysConfirmation } from '../pastStays';
 
 const DEFAULT_PARTIAL_PCT = 50;
 
@@ -30,14 +32,16 @@ export function TaxRateFormScreen({ route }) {
   const propertyId = useCurrentProperty().id;
   const today = useToday();
 
-  function saveRate(values) {
+  function saveRate(values, key) {
     return sendWithPastStaysConfirmation((confirmation) =>
-      saveTaxRate({ propertyId, ...values, ...confirmation }),
+      saveTaxRate({ propertyId, ...values, ...confirmation }, key),
     );
   }
 
-  function deleteRate() {
-    return sendWithPastStaysConfirmation((confirmation) => deleteTaxRate(rate.id, confirmation));
+  function deleteRate(_, key) {
+    return sendWithPastStaysConfirmation((confirmation) =>
+      deleteTaxRate(rate.id, confirmation, key),
+    );
   }
 
   const editor = useMutationForm({
@@ -47,9 +51,9 @@ export function TaxRateFormScreen({ route }) {
       validFrom: rate?.validFrom ?? today,
       partialPct: String(rate?.partialPct ?? DEFAULT_PARTIAL_PCT),
     },
-    mutationFn: saveRate,
+    ...buildTaxRateWrite(saveRate),
   });
-  const deletion = useMutation({ mutationFn: deleteRate });
+  const deletion = useWrite(buildTaxRateWrite(deleteRate));
   const { control } = editor.form;
 
   return (
@@ -102,4 +106,22 @@ export function TaxRateFormScreen({ route }) {
       </SaveForm>
     </FormScreen>
   );
+}
+
+/** If `sendChange({ changePastStays })` is refused because of past stays, asks and repeats it. */
+async function sendWithPastStaysConfirmation(sendChange) {
+  try {
+    return await sendChange({ changePastStays: false });
+  } catch (error) {
+    if (error.code !== 'past_stays_affected') throw error;
+    const isConfirmed = await confirmAction({
+      icon: 'history',
+      title: i18n.t('touristTax.pastStays.question', { count: error.details.stayCount }),
+      message: i18n.t('touristTax.pastStays.message'),
+      confirmLabel: i18n.t('touristTax.pastStays.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) throw error;
+    return sendChange({ changePastStays: true });
+  }
 }

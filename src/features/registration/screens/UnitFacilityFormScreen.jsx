@@ -1,11 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FormScreen, SaveForm, SelectField, Text } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { setUnitFacility } from '../../../services/registration';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildUnitFacilityRemoval, buildUnitFacilityUpdate } from '../../../queries/registration';
+import { useUnitsQuery } from '../../../queries/units';
 import { buildNameOptions } from '../../../utils/options';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { DeleteButton } from '../components/DeleteButton';
 import { FacilityFields } from '../components/FacilityFields';
 import { getFacilityFormValues, omitUnchangedSerialNumber } from '../facilityValues';
@@ -17,14 +17,11 @@ export function UnitFacilityFormScreen({ route }) {
   const facility = route.params?.facility;
   const { data: units = [] } = useUnitsQuery();
   const editor = useMutationForm({
-    schema: unitFacilitySchema,
+    schema: unitFacilitySchema.transform((values) => omitUnchangedSerialNumber(values, facility)),
     defaultValues: { unitId: facility?.unitId ?? null, ...getFacilityFormValues(facility) },
-    mutationFn: ({ unitId, ...values }) =>
-      setUnitFacility(unitId, omitUnchangedSerialNumber(values, facility)),
+    ...buildUnitFacilityUpdate(),
   });
-  const deletion = useMutation({
-    mutationFn: () => setUnitFacility(facility.unitId, { facilityId: null }),
-  });
+  const deletion = useWrite(buildUnitFacilityRemoval(facility?.unitId));
 
   return (
     <FormScreen title={t('registration.facility.unitTitle')}>

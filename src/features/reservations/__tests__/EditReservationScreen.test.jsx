@@ -8,7 +8,7 @@ import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { buildHistoryEntry, RESERVATION_URL } from '../../../../jest/reservationDetail';
 import { Button } from '../../../components';
-import { cacheReservation } from '../hooks/useReservationQuery';
+import { cacheReservation } from '../../../queries/reservations';
 import { EditReservationScreen } from '../screens/EditReservationScreen';
 
 const QUOTES = [

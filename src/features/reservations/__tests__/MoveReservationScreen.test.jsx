@@ -46,8 +46,8 @@ test('a checked-in guest moves from tonight at the agreed price', async () => {
 });
 
 test.each([
-  ['booked', { isFree: false }],
-  ['too small', { maxGuests: 1 }],
+  ['booked', { isFree: false, isBookable: false }],
+  ['too small', { maxGuests: 1, isBookable: false }],
 ])('a unit is preselected when the only other one is %s', async (_reason, atticFields) => {
   await renderMoveForm([{ ...ATTIC_QUOTE, ...atticFields }, LOFT_QUOTE]);
 
@@ -84,7 +84,7 @@ test('the proposed price is sent once it is accepted', async () => {
 });
 
 test('a full house says that no unit is free', async () => {
-  await renderMoveForm([{ ...LOFT_QUOTE, isFree: false }]);
+  await renderMoveForm([{ ...LOFT_QUOTE, isFree: false, isBookable: false }]);
 
   expect(await screen.findByText(/No other unit is free/)).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildQuote } from './quoteFixtures';
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
-import { buildReservation, CHANNELS } from '../../../../jest/fixtures';
+import { AS_OWNER, AS_STAFF, buildReservation, CHANNELS } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { NewReservationScreen } from '../screens/NewReservationScreen';
@@ -17,8 +17,17 @@ const MIN_STAY_REFUSAL = {
   violations: [{ code: 'min_stay', date: '2027-06-10', minStay: 3 }],
 };
 
+function listQuotes(partySize) {
+  return QUOTES.map((quote) => ({
+    ...quote,
+    isBookable: quote.isFree && partySize <= quote.maxGuests,
+  }));
+}
+
 async function renderForm(options) {
-  apiMock.onGet('/availability').reply(200, { items: QUOTES });
+  apiMock
+    .onGet('/availability')
+    .reply(({ params }) => [200, { items: listQuotes(params.partySize) }]);
   apiMock.onGet('/channels').reply(200, { items: CHANNELS });
   const routes = [
     {
@@ -32,8 +41,8 @@ async function renderForm(options) {
   await screen.findByText('Unit · 2 free');
 }
 
-async function renderFilledForm(role = 'owner') {
-  await renderForm({ property: { role } });
+async function renderFilledForm(property) {
+  await renderForm({ property });
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Marco Bianchi');
 }
 
@@ -54,7 +63,7 @@ test('a larger party moves the proposal to a unit that fits', async () => {
 
   await pressControl('button', 'Children: more');
 
-  expect(screen.getByRole('radio', { name: /Large Room/ })).toBeChecked();
+  await waitFor(() => expect(screen.getByRole('radio', { name: /Large Room/ })).toBeChecked());
 });
 
 test('an invalid price is reported at its field', async () => {
@@ -79,7 +88,7 @@ test("the server's field error is reported in the user's words", async () => {
 test('an owner can override a restriction', async () => {
   apiMock.onPost('/reservations').replyOnce(422, MIN_STAY_REFUSAL);
   apiMock.onPost('/reservations').replyOnce(201, buildReservation());
-  await renderFilledForm('owner');
+  await renderFilledForm(AS_OWNER);
 
   await pressControl('button', 'Save');
   await pressControl('button', 'Save anyway');
@@ -93,7 +102,7 @@ test('an owner can override a restriction', async () => {
 
 test('a refusal names the violated restriction', async () => {
   apiMock.onPost('/reservations').reply(422, MIN_STAY_REFUSAL);
-  await renderFilledForm('staff');
+  await renderFilledForm(AS_STAFF);
 
   await pressControl('button', 'Save');
 
@@ -104,7 +113,7 @@ test('a refusal names the violated restriction', async () => {
 
 test('staff cannot override a restriction', async () => {
   apiMock.onPost('/reservations').reply(422, MIN_STAY_REFUSAL);
-  await renderFilledForm('staff');
+  await renderFilledForm(AS_STAFF);
 
   await pressControl('button', 'Save');
 

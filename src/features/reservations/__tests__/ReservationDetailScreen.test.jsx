@@ -126,7 +126,12 @@ test.each([
 });
 
 test('a stay that is named after its channel shows that name once', async () => {
-  await renderDetail({ mainGuestName: 'Airbnb', channelName: 'Airbnb', guestCountry: null });
+  await renderDetail({
+    mainGuestName: 'Airbnb',
+    isUnnamed: true,
+    channelName: 'Airbnb',
+    guestCountry: null,
+  });
 
   expect(await screen.findAllByText('Airbnb')).toHaveLength(1);
 });

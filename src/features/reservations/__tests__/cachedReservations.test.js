@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { buildReservation, PROPERTY } from '../../../../jest/fixtures';
-import { listCachedReservations, matchesFilters } from '../cachedReservations';
-import { cacheReservation } from '../hooks/useReservationQuery';
+import { cacheReservation, listCachedReservations } from '../../../queries/reservations';
+import { matchesFilters } from '../cachedReservations';
 
 const RESERVATION = buildReservation({
   createdAt: '2027-04-30T22:30:00Z',

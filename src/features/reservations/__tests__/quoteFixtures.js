@@ -5,6 +5,7 @@ export function buildQuote(fields) {
     unitName: 'Lake Suite',
     maxGuests: 4,
     isFree: true,
+    isBookable: true,
     totalPrice: '85.00',
     violations: [],
     ...fields,

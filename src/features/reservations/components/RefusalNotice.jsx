@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, Notice, Text, NoticeButton } from '../../../components';
-import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
-import { describeOverlap, describeViolations } from '../refusalMessages';
+import { ErrorNotice, Notice, NoticeButton, Text } from '../../../components';
+import { useHasPermission } from '../../../session/currentProperty';
+import { describeOverlap, describeViolations } from '../../../utils/refusalMessages';
 
 /** Explains why the server refused a stay. An owner can call `onOverride` for restrictions. */
 export function RefusalNotice({ error, onOverride }) {
   const { t } = useTranslation();
-  const isOwner = useIsOwner();
+  const canOverrideRestrictions = useHasPermission('override_restrictions');
 
   if (error?.code === 'overlap') {
     return (
@@ -23,7 +23,7 @@ export function RefusalNotice({ error, onOverride }) {
       title={t('reservationForm.restrictionsTitle')}
       message={describeViolations(error.details.violations)}
     >
-      {isOwner ? (
+      {canOverrideRestrictions ? (
         <NoticeButton
           icon="lock-open-variant-outline"
           label={t('reservationForm.override')}

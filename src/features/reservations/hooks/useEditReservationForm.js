@@ -3,22 +3,22 @@ import { useState } from 'react';
 
 import { playErrorHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { updateReservation } from '../../../services/reservations';
+import { cacheReservation } from '../../../queries/reservations';
+import { buildReservationUpdate } from '../../../queries/reservationWrites';
 import { mergeEdit } from '../editConflict';
 import { createReservationSchema, getEditReservationValues } from '../reservationForm';
 import { useRefusalReset } from './useRefusalReset';
-import { cacheReservation } from './useReservationQuery';
 
 /** The returned `reservation` is the version being edited. Only resolving a conflict replaces it. */
 export function useEditReservationForm(initialReservation) {
   const queryClient = useQueryClient();
   const [reservation, setReservation] = useState(initialReservation);
-  // It outlives the mutation's error, so that the sheet keeps its content while it closes.
+  // `lastConflict` outlives `mutation.error`, so that the sheet keeps its content while it closes.
   const [lastConflict, setLastConflict] = useState(null);
   const { form, mutation } = useMutationForm({
     schema: createReservationSchema(reservation.currency),
     defaultValues: getEditReservationValues(reservation),
-    mutationFn: (body) => updateReservation(reservation.id, body),
+    ...buildReservationUpdate(reservation.id),
     onSuccess: (savedReservation) => cacheReservation(queryClient, savedReservation),
   });
   useRefusalReset(form, mutation);

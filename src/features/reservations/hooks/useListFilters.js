@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useChannelsQuery } from '../../../queries/channels';
+import { useUnitsQuery } from '../../../queries/units';
 import { formatDateRange } from '../../../utils/dateFormats';
 import { buildNameOptions } from '../../../utils/options';
-import { useChannelsQuery } from '../../channels/hooks/useChannelsQuery';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { buildFilterParams, EMPTY_FILTERS } from '../listFilters';
 
 const STATUSES = ['confirmed', 'checked_in', 'checked_out', 'cancelled', 'no_show'];

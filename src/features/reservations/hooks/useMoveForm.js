@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { cacheReservation } from './useReservationQuery';
 import { playErrorHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { moveReservation } from '../../../services/reservationActions';
-import { useToday } from '../../properties/hooks/useToday';
+import { cacheReservation } from '../../../queries/reservations';
+import { buildReservationMove } from '../../../queries/reservationWrites';
+import { useToday } from '../../../session/useToday';
 import { createMoveSchema, getNewMoveValues } from '../moveForm';
 
 /** The form keeps the version that it loaded until `acceptLatestVersion` follows a conflict. */
@@ -14,7 +14,7 @@ export function useMoveForm(reservation) {
   const { form, mutation } = useMutationForm({
     schema: createMoveSchema(reservation.currency),
     defaultValues: getNewMoveValues(reservation, today),
-    mutationFn: (data) => moveReservation(reservation.id, data),
+    ...buildReservationMove(reservation.id),
     onSuccess: (movedReservation) => cacheReservation(queryClient, movedReservation),
   });
 
@@ -25,7 +25,6 @@ export function useMoveForm(reservation) {
 
   function acceptLatestVersion() {
     form.setValue('version', mutation.error.details.latestReservation.version);
-    queryClient.invalidateQueries();
     mutation.reset();
   }
 

@@ -1,21 +1,15 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
-import { fetchMoveQuotes } from '../../../services/reservationActions';
-import { markBookableQuotes } from '../quotes';
+import { useMoveQuotesQuery } from '../../../queries/availability';
 
 /**
  * Quotes each other unit from the form's `fromDate`. `selectedQuote` is that of its `unitId` or,
  * while that is null, of the only unit that can be booked.
  */
-export function useMoveQuotes(control, { id, propertyId, adults, children }) {
+export function useMoveQuotes(control, reservation) {
   const [fromDate, unitId] = useWatch({ control, name: ['fromDate', 'unitId'] });
-  const quotesQuery = useQuery({
-    queryKey: ['property', propertyId, 'moveQuotes', id, fromDate],
-    queryFn: () => fetchMoveQuotes(id, fromDate),
-    placeholderData: keepPreviousData,
-  });
-  const quotes = markBookableQuotes(quotesQuery.data ?? [], adults + children);
+  const quotesQuery = useMoveQuotesQuery(reservation.id, fromDate);
+  const quotes = quotesQuery.data ?? [];
   const selectedQuote = unitId
     ? quotes.find((quote) => quote.unitId === unitId)
     : findOnlyBookableQuote(quotes);

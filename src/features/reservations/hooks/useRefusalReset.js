@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { STAY_FIELD_NAMES } from '../reservationForm';
 
-/** A refusal describes one stay, so it is cleared when the dates, the party or the unit change. */
+/** Resets a failed mutation when one of STAY_FIELD_NAMES changes. */
 export function useRefusalReset({ subscribe, clearErrors }, { isError, reset }) {
   useEffect(() => {
     if (!isError) return undefined;

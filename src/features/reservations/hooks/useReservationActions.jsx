@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useStatusChange } from './useStatusChange';
 import { showSuccessToast, showToastForError } from '../../../components';
+import { startCall } from '../../../components/contactLinks';
 import { playErrorHaptic, playImpactHaptic, playSuccessHaptic } from '../../../device/haptics';
 import { useSheetState } from '../../../hooks/useSheetState';
-import { useToday } from '../../properties/hooks/useToday';
+import { useToday } from '../../../session/useToday';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
-import { startCall } from '../contactLinks';
 import { buildRebookingParams } from '../reservationActions';
+import { useStatusChange } from './useStatusChange';
 
 const ACTIONS_OFFERING_REBOOKING = ['cancel', 'no_show'];
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
+import { useUncachedReservationQuery } from '../../../queries/reservations';
 import { EditReservationForm } from '../components/form/EditReservationForm';
-import { useUncachedReservationQuery } from '../hooks/useReservationQuery';
 
 export function EditReservationScreen({ route }) {
   const { t } = useTranslation();

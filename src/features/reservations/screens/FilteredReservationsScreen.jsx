@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BackButton, Button, Column, EmptyState, Screen, ScreenHeader } from '../../../components';
+import { useReservationListQuery } from '../../../queries/reservations';
 import { spacing } from '../../../theme';
 import { ReservationList } from '../components/list/ReservationList';
-import { useReservationListQuery } from '../hooks/useReservationListQuery';
 
 /** The route parameter `filters` holds query parameters of `GET /reservations`. */
 export function FilteredReservationsScreen({ route, navigation }) {

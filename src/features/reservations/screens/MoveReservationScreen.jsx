@@ -6,25 +6,24 @@ import {
   Card,
   DiscardGuard,
   FormLayout,
+  ReservationFormScreen,
   ScreenScrollView,
   showSuccessToast,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { useReservationQuery } from '../../../queries/reservations';
 import { ConflictSummary } from '../components/actions/ConflictSummary';
 import { DestinationCard } from '../components/move/DestinationCard';
 import { MovePreviewCard } from '../components/move/MovePreviewCard';
 import { RefusalNotice } from '../components/RefusalNotice';
-import { ReservationFormScreen } from '../components/ReservationFormScreen';
 import { useMoveForm } from '../hooks/useMoveForm';
 import { useMoveQuotes } from '../hooks/useMoveQuotes';
 
 export function MoveReservationScreen({ route }) {
   const { t } = useTranslation();
+  const reservationQuery = useReservationQuery(route.params.reservationId);
   return (
-    <ReservationFormScreen
-      title={t('reservations.move.title')}
-      reservationId={route.params.reservationId}
-    >
+    <ReservationFormScreen title={t('reservations.move.title')} reservationQuery={reservationQuery}>
       {(reservation) => <MoveForm reservation={reservation} />}
     </ReservationFormScreen>
   );
@@ -36,7 +35,7 @@ function MoveForm({ reservation }) {
   const { form, mutation, saveMove, acceptLatestVersion } = useMoveForm(reservation);
   const { quotesQuery, selectedQuote, fromDate } = useMoveQuotes(form.control, reservation);
   const { error, variables } = mutation;
-  // A refusal describes one unit and date, so it is hidden once either changes.
+  // The error applies only while the unit and `fromDate` equal those of the last request.
   const isLastAttemptShown =
     variables?.unitId === selectedQuote?.unitId && variables?.fromDate === fromDate;
 

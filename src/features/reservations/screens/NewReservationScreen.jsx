@@ -1,15 +1,25 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard, FormLayout, FormScreen, showSuccessToast } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { useStaleFeedRefresh } from '../../../queries/feeds';
+import { cacheReservation } from '../../../queries/reservations';
+import { buildReservationCreation } from '../../../queries/reservationWrites';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { BookingFields } from '../components/form/BookingFields';
 import { MainGuestFields } from '../components/form/MainGuestFields';
 import { NewReservationFooter } from '../components/form/NewReservationFooter';
 import { PriceField } from '../components/form/PriceField';
 import { StayFields } from '../components/form/StayFields';
-import { useNewReservationForm } from '../hooks/useNewReservationForm';
-import { SUGGESTION_CLEARANCE } from '../reservationForm';
+import {
+  createReservationSchema,
+  getNewReservationValues,
+  SUGGESTION_CLEARANCE,
+} from '../reservationForm';
 
 /**
  * The optional route parameters `arrival`, `departure` and `unitId` set the stay. `prefill` sets any
@@ -47,3 +57,17 @@ const NewReservationFields = memo(function NewReservationFields({ form }) {
     </>
   );
 });
+
+/** Without arguments, the stay is tonight in the first free unit. */
+function useNewReservationForm(params = {}) {
+  const queryClient = useQueryClient();
+  const { currency } = useCurrentProperty();
+  const today = useToday();
+  useStaleFeedRefresh();
+  return useMutationForm({
+    schema: createReservationSchema(currency),
+    defaultValues: getNewReservationValues({ ...params, arrival: params.arrival ?? today }),
+    ...buildReservationCreation(),
+    onSuccess: (reservation) => cacheReservation(queryClient, reservation),
+  });
+}

@@ -1,3 +1,5 @@
+import { clearInitialURL } from 'expo-linking';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,6 +14,8 @@ import {
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useReservationQuery } from '../../../queries/reservations';
+import { selectProperty } from '../../../stores/preferencesStore';
 import { ExtensionQuestion } from '../../feeds/components/ExtensionQuestion';
 import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
 import { GuestListCard } from '../../guests/components/GuestListCard';
@@ -24,8 +28,6 @@ import { NextStepBar } from '../components/detail/NextStepBar';
 import { StatusNotice } from '../components/detail/StatusNotice';
 import { StayCard } from '../components/detail/StayCard';
 import { useReservationActions } from '../hooks/useReservationActions';
-import { useReservationLink } from '../hooks/useReservationLink';
-import { useReservationQuery } from '../hooks/useReservationQuery';
 
 export function ReservationDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -83,4 +85,19 @@ export function ReservationDetailScreen({ route }) {
       {actions.sheets}
     </Screen>
   );
+}
+
+/** Selects `reservation.propertyId` after a link, which holds only the reservation's id. */
+function useReservationLink(route, reservation) {
+  // React Navigation sets `path` only on a route that a link has opened.
+  const linkedPropertyId = route.path && reservation?.propertyId;
+
+  useEffect(() => {
+    // A sign-in remounts the navigator, which would open the same link again.
+    if (route.path) clearInitialURL();
+  }, [route.path]);
+
+  useEffect(() => {
+    if (linkedPropertyId) selectProperty(linkedPropertyId);
+  }, [linkedPropertyId]);
 }

@@ -2,17 +2,16 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HeaderButton, Screen, SearchField } from '../../../components';
+import { CountBadge, HeaderButton, Screen, SearchField } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { useReservationListQuery } from '../../../queries/reservations';
+import { PropertyHeader } from '../../../session/PropertyHeader';
 import { spacing } from '../../../theme';
-import { PropertyHeader } from '../../properties/components/PropertyHeader';
 import { FilterBar } from '../components/list/FilterBar';
-import { FilterButton } from '../components/list/FilterButton';
 import { NoMatchesState, NoReservationsState } from '../components/list/ListEmptyState';
 import { ReservationList } from '../components/list/ReservationList';
 import { NewReservationButton } from '../components/NewReservationButton';
 import { useListFilters } from '../hooks/useListFilters';
-import { useReservationListQuery } from '../hooks/useReservationListQuery';
 
 /** The route parameter `shouldFocusSearch` focuses the search field once. */
 export function ReservationListScreen({ route, navigation }) {
@@ -94,4 +93,21 @@ export function ReservationListScreen({ route, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ search: { padding: spacing.lg, paddingBottom: spacing.sm } });
+/** The header's filter button, with the number of filters in use. */
+function FilterButton({ activeCount, onPress }) {
+  const { t } = useTranslation();
+  const label =
+    activeCount > 0
+      ? t('reservations.filters.buttonWithCount', { count: activeCount })
+      : t('reservations.filters.title');
+  return (
+    <HeaderButton icon="tune-variant" label={label} onPress={onPress}>
+      <CountBadge count={activeCount} style={styles.badge} />
+    </HeaderButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { padding: spacing.lg, paddingBottom: spacing.sm },
+  badge: { top: 2, right: 0 },
+});

@@ -91,7 +91,7 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.camera.background,
   },
-  // Above the scrim that the guide frame casts.
+  // `zIndex` puts the control above the scrim of GuideFrame.
   modes: { zIndex: 1, backgroundColor: colors.camera.control },
   guide: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   shutter: { height: SHUTTER_SIZE, alignItems: 'center' },

@@ -1,15 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CameraNotice } from './CameraNotice';
 import { CameraSkeleton } from './CameraSkeleton';
 import { CameraStep } from './CameraStep';
-import { ClosedGuestList } from './ClosedGuestList';
 import { ScannedGuestForm } from './ScannedGuestForm';
 import { ScannerLayout } from './ScannerLayout';
+import { Button, EmptyState, Notice, NoticeButton } from '../../../components';
+import { canAddGuest, getPartySize } from '../../../utils/guestList';
 import { NewGuestForm } from '../../guests/components/NewGuestForm';
 import { getNewGuestValues, getNextGuestValues } from '../../guests/guestForm';
-import { canAddGuest, getPartySize } from '../../guests/guestList';
 import { useCameraStatus } from '../hooks/useCameraStatus';
 
 /** One guest's steps: the camera, then the Guest form with the scan or for manual entry. */
@@ -74,5 +75,45 @@ export function GuestScan({ reservation, previousGuest, isCheckingIn, onAddNext 
       onEnterManually={() => setIsManual(true)}
       onFailure={reportFailure}
     />
+  );
+}
+
+/** Says why the manual form is shown. `status` is "denied" or "unavailable". */
+function CameraNotice({ status }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tint="amber"
+      icon="camera-off-outline"
+      title={t(`scanner.${status}Title`)}
+      message={t(`scanner.${status}Message`)}
+    >
+      {status === 'denied' && (
+        <NoticeButton
+          label={t('scanner.openSettings')}
+          icon="open-in-new"
+          color="amber"
+          onPress={() => openSettings()}
+        />
+      )}
+    </Notice>
+  );
+}
+
+/** Says why `reservation` takes no more guests. */
+function ClosedGuestList({ reservation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isComplete = reservation.isSold;
+  return (
+    <ScannerLayout>
+      <EmptyState
+        icon={isComplete ? 'account-check-outline' : 'account-off-outline'}
+        title={isComplete ? t('scanner.completeTitle') : t('scanner.closedTitle')}
+        message={isComplete ? t('scanner.completeMessage') : t('scanner.closedMessage')}
+      >
+        <Button label={t('common.back')} variant="tinted" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </ScannerLayout>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, IconTile, ListCard, ListRow, Notice } from '../../../components';
+import { useToday } from '../../../session/useToday';
 import { formatDate } from '../../../utils/dateFormats';
-import { useToday } from '../../properties/hooks/useToday';
 import { getFieldWarnings } from '../scanValues';
 
 export function ScanNotices({ scan, onScanAgain }) {

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScanNotices } from './ScanNotices';
 import { ListCard, ListRow, showErrorToast, Switch } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { storeDocumentCopy } from '../../../services/documents';
 import { NewGuestForm } from '../../guests/components/NewGuestForm';
-import { useOpenScanner } from '../hooks/useOpenScanner';
+import { useOpenScanner } from '../../guests/hooks/useOpenScanner';
 import { getFieldWarnings, getScannedGuestValues } from '../scanValues';
+import { ScanNotices } from './ScanNotices';
 
 /** The Guest form, prefilled from `scan`. It deletes `photo`, if there is one, when it closes. */
 export function ScannedGuestForm({ scan, photo, defaultAddressCountry, ...formProps }) {
@@ -21,7 +21,7 @@ export function ScannedGuestForm({ scan, photo, defaultAddressCountry, ...formPr
     return () => camera.deletePhoto(photo);
   }, [camera, photo]);
 
-  // A failed upload must not fail the form: its guest is stored, and would be added twice.
+  // Catches its error, because a retry of the form would add the stored guest again.
   async function storeCopy(guest) {
     try {
       await storeDocumentCopy(guest.id, photo);

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { playErrorHaptic, playImpactHaptic, playSuccessHaptic } from '../../../device/haptics';
 import { scanMrzText, scanPhoto } from '../../../services/documents';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { parseAamvaBarcode } from '../aamva';
 import { extractMrzText } from '../mrzText';
 

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 
@@ -14,18 +13,18 @@ import {
   showToastForError,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
-import { deleteDocumentCopy } from '../../../services/documents';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildDocumentCopyDeletion, useDocumentCopyQuery } from '../../../queries/documents';
 import { createStyles } from '../../../theme';
 import { CameraSkeleton } from '../components/CameraSkeleton';
-import { useDocumentCopyQuery } from '../hooks/useDocumentCopyQueries';
 
 export function DocumentCopyScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { copyId } = route.params;
   const copyQuery = useDocumentCopyQuery(copyId);
-  const deleteMutation = useMutation({
-    mutationFn: () => deleteDocumentCopy(copyId),
+  const deleteMutation = useWrite({
+    ...buildDocumentCopyDeletion(copyId),
     onSuccess: () => showSuccessToast(t('documentCopy.deleted')),
     onError: showToastForError,
   });

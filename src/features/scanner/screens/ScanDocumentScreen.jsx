@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { QueryContent } from '../../../components';
-import { useReservationQuery } from '../../reservations/hooks/useReservationQuery';
+import { useReservationQuery } from '../../../queries/reservations';
 import { CameraSkeleton } from '../components/CameraSkeleton';
 import { GuestScan } from '../components/GuestScan';
 import { ScannerLayout } from '../components/ScannerLayout';

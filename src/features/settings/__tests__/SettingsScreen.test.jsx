@@ -2,17 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
 import { buildFeed } from '../../../../jest/feedFixtures';
-import { PROPERTY } from '../../../../jest/fixtures';
+import { AS_OWNER, AS_STAFF, PROPERTY } from '../../../../jest/fixtures';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 
-async function renderSettings({ role = 'owner', availability = 'available' } = {}) {
+async function renderSettings({ property, availability = 'available' } = {}) {
   apiMock.onGet('/properties').reply(200, { items: [PROPERTY] });
   apiMock.onGet('/units').reply(200, { items: [{ active: true }, { active: false }] });
   apiMock.onGet('/calendar-feeds').reply(200, { items: [buildFeed()] });
   apiMock.onGet('/team').reply(200, { members: [], invites: [] });
   const biometrics = { getAvailability: async () => availability };
-  await renderScreen(SettingsScreen, { property: { role }, services: { biometrics } });
+  await renderScreen(SettingsScreen, { property, services: { biometrics } });
   await screen.findByRole('button', { name: /Properties.*1/ });
 }
 
@@ -23,7 +23,7 @@ test('an owner sees the number of active units', async () => {
 });
 
 test('staff see no settings of owners', async () => {
-  await renderSettings({ role: 'staff' });
+  await renderSettings({ property: AS_STAFF });
 
   expect(screen.queryByText(/^(Units|Channels|Team)$/)).toBeNull();
 });
@@ -42,7 +42,7 @@ test.each([
 );
 
 test('the Channels row says when the calendars were synced', async () => {
-  await renderSettings({ role: 'owner' });
+  await renderSettings({ property: AS_OWNER });
 
   expect(await screen.findByText('Synced 1 min ago')).toBeOnTheScreen();
 });

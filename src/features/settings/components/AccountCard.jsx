@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AccessoryRow, Avatar, Card, Icon, Row, Text } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useCurrentUser } from '../../../stores/sessionStore';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { RolePill } from '../../team/components/RolePill';
 
 const MIN_EMAIL_WIDTH = 140;

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PropertiesRow } from './PropertiesRow';
 import { IconTile, ListRow, SettingsGroup } from '../../../components';
+import { useTeamQuery } from '../../../queries/team';
+import { useUnitsQuery } from '../../../queries/units';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { ChannelsRow } from '../../feeds/components/ChannelsRow';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
-import { RegistrationSettingsRow } from '../../registration/components/RegistrationSettingsRow';
-import { isInSlovenia } from '../../registration/registrationStatus';
-import { useTeamQuery } from '../../team/hooks/useTeamQuery';
+import { isInSlovenia, isRegistrationSetUp } from '../../registration/registrationStatus';
 
 export function OwnerGroup() {
   const { t } = useTranslation();
@@ -39,5 +38,23 @@ export function OwnerGroup() {
         onPress={() => navigation.navigate('Import')}
       />
     </SettingsGroup>
+  );
+}
+
+function getStateName(property) {
+  if (!isRegistrationSetUp(property)) return 'notSetUp';
+  return property.registrationEnabled ? 'on' : 'off';
+}
+
+function RegistrationSettingsRow({ property }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon="shield-check-outline" />}
+      title={t('registration.title')}
+      value={t(`registration.states.${getStateName(property)}`)}
+      onPress={() => navigation.navigate('RegistrationSettings')}
+    />
   );
 }

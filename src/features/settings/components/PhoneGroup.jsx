@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from './ChoiceRow';
-import { SettingsGroup } from '../../../components';
+import { IconTile, ListRow, OptionSheet, SettingsGroup } from '../../../components';
 import { SUPPORTED_LANGUAGES } from '../../../i18n';
+import { useNotificationPermission } from '../../../queries/device';
+import { changeAppearance, changeLanguage } from '../../../stores/preferences';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
-import { NotificationSettingsRow } from '../../notifications/components/NotificationSettingsRow';
 import { BiometricUnlockRow } from '../../unlock/components/BiometricUnlockRow';
-import { changeAppearance, changeLanguage } from '../preferences';
 
 export function PhoneGroup() {
   const { t } = useTranslation();
@@ -42,5 +43,43 @@ export function PhoneGroup() {
         onChange={changeLanguage}
       />
     </SettingsGroup>
+  );
+}
+
+/** A row that shows the selected one of `options`, and opens a sheet to select another. */
+function ChoiceRow({ icon, title, options, value, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={icon} />}
+        title={title}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </>
+  );
+}
+
+function NotificationSettingsRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { permission } = useNotificationPermission();
+  const status = permission === 'granted' ? 'on' : 'off';
+  return (
+    <ListRow
+      leading={<IconTile icon="bell-outline" />}
+      title={t('notifications.settings.title')}
+      value={permission && t(`notifications.settings.${status}`)}
+      onPress={() => navigation.navigate('NotificationSettings')}
+    />
   );
 }

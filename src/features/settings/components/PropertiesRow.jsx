@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '../../../components';
-import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
+import { usePropertiesQuery } from '../../../queries/properties';
 
 export function PropertiesRow() {
   const { t } = useTranslation();

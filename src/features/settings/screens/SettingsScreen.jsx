@@ -10,20 +10,22 @@ import {
   Screen,
   ScreenHeader,
   ScreenScrollView,
+  SettingsGroup,
   Text,
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { usePropertiesQuery } from '../../../queries/properties';
+import { useCurrentProperty, useHasPermission } from '../../../session/currentProperty';
 import { confirmSignOut } from '../../auth/confirmSignOut';
-import { useIsOwner } from '../../properties/hooks/useCurrentProperty';
-import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
+import { LeavePropertyRow } from '../../team/components/LeavePropertyRow';
 import { AccountCard } from '../components/AccountCard';
 import { OwnerGroup } from '../components/OwnerGroup';
 import { PhoneGroup } from '../components/PhoneGroup';
-import { StaffGroup } from '../components/StaffGroup';
+import { PropertiesRow } from '../components/PropertiesRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const isOwner = useIsOwner();
+  const canManageProperty = useHasPermission('manage_property');
   const propertiesQuery = usePropertiesQuery();
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
@@ -35,7 +37,7 @@ export function SettingsScreen() {
     >
       <ScreenScrollView ref={scrollViewRef}>
         <AccountCard />
-        {isOwner ? <OwnerGroup /> : <StaffGroup />}
+        {canManageProperty ? <OwnerGroup /> : <StaffGroup />}
         <PhoneGroup />
         <ListCard>
           <ListRow
@@ -51,5 +53,15 @@ export function SettingsScreen() {
         </Text>
       </ScreenScrollView>
     </Screen>
+  );
+}
+
+function StaffGroup() {
+  const property = useCurrentProperty();
+  return (
+    <SettingsGroup title={property.name}>
+      <PropertiesRow />
+      <LeavePropertyRow />
+    </SettingsGroup>
   );
 }

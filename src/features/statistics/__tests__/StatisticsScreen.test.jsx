@@ -123,7 +123,7 @@ test('a unit opens its sold stays in the period', async () => {
     from: '2027-06-01',
     to: '2027-06-30',
     dateField: 'stay',
-    status: ['confirmed', 'checked_in', 'checked_out'],
+    isSold: true,
     unit: ['unit-2'],
   });
 });

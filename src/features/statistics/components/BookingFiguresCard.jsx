@@ -20,7 +20,7 @@ export function BookingFiguresCard({ statistics, period }) {
   const describeLastYear = (formatFigure) =>
     comparison && t('statistics.lastYearValue', { value: formatFigure(comparison) });
   const openCancelledReservations = () =>
-    openReservations(t('statistics.cancelledTitle'), { status: ['cancelled'] });
+    openReservations(t('statistics.cancelledTitle'), { isSold: false, status: ['cancelled'] });
 
   return (
     <RowsCard title={t('statistics.bookingsTitle')}>

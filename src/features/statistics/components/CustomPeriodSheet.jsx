@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, DateRangeSheet, Row } from '../../../components';
-import { useToday } from '../../properties/hooks/useToday';
+import { useToday } from '../../../session/useToday';
 import { buildPresetPeriods, isPeriodTooLong, isSamePeriod } from '../periods';
 
 const PRESET_NAMES = ['thisYear', 'lastYear', 'next90Days'];

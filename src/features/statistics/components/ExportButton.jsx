@@ -16,9 +16,9 @@ import {
 } from '../../../components';
 import { useFileSharing } from '../../../hooks/useFileSharing';
 import { fetchExport } from '../../../services/exports';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { useTheme } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { formatPeriod } from '../periods';
 
 const EXPORTS = [

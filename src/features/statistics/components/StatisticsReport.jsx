@@ -1,17 +1,27 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  Button,
+  Divider,
+  EmptyState,
+  IconTile,
+  Notice,
+  NoticeButton,
+  ValueRow,
+} from '../../../components';
+import { formatMoney } from '../../../utils/numberFormats';
+import { ICONS_BY_METHOD } from '../../payments/paymentMethods';
+import { useDrillDown } from '../hooks/useDrillDown';
+import { formatPeriod } from '../periods';
 import { BookingFiguresCard } from './BookingFiguresCard';
 import { DailyOccupancyCard } from './DailyOccupancyCard';
 import { DonutCard } from './DonutCard';
-import { EstimateNotice } from './EstimateNotice';
 import { HeadlineGrid } from './HeadlineGrid';
 import { NetRevenueCard } from './NetRevenueCard';
-import { PaymentsCard } from './PaymentsCard';
+import { RowsCard } from './RowsCard';
 import { UnitRevenueCard } from './UnitRevenueCard';
 import { WeekdayCard } from './WeekdayCard';
-import { Button, EmptyState } from '../../../components';
-import { formatPeriod } from '../periods';
 
 export function StatisticsReport({ statistics, period, onChoosePeriod }) {
   // The cards below the first screen mount in a second render, so the headline appears sooner.
@@ -62,5 +72,50 @@ function EmptyReport({ statistics, period, onChoosePeriod }) {
       )}
       <PaymentsCard statistics={statistics} />
     </>
+  );
+}
+
+function EstimateNotice({ statistics: { estimatedRevenue, currency }, period }) {
+  const { t } = useTranslation();
+  const { openReservations } = useDrillDown(period);
+  if (Number(estimatedRevenue) === 0) return null;
+
+  return (
+    <Notice
+      tint="blue"
+      icon="approximately-equal"
+      title={t('statistics.estimates.title', { amount: formatMoney(estimatedRevenue, currency) })}
+      message={t('statistics.estimates.message')}
+    >
+      <NoticeButton
+        label={t('statistics.estimates.action')}
+        icon="tag-edit-outline"
+        color="blue"
+        onPress={() =>
+          openReservations(t('statistics.estimates.listTitle'), { priceEstimated: true })
+        }
+      />
+    </Notice>
+  );
+}
+
+function PaymentsCard({ statistics }) {
+  const { t } = useTranslation();
+  const { paymentsByMethod, paymentTotal, currency } = statistics;
+  if (paymentsByMethod.length === 0) return null;
+
+  return (
+    <RowsCard title={t('statistics.figures.payments.name')}>
+      {paymentsByMethod.map(({ method, amount }) => (
+        <ValueRow
+          key={method}
+          leading={<IconTile icon={ICONS_BY_METHOD[method]} size={32} />}
+          title={t(`payments.methods.${method}`)}
+          value={formatMoney(amount, currency)}
+        />
+      ))}
+      <Divider />
+      <ValueRow title={t('statistics.total')} value={formatMoney(paymentTotal, currency)} isTotal />
+    </RowsCard>
   );
 }

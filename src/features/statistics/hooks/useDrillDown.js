@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { SOLD_STATUSES } from '../../reservations/reservationStatus';
 import { formatPeriod } from '../periods';
 
 /** Returns the functions that open what is behind a figure of `period`. */
@@ -16,7 +15,7 @@ export function useDrillDown(period) {
         from: period.startDate,
         to: period.endDate,
         dateField: 'stay',
-        status: SOLD_STATUSES,
+        isSold: true,
         ...filters,
       },
     });

@@ -14,11 +14,11 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useStatisticsQuery } from '../../../queries/statistics';
 import { spacing } from '../../../theme';
 import { matchesSearchText } from '../../../utils/text';
 import { RankingEntryCard } from '../components/RankingEntryCard';
 import { useDrillDown } from '../hooks/useDrillDown';
-import { useStatisticsQuery } from '../hooks/useStatisticsQuery';
 import { formatPeriod } from '../periods';
 import { listRankingEntries } from '../rankings';
 

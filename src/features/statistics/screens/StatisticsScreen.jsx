@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen, ScreenScrollView } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { PropertyHeader } from '../../properties/components/PropertyHeader';
+import { useStatisticsQuery } from '../../../queries/statistics';
+import { PropertyHeader } from '../../../session/PropertyHeader';
+import { useToday } from '../../../session/useToday';
 import { CustomPeriodSheet } from '../components/CustomPeriodSheet';
 import { ExportButton } from '../components/ExportButton';
 import { GlossaryButton } from '../components/GlossaryButton';
 import { PeriodSelector } from '../components/PeriodSelector';
 import { StatisticsReport } from '../components/StatisticsReport';
 import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
-import { usePeriodSelection } from '../hooks/usePeriodSelection';
-import { useStatisticsQuery } from '../hooks/useStatisticsQuery';
+import { buildPresetPeriods } from '../periods';
 
 export function StatisticsScreen() {
   const { t } = useTranslation();
@@ -47,7 +48,7 @@ export function StatisticsScreen() {
         <QueryContent query={statisticsQuery} skeleton={<StatisticsSkeleton />}>
           {(statistics) => (
             <StatisticsReport
-              // A selected day or slice belongs to one period.
+              // `key` resets the selected day or slice when `period` changes.
               key={`${period.startDate}/${period.endDate}`}
               statistics={statistics}
               period={period}
@@ -64,4 +65,16 @@ export function StatisticsScreen() {
       />
     </Screen>
   );
+}
+
+/** `mode` is "thisMonth", "lastMonth" or "custom". The two months follow the property's date. */
+function usePeriodSelection() {
+  const today = useToday();
+  const [{ mode, customPeriod }, setSelection] = useState({ mode: 'thisMonth' });
+  return {
+    mode,
+    period: customPeriod ?? buildPresetPeriods(today)[mode],
+    selectMonth: (monthMode) => setSelection({ mode: monthMode }),
+    selectCustomPeriod: (period) => setSelection({ mode: 'custom', customPeriod: period }),
+  };
 }

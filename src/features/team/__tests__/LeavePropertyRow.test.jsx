@@ -4,7 +4,7 @@ import { apiMock } from '../../../../jest/apiMock';
 import { PROPERTY } from '../../../../jest/fixtures';
 import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
-import { usePropertiesQuery } from '../../properties/hooks/usePropertiesQuery';
+import { usePropertiesQuery } from '../../../queries/properties';
 import { LeavePropertyRow } from '../components/LeavePropertyRow';
 
 function SettingsScreen() {

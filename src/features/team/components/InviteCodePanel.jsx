@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Text } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { createStyles, radii, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 /** The code of an invite that was just issued, with a button that shares it. */
 export function InviteCodePanel({ invite }) {

@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { BottomBar, Button, ErrorNotice, Text } from '../../../components';
+import { BottomBar, Button, ErrorNotice, showSuccessToast, Text } from '../../../components';
+import { useWrite } from '../../../hooks/useWrite';
+import { cacheNewProperty } from '../../../queries/properties';
+import { buildInviteAcceptance, clearReceivedInvite } from '../../../queries/team';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { selectProperty } from '../../../stores/preferencesStore';
 import { useCurrentUser } from '../../../stores/sessionStore';
-import { useAcceptInvite } from '../hooks/useAcceptInvite';
 
 export function JoinActions({ inviteCode, preview }) {
   const user = useCurrentUser();
@@ -46,4 +51,24 @@ function SignedOutActions({ invite }) {
       />
     </BottomBar>
   );
+}
+
+/** A mutation that takes an invite code and ends on the Dashboard of the joined property. */
+function useAcceptInvite() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const previousProperty = useCurrentProperty();
+
+  return useWrite({
+    ...buildInviteAcceptance(),
+    onSuccess(property) {
+      clearReceivedInvite(queryClient);
+      cacheNewProperty(queryClient, property);
+      selectProperty(property.id);
+      // For a first property, RootNavigator replaces the stack itself.
+      if (previousProperty) navigation.reset({ routes: [{ name: 'Tabs' }] });
+      showSuccessToast(t('acceptInvite.joined', { propertyName: property.name }));
+    },
+  });
 }

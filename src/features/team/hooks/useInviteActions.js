@@ -1,18 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showSuccessToast } from '../../../components';
 import { playSuccessHaptic } from '../../../device/haptics';
-import { resendInvite, revokeInvite } from '../../../services/team';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildInviteResend, buildInviteRevocation } from '../../../queries/team';
 
 export function useInviteActions(invite, onRevoked) {
   const { t } = useTranslation();
-  const resendMutation = useMutation({
-    mutationFn: () => resendInvite(invite.id),
+  const resendMutation = useWrite({
+    ...buildInviteResend(invite.id),
     onSuccess: playSuccessHaptic,
   });
-  const revokeMutation = useMutation({
-    mutationFn: () => revokeInvite(invite.id),
+  const revokeMutation = useWrite({
+    ...buildInviteRevocation(invite.id),
     onSuccess() {
       showSuccessToast(t('team.revoke.done'));
       onRevoked();

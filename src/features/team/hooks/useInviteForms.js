@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { z } from 'zod';
 
 import { playSuccessHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { createInvite, previewInvite } from '../../../services/team';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { inviteCodeSchema, newInviteSchema } from '../teamSchemas';
+import { buildInviteCreation } from '../../../queries/team';
+import { previewInvite } from '../../../services/team';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { choiceSchema, createRequiredTextSchema, emailSchema } from '../../../utils/validation';
 
 export function useNewInviteForm() {
   const propertyId = useCurrentProperty().id;
   return useMutationForm({
     schema: newInviteSchema,
     defaultValues: { email: '', role: 'staff' },
-    mutationFn: (values, idempotencyKey) => createInvite({ ...values, propertyId }, idempotencyKey),
+    ...buildInviteCreation(propertyId),
     onSuccess: playSuccessHaptic,
   });
 }
@@ -26,3 +28,7 @@ export function useInviteCodeForm() {
     onSuccess: (_preview, { inviteCode }) => navigation.navigate('AcceptInvite', { inviteCode }),
   });
 }
+
+const newInviteSchema = z.object({ email: emailSchema, role: choiceSchema });
+
+const inviteCodeSchema = z.object({ inviteCode: createRequiredTextSchema() });

@@ -1,19 +1,20 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showSuccessToast, showToastForError } from '../../../components';
-import { removeMember } from '../../../services/team';
+import { useWrite } from '../../../hooks/useWrite';
+import { removeLeftProperty } from '../../../queries/revokedAccess';
+import { buildMemberRemoval } from '../../../queries/team';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useCurrentUser } from '../../../stores/sessionStore';
-import { removeLeftProperty } from '../../offline/revokedAccess';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 
 export function useLeaveProperty() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const user = useCurrentUser();
   const currentProperty = useCurrentProperty();
-  const mutation = useMutation({
-    mutationFn: (property) => removeMember(property.id, user.id),
+  const mutation = useWrite({
+    ...buildMemberRemoval(user.id),
     onSuccess(_response, property) {
       removeLeftProperty(queryClient, property.id);
       showSuccessToast(t('team.leave.done', { propertyName: property.name }));

@@ -1,15 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showSuccessToast } from '../../../components';
-import { changeMemberRole, removeMember } from '../../../services/team';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildMemberRemoval, buildRoleChange } from '../../../queries/team';
+import { useCurrentProperty } from '../../../session/currentProperty';
 
 export function useRoleChange(member, onDone) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
-  const mutation = useMutation({
-    mutationFn: (role) => changeMemberRole(property.id, member.userId, role),
+  const mutation = useWrite({
+    ...buildRoleChange(property.id, member.userId),
     onSuccess() {
       showSuccessToast(t('team.roleChange.done'));
       onDone();
@@ -33,8 +33,8 @@ export function useRoleChange(member, onDone) {
 export function useMemberRemoval(member, onDone) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
-  const mutation = useMutation({
-    mutationFn: () => removeMember(property.id, member.userId),
+  const mutation = useWrite({
+    ...buildMemberRemoval(member.userId),
     onSuccess() {
       showSuccessToast(t('team.remove.done'));
       onDone();
@@ -49,7 +49,7 @@ export function useMemberRemoval(member, onDone) {
       confirmLabel: t('team.remove.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) mutation.mutate();
+    if (isConfirmed) mutation.mutate(property);
   }
 
   return { mutation, confirmRemoval };

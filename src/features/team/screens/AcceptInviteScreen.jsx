@@ -10,9 +10,9 @@ import {
   Screen,
   ScreenHeader,
 } from '../../../components';
+import { useInvitePreviewQuery } from '../../../queries/team';
 import { InviteSummary, InviteSummarySkeleton } from '../components/InviteSummary';
 import { JoinActions } from '../components/JoinActions';
-import { useInvitePreviewQuery } from '../hooks/useInvitePreviewQuery';
 
 export function AcceptInviteScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import {
   ScreenScrollView,
   SubmitFooter,
 } from '../../../components';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { InviteCodePanel } from '../components/InviteCodePanel';
 import { RoleOptions } from '../components/RoleOptions';
 import { useNewInviteForm } from '../hooks/useInviteForms';

@@ -14,10 +14,10 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { PropertyScreen } from '../../properties/components/PropertyScreen';
+import { useTeamQuery } from '../../../queries/team';
+import { PropertyScreen } from '../../../session/PropertyScreen';
 import { InviteRow } from '../components/InviteRow';
 import { MemberRow } from '../components/MemberRow';
-import { useTeamQuery } from '../hooks/useTeamQuery';
 
 export function TeamScreen({ navigation }) {
   const { t } = useTranslation();

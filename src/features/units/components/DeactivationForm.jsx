@@ -12,7 +12,7 @@ import {
   TextButton,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { deactivateUnit } from '../../../services/units';
+import { buildUnitDeactivation } from '../../../queries/units';
 import { formatDate } from '../../../utils/dateFormats';
 import { choiceSchema } from '../../../utils/validation';
 
@@ -23,7 +23,7 @@ export function DeactivationForm({ unitId, today, onSuccess }) {
   const { form, mutation, submitForm } = useMutationForm({
     schema: deactivationSchema,
     defaultValues: { fromDate: today },
-    mutationFn: (values) => deactivateUnit(unitId, values),
+    ...buildUnitDeactivation(unitId),
     onSuccess() {
       showSuccessToast(t('units.deactivate.done'));
       onSuccess();

@@ -26,7 +26,7 @@ export function SortableUnitRow({ unit, index, lastIndex, onMove, onPress }) {
   const dragOffset = useSharedValue(null);
 
   const dragGesture = usePanGesture({
-    // Activates before the scroll view does.
+    // This offset is below the ScrollView's, so the drag gesture activates first.
     activeOffsetY: [-2, 2],
     onActivate: () => {
       startOffset.set(restingOffset);

@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeactivationForm } from './DeactivationForm';
 import { Button, Notice, Sheet, showSuccessToast, showToastForError } from '../../../components';
-import { reactivateUnit } from '../../../services/units';
-import { useToday } from '../../properties/hooks/useToday';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildUnitReactivation } from '../../../queries/units';
+import { useToday } from '../../../session/useToday';
 import { getUnitStatus } from '../unitStatus';
+import { DeactivationForm } from './DeactivationForm';
 
 /** Deactivates an active unit, or reactivates an inactive one. */
 export function UnitActivation({ unit }) {
@@ -14,8 +14,8 @@ export function UnitActivation({ unit }) {
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  const reactivation = useMutation({
-    mutationFn: () => reactivateUnit(unit.id),
+  const reactivation = useWrite({
+    ...buildUnitReactivation(unit.id),
     onSuccess: () => showSuccessToast(t('units.reactivate.done')),
     onError: showToastForError,
   });

@@ -13,10 +13,10 @@ import {
   Text,
 } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
 import { getUnitStatus } from '../unitStatus';
 
 const MIN_NAME_WIDTH = 76;

@@ -4,19 +4,19 @@ import { z } from 'zod';
 
 import { Card, DateField, SaveForm, TextButton } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { UnitFields } from '../../properties/components/UnitFields';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { useToday } from '../../properties/hooks/useToday';
 import { createUnitSchema } from '../../properties/propertySchemas';
 
-/** `saveUnit(values, idempotencyKey)` sends the request. `children` follow the fields. */
-export function UnitForm({ defaultValues, saveUnit, children }) {
+/** `write` creates or updates the unit. `children` follow the fields. */
+export function UnitForm({ defaultValues, write, children }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const mutationForm = useMutationForm({
     schema: createUnitSchema(currency).extend({ firstServiceDate: z.string().nullable() }),
     defaultValues,
-    mutationFn: saveUnit,
+    ...write,
   });
   return (
     <SaveForm {...mutationForm} successMessage={t('units.saved')}>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
-import { createUnit } from '../../../services/units';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { usePropertyQuery } from '../../properties/hooks/usePropertyQuery';
-import { useToday } from '../../properties/hooks/useToday';
+import { usePropertyQuery } from '../../../queries/properties';
+import { buildUnitCreation } from '../../../queries/units';
+import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { EMPTY_UNIT } from '../../properties/propertyDefaults';
 import { UnitForm } from '../components/UnitForm';
 
@@ -18,9 +18,9 @@ export function AddUnitScreen() {
       <QueryContent query={propertyQuery} skeleton={<FormSkeleton fieldCount={4} />}>
         {({ hasPastStays }) => (
           <UnitForm
-            // Without a first date, a new unit would lower the occupancy of past periods.
+            // With a null `firstServiceDate`, a new unit would lower the occupancy of past periods.
             defaultValues={{ ...EMPTY_UNIT, firstServiceDate: hasPastStays ? today : null }}
-            saveUnit={(values, key) => createUnit({ propertyId, ...values }, key)}
+            write={buildUnitCreation(propertyId)}
           />
         )}
       </QueryContent>

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FormScreen, FormSkeleton, QueryContent } from '../../../components';
-import { updateUnit } from '../../../services/units';
+import { buildUnitUpdate, useUnitsQuery } from '../../../queries/units';
 import { formatAmountText } from '../../../utils/amounts';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { UnitActivation } from '../components/UnitActivation';
 import { UnitForm } from '../components/UnitForm';
 
@@ -19,10 +18,7 @@ export function EditUnitScreen({ route }) {
     const unit = units.find(({ id }) => id === route.params.unitId);
     if (!unit) return <EmptyState icon="door" tint="grey" title={t('errors.not_found')} />;
     return (
-      <UnitForm
-        defaultValues={getFormValues(unit)}
-        saveUnit={(values) => updateUnit(unit.id, values)}
-      >
+      <UnitForm defaultValues={getFormValues(unit)} write={buildUnitUpdate(unit.id)}>
         <UnitActivation unit={unit} />
       </UnitForm>
     );

@@ -20,10 +20,9 @@ import {
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { reorderUnits } from '../../../services/units';
+import { buildUnitReordering, useUnitsQuery } from '../../../queries/units';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
-import { useCurrentProperty } from '../../properties/hooks/useCurrentProperty';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { SortableUnitList } from '../components/SortableUnitList';
 import { listUnitIdsByName } from '../unitOrder';
 
@@ -56,7 +55,7 @@ function OrderForm({ units, onSaved }) {
   const { form, mutation, submitForm } = useMutationForm({
     schema: orderSchema,
     defaultValues: { unitIds: units.map((unit) => unit.id) },
-    mutationFn: ({ unitIds }) => reorderUnits({ propertyId, unitIds }),
+    ...buildUnitReordering(propertyId),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'unitIds' });
 

@@ -14,11 +14,11 @@ import {
   Text,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useUnitsQuery } from '../../../queries/units';
+import { PropertyScreen } from '../../../session/PropertyScreen';
+import { useToday } from '../../../session/useToday';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
-import { PropertyScreen } from '../../properties/components/PropertyScreen';
-import { useToday } from '../../properties/hooks/useToday';
-import { useUnitsQuery } from '../../properties/hooks/useUnitsQuery';
 import { UnitCard } from '../components/UnitCard';
 
 export function UnitsScreen({ navigation }) {

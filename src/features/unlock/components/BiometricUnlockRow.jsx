@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, Switch } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useBiometricsAvailability } from '../../../queries/device';
 import { useUnlockSettings } from '../../../stores/sessionStore';
 import { BIOMETRICS_ICON, changeBiometricUnlock } from '../biometricPrompt';
-import { useBiometricsAvailability } from '../hooks/useBiometricsAvailability';
 
 export function BiometricUnlockRow() {
   const { t } = useTranslation();

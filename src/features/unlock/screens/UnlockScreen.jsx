@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, IconTile, Notice, Row, Text, TextButton } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { unlockWithPassword } from '../../../services/auth';
 import { unlockSession } from '../../../services/session';
+import { signInSchema } from '../../auth/authSchemas';
 import { AuthFooter, AuthLayout } from '../../auth/components/AuthLayout';
+import { CurrentPasswordField } from '../../auth/components/CurrentPasswordField';
+import { SignInErrorNotice } from '../../auth/components/SignInErrorNotice';
 import { confirmSignOut } from '../../auth/confirmSignOut';
 import { BIOMETRICS_ICON, showBiometricPrompt } from '../biometricPrompt';
-import { PasswordUnlockForm } from '../components/PasswordUnlockForm';
 
 /** Resolves to the reason of a failure, or to null after a success or a cancellation. */
 async function unlockWithBiometrics(biometrics) {
@@ -83,5 +87,24 @@ export function UnlockScreen({ email }) {
         </>
       )}
     </AuthLayout>
+  );
+}
+
+function PasswordUnlockForm({ email }) {
+  const { t } = useTranslation();
+  const { form, mutation, submitForm } = useMutationForm({
+    schema: signInSchema,
+    defaultValues: { email, password: '' },
+    mutationFn: unlockWithPassword,
+  });
+  return (
+    <>
+      <CurrentPasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
+      <SignInErrorNotice
+        error={mutation.error}
+        wrongCredentialsMessage={t('unlock.wrongPassword')}
+      />
+      <Button label={t('unlock.action')} isLoading={mutation.isPending} onPress={submitForm} />
+    </>
   );
 }

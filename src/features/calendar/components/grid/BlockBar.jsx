@@ -10,7 +10,7 @@ import { getSpanFrame } from '../../gridMetrics';
 import { useGrid } from '../../hooks/useGrid';
 import { getBlockIcon } from '../../icons';
 
-// Taller than a stay's bar, so that it shows behind one.
+// Exceeds the height of a StayBar, so that a block is visible behind one.
 const BLOCK_HEIGHT = 46;
 
 export function BlockBar({ block, unitName, onPress }) {

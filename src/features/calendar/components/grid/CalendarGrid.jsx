@@ -3,25 +3,23 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { DayColumns } from './DayColumns';
 import { DayHeader } from './DayHeader';
 import { DragOverlay } from './DragOverlay';
 import { UnitRow } from './UnitRow';
+import { CALENDAR_PAGE_DAY_COUNT } from '../../../../config/limits';
 import { createStyles } from '../../../../theme';
-import {
-  calculateGridMetrics,
-  GRID_BOTTOM_PADDING,
-  PAGE_DAY_COUNT,
-  ROW_HEIGHT,
-} from '../../gridMetrics';
+import { calculateGridMetrics, GRID_BOTTOM_PADDING, ROW_HEIGHT } from '../../gridMetrics';
 import { buildDays } from '../../gridModel';
 import { GridContext } from '../../hooks/useGrid';
 import { useGridDrag } from '../../hooks/useGridDrag';
 import { useGridSwipe } from '../../hooks/useGridSwipe';
-import { useListScroll } from '../../hooks/useListScroll';
-import { usePressSuppression } from '../../hooks/usePressSuppression';
 
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList);
 // By default the list fills the screen two rows at a time, with a layout pass after each batch.
@@ -51,7 +49,7 @@ export function CalendarGrid({
     [width, view.isZoomedOut],
   );
   // The columns out of view mount after the first paint.
-  const mountedColumnCount = useDeferredValue(PAGE_DAY_COUNT, metrics.visibleColumnCount);
+  const mountedColumnCount = useDeferredValue(CALENDAR_PAGE_DAY_COUNT, metrics.visibleColumnCount);
   const { isPressSuppressed, suppressPress } = usePressSuppression();
   const { scrollX, swipeGesture } = useGridSwipe(view, metrics.maxScrollX, suppressPress);
   const grid = useMemo(
@@ -107,6 +105,27 @@ export function CalendarGrid({
       </View>
     </GridContext>
   );
+}
+
+/** Makes a list's vertical offset and height readable on the UI thread. */
+function useListScroll() {
+  const listRef = useAnimatedRef();
+  const listHeight = useSharedValue(0);
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
+  const handleLayout = (event) => listHeight.set(event.nativeEvent.layout.height);
+  return { listRef, listHeight, scrollY, handleScroll, handleLayout };
+}
+
+/** A gesture calls `suppressPress` when it ends, so that its release does not also press a cell. */
+function usePressSuppression() {
+  const isPressSuppressed = useSharedValue(false);
+  const suppressPress = () => {
+    'worklet';
+    isPressSuppressed.set(true);
+    requestAnimationFrame(() => isPressSuppressed.set(false));
+  };
+  return { isPressSuppressed, suppressPress };
 }
 
 const useStyles = createStyles((colors) => ({

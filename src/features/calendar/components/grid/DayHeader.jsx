@@ -1,15 +1,16 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DayTrack } from './DayTrack';
 import { GridText } from './GridText';
-import { LegendButton } from './LegendButton';
-import { Touchable } from '../../../../components';
+import { Icon, Sheet, Touchable } from '../../../../components';
 import { createStyles, fonts, radii } from '../../../../theme';
 import { formatDate } from '../../../../utils/dateFormats';
 import { formatPercentage } from '../../../../utils/numberFormats';
 import { HEADER_HEIGHT } from '../../gridMetrics';
 import { useGrid } from '../../hooks/useGrid';
+import { Legend } from '../sheets/Legend';
 
 const DAY_BADGE_SIZE = 26;
 
@@ -61,6 +62,29 @@ const DayHeading = memo(function DayHeading({ day, onPressDate }) {
       </GridText>
     </Touchable>
   );
+});
+
+function LegendButton() {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('calendar.legend.title');
+  return (
+    <>
+      <Touchable aria-label={title} onPress={() => setIsOpen(true)} style={styles.button}>
+        <Icon name="information-outline" color="textMuted" />
+        <GridText variant="small" color="textMuted">
+          {title}
+        </GridText>
+      </Touchable>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
+        <Legend />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });
 
 const useStyles = createStyles((colors) => ({

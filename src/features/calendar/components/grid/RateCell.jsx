@@ -5,9 +5,9 @@ import { GridText } from './GridText';
 import { GridTouchable } from './GridTouchable';
 import { Hatching } from './Hatching';
 import { Icon } from '../../../../components';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { createStyles, fonts } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
-import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 import { ROW_HEIGHT } from '../../gridMetrics';
 import { formatCellPrice, listRestrictionLabels } from '../../gridText';
 import { useGrid } from '../../hooks/useGrid';
@@ -66,7 +66,7 @@ function RestrictionMarks({ cell: { open, minStay, closedToArrival, closedToDepa
   const styles = useStyles();
   if (open && minStay === 1 && !closedToArrival && !closedToDeparture) return null;
 
-  // Nobody arrives on a closed night, so its rules for arrivals are left out.
+  // A cell that is not `open` shows no marks for its other restrictions.
   return (
     <View style={styles.marks}>
       {!open && <Icon name={RESTRICTION_ICONS.closed} size={13} />}

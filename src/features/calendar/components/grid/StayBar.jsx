@@ -5,15 +5,19 @@ import { StyleSheet } from 'react-native';
 import { BarLabel } from './BarLabel';
 import { GridTouchable } from './GridTouchable';
 import { StayShape } from './StayShape';
+import { CALENDAR_PAGE_DAY_COUNT } from '../../../../config/limits';
 import { formatDateRange } from '../../../../utils/dateFormats';
-import { getSpanFrame, PAGE_DAY_COUNT } from '../../gridMetrics';
+import { getSpanFrame } from '../../gridMetrics';
 import { shortenGuestName } from '../../gridText';
 import { useGrid } from '../../hooks/useGrid';
 import { STATUS_ICONS } from '../../icons';
 
 const BAR_HEIGHT = 36;
 
-/** Its touch target is exactly its nights, so the cell of the departure day stays tappable. */
+/**
+ * The touch target covers only the nights of `stay`, so the RateCell of its departure stays
+ * tappable.
+ */
 export const StayBar = memo(function StayBar({ stay, unitName, isDragged }) {
   const { t, dayWidth } = useGrid();
   const navigation = useNavigation();
@@ -31,7 +35,7 @@ export const StayBar = memo(function StayBar({ stay, unitName, isDragged }) {
         stay={stay}
         frame={frame}
         isStartCut={stay.firstColumn < 0}
-        isEndCut={stay.lastColumn >= PAGE_DAY_COUNT}
+        isEndCut={stay.lastColumn >= CALENDAR_PAGE_DAY_COUNT}
       />
     </GridTouchable>
   );

@@ -10,7 +10,7 @@ import { useTheme } from '../../../../theme';
 export function StayShape({ status, width, height, slant, isStartCut, isEndCut }) {
   const backgroundColor = useTheme().colors.statusBars[status];
   const gap = slant / 3;
-  // Both edges are measured at half the height, which the skew leaves in place.
+  // `left` and `right` are measured at half the height, where the skew causes no offset.
   const left = isStartCut ? -slant : slant / 2 + gap;
   const right = width + (isEndCut ? slant : slant / 2);
   const transform = [{ skewX: `${-Math.atan(slant / height)}rad` }];

@@ -29,7 +29,7 @@ export const UnitRow = memo(function UnitRow({
   const cells = row.cells.filter(({ column }) => column < mountedColumnCount);
   const stays = row.stays.filter(({ firstColumn }) => firstColumn < mountedColumnCount);
 
-  // Positions serve as keys, so that a row which the list recycles keeps its views.
+  // The keys are positions instead of ids, so that a row that FlashList recycles keeps its views.
   return (
     <View style={styles.row}>
       <UnitHeading unit={unit} onPress={() => onPressUnit(unit)} />

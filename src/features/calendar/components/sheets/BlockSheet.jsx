@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { BlockRow } from './BlockRow';
@@ -12,17 +11,18 @@ import {
   showToastForError,
   Text,
 } from '../../../../components';
-import { deleteBlock } from '../../../../services/blocks';
+import { useWrite } from '../../../../hooks/useWrite';
+import { buildBlockDeletion } from '../../../../queries/blocks';
+import { useHasPermission } from '../../../../session/currentProperty';
 import { ChannelBlockActions } from '../../../feeds/components/ChannelBlockActions';
-import { useIsOwner } from '../../../properties/hooks/useCurrentProperty';
 
 /** Shows a block. An owner can edit or remove it. */
 export function BlockSheet({ unit, block, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
-  const deleteMutation = useMutation({
-    mutationFn: () => deleteBlock(block.id),
+  const canManageBlocks = useHasPermission('manage_blocks');
+  const deleteMutation = useWrite({
+    ...buildBlockDeletion(block.id),
     onError: showToastForError,
     onSuccess() {
       showSuccessToast(t('blocks.removed'));
@@ -60,7 +60,7 @@ export function BlockSheet({ unit, block, isOpen, onClose }) {
       <BlockRow block={block} />
       {block.note !== '' && <Text color="textSecondary">{block.note}</Text>}
       {block.channelName && <ChannelBlockActions block={block} onConverted={onClose} />}
-      {isOwner && !block.channelName && (
+      {canManageBlocks && !block.channelName && (
         <Column gap="sm">
           <Button
             icon="pencil-outline"

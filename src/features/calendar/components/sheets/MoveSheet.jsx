@@ -6,7 +6,7 @@ import { MovePriceOptions } from './MovePriceOptions';
 import { Button, Column, Icon, Notice, Row, Sheet, Text } from '../../../../components';
 import { createStyles, radii, spacing } from '../../../../theme';
 import { formatDate, formatDateRange } from '../../../../utils/dateFormats';
-import { describeViolations } from '../../../reservations/refusalMessages';
+import { describeViolations } from '../../../../utils/refusalMessages';
 import { useMoveMutation } from '../../hooks/useMoveMutation';
 
 /** Confirms the move of a dropped bar. `onSettle` takes whether the stay moved. */

@@ -14,18 +14,19 @@ import {
   Sheet,
   Text,
 } from '../../../../components';
+import { useCurrentProperty, useHasPermission } from '../../../../session/currentProperty';
 import { formatDate, formatDateRange } from '../../../../utils/dateFormats';
 import { shiftDate } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
-import { useCurrentProperty, useIsOwner } from '../../../properties/hooks/useCurrentProperty';
 import { listRestrictionLabels } from '../../gridText';
 
 /** What can be done with the consecutive free `cells` of `unit`. */
 export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
+  const canManageRates = useHasPermission('manage_rates');
+  const canManageBlocks = useHasPermission('manage_blocks');
   const [isDirty, setIsDirty] = useState(false);
   const from = cells[0].date;
   const to = cells.at(-1).date;
@@ -53,7 +54,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
       )}
     >
       <OfflineNotice />
-      {!isOwner && <RateList cells={cells} />}
+      {!canManageRates && <RateList cells={cells} />}
       <Column gap="sm">
         <Button
           icon="plus"
@@ -61,7 +62,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
           requiresConnection
           onPress={() => openForm('NewReservation', { arrival: from, departure: shiftDate(to, 1) })}
         />
-        {isOwner && (
+        {canManageBlocks && (
           <Button
             icon="cancel"
             label={t('blocks.add')}
@@ -71,7 +72,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
           />
         )}
       </Column>
-      {isOwner && (
+      {canManageRates && (
         <>
           <Divider />
           <RateForm

@@ -14,10 +14,10 @@ import {
   Stepper,
   Switch,
 } from '../../../../components';
+import { MAX_NIGHT_COUNT } from '../../../../config/limits';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText } from '../../../../utils/amounts';
-import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
-import { describeRefusal } from '../../../reservations/refusalMessages';
-import { MAX_NIGHT_COUNT } from '../../../reservations/reservationForm';
+import { describeRefusal } from '../../../../utils/refusalMessages';
 import { useRateForm } from '../../hooks/useRateForm';
 
 /** Edits the rate and the restrictions of `cells`. It saves only the fields that were changed. */

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { BlockRow } from './BlockRow';
 import { Button, Column, Sheet } from '../../../../components';
+import { useCurrentProperty, useHasPermission } from '../../../../session/currentProperty';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
-import { useCurrentProperty, useIsOwner } from '../../../properties/hooks/useCurrentProperty';
 
 /** A unit's actions for the page in `view`, and its blocks there, which stays can cover. */
 export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBlock }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useCurrentProperty();
-  const isOwner = useIsOwner();
+  const canManageRates = useHasPermission('manage_rates');
+  const canManageBlocks = useHasPermission('manage_blocks');
   const from = view.startDate <= today && today <= view.endDate ? today : view.startDate;
 
   function openForm(routeName, params) {
@@ -45,25 +46,25 @@ export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBl
           requiresConnection
           onPress={() => openForm('NewReservation', { unitId: unit.id, arrival: from })}
         />
-        {isOwner && (
-          <>
-            <Button
-              icon="playlist-edit"
-              label={t('calendar.changeRates')}
-              variant="neutral"
-              requiresConnection
-              onPress={() => openForm('BulkEdit', { unitIds: [unit.id], from, to: view.endDate })}
-            />
-            <Button
-              icon="cancel"
-              label={t('blocks.add')}
-              variant="neutral"
-              requiresConnection
-              onPress={() =>
-                openForm('BlockForm', { unitId: unit.id, unitName: unit.name, from, to: from })
-              }
-            />
-          </>
+        {canManageRates && (
+          <Button
+            icon="playlist-edit"
+            label={t('calendar.changeRates')}
+            variant="neutral"
+            requiresConnection
+            onPress={() => openForm('BulkEdit', { unitIds: [unit.id], from, to: view.endDate })}
+          />
+        )}
+        {canManageBlocks && (
+          <Button
+            icon="cancel"
+            label={t('blocks.add')}
+            variant="neutral"
+            requiresConnection
+            onPress={() =>
+              openForm('BlockForm', { unitId: unit.id, unitName: unit.name, from, to: from })
+            }
+          />
         )}
       </Column>
     </Sheet>

@@ -1,17 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionMenu } from './ActionMenu';
 import { CheckOutForm } from './CheckOutForm';
 import { ConflictSummary } from './ConflictSummary';
-import { MessageOptions } from './MessageOptions';
 import { NoShowForm } from './NoShowForm';
-import { RebookingOffer } from './RebookingOffer';
-import { QueryContent, Sheet, Skeleton, SkeletonRow } from '../../../../components';
+import {
+  Button,
+  Column,
+  IconTile,
+  ListRow,
+  Notice,
+  QueryContent,
+  Sheet,
+  Skeleton,
+  SkeletonRow,
+  Text,
+} from '../../../../components';
+import { composeEmail, composeTextMessage } from '../../../../components/contactLinks';
+import { useReservationQuery } from '../../../../queries/reservations';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { spacing } from '../../../../theme';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { joinDetails } from '../../../../utils/text';
-import { useReservationQuery } from '../../hooks/useReservationQuery';
 
 const CONTENTS_BY_NAME = {
   menu: ActionMenu,
@@ -27,7 +38,8 @@ export function ActionSheet({ name, reservation, error, resultMessage, isOpen, o
   const { t } = useTranslation();
   const reservationQuery = useReservationQuery(reservation.id, {
     enabled: isOpen,
-    // The request can fail before the sheet has mounted and tracked the error state.
+    // Subscribes to `error` from the start, because the request can fail before the sheet has read
+    // it.
     notifyOnChangeProps: 'all',
   });
   const { mainGuestName, unitName, arrival, departure } = reservationQuery.data ?? reservation;
@@ -65,6 +77,49 @@ function ContentSkeleton() {
       <SkeletonRow />
       <SkeletonRow />
     </Skeleton>
+  );
+}
+
+function RebookingOffer({ reservation, resultMessage, actions, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice tint="green" title={resultMessage} />
+      <Text color="textSecondary">{t('reservations.rebooking.message')}</Text>
+      <Column gap="sm">
+        <Button
+          icon="calendar-refresh-outline"
+          label={t('reservations.actions.book_again')}
+          onPress={() => actions.runAction('book_again', reservation)}
+        />
+        <Button label={t('reservations.rebooking.decline')} variant="neutral" onPress={onClose} />
+      </Column>
+    </>
+  );
+}
+
+function MessageOptions({ reservation, onClose }) {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const { phone, email } = reservation;
+  return (
+    <View>
+      <ListRow
+        leading={<IconTile icon="message-text" tint="blue" />}
+        title={t('reservations.contact.textMessage')}
+        subtitle={phone ?? t('reservations.contact.noPhone')}
+        disabled={!phone}
+        onPress={() => composeTextMessage(phone).then(onClose)}
+      />
+      <ListRow
+        leading={<IconTile icon="email" tint="purple" />}
+        title={t('reservations.contact.email')}
+        subtitle={email ?? t('reservations.contact.noEmail')}
+        isSubtitleSingleLine={Boolean(email)}
+        disabled={!email}
+        onPress={() => composeEmail(reservation, property.name).then(onClose)}
+      />
+    </View>
   );
 }
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Field, RadioCards } from '../../../../components';
+import { useToday } from '../../../../session/useToday';
 import { formatDate } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { getSettlement } from '../../../payments/balance';
 import { SettlementFields } from '../../../payments/components/SettlementFields';
-import { useToday } from '../../../properties/hooks/useToday';
 
 /** Returns the ways to check out, each with its request fields and the balance that results. */
 function listPlans({ totalPrice, balance, touristTax, earlyCheckOut }) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Notice, TextButton } from '../../../../components';
+import { useToday } from '../../../../session/useToday';
 import { spacing } from '../../../../theme';
 import { formatDate } from '../../../../utils/dateFormats';
-import { useToday } from '../../../properties/hooks/useToday';
 
 /** Points out an overdue stay, and says whether a cancellation or a no-show holds its nights. */
 export function StatusNotice({ reservation, actions }) {

@@ -8,21 +8,20 @@ import {
   Column,
   DateRangeSummary,
   IconLabel,
+  ReservationStatusPill,
   Row,
   Text,
 } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { getCountryFlag, getCountryName } from '../../../../utils/countries';
 import { joinDetails } from '../../../../utils/text';
-import { hasMainGuestName } from '../../../guests/guestList';
-import { ReservationStatusPill } from '../ReservationStatusPill';
 
 export function StayCard({ reservation }) {
   const { t } = useTranslation();
   const { guestCountry, adults, children, segments } = reservation;
   const isSplit = segments.length > 1;
   const country = guestCountry && `${getCountryFlag(guestCountry)} ${getCountryName(guestCountry)}`;
-  const subtitle = joinDetails(country, hasMainGuestName(reservation) && reservation.channelName);
+  const subtitle = joinDetails(country, !reservation.isUnnamed && reservation.channelName);
   const party = [t('reservations.detail.adultCount', { count: adults })];
   if (children > 0) party.push(t('reservations.detail.childCount', { count: children }));
 

@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipField, QueryContent, SkeletonBlock, TextField } from '../../../../components';
+import { useChannelsQuery } from '../../../../queries/channels';
 import { buildNameOptions } from '../../../../utils/options';
-import { useChannelsQuery } from '../../../channels/hooks/useChannelsQuery';
 
 export function BookingFields({ form, priceField }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Notice, Sheet, Text } from '../../../../components';
+import { ReservationSummary } from '../../../../components/reservations/ReservationSummary';
 import { HistoryEntryRow } from '../../../history/components/HistoryEntryRow';
-import { ReservationSummary } from '../list/ReservationSummary';
 
 /** Shows what others changed during an edit. Closing it leaves the form as it is. */
 export function ConflictSheet({ isOpen, onClose, conflict, onKeepChanges, onReload }) {

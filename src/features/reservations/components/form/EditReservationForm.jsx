@@ -6,14 +6,23 @@ import { BookingFields } from './BookingFields';
 import { ConflictSheet } from './ConflictSheet';
 import { EditReservationFooter } from './EditReservationFooter';
 import { MainGuestFields } from './MainGuestFields';
-import { ReadOnlyStay } from './ReadOnlyStay';
 import { StayFields } from './StayFields';
 import { StoredPriceField } from './StoredPriceField';
-import { DiscardGuard, FormLayout, Notice, showSuccessToast } from '../../../../components';
+import {
+  Card,
+  Column,
+  DiscardGuard,
+  FormLayout,
+  IconLabel,
+  Notice,
+  ReservationStatusPill,
+  showSuccessToast,
+} from '../../../../components';
 import { useAfterSuccess } from '../../../../hooks/useAfterSuccess';
+import { formatDateRange, formatNightCount } from '../../../../utils/dateFormats';
+import { joinDetails } from '../../../../utils/text';
 import { useEditReservationForm } from '../../hooks/useEditReservationForm';
 import { SUGGESTION_CLEARANCE } from '../../reservationForm';
-import { isSold } from '../../reservationStatus';
 
 export function EditReservationForm({ initialReservation }) {
   const { t } = useTranslation();
@@ -54,7 +63,7 @@ export function EditReservationForm({ initialReservation }) {
     <>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <FormLayout focusClearance={SUGGESTION_CLEARANCE} footer={footer}>
-        {isSold(reservation) ? (
+        {reservation.isSold ? (
           <StayFields key={reservation.version} control={form.control} reservation={reservation} />
         ) : (
           <ReadOnlyStay reservation={reservation} />
@@ -75,5 +84,30 @@ export function EditReservationForm({ initialReservation }) {
         />
       )}
     </>
+  );
+}
+
+/** Replaces StayFields for a cancelled or no-show reservation. */
+function ReadOnlyStay({ reservation }) {
+  const { t } = useTranslation();
+  const { arrival, departure, adults, children, status } = reservation;
+  return (
+    <Card title={t('reservationForm.stay')} action={<ReservationStatusPill status={status} />}>
+      <Column gap="sm">
+        <IconLabel
+          icon="calendar-range"
+          text={joinDetails(
+            formatDateRange(arrival, departure, 'weekdayDayMonth'),
+            formatNightCount(arrival, departure),
+          )}
+        />
+        <IconLabel icon="bed-outline" text={reservation.unitName} />
+        <IconLabel
+          icon="account-multiple-outline"
+          text={t('common.guestCount', { count: adults + children })}
+        />
+      </Column>
+      <Notice tint="grey" icon="lock-outline" message={t(`reservationForm.finalStay.${status}`)} />
+    </Card>
   );
 }

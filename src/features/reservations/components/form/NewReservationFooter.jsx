@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
-import { SaveBar } from './SaveBar';
 import { playErrorHaptic } from '../../../../device/haptics';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { parseAmountText } from '../../../../utils/amounts';
-import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 import { useRefusalReset } from '../../hooks/useRefusalReset';
 import { useStayQuote } from '../../hooks/useStayQuote';
 import { RefusalNotice } from '../RefusalNotice';
+import { SaveBar } from './SaveBar';
 
 /** Saves the form with the unit and the price that it displays. */
 export function NewReservationFooter({ form, mutation }) {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountField, TextButton } from '../../../../components';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
 import { formatMoney } from '../../../../utils/numberFormats';
-import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 import { useStayQuote } from '../../hooks/useStayQuote';
 
-/** Follows the rates until the user types a price. After that, the rates' price is only offered. */
+/** Shows the quoted price while `totalPrice` is null, and offers it once the user has typed one. */
 export function PriceField({ form }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, Row, Text } from '../../../../components';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { countDaysBetween } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
-import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 
 /** The stay's total beside the Save button, which takes `buttonProps`. */
 export function SaveBar({ control, totalPrice, ...buttonProps }) {

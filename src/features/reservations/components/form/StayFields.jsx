@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { UnitField } from './UnitField';
 import { Card, DateRangeField, FieldRow, Notice, StepperField } from '../../../../components';
+import { MAX_GUESTS_PER_UNIT } from '../../../../config/limits';
+import { useToday } from '../../../../session/useToday';
 import { formatDate } from '../../../../utils/dateFormats';
-import { useToday } from '../../../properties/hooks/useToday';
-import { MAX_GUESTS_PER_UNIT } from '../../../properties/propertySchemas';
 
 /** `reservation` is the stored reservation when one is edited. */
 export function StayFields({ control, reservation }) {

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { UnitPicker } from './UnitPicker';
 import { Notice, QueryContent, Row, Skeleton, SkeletonBlock } from '../../../../components';
+import { useToday } from '../../../../session/useToday';
 import { radii } from '../../../../theme';
-import { useToday } from '../../../properties/hooks/useToday';
+import { describeViolations } from '../../../../utils/refusalMessages';
 import { useStayQuote } from '../../hooks/useStayQuote';
-import { describeViolations } from '../../refusalMessages';
 
 function hasPastNightsInUnit(reservation, today) {
   return reservation?.status === 'checked_in' && reservation.segments.at(-1).arrival < today;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Row, Text, Touchable } from '../../../../components';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { createStyles, radii, spacing } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
-import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 
 /** Returns a unit's price for the stay, or the reason why it cannot be booked. */
 export function describeQuote(t, quote, currency) {

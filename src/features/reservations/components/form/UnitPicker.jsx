@@ -6,8 +6,8 @@ import { describeQuote, UnitOption } from './UnitOption';
 import { Field, OptionSheet, TextButton } from '../../../../components';
 import { playSelectionHaptic } from '../../../../device/haptics';
 import { useSheetState } from '../../../../hooks/useSheetState';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { spacing } from '../../../../theme';
-import { useCurrentProperty } from '../../../properties/hooks/useCurrentProperty';
 
 const MAX_UNITS_WITHOUT_SHEET = 3;
 
@@ -22,7 +22,7 @@ export function UnitPicker({ ref, quotes, initialUnitId, selectedUnitId, onChang
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const listRef = useRef(null);
-  // The sheet's options format a price per unit, so they wait until it is first opened.
+  // `hasSheet` defers building the options, which formats one price per unit.
   const { subject: hasSheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
   const [pinnedUnitId, setPinnedUnitId] = useState(initialUnitId);
   const sortedQuotes = sortQuotes(quotes, pinnedUnitId);

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../../../components';
-import { useIsOwner } from '../../../properties/hooks/useCurrentProperty';
+import { useHasPermission } from '../../../../session/currentProperty';
 
 export function NoReservationsState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useIsOwner();
+  const canImportReservations = useHasPermission('import_reservations');
   return (
     <EmptyState
       icon="book-open-page-variant-outline"
@@ -20,7 +20,7 @@ export function NoReservationsState() {
         requiresConnection
         onPress={() => navigation.navigate('NewReservation')}
       />
-      {isOwner && (
+      {canImportReservations && (
         <Button
           icon="file-import-outline"
           label={t('imports.fromFile')}

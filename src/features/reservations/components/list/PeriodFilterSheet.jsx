@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, DateRangeSheet, Row, SegmentedControl } from '../../../../components';
-import { useToday } from '../../../properties/hooks/useToday';
+import { useToday } from '../../../../session/useToday';
 import { listPeriodPresets } from '../../listFilters';
 
 const DATE_FIELDS = ['arrival', 'departure', 'created'];

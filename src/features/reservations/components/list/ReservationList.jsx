@@ -1,19 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ReservationCard } from './ReservationCard';
-import { ReservationListSkeleton } from './ReservationListSkeleton';
 import {
+  Card,
   FLOATING_BUTTON_CLEARANCE,
   PagedList,
   QueryContent,
+  ReservationCard,
+  Row,
   ScreenScrollView,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRow,
   Text,
 } from '../../../../components';
 import { useRefreshControl } from '../../../../hooks/useRefreshControl';
+import { listCachedReservations } from '../../../../queries/reservations';
+import { useCurrentProperty } from '../../../../session/currentProperty';
+import { useIsOffline } from '../../../../stores/connectionStore';
 import { spacing } from '../../../../theme';
-import { useOfflineMatches } from '../../hooks/useOfflineMatches';
+import { matchesFilters } from '../../cachedReservations';
 import { useReservationActions } from '../../hooks/useReservationActions';
+
+const CARD_COUNT = 6;
 
 /** Every state of `useReservationListQuery(filters)`. `ref` is that of the FlashList. */
 export function ReservationList({ ref, listQuery, filters, emptyState }) {
@@ -23,7 +33,7 @@ export function ReservationList({ ref, listQuery, filters, emptyState }) {
   const offlineMatches = useOfflineMatches(listQuery, filters);
 
   function renderResult({ reservations, totalCount, isCountCapped }) {
-    // The previous filters' empty result says nothing about the current filters.
+    // A placeholder's `totalCount` belongs to the previous filters.
     if (totalCount === 0 && listQuery.isPlaceholderData) return <ReservationListSkeleton />;
     if (totalCount === 0) {
       return <ScreenScrollView refreshControl={refreshControl}>{emptyState}</ScreenScrollView>;
@@ -66,7 +76,42 @@ export function ReservationList({ ref, listQuery, filters, emptyState }) {
   );
 }
 
+/** Returns the cached reservations that match `filters`, if `listQuery` has no data offline. */
+function useOfflineMatches(listQuery, filters) {
+  const queryClient = useQueryClient();
+  const property = useCurrentProperty();
+  const isOffline = useIsOffline();
+  if (!isOffline || listQuery.data !== undefined) return [];
+  return listCachedReservations(queryClient, property.id).filter((reservation) =>
+    matchesFilters(reservation, filters, property.timeZone),
+  );
+}
+
+function ReservationCardSkeleton() {
+  return (
+    <Card>
+      <SkeletonRow />
+      <Row isSpread>
+        <SkeletonBlock width="50%" />
+        <SkeletonBlock width={68} height={18} />
+      </Row>
+    </Card>
+  );
+}
+
+function ReservationListSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width={96} />
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
+        <ReservationCardSkeleton key={index} />
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   count: { marginTop: spacing.xs, marginBottom: spacing.md },
+  skeleton: { paddingTop: spacing.xs },
 });

@@ -10,11 +10,11 @@ import {
   Skeleton,
   SkeletonBlock,
 } from '../../../../components';
+import { useToday } from '../../../../session/useToday';
 import { radii } from '../../../../theme';
-import { useToday } from '../../../properties/hooks/useToday';
+import { describeViolations } from '../../../../utils/refusalMessages';
 import { useMoveQuotes } from '../../hooks/useMoveQuotes';
 import { getLastNight } from '../../moveForm';
-import { describeViolations } from '../../refusalMessages';
 import { UnitPicker } from '../form/UnitPicker';
 
 export function DestinationCard({ control, reservation }) {

@@ -1,0 +1,34 @@
+import * as Linking from 'expo-linking';
+
+import { i18n } from '../i18n';
+import { showErrorToast } from './Toast';
+
+async function openLink(url, failureMessage) {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    showErrorToast(failureMessage);
+  }
+}
+
+/** The trunk prefix in "+49 (0) 30 1234" is not dialled after a country code. */
+function getDialableNumber(phone) {
+  return phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
+}
+
+export function startCall(phone) {
+  return openLink(`tel:${getDialableNumber(phone)}`, i18n.t('reservations.contact.cannotCall'));
+}
+
+export function composeTextMessage(phone) {
+  return openLink(`sms:${getDialableNumber(phone)}`, i18n.t('reservations.contact.cannotText'));
+}
+
+export function composeEmail({ email, reference }, propertyName) {
+  const subject = i18n.t('reservations.contact.emailSubject', { propertyName, reference });
+  const address = email.split('@').map(encodeURIComponent).join('@');
+  return openLink(
+    `mailto:${address}?subject=${encodeURIComponent(subject)}`,
+    i18n.t('reservations.contact.cannotEmail'),
+  );
+}

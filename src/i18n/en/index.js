@@ -1,0 +1,49 @@
+import account from './account.json';
+import calendar from './calendar.json';
+import channels from './channels.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import errors from './errors.json';
+import feeds from './feeds.json';
+import guests from './guests.json';
+import history from './history.json';
+import imports from './imports.json';
+import notifications from './notifications.json';
+import offline from './offline.json';
+import payments from './payments.json';
+import properties from './properties.json';
+import rates from './rates.json';
+import registration from './registration.json';
+import reservationForm from './reservationForm.json';
+import reservations from './reservations.json';
+import scanner from './scanner.json';
+import statistics from './statistics.json';
+import team from './team.json';
+import touristTax from './touristTax.json';
+import units from './units.json';
+
+export const englishTexts = {
+  ...account,
+  ...calendar,
+  ...channels,
+  ...common,
+  ...dashboard,
+  ...errors,
+  ...feeds,
+  ...guests,
+  ...history,
+  ...imports,
+  ...notifications,
+  ...offline,
+  ...payments,
+  ...properties,
+  ...rates,
+  ...registration,
+  ...reservationForm,
+  ...reservations,
+  ...scanner,
+  ...statistics,
+  ...team,
+  ...touristTax,
+  ...units,
+};

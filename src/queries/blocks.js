@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { buildPropertyKey } from './keys';
+import * as resources from './resources';
+import { buildWrite } from './writes';
+import {
+  createBlock,
+  deleteBlock,
+  fetchAffectedReservations,
+  updateBlock,
+} from '../services/blocks';
+import { usePropertyId } from '../stores/currentPropertyContext';
+
+export function useAffectedReservationsQuery({ unitId, from, to }) {
+  return useQuery({
+    queryKey: buildPropertyKey(usePropertyId(), resources.AFFECTED_RESERVATIONS, unitId, from, to),
+    queryFn: () => fetchAffectedReservations({ unitId, from, to }),
+  });
+}
+
+export function buildBlockCreation() {
+  return buildWrite(resources.INVENTORY_VIEWS, createBlock);
+}
+
+export function buildBlockUpdate(blockId) {
+  return buildWrite(resources.INVENTORY_VIEWS, (values, key) => updateBlock(blockId, values, key));
+}
+
+export function buildBlockDeletion(blockId) {
+  return buildWrite(resources.INVENTORY_VIEWS, (_, key) => deleteBlock(blockId, key));
+}

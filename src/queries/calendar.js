@@ -1,0 +1,68 @@
+import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { buildPropertyKey } from './keys';
+import { PERSISTED_QUERY, usePreviousDataWhileOnline, useRetryWhileFocused } from './queryOptions';
+import * as resources from './resources';
+import { CALENDAR_PAGE_DAY_COUNT } from '../config/limits';
+import { fetchCalendar } from '../services/calendar';
+import { useIsOffline } from '../stores/connectionStore';
+import { usePropertyId } from '../stores/currentPropertyContext';
+import { shiftDate } from '../utils/dates';
+
+function getCalendarQueryKey(propertyId) {
+  return buildPropertyKey(propertyId, resources.CALENDAR);
+}
+
+function buildPageQuery(propertyId, from) {
+  return {
+    queryKey: [...getCalendarQueryKey(propertyId), from],
+    queryFn: () =>
+      fetchCalendar({ propertyId, from, to: shiftDate(from, CALENDAR_PAGE_DAY_COUNT - 1) }),
+    ...PERSISTED_QUERY,
+  };
+}
+
+function listNeighbourStartDates(startDate) {
+  return [
+    shiftDate(startDate, CALENDAR_PAGE_DAY_COUNT),
+    shiftDate(startDate, -CALENDAR_PAGE_DAY_COUNT),
+  ];
+}
+
+/** Loads the page at `startDate`, then prefetches the pages before and after it. */
+export function useCalendarQuery({ startDate, defaultStartDate }) {
+  const queryClient = useQueryClient();
+  const propertyId = usePropertyId();
+  const isOffline = useIsOffline();
+  const pageQuery = useQuery({
+    ...buildPageQuery(propertyId, startDate),
+    enabled: useRetryWhileFocused(),
+    placeholderData: usePreviousDataWhileOnline(),
+  });
+  const isLoaded = pageQuery.isSuccess && !pageQuery.isFetching && !isOffline;
+
+  useEffect(() => {
+    if (!isLoaded) return;
+    for (const date of listNeighbourStartDates(startDate)) {
+      queryClient.query(buildPageQuery(propertyId, date)).catch(noop);
+    }
+    // A page of 200 units is about 200 kB, so browsing would soon fill the offline cache.
+    const keptDates = [startDate, defaultStartDate].flatMap((date) => [
+      date,
+      ...listNeighbourStartDates(date),
+    ]);
+    queryClient.removeQueries({
+      queryKey: getCalendarQueryKey(propertyId),
+      predicate: ({ queryKey }) => !keptDates.includes(queryKey.at(-1)),
+    });
+  }, [queryClient, propertyId, startDate, defaultStartDate, isLoaded]);
+
+  return pageQuery;
+}
+
+/** Resolves when the visible page has the data of a write that has just succeeded. */
+export function waitForCalendar(queryClient, propertyId) {
+  const filters = { queryKey: getCalendarQueryKey(propertyId), type: 'active' };
+  return queryClient.refetchQueries(filters, { cancelRefetch: false });
+}

@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { buildPropertyKey } from './keys';
+import { PERSISTED_QUERY, useRetryWhileFocused } from './queryOptions';
+import * as resources from './resources';
+import { fetchDashboard } from '../services/dashboard';
+import { useIsOffline } from '../stores/connectionStore';
+import { usePropertyId } from '../stores/currentPropertyContext';
+
+export function buildDashboardQuery(propertyId, date) {
+  return {
+    queryKey: buildPropertyKey(propertyId, resources.DASHBOARD, date),
+    queryFn: () => fetchDashboard(propertyId, date),
+    ...PERSISTED_QUERY,
+  };
+}
+
+/** While `date` loads, the same property's previous date is the placeholder data. */
+export function useDashboardQuery(date) {
+  const propertyId = usePropertyId();
+  const isOffline = useIsOffline();
+  return useQuery({
+    ...buildDashboardQuery(propertyId, date),
+    enabled: useRetryWhileFocused(),
+    placeholderData: (previousData, previousQuery) =>
+      !isOffline && previousQuery?.queryKey.includes(propertyId) ? previousData : undefined,
+  });
+}

@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { buildPropertyKey } from './keys';
+import * as resources from './resources';
+import { buildWrite } from './writes';
+import { addGuest, fetchGuest, removeGuest, updateGuest } from '../services/guests';
+import { setTaxCategory } from '../services/touristTax';
+import { usePropertyId } from '../stores/currentPropertyContext';
+
+export const GUEST_VIEWS = [
+  ...resources.DETAIL_VIEWS,
+  ...resources.CONTACT_VIEWS,
+  resources.GUEST,
+  resources.MONTHLY_REPORT,
+  resources.REGISTRATION_SETTINGS,
+  resources.RESERVATIONS,
+  resources.RETENTION,
+];
+
+/** The response holds `documentNumber`, so it is not persisted and `gcTime` is 0. */
+export function buildGuestQuery(propertyId, guestId) {
+  return {
+    queryKey: buildPropertyKey(propertyId, resources.GUEST, guestId),
+    queryFn: () => fetchGuest(guestId),
+    gcTime: 0,
+  };
+}
+
+export function useGuestQuery(guestId) {
+  return useQuery(buildGuestQuery(usePropertyId(), guestId));
+}
+
+export function buildGuestCreation(reservationId) {
+  return buildWrite(GUEST_VIEWS, (values, key) => addGuest({ ...values, reservationId }, key));
+}
+
+export function buildGuestUpdate(guestId) {
+  return buildWrite(GUEST_VIEWS, (values, key) => updateGuest(guestId, values, key));
+}
+
+export function buildGuestRemoval(guestId) {
+  return buildWrite(GUEST_VIEWS, (_, key) => removeGuest(guestId, key));
+}
+
+export function buildTaxCategoryUpdate(guestId) {
+  return buildWrite(GUEST_VIEWS, (category, key) => setTaxCategory(guestId, category, key));
+}

@@ -1,0 +1,95 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { GUEST_VIEWS } from './guests';
+import { buildPropertyKey } from './keys';
+import * as resources from './resources';
+import { buildWrite } from './writes';
+import {
+  eraseGuestData,
+  fetchMonthlyReport,
+  fetchRegistrationSettings,
+  fetchRetentionStatus,
+  markGuestRegistered,
+  saveRegistrationAccount,
+  sendMonthlyReport,
+  setUnitFacility,
+  updateRegistrationOptions,
+} from '../services/registration';
+import { usePropertyId } from '../stores/currentPropertyContext';
+
+// The settings decide the tourist tax and the registration status of every guest.
+const SETTINGS_VIEWS = [resources.PROPERTIES, ...GUEST_VIEWS];
+
+function buildSettingsQueryKey(propertyId) {
+  return buildPropertyKey(propertyId, resources.REGISTRATION_SETTINGS);
+}
+
+export function useRegistrationSettingsQuery() {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildSettingsQueryKey(propertyId),
+    queryFn: () => fetchRegistrationSettings(propertyId),
+  });
+}
+
+export function useMonthlyReportQuery(month) {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.MONTHLY_REPORT, month),
+    queryFn: () => fetchMonthlyReport(propertyId, month),
+  });
+}
+
+export function useRetentionQuery() {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.RETENTION),
+    queryFn: () => fetchRetentionStatus(propertyId),
+  });
+}
+
+export function buildRegistrationAccountUpdate(propertyId) {
+  return buildWrite(SETTINGS_VIEWS, (values, key) =>
+    saveRegistrationAccount({ propertyId, ...values }, key),
+  );
+}
+
+export function buildRegistrationOptionUpdate(propertyId, name) {
+  return buildWrite(SETTINGS_VIEWS, (value, key) =>
+    updateRegistrationOptions({ propertyId, [name]: value }, key),
+  );
+}
+
+export function buildUnitFacilityUpdate() {
+  return buildWrite(SETTINGS_VIEWS, ({ unitId, ...values }, key) =>
+    setUnitFacility(unitId, values, key),
+  );
+}
+
+export function buildUnitFacilityRemoval(unitId) {
+  return buildWrite(SETTINGS_VIEWS, (_, key) => setUnitFacility(unitId, { facilityId: null }, key));
+}
+
+/** `mutationFn` saves or deletes a rate, and can ask the user between two attempts. */
+export function buildTaxRateWrite(mutationFn) {
+  return buildWrite(SETTINGS_VIEWS, mutationFn);
+}
+
+export function buildMonthlyReportSubmission(report) {
+  return buildWrite(
+    [resources.DASHBOARD, resources.MONTHLY_REPORT, resources.REGISTRATION_SETTINGS],
+    (figures) => sendMonthlyReport({ ...report, ...figures }),
+  );
+}
+
+export function buildManualRegistration(guestId) {
+  return buildWrite(GUEST_VIEWS, (_, key) => markGuestRegistered(guestId, key));
+}
+
+export function buildGuestDataErasure() {
+  return buildWrite([...GUEST_VIEWS, ...resources.RESERVATION_VIEWS], eraseGuestData);
+}
+
+export function cacheRegistrationSettings(queryClient, propertyId, settings) {
+  queryClient.setQueryData(buildSettingsQueryKey(propertyId), settings);
+}

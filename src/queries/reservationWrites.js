@@ -1,0 +1,62 @@
+import * as resources from './resources';
+import { buildWrite } from './writes';
+import {
+  cancelReservation,
+  checkInReservation,
+  checkOutReservation,
+  markNoShow,
+  moveReservation,
+  releaseNights,
+} from '../services/reservationActions';
+import { createReservation, fetchReservation, updateReservation } from '../services/reservations';
+
+const REQUESTS_BY_ACTION = {
+  check_in: checkInReservation,
+  check_out: checkOutReservation,
+  cancel: cancelReservation,
+  no_show: markNoShow,
+  release_nights: releaseNights,
+};
+
+async function sendStatusChange({ actionName, reservation, fields }, key) {
+  const version = reservation.version ?? (await fetchReservation(reservation.id)).version;
+  return REQUESTS_BY_ACTION[actionName](reservation.id, { version, ...fields }, key);
+}
+
+function sendProposedMove({ proposal, targetUnit }, totalPrice, key) {
+  const { reservation, arrival, departure, fromDate, violations } = proposal;
+  const { id, version, adults, mainGuestName } = reservation;
+  const overrideRestrictions = violations.length > 0;
+  const fields = { version, unitId: targetUnit.id, totalPrice, overrideRestrictions };
+  return arrival === reservation.arrival
+    ? moveReservation(id, { ...fields, fromDate }, key)
+    : updateReservation(id, { ...fields, arrival, departure, adults, mainGuestName }, key);
+}
+
+export function buildReservationCreation() {
+  return buildWrite(resources.RESERVATION_VIEWS, createReservation);
+}
+
+export function buildReservationUpdate(reservationId) {
+  return buildWrite(resources.RESERVATION_VIEWS, (values, key) =>
+    updateReservation(reservationId, values, key),
+  );
+}
+
+export function buildReservationMove(reservationId) {
+  return buildWrite(resources.RESERVATION_VIEWS, (values, key) =>
+    moveReservation(reservationId, values, key),
+  );
+}
+
+/** The write takes `{ actionName, reservation, fields }`. */
+export function buildStatusChange() {
+  return buildWrite(resources.RESERVATION_VIEWS, sendStatusChange);
+}
+
+/** The write takes the new total price, or null to keep the agreed one. */
+export function buildProposedMove(move) {
+  return buildWrite(resources.RESERVATION_VIEWS, (totalPrice, key) =>
+    sendProposedMove(move, totalPrice, key),
+  );
+}

@@ -1,2 +1,0 @@
-export const PROPERTIES_QUERY_KEY = ['properties'];
-export const NOTIFICATIONS_QUERY_KEY = ['notifications'];
