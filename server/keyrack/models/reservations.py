@@ -83,6 +83,9 @@ class Reservation(PropertyRecord):
     )
     arrival: Mapped[datetime.date]
     departure: Mapped[datetime.date]
+    # The day on which the guests left: after `arrival`, and at most `departure`. Null until
+    # check-out, and for a stay that was imported as checked out.
+    actual_departure: Mapped[datetime.date | None]
     adults: Mapped[int]
     children: Mapped[int]
     main_guest_name: Mapped[str]

@@ -22,6 +22,7 @@ from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
+from keyrack.reservations.departure import refresh_actual_departure
 from keyrack.reservations.events import FieldChange, ReservationChanged
 
 # A change of one of these attributes is listed in the history entry.
@@ -76,6 +77,8 @@ async def revise_reservation(
     values = get_versioned_values(reservation)
     if values == previous_values and revision.allocation == previous_allocation:
         return
+    if action is not HistoryAction.CHECKED_OUT:
+        await refresh_actual_departure(scope, reservation)
     reservation.version += 1
     reservation.updated_at = scope.get_current_time()
     if build_night_rows(reservation, revision.allocation) != previous_night_rows:

@@ -14,6 +14,7 @@ from keyrack.reservations.commands.editing import rename_main_guest
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.contacts.main_guests import relink_main_guest
 from keyrack.reservations.contacts.storage import get_main_guest_details
+from keyrack.reservations.departure import calculate_actual_departure
 from keyrack.reservations.guest_list import list_guests
 from keyrack.reservations.status import ReservationAction, find_early_departure, require_action
 
@@ -60,6 +61,7 @@ async def check_out_reservation(
             )
         apply_entered_price(reservation, total_price)
         reservation.status = ReservationStatus.CHECKED_OUT
+        reservation.actual_departure = calculate_actual_departure(reservation, scope.get_today())
     if payment:
         await add_payment(scope, reservation, payment)
 
