@@ -10,7 +10,7 @@ export const PAGED_QUERY = {
   getNextPageParam: (page) => page.nextCursor,
   select: ({ pages }) => pages.flatMap((page) => page.items),
 };
-/** Spread into a query's options to keep its data readable offline. */
+/** Spread into a query's options to keep the fields in `offlineCacheFields.js` readable offline. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: MAX_DATA_AGE_MS };
 
 /**

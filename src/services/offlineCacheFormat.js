@@ -1,21 +1,10 @@
-// The stored form of the offline cache: bounded in size and age, and without document data.
+// The stored form of the offline cache: bounded in size and age, and with only the listed fields.
+
+import { pickStoredFields } from './offlineCacheFields';
 
 export const MAX_DATA_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value that exceeds SQLite's 2 MB cursor window.
 const MAX_BYTE_COUNT = 1_800_000;
-const DOCUMENT_FIELDS = new Set([
-  'birthDate',
-  'documentType',
-  'documentNumber',
-  'documentNumberSuffix',
-  // eTurizem's error text can quote a document, and a category can reveal a health condition.
-  'registrationError',
-  'taxCategory',
-]);
-
-function omitDocumentFields(key, value) {
-  return DOCUMENT_FIELDS.has(key) ? undefined : value;
-}
 
 // Checks `dataUpdatedAt` of each query, because each save renews the timestamp of the whole cache.
 function isUnexpired(query) {
@@ -31,13 +20,14 @@ function getPriority(query) {
 function serializeQuery(query) {
   const state = {
     ...query.state,
+    data: pickStoredFields(query.state.data),
     status: 'success',
     error: null,
     fetchFailureReason: null,
     isInvalidated: true,
   };
-  const json = JSON.stringify({ ...query, state }, omitDocumentFields);
-  return { state, json, byteCount: new TextEncoder().encode(json).length };
+  const json = JSON.stringify({ ...query, state });
+  return { state: query.state, json, byteCount: new TextEncoder().encode(json).length };
 }
 
 /** Returns a function that serializes a cache, reusing the JSON of queries whose data is unchanged. */

@@ -80,6 +80,15 @@ test('document data is not stored', () => {
   expect(query.state.data).toEqual({ guests: [{ lastName: 'Hoffmann' }] });
 });
 
+test('a field that the app does not list is not stored', () => {
+  const guest = { lastName: 'Hoffmann', visaNumber: 'D12345678' };
+
+  const text = serializeQueries([buildQuery('reservation', { guests: [guest] })]);
+
+  const [query] = deserializeCache(text).clientState.queries;
+  expect(query.state.data).toEqual({ guests: [{ lastName: 'Hoffmann' }] });
+});
+
 test('changed data replaces the JSON of the previous save', () => {
   const serializeCache = createCacheSerializer();
   serializeQueries([buildQuery('reservation', { note: 'first' })], serializeCache);
