@@ -69,7 +69,7 @@ test('a retry after a lost response raises the price once', async ({ page }) => 
   await page.getByRole('radio', { name: 'Raise' }).click();
   await getInput(page, 'Raise by').fill('10');
   await getButton(page, 'Apply').click();
-  await expect(page.getByRole('alert')).toContainText('Can’t reach Keyrack');
+  await expect(page.getByRole('alert')).toContainText('may or may not have gone through');
 
   await getButton(page, 'Apply').click();
   await getButton(page, 'Done').click();

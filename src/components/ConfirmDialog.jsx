@@ -15,7 +15,7 @@ const useDialogStore = create(() => ({ isOpen: false, request: null }));
 /**
  * Asks a question and resolves to true if the user confirms.
  *
- * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string,
+ * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string | null,
  *   icon?: string, isDestructive?: boolean }} options
  */
 export function confirmAction(options) {
@@ -25,6 +25,11 @@ export function confirmAction(options) {
   return new Promise((resolve) => {
     useDialogStore.setState({ isOpen: true, request: { ...options, resolve } });
   });
+}
+
+/** Shows a message with a single button, and resolves when the user has closed it. */
+export async function showMessageDialog(options) {
+  await confirmAction({ ...options, cancelLabel: null });
 }
 
 function answerDialog(isConfirmed) {
@@ -75,11 +80,13 @@ export function ConfirmDialogHost() {
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => answerDialog(true)}
             />
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="neutral"
-              onPress={() => answerDialog(false)}
-            />
+            {cancelLabel !== null && (
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="neutral"
+                onPress={() => answerDialog(false)}
+              />
+            )}
           </Column>
         </Column>
       </ScrollView>

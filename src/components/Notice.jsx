@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { getErrorMessage } from '../utils/errorMessages';
+import { getErrorMessage, isUnknownOutcome } from '../utils/errorMessages';
 
 const ICONS_BY_TINT = {
   red: 'alert-circle-outline',
@@ -16,14 +16,17 @@ const ICONS_BY_TINT = {
 };
 
 /** An inline message: red for an error, amber for a warning, blue for information. */
-export function Notice({ tint = 'red', icon = ICONS_BY_TINT[tint], title, message, children }) {
+export function Notice({
+  tint = 'red',
+  icon = ICONS_BY_TINT[tint],
+  role = tint === 'red' ? 'alert' : 'status',
+  title,
+  message,
+  children,
+}) {
   const backgroundColor = useTheme().colors.tints[tint].background;
   return (
-    <Row
-      role={tint === 'red' ? 'alert' : 'status'}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor }]}
-    >
+    <Row role={role} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={18} color={tint} />
       <Column isFlexible>
         {title && (
@@ -49,7 +52,9 @@ export function NoticeButton(props) {
 
 /** Shows why a request failed. It renders nothing while `error` is null. */
 export function ErrorNotice({ error }) {
-  return error ? <Notice message={getErrorMessage(error)} /> : null;
+  if (!error) return null;
+  const tint = isUnknownOutcome(error) ? 'amber' : 'red';
+  return <Notice tint={tint} role="alert" message={getErrorMessage(error)} />;
 }
 
 const styles = StyleSheet.create({

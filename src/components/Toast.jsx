@@ -8,13 +8,14 @@ import { createStyles, radii, shadows, spacing } from '../theme';
 import { IconTile } from './IconTile';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { getErrorMessage } from '../utils/errorMessages';
+import { getErrorMessage, isUnknownOutcome } from '../utils/errorMessages';
 
 // Clears the tab bar or a bottom bar.
 const BOTTOM_OFFSET = 92;
 
 const TOAST_RENDERERS = {
   success: ({ text1 }) => <ToastCard icon="check" tint="green" message={text1} />,
+  warning: ({ text1 }) => <ToastCard icon="help" tint="amber" message={text1} />,
   error: ({ text1 }) => <ToastCard icon="exclamation-thick" tint="red" message={text1} />,
 };
 
@@ -34,7 +35,8 @@ export function showErrorToast(message) {
 }
 
 export function showToastForError(error) {
-  showErrorToast(getErrorMessage(error));
+  playErrorHaptic();
+  showToast(isUnknownOutcome(error) ? 'warning' : 'error', getErrorMessage(error), 5000);
 }
 
 /** Displays the toasts. It is mounted once, at the root. */

@@ -7,23 +7,16 @@ import { getIsOffline } from '../stores/connectionStore';
 import { applyFieldErrors } from '../utils/errorMessages';
 
 /**
- * A form that `schema` validates and `mutationFn(values, idempotencyKey)` saves. The server's field
- * errors appear under their fields, and the typed values are kept.
+ * A form that `schema` validates and a write saves. The other options are those of `useWrite`. The
+ * server's field errors appear under their fields, and the typed values are kept.
  *
  * The keyboard's enter key cannot be disabled, so `submitForm` itself sends nothing during a request
  * or, with `requiresConnection`, while offline.
  */
-export function useMutationForm({
-  schema,
-  defaultValues,
-  mutationFn,
-  onSuccess,
-  requiresConnection = false,
-}) {
+export function useMutationForm({ schema, defaultValues, requiresConnection = false, ...write }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const mutation = useWrite({
-    mutationFn,
-    onSuccess,
+    ...write,
     onError(error) {
       playErrorHaptic();
       applyFieldErrors(form, error);

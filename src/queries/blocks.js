@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import {
   createBlock,
   deleteBlock,
@@ -19,7 +19,7 @@ export function useAffectedReservationsQuery({ unitId, from, to }) {
 }
 
 export function buildBlockCreation() {
-  return buildWrite(resources.INVENTORY_VIEWS, createBlock);
+  return buildCreation(resources.INVENTORY_VIEWS, createBlock);
 }
 
 export function buildBlockUpdate(blockId) {

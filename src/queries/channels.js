@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import { createChannel, deleteChannel, fetchChannels, updateChannel } from '../services/channels';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
@@ -22,7 +22,7 @@ export function useChannelsQuery(options) {
 }
 
 export function buildChannelCreation(propertyId) {
-  return buildWrite([resources.CHANNELS], (values, key) =>
+  return buildCreation([resources.CHANNELS], (values, key) =>
     createChannel({ propertyId, ...values }, key),
   );
 }

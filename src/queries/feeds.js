@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import {
   answerEmptyCalendar,
@@ -65,7 +65,7 @@ export function useStaleFeedRefresh() {
 }
 
 export function buildFeedCreation() {
-  return buildWrite(CONNECTION_VIEWS, createFeed);
+  return buildCreation(CONNECTION_VIEWS, createFeed);
 }
 
 /** An empty `importUrl` keeps the stored one, which the server never returns. */

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import { addGuest, fetchGuest, removeGuest, updateGuest } from '../services/guests';
 import { setTaxCategory } from '../services/touristTax';
 import { usePropertyId } from '../stores/currentPropertyContext';
@@ -31,7 +31,7 @@ export function useGuestQuery(guestId) {
 }
 
 export function buildGuestCreation(reservationId) {
-  return buildWrite(GUEST_VIEWS, (values, key) => addGuest({ ...values, reservationId }, key));
+  return buildCreation(GUEST_VIEWS, (values, key) => addGuest({ ...values, reservationId }, key));
 }
 
 export function buildGuestUpdate(guestId) {

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation } from './writes';
 import { fetchImportProgress, importFile } from '../services/imports';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
@@ -21,5 +21,5 @@ export function useImportProgressQuery() {
 }
 
 export function buildImport() {
-  return buildWrite([resources.CHANNELS, ...resources.RESERVATION_VIEWS], importFile);
+  return buildCreation([resources.CHANNELS, ...resources.RESERVATION_VIEWS], importFile);
 }

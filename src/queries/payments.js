@@ -1,11 +1,11 @@
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import { createPayment, deletePayment } from '../services/payments';
 
 const PAYMENT_VIEWS = [...resources.DETAIL_VIEWS, resources.STATISTICS];
 
 export function buildPaymentCreation(reservationId) {
-  return buildWrite(PAYMENT_VIEWS, (values, key) =>
+  return buildCreation(PAYMENT_VIEWS, (values, key) =>
     createPayment({ ...values, reservationId }, key),
   );
 }

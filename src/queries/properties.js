@@ -6,7 +6,7 @@ import { buildPropertyKey, PROPERTIES_QUERY_KEY } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
 import { eraseRevokedData } from './revokedAccess';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import { fetchLocaleOptions } from '../services/locales';
 import {
   createProperty,
@@ -56,7 +56,7 @@ export function useLocaleOptionsQuery() {
 }
 
 export function buildPropertyCreation() {
-  return buildWrite([resources.PROPERTIES], createProperty);
+  return buildCreation([resources.PROPERTIES], createProperty);
 }
 
 /** The currency and the time zone affect every price and date. */

@@ -5,8 +5,13 @@ import { invalidateResources } from './writes';
 
 const ACCESS_ERROR_CODES = ['forbidden', 'not_found'];
 
-// The server refuses a write with one of these codes when the cached data is outdated.
-const STALE_DATA_ERROR_CODES = ['feed_state_changed', 'invalid_transition', 'version_conflict'];
+// After a write has failed with one of these codes, the cached data can be outdated.
+const STALE_DATA_ERROR_CODES = [
+  'feed_state_changed',
+  'invalid_transition',
+  'outcome_unknown',
+  'version_conflict',
+];
 
 export function createQueryClient() {
   /** A refusal can mean that the user's role has changed, or that they have been removed. */

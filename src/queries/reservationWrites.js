@@ -1,5 +1,5 @@
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import {
   cancelReservation,
   checkInReservation,
@@ -34,7 +34,7 @@ function sendProposedMove({ proposal, targetUnit }, totalPrice, key) {
 }
 
 export function buildReservationCreation() {
-  return buildWrite(resources.RESERVATION_VIEWS, createReservation);
+  return buildCreation(resources.RESERVATION_VIEWS, createReservation);
 }
 
 export function buildReservationUpdate(reservationId) {

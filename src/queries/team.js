@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY, useRetryWhileFocused } from './queryOptions';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import {
   acceptInvite,
   changeMemberRole,
@@ -52,7 +52,7 @@ export function useInvitePreviewQuery(inviteCode) {
 }
 
 export function buildInviteCreation(propertyId) {
-  return buildWrite([resources.TEAM], (values, key) =>
+  return buildCreation([resources.TEAM], (values, key) =>
     createInvite({ ...values, propertyId }, key),
   );
 }

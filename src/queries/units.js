@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import {
   createUnit,
   deactivateUnit,
@@ -29,7 +29,7 @@ export function useUnitsQuery(options) {
 }
 
 export function buildUnitCreation(propertyId) {
-  return buildWrite(UNIT_VIEWS, (values, key) => createUnit({ propertyId, ...values }, key));
+  return buildCreation(UNIT_VIEWS, (values, key) => createUnit({ propertyId, ...values }, key));
 }
 
 export function buildUnitUpdate(unitId) {

@@ -10,6 +10,11 @@ export function buildWrite(changedResources, mutationFn) {
   return { mutationFn, meta: { changedResources } };
 }
 
+/** Like `buildWrite`, for a request that would create a second record if it ran again. */
+export function buildCreation(changedResources, mutationFn) {
+  return { ...buildWrite(changedResources, mutationFn), keepsFirstResult: () => true };
+}
+
 export function invalidateResources(queryClient, changedResources) {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) => changedResources.includes(parseKey(queryKey).resource),

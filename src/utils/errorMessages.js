@@ -1,5 +1,10 @@
 import { i18n } from '../i18n';
 
+/** True if the server may have saved the write that failed with `error`. */
+export function isUnknownOutcome(error) {
+  return error?.code === 'outcome_unknown';
+}
+
 /** Translates the `code` of an ApiError. Any other error gets a general message. */
 export function getErrorMessage(error) {
   return i18n.t([`errors.${error.code}`, 'errors.unknown']);

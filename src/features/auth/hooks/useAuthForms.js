@@ -21,6 +21,7 @@ export function useSignInForm(invite) {
   return useMutationForm({
     schema: signInSchema,
     defaultValues: { email: invite?.email ?? '', password: '' },
+    changesData: false,
     mutationFn: (values) => signIn({ ...values, inviteCode: invite?.inviteCode }),
     onSuccess: () => selectInvitedProperty(invite),
   });

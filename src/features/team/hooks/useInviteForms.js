@@ -24,6 +24,7 @@ export function useInviteCodeForm() {
   return useMutationForm({
     schema: inviteCodeSchema,
     defaultValues: { inviteCode: '' },
+    changesData: false,
     mutationFn: ({ inviteCode }) => previewInvite(inviteCode),
     onSuccess: (_preview, { inviteCode }) => navigation.navigate('AcceptInvite', { inviteCode }),
   });

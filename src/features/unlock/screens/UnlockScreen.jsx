@@ -95,6 +95,7 @@ function PasswordUnlockForm({ email }) {
   const { form, mutation, submitForm } = useMutationForm({
     schema: signInSchema,
     defaultValues: { email, password: '' },
+    changesData: false,
     mutationFn: unlockWithPassword,
   });
   return (
