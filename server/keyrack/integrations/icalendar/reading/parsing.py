@@ -77,7 +77,11 @@ def parse_snapshot(content: bytes, options: ParseOptions) -> Snapshot:
 
 
 def parse_calendar(content: bytes) -> Calendar:
-    text = content.decode("utf-8-sig", errors="replace").replace("\0", "").strip()
+    try:
+        # Lines are unfolded first, because a fold can split a multi-byte character (RFC 5545, 3.1).
+        text = re.sub(rb"\r?\n[ \t]", b"", content).decode("utf-8-sig").replace("\0", "").strip()
+    except UnicodeDecodeError:
+        raise FeedError(FeedErrorCode.INVALID_CALENDAR) from None
     if not text.upper().startswith("BEGIN:VCALENDAR") or not text.upper().endswith("END:VCALENDAR"):
         raise FeedError(FeedErrorCode.INVALID_CALENDAR)
     try:
@@ -94,7 +98,7 @@ def remove_time_zone_definitions(text: str) -> str:
     """icalendar would evaluate their rules and cache them for all feeds. TZID names suffice."""
     kept_lines = []
     is_in_definition = False
-    for line in re.split(r"\r?\n", re.sub(r"(?:\r?\n)[ \t]", "", text)):
+    for line in re.split(r"\r?\n", text):
         if delimiter := re.fullmatch(r"(BEGIN|END)\b.*:VTIMEZONE", line.strip().upper()):
             is_in_definition = delimiter[1] == "BEGIN"
         elif not is_in_definition:
