@@ -88,7 +88,7 @@ def select_reservations(property: Property, period: Period) -> Select[*tuple[Any
             *night_totals.c,
         )
         .join_from(Reservation, night_totals, true())
-        .where(match_reservations(property, period))
+        .where(match_reservations(property, period), ~Reservation.converted_to_block)
         .order_by(Reservation.arrival, Reservation.reference)
     )
 
