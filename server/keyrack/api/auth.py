@@ -39,10 +39,19 @@ async def sign_in(
 async def refresh_tokens(
     body: RefreshTokenRequest, context: RequestContext, session: RequestSession
 ) -> SessionResponse | Response:
-    """Exchange a refresh token for new tokens. A retry returns the same refresh token."""
+    """Exchange a refresh token for new tokens. A retry returns the same refresh token.
+
+    A 401 response has a `reason`: `account_deleted`, `password_changed`, `password_reset`,
+    `session_expired` or `token_reused`.
+    """
     tokens = await sessions.refresh_device_session(context, session, body.refresh_token)
+    if tokens is not None:
+        return tokens
+    reason = await sessions.load_sign_out_reason(session, body.refresh_token)
     # The error is returned, because raising it would roll back the revocation of a reused token.
-    return tokens or build_error_response(UnauthorizedError("refreshToken is invalid or expired."))
+    return build_error_response(
+        UnauthorizedError("refreshToken is invalid or expired.", reason=reason)
+    )
 
 
 @router.post("/sign-out", status_code=204)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
+from keyrack.accounts.access.caller import lock_account
 from keyrack.accounts.properties.responses import PropertyResponse
 from keyrack.accounts.team import acceptance, invites, members
 from keyrack.accounts.team.schemas import (
@@ -94,6 +95,7 @@ async def accept_invite(
     body: InviteCodeRequest, caller: SignedInCaller, address: ClientAddress
 ) -> PropertyResponse:
     """Join the invite's property with the invite's role."""
+    caller = await lock_account(caller)
     context, session = caller.context, caller.session
     invite = await acceptance.verify_invite_code(context, session, body.invite_code, address)
     return await acceptance.accept_invite(context, session, caller.user, invite)

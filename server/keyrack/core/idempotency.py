@@ -16,8 +16,11 @@ KEY_LIFETIME = timedelta(hours=24)
 class IdempotencyKey(Base):
     __tablename__ = "idempotency_key"
 
+    # An immediate check would lock the user's row while the write waits for a property's lock, and
+    # deadlock with an account deletion or e-mail change that holds that lock.
     user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("user_account.id", ondelete="CASCADE"), primary_key=True
+        ForeignKey("user_account.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED"),
+        primary_key=True,
     )
     key: Mapped[str] = mapped_column(primary_key=True)
     request_digest: Mapped[str]

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Text
@@ -6,6 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.fields import Language
 from keyrack.core.tables import Base, Record
+
+SignOutReason = Literal[
+    "account_deleted", "password_changed", "password_reset", "session_expired", "token_reused"
+]
 
 
 class User(Record):
@@ -45,6 +50,16 @@ class RefreshToken(Base):
     expires_at: Mapped[datetime]
 
 
+class RevokedToken(Base):
+    """Tells the holder of a refresh token why it was signed out. It references no user."""
+
+    __tablename__ = "revoked_token"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    reason: Mapped[SignOutReason] = mapped_column(Text)
+    expires_at: Mapped[datetime]
+
+
 class PasswordReset(Base):
     """The newest password reset code of a user."""
 
@@ -52,4 +67,14 @@ class PasswordReset(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
     code_digest: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+
+
+class EmailChange(Base):
+    """The newest e-mail change code of a user. `code_digest` also covers the new address."""
+
+    __tablename__ = "email_change"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    code_digest: Mapped[str]
     expires_at: Mapped[datetime]

@@ -13,7 +13,7 @@ from tests.support.documents import PASSPORT_GUEST, build_mrz_text, post_mrz_tex
 from tests.support.feeds import IMPORT_URL, build_airbnb_stay, build_calendar, build_feed_body
 from tests.support.hotel import GUEST_FIELDS
 from tests.support.notifications import list_notifications, register_device
-from tests.support.password_reset import find_reset_code
+from tests.support.password_reset import find_mailed_code
 from tests.support.processes import wait_until
 from tests.support.registration import CERTIFICATE_FILE, register_guest, set_up_registration
 from tests.support.team import INVITED_EMAIL
@@ -70,7 +70,7 @@ def reset_code(owner, smtp_server):
     email = owner.session["user"]["email"]
     owner.post("/auth/password-reset/code", {"email": email})
     [message] = wait_until(lambda: [item for item in smtp_server.messages if item["To"] == email])
-    return find_reset_code(message.get_content())
+    return find_mailed_code(message.get_content())
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from keyrack.core.mail.outbox import QueuedMail
 NEW_PASSWORD = "a different password"
 
 
-def find_reset_code(mail_body):
+def find_mailed_code(mail_body):
     return re.search(r"^\d{8}$", mail_body, re.MULTILINE).group()
 
 
@@ -20,8 +20,12 @@ async def pop_queued_body(context):
 def queue_reset_code(client):
     """Request a reset code for the user of `client`, and read it from the outbox."""
     client.post("/auth/password-reset/code", {"email": client.session["user"]["email"]})
+    return pop_queued_code(client)
+
+
+def pop_queued_code(client):
     http_client = client.http_client
-    return find_reset_code(http_client.portal.call(pop_queued_body, http_client.app.state.context))
+    return find_mailed_code(http_client.portal.call(pop_queued_body, http_client.app.state.context))
 
 
 def build_reset_body(reset_code, email="owner@example.com"):

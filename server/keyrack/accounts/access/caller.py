@@ -31,7 +31,23 @@ class Caller:
 
 
 async def load_caller(context: AppContext, session: AsyncSession, access_token: str) -> Caller:
-    device_session_id = decode_access_token(context, access_token)
+    return await load_device_caller(context, session, decode_access_token(context, access_token))
+
+
+async def lock_account(caller: Caller) -> Caller:
+    """Serialize the transaction with the user's sign-ins and account changes; reload `caller`.
+
+    To prevent a deadlock, a transaction takes this lock before any property's lock.
+    """
+    await caller.session.execute(
+        select(User.id).where(User.id == caller.user.id).with_for_update(key_share=True)
+    )
+    return await load_device_caller(caller.context, caller.session, caller.device_session_id)
+
+
+async def load_device_caller(
+    context: AppContext, session: AsyncSession, device_session_id: UUID
+) -> Caller:
     result = await session.execute(
         select(User, Membership.role, Property)
         .join_from(DeviceSession, User)
@@ -39,6 +55,7 @@ async def load_caller(context: AppContext, session: AsyncSession, access_token: 
         .outerjoin(Property)
         .where(DeviceSession.id == device_session_id)
         .order_by(Property.created_at, Property.name)
+        .execution_options(populate_existing=True)
     )
     rows = result.all()
     if not rows:

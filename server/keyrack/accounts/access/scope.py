@@ -7,15 +7,16 @@ from datetime import date, datetime
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.permissions import PERMISSIONS_BY_ROLE, Permission
 from keyrack.core.context import AppContext
 from keyrack.core.dates import get_local_date
-from keyrack.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from keyrack.core.errors import ForbiddenError, InvalidFieldError, NotFoundError, UnauthorizedError
 from keyrack.core.tables import PropertyRecord
 from keyrack.models.properties import Membership, Property, Role
+from keyrack.models.users import DeviceSession
 
 
 @dataclass(frozen=True)
@@ -106,24 +107,33 @@ async def lock_property(scope: PropertyScope) -> LockedScope:
     )
     if property is None:
         raise NotFoundError(f"Property {scope.property.id} was not found.")
-    locked_scope = LockedScope(**vars(replace(scope, actor=await reload_actor(scope))))
+    actor = await reload_actor(scope)
+    locked_scope = LockedScope(**vars(replace(scope, property=property, actor=actor)))
     if scope.route_permission is not None:
         locked_scope.require_permission(scope.route_permission)
     return locked_scope
 
 
 async def reload_actor(scope: PropertyScope) -> Actor:
-    """Read `actor.role` again, which can change while the transaction waits for the lock."""
-    if scope.actor.user_id is None:
-        return scope.actor
-    role = await scope.session.scalar(
-        select(Membership.role).filter_by(
-            user_id=scope.actor.user_id, property_id=scope.property.id
+    """Read the actor's role and device session again. Both can end during a wait for the lock."""
+    actor = scope.actor
+    if actor.user_id is None:
+        return actor
+    role_query = select(Membership.role).filter_by(
+        user_id=actor.user_id, property_id=scope.property.id
+    )
+    result = await scope.session.execute(
+        select(
+            role_query.scalar_subquery(),
+            exists().where(DeviceSession.id == actor.device_session_id),
         )
     )
+    role, is_signed_in = result.one()
+    if actor.device_session_id is not None and not is_signed_in:
+        raise UnauthorizedError("The access token has been revoked.")
     if role is None:
         raise NotFoundError(f"Property {scope.property.id} was not found.")
-    return replace(scope.actor, role=role)
+    return replace(actor, role=role)
 
 
 @asynccontextmanager
@@ -133,6 +143,16 @@ async def change_property(scope: PropertyScope) -> AsyncIterator[LockedScope]:
     # Published first, so that a phone learns of the change before it receives any push about it.
     await locked_scope.publish_event(PropertyChanged())
     yield locked_scope
+
+
+@asynccontextmanager
+async def change_property_in_new_transaction(scope: PropertyScope) -> AsyncIterator[LockedScope]:
+    """Run `change_property` as the actor of `scope`, and commit at the end of the block."""
+    async with (
+        scope.context.session_factory.begin() as session,
+        change_property(replace(scope, session=session)) as locked_scope,
+    ):
+        yield locked_scope
 
 
 @asynccontextmanager

@@ -2,7 +2,7 @@
 
 from dataclasses import asdict, dataclass
 
-from keyrack.accounts.access.caller import Caller
+from keyrack.accounts.access.caller import Caller, lock_account
 from keyrack.accounts.access.scope import Actor, LockedScope
 from keyrack.core.errors import ApiError
 from keyrack.models.properties import Membership, Property, Role
@@ -30,6 +30,7 @@ def check_property_limit(property_count: int) -> None:
 
 async def create_property(caller: Caller, values: PropertyInput) -> LockedScope:
     """The returned scope needs no lock, because no other transaction can see its property yet."""
+    caller = await lock_account(caller)
     check_property_limit(len(caller.scopes))
     property = Property(**asdict(values), created_at=caller.context.get_current_time())
     caller.session.add(property)

@@ -4,17 +4,19 @@ from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.team.acceptance import AlreadyMemberError, accept_invite, verify_invite_code
+from keyrack.accounts.users.mailed_codes import delete_mailed_codes
 from keyrack.accounts.users.passwords import hash_password, verify_password
 from keyrack.accounts.users.schemas import SignInRequest, SignUpRequest
+from keyrack.accounts.users.sessions import revoke_device_sessions
 from keyrack.core.context import AppContext
 from keyrack.core.errors import ApiError, InvalidFieldError, UnauthorizedError
 from keyrack.core.rate_limits import RateLimit, enforce_rate_limit, reset_rate_limit
-from keyrack.models.users import DeviceSession, PasswordReset, User
+from keyrack.models.users import DeviceSession, SignOutReason, User
 
 SIGN_UP_PER_ADDRESS = RateLimit("sign_up_per_address", 10, timedelta(hours=1))
 SIGN_IN_PER_ADDRESS = RateLimit("sign_in_per_address", 100, timedelta(minutes=15))
@@ -82,7 +84,10 @@ async def authenticate_user(
     await enforce_rate_limit(context, SIGN_IN_PER_EMAIL_AND_ADDRESS, email_and_address)
     await enforce_rate_limit(context, SIGN_IN_PER_EMAIL, request.email)
 
-    user = await session.scalar(select(User).where(User.email == request.email))
+    # With this lock, a password change either precedes the check or revokes the new session.
+    user = await session.scalar(
+        select(User).where(User.email == request.email).with_for_update(read=True)
+    )
     is_valid = await verify_password(request.password, user.password_hash if user else None)
     if user is None or not is_valid:
         raise UnauthorizedError("email or password is incorrect.")
@@ -95,14 +100,18 @@ async def replace_password(
     user: User,
     new_password: str,
     *,
+    reason: SignOutReason,
     retained_device_session_id: UUID | None = None,
 ) -> None:
-    """Store `new_password`, and revoke the user's reset code and other device sessions."""
-    password_hash = await hash_password(new_password)
-    await session.execute(delete(PasswordReset).where(PasswordReset.user_id == user.id))
-    await session.execute(
-        delete(DeviceSession).where(
-            DeviceSession.user_id == user.id, DeviceSession.id != retained_device_session_id
-        )
+    """Store `new_password`, and revoke the user's mailed codes and other device sessions.
+
+    The transaction must hold the lock of the row of `user`.
+    """
+    user.password_hash = await hash_password(new_password)
+    await delete_mailed_codes(session, user)
+    await revoke_device_sessions(
+        session,
+        reason,
+        DeviceSession.user_id == user.id,
+        DeviceSession.id != retained_device_session_id,
     )
-    user.password_hash = password_hash

@@ -2,12 +2,14 @@
 
 from sqlalchemy import delete, func, select
 
-from keyrack.accounts.access.caller import Caller
+from keyrack.accounts.access.caller import Caller, lock_account
 from keyrack.accounts.users.profile import change_member_properties, require_current_password
 from keyrack.accounts.users.schemas import AccountDeletionPreview, AffectedProperty
+from keyrack.accounts.users.sessions import revoke_device_sessions
 from keyrack.core.mail.outbox import QueuedMail
 from keyrack.models.properties import Membership, Property, Role
 from keyrack.models.reservations import Reservation
+from keyrack.models.users import DeviceSession
 
 
 async def preview_account_deletion(caller: Caller) -> AccountDeletionPreview:
@@ -39,6 +41,7 @@ async def preview_account_deletion(caller: Caller) -> AccountDeletionPreview:
 
 
 async def delete_account(caller: Caller, current_password: str) -> None:
+    caller = await lock_account(caller)
     await require_current_password(caller, current_password)
     await change_member_properties(caller)
     preview = await preview_account_deletion(caller)
@@ -47,5 +50,8 @@ async def delete_account(caller: Caller, current_password: str) -> None:
     await caller.session.execute(delete(Property).where(Property.id.in_(property_ids)))
     await caller.session.execute(
         delete(QueuedMail).where(QueuedMail.recipient == caller.user.email)
+    )
+    await revoke_device_sessions(
+        caller.session, "account_deleted", DeviceSession.user_id == caller.user.id
     )
     await caller.session.delete(caller.user)

@@ -1,13 +1,12 @@
 """Replacement of a forgotten password. No response reveals whether an e-mail has an account."""
 
-import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.users.authentication import replace_password
+from keyrack.accounts.users.mailed_codes import CODE_LIFETIME_MINUTES, is_code_valid, issue_code
 from keyrack.accounts.users.schemas import PasswordResetRequest
 from keyrack.core.context import AppContext
 from keyrack.core.errors import InvalidFieldError
@@ -16,17 +15,16 @@ from keyrack.core.mail.rendering import render_mail
 from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
 from keyrack.models.users import PasswordReset, User
 
-CODE_LENGTH = 8
-CODE_LIFETIME_MINUTES = 30
-
 RESET_MAIL_PER_ADDRESS = RateLimit("reset_mail_per_address", 20, timedelta(hours=1))
 RESET_MAIL_PER_EMAIL = RateLimit("reset_mail_per_email", 5, timedelta(hours=1))
 RESET_ATTEMPTS_PER_ADDRESS = RateLimit("reset_attempts_per_address", 50, timedelta(hours=1))
 RESET_ATTEMPTS_PER_EMAIL = RateLimit("reset_attempts_per_email", 10, timedelta(hours=1))
 
 
-def compute_reset_digest(context: AppContext, email: str, reset_code: str) -> str:
-    return context.cipher.compute_digest(f"password_reset:{email}:{reset_code}".encode())
+async def lock_user(session: AsyncSession, email: str) -> User | None:
+    """Take the lock of `lock_account` for a user who is not signed in."""
+    query = select(User).where(User.email == email).with_for_update(key_share=True)
+    return (await session.scalars(query)).one_or_none()
 
 
 async def send_reset_code(
@@ -34,20 +32,11 @@ async def send_reset_code(
 ) -> None:
     await enforce_rate_limit(context, RESET_MAIL_PER_ADDRESS, client_address)
     await enforce_rate_limit(context, RESET_MAIL_PER_EMAIL, email)
-    user = await session.scalar(select(User).where(User.email == email))
+    user = await lock_user(session, email)
     if user is None:
         return
 
-    reset_code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    values = {
-        "code_digest": compute_reset_digest(context, email, reset_code),
-        "expires_at": context.get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
-    }
-    await session.execute(
-        insert(PasswordReset)
-        .values(user_id=user.id, **values)
-        .on_conflict_do_update(index_elements=[PasswordReset.user_id], set_=values)
-    )
+    reset_code = await issue_code(context, session, PasswordReset, user, email)
     content = render_mail(
         "password_reset",
         user.language,
@@ -62,19 +51,12 @@ async def reset_password(
 ) -> User:
     await enforce_rate_limit(context, RESET_ATTEMPTS_PER_ADDRESS, client_address)
     await enforce_rate_limit(context, RESET_ATTEMPTS_PER_EMAIL, request.email)
-    code_digest = compute_reset_digest(context, request.email, request.reset_code)
-    user_id = await session.scalar(
-        delete(PasswordReset)
-        .where(
-            PasswordReset.code_digest == code_digest,
-            PasswordReset.expires_at > context.get_current_time(),
-        )
-        .returning(PasswordReset.user_id)
-    )
-    if user_id is None:
+    user = await lock_user(session, request.email)
+    if user is None or not await is_code_valid(
+        context, session, PasswordReset, user, email=request.email, code=request.reset_code
+    ):
         raise InvalidFieldError(
             "resetCode", "invalid_reset_code", "resetCode is incorrect, used or expired."
         )
-    user = await session.get_one(User, user_id)
-    await replace_password(session, user, request.new_password)
+    await replace_password(session, user, request.new_password, reason="password_reset")
     return user

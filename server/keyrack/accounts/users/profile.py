@@ -3,7 +3,7 @@
 from contextlib import suppress
 from datetime import timedelta
 
-from keyrack.accounts.access.caller import Caller
+from keyrack.accounts.access.caller import Caller, lock_account
 from keyrack.accounts.access.scope import PropertyChanged, lock_property
 from keyrack.accounts.users.authentication import replace_password
 from keyrack.accounts.users.passwords import verify_password
@@ -25,6 +25,7 @@ async def change_member_properties(caller: Caller) -> None:
 
 
 async def update_account(caller: Caller, request: AccountUpdate) -> None:
+    caller = await lock_account(caller)
     user = caller.user
     if request.display_name:
         await change_member_properties(caller)
@@ -41,10 +42,12 @@ async def require_current_password(caller: Caller, current_password: str) -> Non
 
 
 async def change_password(caller: Caller, request: PasswordChangeRequest) -> None:
+    caller = await lock_account(caller)
     await require_current_password(caller, request.current_password)
     await replace_password(
         caller.session,
         caller.user,
         request.new_password,
+        reason="password_changed",
         retained_device_session_id=caller.device_session_id,
     )

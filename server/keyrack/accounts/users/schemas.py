@@ -63,6 +63,16 @@ class PasswordChangeRequest(Schema):
     new_password: NewPassword
 
 
+class EmailCodeRequest(Schema):
+    new_email: Email
+    current_password: Password
+
+
+class EmailChangeRequest(Schema):
+    new_email: Email
+    email_code: OneTimeCode
+
+
 class AccountDeletionRequest(Schema):
     current_password: Password
 

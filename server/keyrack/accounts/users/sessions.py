@@ -3,14 +3,14 @@
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.tokens import derive_next_refresh_token, encode_access_token
 from keyrack.accounts.users.schemas import SessionResponse, UserResponse
 from keyrack.core.context import AppContext
 from keyrack.core.encryption import hash_token
-from keyrack.models.users import DeviceSession, RefreshToken, User
+from keyrack.models.users import DeviceSession, RefreshToken, RevokedToken, SignOutReason, User
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
@@ -51,7 +51,7 @@ async def refresh_device_session(
         return None
     generation, device_session, user = row
     if generation < device_session.token_generation - 1:
-        await session.delete(device_session)
+        await revoke_device_sessions(session, "token_reused", DeviceSession.id == device_session.id)
         return None
 
     next_token = derive_next_refresh_token(context, refresh_token)
@@ -69,6 +69,28 @@ async def end_device_session(session: AsyncSession, refresh_token: str) -> None:
             RefreshToken.token_hash == hash_token(refresh_token),
         )
     )
+
+
+async def revoke_device_sessions(
+    session: AsyncSession, reason: SignOutReason, *conditions: ColumnElement[bool]
+) -> None:
+    """Delete the device sessions that match `conditions`, and keep `reason` for their tokens."""
+    # The lock keeps a concurrent refresh from adding a token after the tokens have been copied.
+    result = await session.scalars(select(DeviceSession.id).where(*conditions).with_for_update())
+    device_session_ids = result.all()
+    tokens = select(RefreshToken.token_hash, literal(reason), RefreshToken.expires_at).where(
+        RefreshToken.device_session_id.in_(device_session_ids)
+    )
+    await session.execute(
+        insert(RevokedToken).from_select(["token_hash", "reason", "expires_at"], tokens)
+    )
+    await session.execute(delete(DeviceSession).where(DeviceSession.id.in_(device_session_ids)))
+
+
+async def load_sign_out_reason(session: AsyncSession, refresh_token: str) -> SignOutReason:
+    """Explain a rejected `refresh_token`. An unknown token counts as expired."""
+    revoked_token = await session.get(RevokedToken, hash_token(refresh_token))
+    return revoked_token.reason if revoked_token else "session_expired"
 
 
 def store_refresh_token(

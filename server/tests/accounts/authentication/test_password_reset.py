@@ -5,7 +5,7 @@ from tests.support.clients import PASSWORD, read_body, read_error, read_field_er
 from tests.support.password_reset import (
     NEW_PASSWORD,
     build_reset_body,
-    find_reset_code,
+    find_mailed_code,
     queue_reset_code,
 )
 
@@ -24,7 +24,7 @@ def test_mailed_code_signs_the_user_in(owner, anonymous, deliver_mail):
     request_code(anonymous)
     [message] = deliver_mail()
 
-    session = read_body(post_reset(anonymous, find_reset_code(message.get_content())))
+    session = read_body(post_reset(anonymous, find_mailed_code(message.get_content())))
 
     assert session["user"]["id"] == owner.user_id
 
@@ -53,6 +53,12 @@ def test_unknown_email_receives_no_mail(anonymous, deliver_mail):
     request_code(anonymous, "unknown@example.com")
 
     assert deliver_mail() == []
+
+
+def test_code_may_contain_a_space(owner, anonymous):
+    reset_code = queue_reset_code(owner)
+
+    assert post_reset(anonymous, f"{reset_code[:4]} {reset_code[4:]}").status_code == 200
 
 
 def test_code_is_single_use(owner, anonymous):

@@ -1,12 +1,9 @@
 from sqlalchemy import func, select
 
 from keyrack.core.tables import Base
-from tests.support.clients import PASSWORD, read_body, read_field_errors
+from tests.support.auth import post_account_deletion
+from tests.support.clients import read_body, read_field_errors
 from tests.support.team import add_member, create_invite, list_roles, post_acceptance
-
-
-def post_deletion(client, current_password=PASSWORD):
-    return client.post("/account/deletion", {"currentPassword": current_password})
 
 
 def list_non_empty_tables(database):
@@ -40,13 +37,13 @@ def test_deletion_leaves_no_row_of_the_user_or_their_property(hotel, database, d
     create_invite(hotel)
     deliver_mail()
 
-    post_deletion(hotel.owner)
+    post_account_deletion(hotel.owner)
 
-    assert list_non_empty_tables(database) == ["rate_limit_counter"]
+    assert list_non_empty_tables(database) == ["rate_limit_counter", "revoked_token"]
 
 
 def test_deletion_requires_the_password(owner):
-    response = post_deletion(owner, "incorrect")
+    response = post_account_deletion(owner, "incorrect")
 
     assert read_field_errors(response) == {"currentPassword": "incorrect_password"}
 
@@ -55,18 +52,18 @@ def test_property_with_another_owner_keeps_its_reservations(hotel, owner):
     reservation = hotel.create_reservation()
     other_owner = add_member(hotel, "owner")
 
-    post_deletion(owner).raise_for_status()
+    post_account_deletion(owner).raise_for_status()
 
     assert other_owner.get(f"/reservations/{reservation['id']}").status_code == 200
 
 
 def test_deletion_by_staff_keeps_the_property(hotel, owner, staff):
-    post_deletion(staff).raise_for_status()
+    post_account_deletion(staff).raise_for_status()
 
     assert list_roles(owner) == {hotel.id: "owner"}
 
 
 def test_staff_of_a_deleted_property_keep_their_account(owner, staff):
-    post_deletion(owner)
+    post_account_deletion(owner)
 
     assert list_roles(staff) == {}

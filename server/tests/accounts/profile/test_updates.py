@@ -1,13 +1,16 @@
 import pytest
 
-from tests.support.auth import post_sign_in
-from tests.support.clients import PASSWORD, read_body, read_error, read_field_errors
+from tests.support.auth import post_sign_in, put_password, sign_in_other_device
+from tests.support.clients import read_body, read_error, read_field_errors
 from tests.support.password_reset import NEW_PASSWORD
 
 
-def put_password(client, current_password=PASSWORD):
-    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
-    return client.put("/account/password", body)
+def test_other_device_reads_the_changed_name(owner):
+    other_device = sign_in_other_device(owner)
+
+    owner.put("/account", {"displayName": "Maja Novak"})
+
+    assert read_body(other_device.get("/account"))["displayName"] == "Maja Novak"
 
 
 def test_update_keeps_omitted_fields(owner):
