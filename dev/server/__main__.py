@@ -8,6 +8,7 @@ import uvicorn
 from dev.server.databases import create_missing_database, drop_database
 from dev.server.demo_data import load_demo_data_once
 from dev.server.settings import load_dev_settings
+from keyrack.cli import KEEP_ALIVE_TIMEOUT_SECONDS
 from keyrack.core.errors import StartupError
 from keyrack.migrations.runner import migrate_database
 
@@ -34,6 +35,7 @@ def run_dev_server(arguments: argparse.Namespace) -> None:
         port=settings.port,
         reload=arguments.reload,
         reload_dirs=["server/keyrack", "dev/server"] if arguments.reload else None,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         access_log=False,
     )
 

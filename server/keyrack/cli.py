@@ -18,6 +18,10 @@ from keyrack.messaging.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
 from keyrack.migrations.runner import check_database_version, migrate_database
 from keyrack.models.guests import Guest
 
+# Android's HTTP client reuses a connection unchecked for 10 seconds, and cannot resend a file.
+# With uvicorn's default of 5 seconds, an upload could be sent on a closed connection.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
 
 def check_encryption_key(settings: Settings) -> None:
     with create_blocking_engine(settings.database_url.get_secret_value()).connect() as connection:
@@ -51,6 +55,7 @@ def run_server(arguments: argparse.Namespace) -> None:
         workers=arguments.workers,
         # The default of 5 seconds kills a worker that is still importing on a busy machine.
         timeout_worker_healthcheck=60,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         log_config=LOG_CONFIG,
         # RequestLogMiddleware replaces the access log, which would record URLs.
         access_log=False,

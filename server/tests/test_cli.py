@@ -47,6 +47,15 @@ def test_serve_refuses_key_that_does_not_decrypt_stored_data(run_command, hotel)
         run_command("serve", ENCRYPTION_KEY=f"other-{ENCRYPTION_KEY}")
 
 
+def test_serve_keeps_idle_connections_for_75_seconds(run_command, monkeypatch):
+    options = {}
+    monkeypatch.setattr("uvicorn.run", lambda _app, **arguments: options.update(arguments))
+
+    run_command("serve")
+
+    assert options["timeout_keep_alive"] == 75
+
+
 def test_migrate_accepts_current_database(run_command, capsys):
     run_command("migrate")
 
