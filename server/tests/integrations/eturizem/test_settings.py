@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from pathlib import Path
 
 import pytest
 from sqlalchemy import delete, select
@@ -40,6 +41,17 @@ def test_account_shows_certificate_expiry_and_no_secret(account):
         "registerAtCheckIn": False,
         "stopProblem": None,
     }
+
+
+@pytest.mark.filterwarnings("ignore:PKCS#12 bundle could not be parsed as DER")
+def test_certificate_exported_by_firefox_is_accepted(hotel):
+    """The file is from `pk12util -o` of NSS, Firefox's library, which writes BER instead of DER.
+
+    `cryptography` warns that it may stop reading BER. Keep its pin below a release that does so.
+    """
+    certificate = Path(__file__).with_name("nss_export.p12").read_bytes()
+
+    assert put_account(hotel, certificate=certificate).status_code == 200
 
 
 def test_secrets_are_stored_encrypted(account, database):
