@@ -45,6 +45,7 @@ from keyrack.api import (
 )
 from keyrack.api.common.access import check_access_declarations
 from keyrack.api.common.error_handlers import register_error_handlers
+from keyrack.api.common.privacy import apply_privacy_defaults
 from keyrack.api.common.request_log import RequestLogMiddleware
 from keyrack.billing.payments import PaymentChanged
 from keyrack.core.context import AppContext, EventHandlers, Runtime
@@ -148,6 +149,7 @@ def build_api() -> FastAPI:
         redoc_url=None,
     )
     register_error_handlers(app)
+    apply_privacy_defaults(app)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:

@@ -11,7 +11,6 @@ router = APIRouter(prefix="/open", tags=["app links"])
 
 # The page's URL can hold an invite code.
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex",

@@ -20,4 +20,4 @@ async def export_calendar(
     content = await export.export_calendar(
         context, session, token, is_download=request.method == "GET"
     )
-    return Response(content, media_type="text/calendar", headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="text/calendar")

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, Response, UploadFile
+from fastapi import APIRouter, Form, Query, UploadFile
 
 from keyrack.api.common.access import CanEditGuests
 from keyrack.api.common.dependencies import RecordId
@@ -51,12 +51,9 @@ async def list_document_copies(
 
 
 @router.get("/document-copies/{id}")
-async def get_document_copy(
-    copy_id: RecordId, access: CanEditGuests, response: Response
-) -> DocumentCopyResponse:
+async def get_document_copy(copy_id: RecordId, access: CanEditGuests) -> DocumentCopyResponse:
     """Read a copy as a data URI, which no image cache writes to the phone's storage."""
     scope, copy = await access.load_record(DocumentCopy, copy_id)
-    response.headers["Cache-Control"] = "no-store"
     return await copies.decrypt_copy(scope, copy)
 
 

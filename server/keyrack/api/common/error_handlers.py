@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from keyrack.api.common.privacy import NO_STORE_HEADERS
 from keyrack.api.common.request_log import REQUEST_ID_HEADER
 from keyrack.core.database import CONNECTION_ERRORS
 from keyrack.core.errors import (
@@ -60,7 +61,9 @@ async def handle_connection_error(_request: Request, error: Exception) -> JSONRe
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     body = {"code": "internal_error", "message": "Internal server error."}
-    return JSONResponse(body, 500, {REQUEST_ID_HEADER: current_request_id.get()})
+    # This handler runs outside all middleware, which adds these headers to other responses.
+    headers = {REQUEST_ID_HEADER: current_request_id.get(), **NO_STORE_HEADERS}
+    return JSONResponse(body, 500, headers)
 
 
 class PayloadTooLargeMiddleware:

@@ -9,6 +9,7 @@ from enum import StrEnum
 from tempfile import TemporaryFile
 from typing import IO, Any
 
+from cryptography.fernet import Fernet
 from defusedcsv import csv
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
@@ -16,8 +17,6 @@ from sqlalchemy import Row, Select
 
 from keyrack.core.dates import Period
 from keyrack.models.properties import Property
-
-CHUNK_SIZE_BYTES = 256 * 1024
 
 # Maps each column's header to the function that reads its cell from a row.
 type Columns[Row] = Mapping[str, Callable[[Row], object]]
@@ -56,11 +55,15 @@ def format_rows(rows: Iterable[Iterable[object]], dialect: CsvDialect) -> str:
     return buffer.getvalue()
 
 
-def read_chunks(file: IO[bytes]) -> Iterator[bytes]:
+def write_chunk(file: IO[bytes], fernet: Fernet, chunk: bytes) -> None:
+    file.write(fernet.encrypt(chunk) + b"\n")
+
+
+def read_chunks(file: IO[bytes], fernet: Fernet) -> Iterator[bytes]:
     with file:
         file.seek(0)
-        while chunk := file.read(CHUNK_SIZE_BYTES):
-            yield chunk
+        for line in file:
+            yield fernet.decrypt(line.rstrip())
 
 
 async def build_csv_response[Row](
@@ -74,25 +77,24 @@ async def build_csv_response[Row](
     The file is complete when the request's transaction ends, so a slow download holds no database
     connection, and a failed query is an error response instead of a truncated file.
     """
+    # The file holds guest data, so it is encrypted with a key that exists only in memory.
+    fernet = Fernet(Fernet.generate_key())
     with ExitStack() as cleanup:
         file = cleanup.enter_context(TemporaryFile())
 
         def write_batch(batch: Sequence[Row]) -> None:
             rows = ([read_cell(row) for read_cell in columns.values()] for row in batch)
-            file.write(format_rows(rows, dialect).encode())
+            write_chunk(file, fernet, format_rows(rows, dialect).encode())
 
         # Without a byte order mark, Excel decodes the file in the system's legacy code page.
-        file.write(format_rows([columns.keys()], dialect).encode("utf-8-sig"))
+        write_chunk(file, fernet, format_rows([columns.keys()], dialect).encode("utf-8-sig"))
         async for batch in batches:
             await run_in_threadpool(write_batch, batch)
         # From here on, read_chunks closes the file.
         cleanup.pop_all()
 
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
-    return CsvResponse(read_chunks(file), headers=headers)
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return CsvResponse(read_chunks(file, fernet), headers=headers)
 
 
 @dataclass(frozen=True)
