@@ -85,6 +85,10 @@ class EventStatus(StrEnum):
     ECHO = "echo"
 
 
+# The channel has sold nights that no reservation holds yet.
+UNPLACED_STATUSES = (EventStatus.PENDING, EventStatus.CONFLICT, EventStatus.DISMISSED)
+
+
 class FeedEvent(PropertyRecord):
     """A booking or closure as the channel last listed it. Local edits do not change it."""
 

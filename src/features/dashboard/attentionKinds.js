@@ -21,6 +21,7 @@ export const ATTENTION_KINDS = {
   },
   feed_problem: { icon: 'sync-alert', openItem: createRouteOpener('Channels') },
   extended_stay: { icon: 'account-question-outline', openItem: openStays },
+  rescheduled_stay: { icon: 'calendar-sync-outline', openItem: openStays },
   overdue_arrival: { icon: 'account-clock-outline', openItem: openStays },
   overdue_departure: { icon: 'clock-alert-outline', openItem: openStays },
   balance_due: { icon: 'cash-clock', openItem: openStays },

@@ -18,6 +18,7 @@ from keyrack.billing.balance import load_balances
 from keyrack.models.feeds import (
     CalendarFeed,
     EmptyCalendarQuestion,
+    EventStatus,
     FeedEvent,
     match_open_double_bookings,
 )
@@ -71,10 +72,29 @@ def match_extended_reservations(property_id: UUID, today: date) -> ColumnElement
     return and_(Reservation.status.in_(ACTIVE_STATUSES), Reservation.id.in_(extended_ids))
 
 
+def match_rescheduled_reservations(property_id: UUID, today: date) -> ColumnElement[bool]:
+    """Match the reservations that a settled date change has left on nights outside its dates."""
+    rescheduled_ids = (
+        select(FeedEvent.reservation_id)
+        .join(Reservation)
+        .where(
+            FeedEvent.property_id == property_id,
+            FeedEvent.status == EventStatus.DISMISSED,
+            Reservation.departure > today,
+            (Reservation.arrival < FeedEvent.arrival)
+            | (Reservation.departure > FeedEvent.departure),
+        )
+    )
+    return and_(
+        Reservation.status == ReservationStatus.CONFIRMED, Reservation.id.in_(rescheduled_ids)
+    )
+
+
 async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
     property_id, today = scope.property.id, scope.get_today()
     is_in_property = Reservation.property_id == property_id
     is_extended = match_extended_reservations(property_id, today)
+    is_rescheduled = match_rescheduled_reservations(property_id, today)
     is_overdue = and_(
         Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < today
     )
@@ -83,15 +103,19 @@ async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
             select_count(match_open_double_bookings(property_id, today)),
             select_count(match_alerted_feeds(property_id)),
             select_count(is_in_property, is_extended),
+            select_count(is_in_property, is_rescheduled),
             select_count(is_in_property, is_overdue),
         )
     )
-    double_booking_count, feed_count, extended_count, overdue_count = result.one()
+    double_booking_count, feed_count, extended_count, rescheduled_count, overdue_count = (
+        result.one()
+    )
     can_fix_feeds = scope.has_permission(Permission.MANAGE_CHANNELS)
     return [
         AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=double_booking_count),
         AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=feed_count if can_fix_feeds else 0),
         await load_item(scope, AttentionKind.EXTENDED_STAY, is_extended, extended_count),
+        await load_item(scope, AttentionKind.RESCHEDULED_STAY, is_rescheduled, rescheduled_count),
         await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, is_overdue, overdue_count),
     ]
 

@@ -38,6 +38,7 @@ class AttentionKind(StrEnum):
     UNREGISTERED_GUEST = "unregistered_guest"
     FEED_PROBLEM = "feed_problem"
     EXTENDED_STAY = "extended_stay"
+    RESCHEDULED_STAY = "rescheduled_stay"
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
     BALANCE_DUE = "balance_due"

@@ -15,8 +15,6 @@ from keyrack.billing.tourist_tax.calculation import calculate_reservation_tax
 from keyrack.billing.tourist_tax.rates import list_charged_tax_rates
 from keyrack.core.database import match_any
 from keyrack.inventory.allocations import list_segments
-from keyrack.models.channels import Channel
-from keyrack.models.feeds import CalendarFeed, FeedEvent
 from keyrack.models.guests import Guest
 from keyrack.models.payments import Payment
 from keyrack.models.reservations import Night, Reservation
@@ -24,9 +22,9 @@ from keyrack.models.tax_rates import TaxRate
 from keyrack.models.units import Unit
 from keyrack.pricing.prices import sum_amounts_before
 from keyrack.reports.guests import build_guest_summary
+from keyrack.reports.reservations.feed_links import load_feed_links
 from keyrack.reports.reservations.schemas import (
     EarlyCheckOut,
-    FeedLink,
     PaymentResponse,
     ReservationDetail,
     StaySegment,
@@ -147,21 +145,3 @@ async def load_segments(
         ]
         for reservation_id in reservation_ids
     }
-
-
-async def load_feed_links(
-    session: AsyncSession, reservation_ids: list[UUID]
-) -> dict[UUID, FeedLink]:
-    """Return the link of each reservation that a calendar feed lists, by reservation id."""
-    rows = await session.execute(
-        select(
-            FeedEvent.reservation_id,
-            FeedEvent.previous_arrival,
-            FeedEvent.previous_departure,
-            Channel.name.label("channel_name"),
-        )
-        .join_from(FeedEvent, CalendarFeed)
-        .join(Channel, Channel.id == CalendarFeed.channel_id)
-        .where(match_any(FeedEvent.reservation_id, reservation_ids))
-    )
-    return {row.reservation_id: FeedLink.model_validate(row) for row in rows}

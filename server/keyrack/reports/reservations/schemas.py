@@ -10,6 +10,7 @@ from keyrack.billing.tourist_tax.schemas import ReservationTax
 from keyrack.core.schemas import Schema
 from keyrack.models.payments import PaymentKind, PaymentMethod
 from keyrack.reports.guests import GuestSummary
+from keyrack.reports.reservations.feed_links import FeedLink
 from keyrack.reports.reservations.summaries import ReservationSummary
 from keyrack.reservations.status import ReservationAction
 
@@ -40,14 +41,6 @@ class EarlyCheckOut(Schema):
     balance: Decimal = Field(description="The balance at the unchanged price.")
     reduced_price: Decimal = Field(description="The amounts of the nights before `departure`.")
     reduced_balance: Decimal = Field(description="The balance at `reducedPrice`.")
-
-
-class FeedLink(Schema):
-    """A reservation's origin in a channel's calendar feed."""
-
-    channel_name: str
-    previous_arrival: datetime.date | None = Field(description="Before an unconfirmed extension.")
-    previous_departure: datetime.date | None = Field(description="Before an unconfirmed extension.")
 
 
 class ReservationDetail(ReservationSummary):

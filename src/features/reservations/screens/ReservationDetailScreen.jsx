@@ -18,6 +18,7 @@ import { useReservationQuery } from '../../../queries/reservations';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { ExtensionQuestion } from '../../feeds/components/ExtensionQuestion';
 import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
+import { FeedNotice } from '../../feeds/components/FeedNotice';
 import { GuestListCard } from '../../guests/components/GuestListCard';
 import { BalanceCard } from '../../payments/components/BalanceCard';
 import { TouristTaxCard } from '../../registration/components/TouristTaxCard';
@@ -61,6 +62,7 @@ export function ReservationDetailScreen({ route }) {
           <>
             <ScreenScrollView refreshControl={refreshControl}>
               <StatusNotice reservation={reservation} actions={actions} />
+              <FeedNotice reservation={reservation} />
               <ExtensionQuestion reservation={reservation} />
               <StayCard reservation={reservation} />
               <ActionTiles reservation={reservation} actions={actions} />
