@@ -1,5 +1,6 @@
 """The request and the response of eTurizem's only operation, `oddajPorocilo`."""
 
+import html
 from dataclasses import dataclass
 
 from lxml import etree
@@ -55,21 +56,27 @@ def parse_xml(document: bytes) -> etree._Element:
     return etree.fromstring(document, etree.XMLParser(encoding="utf-8", resolve_entities=False))
 
 
+def parse_result(body: bytes) -> etree._Element:
+    """Return the document in `oddajPorociloResult`, which can be escaped once or twice."""
+    text = parse_xml(body).findtext(".//et:oddajPorociloResult", "", NAMESPACES).strip()
+    return parse_xml((text if text.startswith("<") else html.unescape(text)).encode())
+
+
 def parse_response(body: bytes) -> Receipt | Failure:
     try:
-        result_text = parse_xml(body).findtext(".//et:oddajPorociloResult", "", NAMESPACES)
-        result = parse_xml(result_text.strip().encode())
-        is_accepted = result.get("failure") == "0" and int(result.get("success", "0")) > 0
+        result = parse_result(body)
+        success_count = int(result.get("success", "0"))
     except (etree.XMLSyntaxError, ValueError):
         return Failure(RegistrationProblem.SERVICE_UNAVAILABLE, "The response has no XML result.")
-    if is_accepted:
-        return Receipt(result.get("packageGuid"))
 
     texts_by_code = {
         code: element.get("msgTxt", "")
         for element in result.iter("*")
         if (code := element.get("msg")) and code != PROCESSING_REPORT_CODE
     }
+    is_successful = success_count > 0 if "success" in result.attrib else not texts_by_code
+    if result.get("failure") == "0" and is_successful:
+        return Receipt(result.get("packageGuid"))
     if not texts_by_code:
         return Failure(RegistrationProblem.UNCONFIRMED, "The result has no success or error code.")
     texts_by_code.pop(IDENTICAL_ROW_CODE, None)
