@@ -1,27 +1,45 @@
 """When guests arrived, and by when they have to be reported."""
 
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select, update
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.core.dates import get_day_start, get_local_date
+from keyrack.core.dates import ONE_DAY, get_day_start
 from keyrack.models.guests import Guest, RegistrationStatus
 from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.reservations import Reservation, ReservationStatus
 
 SERVICE_TIME_ZONE = "Europe/Ljubljana"
 REPORTING_PERIOD = timedelta(hours=12)
+# A check-in that is entered later than this on the next morning does not tell when guests came.
+FIRST_NIGHT_END = time(6)
 
 
-def is_on_arrival_day(instant: datetime, reservation: Reservation) -> bool:
-    return get_local_date(instant, SERVICE_TIME_ZONE) == reservation.arrival
+def get_service_time(instant: datetime) -> datetime:
+    """Return `instant` as the service reads it: in SERVICE_TIME_ZONE, without an offset."""
+    return instant.astimezone(ZoneInfo(SERVICE_TIME_ZONE)).replace(tzinfo=None)
+
+
+def is_in_arrival_period(instant: datetime, reservation: Reservation) -> bool:
+    """The period is the arrival day and the night that follows it."""
+    start_time = datetime.combine(reservation.arrival, time.min)
+    end_time = datetime.combine(reservation.arrival + ONE_DAY, FIRST_NIGHT_END)
+    return start_time <= get_service_time(instant) < end_time
+
+
+def is_arrival_time_current(arrived_at: datetime, reservation: Reservation) -> bool:
+    """Return whether a reported `arrived_at` still fits `reservation.arrival`."""
+    # The next midnight stood for an unknown time of day before `arrival` was moved a day earlier.
+    next_midnight = get_day_start(reservation.arrival + ONE_DAY, SERVICE_TIME_ZONE)
+    return is_in_arrival_period(arrived_at, reservation) and arrived_at != next_midnight
 
 
 async def find_arrival_time(scope: PropertyScope, reservation: Reservation) -> datetime:
     """Return the time of the check-in, or the current time before it.
 
-    If that is not on the arrival day, the time of day is unknown and is reported as midnight.
+    Outside the arrival period, the time is unknown and the arrival day's midnight is reported.
     """
     checked_in_at = await scope.session.scalar(
         select(func.min(HistoryEntry.created_at)).where(
@@ -30,7 +48,7 @@ async def find_arrival_time(scope: PropertyScope, reservation: Reservation) -> d
         )
     )
     arrived_at = checked_in_at or scope.get_current_time()
-    if is_on_arrival_day(arrived_at, reservation):
+    if is_in_arrival_period(arrived_at, reservation):
         return arrived_at
     return get_day_start(reservation.arrival, SERVICE_TIME_ZONE)
 

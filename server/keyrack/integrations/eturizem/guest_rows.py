@@ -2,13 +2,12 @@
 
 import json
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, time
 from decimal import Decimal
-from zoneinfo import ZoneInfo
 
 from keyrack.billing.tourist_tax.categories import resolve_category
 from keyrack.core.encryption import Cipher
-from keyrack.integrations.eturizem.arrivals import SERVICE_TIME_ZONE
+from keyrack.integrations.eturizem.arrivals import get_service_time
 from keyrack.integrations.eturizem.protocol.problems import Failure
 from keyrack.integrations.eturizem.protocol.soap import Row
 from keyrack.models.guests import DocumentKind, DocumentType, Guest, RegistrationProblem, Sex
@@ -18,6 +17,8 @@ from keyrack.models.reservations import Reservation
 MIN_NAME_LENGTH = 2
 VALID_STATUS = "1"
 CANCELLED_STATUS = "2"
+# Later than FIRST_NIGHT_END.
+SAME_DAY_DEPARTURE_TIME = time(10)
 
 DOCUMENT_CODES: dict[str | None, str] = {
     DocumentType.PASSPORT: "P",
@@ -40,6 +41,11 @@ class ReportedStay:
     arrived_at: datetime
     tax_rate: Decimal
 
+    @property
+    def year(self) -> int:
+        """The year of the records' key."""
+        return get_service_time(self.arrived_at).year
+
 
 def get_document_name(guest: Guest) -> str | None:
     return guest.document_kind if guest.document_type is DocumentType.OTHER else guest.document_type
@@ -60,10 +66,17 @@ def find_unreportable_value(guest: Guest) -> Failure | None:
     return None
 
 
+def get_departure_time(reservation: Reservation, arrival_time: datetime) -> datetime:
+    """Midnight stands for a date without a time, unless that is not after `arrival_time`."""
+    departure = reservation.actual_departure or reservation.departure
+    is_same_day = departure == arrival_time.date()
+    return datetime.combine(departure, SAME_DAY_DEPARTURE_TIME if is_same_day else time.min)
+
+
 def build_guest_row(cipher: Cipher, stay: ReportedStay, guest: Guest, record: GuestRecord) -> Row:
     reservation = stay.reservation
     tax_category = resolve_category(guest.tax_category, guest.birth_date, reservation.arrival)
-    local_arrival_time = record.arrived_at.astimezone(ZoneInfo(SERVICE_TIME_ZONE))
+    arrival_time = get_service_time(record.arrived_at)
     return {
         "idNO": str(record.facility_id),
         "zst": str(record.serial_number),
@@ -74,8 +87,8 @@ def build_guest_row(cipher: Cipher, stay: ReportedStay, guest: Guest, record: Gu
         "drzava": guest.nationality,
         "vrstaDok": DOCUMENT_CODES[get_document_name(guest)],
         "idStDok": cipher.decrypt_text(guest.encrypted_document_number),
-        "casPrihoda": f"{local_arrival_time:%Y-%m-%dT%H:%M:%S}",
-        "casOdhoda": f"{reservation.departure}T00:00:00",
+        "casPrihoda": arrival_time.isoformat(timespec="seconds"),
+        "casOdhoda": get_departure_time(reservation, arrival_time).isoformat(timespec="seconds"),
         "status": VALID_STATUS,
         "ttObracun": str(tax_category),
         # The full rate, also for an exempt guest: `ttObracun` carries the reduction.

@@ -10,7 +10,7 @@ from keyrack.billing.tourist_tax.rates import find_tax_rate, list_tax_rates
 from keyrack.integrations.eturizem.arrivals import (
     REPORTING_PERIOD,
     find_arrival_time,
-    is_on_arrival_day,
+    is_arrival_time_current,
 )
 from keyrack.integrations.eturizem.facilities import allocate_serial_number, find_numbering_failure
 from keyrack.integrations.eturizem.guest_rows import (
@@ -63,8 +63,12 @@ async def update_record(
         reported_rate = Decimal(decrypt_row(scope.context.cipher, record)["ttVisina"])
         stay = replace(stay, facility_id=record.facility_id, tax_rate=reported_rate)
 
-    year = stay.reservation.arrival.year
-    numbering_failure = await find_numbering_failure(scope, stay.facility_id, year)
+    # A changed `arrived_at` counts as a new, late registration, so it changes only with the arrival
+    # date.
+    if record and is_arrival_time_current(record.arrived_at, stay.reservation):
+        stay = replace(stay, arrived_at=record.arrived_at)
+
+    numbering_failure = await find_numbering_failure(scope, stay.facility_id, stay.year)
     if failure := numbering_failure or find_unreportable_value(guest):
         set_deadline(scope, stay, guest, record)
         mark_failed(guest, failure, will_retry=False)
@@ -72,15 +76,12 @@ async def update_record(
             record.next_attempt_at = None
         return None
 
-    if record and (record.facility_id, record.year) != (stay.facility_id, year):
+    if record and (record.facility_id, record.year) != (stay.facility_id, stay.year):
         await cancel_record(scope, record)
         record = None
     previous_row = decrypt_row(scope.context.cipher, record) if record else None
     record = record or await build_record(scope, stay, guest)
-    # A changed `arrived_at` counts as a new, late registration, so it changes only with the arrival
-    # date.
-    if not is_on_arrival_day(record.arrived_at, stay.reservation):
-        record.arrived_at = stay.arrived_at
+    record.arrived_at = stay.arrived_at
 
     row = build_guest_row(scope.context.cipher, stay, guest, record)
     if row != previous_row or was_unreportable(guest):
@@ -117,15 +118,13 @@ def set_deadline(
 
 
 async def build_record(scope: LockedScope, stay: ReportedStay, guest: Guest) -> GuestRecord:
-    year = stay.reservation.arrival.year
     return GuestRecord(
         property_id=guest.property_id,
         reservation_id=guest.reservation_id,
         guest_id=guest.id,
         facility_id=stay.facility_id,
-        year=year,
-        serial_number=await allocate_serial_number(scope, stay.facility_id, year),
-        arrived_at=stay.arrived_at,
+        year=stay.year,
+        serial_number=await allocate_serial_number(scope, stay.facility_id, stay.year),
     )
 
 

@@ -15,8 +15,10 @@ from tests.support.registration import (
 
 
 @pytest.fixture
-def departed_stay(hotel, reservation, registered_guest):
-    return hotel.apply_action(hotel.apply_action(reservation, "check-in"), "check-out")
+def departed_stay(hotel, reservation, registered_guest, clock):
+    checked_in = hotel.apply_action(reservation, "check-in")
+    clock.advance_time(days=2)
+    return hotel.apply_action(checked_in, "check-out")
 
 
 def list_statuses(eturizem):
