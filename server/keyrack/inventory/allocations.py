@@ -99,27 +99,28 @@ def revise_allocation(
 ) -> Allocation:
     """Apply the unit and dates of an edit.
 
-    After a mid-stay move, `unit_id` denotes the unit since that move. The nights before the move
-    keep their units, and nights added before the arrival take the arrival's unit.
+    `unit_id` applies to the last segment that starts before `departure`, unless it is the unchanged
+    `allocation.departure_unit_id`. Earlier nights keep their units, and nights added before the
+    arrival take the arrival's unit.
     """
-    revised_allocation = build_allocation(unit_id, arrival, departure)
-    nights_in_other_units = [
-        night
-        for night, current_unit_id in allocation.unit_ids_by_night.items()
-        if current_unit_id != allocation.departure_unit_id
+    validate_stay_dates(arrival, departure)
+    segments = [
+        segment
+        for segment in list_segments(allocation.unit_ids_by_night)
+        if segment.arrival < departure
     ]
-    if not nights_in_other_units or departure <= allocation.arrival:
-        return revised_allocation
+    if segments and unit_id == allocation.departure_unit_id:
+        unit_id = segments[-1].unit_id
+    if len(segments) <= 1:
+        return build_allocation(unit_id, arrival, departure)
 
     allocation_in_current_units = Allocation(
         {
             night: allocation.unit_ids_by_night.get(night, allocation.arrival_unit_id)
-            for night in revised_allocation.unit_ids_by_night
+            for night in list_nights(arrival, departure)
         }
     )
-    return move_allocation(
-        allocation_in_current_units, unit_id, nights_in_other_units[-1] + ONE_DAY
-    )
+    return move_allocation(allocation_in_current_units, unit_id, segments[-1].arrival)
 
 
 def get_added_nights(

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.inventory.units.support import post_unit
 from tests.support.clients import read_body, read_error, read_field_errors
 from tests.support.rates import insert_day_rate
 
@@ -108,6 +109,36 @@ def test_longer_stay_after_move_extends_both_segments(hotel, reservation):
     assert read_segments(response) == [
         ("Unit A", "2027-06-09", "2027-06-12"),
         ("Unit B", "2027-06-12", "2027-06-15"),
+    ]
+
+
+def test_stay_shortened_to_its_first_part_keeps_that_unit(hotel, reservation):
+    moved = read_body(post_move(hotel, reservation))
+
+    response = hotel.put_reservation(moved, departure="2027-06-12")
+
+    assert read_segments(response) == [("Unit A", "2027-06-10", "2027-06-12")]
+
+
+def test_stay_shortened_to_its_first_part_takes_a_third_unit(hotel, reservation):
+    moved = read_body(post_move(hotel, reservation))
+    unit_id = read_body(post_unit(hotel, name="Unit C"))["id"]
+
+    response = hotel.put_reservation(moved, departure="2027-06-12", unitId=unit_id)
+
+    assert read_segments(response) == [("Unit C", "2027-06-10", "2027-06-12")]
+
+
+def test_unit_of_shortened_stay_applies_from_its_last_remaining_move(hotel, reservation):
+    moved = read_body(post_move(hotel, reservation))
+    moved_back = read_body(post_move(hotel, moved, unitId=hotel.unit_a_id, fromDate="2027-06-13"))
+    unit_id = read_body(post_unit(hotel, name="Unit C"))["id"]
+
+    response = hotel.put_reservation(moved_back, departure="2027-06-13", unitId=unit_id)
+
+    assert read_segments(response) == [
+        ("Unit A", "2027-06-10", "2027-06-12"),
+        ("Unit C", "2027-06-12", "2027-06-13"),
     ]
 
 
