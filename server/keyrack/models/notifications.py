@@ -41,6 +41,7 @@ class Notification(PropertyRecord):
             "user_id",
             "property_id",
             "origin_session_id",
+            postgresql_include=["is_own_change", "sent_at"],
             postgresql_where=text("NOT read"),
         ),
         Index(None, "property_id"),
@@ -57,6 +58,8 @@ class Notification(PropertyRecord):
     parameters: Mapped[NotificationParameters] = mapped_column(JSONB)
     # The device session that made the change. It is not alerted, and sees the entry as read.
     origin_session_id: Mapped[UUID | None]
+    # Whether `user_id` made the change. A session that starts later also sees the entry as read.
+    is_own_change: Mapped[bool] = mapped_column(server_default=false())
     read: Mapped[bool] = mapped_column(server_default=false())
     sent_at: Mapped[datetime] = mapped_column(index=True)
     # When to mail it. Null once it is acknowledged, read or mailed, and if no mail applies.

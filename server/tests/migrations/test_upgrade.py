@@ -94,6 +94,12 @@ def test_upgraded_nights_count_in_the_statistics(hotel):
     assert (statistics["soldNights"], statistics["revenue"]) == (3, "540.00")
 
 
+def test_upgraded_own_booking_is_read_after_a_sign_in(hotel):
+    notifications = read_body(hotel.owner.get("/notifications"))["items"]
+
+    assert [item["read"] for item in notifications if item["kind"] == "new"] == [True]
+
+
 def test_upgraded_feed_keeps_its_export_url(anonymous):
     assert "DTSTART;VALUE=DATE:20270610" in anonymous.get(EXPORT_PATH).text
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, func, select, update
 
 from keyrack.accounts.access.caller import Caller
 from keyrack.core.context import AppContext
@@ -17,6 +17,7 @@ from keyrack.messaging.notifications.responses import (
 )
 from keyrack.messaging.notifications.schemas import NotificationResponse
 from keyrack.models.notifications import Notification, PendingPush
+from keyrack.models.users import DeviceSession
 
 MAX_SEQUENCE_NUMBER = 2**63 - 1
 
@@ -25,8 +26,25 @@ NOTIFICATION_RETENTION = timedelta(days=90)
 PUSH_RETENTION = timedelta(days=7)
 
 
+def build_unread_condition(caller: Caller) -> ColumnElement[bool]:
+    """A user's own change is unread only on the other devices that were signed in at the time."""
+    signed_in_at = (
+        select(DeviceSession.created_at)
+        .where(DeviceSession.id == caller.device_session_id)
+        .scalar_subquery()
+    )
+    return and_(
+        ~Notification.read,
+        Notification.origin_session_id.is_distinct_from(caller.device_session_id),
+        ~Notification.is_own_change | (Notification.sent_at > signed_in_at),
+    )
+
+
 async def list_notifications(caller: Caller, query: PageQuery) -> Page[NotificationResponse]:
-    statement = NOTIFICATION_QUERY.where(Notification.user_id == caller.user.id)
+    is_unread = build_unread_condition(caller).label("is_unread")
+    statement = NOTIFICATION_QUERY.add_columns(is_unread).where(
+        Notification.user_id == caller.user.id
+    )
     if query.cursor:
         # A forged cursor can exceed the range of bigint.
         last_number = min(max(decode_cursor(query.cursor, int), 0), MAX_SEQUENCE_NUMBER)
@@ -37,11 +55,7 @@ async def list_notifications(caller: Caller, query: PageQuery) -> Page[Notificat
     rows, next_cursor = split_page(
         result.mappings().all(), query.limit, lambda row: row["sequence_number"]
     )
-    session_id = caller.device_session_id
-    items = [
-        build_notification_response(row, read=row["read"] or row["origin_session_id"] == session_id)
-        for row in rows
-    ]
+    items = [build_notification_response(row, read=not row["is_unread"]) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -50,8 +64,7 @@ async def count_unread_notifications(caller: Caller) -> int:
         select(func.count()).where(
             Notification.user_id == caller.user.id,
             Notification.property_id.in_(caller.scopes),
-            Notification.origin_session_id.is_distinct_from(caller.device_session_id),
-            ~Notification.read,
+            build_unread_condition(caller),
         )
     )
     return result.scalar_one()

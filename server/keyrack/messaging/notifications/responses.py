@@ -5,7 +5,8 @@ from functools import cache
 from importlib.resources import files
 from string import Template
 
-from sqlalchemy import RowMapping, and_, select
+from sqlalchemy import RowMapping, and_, exists, select
+from sqlalchemy.orm import aliased
 
 from keyrack.core.fields import Language
 from keyrack.messaging.notifications.schemas import NotificationResponse
@@ -13,9 +14,20 @@ from keyrack.models.notifications import Notification
 from keyrack.models.properties import Membership, Property
 from keyrack.models.users import User
 
+OtherMembership = aliased(Membership)
+HAS_OTHER_PROPERTIES = exists().where(
+    OtherMembership.user_id == Notification.user_id,
+    OtherMembership.property_id != Notification.property_id,
+)
+
 # The join with Membership hides the notifications of a property that the user has left.
 NOTIFICATION_QUERY = (
-    select(Notification.__table__, Property.name.label("property_name"), User.language)
+    select(
+        Notification.__table__,
+        Property.name.label("property_name"),
+        HAS_OTHER_PROPERTIES.label("has_other_properties"),
+        User.language,
+    )
     .join(
         Membership,
         and_(

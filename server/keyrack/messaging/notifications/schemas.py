@@ -15,6 +15,7 @@ class NotificationResponse(Schema):
     user_id: UUID
     property_id: UUID
     property_name: str
+    has_other_properties: bool = Field(description="The user is a member of another property too.")
     reservation_id: UUID | None
     kind: NotificationKind
     parameters: NotificationParameters = Field(description="The values of the kind's text.")

@@ -106,6 +106,7 @@ async def notify_members(
             kind=kind,
             parameters=parameters or {},
             origin_session_id=scope.actor.device_session_id,
+            is_own_change=recipient.user_id == scope.actor.user_id,
             sent_at=now,
             mail_due_at=get_mail_time(recipient),
         )

@@ -51,16 +51,45 @@ def test_marking_one_notification_leaves_others_unread(staff, reservations):
     assert [item["read"] for item in list_notifications(staff)] == [True, False]
 
 
-def test_mark_all_read_affects_only_caller(hotel, staff, reservations):
+def test_mark_all_read_affects_only_caller(hotel, staff, clock):
+    owner = sign_in_second_device(hotel.owner)
+    clock.advance_time(minutes=1)
+    hotel.create_reservation()
+
     staff.post("/notifications/read-all")
 
-    assert (get_unread_count(staff), get_unread_count(sign_in_second_device(hotel.owner))) == (0, 2)
+    assert (get_unread_count(staff), get_unread_count(owner)) == (0, 1)
 
 
 def test_change_is_already_read_on_device_that_made_it(hotel):
     hotel.create_reservation()
 
     assert (list_notifications(hotel.owner)[0]["read"], get_unread_count(hotel.owner)) == (True, 0)
+
+
+def test_own_change_stays_read_after_a_new_sign_in(hotel, clock):
+    hotel.create_reservation()
+    clock.advance_time(minutes=1)
+
+    owner = sign_in_second_device(hotel.owner)
+
+    assert (list_notifications(owner)[0]["read"], get_unread_count(owner)) == (True, 0)
+
+
+def test_own_change_is_unread_on_another_signed_in_device(hotel, clock):
+    owner = sign_in_second_device(hotel.owner)
+    clock.advance_time(minutes=1)
+
+    hotel.create_reservation()
+
+    assert (list_notifications(owner)[0]["read"], get_unread_count(owner)) == (False, 1)
+
+
+def test_change_by_colleague_stays_unread_after_a_new_sign_in(hotel, staff, clock):
+    hotel.create_reservation()
+    clock.advance_time(minutes=1)
+
+    assert get_unread_count(sign_in_second_device(staff)) == 1
 
 
 def test_title_follows_user_language(hotel, staff):

@@ -9,6 +9,7 @@ from keyrack.messaging.notifications.pushes import PushKey
 from keyrack.messaging.notifications.sending import notify_members
 from keyrack.models.notifications import NotificationKind, PendingPush
 from tests.support.clients import read_body
+from tests.support.hotel import create_hotel
 from tests.support.notifications import (
     acknowledge_pushes,
     build_device_headers,
@@ -36,6 +37,17 @@ def test_every_device_but_origin_is_alerted(hotel, staff):
     hotel.create_reservation()
 
     assert [len(list_pushes(device)) for device in devices] == [0, 1, 1]
+
+
+def test_push_says_whether_its_user_has_other_properties(hotel, staff):
+    create_hotel(staff, name="Hotel Planina")
+    devices = [sign_in_second_device(hotel.owner), staff]
+    for device in devices:
+        register_device(device)
+
+    hotel.create_reservation()
+
+    assert [list_pushes(device)[0]["hasOtherProperties"] for device in devices] == [False, True]
 
 
 def test_acknowledgement_removes_push_from_one_device(hotel, staff):

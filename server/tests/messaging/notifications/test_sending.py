@@ -23,6 +23,7 @@ def test_new_reservation_notifies_member_with_stay_parameters(hotel, staff):
         "userId": staff.user_id,
         "propertyId": hotel.id,
         "propertyName": "Vila Jezero",
+        "hasOtherProperties": False,
         "reservationId": reservation["id"],
         "kind": "new",
         "parameters": {
