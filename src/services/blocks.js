@@ -18,7 +18,7 @@ export function createBlock(data, idempotencyKey) {
 }
 
 /**
- * @param {import('./schema').BlockFields} data
+ * @param {import('./schema').BlockUpdate} data
  * @returns {Promise<import('./schema').BlockResponse>}
  */
 export function updateBlock(blockId, data, idempotencyKey) {

@@ -14,7 +14,7 @@ export function addGuest(data, idempotencyKey) {
 }
 
 /**
- * @param {import('./schema').GuestFields} data
+ * @param {import('./schema').GuestUpdate} data
  * @returns {Promise<import('./schema').GuestResponse>}
  */
 export function updateGuest(guestId, data, idempotencyKey) {

@@ -20,7 +20,7 @@ export function fetchProperty(propertyId) {
 }
 
 /**
- * @param {import('./schema').PropertyFields} data
+ * @param {import('./schema').PropertyUpdate} data
  * @returns {Promise<import('./schema').PropertyDetail>}
  */
 export function updateProperty(propertyId, data, idempotencyKey) {

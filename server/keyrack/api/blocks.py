@@ -7,7 +7,7 @@ from pydantic import Field
 from keyrack.api.common.access import CanManageBlocks, CanViewReservations
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
-from keyrack.api.common.inputs import build_input
+from keyrack.api.common.inputs import allow_omitted_fields, build_input
 from keyrack.core.dates import Period
 from keyrack.core.fields import CalendarDate, limit_text
 from keyrack.core.schemas import ItemList, Schema
@@ -33,6 +33,11 @@ class BlockFields(BlockPeriod):
     note: Annotated[str, limit_text(200)] = ""
 
 
+@allow_omitted_fields
+class BlockUpdate(BlockFields):
+    pass
+
+
 @router.get("/affected-reservations")
 async def list_affected_reservations(
     query: Annotated[BlockPeriod, Query()], access: CanViewReservations
@@ -52,7 +57,7 @@ async def create_block(body: BlockFields, access: CanManageBlocks) -> BlockRespo
 
 @router.put("/{id}", dependencies=[RUN_ONCE])
 async def update_block(
-    block_id: RecordId, body: BlockFields, access: CanManageBlocks
+    block_id: RecordId, body: BlockUpdate, access: CanManageBlocks
 ) -> BlockResponse:
     async with access.change_record(Block, block_id) as (scope, block):
         await blocks.update_block(scope, block, build_input(BlockInput, body, block))

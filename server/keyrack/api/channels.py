@@ -9,7 +9,7 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.api.common.access import CanManageChannels, CanViewInventory
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
-from keyrack.api.common.inputs import build_input
+from keyrack.api.common.inputs import allow_omitted_fields, build_input
 from keyrack.core.fields import Name
 from keyrack.core.money import CommissionPct
 from keyrack.core.schemas import ItemList, Schema
@@ -30,6 +30,7 @@ class ChannelCreate(ChannelFields):
     property_id: UUID
 
 
+@allow_omitted_fields
 class ChannelUpdate(ChannelFields):
     apply_to_reservations: bool = Field(
         default=False,

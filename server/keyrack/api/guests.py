@@ -8,7 +8,8 @@ from pydantic import Field
 from keyrack.api.common.access import CanEditGuests
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
-from keyrack.api.common.inputs import build_input
+from keyrack.api.common.inputs import allow_omitted_fields, build_input
+from keyrack.core.errors import VersionConflictError
 from keyrack.core.fields import BlankAsNone, CountryCode, Name, limit_line
 from keyrack.core.schemas import Schema
 from keyrack.models.guests import (
@@ -43,6 +44,13 @@ class GuestCreate(GuestFields):
     reservation_id: UUID
 
 
+@allow_omitted_fields
+class GuestUpdate(GuestFields):
+    version: int | None = Field(
+        default=None, ge=0, lt=2**31, description="The version that the caller last read."
+    )
+
+
 @router.post("", status_code=201, dependencies=[RUN_ONCE])
 async def add_guest(body: GuestCreate, access: CanEditGuests) -> GuestResponse:
     async with access.change_record(Reservation, body.reservation_id) as (scope, reservation):
@@ -59,10 +67,17 @@ async def get_guest(guest_id: RecordId, access: CanEditGuests) -> GuestResponse:
 
 @router.put("/{id}", dependencies=[RUN_ONCE])
 async def update_guest(
-    guest_id: RecordId, body: GuestFields, access: CanEditGuests
+    guest_id: RecordId, body: GuestUpdate, access: CanEditGuests
 ) -> GuestResponse:
+    """Edit a guest. A stale `version` is refused with `version_conflict` and `latestGuest`."""
     async with access.change_record(Guest, guest_id) as (scope, guest):
-        await guests.update_guest(scope, guest, build_input(GuestInput, body, guest))
+        if body.version not in (None, guest.version):
+            raise VersionConflictError(
+                f"version is {body.version}, but the stored version is {guest.version}.",
+                latest_guest=build_guest_response(scope, guest),
+            )
+        values = build_input(GuestInput, body, guests.read_guest_input(scope, guest))
+        await guests.update_guest(scope, guest, values)
     return build_guest_response(scope, guest)
 
 

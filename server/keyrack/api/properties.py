@@ -3,14 +3,14 @@ from typing import Annotated
 from fastapi import APIRouter
 from pydantic import Field
 
-from keyrack.accounts.properties import creation, editing, responses
+from keyrack.accounts.properties import creation, deletion, editing, responses
 from keyrack.accounts.properties.creation import PropertyInput
 from keyrack.accounts.properties.responses import PropertyDetail, PropertyResponse
 from keyrack.api.common.access import CanManageProperty, SignedInCaller
 from keyrack.api.common.bodies import UnitFields
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
-from keyrack.api.common.inputs import build_input
+from keyrack.api.common.inputs import allow_omitted_fields, build_input
 from keyrack.core.fields import CountryCode, CurrencyCode, Name, TimeZoneId
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory.channels import create_initial_channels
@@ -31,6 +31,15 @@ class PropertyCreate(PropertyFields):
     units: Annotated[list[UnitFields], Field(max_length=MAX_UNITS_PER_PROPERTY)] = Field(
         default_factory=list
     )
+
+
+@allow_omitted_fields
+class PropertyUpdate(PropertyFields):
+    pass
+
+
+class PropertyDeletion(Schema):
+    name: Name = Field(description="The property's name. Letter case and accents are ignored.")
 
 
 @router.get("")
@@ -56,9 +65,18 @@ async def get_property(property_id: RecordId, access: CanManageProperty) -> Prop
 
 @router.put("/{id}", dependencies=[RUN_ONCE])
 async def update_property(
-    property_id: RecordId, body: PropertyFields, access: CanManageProperty
+    property_id: RecordId, body: PropertyUpdate, access: CanManageProperty
 ) -> PropertyDetail:
     """Edit a property. A reservation fixes its currency, and guest registration its country."""
     async with access.change_property(property_id) as scope:
-        await editing.update_property(scope, build_input(PropertyInput, body))
+        await editing.update_property(scope, build_input(PropertyInput, body, scope.property))
     return await responses.load_property_detail(scope)
+
+
+@router.post("/{id}/deletion", status_code=204, dependencies=[RUN_ONCE])
+async def delete_property(
+    property_id: RecordId, body: PropertyDeletion, access: CanManageProperty
+) -> None:
+    """Delete a property with all its data. Its members keep their accounts."""
+    async with access.change_property(property_id) as scope:
+        await deletion.delete_property(scope, body.name)

@@ -7,7 +7,7 @@ from pydantic import Field
 from keyrack.api.common.access import CanEditGuests, CanManageRegistration
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
-from keyrack.api.common.inputs import build_input
+from keyrack.api.common.inputs import allow_omitted_fields, build_input
 from keyrack.billing.tourist_tax import editing
 from keyrack.billing.tourist_tax.categories import TaxCategory
 from keyrack.billing.tourist_tax.editing import DEFAULT_PARTIAL_PCT, TaxRateInput
@@ -27,13 +27,21 @@ class PastStaysConfirmation(Schema):
     )
 
 
-class TaxRateUpdate(PastStaysConfirmation):
-    property_id: UUID
-    valid_from: CalendarDate
+class TaxRateFields(PastStaysConfirmation):
     amount: RateAmount = Field(description="EUR per person and night, without the promotion tax.")
     partial_pct: int = Field(
         default=DEFAULT_PARTIAL_PCT, ge=0, le=100, description="The share of category 15."
     )
+
+
+class TaxRateCreate(TaxRateFields):
+    property_id: UUID
+    valid_from: CalendarDate
+
+
+@allow_omitted_fields
+class TaxRateUpdate(TaxRateFields):
+    pass
 
 
 class TaxCategoryUpdate(Schema):
@@ -41,12 +49,23 @@ class TaxCategoryUpdate(Schema):
 
 
 @router.put("/tax-rates", dependencies=[RUN_ONCE])
-async def save_tax_rate(body: TaxRateUpdate, access: CanManageRegistration) -> TaxRateResponse:
+async def save_tax_rate(body: TaxRateCreate, access: CanManageRegistration) -> TaxRateResponse:
     """Set the rate of the nights from `validFrom` until the next rate. Owner only."""
     async with access.change_property(body.property_id) as scope:
         rate = await editing.save_tax_rate(
             scope, build_input(TaxRateInput, body), change_past_stays=body.change_past_stays
         )
+    return TaxRateResponse.model_validate(rate)
+
+
+@router.put("/tax-rates/{id}", dependencies=[RUN_ONCE])
+async def update_tax_rate(
+    rate_id: RecordId, body: TaxRateUpdate, access: CanManageRegistration
+) -> TaxRateResponse:
+    """Edit a rate, whose `validFrom` is fixed. Owner only."""
+    async with access.change_record(TaxRate, rate_id) as (scope, rate):
+        values = build_input(TaxRateInput, body, rate, valid_from=rate.valid_from)
+        await editing.save_tax_rate(scope, values, change_past_stays=body.change_past_stays)
     return TaxRateResponse.model_validate(rate)
 
 

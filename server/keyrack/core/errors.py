@@ -37,6 +37,11 @@ class NotFoundError(ApiError):
     status_code = 404
 
 
+class VersionConflictError(ApiError):
+    code = "version_conflict"
+    status_code = 409
+
+
 class PayloadTooLargeError(ApiError):
     code = "payload_too_large"
     status_code = 413

@@ -47,7 +47,7 @@ async def deactivate_unit(scope: LockedScope, unit: Unit, from_date: date | None
 
 def reactivate_unit(scope: LockedScope, unit: Unit) -> None:
     today = scope.get_today()
-    if unit.active:
+    if any(date_range.upper_inf for date_range in unit.service_dates):
         return
     if unit.deactivation_date is not None and unit.deactivation_date >= today:
         *earlier_ranges, last_range = unit.service_dates

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import Range
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.core.errors import ApiError, InvalidFieldError, VersionConflictError
 from keyrack.core.fields import validate_unique_name
 from keyrack.core.money import validate_amount
 from keyrack.inventory.service_dates import set_first_service_date
@@ -83,11 +83,17 @@ async def update_unit(scope: LockedScope, unit: Unit, values: UnitInput) -> None
     await set_first_service_date(scope, unit, values.first_service_date)
 
 
-async def reorder_units(scope: LockedScope, unit_ids: list[UUID]) -> None:
+async def reorder_units(
+    scope: LockedScope, unit_ids: list[UUID], previous_unit_ids: list[UUID] | None
+) -> None:
     units_by_id = {unit.id: unit for unit in await list_units(scope)}
     if sorted(unit_ids) != sorted(units_by_id):
         raise InvalidFieldError(
             "unitIds", "unit_list_mismatch", "unitIds must name each unit of the property once."
+        )
+    if previous_unit_ids not in (None, list(units_by_id)):
+        raise VersionConflictError(
+            "previousUnitIds is not the stored order.", latest_unit_ids=list(units_by_id)
         )
     for index, unit_id in enumerate(unit_ids):
         units_by_id[unit_id].sort_index = index

@@ -35,10 +35,6 @@ class Unit(PropertyRecord):
     service_dates: Mapped[list[Range[date]]] = mapped_column(DATEMULTIRANGE, server_default="{(,)}")
 
     @property
-    def active(self) -> bool:
-        return any(date_range.upper_inf for date_range in self.service_dates)
-
-    @property
     def first_service_date(self) -> date | None:
         return self.service_dates[0].lower if self.service_dates else None
 
@@ -48,3 +44,7 @@ class Unit(PropertyRecord):
 
     def is_in_service(self, night: date) -> bool:
         return any(date_range.contains(night) for date_range in self.service_dates)
+
+    def is_active(self, today: date) -> bool:
+        """Whether the unit is in service on `today` or on a later night."""
+        return any(date_range.overlaps(Range(today, None)) for date_range in self.service_dates)

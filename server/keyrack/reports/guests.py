@@ -47,6 +47,7 @@ class GuestResponse(GuestIdentity):
     address_country: str | None
     document_kind: DocumentKind | None
     document_number: str = Field(repr=False)
+    version: int
 
 
 def build_guest_summary(scope: PropertyScope, guest: Guest) -> GuestSummary:
@@ -66,4 +67,5 @@ def build_guest_response(scope: PropertyScope, guest: Guest) -> GuestResponse:
         address_country=guest.address_country,
         document_kind=guest.document_kind,
         document_number=scope.context.cipher.decrypt_text(guest.encrypted_document_number),
+        version=guest.version,
     )

@@ -90,6 +90,9 @@ class Hotel:
         body = {"reservationId": reservation["id"], **PAYMENT_FIELDS, **fields}
         return read_body(self.owner.post("/payments", body))
 
+    def post_deletion(self, name=PROPERTY_BODY["name"], headers=None):
+        return self.owner.post(f"/properties/{self.id}/deletion", {"name": name}, headers=headers)
+
     def load_resource(self, path, params=None):
         """Read a route that takes `propertyId`."""
         return read_body(self.owner.get(path, {"propertyId": self.id, **(params or {})}))

@@ -62,7 +62,7 @@ def reload_guest(hotel, guest):
 
 
 def update_guest(hotel, guest, **changes):
-    return read_body(hotel.owner.put(f"/guests/{guest['id']}", guest | changes))
+    return read_body(hotel.owner.put(f"/guests/{guest['id']}", changes))
 
 
 def remove_guest(hotel, guest):

@@ -3,6 +3,7 @@
 from sqlalchemy import delete, func, select
 
 from keyrack.accounts.access.caller import Caller, lock_account
+from keyrack.accounts.properties.deletion import delete_property_rows
 from keyrack.accounts.users.profile import change_member_properties, require_current_password
 from keyrack.accounts.users.schemas import AccountDeletionPreview, AffectedProperty
 from keyrack.accounts.users.sessions import revoke_device_sessions
@@ -47,7 +48,7 @@ async def delete_account(caller: Caller, current_password: str) -> None:
     preview = await preview_account_deletion(caller)
     property_ids = [property.id for property in preview.deleted_properties]
 
-    await caller.session.execute(delete(Property).where(Property.id.in_(property_ids)))
+    await delete_property_rows(caller.session, property_ids)
     await caller.session.execute(
         delete(QueuedMail).where(QueuedMail.recipient == caller.user.email)
     )

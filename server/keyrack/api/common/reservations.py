@@ -11,7 +11,7 @@ from keyrack.accounts.access.caller import PropertyAccess
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.api.common.dependencies import RequestSession
-from keyrack.core.errors import ApiError
+from keyrack.core.errors import VersionConflictError
 from keyrack.core.schemas import Schema
 from keyrack.inventory.availability import OverlapError
 from keyrack.models.reservations import Reservation
@@ -22,11 +22,6 @@ from keyrack.reports.reservations.summaries import load_summary
 
 class VersionedRequest(Schema):
     version: int = Field(ge=0, lt=2**31, description="The version that the caller last read.")
-
-
-class VersionConflictError(ApiError):
-    code = "version_conflict"
-    status_code = 409
 
 
 @asynccontextmanager

@@ -53,14 +53,16 @@ async def read_certificate(
 
 def check_first_request(request: RegistrationAccountUpdate) -> None:
     values = {
-        "password": request.password,
+        "username": request.username,
+        "password": request.password or None,
         "certificate": request.certificate,
+        "facilityId": request.facility_id,
         "taxRate": request.tax_rate,
     }
     field_errors = [
         FieldError(field=field, code="required", message=f"{field} is required for set-up.")
         for field, value in values.items()
-        if not value
+        if value is None
     ]
     if field_errors:
         raise InvalidInputError(field_errors)
@@ -72,7 +74,6 @@ async def save_account(
     """Store the account and clear `stop_problem`. eTurizem cannot verify credentials alone."""
     property, cipher = scope.property, scope.context.cipher
     require_slovenia(property)
-    await configure_facility(scope, request.facility_id, request.next_serial_number)
     account = await scope.session.get(RegistrationAccount, property.id)
     if account is None:
         check_first_request(request)
@@ -81,14 +82,17 @@ async def save_account(
         account = RegistrationAccount(
             property_id=property.id, register_at_check_in=False, created_at=scope.get_current_time()
         )
-    property.registration_username = request.username
-    account.facility_id = request.facility_id
+    if request.username:
+        property.registration_username = request.username
+    if request.facility_id is not None:
+        account.facility_id = request.facility_id
     account.stop_problem = None
     if request.password:
         account.encrypted_password = cipher.encrypt_text(request.password)
     if certificate:
         store_certificate(cipher, account, certificate)
     scope.session.add(account)
+    await configure_facility(scope, account.facility_id, request.next_serial_number)
     if request.tax_rate:
         await save_tax_rate(scope, TaxRateInput(scope.get_today(), request.tax_rate))
 

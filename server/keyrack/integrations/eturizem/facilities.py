@@ -114,10 +114,16 @@ async def set_unit_facility(scope: LockedScope, unit: Unit, request: UnitFacilit
     account = await load_account(scope)
     if account.stop_problem is RegistrationProblem.FACILITY_REFUSED:
         account.stop_problem = None
-    if request.facility_id is None:
+    facility_id = request.facility_id
+    if "facility_id" not in request.model_fields_set:
+        stored_facility = await scope.session.get(UnitFacility, unit.id)
+        if stored_facility is None:
+            raise InvalidFieldError("facilityId", "required", f"Unit {unit.id} has no facilityId.")
+        facility_id = stored_facility.facility_id
+    if facility_id is None:
         await scope.session.execute(delete(UnitFacility).where(UnitFacility.unit_id == unit.id))
         return
-    await configure_facility(scope, request.facility_id, request.next_serial_number)
+    await configure_facility(scope, facility_id, request.next_serial_number)
     await scope.session.merge(
-        UnitFacility(unit_id=unit.id, property_id=unit.property_id, facility_id=request.facility_id)
+        UnitFacility(unit_id=unit.id, property_id=unit.property_id, facility_id=facility_id)
     )

@@ -24,14 +24,14 @@ Month = Annotated[
 
 
 class RegistrationAccountUpdate(Schema):
-    """The first request needs `password`, `certificate` and `taxRate`. Later ones may omit them."""
+    """Set-up needs the login, `certificate`, `facilityId` and `taxRate`. An edit can omit them."""
 
     property_id: UUID
-    username: Name
+    username: Name | None = None
     password: Secret = Field(default="", repr=False)
     certificate: UploadFile | None = Field(default=None, description="A PKCS#12 file.")
     passphrase: Secret = Field(default="", repr=False)
-    facility_id: FacilityId
+    facility_id: FacilityId | None = None
     next_serial_number: Annotated[SerialNumber | None, BlankAsNone] = None
     tax_rate: Annotated[RateAmount | None, BlankAsNone] = Field(
         default=None, description="The rate from today."
@@ -45,7 +45,9 @@ class OptionsUpdate(Schema):
 
 
 class UnitFacilityUpdate(Schema):
-    facility_id: FacilityId | None = Field(description="Null means the account's facility.")
+    facility_id: FacilityId | None = Field(
+        default=None, description="Null means the account's facility."
+    )
     next_serial_number: SerialNumber | None = None
 
 

@@ -70,6 +70,7 @@ async def update_guest(scope: LockedScope, guest: Guest, values: GuestInput) -> 
     previous_values = read_guest_input(scope, guest)
     apply_guest_input(scope, guest, values)
     if values != previous_values:
+        guest.version += 1
         reservation = await scope.session.get_one(Reservation, guest.reservation_id)
         preserve_charged_category(reservation, guest, previous_values.birth_date)
         await link_listed_guest(scope, reservation, guest)

@@ -12,6 +12,10 @@ def build_delete_request(hotel):
     return {"path_params": {"id": save_tax_rate(hotel, "2028-01-01", "2.60")["id"]}}
 
 
+def build_update_request(hotel):
+    return build_delete_request(hotel) | {"json": {"amount": "2.70"}}
+
+
 def build_category_request(hotel):
     guest = hotel.add_guest(hotel.create_reservation())
     return {"path_params": {"id": guest["id"]}, "json": {"taxCategory": 3}}
@@ -19,6 +23,7 @@ def build_category_request(hotel):
 
 ACCESS_CASES = [
     AccessCase("PUT /tax-rates", OWNER_ONLY, build_save_request),
+    AccessCase("PUT /tax-rates/{id}", OWNER_ONLY, build_update_request),
     AccessCase("DELETE /tax-rates/{id}", OWNER_ONLY, build_delete_request),
     AccessCase("PUT /guests/{id}/tax-category", OWNER_AND_STAFF, build_category_request),
 ]

@@ -73,6 +73,8 @@ def test_only_owner_sees_username_on_property(account, owner, staff):
 @pytest.mark.parametrize(
     ("field", "value", "expected_code"),
     [
+        ("username", "", "required"),
+        ("facilityId", "", "required"),
         ("password", "", "required"),
         ("certificate", None, "required"),
         ("taxRate", "", "required"),

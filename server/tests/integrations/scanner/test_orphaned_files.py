@@ -20,6 +20,16 @@ def test_job_deletes_the_file_of_a_removed_guest(hotel, guest, settings, run_job
     assert list_stored_files(settings) == []
 
 
+def test_job_deletes_the_files_of_a_deleted_property(hotel, guest, settings, run_job):
+    store_copy(hotel, guest)
+    hotel.post_deletion()
+    backdate_files(settings)
+
+    run_job(delete_orphaned_files)
+
+    assert list_stored_files(settings) == []
+
+
 def test_job_keeps_only_the_file_of_the_current_copy(hotel, guest, settings, run_job):
     store_copy(hotel, guest)
     current_copy = store_copy(hotel, guest)

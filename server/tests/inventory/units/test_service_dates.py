@@ -42,7 +42,19 @@ def test_deactivation_can_start_on_last_departure_day(hotel):
 
     unit = deactivate_unit(hotel, hotel.unit_a_id, "2027-06-12")
 
-    assert (unit["active"], unit["deactivationDate"]) == (False, "2027-06-12")
+    assert unit["deactivationDate"] == "2027-06-12"
+
+
+def test_unit_is_active_before_its_deactivation_date(hotel):
+    assert deactivate_unit(hotel, hotel.unit_a_id, "2027-06-11")["active"] is True
+
+
+def test_unit_is_inactive_on_its_deactivation_date(hotel, clock):
+    deactivate_unit(hotel, hotel.unit_a_id, "2027-06-11")
+
+    clock.advance_time(days=1)
+
+    assert [unit["active"] for unit in hotel.load_resource("/units")["items"]] == [False, True]
 
 
 def test_deactivation_keeps_past_occupancy(hotel):

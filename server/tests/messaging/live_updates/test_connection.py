@@ -73,6 +73,14 @@ def test_removal_from_property_closes_socket(hotel, staff, connect_device):
     assert receive_close_code(socket) == CloseCode.MEMBERSHIP_CHANGED
 
 
+def test_property_deletion_closes_socket(hotel, staff, connect_device):
+    socket = connect_device(staff)
+
+    hotel.post_deletion().raise_for_status()
+
+    assert receive_close_code(socket) == CloseCode.MEMBERSHIP_CHANGED
+
+
 def test_socket_over_device_limit_closes_older_ones(owner, connect_device):
     sockets = [connect_device(owner) for _ in range(MAX_SOCKETS_PER_DEVICE + 1)]
 
