@@ -100,10 +100,15 @@ export function buildReservation(fields) {
 
 export function createMemoryTokenStorage(initialSession) {
   let storedSession = initialSession;
+  let pendingRevocations = null;
   return {
     loadSession: async () => storedSession,
     saveSession: async (session) => {
       storedSession = session;
+    },
+    loadPendingRevocations: async () => pendingRevocations,
+    savePendingRevocations: async (refreshTokens) => {
+      pendingRevocations = refreshTokens;
     },
     deleteSession: async () => {
       storedSession = null;

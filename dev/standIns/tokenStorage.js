@@ -1,5 +1,6 @@
 const SESSION_KEY = 'dev.session';
 const UNLOCK_SETTINGS_KEY = 'dev.unlockSettings';
+const PENDING_REVOCATIONS_KEY = 'dev.pendingRevocations';
 
 const loadJson = async (key) => JSON.parse(localStorage.getItem(key));
 const saveJson = async (key, value) => localStorage.setItem(key, JSON.stringify(value));
@@ -10,6 +11,8 @@ export const tokenStorage = {
   saveSession: (session) => saveJson(SESSION_KEY, session),
   loadUnlockSettings: () => loadJson(UNLOCK_SETTINGS_KEY),
   saveUnlockSettings: (settings) => saveJson(UNLOCK_SETTINGS_KEY, settings),
+  loadPendingRevocations: () => loadJson(PENDING_REVOCATIONS_KEY),
+  savePendingRevocations: (refreshTokens) => saveJson(PENDING_REVOCATIONS_KEY, refreshTokens),
   async deleteSession() {
     localStorage.removeItem(SESSION_KEY);
     localStorage.removeItem(UNLOCK_SETTINGS_KEY);

@@ -11,6 +11,7 @@ import {
   acceptUnlockOffer,
   openAppWithUnlockOffer,
   relaunchWithBiometrics,
+  returnFromBackground,
 } from '../support/biometrics';
 import { expect, test } from '../support/fixtures';
 
@@ -55,4 +56,19 @@ test('a launch is not locked after biometric unlock is turned off', async ({ pag
   await relaunchWithBiometrics(page, 'failed');
 
   await expect(page.getByRole('switch', { name: 'Biometric unlock' })).not.toBeChecked();
+});
+
+test('a form keeps its values behind the lock after five minutes in the background', async ({
+  page,
+}) => {
+  await page.goto('/account');
+  await getButton(page, 'Change name').click();
+  await getInput(page, 'Your name').fill('Maja Nov');
+  await returnFromBackground(page, 5, 'failed');
+
+  await getInput(page, 'Password').fill(PASSWORD);
+  await getButton(page, 'Unlock').click();
+
+  await expect(getVisibleText(page, 'Keyrack is locked')).toBeHidden();
+  await expect(getInput(page, 'Your name')).toHaveValue('Maja Nov');
 });

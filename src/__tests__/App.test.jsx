@@ -1,12 +1,14 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { AppState, Platform } from 'react-native';
 
-import { apiMock, createPendingReply } from '../../jest/apiMock';
+import { apiMock, createPendingReply, listRequestBodies } from '../../jest/apiMock';
+import { changeAppState } from '../../jest/appState';
 import { createMemoryTokenStorage, PROPERTY, SESSION } from '../../jest/fixtures';
 import { createTestPushService } from '../../jest/pushService';
 import { App } from '../App';
-import { restoreSession } from '../services/session';
+import { signOut } from '../services/auth';
+import { getCurrentSession, restoreSession } from '../services/session';
 
 jest.mock('expo-linking', () => ({
   createURL: () => 'keyrack://',
@@ -16,8 +18,12 @@ jest.mock('expo-linking', () => ({
 }));
 
 function launchApp(loadUnlockSettings = async () => ({ isEnabled: false })) {
+  return launchWithStorage({ ...createMemoryTokenStorage(SESSION), loadUnlockSettings });
+}
+
+function launchWithStorage(tokenStorage) {
   const services = {
-    tokenStorage: { ...createMemoryTokenStorage(SESSION), loadUnlockSettings },
+    tokenStorage: { loadUnlockSettings: async () => null, ...tokenStorage },
     biometrics: { getAvailability: async () => 'no_hardware' },
     pushService: createTestPushService(),
   };
@@ -26,13 +32,6 @@ function launchApp(loadUnlockSettings = async () => ({ isEnabled: false })) {
 
 function findDashboard() {
   return screen.findByRole('tab', { name: 'Dashboard', selected: true });
-}
-
-function changeAppState(appState) {
-  AppState.currentState = appState;
-  return act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, handler]) => handler(appState)),
-  );
 }
 
 beforeEach(async () => {
@@ -86,4 +85,82 @@ describe('when the process outlives the closed app', () => {
 
     expect(await findDashboard()).toBeOnTheScreen();
   });
+});
+
+describe('after a sign-out without a connection', () => {
+  let tokenStorage;
+
+  function restoreConnection() {
+    apiMock.reset();
+    apiMock.onPost('/auth/sign-out').reply(204);
+  }
+
+  function waitForRevocation() {
+    return waitFor(() =>
+      expect(listRequestBodies('post', '/auth/sign-out')).toEqual([{ refreshToken: 'refresh-1' }]),
+    );
+  }
+
+  beforeEach(async () => {
+    tokenStorage = createMemoryTokenStorage(SESSION);
+    apiMock.reset();
+    apiMock.onAny().networkError();
+    await launchWithStorage(tokenStorage);
+    await screen.findByText('Can’t reach Keyrack');
+    await act(signOut);
+    await screen.findByText('Welcome back');
+  });
+
+  test('the token is revoked when the connection returns', async () => {
+    restoreConnection();
+
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    await waitForRevocation();
+    expect(await tokenStorage.loadPendingRevocations()).toEqual([]);
+  });
+
+  test('the token is revoked at the next launch', async () => {
+    await screen.unmount();
+    restoreConnection();
+
+    await launchWithStorage(tokenStorage);
+
+    await waitForRevocation();
+    expect(await tokenStorage.loadPendingRevocations()).toEqual([]);
+  });
+});
+
+describe('when the server has ended the session', () => {
+  function rejectTokens(reason) {
+    apiMock.reset();
+    apiMock.onAny().reply(401, { code: 'unauthorized', reason });
+  }
+
+  test.each([
+    ['account_deleted', /account was deleted/],
+    ['password_changed', /password was changed/],
+    ['password_reset', /password was reset/],
+    ['session_expired', /has expired/],
+    ['token_reused', /A copy of this phone’s sign-in/],
+  ])('Sign in explains the reason %p', async (reason, expectedText) => {
+    rejectTokens(reason);
+
+    await launchApp();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+test('a name and an e-mail that were changed on another phone replace the stored ones', async () => {
+  const changedFields = { displayName: 'Maja Novak', email: 'maja@example.org' };
+  apiMock.reset();
+  apiMock.onGet('/account').reply(200, { ...SESSION.user, ...changedFields, language: 'sl' });
+  apiMock.onAny().reply(createPendingReply);
+
+  await launchApp();
+
+  await waitFor(() =>
+    expect(getCurrentSession().user).toEqual({ ...SESSION.user, ...changedFields }),
+  );
 });

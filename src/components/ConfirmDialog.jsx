@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 
+import { useIsRelocked } from '../stores/sessionStore';
 import { createStyles, radii, shadows, spacing } from '../theme';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
@@ -16,7 +17,7 @@ const useDialogStore = create(() => ({ isOpen: false, request: null }));
  * Asks a question and resolves to true if the user confirms.
  *
  * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string | null,
- *   icon?: string, isDestructive?: boolean }} options
+ *   icon?: string, isDestructive?: boolean, isShownWhileLocked?: boolean }} options
  */
 export function confirmAction(options) {
   // While an input has the focus, the dialog's ScrollView would consume the first tap.
@@ -42,8 +43,10 @@ export function ConfirmDialogHost() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isOpen, request } = useDialogStore();
+  const isRelocked = useIsRelocked();
   useEffect(() => () => answerDialog(false), []);
-  if (!request) return null;
+  // A Modal would be drawn above the lock screen, so the question waits for the unlock.
+  if (!request || (isRelocked && !request.isShownWhileLocked)) return null;
 
   const { title, message, confirmLabel, cancelLabel, icon, isDestructive } = request;
   return (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { playErrorHaptic, playSuccessHaptic } from '../device/haptics';
+import { useIsRelocked, useSessionStore } from '../stores/sessionStore';
 import { createStyles, radii, shadows, spacing } from '../theme';
 import { IconTile } from './IconTile';
 import { Row } from './Layout';
@@ -20,6 +21,7 @@ const TOAST_RENDERERS = {
 };
 
 function showToast(type, message, visibilityTime) {
+  if (useSessionStore.getState().isRelocked) return;
   Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -42,6 +44,9 @@ export function showToastForError(error) {
 /** Displays the toasts. It is mounted once, at the root. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isRelocked = useIsRelocked();
+  // A toast can name a guest, and would be drawn above the lock screen.
+  if (isRelocked) return null;
   return (
     <Toast
       config={TOAST_RENDERERS}

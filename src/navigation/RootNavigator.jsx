@@ -3,6 +3,7 @@ import { invitedRoutes, propertyRoutes, setupRoutes, signedOutRoutes } from './r
 import { RouteStack } from './RouteStack';
 import { useAccountLanguageSync } from '../features/account/hooks/useAccountLanguageSync';
 import { PropertiesLoadingScreen } from '../features/properties/screens/PropertiesLoadingScreen';
+import { useAccountSync, usePendingTokenRevocation } from '../queries/account';
 import { usePropertiesQuery } from '../queries/properties';
 import { useReceivedInviteQuery } from '../queries/team';
 import { hasPermission } from '../session/currentProperty';
@@ -13,6 +14,7 @@ import { useCurrentUser } from '../stores/sessionStore';
 const TABS_ROUTE = { name: 'Tabs', component: MainTabs };
 
 export function RootNavigator() {
+  usePendingTokenRevocation();
   return useCurrentUser() ? <SignedInNavigator /> : <RouteStack routes={signedOutRoutes} />;
 }
 
@@ -22,6 +24,7 @@ function SignedInNavigator() {
   const properties = propertiesQuery.data;
   const hasNoProperty = properties?.length === 0;
   const inviteQuery = useReceivedInviteQuery({ enabled: hasNoProperty });
+  useAccountSync();
   useAccountLanguageSync();
 
   if (!properties) return <PropertiesLoadingScreen query={propertiesQuery} />;

@@ -2,7 +2,24 @@ import { useQuery } from '@tanstack/react-query';
 
 import * as resources from './resources';
 import { buildWrite } from './writes';
-import { fetchDeletionPreview, updateAccount } from '../services/account';
+import { changeEmail, fetchDeletionPreview, syncAccount, updateAccount } from '../services/account';
+import { revokePendingTokens } from '../services/auth';
+
+/** As a query, it runs again after another phone's write and on return to the foreground. */
+export function useAccountSync() {
+  useQuery({
+    queryKey: [resources.ACCOUNT],
+    queryFn: ({ signal }) => syncAccount(signal).then(() => null),
+  });
+}
+
+/** As a query, it runs at launch, and again with the others until the connection has returned. */
+export function usePendingTokenRevocation() {
+  useQuery({
+    queryKey: [resources.TOKEN_REVOCATION],
+    queryFn: () => revokePendingTokens().then(() => null),
+  });
+}
 
 /** `gcTime` is 0, so that the user never confirms a deletion from a cached preview. */
 export function useDeletionPreviewQuery() {
@@ -14,5 +31,9 @@ export function useDeletionPreviewQuery() {
 }
 
 export function buildAccountUpdate() {
-  return buildWrite([resources.HISTORY, resources.TEAM], updateAccount);
+  return buildWrite([resources.ACCOUNT, resources.HISTORY, resources.TEAM], updateAccount);
+}
+
+export function buildEmailChange() {
+  return buildWrite([resources.ACCOUNT, resources.RECEIVED_INVITE, resources.TEAM], changeEmail);
 }

@@ -1,5 +1,6 @@
 // A resource names one kind of query. Keys start with it, and each write lists those it changes.
 
+export const ACCOUNT = 'account';
 export const ACCOUNT_DELETION = 'accountDeletion';
 export const AFFECTED_RESERVATIONS = 'affectedReservations';
 export const AVAILABILITY = 'availability';
@@ -34,6 +35,7 @@ export const RESERVATIONS = 'reservations';
 export const RETENTION = 'retention';
 export const STATISTICS = 'statistics';
 export const TEAM = 'team';
+export const TOKEN_REVOCATION = 'tokenRevocation';
 export const UNCACHED_RESERVATION = 'uncachedReservation';
 export const UNITS = 'units';
 

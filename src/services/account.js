@@ -1,13 +1,41 @@
+import { shallow } from 'zustand/shallow';
+
 import { sendRequest } from './apiClient';
 import { sendPublicRequest } from './httpClient';
 import { endSession, getCurrentSession, saveSession } from './session';
 
+async function updateSessionUser(fields) {
+  const session = getCurrentSession();
+  // The user can sign out while a request is in flight.
+  if (session?.user.id !== fields.id) return;
+  const user = { ...session.user, ...fields };
+  if (!shallow(user, session.user)) await saveSession({ ...session, user });
+}
+
+/**
+ * Copies the name and e-mail into the session. With `language`, two phones in different languages
+ * would keep overwriting each other's choice.
+ */
+export async function syncAccount(signal) {
+  const { id, displayName, email } = await sendRequest({ url: '/account', signal });
+  await updateSessionUser({ id, displayName, email });
+}
+
 /** @param {import('./schema').AccountUpdate} data */
 export async function updateAccount(data, idempotencyKey) {
   const user = await sendRequest({ method: 'PUT', url: '/account', data, idempotencyKey });
-  const session = getCurrentSession();
-  // The user can sign out while the request is in flight.
-  if (session?.user.id === user.id) await saveSession({ ...session, user });
+  await updateSessionUser(user);
+}
+
+/** @param {import('./schema').EmailCodeRequest} data */
+export function requestEmailCode(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/account/email/code', data, idempotencyKey });
+}
+
+/** @param {import('./schema').EmailChangeRequest} data */
+export async function changeEmail(data, idempotencyKey) {
+  const user = await sendRequest({ method: 'PUT', url: '/account/email', data, idempotencyKey });
+  await updateSessionUser(user);
 }
 
 /** @param {import('./schema').PasswordChangeRequest} data */
@@ -33,5 +61,5 @@ export function fetchDeletionPreview() {
 /** @param {import('./schema').AccountDeletionRequest} data */
 export async function deleteAccount(data) {
   await sendRequest({ method: 'POST', url: '/account/deletion', data });
-  await endSession();
+  await endSession('account_deleted');
 }

@@ -1,7 +1,7 @@
 import { sendPublicRequest } from './httpClient';
 import { eraseOfflineCache } from './offlineCache';
-import { selectProperty } from '../stores/preferencesStore';
-import { useSessionStore } from '../stores/sessionStore';
+import { selectProperty, usePreferencesStore } from '../stores/preferencesStore';
+import { setIsRelocked, useSessionStore } from '../stores/sessionStore';
 
 let tokenStorage = null;
 /** @type {import('./schema').SessionResponse | null} */
@@ -28,7 +28,7 @@ export async function restoreSession(storage) {
 export async function prepareSession(storage) {
   tokenStorage = storage;
   const unlockSettings = await storage.loadUnlockSettings();
-  useSessionStore.setState({ unlockSettings });
+  useSessionStore.setState({ unlockSettings, isRelocked: false });
   // On Android the process can outlive a closed app, with the session still in memory.
   if (unlockSettings?.isEnabled) setCurrentSession(null);
   else await restoreSession(storage);
@@ -36,14 +36,24 @@ export async function prepareSession(storage) {
 
 /** Reads the tokens after a successful biometric check. Without them, the user has to sign in. */
 export async function unlockSession() {
-  await restoreSession(tokenStorage);
+  if (!currentSession) await restoreSession(tokenStorage);
   if (!currentSession) await endSession();
+  setIsRelocked(false);
 }
 
 /** Returns the refresh token to revoke, also while locked. It is undefined if none can be read. */
 export async function loadRefreshToken() {
   const session = currentSession ?? (await tokenStorage.loadSession().catch(() => null));
   return session?.refreshToken;
+}
+
+/** Returns the refresh tokens of ended sessions that the server has not revoked yet. */
+export async function loadPendingRevocations() {
+  return (await tokenStorage.loadPendingRevocations()) ?? [];
+}
+
+export async function updatePendingRevocations(updateTokens) {
+  await tokenStorage.savePendingRevocations(updateTokens(await loadPendingRevocations()));
 }
 
 export async function saveUnlockSettings({ isEnabled }) {
@@ -55,6 +65,7 @@ export async function saveUnlockSettings({ isEnabled }) {
 /** Sets `currentSession` even if storing it fails, because the server has already issued it. */
 export async function saveSession(session) {
   setCurrentSession(session);
+  usePreferencesStore.setState({ signOutReason: null });
   hasUnsavedSession = true;
   await storeUnsavedSession();
 }
@@ -68,13 +79,19 @@ export async function storeUnsavedSession() {
   hasUnsavedSession = false;
   try {
     await tokenStorage.saveSession(currentSession);
+    const { user, unlockSettings } = useSessionStore.getState();
+    if (unlockSettings?.isEnabled && unlockSettings.email !== user.email) {
+      await saveUnlockSettings(unlockSettings);
+    }
   } catch {
     hasUnsavedSession = true;
   }
 }
 
-export async function endSession() {
-  useSessionStore.setState({ user: null, unlockSettings: null });
+/** Sign in shows `signOutReason`, which is undefined if the user has asked to sign out. */
+export async function endSession(signOutReason) {
+  if (signOutReason) usePreferencesStore.setState({ signOutReason });
+  useSessionStore.setState({ user: null, unlockSettings: null, isRelocked: false });
   currentSession = null;
   selectProperty(null);
   // A storage failure must not keep the caller from revoking the tokens.
@@ -98,7 +115,9 @@ async function exchangeRefreshToken() {
     const session = await sendPublicRequest({ method: 'POST', url: '/auth/refresh', data });
     if (isSessionUnchanged()) await saveSession(session);
   } catch (error) {
-    if (error.code === 'unauthorized' && isSessionUnchanged()) await endSession();
+    if (error.code === 'unauthorized' && isSessionUnchanged()) {
+      await endSession(error.details.reason);
+    }
     throw error;
   }
 }

@@ -10,6 +10,7 @@ export const usePreferencesStore = create(
       language: 'system',
       selectedPropertyId: null,
       firstStepsPropertyId: null,
+      signOutReason: null,
       staysConnected: false,
       hasRequestedNotifications: false,
     }),

@@ -11,6 +11,11 @@ export const passwordSchema = z
 
 export const newPasswordSchema = passwordSchema.min(8, translateFieldError('passwordTooShort'));
 
+export const mailedCodeSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\s/g, ''))
+  .regex(/^\d{8}$/, translateFieldError('mailedCodeFormat'));
+
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
 export const signUpSchema = z.object({
@@ -22,9 +27,6 @@ export const signUpSchema = z.object({
 export const resetCodeRequestSchema = z.object({ email: emailSchema });
 
 export const passwordResetSchema = z.object({
-  resetCode: z
-    .string()
-    .trim()
-    .regex(/^\d{8}$/, translateFieldError('resetCodeFormat')),
+  resetCode: mailedCodeSchema,
   newPassword: newPasswordSchema,
 });

@@ -9,6 +9,7 @@ export async function confirmSignOut() {
     message: i18n.t('auth.signOut.message'),
     confirmLabel: i18n.t('auth.signOut.action'),
     isDestructive: true,
+    isShownWhileLocked: true,
   });
   if (isConfirmed) await signOut();
 }

@@ -1,8 +1,15 @@
 import { apiMock, listRequestBodies } from '../../../jest/apiMock';
 import { createMemoryTokenStorage, SESSION } from '../../../jest/fixtures';
+import { usePreferencesStore } from '../../stores/preferencesStore';
 import { sendRequest } from '../apiClient';
 import { signOut } from '../auth';
-import { getCurrentSession, refreshSession, restoreSession } from '../session';
+import {
+  endSession,
+  getCurrentSession,
+  refreshSession,
+  restoreSession,
+  saveSession,
+} from '../session';
 
 const REFRESHED_SESSION = { ...SESSION, accessToken: 'access-2', refreshToken: 'refresh-2' };
 const STORAGE_ERROR = new Error('The Keychain is locked.');
@@ -41,4 +48,12 @@ test('sign-out revokes tokens that cannot be deleted from the phone', async () =
   await signOut();
 
   expect(listRequestBodies('post', '/auth/sign-out')).toEqual([{ refreshToken: 'refresh-1' }]);
+});
+
+test('a sign-in clears the reason of the previous sign-out', async () => {
+  await endSession('password_changed');
+
+  await saveSession(SESSION);
+
+  expect(usePreferencesStore.getState().signOutReason).toBeNull();
 });

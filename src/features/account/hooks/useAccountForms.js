@@ -1,17 +1,19 @@
 import { z } from 'zod';
 
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { buildAccountUpdate } from '../../../queries/account';
-import { changePassword, deleteAccount } from '../../../services/account';
+import { buildAccountUpdate, buildEmailChange } from '../../../queries/account';
+import { changePassword, deleteAccount, requestEmailCode } from '../../../services/account';
 import { useCurrentUser } from '../../../stores/sessionStore';
-import { createRequiredTextSchema } from '../../../utils/validation';
-import { newPasswordSchema, passwordSchema } from '../../auth/authSchemas';
+import { createRequiredTextSchema, emailSchema } from '../../../utils/validation';
+import { mailedCodeSchema, newPasswordSchema, passwordSchema } from '../../auth/authSchemas';
 
 const nameChangeSchema = z.object({ displayName: createRequiredTextSchema() });
 const passwordChangeSchema = z.object({
   currentPassword: passwordSchema,
   newPassword: newPasswordSchema,
 });
+const emailCodeRequestSchema = z.object({ newEmail: emailSchema, currentPassword: passwordSchema });
+const emailChangeSchema = z.object({ newEmail: emailSchema, emailCode: mailedCodeSchema });
 const deletionSchema = z.object({ currentPassword: passwordSchema });
 
 export function useNameChangeForm() {
@@ -20,6 +22,26 @@ export function useNameChangeForm() {
     schema: nameChangeSchema,
     defaultValues: { displayName },
     ...buildAccountUpdate(),
+    requiresConnection: true,
+  });
+}
+
+/** `onSent` gets the values of the request. */
+export function useEmailCodeRequestForm(onSent) {
+  return useMutationForm({
+    schema: emailCodeRequestSchema,
+    defaultValues: { newEmail: '', currentPassword: '' },
+    mutationFn: requestEmailCode,
+    onSuccess: (_response, values) => onSent(values),
+    requiresConnection: true,
+  });
+}
+
+export function useEmailChangeForm(newEmail) {
+  return useMutationForm({
+    schema: emailChangeSchema,
+    defaultValues: { newEmail, emailCode: '' },
+    ...buildEmailChange(),
     requiresConnection: true,
   });
 }

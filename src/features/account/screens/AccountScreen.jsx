@@ -41,6 +41,11 @@ export function AccountScreen({ navigation }) {
             onPress={() => navigation.navigate('ChangeName')}
           />
           <ListRow
+            leading={<IconTile icon="email-outline" />}
+            title={t('account.email.title')}
+            onPress={() => navigation.navigate('ChangeEmail')}
+          />
+          <ListRow
             leading={<IconTile icon="lock-outline" />}
             title={t('account.password.title')}
             onPress={() => navigation.navigate('ChangePassword')}

@@ -7,10 +7,10 @@ import {
   showSuccessToast,
   showToastForError,
   Text,
-  TextField,
 } from '../../../components';
 import { requestResetCode } from '../../../services/account';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
+import { MailedCodeField } from '../components/MailedCodeField';
 import { NewPasswordField } from '../components/NewPasswordField';
 import { usePasswordResetForm } from '../hooks/useAuthForms';
 
@@ -25,12 +25,9 @@ export function ResetPasswordScreen({ navigation, route }) {
       onBack={navigation.goBack}
     >
       <Text color="textSecondary">{t('auth.resetPassword.message', { email })}</Text>
-      <TextField
+      <MailedCodeField
         control={form.control}
         name="resetCode"
-        label={t('auth.resetPassword.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
@@ -53,13 +50,13 @@ function ResendFooter({ email }) {
   const { t } = useTranslation();
   const mutation = useMutation({
     mutationFn: () => requestResetCode({ email }),
-    onSuccess: () => showSuccessToast(t('auth.resetPassword.resent')),
+    onSuccess: () => showSuccessToast(t('auth.mailedCode.resent')),
     onError: showToastForError,
   });
   return (
     <AuthFooter
       prompt={t('auth.resetPassword.resendPrompt')}
-      actionLabel={t('auth.resetPassword.resendAction')}
+      actionLabel={t('auth.mailedCode.resendAction')}
       disabled={mutation.isPending}
       onPress={() => mutation.mutate()}
     />

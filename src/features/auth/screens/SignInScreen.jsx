@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmailField, TextButton } from '../../../components';
+import { Button, EmailField, Notice, TextButton } from '../../../components';
+import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
 import { CurrentPasswordField } from '../components/CurrentPasswordField';
 import { InviteNotice } from '../components/InviteNotice';
@@ -29,6 +30,7 @@ export function SignInScreen({ navigation, route }) {
       }
       onBack={invite && navigation.goBack}
     >
+      <SignOutReasonNotice />
       {invite && <InviteNotice propertyName={invite.propertyName} />}
       <EmailField
         control={form.control}
@@ -57,6 +59,19 @@ export function SignInScreen({ navigation, route }) {
       />
       {!invite && <JoinPropertyButton />}
     </AuthLayout>
+  );
+}
+
+function SignOutReasonNotice() {
+  const { t } = useTranslation();
+  const reason = usePreferencesStore((state) => state.signOutReason);
+  if (!reason) return null;
+  return (
+    <Notice
+      tint="amber"
+      title={t('auth.signedOut.title')}
+      message={t([`auth.signedOut.reasons.${reason}`, 'errors.unauthorized'])}
+    />
   );
 }
 

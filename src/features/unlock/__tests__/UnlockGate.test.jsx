@@ -1,14 +1,22 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, TextInput } from 'react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { changeAppState } from '../../../../jest/appState';
 import { createMemoryTokenStorage, SESSION } from '../../../../jest/fixtures';
 import { pressButton } from '../../../../jest/interactions';
 import { AppProviders } from '../../../AppProviders';
-import { Text } from '../../../components';
-import { prepareSession, restoreSession } from '../../../services/session';
+import { confirmAction, showSuccessToast, Text } from '../../../components';
+import {
+  getCurrentSession,
+  prepareSession,
+  restoreSession,
+  saveSession,
+} from '../../../services/session';
 import { UnlockGate } from '../components/UnlockGate';
 
 const ENABLED_SETTINGS = { email: SESSION.user.email, isEnabled: true };
+const biometrics = { getAvailability: async () => 'available', authenticateUser: jest.fn() };
 
 async function launchApp(outcome, unlockSettings = ENABLED_SETTINGS) {
   const tokenStorage = {
@@ -17,15 +25,13 @@ async function launchApp(outcome, unlockSettings = ENABLED_SETTINGS) {
     saveUnlockSettings: jest.fn(),
   };
   jest.spyOn(tokenStorage, 'loadSession');
-  const biometrics = {
-    getAvailability: async () => 'available',
-    authenticateUser: async () => outcome,
-  };
+  biometrics.authenticateUser.mockResolvedValue(outcome);
   await prepareSession(tokenStorage);
   await render(
     <AppProviders services={{ biometrics, tokenStorage }}>
       <UnlockGate>
         <Text>App content</Text>
+        <TextInput aria-label="Guest name" />
       </UnlockGate>
     </AppProviders>,
   );
@@ -39,6 +45,11 @@ async function submitPassword() {
 
 // A launch starts without a session in memory.
 beforeEach(() => restoreSession(createMemoryTokenStorage(null)));
+
+beforeEach(() => {
+  AppState.addEventListener.mockClear();
+  apiMock.onPost('/auth/refresh').reply(200, SESSION);
+});
 
 test('a successful check opens the app without a request', async () => {
   await launchApp('success');
@@ -93,6 +104,34 @@ test('the password replaces the locked session', async () => {
   expect(listRequestBodies('post', '/auth/sign-out')).toEqual([{ refreshToken: 'refresh-1' }]);
 });
 
+test('the password is checked for an address that was changed on another phone', async () => {
+  const user = { ...SESSION.user, email: 'maja@example.org' };
+  apiMock.onPost('/auth/refresh').reply(200, { ...SESSION, user });
+  apiMock.onPost('/auth/sign-in').reply(200, { ...SESSION, user });
+  await launchApp('failed');
+
+  await submitPassword();
+  await screen.findByText('App content');
+
+  expect(listRequestBodies('post', '/auth/sign-in')).toEqual([
+    { email: user.email, password: 'a password' },
+  ]);
+});
+
+test('a changed address is stored for the lock screen', async () => {
+  const tokenStorage = await launchApp('success');
+  await screen.findByText('App content');
+
+  await act(() =>
+    saveSession({ ...SESSION, user: { ...SESSION.user, email: 'maja@example.org' } }),
+  );
+
+  expect(tokenStorage.saveUnlockSettings).toHaveBeenCalledWith({
+    email: 'maja@example.org',
+    isEnabled: true,
+  });
+});
+
 test('a wrong password keeps the app locked', async () => {
   apiMock.onPost('/auth/sign-in').reply(401, { code: 'unauthorized' });
   await launchApp('failed');
@@ -116,4 +155,115 @@ test.each([
       isEnabled,
     }),
   );
+});
+
+describe('on return from the background', () => {
+  const FIVE_MINUTES_MS = 5 * 60_000;
+
+  async function launchUnlockedApp(unlockSettings) {
+    await launchApp('success', unlockSettings);
+    await screen.findByText('App content');
+    biometrics.authenticateUser.mockResolvedValue('failed');
+  }
+
+  async function returnFromBackground(elapsedMs) {
+    await changeAppState('background');
+    jest.setSystemTime(Date.now() + elapsedMs);
+    await changeAppState('active');
+  }
+
+  async function unlockWithBiometrics() {
+    await screen.findByLabelText('Password');
+    biometrics.authenticateUser.mockResolvedValue('success');
+    await pressButton('Use face or fingerprint');
+  }
+
+  test.each([
+    ['five minutes', FIVE_MINUTES_MS],
+    ['the clock was set back', -1000],
+  ])('the app is locked after %s', async (_, elapsedMs) => {
+    await launchUnlockedApp();
+
+    await returnFromBackground(elapsedMs);
+
+    expect(await screen.findByLabelText('Password')).toBeVisible();
+    expect(screen.queryByText('App content')).toBeNull();
+  });
+
+  test('the app stays open before five minutes have passed', async () => {
+    await launchUnlockedApp();
+
+    await returnFromBackground(FIVE_MINUTES_MS - 1000);
+
+    expect(screen.getByText('App content')).toBeVisible();
+  });
+
+  test('the app stays open without biometric unlock', async () => {
+    await launchUnlockedApp({ ...ENABLED_SETTINGS, isEnabled: false });
+
+    await returnFromBackground(FIVE_MINUTES_MS);
+
+    expect(screen.getByText('App content')).toBeVisible();
+  });
+
+  test('the content is already hidden in the background', async () => {
+    await launchUnlockedApp();
+
+    await changeAppState('background');
+
+    expect(screen.queryByText('App content')).toBeNull();
+  });
+
+  test('typed text survives the lock', async () => {
+    await launchUnlockedApp();
+    await fireEvent.changeText(screen.getByLabelText('Guest name'), 'Ana');
+    await returnFromBackground(FIVE_MINUTES_MS);
+
+    await unlockWithBiometrics();
+
+    expect(await screen.findByLabelText('Guest name')).toHaveDisplayValue('Ana');
+  });
+
+  test('an open dialog waits for the unlock', async () => {
+    await launchUnlockedApp();
+    await act(() => void confirmAction({ title: 'Remove Ana?', confirmLabel: 'Remove' }));
+
+    await returnFromBackground(FIVE_MINUTES_MS);
+    expect(screen.queryByText('Remove Ana?')).toBeNull();
+    await unlockWithBiometrics();
+
+    expect(await screen.findByText('Remove Ana?')).toBeOnTheScreen();
+  });
+
+  test('a toast is not shown above the lock', async () => {
+    await launchUnlockedApp();
+    await act(() => showSuccessToast('Ana checked in'));
+
+    await returnFromBackground(FIVE_MINUTES_MS);
+    await screen.findByLabelText('Password');
+
+    expect(screen.queryByText('Ana checked in')).toBeNull();
+  });
+
+  test('the password keeps the session that receives the pushes', async () => {
+    apiMock.onPost('/auth/sign-in').reply(200, { ...SESSION, refreshToken: 'refresh-2' });
+    apiMock.onPost('/auth/sign-out').reply(204);
+    await launchUnlockedApp();
+    await returnFromBackground(FIVE_MINUTES_MS);
+
+    await submitPassword();
+    await screen.findByText('App content');
+
+    expect(getCurrentSession()).toEqual(SESSION);
+    expect(listRequestBodies('post', '/auth/sign-out')).toEqual([{ refreshToken: 'refresh-2' }]);
+  });
+
+  test('the lock screen can ask to sign out', async () => {
+    await launchUnlockedApp();
+    await returnFromBackground(FIVE_MINUTES_MS);
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Sign out of Keyrack?')).toBeOnTheScreen();
+  });
 });

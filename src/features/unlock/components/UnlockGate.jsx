@@ -1,11 +1,21 @@
 import { useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
-import { confirmAction } from '../../../components';
+import { Column, confirmAction, Logo } from '../../../components';
+import { getCoveredViewProps } from '../../../components/openSheets';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { i18n } from '../../../i18n';
 import { useBiometricsAvailability } from '../../../queries/device';
-import { useCurrentUser, useSessionStore, useUnlockSettings } from '../../../stores/sessionStore';
+import {
+  useCurrentUser,
+  useIsRelocked,
+  useSessionStore,
+  useUnlockSettings,
+} from '../../../stores/sessionStore';
+import { createStyles } from '../../../theme';
 import { BIOMETRICS_ICON, changeBiometricUnlock } from '../biometricPrompt';
+import { useBackgroundLock } from '../hooks/useBackgroundLock';
 import { UnlockScreen } from '../screens/UnlockScreen';
 
 /** Renders `children` unless the stored session is locked. */
@@ -14,9 +24,38 @@ export function UnlockGate({ children }) {
   const unlockSettings = useUnlockSettings();
   if (!user && unlockSettings?.isEnabled) return <UnlockScreen email={unlockSettings.email} />;
   return (
-    <>
+    <BackgroundLock isEnabled={Boolean(unlockSettings?.isEnabled)} email={user?.email}>
       {children}
       {user && <BiometricUnlockOffer />}
+    </BackgroundLock>
+  );
+}
+
+/**
+ * Hides `children` without unmounting them, so that forms keep their values. They are hidden as soon
+ * as the app is in the background, because the phone shows its last frame before it can relock.
+ */
+function BackgroundLock({ isEnabled, email, children }) {
+  const styles = useStyles();
+  const { isInBackground } = useBackgroundLock(isEnabled);
+  const isRelocked = useIsRelocked();
+  const isHidden = isInBackground || isRelocked;
+  useAndroidBack(isRelocked, BackHandler.exitApp);
+  return (
+    <>
+      <Column isFlexible style={isHidden && styles.hidden} {...getCoveredViewProps(isHidden)}>
+        {children}
+      </Column>
+      {isInBackground && (
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+          <Logo size={80} />
+        </View>
+      )}
+      {isRelocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <UnlockScreen email={email} />
+        </View>
+      )}
     </>
   );
 }
@@ -45,3 +84,8 @@ function BiometricUnlockOffer() {
 
   return null;
 }
+
+const useStyles = createStyles((colors) => ({
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.header },
+}));

@@ -21,7 +21,7 @@ async function unlockWithBiometrics(biometrics) {
   return ['success', 'cancelled'].includes(outcome) ? null : outcome;
 }
 
-/** Shown at launch instead of the navigator. It prompts at once; `email` names the locked account. */
+/** Prompts as soon as it is shown. `email` names the locked account. */
 export function UnlockScreen({ email }) {
   const { t } = useTranslation();
   const { biometrics } = useDeviceServices();
