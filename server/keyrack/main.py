@@ -15,15 +15,18 @@ from keyrack.api import (
     app_links,
     auth,
     availability,
+    bills,
     blocks,
     bulk_edit,
     calendar,
     calendar_export,
     calendar_feeds,
     channels,
+    charges,
     contacts,
     dashboard,
     exports,
+    extras,
     feed_events,
     guests,
     health,
@@ -38,6 +41,7 @@ from keyrack.api import (
     reservation_actions,
     reservations,
     scanner,
+    settlements,
     statistics,
     team,
     tourist_tax,
@@ -47,7 +51,7 @@ from keyrack.api.common.access import check_access_declarations
 from keyrack.api.common.error_handlers import register_error_handlers
 from keyrack.api.common.privacy import apply_privacy_defaults
 from keyrack.api.common.request_log import RequestLogMiddleware
-from keyrack.billing.payments import PaymentChanged
+from keyrack.billing.events import BillChanged
 from keyrack.core.context import AppContext, EventHandlers, Runtime
 from keyrack.core.mail.delivery import send_queued_mail
 from keyrack.core.scheduler import Job, start_scheduler
@@ -65,7 +69,7 @@ from keyrack.messaging.notifications.fallback_mail import queue_fallback_mail
 from keyrack.messaging.notifications.inbox import delete_old_notifications
 from keyrack.messaging.notifications.sending import notify_reservation_change
 from keyrack.reservations.events import ReservationChanged
-from keyrack.reservations.history import record_payment_history, record_reservation_history
+from keyrack.reservations.history import record_bill_history, record_reservation_history
 
 # An upload route sets its own `max_body_size`.
 MAX_BODY_SIZE_BYTES = 256 * 1024
@@ -75,15 +79,18 @@ ROUTERS = [
     app_links.router,
     auth.router,
     availability.router,
+    bills.router,
     blocks.router,
     bulk_edit.router,
     calendar.router,
     calendar_export.router,
     calendar_feeds.router,
     channels.router,
+    charges.router,
     contacts.router,
     dashboard.router,
     exports.router,
+    extras.router,
     feed_events.router,
     guests.router,
     health.router,
@@ -98,6 +105,7 @@ ROUTERS = [
     reservation_actions.router,
     reservations.router,
     scanner.router,
+    settlements.router,
     statistics.router,
     team.router,
     tourist_tax.router,
@@ -122,7 +130,7 @@ EVENT_HANDLERS: EventHandlers = {
         notify_reservation_change,
         queue_registration_changes,
     ],
-    PaymentChanged: [record_payment_history],
+    BillChanged: [record_bill_history],
 }
 
 

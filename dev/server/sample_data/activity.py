@@ -9,7 +9,7 @@ from dev.server.sample_data.properties import SampleProperty
 from keyrack.core.money import round_amount
 from keyrack.models.guests import Guest
 from keyrack.models.history import HistoryAction, HistoryEntry
-from keyrack.models.payments import Payment, PaymentKind, PaymentMethod
+from keyrack.models.payments import PaymentKind, PaymentMethod
 from keyrack.models.reservations import SOLD_STATUSES, ReservationStatus
 from keyrack.reservations.contacts.matching import compute_document_digest
 
@@ -47,10 +47,10 @@ def insert_guests(sample: SampleProperty, bookings: list[Booking]) -> None:
     copy_rows(sample.session, Guest, rows)
 
 
-def insert_payments(sample: SampleProperty, bookings: list[Booking]) -> None:
+def generate_payments(sample: SampleProperty, bookings: list[Booking]) -> list[dict[str, Any]]:
     """Past stays are paid in full. Some current and future stays have a deposit."""
-    rows = [
-        build_payment_row(sample, booking)
+    return [
+        generate_payment(sample, booking)
         for booking in bookings
         if booking.reservation.status is ReservationStatus.CHECKED_OUT
         or (
@@ -58,10 +58,9 @@ def insert_payments(sample: SampleProperty, bookings: list[Booking]) -> None:
             and sample.random.random() < DEPOSIT_PROBABILITY
         )
     ]
-    copy_rows(sample.session, Payment, rows)
 
 
-def build_payment_row(sample: SampleProperty, booking: Booking) -> dict[str, Any]:
+def generate_payment(sample: SampleProperty, booking: Booking) -> dict[str, Any]:
     reservation = booking.reservation
     if reservation.status is ReservationStatus.CHECKED_OUT:
         amount, payment_date = reservation.total_price, reservation.departure
@@ -71,6 +70,9 @@ def build_payment_row(sample: SampleProperty, booking: Booking) -> dict[str, Any
             round(reservation.total_price * DEPOSIT_PCT / 100), reservation.currency
         )
         payment_date, method = reservation.created_at.date(), PaymentMethod.TRANSFER
+    reservation.paid_amount = amount
+    if booking.channel.name == "Airbnb":
+        method, reservation.channel_paid_amount = PaymentMethod.CHANNEL, amount
     return {
         "id": uuid4(),
         "property_id": sample.property.id,
@@ -78,7 +80,7 @@ def build_payment_row(sample: SampleProperty, booking: Booking) -> dict[str, Any
         "kind": PaymentKind.PAYMENT,
         "amount": amount,
         "date": payment_date,
-        "method": PaymentMethod.CHANNEL if booking.channel.name == "Airbnb" else method,
+        "method": method,
         "created_at": reservation.created_at,
     }
 

@@ -9,7 +9,7 @@ from sqlalchemy import Date, cast, func, select, update
 
 from dev.server.eturizem.certificates import TEST_ACCOUNT, create_authority, issue_pkcs12_file
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.billing.tourist_tax.calculation import calculate_reservation_tax
+from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
 from keyrack.core.dates import get_day_start, get_month_end
 from keyrack.integrations.eturizem.accounts import store_certificate
 from keyrack.integrations.eturizem.arrivals import REPORTING_PERIOD
@@ -24,7 +24,7 @@ from keyrack.models.registration import (
     RegistrationAccount,
     SerialCounter,
 )
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
 from keyrack.models.tax_rates import TaxRate
 
 FIRST_FACILITY_ID = 10482
@@ -50,7 +50,7 @@ def insert_registration(sample: SampleProperty, facility_id: int, first_date: da
         .values(registration_status=RegistrationStatus.SENT)
     )
     guests_by_stay = load_guests_by_stay(sample, first_month)
-    add_tax_to_final_payments(sample, rate, guests_by_stay)
+    insert_tax_lines(sample, rate, guests_by_stay)
     _, latest_guests = guests_by_stay.popitem()
     for guest in latest_guests:
         guest.registration_status = RegistrationStatus.NOT_SENT
@@ -87,19 +87,26 @@ def load_guests_by_stay(sample: SampleProperty, first_date: date) -> dict[Reserv
     return guests_by_stay
 
 
-def add_tax_to_final_payments(
+def insert_tax_lines(
     sample: SampleProperty, rate: TaxRate, guests_by_stay: dict[Reservation, list[Guest]]
 ) -> None:
-    taxes_by_id = {
-        stay.id: calculate_reservation_tax([rate], stay, guests, stay.departure)
-        for stay, guests in guests_by_stay.items()
-        if stay.status is ReservationStatus.CHECKED_OUT
-    }
-    payments = sample.session.scalars(
-        select(Payment).where(Payment.reservation_id.in_(taxes_by_id))
+    """Tax the sold stays from `rate.valid_from` on. Those that are checked out have paid it."""
+    rows = sample.session.execute(
+        select(Reservation, Payment)
+        .outerjoin_from(Reservation, Payment)
+        .where(
+            Reservation.property_id == sample.property.id,
+            Reservation.status.in_(SOLD_STATUSES),
+            Reservation.departure > rate.valid_from,
+        )
     )
-    for payment in payments:
-        payment.amount += taxes_by_id[payment.reservation_id].amount
+    for stay, payment in rows.all():
+        tax_lines = build_tax_lines([rate], stay, guests_by_stay.get(stay, []))
+        sample.session.add_all(tax_lines)
+        stay.tax_amount = calculate_billed_tax(stay, tax_lines)
+        if stay.status is ReservationStatus.CHECKED_OUT:
+            payment.amount += stay.tax_amount
+            stay.paid_amount += stay.tax_amount
 
 
 def calculate_submission_time(sample: SampleProperty, day: date) -> datetime:

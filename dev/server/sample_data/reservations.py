@@ -1,10 +1,11 @@
 """Turns generated stays into reservations with their nights."""
 
 from datetime import datetime, timedelta
+from decimal import Decimal
 from types import SimpleNamespace
 from uuid import uuid4
 
-from dev.server.sample_data.activity import insert_guests, insert_history, insert_payments
+from dev.server.sample_data.activity import generate_payments, insert_guests, insert_history
 from dev.server.sample_data.bookings import Booking
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.contacts import insert_contacts
@@ -15,6 +16,7 @@ from dev.server.sample_data.stays import SampleStay
 from keyrack.core.dates import get_day_start, list_nights
 from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.nights import build_night_rows
+from keyrack.models.payments import Payment
 from keyrack.models.reservations import ARRIVED_STATUSES, Night, Reservation, ReservationStatus
 from keyrack.reservations.references import generate_reference
 
@@ -52,11 +54,12 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
             row, build_allocation(row.unit_id, row.arrival, row.departure)
         )
     ]
+    payment_rows = generate_payments(sample, bookings)
     insert_contacts(sample, bookings)
     copy_rows(sample.session, Reservation, [vars(row) for row in rows])
     copy_rows(sample.session, Night, night_rows)
     insert_guests(sample, bookings)
-    insert_payments(sample, bookings)
+    copy_rows(sample.session, Payment, payment_rows)
     insert_history(sample, bookings)
 
 
@@ -72,6 +75,7 @@ def generate_booking(
         listed_guests = generate_party(sample, main_guest, adults, children)
     created_at = generate_creation_time(sample, stay)
     nights = list_nights(stay.arrival, stay.departure)
+    night_prices = [get_seasonal_price(stay.unit.base_price, night) for night in nights]
     reservation = SimpleNamespace(
         id=uuid4(),
         property_id=sample.property.id,
@@ -88,7 +92,10 @@ def generate_booking(
         phone=main_guest.phone,
         email=main_guest.email,
         contact_id=main_guest.contact_id,
-        total_price=sum(get_seasonal_price(stay.unit.base_price, night) for night in nights),
+        total_price=sum(night_prices),
+        night_prices=night_prices,
+        paid_amount=Decimal(0),
+        channel_paid_amount=Decimal(0),
         currency=sample.property.currency,
         commission_pct=channel.commission_pct,
         note=random.choice(NOTES) if random.random() < 0.15 else "",

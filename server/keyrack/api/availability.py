@@ -28,7 +28,7 @@ class AvailabilityQuery(Schema):
         default=1, ge=1, le=2 * MAX_GUESTS_PER_UNIT, description="Adults plus children."
     )
     reservation_id: UUID | None = Field(
-        default=None, description="A reservation being changed: its own nights count as free."
+        default=None, description="A reservation being changed: its nights are free at their price."
     )
     keep_earlier_units: bool = Field(
         default=False, description="Quote an edit: nights before the last move keep their unit."
@@ -40,12 +40,14 @@ async def list_unit_availability(
     query: Annotated[AvailabilityQuery, Query()], access: CanViewInventory
 ) -> ItemList[UnitAvailability]:
     """List each unit's availability, default price and violated restrictions for a stay."""
-    items = await quotes.list_unit_quotes(
-        access.get_scope(query.property_id),
-        get_range(query),
-        query.party_size,
-        reservation_id=query.reservation_id,
-        keep_earlier_units=query.keep_earlier_units,
+    scope, dates = access.get_scope(query.property_id), get_range(query)
+    if query.reservation_id is None:
+        return ItemList(items=await quotes.list_unit_quotes(scope, dates, query.party_size))
+    reservation = await scope.load_referenced_record(
+        Reservation, query.reservation_id, field="reservationId"
+    )
+    items = await quotes.list_edit_quotes(
+        scope, reservation, dates, query.party_size, keep_earlier_units=query.keep_earlier_units
     )
     return ItemList(items=items)
 

@@ -11,7 +11,7 @@ from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import allow_omitted_fields, build_input
 from keyrack.core.fields import Name
-from keyrack.core.money import CommissionPct
+from keyrack.core.money import Percentage
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory import channels
 from keyrack.inventory.channels import ChannelInput
@@ -22,8 +22,12 @@ router = APIRouter(prefix="/channels", tags=["channels"], route_class=Idempotent
 
 class ChannelFields(Schema):
     name: Name
-    commission_pct: CommissionPct = Decimal(0)
+    commission_pct: Percentage = Decimal(0)
     site: BookingSite | None = Field(default=None, description="Null proposes one from `name`.")
+    collects_payment: bool | None = Field(
+        default=None,
+        description="Guests pay their accommodation to the channel. Null is true for Airbnb.",
+    )
 
 
 class ChannelCreate(ChannelFields):
@@ -43,6 +47,7 @@ class ChannelResponse(Schema):
     property_id: UUID
     name: str
     site: BookingSite
+    collects_payment: bool
     is_default: bool
     commission_pct: Decimal | None = Field(default=None, description="Omitted for staff.")
 

@@ -1,35 +1,79 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from pydantic import Field
 
+from keyrack.accounts.access.scope import PropertyScope
 from keyrack.api.common.access import CanRecordPayments
-from keyrack.api.common.bodies import PaymentFields
+from keyrack.api.common.bodies import PaymentFields, VoidRequest
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import build_input
 from keyrack.billing import payments
 from keyrack.billing.payments import PaymentInput
+from keyrack.core.fields import ShortNote
 from keyrack.models.payments import Payment
 from keyrack.models.reservations import Reservation
-from keyrack.reports.reservations.schemas import PaymentResponse
+from keyrack.reports.bills.records import PaymentResponse, load_payments
 
 router = APIRouter(prefix="/payments", tags=["payments"], route_class=IdempotentRoute)
 
 
-class PaymentCreate(PaymentFields):
+class ConfirmedPayment(PaymentFields):
+    allow_overpayment: bool = Field(
+        default=True, description="False refuses more than the balance with `overpayment`."
+    )
+
+
+class PaymentCreate(ConfirmedPayment):
     reservation_id: UUID
+
+
+class PaymentCorrection(ConfirmedPayment):
+    reason: ShortNote = ""
 
 
 @router.post("", status_code=201, dependencies=[RUN_ONCE])
 async def add_payment(body: PaymentCreate, access: CanRecordPayments) -> PaymentResponse:
     """Record a payment or a refund."""
     async with access.change_record(Reservation, body.reservation_id) as (scope, reservation):
-        payment = await payments.add_payment(scope, reservation, build_input(PaymentInput, body))
-    return PaymentResponse.model_validate(payment)
+        values = build_input(PaymentInput, body)
+        payment = await payments.add_payment(
+            scope, reservation, values, allow_overpayment=body.allow_overpayment
+        )
+    return await load_response(scope, payment)
+
+
+@router.post("/{id}/correct", status_code=201, dependencies=[RUN_ONCE])
+async def correct_payment(
+    payment_id: RecordId, body: PaymentCorrection, access: CanRecordPayments
+) -> PaymentResponse:
+    """Void a payment or a refund, and return the one that replaces it."""
+    async with access.change_record(Payment, payment_id) as (scope, payment):
+        values = build_input(PaymentInput, body, payment)
+        replacement = await payments.correct_payment(
+            scope, payment, values, body.reason, allow_overpayment=body.allow_overpayment
+        )
+    return await load_response(scope, replacement)
+
+
+@router.post("/{id}/void", dependencies=[RUN_ONCE])
+async def void_payment(
+    payment_id: RecordId, body: VoidRequest, access: CanRecordPayments
+) -> PaymentResponse:
+    """Move a payment or a refund to `voidedPayments`. One that is already voided is not found."""
+    async with access.change_record(Payment, payment_id) as (scope, payment):
+        await payments.void_payment(scope, payment, body.reason)
+    return await load_response(scope, payment)
 
 
 @router.delete("/{id}", status_code=204, dependencies=[RUN_ONCE])
 async def remove_payment(payment_id: RecordId, access: CanRecordPayments) -> None:
-    """Remove a payment or a refund that was recorded by mistake."""
+    """Undo a payment or a refund that was recorded by mistake: void it without a reason."""
     async with access.change_record(Payment, payment_id) as (scope, payment):
-        await payments.remove_payment(scope, payment)
+        await payments.void_payment(scope, payment)
+
+
+async def load_response(scope: PropertyScope, payment: Payment) -> PaymentResponse:
+    [response] = await load_payments(scope.session, Payment.id == payment.id)
+    return response

@@ -1,9 +1,11 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import Field
 
 from keyrack.accounts.access.permissions import Permission
+from keyrack.accounts.access.scope import LockedScope
 from keyrack.api.common.access import CanEditReservations
 from keyrack.api.common.bodies import PaymentFields
 from keyrack.api.common.dependencies import RecordId
@@ -11,18 +13,24 @@ from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import build_input
 from keyrack.api.common.reservations import (
     DESCRIBE_OVERLAP,
+    BalanceExpectation,
+    CheckOutOptions,
     VersionedRequest,
     authorize_override,
     change_reservation,
 )
+from keyrack.billing import payments
+from keyrack.billing.balance import check_balance
 from keyrack.billing.payments import PaymentInput
 from keyrack.core.fields import (
     CalendarDate,
 )
 from keyrack.core.money import Amount
+from keyrack.models.reservations import Reservation
 from keyrack.reports.reservations.detail import load_detail
 from keyrack.reports.reservations.schemas import ReservationDetail
-from keyrack.reservations.commands import editing, transitions
+from keyrack.reservations.commands import check_out, editing, transitions
+from keyrack.reservations.commands.check_out import CheckOutInput
 
 router = APIRouter(
     prefix="/reservations/{id}",
@@ -32,13 +40,19 @@ router = APIRouter(
 )
 
 
-class CheckOutRequest(VersionedRequest):
-    shorten_stay: bool = Field(default=False, description="End the stay today, after 1+ nights.")
-    total_price: Amount | None = Field(default=None, description="Null keeps the price.")
+class CheckOutRequest(CheckOutOptions, BalanceExpectation, VersionedRequest):
     payment: PaymentFields | None = Field(default=None, description="Recorded with the check-out.")
+    additional_payments: list[PaymentFields] = Field(
+        default=[], max_length=10, description="For a bill that is paid by several methods."
+    )
 
 
-class NoShowRequest(VersionedRequest):
+class CancelRequest(BalanceExpectation, VersionedRequest):
+    fee_amount: Amount | None = Field(default=None, description="Becomes the whole bill.")
+    payment: PaymentFields | None = Field(default=None, description="A refund, or the paid fee.")
+
+
+class NoShowRequest(CancelRequest):
     release_nights: bool = False
 
 
@@ -82,24 +96,21 @@ async def check_out_reservation(
     reservation_id: RecordId, body: CheckOutRequest, access: CanEditReservations
 ) -> ReservationDetail:
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
-        if body.payment:
-            scope.require_permission(Permission.RECORD_PAYMENTS)
-        await transitions.check_out_reservation(
-            scope,
-            reservation,
-            shorten_stay=body.shorten_stay,
-            total_price=body.total_price,
-            payment=build_input(PaymentInput, body.payment) if body.payment else None,
-        )
+        await check_out.check_out_reservation(scope, reservation, build_input(CheckOutInput, body))
+        await add_payments(scope, reservation, [body.payment, *body.additional_payments])
+        await check_balance(scope, reservation, body.expected_balance)
     return await load_detail(scope, reservation)
 
 
 @router.post("/cancel")
 async def cancel_reservation(
-    reservation_id: RecordId, body: VersionedRequest, access: CanEditReservations
+    reservation_id: RecordId, body: CancelRequest, access: CanEditReservations
 ) -> ReservationDetail:
+    """Cancel, which voids the stay's charges."""
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
-        await transitions.cancel_reservation(scope, reservation)
+        await transitions.cancel_reservation(scope, reservation, fee_amount=body.fee_amount)
+        await add_payments(scope, reservation, [body.payment])
+        await check_balance(scope, reservation, body.expected_balance)
     return await load_detail(scope, reservation)
 
 
@@ -109,7 +120,11 @@ async def mark_no_show(
 ) -> ReservationDetail:
     """Mark a no-show, on or after the arrival day. It keeps its nights unless they are released."""
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
-        await transitions.mark_no_show(scope, reservation, release_nights=body.release_nights)
+        await transitions.mark_no_show(
+            scope, reservation, release_nights=body.release_nights, fee_amount=body.fee_amount
+        )
+        await add_payments(scope, reservation, [body.payment])
+        await check_balance(scope, reservation, body.expected_balance)
     return await load_detail(scope, reservation)
 
 
@@ -121,3 +136,11 @@ async def release_nights(
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
         await transitions.release_nights(scope, reservation)
     return await load_detail(scope, reservation)
+
+
+async def add_payments(
+    scope: LockedScope, reservation: Reservation, bodies: Sequence[PaymentFields | None]
+) -> None:
+    for body in filter(None, bodies):
+        scope.require_permission(Permission.RECORD_PAYMENTS)
+        await payments.add_payment(scope, reservation, build_input(PaymentInput, body))

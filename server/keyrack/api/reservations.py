@@ -72,7 +72,7 @@ class ReservationUpdate(ReservationCreate, VersionedRequest):
 async def list_reservations(
     query: Annotated[ReservationQuery, Query()], access: CanViewReservations
 ) -> ReservationPage:
-    """List in date order under a filter on stay dates, and otherwise newest first."""
+    """List in date order under a filter on stay dates or open balances, and else newest first."""
     return await search.list_reservations(access.get_scope(query.property_id), query)
 
 

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 from pydantic import Field
 
 from keyrack.api.common.access import CanEditGuests, CanManageRegistration
@@ -21,13 +20,7 @@ from keyrack.reservations.commands import guests
 router = APIRouter(tags=["tourist tax"], route_class=IdempotentRoute)
 
 
-class PastStaysConfirmation(Schema):
-    change_past_stays: bool = Field(
-        default=False, description="Confirms a change of the tax of checked-out stays."
-    )
-
-
-class TaxRateFields(PastStaysConfirmation):
+class TaxRateFields(Schema):
     amount: RateAmount = Field(description="EUR per person and night, without the promotion tax.")
     partial_pct: int = Field(
         default=DEFAULT_PARTIAL_PCT, ge=0, le=100, description="The share of category 15."
@@ -50,11 +43,9 @@ class TaxCategoryUpdate(Schema):
 
 @router.put("/tax-rates", dependencies=[RUN_ONCE])
 async def save_tax_rate(body: TaxRateCreate, access: CanManageRegistration) -> TaxRateResponse:
-    """Set the rate of the nights from `validFrom` until the next rate. Owner only."""
+    """Set the rate of the nights from `validFrom` until the next rate, except checked-out ones."""
     async with access.change_property(body.property_id) as scope:
-        rate = await editing.save_tax_rate(
-            scope, build_input(TaxRateInput, body), change_past_stays=body.change_past_stays
-        )
+        rate = await editing.save_tax_rate(scope, build_input(TaxRateInput, body))
     return TaxRateResponse.model_validate(rate)
 
 
@@ -65,19 +56,15 @@ async def update_tax_rate(
     """Edit a rate, whose `validFrom` is fixed. Owner only."""
     async with access.change_record(TaxRate, rate_id) as (scope, rate):
         values = build_input(TaxRateInput, body, rate, valid_from=rate.valid_from)
-        await editing.save_tax_rate(scope, values, change_past_stays=body.change_past_stays)
+        await editing.save_tax_rate(scope, values)
     return TaxRateResponse.model_validate(rate)
 
 
 @router.delete("/tax-rates/{id}", status_code=204, dependencies=[RUN_ONCE])
-async def delete_tax_rate(
-    rate_id: RecordId,
-    query: Annotated[PastStaysConfirmation, Query()],
-    access: CanManageRegistration,
-) -> None:
-    """Give the rate's nights the previous rate, or no tax if there is none. Owner only."""
+async def delete_tax_rate(rate_id: RecordId, access: CanManageRegistration) -> None:
+    """Give the rate's nights the previous rate or no tax, except checked-out ones."""
     async with access.change_record(TaxRate, rate_id) as (scope, rate):
-        await editing.delete_tax_rate(scope, rate, change_past_stays=query.change_past_stays)
+        await editing.delete_tax_rate(scope, rate)
 
 
 @router.put("/guests/{id}/tax-category", status_code=204, dependencies=[RUN_ONCE])

@@ -1,55 +1,60 @@
-"""What has been paid on a reservation, and what is still due."""
+"""Who owes what. `Reservation.balance` is a generated column, which defines the amount."""
 
-from collections.abc import Sequence
+from datetime import date
 from decimal import Decimal
-from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
+from sqlalchemy import ColumnElement, and_, func, or_, select
 
-from keyrack.accounts.access.scope import PropertyScope
-from keyrack.billing.tourist_tax.schemas import TaxAmounts
-from keyrack.billing.tourist_tax.totals import load_reservation_taxes
-from keyrack.core.database import match_any
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.errors import ApiError
 from keyrack.core.money import round_amount
-from keyrack.models.payments import Payment
-from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.payments import MoneyRecord
+from keyrack.models.reservations import ACTIVE_STATUSES, Reservation
 
-PAYMENTS_QUERY = select(Payment).order_by(Payment.date, Payment.created_at, Payment.id)
-
-
-async def list_payments(session: AsyncSession, reservation_id: UUID) -> Sequence[Payment]:
-    payments = await session.scalars(PAYMENTS_QUERY.where(Payment.reservation_id == reservation_id))
-    return payments.all()
+IS_UNPAID = and_(Reservation.balance > 0, ~Reservation.payments_unknown)
+IS_REFUND_DUE = and_(Reservation.balance < 0, ~Reservation.payments_unknown)
 
 
-def calculate_paid_amount(payments: Sequence[Payment], currency: str) -> Decimal:
-    return round_amount(sum(payment.signed_amount for payment in payments), currency)
+class BalanceChangedError(ApiError):
+    code = "balance_changed"
+    status_code = 409
 
 
-def calculate_balance(
-    reservation: Reservation, tax: TaxAmounts | None, paid_amount: Decimal
-) -> Decimal:
-    """Return `total_price` + `tax` - `paid_amount`. Outside SOLD_STATUSES, nothing is due."""
-    total = reservation.total_price + (tax.amount if tax else 0)
-    amount_due = total if reservation.status in SOLD_STATUSES else Decimal(0)
-    return amount_due - paid_amount
+def match_debts(today: date) -> ColumnElement[bool]:
+    """Match the unpaid reservations that have ended or end `today`."""
+    has_ended = or_(Reservation.departure <= today, Reservation.status.not_in(ACTIVE_STATUSES))
+    return and_(IS_UNPAID, has_ended)
 
 
-async def load_balances(scope: PropertyScope, reservation_ids: list[UUID]) -> dict[UUID, Decimal]:
-    if not reservation_ids:
-        return {}
-    taxes = await load_reservation_taxes(scope, reservation_ids)
-    paid_amount = select(func.coalesce(func.sum(Payment.signed_amount), 0)).where(
-        Payment.reservation_id == Reservation.id
-    )
-    rows = await scope.session.execute(
-        select(Reservation, paid_amount.scalar_subquery())
-        .options(load_only(Reservation.status, Reservation.total_price))
-        .where(match_any(Reservation.id, reservation_ids))
-    )
-    return {
-        reservation.id: calculate_balance(reservation, taxes.get(reservation.id), amount)
-        for reservation, amount in rows
-    }
+async def load_balance(scope: PropertyScope, reservation: Reservation) -> Decimal:
+    balances = await scope.session.scalars(select(Reservation.balance).filter_by(id=reservation.id))
+    return balances.one()
+
+
+async def sum_balances(
+    scope: PropertyScope, *conditions: ColumnElement[bool]
+) -> tuple[int, Decimal]:
+    """Return the count and the total balance of the reservations that match `conditions`."""
+    query = select(func.count(), func.sum(Reservation.balance)).where(*conditions)
+    reservation_count, total = (await scope.session.execute(query)).one()
+    return reservation_count, round_amount(total or 0, scope.property.currency)
+
+
+async def check_balance(
+    scope: PropertyScope, reservation: Reservation, expected_balance: Decimal | None
+) -> None:
+    """Detect another user's charge or payment, which `version` does not. None checks nothing."""
+    if expected_balance is None:
+        return
+    balance = await load_balance(scope, reservation)
+    if balance != expected_balance:
+        raise BalanceChangedError(
+            f"expectedBalance is {expected_balance}, but the balance would be {balance}.",
+            balance=balance,
+        )
+
+
+def mark_voided(scope: LockedScope, record: MoneyRecord, reason: str) -> None:
+    record.voided_at = scope.get_current_time()
+    record.voided_by = scope.actor.user_id
+    record.void_reason = reason

@@ -7,6 +7,7 @@ from typing import Any, cast
 from psycopg import AsyncConnection, sql
 from psycopg.types.json import Jsonb
 from sqlalchemy import inspect
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.core.tables import Base
@@ -17,10 +18,10 @@ def get_assigned_values(record: Base) -> dict[str, Any]:
     return {name: value for name, value in inspect(record).dict.items() if name in columns}
 
 
-def adapt_value(value: object) -> object:
+def adapt_value(value: object, *, is_json: bool) -> object:
     if isinstance(value, Enum):
         return value.value
-    return Jsonb(value) if isinstance(value, dict | list) else value
+    return Jsonb(value) if is_json else value
 
 
 async def copy_rows(
@@ -30,6 +31,7 @@ async def copy_rows(
     if not rows:
         return
     names = list({name for row in rows for name in row})
+    json_names = {item.name for item in model.__table__.columns if isinstance(item.type, JSONB)}
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, names))
     )
@@ -37,4 +39,5 @@ async def copy_rows(
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
     async with connection.cursor() as cursor, cursor.copy(statement) as copy:
         for row in rows:
-            await copy.write_row([adapt_value(row.get(name)) for name in names])
+            values = [adapt_value(row.get(name), is_json=name in json_names) for name in names]
+            await copy.write_row(values)

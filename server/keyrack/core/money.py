@@ -1,5 +1,6 @@
 """Amounts are Decimals with exactly the fraction digits of their currency."""
 
+from collections.abc import Iterable, Sequence
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Annotated
 
@@ -55,6 +56,27 @@ def split_amount(total: Decimal, part_count: int, currency: str) -> list[Decimal
     return larger_parts + [quotient * minor_unit] * (part_count - remainder)
 
 
+def distribute_amount(total: Decimal, weights: Sequence[Decimal], currency: str) -> list[Decimal]:
+    """Split `total` in proportion to `weights`, or equally if they are all 0.
+
+    Each part is rounded down, and the remainder goes to the parts with the largest fractions.
+    """
+    if not any(weights):
+        return split_amount(total, len(weights), currency)
+    minor_unit = get_minor_unit(currency)
+    minor_unit_count, weight_sum = int(total / minor_unit), sum(weights)
+    shares = [divmod(minor_unit_count * weight, weight_sum) for weight in weights]
+    parts = [int(quotient) for quotient, _ in shares]
+    indexes_by_fraction = sorted(range(len(shares)), key=lambda index: -shares[index][1])
+    for index in indexes_by_fraction[: minor_unit_count - sum(parts)]:
+        parts[index] += 1
+    return [part * minor_unit for part in parts]
+
+
+def sum_amounts(amounts: Iterable[Decimal], currency: str) -> Decimal:
+    return round_amount(sum(amounts), currency)
+
+
 def calculate_percentage(part: int | Decimal, total: int | Decimal) -> float:
     """Return the percentage with one decimal, rounded half up. It is 0 when `total` is 0."""
     if total == 0:
@@ -62,4 +84,12 @@ def calculate_percentage(part: int | Decimal, total: int | Decimal) -> float:
     return float((Decimal(part) * 100 / total).quantize(Decimal("0.1"), ROUND_HALF_UP))
 
 
-CommissionPct = Annotated[Decimal, Field(ge=0, le=100, decimal_places=2), BoundedExponent]
+def pad_percentage(value: Decimal) -> Decimal:
+    """Return `value` with the 2 fraction digits that it is stored with."""
+    # Unary plus turns a negative zero into zero.
+    return +value.quantize(Decimal("0.01"))
+
+
+Percentage = Annotated[
+    Decimal, Field(ge=0, le=100, decimal_places=2), BoundedExponent, AfterValidator(pad_percentage)
+]

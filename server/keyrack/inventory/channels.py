@@ -6,18 +6,20 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import and_, exists, select, update
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.core.fields import Language, validate_unique_name
 from keyrack.models.channels import BookingSite, Channel
 from keyrack.models.feeds import CalendarFeed, FeedEvent, match_open_double_bookings
-from keyrack.models.reservations import Reservation
+from keyrack.models.reservations import Reservation, ReservationStatus
 
 MAX_CHANNELS_PER_PROPERTY = 50
 DEFAULT_CHANNEL_NAMES: dict[Language, str] = {"en": "Direct", "sl": "Neposredno"}
 INITIAL_SITE_NAMES = {BookingSite.BOOKING_COM: "Booking.com", BookingSite.AIRBNB: "Airbnb"}
+# The sites on which every guest pays the site.
+COLLECTING_SITES = (BookingSite.AIRBNB,)
 NAME_PATTERNS_BY_SITE = {
     BookingSite.AIRBNB: r"airbnb",
     BookingSite.BOOKING_COM: r"^booking\b",
@@ -44,6 +46,8 @@ class ChannelInput:
     commission_pct: Decimal = Decimal(0)
     # None takes the result of `propose_site`.
     site: BookingSite | None = None
+    # None is true for COLLECTING_SITES.
+    collects_payment: bool | None = None
 
 
 def propose_site(channel_name: str) -> BookingSite:
@@ -81,6 +85,7 @@ def create_initial_channels(scope: LockedScope, language: Language) -> None:
             name=name,
             site=site,
             commission_pct=Decimal(0),
+            collects_payment=site in COLLECTING_SITES,
             is_default=site is BookingSite.OTHER,
         )
         for site, name in names_by_site.items()
@@ -103,8 +108,10 @@ async def create_channel(scope: LockedScope, values: ChannelInput) -> Channel:
 async def update_channel(
     scope: LockedScope, channel: Channel, values: ChannelInput, *, apply_to_reservations: bool
 ) -> None:
-    previous_pct = channel.commission_pct
+    previous_pct, was_collecting = channel.commission_pct, channel.collects_payment
     apply_channel_input(channel, values, await list_channels(scope))
+    if channel.collects_payment != was_collecting:
+        await apply_collection_to_reservations(scope, channel)
     if apply_to_reservations:
         await scope.session.execute(
             update(Reservation)
@@ -117,12 +124,35 @@ async def update_channel(
         )
 
 
+async def apply_collection_to_reservations(scope: LockedScope, channel: Channel) -> None:
+    """Copy `collects_payment` wherever it creates neither a refund nor a past stay's debt."""
+    if channel.collects_payment:
+        collected_amount = Reservation.total_price - Reservation.channel_paid_amount
+        is_affected = Reservation.balance >= collected_amount
+    else:
+        is_affected = and_(
+            Reservation.status == ReservationStatus.CONFIRMED,
+            Reservation.arrival >= scope.get_today(),
+        )
+    await scope.session.execute(
+        update(Reservation)
+        .where(Reservation.channel_id == channel.id, is_affected)
+        .values(channel_collects=channel.collects_payment),
+        execution_options={"synchronize_session": False},
+    )
+
+
 def apply_channel_input(
     channel: Channel, values: ChannelInput, channels: Sequence[Channel]
 ) -> None:
     validate_unique_name(values.name, [other.name for other in channels if other is not channel])
     channel.name = values.name
     channel.site = values.site or propose_site(values.name)
+    channel.collects_payment = (
+        channel.site in COLLECTING_SITES
+        if values.collects_payment is None
+        else values.collects_payment
+    )
     # Unary plus turns a negative zero into zero.
     channel.commission_pct = +values.commission_pct.quantize(Decimal("0.01"))
 

@@ -1,7 +1,7 @@
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import Numeric, UniqueConstraint
+from sqlalchemy import Numeric, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.tables import PropertyRecord
@@ -22,5 +22,7 @@ class Channel(PropertyRecord):
     name: Mapped[str]
     site: Mapped[BookingSite] = mapped_column(server_default=BookingSite.OTHER.value)
     commission_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    # True if guests pay their accommodation to the channel. A reservation copies it when booked.
+    collects_payment: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Exactly one channel per property: it takes the reservations that name no channel.
     is_default: Mapped[bool] = mapped_column(default=False)

@@ -26,6 +26,11 @@ class HistoryAction(StrEnum):
     GUEST_REMOVED = "guest_removed"
     PAYMENT_ADDED = "payment_added"
     PAYMENT_REMOVED = "payment_removed"
+    CHARGE_ADDED = "charge_added"
+    CHARGE_EDITED = "charge_edited"
+    CHARGE_VOIDED = "charge_voided"
+    DISCOUNT_CHANGED = "discount_changed"
+    TAX_CORRECTED = "tax_corrected"
 
 
 class HistoryEntry(Base):

@@ -1,9 +1,13 @@
 import datetime
+from collections import defaultdict
+from collections.abc import Iterable
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any, Protocol
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     CheckConstraint,
     Computed,
     ForeignKey,
@@ -12,7 +16,7 @@ from sqlalchemy import (
     UniqueConstraint,
     false,
 )
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
 from keyrack.core.tables import Base, PropertyRecord
 from keyrack.models.channels import Channel
@@ -41,6 +45,25 @@ ACTIVE_STATUSES = (ReservationStatus.CONFIRMED, ReservationStatus.CHECKED_IN)
 # The guests have checked in, and may have left since.
 ARRIVED_STATUSES = (ReservationStatus.CHECKED_IN, ReservationStatus.CHECKED_OUT)
 
+# The only definition of the bill and the balance. Lists filter and sum them in an index.
+ACCOMMODATION_SQL = "CASE WHEN status IN ('cancelled', 'no_show') THEN 0 ELSE total_price END"
+BILL_AMOUNT_SQL = f"{ACCOMMODATION_SQL} + charge_amount + tax_amount"
+# What the channel collects, less its payouts that are recorded as payments.
+CHANNEL_AMOUNT_SQL = (
+    f"CASE WHEN channel_collects THEN greatest({ACCOMMODATION_SQL} - channel_paid_amount, 0)"
+    " ELSE 0 END"
+)
+BALANCE_SQL = f"{BILL_AMOUNT_SQL} - {CHANNEL_AMOUNT_SQL} - paid_amount"
+
+
+def round_to_currency(amount_sql: str) -> str:
+    return f"round({amount_sql}, scale(total_price))"
+
+
+def generate_column(expression_sql: str) -> MappedColumn[Any]:
+    """Such a column can be selected, but not read from an entity, where it would be stale."""
+    return mapped_column(Computed(expression_sql, persisted=True), deferred_raiseload=True)
+
 
 class Reservation(PropertyRecord):
     __tablename__ = "reservation"
@@ -55,6 +78,14 @@ class Reservation(PropertyRecord):
         Index(None, "property_id", "departure", "arrival"),
         Index(None, "property_id", "created_at", "id"),
         Index(None, "property_id", "status", "arrival"),
+        Index(
+            None,
+            "property_id",
+            "departure",
+            "id",
+            postgresql_include=["balance", "status"],
+            postgresql_where="balance <> 0 AND NOT payments_unknown",
+        ),
         Index(None, "property_id", "departure", postgresql_where="listed_guest_count > 0"),
         Index(
             None,
@@ -98,7 +129,14 @@ class Reservation(PropertyRecord):
     contact_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(Contact.id, ondelete="SET NULL"), index=True
     )
+    # The price of the accommodation: the sum of `night_prices` minus `discount_amount`.
     total_price: Mapped[Decimal]
+    # The price of each night from `arrival` on. Statistics use the equal split in `Night.amount`.
+    night_prices: Mapped[list[Decimal]] = mapped_column(ARRAY(Numeric))
+    discount_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
+    # Set if `discount_amount` is this share of the sum of `night_prices`, and follows that sum.
+    discount_pct: Mapped[Decimal | None] = mapped_column(Numeric(5, 2))
+    discount_reason: Mapped[str] = mapped_column(default="", server_default="")
     # True while the price is an estimate that no user has confirmed.
     price_estimated: Mapped[bool] = mapped_column(default=False, server_default=false())
     currency: Mapped[str]
@@ -106,9 +144,17 @@ class Reservation(PropertyRecord):
     price_is_payout: Mapped[bool] = mapped_column(default=False, server_default=false())
     # The channel's commission at the time of booking, unless the owner has applied a later one.
     commission_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
-    # The tourist tax of guests whose data has been erased, and its municipal part.
-    erased_tax_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
-    erased_municipal_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
+    # True if the guest pays `total_price` to the channel.
+    channel_collects: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The sums of the Charge, TaxLine and Payment rows that are not voided. `billing` writes them.
+    charge_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
+    tax_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
+    paid_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
+    # The part of `paid_amount` that has the method CHANNEL.
+    channel_paid_amount: Mapped[Decimal] = mapped_column(default=0, server_default="0")
+    bill_amount: Mapped[Decimal] = generate_column(round_to_currency(BILL_AMOUNT_SQL))
+    channel_amount: Mapped[Decimal] = generate_column(round_to_currency(CHANNEL_AMOUNT_SQL))
+    balance: Mapped[Decimal] = generate_column(round_to_currency(BALANCE_SQL))
     note: Mapped[str]
     status: Mapped[ReservationStatus]
     # True once a cancellation or a released no-show has put the nights back on sale.
@@ -117,9 +163,9 @@ class Reservation(PropertyRecord):
     converted_to_block: Mapped[bool] = mapped_column(default=False, server_default=false())
     # True if it was imported without a booking date, which makes `created_at` a substitute.
     booking_date_unknown: Mapped[bool] = mapped_column(default=False, server_default=false())
-    # True if an import created it as CHECKED_OUT. An import has no Payment rows, so its balance is
-    # unknown.
     imported_as_checked_out: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # An import has no Payment rows, so the `balance` of a stay that had already ended is no debt.
+    payments_unknown: Mapped[bool] = generate_column("imported_as_checked_out AND paid_amount = 0")
     version: Mapped[int]
     created_at: Mapped[datetime.datetime]
     updated_at: Mapped[datetime.datetime]
@@ -137,6 +183,15 @@ class Reservation(PropertyRecord):
     @property
     def party_size(self) -> int:
         return self.adults + self.children
+
+    @property
+    def night_count(self) -> int:
+        return (self.departure - self.arrival).days
+
+    @property
+    def spent_night_count(self) -> int:
+        """Less than `night_count` after an early check-out that kept the booked dates."""
+        return ((self.actual_departure or self.departure) - self.arrival).days
 
 
 class Night(Base):
@@ -164,3 +219,15 @@ class Night(Base):
     # occupancy and revenue are read from one index without a join.
     property_id: Mapped[UUID]
     sold: Mapped[bool]
+
+
+class ReservationRow(Protocol):
+    @property
+    def reservation_id(self) -> UUID: ...
+
+
+def group_by_reservation[Row: ReservationRow](rows: Iterable[Row]) -> defaultdict[UUID, list[Row]]:
+    rows_by_id = defaultdict(list)
+    for row in rows:
+        rows_by_id[row.reservation_id].append(row)
+    return rows_by_id

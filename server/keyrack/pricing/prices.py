@@ -1,32 +1,59 @@
-"""The total price of a reservation."""
+"""The price of a reservation's accommodation: its nights' prices minus its discount."""
 
-from datetime import date
+from collections.abc import Sequence
+from dataclasses import dataclass
 from decimal import Decimal
 
-from keyrack.core.money import split_amount, validate_amount
+from keyrack.core.errors import InvalidFieldError
+from keyrack.core.money import distribute_amount, round_amount, sum_amounts, validate_amount
 from keyrack.inventory.allocations import Allocation
 from keyrack.inventory.rate_table import RateTable
 from keyrack.models.reservations import Reservation
 
 
-def calculate_default_price(
-    rates: RateTable, allocation: Allocation, from_date: date = date.min
-) -> Decimal:
-    """Sum the rates of the nights of `allocation` from `from_date` on."""
+def price_nights(rates: RateTable, allocation: Allocation) -> list[Decimal]:
+    """Return the rate of each night of `allocation`."""
     nights = allocation.unit_ids_by_night.items()
-    prices = (
-        rates.get_rate(unit_id, night).price for night, unit_id in nights if night >= from_date
-    )
-    return sum(prices, Decimal(0))
+    return [rates.get_rate(unit_id, night).price for night, unit_id in nights]
 
 
-def calculate_move_price(
-    rates: RateTable, reservation: Reservation, moved_allocation: Allocation, from_date: date
+def calculate_default_price(rates: RateTable, allocation: Allocation) -> Decimal:
+    return sum(price_nights(rates, allocation), Decimal(0))
+
+
+def price_revised_nights(
+    rates: RateTable,
+    reservation: Reservation,
+    stored_allocation: Allocation,
+    allocation: Allocation,
+) -> list[Decimal]:
+    """A night that keeps its date and unit keeps its price. Any other night takes its rate."""
+    stored_nights = stored_allocation.unit_ids_by_night.items()
+    stored_prices = dict(zip(stored_nights, reservation.night_prices, strict=True))
+    nights = zip(allocation.unit_ids_by_night.items(), price_nights(rates, allocation), strict=True)
+    return [stored_prices.get(night, rate) for night, rate in nights]
+
+
+def propose_revised_price(
+    rates: RateTable,
+    reservation: Reservation,
+    stored_allocation: Allocation,
+    allocation: Allocation,
 ) -> Decimal:
-    """The nights before `from_date` keep their amounts, and the others take their new rates."""
-    has_same_dates = moved_allocation.arrival == reservation.arrival
-    kept_amount = sum_amounts_before(reservation, from_date) if has_same_dates else 0
-    return kept_amount + calculate_default_price(rates, moved_allocation, from_date)
+    night_prices = price_revised_nights(rates, reservation, stored_allocation, allocation)
+    return calculate_total_price(reservation, night_prices)
+
+
+def calculate_total_price(reservation: Reservation, night_prices: Sequence[Decimal]) -> Decimal:
+    return sum(night_prices) - calculate_discount(reservation, night_prices)
+
+
+def calculate_discount(reservation: Reservation, night_prices: Sequence[Decimal]) -> Decimal:
+    """Return the discount of `reservation` on `night_prices`, which is at most their sum."""
+    full_price = sum_amounts(night_prices, reservation.currency)
+    if reservation.discount_pct is None:
+        return min(reservation.discount_amount, full_price)
+    return round_amount(full_price * reservation.discount_pct / 100, reservation.currency)
 
 
 def apply_entered_price(reservation: Reservation, total_price: Decimal | None) -> None:
@@ -38,8 +65,41 @@ def apply_entered_price(reservation: Reservation, total_price: Decimal | None) -
         reservation.price_estimated = False
 
 
-def sum_amounts_before(reservation: Reservation, end_date: date) -> Decimal:
-    """Return the part of the total price that belongs to the nights before `end_date`."""
-    night_count = (reservation.departure - reservation.arrival).days
-    amounts = split_amount(reservation.total_price, night_count, reservation.currency)
-    return sum(amounts[: (end_date - reservation.arrival).days], Decimal(0))
+def apply_night_prices(reservation: Reservation, night_prices: Sequence[Decimal]) -> None:
+    """Store `night_prices`, scaled if they do not result in `total_price`.
+
+    Scaling turns a percentage discount into its current amount.
+    """
+    if calculate_total_price(reservation, night_prices) != reservation.total_price:
+        full_price = reservation.total_price + reservation.discount_amount
+        night_prices = distribute_amount(full_price, night_prices, reservation.currency)
+        reservation.discount_pct = None
+    reservation.night_prices = list(night_prices)
+    reservation.discount_amount = calculate_discount(reservation, night_prices)
+
+
+@dataclass(frozen=True)
+class DiscountInput:
+    """`pct` takes precedence over `amount`. An `amount` of 0 removes the discount."""
+
+    amount: Decimal = Decimal(0)
+    pct: Decimal | None = None
+    reason: str = ""
+
+
+def apply_discount(reservation: Reservation, values: DiscountInput) -> None:
+    """Replace the discount, and set `total_price` accordingly."""
+    amount = validate_amount(values.amount, reservation.currency, field="amount")
+    full_price = sum(reservation.night_prices)
+    if amount > full_price:
+        raise InvalidFieldError(
+            "amount",
+            "discount_exceeds_price",
+            f"amount ({amount}) exceeds the price of the accommodation ({full_price}).",
+        )
+    reservation.discount_amount = amount
+    reservation.discount_pct = values.pct
+    reservation.discount_reason = values.reason if amount or values.pct else ""
+    reservation.discount_amount = calculate_discount(reservation, reservation.night_prices)
+    reservation.total_price = full_price - reservation.discount_amount
+    reservation.price_estimated = False

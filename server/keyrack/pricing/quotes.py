@@ -28,7 +28,7 @@ from keyrack.inventory.rate_table import RateTable, load_rate_table
 from keyrack.inventory.restrictions import Violation, find_violations
 from keyrack.inventory.units import list_units
 from keyrack.models.reservations import Night, Reservation
-from keyrack.pricing.prices import calculate_default_price, calculate_move_price
+from keyrack.pricing.prices import calculate_default_price, propose_revised_price
 
 
 class UnitAvailability(Schema):
@@ -88,29 +88,38 @@ async def load_quoter(
 
 
 async def list_unit_quotes(
+    scope: PropertyScope, dates: NightRange, party_size: int
+) -> list[UnitAvailability]:
+    """Quote a new reservation for `dates` in each unit."""
+    validate_stay_dates(*dates)
+    quoter = await load_quoter(scope, dates, party_size, None)
+    return quoter.list_quotes(
+        lambda unit_id: build_allocation(unit_id, *dates),
+        partial(calculate_default_price, quoter.rates),
+    )
+
+
+async def list_edit_quotes(
     scope: PropertyScope,
+    reservation: Reservation,
     dates: NightRange,
     party_size: int,
     *,
-    reservation_id: UUID | None = None,
-    keep_earlier_units: bool = False,
+    keep_earlier_units: bool,
 ) -> list[UnitAvailability]:
-    """Quote `dates` in each unit. The nights of `reservation_id` count as free."""
+    """Quote `reservation` for `dates` in each unit. Its own nights count as free."""
     validate_stay_dates(*dates)
-    previous_allocation = None
-    if reservation_id is not None:
-        reservation = await scope.load_referenced_record(
-            Reservation, reservation_id, field="reservationId"
-        )
-        previous_allocation = await load_allocation(scope.session, reservation)
+    allocation = await load_allocation(scope.session, reservation)
 
     def allocate_unit(unit_id: UUID) -> Allocation:
-        if previous_allocation is not None and keep_earlier_units:
-            return revise_allocation(previous_allocation, unit_id, *dates)
+        if keep_earlier_units:
+            return revise_allocation(allocation, unit_id, *dates)
         return build_allocation(unit_id, *dates)
 
-    quoter = await load_quoter(scope, dates, party_size, previous_allocation)
-    return quoter.list_quotes(allocate_unit, partial(calculate_default_price, quoter.rates))
+    quoter = await load_quoter(scope, dates, party_size, allocation)
+    return quoter.list_quotes(
+        allocate_unit, partial(propose_revised_price, quoter.rates, reservation, allocation)
+    )
 
 
 async def list_move_quotes(
@@ -125,6 +134,6 @@ async def list_move_quotes(
 
     quoter = await load_quoter(scope, get_range(reservation), reservation.party_size, allocation)
     quotes = quoter.list_quotes(
-        allocate_unit, partial(calculate_move_price, quoter.rates, reservation, from_date=from_date)
+        allocate_unit, partial(propose_revised_price, quoter.rates, reservation, allocation)
     )
     return [quote for quote in quotes if allocate_unit(quote.unit_id) != allocation]

@@ -1,7 +1,7 @@
 """Records who changed what on a reservation, and when."""
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.billing.payments import PaymentChanged
+from keyrack.billing.events import BillChanged
 from keyrack.models.history import HistoryEntry
 from keyrack.reservations.events import ReservationChanged
 
@@ -25,9 +25,7 @@ async def record_reservation_history(scope: LockedScope, event: ReservationChang
     scope.session.add(HistoryEntry(**build_history_row(scope, event)))
 
 
-async def record_payment_history(scope: LockedScope, event: PaymentChanged) -> None:
-    payment = event.payment
-    details = {"kind": payment.kind, "amount": str(payment.amount), "method": payment.method}
+async def record_bill_history(scope: LockedScope, event: BillChanged) -> None:
     await record_reservation_history(
-        scope, ReservationChanged(event.reservation, event.action, details=details)
+        scope, ReservationChanged(event.reservation, event.action, details=event.details)
     )

@@ -2,10 +2,12 @@
 
 import pytest
 
-from tests.support.clients import read_field_errors
+from tests.support.bills import add_charge
+from tests.support.clients import read_body, read_error, read_field_errors
 from tests.support.hotel import PAYMENT_FIELDS
 from tests.support.nights import list_night_amounts
 from tests.support.rates import insert_day_rate
+from tests.support.registration import set_up_registration
 
 
 @pytest.fixture
@@ -96,3 +98,54 @@ def test_refused_payment_rolls_back_check_out(hotel, reservation):
 
     assert read_field_errors(response) == {"amount": "refund_exceeds_paid"}
     assert hotel.reload_reservation(reservation) == reservation
+
+
+def test_check_out_records_several_methods(hotel):
+    stay = hotel.create_checked_in_reservation()
+    card_payment = PAYMENT_FIELDS | {"amount": "150", "method": "card"}
+
+    result = hotel.apply_action(
+        stay, "check-out", payment=PAYMENT_FIELDS, additionalPayments=[card_payment]
+    )
+
+    assert [payment["method"] for payment in result["payments"]] == ["cash", "card"]
+    assert result["balance"] == "0.00"
+
+
+def test_check_out_is_refused_after_unseen_charge(hotel):
+    stay = hotel.create_checked_in_reservation(totalPrice="50")
+    add_charge(hotel, stay)
+
+    response = hotel.post_action(stay, "check-out", payment=PAYMENT_FIELDS, expectedBalance="0")
+
+    assert read_error(response) == (409, "balance_changed")
+    assert hotel.reload_reservation(stay)["payments"] == []
+
+
+def test_check_out_cannot_enlarge_party(hotel):
+    response = hotel.post_action(hotel.create_checked_in_reservation(), "check-out", adults=3)
+
+    assert read_field_errors(response) == {"adults": "more_than_booked"}
+
+
+def load_preview(hotel, stay, **options):
+    return read_body(hotel.owner.get(f"/reservations/{stay['id']}/check-out-preview", options))
+
+
+def test_preview_equals_check_out(hotel):
+    set_up_registration(hotel)
+    stay = hotel.create_checked_in_reservation()
+    options = {"shortenStay": True, "totalPrice": "90", "adults": 1}
+
+    preview = load_preview(hotel, stay, **options)
+
+    assert preview == hotel.apply_action(stay, "check-out", **options)
+
+
+def test_preview_stores_nothing(hotel):
+    set_up_registration(hotel)
+    stay = hotel.create_checked_in_reservation()
+
+    load_preview(hotel, stay, shortenStay=True, totalPrice="90", adults=1)
+
+    assert hotel.reload_reservation(stay) == stay

@@ -14,6 +14,7 @@ const VALUE_FORMATTERS = {
   children: String,
   totalPrice: formatMoney,
   channelName: String,
+  channelCollects: (isTrue) => i18n.t(isTrue ? 'history.paidToChannel' : 'history.paidToProperty'),
   externalReference: String,
   guestCountry: (countryCode) => getCountryName(countryCode),
   phone: String,
@@ -29,6 +30,9 @@ export function describeAction({ action, details }, currency) {
     guestName: details.guestName,
     date: details.fromDate && formatDate(details.fromDate),
     amount: details.amount && formatMoney(details.amount, currency),
+    previousAmount: details.previousAmount && formatMoney(details.previousAmount, currency),
+    description: details.description,
+    quantity: details.quantity,
     method: details.method && i18n.t(`payments.methods.${details.method}`),
   });
 }

@@ -24,7 +24,11 @@ const UNPERSISTED_PATHS = [
   '/registration/monthly-report',
   '/registration/retention',
   '/registration/settings',
+  '/reservations/{id}/check-out-preview',
   '/reservations/{id}/move-quotes',
+  '/reservations/{id}/tax-correction',
+  '/settlements',
+  '/settlements/preview',
   '/team/invites/received',
 ];
 

@@ -111,3 +111,13 @@ class PropertyAccess:
             raise NotFoundError(f"{model.__name__} {record_id} was not found.")
         async with self.change_property(property_id) as scope:
             yield scope, await scope.reload_record(model, record_id)
+
+    @asynccontextmanager
+    async def preview_record_change[Model: PropertyRecord](
+        self, model: type[Model], record_id: UUID
+    ) -> AsyncIterator[tuple[LockedScope, Model]]:
+        """Run `change_record`, and roll back its writes and events at the end of the block."""
+        async with self.caller.session.begin_nested() as savepoint:
+            async with self.change_record(model, record_id) as scope_and_record:
+                yield scope_and_record
+            await savepoint.rollback()

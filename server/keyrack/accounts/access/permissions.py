@@ -14,7 +14,12 @@ class Permission(StrEnum):
     # Guest lists with birth dates, document numbers and document copies, and the scanner.
     EDIT_GUESTS = auto()
     REGISTER_GUESTS = auto()
+    # Payments, refunds and one day's takings.
     RECORD_PAYMENTS = auto()
+    # Charges and fees, and reading the price list of extras.
+    EDIT_CHARGES = auto()
+    # Marking all stays up to a date as paid.
+    SETTLE_STAYS = auto()
     LEAVE_PROPERTY = auto()
     OVERRIDE_RESTRICTIONS = auto()
     # Statistics, exports and commission.
@@ -24,8 +29,9 @@ class Permission(StrEnum):
     # Channels and their calendar feeds.
     MANAGE_CHANNELS = auto()
     MANAGE_PROPERTY = auto()
+    # Rates, restrictions and the price list of extras.
     MANAGE_RATES = auto()
-    # The eTurizem account, tax rates, monthly reports, the guest book and erasure.
+    # The eTurizem account, tax rates and corrections, monthly reports, the guest book and erasure.
     MANAGE_REGISTRATION = auto()
     MANAGE_TEAM = auto()
     MANAGE_UNITS = auto()
@@ -41,6 +47,7 @@ PERMISSIONS_BY_ROLE: dict[Role, frozenset[Permission]] = {
             Permission.EDIT_GUESTS,
             Permission.REGISTER_GUESTS,
             Permission.RECORD_PAYMENTS,
+            Permission.EDIT_CHARGES,
             Permission.LEAVE_PROPERTY,
         }
     ),

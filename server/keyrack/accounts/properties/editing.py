@@ -10,6 +10,7 @@ from keyrack.accounts.properties.responses import (
     has_reservations,
 )
 from keyrack.core.errors import InvalidFieldError
+from keyrack.models.extras import Extra
 from keyrack.models.properties import Property
 from keyrack.models.rates import DayRate
 from keyrack.models.units import Unit
@@ -42,6 +43,7 @@ async def change_currency(scope: LockedScope, currency: str) -> None:
     is_property_unit = Unit.property_id == scope.property.id
     price_columns = [
         (Unit, Unit.base_price, is_property_unit),
+        (Extra, Extra.price, Extra.property_id == scope.property.id),
         (DayRate, DayRate.price, DayRate.unit_id.in_(select(Unit.id).where(is_property_unit))),
     ]
     for model, price, is_in_property in price_columns:

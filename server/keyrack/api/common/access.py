@@ -69,6 +69,8 @@ CanRegisterGuests = Annotated[
 CanRecordPayments = Annotated[
     PropertyAccess, Depends(RequiredPermission(Permission.RECORD_PAYMENTS))
 ]
+CanEditCharges = Annotated[PropertyAccess, Depends(RequiredPermission(Permission.EDIT_CHARGES))]
+CanSettleStays = Annotated[PropertyAccess, Depends(RequiredPermission(Permission.SETTLE_STAYS))]
 CanLeaveProperty = Annotated[PropertyAccess, Depends(RequiredPermission(Permission.LEAVE_PROPERTY))]
 CanViewRevenue = Annotated[PropertyAccess, Depends(RequiredPermission(Permission.VIEW_REVENUE))]
 CanImportReservations = Annotated[

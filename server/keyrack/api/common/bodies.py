@@ -5,7 +5,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from keyrack.core.fields import CalendarDate, Name
+from keyrack.core.fields import CalendarDate, Name, Reason, ShortNote
 from keyrack.core.money import MAX_AMOUNT, Amount
 from keyrack.core.schemas import Schema
 from keyrack.models.payments import PaymentKind, PaymentMethod
@@ -17,6 +17,11 @@ class PaymentFields(Schema):
     amount: Annotated[Decimal, Field(gt=0, le=MAX_AMOUNT)]
     date: CalendarDate
     method: PaymentMethod
+    note: ShortNote = ""
+
+
+class VoidRequest(Schema):
+    reason: Reason
 
 
 class UnitFields(Schema):

@@ -4,10 +4,10 @@ import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
-from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -27,7 +27,7 @@ logger = logging.getLogger(__name__)
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
-    details = {to_camel(name): jsonable_encoder(value) for name, value in error.details.items()}
+    details = {to_camel(name): to_jsonable_python(value) for name, value in error.details.items()}
     body = {"code": error.code, "message": error.message, **details}
     return JSONResponse(body, error.status_code, error.headers)
 

@@ -1,7 +1,9 @@
-"""The two conflicts of a reservation write, with the stored records that explain them."""
+"""What the routes that change a reservation share: request parts and conflicts."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from decimal import Decimal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
@@ -12,6 +14,7 @@ from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.api.common.dependencies import RequestSession
 from keyrack.core.errors import VersionConflictError
+from keyrack.core.money import Amount, BoundedExponent
 from keyrack.core.schemas import Schema
 from keyrack.inventory.availability import OverlapError
 from keyrack.models.reservations import Reservation
@@ -22,6 +25,13 @@ from keyrack.reports.reservations.summaries import load_summary
 
 class VersionedRequest(Schema):
     version: int = Field(ge=0, lt=2**31, description="The version that the caller last read.")
+
+
+class BalanceExpectation(Schema):
+    expected_balance: Annotated[Decimal, BoundedExponent] | None = Field(
+        default=None,
+        description="The balance after this request. Any other is refused with `balance_changed`.",
+    )
 
 
 @asynccontextmanager
@@ -54,3 +64,12 @@ DESCRIBE_OVERLAP = Depends(describe_overlap, scope="function")
 def authorize_override(scope: PropertyScope, override_restrictions: bool) -> None:
     if override_restrictions:
         scope.require_permission(Permission.OVERRIDE_RESTRICTIONS)
+
+
+class CheckOutOptions(Schema):
+    shorten_stay: bool = Field(default=False, description="End the stay today, after 1+ nights.")
+    total_price: Amount | None = Field(default=None, description="Null keeps the price.")
+    adults: int | None = Field(
+        default=None, ge=1, description="Fewer than booked, if unlisted guests never came."
+    )
+    children: int | None = Field(default=None, ge=0)

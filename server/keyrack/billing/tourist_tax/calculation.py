@@ -1,83 +1,122 @@
-"""The tourist tax that guests owe, rounded per person and night."""
+"""The tourist tax that a party owes, rounded per person and night."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import date
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import date, timedelta
 from decimal import Decimal
-from functools import lru_cache
+from itertools import groupby
+from typing import NamedTuple
+from uuid import UUID
 
-from keyrack.billing.tourist_tax.categories import get_payable_pct, resolve_category
+from keyrack.billing.tourist_tax.categories import (
+    AGE_7_TO_18,
+    NO_EXEMPTION,
+    get_age_category,
+    get_payable_pct,
+    resolve_category,
+)
 from keyrack.billing.tourist_tax.rates import TAX_CURRENCY, find_tax_rate
-from keyrack.billing.tourist_tax.schemas import GuestTax, ReservationTax, TaxAmounts
+from keyrack.billing.tourist_tax.schemas import TaxAmounts
 from keyrack.core.dates import list_nights
 from keyrack.core.money import round_amount
+from keyrack.core.night_ranges import NightRange
 from keyrack.models.guests import Guest
-from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.reservations import Reservation
+from keyrack.models.tax_lines import TaxLine
 from keyrack.models.tax_rates import TaxRate
 
 PROMOTION_TAX_SHARE = Decimal("0.25")
-ZERO_AMOUNT = round_amount(0, TAX_CURRENCY)
+ALL_NIGHTS = NightRange(date.min, date.max)
 
 
-@dataclass(frozen=True)
-class NightTax:
-    municipal_amount: Decimal
-    amount: Decimal
+class Taxpayer(NamedTuple):
+    """One listed guest, or all unlisted guests of one category."""
+
+    guest_id: UUID | None
+    guest_count: int
+    category: int
 
 
-@lru_cache
-def calculate_night_tax(rate_amount: Decimal, payable_pct: int) -> NightTax:
-    municipal_amount = rate_amount * payable_pct / 100
-    return NightTax(
-        municipal_amount=round_amount(municipal_amount, TAX_CURRENCY),
-        amount=round_amount(municipal_amount * (1 + PROMOTION_TAX_SHARE), TAX_CURRENCY),
+def list_taxpayers(reservation: Reservation, guests: Sequence[Guest]) -> list[Taxpayer]:
+    """An unlisted adult pays in full, and an unlisted child, whose age is unknown, pays half."""
+    arrival = reservation.arrival
+    taxpayers = [
+        Taxpayer(guest.id, 1, resolve_category(guest.tax_category, guest.birth_date, arrival))
+        for guest in guests
+    ]
+    listed_child_count = sum(
+        get_age_category(guest.birth_date, arrival) != NO_EXEMPTION for guest in guests
     )
+    unlisted_count = max(reservation.party_size - len(guests), 0)
+    child_count = min(max(reservation.children - listed_child_count, 0), unlisted_count)
+    taxpayers.append(Taxpayer(None, unlisted_count - child_count, NO_EXEMPTION))
+    taxpayers.append(Taxpayer(None, child_count, AGE_7_TO_18))
+    return [taxpayer for taxpayer in taxpayers if taxpayer.guest_count]
 
 
-def calculate_taxes_by_night(
-    rates: Sequence[TaxRate], category: int, arrival: date, departure: date
-) -> dict[date, NightTax]:
-    """Return one guest's tax for each night that has a rate."""
-    return {
-        night: calculate_night_tax(rate.amount, get_payable_pct(category, index, rate.partial_pct))
-        for index, night in enumerate(list_nights(arrival, departure))
-        if (rate := find_tax_rate(rates, night))
-    }
+def build_tax_lines(
+    rates: Sequence[TaxRate], reservation: Reservation, guests: Sequence[Guest]
+) -> list[TaxLine]:
+    """Tax the whole party for each night that it spends and that has a rate."""
+    lines = [
+        line
+        for taxpayer in (list_taxpayers(reservation, guests) if rates else [])
+        for line in build_taxpayer_lines(rates, reservation, taxpayer)
+    ]
+    for sort_index, line in enumerate(lines):
+        line.sort_index = sort_index
+    return lines
 
 
-def sum_night_taxes(night_taxes: Sequence[NightTax]) -> TaxAmounts:
-    amount = sum((tax.amount for tax in night_taxes), ZERO_AMOUNT)
-    municipal_amount = sum((tax.municipal_amount for tax in night_taxes), ZERO_AMOUNT)
+def build_taxpayer_lines(
+    rates: Sequence[TaxRate], reservation: Reservation, taxpayer: Taxpayer
+) -> Iterator[TaxLine]:
+    """Yield one line for each run of nights with the same rate and share."""
+    arrival = reservation.arrival
+
+    def find_rate_and_share(night: date) -> tuple[Decimal, int] | None:
+        if rate := find_tax_rate(rates, night):
+            night_index = (night - arrival).days
+            return rate.amount, get_payable_pct(taxpayer.category, night_index, rate.partial_pct)
+        return None
+
+    spent_nights = list_nights(arrival, reservation.actual_departure or reservation.departure)
+    for rate_and_share, run in groupby(spent_nights, find_rate_and_share):
+        if rate_and_share is None:
+            continue
+        nights = list(run)
+        rate_amount, payable_pct = rate_and_share
+        municipal_amount = rate_amount * payable_pct / 100
+        yield TaxLine(
+            property_id=reservation.property_id,
+            reservation_id=reservation.id,
+            guest_id=taxpayer.guest_id,
+            guest_count=taxpayer.guest_count,
+            first_night=nights[0],
+            night_count=len(nights),
+            payable_pct=payable_pct,
+            municipal_unit_price=round_amount(municipal_amount, TAX_CURRENCY),
+            unit_price=round_amount(municipal_amount * (1 + PROMOTION_TAX_SHARE), TAX_CURRENCY),
+        )
+
+
+def calculate_billed_tax(reservation: Reservation, lines: Sequence[TaxLine]) -> Decimal:
+    """A bill in another currency than TAX_CURRENCY cannot include the tax."""
+    billed_lines = lines if reservation.currency == TAX_CURRENCY else []
+    return sum((line.amount for line in billed_lines), Decimal(0))
+
+
+def count_nights_in_range(line: TaxLine, nights: NightRange) -> int:
+    line_end = line.first_night + timedelta(days=line.night_count)
+    return max((min(line_end, nights.departure) - max(line.first_night, nights.arrival)).days, 0)
+
+
+def sum_tax_lines(lines: Iterable[TaxLine], nights: NightRange = ALL_NIGHTS) -> TaxAmounts:
+    """Sum the part of `lines` that is within `nights`."""
+    amount = municipal_amount = round_amount(0, TAX_CURRENCY)
+    for line in lines:
+        quantity = line.guest_count * count_nights_in_range(line, nights)
+        amount += line.unit_price * quantity
+        municipal_amount += line.municipal_unit_price * quantity
     return TaxAmounts(
         municipal_amount=municipal_amount, promotion_amount=amount - municipal_amount, amount=amount
     )
-
-
-def calculate_reservation_tax(
-    rates: Sequence[TaxRate], reservation: Reservation, guests: Sequence[Guest], departure: date
-) -> ReservationTax | None:
-    """Return the tax of `guests` for the nights before `departure`, or None if none is taxed."""
-    if not rates or reservation.status not in SOLD_STATUSES:
-        return None
-    arrival = reservation.arrival
-    all_night_taxes: list[NightTax] = []
-    guest_taxes = []
-    for guest in guests:
-        category = resolve_category(guest.tax_category, guest.birth_date, arrival)
-        night_taxes = list(calculate_taxes_by_night(rates, category, arrival, departure).values())
-        all_night_taxes += night_taxes
-        guest_taxes.append(
-            GuestTax(
-                guest_id=guest.id,
-                tax_category=category,
-                is_proposed=guest.tax_category is None,
-                amount=sum((tax.amount for tax in night_taxes), ZERO_AMOUNT),
-            )
-        )
-    if erased_amount := reservation.erased_tax_amount:
-        all_night_taxes.append(NightTax(reservation.erased_municipal_amount, erased_amount))
-    if not all_night_taxes:
-        return None
-    amounts = sum_night_taxes(all_night_taxes)
-    total_with_tax = reservation.total_price + amounts.amount
-    return ReservationTax(**dict(amounts), total_with_tax=total_with_tax, guests=guest_taxes)

@@ -18,8 +18,10 @@ TEMPORARY_WORKER_TAXED_NIGHT_COUNT = 30
 
 def resolve_category(chosen_category: int | None, birth_date: date, arrival: date) -> int:
     """Return `chosen_category`, or the category of the guest's age on `arrival` if it is None."""
-    if chosen_category is not None:
-        return chosen_category
+    return get_age_category(birth_date, arrival) if chosen_category is None else chosen_category
+
+
+def get_age_category(birth_date: date, arrival: date) -> int:
     is_before_birthday = (arrival.month, arrival.day) < (birth_date.month, birth_date.day)
     age = arrival.year - birth_date.year - is_before_birthday
     if age < 7:

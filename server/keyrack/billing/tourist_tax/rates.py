@@ -14,17 +14,12 @@ TAX_CURRENCY = "EUR"
 
 async def list_tax_rates(scope: PropertyScope) -> Sequence[TaxRate]:
     """List the rates by `valid_from`, latest first."""
+    if not is_registration_set_up(scope.property):
+        return []
     rates = await scope.session.scalars(
         select(TaxRate).filter_by(property_id=scope.property.id).order_by(TaxRate.valid_from.desc())
     )
     return rates.all()
-
-
-async def list_charged_tax_rates(scope: PropertyScope) -> Sequence[TaxRate]:
-    """List the rates that count towards balances, which have to be in the tax's currency."""
-    if is_registration_set_up(scope.property) and scope.property.currency == TAX_CURRENCY:
-        return await list_tax_rates(scope)
-    return []
 
 
 def find_tax_rate(rates: Sequence[TaxRate], night: date) -> TaxRate | None:

@@ -1,88 +1,79 @@
-"""The tourist tax of many reservations, and of a period."""
+"""The tourist tax of a period, for the monthly report."""
 
-from collections import Counter
-from collections.abc import Sequence
-from datetime import date
-from functools import cache
-from uuid import UUID
+from collections.abc import Iterable, Sequence
+from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.billing.tourist_tax.calculation import (
-    NightTax,
-    calculate_taxes_by_night,
-    sum_night_taxes,
+from keyrack.billing.tourist_tax.calculation import count_nights_in_range, sum_tax_lines
+from keyrack.billing.tourist_tax.schemas import MAX_UNTAXED_STAY_COUNT, PeriodTax, UntaxedStay
+from keyrack.core.dates import ONE_DAY, Period
+from keyrack.core.night_ranges import NightRange
+from keyrack.models.reservations import (
+    ARRIVED_STATUSES,
+    MAX_NIGHT_COUNT,
+    Reservation,
+    group_by_reservation,
 )
-from keyrack.billing.tourist_tax.categories import resolve_category
-from keyrack.billing.tourist_tax.rates import list_charged_tax_rates, list_tax_rates
-from keyrack.billing.tourist_tax.schemas import PeriodTax, TaxAmounts
-from keyrack.core.database import match_any
-from keyrack.core.dates import Period
-from keyrack.models.guests import Guest
-from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.tax_lines import TaxLine
 
 
 async def calculate_period_tax(scope: PropertyScope, period: Period) -> PeriodTax:
-    """Sum the tax of the listed guests of sold stays, for their nights in `period`."""
-    rates = await list_tax_rates(scope)
-    rows = await scope.session.execute(
-        select(Guest.tax_category, Guest.birth_date, Reservation.arrival, Reservation.departure)
-        .join_from(Reservation, Guest)
+    """Sum the stored tax of the parties that have arrived, for their nights in `period`."""
+    nights = NightRange(period.first_date, period.last_date + ONE_DAY)
+    departure = func.coalesce(Reservation.actual_departure, Reservation.departure)
+    result = await scope.session.execute(
+        select(Reservation.id, Reservation.main_guest_name, Reservation.arrival, departure)
         .where(
             Reservation.property_id == scope.property.id,
-            Reservation.status.in_(SOLD_STATUSES),
-            Reservation.arrival <= period.last_date,
-            Reservation.departure > period.first_date,
+            Reservation.status.in_(ARRIVED_STATUSES),
+            Reservation.arrival < nights.departure,
+            Reservation.departure > nights.arrival,
         )
+        .order_by(Reservation.arrival, Reservation.id)
     )
-    guest_counts = Counter(
-        (resolve_category(chosen_category, birth_date, arrival), arrival, departure)
-        for chosen_category, birth_date, arrival, departure in rows
-    )
-    night_taxes = []
-    for (category, arrival, departure), guest_count in guest_counts.items():
-        for night, tax in calculate_taxes_by_night(rates, category, arrival, departure).items():
-            if period.first_date <= night <= period.last_date:
-                night_taxes += [tax] * guest_count
-    exempt_night_count = sum(tax.amount == 0 for tax in night_taxes)
+    lines = await list_lines_in_range(scope, nights)
+    lines_by_id = group_by_reservation(lines)
+    untaxed_stays = []
+    for reservation_id, main_guest_name, arrival, actual_departure in result:
+        # Every night from the first rate on has a rate, so the untaxed nights come first.
+        first_nights = [line.first_night for line in lines_by_id[reservation_id]]
+        first_night = max(arrival, nights.arrival)
+        night_count = (min(*first_nights, actual_departure, nights.departure) - first_night).days
+        if night_count > 0:
+            untaxed_stays.append(
+                UntaxedStay(
+                    reservation_id=reservation_id,
+                    main_guest_name=main_guest_name,
+                    first_night=first_night,
+                    night_count=night_count,
+                )
+            )
+
+    def count_guest_nights(counted_lines: Iterable[TaxLine]) -> int:
+        return sum(line.guest_count * count_nights_in_range(line, nights) for line in counted_lines)
+
     return PeriodTax(
-        **dict(sum_night_taxes(night_taxes)),
-        taxed_night_count=len(night_taxes) - exempt_night_count,
-        exempt_night_count=exempt_night_count,
+        **dict(sum_tax_lines(lines, nights)),
+        taxed_night_count=count_guest_nights(line for line in lines if line.unit_price),
+        exempt_night_count=count_guest_nights(line for line in lines if not line.unit_price),
+        untaxed_stay_count=len(untaxed_stays),
+        untaxed_stays=untaxed_stays[:MAX_UNTAXED_STAY_COUNT],
     )
 
 
-async def load_reservation_taxes(
-    scope: PropertyScope, reservation_ids: Sequence[UUID]
-) -> dict[UUID, TaxAmounts]:
-    """Return the tax of each reservation that has a listed guest with a taxed night."""
-    rates = await list_charged_tax_rates(scope)
-    if not rates:
-        return {}
-
-    @cache
-    def list_night_taxes(category: int, arrival: date, departure: date) -> list[NightTax]:
-        return list(calculate_taxes_by_night(rates, category, arrival, departure).values())
-
-    rows = await scope.session.execute(
-        select(
-            Reservation.id,
-            Reservation.arrival,
-            Reservation.departure,
-            Guest.tax_category,
-            Guest.birth_date,
-            Reservation.erased_municipal_amount,
-            Reservation.erased_tax_amount,
+async def list_lines_in_range(scope: PropertyScope, nights: NightRange) -> Sequence[TaxLine]:
+    """A checked-out stay's lines keep their dates when its own dates are edited."""
+    earliest_night = nights.arrival - timedelta(days=MAX_NIGHT_COUNT)
+    lines = await scope.session.scalars(
+        select(TaxLine)
+        .join(Reservation)
+        .where(
+            TaxLine.property_id == scope.property.id,
+            TaxLine.first_night.between(earliest_night, nights.departure - ONE_DAY),
+            TaxLine.first_night + TaxLine.night_count > nights.arrival,
+            Reservation.status.in_(ARRIVED_STATUSES),
         )
-        .join_from(Reservation, Guest)
-        .where(match_any(Reservation.id, reservation_ids), Reservation.status.in_(SOLD_STATUSES))
     )
-    taxes_by_id: dict[UUID, list[NightTax]] = {}
-    for reservation_id, arrival, departure, chosen_category, birth_date, *erased_amounts in rows:
-        category = resolve_category(chosen_category, birth_date, arrival)
-        if night_taxes := list_night_taxes(category, arrival, departure):
-            if reservation_id not in taxes_by_id:
-                taxes_by_id[reservation_id] = [NightTax(*erased_amounts)]
-            taxes_by_id[reservation_id].extend(night_taxes)
-    return {reservation_id: sum_night_taxes(taxes) for reservation_id, taxes in taxes_by_id.items()}
+    return lines.all()

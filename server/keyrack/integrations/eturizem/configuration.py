@@ -12,7 +12,7 @@ from keyrack.accounts.properties.registration import (
     require_registration_set_up,
     require_slovenia,
 )
-from keyrack.billing.tourist_tax.editing import TaxRateInput, save_tax_rate
+from keyrack.billing.tourist_tax.editing import TaxRateInput, propose_rate_date, save_tax_rate
 from keyrack.billing.tourist_tax.rates import list_tax_rates
 from keyrack.billing.tourist_tax.schemas import TaxRateResponse
 from keyrack.core.errors import InvalidFieldError, InvalidInputError
@@ -94,7 +94,8 @@ async def save_account(
     scope.session.add(account)
     await configure_facility(scope, account.facility_id, request.next_serial_number)
     if request.tax_rate:
-        await save_tax_rate(scope, TaxRateInput(scope.get_today(), request.tax_rate))
+        valid_from = request.tax_valid_from or await propose_rate_date(scope)
+        await save_tax_rate(scope, TaxRateInput(valid_from, request.tax_rate))
 
 
 async def update_options(scope: LockedScope, request: OptionsUpdate) -> None:
@@ -110,7 +111,7 @@ async def update_options(scope: LockedScope, request: OptionsUpdate) -> None:
 
 async def load_registration_settings(scope: PropertyScope) -> RegistrationSettings:
     if not is_registration_set_up(scope.property):
-        return RegistrationSettings()
+        return RegistrationSettings(proposed_tax_valid_from=await propose_rate_date(scope))
     account = await load_account(scope)
     counters = await scope.session.scalars(
         select(SerialCounter).filter_by(property_id=scope.property.id, year=scope.get_today().year)

@@ -4,11 +4,10 @@ from collections.abc import Sequence
 from itertools import batched
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Numeric, Uuid, delete, func, literal, select, update
+from sqlalchemy import delete, select, update
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
 from keyrack.accounts.properties.registration import require_slovenia
-from keyrack.billing.tourist_tax.totals import load_reservation_taxes
 from keyrack.core.database import match_any
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.integrations.eturizem.retention import (
@@ -100,26 +99,9 @@ async def delete_guests(scope: LockedScope, reservation_ids: Sequence[UUID]) -> 
 
 
 async def clear_guest_columns(scope: LockedScope, reservation_ids: Sequence[UUID]) -> None:
-    """Also store the guests' tourist tax in the `erased_` columns, so that no balance changes."""
-    taxes_by_id = await load_reservation_taxes(scope, reservation_ids)
-    taxes = (
-        func.unnest(
-            literal(list(taxes_by_id), ARRAY(Uuid)),
-            literal([tax.amount for tax in taxes_by_id.values()], ARRAY(Numeric)),
-            literal([tax.municipal_amount for tax in taxes_by_id.values()], ARRAY(Numeric)),
-        )
-        .table_valued("id", "amount", "municipal_amount")
-        .render_derived()
-    )
-    clear_guests = update(Reservation).values(guest_names="", listed_guest_count=0)
     connection = await scope.session.connection()
     await connection.execute(
-        clear_guests.where(Reservation.id == taxes.c.id).values(
-            erased_tax_amount=taxes.c.amount, erased_municipal_amount=taxes.c.municipal_amount
-        )
-    )
-    await connection.execute(
-        clear_guests.where(
-            match_any(Reservation.id, reservation_ids), Reservation.listed_guest_count > 0
-        )
+        update(Reservation)
+        .where(match_any(Reservation.id, reservation_ids), Reservation.listed_guest_count > 0)
+        .values(guest_names="", listed_guest_count=0)
     )

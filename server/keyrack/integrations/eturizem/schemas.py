@@ -34,7 +34,10 @@ class RegistrationAccountUpdate(Schema):
     facility_id: FacilityId | None = None
     next_serial_number: Annotated[SerialNumber | None, BlankAsNone] = None
     tax_rate: Annotated[RateAmount | None, BlankAsNone] = Field(
-        default=None, description="The rate from today."
+        default=None, description="The rate from `taxValidFrom`."
+    )
+    tax_valid_from: Annotated[CalendarDate | None, BlankAsNone] = Field(
+        default=None, description="Null means `proposedTaxValidFrom` at set-up, and later today."
     )
 
 
@@ -74,6 +77,9 @@ class RegistrationSettings(Schema):
     account: AccountResponse | None = Field(default=None, description="Null before set-up.")
     unit_facilities: list[UnitFacilityResponse] = Field(default=[])
     tax_rates: list[TaxRateResponse] = Field(default=[], description="Latest first.")
+    proposed_tax_valid_from: date | None = Field(
+        default=None, description="Before set-up: covers this month and every stay in the house."
+    )
     uncancelled_serial_numbers: list[int] = Field(
         default=[], description="Records whose cancellation the service recently rejected."
     )

@@ -10,7 +10,7 @@ from keyrack.inventory.allocations import Allocation, build_allocation, move_all
 from keyrack.inventory.availability import check_availability
 from keyrack.inventory.nights import load_allocation
 from keyrack.models.reservations import Reservation, ReservationStatus
-from keyrack.pricing.prices import calculate_move_price
+from keyrack.pricing.prices import propose_revised_price
 from keyrack.reports.calendar.schemas import MoveProposal, MoveProposalQuery
 from keyrack.reports.reservations.summaries import load_summary
 from keyrack.reservations.status import ReservationAction, require_action
@@ -35,7 +35,7 @@ async def propose_move(
         override_restrictions=scope.has_permission(Permission.OVERRIDE_RESTRICTIONS),
     )
 
-    proposed_price = calculate_move_price(rates, reservation, moved_allocation, from_date)
+    proposed_price = propose_revised_price(rates, reservation, allocation, moved_allocation)
     return MoveProposal(
         reservation=await load_summary(scope.session, reservation.id),
         arrival=moved_allocation.arrival,

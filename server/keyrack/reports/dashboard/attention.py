@@ -14,7 +14,6 @@ from sqlalchemy import (
 
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.billing.balance import load_balances
 from keyrack.models.feeds import (
     CalendarFeed,
     EmptyCalendarQuestion,
@@ -23,6 +22,7 @@ from keyrack.models.feeds import (
     match_open_double_bookings,
 )
 from keyrack.models.reservations import ACTIVE_STATUSES, Reservation, ReservationStatus
+from keyrack.reports.dashboard.balances import list_balance_items
 from keyrack.reports.dashboard.registration import list_registration_items
 from keyrack.reports.dashboard.schemas import (
     MAX_ATTENTION_STAY_COUNT,
@@ -125,17 +125,6 @@ def find_overdue_departures(stays: list[DashboardStay], today: date) -> Attentio
     return build_item(AttentionKind.OVERDUE_DEPARTURE, overdue_stays)
 
 
-async def load_due_balances(scope: PropertyScope, stays: list[DashboardStay]) -> AttentionItem:
-    """List those of `stays` whose `departure` is today or earlier and whose balance is above 0."""
-    today = scope.get_today()
-    departing_stays = [stay for stay in stays if stay.departure <= today]
-    balances = await load_balances(scope, [stay.id for stay in departing_stays])
-    unpaid_stays = [stay for stay in departing_stays if balances[stay.id] > 0]
-    item = build_item(AttentionKind.BALANCE_DUE, unpaid_stays)
-    item.balances = {stay.id: balances[stay.id] for stay in item.stays}
-    return item
-
-
 async def list_attention_items(
     scope: PropertyScope, stays: list[DashboardStay]
 ) -> list[AttentionItem]:
@@ -143,7 +132,7 @@ async def list_attention_items(
     items = [
         *await load_counted_items(scope),
         find_overdue_departures(stays, scope.get_today()),
-        await load_due_balances(scope, stays),
+        *await list_balance_items(scope),
         *await list_registration_items(scope, stays),
     ]
     items.sort(key=lambda item: list(AttentionKind).index(item.kind))

@@ -24,6 +24,8 @@ class DashboardStay(Schema):
     arrival: datetime.date
     departure: datetime.date
     version: int
+    balance: Decimal
+    payments_unknown: bool
     due_action: ReservationAction | None = Field(
         description="`check_in` from the arrival day, and `check_out` from the departure day."
     )
@@ -42,6 +44,7 @@ class AttentionKind(StrEnum):
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
     BALANCE_DUE = "balance_due"
+    REFUND_DUE = "refund_due"
     MONTHLY_REPORT_DUE = "monthly_report_due"
     CERTIFICATE_EXPIRING = "certificate_expiring"
     GUEST_DATA_EXPIRED = "guest_data_expired"
@@ -52,6 +55,7 @@ class AttentionItem(Schema):
     count: int
     stays: list[DashboardStay] = Field(default=[], max_length=MAX_ATTENTION_STAY_COUNT)
     balances: dict[UUID, Decimal] = Field(default={}, description="Amounts due, by stay id.")
+    balance_total: Decimal | None = Field(default=None, description="Of all `count` stays.")
     stay_count: int | None = Field(default=None, description="Set where `count` counts guests.")
     due_at: datetime.datetime | None = Field(default=None, description="The earliest deadline.")
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date
+from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
@@ -25,6 +26,8 @@ class StayRow(NamedTuple):
     arrival: date
     departure: date
     version: int
+    balance: Decimal
+    payments_unknown: bool
     unit_id: UUID
     unit_name: str
 
@@ -60,6 +63,8 @@ async def load_stays(
             Reservation.arrival,
             Reservation.departure,
             Reservation.version,
+            Reservation.balance,
+            Reservation.payments_unknown,
             Unit.id,
             Unit.name,
         )

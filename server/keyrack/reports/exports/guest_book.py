@@ -1,16 +1,12 @@
 """The guest book that a host has to keep, as CSV: one row per guest who arrived in a period."""
 
-from collections.abc import Sequence
-from decimal import Decimal
 from operator import attrgetter
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import or_, select
+from sqlalchemy import func, or_, select
 
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.billing.tourist_tax.calculation import calculate_taxes_by_night, sum_night_taxes
 from keyrack.billing.tourist_tax.categories import resolve_category
-from keyrack.billing.tourist_tax.rates import list_tax_rates
 from keyrack.core.dates import Period
 from keyrack.core.encryption import Cipher
 from keyrack.integrations.eturizem.arrivals import SERVICE_TIME_ZONE
@@ -18,7 +14,7 @@ from keyrack.integrations.eturizem.guest_rows import get_document_name
 from keyrack.models.guests import Guest
 from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import ARRIVED_STATUSES, Reservation
-from keyrack.models.tax_rates import TaxRate
+from keyrack.models.tax_lines import TaxLine
 from keyrack.reports.exports.csv_files import (
     BATCH_ROW_COUNT,
     Columns,
@@ -38,6 +34,9 @@ GUEST_BOOK_QUERY = (
         Reservation.reference,
         Reservation.arrival,
         Reservation.departure,
+        select(func.round(func.coalesce(func.sum(TaxLine.amount), 0), 2))
+        .where(TaxLine.guest_id == Guest.id)
+        .label("tax_amount"),
     )
     .join_from(Reservation, Guest)
     .outerjoin(GuestRecord, GuestRecord.guest_id == Guest.id)
@@ -57,11 +56,7 @@ def get_tax_category(row: ResultRow) -> int:
     return resolve_category(row.Guest.tax_category, row.Guest.birth_date, row.arrival)
 
 
-def build_columns(cipher: Cipher, rates: Sequence[TaxRate]) -> Columns[ResultRow]:
-    def calculate_tax(row: ResultRow) -> Decimal:
-        taxes = calculate_taxes_by_night(rates, get_tax_category(row), row.arrival, row.departure)
-        return sum_night_taxes(list(taxes.values())).amount
-
+def build_columns(cipher: Cipher) -> Columns[ResultRow]:
     return {
         "Facility ID": attrgetter("facility_id"),
         "Serial number": attrgetter("serial_number"),
@@ -76,7 +71,7 @@ def build_columns(cipher: Cipher, rates: Sequence[TaxRate]) -> Columns[ResultRow
         "Arrival time": format_arrival_time,
         "Departure": attrgetter("departure"),
         "Tax category": get_tax_category,
-        "Tourist and promotion tax": calculate_tax,
+        "Tourist and promotion tax": attrgetter("tax_amount"),
         "Reference": attrgetter("reference"),
         "Registration": attrgetter("Guest.registration_status"),
         "Receipt": attrgetter("package_guid"),
@@ -86,7 +81,7 @@ def build_columns(cipher: Cipher, rates: Sequence[TaxRate]) -> Columns[ResultRow
 async def export_guest_book(
     scope: PropertyScope, period: Period, dialect: CsvDialect
 ) -> CsvResponse:
-    columns = build_columns(scope.context.cipher, await list_tax_rates(scope))
+    columns = build_columns(scope.context.cipher)
     result = await scope.session.stream(
         GUEST_BOOK_QUERY.where(
             Reservation.property_id == scope.property.id,

@@ -10,6 +10,7 @@ from sqlalchemy import Select, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from keyrack.core.dates import Period
+from keyrack.core.money import round_amount
 from keyrack.models.properties import Property
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
@@ -63,6 +64,12 @@ COLUMNS: Columns[ResultRow] = {
     "Phone": attrgetter("phone"),
     "E-mail": attrgetter("email"),
     "Note": attrgetter("note"),
+    "Charges": lambda row: round_amount(row.charge_amount, row.currency),
+    "Tourist tax": lambda row: round_amount(row.tax_amount, row.currency),
+    "Bill": attrgetter("bill_amount"),
+    "Collected by channel": attrgetter("channel_amount"),
+    "Payments": lambda row: round_amount(row.paid_amount, row.currency),
+    "Balance": lambda row: None if row.payments_unknown else row.balance,
 }
 
 
@@ -83,6 +90,9 @@ def select_reservations(property: Property, period: Period) -> Select[*tuple[Any
     return (
         SUMMARY_QUERY.add_columns(
             Reservation.commission_pct,
+            Reservation.charge_amount,
+            Reservation.tax_amount,
+            Reservation.paid_amount,
             Reservation.booking_date_unknown,
             func.timezone(property.time_zone, Reservation.created_at).label("local_created_at"),
             *night_totals.c,

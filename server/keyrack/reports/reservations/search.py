@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import date, datetime
+from decimal import Decimal
 from enum import StrEnum
 from operator import attrgetter
 from typing import Annotated, Literal
@@ -11,6 +12,7 @@ from pydantic import Field
 from sqlalchemy import ColumnElement, and_, any_, func, or_, select, tuple_
 
 from keyrack.accounts.access.scope import PropertyScope
+from keyrack.billing.balance import IS_REFUND_DUE, IS_UNPAID, sum_balances
 from keyrack.core.dates import ONE_DAY, get_day_start, validate_period
 from keyrack.core.fields import (
     MAX_DATE,
@@ -53,6 +55,10 @@ class ReservationQuery(PageQuery):
     )
     price_estimated: bool | None = None
     is_sold: bool | None = None
+    has_balance: bool | None = Field(
+        default=None, description="`balance` is above 0, and `paymentsUnknown` is false."
+    )
+    has_refund_due: bool | None = Field(default=None, description="`balance` is below 0.")
     search_text: Annotated[str, limit_text(100)] = Field(default="", alias="q")
 
 
@@ -61,12 +67,22 @@ class ReservationPage(Page[ReservationSummary]):
     is_count_capped: bool = Field(
         default=False, description="A search matches more than `totalCount`."
     )
+    balance_total: Decimal | None = Field(
+        default=None, description="The sum over all pages, with `hasBalance` or `hasRefundDue`."
+    )
 
 
 async def list_reservations(scope: PropertyScope, query: ReservationQuery) -> ReservationPage:
-    """List in date order under a filter on stay dates, and otherwise newest first."""
     conditions = list(build_conditions(scope, query))
     items, next_cursor = await load_page(scope, query, conditions)
+    if lists_open_balances(query):
+        total_count, balance_total = await sum_balances(scope, *conditions)
+        return ReservationPage(
+            items=items,
+            next_cursor=next_cursor,
+            total_count=total_count,
+            balance_total=balance_total,
+        )
     has_other_pages = query.cursor or next_cursor
     match_count = await count_matches(scope, query, conditions) if has_other_pages else len(items)
     is_count_capped = bool(query.search_text) and match_count > MAX_SEARCH_COUNT
@@ -84,15 +100,14 @@ async def load_page(
     # Selecting the ids first joins units and channels to one page instead of all matches.
     page_ids = select(Reservation.id).where(*conditions).limit(query.limit + 1)
 
-    if has_period(query) and query.date_field is not DateField.CREATED:
-        sort_field = "departure" if query.date_field is DateField.DEPARTURE else "arrival"
+    sort_field = get_sort_field(query)
+    if sort_field != "created_at":
         sort_columns = (getattr(Reservation, sort_field), Reservation.id)
         order = [column.asc() for column in sort_columns]
         if query.cursor:
             last_date_and_id = decode_cursor(query.cursor, tuple[date, UUID])
             page_ids = page_ids.where(tuple_(*sort_columns) > last_date_and_id)
     else:
-        sort_field = "created_at"
         sort_columns = (Reservation.created_at, Reservation.id)
         order = [column.desc() for column in sort_columns]
         if query.cursor:
@@ -115,6 +130,16 @@ async def count_matches(
     return counts.one()
 
 
+def get_sort_field(query: ReservationQuery) -> Literal["arrival", "departure", "created_at"]:
+    if has_period(query) and query.date_field is not DateField.CREATED:
+        return "departure" if query.date_field is DateField.DEPARTURE else "arrival"
+    return "departure" if lists_open_balances(query) else "created_at"
+
+
+def lists_open_balances(query: ReservationQuery) -> bool:
+    return bool(query.has_balance or query.has_refund_due)
+
+
 def has_period(query: ReservationQuery) -> bool:
     return query.first_date is not None or query.last_date is not None
 
@@ -135,6 +160,10 @@ def build_conditions(
     if query.is_sold is not None:
         is_sold = Reservation.status.in_(SOLD_STATUSES)
         yield is_sold if query.is_sold else ~is_sold
+    if query.has_balance is not None:
+        yield IS_UNPAID if query.has_balance else ~IS_UNPAID
+    if query.has_refund_due is not None:
+        yield IS_REFUND_DUE if query.has_refund_due else ~IS_REFUND_DUE
     if query.channel_ids:
         yield Reservation.channel_id.in_(query.channel_ids)
     if query.unit_ids:

@@ -46,6 +46,15 @@ class ReservationSummary(Schema):
     contact_id: UUID | None
     total_price: Decimal
     price_estimated: bool
+    bill_amount: Decimal = Field(description="Accommodation, charges and tax, or only the fee.")
+    channel_collects: bool = Field(description="The guest pays the accommodation to the channel.")
+    channel_amount: Decimal = Field(
+        description="What the channel collects, less the payments with the method `channel`."
+    )
+    balance: Decimal = Field(description="The amount still to pay; negative if a refund is due.")
+    payments_unknown: bool = Field(
+        description="The stay was imported after its end and nothing is paid. It is not a debt."
+    )
     currency: str
     note: str
     status: ReservationStatus

@@ -24,6 +24,7 @@ def match_payments(property: Property, period: Period) -> ColumnElement[bool]:
     return and_(
         Payment.property_id == property.id,
         Payment.date.between(period.first_date, period.last_date),
+        Payment.voided_at.is_(None),
     )
 
 

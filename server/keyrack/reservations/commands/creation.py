@@ -6,6 +6,8 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.billing.opening import load_bill_opener
+from keyrack.core.money import split_amount
 from keyrack.inventory.allocations import Allocation, build_allocation
 from keyrack.inventory.availability import check_availability
 from keyrack.inventory.channels import load_channel
@@ -13,7 +15,12 @@ from keyrack.inventory.nights import apply_allocation, write_allocation
 from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
-from keyrack.pricing.prices import apply_entered_price, calculate_default_price
+from keyrack.pricing.prices import (
+    apply_entered_price,
+    apply_night_prices,
+    calculate_default_price,
+    price_nights,
+)
 from keyrack.reservations.contacts.main_guests import link_main_guest
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.references import generate_reference, replace_used_references
@@ -70,9 +77,13 @@ async def create_reservation(
     default_price = calculate_default_price(rates, allocation)
     reservation = build_reservation(scope, values, channel, allocation, default_price)
     apply_entered_price(reservation, total_price)
+    apply_night_prices(reservation, price_nights(rates, allocation))
+    bill_opener = await load_bill_opener(scope)
+    charges, tax_lines = bill_opener.open_bills([reservation])
     await replace_used_references(scope, [reservation])
     await link_main_guest(scope, reservation, values.contact_id)
     await write_allocation(scope, reservation, allocation)
+    scope.session.add_all([*charges, *tax_lines])
     await scope.publish_event(
         ReservationChanged(
             reservation,
@@ -100,7 +111,12 @@ def build_reservation(
         reference=generate_reference(),
         channel_id=channel.id,
         commission_pct=channel.commission_pct,
+        channel_collects=channel.collects_payment,
         total_price=total_price,
+        night_prices=split_amount(total_price, allocation.night_count, scope.property.currency),
+        discount_amount=Decimal(0),
+        charge_amount=Decimal(0),
+        tax_amount=Decimal(0),
         currency=scope.property.currency,
         status=ReservationStatus.CONFIRMED,
         version=1,

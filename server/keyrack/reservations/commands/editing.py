@@ -18,7 +18,7 @@ from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import ARRIVED_STATUSES, SOLD_STATUSES, Reservation
 from keyrack.models.units import Unit
-from keyrack.pricing.prices import apply_entered_price
+from keyrack.pricing.prices import apply_entered_price, price_revised_nights
 from keyrack.reservations.commands.creation import (
     PLAIN_FIELDS,
     ReservationInput,
@@ -113,10 +113,11 @@ async def rename_main_guest(scope: LockedScope, reservation: Reservation, name: 
 
 
 def change_channel(reservation: Reservation, channel: Channel) -> None:
-    """`commission_pct` keeps its booked value while the channel stays the same."""
+    """The values copied from the channel stay as booked while the channel is the same."""
     if channel.id != reservation.channel_id:
         reservation.channel_id = channel.id
         reservation.commission_pct = channel.commission_pct
+        reservation.channel_collects = channel.collects_payment
 
 
 async def change_allocation(
@@ -140,11 +141,14 @@ async def change_allocation(
             "arrival_after_check_in",
             f"arrival ({arrival}) is in the future, but the status is {reservation.status}.",
         )
-    _, revision.overridden_violations = await check_availability(
+    rates, revision.overridden_violations = await check_availability(
         scope,
         allocation,
         party_size=reservation.party_size,
         previous_allocation=revision.allocation,
         override_restrictions=override_restrictions,
+    )
+    revision.night_prices = price_revised_nights(
+        rates, reservation, revision.allocation, allocation
     )
     revision.allocation = allocation

@@ -4,11 +4,17 @@ from dataclasses import dataclass, field, fields
 from datetime import date
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.billing.tourist_tax.past_stays import preserve_charged_category
+from keyrack.billing.tourist_tax.categories import resolve_category
+from keyrack.billing.tourist_tax.storage import recalculate_taxes
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.models.guests import DocumentKind, DocumentType, Guest, Sex
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
+from keyrack.models.reservations import (
+    ACTIVE_STATUSES,
+    SOLD_STATUSES,
+    Reservation,
+    ReservationStatus,
+)
 from keyrack.reservations.contacts.listed_guests import link_listed_guest
 from keyrack.reservations.contacts.matching import compute_document_digest
 from keyrack.reservations.contacts.storage import delete_unused_contact
@@ -77,6 +83,18 @@ async def update_guest(scope: LockedScope, guest: Guest, values: GuestInput) -> 
         await complete_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
 
 
+def preserve_charged_category(
+    reservation: Reservation, guest: Guest, previous_birth_date: date
+) -> None:
+    """After check-out, keep the category that the stored tax is for, whatever `birth_date` is."""
+    if reservation.status is not ReservationStatus.CHECKED_OUT:
+        return
+    arrival = reservation.arrival
+    charged_category = resolve_category(guest.tax_category, previous_birth_date, arrival)
+    if charged_category != resolve_category(guest.tax_category, guest.birth_date, arrival):
+        guest.tax_category = charged_category
+
+
 async def set_tax_category(scope: LockedScope, guest: Guest, tax_category: int | None) -> None:
     if tax_category != guest.tax_category:
         guest.tax_category = tax_category
@@ -119,10 +137,12 @@ def apply_guest_input(scope: PropertyScope, guest: Guest, values: GuestInput) ->
 async def complete_guest_change(
     scope: LockedScope, reservation: Reservation, guest: Guest, action: HistoryAction
 ) -> None:
-    """Copy the guest list's size and names to `reservation`, and publish ReservationChanged."""
+    """Update the guest count, names and tax of `reservation`, and publish ReservationChanged."""
     listed_guests = await list_guests(scope.session, reservation.id)
     reservation.listed_guest_count = len(listed_guests)
     reservation.guest_names = " ".join(listed.full_name for listed in listed_guests)
+    if reservation.status in ACTIVE_STATUSES:
+        await recalculate_taxes(scope, [reservation])
     await scope.publish_event(
         ReservationChanged(reservation, action, details={"guestName": guest.full_name})
     )

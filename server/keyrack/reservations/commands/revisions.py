@@ -1,8 +1,9 @@
 """The steps that all versioned changes of a reservation share."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
+from decimal import Decimal
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
@@ -10,6 +11,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import LockedScope
+from keyrack.billing.stay_changes import get_billed_stay, update_bill
 from keyrack.inventory.allocations import Allocation
 from keyrack.inventory.nights import (
     apply_allocation,
@@ -22,6 +24,7 @@ from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
+from keyrack.pricing.prices import apply_night_prices
 from keyrack.reservations.departure import refresh_actual_departure
 from keyrack.reservations.events import FieldChange, ReservationChanged
 
@@ -40,12 +43,14 @@ RECORDED_FIELDS = (
     "email",
     "total_price",
     "price_estimated",
+    "channel_collects",
     "note",
     "status",
     "nights_released",
     "created_at",
 )
-VERSIONED_FIELDS = (*RECORDED_FIELDS, "contact_id")
+VERSIONED_FIELDS = (*RECORDED_FIELDS, "contact_id", "discount_pct", "discount_reason")
+PRICED_FIELDS = ("arrival", "departure", "total_price")
 MODELS_BY_FOREIGN_KEY: dict[str, type[Unit | Channel]] = {"unit_id": Unit, "channel_id": Channel}
 
 
@@ -54,6 +59,8 @@ class Revision:
     """The parts of a change that are not attributes of the Reservation."""
 
     allocation: Allocation
+    # One for each night of `allocation`. They are scaled to the reservation's `total_price`.
+    night_prices: Sequence[Decimal]
     overridden_violations: list[Violation] = field(default_factory=list)
     history_details: dict[str, str] = field(default_factory=dict)
 
@@ -62,14 +69,15 @@ class Revision:
 async def revise_reservation(
     scope: LockedScope, reservation: Reservation, action: HistoryAction
 ) -> AsyncIterator[Revision]:
-    """Run the block, then store the nights and the next version, and publish ReservationChanged.
+    """Run the block, then store the nights, the bill and the next version, and publish the event.
 
     A block that changes nothing keeps the version and publishes no event.
     """
     previous_values = get_versioned_values(reservation)
     previous_allocation = await load_allocation(scope.session, reservation)
     previous_night_rows = build_night_rows(reservation, previous_allocation)
-    revision = Revision(previous_allocation)
+    previous_stay = get_billed_stay(reservation)
+    revision = Revision(previous_allocation, reservation.night_prices)
 
     yield revision
 
@@ -79,10 +87,14 @@ async def revise_reservation(
         return
     if action is not HistoryAction.CHECKED_OUT:
         await refresh_actual_departure(scope, reservation)
+    # A move at the same price, such as a free upgrade, leaves each night's price as it is.
+    if any(values[name] != previous_values[name] for name in PRICED_FIELDS):
+        apply_night_prices(reservation, revision.night_prices)
     reservation.version += 1
     reservation.updated_at = scope.get_current_time()
     if build_night_rows(reservation, revision.allocation) != previous_night_rows:
         await write_allocation(scope, reservation, revision.allocation)
+    await update_bill(scope, reservation, previous_stay)
     changes = [
         await build_field_change(scope.session, name, previous_values[name], values[name])
         for name in RECORDED_FIELDS

@@ -3,20 +3,17 @@
 from decimal import Decimal
 
 from keyrack.accounts.access.scope import LockedScope
-from keyrack.billing.payments import PaymentInput, add_payment
+from keyrack.billing.stay_changes import cancel_bill
 from keyrack.core.errors import ApiError
-from keyrack.inventory.allocations import revise_allocation
 from keyrack.models.guests import Guest
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
-from keyrack.pricing.prices import apply_entered_price
 from keyrack.reservations.commands.editing import rename_main_guest
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.contacts.main_guests import relink_main_guest
 from keyrack.reservations.contacts.storage import get_main_guest_details
-from keyrack.reservations.departure import calculate_actual_departure
 from keyrack.reservations.guest_list import list_guests
-from keyrack.reservations.status import ReservationAction, find_early_departure, require_action
+from keyrack.reservations.status import ReservationAction, require_action
 
 
 class GuestRequiredError(ApiError):
@@ -43,46 +40,33 @@ async def complete_main_guest(scope: LockedScope, reservation: Reservation, gues
         reservation.guest_country = guest.address_country or guest.nationality
 
 
-async def check_out_reservation(
+async def cancel_reservation(
     scope: LockedScope,
     reservation: Reservation,
+    history_details: dict[str, str] | None = None,
     *,
-    shorten_stay: bool = False,
-    total_price: Decimal | None = None,
-    payment: PaymentInput | None = None,
-) -> None:
-    """`shorten_stay` ends the stay today. A `total_price` of None keeps the price."""
-    async with revise_reservation(scope, reservation, HistoryAction.CHECKED_OUT) as revision:
-        require_action(reservation, ReservationAction.CHECK_OUT, scope.get_today())
-        early_departure = find_early_departure(reservation, scope.get_today())
-        if shorten_stay and early_departure:
-            revision.allocation = revise_allocation(
-                revision.allocation, reservation.unit_id, reservation.arrival, early_departure
-            )
-        apply_entered_price(reservation, total_price)
-        reservation.status = ReservationStatus.CHECKED_OUT
-        reservation.actual_departure = calculate_actual_departure(reservation, scope.get_today())
-    if payment:
-        await add_payment(scope, reservation, payment)
-
-
-async def cancel_reservation(
-    scope: LockedScope, reservation: Reservation, history_details: dict[str, str] | None = None
+    fee_amount: Decimal | None = None,
 ) -> None:
     async with revise_reservation(scope, reservation, HistoryAction.CANCELLED) as revision:
         revision.history_details = history_details or {}
         require_action(reservation, ReservationAction.CANCEL, scope.get_today())
         reservation.status = ReservationStatus.CANCELLED
         reservation.nights_released = True
+    await cancel_bill(scope, reservation, fee_amount)
 
 
 async def mark_no_show(
-    scope: LockedScope, reservation: Reservation, *, release_nights: bool
+    scope: LockedScope,
+    reservation: Reservation,
+    *,
+    release_nights: bool,
+    fee_amount: Decimal | None,
 ) -> None:
     async with revise_reservation(scope, reservation, HistoryAction.NO_SHOW):
         require_action(reservation, ReservationAction.NO_SHOW, scope.get_today())
         reservation.status = ReservationStatus.NO_SHOW
         reservation.nights_released = release_nights
+    await cancel_bill(scope, reservation, fee_amount)
 
 
 async def release_nights(scope: LockedScope, reservation: Reservation) -> None:

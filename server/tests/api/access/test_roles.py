@@ -20,5 +20,6 @@ def test_property_list_names_the_permissions_of_staff(staff):
         "edit_guests",
         "register_guests",
         "record_payments",
+        "edit_charges",
         "leave_property",
     ]

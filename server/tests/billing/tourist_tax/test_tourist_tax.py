@@ -12,13 +12,13 @@ from tests.support.registration import (
 
 @pytest.fixture
 def tax_rate(hotel):
-    """2.50 from 10 June 2027."""
+    """2.50 from 1 June 2027."""
     return set_up_registration(hotel)["taxRates"][0]
 
 
 @pytest.fixture
 def reservation(hotel, tax_rate):
-    return hotel.create_reservation()
+    return hotel.create_reservation(adults=1)
 
 
 @pytest.fixture
@@ -79,7 +79,7 @@ def test_each_night_has_rate_of_its_date(hotel, reservation, guest):
 
 
 def test_stay_before_first_rate_has_no_tax(hotel, tax_rate):
-    reservation = hotel.create_checked_in_reservation(arrival="2027-06-01", departure="2027-06-10")
+    reservation = hotel.create_checked_in_reservation(arrival="2027-05-25", departure="2027-06-01")
 
     assert reservation["touristTax"] is None
 

@@ -1,6 +1,4 @@
 import codecs
-import csv
-import io
 from decimal import Decimal
 
 import pytest
@@ -8,18 +6,10 @@ import pytest
 from keyrack.reports.exports.csv_files import BATCH_ROW_COUNT
 from tests.support.channels import set_commission
 from tests.support.clients import read_field_errors
-from tests.support.statistics import JUNE, load_statistics
+from tests.support.exports import get_export, load_rows
+from tests.support.statistics import load_statistics
 
 KINDS = ["reservations", "nights", "payments"]
-
-
-def get_export(hotel, kind, **params):
-    return hotel.owner.get(f"/exports/{kind}", {"propertyId": hotel.id, **JUNE, **params})
-
-
-def load_rows(hotel, kind, delimiter=",", **params):
-    text = get_export(hotel, kind, **params).raise_for_status().content.decode("utf-8-sig")
-    return list(csv.DictReader(io.StringIO(text, newline=""), delimiter=delimiter))
 
 
 def sum_column(rows, header):

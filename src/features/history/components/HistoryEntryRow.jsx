@@ -21,6 +21,11 @@ const TILES_BY_ACTION = {
   guest_removed: { icon: 'account-minus-outline', tint: 'grey' },
   payment_added: { icon: 'cash', tint: 'green' },
   payment_removed: { icon: 'cash-remove', tint: 'grey' },
+  charge_added: { icon: 'cart-plus', tint: 'blue' },
+  charge_edited: { icon: 'cart-outline', tint: 'amber' },
+  charge_voided: { icon: 'cart-remove', tint: 'grey' },
+  discount_changed: { icon: 'sale-outline', tint: 'green' },
+  tax_corrected: { icon: 'bank-outline', tint: 'amber' },
 };
 
 /** Who changed what on a reservation, and when. `currency` is the reservation's. */
@@ -37,6 +42,11 @@ export function HistoryEntryRow({ entry, currency }) {
             {line}
           </Text>
         ))}
+        {Boolean(entry.details.reason) && (
+          <Text variant="secondary" color="textSecondary">
+            {t('history.reason', { text: entry.details.reason })}
+          </Text>
+        )}
         {entry.overriddenViolations.length > 0 && (
           <Column>
             <Text variant="label" color="amber">

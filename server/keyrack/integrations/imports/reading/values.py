@@ -11,7 +11,7 @@ from babel import Locale
 from pydantic import TypeAdapter, ValidationError
 
 from keyrack.core.fields import COUNTRY_CODES, CalendarDate, Email, Name, Note, Phone
-from keyrack.core.money import Amount, CommissionPct
+from keyrack.core.money import Amount, Percentage
 from keyrack.integrations.imports.errors import InvalidCellError
 from keyrack.integrations.imports.limits import MAX_LISTING_COUNT
 from keyrack.integrations.imports.reading.amounts import parse_count
@@ -24,7 +24,7 @@ from keyrack.models.units import MAX_UNITS_PER_PROPERTY
 FIELD_ADAPTERS: dict[str, TypeAdapter[Any]] = {
     "arrival": TypeAdapter(CalendarDate),
     "departure": TypeAdapter(CalendarDate),
-    "commission_pct": TypeAdapter(CommissionPct),
+    "commission_pct": TypeAdapter(Percentage),
     "email": TypeAdapter(Email),
     "name": TypeAdapter(Name),
     "note": TypeAdapter(Note),

@@ -1,0 +1,76 @@
+"""The stored tax of reservations. It is recalculated on each change until check-out."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from itertools import batched
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.accounts.properties.registration import is_registration_set_up
+from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
+from keyrack.billing.tourist_tax.rates import list_tax_rates
+from keyrack.core.database import match_any
+from keyrack.models.guests import Guest
+from keyrack.models.reservations import (
+    ACTIVE_STATUSES,
+    SOLD_STATUSES,
+    Reservation,
+    group_by_reservation,
+)
+from keyrack.models.tax_lines import TaxLine
+
+# Other requests run between the batches.
+BATCH_RESERVATION_COUNT = 250
+
+
+async def load_guests_by_reservation(
+    session: AsyncSession, reservations: Sequence[Reservation]
+) -> defaultdict[UUID, list[Guest]]:
+    ids = [reservation.id for reservation in reservations if reservation.listed_guest_count]
+    if not ids:
+        return defaultdict(list)
+    query = select(Guest).where(match_any(Guest.reservation_id, ids)).order_by(Guest.sort_index)
+    return group_by_reservation(await session.scalars(query))
+
+
+async def load_tax_lines(
+    scope: PropertyScope, reservation_ids: Sequence[UUID]
+) -> defaultdict[UUID, list[TaxLine]]:
+    if not is_registration_set_up(scope.property):
+        return defaultdict(list)
+    query = select(TaxLine).where(match_any(TaxLine.reservation_id, reservation_ids))
+    return group_by_reservation(await scope.session.scalars(query.order_by(TaxLine.sort_index)))
+
+
+async def recalculate_taxes(scope: LockedScope, reservations: Sequence[Reservation]) -> None:
+    """Replace the tax lines of `reservations` from their guests, nights and the current rates."""
+    rates = await list_tax_rates(scope)
+    if not rates:
+        return
+    guests_by_id = await load_guests_by_reservation(scope.session, reservations)
+    ids = [reservation.id for reservation in reservations]
+    await scope.session.execute(delete(TaxLine).where(match_any(TaxLine.reservation_id, ids)))
+    for reservation in reservations:
+        is_taxed = reservation.status in SOLD_STATUSES
+        lines = (
+            build_tax_lines(rates, reservation, guests_by_id[reservation.id]) if is_taxed else []
+        )
+        reservation.tax_amount = calculate_billed_tax(reservation, lines)
+        scope.session.add_all(lines)
+
+
+async def recalculate_active_stays(scope: LockedScope, first_night: date) -> None:
+    """Apply a changed rate of the nights from `first_night` to each stay that has not ended."""
+    reservations = await scope.session.scalars(
+        select(Reservation).where(
+            Reservation.property_id == scope.property.id,
+            Reservation.status.in_(ACTIVE_STATUSES),
+            Reservation.departure > first_night,
+        )
+    )
+    for batch in batched(reservations.all(), BATCH_RESERVATION_COUNT):
+        await recalculate_taxes(scope, batch)
