@@ -1,7 +1,9 @@
+import { addStaffMember } from '../support/api';
 import { getButton, getInput, getVisibleText, openApp, openTab } from '../support/app';
-import { getDateThisYear, pickDateRange } from '../support/dates';
+import { getDateThisYear, getRelativeDate, pickDateRange } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { fillNewReservation } from '../support/forms';
+import { openConnectedApp } from '../support/notifications';
 
 test.describe('with unit A booked on 10–12 June', () => {
   test.beforeEach(async ({ page, hotel }) => {
@@ -90,6 +92,21 @@ test.describe('New reservation for tonight', () => {
 
     await expect(getInput(page, 'Name')).toHaveValue('Žiga Kovačič');
   });
+});
+
+test('a unit that a colleague books meanwhile is replaced by choice', async ({ page, hotel }) => {
+  await openConnectedApp(page, await addStaffMember(hotel));
+  await getButton(page, 'New reservation').click();
+  await expect(page.getByRole('radio', { name: 'Unit A' })).toBeChecked();
+  await getInput(page, 'Name').fill('Marco Bianchi');
+  await hotel.createReservation({ arrival: getRelativeDate(0), departure: getRelativeDate(1) });
+
+  await getButton(page, 'Use Unit B for €150.00').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Marco Bianchi' })).toBeVisible();
+  const [reservation] = await hotel.listReservations();
+  expect(reservation).toMatchObject({ unitName: 'Unit B', totalPrice: '150.00' });
 });
 
 test('a walk-in for one adult is booked in five taps plus the name', async ({ page, hotel }) => {

@@ -116,8 +116,9 @@ test('with notifications denied, the bell and the inbox still work', async ({ pa
 });
 
 test('opening a notification marks it as read', async ({ page, hotel }) => {
+  const session = await signInSecondDevice(hotel);
   await hotel.createReservation(STAY);
-  await openApp(page, await signInSecondDevice(hotel), '/inbox');
+  await openApp(page, session, '/inbox');
 
   await getButton(page, /Lena Hoffmann.*Unread/).click();
 

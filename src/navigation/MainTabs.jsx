@@ -1,8 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { addEventListener, clearInitialURL } from 'expo-linking';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from './TabBar';
@@ -14,7 +12,6 @@ import { InboxScreen } from '../features/notifications/screens/InboxScreen';
 import { ReservationListScreen } from '../features/reservations/screens/ReservationListScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { StatisticsScreen } from '../features/statistics/screens/StatisticsScreen';
-import { PROPERTIES_QUERY_KEY } from '../queries/keys';
 import { useLiveUpdates } from '../queries/liveUpdates';
 import { useUnreadCount } from '../queries/notifications';
 import { hasPermission, useCurrentProperty } from '../session/currentProperty';
@@ -25,7 +22,6 @@ const Tabs = createBottomTabNavigator();
 export function MainTabs() {
   useClearOpenedLinks();
   useReservationPrefetch();
-  useCloseRevokedScreens();
   const { isRegistered } = useLiveUpdates();
   useForegroundService({ isRegistered });
   return (
@@ -99,22 +95,4 @@ function useClearOpenedLinks() {
     const subscription = addEventListener('url', clearInitialURL);
     return () => subscription.remove();
   }, []);
-}
-
-/** Closes the screens above the tabs when the user loses access to the property that they show. */
-function useCloseRevokedScreens() {
-  const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const propertyId = useCurrentProperty().id;
-  const previousPropertyId = useRef(propertyId);
-
-  useEffect(() => {
-    const previousId = previousPropertyId.current;
-    if (previousId === propertyId) return;
-    previousPropertyId.current = propertyId;
-    const hasAccess = queryClient
-      .getQueryData(PROPERTIES_QUERY_KEY)
-      .some(({ id }) => id === previousId);
-    if (!hasAccess && !navigation.isFocused()) navigation.popToTop();
-  }, [navigation, queryClient, propertyId]);
 }

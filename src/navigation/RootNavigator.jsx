@@ -1,4 +1,5 @@
 import { MainTabs } from './MainTabs';
+import { PropertyBoundary } from './PropertyBoundary';
 import { invitedRoutes, propertyRoutes, setupRoutes, signedOutRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { useAccountLanguageSync } from '../features/account/hooks/useAccountLanguageSync';
@@ -33,9 +34,22 @@ function SignedInNavigator() {
 
   const property = properties.find(({ id }) => id === selectedPropertyId) ?? properties[0];
   const routesWithoutProperty = inviteQuery.data?.hasPendingInvite ? invitedRoutes : setupRoutes;
+
+  function bindToProperty({ route, navigation, children }) {
+    if (!property || route.name === TABS_ROUTE.name) return children;
+    return (
+      <PropertyBoundary navigation={navigation} properties={properties}>
+        {children}
+      </PropertyBoundary>
+    );
+  }
+
   return (
     <CurrentPropertyContext value={property}>
-      <RouteStack routes={property ? listPermittedRoutes(property) : routesWithoutProperty} />
+      <RouteStack
+        routes={property ? listPermittedRoutes(property) : routesWithoutProperty}
+        screenLayout={bindToProperty}
+      />
     </CurrentPropertyContext>
   );
 }

@@ -8,10 +8,10 @@ const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, statusBarStyle: 'light' };
 
 /** A stack that starts at the first of `routes`. Sheets open above all of its screens. */
-export function RouteStack({ routes }) {
+export function RouteStack({ routes, screenLayout }) {
   return (
     <SheetProvider>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
         {routes.map(({ name, component, options, initialParams }) => (
           <Stack.Screen
             key={name}

@@ -6,12 +6,15 @@ import { fetchMoveQuotes } from '../services/reservationActions';
 import { fetchAvailability } from '../services/reservations';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
+// `gcTime` is 0, because a form proposes a unit and a price from the first result that it gets.
+
 /** `params` are query parameters of `GET /availability`, without `propertyId`. */
 export function useAvailabilityQuery(params, options) {
   const propertyId = usePropertyId();
   return useQuery({
     queryKey: buildPropertyKey(propertyId, resources.AVAILABILITY, params),
     queryFn: () => fetchAvailability({ propertyId, ...params }),
+    gcTime: 0,
     ...options,
   });
 }
@@ -20,6 +23,7 @@ export function useMoveQuotesQuery(reservationId, fromDate) {
   return useQuery({
     queryKey: buildPropertyKey(usePropertyId(), resources.MOVE_QUOTES, reservationId, fromDate),
     queryFn: () => fetchMoveQuotes(reservationId, fromDate),
+    gcTime: 0,
     placeholderData: keepPreviousData,
   });
 }

@@ -10,6 +10,7 @@ const STALE_DATA_ERROR_CODES = [
   'feed_state_changed',
   'invalid_transition',
   'outcome_unknown',
+  'overlap',
   'version_conflict',
 ];
 

@@ -18,12 +18,14 @@ export function confirmDiscard() {
 /**
  * Asks before the screen of a changed form is left. It is a component, so that the form becoming
  * dirty does not re-render the screen. Set `isSaved` before leaving the screen after a save.
+ * If the user stays, it calls the `onKeepEditing` of the navigation action's payload.
  */
 export function DiscardGuard({ control, isSaved }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
   usePreventRemove(isDirty && !isSaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
+    else data.action.payload?.onKeepEditing?.();
   });
   return null;
 }

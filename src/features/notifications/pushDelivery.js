@@ -5,16 +5,18 @@ import { httpClient } from '../../services/httpClient';
 import { loadPreferences } from '../../stores/preferences';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { joinDetails } from '../../utils/text';
 
 const MAX_SEPARATE_ALERT_COUNT = 5;
 
+function buildAlert(notification) {
+  const { title, message } = describeNotification(notification);
+  const propertyName = notification.hasOtherProperties && notification.propertyName;
+  return { title: joinDetails(title, propertyName), message, notification };
+}
+
 function buildAlerts(notifications) {
-  if (notifications.length <= MAX_SEPARATE_ALERT_COUNT) {
-    return notifications.map((notification) => ({
-      ...describeNotification(notification),
-      notification,
-    }));
-  }
+  if (notifications.length <= MAX_SEPARATE_ALERT_COUNT) return notifications.map(buildAlert);
   const { id, sentAt } = notifications.at(-1);
   const title = i18n.t('notifications.summary.title', { count: notifications.length });
   // Without a kind and a reservation, a tap opens the inbox.

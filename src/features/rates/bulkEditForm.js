@@ -9,12 +9,17 @@ export const MAX_DAY_COUNT = 366;
 const MAX_PERCENTAGES = { increase: 1000, decrease: 99 };
 
 /** A null `priceMode` or restriction means that the field is not changed. */
-export function getBulkEditValues({ unitIds, from, to = shiftDate(from, 6) }) {
+export function getBulkEditValues({
+  unitIds,
+  from,
+  to = shiftDate(from, 6),
+  weekdays = WEEKDAY_PRESETS.all,
+}) {
   return {
     unitIds,
     from,
     to,
-    weekdays: WEEKDAY_PRESETS.all,
+    weekdays,
     priceMode: null,
     relativePriceField: 'priceChangePct',
     // The typed texts, keyed by the field names of the server's `fieldErrors`.

@@ -74,3 +74,16 @@ export function getEditReservationValues(reservation) {
     note: reservation.note,
   };
 }
+
+/** Prefers a unit without violations and, among those, `previousUnitId`. */
+export function proposeQuote(quotes, previousUnitId) {
+  const bookableQuotes = quotes.filter((quote) => quote.isBookable);
+  const unrestrictedQuotes = bookableQuotes.filter((quote) => quote.violations.length === 0);
+  const candidates = unrestrictedQuotes.length > 0 ? unrestrictedQuotes : bookableQuotes;
+  return candidates.find((quote) => quote.unitId === previousUnitId) ?? candidates[0];
+}
+
+/** Returns the segment to which the unit of an edit applies, if any starts before `departure`. */
+export function findLastKeptSegment({ segments }, departure) {
+  return segments.findLast((segment) => segment.arrival < departure);
+}

@@ -28,7 +28,7 @@ async function countMountedCells(unitCount) {
 }
 
 async function saveRateChanges() {
-  apiMock.onPost('/bulk-edit').reply(200, {});
+  apiMock.onPost('/bulk-edit').reply(200, { unitDayCount: 1, failedUnitDayCount: 0 });
   await pressButton('Save');
   await screen.findByText('Changes saved');
   return listRequestBodies('post', '/bulk-edit')[0];
@@ -140,6 +140,30 @@ test('an invalid price is explained and not sent', async () => {
 
   expect(await screen.findByText('Enter an amount like 80 or 80.50')).toBeOnTheScreen();
   expect(listRequestBodies('post', '/bulk-edit')).toEqual([]);
+});
+
+describe('when the server cannot change a night', () => {
+  beforeEach(async () => {
+    const failures = [{ reason: 'unit_inactive', unitIds: ['unit-1'] }];
+    apiMock.onPost('/bulk-edit').reply(200, {
+      unitDayCount: 0,
+      failedUnitDayCount: 1,
+      dayResults: [{ date: '2027-06-10', appliedUnitCount: 0, failures }],
+    });
+    await renderCalendar();
+    await pressButton(TODAY_CELL_LABEL);
+    await pressButton('Minimum stay: more');
+    await pressButton('Save');
+    await screen.findByText('1 night couldn’t be changed');
+  });
+
+  test('the sheet names the night and the reason', () => {
+    expect(screen.getByText(/10 Jun · Not in service on this day/)).toBeOnTheScreen();
+  });
+
+  test('no toast reports success', () => {
+    expect(screen.queryByText('Changes saved')).toBeNull();
+  });
 });
 
 test.each(['Close', 'New reservation'])('%s asks before it discards a change', async (label) => {

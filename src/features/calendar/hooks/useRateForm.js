@@ -27,7 +27,13 @@ export function useRateForm(unit, cells, onSaved) {
   const mutation = useWrite({
     ...buildBulkEdit(property.id),
     onError: playErrorHaptic,
-    onSuccess() {
+    onSuccess({ unitDayCount, failedUnitDayCount }) {
+      if (failedUnitDayCount > 0) {
+        playErrorHaptic();
+        // The sheet stays open with the failures. The form shows what is stored, and is not dirty.
+        form.reset(unitDayCount > 0 ? form.getValues() : undefined);
+        return;
+      }
       showSuccessToast(t('calendar.rates.saved'));
       onSaved();
     },

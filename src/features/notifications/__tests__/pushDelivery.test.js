@@ -37,6 +37,15 @@ test('a push is displayed in the app’s words', async () => {
   });
 });
 
+test('a push names its property for a user who has several', async () => {
+  const { tray, webSocket } = await startRegisteredDevice();
+  const items = [buildNotification({ hasOtherProperties: true })];
+
+  await webSocket.receiveMessage({ type: 'notifications', items });
+
+  expect(tray.displayAlert.mock.lastCall[0].title).toBe('New reservation · Vila Jezero');
+});
+
 test('a displayed push is acknowledged', async () => {
   const { webSocket } = await startRegisteredDevice();
 

@@ -1,5 +1,5 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showErrorToast } from '../../../components';
@@ -45,6 +45,16 @@ export function NotificationOpener() {
     navigation.navigate(...getNotificationTarget(notification, { property, routeNames }));
   }
 
+  /** They show the current property. If the user keeps editing a form, the tap is dropped. */
+  function closeScreensAboveTabs() {
+    function onKeepEditing() {
+      // A newer tap also closes the dialog, and must not be dropped.
+      const isLatestTap = useOpenedNotificationStore.getState().notification === notification;
+      if (isLatestTap) clearOpenedNotification();
+    }
+    navigation.dispatch({ ...StackActions.popToTop(), payload: { onKeepEditing } });
+  }
+
   const runNextStep = useEffectEvent(() => {
     const { propertyId = property.id } = notification;
     dismissSheets();
@@ -55,9 +65,7 @@ export function NotificationOpener() {
     } else if (canSwitchProperty) {
       selectProperty(propertyId);
     } else {
-      // The screens above the tabs show the current property, so they close first. DiscardGuard can
-      // prevent that.
-      navigation.popToTop();
+      closeScreensAboveTabs();
     }
   });
 

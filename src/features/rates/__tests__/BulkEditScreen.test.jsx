@@ -93,3 +93,15 @@ test('the next edit starts without the applied changes', async () => {
 
   expect(await screen.findByRole('switch', { name: 'Change: Price' })).not.toBeChecked();
 });
+
+test('the next edit keeps the days of the week', async () => {
+  await renderForm();
+  await pressControl('button', 'Days of the week: All days');
+  await pressControl('radio', /^Weekends/);
+  await enterPriceDecrease('10');
+  await applyChanges();
+
+  await pressControl('button', 'Edit more');
+
+  expect(await screen.findByLabelText('Days of the week: Weekends')).toBeOnTheScreen();
+});

@@ -102,7 +102,7 @@ function useBulkEditForm({ unitIds = [], from, to } = {}) {
     onSuccess: () => playSuccessHaptic(),
   });
 
-  /** Keeps the units and the period. The changes are cleared, so that none is applied twice. */
+  /** Keeps the units and the days. The changes are cleared, so that none is applied twice. */
   function startNextEdit() {
     form.reset(getBulkEditValues(mutation.variables));
     mutation.reset();

@@ -114,6 +114,21 @@ test('a stay is extended without choosing its arrival again', async () => {
   expect(await saveForm()).toMatchObject({ arrival: '2027-06-08', departure: '2027-06-20' });
 });
 
+test('a moved stay that is shortened to its first part selects the unit of that part', async () => {
+  const segments = [
+    { unitId: 'unit-1', unitName: 'Lake Suite', arrival: '2027-06-10', departure: '2027-06-12' },
+    { unitId: 'unit-2', unitName: 'Attic', arrival: '2027-06-12', departure: '2027-06-14' },
+  ];
+  await renderForm({ unitId: 'unit-2', unitName: 'Attic', segments });
+
+  await pressControl('button', /^Dates/);
+  await pressControl('button', /^Departure/);
+  await pressControl('checkbox', /12 June 2027/);
+  await pressControl('button', 'Done');
+
+  expect(await screen.findByRole('radio', { name: /Lake Suite/ })).toBeChecked();
+});
+
 describe('the price', () => {
   test('gets no proposal while the stay is unchanged', async () => {
     await renderForm();
@@ -137,6 +152,37 @@ describe('the price', () => {
     await pressControl('button', 'Use €480.00');
 
     expect(await saveForm()).toMatchObject({ totalPrice: '480.00' });
+  });
+
+  test('accepted for another unit is not saved for the first unit', async () => {
+    await renderForm();
+    await selectUnit(/Attic/);
+    await pressControl('button', 'Use €480.00');
+
+    await selectUnit(/Lake Suite/);
+
+    expect(await saveForm()).toMatchObject({ unitId: 'unit-1', totalPrice: null });
+  });
+
+  test('returns from an accepted proposal with a notice', async () => {
+    await renderForm();
+    await selectUnit(/Attic/);
+    await pressControl('button', 'Use €480.00');
+
+    await selectUnit(/Lake Suite/);
+
+    expect(await screen.findByText(/^The price is back to €670\.00/)).toBeOnTheScreen();
+  });
+
+  test('typed after an accepted proposal survives a change of unit', async () => {
+    await renderForm();
+    await selectUnit(/Attic/);
+    await pressControl('button', 'Use €480.00');
+    await fireEvent.changeText(screen.getByLabelText('Total price'), '500');
+
+    await selectUnit(/Lake Suite/);
+
+    expect(await saveForm()).toMatchObject({ totalPrice: '500' });
   });
 
   test('is not sent while it is an estimate', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildQuote } from './quoteFixtures';
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
-import { pressControl } from '../../../../jest/interactions';
+import { pressControl, refetchQueries } from '../../../../jest/interactions';
 import {
   renderReservationScreen,
   RESERVATION_URL,
@@ -81,6 +81,47 @@ test('the proposed price is sent once it is accepted', async () => {
   await pressControl('button', 'Move to Loft');
 
   expect(await findPendingBody()).toMatchObject({ totalPrice: '720.00' });
+});
+
+test('a price accepted for one unit is not sent for another', async () => {
+  await renderMoveForm();
+  await pressControl('radio', /Loft/);
+  await pressControl('button', 'Use €720.00');
+
+  await pressControl('radio', /Attic/);
+  await pressControl('button', 'Move to Attic');
+
+  expect(await findPendingBody()).toMatchObject({ totalPrice: null });
+});
+
+describe('after a colleague has booked the preselected unit and freed another', () => {
+  beforeEach(async () => {
+    await renderMoveForm([LOFT_QUOTE]);
+    await screen.findByRole('button', { name: 'Move to Loft' });
+    const items = [{ ...LOFT_QUOTE, isFree: false, isBookable: false }, ATTIC_QUOTE];
+    apiMock.onGet(`${MOVE_URL}-quotes`).reply(200, { items });
+    await refetchQueries();
+  });
+
+  test('a notice says so', () => {
+    expect(screen.getByText('Loft is no longer available')).toBeOnTheScreen();
+  });
+
+  test('the move needs a new choice', () => {
+    expect(screen.queryByRole('button', { name: /^Move to/ })).toBeNull();
+  });
+});
+
+test('a move with an unknown outcome can be repeated when its unit is no longer quoted', async () => {
+  apiMock.onPost(MOVE_URL).timeoutOnce();
+  await renderMoveForm([LOFT_QUOTE]);
+  await pressControl('button', 'Move to Loft');
+  apiMock.onGet(`${MOVE_URL}-quotes`).reply(200, { items: [buildQuote()] });
+  await refetchQueries();
+
+  await pressControl('button', 'Move to Loft');
+
+  expect(await findPendingBody()).toMatchObject({ unitId: 'unit-2' });
 });
 
 test('a full house says that no unit is free', async () => {

@@ -1,22 +1,24 @@
 import { useWatch } from 'react-hook-form';
 
+import { useQuoteSelection } from './useQuoteSelection';
 import { useMoveQuotesQuery } from '../../../queries/availability';
 
-/**
- * Quotes each other unit from the form's `fromDate`. `selectedQuote` is that of its `unitId` or,
- * while that is null, of the only unit that can be booked.
- */
-export function useMoveQuotes(control, reservation) {
+/** Quotes each other unit from the form's `fromDate`, and selects one with `useQuoteSelection`. */
+export function useMoveQuotes(control, mutation, reservation) {
   const [fromDate, unitId] = useWatch({ control, name: ['fromDate', 'unitId'] });
-  const quotesQuery = useMoveQuotesQuery(reservation.id, fromDate);
-  const quotes = quotesQuery.data ?? [];
-  const selectedQuote = unitId
-    ? quotes.find((quote) => quote.unitId === unitId)
-    : findOnlyBookableQuote(quotes);
-  return { quotesQuery, quotes, selectedQuote, fromDate };
+  const selection = useQuoteSelection(useMoveQuotesQuery(reservation.id, fromDate), {
+    requestKey: fromDate,
+    chosenUnitId: unitId,
+    proposeQuote: proposeMoveQuote,
+    mutation,
+  });
+  return { ...selection, fromDate };
 }
 
-function findOnlyBookableQuote(quotes) {
+/** Proposes a unit only if no other can be booked, and keeps it for as long as it can be. */
+function proposeMoveQuote(quotes, previousUnitId) {
   const bookableQuotes = quotes.filter((quote) => quote.isBookable);
-  return bookableQuotes.length === 1 ? bookableQuotes[0] : undefined;
+  return bookableQuotes.length === 1
+    ? bookableQuotes[0]
+    : bookableQuotes.find((quote) => quote.unitId === previousUnitId);
 }

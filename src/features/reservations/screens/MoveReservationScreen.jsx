@@ -13,11 +13,13 @@ import {
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useReservationQuery } from '../../../queries/reservations';
 import { ConflictSummary } from '../components/actions/ConflictSummary';
+import { UnavailableUnitNotice } from '../components/form/QuoteNotices';
 import { DestinationCard } from '../components/move/DestinationCard';
 import { MovePreviewCard } from '../components/move/MovePreviewCard';
 import { RefusalNotice } from '../components/RefusalNotice';
 import { useMoveForm } from '../hooks/useMoveForm';
 import { useMoveQuotes } from '../hooks/useMoveQuotes';
+import { usePriceAcceptance } from '../hooks/usePriceAcceptance';
 
 export function MoveReservationScreen({ route }) {
   const { t } = useTranslation();
@@ -33,7 +35,9 @@ function MoveForm({ reservation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, mutation, saveMove, acceptLatestVersion } = useMoveForm(reservation);
-  const { quotesQuery, selectedQuote, fromDate } = useMoveQuotes(form.control, reservation);
+  const selection = useMoveQuotes(form.control, mutation, reservation);
+  const { selectedQuote, fromDate } = selection;
+  const priceAcceptance = usePriceAcceptance(form, [fromDate, selectedQuote?.unitId].join());
   const { error, variables } = mutation;
   // The error applies only while the unit and `fromDate` equal those of the last request.
   const isLastAttemptShown =
@@ -46,6 +50,7 @@ function MoveForm({ reservation }) {
 
   const footer = (
     <>
+      <UnavailableUnitNotice form={form} mutation={mutation} selection={selection} />
       {isLastAttemptShown && (
         <RefusalNotice error={error} onOverride={() => saveMove(selectedQuote.unitId, true)} />
       )}
@@ -58,7 +63,7 @@ function MoveForm({ reservation }) {
         }
         requiresConnection
         disabled={!selectedQuote?.isBookable}
-        isLoading={mutation.isPending || quotesQuery.isPlaceholderData}
+        isLoading={mutation.isPending || selection.query.isPlaceholderData}
         onPress={() => saveMove(selectedQuote.unitId, false)}
       />
     </>
@@ -75,8 +80,13 @@ function MoveForm({ reservation }) {
         </ScreenScrollView>
       ) : (
         <FormLayout footer={footer}>
-          <DestinationCard control={form.control} reservation={reservation} />
-          <MovePreviewCard form={form} reservation={reservation} />
+          <DestinationCard control={form.control} reservation={reservation} selection={selection} />
+          <MovePreviewCard
+            form={form}
+            reservation={reservation}
+            selection={selection}
+            priceAcceptance={priceAcceptance}
+          />
         </FormLayout>
       )}
     </>

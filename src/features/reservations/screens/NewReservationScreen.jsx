@@ -15,6 +15,7 @@ import { MainGuestFields } from '../components/form/MainGuestFields';
 import { NewReservationFooter } from '../components/form/NewReservationFooter';
 import { PriceField } from '../components/form/PriceField';
 import { StayFields } from '../components/form/StayFields';
+import { StayQuoteProvider } from '../components/form/StayQuoteProvider';
 import {
   createReservationSchema,
   getNewReservationValues,
@@ -37,22 +38,24 @@ export function NewReservationScreen({ route, navigation }) {
   return (
     <FormScreen title={t('reservations.add')}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
-      <FormLayout
-        focusClearance={SUGGESTION_CLEARANCE}
-        footer={<NewReservationFooter form={form} mutation={mutation} />}
-      >
-        <NewReservationFields form={form} />
-      </FormLayout>
+      <StayQuoteProvider control={form.control} mutation={mutation}>
+        <FormLayout
+          focusClearance={SUGGESTION_CLEARANCE}
+          footer={<NewReservationFooter form={form} mutation={mutation} />}
+        >
+          <NewReservationFields form={form} prefill={route.params?.prefill} />
+        </FormLayout>
+      </StayQuoteProvider>
     </FormScreen>
   );
 }
 
 // useForm renders its screen a second time before the first paint.
-const NewReservationFields = memo(function NewReservationFields({ form }) {
+const NewReservationFields = memo(function NewReservationFields({ form, prefill }) {
   return (
     <>
       <StayFields control={form.control} />
-      <MainGuestFields form={form} />
+      <MainGuestFields form={form} prefill={prefill} />
       <BookingFields form={form} priceField={<PriceField form={form} />} />
     </>
   );

@@ -17,7 +17,9 @@ import {
 import { MAX_NIGHT_COUNT } from '../../../../config/limits';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText } from '../../../../utils/amounts';
+import { formatDate } from '../../../../utils/dateFormats';
 import { describeRefusal } from '../../../../utils/refusalMessages';
+import { joinDetails } from '../../../../utils/text';
 import { useRateForm } from '../../hooks/useRateForm';
 
 /** Edits the rate and the restrictions of `cells`. It saves only the fields that were changed. */
@@ -61,6 +63,7 @@ export function RateForm({ unit, cells, onDirtyChange, onSaved }) {
         />
       </View>
       {mutation.error && <Notice message={describeRefusal(mutation.error)} />}
+      {mutation.data?.failedUnitDayCount > 0 && <FailureNotice result={mutation.data} />}
       <Button
         label={t('common.save')}
         requiresConnection
@@ -69,6 +72,25 @@ export function RateForm({ unit, cells, onDirtyChange, onSaved }) {
         onPress={submitForm}
       />
     </>
+  );
+}
+
+/** Lists the nights that a save has skipped, each with its reason. */
+function FailureNotice({ result: { dayResults, unitDayCount, failedUnitDayCount } }) {
+  const { t } = useTranslation();
+  const lines = dayResults.flatMap(({ date, failures }) =>
+    failures.map(({ reason }) =>
+      joinDetails(formatDate(date, 'weekdayDayMonth'), t(`bulkEdit.failureReasons.${reason}`)),
+    ),
+  );
+  if (unitDayCount > 0) lines.push(t('calendar.rates.restSaved'));
+  return (
+    <Notice
+      tint="amber"
+      role="alert"
+      title={t('calendar.rates.failedCount', { count: failedUnitDayCount })}
+      message={lines.join('\n')}
+    />
   );
 }
 

@@ -1,15 +1,18 @@
 import { useWatch } from 'react-hook-form';
 
 import { PriceProposal } from './PriceProposal';
+import { RevertedPriceNotice, UnavailableUnitNotice } from './QuoteNotices';
 import { SaveBar } from './SaveBar';
-import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
-import { useStayQuote } from '../../hooks/useStayQuote';
+import { useStayQuote } from './StayQuoteProvider';
+import { parseAmountText } from '../../../../utils/amounts';
+import { usePriceAcceptance } from '../../hooks/usePriceAcceptance';
 import { RefusalNotice } from '../RefusalNotice';
 
 /** `onSave` is called with `overrideRestrictions`. `refusal` is the error of the last save. */
-export function EditReservationFooter({ form, reservation, refusal, isSaving, onSave }) {
+export function EditReservationFooter({ form, mutation, reservation, refusal, onSave }) {
   const { control } = form;
-  const { availabilityQuery, selectedQuote } = useStayQuote(control, reservation.id);
+  const selection = useStayQuote();
+  const { query, selectedQuote } = selection;
   const [arrival, departure, unitId, typedPrice] = useWatch({
     control,
     name: ['arrival', 'departure', 'unitId', 'totalPrice'],
@@ -23,35 +26,36 @@ export function EditReservationFooter({ form, reservation, refusal, isSaving, on
     departure !== reservation.departure ||
     unitId !== reservation.unitId;
   // Saving waits for the quote, so that the user sees the new price first.
-  const isQuoting =
-    hasStayChanged && (availabilityQuery.isLoading || availabilityQuery.isPlaceholderData);
+  const isQuoting = hasStayChanged && (query.isLoading || query.isPlaceholderData);
   const hasProposal =
     hasStayChanged &&
     !isQuoting &&
     selectedQuote?.isBookable &&
     totalPrice !== null &&
     Number(selectedQuote.totalPrice) !== Number(totalPrice);
-
-  function acceptProposal() {
-    form.setValue('totalPrice', formatAmountText(selectedQuote.totalPrice), { shouldDirty: true });
-  }
+  const stayKey = [arrival, departure, unitId].join();
+  const { acceptPrice, isReverted } = usePriceAcceptance(form, stayKey);
 
   return (
     <>
+      <UnavailableUnitNotice form={form} mutation={mutation} selection={selection} />
+      {isReverted && !isQuoting && !hasProposal && totalPrice !== null && (
+        <RevertedPriceNotice price={totalPrice} currency={reservation.currency} />
+      )}
       {hasProposal && (
         <PriceProposal
-          key={[arrival, departure, unitId].join()}
+          key={stayKey}
           currentPrice={totalPrice}
           proposedPrice={selectedQuote.totalPrice}
           currency={reservation.currency}
-          onAccept={acceptProposal}
+          onAccept={() => acceptPrice(selectedQuote.totalPrice)}
         />
       )}
       <RefusalNotice error={refusal} onOverride={() => onSave(true)} />
       <SaveBar
         control={control}
         totalPrice={totalPrice}
-        isLoading={isSaving || isQuoting}
+        isLoading={mutation.isPending || isQuoting}
         onPress={() => onSave(false)}
       />
     </>

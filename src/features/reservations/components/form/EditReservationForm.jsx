@@ -7,6 +7,7 @@ import { ConflictSheet } from './ConflictSheet';
 import { EditReservationFooter } from './EditReservationFooter';
 import { MainGuestFields } from './MainGuestFields';
 import { StayFields } from './StayFields';
+import { StayQuoteProvider } from './StayQuoteProvider';
 import { StoredPriceField } from './StoredPriceField';
 import {
   Card,
@@ -51,16 +52,16 @@ export function EditReservationForm({ initialReservation }) {
       {isMergeUnsaved && <Notice tint="blue" message={t('reservationForm.conflict.merged')} />}
       <EditReservationFooter
         form={form}
+        mutation={mutation}
         reservation={reservation}
         refusal={edit.hasConflict ? null : mutation.error}
-        isSaving={mutation.isPending}
         onSave={saveChanges}
       />
     </>
   );
 
   return (
-    <>
+    <StayQuoteProvider control={form.control} mutation={mutation} reservation={reservation}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <FormLayout focusClearance={SUGGESTION_CLEARANCE} footer={footer}>
         {reservation.isSold ? (
@@ -83,7 +84,7 @@ export function EditReservationForm({ initialReservation }) {
           onReload={edit.reloadLatestVersion}
         />
       )}
-    </>
+    </StayQuoteProvider>
   );
 }
 

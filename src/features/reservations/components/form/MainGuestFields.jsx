@@ -4,13 +4,14 @@ import { Card, CountryField, EmailField, TextField } from '../../../../component
 import { MainGuestNameField } from '../../../guests/components/MainGuestNameField';
 
 /** Autofill is off, because the phone would offer its owner's details instead of the guest's. */
-export function MainGuestFields({ form }) {
+export function MainGuestFields({ form, prefill }) {
   const { t } = useTranslation();
   const { control } = form;
   return (
     <Card title={t('reservationForm.mainGuest')}>
       <MainGuestNameField
         form={form}
+        prefill={prefill}
         label={t('reservationForm.name')}
         autoCapitalize="words"
         autoCorrect={false}

@@ -1,27 +1,41 @@
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
+import { PriceProposal } from './PriceProposal';
+import { UnavailableUnitNotice } from './QuoteNotices';
+import { SaveBar } from './SaveBar';
+import { useStayQuote } from './StayQuoteProvider';
 import { playErrorHaptic } from '../../../../device/haptics';
 import { useCurrentProperty } from '../../../../session/currentProperty';
-import { parseAmountText } from '../../../../utils/amounts';
+import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
 import { useRefusalReset } from '../../hooks/useRefusalReset';
-import { useStayQuote } from '../../hooks/useStayQuote';
 import { RefusalNotice } from '../RefusalNotice';
-import { SaveBar } from './SaveBar';
 
 /** Saves the form with the unit and the price that it displays. */
 export function NewReservationFooter({ form, mutation }) {
+  const { t } = useTranslation();
   const { currency } = useCurrentProperty();
-  const { availabilityQuery, selectedQuote } = useStayQuote(form.control);
+  const selection = useStayQuote();
+  const { shownQuote, selectedQuote } = selection;
   const typedPrice = useWatch({ control: form.control, name: 'totalPrice' });
   const totalPrice =
-    typedPrice === null ? selectedQuote?.totalPrice : parseAmountText(typedPrice, currency);
+    typedPrice === null ? shownQuote?.totalPrice : parseAmountText(typedPrice, currency);
+  const hasRateChanged =
+    typedPrice === null &&
+    !selection.query.isPlaceholderData &&
+    selectedQuote?.isBookable &&
+    selectedQuote.totalPrice !== totalPrice;
   useRefusalReset(form, mutation);
+
+  function keepShownPrice() {
+    form.setValue('totalPrice', formatAmountText(totalPrice), { shouldDirty: true });
+  }
 
   function saveReservation(overrideRestrictions) {
     const sendValues = (values) =>
       mutation.mutate({
         ...values,
-        unitId: selectedQuote.unitId,
+        unitId: shownQuote.unitId,
         totalPrice,
         overrideRestrictions,
       });
@@ -30,12 +44,23 @@ export function NewReservationFooter({ form, mutation }) {
 
   return (
     <>
+      <UnavailableUnitNotice form={form} mutation={mutation} selection={selection} showsPrice />
+      {hasRateChanged && (
+        <PriceProposal
+          title={t('reservationForm.proposal.ratesChanged')}
+          currentPrice={totalPrice}
+          proposedPrice={selectedQuote.totalPrice}
+          currency={currency}
+          onAccept={selection.acceptLatestQuote}
+          onDecline={keepShownPrice}
+        />
+      )}
       <RefusalNotice error={mutation.error} onOverride={() => saveReservation(true)} />
       <SaveBar
         control={form.control}
         totalPrice={totalPrice}
-        disabled={!selectedQuote}
-        isLoading={mutation.isPending || availabilityQuery.isPlaceholderData}
+        disabled={!shownQuote}
+        isLoading={mutation.isPending || selection.query.isPlaceholderData}
         onPress={() => saveReservation(false)}
       />
     </>

@@ -2,22 +2,28 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useStayQuote } from './StayQuoteProvider';
 import { AmountField, TextButton } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
 import { formatMoney } from '../../../../utils/numberFormats';
-import { useStayQuote } from '../../hooks/useStayQuote';
 
 /** Shows the quoted price while `totalPrice` is null, and offers it once the user has typed one. */
 export function PriceField({ form }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const typedText = useWatch({ control: form.control, name: 'totalPrice' });
-  const ratePrice = useStayQuote(form.control).selectedQuote?.totalPrice;
+  const { shownQuote, selectedQuote, acceptLatestQuote } = useStayQuote();
+  const ratePrice = selectedQuote?.totalPrice;
   const differsFromRates =
     typedText !== null &&
     ratePrice !== undefined &&
     Number(parseAmountText(typedText, currency)) !== Number(ratePrice);
+
+  function restoreRatePrice() {
+    acceptLatestQuote();
+    form.setValue('totalPrice', null, { shouldDirty: true, shouldValidate: true });
+  }
 
   return (
     <View>
@@ -27,15 +33,13 @@ export function PriceField({ form }) {
         label={t('reservationForm.totalPrice')}
         hint={typedText === null && ratePrice && t('reservationForm.priceFromRates')}
         currency={currency}
-        fallbackText={ratePrice && formatAmountText(ratePrice)}
+        fallbackText={shownQuote && formatAmountText(shownQuote.totalPrice)}
       />
       {differsFromRates && (
         <TextButton
           icon="restore"
           label={t('reservationForm.useRatePrice', { price: formatMoney(ratePrice, currency) })}
-          onPress={() =>
-            form.setValue('totalPrice', null, { shouldDirty: true, shouldValidate: true })
-          }
+          onPress={restoreRatePrice}
           style={styles.resetButton}
         />
       )}

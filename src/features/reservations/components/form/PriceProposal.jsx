@@ -6,8 +6,15 @@ import { Notice, Row, TextButton } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
 
-/** Offers the rates' price for a changed stay, until the user accepts or declines it. */
-export function PriceProposal({ currentPrice, proposedPrice, currency, onAccept }) {
+/** Offers the rates' price, until the user accepts or declines it. */
+export function PriceProposal({
+  title,
+  currentPrice,
+  proposedPrice,
+  currency,
+  onAccept,
+  onDecline,
+}) {
   const { t } = useTranslation();
   const [isDeclined, setIsDeclined] = useState(false);
   if (isDeclined) return null;
@@ -18,7 +25,7 @@ export function PriceProposal({ currentPrice, proposedPrice, currency, onAccept 
     <Notice
       tint="blue"
       icon="tag-outline"
-      title={t('reservationForm.proposal.title')}
+      title={title ?? t('reservationForm.proposal.title')}
       message={t('reservationForm.proposal.message', { price, keptPrice })}
     >
       <Row gap="xl" isWrapping style={styles.buttons}>
@@ -30,7 +37,7 @@ export function PriceProposal({ currentPrice, proposedPrice, currency, onAccept 
         <TextButton
           label={t('reservationForm.proposal.decline', { price: keptPrice })}
           color="blue"
-          onPress={() => setIsDeclined(true)}
+          onPress={onDecline ?? (() => setIsDeclined(true))}
         />
       </Row>
     </Notice>

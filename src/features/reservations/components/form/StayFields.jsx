@@ -6,6 +6,7 @@ import { Card, DateRangeField, FieldRow, Notice, StepperField } from '../../../.
 import { MAX_GUESTS_PER_UNIT } from '../../../../config/limits';
 import { useToday } from '../../../../session/useToday';
 import { formatDate } from '../../../../utils/dateFormats';
+import { findLastKeptSegment } from '../../reservationForm';
 
 /** `reservation` is the stored reservation when one is edited. */
 export function StayFields({ control, reservation }) {
@@ -43,14 +44,25 @@ export function StayFields({ control, reservation }) {
       </FieldRow>
       <UnitField control={control} reservation={reservation} />
       {reservation?.segments.length > 1 && (
-        <Notice
-          tint="blue"
-          icon="swap-horizontal"
-          message={t('reservationForm.movedStay', {
-            date: formatDate(reservation.segments.at(-1).arrival),
-          })}
-        />
+        <MovedStayNotice control={control} reservation={reservation} />
       )}
     </Card>
   );
+}
+
+/** Says to which nights of a stay in several units the chosen unit applies. */
+function MovedStayNotice({ control, reservation }) {
+  const { t } = useTranslation();
+  const [arrival, departure] = useWatch({ control, name: ['arrival', 'departure'] });
+  const { segments, unitName } = reservation;
+  const segment = findLastKeptSegment(reservation, departure);
+  if (!segment) return null;
+
+  const hasEarlierUnit = segment !== segments[0] && arrival < segment.arrival;
+  const sentences = [
+    hasEarlierUnit && t('reservationForm.movedStay', { date: formatDate(segment.arrival) }),
+    segment !== segments.at(-1) && t('reservationForm.endsBeforeMove', { unitName }),
+  ].filter(Boolean);
+  if (sentences.length === 0) return null;
+  return <Notice tint="blue" icon="swap-horizontal" message={sentences.join(' ')} />;
 }

@@ -2,12 +2,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ReplacedUnitNotice } from './QuoteNotices';
+import { useStayQuote } from './StayQuoteProvider';
 import { UnitPicker } from './UnitPicker';
 import { Notice, QueryContent, Row, Skeleton, SkeletonBlock } from '../../../../components';
 import { useToday } from '../../../../session/useToday';
 import { radii } from '../../../../theme';
 import { describeViolations } from '../../../../utils/refusalMessages';
-import { useStayQuote } from '../../hooks/useStayQuote';
 
 function hasPastNightsInUnit(reservation, today) {
   return reservation?.status === 'checked_in' && reservation.segments.at(-1).arrival < today;
@@ -20,14 +21,12 @@ export function UnitField({ control, reservation }) {
     field: { ref, ...field },
     fieldState,
   } = useController({ control, name: 'unitId' });
-  const { availabilityQuery, quotes, selectedQuote, isTooLong } = useStayQuote(
-    control,
-    reservation?.id,
-  );
+  const selection = useStayQuote();
+  const { query, quotes, selectedQuote, isTooLong } = selection;
   if (isTooLong) return <Notice tint="amber" message={t('fieldErrors.invalid_night_count')} />;
 
   return (
-    <QueryContent query={availabilityQuery} skeleton={<UnitFieldSkeleton />}>
+    <QueryContent query={query} skeleton={<UnitFieldSkeleton />}>
       {() => (
         <>
           <UnitPicker
@@ -38,6 +37,7 @@ export function UnitField({ control, reservation }) {
             onChange={field.onChange}
             error={fieldState.error}
           />
+          <ReplacedUnitNotice selection={selection} />
           {hasPastNightsInUnit(reservation, today) && field.value !== reservation.unitId && (
             <Notice
               tint="amber"

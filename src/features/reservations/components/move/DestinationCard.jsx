@@ -13,15 +13,15 @@ import {
 import { useToday } from '../../../../session/useToday';
 import { radii } from '../../../../theme';
 import { describeViolations } from '../../../../utils/refusalMessages';
-import { useMoveQuotes } from '../../hooks/useMoveQuotes';
 import { getLastNight } from '../../moveForm';
+import { ReplacedUnitNotice } from '../form/QuoteNotices';
 import { UnitPicker } from '../form/UnitPicker';
 
-export function DestinationCard({ control, reservation }) {
+export function DestinationCard({ control, reservation, selection }) {
   const { t } = useTranslation();
   const today = useToday();
   const { field, fieldState } = useController({ control, name: 'unitId' });
-  const { quotesQuery, quotes, selectedQuote, fromDate } = useMoveQuotes(control, reservation);
+  const { query, quotes, selectedQuote, fromDate } = selection;
   const skeleton = (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock height={78} radius={radii.control} />
@@ -40,7 +40,7 @@ export function DestinationCard({ control, reservation }) {
         maxDate={getLastNight(reservation)}
       />
       {fromDate < today && <Notice tint="amber" message={t('reservations.move.pastDate')} />}
-      <QueryContent query={quotesQuery} skeleton={skeleton}>
+      <QueryContent query={query} skeleton={skeleton}>
         {() =>
           quotes.some((quote) => quote.isBookable) ? (
             <UnitPicker
@@ -54,6 +54,7 @@ export function DestinationCard({ control, reservation }) {
           )
         }
       </QueryContent>
+      <ReplacedUnitNotice selection={selection} />
       {selectedQuote?.isBookable && selectedQuote.violations.length > 0 && (
         <Notice tint="amber" message={describeViolations(selectedQuote.violations)} />
       )}

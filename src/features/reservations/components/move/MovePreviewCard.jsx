@@ -2,17 +2,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '../../../../components';
-import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
-import { useMoveQuotes } from '../../hooks/useMoveQuotes';
+import { parseAmountText } from '../../../../utils/amounts';
 import { previewSegments } from '../../moveForm';
 import { StaySegments } from '../detail/StaySegments';
 import { PriceProposal } from '../form/PriceProposal';
+import { RevertedPriceNotice } from '../form/QuoteNotices';
 import { StoredPriceField } from '../form/StoredPriceField';
 
 /** The stay as it is until a unit is chosen, and then the stay and its price after the move. */
-export function MovePreviewCard({ form, reservation }) {
+export function MovePreviewCard({ form, reservation, selection, priceAcceptance }) {
   const { t } = useTranslation();
-  const { selectedQuote, fromDate } = useMoveQuotes(form.control, reservation);
+  const { selectedQuote, fromDate } = selection;
   if (!selectedQuote?.isBookable) {
     return (
       <Card title={t('reservations.move.currentStay')}>
@@ -28,31 +28,31 @@ export function MovePreviewCard({ form, reservation }) {
         form={form}
         reservation={reservation}
         proposedPrice={selectedQuote.totalPrice}
+        priceAcceptance={priceAcceptance}
       />
     </Card>
   );
 }
 
-function MovePriceField({ form, reservation, proposedPrice }) {
+function MovePriceField({ form, reservation, proposedPrice, priceAcceptance }) {
   const { totalPrice: agreedPrice, currency } = reservation;
   const typedText = useWatch({ control: form.control, name: 'totalPrice' });
   const price = typedText === null ? agreedPrice : parseAmountText(typedText, currency);
-
-  function applyProposedPrice() {
-    const options = { shouldDirty: true, shouldValidate: true };
-    form.setValue('totalPrice', formatAmountText(proposedPrice), options);
-  }
+  const hasProposal = Number(price) !== Number(proposedPrice);
 
   return (
     <>
       <StoredPriceField form={form} reservation={reservation} />
-      {Number(price) !== Number(proposedPrice) && (
+      {priceAcceptance.isReverted && !hasProposal && (
+        <RevertedPriceNotice price={price} currency={currency} />
+      )}
+      {hasProposal && (
         <PriceProposal
           key={proposedPrice}
           currentPrice={price ?? agreedPrice}
           proposedPrice={proposedPrice}
           currency={currency}
-          onAccept={applyProposedPrice}
+          onAccept={() => priceAcceptance.acceptPrice(proposedPrice)}
         />
       )}
     </>
