@@ -12,7 +12,7 @@ export class ApiError extends Error {
     this.details = details;
   }
 
-  /** True after a network failure, a timeout or a 5xx response. */
+  /** True after a network failure, a timeout, a 5xx response or a proxy's 2xx page. */
   get isUnreachable() {
     return this.code === 'unreachable';
   }

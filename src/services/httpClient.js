@@ -24,11 +24,23 @@ function recordResponse(failureCountAtStart) {
     useConnectionStore.setState({ isServerReachable: true });
 }
 
+/** Rejects a 2xx response that is not the API's, such as the login page of a captive portal. */
+function assertApiResponse({ status, headers, data }) {
+  const contentType = headers.get('Content-Type') ?? '';
+  // axios leaves `data` as a string if it is not JSON.
+  const isUnexpectedText =
+    typeof data === 'string' && status !== 204 && !contentType.startsWith('text/csv');
+  if (isUnexpectedText || contentType.startsWith('text/html')) {
+    throw new Error(`A ${status} response with Content-Type "${contentType}" is not from the API.`);
+  }
+}
+
 /** Sends a request without a token. Resolves to the response body, or rejects with an ApiError. */
 export async function sendPublicRequest(config) {
   const failureCountAtStart = failureCount;
   try {
     const response = await httpClient.request(config);
+    assertApiResponse(response);
     recordResponse(failureCountAtStart);
     return response.data;
   } catch (error) {

@@ -6,7 +6,7 @@ import { renderScreen } from '../../../../jest/renderScreen';
 import { GuestBookExportCard } from '../components/GuestBookExportCard';
 
 async function exportGuestBook(shareFile) {
-  apiMock.onGet('/registration/guest-book').reply(200, 'Name\r\n');
+  apiMock.onGet('/registration/guest-book').reply(200, 'Name\r\n', { 'Content-Type': 'text/csv' });
   await renderScreen(GuestBookExportCard, { services: { sharing: { shareFile } } });
   await pressButton('Export as CSV');
 }

@@ -28,7 +28,7 @@ test.each([
   ['kept', '\uFEFFDate\r\n'],
   ['removed', 'Date\r\n'],
 ])('the file has one byte order mark when decoding %s it', async (_, responseText) => {
-  apiMock.onGet('/exports/nights').reply(200, responseText);
+  apiMock.onGet('/exports/nights').reply(200, responseText, { 'Content-Type': 'text/csv' });
 
   await startExport();
   await waitUntilShared();
@@ -41,7 +41,7 @@ test.each([
 });
 
 test('a phone with a decimal comma exports with semicolons', async () => {
-  apiMock.onGet('/exports/nights').reply(200, 'Date\r\n');
+  apiMock.onGet('/exports/nights').reply(200, 'Date\r\n', { 'Content-Type': 'text/csv' });
 
   await startExport(',');
   await waitUntilShared();
