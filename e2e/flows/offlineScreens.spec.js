@@ -98,3 +98,35 @@ test('a tab that failed loads when it is opened again', async ({ page, hotel }) 
 
   await expect(getVisibleText(page, 'Unit A').first()).toBeVisible();
 });
+
+for (const [path, expectedText] of [
+  ['/', 'Lena Hoffmann'],
+  ['/calendar', 'Unit B'],
+]) {
+  test(`${path} opens offline the next day`, async ({ page, hotel }) => {
+    await openApp(page, hotel.session, '/calendar');
+    await expect
+      .poll(() => readOfflineCache(page))
+      .toContain(`"dashboard","${getRelativeDate(1)}"`);
+    await failApiRequests(page);
+    await page.clock.install({ time: `${getRelativeDate(1)}T10:00:00Z` });
+
+    await page.goto(path);
+
+    await expect(getOfflineBanner(page)).toBeVisible();
+    await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  });
+}
+
+test('a proxy’s page with status 200 gives the offline state', async ({ page, hotel }) => {
+  await openApp(page, hotel.session);
+  await expect.poll(() => readOfflineCache(page)).toContain('Lena Hoffmann');
+  await page.route(`${API_URL}/**`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Log in to the Wi-Fi</h1>' }),
+  );
+
+  await page.reload();
+
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(getVisibleText(page, 'Lena Hoffmann').first()).toBeVisible();
+});

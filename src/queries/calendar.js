@@ -2,7 +2,7 @@ import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { buildPropertyKey } from './keys';
-import { PERSISTED_QUERY, usePreviousDataWhileOnline, useRetryWhileFocused } from './queryOptions';
+import { PERSISTED_QUERY, useRetryWhileFocused } from './queryOptions';
 import * as resources from './resources';
 import { CALENDAR_PAGE_DAY_COUNT } from '../config/limits';
 import { fetchCalendar } from '../services/calendar';
@@ -30,15 +30,40 @@ function listNeighbourStartDates(startDate) {
   ];
 }
 
+/** Returns `{ startDate, data }` of the most recently loaded page that includes `date`, if any. */
+function findCachedPage(queryClient, propertyId, date) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: getCalendarQueryKey(propertyId) })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .map(({ queryKey, state }) => ({ startDate: queryKey.at(-1), data: state.data }))
+    .find(({ data }) => data?.dailyOccupancy.some((day) => day.date === date));
+}
+
+/**
+ * Returns `startDate`, unless the app is offline without that page. It then returns the start of a
+ * cached page that includes `visibleDate`: pages saved on an earlier day start on other dates.
+ */
+export function useAvailableStartDate(startDate, visibleDate) {
+  const queryClient = useQueryClient();
+  const propertyId = usePropertyId();
+  const isOffline = useIsOffline();
+  const { queryKey } = buildPageQuery(propertyId, startDate);
+  if (!isOffline || queryClient.getQueryData(queryKey)) return startDate;
+  return findCachedPage(queryClient, propertyId, visibleDate)?.startDate ?? startDate;
+}
+
 /** Loads the page at `startDate`, then prefetches the pages before and after it. */
 export function useCalendarQuery({ startDate, defaultStartDate }) {
   const queryClient = useQueryClient();
   const propertyId = usePropertyId();
   const isOffline = useIsOffline();
+  const getPlaceholderData = (previousData) =>
+    previousData ?? findCachedPage(queryClient, propertyId, startDate)?.data;
   const pageQuery = useQuery({
     ...buildPageQuery(propertyId, startDate),
     enabled: useRetryWhileFocused(),
-    placeholderData: usePreviousDataWhileOnline(),
+    placeholderData: isOffline ? undefined : getPlaceholderData,
   });
   const isLoaded = pageQuery.isSuccess && !pageQuery.isFetching && !isOffline;
 

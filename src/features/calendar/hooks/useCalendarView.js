@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { CALENDAR_PAGE_DAY_COUNT } from '../../../config/limits';
+import { useAvailableStartDate } from '../../../queries/calendar';
 import { shiftDate } from '../../../utils/dates';
 
 // A null `startDate` follows today. `direction` is the side from which the page slides in.
@@ -12,7 +13,10 @@ export function useCalendarView(today) {
   const [isZoomedOut, setIsZoomedOut] = useState(false);
   // Starting yesterday keeps the stays that depart today in view.
   const defaultStartDate = shiftDate(today, -1);
-  const startDate = page.startDate ?? defaultStartDate;
+  const startDate = useAvailableStartDate(
+    page.startDate ?? defaultStartDate,
+    page.startDate ?? today,
+  );
 
   const goToDate = useCallback(
     (date) => setPage({ ...INITIAL_PAGE, startDate: date === today ? null : date }),
