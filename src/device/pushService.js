@@ -9,6 +9,12 @@ const TOKEN_KEY = 'device-token';
 // Unlike the session, the token is read by the background task while the phone is locked.
 const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+const deviceTokenStorage = {
+  loadToken: () => SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS),
+  saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
+};
+
 export const pushService = createPushService({
   platform: Platform.OS,
   tray: notificationTray,
@@ -16,8 +22,3 @@ export const pushService = createPushService({
   backgroundFetch,
   foregroundService: Platform.OS === 'android' ? foregroundService : null,
 });
-const deviceTokenStorage = {
-  loadToken: () => SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS),
-  saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
-};
