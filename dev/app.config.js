@@ -8,5 +8,8 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  extra: { apiPort: process.env.PORT ?? '8000' },
+  extra: {
+    apiPort: process.env.PORT ?? '8000',
+    privacyPolicyUrl: 'https://keyrack.example/privacy',
+  },
 };

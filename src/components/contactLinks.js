@@ -3,7 +3,7 @@ import * as Linking from 'expo-linking';
 import { i18n } from '../i18n';
 import { showErrorToast } from './Toast';
 
-async function openLink(url, failureMessage) {
+export async function openLink(url, failureMessage) {
   try {
     await Linking.openURL(url);
   } catch {

@@ -51,6 +51,7 @@ export * from './OfflineBanner';
 export * from './OfflineNotice';
 export * from './OptionSheet';
 export * from './PagedList';
+export * from './PrivacyPolicyLink';
 export * from './ProgressBar';
 export * from './QueryContent';
 export * from './RadioCards';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmailField, ErrorNotice, TextField } from '../../../components';
+import { Button, EmailField, ErrorNotice, PrivacyPolicyLink, TextField } from '../../../components';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
 import { InviteNotice } from '../components/InviteNotice';
 import { JoinPropertyButton } from '../components/JoinPropertyButton';
@@ -55,6 +55,7 @@ export function SignUpScreen({ navigation, route }) {
       <ErrorNotice error={mutation.error} />
       <Button label={t('auth.signUp.submit')} isLoading={mutation.isPending} onPress={submitForm} />
       {mutation.error?.code === 'invite_required' && <JoinPropertyButton />}
+      <PrivacyPolicyLink />
     </AuthLayout>
   );
 }

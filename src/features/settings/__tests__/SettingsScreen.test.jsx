@@ -1,10 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 
 import { apiMock } from '../../../../jest/apiMock';
 import { buildFeed } from '../../../../jest/feedFixtures';
 import { AS_OWNER, AS_STAFF, PROPERTY } from '../../../../jest/fixtures';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { privacyPolicyUrl: 'https://keyrack.example/privacy' } },
+}));
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
 async function renderSettings({ property, availability = 'available' } = {}) {
   apiMock.onGet('/properties').reply(200, { items: [PROPERTY] });
@@ -45,4 +51,12 @@ test('the Channels row says when the calendars were synced', async () => {
   await renderSettings({ property: AS_OWNER });
 
   expect(await screen.findByText('Synced 1 min ago')).toBeOnTheScreen();
+});
+
+test('the privacy policy opens at its configured address', async () => {
+  await renderSettings();
+
+  await fireEvent.press(screen.getByRole('link', { name: 'Privacy policy' }));
+
+  expect(openURL).toHaveBeenCalledWith('https://keyrack.example/privacy');
 });

@@ -7,6 +7,7 @@ import {
   IconTile,
   ListCard,
   ListRow,
+  PrivacyPolicyLink,
   Screen,
   ScreenHeader,
   ScreenScrollView,
@@ -48,6 +49,7 @@ export function SettingsScreen() {
             onPress={confirmSignOut}
           />
         </ListCard>
+        <PrivacyPolicyLink />
         <Text variant="caption" color="textMuted" isCentered>
           {t('settings.version', { version: Constants.expoConfig?.version })}
         </Text>
