@@ -44,7 +44,12 @@ export function createTestPushService({ permission = 'granted', ...parts } = {})
       },
     },
     backgroundFetch: { defineTask: jest.fn(), scheduleTask: jest.fn(), cancelTask: jest.fn() },
-    foregroundService: { startService: jest.fn(), stopService: jest.fn() },
+    foregroundService: {
+      startService: jest.fn(),
+      stopService: jest.fn(),
+      isBatteryOptimized: jest.fn(async () => false),
+      openBatterySettings: jest.fn(),
+    },
     ...parts,
   });
 }

@@ -1,5 +1,10 @@
 // Notifee has no config plugin of its own.
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withProjectBuildGradle,
+} = require('expo/config-plugins');
 const { cp } = require('node:fs/promises');
 const path = require('node:path');
 
@@ -25,6 +30,27 @@ const FOREGROUND_SERVICE = {
   ],
 };
 
+// Notifee asks every repository for `app.notifee:core:+`, so an outage of any would fail the build.
+const EXCLUSIVE_REPOSITORY = `
+allprojects {
+  repositories {
+    exclusiveContent {
+      forRepository {
+        maven { url = uri("$rootDir/../node_modules/@notifee/react-native/android/libs") }
+      }
+      filter { includeGroup "app.notifee" }
+    }
+  }
+}
+`;
+
+function declareRepository(config) {
+  if (!config.modResults.contents.includes(EXCLUSIVE_REPOSITORY)) {
+    config.modResults.contents += EXCLUSIVE_REPOSITORY;
+  }
+  return config;
+}
+
 function declareForegroundService(config) {
   const manifest = AndroidConfig.Manifest.ensureToolsAvailable(config.modResults);
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
@@ -47,5 +73,6 @@ async function copyNotificationIcon(config) {
 
 module.exports = function withAndroidNotifications(config) {
   const configWithService = withAndroidManifest(config, declareForegroundService);
-  return withDangerousMod(configWithService, ['android', copyNotificationIcon]);
+  const configWithRepository = withProjectBuildGradle(configWithService, declareRepository);
+  return withDangerousMod(configWithRepository, ['android', copyNotificationIcon]);
 };

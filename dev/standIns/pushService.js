@@ -14,7 +14,12 @@ export const pushService = createPushService({
   tray: notificationTray,
   deviceTokenStorage: { saveToken: doNothing, deleteToken: doNothing },
   backgroundFetch: { defineTask: doNothing, scheduleTask: doNothing, cancelTask: doNothing },
-  foregroundService: { startService: doNothing, stopService: doNothing },
+  foregroundService: {
+    startService: doNothing,
+    stopService: doNothing,
+    isBatteryOptimized: async () => true,
+    openBatterySettings: doNothing,
+  },
 });
 
 /** Emits "new" for the first property's newest reservation, or "arrival_today" for an arrival. */

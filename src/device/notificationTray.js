@@ -5,6 +5,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 
 import { i18n } from '../i18n';
@@ -14,6 +15,7 @@ import { lightColors } from '../theme/colors';
 const IS_ANDROID = Platform.OS === 'android';
 const ALERT_CHANNEL_ID = 'alerts';
 const CONNECTION_CHANNEL_ID = 'connection';
+const LAUNCH_ALERT_KEY = 'launch-alert-id';
 // `plugins/withAndroidNotifications.js` adds the icon and the foreground service's type.
 const ANDROID_OPTIONS = {
   smallIcon: 'notification_icon',
@@ -31,6 +33,14 @@ function createChannel(id, importance) {
 /** On Android, Notifee renders a notification's texts as HTML. */
 function escapeText(text) {
   return IS_ANDROID ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+/** Returns the alert that launched the app, once: Android repeats it for a launch from Recents. */
+async function consumeLaunchAlert() {
+  const alert = (await notifee.getInitialNotification())?.notification;
+  if (!alert || alert.id === (await AsyncStorage.getItem(LAUNCH_ALERT_KEY))) return null;
+  await AsyncStorage.setItem(LAUNCH_ALERT_KEY, alert.id);
+  return alert;
 }
 
 /** The system's notifications. */
@@ -86,9 +96,7 @@ export const notificationTray = {
     notifee.onForegroundEvent(handleEvent);
     notifee.onBackgroundEvent(handleEvent);
     // iOS reports the tap that launched the app as an event.
-    if (IS_ANDROID) {
-      notifee.getInitialNotification().then((launch) => reportPress(launch?.notification));
-    }
+    if (IS_ANDROID) consumeLaunchAlert().then(reportPress);
   },
 };
 
@@ -113,4 +121,7 @@ export const foregroundService = {
     });
   },
   stopService: () => notifee.stopForegroundService(),
+  /** Some manufacturers' battery optimisation ends even a foreground service. */
+  isBatteryOptimized: () => notifee.isBatteryOptimizationEnabled(),
+  openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
 };

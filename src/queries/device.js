@@ -29,3 +29,13 @@ export function useBiometricsAvailability() {
     staleTime: 0,
   }).data;
 }
+
+/** Android only. It is read again when the user returns from the system settings. */
+export function useIsBatteryOptimized() {
+  const { foregroundService } = useDeviceServices().pushService;
+  return useQuery({
+    queryKey: ['batteryOptimization'],
+    queryFn: () => foregroundService.isBatteryOptimized(),
+    staleTime: 0,
+  }).data;
+}

@@ -62,7 +62,29 @@ test('the permission is denied after a refused request', async () => {
   expect(await notificationTray.getPermission()).toBe('denied');
 });
 
+/** Launches the app with the intent of an alert, and returns the ids that it opens. */
+async function launchFromAlert(id) {
+  const handlePress = jest.fn();
+  const data = { notification: JSON.stringify(buildNotification({ id })) };
+  nativeModule.getInitialNotification.mockResolvedValueOnce({ notification: { id, data } });
+  notificationTray.setPressHandler(handlePress);
+  await jest.advanceTimersByTimeAsync(0);
+  return handlePress.mock.calls.map(([notification]) => notification.id);
+}
+
 if (Platform.OS === 'android') {
+  test('a launch from Recents does not open the previous launch’s alert again', async () => {
+    await launchFromAlert('notification-1');
+
+    expect(await launchFromAlert('notification-1')).toEqual([]);
+  });
+
+  test('a launch from another alert opens it', async () => {
+    await launchFromAlert('notification-1');
+
+    expect(await launchFromAlert('notification-2')).toEqual(['notification-2']);
+  });
+
   test('the foreground service starts with an ongoing notification', async () => {
     await foregroundService.startService();
 

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
@@ -70,4 +71,39 @@ test('a phone without a foreground service is told about the delay instead', asy
 
   expect(screen.getByText(/hours late/)).toBeOnTheScreen();
   expect(screen.queryByText('Stay connected')).toBeNull();
+});
+
+describe('with battery optimisation', () => {
+  async function renderOptimizedSettings() {
+    const { foregroundService } = createTestPushService();
+    foregroundService.isBatteryOptimized.mockResolvedValue(true);
+    await renderSettings({ foregroundService });
+    return foregroundService;
+  }
+
+  test('nothing is offered while "Stay connected" is off', async () => {
+    await renderOptimizedSettings();
+
+    expect(screen.queryByText('Open battery settings')).toBeNull();
+  });
+
+  test('"Stay connected" offers the battery settings', async () => {
+    const foregroundService = await renderOptimizedSettings();
+    await userEvent.press(getSwitch('Stay connected'));
+
+    await userEvent.press(await screen.findByText('Open battery settings'));
+
+    expect(foregroundService.openBatterySettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('the offer ends when the user returns with the optimisation off', async () => {
+    const foregroundService = await renderOptimizedSettings();
+    await userEvent.press(getSwitch('Stay connected'));
+    await screen.findByText('Open battery settings');
+
+    foregroundService.isBatteryOptimized.mockResolvedValue(false);
+    await act(() => focusManager.onFocus());
+
+    await waitFor(() => expect(screen.queryByText('Open battery settings')).toBeNull());
+  });
 });

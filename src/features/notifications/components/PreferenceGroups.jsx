@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow, Notice, SettingsGroup, Switch } from '../../../components';
+import {
+  IconTile,
+  ListRow,
+  Notice,
+  NoticeButton,
+  SettingsGroup,
+  Switch,
+} from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useIsBatteryOptimized } from '../../../queries/device';
 import { useToggleMutation } from '../../../queries/notifications';
 import { hasPermission, useCurrentProperty } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
@@ -66,8 +74,29 @@ export function PreferenceGroups({ preferences }) {
           />
         )}
       </SettingsGroup>
+      {foregroundService && staysConnected && <BatteryOptimizationNotice />}
       {!foregroundService && <Notice tint="blue" message={t('notifications.settings.iosDelay')} />}
     </>
+  );
+}
+
+function BatteryOptimizationNotice() {
+  const { t } = useTranslation();
+  const { foregroundService } = useDeviceServices().pushService;
+  const isBatteryOptimized = useIsBatteryOptimized();
+  if (!isBatteryOptimized) return null;
+  return (
+    <Notice
+      tint="amber"
+      icon="battery-alert-variant-outline"
+      message={t('notifications.settings.batteryHint')}
+    >
+      <NoticeButton
+        label={t('notifications.settings.openBatterySettings')}
+        color="amber"
+        onPress={() => foregroundService.openBatterySettings()}
+      />
+    </Notice>
   );
 }
 
