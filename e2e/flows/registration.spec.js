@@ -5,8 +5,11 @@ import { getButton, getInput, getVisibleText, openApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import {
   addExpiredGuest,
+  bookLastMonth,
   checkInGuests,
+  registerGuestAndStopSending,
   setUpRegistration,
+  simulateRestore,
   submitRegistrationForm,
 } from '../support/registration';
 import { openDetail, openSheet } from '../support/reservationDetail';
@@ -91,6 +94,45 @@ test('a tax category changes the balance', async ({ page, hotel }) => {
   await expect(getVisibleText(page, '€606.24 to pay')).toBeVisible();
 });
 
+test('a child without a document is registered without a number', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
+  await registerGuests(page, hotel, [{ documentType: 'other' }]);
+
+  await getButton(page, 'Edit guest').click();
+  const sheet = await openSheet(page, /^Kind of document/, 'Kind of document');
+  await sheet.getByRole('radio', { name: 'Slovenian child without a document' }).click();
+  await getInput(page, 'Document number').fill('');
+  await getButton(page, 'Save').click();
+
+  await expect(getRegisteredPills(page)).toBeVisible();
+  await expect(getVisibleText(page, 'No document')).toBeVisible();
+});
+
+test('after a restore, a guest waits for the serial number', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
+  simulateRestore(hotel);
+  await registerGuests(page, hotel, [{}]);
+
+  await getButton(page, 'Open settings').click();
+  await getButton(page, 'Confirm serial number').click();
+  await getInput(page, 'Next serial number').fill('25');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getRegisteredPills(page)).toBeVisible();
+});
+
+test('removing a registered guest shows the waiting cancellation', async ({ page, hotel }) => {
+  await openDetail(page, hotel, await registerGuestAndStopSending(hotel));
+
+  await getButton(page, /Passport/).click();
+  await getButton(page, 'Remove').click();
+  await expect(getVisibleText(page, /also cancel 1 guest’s registration/)).toBeVisible();
+  await getButton(page, 'Remove guest').click();
+
+  await expect(getVisibleText(page, /^Still registered: Lena Hoffmann \(no\. 1\)/)).toBeVisible();
+});
+
 test('the Dashboard leads to guests who are still to register', async ({ page, hotel }) => {
   await setUpRegistration(hotel);
   await checkInGuests(hotel, [{}, { firstName: 'Jonas' }]);
@@ -108,6 +150,24 @@ test('the monthly report is reviewed and sent', async ({ page, hotel }) => {
   await getButton(page, /^Monthly report/).click();
   await getButton(page, 'Review and send').click();
   await getInput(page, 'Extra beds').fill('2');
+  await getButton(page, 'Send to eTurizem').click();
+
+  await expect(getVisibleText(page, /^Sent \d/)).toBeVisible();
+});
+
+test('a later booking outdates the sent report until it is corrected', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
+  await openApp(page, hotel.session, '/registration');
+  await getButton(page, /^Monthly report/).click();
+  await getButton(page, 'Review and send').click();
+  await getButton(page, 'Send to eTurizem').click();
+  await expect(getVisibleText(page, /^Sent \d/)).toBeVisible();
+
+  await bookLastMonth(hotel);
+  await page.goto('/registration');
+  await getButton(page, /^Monthly report/).click();
+  await expect(getVisibleText(page, 'Now 4')).toBeVisible();
+  await getButton(page, 'Send a correction').click();
   await getButton(page, 'Send to eTurizem').click();
 
   await expect(getVisibleText(page, /^Sent \d/)).toBeVisible();

@@ -11,7 +11,14 @@ import {
   stallApiRequests,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { addExpiredGuest, checkInGuests, setUpRegistration } from '../support/registration';
+import {
+  addExpiredGuest,
+  bookLastMonth,
+  checkInGuests,
+  registerGuestAndStopSending,
+  setUpRegistration,
+  simulateRestore,
+} from '../support/registration';
 import { openDetail, openSheet } from '../support/reservationDetail';
 import { captureScreen, emulatePhone } from '../support/screenshots';
 
@@ -132,6 +139,45 @@ test('Stopped account', async ({ page, hotel }) => {
 
   await page.goto('/registration');
   await captureWithText(page, 'Registration has stopped', 'registration-stopped');
+});
+
+test('Restored database', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
+  simulateRestore(hotel);
+  const child = {
+    documentType: 'other',
+    documentKind: 'child_without_document',
+    documentNumber: '',
+  };
+  await openDetail(page, hotel, await checkInGuests(hotel, [child]));
+  await getButton(page, 'Register').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureFromHeading(page, /^Guests/, 'registration-restored-guest');
+
+  await getButton(page, 'Open settings').click();
+  await captureWithText(page, 'Registration has stopped', 'registration-restored');
+  await getButton(page, 'Confirm serial number').click();
+  await captureWithText(page, 'Next serial number', 'registration-serial-number');
+});
+
+test('Cancellation', async ({ page, hotel }) => {
+  await openDetail(page, hotel, await registerGuestAndStopSending(hotel));
+  await getButton(page, /Passport/).click();
+  await getButton(page, 'Remove').click();
+  await captureWithText(page, /also cancel/, 'registration-cancellation-warning');
+  await getButton(page, 'Remove guest').click();
+  await getVisibleText(page, /^Still registered/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'registration-cancellation-waiting');
+});
+
+test('Outdated report', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
+  await openApp(page, hotel.session, '/registration');
+  await getButton(page, /^Monthly report/).click();
+  await getButton(page, 'Review and send').click();
+  await bookLastMonth(hotel);
+  await getButton(page, 'Send to eTurizem').click();
+  await captureWithText(page, 'Out of date', 'monthly-report-outdated');
 });
 
 test('Guest book', async ({ page, hotel }) => {

@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 
-import { API_URL } from './addresses';
+import { API_URL, DATABASE_URL } from './addresses';
 import { getButton, getInput } from './app';
 import { addGuest } from './guests';
 import { bookStay } from './reservationDetail';
@@ -52,4 +53,26 @@ export async function checkInGuests(hotel, guestFields) {
 
 export async function addExpiredGuest(hotel) {
   return addGuest(hotel, await bookStay(hotel, -3 * 365));
+}
+
+/** Does to one property what PostgreSQL's recovery from a backup does to all. */
+export function simulateRestore(hotel) {
+  const sql = `DELETE FROM serial_confirmation WHERE property_id = '${hotel.property.id}'`;
+  execFileSync('psql', ['--command', sql, DATABASE_URL]);
+}
+
+/** Registers a guest of today's arrival, then saves a wrong password, so that nothing is sent. */
+export async function registerGuestAndStopSending(hotel) {
+  const facilityId = generateFacilityId();
+  await setUpRegistration(hotel, { facilityId });
+  const reservation = await bookStay(hotel, 0);
+  const guest = await addGuest(hotel, reservation);
+  await hotel.sendRequest('POST', `/guests/${guest.id}/register`);
+  await setUpRegistration(hotel, { facilityId, password: 'another' });
+  return reservation;
+}
+
+/** Books four nights of last month. */
+export function bookLastMonth(hotel) {
+  return bookStay(hotel, -new Date().getDate() - 15);
 }

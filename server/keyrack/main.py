@@ -59,6 +59,7 @@ from keyrack.core.schemas import ErrorResponse
 from keyrack.core.settings import Settings, load_settings
 from keyrack.integrations.eturizem.changes import queue_registration_changes
 from keyrack.integrations.eturizem.delivery import send_due_records
+from keyrack.integrations.eturizem.restores import stop_restored_accounts
 from keyrack.integrations.icalendar.scheduling import poll_due_feeds
 from keyrack.integrations.scanner.copies import delete_orphaned_files
 from keyrack.messaging.broadcasts import broadcast_property_change
@@ -117,6 +118,7 @@ JOBS = [
     Job(queue_fallback_mail, timedelta(seconds=2)),
     Job(send_due_records, timedelta(seconds=3)),
     Job(poll_due_feeds, timedelta(seconds=15)),
+    Job(stop_restored_accounts, timedelta(seconds=30)),
     Job(announce_arrivals, timedelta(seconds=30)),
     Job(delete_orphaned_files, timedelta(minutes=5)),
     Job(delete_expired_rows, timedelta(hours=1)),

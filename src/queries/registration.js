@@ -5,8 +5,10 @@ import { buildPropertyKey } from './keys';
 import * as resources from './resources';
 import { buildWrite } from './writes';
 import {
+  confirmSerialNumber,
   eraseGuestData,
   fetchMonthlyReport,
+  fetchOpenCancellations,
   fetchRegistrationSettings,
   fetchRetentionStatus,
   markGuestRegistered,
@@ -29,6 +31,14 @@ export function useRegistrationSettingsQuery() {
   return useQuery({
     queryKey: buildSettingsQueryKey(propertyId),
     queryFn: () => fetchRegistrationSettings(propertyId),
+  });
+}
+
+export function useOpenCancellationsQuery(reservationId, { enabled }) {
+  return useQuery({
+    queryKey: buildPropertyKey(usePropertyId(), resources.OPEN_CANCELLATIONS, reservationId),
+    queryFn: () => fetchOpenCancellations(reservationId),
+    enabled,
   });
 }
 
@@ -73,6 +83,12 @@ export function buildUnitFacilityRemoval(unitId) {
 /** `mutationFn` saves or deletes a rate, and can ask the user between two attempts. */
 export function buildTaxRateWrite(mutationFn) {
   return buildWrite(SETTINGS_VIEWS, mutationFn);
+}
+
+export function buildSerialNumberConfirmation(facility) {
+  return buildWrite(SETTINGS_VIEWS, (values, key) =>
+    confirmSerialNumber({ ...facility, ...values }, key),
+  );
 }
 
 export function buildMonthlyReportSubmission(report) {

@@ -26,6 +26,7 @@ export const MONTHLY_REPORT = 'monthlyReport';
 export const MOVE_QUOTES = 'moveQuotes';
 export const NOTIFICATION_PREFERENCES = 'notificationPreferences';
 export const NOTIFICATIONS = 'notifications';
+export const OPEN_CANCELLATIONS = 'openCancellations';
 export const PROPERTIES = 'properties';
 export const PROPERTY_DETAIL = 'propertyDetail';
 export const RECEIVED_INVITE = 'receivedInvite';
@@ -51,7 +52,13 @@ export const INVENTORY_VIEWS = [
 ];
 
 /** The queries that show the guests, payments or history of single reservations. */
-export const DETAIL_VIEWS = [DASHBOARD, HISTORY, RESERVATION, UNCACHED_RESERVATION];
+export const DETAIL_VIEWS = [
+  DASHBOARD,
+  HISTORY,
+  OPEN_CANCELLATIONS,
+  RESERVATION,
+  UNCACHED_RESERVATION,
+];
 
 export const CONTACT_VIEWS = [CONTACT, CONTACTS, CONTACT_STAYS, CONTACT_SUGGESTIONS];
 

@@ -4,6 +4,7 @@
 /** Never stored. A screen must render without them. */
 export const WITHHELD_FIELDS = new Set([
   'birthDate',
+  'documentKind',
   'documentNumber',
   'documentNumberSuffix',
   'documentType',
@@ -113,6 +114,7 @@ export const STORED_FIELDS = new Set([
   'isDefault',
   'isEstimate',
   'isProposed',
+  'isReported',
   'isSold',
   'isUnnamed',
   'items',

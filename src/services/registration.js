@@ -14,6 +14,11 @@ export function markGuestRegistered(guestId, idempotencyKey) {
   return sendRequest({ method: 'POST', url: `/guests/${guestId}/mark-registered`, idempotencyKey });
 }
 
+/** @returns {Promise<{ items: import('./schema').OpenCancellation[] }>} */
+export function fetchOpenCancellations(reservationId) {
+  return sendRequest({ url: `/reservations/${reservationId}/registration-cancellations` });
+}
+
 /** @returns {Promise<import('./schema').RegistrationSettings>} */
 export function fetchRegistrationSettings(propertyId) {
   return sendRequest({ url: '/registration/settings', params: { propertyId } });
@@ -32,6 +37,11 @@ export function saveRegistrationAccount(fields, idempotencyKey) {
     fields,
     idempotencyKey,
   });
+}
+
+/** @param {import('./schema').SerialNumberUpdate} data */
+export function confirmSerialNumber(data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: '/registration/serial-number', data, idempotencyKey });
 }
 
 /** @param {import('./schema').UnitFacilityUpdate} data */

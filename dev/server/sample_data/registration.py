@@ -14,14 +14,15 @@ from keyrack.core.dates import get_day_start, get_month_end
 from keyrack.integrations.eturizem.accounts import store_certificate
 from keyrack.integrations.eturizem.arrivals import REPORTING_PERIOD
 from keyrack.integrations.eturizem.guest_rows import ReportedStay, build_guest_row, encrypt_row
-from keyrack.integrations.eturizem.monthly_reports import OPEN_WITH_GUESTS
 from keyrack.integrations.eturizem.protocol.certificates import read_pkcs12_file
+from keyrack.integrations.eturizem.report_figures import OPEN_WITH_GUESTS
 from keyrack.models.guests import Guest, RegistrationStatus
 from keyrack.models.payments import Payment
 from keyrack.models.registration import (
     GuestRecord,
     MonthlyReport,
     RegistrationAccount,
+    SerialConfirmation,
     SerialCounter,
 )
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
@@ -126,6 +127,7 @@ def insert_guest_records(
         stay = ReportedStay(reservation, facility_id, arrived_at, TAX_RATE)
         for guest in guests:
             counts_by_year[year] += 1
+            guest.is_reported = True
             record = GuestRecord(
                 **facility_key,
                 reservation_id=reservation.id,
@@ -140,6 +142,7 @@ def insert_guest_records(
             row = build_guest_row(sample.cipher, stay, guest, record)
             record.encrypted_row = encrypt_row(sample.cipher, row)
             sample.session.add(record)
+    sample.session.add(SerialConfirmation(**facility_key))
     sample.session.add_all(
         SerialCounter(**facility_key, year=year, next_serial_number=count + 1)
         for year, count in counts_by_year.items()
@@ -167,6 +170,8 @@ def insert_monthly_reports(sample: SampleProperty, facility_id: int, first_month
             extra_bed_count=0,
             sold_night_count=night_count,
             open_day_count=month_end.day,
+            counted_sold_night_count=night_count,
+            counted_open_day_count=month_end.day,
             sent_at=calculate_submission_time(sample, month_end + timedelta(days=2)),
         )
         sample.session.add(report)

@@ -25,6 +25,8 @@ from keyrack.reservations.commands.guests import GuestInput
 
 router = APIRouter(prefix="/guests", tags=["guests"], route_class=IdempotentRoute)
 
+DocumentNumber = Annotated[str, limit_line(40)]
+
 
 class GuestFields(Schema):
     first_name: Name
@@ -37,7 +39,9 @@ class GuestFields(Schema):
     document_kind: DocumentKind | None = Field(
         default=None, description="Needed to register a guest whose `documentType` is `other`."
     )
-    document_number: Annotated[str, limit_line(40)] = Field(repr=False)
+    document_number: Annotated[DocumentNumber | None, BlankAsNone] = Field(
+        default=None, repr=False, description="Required, except for `child_without_document`."
+    )
 
 
 class GuestCreate(GuestFields):

@@ -5,10 +5,11 @@ from fastapi import APIRouter, Form, Query
 from keyrack.api.common.access import CanManageRegistration, CanRegisterGuests
 from keyrack.api.common.dependencies import PropertyId, RecordId, RequestPeriod
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.core.schemas import ItemList
 from keyrack.integrations.eturizem import (
+    cancellations,
     configuration,
     erasure,
-    facilities,
     guest_actions,
     monthly_reports,
     retention,
@@ -19,14 +20,17 @@ from keyrack.integrations.eturizem.schemas import (
     FacilityReport,
     MonthOverview,
     MonthQuery,
+    OpenCancellation,
     OptionsUpdate,
     RegistrationAccountUpdate,
     RegistrationSettings,
     ReportSubmission,
     RetentionStatus,
+    SerialNumberUpdate,
     UnitFacilityUpdate,
 )
 from keyrack.models.guests import Guest
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.exports import guest_book
 from keyrack.reports.exports.csv_files import CsvDialect, CsvResponse
@@ -48,6 +52,15 @@ async def mark_guest_registered(guest_id: RecordId, access: CanRegisterGuests) -
     async with access.change_record(Guest, guest_id) as (scope, guest):
         await guest_actions.mark_guest_registered(scope, guest)
     return build_guest_response(scope, guest)
+
+
+@router.get("/reservations/{id}/registration-cancellations")
+async def list_registration_cancellations(
+    reservation_id: RecordId, access: CanRegisterGuests
+) -> ItemList[OpenCancellation]:
+    """List the cancellations of a stay's guests that wait, or that eTurizem recently rejected."""
+    scope, _reservation = await access.load_record(Reservation, reservation_id)
+    return ItemList(items=await cancellations.list_open_cancellations(scope, reservation_id))
 
 
 @router.get("/registration/settings")
@@ -80,12 +93,22 @@ async def save_registration_account(
     return await configuration.load_registration_settings(scope)
 
 
+@router.put("/registration/serial-number", dependencies=[RUN_ONCE])
+async def confirm_serial_number(
+    body: SerialNumberUpdate, access: CanManageRegistration
+) -> RegistrationSettings:
+    """Set a facility's next serial number. After a restore, sending waits for each facility's."""
+    async with access.change_property(body.property_id) as scope:
+        await configuration.confirm_serial_number(scope, body)
+    return await configuration.load_registration_settings(scope)
+
+
 @router.put("/units/{id}/facility", dependencies=[RUN_ONCE])
 async def set_unit_facility(
     unit_id: RecordId, body: UnitFacilityUpdate, access: CanManageRegistration
 ) -> RegistrationSettings:
     async with access.change_record(Unit, unit_id) as (scope, unit):
-        await facilities.set_unit_facility(scope, unit, body)
+        await configuration.set_unit_facility(scope, unit, body)
     return await configuration.load_registration_settings(scope)
 
 
@@ -128,6 +151,6 @@ async def get_retention_status(
 async def erase_guest_data(
     body: ErasureRequest, access: CanManageRegistration
 ) -> DeletionRecordResponse:
-    """Erase the listed guests of the stays that ended in `lastYear` or earlier."""
+    """Erase the listed guests and the bookers of the stays that ended in `lastYear` or earlier."""
     scope = access.get_scope(body.property_id)
     return await erasure.erase_guest_data(scope, body.last_year, access.caller.user.display_name)

@@ -15,6 +15,7 @@ class RegistrationProblem(StrEnum):
     CERTIFICATE_EXPIRED = auto()
     CERTIFICATE_REFUSED = auto()
     FACILITY_REFUSED = auto()
+    DATABASE_RESTORED = auto()
     SERVICE_UNAVAILABLE = auto()
     UNCONFIRMED = auto()
     SERIAL_NUMBER_TAKEN = auto()
@@ -106,6 +107,8 @@ class Guest(PropertyRecord):
     registration_error: Mapped[str | None]
     registration_error_code: Mapped[str | None]
     registration_pending: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # A copy of `GuestRecord.is_possibly_stored`, and false without a record.
+    is_reported: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Set from the arrival, or from a change, until the service has accepted the guest.
     registration_due_at: Mapped[datetime | None]
     # Null follows the guest's age.

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, Index, Text, UniqueConstraint, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.tables import Base, PropertyRecord
@@ -50,6 +50,34 @@ class SerialCounter(Base):
     facility_id: Mapped[int] = mapped_column(primary_key=True)
     year: Mapped[int] = mapped_column(primary_key=True)
     next_serial_number: Mapped[int]
+
+
+def build_stamp(transaction_id_sql: str) -> ColumnElement[str]:
+    database_oid_sql = "(SELECT oid FROM pg_database WHERE datname = current_database())"
+    return literal_column(f"({database_oid_sql} || '/' || {transaction_id_sql})", Text)
+
+
+class SerialConfirmation(Base):
+    """Says that a facility's SerialCounter is right. No restore brings back a valid row.
+
+    - `stamp` names the database and the transaction that inserted the row. A dump is restored by
+      another transaction, which PostgreSQL stores in the row's `xmin`.
+    - PostgreSQL empties an unlogged table when it recovers from a base backup or a disk snapshot.
+
+    An UPDATE, or a migration that rewrites this table, also changes `xmin`.
+    """
+
+    __tablename__ = "serial_confirmation"
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
+
+    property_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Property.id, ondelete="CASCADE"), primary_key=True
+    )
+    facility_id: Mapped[int] = mapped_column(primary_key=True)
+    stamp: Mapped[str] = mapped_column(default=build_stamp("pg_current_xact_id()::xid"))
+
+
+HAS_ORIGINAL_STAMP = SerialConfirmation.stamp == build_stamp("serial_confirmation.xmin")
 
 
 class GuestRecord(PropertyRecord):
@@ -102,6 +130,9 @@ class MonthlyReport(Base):
     extra_bed_count: Mapped[int]
     sold_night_count: Mapped[int]
     open_day_count: Mapped[int]
+    # What Keyrack counted when the owner reviewed the report. The owner can send other figures.
+    counted_sold_night_count: Mapped[int]
+    counted_open_day_count: Mapped[int]
     sent_at: Mapped[datetime]
     package_guid: Mapped[str | None]
 
@@ -114,6 +145,8 @@ class DeletionRecord(PropertyRecord):
 
     last_year: Mapped[int]
     guest_count: Mapped[int]
+    # The reservations whose booker was erased.
+    booker_count: Mapped[int] = mapped_column(server_default="0")
     # A copy of `User.display_name`, because this row outlives the User.
     user_name: Mapped[str]
     created_at: Mapped[datetime]

@@ -100,6 +100,13 @@ class Reservation(PropertyRecord):
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
+        Index(
+            "reservation_booker_data_idx",
+            "property_id",
+            "departure",
+            postgresql_include=["contact_id", "booker_kept_until"],
+            postgresql_where="NOT is_unnamed OR phone IS NOT NULL OR email IS NOT NULL",
+        ),
     )
 
     reference: Mapped[str]
@@ -125,6 +132,9 @@ class Reservation(PropertyRecord):
     guest_country: Mapped[str | None]
     phone: Mapped[str | None]
     email: Mapped[str | None]
+    # The departure of the later stay for which an erasure kept the booker. It saves the Dashboard
+    # from looking that stay up again.
+    booker_kept_until: Mapped[datetime.date | None]
     # The main guest in the guest directory.
     contact_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(Contact.id, ondelete="SET NULL"), index=True

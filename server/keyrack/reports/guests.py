@@ -28,6 +28,8 @@ class GuestIdentity(Schema):
     last_name: str
     nationality: str
     document_type: DocumentType
+    document_kind: DocumentKind | None
+    is_reported: bool = Field(description="eTurizem may hold the guest, so a removal is sent too.")
     registration_status: RegistrationStatus
     registration_pending: bool = Field(description="True while an attempt is queued or running.")
     registration_problem: RegistrationProblem | None
@@ -45,7 +47,6 @@ class GuestResponse(GuestIdentity):
     birth_date: date = Field(repr=False)
     sex: Sex
     address_country: str | None
-    document_kind: DocumentKind | None
     document_number: str = Field(repr=False)
     version: int
 
@@ -65,7 +66,6 @@ def build_guest_response(scope: PropertyScope, guest: Guest) -> GuestResponse:
         birth_date=guest.birth_date,
         sex=guest.sex,
         address_country=guest.address_country,
-        document_kind=guest.document_kind,
         document_number=scope.context.cipher.decrypt_text(guest.encrypted_document_number),
         version=guest.version,
     )

@@ -27,6 +27,7 @@ export const ATTENTION_KINDS = {
   balance_due: { icon: 'cash-clock', openItem: openStays },
   failed_registration: { icon: 'shield-alert-outline', tint: 'red', openItem: openStays },
   unregistered_guest: { icon: 'shield-account-outline', openItem: openStays },
+  waiting_cancellation: { icon: 'shield-sync-outline', openItem: openStays },
   registration_stopped: {
     icon: 'shield-off-outline',
     tint: 'red',

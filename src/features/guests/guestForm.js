@@ -4,6 +4,7 @@ import { formatDateText, parseDateText } from './dateText';
 import {
   choiceSchema,
   createRequiredTextSchema,
+  createTextSchema,
   translateFieldError,
 } from '../../utils/validation';
 
@@ -21,7 +22,11 @@ const EMPTY_VALUES = {
   documentNumber: '',
 };
 
-export const guestSchema = z.object({
+export function hasDocument({ documentType, documentKind }) {
+  return !(documentType === 'other' && documentKind === 'child_without_document');
+}
+
+const guestFieldsSchema = z.object({
   firstName: createRequiredTextSchema(),
   lastName: createRequiredTextSchema(),
   birthDate: createRequiredTextSchema()
@@ -32,8 +37,14 @@ export const guestSchema = z.object({
   addressCountry: z.string().nullable(),
   documentType: choiceSchema,
   documentKind: z.string().nullish(),
-  documentNumber: createRequiredTextSchema(40),
+  documentNumber: createTextSchema(40),
 });
+
+export const guestSchema = guestFieldsSchema.refine(
+  (guest) => guest.documentNumber !== '' || !hasDocument(guest),
+  // Without `when`, an error in another field would skip this check.
+  { ...translateFieldError('required'), path: ['documentNumber'], when: () => true },
+);
 
 /** Splits "Tom de Vries" after the first word, and "de Vries, Tom" at the comma. */
 export function splitFullName(fullName) {

@@ -57,6 +57,8 @@ export const taxRateSchema = z.object({
 
 export const unitFacilitySchema = z.object({ unitId: choiceSchema, ...facilityFields });
 
+export const serialNumberSchema = z.object({ nextSerialNumber: facilityFields.nextSerialNumber });
+
 export const reportSchema = z.object({
   operatingStatus: z.number(),
   soldNightCount: createIntegerSchema(0, 99_999),

@@ -19,7 +19,12 @@ const ACCOUNT_PROBLEMS = [
   'facility_refused',
 ];
 
-const SETTINGS_PROBLEMS = [...ACCOUNT_PROBLEMS, 'serial_number_taken', 'invalid_tax_rate'];
+const SETTINGS_PROBLEMS = [
+  ...ACCOUNT_PROBLEMS,
+  'database_restored',
+  'serial_number_taken',
+  'invalid_tax_rate',
+];
 
 export function isAccountProblem(problem) {
   return ACCOUNT_PROBLEMS.includes(problem);

@@ -4,6 +4,7 @@ const PILLS = {
   updating: { tint: 'blue' },
   sent: { tint: 'green', icon: 'check' },
   retrying: { tint: 'amber' },
+  waiting: { tint: 'amber' },
   unconfirmed: { tint: 'amber' },
   failed: { tint: 'red', icon: 'alert-circle-outline' },
 };
@@ -29,6 +30,7 @@ export function canRegister(property, reservation) {
 
 function getPillName({ registrationStatus, registrationPending, registrationProblem }) {
   if (registrationProblem === 'service_unavailable') return 'retrying';
+  if (registrationProblem === 'database_restored') return 'waiting';
   if (registrationProblem === 'unconfirmed') return 'unconfirmed';
   if (registrationStatus === 'failed' || !registrationPending) return registrationStatus;
   return registrationStatus === 'sent' ? 'updating' : 'sending';

@@ -1,16 +1,18 @@
 import { confirmAction } from '../../components';
 import { i18n } from '../../i18n';
 import { formatDateRange } from '../../utils/dateFormats';
+import { appendCancellationWarning } from '../registration/cancellationTexts';
 
-export function confirmCancellation({ mainGuestName, arrival, departure, feedLink }) {
+export function confirmCancellation({ mainGuestName, arrival, departure, feedLink, guests }) {
+  const message = i18n.t(feedLink ? 'feeds.cancellation' : 'reservations.cancellation.message', {
+    channelName: feedLink?.channelName,
+    guestName: mainGuestName,
+    dates: formatDateRange(arrival, departure),
+  });
   return confirmAction({
     icon: 'close-circle-outline',
     title: i18n.t('reservations.cancellation.title'),
-    message: i18n.t(feedLink ? 'feeds.cancellation' : 'reservations.cancellation.message', {
-      channelName: feedLink?.channelName,
-      guestName: mainGuestName,
-      dates: formatDateRange(arrival, departure),
-    }),
+    message: appendCancellationWarning(message, guests),
     confirmLabel: i18n.t('reservations.cancellation.confirm'),
     cancelLabel: i18n.t('reservations.cancellation.keep'),
     isDestructive: true,

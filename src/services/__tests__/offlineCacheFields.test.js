@@ -26,6 +26,7 @@ const UNPERSISTED_PATHS = [
   '/registration/settings',
   '/reservations/{id}/check-out-preview',
   '/reservations/{id}/move-quotes',
+  '/reservations/{id}/registration-cancellations',
   '/reservations/{id}/tax-correction',
   '/settlements',
   '/settlements/preview',

@@ -10,6 +10,7 @@ from keyrack.integrations.eturizem.protocol.client import Credentials
 from keyrack.integrations.eturizem.protocol.problems import ACCOUNT_PROBLEMS, Failure
 from keyrack.integrations.eturizem.protocol.soap import Receipt
 from keyrack.messaging.notifications.sending import notify_members
+from keyrack.models.guests import RegistrationProblem
 from keyrack.models.notifications import NotificationKind
 from keyrack.models.registration import RegistrationAccount
 
@@ -58,10 +59,14 @@ async def update_stop_problem(
     if isinstance(outcome, Receipt):
         account.stop_problem = None
     elif outcome.problem in ACCOUNT_PROBLEMS:
-        if account.stop_problem is None:
-            await notify_members(
-                scope,
-                NotificationKind.REGISTRATION_STOPPED,
-                permission=Permission.MANAGE_REGISTRATION,
-            )
-        account.stop_problem = outcome.problem
+        await stop_account(scope, account, outcome.problem)
+
+
+async def stop_account(
+    scope: LockedScope, account: RegistrationAccount, problem: RegistrationProblem
+) -> None:
+    if account.stop_problem is None:
+        await notify_members(
+            scope, NotificationKind.REGISTRATION_STOPPED, permission=Permission.MANAGE_REGISTRATION
+        )
+    account.stop_problem = problem

@@ -11,11 +11,13 @@ from keyrack.integrations.eturizem.accounts import load_account
 from keyrack.integrations.eturizem.guest_status import mark_settled
 from keyrack.integrations.eturizem.records import (
     cancel_record,
+    find_record,
     load_reported_stay,
     set_deadline,
     update_record,
 )
-from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.integrations.eturizem.restores import is_awaiting_confirmation
+from keyrack.models.guests import Guest, RegistrationProblem, RegistrationStatus
 from keyrack.models.history import HistoryAction
 from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import ARRIVED_STATUSES, SOLD_STATUSES, Reservation
@@ -77,3 +79,25 @@ async def cancel_other_records(
         else:
             await cancel_record(scope, record)
     return records_by_guest_id
+
+
+async def resume_after_restore(scope: LockedScope) -> None:
+    """Once every facility is confirmed, queue the guests who have waited for that."""
+    if await is_awaiting_confirmation(scope):
+        return
+    account = await load_account(scope)
+    if account.stop_problem is RegistrationProblem.DATABASE_RESTORED:
+        account.stop_problem = None
+    rows = await scope.session.execute(
+        select(Guest, Reservation)
+        .join_from(Guest, Reservation)
+        .where(
+            Guest.property_id == scope.property.id,
+            Guest.registration_due_at.is_not(None),
+            Guest.registration_problem == RegistrationProblem.DATABASE_RESTORED,
+        )
+        .order_by(Guest.registration_due_at, Guest.sort_index)
+    )
+    for guest, reservation in rows.all():
+        stay = await load_reported_stay(scope, reservation)
+        await update_record(scope, stay, guest, await find_record(scope, guest))

@@ -1,10 +1,8 @@
 """The owner's registration settings."""
 
-from datetime import timedelta
-
 from fastapi import UploadFile
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.accounts.properties.registration import (
@@ -23,19 +21,32 @@ from keyrack.integrations.eturizem.accounts import (
     store_certificate,
 )
 from keyrack.integrations.eturizem.arrivals import set_recent_arrival_deadlines
-from keyrack.integrations.eturizem.facilities import configure_facility, load_unit_facility_ids
+from keyrack.integrations.eturizem.cancellations import (
+    list_uncancelled_serial_numbers,
+    list_waiting_reservation_ids,
+)
+from keyrack.integrations.eturizem.changes import resume_after_restore
+from keyrack.integrations.eturizem.facilities import (
+    configure_facility,
+    load_unit_facility_ids,
+    require_own_facility,
+    select_facility_ids,
+)
 from keyrack.integrations.eturizem.protocol.certificates import ClientCertificate, read_pkcs12_file
+from keyrack.integrations.eturizem.restores import RESTORE_FAILURE, match_confirmed
 from keyrack.integrations.eturizem.schemas import (
     AccountResponse,
+    Facility,
     OptionsUpdate,
     RegistrationAccountUpdate,
     RegistrationSettings,
+    SerialNumberUpdate,
     UnitFacilityResponse,
+    UnitFacilityUpdate,
 )
-from keyrack.models.registration import GuestRecord, RegistrationAccount, SerialCounter
-
-REJECTED_CANCELLATION_DISPLAY_PERIOD = timedelta(days=30)
-MAX_REJECTED_CANCELLATION_COUNT = 20
+from keyrack.models.guests import RegistrationProblem
+from keyrack.models.registration import RegistrationAccount, SerialCounter, UnitFacility
+from keyrack.models.units import Unit
 
 
 async def read_certificate(
@@ -93,9 +104,38 @@ async def save_account(
         store_certificate(cipher, account, certificate)
     scope.session.add(account)
     await configure_facility(scope, account.facility_id, request.next_serial_number)
+    await resume_after_restore(scope)
     if request.tax_rate:
         valid_from = request.tax_valid_from or await propose_rate_date(scope)
         await save_tax_rate(scope, TaxRateInput(valid_from, request.tax_rate))
+
+
+async def set_unit_facility(scope: LockedScope, unit: Unit, request: UnitFacilityUpdate) -> None:
+    require_registration_set_up(scope.property)
+    account = await load_account(scope)
+    if account.stop_problem is RegistrationProblem.FACILITY_REFUSED:
+        account.stop_problem = None
+    facility_id = request.facility_id
+    if "facility_id" not in request.model_fields_set:
+        stored_facility = await scope.session.get(UnitFacility, unit.id)
+        if stored_facility is None:
+            raise InvalidFieldError("facilityId", "required", f"Unit {unit.id} has no facilityId.")
+        facility_id = stored_facility.facility_id
+    if facility_id is None:
+        await scope.session.execute(delete(UnitFacility).where(UnitFacility.unit_id == unit.id))
+    else:
+        await configure_facility(scope, facility_id, request.next_serial_number)
+        await scope.session.merge(
+            UnitFacility(unit_id=unit.id, property_id=unit.property_id, facility_id=facility_id)
+        )
+    await resume_after_restore(scope)
+
+
+async def confirm_serial_number(scope: LockedScope, request: SerialNumberUpdate) -> None:
+    require_registration_set_up(scope.property)
+    await require_own_facility(scope, request.facility_id)
+    await configure_facility(scope, request.facility_id, request.next_serial_number)
+    await resume_after_restore(scope)
 
 
 async def update_options(scope: LockedScope, request: OptionsUpdate) -> None:
@@ -117,6 +157,7 @@ async def load_registration_settings(scope: PropertyScope) -> RegistrationSettin
         select(SerialCounter).filter_by(property_id=scope.property.id, year=scope.get_today().year)
     )
     next_numbers = {counter.facility_id: counter.next_serial_number for counter in counters}
+    unconfirmed_ids = await list_unconfirmed_facility_ids(scope)
     return RegistrationSettings(
         registration_enabled=scope.property.registration_enabled,
         account=AccountResponse(
@@ -127,7 +168,7 @@ async def load_registration_settings(scope: PropertyScope) -> RegistrationSettin
             facility_id=account.facility_id,
             next_serial_number=next_numbers.get(account.facility_id, 1),
             register_at_check_in=account.register_at_check_in,
-            stop_problem=account.stop_problem,
+            stop_problem=RESTORE_FAILURE.problem if unconfirmed_ids else account.stop_problem,
         ),
         unit_facilities=[
             UnitFacilityResponse(
@@ -137,22 +178,17 @@ async def load_registration_settings(scope: PropertyScope) -> RegistrationSettin
             )
             for unit_id, facility_id in (await load_unit_facility_ids(scope)).items()
         ],
+        unconfirmed_facilities=[
+            Facility(facility_id=facility_id, next_serial_number=next_numbers.get(facility_id, 1))
+            for facility_id in unconfirmed_ids
+        ],
         tax_rates=[TaxRateResponse.model_validate(rate) for rate in await list_tax_rates(scope)],
         uncancelled_serial_numbers=await list_uncancelled_serial_numbers(scope),
+        waiting_cancellation_count=len(await list_waiting_reservation_ids(scope)),
     )
 
 
-async def list_uncancelled_serial_numbers(scope: PropertyScope) -> list[int]:
-    earliest_time = scope.get_current_time() - REJECTED_CANCELLATION_DISPLAY_PERIOD
-    serial_numbers = await scope.session.scalars(
-        select(GuestRecord.serial_number)
-        .where(
-            GuestRecord.property_id == scope.property.id,
-            GuestRecord.rejected_at > earliest_time,
-            GuestRecord.is_cancelled,
-            GuestRecord.is_possibly_stored,
-        )
-        .order_by(GuestRecord.rejected_at.desc())
-        .limit(MAX_REJECTED_CANCELLATION_COUNT)
-    )
-    return list(serial_numbers)
+async def list_unconfirmed_facility_ids(scope: PropertyScope) -> list[int]:
+    facility_id = select_facility_ids([scope.property.id]).subquery().c.facility_id
+    query = select(facility_id).where(~match_confirmed(scope.property.id, facility_id))
+    return sorted(await scope.session.scalars(query))

@@ -20,7 +20,14 @@ from keyrack.integrations.eturizem.protocol.problems import (
     Failure,
 )
 from keyrack.integrations.eturizem.protocol.soap import GUEST_BOOK_TAG, Receipt, Row
-from keyrack.integrations.eturizem.records import cancel_record, load_reported_stay, update_record
+from keyrack.integrations.eturizem.records import (
+    cancel_record,
+    find_guest,
+    load_reported_stay,
+    set_possibly_stored,
+    update_record,
+)
+from keyrack.integrations.eturizem.restores import AWAITS_CONFIRMATION
 from keyrack.models.guests import Guest, RegistrationProblem, RegistrationStatus
 from keyrack.models.properties import Property
 from keyrack.models.registration import GuestRecord, RegistrationAccount
@@ -58,8 +65,8 @@ async def start_attempt(scope: LockedScope, record: GuestRecord) -> Attempt | No
     )
     record.lease_expires_at = now + LEASE_DURATION
     record.next_attempt_at = now
-    record.is_possibly_stored = True
     record.attempt_count += 1
+    await set_possibly_stored(scope, record, True)
     return attempt
 
 
@@ -83,13 +90,13 @@ async def complete_attempt(context: AppContext, attempt: Attempt) -> Guest | Non
     async with change_property_as_system(context, attempt.property_id) as scope:
         await update_stop_problem(scope, attempt.credentials, outcome)
         record = await scope.session.get_one(GuestRecord, attempt.record_id)
-        guest = await scope.session.get(Guest, record.guest_id) if record.guest_id else None
+        guest = await find_guest(scope, record)
         record.lease_expires_at = None
         if isinstance(outcome, Receipt):
             record.accepted_at = scope.get_current_time()
             record.package_guid = outcome.package_guid or record.package_guid
         elif outcome.problem not in INCONCLUSIVE_PROBLEMS:
-            record.is_possibly_stored = attempt.was_possibly_stored
+            await set_possibly_stored(scope, record, attempt.was_possibly_stored)
 
         if record.is_cancelled and not record.is_possibly_stored:
             record.next_attempt_at = None
@@ -134,6 +141,7 @@ def select_due_records(now: datetime) -> Select[GuestRecord]:
             Property.country_code == SLOVENIA,
             Property.registration_enabled,
             RegistrationAccount.stop_problem.is_(None),
+            ~AWAITS_CONFIRMATION,
         )
         .order_by(GuestRecord.next_attempt_at, GuestRecord.serial_number)
     )

@@ -10,6 +10,7 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_pro
 from keyrack.accounts.properties.registration import require_slovenia
 from keyrack.core.database import match_any
 from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.integrations.eturizem.booker_erasure import erase_bookers
 from keyrack.integrations.eturizem.retention import (
     get_last_expired_year,
     get_year_end,
@@ -47,7 +48,7 @@ async def validate_erasure(scope: PropertyScope, last_year: int) -> None:
 async def erase_guest_data(
     scope: PropertyScope, last_year: int, user_name: str
 ) -> DeletionRecordResponse:
-    """Erase the guests of the reservations that ended in `last_year` or earlier.
+    """Erase the guests and bookers of the reservations that ended in `last_year` or earlier.
 
     Each batch takes the lock in its own transaction, so other writes wait for one batch at most.
     It also updates the deletion record, which is therefore correct after an interruption.
@@ -57,19 +58,21 @@ async def erase_guest_data(
         property_id=scope.property.id,
         last_year=last_year,
         guest_count=0,
+        booker_count=0,
         user_name=user_name,
         created_at=scope.get_current_time(),
     )
-    has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
+    last_date = get_year_end(last_year)
+    has_ended = match_ended_stays(scope.property.id, last_date)
     query = select(Reservation.id).where(has_ended).order_by(Reservation.departure)
     for batch_ids in batched(await scope.session.scalars(query), BATCH_RESERVATION_COUNT):
         async with change_property_as_system(scope.context, scope.property.id) as batch_scope:
             # `Reservation.departure` can have changed since `batch_ids` was read without the lock.
-            ids = await batch_scope.session.scalars(
-                query.where(match_any(Reservation.id, batch_ids))
-            )
+            batch_query = query.where(match_any(Reservation.id, batch_ids))
+            ids = list(await batch_scope.session.scalars(batch_query))
             batch_scope.session.add(record)
-            record.guest_count += await delete_guests(batch_scope, ids.all())
+            record.guest_count += await delete_guests(batch_scope, ids)
+            record.booker_count += await erase_bookers(batch_scope, ids, last_date)
     return DeletionRecordResponse.model_validate(record)
 
 

@@ -3,14 +3,16 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, delete, exists, func, select, union
+from sqlalchemy import CompoundSelect, exists, func, select, union
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.accounts.properties.registration import require_registration_set_up
 from keyrack.core.errors import InvalidFieldError
-from keyrack.integrations.eturizem.accounts import load_account
 from keyrack.integrations.eturizem.protocol.problems import Failure
-from keyrack.integrations.eturizem.schemas import UnitFacilityUpdate
+from keyrack.integrations.eturizem.restores import (
+    RESTORE_FAILURE,
+    confirm_facility,
+    is_awaiting_confirmation,
+)
 from keyrack.models.guests import RegistrationProblem
 from keyrack.models.properties import Membership
 from keyrack.models.registration import (
@@ -19,7 +21,6 @@ from keyrack.models.registration import (
     SerialCounter,
     UnitFacility,
 )
-from keyrack.models.units import Unit
 
 
 def select_facility_ids(property_ids: Collection[UUID]) -> CompoundSelect[int]:
@@ -29,6 +30,14 @@ def select_facility_ids(property_ids: Collection[UUID]) -> CompoundSelect[int]:
         ),
         select(UnitFacility.facility_id).where(UnitFacility.property_id.in_(property_ids)),
     )
+
+
+async def require_own_facility(scope: PropertyScope, facility_id: int) -> None:
+    facility_ids = await scope.session.scalars(select_facility_ids([scope.property.id]))
+    if facility_id not in facility_ids.all():
+        raise InvalidFieldError(
+            "facilityId", "not_found", f"Facility {facility_id} is not in this property."
+        )
 
 
 async def load_unit_facility_ids(scope: PropertyScope) -> dict[UUID, int]:
@@ -47,20 +56,24 @@ async def load_counter(scope: LockedScope, facility_id: int, year: int) -> Seria
     return counter
 
 
+async def has_counter(scope: PropertyScope, facility_id: int, *, last_year: int) -> bool:
+    condition = exists().where(
+        SerialCounter.property_id == scope.property.id,
+        SerialCounter.facility_id == facility_id,
+        SerialCounter.year <= last_year,
+    )
+    return bool(await scope.session.scalar(select(condition)))
+
+
 async def find_numbering_failure(
     scope: PropertyScope, facility_id: int, year: int
 ) -> Failure | None:
-    """Fail a `year` before the first SerialCounter, whose used serial numbers are unknown."""
-    if year >= scope.get_today().year:
+    """Fail after a restore, and in a `year` before the first SerialCounter."""
+    if await is_awaiting_confirmation(scope):
+        return RESTORE_FAILURE
+    if year >= scope.get_today().year or await has_counter(scope, facility_id, last_year=year):
         return None
-    was_set_up = exists().where(
-        SerialCounter.property_id == scope.property.id,
-        SerialCounter.facility_id == facility_id,
-        SerialCounter.year <= year,
-    )
-    if await scope.session.scalar(select(was_set_up)):
-        return None
-    message = f"Facility {facility_id} was set up after {year}."
+    message = f"Facility {facility_id} was set up or restored after {year}."
     return Failure(RegistrationProblem.SERIAL_NUMBER_UNKNOWN, message)
 
 
@@ -74,8 +87,11 @@ async def allocate_serial_number(scope: LockedScope, facility_id: int, year: int
 async def configure_facility(
     scope: LockedScope, facility_id: int, next_serial_number: int | None
 ) -> None:
+    """Without `next_serial_number`, a new facility starts at 1 and a known one is unchanged."""
     await check_facility_is_unshared(scope, facility_id)
     year = scope.get_today().year
+    if next_serial_number or not await has_counter(scope, facility_id, last_year=year):
+        await confirm_facility(scope, facility_id)
     counter = await load_counter(scope, facility_id, year)
     if next_serial_number is None:
         return
@@ -107,23 +123,3 @@ async def check_facility_is_unshared(scope: PropertyScope, facility_id: int) -> 
         raise InvalidFieldError(
             "facilityId", "facility_in_use", f"Another property has facilityId {facility_id}."
         )
-
-
-async def set_unit_facility(scope: LockedScope, unit: Unit, request: UnitFacilityUpdate) -> None:
-    require_registration_set_up(scope.property)
-    account = await load_account(scope)
-    if account.stop_problem is RegistrationProblem.FACILITY_REFUSED:
-        account.stop_problem = None
-    facility_id = request.facility_id
-    if "facility_id" not in request.model_fields_set:
-        stored_facility = await scope.session.get(UnitFacility, unit.id)
-        if stored_facility is None:
-            raise InvalidFieldError("facilityId", "required", f"Unit {unit.id} has no facilityId.")
-        facility_id = stored_facility.facility_id
-    if facility_id is None:
-        await scope.session.execute(delete(UnitFacility).where(UnitFacility.unit_id == unit.id))
-        return
-    await configure_facility(scope, facility_id, request.next_serial_number)
-    await scope.session.merge(
-        UnitFacility(unit_id=unit.id, property_id=unit.property_id, facility_id=facility_id)
-    )

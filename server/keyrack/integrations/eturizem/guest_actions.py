@@ -6,13 +6,14 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_pro
 from keyrack.accounts.properties.registration import require_registration_enabled
 from keyrack.core.errors import ApiError
 from keyrack.integrations.eturizem.delivery import Attempt, complete_attempt, start_attempt
-from keyrack.integrations.eturizem.guest_status import mark_settled
+from keyrack.integrations.eturizem.guest_status import mark_failed, mark_settled
 from keyrack.integrations.eturizem.records import (
     cancel_record,
     find_record,
     load_reported_stay,
     update_record,
 )
+from keyrack.integrations.eturizem.restores import RESTORE_FAILURE, is_awaiting_confirmation
 from keyrack.models.guests import Guest, RegistrationStatus
 from keyrack.models.reservations import SOLD_STATUSES, Reservation
 from keyrack.reservations.status import InvalidTransitionError
@@ -49,6 +50,9 @@ async def start_registration(scope: LockedScope, guest: Guest) -> Attempt | None
 
     stay = await load_reported_stay(scope, reservation)
     record = await update_record(scope, stay, guest, await find_record(scope, guest))
+    if record and await is_awaiting_confirmation(scope):
+        mark_failed(guest, RESTORE_FAILURE, will_retry=False)
+        return None
     attempt = await start_attempt(scope, record) if record else None
     if attempt is not None:
         guest.registration_pending = True

@@ -15,6 +15,8 @@ from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import Reservation
 
 MIN_NAME_LENGTH = 2
+# `idStDok` is required, with at least 2 characters, also for a child without a document.
+MISSING_DOCUMENT_NUMBER = "--"
 VALID_STATUS = "1"
 CANCELLED_STATUS = "2"
 # Later than FIRST_NIGHT_END.
@@ -86,7 +88,7 @@ def build_guest_row(cipher: Cipher, stay: ReportedStay, guest: Guest, record: Gu
         "dtRoj": guest.birth_date.isoformat(),
         "drzava": guest.nationality,
         "vrstaDok": DOCUMENT_CODES[get_document_name(guest)],
-        "idStDok": cipher.decrypt_text(guest.encrypted_document_number),
+        "idStDok": cipher.decrypt_text(guest.encrypted_document_number) or MISSING_DOCUMENT_NUMBER,
         "casPrihoda": arrival_time.isoformat(timespec="seconds"),
         "casOdhoda": get_departure_time(reservation, arrival_time).isoformat(timespec="seconds"),
         "status": VALID_STATUS,

@@ -53,6 +53,16 @@ async def find_record(scope: PropertyScope, guest: Guest) -> GuestRecord | None:
     return records.one_or_none()
 
 
+async def find_guest(scope: PropertyScope, record: GuestRecord) -> Guest | None:
+    return await scope.session.get(Guest, record.guest_id) if record.guest_id else None
+
+
+async def set_possibly_stored(scope: LockedScope, record: GuestRecord, value: bool) -> None:
+    record.is_possibly_stored = value
+    if guest := await find_guest(scope, record):
+        guest.is_reported = value
+
+
 async def update_record(
     scope: LockedScope, stay: ReportedStay, guest: Guest, record: GuestRecord | None
 ) -> GuestRecord | None:
@@ -68,15 +78,18 @@ async def update_record(
     if record and is_arrival_time_current(record.arrived_at, stay.reservation):
         stay = replace(stay, arrived_at=record.arrived_at)
 
-    numbering_failure = await find_numbering_failure(scope, stay.facility_id, stay.year)
-    if failure := numbering_failure or find_unreportable_value(guest):
+    needs_new_key = not record or (record.facility_id, record.year) != (stay.facility_id, stay.year)
+    failure = find_unreportable_value(guest)
+    if needs_new_key:
+        failure = await find_numbering_failure(scope, stay.facility_id, stay.year) or failure
+    if failure:
         set_deadline(scope, stay, guest, record)
         mark_failed(guest, failure, will_retry=False)
         if record:
             record.next_attempt_at = None
         return None
 
-    if record and (record.facility_id, record.year) != (stay.facility_id, stay.year):
+    if record and needs_new_key:
         await cancel_record(scope, record)
         record = None
     previous_row = decrypt_row(scope.context.cipher, record) if record else None
@@ -137,6 +150,8 @@ def queue_row(scope: LockedScope, record: GuestRecord, row: Row) -> None:
 
 async def cancel_record(scope: LockedScope, record: GuestRecord) -> None:
     """Unlink `record` from its guest and queue its cancellation. `serial_number` stays used."""
+    if guest := await find_guest(scope, record):
+        guest.is_reported = False
     record.guest_id = None
     record.is_cancelled = True
     record.next_attempt_at = None

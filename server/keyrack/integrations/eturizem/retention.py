@@ -11,6 +11,7 @@ from sqlalchemy import (
     or_,
     select,
 )
+from sqlalchemy.orm import aliased
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.accounts.properties.registration import require_slovenia
@@ -35,6 +36,30 @@ def match_ended_stays(property_id: UUID, last_date: date) -> ColumnElement[bool]
     return and_(Reservation.property_id == property_id, Reservation.departure <= last_date)
 
 
+def build_later_departure(last_date: date) -> ColumnElement[date]:
+    """A departure after `last_date` of the booker, as a booker or a listed guest; else null."""
+    other = aliased(Reservation)
+    last_departure = select(func.max(other.departure)).where(other.departure > last_date)
+    return func.coalesce(
+        last_departure.where(other.contact_id == Reservation.contact_id).scalar_subquery(),
+        last_departure.join(Guest, Guest.reservation_id == other.id)
+        .where(Guest.contact_id == Reservation.contact_id)
+        .scalar_subquery(),
+    )
+
+
+def match_expired_bookers(property_id: UUID, last_date: date) -> ColumnElement[bool]:
+    """Match the ended stays that identify a booker who has no stay after `last_date`."""
+    return and_(
+        match_ended_stays(property_id, last_date),
+        or_(
+            ~Reservation.is_unnamed, Reservation.phone.is_not(None), Reservation.email.is_not(None)
+        ),
+        func.coalesce(Reservation.booker_kept_until, last_date) <= last_date,
+        build_later_departure(last_date).is_(None),
+    )
+
+
 async def has_guest_data(scope: PropertyScope, last_year: int) -> bool:
     has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
     # With min(), PostgreSQL reads the partial index instead of scanning for a first match.
@@ -49,13 +74,28 @@ async def has_guest_data(scope: PropertyScope, last_year: int) -> bool:
         GuestRecord.reservation_id == Reservation.id,
         has_ended,
     )
-    query = select(or_(first_departure.scalar_subquery().is_not(None), has_record))
+    first_booker_departure = select(func.min(Reservation.departure)).where(
+        match_expired_bookers(scope.property.id, get_year_end(last_year))
+    )
+    query = select(
+        or_(
+            first_departure.scalar_subquery().is_not(None),
+            has_record,
+            first_booker_departure.scalar_subquery().is_not(None),
+        )
+    )
     return bool(await scope.session.scalar(query))
 
 
 async def count_guests(scope: PropertyScope, last_year: int) -> int:
     has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
     query = select(func.count()).join_from(Guest, Reservation).where(has_ended)
+    return await scope.session.scalar(query) or 0
+
+
+async def count_bookers(scope: PropertyScope, last_year: int) -> int:
+    is_expired = match_expired_bookers(scope.property.id, get_year_end(last_year))
+    query = select(func.count()).select_from(Reservation).where(is_expired)
     return await scope.session.scalar(query) or 0
 
 
@@ -72,5 +112,6 @@ async def load_retention_status(scope: PropertyScope) -> RetentionStatus:
         last_year=last_year,
         has_expired_data=await has_guest_data(scope, last_year),
         expired_guest_count=await count_guests(scope, last_year),
+        expired_booker_count=await count_bookers(scope, last_year),
         deletion_records=[DeletionRecordResponse.model_validate(record) for record in records],
     )

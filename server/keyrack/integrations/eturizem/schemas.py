@@ -54,6 +54,12 @@ class UnitFacilityUpdate(Schema):
     next_serial_number: SerialNumber | None = None
 
 
+class SerialNumberUpdate(Schema):
+    property_id: UUID
+    facility_id: FacilityId
+    next_serial_number: SerialNumber
+
+
 class Facility(Schema):
     facility_id: int
     next_serial_number: int = Field(description="For the current year.")
@@ -83,6 +89,18 @@ class RegistrationSettings(Schema):
     uncancelled_serial_numbers: list[int] = Field(
         default=[], description="Records whose cancellation the service recently rejected."
     )
+    waiting_cancellation_count: int = 0
+    unconfirmed_facilities: list[Facility] = Field(
+        default=[], description="After a restore: those whose `nextSerialNumber` may be used."
+    )
+
+
+class OpenCancellation(Schema):
+    """The cancellation of a reported guest, which the service has not accepted."""
+
+    guest_name: str
+    serial_number: int
+    is_rejected: bool = Field(description="False while it waits to be sent or retried.")
 
 
 class MonthQuery(Schema):
@@ -98,12 +116,25 @@ class ReportFigures(Schema):
     open_day_count: int = Field(ge=0, le=31)
 
 
+class CountedFigures(Schema):
+    """The figures that follow from the stays, blocks and closed days."""
+
+    sold_night_count: int = Field(ge=0, le=99_999)
+    open_day_count: int = Field(ge=0, le=31)
+
+
 class ReportSubmission(ReportFigures, MonthQuery):
-    pass
+    counted: CountedFigures | None = Field(
+        default=None, description="As the caller last read it. Null means the current value."
+    )
 
 
 class FacilityReport(ReportFigures):
     sent_at: datetime | None = Field(description="Null while the figures are a proposal.")
+    counted: CountedFigures
+    correction: ReportFigures | None = Field(
+        default=None, description="Set if a later change has outdated the sent figures."
+    )
 
 
 class MonthOverview(Schema):
@@ -123,6 +154,7 @@ class DeletionRecordResponse(Schema):
     id: UUID
     last_year: int
     guest_count: int
+    booker_count: int = Field(description="The reservations whose booker was erased.")
     user_name: str
     created_at: datetime
 
@@ -131,4 +163,5 @@ class RetentionStatus(Schema):
     last_year: int = Field(description="The last year whose legal term has ended.")
     has_expired_data: bool
     expired_guest_count: int
+    expired_booker_count: int = Field(description="The reservations whose booker is due.")
     deletion_records: list[DeletionRecordResponse] = Field(description="Latest first.")

@@ -9,7 +9,9 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.accounts.properties.registration import is_in_slovenia, is_registration_enabled
 from keyrack.core.dates import ONE_DAY, get_local_date
 from keyrack.integrations.eturizem.accounts import is_certificate_expiring
+from keyrack.integrations.eturizem.cancellations import list_waiting_reservation_ids
 from keyrack.integrations.eturizem.facilities import select_facility_ids
+from keyrack.integrations.eturizem.restores import AWAITS_CONFIRMATION
 from keyrack.integrations.eturizem.retention import get_last_expired_year, has_guest_data
 from keyrack.models.guests import Guest, RegistrationStatus
 from keyrack.models.registration import MonthlyReport, RegistrationAccount
@@ -61,12 +63,26 @@ async def list_guest_items(
     items = []
     for status, kind in KINDS_BY_STATUS.items():
         if guests := [row for row in rows if row.registration_status is status]:
-            ids = list(dict.fromkeys(guest.reservation_id for guest in guests))
-            stays = await find_stays(scope, ids[:MAX_ATTENTION_STAY_COUNT], loaded_stays)
-            item = AttentionItem(kind=kind, count=len(guests), stays=stays, stay_count=len(ids))
+            reservation_ids = [guest.reservation_id for guest in guests]
+            item = await build_guest_item(scope, kind, reservation_ids, loaded_stays)
             item.due_at = guests[0].registration_due_at
             items.append(item)
+    if reservation_ids := await list_waiting_reservation_ids(scope):
+        kind = AttentionKind.WAITING_CANCELLATION
+        items.append(await build_guest_item(scope, kind, reservation_ids, loaded_stays))
     return items
+
+
+async def build_guest_item(
+    scope: PropertyScope,
+    kind: AttentionKind,
+    reservation_ids: list[UUID],
+    loaded_stays: list[DashboardStay],
+) -> AttentionItem:
+    """`reservation_ids` has one item per guest."""
+    ids = list(dict.fromkeys(reservation_ids))
+    stays = await find_stays(scope, ids[:MAX_ATTENTION_STAY_COUNT], loaded_stays)
+    return AttentionItem(kind=kind, count=len(reservation_ids), stays=stays, stay_count=len(ids))
 
 
 async def find_stays(
@@ -89,15 +105,15 @@ async def list_account_kinds(scope: PropertyScope) -> list[AttentionKind]:
     )
     has_unreported_facility = exists().where(facilities.c.facility_id.not_in(reported_ids))
     result = await scope.session.execute(
-        select(RegistrationAccount, has_unreported_facility).where(
+        select(RegistrationAccount, has_unreported_facility, AWAITS_CONFIRMATION).where(
             RegistrationAccount.property_id == property.id
         )
     )
-    account, is_report_missing = result.one()
+    account, is_report_missing, is_restored = result.one()
     # No report is due for a month that ended before `account.created_at`.
     was_set_up_last_month = get_local_date(account.created_at, property.time_zone) < month_start
     conditions = {
-        AttentionKind.REGISTRATION_STOPPED: account.stop_problem is not None,
+        AttentionKind.REGISTRATION_STOPPED: is_restored or account.stop_problem is not None,
         AttentionKind.MONTHLY_REPORT_DUE: is_report_missing and was_set_up_last_month,
         AttentionKind.CERTIFICATE_EXPIRING: is_certificate_expiring(
             account, scope.get_current_time()

@@ -38,6 +38,7 @@ class AttentionKind(StrEnum):
     REGISTRATION_STOPPED = "registration_stopped"
     FAILED_REGISTRATION = "failed_registration"
     UNREGISTERED_GUEST = "unregistered_guest"
+    WAITING_CANCELLATION = "waiting_cancellation"
     FEED_PROBLEM = "feed_problem"
     EXTENDED_STAY = "extended_stay"
     RESCHEDULED_STAY = "rescheduled_stay"

@@ -1,7 +1,7 @@
 """The guest book that a host has to keep, as CSV: one row per guest who arrived in a period."""
 
+from datetime import date
 from operator import attrgetter
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, or_, select
 
@@ -9,7 +9,7 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.tourist_tax.categories import resolve_category
 from keyrack.core.dates import Period
 from keyrack.core.encryption import Cipher
-from keyrack.integrations.eturizem.arrivals import SERVICE_TIME_ZONE
+from keyrack.integrations.eturizem.arrivals import get_service_time
 from keyrack.integrations.eturizem.guest_rows import get_document_name
 from keyrack.models.guests import Guest
 from keyrack.models.registration import GuestRecord
@@ -37,6 +37,7 @@ GUEST_BOOK_QUERY = (
         select(func.round(func.coalesce(func.sum(TaxLine.amount), 0), 2))
         .where(TaxLine.guest_id == Guest.id)
         .label("tax_amount"),
+        Reservation.actual_departure,
     )
     .join_from(Reservation, Guest)
     .outerjoin(GuestRecord, GuestRecord.guest_id == Guest.id)
@@ -46,10 +47,12 @@ GUEST_BOOK_QUERY = (
 )
 
 
+def get_arrival_date(row: ResultRow) -> date:
+    return get_service_time(row.arrived_at).date() if row.arrived_at else row.arrival
+
+
 def format_arrival_time(row: ResultRow) -> str | None:
-    if row.arrived_at is None:
-        return None
-    return f"{row.arrived_at.astimezone(ZoneInfo(SERVICE_TIME_ZONE)):%H:%M}"
+    return f"{get_service_time(row.arrived_at):%H:%M}" if row.arrived_at else None
 
 
 def get_tax_category(row: ResultRow) -> int:
@@ -67,9 +70,9 @@ def build_columns(cipher: Cipher) -> Columns[ResultRow]:
         "Citizenship": attrgetter("Guest.nationality"),
         "Document": lambda row: get_document_name(row.Guest) or row.Guest.document_type,
         "Document number": lambda row: cipher.decrypt_text(row.Guest.encrypted_document_number),
-        "Arrival": attrgetter("arrival"),
+        "Arrival": get_arrival_date,
         "Arrival time": format_arrival_time,
-        "Departure": attrgetter("departure"),
+        "Departure": lambda row: row.actual_departure or row.departure,
         "Tax category": get_tax_category,
         "Tourist and promotion tax": attrgetter("tax_amount"),
         "Reference": attrgetter("reference"),

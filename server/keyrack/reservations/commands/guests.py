@@ -43,7 +43,14 @@ class GuestInput:
     address_country: str | None = None
     document_type: DocumentType
     document_kind: DocumentKind | None = None
-    document_number: str = field(repr=False)
+    document_number: str | None = field(repr=False)
+
+    @property
+    def has_document(self) -> bool:
+        return not (
+            self.document_type is DocumentType.OTHER
+            and self.document_kind is DocumentKind.CHILD_WITHOUT_DOCUMENT
+        )
 
 
 UNENCRYPTED_FIELDS = [item.name for item in fields(GuestInput) if item.name != "document_number"]
@@ -114,7 +121,7 @@ async def remove_guest(scope: LockedScope, guest: Guest) -> None:
 def read_guest_input(scope: PropertyScope, guest: Guest) -> GuestInput:
     return GuestInput(
         **{name: getattr(guest, name) for name in UNENCRYPTED_FIELDS},
-        document_number=scope.context.cipher.decrypt_text(guest.encrypted_document_number),
+        document_number=scope.context.cipher.decrypt_text(guest.encrypted_document_number) or None,
     )
 
 
@@ -123,12 +130,15 @@ def apply_guest_input(scope: PropertyScope, guest: Guest, values: GuestInput) ->
         raise InvalidFieldError(
             "birthDate", "invalid_birth_date", f"birthDate must be from {MIN_BIRTH_DATE} to today."
         )
+    if values.has_document and not values.document_number:
+        raise InvalidFieldError("documentNumber", "required", "documentNumber is required.")
+    document_number = values.document_number or ""
     for name in UNENCRYPTED_FIELDS:
         setattr(guest, name, getattr(values, name))
-    guest.encrypted_document_number = scope.context.cipher.encrypt_text(values.document_number)
+    guest.encrypted_document_number = scope.context.cipher.encrypt_text(document_number)
     guest.document_digest = compute_document_digest(
         scope.context.cipher,
-        document_number=values.document_number,
+        document_number=document_number,
         nationality=values.nationality,
         birth_date=values.birth_date,
     )

@@ -45,6 +45,8 @@ def omits_middle_names(name: str, guest: Guest) -> bool:
 
 
 async def find_contact_by_document(scope: PropertyScope, guest: Guest) -> Contact | None:
+    if guest.document_digest is None:
+        return None
     contacts = await scope.session.scalars(
         select(Contact)
         .join(Guest, Guest.contact_id == Contact.id)

@@ -33,7 +33,9 @@ def build_phone_key(name: str, phone: str | None) -> str | None:
 
 def compute_document_digest(
     cipher: Cipher, *, document_number: str, nationality: str, birth_date: date
-) -> str:
+) -> str | None:
     """`birth_date` separates a child from the parent whose document was entered for both."""
+    if not document_number:
+        return None
     characters = re.sub(r"\W", "", document_number.upper())
     return cipher.compute_digest(f"document|{nationality}|{birth_date}|{characters}".encode())

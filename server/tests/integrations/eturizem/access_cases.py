@@ -1,5 +1,6 @@
 from tests.support.access import OWNER_AND_STAFF, OWNER_ONLY, AccessCase, build_property_query
 from tests.support.registration import (
+    FACILITY_ID,
     REPORT_FIELDS,
     build_account_request,
     register_guest,
@@ -11,6 +12,10 @@ def build_guest_request(hotel):
     set_up_registration(hotel)
     guest = register_guest(hotel, hotel.add_guest(hotel.create_reservation(), sex="X"))
     return {"path_params": {"id": guest["id"]}}
+
+
+def build_reservation_request(hotel):
+    return {"path_params": {"id": hotel.create_reservation()["id"]}}
 
 
 def build_request_after_set_up(location, **values):
@@ -32,6 +37,16 @@ def build_erasure_request(hotel):
 ACCESS_CASES = [
     AccessCase("POST /guests/{id}/register", OWNER_AND_STAFF, build_guest_request),
     AccessCase("POST /guests/{id}/mark-registered", OWNER_AND_STAFF, build_guest_request),
+    AccessCase(
+        "GET /reservations/{id}/registration-cancellations",
+        OWNER_AND_STAFF,
+        build_reservation_request,
+    ),
+    AccessCase(
+        "PUT /registration/serial-number",
+        OWNER_ONLY,
+        build_request_after_set_up("json", facilityId=FACILITY_ID, nextSerialNumber=5),
+    ),
     AccessCase("GET /registration/settings", OWNER_ONLY, build_property_query()),
     AccessCase("PUT /registration/settings", OWNER_ONLY, build_request_after_set_up("json")),
     AccessCase("PUT /registration/account", OWNER_ONLY, build_account_request),

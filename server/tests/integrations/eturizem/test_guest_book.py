@@ -1,6 +1,8 @@
 import csv
 from unittest.mock import ANY
 
+from tests.support.registration import register_guest
+
 
 def export_june(hotel):
     params = {"propertyId": hotel.id, "from": "2027-06-01", "to": "2027-06-30"}
@@ -46,3 +48,18 @@ def test_guest_book_omits_other_properties(hotel, other_hotel):
     other_hotel.create_checked_in_reservation()
 
     assert export_june(hotel) == []
+
+
+def test_guest_book_has_the_reported_date_of_an_arrival_after_midnight(hotel, guest, clock):
+    clock.set_time("2027-06-10T22:30:00Z")
+    register_guest(hotel, guest)
+
+    [row] = export_june(hotel)
+
+    assert (row["Arrival"], row["Arrival time"]) == ("2027-06-11", "00:30")
+
+
+def test_guest_book_has_the_real_departure(hotel):
+    hotel.apply_action(hotel.create_checked_in_reservation(arrival="2027-06-08"), "check-out")
+
+    assert [row["Departure"] for row in export_june(hotel)] == ["2027-06-10"]

@@ -29,6 +29,8 @@ def test_report_is_prefilled_from_statistics(hotel):
             "soldNightCount": statistics["soldNights"],
             "openDayCount": 31,
             "sentAt": None,
+            "counted": {"soldNightCount": 3, "openDayCount": 31},
+            "correction": None,
         }
     ]
 

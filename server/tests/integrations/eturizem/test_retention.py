@@ -18,7 +18,7 @@ def old_reservation(hotel, anonymous, clock):
     clock.set_time("2025-12-29T15:00:00Z")
     set_up_registration(hotel)
     reservation = hotel.create_reservation(
-        arrival="2025-12-29", departure="2025-12-31", guestCountry="DE"
+        arrival="2025-12-29", departure="2025-12-31", adults=1, guestCountry="DE"
     )
     register_guest(hotel, hotel.add_guest(reservation, firstName="Jonas", lastName="Vogel"))
     clock.set_time("2027-06-10T10:00:00Z")
@@ -103,7 +103,7 @@ def test_erasure_writes_deletion_record(hotel, old_reservation):
 def test_erasure_sends_no_cancellation(hotel, old_reservation, eturizem, send_queued_records):
     erase_guest_data(hotel)
 
-    hotel.update_reservation(old_reservation, note="Edited after the erasure.")
+    hotel.update_reservation(hotel.reload_reservation(old_reservation), note="Edited afterwards.")
     send_queued_records()
 
     assert len(eturizem.envelopes) == 1

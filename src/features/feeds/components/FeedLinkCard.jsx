@@ -5,6 +5,7 @@ import { useWriteAction } from '../../../hooks/useWriteAction';
 import { buildConversionToBlock } from '../../../queries/feedEvents';
 import { useHasPermission } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
+import { appendCancellationWarning } from '../../registration/cancellationTexts';
 
 /** Says that `reservation` follows a channel's calendar. It renders nothing for any other. */
 export function FeedLinkCard({ reservation }) {
@@ -16,7 +17,7 @@ export function FeedLinkCard({ reservation }) {
     confirmation: {
       icon: 'calendar-lock-outline',
       title: t('feeds.toBlock.title'),
-      message: t('feeds.toBlock.message'),
+      message: appendCancellationWarning(t('feeds.toBlock.message'), reservation.guests),
       confirmLabel: t('feeds.toBlock.confirm'),
     },
     successMessage: t('feeds.toBlock.done'),

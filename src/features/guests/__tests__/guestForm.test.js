@@ -1,5 +1,5 @@
 import { buildReservation } from '../../../../jest/fixtures';
-import { getNewGuestValues, splitFullName } from '../guestForm';
+import { getNewGuestValues, guestSchema, splitFullName } from '../guestForm';
 
 test.each([
   ['Lena Hoffmann', 'Lena', 'Hoffmann'],
@@ -18,4 +18,14 @@ test("a channel's name is not proposed as the first guest's name", () => {
   });
 
   expect(getNewGuestValues(reservation)).toMatchObject({ firstName: '', lastName: '' });
+});
+
+test.each([
+  [{ documentType: 'other', documentKind: 'child_without_document' }, false],
+  [{ documentType: 'other', documentKind: 'driving_licence' }, true],
+  [{ documentType: 'passport', documentKind: 'child_without_document' }, true],
+])('with %j, an empty document number is an error: %s', (documentFields, expected) => {
+  const { error } = guestSchema.safeParse({ ...documentFields, documentNumber: '' });
+
+  expect(error.issues.some(({ path }) => path[0] === 'documentNumber')).toBe(expected);
 });

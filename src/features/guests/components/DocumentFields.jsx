@@ -1,11 +1,18 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CountryField, FieldRow, NativePickerField, TextField } from '../../../components';
 import { DocumentKindField } from '../../registration/components/DocumentKindField';
-import { DOCUMENT_TYPES } from '../guestForm';
+import { DOCUMENT_TYPES, hasDocument } from '../guestForm';
 
-export function DocumentFields({ control }) {
+export function DocumentFields({ form }) {
   const { t } = useTranslation();
+  const { control, clearErrors } = form;
+  const [documentType, documentKind] = useWatch({
+    control,
+    name: ['documentType', 'documentKind'],
+  });
+  const needsNumber = hasDocument({ documentType, documentKind });
   const typeOptions = DOCUMENT_TYPES.map((value) => ({
     value,
     label: t(`guests.documentType.${value}`),
@@ -24,13 +31,14 @@ export function DocumentFields({ control }) {
           control={control}
           name="documentNumber"
           label={t('guestForm.documentNumber')}
+          hint={needsNumber ? undefined : t('registration.documentKind.optionalNumber')}
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"
           spellCheck={false}
         />
       </FieldRow>
-      <DocumentKindField control={control} />
+      <DocumentKindField control={control} onSelect={() => clearErrors('documentNumber')} />
       <CountryField
         control={control}
         name="addressCountry"

@@ -19,7 +19,7 @@ export function GuestFormLayout({ form, otherGuests, notice, warnings, error, bu
       {notice}
       <FieldWarningsContext value={warnings}>
         <PersonFields form={form} />
-        <DocumentFields control={form.control} />
+        <DocumentFields form={form} />
       </FieldWarningsContext>
       {children}
     </FormLayout>

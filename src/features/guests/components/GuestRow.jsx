@@ -7,6 +7,7 @@ import { useIsOffline } from '../../../stores/connectionStore';
 import { appendCountryFlag, getCountryName } from '../../../utils/countries';
 import { formatGuestName } from '../../../utils/guestList';
 import { getRegistrationPill } from '../../registration/registrationStatus';
+import { hasDocument } from '../guestForm';
 
 const MIN_NAME_WIDTH = 128;
 
@@ -16,9 +17,12 @@ export function GuestRow({ guest }) {
   const navigation = useNavigation();
   const { registrationEnabled } = useCurrentProperty();
   const isOffline = useIsOffline();
-  const subtitle = guest.documentType
-    ? t(`guests.maskedDocument.${guest.documentType}`, { suffix: guest.documentNumberSuffix })
-    : getCountryName(guest.nationality);
+
+  function getSubtitle() {
+    if (!guest.documentType) return getCountryName(guest.nationality);
+    if (!hasDocument(guest)) return t('registration.documentKind.none');
+    return t(`guests.maskedDocument.${guest.documentType}`, { suffix: guest.documentNumberSuffix });
+  }
 
   function openGuestForm() {
     navigation.navigate('GuestForm', { reservationId: guest.reservationId, guestId: guest.id });
@@ -27,7 +31,7 @@ export function GuestRow({ guest }) {
   return (
     <ListRow
       title={appendCountryFlag(formatGuestName(guest), guest.nationality)}
-      subtitle={subtitle}
+      subtitle={getSubtitle()}
       accessory={registrationEnabled && <RegistrationPill guest={guest} />}
       minTextWidth={MIN_NAME_WIDTH}
       onPress={isOffline ? undefined : openGuestForm}

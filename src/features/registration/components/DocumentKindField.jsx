@@ -6,7 +6,7 @@ import { useCurrentProperty } from '../../../session/currentProperty';
 import { DOCUMENT_KINDS } from '../codeLists';
 
 /** Asks which of eTurizem's kinds a document of type "other" is. */
-export function DocumentKindField({ control }) {
+export function DocumentKindField({ control, onSelect }) {
   const { t } = useTranslation();
   const { registrationEnabled } = useCurrentProperty();
   const documentType = useWatch({ control, name: 'documentType' });
@@ -23,6 +23,7 @@ export function DocumentKindField({ control }) {
         value,
         label: t(`registration.documentKinds.${value}`),
       }))}
+      onSelect={onSelect}
     />
   );
 }

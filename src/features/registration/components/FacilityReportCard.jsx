@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, ListCard, SectionHeader, StatusPill, Text, ValueRow } from '../../../components';
+import {
+  Column,
+  ListCard,
+  Notice,
+  SectionHeader,
+  StatusPill,
+  Text,
+  ValueRow,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatNumber } from '../../../utils/numberFormats';
@@ -10,21 +18,37 @@ import { REPORT_FIGURES } from '../codeLists';
 /** One of the `reports` of a MonthOverview. `action` is shown below the figures. */
 export function FacilityReportCard({ overview, report, action }) {
   const { t } = useTranslation();
+  const { correction } = report;
+
+  function describeChange(name) {
+    if (!correction || correction[name] === report[name]) return undefined;
+    return t('monthlyReport.currentFigure', { figure: formatNumber(correction[name]) });
+  }
+
   return (
     <ListCard>
       <Column gap="xs" style={styles.row}>
         <SectionHeader
           title={t('monthlyReport.facility', { facilityId: report.facilityId })}
-          action={<ReportPill overview={overview} sentAt={report.sentAt} />}
+          action={<ReportPill overview={overview} report={report} />}
         />
         <Text variant="secondary" color="textSecondary">
           {t(`monthlyReport.statuses.${report.operatingStatus}`)}
         </Text>
+        {correction && (
+          <View style={styles.notice}>
+            <Notice
+              tint="amber"
+              message={t('monthlyReport.outdatedMessage', { date: formatDate(report.sentAt) })}
+            />
+          </View>
+        )}
       </Column>
       {REPORT_FIGURES.map((name) => (
         <ValueRow
           key={name}
           title={t(`monthlyReport.${name}`)}
+          subtitle={describeChange(name)}
           value={formatNumber(report[name])}
         />
       ))}
@@ -33,8 +57,10 @@ export function FacilityReportCard({ overview, report, action }) {
   );
 }
 
-function ReportPill({ overview, sentAt }) {
+function ReportPill({ overview, report }) {
   const { t } = useTranslation();
+  const { sentAt, correction } = report;
+  if (correction) return <StatusPill tint="amber" label={t('monthlyReport.outdated')} />;
   if (sentAt) {
     const label = t('monthlyReport.sentOn', { date: formatDate(sentAt) });
     return <StatusPill tint="green" icon="check" label={label} />;
@@ -44,4 +70,7 @@ function ReportPill({ overview, sentAt }) {
   return <StatusPill tint="amber" label={label} />;
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.lg } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.lg },
+  notice: { marginTop: spacing.sm },
+});

@@ -5,7 +5,7 @@ import { Notice, Row, Text, TextButton } from '../../../components';
 import { spacing } from '../../../theme';
 import { explainProblem } from '../problems';
 
-const UNCERTAIN_PROBLEMS = ['service_unavailable', 'unconfirmed'];
+const UNCERTAIN_PROBLEMS = ['database_restored', 'service_unavailable', 'unconfirmed'];
 
 /**
  * Explains a `failure`, which has the registration fields of a guest. `actions` are

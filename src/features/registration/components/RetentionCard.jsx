@@ -16,7 +16,7 @@ import { useCurrentProperty } from '../../../session/currentProperty';
 export function RetentionCard({ retention }) {
   const { t } = useTranslation();
   const propertyId = useCurrentProperty().id;
-  const { lastYear, hasExpiredData, expiredGuestCount: count } = retention;
+  const { lastYear, hasExpiredData, expiredGuestCount, expiredBookerCount } = retention;
   const mutation = useWrite({
     ...buildGuestDataErasure(),
     onSuccess: () => showSuccessToast(t('retention.erased')),
@@ -33,6 +33,13 @@ export function RetentionCard({ retention }) {
     if (isConfirmed) mutation.mutate({ propertyId, lastYear });
   }
 
+  function describeExpiredData() {
+    const guestText = t('retention.expired', { count: expiredGuestCount, year: lastYear });
+    if (!expiredBookerCount) return guestText;
+    const bookerText = t('retention.expiredBookers', { count: expiredBookerCount });
+    return expiredGuestCount > 0 ? `${guestText} ${bookerText}` : bookerText;
+  }
+
   return (
     <Card title={t('retention.title')}>
       <Text variant="secondary" color="textSecondary">
@@ -40,7 +47,7 @@ export function RetentionCard({ retention }) {
       </Text>
       {hasExpiredData ? (
         <>
-          <Notice tint="amber" message={t('retention.expired', { count, year: lastYear })} />
+          <Notice tint="amber" message={describeExpiredData()} />
           <ErrorNotice error={mutation.error} />
           <Button
             label={t('retention.erase')}

@@ -6,20 +6,14 @@ import { Notice } from '../../../components';
 
 export function SettingsNotices({ settings }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { account, uncancelledSerialNumbers } = settings;
-  const editAction = {
-    label: t('registration.stopped.action'),
-    onPress: () => navigation.navigate('RegistrationAccountForm', { account }),
-  };
+  const { account, uncancelledSerialNumbers, waitingCancellationCount } = settings;
   return (
     <>
-      {account.stopProblem && (
-        <ProblemNotice
-          failure={{ registrationProblem: account.stopProblem }}
-          title={t('registration.stopped.title')}
-          hint={t('registration.stopped.hint')}
-          actions={[editAction]}
+      {account.stopProblem && <StopNotice settings={settings} />}
+      {waitingCancellationCount > 0 && (
+        <Notice
+          tint="amber"
+          message={t('registration.cancellation.waitingCount', { count: waitingCancellationCount })}
         />
       )}
       {account.isCertificateExpiring && !account.stopProblem && (
@@ -35,5 +29,35 @@ export function SettingsNotices({ settings }) {
         />
       )}
     </>
+  );
+}
+
+function StopNotice({ settings }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { account, unconfirmedFacilities } = settings;
+
+  function buildConfirmAction(facility) {
+    return {
+      label:
+        unconfirmedFacilities.length === 1
+          ? t('registration.restore.action')
+          : t('registration.restore.facilityAction', facility),
+      onPress: () => navigation.navigate('SerialNumberForm', { facility }),
+    };
+  }
+
+  const editAction = {
+    label: t('registration.stopped.action'),
+    onPress: () => navigation.navigate('RegistrationAccountForm', { account }),
+  };
+  const isRestored = account.stopProblem === 'database_restored';
+  return (
+    <ProblemNotice
+      failure={{ registrationProblem: account.stopProblem }}
+      title={t('registration.stopped.title')}
+      hint={!isRestored && t('registration.stopped.hint')}
+      actions={isRestored ? unconfirmedFacilities.map(buildConfirmAction) : [editAction]}
+    />
   );
 }

@@ -40,12 +40,16 @@ function DeletionRecordsGroup({ records }) {
   if (records.length === 0) return null;
   return (
     <SettingsGroup title={t('retention.records')}>
-      {records.map(({ id, lastYear, guestCount, userName, createdAt }) => (
+      {records.map(({ id, lastYear, guestCount, bookerCount, userName, createdAt }) => (
         <ListRow
           key={id}
           leading={<IconTile icon="file-check-outline" tint="grey" />}
           title={t('retention.record', { count: guestCount, year: lastYear })}
-          subtitle={joinDetails(userName, formatDate(createdAt, 'dayMonthWithYear'))}
+          subtitle={joinDetails(
+            bookerCount > 0 && t('retention.recordBookers', { count: bookerCount }),
+            userName,
+            formatDate(createdAt, 'dayMonthWithYear'),
+          )}
         />
       ))}
     </SettingsGroup>

@@ -32,7 +32,7 @@ export function MonthlyReportScreen({ navigation }) {
     return (
       <Button
         label={report.sentAt ? t('monthlyReport.correct') : t('monthlyReport.review')}
-        variant={report.sentAt ? 'tinted' : 'primary'}
+        variant={report.sentAt && !report.correction ? 'tinted' : 'primary'}
         requiresConnection
         onPress={() => navigation.navigate('MonthlyReportForm', { month, report })}
       />

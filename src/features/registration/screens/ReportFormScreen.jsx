@@ -25,18 +25,24 @@ import { reportSchema } from '../formSchemas';
 export function ReportFormScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { month, report } = route.params;
-  const { facilityId } = report;
+  const { facilityId, counted } = report;
+  const figures = report.correction ?? report;
   const propertyId = useCurrentProperty().id;
   const { form, mutation, submitForm } = useMutationForm({
     schema: reportSchema,
     defaultValues: {
-      operatingStatus: report.operatingStatus,
-      ...Object.fromEntries(REPORT_FIGURES.map((name) => [name, String(report[name])])),
+      operatingStatus: figures.operatingStatus,
+      ...Object.fromEntries(REPORT_FIGURES.map((name) => [name, String(figures[name])])),
     },
-    ...buildMonthlyReportSubmission({ propertyId, month, facilityId }),
+    ...buildMonthlyReportSubmission({ propertyId, month, facilityId, counted }),
     onSuccess: () => showSuccessToast(t('monthlyReport.accepted')),
   });
   useAfterSuccess(mutation, () => navigation.goBack());
+
+  function getHint() {
+    if (report.correction) return t('monthlyReport.outdatedHint');
+    return report.sentAt ? t('monthlyReport.correctionHint') : t('monthlyReport.reviewHint');
+  }
 
   const footer = (
     <>
@@ -60,7 +66,7 @@ export function ReportFormScreen({ route, navigation }) {
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <FormLayout footer={footer}>
         <Text variant="secondary" color="textSecondary">
-          {report.sentAt ? t('monthlyReport.correctionHint') : t('monthlyReport.reviewHint')}
+          {getHint()}
         </Text>
         <Card title={t('monthlyReport.facility', { facilityId })}>
           <SelectField

@@ -21,6 +21,7 @@ import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
 import { FeedNotice } from '../../feeds/components/FeedNotice';
 import { GuestListCard } from '../../guests/components/GuestListCard';
 import { BalanceCard } from '../../payments/components/BalanceCard';
+import { OpenCancellationNotices } from '../../registration/components/OpenCancellationNotices';
 import { TouristTaxCard } from '../../registration/components/TouristTaxCard';
 import { ActionTiles } from '../components/actions/ActionTiles';
 import { BookingDetailsCard } from '../components/detail/BookingDetailsCard';
@@ -64,6 +65,7 @@ export function ReservationDetailScreen({ route }) {
               <StatusNotice reservation={reservation} actions={actions} />
               <FeedNotice reservation={reservation} />
               <ExtensionQuestion reservation={reservation} />
+              <OpenCancellationNotices reservationId={reservation.id} />
               <StayCard reservation={reservation} />
               <ActionTiles reservation={reservation} actions={actions} />
               {reservation.note !== '' && (

@@ -7,6 +7,7 @@ import { Button, Column, Icon, Notice, Row, Sheet, Text } from '../../../../comp
 import { createStyles, radii, spacing } from '../../../../theme';
 import { formatDate, formatDateRange } from '../../../../utils/dateFormats';
 import { describeViolations } from '../../../../utils/refusalMessages';
+import { PostponementWarning } from '../../../registration/components/CancellationWarning';
 import { useMoveMutation } from '../../hooks/useMoveMutation';
 
 /** Confirms the move of a dropped bar. `onSettle` takes whether the stay moved. */
@@ -55,6 +56,7 @@ function MoveConfirmation({ move, onSettle }) {
           message={t('calendar.move.earlierNightsStay', { date: formatDate(fromDate) })}
         />
       )}
+      <PostponementWarning reservation={reservation} arrival={arrival} />
       <MovePriceOptions proposal={move.proposal} value={newPrice} onChange={setNewPrice} />
       {needsOverride && (
         <Notice

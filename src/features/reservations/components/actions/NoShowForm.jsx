@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, RadioCards, Text } from '../../../../components';
+import { CancellationWarning } from '../../../registration/components/CancellationWarning';
 
 export function NoShowForm({ reservation, actions }) {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function NoShowForm({ reservation, actions }) {
         value={releaseNights}
         onChange={setReleaseNights}
       />
+      <CancellationWarning guests={reservation.guests} />
       <Button
         label={t('reservations.actions.no_show')}
         variant="danger"

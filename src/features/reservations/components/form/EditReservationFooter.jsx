@@ -5,6 +5,7 @@ import { RevertedPriceNotice, UnavailableUnitNotice } from './QuoteNotices';
 import { SaveBar } from './SaveBar';
 import { useStayQuote } from './StayQuoteProvider';
 import { parseAmountText } from '../../../../utils/amounts';
+import { PostponementWarning } from '../../../registration/components/CancellationWarning';
 import { usePriceAcceptance } from '../../hooks/usePriceAcceptance';
 import { RefusalNotice } from '../RefusalNotice';
 
@@ -51,6 +52,7 @@ export function EditReservationFooter({ form, mutation, reservation, refusal, on
           onAccept={() => acceptPrice(selectedQuote.totalPrice)}
         />
       )}
+      <PostponementWarning reservation={reservation} arrival={arrival} />
       <RefusalNotice error={refusal} onOverride={() => onSave(true)} />
       <SaveBar
         control={control}

@@ -1,0 +1,95 @@
+"""Erasure of the name, phone and e-mail address under which an expired stay was booked."""
+
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import cast, delete, func, select, update
+from sqlalchemy.dialects.postgresql import JSONPATH
+
+from keyrack.accounts.access.scope import LockedScope
+from keyrack.core.database import match_any
+from keyrack.integrations.eturizem.retention import build_later_departure, match_expired_bookers
+from keyrack.models.channels import Channel
+from keyrack.models.contacts import Contact
+from keyrack.models.feeds import FeedEvent
+from keyrack.models.history import HistoryEntry
+from keyrack.models.notifications import Notification
+from keyrack.models.reservations import Reservation
+from keyrack.reservations.contacts.storage import IS_UNUSED_CONTACT
+
+# Selects the items of `HistoryEntry.changes` that do not identify a person.
+KEPT_CHANGES_PATH = (
+    '$[*] ? (@.field != "mainGuestName" && @.field != "phone" && @.field != "email")'
+)
+
+
+async def erase_bookers(
+    scope: LockedScope, reservation_ids: Sequence[UUID], last_date: date
+) -> int:
+    """Erase the bookers who have no stay after `last_date`. Return the count of their stays."""
+    await delete_booker_copies(scope, reservation_ids, last_date)
+    connection = await scope.session.connection()
+    rows = await connection.execute(
+        select(Reservation.id, Reservation.contact_id).where(
+            match_any(Reservation.id, reservation_ids),
+            match_expired_bookers(scope.property.id, last_date),
+        )
+    )
+    contact_ids_by_reservation = {row.id: row.contact_id for row in rows}
+    await connection.execute(
+        update(Reservation)
+        .where(
+            match_any(Reservation.id, contact_ids_by_reservation),
+            Reservation.channel_id == Channel.id,
+        )
+        .values(
+            main_guest_name=Channel.name,
+            is_unnamed=True,
+            phone=None,
+            email=None,
+            contact_id=None,
+            version=Reservation.version + 1,
+        )
+    )
+    await connection.execute(
+        update(Reservation)
+        .where(match_any(Reservation.id, reservation_ids), Reservation.contact_id.is_not(None))
+        .values(booker_kept_until=build_later_departure(last_date))
+    )
+    contact_ids = filter(None, contact_ids_by_reservation.values())
+    await connection.execute(
+        delete(Contact).where(match_any(Contact.id, contact_ids), IS_UNUSED_CONTACT)
+    )
+    return len(contact_ids_by_reservation)
+
+
+async def delete_booker_copies(
+    scope: LockedScope, reservation_ids: Sequence[UUID], last_date: date
+) -> None:
+    """A copy can name an earlier booker, so it is deleted even if the current one is kept."""
+    connection = await scope.session.connection()
+    kept_changes = func.jsonb_path_query_array(
+        HistoryEntry.changes, cast(KEPT_CHANGES_PATH, JSONPATH)
+    )
+    await connection.execute(
+        update(HistoryEntry)
+        .where(
+            match_any(HistoryEntry.reservation_id, reservation_ids),
+            HistoryEntry.changes != kept_changes,
+        )
+        .values(changes=kept_changes)
+    )
+    await connection.execute(
+        delete(Notification).where(match_any(Notification.reservation_id, reservation_ids))
+    )
+    # Matched by date, because the event of a double booking has no reservation.
+    await connection.execute(
+        update(FeedEvent)
+        .where(
+            FeedEvent.property_id == scope.property.id,
+            FeedEvent.departure <= last_date,
+            FeedEvent.guest_name.is_not(None),
+        )
+        .values(guest_name=None)
+    )

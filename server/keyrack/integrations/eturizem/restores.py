@@ -1,0 +1,90 @@
+"""Stops a restored database from reusing the serial numbers that were sent after its backup."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, insert, or_, select
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
+from keyrack.core.context import AppContext
+from keyrack.integrations.eturizem.accounts import load_account, stop_account
+from keyrack.integrations.eturizem.protocol.problems import Failure
+from keyrack.models.guests import RegistrationProblem
+from keyrack.models.properties import Property
+from keyrack.models.registration import (
+    HAS_ORIGINAL_STAMP,
+    RegistrationAccount,
+    SerialConfirmation,
+    SerialCounter,
+    UnitFacility,
+)
+
+RESTORE_FAILURE = Failure(
+    RegistrationProblem.DATABASE_RESTORED,
+    "The database was restored, and nextSerialNumber has not been confirmed since.",
+)
+
+
+def match_confirmed(
+    property_id: SQLColumnExpression[UUID] | UUID, facility_id: SQLColumnExpression[int] | int
+) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(
+            SerialConfirmation.property_id == property_id,
+            SerialConfirmation.facility_id == facility_id,
+            HAS_ORIGINAL_STAMP,
+        )
+        .correlate_except(SerialConfirmation)
+    )
+
+
+# Matches a RegistrationAccount of which any facility has no valid SerialConfirmation.
+AWAITS_CONFIRMATION = or_(
+    ~match_confirmed(RegistrationAccount.property_id, RegistrationAccount.facility_id),
+    exists().where(
+        UnitFacility.property_id == RegistrationAccount.property_id,
+        ~match_confirmed(UnitFacility.property_id, UnitFacility.facility_id),
+    ),
+)
+
+
+async def is_awaiting_confirmation(scope: PropertyScope) -> bool:
+    query = select(RegistrationAccount.property_id).where(
+        RegistrationAccount.property_id == scope.property.id, AWAITS_CONFIRMATION
+    )
+    return await scope.session.scalar(query) is not None
+
+
+async def is_facility_confirmed(scope: PropertyScope, facility_id: int) -> bool:
+    return bool(await scope.session.scalar(select(match_confirmed(scope.property.id, facility_id))))
+
+
+async def confirm_facility(scope: LockedScope, facility_id: int) -> None:
+    """Record that this year's SerialCounter is right. Those of earlier years remain unknown."""
+    if await is_facility_confirmed(scope, facility_id):
+        return
+    key = {"property_id": scope.property.id, "facility_id": facility_id}
+    await scope.session.execute(
+        delete(SerialCounter).filter_by(**key).where(SerialCounter.year < scope.get_today().year)
+    )
+    await scope.session.execute(delete(SerialConfirmation).filter_by(**key))
+    await scope.session.execute(insert(SerialConfirmation).values(key))
+
+
+async def stop_restored_accounts(context: AppContext) -> None:
+    """Notify the owners once. Sending does not depend on this job: it checks for itself."""
+    query = (
+        select(RegistrationAccount.property_id)
+        .join(Property)
+        .where(
+            Property.registration_enabled,
+            RegistrationAccount.stop_problem.is_(None),
+            AWAITS_CONFIRMATION,
+        )
+    )
+    async with context.session_factory() as session:
+        property_ids = (await session.scalars(query)).all()
+    for property_id in property_ids:
+        async with change_property_as_system(context, property_id) as scope:
+            if await is_awaiting_confirmation(scope):
+                await stop_account(scope, await load_account(scope), RESTORE_FAILURE.problem)
