@@ -114,19 +114,27 @@ test('a stay is extended without choosing its arrival again', async () => {
   expect(await saveForm()).toMatchObject({ arrival: '2027-06-08', departure: '2027-06-20' });
 });
 
-test('a moved stay that is shortened to its first part selects the unit of that part', async () => {
-  const segments = [
-    { unitId: 'unit-1', unitName: 'Lake Suite', arrival: '2027-06-10', departure: '2027-06-12' },
-    { unitId: 'unit-2', unitName: 'Attic', arrival: '2027-06-12', departure: '2027-06-14' },
-  ];
-  await renderForm({ unitId: 'unit-2', unitName: 'Attic', segments });
+describe('a moved stay that is shortened to its first part', () => {
+  beforeEach(async () => {
+    const segments = [
+      { unitId: 'unit-1', unitName: 'Lake Suite', arrival: '2027-06-10', departure: '2027-06-12' },
+      { unitId: 'unit-2', unitName: 'Attic', arrival: '2027-06-12', departure: '2027-06-14' },
+    ];
+    await renderForm({ unitId: 'unit-2', unitName: 'Attic', segments });
 
-  await pressControl('button', /^Dates/);
-  await pressControl('button', /^Departure/);
-  await pressControl('checkbox', /12 June 2027/);
-  await pressControl('button', 'Done');
+    await pressControl('button', /^Dates/);
+    await pressControl('button', /^Departure/);
+    await pressControl('checkbox', /12 June 2027/);
+    await pressControl('button', 'Done');
+  });
 
-  expect(await screen.findByRole('radio', { name: /Lake Suite/ })).toBeChecked();
+  test('selects the unit of that part', async () => {
+    expect(await screen.findByRole('radio', { name: /Lake Suite/ })).toBeChecked();
+  });
+
+  test('no longer lists the unit of the dropped part', () => {
+    expect(screen.queryByRole('radio', { name: /Attic/ })).toBeNull();
+  });
 });
 
 describe('the price', () => {

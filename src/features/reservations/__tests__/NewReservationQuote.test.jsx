@@ -80,6 +80,12 @@ test('a unit that becomes free does not replace the proposed one', async () => {
   expect(await saveForm()).toMatchObject({ unitId: 'unit-2' });
 });
 
+test('the proposed unit stays first in the row', async () => {
+  await refetchQuotes([buildQuote(), LOFT_QUOTE, ATTIC_QUOTE]);
+
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/^Loft/);
+});
+
 test('the proposed unit is kept for a changed party that fits it', async () => {
   mockQuotes([buildQuote(), LOFT_QUOTE, ATTIC_QUOTE]);
 

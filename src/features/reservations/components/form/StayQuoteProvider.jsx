@@ -19,15 +19,21 @@ export function StayQuoteProvider({ control, mutation, reservation, children }) 
 
   const isTooLong = countDaysBetween(arrival, departure) > MAX_NIGHT_COUNT;
   const partySize = adultCount + childCount;
+  // A stay that is shortened to before a move ends in an earlier unit. The server reads the unchanged
+  // `reservation.unitId` as that unit, so it is no choice of its own.
+  const keptUnitId = reservation && findLastKeptSegment(reservation, departure)?.unitId;
+  const resolveUnitId = (id) => (keptUnitId && id === reservation.unitId ? keptUnitId : id);
   const availabilityQuery = useAvailabilityQuery(
     { arrival, departure, partySize, reservationId: reservation?.id, keepEarlierUnits: true },
-    { enabled: !isTooLong, placeholderData: isTooLong ? undefined : keepPreviousData },
+    {
+      enabled: !isTooLong,
+      placeholderData: isTooLong ? undefined : keepPreviousData,
+      select: (quotes) => quotes.filter((quote) => resolveUnitId(quote.unitId) === quote.unitId),
+    },
   );
-  // With an unchanged `unitId`, a stay that is shortened to before a move ends in its earlier unit.
-  const keptSegment = unitId === reservation?.unitId && findLastKeptSegment(reservation, departure);
   const selection = useQuoteSelection(availabilityQuery, {
     requestKey: [arrival, departure, partySize].join(),
-    chosenUnitId: keptSegment ? keptSegment.unitId : unitId,
+    chosenUnitId: resolveUnitId(unitId),
     proposeQuote,
     mutation,
   });

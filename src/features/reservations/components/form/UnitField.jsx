@@ -32,7 +32,6 @@ export function UnitField({ control, reservation }) {
           <UnitPicker
             ref={ref}
             quotes={quotes}
-            initialUnitId={field.value}
             selectedUnitId={selectedQuote?.unitId}
             onChange={field.onChange}
             error={fieldState.error}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -17,24 +17,41 @@ function sortQuotes(quotes, pinnedUnitId) {
   return [...quotes].sort((first, second) => getRank(first) - getRank(second));
 }
 
-/** A row of units with their prices that starts at `initialUnitId`, and a sheet of all units. */
-export function UnitPicker({ ref, quotes, initialUnitId, selectedUnitId, onChange, error }) {
+/** A unit that is selected other than by a press in the row is pinned, so that it is in view. */
+function usePinnedUnitId(selectedUnitId, pressedUnitId) {
+  const [pinnedUnitId, setPinnedUnitId] = useState(selectedUnitId);
+  const [previousUnitId, setPreviousUnitId] = useState(selectedUnitId);
+  if (selectedUnitId !== previousUnitId) {
+    setPreviousUnitId(selectedUnitId);
+    if (selectedUnitId !== pressedUnitId) setPinnedUnitId(selectedUnitId);
+  }
+  return pinnedUnitId;
+}
+
+/** A row of units with their prices, and a sheet of all units. */
+export function UnitPicker({ ref, quotes, selectedUnitId, onChange, error }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const listRef = useRef(null);
   // `hasSheet` defers building the options, which formats one price per unit.
   const { subject: hasSheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
-  const [pinnedUnitId, setPinnedUnitId] = useState(initialUnitId);
+  const [pressedUnitId, setPressedUnitId] = useState(null);
+  const pinnedUnitId = usePinnedUnitId(selectedUnitId, pressedUnitId);
   const sortedQuotes = sortQuotes(quotes, pinnedUnitId);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0 });
+  }, [pinnedUnitId]);
 
   function selectFromRow(unitId) {
     playSelectionHaptic();
+    setPressedUnitId(unitId);
     onChange(unitId);
   }
 
   function selectFromSheet(unitId) {
+    setPressedUnitId(null);
     onChange(unitId);
-    setPinnedUnitId(unitId);
     listRef.current.scrollToOffset({ offset: 0 });
   }
 
