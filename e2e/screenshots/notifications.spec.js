@@ -97,6 +97,7 @@ test('Notification settings', async ({ page, context, hotel }) => {
   await captureScreen(page, 'notification-settings');
 
   await page.getByRole('switch', { name: 'Stay connected' }).click();
+  await getButton(page, 'Open battery settings').scrollIntoViewIfNeeded();
   await captureScreen(page, 'notification-settings-closed-app');
 
   await context.setOffline(true);
