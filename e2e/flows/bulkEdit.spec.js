@@ -1,7 +1,14 @@
 import { isWeekend, parseISO } from 'date-fns';
 
 import { addStaffMember } from '../support/api';
-import { dropNextResponse, getButton, getInput, getVisibleText, openApp } from '../support/app';
+import {
+  acknowledgeFirstResult,
+  clickAndDropResponse,
+  getButton,
+  getInput,
+  getVisibleText,
+  openApp,
+} from '../support/app';
 import { pickBulkEditDates, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
 import { getCell } from '../support/calendar';
 import { getDateThisYear, getRelativeDate, pickDate } from '../support/dates';
@@ -64,14 +71,26 @@ test('acceptance check 5: Minimum stay', async ({ page, hotel }) => {
 });
 
 test('a retry after a lost response raises the price once', async ({ page }) => {
-  await dropNextResponse(page, '/bulk-edit');
   await turnOnChange(page, 'Price');
   await page.getByRole('radio', { name: 'Raise' }).click();
   await getInput(page, 'Raise by').fill('10');
-  await getButton(page, 'Apply').click();
-  await expect(page.getByRole('alert')).toContainText('may or may not have gone through');
+  await clickAndDropResponse(getButton(page, 'Apply'), '/bulk-edit');
 
   await getButton(page, 'Apply').click();
+  await getButton(page, 'Done').click();
+
+  await expect(getCell(page, 'Unit A', getRelativeDate(1))).toHaveAccessibleName(/€110\.00/);
+});
+
+test('a changed retry after a lost response does not raise the price again', async ({ page }) => {
+  await turnOnChange(page, 'Price');
+  await page.getByRole('radio', { name: 'Raise' }).click();
+  await getInput(page, 'Raise by').fill('10');
+  await clickAndDropResponse(getButton(page, 'Apply'), '/bulk-edit');
+
+  await getInput(page, 'Raise by').fill('15');
+  await getButton(page, 'Apply').click();
+  await acknowledgeFirstResult(page);
   await getButton(page, 'Done').click();
 
   await expect(getCell(page, 'Unit A', getRelativeDate(1))).toHaveAccessibleName(/€110\.00/);

@@ -1,4 +1,4 @@
-import { dropNextResponse, getButton, getVisibleText, openApp, openTab } from '../support/app';
+import { clickAndDropResponse, getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { assignColumn, BOOKING_EXPORT, chooseImportFile, matchListing } from '../support/imports';
 
@@ -42,9 +42,7 @@ test('an owner assigns a column and answers the date question', async ({ page, h
 test('a retry after a lost response imports once', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/import');
   await previewBookingExport(page);
-  await dropNextResponse(page, '/imports');
-  await getButton(page, 'Import 2 reservations').click();
-  await expect(getVisibleText(page, 'The connection was lost')).toBeVisible();
+  await clickAndDropResponse(getButton(page, 'Import 2 reservations'), '/imports');
 
   await getButton(page, 'Import 2 reservations').click();
 

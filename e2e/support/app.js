@@ -60,13 +60,27 @@ export function stallApiRequests(page, pathPrefix) {
   return page.route(matchApiPath(pathPrefix), () => {});
 }
 
-/** Lets the server handle the next request to `path`, and fails it as a network error. */
-export function dropNextResponse(page, path) {
+/**
+ * Clicks `control`, lets the server handle the resulting write to `path`, and fails it as a network
+ * error. Resolves once the app has reported the unknown outcome.
+ */
+export async function clickAndDropResponse(control, path) {
+  const page = control.page();
   async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
+    if (route.request().method() === 'GET') return route.fallback();
+    expect((await route.fetch()).ok()).toBe(true);
+    return route.abort();
   }
-  return page.route(API_URL + path, dropResponse, { times: 1 });
+  await page.route(API_URL + path, dropResponse);
+  await control.click();
+  await expect(getVisibleText(page, 'may or may not have gone through')).toBeVisible();
+  await page.unroute(API_URL + path, dropResponse);
+}
+
+/** Closes the dialog that follows a changed retry of a write that was already saved. */
+export async function acknowledgeFirstResult(page) {
+  const dialog = page.getByRole('dialog', { name: 'Your earlier attempt was saved' });
+  await getButton(dialog, 'OK').click();
 }
 
 export function restoreApiRequests(page) {

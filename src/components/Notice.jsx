@@ -51,10 +51,10 @@ export function NoticeButton(props) {
 }
 
 /** Shows why a request failed. It renders nothing while `error` is null. */
-export function ErrorNotice({ error }) {
+export function ErrorNotice({ error, message }) {
   if (!error) return null;
   const tint = isUnknownOutcome(error) ? 'amber' : 'red';
-  return <Notice tint={tint} role="alert" message={getErrorMessage(error)} />;
+  return <Notice tint={tint} role="alert" message={message ?? getErrorMessage(error)} />;
 }
 
 const styles = StyleSheet.create({

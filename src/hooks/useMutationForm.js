@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useWrite } from './useWrite';
 import { playErrorHaptic } from '../device/haptics';
 import { getIsOffline } from '../stores/connectionStore';
-import { applyFieldErrors } from '../utils/errorMessages';
+import { applyFieldErrors, isUnknownOutcome } from '../utils/errorMessages';
 
 /**
  * A form that `schema` validates and a write saves. The other options are those of `useWrite`. The
@@ -20,6 +20,8 @@ export function useMutationForm({ schema, defaultValues, requiresConnection = fa
     onError(error) {
       playErrorHaptic();
       applyFieldErrors(form, error);
+      // DiscardGuard reads this error, which the next submission clears.
+      if (isUnknownOutcome(error)) form.setError('root.unknownOutcome', { type: error.code });
     },
   });
 

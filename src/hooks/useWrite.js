@@ -25,7 +25,8 @@ const unfinishedWrites = new Map();
  *
  * @param {object} options The options of `useMutation`, and these:
  * @param {(body: any, firstResult: any) => boolean | Promise<boolean>} [options.keepsFirstResult]
- *   If it returns true, a differing retry resolves to the first result instead, and the user is told.
+ *   If it returns true, a differing retry resolves to the first result instead, the user is told,
+ *   and `hasKeptFirstResult` is set.
  * @param {(body: any) => string} [options.getSubject] Names the action and its record. The key then
  *   belongs to that subject instead of to the component, and outlives the component.
  * @param {boolean} [options.changesData] False for a sign-in or a lookup, which has no outcome to find.
@@ -39,6 +40,7 @@ export function useWrite({
 }) {
   const componentId = useId();
   const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
+  const [hasKeptFirstResult, setHasKeptFirstResult] = useState(false);
 
   async function sendOnce(body, write) {
     try {
@@ -47,6 +49,7 @@ export function useWrite({
       if (error.code !== 'idempotency_key_reused') throw error;
       const firstResult = error.details.firstResponse;
       if (await keepsFirstResult?.(body, firstResult)) {
+        setHasKeptFirstResult(true);
         await showFirstResultDialog();
         return firstResult;
       }
@@ -60,6 +63,7 @@ export function useWrite({
     const subject = getSubject?.(body) ?? componentId;
     const write = unfinishedWrites.get(subject) ?? { idempotencyKey: uuid.v4() };
     unfinishedWrites.set(subject, write);
+    setHasKeptFirstResult(false);
     try {
       const result = await sendOnce(body, write);
       unfinishedWrites.delete(subject);
@@ -73,14 +77,15 @@ export function useWrite({
   }
 
   const mutation = useMutation({ ...options, mutationFn: changesData ? sendWrite : mutationFn });
-  return { ...mutation, isOutcomeUnknown };
+  return { ...mutation, isOutcomeUnknown, hasKeptFirstResult };
 }
 
 function raiseVersion(body, savedVersion) {
   return body?.version < savedVersion ? { ...body, version: savedVersion } : body;
 }
 
-function showFirstResultDialog() {
+/** Says that an earlier attempt was saved instead of the current values. */
+export function showFirstResultDialog() {
   return showMessageDialog({
     icon: 'cloud-check-outline',
     title: i18n.t('firstResult.title'),

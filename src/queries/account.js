@@ -35,5 +35,9 @@ export function buildAccountUpdate() {
 }
 
 export function buildEmailChange() {
-  return buildWrite([resources.ACCOUNT, resources.RECEIVED_INVITE, resources.TEAM], changeEmail);
+  return {
+    ...buildWrite([resources.ACCOUNT, resources.RECEIVED_INVITE, resources.TEAM], changeEmail),
+    // The first request has used the mailed code.
+    keepsFirstResult: () => true,
+  };
 }

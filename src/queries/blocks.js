@@ -27,5 +27,8 @@ export function buildBlockUpdate(blockId) {
 }
 
 export function buildBlockDeletion(blockId) {
-  return buildWrite(resources.INVENTORY_VIEWS, (_, key) => deleteBlock(blockId, key));
+  return {
+    ...buildWrite(resources.INVENTORY_VIEWS, (_, key) => deleteBlock(blockId, key)),
+    getSubject: () => `delete ${blockId}`,
+  };
 }

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showToastForError } from '../components';
@@ -6,6 +6,7 @@ import { NOTIFICATIONS_QUERY_KEY } from './keys';
 import { PAGED_QUERY, PERSISTED_QUERY, useRetryWhileFocused } from './queryOptions';
 import * as resources from './resources';
 import { buildWrite } from './writes';
+import { useWrite } from '../hooks/useWrite';
 import {
   fetchNotificationPreferences,
   fetchNotifications,
@@ -39,10 +40,13 @@ export function useNotificationPreferencesQuery() {
 /** `buildUpdate(isEnabled)` returns the request body that sets one toggle. */
 export function useToggleMutation(buildUpdate) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useWrite({
     mutationFn: (isEnabled) => updateNotificationPreferences(buildUpdate(isEnabled)),
     onSuccess: (preferences) => queryClient.setQueryData(PREFERENCES_QUERY_KEY, preferences),
-    onError: showToastForError,
+    onError(error) {
+      showToastForError(error);
+      queryClient.invalidateQueries({ queryKey: PREFERENCES_QUERY_KEY });
+    },
   });
 }
 

@@ -18,7 +18,11 @@ export function useBulkEditPreviewQuery(request, { enabled }) {
 }
 
 export function buildBulkEdit(propertyId) {
-  return buildWrite(resources.INVENTORY_VIEWS, (request, key) =>
-    applyBulkEdit({ ...request, propertyId }, key),
-  );
+  return {
+    ...buildWrite(resources.INVENTORY_VIEWS, (request, key) =>
+      applyBulkEdit({ ...request, propertyId }, key),
+    ),
+    // A relative price change would be added to that of the first request.
+    keepsFirstResult: ({ changes }) => Boolean(changes.priceChangePct ?? changes.priceChangeAmount),
+  };
 }

@@ -18,14 +18,18 @@ const REQUESTS_BY_ACTION = {
   release_nights: releaseNights,
 };
 
+async function loadVersion(reservation) {
+  return reservation.version ?? (await fetchReservation(reservation.id)).version;
+}
+
 async function sendStatusChange({ actionName, reservation, fields }, key) {
-  const version = reservation.version ?? (await fetchReservation(reservation.id)).version;
+  const version = await loadVersion(reservation);
   return REQUESTS_BY_ACTION[actionName](reservation.id, { version, ...fields }, key);
 }
 
-function sendProposedMove({ proposal, targetUnit }, totalPrice, key) {
+function sendProposedMove({ proposal, targetUnit }, { version, totalPrice }, key) {
   const { reservation, arrival, departure, fromDate, violations } = proposal;
-  const { id, version, adults, mainGuestName } = reservation;
+  const { id, adults, mainGuestName } = reservation;
   const overrideRestrictions = violations.length > 0;
   const fields = { version, unitId: targetUnit.id, totalPrice, overrideRestrictions };
   return arrival === reservation.arrival
@@ -51,12 +55,21 @@ export function buildReservationMove(reservationId) {
 
 /** The write takes `{ actionName, reservation, fields }`. */
 export function buildStatusChange() {
-  return buildWrite(resources.RESERVATION_VIEWS, sendStatusChange);
+  return {
+    ...buildWrite(resources.RESERVATION_VIEWS, sendStatusChange),
+    getSubject: ({ actionName, reservation }) => `${actionName} ${reservation.id}`,
+    // The same action on a later version is a new change, such as after an undo.
+    keepsFirstResult: async ({ reservation }, firstResult) =>
+      (await loadVersion(reservation)) <= firstResult.version,
+  };
 }
 
-/** The write takes the new total price, or null to keep the agreed one. */
+/** The write takes `{ version, totalPrice }`. A null `totalPrice` keeps the agreed one. */
 export function buildProposedMove(move) {
-  return buildWrite(resources.RESERVATION_VIEWS, (totalPrice, key) =>
-    sendProposedMove(move, totalPrice, key),
-  );
+  return {
+    ...buildWrite(resources.RESERVATION_VIEWS, (values, key) =>
+      sendProposedMove(move, values, key),
+    ),
+    getSubject: () => `move ${move.proposal.reservation.id}`,
+  };
 }

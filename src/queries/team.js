@@ -62,7 +62,10 @@ export function buildInviteResend(inviteId) {
 }
 
 export function buildInviteRevocation(inviteId) {
-  return buildWrite([resources.TEAM], (_, key) => revokeInvite(inviteId, key));
+  return {
+    ...buildWrite([resources.TEAM], (_, key) => revokeInvite(inviteId, key)),
+    getSubject: () => `revoke ${inviteId}`,
+  };
 }
 
 /** The write takes the invite code. */

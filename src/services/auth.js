@@ -9,9 +9,23 @@ import {
 } from './session';
 import { setIsRelocked } from '../stores/sessionStore';
 
-/** @param {import('./schema').SignInRequest} data */
-export async function signIn(data) {
-  await saveSession(await sendPublicRequest({ method: 'POST', url: '/auth/sign-in', data }));
+/**
+ * With `isRetry`, a refused `inviteCode` is omitted, because the unanswered request has used it.
+ *
+ * @param {import('./schema').SignInRequest} data
+ */
+export async function requestSession(data, { isRetry = false } = {}) {
+  try {
+    return await sendPublicRequest({ method: 'POST', url: '/auth/sign-in', data });
+  } catch (error) {
+    if (!isRetry || error.code !== 'invalid_invite_code') throw error;
+    return requestSession({ ...data, inviteCode: undefined });
+  }
+}
+
+/** The parameters are those of `requestSession`. */
+export async function signIn(data, options) {
+  await saveSession(await requestSession(data, options));
 }
 
 /** @param {import('./schema').SignUpRequest} data */
@@ -28,7 +42,7 @@ export async function signUp(data) {
 export async function unlockWithPassword({ email, password }) {
   const lockedRefreshToken = await loadRefreshToken();
   const data = { email: (await fetchCurrentEmail(lockedRefreshToken)) ?? email, password };
-  const session = await sendPublicRequest({ method: 'POST', url: '/auth/sign-in', data });
+  const session = await requestSession(data);
   const keepsLockedSession = getCurrentSession()?.user.id === session.user.id;
   if (!keepsLockedSession) await saveSession(session);
   setIsRelocked(false);

@@ -4,11 +4,11 @@ import { useFormState } from 'react-hook-form';
 import { i18n } from '../../i18n';
 import { confirmAction } from '../ConfirmDialog';
 
-export function confirmDiscard() {
+export function confirmDiscard({ isOutcomeUnknown = false } = {}) {
   return confirmAction({
     icon: 'trash-can-outline',
     title: i18n.t('discard.title'),
-    message: i18n.t('discard.message'),
+    message: i18n.t(isOutcomeUnknown ? 'discard.unknownOutcomeMessage' : 'discard.message'),
     confirmLabel: i18n.t('discard.confirm'),
     cancelLabel: i18n.t('discard.cancel'),
     isDestructive: true,
@@ -22,9 +22,10 @@ export function confirmDiscard() {
  */
 export function DiscardGuard({ control, isSaved }) {
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control });
+  const { isDirty, errors } = useFormState({ control });
+  const isOutcomeUnknown = Boolean(errors.root?.unknownOutcome);
   usePreventRemove(isDirty && !isSaved, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (await confirmDiscard({ isOutcomeUnknown })) navigation.dispatch(data.action);
     else data.action.payload?.onKeepEditing?.();
   });
   return null;

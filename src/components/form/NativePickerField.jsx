@@ -15,12 +15,15 @@ const NO_VALUE = '';
 
 /** Picks one of a few `options` with the platform's picker: a wheel on iOS, a menu on Android. */
 export function NativePickerField({ control, name, label, hint, placeholder, options }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const warning = useFieldWarning(name, fieldState);
   const PlatformPicker = Platform.OS === 'ios' ? WheelPicker : MenuPicker;
   const text = options.find((option) => option.value === field.value)?.label;
   return (
-    <Field label={label} hint={hint} warning={warning} error={fieldState.error}>
+    <Field ref={ref} label={label} hint={hint} warning={warning} error={fieldState.error}>
       <PlatformPicker
         buttonProps={{
           label,

@@ -1,3 +1,4 @@
+import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 
 import { TextInput } from '../TextInput';
@@ -12,10 +13,18 @@ export function TextField({ control, name, label, hint, fallbackText = '', ...in
   } = useController({ control, name });
   const { error } = fieldState;
   const warning = useFieldWarning(name, fieldState);
+  const fieldRef = useRef(null);
+  const inputRef = useRef(null);
+
+  // Focusing an input scrolls to it only if it does not have the focus yet.
+  useImperativeHandle(ref, () => ({
+    focus: () => (inputRef.current?.isFocused() ? fieldRef : inputRef).current?.focus(),
+  }));
+
   return (
-    <Field label={label} hint={hint} warning={warning} error={error}>
+    <Field ref={fieldRef} label={label} hint={hint} warning={warning} error={error}>
       <TextInput
-        ref={ref}
+        ref={inputRef}
         aria-label={label}
         value={value ?? fallbackText}
         onChangeText={onChange}

@@ -51,6 +51,8 @@ export function usePasswordChangeForm() {
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     mutationFn: changePassword,
+    // After the first change, the form's `currentPassword` is no longer valid.
+    keepsFirstResult: () => true,
     requiresConnection: true,
   });
 }

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { SESSION } from '../../../../jest/fixtures';
 import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
+import { getCurrentSession } from '../../../services/session';
 import { SignUpScreen } from '../screens/SignUpScreen';
 
 jest.mock('expo-constants', () => ({
@@ -12,14 +14,18 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
-test('a refusal by an invite-only server offers to enter a code', async () => {
-  apiMock.onPost('/auth/sign-up').reply(403, { code: 'invite_required' });
+async function submitForm() {
   await renderScreen(SignUpScreen, { session: null });
   await fireEvent.changeText(screen.getByLabelText('Your name'), 'Ana Horvat');
   await fireEvent.changeText(screen.getByLabelText('E-mail'), 'ana@example.com');
   await fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
-
   await pressButton('Create account');
+}
+
+test('a refusal by an invite-only server offers to enter a code', async () => {
+  apiMock.onPost('/auth/sign-up').reply(403, { code: 'invite_required' });
+
+  await submitForm();
 
   expect(await screen.findByRole('button', { name: 'Join with an invite code' })).toBeEnabled();
 });
@@ -38,4 +44,16 @@ test('a build without a privacy policy shows no link', async () => {
 
   expect(screen.queryByText('Privacy policy')).toBeNull();
   property.restore();
+});
+
+test('a retry signs up if the unanswered request created no account', async () => {
+  apiMock.onPost('/auth/sign-up').networkErrorOnce();
+  apiMock.onPost('/auth/sign-up').replyOnce(201, SESSION);
+  apiMock.onPost('/auth/sign-in').reply(401, { code: 'unauthorized' });
+  await submitForm();
+  await screen.findByText(/may or may not have gone through/);
+
+  await pressButton('Create account');
+
+  await waitFor(() => expect(getCurrentSession()).toEqual(SESSION));
 });

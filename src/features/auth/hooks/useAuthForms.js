@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 
+import { useUnansweredAttempts } from './useUnansweredAttempts';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { getLanguageCode } from '../../../i18n';
 import { requestResetCode, resetPassword } from '../../../services/account';
@@ -18,22 +20,43 @@ function selectInvitedProperty(invite) {
 
 /** `invite` is optional: an InvitePreview with its `inviteCode`, which the request accepts. */
 export function useSignInForm(invite) {
+  const isRetryRef = useRef(false);
+
+  async function sendSignIn(values) {
+    try {
+      await signIn({ ...values, inviteCode: invite?.inviteCode }, { isRetry: isRetryRef.current });
+    } catch (error) {
+      if (error.isUnreachable) isRetryRef.current = true;
+      throw error;
+    }
+  }
+
   return useMutationForm({
     schema: signInSchema,
     defaultValues: { email: invite?.email ?? '', password: '' },
-    changesData: false,
-    mutationFn: (values) => signIn({ ...values, inviteCode: invite?.inviteCode }),
+    changesData: Boolean(invite),
+    mutationFn: sendSignIn,
     onSuccess: () => selectInvitedProperty(invite),
   });
 }
 
 /** `invite` is as in `useSignInForm`. */
 export function useSignUpForm(invite) {
+  const inviteCode = invite?.inviteCode;
+  const { sendAttempt, resumeSavedAttempt } = useUnansweredAttempts(
+    (values) => signUp({ ...values, language: getLanguageCode(), inviteCode }),
+    ({ email, password }) => ({ email, password, inviteCode }),
+  );
+
+  // Looks for the account first, because a changed `email` would create a second one.
+  async function sendSignUp(values) {
+    if (!(await resumeSavedAttempt(values))) await sendAttempt(values);
+  }
+
   return useMutationForm({
     schema: signUpSchema,
     defaultValues: { displayName: '', email: invite?.email ?? '', password: '' },
-    mutationFn: (values) =>
-      signUp({ ...values, language: getLanguageCode(), inviteCode: invite?.inviteCode }),
+    mutationFn: sendSignUp,
     onSuccess: () => selectInvitedProperty(invite),
   });
 }
@@ -49,9 +72,23 @@ export function useResetCodeRequestForm(initialEmail) {
 }
 
 export function usePasswordResetForm(email) {
+  const { sendAttempt, resumeSavedAttempt } = useUnansweredAttempts(
+    (values) => resetPassword({ ...values, email }),
+    ({ newPassword }) => ({ email, password: newPassword }),
+  );
+
+  // Sends the reset first, because a sign-in also succeeds if `newPassword` equals the old one.
+  async function sendReset(values) {
+    try {
+      await sendAttempt(values);
+    } catch (error) {
+      if (error.isUnreachable || !(await resumeSavedAttempt(values))) throw error;
+    }
+  }
+
   return useMutationForm({
     schema: passwordResetSchema,
     defaultValues: { resetCode: '', newPassword: '' },
-    mutationFn: (values) => resetPassword({ ...values, email }),
+    mutationFn: sendReset,
   });
 }

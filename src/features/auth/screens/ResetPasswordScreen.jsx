@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -8,6 +7,7 @@ import {
   showToastForError,
   Text,
 } from '../../../components';
+import { useWrite } from '../../../hooks/useWrite';
 import { requestResetCode } from '../../../services/account';
 import { AuthFooter, AuthLayout } from '../components/AuthLayout';
 import { MailedCodeField } from '../components/MailedCodeField';
@@ -48,7 +48,7 @@ export function ResetPasswordScreen({ navigation, route }) {
 
 function ResendFooter({ email }) {
   const { t } = useTranslation();
-  const mutation = useMutation({
+  const mutation = useWrite({
     mutationFn: () => requestResetCode({ email }),
     onSuccess: () => showSuccessToast(t('auth.mailedCode.resent')),
     onError: showToastForError,

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { showMoveRefusal } from './useMoveRequest';
 import { showSuccessToast } from '../../../components';
+import { playErrorHaptic } from '../../../device/haptics';
 import { useWrite } from '../../../hooks/useWrite';
 import { waitForCalendar } from '../../../queries/calendar';
 import { buildProposedMove } from '../../../queries/reservationWrites';
+import { isUnknownOutcome } from '../../../utils/errorMessages';
 
-/** Saves `move`. The mutation takes the new total price, or null to keep the agreed one. */
+/** Saves `move`. An unknown outcome does not call `onSettle`, so that the user can retry. */
 export function useMoveMutation(move, onSettle) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
@@ -20,8 +22,12 @@ export function useMoveMutation(move, onSettle) {
       onSettle(true);
     },
     onError(error) {
-      showMoveRefusal(error);
-      onSettle(false);
+      if (isUnknownOutcome(error)) {
+        playErrorHaptic();
+      } else {
+        showMoveRefusal(error);
+        onSettle(false);
+      }
     },
   });
 }

@@ -40,11 +40,14 @@ export function useRateForm(unit, cells, onSaved) {
   });
 
   function saveChanges(values) {
+    // An unanswered request can have saved a field that now has its initial value again.
+    const failedChanges = mutation.isError ? mutation.variables.changes : {};
+    const isChanged = ([name]) => dirtyFields[name] || name in failedChanges;
     mutation.mutate({
       unitIds: [unit.id],
       from: cells[0].date,
       to: cells.at(-1).date,
-      changes: Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name])),
+      changes: Object.fromEntries(Object.entries(values).filter(isChanged)),
     });
   }
 

@@ -18,7 +18,7 @@ export function RowActionButton({ actionName, stay, actions }) {
     <Touchable
       aria-label={t(`dashboard.actionLabels.${actionName}`, { guestName: stay.mainGuestName })}
       aria-busy={isSaving}
-      disabled={isOffline || isSaving}
+      disabled={isOffline || isSaving || actions.isPaused}
       onPress={() => runAction(stay)}
       style={styles.touchTarget}
     >

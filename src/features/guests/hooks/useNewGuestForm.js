@@ -23,8 +23,8 @@ export function useNewGuestForm({ reservation, defaultValues, isCheckingIn, onAd
     try {
       await checkInMutation.mutateAsync({ actionName: 'check_in', reservation });
       showSuccessToast(t('guestForm.checkedIn'));
-    } catch {
-      showErrorToast(t('guestForm.checkInFailed'));
+    } catch (error) {
+      showErrorToast(t('guestForm.checkInFailed', { context: error.code }));
     }
   }
 

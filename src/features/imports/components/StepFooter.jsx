@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BottomBar, Button, Notice, Row } from '../../../components';
+import { BottomBar, Button, ErrorNotice, Row } from '../../../components';
 import { describeFileError } from '../problemMessages';
 
 /** Back and Continue, below `children`. `buttonProps` override those of Continue. */
@@ -10,7 +10,7 @@ export function StepFooter({ flow, children, ...buttonProps }) {
   const error = flow.previewMutation.error ?? flow.importMutation.error;
   return (
     <BottomBar>
-      {error && <Notice message={describeFileError(error)} />}
+      {error && <ErrorNotice error={error} message={describeFileError(error)} />}
       {children}
       <Row gap="md">
         <Button label={t('common.back')} variant="neutral" onPress={flow.showPreviousStep} />

@@ -47,7 +47,7 @@ test('a switch moves back when saving fails', async () => {
 
   await userEvent.press(getSwitch('Changes'));
 
-  await screen.findByText('Offline');
+  await screen.findByText(/may or may not have gone through/);
   await waitFor(() => expect(getSwitch('Changes')).toBeChecked());
 });
 

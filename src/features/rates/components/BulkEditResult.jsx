@@ -20,7 +20,7 @@ import { formatDate } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
 import { describeUnits } from '../bulkEditMessages';
 
-/** What `request` changed, followed by each day that failed and its reason. */
+/** What `request` changed, unless it is null, followed by each day that failed and its reason. */
 export function BulkEditResult({ request, result, units, onEditMore }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +42,7 @@ export function BulkEditResult({ request, result, units, onEditMore }) {
               : t('bulkEdit.reservationsUnchanged')
           }
         />
-        <RequestSummary request={request} units={units} />
+        {request && <RequestSummary request={request} units={units} />}
       </Column>
       {hasFailures && <SectionHeader title={t('bulkEdit.failuresTitle')} />}
     </Column>

@@ -14,7 +14,10 @@ const MAX_UNITS_WITHOUT_SHEET = 4;
 
 export function UnitsCard({ control, units }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'unitIds' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'unitIds' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const unitIds = units.map((unit) => unit.id);
   const selection = { selectedIds: field.value, onChange: field.onChange };
@@ -51,7 +54,7 @@ export function UnitsCard({ control, units }) {
       title={t('bulkEdit.units')}
       action={<SelectAllButton isInline unitIds={unitIds} {...selection} />}
     >
-      <Field error={fieldState.error}>
+      <Field ref={ref} error={fieldState.error}>
         <FlatList
           horizontal
           data={units}

@@ -39,7 +39,7 @@ export function BulkEditScreen({ route }) {
     if (mutation.isSuccess) {
       return (
         <BulkEditResult
-          request={mutation.variables}
+          request={mutation.hasKeptFirstResult ? null : mutation.variables}
           result={mutation.data}
           units={allUnits}
           onEditMore={startNextEdit}

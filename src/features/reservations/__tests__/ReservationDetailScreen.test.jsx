@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
-import { pressControl } from '../../../../jest/interactions';
+import { buildReservation } from '../../../../jest/fixtures';
+import { pressButton, pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { renderReservationScreen, RESERVATION_URL } from '../../../../jest/reservationDetail';
 import { useConnectionStore } from '../../../stores/connectionStore';
@@ -134,4 +135,30 @@ test('a stay that is named after its channel shows that name once', async () => 
   });
 
   expect(await screen.findAllByText('Airbnb')).toHaveLength(1);
+});
+
+describe('after a fast check-in', () => {
+  beforeEach(async () => {
+    await renderDetail();
+    await screen.findByRole('button', { name: 'Check in' });
+    const reservation = buildReservation({ status: 'checked_in', allowedActions: ['check_out'] });
+    apiMock.onPost(`${RESERVATION_URL}/check-in`).reply(200, reservation);
+    apiMock.onGet(RESERVATION_URL).reply(200, reservation);
+    await pressButton('Check in');
+  });
+
+  test('the second tap of a double tap does not open Check out', async () => {
+    await pressButton('Check out');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.queryByRole('heading', { name: 'Check out' })).toBeNull();
+  });
+
+  test('a later tap opens Check out', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    await pressButton('Check out');
+
+    expect(await screen.findByRole('heading', { name: 'Check out' })).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { showSuccessToast, showToastForError } from '../../../components';
 import { startCall } from '../../../components/contactLinks';
@@ -10,6 +12,8 @@ import { confirmAddingContact, confirmCancellation, confirmRelease } from '../ac
 import { ActionSheet } from '../components/actions/ActionSheet';
 import { buildRebookingParams } from '../reservationActions';
 import { useStatusChange } from './useStatusChange';
+
+const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 const ACTIONS_OFFERING_REBOOKING = ['cancel', 'no_show'];
 
@@ -34,6 +38,9 @@ export function useReservationActions({ offersRebooking = true } = {}) {
   const today = useToday();
   const { subject: sheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
   const statusChange = useStatusChange({ onSuccess: handleSuccess, onError: handleError });
+  // A fast check-in puts Check out, or the next guest's Check in, under a double tap's second tap.
+  const [isPaused, setIsPaused] = useState(false);
+  const scheduleResume = useDebouncedCallback(() => setIsPaused(false), DOUBLE_TAP_TIMEOUT_MS);
 
   function openScreen(screenName, params) {
     closeSheet();
@@ -71,9 +78,12 @@ export function useReservationActions({ offersRebooking = true } = {}) {
 
   async function runAction(actionName, reservation) {
     const { id: reservationId, phone, email } = reservation;
+    if (isPaused && ['check_in', 'check_out'].includes(actionName)) return;
     playImpactHaptic();
     switch (actionName) {
       case 'check_in':
+        setIsPaused(true);
+        scheduleResume();
         changeStatus(actionName, reservation);
         break;
       case 'menu':
@@ -109,6 +119,8 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     openActionSheet: (reservation) => runAction('menu', reservation),
     runAction,
     changeStatus,
+    /** True just after a tap on Check in, while check-in and check-out are ignored. */
+    isPaused,
     /** `{ actionName, reservation }` of the status change that is being saved, or null. */
     pendingChange: statusChange.isPending ? statusChange.variables : null,
   };

@@ -25,8 +25,8 @@ export function ScannedGuestForm({ scan, photo, defaultAddressCountry, ...formPr
   async function storeCopy(guest) {
     try {
       await storeDocumentCopy(guest.id, photo);
-    } catch {
-      showErrorToast(t('scanner.keepCopyFailed'));
+    } catch (error) {
+      showErrorToast(t('scanner.keepCopyFailed', { context: error.code }));
     }
   }
 

@@ -14,11 +14,6 @@ export function UnitActivation({ unit }) {
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  const reactivation = useWrite({
-    ...buildUnitReactivation(unit.id),
-    onSuccess: () => showSuccessToast(t('units.reactivate.done')),
-    onError: showToastForError,
-  });
 
   return (
     <>
@@ -37,14 +32,7 @@ export function UnitActivation({ unit }) {
             title={getUnitStatus(unit, today).label}
             message={t('units.reactivate.message')}
           />
-          <Button
-            label={t('units.reactivate.action')}
-            icon="play-circle-outline"
-            variant="tinted"
-            requiresConnection
-            isLoading={reactivation.isPending}
-            onPress={() => reactivation.mutate()}
-          />
+          <ReactivationButton unitId={unit.id} />
         </>
       )}
       <Sheet
@@ -55,5 +43,25 @@ export function UnitActivation({ unit }) {
         <DeactivationForm unitId={unit.id} today={today} onSuccess={closeSheet} />
       </Sheet>
     </>
+  );
+}
+
+// Unmounts once the unit is active, so that a later reactivation has a new idempotency key.
+function ReactivationButton({ unitId }) {
+  const { t } = useTranslation();
+  const reactivation = useWrite({
+    ...buildUnitReactivation(unitId),
+    onSuccess: () => showSuccessToast(t('units.reactivate.done')),
+    onError: showToastForError,
+  });
+  return (
+    <Button
+      label={t('units.reactivate.action')}
+      icon="play-circle-outline"
+      variant="tinted"
+      requiresConnection
+      isLoading={reactivation.isPending}
+      onPress={() => reactivation.mutate()}
+    />
   );
 }

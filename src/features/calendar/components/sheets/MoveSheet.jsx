@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MovePriceOptions } from './MovePriceOptions';
-import { Button, Column, Icon, Notice, Row, Sheet, Text } from '../../../../components';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  Icon,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+} from '../../../../components';
 import { createStyles, radii, spacing } from '../../../../theme';
 import { formatDate, formatDateRange } from '../../../../utils/dateFormats';
 import { describeViolations } from '../../../../utils/refusalMessages';
@@ -65,15 +74,16 @@ function MoveConfirmation({ move, onSettle }) {
           message={describeViolations(violations)}
         />
       )}
+      {mutation.isOutcomeUnknown && <ErrorNotice error={mutation.error} />}
       <Column gap="sm">
         <Button
           label={needsOverride ? t('calendar.move.override') : t('calendar.move.confirm')}
           requiresConnection
           isLoading={mutation.isPending}
-          onPress={() => mutation.mutate(newPrice)}
+          onPress={() => mutation.mutate({ version: reservation.version, totalPrice: newPrice })}
         />
         <Button
-          label={t('common.cancel')}
+          label={mutation.isOutcomeUnknown ? t('common.close') : t('common.cancel')}
           variant="neutral"
           disabled={mutation.isPending}
           onPress={() => onSettle(false)}

@@ -27,13 +27,13 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
   const navigation = useNavigation();
   const canManageRates = useHasPermission('manage_rates');
   const canManageBlocks = useHasPermission('manage_blocks');
-  const [isDirty, setIsDirty] = useState(false);
+  const [draft, setDraft] = useState({ isDirty: false, isOutcomeUnknown: false });
   const from = cells[0].date;
   const to = cells.at(-1).date;
 
   /** Asks before it discards changed rates. Resolves to whether the sheet closed. */
   async function requestClose() {
-    if (isDirty && !(await confirmDiscard())) return false;
+    if (draft.isDirty && !(await confirmDiscard(draft))) return false;
     onClose();
     return true;
   }
@@ -46,7 +46,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
     <Sheet
       isOpen={isOpen}
       onClose={requestClose}
-      isCloseGuarded={isDirty}
+      isCloseGuarded={draft.isDirty}
       title={unit.name}
       subtitle={joinDetails(
         formatDateRange(from, to, 'weekdayDayMonth'),
@@ -79,7 +79,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
             key={`${unit.id} ${from} ${to}`}
             unit={unit}
             cells={cells}
-            onDirtyChange={setIsDirty}
+            onDraftChange={setDraft}
             onSaved={onClose}
           />
         </>

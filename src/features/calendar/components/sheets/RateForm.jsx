@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AmountField,
   Button,
+  ErrorNotice,
   Field,
   FieldRow,
   ListRow,
@@ -23,17 +24,18 @@ import { joinDetails } from '../../../../utils/text';
 import { useRateForm } from '../../hooks/useRateForm';
 
 /** Edits the rate and the restrictions of `cells`. It saves only the fields that were changed. */
-export function RateForm({ unit, cells, onDirtyChange, onSaved }) {
+export function RateForm({ unit, cells, onDraftChange, onSaved }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const { form, mutation, submitForm } = useRateForm(unit, cells, onSaved);
   const { control } = form;
+  const { error, isOutcomeUnknown } = mutation;
   const { isDirty, dirtyFields, defaultValues } = form.formState;
   const hasVaryingPrice = defaultValues.price === null && !dirtyFields.price;
 
   useEffect(() => {
-    onDirtyChange(isDirty);
-  }, [isDirty, onDirtyChange]);
+    onDraftChange({ isDirty, isOutcomeUnknown });
+  }, [isDirty, isOutcomeUnknown, onDraftChange]);
 
   return (
     <>
@@ -62,12 +64,12 @@ export function RateForm({ unit, cells, onDirtyChange, onSaved }) {
           label={t('calendar.restrictions.closedToDeparture')}
         />
       </View>
-      {mutation.error && <Notice message={describeRefusal(mutation.error)} />}
+      {error && <ErrorNotice error={error} message={describeRefusal(error)} />}
       {mutation.data?.failedUnitDayCount > 0 && <FailureNotice result={mutation.data} />}
       <Button
         label={t('common.save')}
         requiresConnection
-        disabled={!isDirty}
+        disabled={!isDirty && !isOutcomeUnknown}
         isLoading={mutation.isPending}
         onPress={submitForm}
       />

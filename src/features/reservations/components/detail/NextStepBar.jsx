@@ -16,6 +16,7 @@ export function NextStepBar({ reservation, actions }) {
           icon={nextStep.icon}
           label={t(`reservations.actions.${nextStep.name}`)}
           requiresConnection
+          disabled={actions.isPaused && actions.pendingChange === null}
           isLoading={actions.pendingChange !== null}
           onPress={() => actions.runAction(nextStep.name, reservation)}
         />

@@ -20,7 +20,10 @@ import { UnitPicker } from '../form/UnitPicker';
 export function DestinationCard({ control, reservation, selection }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { field, fieldState } = useController({ control, name: 'unitId' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'unitId' });
   const { query, quotes, selectedQuote, fromDate } = selection;
   const skeleton = (
     <Skeleton style={styles.skeleton}>
@@ -44,6 +47,7 @@ export function DestinationCard({ control, reservation, selection }) {
         {() =>
           quotes.some((quote) => quote.isBookable) ? (
             <UnitPicker
+              ref={ref}
               quotes={quotes}
               selectedUnitId={selectedQuote?.unitId}
               onChange={field.onChange}
