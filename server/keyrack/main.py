@@ -61,7 +61,12 @@ from keyrack.integrations.eturizem.changes import queue_registration_changes
 from keyrack.integrations.eturizem.delivery import send_due_records
 from keyrack.integrations.eturizem.restores import stop_restored_accounts
 from keyrack.integrations.icalendar.scheduling import poll_due_feeds
+from keyrack.integrations.icalendar.sync.placement import (
+    place_after_reservation_change,
+    place_after_service_change,
+)
 from keyrack.integrations.scanner.copies import delete_orphaned_files
+from keyrack.inventory.service_dates import ServiceDatesChanged
 from keyrack.messaging.broadcasts import broadcast_property_change
 from keyrack.messaging.live_updates.hub import Hub
 from keyrack.messaging.live_updates.listener import BroadcastListener
@@ -131,8 +136,10 @@ EVENT_HANDLERS: EventHandlers = {
         record_reservation_history,
         notify_reservation_change,
         queue_registration_changes,
+        place_after_reservation_change,
     ],
     BillChanged: [record_bill_history],
+    ServiceDatesChanged: [place_after_service_change],
 }
 
 

@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter, BackgroundTasks, Query
 from pydantic import Field
 
 from keyrack.accounts.access.caller import PropertyAccess
@@ -12,8 +12,9 @@ from keyrack.api.common.access import CanEditReservations, CanManageChannels
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.core.fields import BlankAsNone, limit_line
+from keyrack.core.money import CommissionPct
 from keyrack.core.schemas import ItemList, Schema
-from keyrack.integrations.icalendar import connections, responses, scheduling
+from keyrack.integrations.icalendar import connections, disconnection, responses, scheduling
 from keyrack.integrations.icalendar.responses import FeedDetail, FeedResponse
 from keyrack.integrations.icalendar.sync.empty_calendars import answer_empty_question
 from keyrack.models.feeds import CalendarFeed
@@ -34,6 +35,9 @@ class FeedFields(Schema):
 class FeedCreate(FeedFields):
     unit_id: UUID
     channel_id: UUID
+    commission_pct: CommissionPct | None = Field(
+        default=None, description="Sets the channel's commission before the first import."
+    )
 
 
 class EmptyCalendarAnswer(Schema):
@@ -58,10 +62,8 @@ async def list_feeds(property_id: PropertyId, access: CanManageChannels) -> Item
 @router.post("", status_code=201, dependencies=[RUN_ONCE])
 async def create_feed(body: FeedCreate, access: CanManageChannels) -> FeedDetail:
     """Connect a unit to a channel. The first poll follows within seconds."""
-    async with access.change_record(Unit, body.unit_id) as (scope, unit):
-        feed = await connections.create_feed(
-            scope, unit.id, body.channel_id, body.import_url, bookings_only=body.bookings_only
-        )
+    async with access.change_record(Unit, body.unit_id) as (scope, _unit):
+        feed = await connections.create_feed(scope, connections.FeedInput(**dict(body)))
     return await responses.load_feed_detail(scope, feed.id)
 
 
@@ -83,15 +85,23 @@ async def get_feed(feed_id: RecordId, access: CanManageChannels) -> FeedDetail:
 @router.put("/{id}", dependencies=[RUN_ONCE])
 async def update_feed(feed_id: RecordId, body: FeedFields, access: CanManageChannels) -> FeedDetail:
     async with change_feed(access, feed_id) as (scope, feed):
-        connections.update_feed(scope, feed, **body.model_dump(exclude_unset=True))
+        await connections.update_feed(scope, feed, **body.model_dump(exclude_unset=True))
     return await responses.load_feed_detail(scope, feed_id)
 
 
 @router.delete("/{id}", status_code=204, dependencies=[RUN_ONCE])
-async def delete_feed(feed_id: RecordId, access: CanManageChannels) -> None:
-    """Disconnect. The feed's reservations stay, and its blocks are removed."""
+async def delete_feed(
+    feed_id: RecordId,
+    access: CanManageChannels,
+    remove_stays: Annotated[bool, Query(alias="removeStays")] = False,
+) -> None:
+    """Disconnect and remove the feed's blocks. An open double booking must be resolved first.
+
+    `removeStays` is for a wrong calendar. It also deletes the double bookings, and the
+    reservations that only the feed has changed.
+    """
     async with change_feed(access, feed_id) as (scope, feed):
-        await connections.delete_feed(scope, feed)
+        await disconnection.delete_feed(scope, feed, remove_stays=remove_stays)
 
 
 @router.post("/{id}/sync")

@@ -111,7 +111,7 @@ async def deactivate_unit(
 async def reactivate_unit(unit_id: RecordId, access: CanManageUnits) -> UnitResponse:
     """Return a unit to service from today. Its past nights out of service remain so."""
     async with access.change_record(Unit, unit_id) as (scope, unit):
-        service_dates.reactivate_unit(scope, unit)
+        await service_dates.reactivate_unit(scope, unit)
     return build_unit_response(scope, unit)
 
 

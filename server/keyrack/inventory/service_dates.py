@@ -3,6 +3,7 @@
 Every held night stays within its unit's service dates, so occupancy cannot exceed 100%.
 """
 
+from dataclasses import dataclass
 from datetime import date
 
 from sqlalchemy import func, select
@@ -13,6 +14,11 @@ from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
+
+
+@dataclass(frozen=True)
+class ServiceDatesChanged:
+    """Event: the `service_dates` of one of the property's units have changed."""
 
 
 class UnitHasFutureStaysError(ApiError):
@@ -36,16 +42,17 @@ async def deactivate_unit(scope: LockedScope, unit: Unit, from_date: date | None
         )
     if unit.deactivation_date is not None and unit.deactivation_date >= today:
         # from_date replaces the scheduled deactivation date, even if it is later.
-        reactivate_unit(scope, unit)
+        await reactivate_unit(scope, unit)
     earlier_dates = Range(None, from_date)
     unit.service_dates = [
         date_range.intersection(earlier_dates)
         for date_range in unit.service_dates
         if date_range.overlaps(earlier_dates)
     ]
+    await scope.publish_event(ServiceDatesChanged())
 
 
-def reactivate_unit(scope: LockedScope, unit: Unit) -> None:
+async def reactivate_unit(scope: LockedScope, unit: Unit) -> None:
     today = scope.get_today()
     if any(date_range.upper_inf for date_range in unit.service_dates):
         return
@@ -54,6 +61,7 @@ def reactivate_unit(scope: LockedScope, unit: Unit) -> None:
         unit.service_dates = [*earlier_ranges, Range(last_range.lower, None)]
     else:
         unit.service_dates = [*unit.service_dates, Range(today, None)]
+    await scope.publish_event(ServiceDatesChanged())
 
 
 async def set_first_service_date(scope: LockedScope, unit: Unit, first_date: date | None) -> None:
@@ -76,3 +84,4 @@ async def set_first_service_date(scope: LockedScope, unit: Unit, first_date: dat
             f"firstServiceDate ({first_date}) is after the first held night ({first_night}).",
         )
     unit.service_dates = [Range(first_date, first_range.upper), *unit.service_dates[1:]]
+    await scope.publish_event(ServiceDatesChanged())

@@ -80,6 +80,8 @@ class EventStatus(StrEnum):
     CONFLICT = "conflict"
     # A double booking that a user has settled outside the property.
     DISMISSED = "dismissed"
+    # A booking that has left the feed, whose reservation a poll may not cancel.
+    UNLISTED = "unlisted"
     CLOSURE = "closure"
     # Nights that the channel lists only because it imported them from us.
     ECHO = "echo"

@@ -106,8 +106,11 @@ def settle_ranges(feed, *ranges):
 
 
 def build_feed_body(hotel, channel_name="Airbnb", **fields):
+    """Each further feed of `hotel` gets another default `importUrl`."""
+    feed_count = len(hotel.load_resource("/calendar-feeds")["items"])
+    import_url = f"{IMPORT_URL}?index={feed_count}" if feed_count else IMPORT_URL
     channel_id = hotel.find_channel_id(channel_name)
-    return {"unitId": hotel.unit_a_id, "channelId": channel_id, "importUrl": IMPORT_URL, **fields}
+    return {"unitId": hotel.unit_a_id, "channelId": channel_id, "importUrl": import_url, **fields}
 
 
 def connect_feed(hotel, channel_name="Airbnb", **fields):
@@ -143,6 +146,11 @@ def list_blocks(hotel, first_date="06-10", last_date="08-10"):
 
 def list_double_bookings(hotel):
     return hotel.load_resource("/double-bookings")["items"]
+
+
+def dismiss_double_booking(hotel):
+    [double_booking] = list_double_bookings(hotel)
+    hotel.owner.post(f"/double-bookings/{double_booking['id']}/dismiss").raise_for_status()
 
 
 def load_attention_counts(hotel):

@@ -1,8 +1,8 @@
 """The first argument of every function that reads or changes a property."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from datetime import date, datetime
 from typing import Self
 from uuid import UUID
@@ -79,8 +79,19 @@ class PropertyScope:
         return record
 
 
+type DeferredCommand = Callable[[LockedScope], Awaitable[None]]
+
+
+@dataclass(frozen=True)
 class LockedScope(PropertyScope):
     """A scope whose transaction holds the property's lock. Every command takes one."""
+
+    deferred_commands: list[DeferredCommand] = field(default_factory=list)
+
+    def defer_command(self, command: DeferredCommand) -> None:
+        """Run `command` once at the end of the `change_property` block, in this transaction."""
+        if command not in self.deferred_commands:
+            self.deferred_commands.append(command)
 
     async def reload_record[Model: PropertyRecord](
         self, model: type[Model], record_id: UUID
@@ -143,6 +154,9 @@ async def change_property(scope: PropertyScope) -> AsyncIterator[LockedScope]:
     # Published first, so that a phone learns of the change before it receives any push about it.
     await locked_scope.publish_event(PropertyChanged())
     yield locked_scope
+    while locked_scope.deferred_commands:
+        run_command = locked_scope.deferred_commands.pop(0)
+        await run_command(locked_scope)
 
 
 @asynccontextmanager

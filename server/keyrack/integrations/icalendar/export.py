@@ -19,6 +19,7 @@ from keyrack.core.encryption import hash_token
 from keyrack.core.errors import NotFoundError
 from keyrack.core.night_ranges import NightRange, get_range, group_nights
 from keyrack.integrations.icalendar.sync.echoes import record_download
+from keyrack.integrations.icalendar.sync.events import IS_SYNCED_EVENT
 from keyrack.inventory.availability import Hold, load_availability
 from keyrack.inventory.rate_table import RateTable, load_rate_table
 from keyrack.models.blocks import Block
@@ -102,7 +103,7 @@ def match_exported_nights(feed: CalendarFeed, today: date) -> ColumnElement[bool
     current_ids = select(Reservation.id).where(
         Reservation.property_id == feed.property_id, Reservation.departure > today
     )
-    has_event = exists().where(FeedEvent.reservation_id == Night.reservation_id)
+    has_event = exists().where(FeedEvent.reservation_id == Night.reservation_id, IS_SYNCED_EVENT)
     is_sold_by_channel: ColumnElement[bool] = has_event.where(
         FeedEvent.feed_id == feed.id,
         FeedEvent.arrival <= Night.date,

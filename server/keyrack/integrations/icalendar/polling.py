@@ -58,6 +58,7 @@ async def fetch_result(context: AppContext, lease: Lease) -> PollResult:
         time_zone=ZoneInfo(lease.property.time_zone),
         today=get_local_date(now, lease.property.time_zone),
         own_uid_prefix=build_uid_prefix(feed),
+        bookings_only=feed.bookings_only,
     )
     try:
         headers = build_conditional_headers(feed, now)

@@ -12,6 +12,7 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.context import AppContext
 from keyrack.core.errors import NotFoundError
 from keyrack.core.schemas import Schema
+from keyrack.integrations.icalendar.disconnection import list_untouched_stays
 from keyrack.integrations.icalendar.sync.empty_calendars import is_upcoming_booking
 from keyrack.integrations.icalendar.sync.events import load_current_events
 from keyrack.models.channels import BookingSite, Channel
@@ -60,6 +61,8 @@ class Echo(Schema):
 
 class FeedDetail(FeedResponse):
     upcoming_stay_count: int = Field(description="The stays that an empty calendar would cancel.")
+    untouched_stay_count: int = Field(description="The stays that `removeStays` would delete.")
+    double_booking_count: int
     echoes: list[Echo] = Field(description="Listed ranges that repeat our export, and are ignored.")
 
 
@@ -76,6 +79,8 @@ async def load_feed_detail(scope: PropertyScope, feed_id: UUID) -> FeedDetail:
     return FeedDetail(
         **dict(build_feed_response(scope.context, *row)),
         upcoming_stay_count=sum(is_upcoming_booking(scope, event) for event in events),
+        untouched_stay_count=len(await list_untouched_stays(scope, row.CalendarFeed)),
+        double_booking_count=sum(event.status is EventStatus.CONFLICT for event in events),
         echoes=[Echo.model_validate(event) for event in events if event.status is EventStatus.ECHO],
     )
 

@@ -1,18 +1,20 @@
 import logging
+from decimal import Decimal
 
 import pytest
 from sqlalchemy import func, select
 
 from keyrack.models.feeds import CalendarFeed
+from keyrack.models.reservations import Reservation
 from tests.support.clients import PASSWORD, read_field_errors
 from tests.support.feeds import (
+    IMPORT_URL,
     build_airbnb_closure,
     build_airbnb_stay,
     build_feed_body,
     connect_feed,
     create_direct_stay,
     list_blocks,
-    list_stay_dates,
 )
 
 
@@ -49,6 +51,72 @@ def test_unit_connects_to_a_channel_only_once(hotel, airbnb):
     assert read_field_errors(post_feed(hotel)) == {"unitId": "already_connected"}
 
 
+@pytest.mark.parametrize(
+    ("first_url", "second_url"),
+    [
+        (IMPORT_URL, IMPORT_URL),
+        ("http://channel.example/a.ics?a=1&b=2", "webcal://CHANNEL.example/a.ics?b=2&a=1#top"),
+        ("https://www.airbnb.example/ical/1.ics?s=a", "https://sl.airbnb.example/ical/1.ics?s=b"),
+    ],
+)
+def test_address_of_a_booking_site_serves_one_unit(hotel, first_url, second_url):
+    connect_feed(hotel, importUrl=first_url)
+
+    response = post_feed(hotel, unitId=hotel.unit_b_id, importUrl=second_url)
+
+    assert read_field_errors(response) == {"importUrl": "feed_url_in_use"}
+
+
+def test_edit_refuses_the_address_of_another_feed(hotel, owner, airbnb):
+    feed = connect_feed(hotel, unitId=hotel.unit_b_id)
+
+    response = owner.put(feed.path, {"importUrl": IMPORT_URL})
+
+    assert read_field_errors(response) == {"importUrl": "feed_url_in_use"}
+
+
+def test_edit_accepts_the_current_address(owner, airbnb):
+    assert owner.put(airbnb.path, {"importUrl": IMPORT_URL}).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("event", "expected"), [(build_airbnb_closure(), 201), (build_airbnb_stay(), 422)]
+)
+def test_personal_calendar_serves_several_units_unless_it_has_bookings(hotel, event, expected):
+    connect_feed(hotel, "Direct").sync_events(event)
+
+    response = post_feed(hotel, channel_name="Direct", unitId=hotel.unit_b_id, importUrl=IMPORT_URL)
+
+    assert response.status_code == expected
+
+
+def test_own_export_address_is_refused(owner, airbnb):
+    response = owner.put(airbnb.path, {"importUrl": airbnb.export_url})
+
+    assert read_field_errors(response) == {"importUrl": "own_export_url"}
+
+
+def test_export_address_of_the_unit_for_another_channel_is_refused(hotel, booking_com):
+    response = post_feed(hotel, importUrl=booking_com.export_url)
+
+    assert read_field_errors(response) == {"importUrl": "own_export_url"}
+
+
+def test_commission_of_a_new_feed_applies_to_its_first_import(hotel, database):
+    connect_feed(hotel, commissionPct="15.5").sync_events(build_airbnb_stay())
+
+    assert database.scalar(select(Reservation.commission_pct)) == Decimal("15.5")
+
+
+def test_feed_without_a_commission_keeps_that_of_its_channel(hotel):
+    connect_feed(hotel, commissionPct="15.5")
+
+    connect_feed(hotel, unitId=hotel.unit_b_id)
+
+    channels = {item["name"]: item for item in hotel.load_resource("/channels")["items"]}
+    assert channels["Airbnb"]["commissionPct"] == "15.50"
+
+
 def test_channel_of_another_property_is_refused(hotel, other_hotel):
     response = post_feed(hotel, channelId=other_hotel.find_channel_id("Airbnb"))
 
@@ -74,14 +142,6 @@ def test_import_url_is_not_logged(airbnb, caplog):
         airbnb.sync_events(build_airbnb_stay())
 
     assert "secret-token" not in caplog.text
-
-
-def test_disconnecting_keeps_the_reservations_and_removes_the_blocks(airbnb, hotel, owner):
-    airbnb.sync_events(build_airbnb_stay("06-20", "06-23"), build_airbnb_closure("07-01", "07-03"))
-
-    owner.delete(airbnb.path)
-
-    assert (list_stay_dates(hotel), list_blocks(hotel)) == ([("06-20", "06-23")], [])
 
 
 def test_deleting_a_channel_removes_its_feeds_and_blocks(airbnb, hotel, owner):

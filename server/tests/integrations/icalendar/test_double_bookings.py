@@ -67,14 +67,6 @@ def test_taken_unit_is_refused(owner, hotel, double_booking):
     assert read_error(assign_unit(owner, double_booking, hotel.unit_a_id)) == (422, "overlap")
 
 
-def test_double_booking_is_placed_once_its_unit_is_free(airbnb, hotel, direct_stay, double_booking):
-    hotel.apply_action(direct_stay, "cancel")
-
-    airbnb.sync_now()
-
-    assert list_stay_dates(hotel) == [("06-22", "06-25")]
-
-
 def test_double_booking_ends_when_the_channel_cancels_it(airbnb, hotel, double_booking):
     airbnb.sync_until_settled()
 

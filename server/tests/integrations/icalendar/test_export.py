@@ -1,8 +1,11 @@
+import pytest
+
 from tests.support.blocks import create_block
 from tests.support.clients import read_body
 from tests.support.feeds import (
     build_airbnb_closure,
     build_airbnb_stay,
+    build_event,
     connect_feed,
     create_direct_stay,
     load_only_reservation,
@@ -62,6 +65,30 @@ def test_other_channel_gets_the_bookings_but_not_the_certain_closures(airbnb, bo
     airbnb.sync_events(build_airbnb_stay("06-20", "06-23"), build_airbnb_closure())
 
     assert booking_com.download_export() == [("06-20", "06-23", "Reserved")]
+
+
+@pytest.mark.parametrize("summary", ["Blocked", "Blocked by a PMS", "Ana (parking not available)"])
+def test_closure_that_may_be_a_stay_is_exported(airbnb, booking_com, summary):
+    airbnb.sync_events(build_event("06-20", "06-23", summary, "1"))
+
+    assert booking_com.download_export() == [("06-20", "06-23", "Not available")]
+
+
+@pytest.mark.parametrize("summary", ["Blocked", "Not available"])
+def test_closure_title_is_a_stay_in_a_feed_with_bookings_only(hotel, booking_com, summary):
+    feed = connect_feed(hotel, "Direct", bookingsOnly=True)
+
+    feed.sync_events(build_event("06-20", "06-23", summary, "1"))
+
+    assert booking_com.download_export() == [("06-20", "06-23", "Reserved")]
+
+
+def test_stay_that_the_channel_replaces_with_a_block_is_exported_as_one(airbnb, booking_com):
+    airbnb.sync_events(build_event("06-20", "06-23", "Reserved - Ana", "1"))
+
+    airbnb.sync_until_settled(build_event("06-20", "06-23", "Blocked", "2"))
+
+    assert booking_com.download_export() == [("06-20", "06-23", "Not available")]
 
 
 def test_moved_stay_closes_its_new_unit_on_its_own_channel(airbnb, hotel):

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date
 from zoneinfo import ZoneInfo
 
@@ -14,6 +15,7 @@ from tests.support.feeds import (
 )
 
 OPTIONS = ParseOptions(ZoneInfo("Europe/Ljubljana"), date(2027, 6, 10), own_uid_prefix="own-")
+NEW_YORK_OPTIONS = replace(OPTIONS, time_zone=ZoneInfo("America/New_York"))
 
 
 def parse_events(*events):
@@ -49,6 +51,12 @@ def test_dates_are_read_in_the_property_time_zone(lines, expected):
         ("Reserved on Expedia", "Reserved by Ana Novak", True, "Ana Novak"),
         ("CLOSED - Ana Novak", "", True, "Ana Novak"),
         ("Novak family", "", True, "Novak family"),
+        ("Ana Novak-Kos (vrbo) - by Hostaway", "", True, "Ana Novak-Kos"),
+        ("(vrbo) - by Hostaway", "", True, None),
+        ("Ana Novak - 3 guests (via Expedia)", "", True, "Ana Novak"),
+        ("Booking.com | Ana Novak [4711]", "", True, "Ana Novak"),
+        ("Reserved - Ana (2 guests)", "", True, "Ana"),
+        ("4711 Reserved", "", True, None),
         ("Airbnb (Not available)", "", False, None),
         ("Unavailable on Expedia", "", False, None),
         ("Blocked", "", False, None),
@@ -68,12 +76,70 @@ def test_summary_decides_the_kind_and_the_guest(summary, description, is_booking
         build_event("06-20", "06-23", "Reserved", "1", "STATUS:CANCELLED"),
         build_event("06-20", "06-23", "Reserved", "own-1"),
         build_event("06-07", "06-10", "Reserved", "1"),
-        build_event("06-23", "06-24", "Check-out Ana Novak", "1"),
     ],
-    ids=["cancelled", "our own", "ended", "marker"],
+    ids=["cancelled", "our own", "ended"],
 )
 def test_event_is_skipped(event):
     assert parse_events(event) == []
+
+
+@pytest.mark.parametrize("summary", ["4711 Reserved", "Ana Novak", "Blocked"])
+def test_reservation_url_gives_the_booking_number_under_any_title(summary):
+    description = "DESCRIPTION:https://channel.example/reservations/details/HMAAAA0001"
+
+    [event] = parse_events(build_event("06-20", "06-23", summary, "1", description))
+
+    assert (event.is_booking, event.booking_number) == (True, "HMAAAA0001")
+
+
+def test_check_in_and_check_out_markers_of_a_stay_are_skipped():
+    dates = parse_dates(
+        build_event("06-20", "06-21", "Check-in Ana Novak", "1"),
+        build_event("06-20", "06-23", "Ana Novak", "2"),
+        build_event("06-23", "06-24", "Check-out Ana Novak", "3"),
+    )
+
+    assert dates == [("06-20", "06-23")]
+
+
+def test_marker_of_a_stay_that_ends_today_is_skipped():
+    stay = build_event("06-07", "06-10", "Ana Novak", "1")
+
+    assert parse_dates(stay, build_event("06-10", "06-11", "Check-out Ana Novak", "2")) == []
+
+
+@pytest.mark.parametrize(
+    "summary", ["Eva Kos (late Check-in)", "Eva Kos (late Check-out)", "Check-in 22:00, Eva Kos"]
+)
+def test_one_night_booking_that_mentions_a_marker_word_is_kept(summary):
+    previous_stay = build_event("06-20", "06-23", "Ana Novak", "1")
+
+    dates = parse_dates(previous_stay, build_event("06-23", "06-24", summary, "2"))
+
+    assert dates == [("06-20", "06-23"), ("06-23", "06-24")]
+
+
+@pytest.mark.parametrize(
+    "original_start", [";TZID=Europe/London:20270626T000000", ":20270626T040000Z"]
+)
+def test_moved_all_day_occurrence_frees_its_date_in_a_western_time_zone(original_start):
+    content = build_calendar(
+        build_event("06-19", "06-20", "Repairs", "1", "RRULE:FREQ=WEEKLY;COUNT=2"),
+        build_event("06-28", "06-29", "Repairs", "1", f"RECURRENCE-ID{original_start}"),
+    )
+
+    events = parse_snapshot(content, NEW_YORK_OPTIONS).events
+
+    assert [shorten_date(event.arrival) for event in events] == ["06-19", "06-28"]
+
+
+def test_midnight_exception_dates_of_an_all_day_event_keep_their_date():
+    lines = ["RRULE:FREQ=WEEKLY;COUNT=2", "EXDATE:20270626T000000Z", "RDATE:20270628T000000Z"]
+    content = build_calendar(build_event("06-19", "06-20", "Repairs", "1", *lines))
+
+    events = parse_snapshot(content, NEW_YORK_OPTIONS).events
+
+    assert [shorten_date(event.arrival) for event in events] == ["06-19", "06-28"]
 
 
 def test_byte_order_mark_blank_lines_line_feeds_and_nul_bytes_are_tolerated():

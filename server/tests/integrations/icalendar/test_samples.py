@@ -4,9 +4,11 @@ import os
 from pathlib import Path
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from keyrack.models.blocks import Block
+from keyrack.models.properties import Property
+from tests.support.clients import read_error
 from tests.support.feeds import list_reservations, list_stay_dates
 
 SAMPLES_DIRECTORY = os.environ.get("SAMPLES_DIRECTORY")
@@ -18,9 +20,9 @@ pytestmark = pytest.mark.skipif(not SAMPLES_DIRECTORY, reason="SAMPLES_DIRECTORY
 def import_sample(airbnb, hotel, network, clock, database):
     """Return the dates of the reservations, and the first night of each block."""
 
-    def sync_file(name, today):
+    def sync_file(name, today, directory="icalendar"):
         clock.set_time(f"{today}T08:00:00Z")
-        network.set_response(content=Path(SAMPLES_DIRECTORY, "icalendar", name).read_bytes())
+        network.set_response(content=Path(SAMPLES_DIRECTORY, directory, name).read_bytes())
         assert airbnb.sync_now()["status"] == "synced"
         first_nights = database.scalars(select(Block.first_date).order_by(Block.first_date))
         return list_stay_dates(hotel), [night.isoformat() for night in first_nights]
@@ -87,3 +89,53 @@ def test_google_recurrence_override(import_sample):
 
 def test_empty_calendar_with_a_byte_order_mark(import_sample):
     assert import_sample("bom_empty.ics", "2027-06-10") == ([], [])
+
+
+def test_one_night_with_check_in_is_exported(import_sample, booking_com):
+    import_sample("01-one-night-with-check-in.ics", "2027-06-10", "failing")
+
+    assert booking_com.download_export() == [
+        ("11-03", "11-04", "Reserved"),
+        ("11-09", "11-11", "Reserved"),
+    ]
+
+
+def test_one_night_with_check_in_cannot_be_sold_again(import_sample, hotel):
+    import_sample("01-one-night-with-check-in.ics", "2027-06-10", "failing")
+
+    response = hotel.post_reservation(arrival="2027-11-03", departure="2027-11-04")
+
+    assert read_error(response) == (422, "overlap")
+
+
+@pytest.mark.parametrize(
+    ("bookings_only", "expected"), [(False, "Not available"), (True, "Reserved")]
+)
+def test_stay_titled_blocked(import_sample, owner, airbnb, booking_com, bookings_only, expected):
+    owner.put(airbnb.path, {"bookingsOnly": bookings_only}).raise_for_status()
+
+    import_sample("02-stay-titled-blocked.ics", "2027-06-10", "failing")
+
+    assert booking_com.download_export() == [("11-03", "11-06", expected)]
+
+
+def test_decorated_titles(import_sample, hotel):
+    import_sample("10-decorated-titles.ics", "2027-06-10", "failing")
+
+    stays = list_reservations(hotel)
+    assert [(stay["mainGuestName"], stay["externalReference"]) for stay in stays] == [
+        ("Mira Vzorec", None),
+        ("Airbnb", None),
+        ("Tine Primer", None),
+        ("Airbnb", "HMTEST0105"),
+    ]
+
+
+@pytest.mark.parametrize("time_zone", ["America/New_York", "Europe/Ljubljana"])
+def test_outlook_moved_occurrence(import_sample, database, time_zone):
+    database.execute(update(Property).values(time_zone=time_zone))
+    database.commit()
+
+    _, blocks = import_sample("11-outlook-moved-occurrence.ics", "2027-06-10", "failing")
+
+    assert blocks == ["2027-11-04", "2027-11-12", "2027-11-18"]

@@ -28,12 +28,22 @@ def get_property_date(value: date, time_zone: ZoneInfo) -> date:
     return value.astimezone(time_zone).date() if value.tzinfo else value.date()
 
 
+def get_occurrence_start(value: date, first_start: date) -> date:
+    """Outlook names an all-day occurrence by its midnight in the calendar's own time zone."""
+    is_all_day = not isinstance(first_start, datetime)
+    if is_all_day and isinstance(value, datetime) and value.time() == time.min:
+        return value.date()
+    return value
+
+
 def is_recurring(event: Event) -> bool:
     return any(name in event for name in ("RRULE", "RDATE", "RECURRENCE-ID"))
 
 
-def list_occurrences(event: Event, time_zone: ZoneInfo, today: date) -> list[NightRange]:
-    """An occurrence that ends on the date on which it starts has an empty range."""
+def list_occurrences(
+    event: Event, replaced_starts: list[date], time_zone: ZoneInfo, today: date
+) -> list[NightRange]:
+    """Omit `replaced_starts`. An occurrence that ends on its start date has an empty range."""
     first_start = event.start
     duration = event.end - first_start
     if duration < timedelta(0):
@@ -41,11 +51,13 @@ def list_occurrences(event: Event, time_zone: ZoneInfo, today: date) -> list[Nig
     # The parser's timeout is checked only between events, so the work of one has to be bounded.
     if len(event.rrules) > 1:
         raise ValueError("The event has more than one RRULE.")
-    starts = [first_start, *list_date_values(event, "RDATE")]
+    starts = [first_start]
+    starts += [get_occurrence_start(item, first_start) for item in list_date_values(event, "RDATE")]
     for rule in event.rrules:
         starts += expand_rule(rule, first_start, time_zone, today + RECURRENCE_HORIZON)
     excluded_dates = {
-        get_property_date(value, time_zone) for value in list_date_values(event, "EXDATE")
+        get_property_date(get_occurrence_start(value, first_start), time_zone)
+        for value in [*list_date_values(event, "EXDATE"), *replaced_starts]
     }
     ranges = {
         NightRange(

@@ -2,7 +2,7 @@
 
 import re
 import time
-from contextlib import suppress
+from collections import defaultdict
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
@@ -18,17 +18,13 @@ from keyrack.integrations.icalendar.reading.classification import (
     classify_event,
     mark_booking_window_end,
 )
-from keyrack.integrations.icalendar.reading.occurrences import (
-    get_property_date,
-    is_recurring,
-    list_occurrences,
-)
+from keyrack.integrations.icalendar.reading.occurrences import is_recurring, list_occurrences
 from keyrack.integrations.icalendar.reading.snapshot import ListedEvent, Snapshot
 from keyrack.inventory.blocks import MAX_BLOCKED_NIGHT_COUNT
 from keyrack.models.feeds import FeedErrorCode
 
 MAX_CURRENT_EVENT_COUNT = 2000
-MAX_UID_LENGTH = 255
+MAX_TEXT_LENGTH = 255
 TIMEOUT_SECONDS = 20
 
 # icalendar and dateutil report malformed values with all of these. A TZID is opened as a file.
@@ -41,7 +37,7 @@ MALFORMED_VALUE_ERRORS = (
     OSError,
 )
 # Smoobu adds a one-day "Check-in" event and a "Check-out" event to each booking.
-MARKER_SUMMARY = re.compile(r"\bCheck-(?:in|out)\b")
+MARKER_SUMMARY = re.compile(r"Check-(?P<edge>in|out)\b\W*(?P<first_word>\w*)")
 
 
 @dataclass(frozen=True)
@@ -50,12 +46,13 @@ class ParseOptions:
     today: date
     # Events with this UID prefix are our own export.
     own_uid_prefix: str
+    bookings_only: bool = False
 
 
 def parse_snapshot(content: bytes, options: ParseOptions) -> Snapshot:
     deadline = time.monotonic() + TIMEOUT_SECONDS
     components = parse_calendar(content).events
-    overrides = list_overrides(components, options.time_zone)
+    overrides = list_overrides(components)
     events: list[ListedEvent] = []
     has_invalid_events = False
     for component in components:
@@ -66,7 +63,11 @@ def parse_snapshot(content: bytes, options: ParseOptions) -> Snapshot:
         if len(events) > MAX_CURRENT_EVENT_COUNT or time.monotonic() > deadline:
             raise FeedError(FeedErrorCode.TOO_LARGE)
 
-    events = sorted(dict.fromkeys(events), key=get_range)
+    events = [
+        event
+        for event in sorted(dict.fromkeys(events), key=get_range)
+        if event.departure > options.today and not is_marker(event, events)
+    ]
     is_booking_com = any(is_booking_com_event(component) for component in components)
     return Snapshot(
         mark_booking_window_end(events, options.today) if is_booking_com else events,
@@ -115,52 +116,56 @@ def is_booking_com_event(component: Event) -> bool:
     return has_summary or read_text(component, "UID").endswith("@booking.com")
 
 
-def list_overrides(components: list[Event], time_zone: ZoneInfo) -> set[tuple[str, date]]:
-    """Return the UID and original date of each occurrence that another VEVENT replaces."""
-    overrides = set()
+def list_overrides(components: list[Event]) -> defaultdict[str, list[date]]:
+    """Return the original start of each occurrence that another VEVENT replaces, by UID."""
+    overrides = defaultdict(list)
     for component in components:
         line = component.get("RECURRENCE-ID")
         if isinstance(line, vDDDTypes) and isinstance(line.dt, date):
-            # A time at the end of the year 9999 has no local date, and replaces nothing.
-            with suppress(OverflowError):
-                overrides.add((read_text(component, "UID"), get_property_date(line.dt, time_zone)))
+            overrides[read_text(component, "UID")].append(line.dt)
     return overrides
 
 
 def read_events(
-    component: Event, overrides: set[tuple[str, date]], options: ParseOptions
+    component: Event, overrides: defaultdict[str, list[date]], options: ParseOptions
 ) -> list[ListedEvent]:
+    """Include an event whose `departure` is today, which `is_marker` needs."""
     uid = read_text(component, "UID")
     is_cancelled = read_text(component, "STATUS").upper() == "CANCELLED"
     if is_cancelled or uid.startswith(options.own_uid_prefix):
         return []
+    replaced_starts = [] if "RECURRENCE-ID" in component else overrides[uid]
     events = [
-        read_occurrence(component, dates)
-        for dates in list_occurrences(component, options.time_zone, options.today)
-        if "RECURRENCE-ID" in component or (uid, dates.arrival) not in overrides
+        read_occurrence(component, dates, options)
+        for dates in list_occurrences(component, replaced_starts, options.time_zone, options.today)
     ]
     events = [event if event.is_booking else clip_closure(event, options.today) for event in events]
-    return [
-        event
-        for event in events
-        if options.today < event.departure <= MAX_DATE and not is_marker(component, event)
-    ]
+    return [event for event in events if options.today <= event.departure <= MAX_DATE]
 
 
-def read_occurrence(component: Event, dates: NightRange) -> ListedEvent:
+def read_occurrence(component: Event, dates: NightRange, options: ParseOptions) -> ListedEvent:
+    summary = read_text(component, "SUMMARY")[:MAX_TEXT_LENGTH]
     is_appointment = dates.arrival == dates.departure and isinstance(component.start, datetime)
     nights = NightRange(dates.arrival, max(dates.departure, dates.arrival + ONE_DAY))
     if is_appointment or is_recurring(component):
-        return ListedEvent(*nights, is_booking=False)
-    event = classify_event(
-        nights, read_text(component, "SUMMARY"), read_text(component, "DESCRIPTION")
+        return ListedEvent(*nights, is_booking=False, summary=summary)
+    description = read_text(component, "DESCRIPTION")
+    event = classify_event(nights, summary, description, bookings_only=options.bookings_only)
+    uid = read_text(component, "UID")[:MAX_TEXT_LENGTH] or None
+    return replace(event, uid=uid, summary=summary)
+
+
+def is_marker(event: ListedEvent, events: list[ListedEvent]) -> bool:
+    """Return whether `event` only marks the arrival or departure of a stay among `events`."""
+    marker = MARKER_SUMMARY.match(event.summary)
+    if marker is None or event.departure - event.arrival != ONE_DAY:
+        return False
+    return any(
+        event.arrival == (stay.arrival if marker["edge"] == "in" else stay.departure)
+        and marker["first_word"] in stay.summary
+        and not MARKER_SUMMARY.match(stay.summary)
+        for stay in events
     )
-    return replace(event, uid=read_text(component, "UID")[:MAX_UID_LENGTH] or None)
-
-
-def is_marker(component: Event, event: ListedEvent) -> bool:
-    is_one_night = event.departure - event.arrival == ONE_DAY
-    return is_one_night and MARKER_SUMMARY.search(read_text(component, "SUMMARY")) is not None
 
 
 def clip_closure(event: ListedEvent, today: date) -> ListedEvent:

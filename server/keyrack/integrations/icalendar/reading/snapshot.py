@@ -10,11 +10,12 @@ class ListedEvent:
     arrival: date
     departure: date
     is_booking: bool
-    # True if the text does not tell a booking from a closure, so the length has decided.
+    # True if the text does not tell a booking from a closure, so `is_booking` is a guess.
     is_ambiguous: bool = False
     uid: str | None = None
     booking_number: str | None = None
     guest_name: str | None = None
+    summary: str = ""
 
 
 @dataclass(frozen=True)

@@ -152,9 +152,17 @@ async def delete_event_block(scope: LockedScope, event: FeedEvent) -> None:
 
 
 async def remove_event(scope: LockedScope, event: FeedEvent) -> None:
-    """Delete `event` and its block, and cancel its reservation if `is_cancellable` allows."""
+    """Delete `event` and its block, and cancel its reservation if `is_cancellable` allows.
+
+    If the reservation remains active, `event` remains as UNLISTED.
+    """
     reservation = event.reservation
     if reservation is not None and is_cancellable(scope, reservation):
         await cancel_reservation(scope, reservation, {"kind": ChangeKind.SYNC})
     await delete_event_block(scope, event)
-    await scope.session.delete(event)
+    if reservation is None or has_final_reservation(event):
+        await scope.session.delete(event)
+        return
+    event.status = EventStatus.UNLISTED
+    event.missing_since = event.missing_since or scope.get_current_time()
+    event.previous_arrival = event.previous_departure = None

@@ -1,5 +1,6 @@
 """Bookings that a channel has sold although their unit is taken or out of service."""
 
+from datetime import date
 from uuid import UUID
 
 from keyrack.accounts.access.scope import LockedScope
@@ -14,10 +15,15 @@ from keyrack.integrations.icalendar.sync.bookings import (
     write_event_block,
 )
 from keyrack.inventory.availability import OverlapError
-from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
+from keyrack.models.feeds import UNPLACED_STATUSES, CalendarFeed, EventStatus, FeedEvent
 from keyrack.models.reservations import Reservation
 
-UNAPPLIED_STATUSES = (EventStatus.PENDING, EventStatus.CONFLICT)
+
+def is_awaiting_placement(event: FeedEvent, today: date) -> bool:
+    # After its arrival day, the guest of a settled booking is staying elsewhere.
+    if event.status is EventStatus.DISMISSED and not event.reservation and event.arrival < today:
+        return False
+    return event.status in UNPLACED_STATUSES and not event.missing_since
 
 
 async def apply_bookings(
@@ -25,7 +31,7 @@ async def apply_bookings(
 ) -> None:
     """Apply the listed bookings among `events`, and alert about each new double booking."""
     unapplied_events = [
-        event for event in events if event.status in UNAPPLIED_STATUSES and not event.missing_since
+        event for event in events if is_awaiting_placement(event, scope.get_today())
     ]
     # Repeat until no event is applied, because one event's new dates can free another's nights.
     while True:
@@ -46,8 +52,9 @@ async def apply_bookings(
     ]
     for event in failed_events:
         write_event_block(scope, feed, event)
-        # A due `reconcile_at` makes every poll retry the event.
-        feed.reconcile_at = scope.get_current_time()
+        if event.status is not EventStatus.DISMISSED:
+            # A due `reconcile_at` makes every poll retry the event, whose overlap ends with time.
+            feed.reconcile_at = scope.get_current_time()
         is_rebooking = any(is_overlapping(event, missing) for missing in missing_reservations)
         if event.status is EventStatus.PENDING and not is_rebooking:
             event.status = EventStatus.CONFLICT
@@ -76,6 +83,6 @@ async def assign_unit(scope: LockedScope, event: FeedEvent, unit_id: UUID) -> Re
 
 
 def dismiss_double_booking(_scope: LockedScope, event: FeedEvent) -> None:
-    """Set `event` to DISMISSED. Its block remains while the feed lists it."""
+    """Set `event` to DISMISSED. It keeps its block, and is placed if its unit becomes free."""
     require_conflict(event)
     event.status = EventStatus.DISMISSED

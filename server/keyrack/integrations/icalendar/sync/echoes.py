@@ -6,7 +6,8 @@ from datetime import date, timedelta
 from sqlalchemy import delete, exists, or_, select, tuple_
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.core.night_ranges import NightRange, collect_nights, get_range, is_overlapping
+from keyrack.core.dates import ONE_DAY
+from keyrack.core.night_ranges import NightRange, collect_nights, get_range, group_nights
 from keyrack.integrations.icalendar.reading.snapshot import ListedEvent
 from keyrack.models.feeds import CalendarFeed, EventStatus, ExportedRange, FeedEvent
 
@@ -71,22 +72,37 @@ async def delete_withdrawn_ranges(
     )
 
 
+def list_partial_echoes(
+    exported_ranges: list[NightRange], events: list[FeedEvent], today: date
+) -> list[NightRange]:
+    """Return the parts of `exported_ranges` whose edges the feed's stored `events` explain."""
+    omitted_nights = collect_nights((event for event in events if event.is_booking), today)
+    echoes = [event for event in events if event.status is EventStatus.ECHO]
+    # A channel advances the start of an echo to its own date, which can be a day ahead of `today`.
+    if today + ONE_DAY in collect_nights(echoes, today):
+        omitted_nights.add(today)
+    parts = []
+    for dates in exported_ranges:
+        nights = collect_nights([dates], today)
+        if nights & omitted_nights:
+            parts += group_nights(nights - omitted_nights)
+    return parts
+
+
 def is_echo(listed: ListedEvent, exported_ranges: list[NightRange], today: date) -> bool:
-    if not listed.is_ambiguous:
-        return False
-    ranges = [dates for dates in exported_ranges if is_overlapping(dates, listed)]
-    return collect_nights([listed], today) <= collect_nights(ranges, today)
+    """Return whether `listed` consists of whole `exported_ranges`, edge for edge."""
+    return find_echo_nights(listed, exported_ranges, today) == collect_nights([listed], today)
 
 
 def find_echo_nights(
     listed: ListedEvent, exported_ranges: list[NightRange], today: date
 ) -> set[date]:
-    """Return the nights of `listed` that repeat `exported_ranges`, even beside a booking."""
-    nights = collect_nights([listed], today)
-    if is_echo(listed, exported_ranges, today):
-        return nights
-    if not listed.is_booking:
+    """Return the nights of the `exported_ranges` that lie wholly within `listed`."""
+    if not listed.is_ambiguous:
         return set()
-    ranges = [dates for dates in exported_ranges if is_overlapping(dates, listed)]
-    merged_ranges = [dates for dates in ranges if collect_nights([dates], today) <= nights]
-    return collect_nights(merged_ranges, today)
+    contained_ranges = [
+        dates
+        for dates in exported_ranges
+        if listed.arrival <= max(dates.arrival, today) and dates.departure <= listed.departure
+    ]
+    return collect_nights(contained_ranges, today)

@@ -2,15 +2,19 @@
 
 from datetime import date
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import delete, exists, func, or_, select
 
-from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.database import match_any
 from keyrack.core.night_ranges import HasDates, NightRange, collect_nights, get_range, is_within
 from keyrack.integrations.icalendar.reading.snapshot import ListedEvent, Snapshot
 from keyrack.integrations.icalendar.sync.bookings import has_final_reservation
 from keyrack.integrations.icalendar.sync.matching import Match
 from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
+
+# An UNLISTED event only marks its reservation, and takes no part in polls or exports.
+IS_SYNCED_EVENT = FeedEvent.status != EventStatus.UNLISTED
 
 
 def build_event(feed: CalendarFeed, dates: HasDates, status: EventStatus) -> FeedEvent:
@@ -44,7 +48,9 @@ async def load_current_events(scope: PropertyScope, feed: CalendarFeed) -> list[
     """Load the events with `departure` after today. Channels omit the others from a feed."""
     events = await scope.session.scalars(
         select(FeedEvent)
-        .where(FeedEvent.feed_id == feed.id, FeedEvent.departure > scope.get_today())
+        .where(
+            FeedEvent.feed_id == feed.id, FeedEvent.departure > scope.get_today(), IS_SYNCED_EVENT
+        )
         .order_by(FeedEvent.arrival, FeedEvent.id)
     )
     return list(events)
@@ -59,6 +65,7 @@ async def load_ended_bookings(
         select(FeedEvent).where(
             FeedEvent.feed_id == feed.id,
             FeedEvent.reservation_id.is_not(None),
+            IS_SYNCED_EVENT,
             FeedEvent.departure > min((event.arrival for event in snapshot.events), default=today),
             FeedEvent.departure <= today,
         )
@@ -98,7 +105,7 @@ async def build_adoption_candidates(
                 Reservation.unit_id == feed.unit_id,
                 Reservation.external_reference.in_(booking_numbers),
             ),
-            ~exists().where(FeedEvent.reservation_id == Reservation.id),
+            ~exists().where(FeedEvent.reservation_id == Reservation.id, IS_SYNCED_EVENT),
         )
     )
     bookings = [event for event in snapshot.events if event.is_booking]
@@ -116,6 +123,16 @@ async def build_adoption_candidates(
             candidate.booking_number = reservation.external_reference
             candidates.append(candidate)
     return candidates
+
+
+async def delete_relisted_events(scope: LockedScope, events: list[FeedEvent]) -> None:
+    """Delete the UNLISTED events of the reservations that `events` have adopted."""
+    reservation_ids = [event.reservation.id for event in events if event.reservation]
+    await scope.session.execute(
+        delete(FeedEvent).where(
+            ~IS_SYNCED_EVENT, match_any(FeedEvent.reservation_id, reservation_ids)
+        )
+    )
 
 
 def copy_listed_details(event: FeedEvent, listed: ListedEvent) -> None:

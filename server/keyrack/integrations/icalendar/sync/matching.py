@@ -4,8 +4,9 @@ from collections.abc import Callable, Hashable
 from dataclasses import dataclass
 from datetime import date
 
-from keyrack.core.night_ranges import is_overlapping
+from keyrack.core.night_ranges import NightRange, is_overlapping
 from keyrack.integrations.icalendar.reading.snapshot import ListedEvent
+from keyrack.integrations.icalendar.sync.echoes import is_echo
 from keyrack.models.feeds import FeedEvent
 
 type GetKey = Callable[[ListedEvent | FeedEvent], Hashable | None]
@@ -18,10 +19,15 @@ class Match:
     stored: FeedEvent | None = None
     # True if the added nights of `listed` may belong to another guest.
     is_uncertain_extension: bool = False
+    # True if `listed` has no `stored` event and repeats our own export.
+    is_echo: bool = False
 
 
 def match_by_identity(
-    listed_events: list[ListedEvent], stored_events: list[FeedEvent], today: date
+    listed_events: list[ListedEvent],
+    stored_events: list[FeedEvent],
+    exported_ranges: list[NightRange],
+    today: date,
 ) -> list[Match]:
     key_functions: list[GetKey] = [
         # The dates come first for feeds that repeat a UID.
@@ -47,6 +53,8 @@ def match_by_identity(
                 and can_be_same(match.listed, candidates[key], today)
             ):
                 match.stored = candidates.pop(key)
+    for match in matches:
+        match.is_echo = not match.stored and is_echo(match.listed, exported_ranges, today)
     return matches
 
 
@@ -55,4 +63,7 @@ def can_be_same(listed: ListedEvent, stored: FeedEvent, today: date) -> bool:
         return False
     if listed.booking_number and stored.booking_number:
         return listed.booking_number == stored.booking_number
-    return stored.reclassified or listed.is_ambiguous or listed.is_booking == stored.is_booking
+    if stored.reclassified or listed.is_booking == stored.is_booking:
+        return True
+    # A closure with another UID is not the stored booking, but has replaced it.
+    return listed.is_ambiguous and (listed.is_booking or listed.uid == stored.uid)

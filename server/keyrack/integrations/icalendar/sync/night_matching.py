@@ -17,7 +17,7 @@ from keyrack.core.night_ranges import (
 )
 from keyrack.integrations.icalendar.reading.snapshot import ListedEvent
 from keyrack.integrations.icalendar.sync.bookings import has_final_reservation
-from keyrack.integrations.icalendar.sync.echoes import find_echo_nights
+from keyrack.integrations.icalendar.sync.echoes import find_echo_nights, is_echo
 from keyrack.integrations.icalendar.sync.matching import Match
 from keyrack.models.feeds import FeedEvent
 from keyrack.models.reservations import ReservationStatus
@@ -43,8 +43,11 @@ def match_by_nights(
     for listed in listed_events:
         nights = collect_nights([listed], today) & unmatched_nights
         unmatched_nights -= nights
-        echo_nights = nights & find_echo_nights(listed, exported_ranges, today)
-        matches += [Match(replace_dates(listed, dates)) for dates in group_nights(echo_nights)]
+        echo_nights = set()
+        if listed.is_booking or is_echo(listed, exported_ranges, today):
+            echo_nights = nights & find_echo_nights(listed, exported_ranges, today)
+        for dates in group_nights(echo_nights):
+            matches.append(Match(replace_dates(listed, dates), is_echo=True))
         for dates in group_nights(nights - echo_nights):
             if not extend_match(matches, listed, dates):
                 is_in_progress = dates.arrival == today

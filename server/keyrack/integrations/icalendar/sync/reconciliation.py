@@ -5,12 +5,12 @@ from datetime import timedelta
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.night_ranges import NightRange, get_range, is_overlapping
 from keyrack.integrations.icalendar.alerts import send_import_summary
-from keyrack.integrations.icalendar.reading.snapshot import ListedEvent, Snapshot
+from keyrack.integrations.icalendar.reading.snapshot import Snapshot
 from keyrack.integrations.icalendar.sync.bookings import ChangeKind, remove_event, write_event_block
 from keyrack.integrations.icalendar.sync.double_bookings import apply_bookings
 from keyrack.integrations.icalendar.sync.echoes import (
     delete_withdrawn_ranges,
-    is_echo,
+    list_partial_echoes,
     load_exported_ranges,
 )
 from keyrack.integrations.icalendar.sync.empty_calendars import handle_empty_calendar
@@ -19,6 +19,7 @@ from keyrack.integrations.icalendar.sync.events import (
     build_adoption_candidates,
     build_event,
     copy_listed_details,
+    delete_relisted_events,
     load_current_events,
     load_earliest_arrival,
     load_ended_bookings,
@@ -77,18 +78,21 @@ async def update_events(
     stored_events = [event for event in current_events if event.status is not EventStatus.ECHO]
     echoes = {get_range(item): item for item in current_events if item.status is EventStatus.ECHO}
     exported_ranges = await load_exported_ranges(scope, feed)
+    exported_ranges += list_partial_echoes(exported_ranges, current_events, today)
     matches = await match_events(scope, feed, snapshot, stored_events, exported_ranges)
 
-    def find_or_build_event(listed: ListedEvent) -> FeedEvent:
-        if is_echo(listed, exported_ranges, today):
+    def find_or_build_event(match: Match) -> FeedEvent:
+        listed = match.listed
+        if match.is_echo:
             return echoes.pop(get_range(listed), build_event(feed, listed, EventStatus.ECHO))
         status = EventStatus.PENDING if listed.is_booking else EventStatus.CLOSURE
         return build_event(feed, listed, status)
 
-    events = [match.stored or find_or_build_event(match.listed) for match in matches]
+    events = [match.stored or find_or_build_event(match) for match in matches]
     for event, match in zip(events, matches, strict=True):
         copy_listed_details(event, match.listed)
         apply_listed_dates(event, match, today)
+    await delete_relisted_events(scope, events)
     scope.session.add_all(events)
     await remove_echoes(scope, feed, list(echoes.values()), snapshot, exported_ranges)
 
@@ -115,7 +119,7 @@ async def match_events(
     events = stored_events + await build_adoption_candidates(scope, feed, snapshot, exported_ranges)
     if snapshot.has_stable_uids:
         events += await load_ended_bookings(scope, feed, snapshot)
-        return match_by_identity(snapshot.events, events, today)
+        return match_by_identity(snapshot.events, events, exported_ranges, today)
     earliest_arrival = await load_earliest_arrival(scope, feed)
     return match_by_nights(snapshot.events, events, exported_ranges, today, earliest_arrival)
 
