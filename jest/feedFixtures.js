@@ -21,6 +21,8 @@ export function buildFeed(fields) {
     lastImportedAt: getMinutesAgo(1),
     lastExportedAt: getMinutesAgo(130),
     upcomingStayCount: 2,
+    untouchedStayCount: 0,
+    doubleBookingCount: 0,
     echoes: [],
     ...fields,
   };

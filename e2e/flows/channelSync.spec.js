@@ -70,6 +70,32 @@ test('a calendar can be disconnected', async ({ page, hotel }) => {
   await expect(getVisibleText(page, 'No calendars connected')).toBeVisible();
 });
 
+test('disconnecting a wrong calendar removes its stays', async ({ page, hotel }) => {
+  await connectFeed(hotel, 'Airbnb', [[3, 6]]);
+  await openFeed(page, hotel);
+
+  await getButton(page, 'Disconnect').click();
+  await page.getByRole('radio', { name: 'It was the wrong calendar' }).click();
+  await getButton(page, 'Disconnect and remove').click();
+
+  await expect(getVisibleText(page, 'No calendars connected')).toBeVisible();
+  expect(await hotel.listReservations()).toEqual([]);
+});
+
+test('a double booking ends when the other stay is cancelled', async ({ page, hotel }) => {
+  await bookStay(hotel, 3, { mainGuestName: 'Eva Kos' });
+  await connectFeed(hotel, 'Airbnb', [[4, 6]]);
+  await openApp(page, hotel.session, '/double-bookings');
+
+  await getButton(page, /Eva Kos/).click();
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Cancel reservation').click();
+  await expect(getButton(page, 'Book again')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getVisibleText(page, 'No double bookings')).toBeVisible();
+});
+
 test('staff resolve a double booking from the Dashboard', async ({ page, hotel }) => {
   await bookStay(hotel, 3);
   await connectFeed(hotel, 'Airbnb', [[4, 6]]);

@@ -52,6 +52,7 @@ test('Connect a calendar', async ({ page, hotel }) => {
   await getButton(page, 'Connect a calendar').click();
   await page.getByRole('radio', { name: 'Booking.com' }).click();
   await captureScreen(page, 'feed-new');
+  await captureWithText(page, 'Turn this off if', 'feed-new-address');
 });
 
 test('Loading feed', async ({ page, hotel }) => {
@@ -102,6 +103,32 @@ test('Double bookings', async ({ page, hotel }) => {
 
   await getButton(sheet, /^Unit B/).click();
   await captureWithText(page, 'No double bookings', 'double-bookings-empty');
+});
+
+test('Disconnect', async ({ page, hotel }) => {
+  await bookStay(hotel, 3);
+  await connectFeed(hotel, 'Airbnb', [
+    [4, 8],
+    [10, 12],
+  ]);
+  await openFeed(page, hotel);
+  await openSheet(page, 'Disconnect', 'Disconnect Unit A from Airbnb?');
+  await captureScreen(page, 'feed-disconnect');
+
+  await page.getByRole('radio', { name: 'It was the wrong calendar' }).click();
+  await captureWithText(page, 'Disconnect and remove', 'feed-disconnect-wrong-calendar');
+});
+
+test('Stay that its calendar has changed or dropped', async ({ page, hotel }) => {
+  await bookStay(hotel, 6);
+  const feed = await connectFeed(hotel, 'Airbnb', [[2, 5, 'Reserved - Ana']]);
+  await feed.syncEvents([[2, 8, 'Reserved - Ana']]);
+  const { id } = (await hotel.listReservations()).find((stay) => stay.mainGuestName === 'Ana');
+  await openApp(page, hotel.session, `/reservations/${id}`);
+  await captureWithText(page, 'Airbnb has changed this stay', 'reservation-rescheduled');
+
+  await feed.syncEvents([]);
+  await captureWithText(page, 'Airbnb no longer lists this stay', 'reservation-unlisted');
 });
 
 test('Synced stay and block', async ({ page, hotel }) => {

@@ -65,7 +65,7 @@ export function useStaleFeedRefresh() {
 }
 
 export function buildFeedCreation() {
-  return buildCreation(CONNECTION_VIEWS, createFeed);
+  return buildCreation([resources.CHANNELS, ...CONNECTION_VIEWS], createFeed);
 }
 
 /** An empty `importUrl` keeps the stored one, which the server never returns. */
@@ -79,8 +79,9 @@ export function buildExportUrlReplacement(feedId) {
   return buildWrite(CONNECTION_VIEWS, (_, key) => replaceExportUrl(feedId, key));
 }
 
+/** The write takes `{ removeStays }`. */
 export function buildFeedDeletion(feedId) {
-  return buildWrite(SYNCED_VIEWS, (_, key) => deleteFeed(feedId, key));
+  return buildWrite(SYNCED_VIEWS, (options, key) => deleteFeed(feedId, options, key));
 }
 
 export function buildFeedSync(feedId) {

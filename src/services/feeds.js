@@ -25,8 +25,9 @@ export function updateFeed(feedId, data, idempotencyKey) {
   return sendRequest({ method: 'PUT', url: `/calendar-feeds/${feedId}`, data, idempotencyKey });
 }
 
-export function deleteFeed(feedId, idempotencyKey) {
-  return sendRequest({ method: 'DELETE', url: `/calendar-feeds/${feedId}`, idempotencyKey });
+export function deleteFeed(feedId, { removeStays }, idempotencyKey) {
+  const url = `/calendar-feeds/${feedId}`;
+  return sendRequest({ method: 'DELETE', url, params: { removeStays }, idempotencyKey });
 }
 
 /** @returns {Promise<import('./schema').FeedDetail>} */

@@ -26,6 +26,14 @@ export function createAmountSchema(currency) {
     .pipe(z.string(translateFieldError('invalidAmount')));
 }
 
+/** An empty commission means 0. */
+export const commissionSchema = createTextSchema()
+  .transform((text) => parseAmountText(text || '0'))
+  .refine(
+    (value) => value !== null && Number(value) <= 100,
+    translateFieldError('invalidPercentage'),
+  );
+
 export const choiceSchema = z.string(translateFieldError('choiceRequired'));
 
 export const optionalEmailSchema = createTextSchema(254).regex(

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { choiceSchema, createTextSchema, translateFieldError } from '../../utils/validation';
+import {
+  choiceSchema,
+  commissionSchema,
+  createTextSchema,
+  translateFieldError,
+} from '../../utils/validation';
 
 const MAX_URL_LENGTH = 2000;
 
@@ -12,8 +17,8 @@ export const importSchema = z.object({
   bookingsOnly: z.boolean(),
 });
 
-export const newFeedSchema = importSchema.extend({ channelId: choiceSchema, unitId: choiceSchema });
-
-export function hasBookingsOnlyOption(site) {
-  return site === 'booking_com';
-}
+export const newFeedSchema = importSchema.extend({
+  channelId: choiceSchema,
+  unitId: choiceSchema,
+  commissionPct: commissionSchema,
+});

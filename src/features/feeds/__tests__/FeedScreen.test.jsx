@@ -71,3 +71,36 @@ test('Sync now is disabled offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled();
 });
+
+describe('Disconnect', () => {
+  async function openSheet(fields) {
+    apiMock.onDelete(FEED_URL).reply(204);
+    await renderFeed(fields);
+    await pressControl('button', /Disconnect/);
+  }
+
+  test('keeps the stays by default', async () => {
+    await openSheet({ untouchedStayCount: 2 });
+
+    await pressControl('button', 'Disconnect');
+
+    await screen.findByText('Calendar disconnected');
+    expect(apiMock.history.delete[0].params).toEqual({ removeStays: false });
+  });
+
+  test('removes the stays of a wrong calendar', async () => {
+    await openSheet({ untouchedStayCount: 2, doubleBookingCount: 1 });
+
+    await pressControl('radio', /It was the wrong calendar/);
+    await pressControl('button', 'Disconnect and remove');
+
+    await screen.findByText('Calendar disconnected');
+    expect(apiMock.history.delete[0].params).toEqual({ removeStays: true });
+  });
+
+  test('leads to an open double booking first', async () => {
+    await openSheet({ doubleBookingCount: 1 });
+
+    expect(await screen.findByRole('button', { name: 'Open double bookings' })).toBeOnTheScreen();
+  });
+});

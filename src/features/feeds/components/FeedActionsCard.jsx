@@ -1,14 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListCard, ListRow } from '../../../components';
 import { useWriteAction } from '../../../hooks/useWriteAction';
-import { buildExportUrlReplacement, buildFeedDeletion } from '../../../queries/feeds';
+import { buildExportUrlReplacement } from '../../../queries/feeds';
 import { useIsOffline } from '../../../stores/connectionStore';
+import { DisconnectSheet } from './DisconnectSheet';
 
-export function FeedActionsCard({ feed: { id, channelName, unitName }, onEditPress }) {
+export function FeedActionsCard({ feed, onEditPress }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { id, channelName } = feed;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOffline = useIsOffline();
   const replacement = useWriteAction({
     ...buildExportUrlReplacement(id),
@@ -21,44 +23,35 @@ export function FeedActionsCard({ feed: { id, channelName, unitName }, onEditPre
     },
     successMessage: t('feeds.replace.done'),
   });
-  const disconnection = useWriteAction({
-    ...buildFeedDeletion(id),
-    confirmation: {
-      icon: 'link-off',
-      title: t('feeds.disconnect.title', { unitName, channelName }),
-      message: t('feeds.disconnect.message', { channelName }),
-      confirmLabel: t('feeds.disconnect.action'),
-      isDestructive: true,
-    },
-    successMessage: t('feeds.disconnect.done'),
-    onSuccess: () => navigation.goBack(),
-  });
-  const isDisabled = isOffline || replacement.isPending || disconnection.isPending;
+  const isDisabled = isOffline || replacement.isPending;
 
   return (
-    <ListCard>
-      <ListRow
-        leading={<Icon name="pencil-outline" />}
-        title={t('feeds.import.change', { channelName })}
-        disabled={isDisabled}
-        onPress={onEditPress}
-      />
-      <ListRow
-        leading={<Icon name="lock-reset" />}
-        title={t('feeds.replace.action')}
-        subtitle={t('feeds.replace.hint')}
-        trailing={null}
-        disabled={isDisabled}
-        onPress={() => replacement.runAction()}
-      />
-      <ListRow
-        leading={<Icon name="link-off" color="red" />}
-        title={t('feeds.disconnect.action')}
-        titleColor="red"
-        trailing={null}
-        disabled={isDisabled}
-        onPress={() => disconnection.runAction()}
-      />
-    </ListCard>
+    <>
+      <ListCard>
+        <ListRow
+          leading={<Icon name="pencil-outline" />}
+          title={t('feeds.import.change', { channelName })}
+          disabled={isDisabled}
+          onPress={onEditPress}
+        />
+        <ListRow
+          leading={<Icon name="lock-reset" />}
+          title={t('feeds.replace.action')}
+          subtitle={t('feeds.replace.hint')}
+          trailing={null}
+          disabled={isDisabled}
+          onPress={() => replacement.runAction()}
+        />
+        <ListRow
+          leading={<Icon name="link-off" color="red" />}
+          title={t('feeds.disconnect.action')}
+          titleColor="red"
+          trailing={null}
+          disabled={isDisabled}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListCard>
+      <DisconnectSheet feed={feed} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
   );
 }

@@ -22,7 +22,7 @@ export function FeedLinkCard({ reservation }) {
     },
     successMessage: t('feeds.toBlock.done'),
   });
-  if (!reservation.feedLink) return null;
+  if (!reservation.feedLink || reservation.feedLink.isUnlisted) return null;
 
   const { channelName } = reservation.feedLink;
   return (

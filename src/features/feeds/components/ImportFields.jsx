@@ -3,8 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Switch, TextButton, TextField } from '../../../components';
-import { hasBookingsOnlyOption } from '../feedSchemas';
 import { SiteSteps } from './SiteSteps';
+
+// The other sites' titles tell a booking from a closure.
+const AMBIGUOUS_SITES = ['booking_com', 'other'];
 
 export function ImportFields({ form, channelName, site, hint }) {
   const { t } = useTranslation();
@@ -30,10 +32,10 @@ export function ImportFields({ form, channelName, site, hint }) {
         autoCorrect={false}
         trailing={<TextButton label={t('feeds.form.paste')} onPress={pasteAddress} />}
       />
-      {hasBookingsOnlyOption(site) && (
+      {AMBIGUOUS_SITES.includes(site) && (
         <ListRow
           title={t('feeds.form.bookingsOnly')}
-          subtitle={t('feeds.form.bookingsOnlyHint')}
+          subtitle={t(`feeds.form.bookingsOnlyHint.${site}`)}
           trailing={
             <Switch
               label={t('feeds.form.bookingsOnly')}

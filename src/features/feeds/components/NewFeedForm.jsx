@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,15 +8,27 @@ import {
   ChipField,
   DiscardGuard,
   FormLayout,
+  Icon,
+  Notice,
   SelectField,
   SubmitFooter,
+  TextField,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildFeedCreation } from '../../../queries/feeds';
+import { formatAmountText } from '../../../utils/amounts';
 import { buildNameOptions } from '../../../utils/options';
-import { hasBookingsOnlyOption, newFeedSchema } from '../feedSchemas';
+import { newFeedSchema } from '../feedSchemas';
 import { ImportFields } from './ImportFields';
+
+function getChannelDefaults({ site, commissionPct }) {
+  return {
+    // The steps for Booking.com tell the owner to export booked dates only.
+    bookingsOnly: site === 'booking_com',
+    commissionPct: Number(commissionPct) ? formatAmountText(String(Number(commissionPct))) : '',
+  };
+}
 
 export function NewFeedForm({ channels, units }) {
   const { t } = useTranslation();
@@ -23,24 +36,29 @@ export function NewFeedForm({ channels, units }) {
   const sortedChannels = [...channels].sort((first, second) => first.isDefault - second.isDefault);
   const findChannel = (id) => channels.find((channel) => channel.id === id) ?? sortedChannels[0];
   const { form, mutation, submitForm } = useMutationForm({
-    schema: newFeedSchema.transform(clearHiddenSwitch),
+    schema: newFeedSchema.transform(omitUnchangedCommission),
     defaultValues: {
       channelId: sortedChannels[0].id,
       unitId: units.length === 1 ? units[0].id : null,
       importUrl: '',
-      bookingsOnly: false,
+      ...getChannelDefaults(sortedChannels[0]),
     },
     ...buildFeedCreation(),
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const channelId = useWatch({ control, name: 'channelId' });
   const channel = findChannel(channelId);
+  const { bookingsOnly, commissionPct } = getChannelDefaults(channel);
 
-  function clearHiddenSwitch(values) {
-    // `bookingsOnly` keeps its value while the selected channel hides its switch.
-    const bookingsOnly =
-      values.bookingsOnly && hasBookingsOnlyOption(findChannel(values.channelId).site);
-    return { ...values, bookingsOnly };
+  useEffect(() => {
+    setValue('bookingsOnly', bookingsOnly);
+    setValue('commissionPct', commissionPct);
+  }, [channelId, bookingsOnly, commissionPct, setValue]);
+
+  function omitUnchangedCommission(values) {
+    const storedPct = findChannel(values.channelId).commissionPct;
+    const isUnchanged = Number(values.commissionPct) === Number(storedPct);
+    return isUnchanged ? { ...values, commissionPct: undefined } : values;
   }
 
   useAfterSuccess(mutation, (feed) => navigation.replace('Feed', { feedId: feed.id }));
@@ -59,6 +77,13 @@ export function NewFeedForm({ channels, units }) {
           label={t('feeds.form.channel')}
           options={buildNameOptions(sortedChannels)}
         />
+        {channel.site === 'booking_com' && (
+          <Notice
+            tint="blue"
+            title={t('feeds.form.singleUnitTitle')}
+            message={t('feeds.form.singleUnitMessage')}
+          />
+        )}
         <SelectField
           control={control}
           name="unitId"
@@ -66,6 +91,18 @@ export function NewFeedForm({ channels, units }) {
           placeholder={t('feeds.form.unitPlaceholder')}
           options={buildNameOptions(units)}
         />
+        {!channel.isDefault && (
+          <TextField
+            control={control}
+            name="commissionPct"
+            label={t('channels.commission')}
+            hint={t('feeds.form.commissionHint', { channelName: channel.name })}
+            placeholder="0"
+            inputMode="decimal"
+            selectTextOnFocus
+            trailing={<Icon name="percent-outline" size={18} color="textMuted" />}
+          />
+        )}
       </Card>
       <ImportFields
         form={form}
