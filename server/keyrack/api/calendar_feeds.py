@@ -12,7 +12,7 @@ from keyrack.api.common.access import CanEditReservations, CanManageChannels
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.core.fields import BlankAsNone, limit_line
-from keyrack.core.money import CommissionPct
+from keyrack.core.money import Percentage
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.integrations.icalendar import connections, disconnection, responses, scheduling
 from keyrack.integrations.icalendar.responses import FeedDetail, FeedResponse
@@ -35,7 +35,7 @@ class FeedFields(Schema):
 class FeedCreate(FeedFields):
     unit_id: UUID
     channel_id: UUID
-    commission_pct: CommissionPct | None = Field(
+    commission_pct: Percentage | None = Field(
         default=None, description="Sets the channel's commission before the first import."
     )
 
