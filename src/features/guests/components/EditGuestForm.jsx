@@ -22,6 +22,7 @@ import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatDate } from '../../../utils/dateFormats';
 import { getDateInTimeZone } from '../../../utils/dates';
 import { formatGuestName } from '../../../utils/guestList';
+import { appendCancellationWarning } from '../../registration/cancellationTexts';
 import { explainProblem, FIELDS_BY_PROBLEM } from '../../registration/problems';
 import { getStoredGuestValues, guestSchema } from '../guestForm';
 import { GuestFormLayout } from './GuestFormLayout';
@@ -48,7 +49,7 @@ export function EditGuestForm({ guest, listedGuests }) {
     const isConfirmed = await confirmAction({
       icon: 'account-remove-outline',
       title: t('guestForm.removeTitle', { name: formatGuestName(guest) }),
-      message: t('guestForm.removeMessage'),
+      message: appendCancellationWarning(t('guestForm.removeMessage'), [guest]),
       confirmLabel: t('guestForm.removeConfirm'),
       isDestructive: true,
     });

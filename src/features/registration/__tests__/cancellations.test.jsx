@@ -25,14 +25,19 @@ function renderDetail(fields, cancellations = []) {
   return renderReservationScreen(ReservationDetailScreen, fields, { registrationEnabled: true });
 }
 
-test.each([
-  ['cancel', 'Cancel'],
-  ['no_show', /no-show/i],
-])('the action %s says that it cancels a registration', async (actionName, buttonName) => {
-  await renderDetail({ guests: [REPORTED_GUEST], allowedActions: [actionName] });
+test('the dialog that cancels a stay says that it cancels a registration', async () => {
+  await renderDetail({ guests: [REPORTED_GUEST], allowedActions: ['cancel'] });
+
+  await pressControl('button', 'Cancel');
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});
+
+test('the no-show sheet says that it cancels a registration', async () => {
+  await renderDetail({ guests: [REPORTED_GUEST], allowedActions: ['no_show'] });
   await pressControl('button', 'More actions');
 
-  await pressControl('button', buttonName);
+  await pressControl('button', /no-show/i);
 
   expect(await screen.findByText(WARNING)).toBeOnTheScreen();
 });
