@@ -6,7 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
+from keyrack.accounts.access.scope import (
+    LockedScope,
+    PropertyScope,
+    change_property_in_new_transaction,
+)
 from keyrack.accounts.properties.registration import require_slovenia
 from keyrack.core.database import match_any
 from keyrack.core.errors import ApiError, InvalidFieldError
@@ -66,7 +70,7 @@ async def erase_guest_data(
     has_ended = match_ended_stays(scope.property.id, last_date)
     query = select(Reservation.id).where(has_ended).order_by(Reservation.departure)
     for batch_ids in batched(await scope.session.scalars(query), BATCH_RESERVATION_COUNT):
-        async with change_property_as_system(scope.context, scope.property.id) as batch_scope:
+        async with change_property_in_new_transaction(scope) as batch_scope:
             # `Reservation.departure` can have changed since `batch_ids` was read without the lock.
             batch_query = query.where(match_any(Reservation.id, batch_ids))
             ids = list(await batch_scope.session.scalars(batch_query))

@@ -4,7 +4,7 @@ from datetime import date
 
 from sqlalchemy import select
 
-from keyrack.accounts.access.scope import PropertyScope, change_property_as_system
+from keyrack.accounts.access.scope import PropertyScope, change_property_as_system, lock_property
 from keyrack.accounts.properties.registration import (
     require_registration_enabled,
     require_registration_set_up,
@@ -89,6 +89,7 @@ async def validate_report(scope: PropertyScope, report: ReportSubmission) -> Non
 
 async def send_report(scope: PropertyScope, report: ReportSubmission) -> FacilityReport:
     """Send `report` and store it once it is accepted. This commits the transaction of `scope`."""
+    scope = await lock_property(scope)
     require_registration_enabled(scope.property)
     await validate_report(scope, report)
     if await is_awaiting_confirmation(scope):
@@ -100,6 +101,7 @@ async def send_report(scope: PropertyScope, report: ReportSubmission) -> Facilit
     context = scope.context
     outcome = await submit_row(context, credentials, MONTHLY_REPORT_TAG, build_report_row(report))
 
+    # The report cannot be recalled, so its outcome is stored even if the sender has lost access.
     async with change_property_as_system(context, scope.property.id) as result_scope:
         await update_stop_problem(result_scope, credentials, outcome)
         if isinstance(outcome, Receipt):

@@ -9,7 +9,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, and_, or_, select, update
 
-from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.access.scope import PropertyScope, lock_property
 from keyrack.core.context import AppContext
 from keyrack.core.database import CONNECTION_ERRORS
 from keyrack.core.errors import NotFoundError
@@ -115,4 +115,6 @@ async def sync_feed(scope: PropertyScope, feed: CalendarFeed) -> FeedDetail:
     if feed.encrypted_import_url is not None:
         await poll_feed_now(scope.context, feed.id)
     async with scope.context.session_factory.begin() as session:
-        return await load_feed_detail(replace(scope, session=session), feed.id)
+        # The response holds the export URL, and the caller can lose access during the download.
+        locked_scope = await lock_property(replace(scope, session=session))
+        return await load_feed_detail(locked_scope, feed.id)

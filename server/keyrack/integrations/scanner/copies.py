@@ -2,7 +2,6 @@
 
 import asyncio
 from base64 import b64encode
-from dataclasses import replace
 from datetime import timedelta
 from itertools import batched
 from pathlib import Path
@@ -12,7 +11,11 @@ from fastapi import UploadFile
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property
+from keyrack.accounts.access.scope import (
+    LockedScope,
+    PropertyScope,
+    change_property_in_new_transaction,
+)
 from keyrack.core.context import AppContext
 from keyrack.core.errors import NotFoundError
 from keyrack.integrations.scanner.photos import encode_copy
@@ -39,10 +42,7 @@ async def load_copy_directory(context: AppContext, session: AsyncSession) -> Pat
 
 async def store_copy(scope: PropertyScope, guest: Guest, upload: UploadFile) -> DocumentCopySummary:
     jpeg = await process_photo(scope, upload, encode_copy)
-    async with (
-        scope.context.session_factory.begin() as session,
-        change_property(replace(scope, session=session)) as locked_scope,
-    ):
+    async with change_property_in_new_transaction(scope) as locked_scope:
         return await replace_copy(
             locked_scope, await locked_scope.reload_record(Guest, guest.id), jpeg
         )

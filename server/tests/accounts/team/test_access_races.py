@@ -4,11 +4,14 @@ from functools import partial
 
 import pytest
 
+from keyrack.models.guests import Guest
 from keyrack.models.properties import Invite, Property
 from tests.support.auth import post_account_deletion, put_password, sign_in_other_device
 from tests.support.clients import read_error
 from tests.support.databases import count_rows
+from tests.support.feeds import connect_feed
 from tests.support.locks import LOCK_PROPERTIES, race_requests
+from tests.support.registration import put_report, set_up_registration
 from tests.support.team import add_member, create_invite, delete_member, post_acceptance
 
 PROPERTY_BODY = {
@@ -111,3 +114,45 @@ def test_deleted_account_cannot_use_an_invite(hotel, owner, other_hotel, databas
     )
 
     assert read_error(response) == (401, "unauthorized")
+
+
+def test_removed_owner_cannot_send_a_monthly_report(hotel, owner, second_owner, database, eturizem):
+    set_up_registration(hotel)
+
+    _, response = race_requests(
+        database,
+        LOCK_PROPERTIES,
+        partial(delete_member, hotel, owner, caller=second_owner),
+        partial(put_report, hotel),
+    )
+
+    assert read_error(response) == (404, "not_found")
+    assert eturizem.monthly_rows == {}
+
+
+def test_owner_removed_during_a_sync_does_not_receive_the_feed(hotel, second_owner, database):
+    feed = connect_feed(hotel)
+
+    _, response = race_requests(
+        database,
+        LOCK_PROPERTIES,
+        partial(delete_member, hotel, second_owner),
+        partial(second_owner.post, f"{feed.path}/sync"),
+    )
+
+    assert read_error(response) == (404, "not_found")
+
+
+def test_removed_owner_cannot_erase_guests(hotel, second_owner, database):
+    hotel.add_guest(hotel.create_reservation(arrival="2025-12-29", departure="2025-12-31"))
+    body = {"propertyId": hotel.id, "lastYear": 2025}
+
+    _, response = race_requests(
+        database,
+        LOCK_PROPERTIES,
+        partial(delete_member, hotel, second_owner),
+        partial(second_owner.post, "/registration/erasures", body),
+    )
+
+    assert read_error(response) == (404, "not_found")
+    assert count_rows(database, Guest) == 1
