@@ -1,8 +1,10 @@
 import { render } from '@testing-library/react-native';
 
 import { createMemoryTokenStorage, PROPERTY, SESSION } from './fixtures';
+import { pressButton } from './interactions';
 import { createTestPushService } from './pushService';
 import { AppProviders } from '../src/AppProviders';
+import { Button } from '../src/components';
 import { RouteStack } from '../src/navigation/RouteStack';
 import { restoreSession } from '../src/services/session';
 import { CurrentPropertyContext } from '../src/stores/currentPropertyContext';
@@ -30,4 +32,13 @@ export async function buildScreenElement(
 
 export async function renderScreen(component, options) {
   return render(await buildScreenElement(component, options));
+}
+
+/** Like `renderScreen`, but above another screen, so that `component` can go back. */
+export async function openScreen(component, { params, ...options } = {}) {
+  function PreviousScreen({ navigation }) {
+    return <Button label="Open" onPress={() => navigation.navigate('OpenedScreen', params)} />;
+  }
+  await renderScreen(PreviousScreen, { ...options, routes: [{ name: 'OpenedScreen', component }] });
+  await pressButton('Open');
 }

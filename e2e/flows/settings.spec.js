@@ -91,7 +91,7 @@ test('a booked unit is deactivated from its last departure', async ({ page, hote
   await getButton(page, /^Use /).click();
   await getButton(page, 'Deactivate').click();
 
-  await expect(getButton(page, 'Reactivate unit')).toBeVisible();
+  await expect(getButton(page, 'Cancel deactivation')).toBeVisible();
 });
 
 test('dragging a unit changes the order', async ({ page, hotel }) => {

@@ -1,4 +1,4 @@
-import { createHotel } from '../support/api';
+import { addStaffMember, createHotel } from '../support/api';
 import {
   getButton,
   getInput,
@@ -77,6 +77,32 @@ test('Properties', async ({ page, hotel }) => {
   await getButton(page, 'Add a property').click();
   await expect(getButton(page, 'Next: units')).toBeVisible();
   await captureScreen(page, 'property-new');
+});
+
+test('Property deletion', async ({ page, hotel }) => {
+  await hotel.createReservation({ arrival: '2020-07-01', departure: '2020-07-04' });
+  await hotel.createReservation({ arrival: getRelativeDate(0), departure: getRelativeDate(2) });
+  await addStaffMember(hotel);
+  await openApp(page, hotel.session, '/settings');
+  await getButton(page, /^Properties/).click();
+  await getButton(page, 'Edit Vila Jezero').click();
+  await getButton(page, 'Delete property').click();
+  await expect(page.getByText('Save your records first')).toBeVisible();
+  await captureScreen(page, 'property-delete');
+
+  await getInput(page, 'Property name').fill('Vila');
+  await getButton(page, 'Delete for good').click();
+  await page.getByText('This isn’t the name of the property.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'property-delete-error');
+});
+
+test('Unit with a scheduled deactivation', async ({ page, hotel }) => {
+  const fromDate = getRelativeDate(9);
+  await hotel.sendRequest('POST', `/units/${hotel.units[0].id}/deactivate`, { fromDate });
+  await openApp(page, hotel.session, '/settings');
+  await getButton(page, 'Units 2').click();
+  await getButton(page, /^Unit A/).click();
+  await captureScreen(page, 'unit-edit-scheduled');
 });
 
 test('Units of a large property', async ({ page }) => {

@@ -13,7 +13,14 @@ import { applyFieldErrors, isUnknownOutcome } from '../utils/errorMessages';
  * The keyboard's enter key cannot be disabled, so `submitForm` itself sends nothing during a request
  * or, with `requiresConnection`, while offline.
  */
-export function useMutationForm({ schema, defaultValues, requiresConnection = false, ...write }) {
+export function useMutationForm({
+  schema,
+  defaultValues,
+  requiresConnection = false,
+  editOptions,
+  onError,
+  ...write
+}) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const mutation = useWrite({
     ...write,
@@ -22,12 +29,26 @@ export function useMutationForm({ schema, defaultValues, requiresConnection = fa
       applyFieldErrors(form, error);
       // DiscardGuard reads this error, which the next submission clears.
       if (isUnknownOutcome(error)) form.setError('root.unknownOutcome', { type: error.code });
+      onError?.(error);
     },
   });
 
+  function isFieldChanged(name) {
+    // An attempt whose response was lost can have saved a change that the user has since undone.
+    const wasSent = mutation.variables?.[name] !== undefined;
+    return wasSent || form.getValues(name) !== form.formState.defaultValues[name];
+  }
+
+  function pickChanges(values) {
+    const { alwaysSentFields, linkedFields } = editOptions;
+    const names = [...Object.keys(values).filter(isFieldChanged), ...alwaysSentFields];
+    if (linkedFields.some(isFieldChanged)) names.push(...linkedFields);
+    return Object.fromEntries(Object.entries(values).filter(([name]) => names.includes(name)));
+  }
+
   function sendValues(values) {
     if (mutation.isPending || (requiresConnection && getIsOffline())) return;
-    mutation.mutate(values);
+    mutation.mutate(editOptions ? pickChanges(values) : values);
   }
 
   const submitForm = form.handleSubmit(sendValues, playErrorHaptic);

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
-import { buildCreation, buildWrite } from './writes';
+import { buildCreation, buildEdit, buildWrite } from './writes';
 import {
   createBlock,
   deleteBlock,
@@ -23,7 +23,9 @@ export function buildBlockCreation() {
 }
 
 export function buildBlockUpdate(blockId) {
-  return buildWrite(resources.INVENTORY_VIEWS, (values, key) => updateBlock(blockId, values, key));
+  return buildEdit(resources.INVENTORY_VIEWS, (values, key) => updateBlock(blockId, values, key), {
+    linkedFields: ['from', 'to'],
+  });
 }
 
 export function buildBlockDeletion(blockId) {

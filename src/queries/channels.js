@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
-import { buildCreation, buildWrite } from './writes';
+import { buildCreation, buildEdit, buildWrite } from './writes';
 import { createChannel, deleteChannel, fetchChannels, updateChannel } from '../services/channels';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
@@ -28,7 +28,7 @@ export function buildChannelCreation(propertyId) {
 }
 
 export function buildChannelUpdate(channelId) {
-  return buildWrite(CHANNEL_VIEWS, (values, key) => updateChannel(channelId, values, key));
+  return buildEdit(CHANNEL_VIEWS, (values, key) => updateChannel(channelId, values, key));
 }
 
 export function buildChannelDeletion(channelId) {

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
-import { buildCreation, buildWrite } from './writes';
+import { buildCreation, buildEdit, buildWrite } from './writes';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 import {
   answerEmptyCalendar,
@@ -70,7 +70,7 @@ export function buildFeedCreation() {
 
 /** An empty `importUrl` keeps the stored one, which the server never returns. */
 export function buildFeedUpdate(feedId) {
-  return buildWrite(CONNECTION_VIEWS, (values, key) =>
+  return buildEdit(CONNECTION_VIEWS, (values, key) =>
     updateFeed(feedId, { ...values, importUrl: values.importUrl || undefined }, key),
   );
 }

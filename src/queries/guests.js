@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
-import { buildCreation, buildWrite } from './writes';
+import { buildCreation, buildEdit, buildWrite } from './writes';
 import { addGuest, fetchGuest, removeGuest, updateGuest } from '../services/guests';
 import { setTaxCategory } from '../services/touristTax';
 import { usePropertyId } from '../stores/currentPropertyContext';
@@ -35,7 +35,9 @@ export function buildGuestCreation(reservationId) {
 }
 
 export function buildGuestUpdate(guestId) {
-  return buildWrite(GUEST_VIEWS, (values, key) => updateGuest(guestId, values, key));
+  return buildEdit(GUEST_VIEWS, (values, key) => updateGuest(guestId, values, key), {
+    alwaysSentFields: ['version'],
+  });
 }
 
 export function buildGuestRemoval(guestId) {

@@ -6,12 +6,14 @@ import { buildPropertyKey, PROPERTIES_QUERY_KEY } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
 import { eraseRevokedData } from './revokedAccess';
-import { buildCreation, buildWrite } from './writes';
+import { buildCreation, buildEdit, buildWrite } from './writes';
 import { fetchLocaleOptions } from '../services/locales';
 import {
   createProperty,
+  deleteProperty,
   fetchProperties,
   fetchProperty,
+  fetchPropertyDeletionPreview,
   updateProperty,
 } from '../services/properties';
 
@@ -44,6 +46,14 @@ export function usePropertyQuery(propertyId) {
   });
 }
 
+export function usePropertyDeletionQuery(propertyId) {
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.PROPERTY_DELETION),
+    queryFn: () => fetchPropertyDeletionPreview(propertyId),
+    gcTime: 0,
+  });
+}
+
 export function useLocaleOptionsQuery() {
   // Android changes the language without a restart. A new query key has no data, which would
   // unmount the open form and discard its values.
@@ -61,7 +71,7 @@ export function buildPropertyCreation() {
 
 /** The currency and the time zone affect every price and date. */
 export function buildPropertyUpdate(propertyId) {
-  return buildWrite(
+  return buildEdit(
     [
       resources.PROPERTIES,
       resources.PROPERTY_DETAIL,
@@ -69,6 +79,12 @@ export function buildPropertyUpdate(propertyId) {
       ...resources.RESERVATION_VIEWS,
     ],
     (values, key) => updateProperty(propertyId, values, key),
+  );
+}
+
+export function buildPropertyDeletion(propertyId) {
+  return buildWrite([resources.PROPERTIES], (values, key) =>
+    deleteProperty(propertyId, values, key),
   );
 }
 

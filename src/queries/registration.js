@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { GUEST_VIEWS } from './guests';
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildEdit, buildWrite } from './writes';
 import {
   confirmSerialNumber,
   eraseGuestData,
@@ -59,8 +59,10 @@ export function useRetentionQuery() {
 }
 
 export function buildRegistrationAccountUpdate(propertyId) {
-  return buildWrite(SETTINGS_VIEWS, (values, key) =>
-    saveRegistrationAccount({ propertyId, ...values }, key),
+  return buildEdit(
+    SETTINGS_VIEWS,
+    (values, key) => saveRegistrationAccount({ propertyId, ...values }, key),
+    { alwaysSentFields: ['nextSerialNumber'] },
   );
 }
 
@@ -71,8 +73,10 @@ export function buildRegistrationOptionUpdate(propertyId, name) {
 }
 
 export function buildUnitFacilityUpdate() {
-  return buildWrite(SETTINGS_VIEWS, ({ unitId, ...values }, key) =>
-    setUnitFacility(unitId, values, key),
+  return buildEdit(
+    SETTINGS_VIEWS,
+    ({ unitId, ...values }, key) => setUnitFacility(unitId, values, key),
+    { alwaysSentFields: ['unitId', 'nextSerialNumber'] },
   );
 }
 
@@ -83,6 +87,10 @@ export function buildUnitFacilityRemoval(unitId) {
 /** `mutationFn` saves or deletes a rate, and can ask the user between two attempts. */
 export function buildTaxRateWrite(mutationFn) {
   return buildWrite(SETTINGS_VIEWS, mutationFn);
+}
+
+export function buildTaxRateEdit(mutationFn) {
+  return buildEdit(SETTINGS_VIEWS, mutationFn);
 }
 
 export function buildSerialNumberConfirmation(facility) {

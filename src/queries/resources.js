@@ -28,6 +28,7 @@ export const NOTIFICATION_PREFERENCES = 'notificationPreferences';
 export const NOTIFICATIONS = 'notifications';
 export const OPEN_CANCELLATIONS = 'openCancellations';
 export const PROPERTIES = 'properties';
+export const PROPERTY_DELETION = 'propertyDeletion';
 export const PROPERTY_DETAIL = 'propertyDetail';
 export const RECEIVED_INVITE = 'receivedInvite';
 export const REGISTRATION_SETTINGS = 'registrationSettings';

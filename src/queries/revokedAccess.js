@@ -28,7 +28,7 @@ export function eraseRevokedData(queryClient, previousProperties, properties) {
   }
 }
 
-/** For a property that the user has left, which `eraseRevokedData` must not report as an error. */
+/** For a property that the user has left or deleted, which `eraseRevokedData` must not report. */
 export function removeLeftProperty(queryClient, propertyId) {
   queryClient.setQueryData(PROPERTIES_QUERY_KEY, (properties) =>
     properties.filter(({ id }) => id !== propertyId),

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
-import { buildCreation, buildWrite } from './writes';
+import { buildCreation, buildEdit, buildWrite } from './writes';
 import {
   createUnit,
   deactivateUnit,
@@ -33,11 +33,11 @@ export function buildUnitCreation(propertyId) {
 }
 
 export function buildUnitUpdate(unitId) {
-  return buildWrite(UNIT_VIEWS, (values, key) => updateUnit(unitId, values, key));
+  return buildEdit(UNIT_VIEWS, (values, key) => updateUnit(unitId, values, key));
 }
 
 export function buildUnitReordering(propertyId) {
-  return buildWrite(UNIT_VIEWS, ({ unitIds }, key) => reorderUnits({ propertyId, unitIds }, key));
+  return buildWrite(UNIT_VIEWS, (order, key) => reorderUnits({ propertyId, ...order }, key));
 }
 
 export function buildUnitDeactivation(unitId) {

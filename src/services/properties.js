@@ -26,3 +26,14 @@ export function fetchProperty(propertyId) {
 export function updateProperty(propertyId, data, idempotencyKey) {
   return sendRequest({ method: 'PUT', url: `/properties/${propertyId}`, data, idempotencyKey });
 }
+
+/** @returns {Promise<import('./schema').PropertyDeletionPreview>} */
+export function fetchPropertyDeletionPreview(propertyId) {
+  return sendRequest({ url: `/properties/${propertyId}/deletion` });
+}
+
+/** @param {import('./schema').PropertyDeletion} data */
+export function deleteProperty(propertyId, data, idempotencyKey) {
+  const url = `/properties/${propertyId}/deletion`;
+  return sendRequest({ method: 'POST', url, data, idempotencyKey });
+}

@@ -1,8 +1,13 @@
 import { sendRequest } from './apiClient';
 
-/** @param {import('./schema').TaxRateUpdate} data */
+/** @param {import('./schema').TaxRateCreate} data */
 export function saveTaxRate(data, idempotencyKey) {
   return sendRequest({ method: 'PUT', url: '/tax-rates', data, idempotencyKey });
+}
+
+/** @param {import('./schema').TaxRateUpdate} data */
+export function updateTaxRate(rateId, data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: `/tax-rates/${rateId}`, data, idempotencyKey });
 }
 
 export function deleteTaxRate(rateId, params, idempotencyKey) {

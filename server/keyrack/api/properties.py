@@ -16,6 +16,8 @@ from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory.channels import create_initial_channels
 from keyrack.inventory.units import UnitInput, create_initial_units
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY
+from keyrack.reports import property_deletion
+from keyrack.reports.property_deletion import PropertyDeletionPreview
 
 router = APIRouter(prefix="/properties", tags=["properties"], route_class=IdempotentRoute)
 
@@ -71,6 +73,13 @@ async def update_property(
     async with access.change_property(property_id) as scope:
         await editing.update_property(scope, build_input(PropertyInput, body, scope.property))
     return await responses.load_property_detail(scope)
+
+
+@router.get("/{id}/deletion")
+async def preview_property_deletion(
+    property_id: RecordId, access: CanManageProperty
+) -> PropertyDeletionPreview:
+    return await property_deletion.preview_property_deletion(access.get_scope(property_id))
 
 
 @router.post("/{id}/deletion", status_code=204, dependencies=[RUN_ONCE])

@@ -15,15 +15,16 @@ export function getCountryDefaults(localeOptions, countryCode) {
   };
 }
 
-export function getInitialPropertyValues(localeOptions) {
+function getDeviceDefaults(localeOptions) {
   const { regionCode } = getLocales()[0];
   const countryCode = regionCode in localeOptions.defaultsByCountry ? regionCode : null;
-  return {
-    name: '',
-    countryCode,
-    ...getCountryDefaults(localeOptions, countryCode),
-    units: [EMPTY_UNIT],
-  };
+  return { countryCode, ...getCountryDefaults(localeOptions, countryCode) };
+}
+
+/** A further property starts from `currentProperty`, and the first one from the phone's region. */
+export function getInitialPropertyValues(localeOptions, currentProperty) {
+  const { countryCode, currency, timeZone } = currentProperty ?? getDeviceDefaults(localeOptions);
+  return { name: '', countryCode, currency, timeZone, units: [EMPTY_UNIT] };
 }
 
 /** Copies `previousUnit` and continues its numbering: "Room 1" is followed by "Room 2". */

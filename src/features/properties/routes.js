@@ -1,3 +1,4 @@
+import { DeletePropertyScreen } from './screens/DeletePropertyScreen';
 import { EditPropertyScreen } from './screens/EditPropertyScreen';
 import { PropertiesScreen } from './screens/PropertiesScreen';
 import { PropertySetupScreen } from './screens/PropertySetupScreen';
@@ -7,4 +8,5 @@ export const propertySettingsRoutes = [
   { name: 'Properties', component: PropertiesScreen },
   { name: 'AddProperty', component: PropertySetupScreen, options: FORM_SCREEN_OPTIONS },
   { name: 'EditProperty', component: EditPropertyScreen, options: FORM_SCREEN_OPTIONS },
+  { name: 'DeleteProperty', component: DeletePropertyScreen, options: FORM_SCREEN_OPTIONS },
 ];

@@ -7,7 +7,8 @@ export function getUnitStatus({ active, firstServiceDate, deactivationDate }, to
     const date = formatDate(deactivationDate);
     return { label: i18n.t('units.inactiveFrom', { date }), tint: 'amber' };
   }
-  if (!active) return { label: i18n.t('units.inactive'), tint: 'grey' };
+  // `active` can be from a response that was cached before `deactivationDate`.
+  if (!active || deactivationDate) return { label: i18n.t('units.inactive'), tint: 'grey' };
   if (firstServiceDate && firstServiceDate > today) {
     const date = formatDate(firstServiceDate);
     return { label: i18n.t('units.startsOn', { date }), tint: 'blue' };

@@ -19,5 +19,6 @@ ACCESS_CASES = [
     AccessCase("POST /properties", SIGNED_IN, lambda hotel: {"json": PROPERTY_BODY}),
     AccessCase("GET /properties/{id}", OWNER_ONLY, build_read_request),
     AccessCase("PUT /properties/{id}", OWNER_ONLY, build_update_request),
+    AccessCase("GET /properties/{id}/deletion", OWNER_ONLY, build_read_request),
     AccessCase("POST /properties/{id}/deletion", OWNER_ONLY, build_deletion_request),
 ]

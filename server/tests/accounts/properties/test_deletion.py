@@ -16,6 +16,39 @@ def list_tables_with_property_rows(database):
     ]
 
 
+def load_preview(hotel):
+    return hotel.load_resource(f"/properties/{hotel.id}/deletion")
+
+
+def test_preview_counts_reservations_and_other_members(hotel, staff, other_hotel):
+    hotel.create_reservation()
+    other_hotel.create_reservation()
+
+    preview = load_preview(hotel)
+
+    assert (preview["reservationCount"], preview["otherMemberCount"]) == (1, 1)
+
+
+def test_empty_property_has_no_export_period(hotel):
+    assert load_preview(hotel)["exportPeriods"] == []
+
+
+def test_export_periods_have_at_most_five_years(hotel):
+    hotel.create_reservation(arrival="2021-12-30", departure="2022-01-02")
+    hotel.create_reservation()
+
+    assert load_preview(hotel)["exportPeriods"] == [
+        {"from": "2023-01-01", "to": "2027-12-31"},
+        {"from": "2021-01-01", "to": "2022-12-31"},
+    ]
+
+
+def test_export_periods_include_a_deposit_of_an_earlier_year(hotel):
+    hotel.add_payment(hotel.create_reservation(), date="2026-12-20")
+
+    assert load_preview(hotel)["exportPeriods"] == [{"from": "2026-01-01", "to": "2027-12-31"}]
+
+
 def test_deletion_leaves_no_row_of_the_property(hotel, staff, database):
     set_up_registration(hotel)
     reservation = hotel.create_reservation()

@@ -2,17 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListCard, ListRow, Notice, SectionHeader } from '../../../components';
 import { useCurrentUser } from '../../../stores/sessionStore';
-
-function describeDeletedProperty(t, { reservationCount, otherMemberCount }) {
-  const sentences = [t('account.deletion.propertyData')];
-  if (reservationCount > 0) {
-    sentences.push(t('account.deletion.reservations', { count: reservationCount }));
-  }
-  if (otherMemberCount > 0) {
-    sentences.push(t('account.deletion.members', { count: otherMemberCount }));
-  }
-  return sentences.join('\n');
-}
+import { DeletedPropertyRow } from '../../properties/components/DeletedPropertyRow';
 
 export function DeletionStatement({ preview: { deletedProperties, retainedProperties } }) {
   const { t } = useTranslation();
@@ -32,12 +22,7 @@ export function DeletionStatement({ preview: { deletedProperties, retainedProper
           subtitle={email}
         />
         {deletedProperties.map((property) => (
-          <ListRow
-            key={property.id}
-            leading={<IconTile icon="home-city-outline" tint="red" />}
-            title={property.name}
-            subtitle={describeDeletedProperty(t, property)}
-          />
+          <DeletedPropertyRow key={property.id} {...property} />
         ))}
       </ListCard>
       {retainedProperties.length > 0 && (

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GuestConflictSheet } from './GuestConflictSheet';
+import { GuestFormLayout } from './GuestFormLayout';
 import {
   Button,
   ButtonRow,
@@ -10,32 +12,27 @@ import {
   IconTile,
   ListCard,
   ListRow,
+  Notice,
   showSuccessToast,
   showToastForError,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
-import { useMutationForm } from '../../../hooks/useMutationForm';
 import { useWrite } from '../../../hooks/useWrite';
 import { useDocumentCopiesQuery } from '../../../queries/documents';
-import { buildGuestRemoval, buildGuestUpdate } from '../../../queries/guests';
+import { buildGuestRemoval } from '../../../queries/guests';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatDate } from '../../../utils/dateFormats';
 import { getDateInTimeZone } from '../../../utils/dates';
 import { formatGuestName } from '../../../utils/guestList';
 import { appendCancellationWarning } from '../../registration/cancellationTexts';
 import { explainProblem, FIELDS_BY_PROBLEM } from '../../registration/problems';
-import { getStoredGuestValues, guestSchema } from '../guestForm';
-import { GuestFormLayout } from './GuestFormLayout';
+import { useEditGuestForm } from '../hooks/useEditGuestForm';
 
 export function EditGuestForm({ guest, listedGuests }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { form, mutation, submitForm } = useMutationForm({
-    schema: guestSchema,
-    defaultValues: getStoredGuestValues(guest),
-    ...buildGuestUpdate(guest.id),
-    onSuccess: () => showSuccessToast(t('guestForm.saved')),
-  });
+  const editor = useEditGuestForm(guest);
+  const { form, mutation, submitForm } = editor;
   const removeMutation = useWrite({
     ...buildGuestRemoval(guest.id),
     onSuccess: () => showSuccessToast(t('guestForm.removed')),
@@ -65,29 +62,43 @@ export function EditGuestForm({ guest, listedGuests }) {
       <GuestFormLayout
         form={form}
         otherGuests={listedGuests.filter(({ id }) => id !== guest.id)}
-        error={mutation.error}
+        error={editor.hasConflict ? null : mutation.error}
         buttons={
-          <ButtonRow>
-            <Button
-              label={t('guestForm.remove')}
-              variant="dangerTinted"
-              requiresConnection
-              isLoading={removeMutation.isPending}
-              disabled={mutation.isPending}
-              onPress={confirmRemoval}
-            />
-            <Button
-              label={t('common.save')}
-              requiresConnection
-              isLoading={mutation.isPending}
-              disabled={removeMutation.isPending}
-              onPress={submitForm}
-            />
-          </ButtonRow>
+          <>
+            {editor.isMergeUnsaved && (
+              <Notice tint="blue" message={t('reservationForm.conflict.merged')} />
+            )}
+            <ButtonRow>
+              <Button
+                label={t('guestForm.remove')}
+                variant="dangerTinted"
+                requiresConnection
+                isLoading={removeMutation.isPending}
+                disabled={mutation.isPending}
+                onPress={confirmRemoval}
+              />
+              <Button
+                label={t('common.save')}
+                requiresConnection
+                isLoading={mutation.isPending}
+                disabled={removeMutation.isPending}
+                onPress={submitForm}
+              />
+            </ButtonRow>
+          </>
         }
       >
         <DocumentCopyCard guestId={guest.id} />
       </GuestFormLayout>
+      {editor.lastConflict && (
+        <GuestConflictSheet
+          isOpen={editor.hasConflict}
+          conflict={editor.lastConflict}
+          onClose={mutation.reset}
+          onKeepChanges={editor.keepOwnChanges}
+          onReload={editor.reloadLatestVersion}
+        />
+      )}
     </>
   );
 }

@@ -16,3 +16,19 @@ test('a change of language keeps the typed name', async () => {
 
   expect(screen.getByDisplayValue('Vila Bled')).toBeOnTheScreen();
 });
+
+test.each([/^Country: .*United Kingdom/, 'Currency: British Pound', 'Time zone: London'])(
+  'a second property starts from the first one: %s',
+  async (name) => {
+    apiMock.onGet('/locale-options').reply(200, {
+      ...LOCALE_OPTIONS,
+      currencies: [{ code: 'GBP', name: 'British Pound', symbol: '£' }],
+      timeZones: [{ id: 'Europe/London', city: 'London', countryCode: 'GB' }],
+    });
+    const property = { countryCode: 'GB', currency: 'GBP', timeZone: 'Europe/London' };
+
+    await renderScreen(PropertySetupScreen, { property });
+
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  },
+);

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { playSuccessHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildPropertyCreation, cacheNewProperty } from '../../../queries/properties';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { getInitialPropertyValues } from '../propertyDefaults';
 import { createUnitSchema, propertyDetailsSchema } from '../propertySchemas';
@@ -12,12 +13,13 @@ import { createUnitSchema, propertyDetailsSchema } from '../propertySchemas';
 /** The form of both setup steps. `currency` is null until the details step is confirmed. */
 export function usePropertySetupForm(localeOptions) {
   const queryClient = useQueryClient();
+  const currentProperty = useCurrentProperty();
   const [currency, setCurrency] = useState(null);
   const { form, mutation, submitForm } = useMutationForm({
     schema: currency
       ? propertyDetailsSchema.extend({ units: z.array(createUnitSchema(currency)) })
       : propertyDetailsSchema,
-    defaultValues: getInitialPropertyValues(localeOptions),
+    defaultValues: getInitialPropertyValues(localeOptions, currentProperty),
     ...buildPropertyCreation(),
     onSuccess(property) {
       playSuccessHaptic();

@@ -1,6 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormScreen, FormSkeleton, QueryContent, SaveForm } from '../../../components';
+import {
+  Button,
+  Card,
+  FormScreen,
+  FormSkeleton,
+  QueryContent,
+  SaveForm,
+} from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import {
   buildPropertyUpdate,
@@ -30,6 +38,7 @@ export function EditPropertyScreen({ route }) {
 
 function PropertyForm({ property, localeOptions }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { name, countryCode, currency, timeZone } = property;
   const editor = useMutationForm({
     schema: propertyDetailsSchema,
@@ -41,6 +50,13 @@ function PropertyForm({ property, localeOptions }) {
       <Card>
         <PropertyFields form={editor.form} localeOptions={localeOptions} savedProperty={property} />
       </Card>
+      <Button
+        label={t('propertyDeletion.title')}
+        icon="trash-can-outline"
+        variant="dangerTinted"
+        requiresConnection
+        onPress={() => navigation.replace('DeleteProperty', { property })}
+      />
     </SaveForm>
   );
 }

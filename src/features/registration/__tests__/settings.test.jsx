@@ -81,7 +81,5 @@ test('the unchanged serial number of a unit is not sent', async () => {
   await pressControl('button', 'Save');
 
   await screen.findByText('Facility saved');
-  expect(listRequestBodies('put', '/units/unit-1/facility')).toEqual([
-    { facilityId: 900, nextSerialNumber: null },
-  ]);
+  expect(listRequestBodies('put', '/units/unit-1/facility')).toEqual([{ nextSerialNumber: null }]);
 });

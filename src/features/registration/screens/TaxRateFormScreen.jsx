@@ -13,8 +13,8 @@ import {
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { useWrite } from '../../../hooks/useWrite';
 import { i18n } from '../../../i18n';
-import { buildTaxRateWrite } from '../../../queries/registration';
-import { deleteTaxRate, saveTaxRate } from '../../../services/touristTax';
+import { buildTaxRateEdit, buildTaxRateWrite } from '../../../queries/registration';
+import { deleteTaxRate, saveTaxRate, updateTaxRate } from '../../../services/touristTax';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
 import { formatAmountText } from '../../../utils/amounts';
@@ -32,9 +32,15 @@ export function TaxRateFormScreen({ route }) {
   const propertyId = useCurrentProperty().id;
   const today = useToday();
 
-  function saveRate(values, key) {
+  function addRate(values, key) {
     return sendWithPastStaysConfirmation((confirmation) =>
       saveTaxRate({ propertyId, ...values, ...confirmation }, key),
+    );
+  }
+
+  function updateRate(values, key) {
+    return sendWithPastStaysConfirmation((confirmation) =>
+      updateTaxRate(rate.id, { ...values, ...confirmation }, key),
     );
   }
 
@@ -51,7 +57,7 @@ export function TaxRateFormScreen({ route }) {
       validFrom: rate?.validFrom ?? today,
       partialPct: String(rate?.partialPct ?? DEFAULT_PARTIAL_PCT),
     },
-    ...buildTaxRateWrite(saveRate),
+    ...(rate ? buildTaxRateEdit(updateRate) : buildTaxRateWrite(addRate)),
   });
   const deletion = useWrite(buildTaxRateWrite(deleteRate));
   const { control } = editor.form;

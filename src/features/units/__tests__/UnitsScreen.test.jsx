@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
+import { EditUnitScreen } from '../screens/EditUnitScreen';
 import { UnitsScreen } from '../screens/UnitsScreen';
 
 const UNIT = {
@@ -17,7 +19,8 @@ const UNIT = {
 
 test.each([
   [{ active: false, deactivationDate: '2027-06-10' }, 'Inactive'],
-  [{ active: false, deactivationDate: '2027-06-11' }, 'Inactive from 11 Jun'],
+  [{ active: true, deactivationDate: '2027-06-10' }, 'Inactive'],
+  [{ active: true, deactivationDate: '2027-06-11' }, 'Inactive from 11 Jun'],
   [{ firstServiceDate: '2027-07-01' }, 'Starts 1 Jul'],
 ])('a unit with %j is labelled %p', async (fields, expected) => {
   apiMock.onGet('/units').reply(200, { items: [{ ...UNIT, ...fields }] });
@@ -25,6 +28,16 @@ test.each([
   await renderScreen(UnitsScreen);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('a scheduled deactivation can be cancelled', async () => {
+  apiMock.onGet('/units').reply(200, { items: [{ ...UNIT, deactivationDate: '2027-06-11' }] });
+  apiMock.onPost('/units/unit-1/reactivate').reply(200, UNIT);
+  await renderScreen(EditUnitScreen, { params: { unitId: UNIT.id } });
+
+  await pressButton('Cancel deactivation');
+
+  expect(await screen.findByText('The unit stays active')).toBeOnTheScreen();
 });
 
 test('a property without units shows the empty state', async () => {

@@ -24,8 +24,8 @@ export function DeactivationForm({ unitId, today, onSuccess }) {
     schema: deactivationSchema,
     defaultValues: { fromDate: today },
     ...buildUnitDeactivation(unitId),
-    onSuccess() {
-      showSuccessToast(t('units.deactivate.done'));
+    onSuccess(unit) {
+      showSuccessToast(unit.active ? t('units.deactivate.scheduled') : t('units.deactivate.done'));
       onSuccess();
     },
   });

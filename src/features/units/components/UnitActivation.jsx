@@ -8,16 +8,17 @@ import { useToday } from '../../../session/useToday';
 import { getUnitStatus } from '../unitStatus';
 import { DeactivationForm } from './DeactivationForm';
 
-/** Deactivates an active unit, or reactivates an inactive one. */
+/** Deactivates an active unit, cancels its scheduled deactivation, or reactivates an inactive one. */
 export function UnitActivation({ unit }) {
   const { t } = useTranslation();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
+  const textKey = unit.deactivationDate > today ? 'cancelDeactivation' : 'reactivate';
 
   return (
     <>
-      {unit.active ? (
+      {unit.active && !unit.deactivationDate ? (
         <Button
           label={t('units.deactivate.action')}
           icon="pause-circle-outline"
@@ -30,9 +31,9 @@ export function UnitActivation({ unit }) {
           <Notice
             tint="amber"
             title={getUnitStatus(unit, today).label}
-            message={t('units.reactivate.message')}
+            message={t(`units.${textKey}.message`)}
           />
-          <ReactivationButton unitId={unit.id} />
+          <ReactivationButton unitId={unit.id} textKey={textKey} />
         </>
       )}
       <Sheet
@@ -47,16 +48,16 @@ export function UnitActivation({ unit }) {
 }
 
 // Unmounts once the unit is active, so that a later reactivation has a new idempotency key.
-function ReactivationButton({ unitId }) {
+function ReactivationButton({ unitId, textKey }) {
   const { t } = useTranslation();
   const reactivation = useWrite({
     ...buildUnitReactivation(unitId),
-    onSuccess: () => showSuccessToast(t('units.reactivate.done')),
+    onSuccess: () => showSuccessToast(t(`units.${textKey}.done`)),
     onError: showToastForError,
   });
   return (
     <Button
-      label={t('units.reactivate.action')}
+      label={t(`units.${textKey}.action`)}
       icon="play-circle-outline"
       variant="tinted"
       requiresConnection

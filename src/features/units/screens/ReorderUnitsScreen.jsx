@@ -11,6 +11,7 @@ import {
   ErrorNotice,
   FormScreen,
   Notice,
+  NoticeButton,
   QueryContent,
   showSuccessToast,
   Skeleton,
@@ -23,11 +24,19 @@ import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildUnitReordering, useUnitsQuery } from '../../../queries/units';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
+import { isUnknownOutcome } from '../../../utils/errorMessages';
 import { SortableUnitList } from '../components/SortableUnitList';
 import { listUnitIdsByName } from '../unitOrder';
 
 const MIN_HINT_WIDTH = 180;
-const orderSchema = z.object({ unitIds: z.array(z.string()) });
+const orderSchema = z.object({
+  unitIds: z.array(z.string()),
+  previousUnitIds: z.array(z.string()).nullable(),
+});
+
+function getOrderValues(unitIds) {
+  return { unitIds, previousUnitIds: unitIds };
+}
 
 export function ReorderUnitsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -54,10 +63,43 @@ function OrderForm({ units, onSaved }) {
   const propertyId = useCurrentProperty().id;
   const { form, mutation, submitForm } = useMutationForm({
     schema: orderSchema,
-    defaultValues: { unitIds: units.map((unit) => unit.id) },
+    defaultValues: getOrderValues(units.map((unit) => unit.id)),
     ...buildUnitReordering(propertyId),
+    onError: updatePreviousOrder,
   });
   const { field, fieldState } = useController({ control: form.control, name: 'unitIds' });
+
+  function updatePreviousOrder(error) {
+    if (error.code === 'version_conflict') {
+      form.setValue('previousUnitIds', error.details.latestUnitIds);
+    } else if (isUnknownOutcome(error)) {
+      // The stored order can now be the user's own, which is no conflict.
+      form.setValue('previousUnitIds', null);
+    }
+  }
+
+  function loadLatestOrder() {
+    form.reset(getOrderValues(mutation.error.details.latestUnitIds));
+    mutation.reset();
+  }
+
+  function renderError() {
+    if (fieldState.error) return <Notice message={fieldState.error.message} />;
+    if (mutation.error?.code !== 'version_conflict') return <ErrorNotice error={mutation.error} />;
+    return (
+      <Notice
+        tint="amber"
+        title={t('reservationForm.conflict.title')}
+        message={t('units.reorder.conflict')}
+      >
+        <NoticeButton
+          label={t('units.reorder.useLatest')}
+          color="amber"
+          onPress={loadLatestOrder}
+        />
+      </Notice>
+    );
+  }
 
   useAfterSuccess(mutation, () => {
     showSuccessToast(t('units.reorder.saved'));
@@ -84,11 +126,7 @@ function OrderForm({ units, onSaved }) {
       </AccessoryRow>
       <SortableUnitList units={units} unitIds={field.value} onChange={field.onChange} />
       <BottomBar>
-        {fieldState.error ? (
-          <Notice message={fieldState.error.message} />
-        ) : (
-          <ErrorNotice error={mutation.error} />
-        )}
+        {renderError()}
         <Button
           label={t('units.reorder.submit')}
           requiresConnection
