@@ -1,6 +1,14 @@
 import { clickAndDropResponse, getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { assignColumn, BOOKING_EXPORT, chooseImportFile, matchListing } from '../support/imports';
+import {
+  chooseRowOption,
+  BOOKING_EXPORT,
+  chooseImportFile,
+  chooseWesternExport,
+  completeStep,
+  matchListing,
+  openSheetChanges,
+} from '../support/imports';
 
 async function previewBookingExport(page) {
   await chooseImportFile(page, BOOKING_EXPORT);
@@ -25,7 +33,7 @@ test('an owner assigns a column and answers the date question', async ({ page, h
   await getButton(page, 'Import reservations').click();
   await chooseImportFile(page, ['Who;Room;From;To', 'Ana Novak;Unit A;03/04/2031;05/04/2031']);
 
-  await assignColumn(page, 'Who', 'Guest name');
+  await chooseRowOption(page, 'Who', 'Guest name');
   await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: 'The day comes first' }).click();
   await getButton(page, 'Continue').click();
@@ -48,4 +56,40 @@ test('a retry after a lost response imports once', async ({ page, hotel }) => {
 
   await expect(getVisibleText(page, '2 reservations imported')).toBeVisible();
   expect(await hotel.listReservations()).toHaveLength(2);
+});
+
+test('an owner chooses the encoding and the meaning of a status', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/import');
+  await chooseWesternExport(page);
+
+  await page.getByRole('radio', { name: 'Hélène' }).click();
+  await getButton(page, 'Continue').click();
+  await chooseRowOption(page, 'Dropped', 'Cancelled');
+  await getButton(page, 'Continue').click();
+  await completeStep(page, 'Match rooms to your units');
+  await getButton(page, 'Import 1 reservation').click();
+
+  await expect(getVisibleText(page, '1 reservation imported')).toBeVisible();
+  expect(await hotel.listReservations()).toMatchObject([
+    { mainGuestName: 'Hélène Roux', status: 'cancelled' },
+  ]);
+});
+
+test('an owner updates stays from a corrected sheet', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/import');
+  await openSheetChanges(page);
+
+  await getButton(page, 'Update all').click();
+  const choices = page.getByRole('radiogroup', { name: 'Marco Rossi' });
+  await choices.getByRole('radio', { name: 'Update' }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Import 3 reservations').click();
+
+  await expect(getVisibleText(page, '3 reservations imported')).toBeVisible();
+  const reservations = await hotel.listReservations();
+  expect(reservations.map((item) => [item.arrival, item.totalPrice, item.status]).sort()).toEqual([
+    ['2031-07-03', '240.00', 'confirmed'],
+    ['2031-07-14', '180.00', 'confirmed'],
+    ['2031-07-20', '300.00', 'cancelled'],
+  ]);
 });

@@ -4,11 +4,14 @@ import { getRelativeDate } from '../support/dates';
 import { openNewestReservation } from '../support/feeds';
 import { expect, test } from '../support/fixtures';
 import {
-  assignColumn,
+  chooseRowOption,
   BOOKING_EXPORT,
   chooseImportFile,
+  chooseWesternExport,
+  completeStep,
   matchListing,
   openRowSheet,
+  openSheetChanges,
 } from '../support/imports';
 import { captureScreen, emulatePhone } from '../support/screenshots';
 
@@ -47,7 +50,7 @@ test('Import: own sheet', async ({ page }) => {
   await captureScreen(page, 'import-columns-sheet');
   await getButton(sheet, 'Close').click();
 
-  await assignColumn(page, 'Kdo', 'Guest name');
+  await chooseRowOption(page, 'Kdo', 'Guest name');
   await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: 'The day comes first' }).click();
   await captureScreen(page, 'import-questions');
@@ -72,6 +75,7 @@ test('Import: workbook with several sheets', async ({ page }) => {
 
 test('Import: Booking.com export', async ({ page }) => {
   await chooseImportFile(page, EXPORT_WITH_PROBLEMS, 'Check-in 2031-01-01 to 2031-12-31.csv');
+  await completeStep(page, 'Help us read your file');
   await matchListing(page, 'Double Room', ['Unit A', 'Unit B']);
   await captureScreen(page, 'import-units');
   const sheet = await openRowSheet(page, 'Double Room');
@@ -88,6 +92,30 @@ test('Import: Booking.com export', async ({ page }) => {
   await getButton(page, 'Import 4 reservations').click();
   await expect(getVisibleText(page, '4 reservations imported')).toBeVisible();
   await captureScreen(page, 'import-result');
+});
+
+test('Import: encoding and statuses', async ({ page }) => {
+  await chooseWesternExport(page);
+  await page.getByRole('radio', { name: 'Hélène' }).click();
+  await captureScreen(page, 'import-encoding');
+
+  await getButton(page, 'Continue').click();
+  await chooseRowOption(page, 'Dropped', 'Cancelled');
+  await captureScreen(page, 'import-statuses');
+  await openRowSheet(page, 'Deposit received');
+  await captureScreen(page, 'import-statuses-sheet');
+});
+
+test('Import: corrected sheet', async ({ page }) => {
+  await openSheetChanges(page);
+  await getButton(page, 'Update all').click();
+  await captureScreen(page, 'import-changes');
+
+  await page.getByRole('radio', { name: 'Add new' }).click();
+  await captureScreen(page, 'import-changes-decided');
+  await getButton(page, 'Continue').click();
+  await expect(getVisibleText(page, 'Ready to import')).toBeVisible();
+  await captureScreen(page, 'import-preview-updates');
 });
 
 test('Import: progress', async ({ page }) => {

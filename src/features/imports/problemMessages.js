@@ -1,12 +1,13 @@
 import { i18n } from '../../i18n';
 import { getErrorMessage } from '../../utils/errorMessages';
 
-function translateProblem(keys, { field, value, otherRowNumber }) {
+function translateProblem(keys, { field, value, otherRowNumber, otherGuestName }) {
   return i18n.t(keys, {
     context: otherRowNumber ? 'row' : undefined,
     column: field && i18n.t(`imports.fields.${field}`),
     value,
     otherRowNumber,
+    otherGuestName,
   });
 }
 
@@ -15,7 +16,10 @@ export function describeRowError(error) {
 }
 
 export function describeRowWarning(warning) {
-  return translateProblem('imports.rowWarning', warning);
+  return translateProblem(
+    [`imports.rowWarnings.${warning.code}`, 'imports.rowWarnings.unreadable'],
+    warning,
+  );
 }
 
 export function describeFileError(error) {

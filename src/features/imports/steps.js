@@ -1,5 +1,7 @@
 import { listColumnFields, listMissingFields } from './columnFields';
 
+const STEPS = ['file', 'encoding', 'columns', 'questions', 'units', 'changes', 'preview'];
+
 export function hasOpenQuestion(preview, options) {
   return Boolean(
     (preview.dateAmbiguity && !options.dateOrder) ||
@@ -7,9 +9,23 @@ export function hasOpenQuestion(preview, options) {
   );
 }
 
-function listSteps(preview) {
-  const hasQuestion = preview.dateAmbiguity || preview.amountAmbiguity;
-  return ['file', 'columns', ...(hasQuestion ? ['questions'] : []), 'units', 'preview'];
+export function listChangedRows(preview) {
+  return preview.rows.filter((row) => row.change?.needsDecision);
+}
+
+function hasStep(step, { preview, encodingReadings }) {
+  switch (step) {
+    case 'encoding':
+      return Boolean(encodingReadings);
+    case 'questions':
+      return Boolean(
+        preview.dateAmbiguity || preview.amountAmbiguity || preview.statusNames.length,
+      );
+    case 'changes':
+      return listChangedRows(preview).length > 0;
+    default:
+      return true;
+  }
 }
 
 function needsColumnReview(preview) {
@@ -20,13 +36,12 @@ function needsColumnReview(preview) {
 }
 
 /** Returns the step after `step`. The columns step is skipped for a known `preview.layout`. */
-export function getNextStep(step, preview) {
-  const completedStep = step === 'file' && !needsColumnReview(preview) ? 'columns' : step;
-  const steps = listSteps(preview);
-  return steps[steps.indexOf(completedStep) + 1];
+export function getNextStep(step, state) {
+  return STEPS.slice(STEPS.indexOf(step) + 1).find((name) =>
+    name === 'columns' ? needsColumnReview(state.preview) : hasStep(name, state),
+  );
 }
 
-export function getPreviousStep(step, preview) {
-  const steps = listSteps(preview);
-  return steps[steps.indexOf(step) - 1];
+export function getPreviousStep(step, state) {
+  return STEPS.slice(0, STEPS.indexOf(step)).findLast((name) => hasStep(name, state));
 }

@@ -47,7 +47,7 @@ test('each error code of an imported row has a text', () => {
     /(?:InvalidCellError|Problem)\("(\w+)"/g,
   );
 
-  expect(listUntranslatedCodes(codes, ['imports.rowErrors'])).toEqual([]);
+  expect(listUntranslatedCodes(codes, ['imports.rowErrors', 'imports.rowWarnings'])).toEqual([]);
 });
 
 test.each([

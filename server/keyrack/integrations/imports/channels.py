@@ -1,7 +1,9 @@
 """Matches the channel names of a file to channels. An unknown name becomes a new channel."""
 
+import re
 from collections.abc import Sequence
 from decimal import Decimal
+from functools import lru_cache
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.integrations.imports.rows import ImportRow, Problem
@@ -17,11 +19,18 @@ from keyrack.models.channels import Channel
 
 DIRECT_KEY = "direct"
 CHANNEL_KEYS_BY_ALIAS = index_synonyms(
-    {"bookingcom": "booking, booking.com", DIRECT_KEY: "directly, direktno, neposredno"}
+    {"booking": "booking com", DIRECT_KEY: "directly, direktno, neposredno"}
+)
+# "airbnb.com", "https://www.expedia.co.uk/"
+CHANNEL_DOMAIN = re.compile(
+    r"(?:https?://)?(?:www\.)?(agoda|airbnb|booking|expedia|hostelworld|vrbo)(?:\.[a-z]{2,3})+/?"
 )
 
 
+@lru_cache
 def build_channel_key(name: str) -> str:
+    if match := CHANNEL_DOMAIN.fullmatch(name.lower()):
+        return match[1]
     return CHANNEL_KEYS_BY_ALIAS.get(build_key(name), build_key(name))
 
 

@@ -11,6 +11,10 @@ class UnreadableFileError(ApiError):
     code = "unreadable_file"
 
 
+class UnknownEncodingError(ApiError):
+    code = "unknown_encoding"
+
+
 class EmptyFileError(ApiError):
     code = "empty_file"
 

@@ -2,6 +2,7 @@ MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 200
 MAX_LISTING_COUNT = 500
+MAX_STATUS_NAME_COUNT = 50
 # A preview lists this many rows with an error, and this many without one.
 MAX_LISTED_ROW_COUNT = 5_000
 # Rows are matched and written in batches, which bounds the memory of one request.

@@ -27,14 +27,15 @@ class ListingMap:
         self.listings = listings
         self.units = units
         self.unit_ids_by_name = {listing.name: listing.unit_ids for listing in listings}
-        self.matched_units = {
-            units[unit_id] for listing in listings for unit_id in listing.unit_ids
-        }
 
     def list_unit_ids(self, *listing_names: str) -> list[UUID]:
         return [
             unit_id for name in listing_names for unit_id in self.unit_ids_by_name.get(name, [])
         ]
+
+    def list_departure_unit_ids(self, row: ImportRow) -> list[UUID]:
+        names = [row.moves[-1].listing_name] if row.moves else row.listing_names
+        return self.list_unit_ids(*names)
 
     def build_allocation(self, row: ImportRow, arrival_unit_id: UUID) -> Allocation:
         """Start in `arrival_unit_id`. Each of `row.moves` takes its listing's first unit."""

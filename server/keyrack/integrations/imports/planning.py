@@ -1,19 +1,22 @@
 """Decides what an import does with each row. The preview and the import share this plan."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from itertools import batched
+from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import list_nights
-from keyrack.core.errors import InvalidFieldError
 from keyrack.integrations.imports.allocation import UnitAllocator
 from keyrack.integrations.imports.channels import assign_channels
+from keyrack.integrations.imports.differences import PRICE_FIELDS, RowComparer
+from keyrack.integrations.imports.groups import allocate_groups, build_groups, list_written_rows
 from keyrack.integrations.imports.limits import BATCH_ROW_COUNT
 from keyrack.integrations.imports.listings import (
     ListingMap,
@@ -21,19 +24,23 @@ from keyrack.integrations.imports.listings import (
     load_listing_unit_ids,
     load_units,
 )
-from keyrack.integrations.imports.matching import (
+from keyrack.integrations.imports.matching.corrected import match_corrected_rows
+from keyrack.integrations.imports.matching.identical import (
     ReservationMatcher,
     add_sheet_unit_to_fingerprints,
-    load_stored_reservations,
+    load_candidates,
     reject_repeated_rows,
 )
+from keyrack.integrations.imports.matching.merged import load_booking_com_ranges, match_merged_rows
 from keyrack.integrations.imports.rooms import detect_unit_lists, split_rows
-from keyrack.integrations.imports.rows import ImportRow, Problem, filter_rows
+from keyrack.integrations.imports.rows import ImportRow, filter_rows
 from keyrack.integrations.imports.schemas import ImportCounts, ImportOptions, RowOutcome
-from keyrack.inventory.availability import check_capacity, load_availability
+from keyrack.integrations.imports.stored_reservations import load_allocations
+from keyrack.inventory.availability import load_availability
 from keyrack.inventory.channels import list_channels
 from keyrack.inventory.rate_table import load_rate_table
-from keyrack.models.reservations import Night, ReservationStatus
+from keyrack.models.blocks import Block
+from keyrack.models.reservations import Night, Reservation, ReservationStatus
 from keyrack.pricing.prices import calculate_default_price
 
 
@@ -42,12 +49,15 @@ class ImportPlan:
     listing_map: ListingMap
     # One per reservation, in the file's order.
     rows: list[ImportRow]
+    # The UPDATE rows, in the order in which they must be stored.
+    updated_rows: list[ImportRow]
 
     def count_outcomes(self) -> ImportCounts:
         counts = Counter(row.outcome for row in self.rows)
         return ImportCounts(
             create_count=counts[RowOutcome.CREATE],
             update_count=counts[RowOutcome.UPDATE],
+            changed_count=counts[RowOutcome.CHANGED],
             duplicate_count=counts[RowOutcome.DUPLICATE],
             error_count=counts[RowOutcome.ERROR],
         )
@@ -60,75 +70,126 @@ async def plan_import(
     stored_ids = await load_listing_unit_ids(scope)
     channels = await list_channels(scope)
 
-    def prepare_plan() -> ImportPlan:
+    def prepare_rows() -> tuple[ListingMap, list[ImportRow]]:
         detect_unit_lists(file_rows, units.values())
         listing_map = build_listing_map(file_rows, units, options.unit_ids_by_listing, stored_ids)
         add_sheet_unit_to_fingerprints(file_rows, listing_map)
         reject_repeated_rows(filter_rows(file_rows, RowOutcome.CREATE))
         assign_channels(filter_rows(file_rows, RowOutcome.CREATE), channels)
-        return ImportPlan(listing_map, split_rows(file_rows, listing_map))
+        return listing_map, split_rows(file_rows, listing_map)
 
-    plan = await run_in_threadpool(prepare_plan)
+    listing_map, rows = await run_in_threadpool(prepare_rows)
     # Sorting by `arrival` fills the units of a listing without gaps that block later rows.
     # NO_SHOW rows come last, so that they take no night from another row.
     valid_rows = sorted(
-        filter_rows(plan.rows, RowOutcome.CREATE),
+        filter_rows(rows, RowOutcome.CREATE),
         key=lambda row: (row.status is ReservationStatus.NO_SHOW, row.arrival),
     )
-    await match_stored_reservations(scope, valid_rows, plan.listing_map)
-    await allocate_units(scope, valid_rows, plan.listing_map)
-    return plan
+    merged_rows = await match_rows(scope, valid_rows, listing_map, options)
+    allocator = await load_allocator(scope, list_written_rows(valid_rows), listing_map)
+    groups = await run_in_threadpool(build_groups, valid_rows, merged_rows)
+    updated_rows = await run_in_threadpool(allocate_groups, groups, allocator)
+    for batch in batched(valid_rows, BATCH_ROW_COUNT):
+        await estimate_prices(scope, batch, allocator)
+        await name_overlapped_reservations(scope, batch)
+    return ImportPlan(listing_map, rows, updated_rows)
 
 
-async def match_stored_reservations(
-    scope: PropertyScope, rows: list[ImportRow], listing_map: ListingMap
-) -> None:
+async def match_rows(
+    scope: PropertyScope, rows: list[ImportRow], listing_map: ListingMap, options: ImportOptions
+) -> list[list[ImportRow]]:
+    """Set the outcome of the rows that are already stored. Return those that a feed has merged."""
     matcher = ReservationMatcher(listing_map)
+    comparer = RowComparer(listing_map, options.decisions, scope.get_today())
+    ranges = await load_booking_com_ranges(scope)
+    range_ids = {stored.id for stored in ranges}
     for batch in batched(rows, BATCH_ROW_COUNT):
-        await run_in_threadpool(
-            matcher.match_rows, batch, await load_stored_reservations(scope, batch)
-        )
+        await run_in_threadpool(matcher.match_batch, batch, await load_candidates(scope, batch))
+        await run_in_threadpool(resolve_matches, batch, comparer, deferred_ids=range_ids)
+    merged_rows = await run_in_threadpool(match_merged_rows, rows, ranges, matcher)
+    await match_corrected_rows(scope, rows, matcher)
+    await run_in_threadpool(resolve_matches, rows, comparer, deferred_ids=set())
+    await run_in_threadpool(matcher.warn_of_missing_rooms, rows)
+    return merged_rows
 
 
-async def allocate_units(
-    scope: PropertyScope, rows: list[ImportRow], listing_map: ListingMap
+def resolve_matches(
+    rows: Sequence[ImportRow], comparer: RowComparer, *, deferred_ids: set[UUID]
 ) -> None:
-    nights = await run_in_threadpool(collect_row_nights, filter_rows(rows, RowOutcome.CREATE))
-    availability = await load_availability(
-        scope, listing_map.matched_units, match_any(Night.date, nights)
+    for row in filter_rows(rows, RowOutcome.CREATE):
+        if row.match and row.match.stored.id not in deferred_ids:
+            comparer.resolve_match(row)
+            # Keeping the match of each unchanged row would double the memory of a large file.
+            if not row.match.file_values and not row.match.imported_values:
+                row.match = None
+
+
+async def load_allocator(
+    scope: PropertyScope, rows: list[ImportRow], listing_map: ListingMap
+) -> UnitAllocator:
+    stored_allocations = await load_allocations(
+        scope, (row.get_match().stored.id for row in filter_rows(rows, RowOutcome.UPDATE))
     )
-    allocator = UnitAllocator(listing_map, availability)
-    for batch in batched(rows, BATCH_ROW_COUNT):
-        await run_in_threadpool(assign_units, batch, allocator)
-        await estimate_missing_prices(scope, batch, listing_map)
+    nights = await run_in_threadpool(collect_row_nights, rows)
+    nights.update(*(allocation.unit_ids_by_night for allocation in stored_allocations.values()))
+    availability = await load_availability(
+        scope, listing_map.units.values(), match_any(Night.date, nights)
+    )
+    blocks_by_unit_id = defaultdict(list)
+    for block in await scope.session.scalars(
+        select(Block).where(
+            Block.property_id == scope.property.id,
+            Block.last_date >= min(nights, default=date.max),
+            Block.first_date <= max(nights, default=date.min),
+        )
+    ):
+        blocks_by_unit_id[block.unit_id].append(block)
+    return UnitAllocator(
+        listing_map, availability, blocks_by_unit_id, stored_allocations, scope.get_today()
+    )
 
 
 def collect_row_nights(rows: Sequence[ImportRow]) -> set[date]:
     return {night for dates in {row.get_dates() for row in rows} for night in list_nights(*dates)}
 
 
-def assign_units(rows: Sequence[ImportRow], allocator: UnitAllocator) -> None:
-    """Allocate the CREATE rows. An UPDATE row keeps `unit_id`, which must fit `party_size`."""
-    for row in rows:
-        if row.outcome is RowOutcome.CREATE:
-            allocator.assign_unit(row)
-        elif row.outcome is RowOutcome.UPDATE:
-            unit = allocator.listing_map.units[row.get_unit_id()]
-            try:
-                check_capacity(unit, row.party_size)
-            except InvalidFieldError as error:
-                row.add_error(Problem(error.field_errors[0].code))
+def needs_estimate(row: ImportRow) -> bool:
+    """A stored estimate follows the new nights of a row that has no price."""
+    if row.outcome is RowOutcome.UPDATE:
+        return row.has_new_nights and row.price_estimated and not row.has_price
+    return row.outcome is RowOutcome.CREATE and not row.has_price
 
 
-async def estimate_missing_prices(
-    scope: PropertyScope, rows: Sequence[ImportRow], listing_map: ListingMap
+async def estimate_prices(
+    scope: PropertyScope, rows: Sequence[ImportRow], allocator: UnitAllocator
 ) -> None:
-    unpriced_rows = [row for row in filter_rows(rows, RowOutcome.CREATE) if row.total_price is None]
+    unpriced_rows = list(filter(needs_estimate, rows))
     if not unpriced_rows:
         return
     dates = [day for row in unpriced_rows for day in row.get_dates()]
-    rates = await load_rate_table(scope.session, listing_map.matched_units, min(dates), max(dates))
+    units = allocator.listing_map.units.values()
+    rates = await load_rate_table(scope.session, units, min(dates), max(dates))
     for row in unpriced_rows:
-        allocation = listing_map.build_allocation(row, row.get_unit_id())
+        allocation = allocator.build_row_allocation(row, row.get_unit_id())
         row.total_price = calculate_default_price(rates, allocation)
         row.price_estimated = True
+        if row.outcome is RowOutcome.UPDATE:
+            row.get_match().updated_fields |= PRICE_FIELDS
+
+
+async def name_overlapped_reservations(scope: PropertyScope, rows: Sequence[ImportRow]) -> None:
+    overlapping_rows = [row for row in rows if row.errors and row.errors[0].other_reservation_id]
+    if not overlapping_rows:
+        return
+    result = await scope.session.execute(
+        select(Reservation.id, Reservation.reference, Reservation.main_guest_name).where(
+            Reservation.id.in_(row.errors[0].other_reservation_id for row in overlapping_rows)
+        )
+    )
+    reservations = {stored.id: stored for stored in result}
+    for row in overlapping_rows:
+        [problem] = row.errors
+        stored = reservations[problem.other_reservation_id]
+        row.errors = (
+            replace(problem, value=stored.reference, other_guest_name=stored.main_guest_name),
+        )

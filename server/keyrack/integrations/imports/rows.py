@@ -1,14 +1,15 @@
 """A reservation on its way from a file to the database."""
 
 import hashlib
-from collections.abc import Iterable
-from dataclasses import dataclass
+from collections.abc import Iterable, Set
+from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from keyrack.integrations.imports.schemas import ImportField, RowOutcome
+from keyrack.integrations.imports.stored_reservations import StoredReservation
 from keyrack.integrations.imports.texts import build_key
 from keyrack.models.reservations import ReservationStatus
 from keyrack.reservations.contacts.matching import normalize_name
@@ -20,6 +21,8 @@ class Problem:
     field: ImportField | None = None
     value: str | None = None
     other_row_number: int | None = None
+    other_reservation_id: UUID | None = None
+    other_guest_name: str | None = None
 
     @property
     def message(self) -> str:
@@ -30,6 +33,19 @@ class Problem:
 class UnitMove(NamedTuple):
     from_date: date
     listing_name: str
+
+
+@dataclass(slots=True)
+class Match:
+    stored: StoredReservation
+    # False if the row may be another stay instead.
+    is_certain: bool
+    # The values of the row that differ from `stored`, by attribute name.
+    file_values: dict[str, Any] = field(default_factory=dict)
+    needs_decision: bool = False
+    updated_fields: Set[str] = frozenset()
+    # The next ImportedRow of `stored`. None keeps the current one.
+    imported_values: dict[str, object] | None = None
 
 
 @dataclass(slots=True, eq=False)
@@ -46,6 +62,7 @@ class ImportRow:
     departure: date | None = None
     adults: int = 1
     children: int = 0
+    has_guest_count: bool = False
     main_guest_name: str = ""
     guest_country: str | None = None
     phone: str | None = None
@@ -56,6 +73,8 @@ class ImportRow:
     # False if the row takes the default channel because the file names none.
     has_channel_name: bool = False
     total_price: Decimal | None = None
+    # False if the file has no price, in which case `total_price` is an estimate or the stored one.
+    has_price: bool = False
     price_estimated: bool = False
     price_is_payout: bool = False
     commission_pct: Decimal | None = None
@@ -70,10 +89,13 @@ class ImportRow:
     # `plan_import` sets the attributes below.
     outcome: RowOutcome = RowOutcome.CREATE
     channel_id: UUID | None = None
-    # The unit at arrival.
+    # The unit at arrival, or at departure if the reservation is already stored.
     unit_id: UUID | None = None
-    # The matching reservation, if no earlier import has linked it to a row.
-    stored_reservation_id: UUID | None = None
+    match: Match | None = None
+    # The reservation from a feed that holds the nights of this row and of its neighbours.
+    merged_reservation: StoredReservation | None = None
+    # Set by `write_plan` for a row with `merged_reservation`.
+    created_reservation_id: UUID | None = None
 
     @property
     def party_size(self) -> int:
@@ -86,6 +108,16 @@ class ImportRow:
     @property
     def is_cancelled(self) -> bool:
         return self.status is ReservationStatus.CANCELLED
+
+    @property
+    def is_status_update(self) -> bool:
+        return self.match is not None and "status" in self.match.updated_fields
+
+    @property
+    def has_new_nights(self) -> bool:
+        if self.outcome is RowOutcome.UPDATE:
+            return bool(self.get_match().updated_fields & {"arrival", "departure", "unit_id"})
+        return self.outcome is RowOutcome.CREATE and not self.nights_released
 
     def add_error(self, problem: Problem) -> None:
         self.errors += (problem,)
@@ -103,6 +135,21 @@ class ImportRow:
             raise ValueError(f"Row {self.row_number} has no unit.")
         return self.unit_id
 
+    def get_match(self) -> Match:
+        """Return the match, which every UPDATE row has."""
+        if self.match is None:
+            raise ValueError(f"Row {self.row_number} matches no reservation.")
+        return self.match
+
+    def get_imported_values(self) -> dict[str, object]:
+        """Return the columns of this row's ImportedRow, except `reservation_id`."""
+        return {
+            "fingerprint": self.fingerprint,
+            "total_price": None if self.price_estimated else self.total_price,
+            "party_size": self.party_size,
+            "status": self.status,
+        }
+
     def compute_fingerprint(self, sheet_unit_id: UUID | None = None) -> bytes:
         identity = (
             self.reference,
@@ -117,3 +164,7 @@ class ImportRow:
 
 def filter_rows(rows: Iterable[ImportRow], outcome: RowOutcome) -> list[ImportRow]:
     return [row for row in rows if row.outcome is outcome]
+
+
+def list_unmatched_rows(rows: Iterable[ImportRow]) -> list[ImportRow]:
+    return [row for row in rows if row.outcome is RowOutcome.CREATE and row.match is None]

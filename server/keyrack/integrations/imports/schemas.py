@@ -2,14 +2,19 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import UploadFile
 from pydantic import Field, Json
 
 from keyrack.core.schemas import Schema
-from keyrack.integrations.imports.limits import MAX_COLUMN_COUNT, MAX_LISTING_COUNT
+from keyrack.integrations.imports.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_LISTED_ROW_COUNT,
+    MAX_LISTING_COUNT,
+    MAX_STATUS_NAME_COUNT,
+)
 from keyrack.models.reservations import ReservationStatus
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY
 
@@ -64,16 +69,56 @@ class DecimalSeparator(StrEnum):
     COMMA = ","
 
 
+class TextEncoding(StrEnum):
+    """Labels of the WHATWG Encoding Standard."""
+
+    UTF_8 = "utf-8"
+    WESTERN = "windows-1252"
+    CENTRAL_EUROPEAN = "windows-1250"
+    MAC = "macintosh"
+    CYRILLIC = "windows-1251"
+    GREEK = "windows-1253"
+    TURKISH = "windows-1254"
+    BALTIC = "windows-1257"
+    HEBREW = "windows-1255"
+    ARABIC = "windows-1256"
+    VIETNAMESE = "windows-1258"
+    THAI = "windows-874"
+    JAPANESE = "shift_jis"
+    KOREAN = "euc-kr"
+    SIMPLIFIED_CHINESE = "gbk"
+    TRADITIONAL_CHINESE = "big5"
+
+
 class RowOutcome(StrEnum):
+    """A `changed` row differs from its reservation, and is not stored without a decision."""
+
     CREATE = "create"
     UPDATE = "update"
+    CHANGED = "changed"
     DUPLICATE = "duplicate"
     ERROR = "error"
+
+
+class DecisionAction(StrEnum):
+    """`create` adds the row as another reservation. It applies only if `isCertain` is false."""
+
+    UPDATE = "update"
+    KEEP = "keep"
+    CREATE = "create"
+
+
+class Decision(Schema):
+    version: int = Field(description="The decision is ignored if the reservation has another.")
+    action: DecisionAction
 
 
 class ImportOptions(Schema):
     """The owner's choices. Whatever is omitted is detected or remembered."""
 
+    encoding: TextEncoding = Field(
+        default=TextEncoding.UTF_8, description="Of a text file without a byte order mark."
+    )
     sheet_index: int | None = Field(default=None, ge=0)
     columns: list[ImportField | None] | None = Field(default=None, max_length=MAX_COLUMN_COUNT)
     date_order: DateOrder | None = None
@@ -81,6 +126,12 @@ class ImportOptions(Schema):
     unit_ids_by_listing: dict[
         str, Annotated[list[UUID], Field(max_length=MAX_UNITS_PER_PROPERTY)]
     ] = Field(default={}, max_length=MAX_LISTING_COUNT)
+    statuses_by_name: dict[str, Literal["confirmed", "checked_out", "cancelled", "no_show"]] = (
+        Field(default={}, max_length=MAX_STATUS_NAME_COUNT)
+    )
+    decisions: dict[UUID, Decision] = Field(
+        default={}, max_length=MAX_LISTED_ROW_COUNT, description="By reservation id."
+    )
 
 
 class ImportForm(Schema):
@@ -92,23 +143,50 @@ class ImportForm(Schema):
 # A response has up to 10,000 rows, and a dataclass takes a tenth of the memory of a Schema.
 @dataclass(frozen=True, slots=True)
 class RowProblem:
-    """`value` is the start of the cell's text, and `otherRowNumber` a conflicting row."""
+    """`value` is the start of the cell's text, or the reference of the reservation concerned."""
 
     code: str
     message: str
     field: ImportField | None
     value: str | None
     other_row_number: int | None
+    other_reservation_id: UUID | None
+    other_guest_name: str | None
+
+
+@dataclass(frozen=True, slots=True)
+class Difference:
+    field: Annotated[str, Field(description="A field name of PreviewRow.")]
+    stored_value: str | bool | int
+    file_value: str | bool | int
+
+
+@dataclass(frozen=True, slots=True)
+class RowChange:
+    """How a row differs from its stored reservation."""
+
+    reservation_id: UUID
+    reference: str
+    version: int
+    is_certain: Annotated[bool, Field(description="False if the row may be another stay.")]
+    needs_decision: Annotated[bool, Field(description="Resolved by `options.decisions`.")]
+    differences: list[Difference]
 
 
 @dataclass(frozen=True, slots=True)
 class PreviewRow:
-    """One reservation. A file row for several rooms gives several, with one `rowNumber`."""
+    """One reservation. A file row for several rooms gives several, with one `rowNumber`.
+
+    An `update` or `duplicate` row has the dates, unit, guests, price and status that its
+    reservation has after the import.
+    """
 
     row_number: int
     outcome: RowOutcome
     errors: list[RowProblem]
-    warnings: Annotated[list[RowProblem], Field(description="Optional values that are left out.")]
+    warnings: list[RowProblem]
+    change: RowChange | None
+    splits_stay: Annotated[bool, Field(description="A calendar feed merged it with another row.")]
     listing_name: str
     unit_id: UUID | None
     unit_name: str | None
@@ -144,6 +222,14 @@ class Listing(Schema):
     unit_ids: list[UUID]
 
 
+class StatusName(Schema):
+    """A value of the status column that is not a known status."""
+
+    name: str
+    row_count: int
+    status: ReservationStatus | None = Field(description="Set by `options.statusesByName`.")
+
+
 class Ambiguity(Schema):
     """A cell that the rest of the file does not disambiguate."""
 
@@ -154,7 +240,8 @@ class Ambiguity(Schema):
 
 class ImportCounts(Schema):
     create_count: int
-    update_count: int = Field(description="Stays from calendar feeds that get a name and a price.")
+    update_count: int
+    changed_count: int
     duplicate_count: int
     error_count: int
 
@@ -172,6 +259,7 @@ class ImportPreview(ImportCounts):
     amount_ambiguity: Ambiguity | None = Field(
         description="Resolved by `options.decimalSeparator`."
     )
+    status_names: list[StatusName]
     listings: list[Listing]
     new_channel_names: list[str]
     rows: list[PreviewRow]

@@ -6,19 +6,22 @@ from itertools import batched
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import text
+from sqlalchemy import delete, text
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.billing.opening import BillOpener, load_bill_opener
 from keyrack.core.bulk_insert import copy_rows, get_assigned_values
+from keyrack.core.database import match_any
 from keyrack.core.dates import get_day_start
 from keyrack.integrations.imports.channels import create_new_channels
 from keyrack.integrations.imports.limits import BATCH_ROW_COUNT
 from keyrack.integrations.imports.listings import ListingMap, store_listing_units
+from keyrack.integrations.imports.matching.merged import split_feed_events
 from keyrack.integrations.imports.planning import ImportPlan
 from keyrack.integrations.imports.progress import track_progress
 from keyrack.integrations.imports.rows import ImportRow, filter_rows
 from keyrack.integrations.imports.schemas import RowOutcome
+from keyrack.integrations.imports.updating import HISTORY_DETAILS, update_from_row
 from keyrack.inventory.allocations import Allocation
 from keyrack.inventory.channels import list_channels
 from keyrack.inventory.nights import build_night_rows
@@ -30,18 +33,11 @@ from keyrack.models.imports import ImportedRow
 from keyrack.models.reservations import Night, Reservation, ReservationStatus
 from keyrack.models.tax_lines import TaxLine
 from keyrack.reservations.commands.creation import PLAIN_FIELDS, ReservationInput, build_reservation
-from keyrack.reservations.commands.editing import rename_main_guest
-from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.contacts.bulk_linking import link_main_guests, load_matching_contacts
-from keyrack.reservations.contacts.main_guests import relink_main_guest
-from keyrack.reservations.contacts.storage import get_main_guest_details
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.history import build_history_row
 from keyrack.reservations.references import replace_used_references
 
-HISTORY_DETAILS = {"kind": "import"}
-# A value that a user has already entered in one of these fields is kept.
-FILLED_FIELDS = ("guest_country", "phone", "email", "external_reference", "note")
 # The attributes of ImportRow that replace those of a reservation booked now.
 OVERRIDING_FIELDS = (
     "commission_pct",
@@ -54,10 +50,10 @@ OVERRIDING_FIELDS = (
 
 async def write_plan(scope: LockedScope, plan: ImportPlan) -> None:
     await store_listing_units(scope, plan.listing_map)
-    await store_duplicate_fingerprints(scope, plan.rows)
+    await replace_imported_rows(scope, plan.rows)
     await create_new_channels(scope, plan.rows)
-    for row in filter_rows(plan.rows, RowOutcome.UPDATE):
-        await complete_feed_reservation(scope.suppress_notifications(), row)
+    for row in plan.updated_rows:
+        await update_from_row(scope.suppress_notifications(), row)
 
     channels = {channel.id: channel for channel in await list_channels(scope)}
     writer = ReservationWriter(scope, plan.listing_map, channels, await load_bill_opener(scope))
@@ -68,16 +64,21 @@ async def write_plan(scope: LockedScope, plan: ImportPlan) -> None:
         for batch in batched(new_rows, BATCH_ROW_COUNT):
             await writer.write_rows(batch)
             await add_saved_count(len(batch))
+    await split_feed_events(scope, [*plan.updated_rows, *new_rows])
 
 
-async def store_duplicate_fingerprints(scope: LockedScope, rows: list[ImportRow]) -> None:
-    """Store an ImportedRow for each DUPLICATE row, so that it still matches after an edit."""
-    fingerprint_rows = [
-        {"reservation_id": row.stored_reservation_id, "fingerprint": row.fingerprint}
-        for row in filter_rows(rows, RowOutcome.DUPLICATE)
-        if row.stored_reservation_id
-    ]
-    await copy_rows(scope.session, ImportedRow, fingerprint_rows)
+async def replace_imported_rows(scope: LockedScope, rows: list[ImportRow]) -> None:
+    """Store the ImportedRow of each matched row, so that it still matches after an edit."""
+    values_by_id = {
+        row.match.stored.id: row.match.imported_values
+        for row in rows
+        if row.match and row.match.imported_values and not row.errors
+    }
+    await scope.session.execute(
+        delete(ImportedRow).where(match_any(ImportedRow.reservation_id, values_by_id))
+    )
+    imported_rows = [{"reservation_id": key, **values} for key, values in values_by_id.items()]
+    await copy_rows(scope.session, ImportedRow, imported_rows)
 
 
 @dataclass(frozen=True)
@@ -103,8 +104,8 @@ class ReservationWriter:
             ReservationChanged(reservation, HistoryAction.CREATED, details=HISTORY_DETAILS)
             for reservation in reservations
         ]
-        fingerprint_rows = [
-            {"reservation_id": reservation.id, "fingerprint": row.fingerprint}
+        imported_rows = [
+            {"reservation_id": reservation.id, **row.get_imported_values()}
             for reservation, row in zip(reservations, rows, strict=True)
         ]
 
@@ -117,7 +118,7 @@ class ReservationWriter:
         await copy_rows(
             session, HistoryEntry, [build_history_row(self.scope, event) for event in events]
         )
-        await copy_rows(session, ImportedRow, fingerprint_rows)
+        await copy_rows(session, ImportedRow, imported_rows)
 
     def build_reservations(
         self, rows: Sequence[ImportRow]
@@ -128,6 +129,8 @@ class ReservationWriter:
             allocation = self.listing_map.build_allocation(row, row.get_unit_id())
             reservation = self.build_imported_reservation(row, allocation)
             reservations.append(reservation)
+            if row.merged_reservation:
+                row.created_reservation_id = reservation.id
             night_rows += build_night_rows(reservation, allocation)
         return reservations, night_rows
 
@@ -154,26 +157,3 @@ class ReservationWriter:
         )
         reservation.created_at = min(booked_at, reservation.created_at)
         return reservation
-
-
-async def complete_feed_reservation(scope: LockedScope, row: ImportRow) -> None:
-    reservation = await scope.session.get_one(Reservation, row.stored_reservation_id)
-    previous_details = get_main_guest_details(reservation)
-    async with revise_reservation(scope, reservation, HistoryAction.EDITED) as revision:
-        revision.history_details = HISTORY_DETAILS
-        await rename_main_guest(scope, reservation, row.main_guest_name)
-        if row.party_size >= reservation.listed_guest_count:
-            reservation.adults, reservation.children = row.adults, row.children
-        for name in FILLED_FIELDS:
-            setattr(reservation, name, getattr(reservation, name) or getattr(row, name))
-        if row.total_price is not None and reservation.price_estimated:
-            reservation.total_price = row.total_price
-            reservation.price_estimated = row.price_estimated
-            reservation.price_is_payout = row.price_is_payout
-            if row.commission_pct is not None and row.channel_id == reservation.channel_id:
-                reservation.commission_pct = row.commission_pct
-        await relink_main_guest(scope, reservation, previous_details, reservation.contact_id)
-        if row.created_at:
-            # The `created_at` of a feed's reservation is the time of a poll, not of the booking.
-            reservation.created_at = min(reservation.created_at, row.created_at)
-    scope.session.add(ImportedRow(reservation_id=reservation.id, fingerprint=row.fingerprint))

@@ -115,3 +115,28 @@ def list_reservations(hotel):
 
 def pick_fields(record, expected):
     return {field: record[field] for field in expected}
+
+
+def build_decisions(rows, action):
+    """Answer each of the previewed `rows` that needs a decision with `action`."""
+    return {
+        change["reservationId"]: {"version": change["version"], "action": action}
+        for row in rows
+        if (change := row["change"]) and change["needsDecision"]
+    }
+
+
+def import_with_decision(hotel, action, *records, **options):
+    decisions = build_decisions(preview_records(hotel, *records, **options), action)
+    return import_records(hotel, *records, decisions=decisions, **options)
+
+
+def list_differences(row):
+    return [
+        (item["field"], item["storedValue"], item["fileValue"])
+        for item in row["change"]["differences"]
+    ]
+
+
+def list_stored_values(hotel, *fields):
+    return sorted(tuple(item[field] for field in fields) for item in list_reservations(hotel))

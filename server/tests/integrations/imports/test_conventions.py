@@ -20,12 +20,31 @@ def test_night_count_decides_the_date_order(hotel, start, end):
     assert (row["arrival"], row["departure"]) == ("2027-07-03", "2027-07-05")
 
 
-def test_one_unambiguous_row_decides_the_date_order_of_the_file(hotel):
+def test_unambiguous_row_decides_the_date_order_if_the_others_agree(hotel):
+    ambiguous_row = SHEET_ROW | {"Arrival": "07/08/2027", "Departure": "07/10/2027"}
     month_first_row = SHEET_ROW | {"Arrival": "12/20/2027", "Departure": "12/22/2027"}
 
-    rows = preview_records(hotel, AMBIGUOUS_ROW, month_first_row)
+    rows = preview_records(hotel, ambiguous_row, month_first_row)
 
     assert rows[0]["arrival"] == "2027-07-08"
+
+
+@pytest.mark.parametrize(
+    ("arrival", "departure"),
+    [("02/09/2027", "05/08/2027"), ("03/04/2027", "05/14/2027"), ("10/10/2027", "10/14/2027")],
+)
+def test_one_mistyped_row_does_not_decide_the_date_order(hotel, arrival, departure):
+    mistyped_row = SHEET_ROW | {"Arrival": arrival, "Departure": departure}
+
+    preview = load_preview(hotel, build_csv(AMBIGUOUS_ROW, mistyped_row))
+
+    assert preview["dateAmbiguity"]["value"] == "07/08/2027"
+
+
+def test_one_mistyped_arrival_without_departures_does_not_decide_the_date_order(hotel):
+    content = "Guest,Arrival,Nights\nAna,07/08/2027,2\nTina,05/14/2027,2"
+
+    assert load_preview(hotel, content)["dateAmbiguity"]["value"] == "07/08/2027"
 
 
 def test_preview_names_both_readings_of_an_ambiguous_date(hotel):

@@ -36,7 +36,7 @@ SAVED_FILES = {
     "carriage returns": CLEAN_CSV.replace("\r\n", "\r"),
     "empty rows": CLEAN_CSV + ",,,,,\r\n\r\n",
     "repeated header": CLEAN_CSV + ",".join(SHEET_ROW),
-    "Slovenian Excel": SLOVENIAN_CSV.encode("cp1250"),
+    "Slovenian Excel": SLOVENIAN_CSV,
     "xlsx": build_xlsx(Bookings=TYPED_ROWS),
     "xlsx with a cover sheet": build_xlsx(Cover=[["Vila Jezero"]], Bookings=TYPED_ROWS),
     "xls": build_xls([SHEET_ROW, SHEET_ROW.values()]),
@@ -137,6 +137,18 @@ def test_rows_below_a_header_with_other_columns_name_no_listing(hotel):
     assert [listing["name"] for listing in listings] == ["Unit A"]
 
 
+@pytest.mark.parametrize("dates", [",", "TBD,TBD"])
+@pytest.mark.parametrize("index", [0, 1])
+def test_row_without_dates_is_not_a_header(hotel, dates, index):
+    lines = ["Ana,Unit A,2027-07-03,2027-07-05,,", "Tina,Unit A,2027-07-05,2027-07-07,,"]
+    lines.insert(index, f"Guest,Apartment,{dates},Phone,Booked")
+    content = "\n".join(["Guest,Room,Arrival,Departure,Source,Status", *lines])
+
+    rows = load_preview(hotel, content)["rows"]
+
+    assert [row["rowNumber"] for row in rows if row["errors"]] == [index + 2]
+
+
 def test_reservation_above_the_header_is_reported(hotel):
     rows = load_preview(hotel, f"Ana,Unit B,2027-07-03,2027-07-05,2,80\n{CLEAN_CSV}")["rows"]
 
@@ -183,6 +195,7 @@ def test_unclosed_quote_is_refused_with_its_row_number(hotel):
         (b"PK\x03\x04 truncated", "unreadable_file"),
         (b"\xd0\xcf\x11\xe0 truncated", "unreadable_file"),
         (b"Confirmation code,Start date,Gross earnings\n", "airbnb_earnings_report"),
+        ("Bestätigungs-Code,Startdatum,Bruttoeinkünfte\n", "airbnb_earnings_report"),
     ],
 )
 def test_unusable_file_is_refused(hotel, content, expected_code):

@@ -72,7 +72,7 @@ def test_row_is_recognized_after_its_reservation_was_edited(hotel):
 
 
 def test_reservation_entered_by_hand_is_not_imported_again(hotel):
-    hotel.create_reservation(**DATES, mainGuestName="Kovacic Ziga")
+    hotel.create_reservation(**DATES, mainGuestName="Kovacic Ziga", totalPrice="1200.50")
 
     assert import_records(hotel, SHEET_ROW)["duplicateCount"] == 1
 
@@ -90,7 +90,9 @@ def test_reservation_entered_by_hand_is_recognized_after_an_edit_between_imports
     import_records(hotel, SHEET_ROW)
     hotel.update_reservation(reservation, arrival="2027-08-01", departure="2027-08-02")
 
-    assert import_records(hotel, SHEET_ROW)["duplicateCount"] == 1
+    [row] = preview_records(hotel, SHEET_ROW)
+
+    assert row["change"]["reservationId"] == reservation["id"]
 
 
 def test_guest_in_the_sheets_of_two_units_gets_both_units(hotel):
@@ -105,21 +107,6 @@ def test_sheet_of_one_unit_is_recognized_after_an_edit(hotel):
     hotel.update_reservation(reservation, arrival="2027-08-01", departure="2027-08-02")
 
     assert import_unit_sheet(hotel, hotel.unit_a_id)["duplicateCount"] == 1
-
-
-@pytest.mark.parametrize(
-    ("cells", "expected_code"),
-    [
-        ({"Status": "Canceled by guest"}, "cancelled_in_file"),
-        ({"Start date": "13/08/2027", "End date": "15/08/2027"}, "dates_differ"),
-    ],
-)
-def test_booking_that_changed_since_the_last_import_is_reported(hotel, cells, expected_code):
-    import_records(hotel, AIRBNB_ROW)
-
-    [row] = preview_records(hotel, AIRBNB_ROW | cells)
-
-    assert list_error_codes(row) == [expected_code]
 
 
 def test_row_fills_in_a_stay_from_a_feed(hotel, feed_stay):

@@ -172,3 +172,40 @@ def test_row_without_commission_takes_its_channels(hotel):
     [row] = preview_records(hotel, SHEET_ROW | {"Channel": "booking"})
 
     assert (row["channelName"], row["commissionPct"]) == ("Booking.com", "15.00")
+
+
+@pytest.mark.parametrize("name", ["airbnb.com", "www.Airbnb.co.uk", "https://www.airbnb.si/"])
+def test_domain_name_matches_its_channel(hotel, name):
+    [row] = preview_records(hotel, SHEET_ROW | {"Channel": name})
+
+    assert row["channelId"] == hotel.find_channel_id("Airbnb")
+
+
+def test_overlap_names_the_stored_stay(hotel):
+    stored = hotel.create_reservation(
+        arrival="2027-07-04", departure="2027-07-06", mainGuestName="Tina Kos"
+    )
+
+    [row] = preview_records(hotel, SHEET_ROW)
+
+    expected = {"value": stored["reference"], "otherGuestName": "Tina Kos"}
+    assert pick_fields(row["errors"][0], expected) == expected
+
+
+@pytest.mark.parametrize("separator", [", ", "; ", "\n"])
+def test_first_of_several_names_is_the_main_guest_and_all_are_noted(hotel, separator):
+    names = separator.join(["Max Hoffmann", *["Maximiliane von Hohenberg"] * 5])
+
+    [row] = preview_records(hotel, BOOKING_ROW | {"Guest name(s)": names, "Remarks": "Cot"})
+
+    assert (row["mainGuestName"], row["note"]) == ("Max Hoffmann", f"Cot\n{names}")
+
+
+@pytest.mark.parametrize(
+    ("record", "header", "name"),
+    [(BOOKING_ROW, "Guest name(s)", "de Vries, Tom"), (SHEET_ROW, "Guest", "Ruiz Gil, Ana Sofía")],
+)
+def test_last_name_before_a_comma_is_not_a_list_of_names(hotel, record, header, name):
+    [row] = preview_records(hotel, record | {header: name})
+
+    assert row["mainGuestName"] == name

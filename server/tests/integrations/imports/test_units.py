@@ -1,8 +1,12 @@
+import pytest
+
 from tests.integrations.imports.support import (
     BOOKING_ROW,
     SHEET_ROW,
     build_csv,
     import_records,
+    list_error_codes,
+    list_reservations,
     load_preview,
     post_preview,
     preview_records,
@@ -79,3 +83,46 @@ def test_unit_of_another_property_is_refused(hotel, other_hotel):
     response = post_preview(hotel, build_csv(BOOKING_ROW), **match_both_units(other_hotel))
 
     assert read_field_errors(response) == {"options.unitIdsByListing": "not_found"}
+
+
+@pytest.mark.parametrize("unit_names", ["Unit A, Unit B", "Unit B, Unit A"])
+def test_row_with_one_room_taken_stores_no_room(hotel, unit_names):
+    hotel.create_reservation(arrival="2027-07-04", departure="2027-07-06")
+
+    import_records(hotel, BOOKING_ROW | {"Rooms": "2", "Unit type": unit_names})
+
+    assert len(list_reservations(hotel)) == 1
+
+
+def test_skipped_row_for_several_rooms_holds_no_night(hotel):
+    hotel.create_reservation(arrival="2027-07-04", departure="2027-07-06")
+    other_row = SHEET_ROW | {"Guest": "Tina Kos", "Unit": "Unit B"}
+
+    rows = preview_records(hotel, SHEET_ROW | {"Unit": "Unit B + Unit A"}, other_row)
+
+    assert list(map(list_error_codes, rows)) == [["related_row_failed"], ["overlap"], []]
+
+
+def block_unit_a(hotel):
+    body = {"unitId": hotel.unit_a_id, "from": "2027-07-04", "to": "2027-07-04", "reason": "repair"}
+    read_body(hotel.owner.post("/blocks", body))
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_codes"),
+    [({}, ["unit_blocked"]), ({"Departure": "2027-07-04"}, []), ({"Status": "Cancelled"}, [])],
+)
+def test_only_a_stay_on_a_blocked_night_gives_a_warning(hotel, cells, expected_codes):
+    block_unit_a(hotel)
+
+    [row] = preview_records(hotel, SHEET_ROW | cells)
+
+    assert [warning["code"] for warning in row["warnings"]] == expected_codes
+
+
+def test_row_prefers_a_unit_that_is_not_blocked(hotel):
+    block_unit_a(hotel)
+
+    [row] = preview_records(hotel, BOOKING_ROW, **match_both_units(hotel))
+
+    assert row["unitId"] == hotel.unit_b_id

@@ -1,13 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
-import { pressButton } from '../../../../jest/interactions';
+import { pressButton, pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { ImportScreen } from '../screens/ImportScreen';
 
 const FILE = { uri: 'file:///stays.csv', name: 'stays.csv', size: 500 };
-const COUNTS = { createCount: 1, updateCount: 0, duplicateCount: 0, errorCount: 0 };
+const COUNTS = {
+  createCount: 1,
+  updateCount: 0,
+  changedCount: 0,
+  duplicateCount: 0,
+  errorCount: 0,
+};
 const ROW = {
   rowNumber: 2,
   outcome: 'create',
@@ -27,6 +33,7 @@ const PREVIEW = {
   sheetNames: [''],
   sheetIndex: 0,
   columns: ['mainGuestName', 'arrival', 'departure'].map((field) => ({ header: field, field })),
+  statusNames: [],
   listings: [{ name: 'Lake Studio', rowCount: 1, unitIds: ['unit-1'] }],
   newChannelNames: [],
   rows: [ROW],
@@ -46,6 +53,16 @@ async function chooseFile(previewFields = {}, file = FILE) {
 async function openPreview(previewFields) {
   await chooseFile(previewFields);
   await pressButton('Continue');
+}
+
+function buildChangedRow(reservationId, changeFields) {
+  const differences = [{ field: 'totalPrice', storedValue: '2000.00', fileValue: '200.00' }];
+  const change = { reservationId, version: 3, isCertain: true, needsDecision: true, differences };
+  return { ...ROW, outcome: 'changed', change: { ...change, ...changeFields } };
+}
+
+function getLastOptions() {
+  return JSON.parse(apiMock.history.post.at(-1).data.get('options'));
 }
 
 test('a file above the size limit is refused without an upload', async () => {
@@ -129,4 +146,69 @@ test('the picked file is released when the screen closes', async () => {
   await screen.unmount();
 
   expect(filePicker.releaseFile.mock.calls).toEqual([[FILE]]);
+});
+
+test('a file that is not Unicode is read again with the chosen encoding', async () => {
+  const readings = { 'windows-1252': 'Hélène', 'windows-1250': 'Hélčne' };
+  apiMock.onPost('/imports/preview').replyOnce(422, { code: 'unknown_encoding', readings });
+  await chooseFile();
+
+  await pressControl('radio', /^Hélène/);
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Match rooms to your units')).toBeOnTheScreen();
+  expect(getLastOptions()).toEqual({ encoding: 'windows-1252' });
+});
+
+test('an unknown status is sent with the status chosen for it', async () => {
+  await chooseFile({ statusNames: [{ name: 'Dropped', rowCount: 3, status: null }] });
+
+  await pressButton(/^Dropped/);
+  await pressControl('radio', 'Cancelled');
+  await pressButton('Continue');
+
+  await screen.findByText('Match rooms to your units');
+  expect(getLastOptions()).toEqual({ statusesByName: { Dropped: 'cancelled' } });
+});
+
+test('a changed row shows its difference and must be decided', async () => {
+  await openPreview({ rows: [buildChangedRow('first')] });
+
+  expect(
+    screen.getByLabelText(/^Total price: .*2,000.* in Keyrack, .*200.* in the file$/),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('a decision is sent with the version that was shown', async () => {
+  await openPreview({ rows: [buildChangedRow('first')] });
+
+  await pressControl('radio', 'Update');
+  await pressButton('Continue');
+
+  await screen.findByText('Ready to import');
+  expect(getLastOptions()).toEqual({ decisions: { first: { version: 3, action: 'update' } } });
+});
+
+test('"Update all" leaves a row that may be another stay undecided', async () => {
+  const uncertainRow = buildChangedRow('third', { isCertain: false });
+  await openPreview({ rows: [buildChangedRow('first'), buildChangedRow('second'), uncertainRow] });
+
+  await pressButton('Update all');
+
+  expect(screen.getByText('1 reservation still needs your choice.')).toBeOnTheScreen();
+});
+
+test('an overlap names the stored stay', async () => {
+  const errors = [{ code: 'overlap', value: 'KR-7H2M4Q', otherGuestName: 'Tina Kos' }];
+
+  await openPreview({ errorCount: 1, rows: [{ ...ROW, outcome: 'error', errors }] });
+
+  expect(screen.getByText(/^Tina Kos \(KR-7H2M4Q\) already has this unit/)).toBeOnTheScreen();
+});
+
+test('a stay in a blocked unit has a warning', async () => {
+  await openPreview({ rows: [{ ...ROW, warnings: [{ code: 'unit_blocked' }] }] });
+
+  expect(screen.getByText(/^The unit is blocked/)).toBeOnTheScreen();
 });

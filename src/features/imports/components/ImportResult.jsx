@@ -17,7 +17,9 @@ export function ImportResult({ flow }) {
           <EmptyState
             icon="check"
             title={t('imports.result.title', { count: result.createCount + result.updateCount })}
-            message={t('imports.result.message')}
+            message={t('imports.result.message', {
+              context: result.changedCount > 0 ? 'changed' : undefined,
+            })}
           />
           <OutcomeCounts counts={result} />
         </Column>

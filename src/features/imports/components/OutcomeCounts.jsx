@@ -6,6 +6,7 @@ import { formatNumber } from '../../../utils/numberFormats';
 const TILES_BY_COUNT = {
   createCount: { icon: 'calendar-plus', tint: 'green' },
   updateCount: { icon: 'calendar-sync-outline', tint: 'blue' },
+  changedCount: { icon: 'calendar-question', tint: 'amber' },
   duplicateCount: { icon: 'calendar-check-outline', tint: 'grey' },
   errorCount: { icon: 'alert-circle-outline', tint: 'red' },
 };

@@ -53,9 +53,12 @@ export function PreviewStep({ flow }) {
   );
 }
 
-function PreviewNotices({ preview: { layout, newChannelNames, unlistedRowCount, rows } }) {
+function PreviewNotices({ preview }) {
+  const { layout, changedCount, newChannelNames, unlistedRowCount, rows } = preview;
   const { t } = useTranslation();
   const messages = [
+    changedCount > 0 && t('imports.preview.undecided'),
+    rows.some((row) => row.splitsStay && row.outcome === 'update') && t('imports.preview.split'),
     layout === 'airbnb' && t('imports.preview.airbnbEarnings'),
     rows.some((row) => row.outcome === 'create' && row.priceEstimated) &&
       t('imports.preview.estimates'),

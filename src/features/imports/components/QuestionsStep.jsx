@@ -5,6 +5,7 @@ import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatDate } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
 import { hasOpenQuestion } from '../steps';
+import { StatusMatcher } from './StatusMatcher';
 import { StepFooter } from './StepFooter';
 
 export function QuestionsStep({ flow }) {
@@ -42,6 +43,7 @@ export function QuestionsStep({ flow }) {
             onChange={(decimalSeparator) => flow.changeOptions({ decimalSeparator })}
           />
         )}
+        {preview.statusNames.length > 0 && <StatusMatcher flow={flow} />}
       </ScreenScrollView>
       <StepFooter flow={flow} disabled={hasOpenQuestion(preview, options)} />
     </>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Differences } from './Differences';
 import {
   Card,
   Column,
@@ -16,11 +17,17 @@ import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { describeRowError, describeRowWarning } from '../problemMessages';
 
-const TINTS_BY_OUTCOME = { update: 'blue', duplicate: 'grey', error: 'red' };
+const TINTS_BY_OUTCOME = { update: 'blue', changed: 'amber', duplicate: 'grey', error: 'red' };
 
 function describeDates({ arrival, departure }) {
   if (!arrival) return null;
   return departure ? formatDateRange(arrival, departure) : formatDate(arrival);
+}
+
+/** An updated row has the values that will be stored, so its other differences are left out. */
+function listShownDifferences(row) {
+  if (!row.change || !['update', 'changed'].includes(row.outcome)) return [];
+  return row.change.differences.filter(({ field, fileValue }) => row[field] === fileValue);
 }
 
 export function RowCard({ row }) {
@@ -32,6 +39,7 @@ export function RowCard({ row }) {
     describeDates(row),
   );
   const unitName = row.unitName ?? row.listingName;
+  const differences = listShownDifferences(row);
   return (
     <Card accessible>
       <Column gap="xs">
@@ -60,6 +68,7 @@ export function RowCard({ row }) {
           )}
         </Row>
       </Column>
+      {differences.length > 0 && <Differences differences={differences} currency={row.currency} />}
       {errors.length > 0 && (
         <Problems icon="alert-circle-outline" color="red" messages={errors.map(describeRowError)} />
       )}

@@ -4,11 +4,12 @@ import { Column, ProgressBar, Row, Text } from '../../../components';
 import { createStyles, MAX_BAR_FONT_SCALE, spacing } from '../../../theme';
 
 const SHOWN_STEPS = ['file', 'columns', 'units', 'preview'];
+const PARENT_STEPS = { encoding: 'file', questions: 'columns', changes: 'preview' };
 
 export function StepIndicator({ step }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const shownStep = step === 'questions' ? 'columns' : step;
+  const shownStep = PARENT_STEPS[step] ?? step;
   const currentIndex = SHOWN_STEPS.indexOf(shownStep);
   const label = t('imports.stepLabel', {
     number: currentIndex + 1,

@@ -15,6 +15,7 @@ const INITIAL_STATE = {
   step: 'file',
   file: null,
   options: {},
+  encodingReadings: null,
   preview: null,
   isPreviewStale: false,
 };
@@ -23,8 +24,8 @@ export function useImportFlow() {
   const { id: propertyId } = useCurrentProperty();
   const { filePicker } = useDeviceServices();
   const [state, setState] = useState(INITIAL_STATE);
-  const { step, file, options, preview, isPreviewStale } = state;
-  const previewMutation = useMutation({ mutationFn: previewImport, onError: playErrorHaptic });
+  const { step, file, options, isPreviewStale } = state;
+  const previewMutation = useMutation({ mutationFn: previewImport });
   const importMutation = useWrite({
     ...buildImport(),
     onSuccess: playSuccessHaptic,
@@ -37,29 +38,45 @@ export function useImportFlow() {
     setState((currentState) => ({ ...currentState, ...changes }));
   }
 
-  /** `getStep` takes the new preview, and returns the step to show with it. */
-  function loadPreview(upload, getStep) {
-    const showPreview = (result) =>
-      setState({ ...upload, step: getStep(result), preview: result, isPreviewStale: false });
-    previewMutation.mutate({ propertyId, ...upload }, { onSuccess: showPreview });
+  /** Uploads the file of `baseState`. `getStep` takes the new state, and returns its step. */
+  function loadPreview(baseState, getStep) {
+    function showPreview(result) {
+      const nextState = { ...baseState, preview: result, isPreviewStale: false };
+      setState({ ...nextState, step: getStep(nextState) });
+    }
+
+    function handleError(error) {
+      if (error.code === 'unknown_encoding') {
+        previewMutation.reset();
+        updateState({ step: 'encoding', encodingReadings: error.details.readings });
+      } else {
+        playErrorHaptic();
+      }
+    }
+
+    previewMutation.mutate(
+      { propertyId, file: baseState.file, options: baseState.options },
+      { onSuccess: showPreview, onError: handleError },
+    );
   }
 
   async function pickFile() {
     const pickedFile = await filePicker.pickFile().catch(showToastForError);
     if (!pickedFile) return;
-    setState({ ...INITIAL_STATE, file: pickedFile });
-    loadPreview({ file: pickedFile, options: {} }, (result) => getNextStep('file', result));
+    const baseState = { ...INITIAL_STATE, file: pickedFile };
+    setState(baseState);
+    loadPreview(baseState, (nextState) => getNextStep('file', nextState));
   }
 
   function showNextStep() {
-    if (isPreviewStale) loadPreview({ file, options }, (result) => getNextStep(step, result));
-    else updateState({ step: getNextStep(step, preview) });
+    if (isPreviewStale) loadPreview(state, (nextState) => getNextStep(step, nextState));
+    else updateState({ step: getNextStep(step, state) });
   }
 
   function showPreviousStep() {
     previewMutation.reset();
     importMutation.reset();
-    updateState({ step: getPreviousStep(step, preview) });
+    updateState({ step: getPreviousStep(step, state) });
   }
 
   function restartFlow() {
@@ -75,7 +92,7 @@ export function useImportFlow() {
     showNextStep,
     showPreviousStep,
     restartFlow,
-    selectSheet: (sheetIndex) => loadPreview({ file, options: { sheetIndex } }, () => step),
+    selectSheet: (sheetIndex) => loadPreview({ ...state, options: { sheetIndex } }, () => step),
     changeOptions: (changes) =>
       updateState({ options: { ...options, ...changes }, isPreviewStale: true }),
     startImport: () => importMutation.mutate({ propertyId, file, options }),

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction, FormScreen } from '../../../components';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useCurrentProperty } from '../../../session/currentProperty';
+import { ChangesStep } from '../components/ChangesStep';
 import { ColumnsStep } from '../components/ColumnsStep';
+import { EncodingStep } from '../components/EncodingStep';
 import { FileStep } from '../components/FileStep';
 import { ImportProgress } from '../components/ImportProgress';
 import { ImportResult } from '../components/ImportResult';
@@ -17,9 +19,11 @@ import { useImportFlow } from '../hooks/useImportFlow';
 
 const STEP_COMPONENTS = {
   file: FileStep,
+  encoding: EncodingStep,
   columns: ColumnsStep,
   questions: QuestionsStep,
   units: UnitsStep,
+  changes: ChangesStep,
   preview: PreviewStep,
 };
 

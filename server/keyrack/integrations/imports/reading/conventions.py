@@ -16,9 +16,13 @@ from keyrack.models.reservations import MAX_NIGHT_COUNT
 DATE_FIELDS = (ImportField.ARRIVAL, ImportField.DEPARTURE, ImportField.CREATED_AT)
 AMOUNT_FIELDS = (ImportField.TOTAL_PRICE, ImportField.NIGHTLY_PRICE, ImportField.COMMISSION_AMOUNT)
 INSPECTED_FIELDS = {*DATE_FIELDS, ImportField.NIGHT_COUNT, *AMOUNT_FIELDS}
+# With day and month swapped, a stay of a few nights lasts at least a month.
+MAX_TYPICAL_NIGHT_COUNT = 27
+# A single date can be mistyped.
+MIN_DECIDING_DATE_COUNT = 2
 
 
-def fits_date_order(record: Record, order: DateOrder) -> bool:
+def fits_date_order(record: Record, order: DateOrder, max_night_count: int) -> bool:
     timestamps = {
         date_field: find_timestamp(record.cells[date_field], order)
         for date_field in DATE_FIELDS
@@ -31,7 +35,7 @@ def fits_date_order(record: Record, order: DateOrder) -> bool:
         return True
     night_count = (departure.date() - arrival.date()).days
     stated_counts = list_readings(record.cells.get(ImportField.NIGHT_COUNT, "")).values()
-    return night_count in stated_counts if stated_counts else 1 <= night_count <= MAX_NIGHT_COUNT
+    return night_count in stated_counts if stated_counts else 1 <= night_count <= max_night_count
 
 
 def find_date_ambiguity(record: Record) -> Ambiguity | None:
@@ -49,25 +53,39 @@ def find_date_ambiguity(record: Record) -> Ambiguity | None:
 
 @dataclass
 class DateOrderDetector:
-    # The number of rows that fit only that order.
-    row_counts: Counter[DateOrder] = field(default_factory=Counter)
+    # The orders without which some row is invalid.
+    required_orders: set[DateOrder] = field(default_factory=set)
+    # The number of dates in the rows that are a stay of typical length only in that order.
+    date_counts: Counter[DateOrder] = field(default_factory=Counter)
     first_ambiguity: Ambiguity | None = None
 
     def add_record(self, record: Record) -> None:
-        if not any(YEAR_LAST_DATE.match(record.cells.get(name, "")) for name in DATE_FIELDS):
+        date_count = sum(
+            YEAR_LAST_DATE.match(record.cells.get(name, "")) is not None for name in DATE_FIELDS
+        )
+        if date_count == 0:
             return
-        orders = [order for order in DateOrder if fits_date_order(record, order)]
+        orders = [order for order in DateOrder if fits_date_order(record, order, MAX_NIGHT_COUNT)]
         if len(orders) == 1:
-            self.row_counts[orders[0]] += 1
+            self.required_orders.update(orders)
+        typical_orders = [
+            order for order in orders if fits_date_order(record, order, MAX_TYPICAL_NIGHT_COUNT)
+        ]
+        if len(typical_orders) == 1:
+            self.date_counts[typical_orders[0]] += date_count
         self.first_ambiguity = self.first_ambiguity or find_date_ambiguity(record)
 
     def detect_order(self) -> DateOrder | None:
-        """Return None if the rows support both orders or neither."""
-        orders = set(self.row_counts)
+        """Return the only required order, if the lengths of the stays also support it."""
         # A date separated by dots is DAY_FIRST in every locale that uses that format.
         if self.first_ambiguity and self.first_ambiguity.value.count(".") >= 2:
-            orders.add(DateOrder.DAY_FIRST)
-        return orders.pop() if len(orders) == 1 else None
+            return None if DateOrder.MONTH_FIRST in self.required_orders else DateOrder.DAY_FIRST
+        if len(self.required_orders) != 1:
+            return None
+        [order] = self.required_orders
+        opposing_count = self.date_counts.total() - self.date_counts[order]
+        is_supported = self.date_counts[order] - opposing_count >= MIN_DECIDING_DATE_COUNT
+        return order if is_supported else None
 
 
 @dataclass

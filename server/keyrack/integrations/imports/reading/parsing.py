@@ -14,6 +14,7 @@ from keyrack.integrations.imports.reading.columns import (
     detect_fields,
     detect_layout,
     get_header_suffix,
+    is_name_list,
 )
 from keyrack.integrations.imports.reading.conventions import (
     INSPECTED_FIELDS,
@@ -22,6 +23,7 @@ from keyrack.integrations.imports.reading.conventions import (
 )
 from keyrack.integrations.imports.reading.files import Sheet, read_sheets
 from keyrack.integrations.imports.reading.row_parser import RowParser
+from keyrack.integrations.imports.reading.statuses import StatusParser
 from keyrack.integrations.imports.rows import ImportRow
 from keyrack.integrations.imports.schemas import (
     Ambiguity,
@@ -29,8 +31,10 @@ from keyrack.integrations.imports.schemas import (
     ImportOptions,
     Layout,
     PreviewColumn,
+    StatusName,
 )
 from keyrack.models.properties import Property
+from keyrack.models.reservations import ReservationStatus
 
 
 @dataclass(frozen=True)
@@ -41,15 +45,19 @@ class ParsedFile:
     columns: list[PreviewColumn]
     date_ambiguity: Ambiguity | None
     amount_ambiguity: Ambiguity | None
+    status_names: list[StatusName]
     rows: list[ImportRow]
 
 
 def parse_file(
-    file: BinaryIO, options: ImportOptions, property: Property, today: date
+    file: BinaryIO,
+    options: ImportOptions,
+    mapped_statuses: dict[str, ReservationStatus],
+    property: Property,
+    today: date,
 ) -> ParsedFile:
-    sheets = read_sheets(file.read(), property.country_code)
+    sheets = read_sheets(file.read(), options.encoding)
     table = tables.find_table(select_sheets(sheets, options.sheet_index))
-    tables.check_row_count(table)
     layout = detect_layout(table.headers)
     fields = options.columns or detect_fields(table.headers, layout)
     validate_fields(fields, len(table.headers))
@@ -80,7 +88,11 @@ def parse_file(
         currency=property.currency,
         time_zone=ZoneInfo(property.time_zone),
         today=today,
+        has_name_lists=any(map(is_name_list, columns)),
+        has_status_column=ImportField.STATUS in fields,
+        status_parser=StatusParser(mapped_statuses),
     )
+    rows = [parser.parse_record(record) for record in tables.iterate_records(table, fields)]
     return ParsedFile(
         layout=layout,
         sheet_names=[sheet.name for sheet in sheets],
@@ -88,7 +100,8 @@ def parse_file(
         columns=columns,
         date_ambiguity=None if date_order else order_detector.first_ambiguity,
         amount_ambiguity=None if separator else separator_detector.first_ambiguity,
-        rows=[parser.parse_record(record) for record in tables.iterate_records(table, fields)],
+        status_names=list(parser.status_parser.status_names.values()),
+        rows=rows,
     )
 
 

@@ -13,6 +13,7 @@ from keyrack.core.money import round_amount
 from keyrack.integrations.imports.errors import InvalidCellError
 from keyrack.integrations.imports.reading import amounts, values
 from keyrack.integrations.imports.reading.dates import parse_timestamp
+from keyrack.integrations.imports.reading.statuses import StatusParser, find_status
 from keyrack.integrations.imports.reading.tables import MAX_EXCERPT_LENGTH, Record
 from keyrack.integrations.imports.reading.values import parse_name, validate_field
 from keyrack.integrations.imports.rows import ImportRow, Problem, UnitMove
@@ -28,6 +29,7 @@ DISPENSABLE_FIELDS = {
     ImportField.EMAIL,
     ImportField.PHONE,
 }
+UNSOLD_STATUSES = (ReservationStatus.CANCELLED, ReservationStatus.NO_SHOW)
 CHANNEL_NAMES_BY_LAYOUT = {Layout.BOOKING: "Booking.com", Layout.AIRBNB: "Airbnb"}
 
 
@@ -56,7 +58,9 @@ class CellReader:
     def report_problem(self, field: ImportField, code: str) -> None:
         text = self.record.cells.get(field)
         problem = Problem(code, field, text and text[:MAX_EXCERPT_LENGTH])
-        if field in DISPENSABLE_FIELDS:
+        # A negative amount on an unsold stay is a refund or a host's penalty.
+        is_penalty = code == "negative_amount" and self.row.status in UNSOLD_STATUSES
+        if field in DISPENSABLE_FIELDS or is_penalty:
             self.row.warnings += (problem,)
         else:
             self.row.add_error(problem)
@@ -72,6 +76,9 @@ class RowParser:
     currency: str
     time_zone: ZoneInfo
     today: date
+    has_name_lists: bool
+    has_status_column: bool
+    status_parser: StatusParser
 
     def parse_record(self, record: Record) -> ImportRow:
         row = ImportRow(record.row_number, self.currency)
@@ -82,6 +89,8 @@ class RowParser:
             row.add_error(Problem("extra_cells"))
         if self.header_currency:
             record.cells.setdefault(ImportField.CURRENCY, self.header_currency)
+        if self.has_name_lists:
+            move_name_list_to_note(record)
         cells = CellReader(record, row)
         read_main_guest(cells, row)
         read_guest_counts(cells, row)
@@ -125,12 +134,14 @@ class RowParser:
         row.moves = cells.read_value(ImportField.UNIT_MOVES, self.parse_moves) or ()
 
     def read_status(self, cells: CellReader, row: ImportRow) -> None:
-        status = cells.read_value(ImportField.STATUS, values.parse_status)
+        status = cells.read_value(ImportField.STATUS, self.status_parser.parse_status)
+        if not self.has_status_column:
+            warn_of_unassigned_status(cells.record, row)
         if status is None and cells.has_value(ImportField.STATUS):
             return
         has_started = row.arrival is not None and row.arrival <= self.today
         has_ended = row.departure is not None and row.departure < self.today
-        if status in (ReservationStatus.CANCELLED, ReservationStatus.NO_SHOW):
+        if status in UNSOLD_STATUSES:
             row.status = status
             is_released = cells.read_value(ImportField.NIGHTS_RELEASED, values.parse_boolean)
             row.nights_released = row.is_cancelled or bool(is_released)
@@ -150,6 +161,9 @@ class RowParser:
             arrival, departure = row.get_dates()
             parse_total = partial(self.parse_price, multiplier=(departure - arrival).days)
             row.total_price = cells.read_value(ImportField.NIGHTLY_PRICE, parse_total)
+        if any(warning.code == "negative_amount" for warning in row.warnings):
+            row.total_price = round_amount(Decimal(0), self.currency)
+        row.has_price = row.total_price is not None
         row.price_estimated = bool(
             cells.read_value(ImportField.PRICE_ESTIMATED, values.parse_boolean)
         )
@@ -211,6 +225,22 @@ class RowParser:
         )
 
 
+def move_name_list_to_note(record: Record) -> None:
+    """Make the first of several names the guest's name, and append all of them to the note."""
+    text = record.cells.get(ImportField.GUEST_NAME, "")
+    first_name, *other_names = values.split_guest_names(text)
+    if other_names:
+        record.cells[ImportField.GUEST_NAME] = first_name
+        record.cells[ImportField.NOTE] = f"{record.cells.get(ImportField.NOTE, '')}\n{text}".strip()
+
+
+def warn_of_unassigned_status(record: Record, row: ImportRow) -> None:
+    for cell in record.raw_cells:
+        if cell[:1].isalpha() and find_status(cell[:MAX_EXCERPT_LENGTH]) in UNSOLD_STATUSES:
+            row.warnings += (Problem("unassigned_status", value=cell[:MAX_EXCERPT_LENGTH]),)
+            return
+
+
 def read_main_guest(cells: CellReader, row: ImportRow) -> None:
     cells.require_value(ImportField.GUEST_NAME, ImportField.LAST_NAME, ImportField.BOOKER_NAME)
     name = cells.read_value(ImportField.GUEST_NAME, parse_name) or ""
@@ -229,6 +259,7 @@ def read_guest_counts(cells: CellReader, row: ImportRow) -> None:
     adults = cells.read_value(ImportField.ADULTS, amounts.parse_count)
     children = cells.read_value(ImportField.CHILDREN, amounts.parse_count)
     guest_count = cells.read_value(ImportField.GUEST_COUNT, amounts.parse_count) or 0
+    row.has_guest_count = bool(adults or guest_count)
     row.adults = max(1, guest_count - (children or 0) if adults is None else adults)
     row.children = max(0, guest_count - row.adults) if children is None else children
 

@@ -15,7 +15,7 @@ from keyrack.integrations.imports.errors import (
     UnclosedQuoteError,
 )
 from keyrack.integrations.imports.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
-from keyrack.integrations.imports.reading.columns import count_known_fields, find_field
+from keyrack.integrations.imports.reading.columns import collect_known_fields, find_field
 from keyrack.integrations.imports.reading.dates import is_date
 from keyrack.integrations.imports.reading.files import Sheet
 from keyrack.integrations.imports.schemas import ImportField
@@ -27,6 +27,17 @@ HEADER_SEARCH_ROW_COUNT = 30
 MIN_KNOWN_FIELD_COUNT = 2
 # The columns for GUEST_NAME, ARRIVAL and DEPARTURE.
 MIN_TABLE_COLUMN_COUNT = 3
+# A value can equal the header of a text column ("Apartment", "Phone"), but hardly two of these.
+NUMERIC_FIELDS = {
+    ImportField.ARRIVAL,
+    ImportField.DEPARTURE,
+    ImportField.NIGHT_COUNT,
+    ImportField.GUEST_COUNT,
+    ImportField.ADULTS,
+    ImportField.CHILDREN,
+    ImportField.TOTAL_PRICE,
+    ImportField.NIGHTLY_PRICE,
+}
 MAX_EXCERPT_LENGTH = 80
 DIGIT = re.compile(r"\d")
 EMPTY_VALUES = {"", "-", "–", "—", "/", "n/a", "N/A", "NULL", "null"}
@@ -52,6 +63,8 @@ class Record:
 
     row_number: int
     cells: dict[ImportField, str]
+    # Includes the columns that have no field.
+    raw_cells: list[str]
     has_extra_cells: bool
     # The row is above the table's header, or below a later header with other columns.
     has_other_header: bool
@@ -81,7 +94,8 @@ def build_quote_error(row_number: int) -> UnclosedQuoteError:
 def is_header_row(cells: list[str]) -> bool:
     if any(map(DIGIT.match, cells)) or any(map(is_date, cells)):
         return False
-    return count_known_fields(list_excerpts(cells)) >= MIN_TABLE_COLUMN_COUNT
+    fields = collect_known_fields(list_excerpts(cells))
+    return len(fields) >= MIN_TABLE_COLUMN_COUNT and len(fields & NUMERIC_FIELDS) >= 2
 
 
 def is_reservation_row(cells: list[str]) -> bool:
@@ -109,7 +123,8 @@ def list_candidate_tables(sheet: Sheet, delimiter: str) -> list[Table]:
 
 def score_header(table: Table) -> tuple[int, int]:
     """Rank by known headers, then by cells without a digit, of which a data row has fewer."""
-    known_count = count_known_fields(table.headers)
+    fields = collect_known_fields(table.headers)
+    known_count = len(fields) if fields & {*NUMERIC_FIELDS, ImportField.GUEST_NAME} else 0
     word_count = sum(bool(re.fullmatch(r"\D+", header)) for header in table.headers)
     return (known_count if known_count >= MIN_KNOWN_FIELD_COUNT else 0, word_count)
 
@@ -165,11 +180,6 @@ def iterate_data_rows(table: Table) -> Iterator[DataRow]:
             yield DataRow(row_number, cells, has_other_header)
 
 
-def check_row_count(table: Table) -> None:
-    if next(islice(iterate_data_rows(table), MAX_ROW_COUNT, None), None):
-        raise FileTooLargeError
-
-
 def list_examples(table: Table) -> list[str]:
     """Return each column's first value among the first rows."""
     examples = [""] * len(table.headers)
@@ -189,11 +199,14 @@ def read_texts(cells: list[str], fields: list[ImportField | None]) -> dict[Impor
 
 
 def iterate_records(table: Table, fields: list[ImportField | None]) -> Iterator[Record]:
-    for row_number, cells, has_other_header in iterate_data_rows(table):
+    for index, (row_number, cells, has_other_header) in enumerate(iterate_data_rows(table)):
+        if index == MAX_ROW_COUNT:
+            raise FileTooLargeError
         extra_text = "".join(cells[len(table.headers) : MAX_COLUMN_COUNT])
         yield Record(
             row_number,
             read_texts(cells, fields),
+            raw_cells=cells[:MAX_COLUMN_COUNT],
             has_extra_cells=bool(extra_text.strip()),
             has_other_header=has_other_header,
         )

@@ -18,7 +18,6 @@ from keyrack.integrations.imports.reading.amounts import parse_count
 from keyrack.integrations.imports.reading.dates import parse_timestamp
 from keyrack.integrations.imports.schemas import DateOrder
 from keyrack.integrations.imports.texts import build_key, collapse_whitespace, index_synonyms
-from keyrack.models.reservations import ReservationStatus
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY
 
 FIELD_ADAPTERS: dict[str, TypeAdapter[Any]] = {
@@ -32,28 +31,6 @@ FIELD_ADAPTERS: dict[str, TypeAdapter[Any]] = {
     "total_price": TypeAdapter(Amount),
 }
 
-STATUSES_BY_NAME = index_synonyms(
-    {
-        ReservationStatus.CONFIRMED: """confirmed, ok, booked, reserved, accepted, paid, modified,
-            upcoming, arriving today, arriving tomorrow, trip change requested, potrjeno, potrjena,
-            potrjen, rezervirano, plačano""",
-        ReservationStatus.CHECKED_IN: """checked in, in house, currently hosting,
-            checking out today, checking out tomorrow, prijavljen, prijavljena, prijavljeno""",
-        ReservationStatus.CHECKED_OUT: """checked out, completed, past guest, review guest,
-            review guest - expires soon, awaiting guest review, odjavljen, odjavljena, odjavljeno,
-            zaključeno, zaključena""",
-        ReservationStatus.CANCELLED: """cancelled, canceled, preklicano, preklicana, preklican,
-            odpovedano, odpovedana, odpovedan, odpoved, stornirano, stornirana, storno""",
-        ReservationStatus.NO_SHOW: "no-show, ni prišel, ni prišla, ni prihoda, neprihod",
-    }
-)
-# "cancelled_by_hotel", "Canceled by Airbnb", "Arriving in 3 days"
-STATUSES_BY_PREFIX = index_synonyms(
-    {
-        ReservationStatus.CANCELLED: "cancelled by, canceled by",
-        ReservationStatus.CONFIRMED: "arriving in",
-    }
-)
 BOOLEANS_BY_NAME = index_synonyms({True: "yes, y, true, 1, da", False: "no, n, false, 0, ne"})
 # Vehicle codes and everyday names.
 COUNTRIES_BY_ALIAS = index_synonyms(
@@ -102,14 +79,12 @@ def parse_booker_name(text: str) -> str:
     return parse_name(f"{first_name} {last_name}")
 
 
-@lru_cache
-def parse_status(text: str) -> ReservationStatus:
-    key = build_key(text)
-    prefixed = (status for prefix, status in STATUSES_BY_PREFIX.items() if key.startswith(prefix))
-    status = STATUSES_BY_NAME.get(key) or next(prefixed, None)
-    if status is None:
-        raise InvalidCellError("unknown_status")
-    return status
+def split_guest_names(text: str) -> list[str]:
+    """A comma separates names only if each has several words, unlike in "de Vries, Tom"."""
+    names = re.split(r"[,;\n]", text)
+    if any(len(name.split()) == 1 for name in names):
+        names = re.split(r"[;\n]", text)
+    return [name for name in names if name.strip()] or [text]
 
 
 def parse_boolean(text: str) -> bool:
