@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisconnectSheet } from './DisconnectSheet';
 import { Icon, ListCard, ListRow } from '../../../components';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { buildExportUrlReplacement } from '../../../queries/feeds';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { DisconnectSheet } from './DisconnectSheet';
 
 export function FeedActionsCard({ feed, onEditPress }) {
   const { t } = useTranslation();

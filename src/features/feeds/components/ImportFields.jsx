@@ -2,8 +2,8 @@ import { getStringAsync } from 'expo-clipboard';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow, Switch, TextButton, TextField } from '../../../components';
 import { SiteSteps } from './SiteSteps';
+import { Card, ListRow, Switch, TextButton, TextField } from '../../../components';
 
 // The other sites' titles tell a booking from a closure.
 const AMBIGUOUS_SITES = ['booking_com', 'other'];
