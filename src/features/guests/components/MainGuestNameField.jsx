@@ -18,7 +18,10 @@ export function MainGuestNameField({ form, prefill, ...inputProps }) {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const { field: nameField } = useController({ control, name: 'mainGuestName' });
-  const { field: contactField, fieldState } = useController({ control, name: 'contactId' });
+  const {
+    field: { ref, ...contactField },
+    fieldState,
+  } = useController({ control, name: 'contactId' });
   const [isSuggesting, setIsSuggesting] = useState(false);
   // The form's `values` that came from one person, and the `previousValues` that they replaced.
   const [choice, setChoice] = useState(
@@ -79,7 +82,7 @@ export function MainGuestNameField({ form, prefill, ...inputProps }) {
   }
 
   return (
-    <Field error={fieldState.error}>
+    <Field ref={ref} error={fieldState.error}>
       <TextField control={control} name="mainGuestName" onChangeText={changeName} {...inputProps} />
       {isSuggesting && <ContactSuggestions typedName={nameField.value} onChoose={chooseContact} />}
       {choice?.contact && <ChosenContact contact={choice.contact} onUndo={undoChoice} />}
