@@ -60,21 +60,22 @@ export function stallApiRequests(page, pathPrefix) {
   return page.route(matchApiPath(pathPrefix), () => {});
 }
 
-/**
- * Clicks `control`, lets the server handle the resulting write to `path`, and fails it as a network
- * error. Resolves once the app has reported the unknown outcome.
- */
-export async function clickAndDropResponse(control, path) {
-  const page = control.page();
-  async function dropResponse(route) {
-    if (route.request().method() === 'GET') return route.fallback();
+/** Lets the server save the next write to `path`, and fails it as a network error. */
+export function dropNextResponse(page, path) {
+  let isDropped = false;
+  return page.route(API_URL + path, async (route) => {
+    if (isDropped || route.request().method() === 'GET') return route.fallback();
+    isDropped = true;
     expect((await route.fetch()).ok()).toBe(true);
     return route.abort();
-  }
-  await page.route(API_URL + path, dropResponse);
+  });
+}
+
+/** Clicks `control`, which writes to `path`, and waits until the app reports an unknown outcome. */
+export async function clickAndDropResponse(control, path) {
+  await dropNextResponse(control.page(), path);
   await control.click();
-  await expect(getVisibleText(page, 'may or may not have gone through')).toBeVisible();
-  await page.unroute(API_URL + path, dropResponse);
+  await expect(getVisibleText(control.page(), 'may or may not have gone through')).toBeVisible();
 }
 
 /** Closes the dialog that follows a changed retry of a write that was already saved. */
