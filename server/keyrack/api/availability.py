@@ -6,15 +6,18 @@ from pydantic import Field
 
 from keyrack.api.common.access import CanEditReservations, CanViewInventory
 from keyrack.api.common.dependencies import RecordId
+from keyrack.api.common.inputs import build_input
 from keyrack.core.fields import (
     CalendarDate,
 )
 from keyrack.core.night_ranges import get_range
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.models.reservations import Reservation
-from keyrack.models.units import MAX_GUESTS_PER_UNIT
+from keyrack.models.units import MAX_GUESTS_PER_UNIT, Unit
 from keyrack.pricing import quotes
 from keyrack.pricing.quotes import UnitAvailability
+from keyrack.reports.bills.proposals import ProposedSurcharges, propose_surcharges
+from keyrack.reservations.commands.creation import ReservationInput
 from keyrack.reservations.status import ReservationAction, require_action
 
 router = APIRouter(tags=["reservations"])
@@ -33,6 +36,15 @@ class AvailabilityQuery(Schema):
     keep_earlier_units: bool = Field(
         default=False, description="Quote an edit: nights before the last move keep their unit."
     )
+
+
+class SurchargeQuery(Schema):
+    unit_id: UUID
+    channel_id: UUID | None = Field(default=None, description="Null means the default channel.")
+    arrival: CalendarDate
+    departure: CalendarDate
+    adults: int = Field(ge=1, le=MAX_GUESTS_PER_UNIT)
+    children: int = Field(default=0, ge=0, le=MAX_GUESTS_PER_UNIT)
 
 
 @router.get("/availability")
@@ -62,3 +74,13 @@ async def list_move_quotes(
     scope, reservation = await access.load_record(Reservation, reservation_id)
     require_action(reservation, ReservationAction.MOVE, scope.get_today())
     return ItemList(items=await quotes.list_move_quotes(scope, reservation, from_date))
+
+
+@router.get("/availability/surcharges")
+async def get_surcharges(
+    query: Annotated[SurchargeQuery, Query()], access: CanEditReservations
+) -> ProposedSurcharges:
+    """Return what a new reservation would be charged on top of its `totalPrice`."""
+    scope, _unit = await access.load_record(Unit, query.unit_id)
+    values = build_input(ReservationInput, query, main_guest_name=None)
+    return await propose_surcharges(scope, values)

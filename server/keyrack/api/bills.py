@@ -28,9 +28,11 @@ from keyrack.core.fields import (
     ShortNote,
 )
 from keyrack.core.money import Amount, Percentage
-from keyrack.core.schemas import Schema
+from keyrack.core.schemas import ItemList, Schema
 from keyrack.models.reservations import Reservation
 from keyrack.pricing.prices import DiscountInput
+from keyrack.reports.bills import proposals
+from keyrack.reports.bills.proposals import ProposedCharge
 from keyrack.reports.reservations.detail import load_detail
 from keyrack.reports.reservations.schemas import ReservationDetail
 from keyrack.reservations.commands import check_out, price_changes
@@ -58,6 +60,15 @@ class ChannelCollectionUpdate(VersionedRequest):
 
 class TaxCorrectionRequest(Schema):
     reason: Reason
+
+
+@router.get("/proposed-charges")
+async def list_proposed_charges(
+    reservation_id: RecordId, access: CanEditCharges
+) -> ItemList[ProposedCharge]:
+    """List the price list with each extra's quantity for this stay."""
+    scope, reservation = await access.load_record(Reservation, reservation_id)
+    return ItemList(items=await proposals.list_proposed_charges(scope, reservation))
 
 
 @router.put("/discount", dependencies=[RUN_ONCE])

@@ -6,15 +6,16 @@ from pydantic import Field
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.api.common.access import CanRecordPayments
 from keyrack.api.common.bodies import PaymentFields, VoidRequest
-from keyrack.api.common.dependencies import RecordId
+from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import build_input
 from keyrack.billing import payments
 from keyrack.billing.payments import PaymentInput
-from keyrack.core.fields import ShortNote
+from keyrack.core.fields import CalendarDate, ShortNote
 from keyrack.models.payments import Payment
 from keyrack.models.reservations import Reservation
 from keyrack.reports.bills.records import PaymentResponse, load_payments
+from keyrack.reports.bills.takings import Takings, load_takings
 
 router = APIRouter(prefix="/payments", tags=["payments"], route_class=IdempotentRoute)
 
@@ -31,6 +32,15 @@ class PaymentCreate(ConfirmedPayment):
 
 class PaymentCorrection(ConfirmedPayment):
     reason: ShortNote = ""
+
+
+@router.get("/takings")
+async def get_takings(
+    property_id: PropertyId, access: CanRecordPayments, date: CalendarDate | None = None
+) -> Takings:
+    """List and sum the payments of `date`, or of today."""
+    scope = access.get_scope(property_id)
+    return await load_takings(scope, date or scope.get_today())
 
 
 @router.post("", status_code=201, dependencies=[RUN_ONCE])

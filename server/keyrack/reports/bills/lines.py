@@ -12,6 +12,7 @@ from pydantic import Field
 
 from keyrack.core.money import sum_amounts
 from keyrack.core.schemas import Schema
+from keyrack.models.charges import Charge
 from keyrack.models.reservations import SOLD_STATUSES, Reservation
 from keyrack.models.tax_lines import TaxLine
 from keyrack.reports.bills.records import ChargeResponse
@@ -87,7 +88,7 @@ def build_accommodation_lines(
         )
 
 
-def build_charge_line(charge: ChargeResponse) -> BillLine:
+def build_charge_line(charge: Charge | ChargeResponse) -> BillLine:
     return BillLine(
         kind=BillLineKind(charge.kind),
         description=charge.description,

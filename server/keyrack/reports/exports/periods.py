@@ -4,6 +4,7 @@ from enum import StrEnum
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
+from keyrack.reports.exports.charges import CHARGE_TABLE
 from keyrack.reports.exports.csv_files import (
     BATCH_ROW_COUNT,
     CsvDialect,
@@ -19,12 +20,14 @@ class ExportKind(StrEnum):
     RESERVATIONS = "reservations"
     NIGHTS = "nights"
     PAYMENTS = "payments"
+    CHARGES = "charges"
 
 
 TABLES = {
     ExportKind.RESERVATIONS: RESERVATION_TABLE,
     ExportKind.NIGHTS: NIGHT_TABLE,
     ExportKind.PAYMENTS: PAYMENT_TABLE,
+    ExportKind.CHARGES: CHARGE_TABLE,
 }
 
 

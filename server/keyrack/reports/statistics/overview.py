@@ -4,11 +4,13 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
 from keyrack.core.money import round_amount
 from keyrack.inventory.occupancy import list_daily_occupancy
+from keyrack.models.charges import ChargeKind
 from keyrack.reports.statistics.bookings import (
     calculate_booking_figures,
     count_sold_reservations,
     list_reservation_groups,
 )
+from keyrack.reports.statistics.charges import sum_charge_revenue
 from keyrack.reports.statistics.comparison import load_comparison
 from keyrack.reports.statistics.figures import calculate_headline_figures, list_weekday_occupancy
 from keyrack.reports.statistics.revenue import (
@@ -26,6 +28,7 @@ async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsRes
     units = await list_unit_revenue(scope, period)
     channels = await list_channel_revenue(scope, period, counts.by_channel)
     payments = await list_method_payments(scope, period)
+    charge_revenue = await sum_charge_revenue(scope, period)
 
     currency = scope.property.currency
     revenue = round_amount(sum(channel.revenue for channel in channels), currency)
@@ -38,6 +41,9 @@ async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsRes
         estimated_revenue=round_amount(sum(item.estimated_revenue for item in channels), currency),
         commission=commission,
         net_revenue=revenue - commission,
+        extras_revenue=charge_revenue[ChargeKind.EXTRA],
+        fee_revenue=charge_revenue[ChargeKind.FEE],
+        total_revenue=revenue + sum(charge_revenue.values()),
         payment_total=round_amount(sum(method.amount for method in payments), currency),
         revenue_by_unit=units,
         reservations_by_channel=channels,

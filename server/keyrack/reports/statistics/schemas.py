@@ -80,6 +80,9 @@ class StatisticsResponse(BookingFigures, HeadlineFigures):
     estimated_revenue: Decimal = Field(description="The part of `revenue` at unconfirmed prices.")
     commission: Decimal
     net_revenue: Decimal
+    extras_revenue: Decimal = Field(description="Charges, without the category `local_tax`.")
+    fee_revenue: Decimal = Field(description="Cancellation and no-show fees, on the arrival day.")
+    total_revenue: Decimal = Field(description="`revenue`, `extrasRevenue` and `feeRevenue`.")
     payment_total: Decimal
     revenue_by_unit: list[UnitRevenue]
     reservations_by_channel: list[ChannelReservations]

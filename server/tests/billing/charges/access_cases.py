@@ -42,11 +42,17 @@ def build_preview_request(hotel):
     return {"path_params": {"id": hotel.create_checked_in_reservation()["id"]}}
 
 
+def build_surcharge_request(hotel):
+    return {"params": hotel.build_reservation_body()}
+
+
 ACCESS_CASES = [
     AccessCase("GET /extras", OWNER_AND_STAFF, build_property_query()),
     AccessCase("POST /extras", OWNER_ONLY, build_new_extra_request),
     AccessCase("PUT /extras/{id}", OWNER_ONLY, build_extra_request),
     AccessCase("DELETE /extras/{id}", OWNER_ONLY, build_extra_request),
+    AccessCase("GET /availability/surcharges", OWNER_AND_STAFF, build_surcharge_request),
+    AccessCase("GET /reservations/{id}/proposed-charges", OWNER_AND_STAFF, build_preview_request),
     AccessCase("POST /charges", OWNER_AND_STAFF, build_new_charge_request),
     AccessCase("POST /charges/batch", OWNER_AND_STAFF, build_new_charge_request),
     AccessCase("PUT /charges/{id}", OWNER_AND_STAFF, build_charge_request),

@@ -1,6 +1,13 @@
-from tests.support.bills import CLEANING_FIELDS, create_extra, post_extra, void_charge
+from tests.support.bills import (
+    CLEANING_FIELDS,
+    create_extra,
+    list_line_amounts,
+    post_extra,
+    void_charge,
+)
 from tests.support.clients import read_field_errors
 from tests.support.hotel import create_hotel
+from tests.support.registration import set_up_registration
 
 
 def list_descriptions(reservation):
@@ -63,3 +70,13 @@ def test_name_is_unique(hotel):
     create_extra(hotel)
 
     assert list(read_field_errors(post_extra(hotel, name="breakfast"))) == ["name"]
+
+
+def test_surcharges_are_what_new_reservation_gets(hotel):
+    create_extra(hotel, **CLEANING_FIELDS)
+    set_up_registration(hotel)
+
+    surcharges = hotel.load_resource("/availability/surcharges", hotel.build_reservation_body())
+
+    assert surcharges["amount"] == "52.52"
+    assert list_line_amounts(surcharges) == list_line_amounts(hotel.create_reservation())[1:]

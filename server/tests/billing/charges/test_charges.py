@@ -43,6 +43,12 @@ def test_extra_can_exempt_children(hotel, reservation):
     assert add_charge(hotel, reservation, extraId=extra["id"])["quantity"] == 4
 
 
+def test_proposal_has_default_quantity(hotel, reservation, breakfast):
+    [proposal] = hotel.load_resource(f"/reservations/{reservation['id']}/proposed-charges")["items"]
+
+    assert (proposal["extraId"], proposal["quantity"]) == (breakfast["id"], 6)
+
+
 def test_charge_raises_balance_but_not_total_price(hotel, reservation):
     add_charge(hotel, reservation, quantity=2)
 

@@ -30,6 +30,7 @@ ACCESS_CASES = [
     AccessCase("DELETE /payments/{id}", OWNER_AND_STAFF, build_remove_request),
     AccessCase("POST /payments/{id}/void", OWNER_AND_STAFF, build_change_request),
     AccessCase("POST /payments/{id}/correct", OWNER_AND_STAFF, build_change_request),
+    AccessCase("GET /payments/takings", OWNER_AND_STAFF, build_property_query()),
     AccessCase("GET /settlements", OWNER_ONLY, build_property_query()),
     AccessCase("GET /settlements/preview", OWNER_ONLY, build_property_query(lastDate="2027-06-01")),
     AccessCase("POST /settlements", OWNER_ONLY, build_settle_request),

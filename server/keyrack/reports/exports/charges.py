@@ -1,0 +1,47 @@
+"""One row per charge or fee that is not voided."""
+
+from operator import attrgetter
+from typing import Any
+
+from sqlalchemy import Select, select
+
+from keyrack.core.dates import Period
+from keyrack.models.charges import Charge
+from keyrack.models.properties import Property
+from keyrack.models.reservations import Reservation
+from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
+from keyrack.reports.statistics.charges import build_charge_revenue, match_charges
+
+COLUMNS: Columns[ResultRow] = {
+    "Date": attrgetter("service_date"),
+    "Reference": attrgetter("reference"),
+    "Guest": attrgetter("main_guest_name"),
+    "Type": attrgetter("kind"),
+    "Category": attrgetter("category"),
+    "Description": attrgetter("description"),
+    "Quantity": attrgetter("quantity"),
+    "Unit price": attrgetter("unit_price"),
+    "Amount": attrgetter("amount"),
+    "VAT %": attrgetter("vat_pct"),
+    "Revenue in period": attrgetter("revenue"),
+    "Currency": attrgetter("currency"),
+}
+
+
+def select_charges(property: Property, period: Period) -> Select[*tuple[Any, ...]]:
+    return (
+        select(
+            Charge.__table__,
+            Charge.amount.label("amount"),
+            build_charge_revenue(property, period).label("revenue"),
+            Reservation.reference,
+            Reservation.main_guest_name,
+            Reservation.currency,
+        )
+        .join_from(Charge, Reservation)
+        .where(match_charges(property, period))
+        .order_by(Charge.service_date, Charge.sequence_number)
+    )
+
+
+CHARGE_TABLE = ExportTable(select_charges, COLUMNS)
