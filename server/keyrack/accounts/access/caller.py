@@ -105,12 +105,19 @@ class PropertyAccess:
         self, model: type[Model], record_id: UUID
     ) -> AsyncIterator[tuple[LockedScope, Model]]:
         """Run `change_property` on the record's property, and load the record under its lock."""
+        async with self.change_property(await self.find_property_id(model, record_id)) as scope:
+            yield scope, await scope.reload_record(model, record_id)
+
+    async def find_property_id(self, model: type[PropertyRecord], record_id: UUID) -> UUID:
+        """A caller with one property needs no query, because `reload_record` checks the record."""
+        scopes = list(self.caller.scopes.values())
+        if len(scopes) == 1 and scopes[0].has_permission(self.permission):
+            return scopes[0].property.id
         query = select(model.property_id).where(model.id == record_id)
         property_id = await self.caller.session.scalar(query)
         if property_id is None or property_id not in self.caller.scopes:
             raise NotFoundError(f"{model.__name__} {record_id} was not found.")
-        async with self.change_property(property_id) as scope:
-            yield scope, await scope.reload_record(model, record_id)
+        return property_id
 
     @asynccontextmanager
     async def preview_record_change[Model: PropertyRecord](

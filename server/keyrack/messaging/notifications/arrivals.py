@@ -9,11 +9,10 @@ from sqlalchemy.dialects.postgresql import insert
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.context import AppContext
 from keyrack.core.dates import get_local_date
-from keyrack.messaging.notifications.sending import load_reservation_parameters, notify_members
+from keyrack.messaging.notifications.sending import notify_of_reservation
 from keyrack.models.notifications import ArrivalAnnouncement, NotificationKind
 from keyrack.models.properties import Property
 from keyrack.models.reservations import Night, Reservation, ReservationStatus
-from keyrack.models.units import Unit
 
 ANNOUNCEMENT_TIME = time(8)
 
@@ -38,9 +37,8 @@ async def announce_property_arrivals(scope: PropertyScope, due_at: datetime) -> 
         return
     # After a planned move, the unit of the first night is not the reservation's `unit_id`.
     arrivals = await scope.session.execute(
-        select(Reservation.id, Unit.name)
+        select(Reservation, Night.unit_id)
         .join_from(Reservation, Night)
-        .join(Unit, Unit.id == Night.unit_id)
         .where(
             Night.date == Reservation.arrival,
             Reservation.property_id == scope.property.id,
@@ -51,14 +49,8 @@ async def announce_property_arrivals(scope: PropertyScope, due_at: datetime) -> 
         )
         .order_by(Reservation.created_at)
     )
-    for reservation_id, unit_name in arrivals:
-        parameters = await load_reservation_parameters(scope, reservation_id)
-        await notify_members(
-            scope,
-            NotificationKind.ARRIVAL_TODAY,
-            parameters | {"unitName": unit_name},
-            reservation_id=reservation_id,
-        )
+    for reservation, unit_id in arrivals.all():
+        await notify_of_reservation(scope, NotificationKind.ARRIVAL_TODAY, reservation, unit_id)
 
 
 async def claim_announcement(scope: PropertyScope, today: date) -> bool:
