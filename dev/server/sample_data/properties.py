@@ -13,6 +13,7 @@ from keyrack.accounts.users.passwords import PASSWORD_CONTEXT
 from keyrack.core.context import get_system_time
 from keyrack.core.dates import get_local_date, list_dates
 from keyrack.core.encryption import Cipher
+from keyrack.inventory.channels import COLLECTING_SITES, propose_site
 from keyrack.models.channels import Channel
 from keyrack.models.properties import Membership, Property, Role
 from keyrack.models.rates import DayRate
@@ -73,7 +74,14 @@ def insert_sample_property(
     session.flush()
     units = [build_unit(property, index) for index in range(unit_count)]
     channels = [
-        Channel(property_id=property.id, name=name, commission_pct=pct, is_default=name == "Direct")
+        Channel(
+            property_id=property.id,
+            name=name,
+            commission_pct=pct,
+            is_default=name == "Direct",
+            site=propose_site(name),
+            collects_payment=propose_site(name) in COLLECTING_SITES,
+        )
         for name, pct in COMMISSION_PCT_BY_CHANNEL.items()
     ]
     session.add(Membership(user_id=owner.id, property_id=property.id, role=Role.OWNER))

@@ -9,6 +9,7 @@ from sqlalchemy import Date, cast, func, select, update
 
 from dev.server.eturizem.certificates import TEST_ACCOUNT, create_authority, issue_pkcs12_file
 from dev.server.sample_data.properties import SampleProperty
+from keyrack.billing.payments import add_paid_amount
 from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
 from keyrack.core.dates import get_day_start, get_month_end
 from keyrack.integrations.eturizem.accounts import store_certificate
@@ -107,7 +108,7 @@ def insert_tax_lines(
         stay.tax_amount = calculate_billed_tax(stay, tax_lines)
         if stay.status is ReservationStatus.CHECKED_OUT:
             payment.amount += stay.tax_amount
-            stay.paid_amount += stay.tax_amount
+            add_paid_amount(stay, stay.tax_amount, payment.method)
 
 
 def calculate_submission_time(sample: SampleProperty, day: date) -> datetime:

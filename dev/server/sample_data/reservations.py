@@ -5,7 +5,8 @@ from decimal import Decimal
 from types import SimpleNamespace
 from uuid import uuid4
 
-from dev.server.sample_data.activity import generate_payments, insert_guests, insert_history
+from dev.server.sample_data.activity import insert_guests, insert_history
+from dev.server.sample_data.bills import generate_bills
 from dev.server.sample_data.bookings import Booking
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.contacts import insert_contacts
@@ -16,6 +17,7 @@ from dev.server.sample_data.stays import SampleStay
 from keyrack.core.dates import get_day_start, list_nights
 from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.nights import build_night_rows
+from keyrack.models.charges import Charge
 from keyrack.models.payments import Payment
 from keyrack.models.reservations import ARRIVED_STATUSES, Night, Reservation, ReservationStatus
 from keyrack.reservations.references import generate_reference
@@ -54,11 +56,12 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
             row, build_allocation(row.unit_id, row.arrival, row.departure)
         )
     ]
-    payment_rows = generate_payments(sample, bookings)
+    charge_rows, payment_rows = generate_bills(sample, bookings)
     insert_contacts(sample, bookings)
     copy_rows(sample.session, Reservation, [vars(row) for row in rows])
     copy_rows(sample.session, Night, night_rows)
     insert_guests(sample, bookings)
+    copy_rows(sample.session, Charge, charge_rows)
     copy_rows(sample.session, Payment, payment_rows)
     insert_history(sample, bookings)
 
@@ -94,6 +97,8 @@ def generate_booking(
         contact_id=main_guest.contact_id,
         total_price=sum(night_prices),
         night_prices=night_prices,
+        channel_collects=channel.collects_payment,
+        charge_amount=Decimal(0),
         paid_amount=Decimal(0),
         channel_paid_amount=Decimal(0),
         currency=sample.property.currency,
