@@ -9,6 +9,7 @@ from keyrack.core.database import create_blocking_engine
 from keyrack.core.mail import outbox
 from keyrack.core.tables import Base
 from keyrack.models import (
+    bill_documents,
     blocks,
     channels,
     charges,
@@ -35,6 +36,7 @@ TABLE_MODULES = [
     idempotency,
     outbox,
     rate_limits,
+    bill_documents,
     blocks,
     channels,
     charges,

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import JSONPATH
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.database import match_any
 from keyrack.integrations.eturizem.retention import build_later_departure, match_expired_bookers
+from keyrack.models.bill_documents import BillDetails
 from keyrack.models.channels import Channel
 from keyrack.models.contacts import Contact
 from keyrack.models.feeds import FeedEvent
@@ -57,11 +58,22 @@ async def erase_bookers(
         .where(match_any(Reservation.id, reservation_ids), Reservation.contact_id.is_not(None))
         .values(booker_kept_until=build_later_departure(last_date))
     )
+    await erase_payers(scope, list(contact_ids_by_reservation))
     contact_ids = filter(None, contact_ids_by_reservation.values())
     await connection.execute(
         delete(Contact).where(match_any(Contact.id, contact_ids), IS_UNUSED_CONTACT)
     )
     return len(contact_ids_by_reservation)
+
+
+async def erase_payers(scope: LockedScope, reservation_ids: Sequence[UUID]) -> None:
+    """A bill's payer can be the booker, with a home address."""
+    connection = await scope.session.connection()
+    await connection.execute(
+        update(BillDetails)
+        .where(match_any(BillDetails.reservation_id, reservation_ids))
+        .values(payer_name="", payer_street="", payer_town="", payer_vat_id="")
+    )
 
 
 async def delete_booker_copies(

@@ -7,10 +7,10 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 from PIL.ImageFile import ImageFile
-from PIL.JpegImagePlugin import JpegImageFile, get_sampling
-from PIL.PngImagePlugin import PngImageFile
+from PIL.JpegImagePlugin import get_sampling
 
-from keyrack.core.errors import InvalidFieldError, PayloadTooLargeError
+from keyrack.core.errors import PayloadTooLargeError
+from keyrack.core.images import InvalidImageError, read_image_header
 from keyrack.integrations.scanner.mrz.components import resize_image
 
 MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024
@@ -33,23 +33,6 @@ COPY_LONG_SIDE = 1600
 COPY_JPEG_QUALITY = 80
 
 
-class InvalidImageError(InvalidFieldError):
-    def __init__(self) -> None:
-        super().__init__("file", "invalid_image", "file must be a JPEG or PNG image.")
-
-
-def read_header(file: BinaryIO) -> ImageFile:
-    """Decode no pixel, and leave `file` at its start."""
-    for image_class in (JpegImageFile, PngImageFile):
-        try:
-            return image_class(file)
-        except (SyntaxError, OSError, ValueError):
-            continue
-        finally:
-            file.seek(0)
-    raise InvalidImageError
-
-
 def get_pixel_limit(header: ImageFile) -> int:
     """A progressive JPEG is held in memory at full size, whatever the output size."""
     if "progressive" not in header.info:
@@ -63,7 +46,7 @@ def validate_photo(file: BinaryIO) -> None:
     if file.seek(0, SEEK_END) > MAX_FILE_SIZE_BYTES:
         raise PayloadTooLargeError(f"file exceeds {MAX_FILE_SIZE_BYTES} bytes.")
     file.seek(0)
-    header = read_header(file)
+    header = read_image_header(file)
     limit = get_pixel_limit(header)
     if header.width * header.height > limit:
         raise PayloadTooLargeError(f"file exceeds {limit} pixels.")
@@ -71,7 +54,7 @@ def validate_photo(file: BinaryIO) -> None:
 
 def decode_photo(content: bytes, *, keeps_color: bool = False) -> MatLike:
     """Decode a validated photo upright, and reduce a large one while decoding it."""
-    header = read_header(BytesIO(content))
+    header = read_image_header(BytesIO(content))
     pixel_count = header.width * header.height
     reduction = min(
         factor for factor in GRAYSCALE_FLAGS if pixel_count / factor**2 <= MAX_DECODED_PIXEL_COUNT

@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from keyrack.core.dates import Period
 from keyrack.core.money import round_amount
+from keyrack.models.bill_documents import BillDetails
 from keyrack.models.properties import Property
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
@@ -70,6 +71,8 @@ COLUMNS: Columns[ResultRow] = {
     "Collected by channel": attrgetter("channel_amount"),
     "Payments": lambda row: round_amount(row.paid_amount, row.currency),
     "Balance": lambda row: None if row.payments_unknown else row.balance,
+    "Payer": attrgetter("payer_name"),
+    "Invoice number": attrgetter("invoice_number"),
 }
 
 
@@ -93,11 +96,14 @@ def select_reservations(property: Property, period: Period) -> Select[*tuple[Any
             Reservation.charge_amount,
             Reservation.tax_amount,
             Reservation.paid_amount,
+            BillDetails.payer_name,
+            BillDetails.invoice_number,
             Reservation.booking_date_unknown,
             func.timezone(property.time_zone, Reservation.created_at).label("local_created_at"),
             *night_totals.c,
         )
         .join_from(Reservation, night_totals, true())
+        .outerjoin_from(Reservation, BillDetails)
         .where(match_reservations(property, period), ~Reservation.converted_to_block)
         .order_by(Reservation.arrival, Reservation.reference)
     )

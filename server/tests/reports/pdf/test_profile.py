@@ -1,0 +1,64 @@
+import pypdfium2
+import pytest
+
+from tests.support.bill_documents import (
+    build_logo_file,
+    build_logo_request,
+    load_pdf,
+    put_profile,
+    save_profile,
+)
+from tests.support.clients import read_field_errors
+
+
+def put_logo(hotel, content=None):
+    return hotel.owner.put("/billing-profile/logo", **build_logo_request(hotel, content))
+
+
+def list_image_sizes(hotel):
+    [page] = load_pdf(hotel, hotel.create_reservation())
+    return [
+        item.get_px_size() for item in page.get_objects() if isinstance(item, pypdfium2.PdfImage)
+    ]
+
+
+def test_edit_keeps_omitted_fields(hotel):
+    save_profile(hotel)
+
+    put_profile(hotel, town="4264 Bohinj").raise_for_status()
+
+    profile = hotel.load_resource("/billing-profile")
+    assert (profile["street"], profile["town"]) == ("Župančičeva 12", "4264 Bohinj")
+
+
+def test_mistyped_iban_is_refused(hotel):
+    response = put_profile(hotel, iban="SI56263300012039087")
+
+    assert read_field_errors(response) == {"iban": "invalid_iban"}
+
+
+def test_bill_has_scaled_logo(hotel):
+    put_logo(hotel).raise_for_status()
+
+    assert list_image_sizes(hotel) == [(330, 165)]
+
+
+def test_deleted_logo_leaves_bill(hotel):
+    put_logo(hotel).raise_for_status()
+
+    hotel.owner.delete("/billing-profile/logo", params={"propertyId": hotel.id}).raise_for_status()
+
+    assert list_image_sizes(hotel) == []
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_code"),
+    [
+        (b"<svg/>", "invalid_image"),
+        (build_logo_file()[:60], "invalid_image"),
+        (build_logo_file((4000, 4000)), "logo_too_large"),
+    ],
+    ids=["other format", "truncated", "too many pixels"],
+)
+def test_unusable_logo_is_refused(hotel, content, expected_code):
+    assert read_field_errors(put_logo(hotel, content)) == {"file": expected_code}
