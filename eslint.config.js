@@ -26,7 +26,8 @@ const IMPORTED_FEATURES = [
   'feeds',
   'history',
   'notifications',
-  'payments',
+  'billing',
+  'extras',
   'registration',
 ];
 

@@ -15,6 +15,7 @@ export const browserServices = {
   biometrics,
   camera,
   filePicker,
+  imagePicker: { pickImage: filePicker.pickFile },
   pushService,
   sharing,
   tokenStorage,

@@ -29,8 +29,7 @@ test('an early check-out reduces the price and settles the balance', async ({ pa
 
   await expect(sheet).toBeHidden();
   await expect(getVisibleText(page, '2 nights')).toBeVisible();
-  await expect(getVisibleText(page, 'Paid €200.00')).toBeVisible();
-  await expect(getVisibleText(page, 'Paid in full')).toBeVisible();
+  await expect(getVisibleText(page, '€200.00 paid of €200.00')).toBeVisible();
 });
 
 test('a cancelled reservation can be booked again', async ({ page, hotel }) => {
@@ -42,7 +41,7 @@ test('a cancelled reservation can be booked again', async ({ page, hotel }) => {
   await getButton(page, 'Save').click();
 
   await expect(getVisibleText(page, 'Confirmed')).toBeVisible();
-  await expect(getVisibleText(page, '€400.00 to pay')).toBeVisible();
+  await expect(getVisibleText(page, '€400.00 due')).toBeVisible();
 });
 
 test('a no-show keeps its nights until they are released', async ({ page, hotel }) => {
@@ -79,20 +78,23 @@ test('a payment lowers the balance and appears in the history', async ({ page, h
   await getInput(page, 'Amount').fill('80,50');
   await getButton(page, 'Save').click();
 
-  await expect(getVisibleText(page, '€319.50 to pay')).toBeVisible();
+  await expect(getVisibleText(page, '€319.50 due')).toBeVisible();
   await getButton(page, /^History/).click();
   await expect(getVisibleText(page, 'Payment of €80.50 · Cash')).toBeVisible();
 });
 
-test('a mistaken payment can be removed', async ({ page, hotel }) => {
+test('a mistaken payment can be voided', async ({ page, hotel }) => {
   const reservation = await bookStay(hotel, 0);
   await recordPayment(hotel, reservation, { amount: '150' });
   await openDetail(page, hotel, reservation);
 
-  await getButton(page, 'Remove the payment of €150.00').click();
-  await getButton(page, 'Remove').click();
+  await getButton(page, 'Open bill').click();
+  const sheet = await openSheet(page, /^Payment/, 'Payment');
+  await getButton(sheet, 'Void payment').click();
+  await getButton(sheet, 'Entered twice').click();
+  await getButton(sheet, 'Void payment').click();
 
-  await expect(getVisibleText(page, '€400.00 to pay')).toBeVisible();
+  await expect(getVisibleText(page, '€400.00 due')).toBeVisible();
 });
 
 test('an action on a stale reservation is explained and reloads it', async ({ page, hotel }) => {
@@ -108,5 +110,5 @@ test('an action on a stale reservation is explained and reloads it', async ({ pa
 
   await expect(sheet).toContainText('Total price: €400.00 → €360.00');
   await getButton(sheet, 'Got it').click();
-  await expect(getVisibleText(page, '€360.00 to pay')).toBeVisible();
+  await expect(getVisibleText(page, '€360.00 due')).toBeVisible();
 });

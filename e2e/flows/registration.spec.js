@@ -86,12 +86,12 @@ test('a document of type Other is registered once its kind is chosen', async ({ 
 test('a tax category changes the balance', async ({ page, hotel }) => {
   await setUpRegistration(hotel);
   await openDetail(page, hotel, await checkInGuests(hotel, [{}]));
-  await expect(getVisibleText(page, '€612.52 to pay')).toBeVisible();
+  await expect(getVisibleText(page, '€612.52 due')).toBeVisible();
 
   const sheet = await openSheet(page, /No exemption/, 'Tourist tax for Lena Hoffmann');
   await sheet.getByRole('radio', { name: 'Municipal reduction' }).click();
 
-  await expect(getVisibleText(page, '€606.24 to pay')).toBeVisible();
+  await expect(getVisibleText(page, '€606.24 due')).toBeVisible();
 });
 
 test('a child without a document is registered without a number', async ({ page, hotel }) => {

@@ -1,6 +1,7 @@
 import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { filePicker } from './filePicker';
+import { imagePicker } from './imagePicker';
 import { pushService } from './pushService';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
@@ -10,6 +11,7 @@ export const deviceServices = {
   biometrics,
   camera,
   filePicker,
+  imagePicker,
   pushService,
   sharing,
   tokenStorage,

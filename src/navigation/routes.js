@@ -1,9 +1,11 @@
 // A route is `{ name, component, options?, path?, permission? }`.
 import { accountRoutes } from '../features/account/routes';
 import { authRoutes } from '../features/auth/routes';
+import { billingRoutes } from '../features/billing/routes';
 import { calendarRoutes } from '../features/calendar/routes';
 import { channelRoutes } from '../features/channels/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
+import { extraRoutes } from '../features/extras/routes';
 import { feedRoutes } from '../features/feeds/routes';
 import { guestRoutes } from '../features/guests/routes';
 import { importRoutes } from '../features/imports/routes';
@@ -31,9 +33,11 @@ export const invitedRoutes = [...joinRoutes, PROPERTY_SETUP_ROUTE, ...accountRou
 /** The screens above the tabs, for a user who has a property. */
 export const propertyRoutes = [
   ...accountRoutes,
+  ...billingRoutes,
   ...calendarRoutes,
   ...channelRoutes,
   ...dashboardRoutes,
+  ...extraRoutes,
   ...feedRoutes,
   ...guestRoutes,
   ...importRoutes,

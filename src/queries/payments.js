@@ -1,15 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { buildPropertyKey } from './keys';
+import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
 import { buildCreation, buildWrite } from './writes';
-import { createPayment, deletePayment } from '../services/payments';
+import {
+  correctPayment,
+  createPayment,
+  createSettlement,
+  fetchSettlementPreview,
+  fetchSettlements,
+  fetchTakings,
+  voidPayment,
+  voidSettlement,
+} from '../services/payments';
+import { usePropertyId } from '../stores/currentPropertyContext';
 
-const PAYMENT_VIEWS = [...resources.DETAIL_VIEWS, resources.STATISTICS];
+export function useTakingsQuery(date) {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.TAKINGS, date),
+    queryFn: () => fetchTakings(propertyId, date),
+    ...PERSISTED_QUERY,
+  });
+}
+
+export function useSettlementsQuery() {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.SETTLEMENTS),
+    queryFn: () => fetchSettlements(propertyId),
+  });
+}
+
+export function useSettlementPreviewQuery(lastDate) {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.SETTLEMENT_PREVIEW, lastDate),
+    queryFn: () => fetchSettlementPreview(propertyId, lastDate),
+  });
+}
 
 export function buildPaymentCreation(reservationId) {
-  return buildCreation(PAYMENT_VIEWS, (values, key) =>
+  return buildCreation(resources.BILL_VIEWS, (values, key) =>
     createPayment({ ...values, reservationId }, key),
   );
 }
 
-export function buildPaymentDeletion(paymentId) {
-  return buildWrite(PAYMENT_VIEWS, (_, key) => deletePayment(paymentId, key));
+export function buildPaymentCorrection(paymentId) {
+  return buildCreation(resources.BILL_VIEWS, (values, key) =>
+    correctPayment(paymentId, values, key),
+  );
+}
+
+export function buildPaymentVoid(paymentId) {
+  return buildCreation(resources.BILL_VIEWS, (values, key) => voidPayment(paymentId, values, key));
+}
+
+export function buildSettlementCreation(propertyId) {
+  return buildCreation(resources.BILL_VIEWS, (values, key) =>
+    createSettlement({ ...values, propertyId }, key),
+  );
+}
+
+export function buildSettlementVoid(settlementId) {
+  return buildWrite(resources.BILL_VIEWS, (_, key) => voidSettlement(settlementId, key));
 }

@@ -17,6 +17,7 @@ import {
   setUnitFacility,
   updateRegistrationOptions,
 } from '../services/registration';
+import { deleteTaxRate, saveTaxRate, updateTaxRate } from '../services/touristTax';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
 // The settings decide the tourist tax and the registration status of every guest.
@@ -84,13 +85,16 @@ export function buildUnitFacilityRemoval(unitId) {
   return buildWrite(SETTINGS_VIEWS, (_, key) => setUnitFacility(unitId, { facilityId: null }, key));
 }
 
-/** `mutationFn` saves or deletes a rate, and can ask the user between two attempts. */
-export function buildTaxRateWrite(mutationFn) {
-  return buildWrite(SETTINGS_VIEWS, mutationFn);
+export function buildTaxRateCreation(propertyId) {
+  return buildWrite(SETTINGS_VIEWS, (values, key) => saveTaxRate({ propertyId, ...values }, key));
 }
 
-export function buildTaxRateEdit(mutationFn) {
-  return buildEdit(SETTINGS_VIEWS, mutationFn);
+export function buildTaxRateUpdate(rateId) {
+  return buildEdit(SETTINGS_VIEWS, (values, key) => updateTaxRate(rateId, values, key));
+}
+
+export function buildTaxRateDeletion(rateId) {
+  return buildWrite(SETTINGS_VIEWS, (_, key) => deleteTaxRate(rateId, key));
 }
 
 export function buildSerialNumberConfirmation(facility) {

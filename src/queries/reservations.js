@@ -40,8 +40,9 @@ export function useUncachedReservationQuery(reservationId) {
 }
 
 function mergePages({ pages }) {
-  const { totalCount, isCountCapped } = pages[0];
-  return { reservations: pages.flatMap((page) => page.items), totalCount, isCountCapped };
+  const { totalCount, isCountCapped, balanceTotal } = pages[0];
+  const reservations = pages.flatMap((page) => page.items);
+  return { reservations, totalCount, isCountCapped, balanceTotal };
 }
 
 /** `filters` are query parameters of `GET /reservations`. Searches are not kept offline. */

@@ -4,9 +4,12 @@ export const ACCOUNT = 'account';
 export const ACCOUNT_DELETION = 'accountDeletion';
 export const AFFECTED_RESERVATIONS = 'affectedReservations';
 export const AVAILABILITY = 'availability';
+export const BILL_DETAILS = 'billDetails';
+export const BILLING_PROFILE = 'billingProfile';
 export const BULK_EDIT_PREVIEW = 'bulkEditPreview';
 export const CALENDAR = 'calendar';
 export const CHANNELS = 'channels';
+export const CHECK_OUT_PREVIEW = 'checkOutPreview';
 export const CONTACT = 'contact';
 export const CONTACTS = 'contacts';
 export const CONTACT_STAYS = 'contactStays';
@@ -15,6 +18,7 @@ export const DASHBOARD = 'dashboard';
 export const DOCUMENT_COPIES = 'documentCopies';
 export const DOCUMENT_COPY = 'documentCopy';
 export const DOUBLE_BOOKINGS = 'doubleBookings';
+export const EXTRAS = 'extras';
 export const FEED = 'feed';
 export const FEEDS = 'feeds';
 export const GUEST = 'guest';
@@ -30,12 +34,18 @@ export const OPEN_CANCELLATIONS = 'openCancellations';
 export const PROPERTIES = 'properties';
 export const PROPERTY_DELETION = 'propertyDeletion';
 export const PROPERTY_DETAIL = 'propertyDetail';
+export const PROPOSED_CHARGES = 'proposedCharges';
 export const RECEIVED_INVITE = 'receivedInvite';
 export const REGISTRATION_SETTINGS = 'registrationSettings';
 export const RESERVATION = 'reservation';
 export const RESERVATIONS = 'reservations';
 export const RETENTION = 'retention';
+export const SETTLEMENT_PREVIEW = 'settlementPreview';
+export const SETTLEMENTS = 'settlements';
 export const STATISTICS = 'statistics';
+export const SURCHARGES = 'surcharges';
+export const TAKINGS = 'takings';
+export const TAX_CORRECTION = 'taxCorrection';
 export const TEAM = 'team';
 export const TOKEN_REVOCATION = 'tokenRevocation';
 export const UNCACHED_RESERVATION = 'uncachedReservation';
@@ -52,26 +62,32 @@ export const INVENTORY_VIEWS = [
   MOVE_QUOTES,
 ];
 
-/** The queries that show the guests, payments or history of single reservations. */
+/** The queries that show the guests, balance or history of single reservations. */
 export const DETAIL_VIEWS = [
+  CHECK_OUT_PREVIEW,
+  CONTACT_STAYS,
   DASHBOARD,
   HISTORY,
   OPEN_CANCELLATIONS,
   RESERVATION,
+  RESERVATIONS,
+  TAX_CORRECTION,
   UNCACHED_RESERVATION,
 ];
+
+/** The queries whose data changes with a charge or a payment. */
+export const BILL_VIEWS = [...DETAIL_VIEWS, SETTLEMENT_PREVIEW, SETTLEMENTS, STATISTICS, TAKINGS];
 
 export const CONTACT_VIEWS = [CONTACT, CONTACTS, CONTACT_STAYS, CONTACT_SUGGESTIONS];
 
 /** The queries whose data changes when a reservation is added, moved, renamed or cancelled. */
 export const RESERVATION_VIEWS = [
   ...INVENTORY_VIEWS,
-  ...DETAIL_VIEWS,
+  ...BILL_VIEWS,
   ...CONTACT_VIEWS,
   AFFECTED_RESERVATIONS,
   FEED,
   NOTIFICATIONS,
+  PROPOSED_CHARGES,
   REGISTRATION_SETTINGS,
-  RESERVATIONS,
-  STATISTICS,
 ];

@@ -10,8 +10,8 @@ export function updateTaxRate(rateId, data, idempotencyKey) {
   return sendRequest({ method: 'PUT', url: `/tax-rates/${rateId}`, data, idempotencyKey });
 }
 
-export function deleteTaxRate(rateId, params, idempotencyKey) {
-  return sendRequest({ method: 'DELETE', url: `/tax-rates/${rateId}`, params, idempotencyKey });
+export function deleteTaxRate(rateId, idempotencyKey) {
+  return sendRequest({ method: 'DELETE', url: `/tax-rates/${rateId}`, idempotencyKey });
 }
 
 /** A null `taxCategory` follows the guest's age. */

@@ -18,3 +18,31 @@ export function formatAmountText(amount) {
   const decimalSeparator = formatNumber(0.5).charAt(1);
   return amount.replace('.', decimalSeparator);
 }
+
+function countFractionDigits(amount) {
+  return amount.split('.')[1]?.length ?? 0;
+}
+
+/** Adds decimal strings exactly. The result has the most fraction digits among them. */
+export function sumAmounts(amounts) {
+  const digitCount = Math.max(0, ...amounts.map(countFractionDigits));
+  const factor = 10 ** digitCount;
+  const minorUnits = amounts.reduce((sum, amount) => sum + Math.round(amount * factor), 0);
+  return (minorUnits / factor).toFixed(digitCount);
+}
+
+/** Returns `amount` times `multiplier`, rounded to the fraction digits of `amount`. */
+export function multiplyAmount(amount, multiplier) {
+  const digitCount = countFractionDigits(amount);
+  const factor = 10 ** digitCount;
+  return (Math.round(Math.round(amount * factor) * multiplier) / factor).toFixed(digitCount);
+}
+
+export function negateAmount(amount) {
+  return multiplyAmount(amount, -1);
+}
+
+/** Converts a stored percentage to editable text without padding: "9.50" gives "9.5". */
+export function formatPercentageText(percentage) {
+  return formatAmountText(String(Number(percentage)));
+}

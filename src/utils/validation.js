@@ -1,8 +1,9 @@
-// Building blocks of form schemas. The server checks every rule that involves stored data.
 import { z } from 'zod';
 
 import { i18n } from '../i18n';
 import { parseAmountText } from './amounts';
+
+// Building blocks of form schemas. The server checks every rule that involves stored data.
 
 const MAX_NAME_LENGTH = 100;
 
@@ -26,14 +27,6 @@ export function createAmountSchema(currency) {
     .pipe(z.string(translateFieldError('invalidAmount')));
 }
 
-/** An empty commission means 0. */
-export const commissionSchema = createTextSchema()
-  .transform((text) => parseAmountText(text || '0'))
-  .refine(
-    (value) => value !== null && Number(value) <= 100,
-    translateFieldError('invalidPercentage'),
-  );
-
 export const choiceSchema = z.string(translateFieldError('choiceRequired'));
 
 export const optionalEmailSchema = createTextSchema(254).regex(
@@ -42,3 +35,20 @@ export const optionalEmailSchema = createTextSchema(254).regex(
 );
 
 export const emailSchema = optionalEmailSchema.min(1, translateFieldError('required'));
+
+/** Accepts typed digits and outputs a number. */
+export function createIntegerSchema(min, max) {
+  const error = translateFieldError('invalidInteger', { min, max });
+  return createRequiredTextSchema()
+    .pipe(z.string().regex(/^\d+$/, error))
+    .transform(Number)
+    .pipe(z.number().min(min, error).max(max, error));
+}
+
+/** Accepts typed text from 0 to 100 and outputs a decimal string. Empty text means 0. */
+export const percentageSchema = createTextSchema()
+  .transform((text) => parseAmountText(text || '0'))
+  .refine(
+    (value) => value !== null && Number(value) <= 100,
+    translateFieldError('invalidPercentage'),
+  );

@@ -173,11 +173,12 @@ test('a retried payment of the whole balance is recorded once', async ({ page, h
   await openDetail(page, hotel, await bookStay(hotel, 0));
   await getButton(page, 'Record payment').click();
   await clickAndDropResponse(getButton(page, 'Save'), '/payments');
-  await expect(getVisibleText(page, 'Paid in full')).toBeVisible();
+  await expect(getVisibleText(page, '€400.00 paid of €400.00')).toBeVisible();
 
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, 'Remove the payment of €400.00')).toHaveCount(1);
+  await getButton(page, 'Open bill').click();
+  await expect(getButton(page, /^Payment/)).toHaveCount(1);
 });
 
 test('a retried guest who completes the list is added once', async ({ page, hotel }) => {

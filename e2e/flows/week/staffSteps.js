@@ -107,7 +107,7 @@ export async function recordDeposit(page) {
   await page.getByRole('radio', { name: 'Transfer' }).click();
   await getButton(page, 'Save').click();
 
-  await expect(getVisibleText(page, /^Paid €50\.00/)).toBeVisible();
+  await expect(getVisibleText(page, /^€50\.00 paid of/)).toBeVisible();
   await getButton(page, 'Back').click();
 }
 

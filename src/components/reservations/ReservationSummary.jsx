@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { getBalanceState } from '../../utils/balances';
 import { appendCountryFlag } from '../../utils/countries';
 import { formatDateRange, formatNightCount } from '../../utils/dateFormats';
 import { countDaysBetween } from '../../utils/dates';
@@ -9,16 +10,24 @@ import { formatMoney } from '../../utils/numberFormats';
 import { joinDetails } from '../../utils/text';
 import { AccessoryRow } from '../AccessoryRow';
 import { Avatar } from '../Avatar';
+import { Icon } from '../Icon';
 import { IconLabel } from '../IconLabel';
-import { Row } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { ReservationStatusPill } from './ReservationStatusPill';
 
 const MIN_NAME_WIDTH = 120;
 
-function describePrice(t, { totalPrice, currency, priceEstimated }) {
-  const price = formatMoney(totalPrice, currency);
+/** A reservation without a bill, such as a cancellation, is shown with its booked price. */
+function describePrice(t, { billAmount, totalPrice, currency, priceEstimated }) {
+  const price = formatMoney(billAmount > 0 ? billAmount : totalPrice, currency);
   return priceEstimated ? t('reservations.estimatedPrice', { price }) : price;
+}
+
+/** Returns the state of the balance, or null if a row has nothing to say about it. */
+function findListedState(reservation) {
+  const state = getBalanceState(reservation);
+  return ['nothingDue', 'unknown'].includes(state.name) ? null : state;
 }
 
 /** Returns the content of ReservationSummary as one label for screen readers. */
@@ -33,12 +42,14 @@ export function describeReservation(t, reservation) {
     formatNightCount(arrival, departure),
     t('common.guestCount', { count: adults + children }),
     describePrice(t, reservation),
-  ].join(', ');
+    findListedState(reservation)?.text,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** The two rows of a reservation's card. */
 export function ReservationSummary({ reservation }) {
-  const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const { arrival, departure, adults, children } = reservation;
   return (
@@ -62,12 +73,34 @@ export function ReservationSummary({ reservation }) {
         <IconLabel icon="calendar-range" text={formatDateRange(arrival, departure)} />
         <IconLabel icon="weather-night" text={countDaysBetween(arrival, departure)} />
         <IconLabel icon="account-multiple-outline" text={adults + children} />
-        <Text variant="section" isTabular style={styles.price}>
-          {describePrice(t, reservation)}
-        </Text>
+        <Amounts reservation={reservation} />
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ price: { marginLeft: 'auto' } });
+function Amounts({ reservation }) {
+  const { t } = useTranslation();
+  const state = findListedState(reservation);
+  const total = describePrice(t, reservation);
+  const repeatsTotal =
+    reservation.balance === reservation.billAmount && !reservation.priceEstimated;
+  const totalTexts = { due: !repeatsTotal && t('bill.ofTotal', { total }), paid: total };
+  return (
+    <Column style={styles.amounts}>
+      <Row gap="xs">
+        {state?.name === 'paid' && <Icon name="check" size={16} color={state.color} />}
+        <Text variant="title" color={state?.color ?? 'textSecondary'} isTabular>
+          {state?.text ?? total}
+        </Text>
+      </Row>
+      {Boolean(totalTexts[state?.name]) && (
+        <Text variant="caption" color="textMuted" isTabular>
+          {totalTexts[state.name]}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ amounts: { marginLeft: 'auto', alignItems: 'flex-end' } });

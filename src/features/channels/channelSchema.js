@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { commissionSchema, createRequiredTextSchema } from '../../utils/validation';
+import { percentageSchema, createRequiredTextSchema } from '../../utils/validation';
 
 export const channelSchema = z.object({
   name: createRequiredTextSchema(),
-  commissionPct: commissionSchema,
+  commissionPct: percentageSchema,
   site: z.string().optional(),
+  collectsPayment: z.boolean().optional(),
   applyToReservations: z.boolean().optional(),
 });

@@ -25,6 +25,7 @@ export const ATTENTION_KINDS = {
   overdue_arrival: { icon: 'account-clock-outline', openItem: openStays },
   overdue_departure: { icon: 'clock-alert-outline', openItem: openStays },
   balance_due: { icon: 'cash-clock', openItem: openStays },
+  refund_due: { icon: 'cash-refund', openItem: openStays },
   failed_registration: { icon: 'shield-alert-outline', tint: 'red', openItem: openStays },
   unregistered_guest: { icon: 'shield-account-outline', openItem: openStays },
   waiting_cancellation: { icon: 'shield-sync-outline', openItem: openStays },

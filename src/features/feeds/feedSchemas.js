@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import {
   choiceSchema,
-  commissionSchema,
+  percentageSchema,
   createTextSchema,
   translateFieldError,
 } from '../../utils/validation';
@@ -20,5 +20,5 @@ export const importSchema = z.object({
 export const newFeedSchema = importSchema.extend({
   channelId: choiceSchema,
   unitId: choiceSchema,
-  commissionPct: commissionSchema,
+  commissionPct: percentageSchema,
 });

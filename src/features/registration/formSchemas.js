@@ -4,6 +4,7 @@ import { TAX_CURRENCY } from './codeLists';
 import {
   choiceSchema,
   createAmountSchema,
+  createIntegerSchema,
   createRequiredTextSchema,
   translateFieldError,
 } from '../../utils/validation';
@@ -11,15 +12,6 @@ import {
 const MAX_SECRET_LENGTH = 200;
 const MAX_IDENTIFIER = 999_999_999;
 const MAX_TAX_RATE = 100;
-
-/** Accepts typed digits and outputs a number. */
-function createIntegerSchema(min, max) {
-  const error = translateFieldError('invalidInteger', { min, max });
-  return createRequiredTextSchema()
-    .pipe(z.string().regex(/^\d+$/, error))
-    .transform(Number)
-    .pipe(z.number().min(min, error).max(max, error));
-}
 
 const secretSchema = z
   .string()
@@ -47,6 +39,7 @@ export const newAccountSchema = storedAccountSchema.extend({
   password: secretSchema.min(1, translateFieldError('required')),
   certificate: z.any().refine(Boolean, translateFieldError('certificateRequired')),
   taxRate: taxAmountSchema,
+  taxValidFrom: choiceSchema,
 });
 
 export const taxRateSchema = z.object({

@@ -3,16 +3,19 @@ import { i18n } from '../../i18n';
 import { formatDateRange } from '../../utils/dateFormats';
 import { appendCancellationWarning } from '../registration/cancellationTexts';
 
-export function confirmCancellation({ mainGuestName, arrival, departure, feedLink, guests }) {
-  const message = i18n.t(feedLink ? 'feeds.cancellation' : 'reservations.cancellation.message', {
+export function describeCancellationEffect({ mainGuestName, arrival, departure, feedLink }) {
+  return i18n.t(feedLink ? 'feeds.cancellation' : 'reservations.cancellation.message', {
     channelName: feedLink?.channelName,
     guestName: mainGuestName,
     dates: formatDateRange(arrival, departure),
   });
+}
+
+export function confirmCancellation(reservation) {
   return confirmAction({
     icon: 'close-circle-outline',
     title: i18n.t('reservations.cancellation.title'),
-    message: appendCancellationWarning(message, guests),
+    message: appendCancellationWarning(describeCancellationEffect(reservation), reservation.guests),
     confirmLabel: i18n.t('reservations.cancellation.confirm'),
     cancelLabel: i18n.t('reservations.cancellation.keep'),
     isDestructive: true,

@@ -1,3 +1,4 @@
+import { getBalanceState } from '../../utils/balances';
 import { getDateInTimeZone } from '../../utils/dates';
 import { formatGuestName } from '../../utils/guestList';
 import { matchesSearchText } from '../../utils/text';
@@ -28,6 +29,8 @@ export function matchesFilters(reservation, filters, timeZone) {
     matchesSelection(reservation.unitId, filters.unit) &&
     matchesSelection(reservation.guestCountry ?? 'unknown', filters.country) &&
     (filters.isSold === undefined || filters.isSold === reservation.isSold) &&
+    (!filters.hasBalance || getBalanceState(reservation).name === 'due') &&
+    (!filters.hasRefundDue || getBalanceState(reservation).name === 'refundDue') &&
     (!filters.priceEstimated || reservation.priceEstimated) &&
     matchesPeriod(reservation, filters, timeZone) &&
     matchesSearchText(getSearchableText(reservation), filters.q ?? '')

@@ -3,6 +3,13 @@ import { getMonthStart, shiftDate, shiftMonth } from '../../utils/dates';
 /** `period` is `{ dateField, from, to }`. The other filters list the values that they accept. */
 export const EMPTY_FILTERS = { period: null, status: [], channel: [], unit: [] };
 
+/** The query parameters of each segment above the list. */
+export const PARAMS_BY_SEGMENT = {
+  all: {},
+  unpaid: { hasBalance: true },
+  refundDue: { hasRefundDue: true },
+};
+
 export function buildFilterParams({ period, ...valueFilters }) {
   return { ...period, ...valueFilters };
 }

@@ -27,6 +27,13 @@ const ACTIONS = [
     tint: 'blue',
     isAvailable: canAddGuest,
   },
+  {
+    name: 'open_bill',
+    icon: 'receipt-text-outline',
+    tint: 'blue',
+    worksOffline: true,
+    isAvailable: () => true,
+  },
   { name: 'record_payment', icon: 'cash', tint: 'green', isAvailable: () => true },
   { name: 'move', icon: 'swap-horizontal', tint: 'purple' },
   { name: 'edit', icon: 'pencil', tint: 'amber', isAvailable: () => true },

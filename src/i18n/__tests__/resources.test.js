@@ -55,6 +55,7 @@ describe.each(SUPPORTED_LANGUAGES.filter((code) => code !== 'en'))('translation 
     expect(appConfig.locales[language].ios).toEqual({
       NSCameraUsageDescription: expect.any(String),
       NSFaceIDUsageDescription: expect.any(String),
+      NSPhotoLibraryUsageDescription: expect.any(String),
     });
   });
 });

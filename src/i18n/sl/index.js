@@ -1,9 +1,11 @@
 import account from './account.json';
+import bill from './bill.json';
 import calendar from './calendar.json';
 import channels from './channels.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import errors from './errors.json';
+import extras from './extras.json';
 import feeds from './feeds.json';
 import guests from './guests.json';
 import history from './history.json';
@@ -24,11 +26,13 @@ import units from './units.json';
 
 export const slovenianTexts = {
   ...account,
+  ...bill,
   ...calendar,
   ...channels,
   ...common,
   ...dashboard,
   ...errors,
+  ...extras,
   ...feeds,
   ...guests,
   ...history,

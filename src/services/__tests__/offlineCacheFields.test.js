@@ -8,8 +8,11 @@ import {
 
 // No query with PERSISTED_QUERY reads these. Every other GET response counts as persisted.
 const UNPERSISTED_PATHS = [
+  '/account',
   '/account/deletion',
   '/availability',
+  '/availability/surcharges',
+  '/billing-profile',
   '/blocks/affected-reservations',
   '/calendar-feeds/{id}',
   '/calendar/move-proposal',
@@ -20,13 +23,16 @@ const UNPERSISTED_PATHS = [
   '/imports/progress',
   '/locale-options',
   '/properties/{id}',
+  '/properties/{id}/deletion',
   '/pushes',
   '/registration/monthly-report',
   '/registration/retention',
   '/registration/settings',
+  '/reservations/{id}/bill-details',
   '/reservations/{id}/check-out-preview',
   '/reservations/{id}/move-quotes',
   '/reservations/{id}/registration-cancellations',
+  '/reservations/{id}/proposed-charges',
   '/reservations/{id}/tax-correction',
   '/settlements',
   '/settlements/preview',

@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,16 +6,15 @@ import {
   ChipField,
   ErrorNotice,
   FormScreen,
-  Icon,
-  ListRow,
+  PercentageField,
   SaveForm,
-  Switch,
+  SwitchField,
   TextField,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildChannelCreation, buildChannelUpdate } from '../../../queries/channels';
 import { useCurrentProperty } from '../../../session/currentProperty';
-import { formatAmountText } from '../../../utils/amounts';
+import { formatPercentageText } from '../../../utils/amounts';
 import { channelSchema } from '../channelSchema';
 import { useChannelRemoval } from '../hooks/useChannelRemoval';
 
@@ -49,17 +47,20 @@ export function ChannelFormScreen({ route }) {
             submitBehavior="submit"
             onSubmitEditing={() => mutationForm.form.setFocus('commissionPct')}
           />
-          <TextField
+          <PercentageField
             control={mutationForm.form.control}
             name="commissionPct"
             label={t('channels.commission')}
             hint={t('channels.commissionHint')}
-            placeholder="0"
-            inputMode="decimal"
-            selectTextOnFocus
-            trailing={<Icon name="percent-outline" size={18} color="textMuted" />}
           />
-          {channel && <ApplyToReservationsRow control={mutationForm.form.control} />}
+          {channel && (
+            <SwitchField
+              control={mutationForm.form.control}
+              name="applyToReservations"
+              label={t('channels.applyToReservations')}
+              hint={t('channels.applyToReservationsHint')}
+            />
+          )}
         </Card>
         {channel && !channel.isDefault && <SiteCard control={mutationForm.form.control} />}
         <ErrorNotice error={removal.error} />
@@ -78,26 +79,19 @@ export function ChannelFormScreen({ route }) {
   );
 }
 
-function ApplyToReservationsRow({ control }) {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: 'applyToReservations' });
-  const label = t('channels.applyToReservations');
-  return (
-    <ListRow
-      title={label}
-      subtitle={t('channels.applyToReservationsHint')}
-      trailing={<Switch label={label} value={field.value} onValueChange={field.onChange} />}
-    />
-  );
-}
-
-/** The server proposes `site` from a new channel's name, so only an edit shows this card. */
+/** The server proposes both fields from a new channel's name, so only an edit shows this card. */
 function SiteCard({ control }) {
   const { t } = useTranslation();
   const options = SITES.map((value) => ({ value, label: t(`channels.sites.${value}`) }));
   return (
     <Card>
       <ChipField control={control} name="site" label={t('channels.site')} options={options} />
+      <SwitchField
+        control={control}
+        name="collectsPayment"
+        label={t('channels.collectsPayment')}
+        hint={t('channels.collectsPaymentHint')}
+      />
     </Card>
   );
 }
@@ -109,8 +103,12 @@ function useChannelForm(channel) {
     schema: channelSchema,
     defaultValues: {
       name: channel?.name ?? '',
-      commissionPct: channel ? formatAmountText(String(Number(channel.commissionPct))) : '',
-      ...(channel && { site: channel.site, applyToReservations: false }),
+      commissionPct: channel ? formatPercentageText(channel.commissionPct) : '',
+      ...(channel && {
+        site: channel.site,
+        collectsPayment: channel.collectsPayment,
+        applyToReservations: false,
+      }),
     },
     ...(channel ? buildChannelUpdate(channel.id) : buildChannelCreation(propertyId)),
   });

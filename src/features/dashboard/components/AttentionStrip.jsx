@@ -4,13 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Text, Touchable } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
+import { formatMoney } from '../../../utils/numberFormats';
 import { describeTimeLeft } from '../../registration/deadlines';
 import { ATTENTION_KINDS } from '../attentionKinds';
 
 export function AttentionStrip({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { currency } = useCurrentProperty();
   const { colors } = useTheme();
   // A newer server can send kinds that this version of the app does not have.
   const items = dashboard.attentionItems.filter((item) => item.kind in ATTENTION_KINDS);
@@ -31,6 +34,11 @@ export function AttentionStrip({ dashboard }) {
             <Text variant="label" color={tint} style={styles.label}>
               {label}
             </Text>
+            {item.balanceTotal && (
+              <Text variant="secondary" color={tint} isTabular>
+                {formatMoney(Math.abs(item.balanceTotal), currency)}
+              </Text>
+            )}
             {item.dueAt && <TimeLeft dueAt={item.dueAt} color={tint} />}
             <Icon name="chevron-right" size={18} color={tint} />
           </Touchable>

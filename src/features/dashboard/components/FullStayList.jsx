@@ -7,6 +7,7 @@ import { StayRow } from './StayRow';
 import { Card, Column, EmptyState, SearchField, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { matchesSearchText } from '../../../utils/text';
+import { BalanceTotal } from '../../billing/components/BalanceTotal';
 
 const MAX_STAYS_WITHOUT_SEARCH = 8;
 
@@ -14,7 +15,7 @@ const MAX_STAYS_WITHOUT_SEARCH = 8;
 export function FullStayList({ list, listName, actions, refreshControl }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const { stays, count, balances } = list;
+  const { stays, count, balances, balanceTotal } = list;
   const isSearchable = stays.length > MAX_STAYS_WITHOUT_SEARCH || searchText !== '';
   const matchingStays = stays.filter(({ mainGuestName, unitName, reference }) =>
     matchesSearchText(`${mainGuestName} ${unitName} ${reference}`, searchText),
@@ -26,6 +27,7 @@ export function FullStayList({ list, listName, actions, refreshControl }) {
         {isSearchable && (
           <SearchField placeholder={t('dashboard.searchPlaceholder')} onSearch={setSearchText} />
         )}
+        {balanceTotal && <BalanceTotal balanceTotal={balanceTotal} />}
         <Text aria-live="polite" variant="captionStrong" color="textMuted">
           {matchingStays.length < count
             ? t('dashboard.shownStayCount', { shownCount: matchingStays.length, count })

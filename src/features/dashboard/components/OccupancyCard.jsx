@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { DateStepper } from './DateStepper';
 import { OccupancyRing } from './OccupancyRing';
 import { WeekBars } from './WeekBars';
-import { Card, Column, Row, SkeletonBlock, Text } from '../../../components';
+import { Card, Column, DateStepper, Row, SkeletonBlock, Text } from '../../../components';
 import { spacing } from '../../../theme';
 
 // On a narrower screen, bars beside the ring would be too thin to tap.

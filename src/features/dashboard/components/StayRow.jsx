@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Avatar, ListRow, ReservationStatusPill, Row, Text } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useCurrentProperty } from '../../../session/currentProperty';
+import { getBalanceState } from '../../../utils/balances';
 import { appendCountryFlag } from '../../../utils/countries';
-import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { describeStayDates, getRowAction } from '../stayLists';
 import { RowActionButton } from './RowActionButton';
@@ -20,9 +20,10 @@ export function StayRow({ stay, listName, balance, actions }) {
   function renderAccessory() {
     if (actionName) return null;
     if (balance) {
+      const { color, amount } = getBalanceState({ balance, currency });
       return (
-        <Text variant="section" color="warning" isTabular>
-          {formatMoney(balance, currency)}
+        <Text variant="section" color={color} isTabular>
+          {amount}
         </Text>
       );
     }

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +7,9 @@ import {
   Column,
   EmptyState,
   FLOATING_BUTTON_CLEARANCE,
+  IconTile,
+  ListCard,
+  ListRow,
   QueryContent,
   Row,
   Screen,
@@ -57,6 +60,7 @@ export function DashboardScreen() {
           {...sectionProps}
         />
         <StaySection listName="departures" {...sectionProps} />
+        {dashboard.date <= today && <TakingsLink date={dashboard.date} />}
         <StaySection listName="inHouse" {...sectionProps} />
         <StaySection listName="newestReservations" {...sectionProps} />
       </Column>
@@ -108,6 +112,21 @@ function DashboardSkeleton() {
       <SkeletonBlock width="30%" height={20} />
       <SkeletonCard rowCount={4} />
     </Skeleton>
+  );
+}
+
+function TakingsLink({ date }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="cash-register" />}
+        title={t('takings.title')}
+        subtitle={t('takings.hint')}
+        onPress={() => navigation.navigate('Takings', { date })}
+      />
+    </ListCard>
   );
 }
 

@@ -8,11 +8,10 @@ import {
   ChipField,
   DiscardGuard,
   FormLayout,
-  Icon,
   Notice,
+  PercentageField,
   SelectField,
   SubmitFooter,
-  TextField,
 } from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
@@ -92,15 +91,11 @@ export function NewFeedForm({ channels, units }) {
           options={buildNameOptions(units)}
         />
         {!channel.isDefault && (
-          <TextField
+          <PercentageField
             control={control}
             name="commissionPct"
             label={t('channels.commission')}
             hint={t('feeds.form.commissionHint', { channelName: channel.name })}
-            placeholder="0"
-            inputMode="decimal"
-            selectTextOnFocus
-            trailing={<Icon name="percent-outline" size={18} color="textMuted" />}
           />
         )}
       </Card>

@@ -11,6 +11,7 @@ import { useTheme } from '../../../theme';
 const EXPORTS = [
   { kind: 'reservations', icon: 'book-open-page-variant', tint: 'blue' },
   { kind: 'nights', icon: 'bed', tint: 'green' },
+  { kind: 'charges', icon: 'cart-outline', tint: 'purple' },
   { kind: 'payments', icon: 'cash-multiple', tint: 'amber' },
 ];
 const GUEST_BOOK = { kind: 'guestBook', icon: 'card-account-details-outline', tint: 'purple' };

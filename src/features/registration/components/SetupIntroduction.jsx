@@ -19,7 +19,7 @@ const REQUIREMENTS = [
   { name: 'taxRate', icon: 'cash-multiple', tint: 'amber' },
 ];
 
-export function SetupIntroduction() {
+export function SetupIntroduction({ taxValidFrom }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -47,7 +47,9 @@ export function SetupIntroduction() {
         <Button
           label={t('registration.setup.start')}
           requiresConnection
-          onPress={() => navigation.navigate('RegistrationAccountForm', { account: null })}
+          onPress={() =>
+            navigation.navigate('RegistrationAccountForm', { account: null, taxValidFrom })
+          }
         />
       </BottomBar>
     </>

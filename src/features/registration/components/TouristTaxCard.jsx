@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { GuestTaxRow } from './GuestTaxRow';
-import { Column, ListCard, SectionHeader, Text } from '../../../components';
+import { Column, ListCard, SectionHeader, Text, ValueRow } from '../../../components';
 import { spacing } from '../../../theme';
 import { countUnlistedGuests } from '../../../utils/guestList';
 import { formatMoney } from '../../../utils/numberFormats';
@@ -37,9 +37,20 @@ export function TouristTaxCard({ reservation }) {
           currency={currency}
         />
       ))}
-      {guests.length > 0 && unlistedCount > 0 && (
+      {touristTax.unlistedAmount > 0 && (
+        <ValueRow
+          title={
+            touristTax.isEstimate
+              ? t('touristTax.unlistedGuests', { count: unlistedCount })
+              : t('touristTax.otherGuests')
+          }
+          subtitle={touristTax.isEstimate && t('touristTax.estimateHint')}
+          value={formatMoney(touristTax.unlistedAmount, currency)}
+        />
+      )}
+      {!reservation.isActive && (
         <Text variant="secondary" color="textSecondary" style={styles.row}>
-          {t('touristTax.unlistedGuests', { count: unlistedCount })}
+          {t('touristTax.storedHint')}
         </Text>
       )}
     </ListCard>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AmountField,
   Card,
+  DateField,
   FormScreen,
   Notice,
   PasswordField,
@@ -12,6 +13,7 @@ import {
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildRegistrationAccountUpdate } from '../../../queries/registration';
 import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { TAX_CURRENCY } from '../codeLists';
 import { CertificateFields } from '../components/CertificateFields';
 import { FacilityFields } from '../components/FacilityFields';
@@ -21,8 +23,9 @@ import { newAccountSchema, storedAccountSchema } from '../formSchemas';
 /** Edits the route parameter `account`, or sets registration up if it is null. */
 export function AccountFormScreen({ route }) {
   const { t } = useTranslation();
-  const { account } = route.params;
-  const editor = useAccountForm(account);
+  const today = useToday();
+  const { account, taxValidFrom = today } = route.params;
+  const editor = useAccountForm(account, taxValidFrom);
   const { control, setFocus } = editor.form;
   const title = account ? t('registration.account.title') : t('registration.setup.start');
 
@@ -64,6 +67,13 @@ export function AccountFormScreen({ route }) {
               label={t('touristTax.rate.amount')}
               hint={t('touristTax.rate.amountHint')}
             />
+            <DateField
+              control={control}
+              name="taxValidFrom"
+              label={t('touristTax.rate.validFrom')}
+              hint={t('touristTax.rate.validFromHint')}
+              today={today}
+            />
           </Card>
         )}
         <Notice tint="grey" icon="lock-outline" message={t('registration.account.privacy')} />
@@ -73,7 +83,7 @@ export function AccountFormScreen({ route }) {
 }
 
 /** Edits `account`, or sets registration up if it is null. */
-function useAccountForm(account) {
+function useAccountForm(account, taxValidFrom) {
   const propertyId = useCurrentProperty().id;
   const schema = account ? storedAccountSchema : newAccountSchema;
 
@@ -86,6 +96,7 @@ function useAccountForm(account) {
       passphrase: '',
       ...getFacilityFormValues(account),
       taxRate: '',
+      taxValidFrom,
     },
     ...buildRegistrationAccountUpdate(propertyId),
   });

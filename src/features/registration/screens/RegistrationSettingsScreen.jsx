@@ -34,7 +34,8 @@ export function RegistrationSettingsScreen() {
   const refreshControl = useRefreshControl(settingsQuery.refetch);
 
   function renderSettings(settings) {
-    if (!settings.account) return <SetupIntroduction />;
+    if (!settings.account)
+      return <SetupIntroduction taxValidFrom={settings.proposedTaxValidFrom} />;
     return (
       <ScreenScrollView refreshControl={refreshControl}>
         <SettingsNotices settings={settings} />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   AmountField,
   Card,
-  confirmAction,
   DateField,
+  DeleteButton,
   FormScreen,
   Icon,
   SaveForm,
@@ -12,15 +12,16 @@ import {
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { useWrite } from '../../../hooks/useWrite';
-import { i18n } from '../../../i18n';
-import { buildTaxRateEdit, buildTaxRateWrite } from '../../../queries/registration';
-import { deleteTaxRate, saveTaxRate, updateTaxRate } from '../../../services/touristTax';
+import {
+  buildTaxRateCreation,
+  buildTaxRateDeletion,
+  buildTaxRateUpdate,
+} from '../../../queries/registration';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
 import { formatAmountText } from '../../../utils/amounts';
 import { formatDate } from '../../../utils/dateFormats';
 import { TAX_CURRENCY } from '../codeLists';
-import { DeleteButton } from '../components/DeleteButton';
 import { taxRateSchema } from '../formSchemas';
 
 const DEFAULT_PARTIAL_PCT = 50;
@@ -32,24 +33,6 @@ export function TaxRateFormScreen({ route }) {
   const propertyId = useCurrentProperty().id;
   const today = useToday();
 
-  function addRate(values, key) {
-    return sendWithPastStaysConfirmation((confirmation) =>
-      saveTaxRate({ propertyId, ...values, ...confirmation }, key),
-    );
-  }
-
-  function updateRate(values, key) {
-    return sendWithPastStaysConfirmation((confirmation) =>
-      updateTaxRate(rate.id, { ...values, ...confirmation }, key),
-    );
-  }
-
-  function deleteRate(_, key) {
-    return sendWithPastStaysConfirmation((confirmation) =>
-      deleteTaxRate(rate.id, confirmation, key),
-    );
-  }
-
   const editor = useMutationForm({
     schema: taxRateSchema,
     defaultValues: {
@@ -57,9 +40,9 @@ export function TaxRateFormScreen({ route }) {
       validFrom: rate?.validFrom ?? today,
       partialPct: String(rate?.partialPct ?? DEFAULT_PARTIAL_PCT),
     },
-    ...(rate ? buildTaxRateEdit(updateRate) : buildTaxRateWrite(addRate)),
+    ...(rate ? buildTaxRateUpdate(rate.id) : buildTaxRateCreation(propertyId)),
   });
-  const deletion = useWrite(buildTaxRateWrite(deleteRate));
+  const deletion = useWrite(buildTaxRateDeletion(rate?.id));
   const { control } = editor.form;
 
   return (
@@ -112,22 +95,4 @@ export function TaxRateFormScreen({ route }) {
       </SaveForm>
     </FormScreen>
   );
-}
-
-/** If `sendChange({ changePastStays })` is refused because of past stays, asks and repeats it. */
-async function sendWithPastStaysConfirmation(sendChange) {
-  try {
-    return await sendChange({ changePastStays: false });
-  } catch (error) {
-    if (error.code !== 'past_stays_affected') throw error;
-    const isConfirmed = await confirmAction({
-      icon: 'history',
-      title: i18n.t('touristTax.pastStays.question', { count: error.details.stayCount }),
-      message: i18n.t('touristTax.pastStays.message'),
-      confirmLabel: i18n.t('touristTax.pastStays.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) throw error;
-    return sendChange({ changePastStays: true });
-  }
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormScreen, SaveForm, SelectField, Text } from '../../../components';
+import { Card, DeleteButton, FormScreen, SaveForm, SelectField, Text } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { useWrite } from '../../../hooks/useWrite';
 import { buildUnitFacilityRemoval, buildUnitFacilityUpdate } from '../../../queries/registration';
 import { useUnitsQuery } from '../../../queries/units';
 import { buildNameOptions } from '../../../utils/options';
-import { DeleteButton } from '../components/DeleteButton';
 import { FacilityFields } from '../components/FacilityFields';
 import { getFacilityFormValues, omitUnchangedSerialNumber } from '../facilityValues';
 import { unitFacilitySchema } from '../formSchemas';

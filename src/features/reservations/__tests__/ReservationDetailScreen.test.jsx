@@ -40,7 +40,7 @@ test('an imported past stay shows no amount to pay', async () => {
   await renderDetail({ status: 'checked_out', paymentsUnknown: true });
 
   await screen.findByText('Imported without its payments');
-  expect(screen.queryByText(/to pay/)).toBeNull();
+  expect(screen.queryByText(/ due$/)).toBeNull();
 });
 
 test('an action that the server does not allow is absent', async () => {
@@ -79,10 +79,11 @@ test('an estimated price is marked', async () => {
 });
 
 test.each([
-  [{ paidAmount: '200.00', balance: '470.00' }, '€470.00 to pay'],
-  [{ paidAmount: '670.00', balance: '0.00' }, 'Paid in full'],
-  [{ paidAmount: '700.00', balance: '-30.00' }, '€30.00 overpaid'],
-  [{ paidAmount: '200.00', balance: '-200.00', status: 'no_show' }, 'Nothing to pay'],
+  [{ paidAmount: '200.00', balance: '470.00' }, '€470.00 due'],
+  [{ paidAmount: '670.00', balance: '0.00' }, 'Paid'],
+  [{ paidAmount: '700.00', balance: '-30.00' }, '€30.00 to refund'],
+  [{ paidAmount: '200.00', balance: '-200.00', status: 'no_show' }, '€200.00 to refund'],
+  [{ billAmount: '0.00', balance: '0.00', status: 'cancelled' }, 'Nothing to pay'],
 ])('the balance of %j reads "%s"', async (fields, expectedText) => {
   await renderDetail(fields);
 

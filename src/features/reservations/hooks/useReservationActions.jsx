@@ -22,6 +22,7 @@ const SCREENS_BY_ACTION = {
   edit: 'EditReservation',
   history: 'ReservationHistory',
   move: 'MoveReservation',
+  open_bill: 'Bill',
   record_payment: 'PaymentForm',
   scan_id: 'ScanDocument',
 };
@@ -92,7 +93,10 @@ export function useReservationActions({ offersRebooking = true } = {}) {
         openSheet({ name: actionName, reservation });
         break;
       case 'cancel':
-        if (await confirmCancellation(reservation)) changeStatus(actionName, reservation);
+        if (reservation.paidAmount > 0) openSheet({ name: actionName, reservation });
+        else if (await confirmCancellation(reservation)) {
+          changeStatus(actionName, reservation, { expectedBalance: '0' });
+        }
         break;
       case 'release_nights':
         if (await confirmRelease(reservation)) changeStatus(actionName, reservation);

@@ -16,11 +16,11 @@ import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useReservationQuery } from '../../../queries/reservations';
 import { selectProperty } from '../../../stores/preferencesStore';
+import { BalanceCard } from '../../billing/components/BalanceCard';
 import { ExtensionQuestion } from '../../feeds/components/ExtensionQuestion';
 import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
 import { FeedNotice } from '../../feeds/components/FeedNotice';
 import { GuestListCard } from '../../guests/components/GuestListCard';
-import { BalanceCard } from '../../payments/components/BalanceCard';
 import { OpenCancellationNotices } from '../../registration/components/OpenCancellationNotices';
 import { TouristTaxCard } from '../../registration/components/TouristTaxCard';
 import { ActionTiles } from '../components/actions/ActionTiles';
@@ -68,16 +68,14 @@ export function ReservationDetailScreen({ route }) {
               <OpenCancellationNotices reservationId={reservation.id} />
               <StayCard reservation={reservation} />
               <ActionTiles reservation={reservation} actions={actions} />
+              <BalanceCard reservation={reservation} />
               {reservation.note !== '' && (
                 <Card title={t('reservations.detail.note')}>
                   <Text selectable>{reservation.note}</Text>
                 </Card>
               )}
               <GuestListCard reservation={reservation} />
-              <BalanceCard
-                reservation={reservation}
-                onRecordPress={() => actions.runAction('record_payment', reservation)}
-              />
+
               {reservation.touristTax && <TouristTaxCard reservation={reservation} />}
               <FeedLinkCard reservation={reservation} />
               <BookingDetailsCard reservation={reservation} actions={actions} />

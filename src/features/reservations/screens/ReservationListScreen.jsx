@@ -2,7 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge, HeaderButton, Screen, SearchField } from '../../../components';
+import {
+  CountBadge,
+  HeaderButton,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useReservationListQuery } from '../../../queries/reservations';
 import { PropertyHeader } from '../../../session/PropertyHeader';
@@ -12,6 +18,7 @@ import { NoMatchesState, NoReservationsState } from '../components/list/ListEmpt
 import { ReservationList } from '../components/list/ReservationList';
 import { NewReservationButton } from '../components/NewReservationButton';
 import { useListFilters } from '../hooks/useListFilters';
+import { PARAMS_BY_SEGMENT } from '../listFilters';
 
 /** The route parameter `shouldFocusSearch` focuses the search field once. */
 export function ReservationListScreen({ route, navigation }) {
@@ -20,9 +27,10 @@ export function ReservationListScreen({ route, navigation }) {
   const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
   const [isOverviewOpen, setIsOverviewOpen] = useState(false);
+  const [segment, setSegment] = useState('all');
   const listFilters = useListFilters();
   const hasFilters = listFilters.activeCount > 0;
-  const params = { ...listFilters.params, q: searchText };
+  const params = { ...listFilters.params, ...PARAMS_BY_SEGMENT[segment], q: searchText };
   const listQuery = useReservationListQuery(params);
   useRefetchOnFocus(listQuery);
 
@@ -64,7 +72,7 @@ export function ReservationListScreen({ route, navigation }) {
     hasFilters || searchText ? (
       <NoMatchesState hasFilters={hasFilters} onClearFilters={listFilters.clearFilters} />
     ) : (
-      <NoReservationsState />
+      <NoReservationsState segment={segment} />
     );
 
   return (
@@ -74,6 +82,15 @@ export function ReservationListScreen({ route, navigation }) {
           ref={searchInputRef}
           placeholder={t('reservations.searchPlaceholder')}
           onSearch={setSearchText}
+        />
+        <SegmentedControl
+          label={t('reservations.segments.label')}
+          options={Object.keys(PARAMS_BY_SEGMENT).map((value) => ({
+            value,
+            label: t(`reservations.segments.${value}`),
+          }))}
+          value={segment}
+          onChange={setSegment}
         />
       </View>
       <FilterBar
@@ -108,6 +125,6 @@ function FilterButton({ activeCount, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  search: { padding: spacing.lg, paddingBottom: spacing.sm },
+  search: { padding: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
   badge: { top: 2, right: 0 },
 });

@@ -24,12 +24,22 @@ export function OwnerGroup() {
         value={units?.filter((unit) => unit.active).length}
         onPress={() => navigation.navigate('Units')}
       />
+      <ListRow
+        leading={<IconTile icon="tag-multiple-outline" />}
+        title={t('extras.title')}
+        onPress={() => navigation.navigate('Extras')}
+      />
       <ChannelsRow />
       <ListRow
         leading={<IconTile icon="account-group-outline" />}
         title={t('settings.team')}
         value={team?.members.length}
         onPress={() => navigation.navigate('Team')}
+      />
+      <ListRow
+        leading={<IconTile icon="receipt-text-outline" />}
+        title={t('billPdf.profile.title')}
+        onPress={() => navigation.navigate('BillingProfile')}
       />
       {isInSlovenia(property) && <RegistrationSettingsRow property={property} />}
       <ListRow

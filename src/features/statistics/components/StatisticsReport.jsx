@@ -11,7 +11,7 @@ import {
   ValueRow,
 } from '../../../components';
 import { formatMoney } from '../../../utils/numberFormats';
-import { ICONS_BY_METHOD } from '../../payments/paymentMethods';
+import { ICONS_BY_METHOD } from '../../billing/paymentMethods';
 import { useDrillDown } from '../hooks/useDrillDown';
 import { formatPeriod } from '../periods';
 import { BookingFiguresCard } from './BookingFiguresCard';
@@ -40,6 +40,7 @@ export function StatisticsReport({ statistics, period, onChoosePeriod }) {
           <UnitRevenueCard statistics={statistics} period={period} />
           <DonutCard dimension="channel" statistics={statistics} period={period} />
           <DonutCard dimension="country" statistics={statistics} period={period} />
+          <TotalRevenueCard statistics={statistics} />
           <NetRevenueCard statistics={statistics} period={period} />
           <WeekdayCard weekdays={statistics.occupancyByWeekday} />
           <BookingFiguresCard statistics={statistics} period={period} />
@@ -70,6 +71,7 @@ function EmptyReport({ statistics, period, onChoosePeriod }) {
       {statistics.cancelledCount > 0 && (
         <BookingFiguresCard statistics={statistics} period={period} />
       )}
+      <TotalRevenueCard statistics={statistics} />
       <PaymentsCard statistics={statistics} />
     </>
   );
@@ -96,6 +98,27 @@ function EstimateNotice({ statistics: { estimatedRevenue, currency }, period }) 
         }
       />
     </Notice>
+  );
+}
+
+/** Without extras or fees, the total would only repeat the headline's revenue. */
+function TotalRevenueCard({ statistics }) {
+  const { t } = useTranslation();
+  const { extrasRevenue, feeRevenue, totalRevenue, currency } = statistics;
+  if (!(extrasRevenue > 0 || feeRevenue > 0)) return null;
+
+  return (
+    <RowsCard title={t('statistics.figures.totalRevenue.name')}>
+      {['revenue', 'extrasRevenue', 'feeRevenue'].map((name) => (
+        <ValueRow
+          key={name}
+          title={t(`statistics.revenueParts.${name}`)}
+          value={formatMoney(statistics[name], currency)}
+        />
+      ))}
+      <Divider />
+      <ValueRow title={t('statistics.total')} value={formatMoney(totalRevenue, currency)} isTotal />
+    </RowsCard>
   );
 }
 

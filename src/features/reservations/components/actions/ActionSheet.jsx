@@ -23,10 +23,14 @@ import { useCurrentProperty } from '../../../../session/currentProperty';
 import { spacing } from '../../../../theme';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { joinDetails } from '../../../../utils/text';
+import { CancellationFeeForm } from '../../../billing/components/CancellationFeeForm';
+import { CancellationWarning } from '../../../registration/components/CancellationWarning';
+import { describeCancellationEffect } from '../../actionConfirmations';
 
 const CONTENTS_BY_NAME = {
   menu: ActionMenu,
   check_out: CheckOutForm,
+  cancel: PaidCancellationForm,
   no_show: NoShowForm,
   message: MessageOptions,
   rebooking: RebookingOffer,
@@ -77,6 +81,23 @@ function ContentSkeleton() {
       <SkeletonRow />
       <SkeletonRow />
     </Skeleton>
+  );
+}
+
+function PaidCancellationForm({ reservation, actions }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text color="textSecondary">{describeCancellationEffect(reservation)}</Text>
+      <CancellationFeeForm
+        reservation={reservation}
+        submitLabel={t('reservations.cancellation.confirm')}
+        isPending={actions.pendingChange !== null}
+        onSubmit={(fields) => actions.changeStatus('cancel', reservation, fields)}
+      >
+        <CancellationWarning guests={reservation.guests} />
+      </CancellationFeeForm>
+    </>
   );
 }
 

@@ -1,38 +1,43 @@
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Field, RadioCards } from '../../../../components';
+import {
+  Button,
+  Card,
+  Field,
+  FieldRow,
+  QueryContent,
+  RadioCards,
+  SegmentedControl,
+  Skeleton,
+  SkeletonCard,
+  SkeletonValueRow,
+  Stepper,
+  TextButton,
+} from '../../../../components';
+import { useCheckOutPreviewQuery } from '../../../../queries/bills';
 import { useToday } from '../../../../session/useToday';
+import { spacing } from '../../../../theme';
 import { formatDate } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
+import { countUnlistedGuests } from '../../../../utils/guestList';
 import { formatMoney } from '../../../../utils/numberFormats';
-import { getSettlement } from '../../../payments/balance';
-import { SettlementFields } from '../../../payments/components/SettlementFields';
+import { CLOSING_PAYMENT_VALUES, confirmClosingPayments } from '../../../billing/closingPayments';
+import { BillLines } from '../../../billing/components/BillLines';
+import { ClosingPaymentFields } from '../../../billing/components/ClosingPaymentFields';
 
-/** Returns the ways to check out, each with its request fields and the balance that results. */
-function listPlans({ totalPrice, balance, touristTax, earlyCheckOut }) {
-  const unchangedPlan = {
-    name: 'keepStay',
-    totalPrice,
-    taxAmount: touristTax?.amount,
-    balance,
-    fields: {},
-  };
+/** Returns the ways to end the stay, each with its price and its request fields. */
+function listPlans({ totalPrice, earlyCheckOut }) {
+  const unchangedPlan = { name: 'keepStay', totalPrice, fields: {} };
   if (!earlyCheckOut) return [unchangedPlan];
-  const { reducedPrice, reducedBalance, touristTaxAmount: taxAmount } = earlyCheckOut;
+  const { reducedPrice } = earlyCheckOut;
   return [
-    {
-      name: 'keepPrice',
-      totalPrice,
-      taxAmount,
-      balance: earlyCheckOut.balance,
-      fields: { shortenStay: true },
-    },
+    { name: 'keepPrice', totalPrice, fields: { shortenStay: true } },
     {
       name: 'reducePrice',
       totalPrice: reducedPrice,
-      taxAmount,
-      balance: reducedBalance,
       fields: { shortenStay: true, totalPrice: reducedPrice },
     },
     unchangedPlan,
@@ -43,14 +48,43 @@ export function CheckOutForm({ reservation, actions }) {
   const { t } = useTranslation();
   const today = useToday();
   const [planName, setPlanName] = useState(null);
-  const [method, setMethod] = useState(null);
+  const [party, setParty] = useState(null);
+  const form = useForm({ defaultValues: CLOSING_PAYMENT_VALUES });
   const plans = listPlans(reservation);
   const plan = plans.find(({ name }) => name === planName) ?? plans[0];
+  const options = { ...plan.fields, ...party };
+  const changesBill = reservation.isActive && Boolean(reservation.earlyCheckOut || party);
+  const previewQuery = useCheckOutPreviewQuery(reservation.id, options, { enabled: changesBill });
 
-  function checkOut() {
-    const settlement = getSettlement(plan.balance);
-    const payment = settlement && method ? { ...settlement, method, date: today } : undefined;
-    actions.changeStatus('check_out', reservation, { ...plan.fields, payment });
+  async function checkOut(result) {
+    const paymentFields = await confirmClosingPayments(form, result, today);
+    if (paymentFields)
+      actions.changeStatus('check_out', reservation, { ...options, ...paymentFields });
+  }
+
+  /** `result` is the reservation as the check-out will leave it, before its payments. */
+  function renderBill(result) {
+    return (
+      <>
+        <Card style={styles.bill}>
+          <BillLines reservation={result} />
+        </Card>
+        <ClosingPaymentFields
+          form={form}
+          balance={result.balance}
+          currency={result.currency}
+          canSplit
+        />
+        <Button
+          icon="logout"
+          label={t('reservations.actions.check_out')}
+          requiresConnection
+          disabled={changesBill && previewQuery.isPlaceholderData}
+          isLoading={actions.pendingChange !== null}
+          onPress={() => checkOut(result)}
+        />
+      </>
+    );
   }
 
   return (
@@ -63,23 +97,30 @@ export function CheckOutForm({ reservation, actions }) {
           onChange={setPlanName}
         />
       )}
-      <SettlementFields
-        balance={plan.balance}
-        totalPrice={plan.totalPrice}
-        taxAmount={plan.taxAmount}
-        paidAmount={reservation.paidAmount}
-        currency={reservation.currency}
-        method={method}
-        onMethodChange={setMethod}
-      />
-      <Button
-        icon="logout"
-        label={t('reservations.actions.check_out')}
-        requiresConnection
-        isLoading={actions.pendingChange !== null}
-        onPress={checkOut}
-      />
+      {countUnlistedGuests(reservation) > 0 && (
+        <UnlistedGuestsField
+          reservation={reservation}
+          party={party}
+          onChange={setParty}
+          onAddPress={() => actions.runAction('add_guest', reservation)}
+        />
+      )}
+      {changesBill ? (
+        <QueryContent query={previewQuery} skeleton={<BillSkeleton />}>
+          {renderBill}
+        </QueryContent>
+      ) : (
+        renderBill(reservation)
+      )}
     </>
+  );
+}
+
+function BillSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonCard rowCount={4} RowComponent={SkeletonValueRow} />
+    </Skeleton>
   );
 }
 
@@ -107,3 +148,67 @@ function EarlyCheckOutField({ reservation, plans, planName, onChange }) {
     </Field>
   );
 }
+
+/** `party` is the `{ adults, children }` that really stayed, or null for the booked party. */
+function UnlistedGuestsField({ reservation, party, onChange, onAddPress }) {
+  const { t } = useTranslation();
+  const listedCount = reservation.guests.length;
+  const adults = Math.max(Math.min(reservation.adults, listedCount), 1);
+  const listedParty = { adults, children: Math.max(listedCount - adults, 0) };
+  const label = t('reservations.checkOut.unlistedGuests', {
+    count: countUnlistedGuests(reservation),
+  });
+  const options = [
+    { value: false, label: t('reservations.checkOut.allStayed') },
+    { value: true, label: t('reservations.checkOut.fewerCame') },
+  ];
+
+  function renderStepper(name, min) {
+    const stepperLabel = t(`history.fields.${name}`);
+    return (
+      <Field label={stepperLabel}>
+        <Stepper
+          label={stepperLabel}
+          value={party[name]}
+          min={min}
+          max={reservation[name]}
+          onChange={(count) => onChange({ ...party, [name]: count })}
+        />
+      </Field>
+    );
+  }
+
+  return (
+    <>
+      <Field
+        label={label}
+        action={
+          <TextButton
+            label={t('reservations.actions.add_guest')}
+            isInline
+            requiresConnection
+            onPress={onAddPress}
+          />
+        }
+      >
+        <SegmentedControl
+          label={label}
+          options={options}
+          value={party !== null}
+          onChange={(isFewer) => onChange(isFewer ? listedParty : null)}
+        />
+      </Field>
+      {party && (
+        <FieldRow>
+          {renderStepper('adults', Math.max(listedCount - party.children, 1))}
+          {renderStepper('children', Math.max(listedCount - party.adults, 0))}
+        </FieldRow>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bill: { paddingVertical: spacing.xs },
+  skeleton: { padding: 0 },
+});

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, RadioCards, Text } from '../../../../components';
+import { RadioCards, Text } from '../../../../components';
+import { CancellationFeeForm } from '../../../billing/components/CancellationFeeForm';
 import { CancellationWarning } from '../../../registration/components/CancellationWarning';
 
 export function NoShowForm({ reservation, actions }) {
@@ -29,14 +30,16 @@ export function NoShowForm({ reservation, actions }) {
         value={releaseNights}
         onChange={setReleaseNights}
       />
-      <CancellationWarning guests={reservation.guests} />
-      <Button
-        label={t('reservations.actions.no_show')}
-        variant="danger"
-        requiresConnection
-        isLoading={actions.pendingChange !== null}
-        onPress={() => actions.changeStatus('no_show', reservation, { releaseNights })}
-      />
+      <CancellationFeeForm
+        reservation={reservation}
+        submitLabel={t('reservations.actions.no_show')}
+        isPending={actions.pendingChange !== null}
+        onSubmit={(fields) =>
+          actions.changeStatus('no_show', reservation, { ...fields, releaseNights })
+        }
+      >
+        <CancellationWarning guests={reservation.guests} />
+      </CancellationFeeForm>
     </>
   );
 }

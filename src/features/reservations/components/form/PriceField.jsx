@@ -7,6 +7,7 @@ import { AmountField, TextButton } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
 import { formatMoney } from '../../../../utils/numberFormats';
+import { SurchargeHint } from '../../../billing/components/SurchargeHint';
 
 /** Shows the quoted price while `totalPrice` is null, and offers it once the user has typed one. */
 export function PriceField({ form }) {
@@ -35,6 +36,7 @@ export function PriceField({ form }) {
         currency={currency}
         fallbackText={shownQuote && formatAmountText(shownQuote.totalPrice)}
       />
+      {shownQuote && <Surcharges control={form.control} unitId={shownQuote.unitId} />}
       {differsFromRates && (
         <TextButton
           icon="restore"
@@ -45,6 +47,14 @@ export function PriceField({ form }) {
       )}
     </View>
   );
+}
+
+function Surcharges({ control, unitId }) {
+  const [arrival, departure, adults, children, channelId] = useWatch({
+    control,
+    name: ['arrival', 'departure', 'adults', 'children', 'channelId'],
+  });
+  return <SurchargeHint stay={{ unitId, arrival, departure, adults, children, channelId }} />;
 }
 
 const styles = StyleSheet.create({ resetButton: { alignSelf: 'flex-start' } });

@@ -4,10 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../../components';
 import { useHasPermission } from '../../../../session/currentProperty';
 
-export function NoReservationsState() {
+export function NoReservationsState({ segment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canImportReservations = useHasPermission('import_reservations');
+  if (segment !== 'all') {
+    return (
+      <EmptyState
+        icon="check"
+        title={t(`reservations.emptySegments.${segment}.title`)}
+        message={t(`reservations.emptySegments.${segment}.message`)}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="book-open-page-variant-outline"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   Card,
+  Column,
   FLOATING_BUTTON_CLEARANCE,
   PagedList,
   QueryContent,
@@ -20,6 +21,7 @@ import { listCachedReservations } from '../../../../queries/reservations';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useIsOffline } from '../../../../stores/connectionStore';
 import { spacing } from '../../../../theme';
+import { BalanceTotal } from '../../../billing/components/BalanceTotal';
 import { matchesFilters } from '../../cachedReservations';
 import { useReservationActions } from '../../hooks/useReservationActions';
 
@@ -32,17 +34,17 @@ export function ReservationList({ ref, listQuery, filters, emptyState }) {
   const actions = useReservationActions();
   const offlineMatches = useOfflineMatches(listQuery, filters);
 
-  function renderResult({ reservations, totalCount, isCountCapped }) {
+  function renderResult({ reservations, totalCount, isCountCapped, balanceTotal }) {
     // A placeholder's `totalCount` belongs to the previous filters.
     if (totalCount === 0 && listQuery.isPlaceholderData) return <ReservationListSkeleton />;
     if (totalCount === 0) {
       return <ScreenScrollView refreshControl={refreshControl}>{emptyState}</ScreenScrollView>;
     }
     const captionKey = isCountCapped ? 'reservations.cappedCount' : 'reservations.count';
-    return renderList(reservations, t(captionKey, { count: totalCount }));
+    return renderList(reservations, t(captionKey, { count: totalCount }), balanceTotal);
   }
 
-  function renderList(reservations, caption) {
+  function renderList(reservations, caption, balanceTotal) {
     return (
       <PagedList
         ref={ref}
@@ -52,9 +54,12 @@ export function ReservationList({ ref, listQuery, filters, emptyState }) {
           <ReservationCard reservation={item} onLongPress={actions.openActionSheet} />
         )}
         ListHeaderComponent={
-          <Text aria-live="polite" variant="captionStrong" color="textMuted" style={styles.count}>
-            {caption}
-          </Text>
+          <Column style={styles.count}>
+            {balanceTotal && <BalanceTotal balanceTotal={balanceTotal} />}
+            <Text aria-live="polite" variant="captionStrong" color="textMuted">
+              {caption}
+            </Text>
+          </Column>
         }
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}

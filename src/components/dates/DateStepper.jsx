@@ -2,13 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, DateSheet, Icon, IconButton, Row, Text, Touchable } from '../../../components';
-import { playSelectionHaptic } from '../../../device/haptics';
-import { sizes } from '../../../theme';
-import { formatDate } from '../../../utils/dateFormats';
-import { shiftDate } from '../../../utils/dates';
+import { playSelectionHaptic } from '../../device/haptics';
+import { sizes } from '../../theme';
+import { formatDate } from '../../utils/dateFormats';
+import { shiftDate } from '../../utils/dates';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { DateSheet } from './DateSheet';
 
-export function DateStepper({ date, today, onChange }) {
+export function DateStepper({ date, today, maxDate, onChange }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dateText = formatDate(date, 'weekdayDayMonth');
@@ -40,6 +46,7 @@ export function DateStepper({ date, today, onChange }) {
       <IconButton
         icon="chevron-right"
         label={t('dashboard.nextDay')}
+        disabled={date === maxDate}
         onPress={() => changeDate(shiftDate(date, 1))}
       />
       <DateSheet
@@ -48,6 +55,7 @@ export function DateStepper({ date, today, onChange }) {
         title={t('datePicker.chooseDate')}
         value={date}
         today={today}
+        maxDate={maxDate}
         onChange={onChange}
       />
     </Row>

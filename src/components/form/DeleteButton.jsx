@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, confirmAction, ErrorNotice } from '../../../components';
-import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
+import { useAfterSuccess } from '../../hooks/useAfterSuccess';
+import { Button } from '../Button';
+import { confirmAction } from '../ConfirmDialog';
+import { ErrorNotice } from '../Notice';
 
-/** Asks `question` with `message`, runs `mutation`, then closes the screen. */
-export function DeleteButton({ label, question, message, mutation }) {
+/** Asks `question` with `message`, runs `mutation` on `body`, then closes the screen. */
+export function DeleteButton({ label, question, message, mutation, body }) {
   const navigation = useNavigation();
   useAfterSuccess(mutation, () => navigation.goBack());
 
@@ -16,7 +18,7 @@ export function DeleteButton({ label, question, message, mutation }) {
       confirmLabel: label,
       isDestructive: true,
     });
-    if (isConfirmed) mutation.mutate();
+    if (isConfirmed) mutation.mutate(body);
   }
 
   return (

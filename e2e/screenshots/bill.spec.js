@@ -1,0 +1,194 @@
+import {
+  failApiRequests,
+  getButton,
+  getInput,
+  getVisibleText,
+  openApp,
+  openTab,
+  stallApiRequests,
+} from '../support/app';
+import { addCharge, createExtra, createPriceList, openBill } from '../support/bills';
+import { getRelativeDate } from '../support/dates';
+import { expect, test } from '../support/fixtures';
+import { setUpRegistration } from '../support/registration';
+import {
+  bookInHouseStay,
+  bookStay,
+  openDetail,
+  openSheet,
+  recordPayment,
+} from '../support/reservationDetail';
+import { captureScreen, emulatePhone } from '../support/screenshots';
+
+test.beforeEach(emulatePhone);
+
+async function bookBilledStay(hotel) {
+  await setUpRegistration(hotel);
+  await createPriceList(hotel);
+  const stay = await bookInHouseStay(hotel, { unitId: hotel.units[1].id, children: 1 });
+  const discount = { version: stay.version, pct: '10', reason: 'Returning guest' };
+  await hotel.sendRequest('PUT', `/reservations/${stay.id}/discount`, discount);
+  await addCharge(hotel, stay, { quantity: 2 });
+  const deposit = { amount: '180', method: 'transfer', note: 'Deposit', date: getRelativeDate(-5) };
+  await recordPayment(hotel, stay, deposit);
+  return stay;
+}
+
+test('Bill and its charges', async ({ page, hotel }) => {
+  await openBill(page, hotel, await bookBilledStay(hotel));
+  await captureScreen(page, 'bill');
+
+  const extrasSheet = await openSheet(page, 'Bike hire', 'Add charge');
+  await getButton(extrasSheet, 'Breakfast: more').click();
+  await captureScreen(page, 'bill-add-charge');
+
+  await getButton(extrasSheet, 'Other item').click();
+  await captureScreen(page, 'bill-other-item');
+
+  await getButton(page, 'Close').click();
+  const chargeSheet = await openSheet(page, /^Wine/, 'Wine');
+  await captureScreen(page, 'bill-charge');
+
+  await getButton(chargeSheet, 'Void charge').click();
+  await getButton(chargeSheet, 'On the house').click();
+  await captureScreen(page, 'bill-void');
+});
+
+test('Discount and payments', async ({ page, hotel }) => {
+  await openBill(page, hotel, await bookBilledStay(hotel));
+  await getButton(page, /^Discount/).click();
+  await captureScreen(page, 'bill-discount');
+
+  await getButton(page, 'Close').click();
+  const sheet = await openSheet(page, /^Payment/, 'Payment');
+  await captureScreen(page, 'bill-payment');
+
+  await getButton(sheet, /^Correct/).click();
+  await getInput(page, 'Amount').fill('1800');
+  await captureScreen(page, 'payment-correction');
+
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'payment-overpayment');
+});
+
+test('PDF', async ({ page, hotel }) => {
+  await openBill(page, hotel, await bookStay(hotel, 20));
+  await getButton(page, 'Share PDF').click();
+  await page.getByRole('radio', { name: 'Pro forma' }).click();
+  await captureScreen(page, 'bill-pdf');
+
+  await getButton(page, 'Payer and invoice number').click();
+  await captureScreen(page, 'bill-payer');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Your details on bills/).click();
+  await captureScreen(page, 'billing-profile');
+
+  const fileChooserEvent = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a picture').click();
+  await (await fileChooserEvent).setFiles('assets/icon.png');
+  await getButton(page, 'Remove logo').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'billing-profile-logo');
+});
+
+test('Check-out, takings and a tax correction', async ({ page, hotel }) => {
+  await openDetail(page, hotel, await bookBilledStay(hotel));
+  await getButton(page, 'Check out').click();
+  const sheet = page.getByRole('dialog', { name: 'Check out' });
+  await sheet.getByRole('radio', { name: 'Fewer came' }).click();
+  await captureScreen(page, 'check-out-party');
+
+  await sheet.getByRole('radio', { name: 'Several methods' }).click();
+  await getInput(sheet, 'Cash').fill('100');
+  await getInput(sheet, 'Card').fill('250');
+  await getButton(sheet, 'Check out').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'check-out-split');
+
+  await getButton(sheet, 'Check out').click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Open bill').click();
+  await getButton(page, 'Correct the tourist tax').click();
+  await captureScreen(page, 'bill-tax-correction');
+
+  await page.goto('/');
+  await getButton(page, /^Day’s takings/).click();
+  await captureScreen(page, 'takings');
+
+  await getButton(page, 'Previous day').click();
+  await captureScreen(page, 'takings-empty');
+
+  await stallApiRequests(page, '/payments');
+  await getButton(page, 'Previous day').click();
+  await captureScreen(page, 'takings-loading');
+});
+
+test('Cancellation with a deposit', async ({ page, hotel }) => {
+  const reservation = await bookStay(hotel, 5);
+  await addCharge(hotel, reservation);
+  await recordPayment(hotel, reservation, { amount: '120' });
+  await openDetail(page, hotel, reservation);
+  const sheet = await openSheet(page, 'Cancel', 'Cancel this reservation?');
+  await sheet.getByRole('radio', { name: 'Charge another fee' }).click();
+  await getInput(sheet, 'Fee').fill('50');
+  await sheet.getByRole('radio', { name: 'Refund later' }).click();
+  await captureScreen(page, 'cancel-with-deposit');
+
+  await getButton(sheet, 'Cancel reservation').click();
+  await getButton(page, 'Open bill').click();
+  await captureScreen(page, 'bill-refund-due');
+
+  await getButton(page, /^Cancellation fee/).click();
+  await failApiRequests(page);
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'bill-fee-offline');
+});
+
+test('Unpaid reservations', async ({ page, hotel }) => {
+  await recordPayment(hotel, await bookStay(hotel, -20), { amount: '120' });
+  await bookStay(hotel, -10, { mainGuestName: 'Daan Jansen', guestCountry: 'NL' });
+  await openApp(page, hotel.session);
+  await getButton(page, /^2 balances to collect/).click();
+  await captureScreen(page, 'dashboard-debts');
+
+  await getButton(page, 'Settle past stays').click();
+  await captureScreen(page, 'settlement');
+
+  await page.goto('/');
+  await openTab(page, 'Reservations');
+  await page.getByRole('radio', { name: 'Unpaid' }).click();
+  await captureScreen(page, 'reservations-unpaid');
+
+  await page.getByRole('radio', { name: 'To refund' }).click();
+  await captureScreen(page, 'reservations-no-refunds');
+});
+
+test('Price list', async ({ page, hotel }) => {
+  await openBill(page, hotel, await bookStay(hotel, 0));
+  const sheet = await openSheet(page, 'Add charge', 'Add charge');
+  await captureScreen(page, 'bill-no-extras');
+
+  await getButton(sheet, 'Set up extras').click();
+  await captureScreen(page, 'extras-empty');
+
+  await getButton(page, /^Final cleaning/).click();
+  await getInput(page, 'Price').fill('40');
+  await captureScreen(page, 'extra-form');
+
+  await createExtra(hotel, { name: 'Bike hire', icon: 'bike', price: '15' });
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, '€40.00 per stay')).toBeVisible();
+  await captureScreen(page, 'extras');
+});
+
+test.describe('in Slovenian', () => {
+  test.use({ locale: 'sl-SI' });
+
+  test('Bill', async ({ page, hotel }) => {
+    await openDetail(page, hotel, await bookBilledStay(hotel));
+    await getButton(page, 'Odpri obračun').click();
+    await captureScreen(page, 'sl-bill');
+
+    await openSheet(page, 'Breakfast', 'Dodaj postavko');
+    await captureScreen(page, 'sl-bill-add-charge');
+  });
+});

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon, ListRow, Row, Text } from '../../../components';
+import { sizes } from '../../../theme';
+import { formatMoney } from '../../../utils/numberFormats';
+
+const MIN_TEXT_WIDTH = 120;
+
+/** A line with an amount. A negative `amount`, which lowers the balance, is green. */
+export function BillRow({ amount, currency, color, isTotal, isVoided, ...props }) {
+  const defaultColor = amount < 0 ? 'green' : 'text';
+  const amountText = (
+    <Text
+      variant={isTotal ? 'section' : 'body'}
+      color={isVoided ? 'textMuted' : (color ?? defaultColor)}
+      isTabular
+      style={[styles.amount, isVoided && styles.voidedAmount]}
+    >
+      {formatMoney(amount, currency)}
+    </Text>
+  );
+  const accessory = (
+    <Row gap="sm">
+      {props.onPress && <Icon name="pencil-outline" size={15} color="textMuted" />}
+      {amountText}
+    </Row>
+  );
+  return (
+    <ListRow
+      accessible
+      titleColor={isVoided ? 'textSecondary' : color}
+      accessory={accessory}
+      minTextWidth={MIN_TEXT_WIDTH}
+      style={styles.row}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, paddingVertical: 6 },
+  amount: { flexShrink: 0 },
+  voidedAmount: { textDecorationLine: 'line-through' },
+});

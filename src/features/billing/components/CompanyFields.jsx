@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '../../../components';
+
+/** `names` maps "name", "street", "town" and "vatId" to the form's field names. */
+export function CompanyFields({ control, names, nameHint }) {
+  const { t } = useTranslation();
+  return Object.entries(names).map(([role, name]) => (
+    <TextField
+      key={name}
+      control={control}
+      name={name}
+      label={t(`billPdf.company.${role}`)}
+      hint={role === 'name' ? nameHint : undefined}
+      autoCapitalize={role === 'vatId' ? 'characters' : 'words'}
+      autoCorrect={false}
+    />
+  ));
+}

@@ -1,0 +1,150 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountField,
+  Card,
+  ChipField,
+  confirmAction,
+  DateField,
+  ReservationFormScreen,
+  SaveForm,
+  SegmentedControl,
+  TextField,
+} from '../../../components';
+import { useMutationForm } from '../../../hooks/useMutationForm';
+import { i18n } from '../../../i18n';
+import { buildPaymentCorrection, buildPaymentCreation } from '../../../queries/payments';
+import { useReservationQuery } from '../../../queries/reservations';
+import { useToday } from '../../../session/useToday';
+import { formatMoney } from '../../../utils/numberFormats';
+import { BalanceSummary } from '../components/BalanceSummary';
+import { DepositShortcuts } from '../components/DepositShortcuts';
+import { createPaymentSchema, getCorrectionValues, getNewPaymentValues } from '../paymentForm';
+import { listMethodOptions } from '../paymentMethods';
+
+const PAYMENT_KINDS = ['payment', 'refund'];
+
+/** Corrects the route parameter `payment`, or records a new one without it. */
+export function PaymentFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { reservationId, payment } = route.params;
+  const reservationQuery = useReservationQuery(reservationId);
+  const title = payment ? t('payments.correctionTitle') : t('payments.formTitle');
+  return (
+    <ReservationFormScreen title={title} reservationQuery={reservationQuery}>
+      {(reservation) => <PaymentForm reservation={reservation} payment={payment} />}
+    </ReservationFormScreen>
+  );
+}
+
+function PaymentForm({ reservation, payment }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { id: reservationId, currency } = reservation;
+  const write = payment ? buildPaymentCorrection(payment.id) : buildPaymentCreation(reservationId);
+  const mutationForm = useMutationForm({
+    schema: createPaymentSchema(currency),
+    defaultValues: payment ? getCorrectionValues(payment) : getNewPaymentValues(reservation, today),
+    ...write,
+    mutationFn: (values, key) =>
+      sendWithOverpaymentConfirmation(currency, (allowOverpayment) =>
+        write.mutationFn({ ...values, allowOverpayment }, key),
+      ),
+  });
+  const { control, getValues, setValue } = mutationForm.form;
+  const successMessage = t('payments.saved', { context: mutationForm.mutation.data?.kind });
+
+  function noteDeposit() {
+    if (!getValues('note')) setValue('note', t('payments.deposit'));
+  }
+
+  return (
+    <SaveForm {...mutationForm} successMessage={successMessage}>
+      <Card>
+        <BalanceSummary reservation={reservation} />
+      </Card>
+      <Card>
+        <Controller
+          control={control}
+          name="kind"
+          render={({ field }) => (
+            <SegmentedControl
+              label={t('payments.kind')}
+              options={PAYMENT_KINDS.map((value) => ({
+                value,
+                label: t(`payments.kinds.${value}`),
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <AmountField
+          control={control}
+          name="amount"
+          label={t('payments.amount')}
+          currency={currency}
+        />
+        {!payment && (
+          <DepositShortcuts
+            form={mutationForm.form}
+            reservation={reservation}
+            onChoose={noteDeposit}
+          />
+        )}
+        <ChipField
+          control={control}
+          name="method"
+          label={t('payments.method')}
+          options={listMethodOptions()}
+        />
+        <DateField
+          control={control}
+          name="date"
+          label={t('payments.date')}
+          today={today}
+          maxDate={today}
+        />
+        <TextField
+          control={control}
+          name="note"
+          label={t('payments.note')}
+          placeholder={t('payments.optional')}
+        />
+        {payment && (
+          <TextField
+            control={control}
+            name="reason"
+            label={t('payments.correctionReason')}
+            placeholder={t('payments.optional')}
+            hint={t('payments.correctionHint')}
+          />
+        )}
+      </Card>
+    </SaveForm>
+  );
+}
+
+/** The server judges by the stored balance, which includes a colleague's latest payment. */
+async function sendWithOverpaymentConfirmation(currency, sendPayment) {
+  try {
+    return await sendPayment(false);
+  } catch (error) {
+    if (error.code !== 'overpayment') throw error;
+    const { balance, overpaidAmount } = error.details;
+    const isConfirmed = await confirmAction({
+      icon: 'cash-multiple',
+      title: i18n.t('payments.overpayment.title', {
+        amount: formatMoney(overpaidAmount, currency),
+      }),
+      message:
+        balance > 0
+          ? i18n.t('payments.overpayment.message', { amount: formatMoney(balance, currency) })
+          : i18n.t('payments.overpayment.alreadyPaid'),
+      confirmLabel: i18n.t('payments.overpayment.confirm'),
+    });
+    if (!isConfirmed) throw error;
+    return sendPayment(true);
+  }
+}

@@ -1,0 +1,65 @@
+import { sendMultipartRequest, sendRequest } from './apiClient';
+
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+/** @returns {Promise<import('./schema').BillingProfileResponse>} */
+export function fetchBillingProfile(propertyId) {
+  return sendRequest({ url: '/billing-profile', params: { propertyId } });
+}
+
+/** @param {import('./schema').BillingProfileUpdate} data */
+export function updateBillingProfile(data, idempotencyKey) {
+  return sendRequest({ method: 'PUT', url: '/billing-profile', data, idempotencyKey });
+}
+
+export function storeLogo(propertyId, file, idempotencyKey) {
+  return sendMultipartRequest({
+    method: 'PUT',
+    url: '/billing-profile/logo',
+    params: { propertyId },
+    fields: { file },
+    timeout: UPLOAD_TIMEOUT_MS,
+    idempotencyKey,
+  });
+}
+
+export function deleteLogo(propertyId, idempotencyKey) {
+  const url = '/billing-profile/logo';
+  return sendRequest({ method: 'DELETE', url, params: { propertyId }, idempotencyKey });
+}
+
+/** @returns {Promise<import('./schema').BillDetailsFields>} */
+export function fetchBillDetails(reservationId) {
+  return sendRequest({ url: `/reservations/${reservationId}/bill-details` });
+}
+
+/** @param {import('./schema').BillDetailsFields} data */
+export function updateBillDetails(reservationId, data, idempotencyKey) {
+  const url = `/reservations/${reservationId}/bill-details`;
+  return sendRequest({ method: 'PUT', url, data, idempotencyKey });
+}
+
+/** The body of an error is JSON, which also arrives as an ArrayBuffer. */
+function decodeJsonBody(body, headers) {
+  const isJson = headers.get('Content-Type') === 'application/json';
+  return isJson ? JSON.parse(new TextDecoder().decode(body)) : body;
+}
+
+/**
+ * Downloads a PDF, as the argument of `sharing.shareFile`.
+ *
+ * @param {'bill' | 'pro-forma'} kind
+ */
+export async function fetchBillPdf({ id, reference }, kind, params) {
+  const body = await sendRequest({
+    url: `/reservations/${id}/${kind}.pdf`,
+    params,
+    responseType: 'arraybuffer',
+    transformResponse: decodeJsonBody,
+  });
+  return {
+    name: `${kind}-${reference}.pdf`,
+    mimeType: 'application/pdf',
+    content: new Uint8Array(body),
+  };
+}
