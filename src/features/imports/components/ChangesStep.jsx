@@ -79,7 +79,7 @@ function ChangeCard({ row, onDecide }) {
           {row.mainGuestName}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {joinDetails(rowLabel, formatDateRange(row.arrival, row.departure), reference)}
+          {joinDetails(reference, rowLabel, formatDateRange(row.arrival, row.departure))}
         </Text>
       </Column>
       <Differences differences={differences} currency={row.currency} />
