@@ -56,6 +56,8 @@ module.exports = defineConfig([
   {
     rules: {
       'no-nested-ternary': 'error',
+      // Babel compiles `const` to `var`, so an early use reads undefined instead of throwing.
+      'no-use-before-define': ['error', { functions: false, variables: false }],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes has no toSorted. Sort a copy instead.' },
