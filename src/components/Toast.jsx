@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,10 +21,20 @@ const TOAST_RENDERERS = {
   error: ({ text1 }) => <ToastCard icon="exclamation-thick" tint="red" message={text1} />,
 };
 
+// The arguments of the last `showToast` call behind the lock screen.
+let deferredToastArguments = null;
+
 function showToast(type, message, visibilityTime) {
-  if (useSessionStore.getState().isRelocked) return;
+  if (useSessionStore.getState().isRelocked) {
+    deferredToastArguments = [type, message, visibilityTime];
+    return;
+  }
   Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+function clearDeferredToast() {
+  deferredToastArguments = null;
 }
 
 export function showSuccessToast(message) {
@@ -45,6 +56,16 @@ export function showToastForError(error) {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const isRelocked = useIsRelocked();
+
+  // A sign-out remounts ToastHost, and must not reveal the toast.
+  useEffect(() => clearDeferredToast, []);
+
+  useEffect(() => {
+    if (isRelocked || !deferredToastArguments) return;
+    showToast(...deferredToastArguments);
+    clearDeferredToast();
+  }, [isRelocked]);
+
   // A toast can name a guest, and would be drawn above the lock screen.
   if (isRelocked) return null;
   return (

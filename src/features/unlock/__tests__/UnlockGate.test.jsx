@@ -6,8 +6,9 @@ import { changeAppState } from '../../../../jest/appState';
 import { createMemoryTokenStorage, SESSION } from '../../../../jest/fixtures';
 import { pressButton } from '../../../../jest/interactions';
 import { AppProviders } from '../../../AppProviders';
-import { confirmAction, showSuccessToast, Text } from '../../../components';
+import { confirmAction, showErrorToast, showSuccessToast, Text } from '../../../components';
 import {
+  endSession,
   getCurrentSession,
   prepareSession,
   restoreSession,
@@ -243,6 +244,28 @@ describe('on return from the background', () => {
     await screen.findByLabelText('Password');
 
     expect(screen.queryByText('Ana checked in')).toBeNull();
+  });
+
+  describe('an error that occurs behind the lock', () => {
+    const MESSAGE = 'Ana was not checked in';
+
+    beforeEach(async () => {
+      await launchUnlockedApp();
+      await returnFromBackground(FIVE_MINUTES_MS);
+      await act(() => showErrorToast(MESSAGE));
+    });
+
+    test('is shown after the unlock', async () => {
+      await unlockWithBiometrics();
+
+      expect(await screen.findByText(MESSAGE)).toBeOnTheScreen();
+    });
+
+    test('is not shown after a sign-out', async () => {
+      await act(() => endSession());
+
+      expect(screen.queryByText(MESSAGE)).toBeNull();
+    });
   });
 
   test('the password keeps the session that receives the pushes', async () => {
