@@ -16,3 +16,8 @@ export function listRequestBodies(method, url) {
 export function createPendingReply() {
   return new Promise(() => {});
 }
+
+/** The server's reply to a changed retry of a saved write. */
+export function buildKeyReusedReply(firstResponse) {
+  return [422, { code: 'idempotency_key_reused', firstResponse }];
+}

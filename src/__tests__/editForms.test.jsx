@@ -139,3 +139,15 @@ test('a change that is undone after a lost response is sent', async () => {
   await screen.findByText('Unit saved');
   expect(listRequestBodies('put', '/units/unit-1')).toEqual([{ name: 'Loft' }, { name: 'Room 1' }]);
 });
+
+test('closing a form that was restored after a lost response warns of the attempt', async () => {
+  apiMock.onPut().networkErrorOnce();
+  await openScreen(EditUnitScreen, { params: { unitId: UNIT.id } });
+  await saveText('Unit name', 'Loft');
+  await screen.findByText(i18n.t('errors.outcome_unknown'));
+  await fireEvent.changeText(screen.getByLabelText('Unit name'), 'Room 1');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText(i18n.t('discard.unknownOutcomeMessage'))).toBeOnTheScreen();
+});

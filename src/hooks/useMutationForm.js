@@ -24,12 +24,12 @@ export function useMutationForm({
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const mutation = useWrite({
     ...write,
-    onError(error) {
+    onError(error, body) {
       playErrorHaptic();
       applyFieldErrors(form, error);
       // DiscardGuard reads this error, which the next submission clears.
       if (isUnknownOutcome(error)) form.setError('root.unknownOutcome', { type: error.code });
-      onError?.(error);
+      onError?.(error, body);
     },
   });
 

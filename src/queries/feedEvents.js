@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
-import { buildWrite } from './writes';
+import { buildCreation, buildWrite } from './writes';
 import {
   answerExtension,
   assignDoubleBooking,
@@ -25,7 +25,7 @@ export function useDoubleBookingsQuery() {
 }
 
 export function buildDoubleBookingAssignment(doubleBookingId) {
-  return buildWrite(resources.RESERVATION_VIEWS, (values, key) =>
+  return buildCreation(resources.RESERVATION_VIEWS, (values, key) =>
     assignDoubleBooking(doubleBookingId, values, key),
   );
 }

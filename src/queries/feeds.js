@@ -81,7 +81,11 @@ export function buildExportUrlReplacement(feedId) {
 
 /** The write takes `{ removeStays }`. */
 export function buildFeedDeletion(feedId) {
-  return buildWrite(SYNCED_VIEWS, (options, key) => deleteFeed(feedId, options, key));
+  return {
+    ...buildWrite(SYNCED_VIEWS, (options, key) => deleteFeed(feedId, options, key)),
+    // A second request would not find the feed.
+    keepsFirstResult: () => true,
+  };
 }
 
 export function buildFeedSync(feedId) {

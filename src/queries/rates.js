@@ -17,12 +17,17 @@ export function useBulkEditPreviewQuery(request, { enabled }) {
   });
 }
 
+/** Sets absolute values for a fixed selection of days, so a changed retry replaces the first result. */
+export function buildRateUpdate(propertyId) {
+  return buildWrite(resources.INVENTORY_VIEWS, (request, key) =>
+    applyBulkEdit({ ...request, propertyId }, key),
+  );
+}
+
 export function buildBulkEdit(propertyId) {
   return {
-    ...buildWrite(resources.INVENTORY_VIEWS, (request, key) =>
-      applyBulkEdit({ ...request, propertyId }, key),
-    ),
-    // A relative price change would be added to that of the first request.
-    keepsFirstResult: ({ changes }) => Boolean(changes.priceChangePct ?? changes.priceChangeAmount),
+    ...buildRateUpdate(propertyId),
+    // A second edit would leave the first one's other days changed, or add to its price change.
+    keepsFirstResult: () => true,
   };
 }

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { GUEST_VIEWS } from './guests';
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
-import { buildEdit, buildWrite } from './writes';
+import { buildCreation, buildEdit, buildWrite } from './writes';
 import {
   confirmSerialNumber,
   eraseGuestData,
@@ -86,7 +86,9 @@ export function buildUnitFacilityRemoval(unitId) {
 }
 
 export function buildTaxRateCreation(propertyId) {
-  return buildWrite(SETTINGS_VIEWS, (values, key) => saveTaxRate({ propertyId, ...values }, key));
+  return buildCreation(SETTINGS_VIEWS, (values, key) =>
+    saveTaxRate({ propertyId, ...values }, key),
+  );
 }
 
 export function buildTaxRateUpdate(rateId) {

@@ -48,9 +48,13 @@ export function buildReservationUpdate(reservationId) {
 }
 
 export function buildReservationMove(reservationId) {
-  return buildWrite(resources.RESERVATION_VIEWS, (values, key) =>
-    moveReservation(reservationId, values, key),
-  );
+  return {
+    ...buildWrite(resources.RESERVATION_VIEWS, (values, key) =>
+      moveReservation(reservationId, values, key),
+    ),
+    // A second move would keep the first one's price, and its unit for any earlier nights.
+    keepsFirstResult: () => true,
+  };
 }
 
 /** The write takes `{ actionName, reservation, fields }`. */
@@ -71,5 +75,7 @@ export function buildProposedMove(move) {
       sendProposedMove(move, values, key),
     ),
     getSubject: () => `move ${move.proposal.reservation.id}`,
+    // A proposal that is based on the first result is a new drag.
+    keepsFirstResult: ({ version }, firstResult) => version < firstResult.version,
   };
 }

@@ -16,15 +16,15 @@ export function confirmDiscard({ isOutcomeUnknown = false } = {}) {
 }
 
 /**
- * Asks before the screen of a changed form is left. It is a component, so that the form becoming
- * dirty does not re-render the screen. Set `isSaved` before leaving the screen after a save.
- * If the user stays, it calls the `onKeepEditing` of the navigation action's payload.
+ * Asks before the screen of a form with changes or an unanswered save is left. It is a component, so
+ * that the form becoming dirty does not re-render the screen. Set `isSaved` before leaving the screen
+ * after a save. If the user stays, it calls the `onKeepEditing` of the navigation action's payload.
  */
 export function DiscardGuard({ control, isSaved }) {
   const navigation = useNavigation();
   const { isDirty, errors } = useFormState({ control });
   const isOutcomeUnknown = Boolean(errors.root?.unknownOutcome);
-  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
+  usePreventRemove((isDirty || isOutcomeUnknown) && !isSaved, async ({ data }) => {
     if (await confirmDiscard({ isOutcomeUnknown })) navigation.dispatch(data.action);
     else data.action.payload?.onKeepEditing?.();
   });

@@ -1,5 +1,5 @@
 import { apiMock } from '../../../jest/apiMock';
-import { buildStatusChange } from '../reservationWrites';
+import { buildProposedMove, buildStatusChange } from '../reservationWrites';
 
 const FIRST_RESULT = { id: 'reservation-1', version: 2 };
 
@@ -18,4 +18,11 @@ test('a status change retried from a row without a version compares the stored o
   const body = { reservation: { id: 'reservation-1' } };
 
   expect(await buildStatusChange().keepsFirstResult(body, FIRST_RESULT)).toBe(false);
+});
+
+test.each([
+  [1, true],
+  [2, false],
+])('a drag proposed on version %i keeps version 2: %s', (version, expected) => {
+  expect(buildProposedMove({}).keepsFirstResult({ version }, FIRST_RESULT)).toBe(expected);
 });

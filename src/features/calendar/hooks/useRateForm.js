@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { showSuccessToast } from '../../../components';
 import { playErrorHaptic } from '../../../device/haptics';
 import { useWrite } from '../../../hooks/useWrite';
-import { buildBulkEdit } from '../../../queries/rates';
+import { buildRateUpdate } from '../../../queries/rates';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatAmountText } from '../../../utils/amounts';
 import { createAmountSchema } from '../../../utils/validation';
@@ -25,7 +25,7 @@ export function useRateForm(unit, cells, onSaved) {
   });
   const { dirtyFields } = form.formState;
   const mutation = useWrite({
-    ...buildBulkEdit(property.id),
+    ...buildRateUpdate(property.id),
     onError: playErrorHaptic,
     onSuccess({ unitDayCount, failedUnitDayCount }) {
       if (failedUnitDayCount > 0) {

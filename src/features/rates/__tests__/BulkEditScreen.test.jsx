@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { apiMock, buildKeyReusedReply, listRequestBodies } from '../../../../jest/apiMock';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { BulkEditScreen } from '../screens/BulkEditScreen';
@@ -104,4 +104,19 @@ test('the next edit keeps the days of the week', async () => {
   await pressControl('button', 'Edit more');
 
   expect(await screen.findByLabelText('Days of the week: Weekends')).toBeOnTheScreen();
+});
+
+test('a retry for fewer days says that the first edit was saved', async () => {
+  apiMock.onPost('/bulk-edit').timeoutOnce();
+  apiMock.onPost('/bulk-edit').replyOnce(...buildKeyReusedReply({ ...COUNTS, dayResults: [] }));
+  await renderForm();
+  await pressControl('switch', 'Change: Open or closed');
+  await pressControl('button', 'Apply');
+  await screen.findByText(/may or may not have gone through/);
+
+  await pressControl('button', 'Days of the week: All days');
+  await pressControl('radio', /^Weekends/);
+  await pressControl('button', 'Apply');
+
+  expect(await screen.findByText('Your earlier attempt was saved')).toBeOnTheScreen();
 });

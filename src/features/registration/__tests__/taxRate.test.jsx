@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../../../../jest/apiMock';
+import { apiMock, buildKeyReusedReply } from '../../../../jest/apiMock';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { TaxRatesGroup } from '../components/TaxRatesGroup';
@@ -28,6 +28,17 @@ test('a new rate starts today', async () => {
     amount: '3',
     validFrom: '2027-06-10',
   });
+});
+
+test('a changed retry of a saved rate adds no second rate', async () => {
+  apiMock.onPut('/tax-rates').reply(...buildKeyReusedReply(RATES[0]));
+  await renderScreen(RatesScreen, { routes: registrationRoutes });
+  await pressControl('button', 'Add a rate');
+  await userEvent.type(screen.getByLabelText(/Rate per person and night/), '3');
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Your earlier attempt was saved')).toBeOnTheScreen();
 });
 
 test('a rate is removed after a question', async () => {

@@ -172,6 +172,19 @@ describe('the price', () => {
     expect(await saveForm()).toMatchObject({ unitId: 'unit-1', totalPrice: null });
   });
 
+  test('sent for another unit without a response is restored for the first unit', async () => {
+    apiMock.onPut(RESERVATION_URL).timeoutOnce();
+    await renderForm();
+    await selectUnit(/Attic/);
+    await pressControl('button', 'Use €480.00');
+    await pressControl('button', 'Save');
+    await screen.findByText(/may or may not have gone through/);
+
+    await selectUnit(/Lake Suite/);
+
+    expect(await saveForm()).toMatchObject({ unitId: 'unit-1', totalPrice: '670.00' });
+  });
+
   test('returns from an accepted proposal with a notice', async () => {
     await renderForm();
     await selectUnit(/Attic/);

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildQuote } from './quoteFixtures';
-import { apiMock, createPendingReply, listRequestBodies } from '../../../../jest/apiMock';
+import {
+  apiMock,
+  buildKeyReusedReply,
+  createPendingReply,
+  listRequestBodies,
+} from '../../../../jest/apiMock';
 import { pressControl, refetchQueries } from '../../../../jest/interactions';
 import {
   renderReservationScreen,
@@ -122,6 +127,20 @@ test('a move with an unknown outcome can be repeated when its unit is no longer 
   await pressControl('button', 'Move to Loft');
 
   expect(await findPendingBody()).toMatchObject({ unitId: 'unit-2' });
+});
+
+test('a changed retry does not add a second move to a saved one', async () => {
+  apiMock.onPost(MOVE_URL).timeoutOnce();
+  apiMock.onPost(MOVE_URL).replyOnce(...buildKeyReusedReply({ version: 2 }));
+  await renderMoveForm();
+  await pressControl('radio', /Loft/);
+  await pressControl('button', 'Move to Loft');
+  await screen.findByText(/may or may not have gone through/);
+
+  await pressControl('radio', /Attic/);
+  await pressControl('button', 'Move to Attic');
+
+  expect(await screen.findByText('Your earlier attempt was saved')).toBeOnTheScreen();
 });
 
 test('a full house says that no unit is free', async () => {

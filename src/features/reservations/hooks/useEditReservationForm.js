@@ -5,6 +5,7 @@ import { playErrorHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { cacheReservation } from '../../../queries/reservations';
 import { buildReservationUpdate } from '../../../queries/reservationWrites';
+import { isUnknownOutcome } from '../../../utils/errorMessages';
 import { mergeEdit } from '../editConflict';
 import { createReservationSchema, getEditReservationValues } from '../reservationForm';
 import { useRefusalReset } from './useRefusalReset';
@@ -15,11 +16,16 @@ export function useEditReservationForm(initialReservation) {
   const [reservation, setReservation] = useState(initialReservation);
   // `lastConflict` outlives `mutation.error`, so that the sheet keeps its content while it closes.
   const [lastConflict, setLastConflict] = useState(null);
+  // After an unanswered attempt, a null `totalPrice` would keep that attempt's price.
+  const [mayHaveSavedPrice, setMayHaveSavedPrice] = useState(false);
   const { form, mutation } = useMutationForm({
     schema: createReservationSchema(reservation.currency),
     defaultValues: getEditReservationValues(reservation),
     ...buildReservationUpdate(reservation.id),
     onSuccess: (savedReservation) => cacheReservation(queryClient, savedReservation),
+    onError(error, { totalPrice }) {
+      if (isUnknownOutcome(error) && totalPrice !== null) setMayHaveSavedPrice(true);
+    },
   });
   useRefusalReset(form, mutation);
 
@@ -32,11 +38,13 @@ export function useEditReservationForm(initialReservation) {
   }
 
   function saveChanges(overrideRestrictions) {
-    const sendValues = (values) =>
+    function sendValues(values) {
+      const totalPrice = values.totalPrice ?? (mayHaveSavedPrice ? reservation.totalPrice : null);
       mutation.mutate(
-        { ...values, version: reservation.version, overrideRestrictions },
+        { ...values, totalPrice, version: reservation.version, overrideRestrictions },
         { onError: recordConflict },
       );
+    }
     return form.handleSubmit(sendValues, playErrorHaptic)();
   }
 

@@ -28,12 +28,13 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
   const canManageRates = useHasPermission('manage_rates');
   const canManageBlocks = useHasPermission('manage_blocks');
   const [draft, setDraft] = useState({ isDirty: false, isOutcomeUnknown: false });
+  const isCloseGuarded = draft.isDirty || draft.isOutcomeUnknown;
   const from = cells[0].date;
   const to = cells.at(-1).date;
 
   /** Asks before it discards changed rates. Resolves to whether the sheet closed. */
   async function requestClose() {
-    if (draft.isDirty && !(await confirmDiscard(draft))) return false;
+    if (isCloseGuarded && !(await confirmDiscard(draft))) return false;
     onClose();
     return true;
   }
@@ -46,7 +47,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
     <Sheet
       isOpen={isOpen}
       onClose={requestClose}
-      isCloseGuarded={draft.isDirty}
+      isCloseGuarded={isCloseGuarded}
       title={unit.name}
       subtitle={joinDetails(
         formatDateRange(from, to, 'weekdayDayMonth'),
