@@ -1,15 +1,14 @@
 """Who owes what. `Reservation.balance` is a generated column, which defines the amount."""
 
-from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.core.money import round_amount
 from keyrack.models.payments import MoneyRecord
-from keyrack.models.reservations import ACTIVE_STATUSES, Reservation
+from keyrack.models.reservations import Reservation
 
 IS_UNPAID = and_(Reservation.balance > 0, ~Reservation.payments_unknown)
 IS_REFUND_DUE = and_(Reservation.balance < 0, ~Reservation.payments_unknown)
@@ -18,12 +17,6 @@ IS_REFUND_DUE = and_(Reservation.balance < 0, ~Reservation.payments_unknown)
 class BalanceChangedError(ApiError):
     code = "balance_changed"
     status_code = 409
-
-
-def match_debts(today: date) -> ColumnElement[bool]:
-    """Match the unpaid reservations that have ended or end `today`."""
-    has_ended = or_(Reservation.departure <= today, Reservation.status.not_in(ACTIVE_STATUSES))
-    return and_(IS_UNPAID, has_ended)
 
 
 async def load_balance(scope: PropertyScope, reservation: Reservation) -> Decimal:

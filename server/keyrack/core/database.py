@@ -7,6 +7,7 @@ import psycopg
 from sqlalchemy import (
     ARRAY,
     URL,
+    BindParameter,
     ColumnElement,
     Engine,
     NullPool,
@@ -25,6 +26,9 @@ from keyrack.core.errors import StartupError
 
 # COPY and LISTEN use psycopg directly, so SQLAlchemy does not wrap their errors.
 CONNECTION_ERRORS = (OperationalError, psycopg.OperationalError, PoolTimeoutError)
+
+# A value, or the parameter that stands for it in a statement that is built once.
+type Bound[Value] = Value | BindParameter[Value]
 
 CONNECT_ARGUMENTS = {
     "connect_timeout": 5,

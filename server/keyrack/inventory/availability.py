@@ -20,6 +20,11 @@ from keyrack.inventory.restrictions import Violation, find_violations
 from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 
+HELD_NIGHTS = func.unnest(func.range_agg(func.daterange(Night.date, Night.date + 1)))
+HOLDS_QUERY = select(
+    Night.unit_id, func.lower(HELD_NIGHTS), func.upper(HELD_NIGHTS), Night.reservation_id
+).group_by(Night.unit_id, Night.reservation_id)
+
 
 class OverlapError(ApiError):
     code = "overlap"
@@ -96,15 +101,12 @@ async def load_availability(
 ) -> Availability:
     """Load the holds on `units`. Only the Night rows that match `night_condition` count."""
     units_by_id = {unit.id: unit for unit in units}
-    nights = func.unnest(func.range_agg(func.daterange(Night.date, Night.date + 1)))
     rows = await scope.session.execute(
-        select(Night.unit_id, func.lower(nights), func.upper(nights), Night.reservation_id)
-        .where(
+        HOLDS_QUERY.where(
             Night.property_id == scope.property.id,
             match_any(Night.unit_id, units_by_id),
             night_condition,
         )
-        .group_by(Night.unit_id, Night.reservation_id)
     )
     holds: defaultdict[UUID, list[Hold]] = defaultdict(list)
     for unit_id, arrival, departure, reservation_id in rows:

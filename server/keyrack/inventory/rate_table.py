@@ -33,6 +33,9 @@ EFFECTIVE_RESTRICTIONS = [
     func.coalesce(DayRate.__table__.c[name], default).label(name)
     for name, default in DEFAULT_RESTRICTIONS.items()
 ]
+DAY_RATES_QUERY = select(
+    DayRate.unit_id, DayRate.date, EFFECTIVE_PRICE, *EFFECTIVE_RESTRICTIONS
+).join_from(DayRate, Unit)
 
 
 @dataclass(frozen=True)
@@ -62,9 +65,9 @@ async def load_rate_table(
     base_rates = {unit.id: EffectiveRate(price=unit.base_price) for unit in units}
     unit_ids = list(base_rates)
     rows = await session.execute(
-        select(DayRate.unit_id, DayRate.date, EFFECTIVE_PRICE, *EFFECTIVE_RESTRICTIONS)
-        .join_from(DayRate, Unit)
-        .where(match_any(DayRate.unit_id, unit_ids), DayRate.date.between(first_date, last_date))
+        DAY_RATES_QUERY.where(
+            match_any(DayRate.unit_id, unit_ids), DayRate.date.between(first_date, last_date)
+        )
     )
     day_rates = {(unit_id, day): EffectiveRate._make(rate) for unit_id, day, *rate in rows}
 

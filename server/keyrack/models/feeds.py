@@ -11,6 +11,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from keyrack.core.database import Bound
 from keyrack.core.tables import Base, PropertyRecord
 from keyrack.models.blocks import Block
 from keyrack.models.channels import Channel
@@ -145,7 +146,7 @@ class ExportedRange(Base):
     withdrawn_at: Mapped[datetime | None]
 
 
-def match_open_double_bookings(property_id: UUID, today: date) -> ColumnElement[bool]:
+def match_open_double_bookings(property_id: Bound[UUID], today: Bound[date]) -> ColumnElement[bool]:
     return and_(
         FeedEvent.property_id == property_id,
         FeedEvent.status == EventStatus.CONFLICT,

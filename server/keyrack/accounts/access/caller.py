@@ -5,7 +5,7 @@ from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from dataclasses import dataclass, field, replace
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.permissions import Permission
@@ -16,6 +16,17 @@ from keyrack.core.errors import NotFoundError, UnauthorizedError
 from keyrack.core.tables import PropertyRecord
 from keyrack.models.properties import Membership, Property
 from keyrack.models.users import DeviceSession, User
+
+# Built once, because every request runs it.
+CALLER_QUERY = (
+    select(User, Membership.role, Property)
+    .join_from(DeviceSession, User)
+    .outerjoin(Membership)
+    .outerjoin(Property)
+    .where(DeviceSession.id == bindparam("device_session_id"))
+    .order_by(Property.created_at, Property.name)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -48,15 +59,7 @@ async def lock_account(caller: Caller) -> Caller:
 async def load_device_caller(
     context: AppContext, session: AsyncSession, device_session_id: UUID
 ) -> Caller:
-    result = await session.execute(
-        select(User, Membership.role, Property)
-        .join_from(DeviceSession, User)
-        .outerjoin(Membership)
-        .outerjoin(Property)
-        .where(DeviceSession.id == device_session_id)
-        .order_by(Property.created_at, Property.name)
-        .execution_options(populate_existing=True)
-    )
+    result = await session.execute(CALLER_QUERY, {"device_session_id": device_session_id})
     rows = result.all()
     if not rows:
         raise UnauthorizedError("The access token has been revoked.")

@@ -7,7 +7,7 @@ from datetime import date, datetime
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.permissions import PERMISSIONS_BY_ROLE, Permission
@@ -17,6 +17,14 @@ from keyrack.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from keyrack.core.tables import PropertyRecord
 from keyrack.models.properties import Membership, Property, Role
 from keyrack.models.users import DeviceSession
+
+# Built once, because every write runs it.
+ACTOR_QUERY = select(
+    select(Membership.role)
+    .filter_by(user_id=bindparam("user_id"), property_id=bindparam("property_id"))
+    .scalar_subquery(),
+    exists().where(DeviceSession.id == bindparam("device_session_id")),
+)
 
 
 @dataclass(frozen=True)
@@ -130,15 +138,8 @@ async def reload_actor(scope: PropertyScope) -> Actor:
     actor = scope.actor
     if actor.user_id is None:
         return actor
-    role_query = select(Membership.role).filter_by(
-        user_id=actor.user_id, property_id=scope.property.id
-    )
-    result = await scope.session.execute(
-        select(
-            role_query.scalar_subquery(),
-            exists().where(DeviceSession.id == actor.device_session_id),
-        )
-    )
+    parameters = vars(actor) | {"property_id": scope.property.id}
+    result = await scope.session.execute(ACTOR_QUERY, parameters)
     role, is_signed_in = result.one()
     if actor.device_session_id is not None and not is_signed_in:
         raise UnauthorizedError("The access token has been revoked.")

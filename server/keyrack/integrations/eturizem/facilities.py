@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import CompoundSelect, exists, func, select, union
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.database import Bound
 from keyrack.core.errors import InvalidFieldError
 from keyrack.integrations.eturizem.protocol.problems import Failure
 from keyrack.integrations.eturizem.restores import (
@@ -23,7 +24,7 @@ from keyrack.models.registration import (
 )
 
 
-def select_facility_ids(property_ids: Collection[UUID]) -> CompoundSelect[int]:
+def select_facility_ids(property_ids: Collection[Bound[UUID]]) -> CompoundSelect[int]:
     return union(
         select(RegistrationAccount.facility_id).where(
             RegistrationAccount.property_id.in_(property_ids)

@@ -1,12 +1,19 @@
 """The legal term of the guest book: the calendar year and one more."""
 
 from datetime import date
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
+    BindParameter,
     ColumnElement,
+    Date,
+    Integer,
+    Select,
     and_,
+    bindparam,
     exists,
+    extract,
     func,
     or_,
     select,
@@ -15,6 +22,7 @@ from sqlalchemy.orm import aliased
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.accounts.properties.registration import require_slovenia
+from keyrack.core.database import Bound
 from keyrack.integrations.eturizem.schemas import DeletionRecordResponse, RetentionStatus
 from keyrack.models.guests import Guest
 from keyrack.models.registration import DeletionRecord, GuestRecord
@@ -31,12 +39,12 @@ def get_year_end(year: int) -> date:
     return date(year, 12, 31)
 
 
-def match_ended_stays(property_id: UUID, last_date: date) -> ColumnElement[bool]:
+def match_ended_stays(property_id: Bound[UUID], last_date: Bound[date]) -> ColumnElement[bool]:
     """Match by `departure`, so that a reservation that spans two years counts in the later."""
     return and_(Reservation.property_id == property_id, Reservation.departure <= last_date)
 
 
-def build_later_departure(last_date: date) -> ColumnElement[date]:
+def build_later_departure(last_date: Bound[date]) -> ColumnElement[date]:
     """A departure after `last_date` of the booker, as a booker or a listed guest; else null."""
     other = aliased(Reservation)
     last_departure = select(func.max(other.departure)).where(other.departure > last_date)
@@ -48,7 +56,7 @@ def build_later_departure(last_date: date) -> ColumnElement[date]:
     )
 
 
-def match_expired_bookers(property_id: UUID, last_date: date) -> ColumnElement[bool]:
+def match_expired_bookers(property_id: Bound[UUID], last_date: Bound[date]) -> ColumnElement[bool]:
     """Match the ended stays that identify a booker who has no stay after `last_date`."""
     return and_(
         match_ended_stays(property_id, last_date),
@@ -60,31 +68,36 @@ def match_expired_bookers(property_id: UUID, last_date: date) -> ColumnElement[b
     )
 
 
-async def has_guest_data(scope: PropertyScope, last_year: int) -> bool:
-    has_ended = match_ended_stays(scope.property.id, get_year_end(last_year))
+@cache
+def select_has_guest_data() -> Select[bool]:
+    """Built once, because the Dashboard runs it."""
+    property_id: BindParameter[UUID] = bindparam("property_id")
+    last_date: BindParameter[date] = bindparam("last_date", type_=Date)
+    has_ended = match_ended_stays(property_id, last_date)
     # With min(), PostgreSQL reads the partial index instead of scanning for a first match.
-    first_departure = select(func.min(Reservation.departure)).where(
-        has_ended, Reservation.listed_guest_count > 0
-    )
+    first_departure = select(func.min(Reservation.departure))
     # The GuestRecord of a removed guest remains on a reservation without listed guests.
     has_record = exists().where(
-        GuestRecord.property_id == scope.property.id,
-        GuestRecord.year <= last_year,
+        GuestRecord.property_id == property_id,
+        GuestRecord.year <= extract("year", last_date).cast(Integer),
         GuestRecord.guest_id.is_(None),
         GuestRecord.reservation_id == Reservation.id,
         has_ended,
     )
-    first_booker_departure = select(func.min(Reservation.departure)).where(
-        match_expired_bookers(scope.property.id, get_year_end(last_year))
-    )
-    query = select(
+    guest_departure = first_departure.where(has_ended, Reservation.listed_guest_count > 0)
+    booker_departure = first_departure.where(match_expired_bookers(property_id, last_date))
+    return select(
         or_(
-            first_departure.scalar_subquery().is_not(None),
+            guest_departure.scalar_subquery().is_not(None),
             has_record,
-            first_booker_departure.scalar_subquery().is_not(None),
+            booker_departure.scalar_subquery().is_not(None),
         )
     )
-    return bool(await scope.session.scalar(query))
+
+
+async def has_guest_data(scope: PropertyScope, last_year: int) -> bool:
+    parameters = {"property_id": scope.property.id, "last_date": get_year_end(last_year)}
+    return bool(await scope.session.scalar(select_has_guest_data(), parameters))
 
 
 async def count_guests(scope: PropertyScope, last_year: int) -> int:

@@ -1,27 +1,14 @@
 """Writes notifications in the transaction of the change that they report."""
 
-from datetime import timedelta
-from typing import Any
+from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import (
-    CTE,
-    DateTime,
-    Executable,
-    Text,
-    Uuid,
-    and_,
-    any_,
-    bindparam,
-    case,
-    func,
-    insert,
-    select,
-)
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import any_, exists, insert, select
 
 from keyrack.accounts.access.permissions import Permission, list_roles_with
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.database import match_any
 from keyrack.messaging.broadcasts import PushBroadcast, send_broadcast
 from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
@@ -48,6 +35,17 @@ KIND_BY_ACTION = {
     HistoryAction.NO_SHOW: NotificationKind.MODIFIED,
     HistoryAction.CANCELLED: NotificationKind.CANCELLED,
 }
+RECIPIENTS_QUERY = select(
+    Membership.user_id,
+    NotificationPreferences.mail_fallback.is_not(False),
+    exists().where(DeviceToken.user_id == Membership.user_id),
+).outerjoin(NotificationPreferences, NotificationPreferences.user_id == Membership.user_id)
+
+
+class Recipient(NamedTuple):
+    user_id: UUID
+    accepts_mail: bool
+    has_device: bool
 
 
 async def notify_reservation_change(scope: LockedScope, event: ReservationChanged) -> None:
@@ -86,79 +84,67 @@ async def notify_members(
     `parameters` must not hold a document number or a birth date.
     """
     now = scope.get_current_time()
-    connection = await scope.session.connection()
-    await scope.session.flush()
-    queued_pushes = await connection.execute(
-        NOTIFY_MEMBERS_STATEMENT,
-        {
-            "property": scope.property.id,
-            "roles": list_roles_with(permission),
-            "reservation": reservation_id,
-            "notification_kind": kind.value,
-            "content": parameters or {},
-            "actor": scope.actor.user_id,
-            "origin_session": scope.actor.device_session_id,
-            "now": now,
-            "mail_time": now + MAIL_FALLBACK_DELAY if kind in MAIL_FALLBACK_KINDS else None,
-        },
-    )
-    if queued_pushes.first():
-        await send_broadcast(scope.session, PushBroadcast(property_id=scope.property.id))
+
+    def get_mail_time(recipient: Recipient) -> datetime | None:
+        is_mailed = kind in MAIL_FALLBACK_KINDS and recipient.accepts_mail
+        return (
+            now + MAIL_FALLBACK_DELAY
+            if is_mailed and recipient.user_id != scope.actor.user_id
+            else None
+        )
+
+    recipients = await list_recipients(scope, kind, permission)
+    notifications = [
+        Notification(
+            user_id=recipient.user_id,
+            property_id=scope.property.id,
+            reservation_id=reservation_id,
+            kind=kind,
+            parameters=parameters or {},
+            origin_session_id=scope.actor.device_session_id,
+            is_own_change=recipient.user_id == scope.actor.user_id,
+            sent_at=now,
+            mail_due_at=get_mail_time(recipient),
+        )
+        for recipient in recipients
+    ]
+    scope.session.add_all(notifications)
+    if any(recipient.has_device for recipient in recipients):
+        await scope.session.flush()
+        await queue_pushes(scope, [notification.id for notification in notifications])
 
 
-def insert_notifications() -> CTE:
-    kind = bindparam("notification_kind", type_=Text)
-    is_own_change = Membership.user_id.is_not_distinct_from(bindparam("actor", type_=Uuid))
-    is_mailed = and_(~is_own_change, NotificationPreferences.mail_fallback.is_not(False))
-    columns: dict[str, Any] = {
-        "id": func.gen_random_uuid(),
-        "user_id": Membership.user_id,
-        "property_id": Membership.property_id,
-        "reservation_id": bindparam("reservation", type_=Uuid),
-        "kind": kind,
-        "parameters": bindparam("content", type_=JSONB),
-        "origin_session_id": bindparam("origin_session", type_=Uuid),
-        "is_own_change": is_own_change,
-        "sent_at": bindparam("now", type_=DateTime(timezone=True)),
-        "mail_due_at": case((is_mailed, bindparam("mail_time", type_=DateTime(timezone=True)))),
-    }
-    rows = (
-        select(*columns.values())
-        .select_from(Membership)
-        .outerjoin(NotificationPreferences, NotificationPreferences.user_id == Membership.user_id)
-        .where(
-            Membership.property_id == bindparam("property"),
-            Membership.role.in_(bindparam("roles")),
-            (any_(NotificationPreferences.disabled_kinds) == kind).is_not(True),
+async def list_recipients(
+    scope: PropertyScope, kind: NotificationKind, permission: Permission
+) -> list[Recipient]:
+    rows = await scope.session.execute(
+        RECIPIENTS_QUERY.where(
+            Membership.property_id == scope.property.id,
+            Membership.role.in_(list_roles_with(permission)),
+            (any_(NotificationPreferences.disabled_kinds) == kind.value).is_not(True),
         )
         # FOR KEY SHARE skips a user who is being deleted, whose foreign key would fail.
         .with_for_update(read=True, key_share=True, of=Membership)
     )
-    return (
-        insert(Notification)
-        .from_select(list(columns), rows)
-        .returning(Notification.id, Notification.user_id, Notification.origin_session_id)
-        .cte()
-    )
+    return [Recipient(*row) for row in rows]
 
 
-def insert_pushes(notifications: CTE) -> Executable:
+async def queue_pushes(scope: PropertyScope, notification_ids: list[UUID]) -> None:
     """Queue each notification for its user's devices, except the device that made the change."""
     pushes = (
-        select(DeviceToken.device_session_id, notifications.c.id)
+        select(DeviceToken.device_session_id, Notification.id)
+        .join_from(Notification, DeviceToken, DeviceToken.user_id == Notification.user_id)
         .where(
-            DeviceToken.user_id == notifications.c.user_id,
-            DeviceToken.device_session_id.is_distinct_from(notifications.c.origin_session_id),
+            match_any(Notification.id, notification_ids),
+            DeviceToken.device_session_id.is_distinct_from(Notification.origin_session_id),
         )
         # FOR KEY SHARE skips a device that is signing out, whose foreign key would fail.
         .with_for_update(read=True, key_share=True, of=DeviceToken)
     )
-    return (
+    queued_ids = await scope.session.scalars(
         insert(PendingPush)
         .from_select(["device_session_id", "notification_id"], pushes)
         .returning(PendingPush.notification_id)
     )
-
-
-# Built once, because every booking runs it.
-NOTIFY_MEMBERS_STATEMENT = insert_pushes(insert_notifications())
+    if queued_ids.first():
+        await send_broadcast(scope.session, PushBroadcast(property_id=scope.property.id))

@@ -1,7 +1,6 @@
 """What needs attention today."""
 
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -30,11 +29,47 @@ from keyrack.reports.dashboard.schemas import (
     AttentionKind,
     DashboardStay,
 )
-from keyrack.reports.dashboard.stays import load_stays
+from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, STAYS_QUERY, load_stays, run_query
+
+# The feed has been failing or empty for an hour.
+IS_ALERTED_FEED = or_(
+    CalendarFeed.failure_alerted, CalendarFeed.empty_question == EmptyCalendarQuestion.OPEN
+)
+LINKED_IDS_QUERY = select(FeedEvent.reservation_id).where(FeedEvent.property_id == PROPERTY_ID)
+# A feed has added nights that may be another guest's.
+IS_EXTENDED = and_(
+    Reservation.status.in_(ACTIVE_STATUSES),
+    Reservation.id.in_(
+        LINKED_IDS_QUERY.where(FeedEvent.previous_departure.is_not(None), FeedEvent.departure > DAY)
+    ),
+)
+# A settled date change has left the reservation on nights outside its event's dates.
+IS_RESCHEDULED = and_(
+    Reservation.status == ReservationStatus.CONFIRMED,
+    Reservation.id.in_(
+        LINKED_IDS_QUERY.join(Reservation).where(
+            FeedEvent.status == EventStatus.DISMISSED,
+            Reservation.departure > DAY,
+            or_(
+                Reservation.arrival < FeedEvent.arrival, Reservation.departure > FeedEvent.departure
+            ),
+        )
+    ),
+)
+IS_OVERDUE = and_(Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < DAY)
 
 
 def select_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
     return select(func.count()).where(*conditions).scalar_subquery()
+
+
+COUNTS_QUERY = select(
+    select_count(match_open_double_bookings(PROPERTY_ID, DAY)),
+    select_count(CalendarFeed.property_id == PROPERTY_ID, IS_ALERTED_FEED),
+    select_count(Reservation.property_id == PROPERTY_ID, IS_EXTENDED),
+    select_count(Reservation.property_id == PROPERTY_ID, IS_RESCHEDULED),
+    select_count(Reservation.property_id == PROPERTY_ID, IS_OVERDUE),
+)
 
 
 def build_item(kind: AttentionKind, stays: list[DashboardStay]) -> AttentionItem:
@@ -47,66 +82,13 @@ async def load_item(
     """`count` reservations match `condition`. List those that arrived last."""
     if not count:
         return build_item(kind, [])
-    latest_first = (Reservation.arrival.desc(), Reservation.id)
-    stays = await load_stays(
-        scope, scope.get_today(), condition, order_by=latest_first, limit=MAX_ATTENTION_STAY_COUNT
-    )
+    query = STAYS_QUERY.where(condition).order_by(Reservation.arrival.desc(), Reservation.id)
+    stays = await load_stays(scope, scope.get_today(), query.limit(MAX_ATTENTION_STAY_COUNT))
     return AttentionItem(kind=kind, count=count, stays=stays)
 
 
-def match_alerted_feeds(property_id: UUID) -> ColumnElement[bool]:
-    """Match the feeds that have been failing or empty for an hour."""
-    is_empty = CalendarFeed.empty_question == EmptyCalendarQuestion.OPEN
-    return and_(
-        CalendarFeed.property_id == property_id, or_(CalendarFeed.failure_alerted, is_empty)
-    )
-
-
-def match_extended_reservations(property_id: UUID, today: date) -> ColumnElement[bool]:
-    """Match the reservations to which a feed has added nights that may be another guest's."""
-    extended_ids = select(FeedEvent.reservation_id).where(
-        FeedEvent.property_id == property_id,
-        FeedEvent.previous_departure.is_not(None),
-        FeedEvent.departure > today,
-    )
-    return and_(Reservation.status.in_(ACTIVE_STATUSES), Reservation.id.in_(extended_ids))
-
-
-def match_rescheduled_reservations(property_id: UUID, today: date) -> ColumnElement[bool]:
-    """Match the reservations that a settled date change has left on nights outside its dates."""
-    rescheduled_ids = (
-        select(FeedEvent.reservation_id)
-        .join(Reservation)
-        .where(
-            FeedEvent.property_id == property_id,
-            FeedEvent.status == EventStatus.DISMISSED,
-            Reservation.departure > today,
-            (Reservation.arrival < FeedEvent.arrival)
-            | (Reservation.departure > FeedEvent.departure),
-        )
-    )
-    return and_(
-        Reservation.status == ReservationStatus.CONFIRMED, Reservation.id.in_(rescheduled_ids)
-    )
-
-
 async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
-    property_id, today = scope.property.id, scope.get_today()
-    is_in_property = Reservation.property_id == property_id
-    is_extended = match_extended_reservations(property_id, today)
-    is_rescheduled = match_rescheduled_reservations(property_id, today)
-    is_overdue = and_(
-        Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < today
-    )
-    result = await scope.session.execute(
-        select(
-            select_count(match_open_double_bookings(property_id, today)),
-            select_count(match_alerted_feeds(property_id)),
-            select_count(is_in_property, is_extended),
-            select_count(is_in_property, is_rescheduled),
-            select_count(is_in_property, is_overdue),
-        )
-    )
+    result = await run_query(scope, scope.get_today(), COUNTS_QUERY)
     double_booking_count, feed_count, extended_count, rescheduled_count, overdue_count = (
         result.one()
     )
@@ -114,9 +96,9 @@ async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
     return [
         AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=double_booking_count),
         AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=feed_count if can_fix_feeds else 0),
-        await load_item(scope, AttentionKind.EXTENDED_STAY, is_extended, extended_count),
-        await load_item(scope, AttentionKind.RESCHEDULED_STAY, is_rescheduled, rescheduled_count),
-        await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, is_overdue, overdue_count),
+        await load_item(scope, AttentionKind.EXTENDED_STAY, IS_EXTENDED, extended_count),
+        await load_item(scope, AttentionKind.RESCHEDULED_STAY, IS_RESCHEDULED, rescheduled_count),
+        await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, IS_OVERDUE, overdue_count),
     ]
 
 

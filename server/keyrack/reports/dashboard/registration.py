@@ -22,12 +22,23 @@ from keyrack.reports.dashboard.schemas import (
     AttentionKind,
     DashboardStay,
 )
-from keyrack.reports.dashboard.stays import load_stays
+from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, STAYS_QUERY, load_stays, run_query
 
 KINDS_BY_STATUS = {
     RegistrationStatus.FAILED: AttentionKind.FAILED_REGISTRATION,
     RegistrationStatus.NOT_SENT: AttentionKind.UNREGISTERED_GUEST,
 }
+# DAY is the first day of the month to report.
+IS_REPORT_MISSING = exists().where(
+    select_facility_ids([PROPERTY_ID])
+    .subquery()
+    .c.facility_id.not_in(
+        select(MonthlyReport.facility_id).filter_by(property_id=PROPERTY_ID, month=DAY)
+    )
+)
+ACCOUNT_QUERY = select(RegistrationAccount, IS_REPORT_MISSING, AWAITS_CONFIRMATION).where(
+    RegistrationAccount.property_id == PROPERTY_ID
+)
 
 
 async def list_registration_items(
@@ -90,7 +101,8 @@ async def find_stays(
 ) -> list[DashboardStay]:
     stays_by_id = {stay.id: stay for stay in loaded_stays}
     if missing_ids := set(ids) - stays_by_id.keys():
-        stays = await load_stays(scope, scope.get_today(), Reservation.id.in_(missing_ids))
+        query = STAYS_QUERY.where(Reservation.id.in_(missing_ids))
+        stays = await load_stays(scope, scope.get_today(), query)
         stays_by_id |= {stay.id: stay for stay in stays}
     return [stays_by_id[stay_id] for stay_id in ids]
 
@@ -99,16 +111,7 @@ async def list_account_kinds(scope: PropertyScope) -> list[AttentionKind]:
     property = scope.property
     month_start = scope.get_today().replace(day=1)
     last_month = (month_start - ONE_DAY).replace(day=1)
-    facilities = select_facility_ids([property.id]).subquery()
-    reported_ids = select(MonthlyReport.facility_id).filter_by(
-        property_id=property.id, month=last_month
-    )
-    has_unreported_facility = exists().where(facilities.c.facility_id.not_in(reported_ids))
-    result = await scope.session.execute(
-        select(RegistrationAccount, has_unreported_facility, AWAITS_CONFIRMATION).where(
-            RegistrationAccount.property_id == property.id
-        )
-    )
+    result = await run_query(scope, last_month, ACCOUNT_QUERY)
     account, is_report_missing, is_restored = result.one()
     # No report is due for a month that ended before `account.created_at`.
     was_set_up_last_month = get_local_date(account.created_at, property.time_zone) < month_start

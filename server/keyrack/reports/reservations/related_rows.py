@@ -6,7 +6,7 @@ from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import PropertyScope
@@ -31,6 +31,7 @@ from keyrack.reports.bills.records import (
 from keyrack.reports.reservations.feed_links import FeedLink, load_feed_links
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY
 
+# Built once, because every write of a reservation returns its detail.
 FLAGGED_SUMMARY_QUERY = SUMMARY_QUERY.add_columns(
     exists().where(Charge.reservation_id == Reservation.id).label("has_charges"),
     exists().where(Payment.reservation_id == Reservation.id).label("has_payments"),
@@ -38,7 +39,7 @@ FLAGGED_SUMMARY_QUERY = SUMMARY_QUERY.add_columns(
     exists()
     .where(Night.reservation_id == Reservation.id, Night.unit_id != Reservation.unit_id)
     .label("has_several_units"),
-)
+).where(Reservation.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
 
 
 class RelatedRows(NamedTuple):
@@ -56,7 +57,7 @@ async def load_related_rows(
 ) -> dict[UUID, RelatedRows]:
     session = scope.session
     ids = [reservation.id for reservation in reservations]
-    result = await session.execute(FLAGGED_SUMMARY_QUERY.where(match_any(Reservation.id, ids)))
+    result = await session.execute(FLAGGED_SUMMARY_QUERY, {"ids": ids})
     summaries = list_dicts(result)
 
     def list_flagged_ids(flag: str) -> list[UUID]:

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.opening import load_bill_opener
-from keyrack.core.money import split_amount
+from keyrack.core.money import split_amount, sum_amounts
 from keyrack.inventory.allocations import Allocation, build_allocation
 from keyrack.inventory.availability import check_availability
 from keyrack.inventory.channels import load_channel
@@ -18,7 +18,6 @@ from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.pricing.prices import (
     apply_entered_price,
     apply_night_prices,
-    calculate_default_price,
     price_nights,
 )
 from keyrack.reservations.contacts.main_guests import link_main_guest
@@ -74,10 +73,11 @@ async def create_reservation(
         party_size=values.adults + values.children,
         override_restrictions=override_restrictions,
     )
-    default_price = calculate_default_price(rates, allocation)
+    night_prices = price_nights(rates, allocation)
+    default_price = sum_amounts(night_prices, scope.property.currency)
     reservation = build_reservation(scope, values, channel, allocation, default_price)
     apply_entered_price(reservation, total_price)
-    apply_night_prices(reservation, price_nights(rates, allocation))
+    apply_night_prices(reservation, night_prices)
     bill_opener = await load_bill_opener(scope)
     charges, tax_lines = bill_opener.open_bills([reservation])
     await replace_used_references(scope, [reservation])
