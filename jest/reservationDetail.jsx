@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { apiMock } from './apiMock';
 import { buildReservation } from './fixtures';
+import { refetchQueries } from './interactions';
 import { renderScreen } from './renderScreen';
 
 export const RESERVATION_URL = '/reservations/reservation-1';
@@ -32,9 +33,19 @@ function RouteParamsScreen({ route }) {
   return <Text testID={route.name}>{JSON.stringify(route.params)}</Text>;
 }
 
+export function mockReservation(fields) {
+  apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(fields));
+}
+
+/** Refetches the reservation as `buildReservation(fields)`, as a live update does. */
+export function refetchReservation(fields) {
+  mockReservation(fields);
+  return refetchQueries();
+}
+
 /** Renders a screen whose `reservationId` parameter is that of `buildReservation(fields)`. */
 export function renderReservationScreen(component, fields, property) {
-  apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(fields));
+  mockReservation(fields);
   return renderScreen(component, {
     params: { reservationId: 'reservation-1' },
     property,

@@ -1,3 +1,4 @@
+import { createHotel } from '../support/api';
 import {
   failApiRequests,
   getButton,
@@ -10,7 +11,8 @@ import {
 import { addCharge, createExtra, createPriceList, openBill } from '../support/bills';
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { setUpRegistration } from '../support/registration';
+import { addGuest } from '../support/guests';
+import { bookLastMonth, setUpRegistration } from '../support/registration';
 import {
   bookInHouseStay,
   bookStay,
@@ -69,6 +71,58 @@ test('Discount and payments', async ({ page, hotel }) => {
 
   await getButton(page, 'Save').click();
   await captureScreen(page, 'payment-overpayment');
+});
+
+test('A channel that collects', async ({ page, hotel }) => {
+  const { items } = await hotel.sendRequest('GET', `/channels?propertyId=${hotel.property.id}`);
+  const channelId = items.find(({ name }) => name === 'Airbnb').id;
+  const reservation = await bookStay(hotel, 0, { channelId });
+  await addCharge(hotel, reservation);
+  await openBill(page, hotel, reservation);
+  await captureScreen(page, 'bill-channel-collects');
+});
+
+test('Deposit shortcuts', async ({ page, hotel }) => {
+  await openDetail(page, hotel, await bookStay(hotel, 20));
+  await getButton(page, 'Record payment').click();
+  await getButton(page, '30%').click();
+  await captureScreen(page, 'payment-deposit');
+});
+
+for (const [currency, totalPrice, amount] of [
+  ['JPY', '1280000', '384000'],
+  ['KWD', '1250.500', '375.125'],
+]) {
+  test(`Bill in ${currency}`, async ({ page }) => {
+    const hotel = await createHotel({ currency });
+    const reservation = await bookStay(hotel, 0, { totalPrice });
+    await recordPayment(hotel, reservation, { amount });
+    await openBill(page, hotel, reservation);
+    await captureScreen(page, `bill-${currency.toLowerCase()}`);
+  });
+}
+
+test('Bill offline', async ({ page, hotel, context }) => {
+  await openBill(page, hotel, await bookBilledStay(hotel));
+  await expect(getButton(page, 'Bike hire')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'bill-offline');
+});
+
+test('An untaxed stay, and its Bill while loading', async ({ page, hotel }) => {
+  const { id, version } = await bookLastMonth(hotel);
+  await addGuest(hotel, { id });
+  const stay = await hotel.sendRequest('POST', `/reservations/${id}/check-in`, { version });
+  await hotel.sendRequest('POST', `/reservations/${id}/check-out`, { version: stay.version });
+  await setUpRegistration(hotel);
+  await openApp(page, hotel.session, '/registration');
+  await getButton(page, /^Monthly report/).click();
+  await getButton(page, /^Lena Hoffmann/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'monthly-report-untaxed');
+
+  await stallApiRequests(page, '/reservations');
+  await getButton(page, /^Lena Hoffmann/).click();
+  await captureScreen(page, 'bill-loading');
 });
 
 test('PDF', async ({ page, hotel }) => {
@@ -190,5 +244,17 @@ test.describe('in Slovenian', () => {
 
     await openSheet(page, 'Breakfast', 'Dodaj postavko');
     await captureScreen(page, 'sl-bill-add-charge');
+  });
+
+  test('Check-out', async ({ page, hotel }) => {
+    await openDetail(page, hotel, await bookBilledStay(hotel));
+    await getButton(page, 'Odjavi').click();
+    const sheet = page.getByRole('dialog', { name: 'Odjava gosta' });
+    await sheet.getByRole('radio', { name: 'Prišlo jih je manj' }).click();
+    await captureScreen(page, 'sl-check-out-party');
+
+    await sheet.getByRole('radio', { name: 'Več načinov' }).click();
+    await getButton(sheet, 'Odjavi').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'sl-check-out-split');
   });
 });

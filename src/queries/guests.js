@@ -7,13 +7,13 @@ import { addGuest, fetchGuest, removeGuest, updateGuest } from '../services/gues
 import { setTaxCategory } from '../services/touristTax';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
+// The guests decide the tourist tax, which is part of the bill.
 export const GUEST_VIEWS = [
-  ...resources.DETAIL_VIEWS,
+  ...resources.BILL_VIEWS,
   ...resources.CONTACT_VIEWS,
   resources.GUEST,
   resources.MONTHLY_REPORT,
   resources.REGISTRATION_SETTINGS,
-  resources.RESERVATIONS,
   resources.RETENTION,
 ];
 

@@ -73,8 +73,10 @@ export function buildPropertyCreation() {
 export function buildPropertyUpdate(propertyId) {
   return buildEdit(
     [
+      resources.EXTRAS,
       resources.PROPERTIES,
       resources.PROPERTY_DETAIL,
+      resources.SURCHARGES,
       resources.UNITS,
       ...resources.RESERVATION_VIEWS,
     ],

@@ -5,14 +5,28 @@ import { invalidateResources } from './writes';
 
 const ACCESS_ERROR_CODES = ['forbidden', 'not_found'];
 
-// After a write has failed with one of these codes, the cached data can be outdated.
+// After a write has failed with one of these error or field error codes, the cache can be outdated.
 const STALE_DATA_ERROR_CODES = [
+  'balance_changed',
+  'charge_voided',
   'feed_state_changed',
   'invalid_transition',
+  'not_found',
+  'nothing_to_settle',
+  'only_fee_allowed',
   'outcome_unknown',
   'overlap',
+  'overpayment',
+  'payment_refunded',
+  'refund_exceeds_paid',
+  'settlement_changed',
   'version_conflict',
 ];
+
+function isStaleDataError(error) {
+  const errors = [error, ...(error.details?.fieldErrors ?? [])];
+  return errors.some(({ code }) => STALE_DATA_ERROR_CODES.includes(code));
+}
 
 export function createQueryClient() {
   /** A refusal can mean that the user's role has changed, or that they have been removed. */
@@ -35,7 +49,7 @@ export function createQueryClient() {
       onSuccess: (_data, _variables, _context, mutation) => invalidateChangedResources(mutation),
       onError(error, _variables, _context, mutation) {
         recheckAccess(error);
-        if (STALE_DATA_ERROR_CODES.includes(error.code)) invalidateChangedResources(mutation);
+        if (isStaleDataError(error)) invalidateChangedResources(mutation);
       },
     }),
     // With networkMode "always", a request fails at once while offline instead of being queued.

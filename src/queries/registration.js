@@ -21,7 +21,7 @@ import { deleteTaxRate, saveTaxRate, updateTaxRate } from '../services/touristTa
 import { usePropertyId } from '../stores/currentPropertyContext';
 
 // The settings decide the tourist tax and the registration status of every guest.
-const SETTINGS_VIEWS = [resources.PROPERTIES, ...GUEST_VIEWS];
+const SETTINGS_VIEWS = [resources.PROPERTIES, resources.SURCHARGES, ...GUEST_VIEWS];
 
 function buildSettingsQueryKey(propertyId) {
   return buildPropertyKey(propertyId, resources.REGISTRATION_SETTINGS);
@@ -110,6 +110,11 @@ export function buildMonthlyReportSubmission(report) {
     [resources.DASHBOARD, resources.MONTHLY_REPORT, resources.REGISTRATION_SETTINGS],
     (figures) => sendMonthlyReport({ ...report, ...figures }),
   );
+}
+
+/** `mutationFn` sends the guests one by one, and can stop between two. */
+export function buildGuestRegistration(mutationFn) {
+  return buildWrite(GUEST_VIEWS, mutationFn);
 }
 
 export function buildManualRegistration(guestId) {

@@ -25,6 +25,12 @@ export function cacheReservation(queryClient, reservation) {
   queryClient.setQueryData(queryKey, reservation);
 }
 
+/** Resolves when the displayed detail of `reservation` has been fetched again. */
+export function invalidateReservation(queryClient, { propertyId, id }) {
+  const { queryKey } = buildReservationQuery(propertyId, id);
+  return queryClient.invalidateQueries({ queryKey });
+}
+
 export function useReservationQuery(reservationId, options) {
   return useQuery({ ...buildReservationQuery(usePropertyId(), reservationId), ...options });
 }

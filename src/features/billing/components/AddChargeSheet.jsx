@@ -7,7 +7,9 @@ import {
   Button,
   Chip,
   Column,
+  ErrorNotice,
   Icon,
+  Notice,
   OfflineNotice,
   QueryContent,
   Row,
@@ -16,7 +18,6 @@ import {
   Skeleton,
   SkeletonBlock,
   Stepper,
-  SubmitFooter,
   Text,
   TextButton,
   Touchable,
@@ -27,6 +28,7 @@ import { buildChargeBatchCreation, useProposedChargesQuery } from '../../../quer
 import { useHasPermission } from '../../../session/currentProperty';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { multiplyAmount, sumAmounts } from '../../../utils/amounts';
+import { findFieldErrorMessage } from '../../../utils/errorMessages';
 import { formatMoney } from '../../../utils/numberFormats';
 import { describeExtraPrice, getExtraIconName } from '../../extras/extraOptions';
 
@@ -115,12 +117,17 @@ export function AddChargeSheet({ reservation, subject, isOpen, closeSheet }) {
   );
 }
 
+function findUnitPrice(proposals, extraId) {
+  return proposals.find((proposal) => proposal.extraId === extraId)?.unitPrice;
+}
+
 function ExtraPicker({ reservation, proposals, firstProposal, onAdded }) {
   const { t } = useTranslation();
   const { currency, charges } = reservation;
   const [quantities, setQuantities] = useState(
     firstProposal ? { [firstProposal.extraId]: firstProposal.quantity } : {},
   );
+  const [initialProposals] = useState(proposals);
   const creation = useWrite({
     ...buildChargeBatchCreation(reservation.id),
     onSuccess() {
@@ -132,12 +139,19 @@ function ExtraPicker({ reservation, proposals, firstProposal, onAdded }) {
   const total = sumAmounts(
     chosenProposals.map(({ extraId, unitPrice }) => multiplyAmount(unitPrice, quantities[extraId])),
   );
+  const isChosenPriceChanged = initialProposals.some(
+    ({ extraId, unitPrice }) =>
+      quantities[extraId] > 0 && findUnitPrice(proposals, extraId) !== unitPrice,
+  );
 
   function addCharges() {
-    // Without a quantity, a charge follows later changes of the dates and the party.
-    const items = chosenProposals.map(({ extraId, quantity }) =>
-      quantities[extraId] === quantity ? { extraId } : { extraId, quantity: quantities[extraId] },
-    );
+    const items = chosenProposals.map(({ extraId, unitPrice, quantity }) => ({
+      extraId,
+      // The displayed price applies, even if the price list has changed since it was fetched.
+      unitPrice,
+      // Without a quantity, a charge follows later changes of the dates and the party.
+      quantity: quantities[extraId] === quantity ? undefined : quantities[extraId],
+    }));
     creation.mutate({ items });
   }
 
@@ -155,14 +169,17 @@ function ExtraPicker({ reservation, proposals, firstProposal, onAdded }) {
           />
         ))}
       </Row>
-      <SubmitFooter
+      {isChosenPriceChanged && <Notice tint="amber" message={t('bill.changes.priceList')} />}
+      <ErrorNotice error={creation.error} message={findFieldErrorMessage(creation.error)} />
+      <Button
         label={
           chosenProposals.length > 0
             ? t('charges.addTotal', { amount: formatMoney(total, currency) })
             : t('charges.chooseExtra')
         }
         disabled={chosenProposals.length === 0 || creation.isSuccess}
-        mutation={creation}
+        requiresConnection
+        isLoading={creation.isPending}
         onPress={addCharges}
       />
     </>

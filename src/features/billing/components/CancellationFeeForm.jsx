@@ -1,12 +1,13 @@
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, Button, Field, RadioCards } from '../../../components';
+import { AmountField, Button, Field, Notice, RadioCards } from '../../../components';
 import { useToday } from '../../../session/useToday';
 import { negateAmount, parseAmountText, sumAmounts } from '../../../utils/amounts';
 import { formatMoney } from '../../../utils/numberFormats';
 import { CLOSING_PAYMENT_VALUES, confirmClosingPayments } from '../closingPayments';
 import { ClosingPaymentFields } from './ClosingPaymentFields';
+import { useAmountChange } from '../hooks/useAmountChange';
 
 /** Returns the fee as a decimal string, or null if it is not chosen or not valid. */
 function getFeeAmount({ feeChoice, feeText }, { paidAmount, currency }) {
@@ -33,13 +34,17 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
   const feeText = useWatch({ control, name: 'feeText' });
   const feeAmount = getFeeAmount({ feeChoice, feeText }, reservation);
   const balance = feeAmount && sumAmounts([feeAmount, negateAmount(paidAmount)]);
-  const texts = { context: isPaid ? 'paid' : undefined, amount: formatMoney(paidAmount, currency) };
+  const textOptions = {
+    context: isPaid ? 'paid' : undefined,
+    amount: formatMoney(paidAmount, currency),
+  };
   const options = (isPaid ? ['keep', 'other', 'none'] : ['none', 'other']).map((value) => ({
     value,
-    label: t(`bill.fee.choices.${value}`, texts),
-    description: t(`bill.fee.descriptions.${value}`, texts),
+    label: t(`bill.fee.choices.${value}`, textOptions),
+    description: t(`bill.fee.descriptions.${value}`, textOptions),
   }));
-  const question = t('bill.fee.question', texts);
+  const question = t('bill.fee.question', textOptions);
+  const isPaidAmountChanged = useAmountChange(reservation, 'paidAmount', () => chooseFee(null));
 
   function chooseFee(value) {
     choiceField.onChange(value);
@@ -61,6 +66,7 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
 
   return (
     <>
+      {isPaidAmountChanged && <Notice tint="amber" message={t('bill.changes.amount')} />}
       <Field label={question} error={fieldState.error}>
         <RadioCards label={question} options={options} value={feeChoice} onChange={chooseFee} />
       </Field>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -23,14 +24,16 @@ import { createIntegerSchema } from '../../../utils/validation';
 import { describeExtraPrice } from '../../extras/extraOptions';
 import { describePayment } from '../billTexts';
 import { reasonSchema } from '../paymentForm';
+import { ChangeNotice, mayHaveSaved, VoidNotice } from './ChangeNotices';
 
 const voidSchema = z.object({ reason: reasonSchema });
 const quantitySchema = z.object({ quantity: createIntegerSchema(1, 100_000) });
 
 /** Changes the quantity of the charge `subject`, or voids it. */
-export function ChargeSheet({ reservation, subject: charge, isOpen, closeSheet }) {
+export function ChargeSheet({ reservation, subject, isOpen, closeSheet }) {
   const { t } = useTranslation();
-  if (!charge) return null;
+  if (!subject) return null;
+  const charge = reservation.charges.find(({ id }) => id === subject.id) ?? subject;
   const { description, unitPrice, pricingUnit, serviceDate, isAutomatic, userName } = charge;
   const subtitle = joinDetails(
     describeExtraPrice(unitPrice, pricingUnit, reservation.currency),
@@ -39,7 +42,12 @@ export function ChargeSheet({ reservation, subject: charge, isOpen, closeSheet }
   );
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} title={description} subtitle={subtitle}>
-      <VoidableContent recordKind="charge" write={buildChargeVoid(charge.id)} onVoided={closeSheet}>
+      <VoidableContent
+        recordKind="charge"
+        voidedRecord={reservation.voidedCharges.find(({ id }) => id === charge.id)}
+        write={buildChargeVoid(charge.id)}
+        onVoided={closeSheet}
+      >
         <QuantityForm
           charge={charge}
           isFollowing={charge.followsStay && reservation.isActive}
@@ -71,6 +79,7 @@ export function PaymentSheet({ reservation, subject: payment, isOpen, closeSheet
     >
       <VoidableContent
         recordKind={payment.kind}
+        voidedRecord={reservation.voidedPayments.find(({ id }) => id === payment.id)}
         write={buildPaymentVoid(payment.id)}
         onVoided={closeSheet}
       >
@@ -94,8 +103,15 @@ function QuantityForm({ charge, isFollowing, onSaved }) {
     ...buildChargeUpdate(charge.id),
     onSuccess: onSaved,
   });
+  const isUnchanged =
+    Number(useWatch({ control: form.control, name: 'quantity' })) === charge.quantity;
   return (
     <>
+      <ChangeNotice
+        value={charge.quantity}
+        message={t('bill.changes.quantity', { quantity: charge.quantity })}
+        mutations={[mutation]}
+      />
       <TextField
         control={form.control}
         name="quantity"
@@ -107,15 +123,18 @@ function QuantityForm({ charge, isFollowing, onSaved }) {
       <SubmitFooter
         label={t('common.save')}
         mutation={mutation}
-        disabled={!form.formState.isDirty && !mutation.isOutcomeUnknown}
+        disabled={isUnchanged && !mutation.isOutcomeUnknown}
         onPress={submitForm}
       />
     </>
   );
 }
 
-/** Shows `children` above a Void button, which replaces them with a form for the reason. */
-function VoidableContent({ recordKind, write, onVoided, children }) {
+/**
+ * Shows `children` above a Void button, which replaces them with a form for the reason.
+ * `voidedRecord` is the record once it is voided, which a colleague can do while the sheet is open.
+ */
+function VoidableContent({ recordKind, voidedRecord, write, onVoided, children }) {
   const { t } = useTranslation();
   const [isVoiding, setIsVoiding] = useState(false);
   const { form, mutation, submitForm } = useMutationForm({
@@ -127,10 +146,14 @@ function VoidableContent({ recordKind, write, onVoided, children }) {
       onVoided();
     },
   });
+  const enteredReason = useWatch({ control: form.control, name: 'reason' });
   const label = t(`bill.void.actions.${recordKind}`);
   const reasonNames =
     recordKind === 'charge' ? ['mistake', 'unused', 'gift'] : ['mistake', 'duplicate'];
 
+  if (voidedRecord && !mayHaveSaved(mutation)) {
+    return <VoidNotice recordKind={recordKind} record={voidedRecord} />;
+  }
   if (!isVoiding) {
     return (
       <>
@@ -158,7 +181,14 @@ function VoidableContent({ recordKind, write, onVoided, children }) {
         {reasonNames.map((name) => {
           const reason = t(`bill.void.reasons.${name}`);
           const chooseReason = () => form.setValue('reason', reason, { shouldValidate: true });
-          return <Chip key={name} label={reason} onPress={chooseReason} />;
+          return (
+            <Chip
+              key={name}
+              label={reason}
+              isSelected={reason === enteredReason}
+              onPress={chooseReason}
+            />
+          );
         })}
       </Row>
       <SubmitFooter label={label} variant="danger" mutation={mutation} onPress={submitForm} />

@@ -21,7 +21,6 @@ import { useMutationForm } from '../../../hooks/useMutationForm';
 import { getLanguageCode, SUPPORTED_LANGUAGES } from '../../../i18n';
 import { useBillingProfileQuery } from '../../../queries/billDocuments';
 import { useReservationQuery } from '../../../queries/reservations';
-import { buildWrite } from '../../../queries/writes';
 import { fetchBillPdf } from '../../../services/billDocuments';
 import { useHasPermission } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
@@ -78,9 +77,8 @@ function BillPdfForm({ reservation }) {
   const { form, mutation, submitForm } = useMutationForm({
     schema: createRequestSchema(reservation.currency),
     defaultValues: getRequestValues(reservation, today),
-    ...buildWrite([], async ({ kind, ...params }) =>
+    mutationFn: async ({ kind, ...params }) =>
       sharing.shareFile(await fetchBillPdf(reservation, kind, params)),
-    ),
     changesData: false,
   });
   const { control } = form;

@@ -25,11 +25,12 @@ import {
 } from '../../../utils/amounts';
 import { formatMoney } from '../../../utils/numberFormats';
 import { percentageSchema, translateFieldError } from '../../../utils/validation';
+import { ChangeNotice } from '../components/ChangeNotices';
 import { createPositiveAmountSchema, noteSchema } from '../paymentForm';
 
 const DISCOUNT_TYPES = ['pct', 'amount'];
 
-function createDiscountSchema({ currency, version }) {
+function createDiscountSchema(currency, version) {
   const pctSchema = percentageSchema.refine(
     (pct) => pct > 0,
     translateFieldError('amountNotPositive'),
@@ -68,11 +69,20 @@ export function DiscountFormScreen({ route }) {
 
 function DiscountForm({ reservation }) {
   const { t } = useTranslation();
-  const { id, version, billLines, nightPrices, currency } = reservation;
-  const [line] = useState(billLines.find(({ kind }) => kind === 'discount'));
-  const write = buildBillPartUpdate(id, 'discount');
+  const { id, billLines, nightPrices, currency } = reservation;
+  const latestLine = billLines.find(({ kind }) => kind === 'discount');
+  const latestDiscount = formatMoney(negateAmount(latestLine?.amount ?? '0'), currency);
+  const [line] = useState(latestLine);
+  // A refetch must not raise `version`, or the save would replace a colleague's change unnoticed.
+  const [version, setVersion] = useState(reservation.version);
+  const write = {
+    ...buildBillPartUpdate(id, 'discount'),
+    onError({ code, details }) {
+      if (code === 'version_conflict') setVersion(details.latestReservation.version);
+    },
+  };
   const mutationForm = useMutationForm({
-    schema: createDiscountSchema(reservation),
+    schema: createDiscountSchema(currency, version),
     defaultValues: getDiscountValues(line),
     ...write,
   });
@@ -88,6 +98,11 @@ function DiscountForm({ reservation }) {
       successMessage={t('bill.discount.saved')}
       isDeleted={removal.isSuccess}
     >
+      <ChangeNotice
+        value={latestDiscount}
+        message={t('bill.changes.discount', { amount: latestDiscount })}
+        mutations={[mutationForm.mutation, removal]}
+      />
       <Card>
         <SegmentedControl
           label={t('payments.kind')}

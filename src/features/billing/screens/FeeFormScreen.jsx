@@ -6,8 +6,10 @@ import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildBillPartUpdate } from '../../../queries/bills';
 import { useReservationQuery } from '../../../queries/reservations';
 import { formatAmountText } from '../../../utils/amounts';
+import { formatMoney } from '../../../utils/numberFormats';
 import { createAmountSchema } from '../../../utils/validation';
 import { BalanceSummary } from '../components/BalanceSummary';
+import { ChangeNotice } from '../components/ChangeNotices';
 import { noteSchema } from '../paymentForm';
 
 /** Sets or changes the fee of a cancellation or a no-show. */
@@ -38,6 +40,11 @@ function FeeForm({ reservation }) {
   const { control } = mutationForm.form;
   return (
     <SaveForm {...mutationForm} successMessage={t('bill.fee.saved')}>
+      <ChangeNotice
+        value={billAmount}
+        message={t('bill.changes.fee', { amount: formatMoney(billAmount, currency) })}
+        mutations={[mutationForm.mutation]}
+      />
       <Card>
         <BalanceSummary reservation={reservation} />
       </Card>

@@ -19,6 +19,7 @@ import { useReservationQuery } from '../../../queries/reservations';
 import { useToday } from '../../../session/useToday';
 import { formatMoney } from '../../../utils/numberFormats';
 import { BalanceSummary } from '../components/BalanceSummary';
+import { ChangeNotice, mayHaveSaved, VoidNotice } from '../components/ChangeNotices';
 import { DepositShortcuts } from '../components/DepositShortcuts';
 import { createPaymentSchema, getCorrectionValues, getNewPaymentValues } from '../paymentForm';
 import { listMethodOptions } from '../paymentMethods';
@@ -41,26 +42,35 @@ export function PaymentFormScreen({ route }) {
 function PaymentForm({ reservation, payment }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { id: reservationId, currency } = reservation;
+  const { id: reservationId, balance, currency, voidedPayments } = reservation;
+  const voidedPayment = voidedPayments.find(({ id }) => id === payment?.id);
   const write = payment ? buildPaymentCorrection(payment.id) : buildPaymentCreation(reservationId);
   const mutationForm = useMutationForm({
     schema: createPaymentSchema(currency),
     defaultValues: payment ? getCorrectionValues(payment) : getNewPaymentValues(reservation, today),
     ...write,
     mutationFn: (values, key) =>
-      sendWithOverpaymentConfirmation(currency, (allowOverpayment) =>
-        write.mutationFn({ ...values, allowOverpayment }, key),
+      sendWithOverpaymentConfirmation(
+        { currency, isCorrection: Boolean(payment) },
+        (allowOverpayment) => write.mutationFn({ ...values, allowOverpayment }, key),
       ),
   });
-  const { control, getValues, setValue } = mutationForm.form;
-  const successMessage = t('payments.saved', { context: mutationForm.mutation.data?.kind });
+  const { form, mutation } = mutationForm;
+  const { control, getValues, setValue } = form;
+  const successMessage = t('payments.saved', { context: mutation.data?.kind });
 
-  function noteDeposit() {
+  function fillDepositNote() {
     if (!getValues('note')) setValue('note', t('payments.deposit'));
   }
 
   return (
     <SaveForm {...mutationForm} successMessage={successMessage}>
+      {voidedPayment && !mayHaveSaved(mutation) && (
+        <VoidNotice recordKind={payment.kind} record={voidedPayment} />
+      )}
+      {!payment && (
+        <ChangeNotice value={balance} message={t('bill.changes.amount')} mutations={[mutation]} />
+      )}
       <Card>
         <BalanceSummary reservation={reservation} />
       </Card>
@@ -87,11 +97,7 @@ function PaymentForm({ reservation, payment }) {
           currency={currency}
         />
         {!payment && (
-          <DepositShortcuts
-            form={mutationForm.form}
-            reservation={reservation}
-            onChoose={noteDeposit}
-          />
+          <DepositShortcuts form={form} reservation={reservation} onChoose={fillDepositNote} />
         )}
         <ChipField
           control={control}
@@ -126,8 +132,14 @@ function PaymentForm({ reservation, payment }) {
   );
 }
 
-/** The server judges by the stored balance, which includes a colleague's latest payment. */
-async function sendWithOverpaymentConfirmation(currency, sendPayment) {
+function describeUnpaidAmount(balance, currency) {
+  return balance > 0
+    ? i18n.t('payments.overpayment.message', { amount: formatMoney(balance, currency) })
+    : i18n.t('payments.overpayment.alreadyPaid');
+}
+
+/** The server compares with the stored balance, which includes a colleague's latest payment. */
+async function sendWithOverpaymentConfirmation({ currency, isCorrection }, sendPayment) {
   try {
     return await sendPayment(false);
   } catch (error) {
@@ -138,10 +150,9 @@ async function sendWithOverpaymentConfirmation(currency, sendPayment) {
       title: i18n.t('payments.overpayment.title', {
         amount: formatMoney(overpaidAmount, currency),
       }),
-      message:
-        balance > 0
-          ? i18n.t('payments.overpayment.message', { amount: formatMoney(balance, currency) })
-          : i18n.t('payments.overpayment.alreadyPaid'),
+      message: isCorrection
+        ? i18n.t('payments.overpayment.correction')
+        : describeUnpaidAmount(balance, currency),
       confirmLabel: i18n.t('payments.overpayment.confirm'),
     });
     if (!isConfirmed) throw error;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showSuccessToast, showToastForError } from '../../../components';
 import { useWrite } from '../../../hooks/useWrite';
-import { GUEST_VIEWS } from '../../../queries/guests';
-import { buildReservationQuery } from '../../../queries/reservations';
-import { buildWrite } from '../../../queries/writes';
+import { buildGuestRegistration } from '../../../queries/registration';
+import { invalidateReservation } from '../../../queries/reservations';
 import { registerGuest } from '../../../services/registration';
 import { isAccountProblem } from '../problems';
 import { isRegistered } from '../registrationStatus';
@@ -14,14 +13,13 @@ import { isRegistered } from '../registrationStatus';
 export function useRegisterGuests(reservation) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { queryKey } = buildReservationQuery(reservation.propertyId, reservation.id);
 
   async function registerGuests() {
     const results = [];
     for (const guest of reservation.guests.filter((guest) => !isRegistered(guest))) {
       const result = await registerGuest(guest.id);
       results.push(result);
-      await queryClient.invalidateQueries({ queryKey });
+      await invalidateReservation(queryClient, reservation);
       // More attempts with a wrong password could lock the AJPES account.
       if (isAccountProblem(result.registrationProblem)) break;
     }
@@ -29,7 +27,7 @@ export function useRegisterGuests(reservation) {
   }
 
   return useWrite({
-    ...buildWrite(GUEST_VIEWS, registerGuests),
+    ...buildGuestRegistration(registerGuests),
     onSuccess(results) {
       if (results.every(isRegistered)) {
         showSuccessToast(t('registration.registered', { count: results.length }));

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listActionBodies, mockAction, startAction } from './actionScreen';
 import { buildReservation } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
+import { refetchReservation } from '../../../../jest/reservationDetail';
 
 async function startPaidCancellation() {
   mockAction('cancel', 200, buildReservation({ status: 'cancelled' }));
@@ -48,4 +49,14 @@ test('a lower fee refunds the rest of the deposit', async () => {
     payment: { kind: 'refund', amount: '65.00', method: 'transfer' },
     expectedBalance: '0.00',
   });
+});
+
+test('a payment that a colleague records is not kept without a new choice', async () => {
+  await startPaidCancellation();
+  await pressControl('radio', /^Keep it as a fee/);
+
+  await refetchReservation({ paidAmount: '670.00' });
+
+  await screen.findByText('The guest has paid €670.00');
+  expect(screen.getByRole('radio', { name: /^Keep it as a fee/ })).not.toBeChecked();
 });

@@ -4,7 +4,11 @@ import { listActionBodies, mockAction, startAction } from './actionScreen';
 import { apiMock } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
-import { RESERVATION_URL } from '../../../../jest/reservationDetail';
+import {
+  mockReservation,
+  refetchReservation,
+  RESERVATION_URL,
+} from '../../../../jest/reservationDetail';
 
 const IN_HOUSE_FIELDS = { status: 'checked_in', balance: '270.00', allowedActions: ['check_out'] };
 
@@ -74,4 +78,48 @@ test('a reduced price refunds what the preview shows as overpaid', async () => {
     totalPrice: '335.00',
     payment: { kind: 'refund', amount: '65.00', method: 'cash', date: '2027-06-10' },
   });
+});
+
+test('a balance that changes after the method was chosen needs a new choice', async () => {
+  await startCheckOut();
+  await pressControl('radio', 'Cash');
+
+  await refetchReservation({ ...IN_HOUSE_FIELDS, balance: '288.00' });
+
+  expect(await screen.findByText(/bill changed a moment ago/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Cash' })).not.toBeChecked();
+});
+
+test('a check-out that is refused with balance_changed shows the new balance', async () => {
+  await startCheckOut();
+  await pressControl('radio', 'Cash');
+  mockAction('check-out', 409, { code: 'balance_changed' });
+  mockReservation({ ...IN_HOUSE_FIELDS, balance: '288.00' });
+
+  await pressControl('button', 'Check out');
+
+  expect(await screen.findByText('How is €288.00 paid?')).toBeOnTheScreen();
+});
+
+test('"Fewer came" no longer applies once a colleague has listed every guest', async () => {
+  apiMock.onGet(`${RESERVATION_URL}/check-out-preview`).reply(200, buildReservation());
+  const fields = { ...IN_HOUSE_FIELDS, balance: '0.00', adults: 2, children: 0 };
+  await startCheckOut({ ...fields, guests: [{ id: 'guest-1' }] });
+  await pressControl('radio', 'Fewer came');
+  await refetchReservation({ ...fields, guests: [{ id: 'guest-1' }, { id: 'guest-2' }] });
+
+  await pressControl('button', 'Check out');
+
+  expect(await findSentBody()).not.toHaveProperty('adults');
+});
+
+test('a refused payment is explained by its field error', async () => {
+  await startCheckOut({ balance: '-65.00' });
+  const fieldErrors = [{ field: 'amount', code: 'refund_exceeds_paid' }];
+  mockAction('check-out', 422, { code: 'validation_error', fieldErrors });
+  await pressControl('radio', 'Cash');
+
+  await pressControl('button', 'Check out');
+
+  expect(await screen.findByText(/refund can’t be more than/)).toBeOnTheScreen();
 });

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { showSuccessToast, showToastForError } from '../../../components';
+import { showErrorToast, showSuccessToast, showToastForError } from '../../../components';
 import { startCall } from '../../../components/contactLinks';
 import { playErrorHaptic, playImpactHaptic, playSuccessHaptic } from '../../../device/haptics';
 import { useSheetState } from '../../../hooks/useSheetState';
+import { useWrite } from '../../../hooks/useWrite';
+import { cacheReservation } from '../../../queries/reservations';
+import { buildStatusChange } from '../../../queries/reservationWrites';
 import { useToday } from '../../../session/useToday';
+import { findFieldErrorMessage } from '../../../utils/errorMessages';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
 import { buildRebookingParams } from '../reservationActions';
-import { useStatusChange } from './useStatusChange';
 
 const DOUBLE_TAP_TIMEOUT_MS = 600;
 
@@ -36,9 +40,14 @@ const SCREENS_BY_ACTION = {
 export function useReservationActions({ offersRebooking = true } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const today = useToday();
   const { subject: sheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
-  const statusChange = useStatusChange({ onSuccess: handleSuccess, onError: handleError });
+  const statusChange = useWrite({
+    ...buildStatusChange(),
+    onSuccess: handleSuccess,
+    onError: handleError,
+  });
   // A fast check-in puts Check out, or the next guest's Check in, under a double tap's second tap.
   const [isPaused, setIsPaused] = useState(false);
   const scheduleResume = useDebouncedCallback(() => setIsPaused(false), DOUBLE_TAP_TIMEOUT_MS);
@@ -52,7 +61,8 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     if (!statusChange.isPending) statusChange.mutate({ actionName, reservation, fields });
   }
 
-  function handleSuccess(reservation, actionName) {
+  function handleSuccess(reservation, { actionName }) {
+    cacheReservation(queryClient, reservation);
     const resultMessage = t(`reservations.actionResults.${actionName}`, {
       guestName: reservation.mainGuestName,
     });
@@ -66,12 +76,15 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     }
   }
 
-  function handleError(error, reservation) {
+  function handleError(error, { reservation }) {
+    const fieldErrorMessage = findFieldErrorMessage(error);
     if (error.code === 'guest_required') {
       openScreen('GuestForm', { reservationId: reservation.id, isCheckingIn: true });
     } else if (error.code === 'version_conflict') {
       playErrorHaptic();
       openSheet({ name: 'conflict', reservation, error });
+    } else if (fieldErrorMessage) {
+      showErrorToast(fieldErrorMessage);
     } else {
       showToastForError(error);
     }

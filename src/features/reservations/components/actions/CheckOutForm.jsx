@@ -8,6 +8,7 @@ import {
   Card,
   Field,
   FieldRow,
+  Notice,
   QueryContent,
   RadioCards,
   SegmentedControl,
@@ -27,6 +28,7 @@ import { formatMoney } from '../../../../utils/numberFormats';
 import { CLOSING_PAYMENT_VALUES, confirmClosingPayments } from '../../../billing/closingPayments';
 import { BillLines } from '../../../billing/components/BillLines';
 import { ClosingPaymentFields } from '../../../billing/components/ClosingPaymentFields';
+import { useAmountChange } from '../../../billing/hooks/useAmountChange';
 
 /** Returns the ways to end the stay, each with its price and its request fields. */
 function listPlans({ totalPrice, earlyCheckOut }) {
@@ -48,8 +50,13 @@ export function CheckOutForm({ reservation, actions }) {
   const { t } = useTranslation();
   const today = useToday();
   const [planName, setPlanName] = useState(null);
-  const [party, setParty] = useState(null);
+  const [chosenParty, setChosenParty] = useState(null);
+  const hasUnlistedGuests = countUnlistedGuests(reservation) > 0;
+  const party = hasUnlistedGuests ? chosenParty : null;
   const form = useForm({ defaultValues: CLOSING_PAYMENT_VALUES });
+  const isBillChanged = useAmountChange(reservation, 'balance', () =>
+    form.setValue('method', null),
+  );
   const plans = listPlans(reservation);
   const plan = plans.find(({ name }) => name === planName) ?? plans[0];
   const options = { ...plan.fields, ...party };
@@ -69,6 +76,7 @@ export function CheckOutForm({ reservation, actions }) {
         <Card style={styles.bill}>
           <BillLines reservation={result} />
         </Card>
+        {isBillChanged && <Notice tint="amber" message={t('bill.changes.amount')} />}
         <ClosingPaymentFields
           form={form}
           balance={result.balance}
@@ -97,11 +105,11 @@ export function CheckOutForm({ reservation, actions }) {
           onChange={setPlanName}
         />
       )}
-      {countUnlistedGuests(reservation) > 0 && (
+      {hasUnlistedGuests && (
         <UnlistedGuestsField
           reservation={reservation}
           party={party}
-          onChange={setParty}
+          onChange={setChosenParty}
           onAddPress={() => actions.runAction('add_guest', reservation)}
         />
       )}
