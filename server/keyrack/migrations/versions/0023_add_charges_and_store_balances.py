@@ -8,8 +8,9 @@ down_revision = "0022"
 
 ACCOMMODATION = "CASE WHEN status IN ('cancelled', 'no_show') THEN 0 ELSE total_price END"
 BILL_AMOUNT = f"{ACCOMMODATION} + charge_amount + tax_amount"
+PAYOUT = "greatest(channel_paid_amount, 0)"
 CHANNEL_AMOUNT = (
-    f"CASE WHEN channel_collects THEN greatest({ACCOMMODATION} - channel_paid_amount, 0) ELSE 0 END"
+    f"CASE WHEN channel_collects THEN greatest({ACCOMMODATION} - {PAYOUT}, 0) ELSE 0 END"
 )
 BALANCE = f"{BILL_AMOUNT} - {CHANNEL_AMOUNT} - paid_amount"
 

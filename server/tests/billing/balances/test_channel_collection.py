@@ -30,6 +30,14 @@ def test_recorded_payout_is_no_overpayment(hotel, airbnb_stay):
     assert load_balance(hotel, airbnb_stay) == "0.00"
 
 
+def test_desk_payment_can_be_refunded_through_channel(hotel, airbnb_stay):
+    hotel.add_payment(airbnb_stay, method="cash")
+
+    hotel.add_payment(airbnb_stay, kind="refund", method="channel")
+
+    assert load_balance(hotel, airbnb_stay) == "0.00"
+
+
 def test_cancelled_airbnb_stay_has_no_refund_due(hotel, airbnb_stay):
     assert hotel.apply_action(airbnb_stay, "cancel")["balance"] == "0.00"
 
