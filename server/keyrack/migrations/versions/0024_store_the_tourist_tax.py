@@ -5,6 +5,12 @@ from alembic import op
 revision = "0024"
 down_revision = "0023"
 
+IS_TAXED = """
+    status IN ('confirmed', 'checked_in', 'checked_out') AND property_id IN (
+        SELECT id FROM property WHERE country_code = 'SI' AND registration_username IS NOT NULL
+    )
+"""
+
 
 def upgrade() -> None:
     # PostgreSQL refuses to alter a table that has pending checks of deferred foreign keys.
@@ -43,15 +49,11 @@ def upgrade() -> None:
 def insert_guest_lines() -> None:
     """A checked-out stay keeps the tax that it had: its listed guests for its booked nights.
 
-    A stay that has not ended is also taxed for its unlisted guests.
+    Any other stay is also taxed for its unlisted guests, unless `erased_tax_amount` covers them.
     """
-    op.execute("""
+    op.execute(f"""
         WITH stay AS (
-            SELECT * FROM reservation
-            WHERE status IN ('confirmed', 'checked_in', 'checked_out') AND property_id IN (
-                SELECT id FROM property
-                WHERE country_code = 'SI' AND registration_username IS NOT NULL
-            )
+            SELECT * FROM reservation WHERE {IS_TAXED}
         ), listed AS (
             SELECT reservation_id, guest.id, sort_index, tax_category,
                 extract(year FROM age(arrival, birth_date)) AS age
@@ -60,7 +62,7 @@ def insert_guest_lines() -> None:
             SELECT stay.id, adults + children - count(listed.id) AS guest_count,
                 greatest(children - count(*) FILTER (WHERE age < 18), 0) AS child_count
             FROM stay LEFT JOIN listed ON reservation_id = stay.id
-            WHERE status <> 'checked_out'
+            WHERE status <> 'checked_out' AND erased_tax_amount = 0
             GROUP BY stay.id, adults, children
         ), taxpayer (reservation_id, guest_id, sort_index, guest_count, category) AS (
             SELECT reservation_id, id, sort_index, 1,
@@ -99,7 +101,7 @@ def insert_guest_lines() -> None:
 
 def insert_erased_lines() -> None:
     """Erasure kept only a stay's sum, so it is spread over the nights as if for one guest."""
-    op.execute("""
+    op.execute(f"""
         INSERT INTO tax_line
         SELECT id, night - 1 - nights, property_id, NULL, 1, arrival + night - 1, 1, 100,
             round(erased_municipal_amount * night / nights, 2)
@@ -109,5 +111,5 @@ def insert_erased_lines() -> None:
         FROM reservation,
             LATERAL (SELECT departure - arrival) AS stay (nights),
             generate_series(1, nights) AS night
-        WHERE erased_tax_amount > 0 AND status IN ('confirmed', 'checked_in', 'checked_out')
+        WHERE erased_tax_amount > 0 AND {IS_TAXED}
     """)
