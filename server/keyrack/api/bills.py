@@ -23,10 +23,7 @@ from keyrack.billing.balance import check_balance
 from keyrack.billing.charges.editing import replace_bill_with_fee
 from keyrack.billing.tourist_tax import corrections
 from keyrack.billing.tourist_tax.corrections import TaxCorrection
-from keyrack.core.fields import (
-    Reason,
-    ShortNote,
-)
+from keyrack.core.fields import Reason, ShortNote
 from keyrack.core.money import Amount, Percentage
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.models.reservations import Reservation

@@ -36,7 +36,7 @@ def select_payments(property: Property, period: Period) -> Select[*tuple[Any, ..
         )
         .join_from(Payment, Reservation)
         .where(match_payments(property, period))
-        .order_by(Payment.date, Payment.created_at, Payment.id)
+        .order_by(Payment.date, Payment.created_at, Payment.sequence_number)
     )
 
 
