@@ -39,8 +39,9 @@ async def load_profile(scope: PropertyScope) -> BillingProfile:
 
 
 def save_profile(scope: LockedScope, profile: BillingProfile, values: BillingProfileInput) -> None:
-    if values.iban and not iban.is_valid(values.iban):
-        raise InvalidFieldError("iban", "invalid_iban", "iban has a wrong length or checksum.")
+    # `is_valid` accepts check digits in any script, which a payment code cannot hold.
+    if values.iban and not (iban.compact(values.iban).isascii() and iban.is_valid(values.iban)):
+        raise InvalidFieldError("iban", "invalid_iban", "iban has a wrong format or checksum.")
     for name, value in vars(values).items():
         setattr(profile, name, value)
     profile.iban = iban.format(values.iban)

@@ -24,9 +24,9 @@ def save_profile(hotel, **fields):
     put_profile(hotel, **PROFILE_FIELDS | fields).raise_for_status()
 
 
-def build_logo_file(size=(1200, 600)):
+def build_logo_file(size=(1200, 600), exif=None):
     output = BytesIO()
-    Image.new("1", size).save(output, "PNG")
+    Image.new("1", size).save(output, "PNG", exif=exif)
     return output.getvalue()
 
 

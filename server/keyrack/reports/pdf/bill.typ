@@ -42,7 +42,9 @@
   inset: (bottom: 14pt),
   pad(right: 16pt, stack(
     spacing: 10pt,
-    ..if data.logo != none { (image(bytes(data.logo), height: 12mm, alt: data.seller.name),) },
+    ..if data.logo != none {
+      (image(bytes(data.logo), height: 12mm, fit: "contain", alt: data.seller.name),)
+    },
     text(size: 15pt, weight: 600, fill: accent, data.seller.name),
     caption(join-lines(data.seller.lines)),
   )),

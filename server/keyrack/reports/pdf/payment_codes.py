@@ -43,7 +43,8 @@ def build_creditor_reference(reservation_reference: str) -> str:
 
 def build_epc_code(transfer: Transfer) -> segno.QRCode:
     return make_epc_qr(
-        name=convert_to_latin(transfer.recipient.name, EPC_NAME_LENGTH),
+        # EPC requires a name, but some characters have no transliteration.
+        name=convert_to_latin(transfer.recipient.name, EPC_NAME_LENGTH) or "?",
         iban=iban.compact(transfer.iban),
         amount=transfer.amount,
         reference=transfer.reference,

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import struct
 from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 from importlib.resources import files
@@ -58,7 +59,7 @@ def scale_logo(file: BinaryIO) -> bytes:
     try:
         ImageOps.exif_transpose(image, in_place=True)
         logo = image.convert("RGBA")
-    except (OSError, SyntaxError, ValueError):
+    except (OSError, SyntaxError, ValueError, struct.error):
         raise InvalidImageError from None
     logo.thumbnail(LOGO_BOUNDS)
     output = BytesIO()

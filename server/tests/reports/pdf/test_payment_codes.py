@@ -43,6 +43,14 @@ def test_slovenian_pro_forma_has_upn_code_for_deposit(hotel, reservation):
     ]
 
 
+def test_name_without_transliteration_has_placeholder_in_epc_code(hotel, reservation):
+    save_profile(hotel, companyName="\N{ZERO WIDTH SPACE}")
+
+    [fields] = decode_payment_codes(load_pdf(hotel, reservation, language="en"))
+
+    assert fields[5:7] == ["?", "SI56263300012039086"]
+
+
 def test_paid_bill_has_no_code(hotel, reservation):
     hotel.add_payment(reservation, amount="150.45")
 

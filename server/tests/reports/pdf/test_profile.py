@@ -10,16 +10,17 @@ from tests.support.bill_documents import (
 )
 from tests.support.clients import read_field_errors
 
+PAGE_MARGIN_PT = 51
+TRUNCATED_EXIF = b"II*\x00\x08"
+
 
 def put_logo(hotel, content=None):
     return hotel.owner.put("/billing-profile/logo", **build_logo_request(hotel, content))
 
 
-def list_image_sizes(hotel):
+def list_images(hotel):
     [page] = load_pdf(hotel, hotel.create_reservation())
-    return [
-        item.get_px_size() for item in page.get_objects() if isinstance(item, pypdfium2.PdfImage)
-    ]
+    return [item for item in page.get_objects() if isinstance(item, pypdfium2.PdfImage)]
 
 
 def test_edit_keeps_omitted_fields(hotel):
@@ -31,8 +32,13 @@ def test_edit_keeps_omitted_fields(hotel):
     assert (profile["street"], profile["town"]) == ("Župančičeva 12", "4264 Bohinj")
 
 
-def test_mistyped_iban_is_refused(hotel):
-    response = put_profile(hotel, iban="SI56263300012039087")
+@pytest.mark.parametrize(
+    "iban",
+    ["SI56263300012039087", "SI\u0665\u0666263300012039086"],
+    ids=["wrong checksum", "Arabic-Indic digits"],
+)
+def test_mistyped_iban_is_refused(hotel, iban):
+    response = put_profile(hotel, iban=iban)
 
     assert read_field_errors(response) == {"iban": "invalid_iban"}
 
@@ -40,7 +46,16 @@ def test_mistyped_iban_is_refused(hotel):
 def test_bill_has_scaled_logo(hotel):
     put_logo(hotel).raise_for_status()
 
-    assert list_image_sizes(hotel) == [(330, 165)]
+    assert [image.get_px_size() for image in list_images(hotel)] == [(330, 165)]
+
+
+def test_wide_logo_is_not_cropped(hotel):
+    put_logo(hotel, build_logo_file((1500, 100))).raise_for_status()
+
+    [logo] = list_images(hotel)
+
+    left_pt, *_ = logo.get_bounds()
+    assert round(left_pt) == PAGE_MARGIN_PT
 
 
 def test_deleted_logo_leaves_bill(hotel):
@@ -48,7 +63,7 @@ def test_deleted_logo_leaves_bill(hotel):
 
     hotel.owner.delete("/billing-profile/logo", params={"propertyId": hotel.id}).raise_for_status()
 
-    assert list_image_sizes(hotel) == []
+    assert list_images(hotel) == []
 
 
 @pytest.mark.parametrize(
@@ -56,9 +71,10 @@ def test_deleted_logo_leaves_bill(hotel):
     [
         (b"<svg/>", "invalid_image"),
         (build_logo_file()[:60], "invalid_image"),
+        (build_logo_file(exif=TRUNCATED_EXIF), "invalid_image"),
         (build_logo_file((4000, 4000)), "logo_too_large"),
     ],
-    ids=["other format", "truncated", "too many pixels"],
+    ids=["other format", "truncated", "truncated EXIF", "too many pixels"],
 )
 def test_unusable_logo_is_refused(hotel, content, expected_code):
     assert read_field_errors(put_logo(hotel, content)) == {"file": expected_code}
