@@ -68,6 +68,8 @@ def test_withdrawn_range_that_is_unlisted_after_15_minutes_has_no_echo(
 
 
 def test_booking_merged_with_an_echo_gets_only_its_own_nights(booking_com, hotel, exported_stay):
+    booking_com.sync_events(ECHO)
+
     booking_com.sync_events(build_booking_com_event("06-20", "06-26"))
 
     assert list_stay_dates(hotel) == [("06-20", "06-23"), ("06-23", "06-26")]
@@ -87,6 +89,15 @@ def test_booking_merged_with_an_echo_gets_only_its_own_nights(booking_com, hotel
 )
 def test_event_that_cannot_be_an_echo_is_a_double_booking(booking_com, hotel, exported_stay, event):
     booking_com.sync_events(event)
+
+    assert len(list_double_bookings(hotel)) == 1
+
+
+@pytest.mark.parametrize("dates", [("06-18", "06-26"), ("06-20", "06-26"), ("06-18", "06-23")])
+def test_new_range_around_an_exported_stay_is_a_double_booking(
+    booking_com, hotel, exported_stay, dates
+):
+    sync_ranges(booking_com, dates)
 
     assert len(list_double_bookings(hotel)) == 1
 

@@ -7,7 +7,7 @@ each listed night goes to exactly one match, and to its stored event first.
 from dataclasses import replace
 from datetime import date
 
-from keyrack.core.dates import ONE_DAY
+from keyrack.core.dates import ONE_DAY, list_nights
 from keyrack.core.night_ranges import (
     NightRange,
     collect_nights,
@@ -19,7 +19,7 @@ from keyrack.integrations.icalendar.reading.snapshot import ListedEvent
 from keyrack.integrations.icalendar.sync.bookings import has_final_reservation
 from keyrack.integrations.icalendar.sync.echoes import find_echo_nights, is_echo
 from keyrack.integrations.icalendar.sync.matching import Match
-from keyrack.models.feeds import FeedEvent
+from keyrack.models.feeds import EventStatus, FeedEvent
 from keyrack.models.reservations import ReservationStatus
 
 
@@ -34,6 +34,8 @@ def match_by_nights(
     unmatched_nights = collect_nights(listed_events, today)
     # Bookings are matched before closures, so that a night listed as both counts as sold.
     listed_events = sorted(listed_events, key=lambda event: not event.is_booking)
+    closed_nights = collect_nights((item for item in stored_events if not item.is_booking), today)
+    stored_events = [event for event in stored_events if event.status is not EventStatus.ECHO]
     matches = []
     for stored in sorted(stored_events, key=lambda event: not event.is_booking):
         if match := match_stored_event(stored, listed_events, unmatched_nights, today):
@@ -45,7 +47,8 @@ def match_by_nights(
         unmatched_nights -= nights
         echo_nights = set()
         if listed.is_booking or is_echo(listed, exported_ranges, today):
-            echo_nights = nights & find_echo_nights(listed, exported_ranges, today)
+            exported_nights = find_echo_nights(listed, exported_ranges, today)
+            echo_nights = select_echo_nights(nights, exported_nights, closed_nights)
         for dates in group_nights(echo_nights):
             matches.append(Match(replace_dates(listed, dates), is_echo=True))
         for dates in group_nights(nights - echo_nights):
@@ -54,6 +57,22 @@ def match_by_nights(
                 arrival = max(listed.arrival, earliest_arrival) if is_in_progress else dates.arrival
                 matches.append(Match(replace_dates(listed, NightRange(arrival, dates.departure))))
     return matches
+
+
+def select_echo_nights(
+    nights: set[date], exported_nights: set[date], closed_nights: set[date]
+) -> set[date]:
+    """Select the `nights` that repeat our export.
+
+    The channel cannot have sold `closed_nights`, which it listed in the previous poll. A new range
+    that extends beyond `exported_nights` may be one booking, so no part of it is an echo.
+    """
+    echo_nights = nights & exported_nights & closed_nights
+    for dates in group_nights(nights - echo_nights):
+        new_nights = set(list_nights(*dates))
+        if new_nights <= exported_nights:
+            echo_nights |= new_nights
+    return echo_nights
 
 
 def replace_dates(listed: ListedEvent, dates: NightRange) -> ListedEvent:

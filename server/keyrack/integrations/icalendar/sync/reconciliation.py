@@ -79,7 +79,7 @@ async def update_events(
     echoes = {get_range(item): item for item in current_events if item.status is EventStatus.ECHO}
     exported_ranges = await load_exported_ranges(scope, feed)
     exported_ranges += list_partial_echoes(exported_ranges, current_events, today)
-    matches = await match_events(scope, feed, snapshot, stored_events, exported_ranges)
+    matches = await match_events(scope, feed, snapshot, current_events, exported_ranges)
 
     def find_or_build_event(match: Match) -> FeedEvent:
         listed = match.listed
@@ -118,6 +118,7 @@ async def match_events(
     today = scope.get_today()
     events = stored_events + await build_adoption_candidates(scope, feed, snapshot, exported_ranges)
     if snapshot.has_stable_uids:
+        events = [event for event in events if event.status is not EventStatus.ECHO]
         events += await load_ended_bookings(scope, feed, snapshot)
         return match_by_identity(snapshot.events, events, exported_ranges, today)
     earliest_arrival = await load_earliest_arrival(scope, feed)
