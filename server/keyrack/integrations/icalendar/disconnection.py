@@ -8,6 +8,7 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.integrations.icalendar.sync.bookings import ChangeKind
 from keyrack.integrations.icalendar.sync.placement import place_double_bookings
+from keyrack.models.bill_documents import BillDetails
 from keyrack.models.blocks import Block
 from keyrack.models.feeds import CalendarFeed, FeedEvent, match_open_double_bookings
 from keyrack.models.history import HistoryAction, HistoryEntry
@@ -48,6 +49,7 @@ async def list_untouched_stays(scope: PropertyScope, feed: CalendarFeed) -> Sequ
             FeedEvent.feed_id == feed.id,
             has_entry.where(HistoryEntry.action == HistoryAction.CREATED),
             ~has_entry.where(~HistoryEntry.details.contains({"kind": ChangeKind.SYNC})),
+            ~exists().where(BillDetails.reservation_id == Reservation.id),
         )
     )
     return reservations.all()

@@ -93,6 +93,16 @@ def test_removal_keeps_a_stay_with_a_payment(airbnb, hotel):
     assert list_stay_dates(hotel) == [("06-20", "06-23")]
 
 
+def test_removal_keeps_a_stay_with_an_invoice_number(airbnb, hotel, owner):
+    airbnb.sync_events(STAY)
+    path = f"/reservations/{load_only_reservation(hotel)['id']}/bill-details"
+    owner.put(path, {"invoiceNumber": "2027-14"}).raise_for_status()
+
+    remove_with_stays(airbnb)
+
+    assert list_stay_dates(hotel) == [("06-20", "06-23")]
+
+
 def test_removal_keeps_a_stay_that_was_entered_before_the_feed(airbnb, hotel):
     create_direct_stay(hotel, channelId=hotel.find_channel_id("Airbnb"))
     airbnb.sync_events(STAY)
