@@ -4,7 +4,8 @@ import { formatDateRange } from '../../utils/dateFormats';
 import { appendCancellationWarning } from '../registration/cancellationTexts';
 
 export function describeCancellationEffect({ mainGuestName, arrival, departure, feedLink }) {
-  return i18n.t(feedLink ? 'feeds.cancellation' : 'reservations.cancellation.message', {
+  const isListedOnChannel = feedLink && !feedLink.isUnlisted;
+  return i18n.t(isListedOnChannel ? 'feeds.cancellation' : 'reservations.cancellation.message', {
     channelName: feedLink?.channelName,
     guestName: mainGuestName,
     dates: formatDateRange(arrival, departure),
