@@ -4,10 +4,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from keyrack.accounts.access.scope import PropertyScope
+from sqlalchemy import delete
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.charges.building import build_automatic_charges
+from keyrack.billing.charges.editing import insert_charges, list_charges, void_charge
 from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
 from keyrack.billing.tourist_tax.rates import list_tax_rates
+from keyrack.billing.tourist_tax.storage import recalculate_taxes
 from keyrack.models.charges import Charge
 from keyrack.models.extras import Extra
 from keyrack.models.reservations import ACTIVE_STATUSES, Reservation
@@ -42,3 +46,20 @@ class BillOpener:
 
 async def load_bill_opener(scope: PropertyScope) -> BillOpener:
     return BillOpener(scope, await list_extras(scope), await list_tax_rates(scope))
+
+
+async def add_opening_lines(scope: LockedScope, reservation: Reservation) -> None:
+    """Call this when a `reservation` that was imported as checked out becomes confirmed."""
+    charged_extra_ids = {charge.extra_id for charge in await list_charges(scope, reservation)}
+    extras = [extra for extra in await list_extras(scope) if extra.id not in charged_extra_ids]
+    await insert_charges(scope, reservation, build_automatic_charges(scope, reservation, extras))
+    await recalculate_taxes(scope, [reservation])
+
+
+async def remove_opening_lines(scope: LockedScope, reservation: Reservation) -> None:
+    """Call this when an import moves a confirmed `reservation` into the past."""
+    for charge in await list_charges(scope, reservation):
+        if charge.is_automatic:
+            await void_charge(scope, charge)
+    await scope.session.execute(delete(TaxLine).filter_by(reservation_id=reservation.id))
+    reservation.tax_amount = Decimal(0)

@@ -68,8 +68,11 @@ class RowComparer:
         for name in COMPARED_FIELDS:
             if name not in updated_fields and getattr(row, name) != getattr(stored, name):
                 setattr(row, name, getattr(stored, name))
-        if stored.has_assumed_check_out and row.has_new_nights and row.get_dates()[1] > self.today:
+        _, departure = row.get_dates()
+        if stored.has_assumed_check_out and row.has_new_nights and departure > self.today:
             row.status = ReservationStatus.CONFIRMED
+        elif stored.can_assume_check_out and row.has_new_nights and departure < self.today:
+            row.status = ReservationStatus.CHECKED_OUT
 
     def find_action(self, row: ImportRow) -> DecisionAction | None:
         match = row.get_match()

@@ -4,6 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
+from decimal import Decimal
 from itertools import batched
 from uuid import UUID
 
@@ -41,7 +42,7 @@ from keyrack.inventory.channels import list_channels
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.models.blocks import Block
 from keyrack.models.reservations import Night, Reservation, ReservationStatus
-from keyrack.pricing.prices import calculate_default_price
+from keyrack.pricing.prices import price_nights, propose_revised_price
 
 
 @dataclass(frozen=True)
@@ -90,7 +91,7 @@ async def plan_import(
     groups = await run_in_threadpool(build_groups, valid_rows, merged_rows)
     updated_rows = await run_in_threadpool(allocate_groups, groups, allocator)
     for batch in batched(valid_rows, BATCH_ROW_COUNT):
-        await estimate_prices(scope, batch, allocator)
+        await price_rows(scope, batch, allocator)
         await name_overlapped_reservations(scope, batch)
     return ImportPlan(listing_map, rows, updated_rows)
 
@@ -153,28 +154,34 @@ def collect_row_nights(rows: Sequence[ImportRow]) -> set[date]:
     return {night for dates in {row.get_dates() for row in rows} for night in list_nights(*dates)}
 
 
-def needs_estimate(row: ImportRow) -> bool:
-    """A stored estimate follows the new nights of a row that has no price."""
+def needs_rates(row: ImportRow) -> bool:
+    """Rates give an estimate, and distribute the price of a stay that can still be shortened."""
     if row.outcome is RowOutcome.UPDATE:
         return row.has_new_nights and row.price_estimated and not row.has_price
-    return row.outcome is RowOutcome.CREATE and not row.has_price
+    is_confirmed = row.status is ReservationStatus.CONFIRMED
+    return row.outcome is RowOutcome.CREATE and (is_confirmed or not row.has_price)
 
 
-async def estimate_prices(
+async def price_rows(
     scope: PropertyScope, rows: Sequence[ImportRow], allocator: UnitAllocator
 ) -> None:
-    unpriced_rows = list(filter(needs_estimate, rows))
-    if not unpriced_rows:
+    rows = list(filter(needs_rates, rows))
+    if not rows:
         return
-    dates = [day for row in unpriced_rows for day in row.get_dates()]
+    dates = [day for row in rows for day in row.get_dates()]
     units = allocator.listing_map.units.values()
     rates = await load_rate_table(scope.session, units, min(dates), max(dates))
-    for row in unpriced_rows:
+    for row in rows:
         allocation = allocator.build_row_allocation(row, row.get_unit_id())
-        row.total_price = calculate_default_price(rates, allocation)
-        row.price_estimated = True
-        if row.outcome is RowOutcome.UPDATE:
+        if stored_allocation := allocator.find_stored_allocation(row):
+            reservation = await scope.session.get_one(Reservation, row.get_match().stored.id)
+            estimate = propose_revised_price(rates, reservation, stored_allocation, allocation)
             row.get_match().updated_fields |= PRICE_FIELDS
+        else:
+            row.night_rates = price_nights(rates, allocation)
+            estimate = sum(row.night_rates, Decimal(0))
+        if not row.has_price:
+            row.total_price, row.price_estimated = estimate, True
 
 
 async def name_overlapped_reservations(scope: PropertyScope, rows: Sequence[ImportRow]) -> None:

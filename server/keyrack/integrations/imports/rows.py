@@ -1,7 +1,7 @@
 """A reservation on its way from a file to the database."""
 
 import hashlib
-from collections.abc import Iterable, Set
+from collections.abc import Iterable, Sequence, Set
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
@@ -91,6 +91,8 @@ class ImportRow:
     channel_id: UUID | None = None
     # The unit at arrival, or at departure if the reservation is already stored.
     unit_id: UUID | None = None
+    # The rates of a CREATE row's nights. Without them, `total_price` is split equally.
+    night_rates: Sequence[Decimal] = ()
     match: Match | None = None
     # The reservation from a feed that holds the nights of this row and of its neighbours.
     merged_reservation: StoredReservation | None = None

@@ -31,6 +31,7 @@ class StoredReservation(NamedTuple):
     listed_guest_count: int
     total_price: Decimal
     price_estimated: bool
+    paid_amount: Decimal
     status: ReservationStatus
     imported_as_checked_out: bool
     fingerprint: bytes | None
@@ -46,6 +47,13 @@ class StoredReservation(NamedTuple):
     @property
     def has_assumed_check_out(self) -> bool:
         return self.imported_as_checked_out and self.status is ReservationStatus.CHECKED_OUT
+
+    @property
+    def can_assume_check_out(self) -> bool:
+        """True for an imported reservation that has no listed guest and no payment."""
+        is_confirmed = self.status is ReservationStatus.CONFIRMED
+        has_desk_entries = self.listed_guest_count > 0 or self.paid_amount != 0
+        return is_confirmed and self.fingerprint is not None and not has_desk_entries
 
     @property
     def has_check_in(self) -> bool:
@@ -67,6 +75,7 @@ STORED_RESERVATION_QUERY = select(
     Reservation.listed_guest_count,
     Reservation.total_price,
     Reservation.price_estimated,
+    Reservation.paid_amount,
     Reservation.status,
     Reservation.imported_as_checked_out,
     ImportedRow.fingerprint,

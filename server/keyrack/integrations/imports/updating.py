@@ -1,6 +1,7 @@
 """Applies an UPDATE row to its stored reservation."""
 
 from keyrack.accounts.access.scope import LockedScope
+from keyrack.billing.opening import add_opening_lines, remove_opening_lines
 from keyrack.integrations.imports.differences import PRICE_FIELDS
 from keyrack.integrations.imports.rows import ImportRow
 from keyrack.inventory.allocations import revise_allocation
@@ -23,6 +24,9 @@ async def update_from_row(scope: LockedScope, row: ImportRow) -> None:
         if stored.has_assumed_check_out and row.status is not stored.status:
             reservation.status = ReservationStatus.CONFIRMED
             reservation.imported_as_checked_out = False
+        elif stored.can_assume_check_out and row.status is ReservationStatus.CHECKED_OUT:
+            reservation.status = ReservationStatus.CHECKED_OUT
+            reservation.imported_as_checked_out = True
         await change_guest_fields(scope, reservation, build_input(reservation, row))
         apply_row_price(reservation, row)
         allocation = revise_allocation(revision.allocation, row.get_unit_id(), *row.get_dates())
@@ -38,6 +42,10 @@ async def update_from_row(scope: LockedScope, row: ImportRow) -> None:
         await cancel_reservation(scope, reservation, HISTORY_DETAILS)
     elif row.is_status_update:
         await mark_no_show(scope, reservation, release_nights=row.nights_released, fee_amount=None)
+    elif reservation.imported_as_checked_out and not stored.imported_as_checked_out:
+        await remove_opening_lines(scope, reservation)
+    elif stored.imported_as_checked_out and not reservation.imported_as_checked_out:
+        await add_opening_lines(scope, reservation)
 
 
 def build_input(reservation: Reservation, row: ImportRow) -> ReservationInput:

@@ -13,6 +13,7 @@ from keyrack.billing.opening import BillOpener, load_bill_opener
 from keyrack.core.bulk_insert import copy_rows, get_assigned_values
 from keyrack.core.database import match_any
 from keyrack.core.dates import get_day_start
+from keyrack.core.money import distribute_amount
 from keyrack.integrations.imports.channels import create_new_channels
 from keyrack.integrations.imports.limits import BATCH_ROW_COUNT
 from keyrack.integrations.imports.listings import ListingMap, store_listing_units
@@ -148,6 +149,10 @@ class ReservationWriter:
         reservation = build_reservation(self.scope, values, channel, allocation, row.total_price)
         for name in OVERRIDING_FIELDS:
             setattr(reservation, name, getattr(row, name))
+        if row.night_rates:
+            reservation.night_prices = distribute_amount(
+                row.total_price, row.night_rates, row.currency
+            )
         reservation.reference = row.reference or reservation.reference
         reservation.imported_as_checked_out = row.status is ReservationStatus.CHECKED_OUT
         reservation.booking_date_unknown = row.created_at is None

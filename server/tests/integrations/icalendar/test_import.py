@@ -101,6 +101,16 @@ def test_changed_dates_update_the_same_reservation_and_its_estimate(airbnb, hote
     assert hotel.reload_reservation(reservation)["totalPrice"] == "500.00"
 
 
+def test_extended_estimate_keeps_the_prices_of_its_stored_nights(airbnb, hotel, database):
+    airbnb.sync_events(build_airbnb_stay("06-20", "06-22"))
+    for night in ("2027-06-21", "2027-06-22"):
+        insert_day_rate(database, hotel.unit_a_id, night, price="300.00")
+
+    airbnb.sync_events(build_airbnb_stay("06-20", "06-23"))
+
+    assert load_only_reservation(hotel)["nightPrices"] == ["100.00", "100.00", "300.00"]
+
+
 def test_stay_can_move_into_the_nights_that_another_leaves_in_the_same_poll(airbnb, hotel):
     airbnb.sync_events(
         build_airbnb_stay("06-20", "06-22"), build_airbnb_stay("06-22", "06-24", "HMAAAA0002")

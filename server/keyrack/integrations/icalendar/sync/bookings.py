@@ -8,14 +8,12 @@ from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.dates import ONE_DAY
-from keyrack.inventory.allocations import Allocation, move_allocation, revise_allocation
-from keyrack.inventory.rate_table import load_rate_table
+from keyrack.inventory.allocations import move_allocation, revise_allocation
 from keyrack.models.blocks import Block, BlockReason
 from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import ACTIVE_STATUSES, Night, Reservation, ReservationStatus
-from keyrack.models.units import Unit
-from keyrack.pricing.prices import calculate_default_price
+from keyrack.pricing.prices import calculate_total_price
 from keyrack.reservations.commands.creation import ReservationInput, create_reservation
 from keyrack.reservations.commands.editing import change_allocation
 from keyrack.reservations.commands.revisions import revise_reservation
@@ -117,16 +115,7 @@ async def revise_booking(
             scope, reservation, revision, allocation, override_restrictions=True
         )
         if reservation.price_estimated:
-            await estimate_price(scope, reservation, allocation)
-
-
-async def estimate_price(
-    scope: LockedScope, reservation: Reservation, allocation: Allocation
-) -> None:
-    unit_ids = set(allocation.unit_ids_by_night.values())
-    units = [await scope.session.get_one(Unit, unit_id) for unit_id in unit_ids]
-    rates = await load_rate_table(scope.session, units, allocation.arrival, allocation.last_night)
-    reservation.total_price = calculate_default_price(rates, allocation)
+            reservation.total_price = calculate_total_price(reservation, revision.night_prices)
 
 
 def write_event_block(scope: LockedScope, feed: CalendarFeed, event: FeedEvent) -> None:
