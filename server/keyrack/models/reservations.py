@@ -40,6 +40,7 @@ SOLD_STATUSES = (
     ReservationStatus.CHECKED_IN,
     ReservationStatus.CHECKED_OUT,
 )
+UNSOLD_STATUSES = (ReservationStatus.CANCELLED, ReservationStatus.NO_SHOW)
 # The guests are expected or in the house.
 ACTIVE_STATUSES = (ReservationStatus.CONFIRMED, ReservationStatus.CHECKED_IN)
 # The guests have checked in, and may have left since.

@@ -11,9 +11,9 @@ from keyrack.core.night_ranges import NightRange, collect_nights, get_range, gro
 from keyrack.integrations.icalendar.reading.snapshot import ListedEvent
 from keyrack.models.feeds import CalendarFeed, EventStatus, ExportedRange, FeedEvent
 
-# How long a channel may keep listing a range after it has downloaded a calendar without it.
+# How long a Snapshot may keep an ExportedRange after the channel downloaded an export without it.
 ECHO_LIFETIME = timedelta(hours=72)
-# How long a channel may take to start listing a range that it has downloaded.
+# How long an ExportedRange may take from its download to its first Snapshot.
 ECHO_DELAY = timedelta(minutes=15)
 
 

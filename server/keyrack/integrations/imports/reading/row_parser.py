@@ -19,7 +19,7 @@ from keyrack.integrations.imports.reading.values import parse_name, validate_fie
 from keyrack.integrations.imports.rows import ImportRow, Problem, UnitMove
 from keyrack.integrations.imports.schemas import DateOrder, DecimalSeparator, ImportField, Layout
 from keyrack.inventory.allocations import validate_stay_dates
-from keyrack.models.reservations import ReservationStatus
+from keyrack.models.reservations import UNSOLD_STATUSES, ReservationStatus
 
 # An invalid value in one of these fields is left out with a warning, and the row is imported.
 DISPENSABLE_FIELDS = {
@@ -29,7 +29,6 @@ DISPENSABLE_FIELDS = {
     ImportField.EMAIL,
     ImportField.PHONE,
 }
-UNSOLD_STATUSES = (ReservationStatus.CANCELLED, ReservationStatus.NO_SHOW)
 CHANNEL_NAMES_BY_LAYOUT = {Layout.BOOKING: "Booking.com", Layout.AIRBNB: "Airbnb"}
 
 
