@@ -1,4 +1,4 @@
-import { createHotel } from '../support/api';
+import { createHotel, createRequestSender, PASSWORD, signInUser } from '../support/api';
 import {
   failApiRequests,
   getButton,
@@ -71,6 +71,39 @@ test('Discount and payments', async ({ page, hotel }) => {
 
   await getButton(page, 'Save').click();
   await captureScreen(page, 'payment-overpayment');
+});
+
+test('Changes from another device', async ({ page, hotel }) => {
+  // A session gets no live update for its own writes.
+  const session = await signInUser({ email: hotel.session.user.email, password: PASSWORD });
+  const otherDevice = { sendRequest: createRequestSender(session) };
+  const stay = await bookInHouseStay(hotel);
+  const payment = await recordPayment(hotel, stay, { amount: '120' });
+  await openBill(page, hotel, stay);
+  const paymentSheet = await openSheet(page, /^Payment/, 'Payment');
+  await otherDevice.sendRequest('POST', `/payments/${payment.id}/void`, {
+    reason: 'Entered twice',
+  });
+  await expect(paymentSheet.getByText('Payment voided')).toBeVisible();
+  await captureScreen(page, 'bill-payment-voided');
+
+  await getButton(paymentSheet, 'Close').click();
+  await getButton(page, 'Give a discount').click();
+  await getInput(page, 'Discount').fill('10');
+  const discount = { version: stay.version, amount: '50' };
+  await otherDevice.sendRequest('PUT', `/reservations/${stay.id}/discount`, discount);
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'The discount has just changed')).toBeVisible();
+  await captureScreen(page, 'bill-discount-conflict');
+
+  await openDetail(page, hotel, stay);
+  await getButton(page, 'Check out').click();
+  const checkOutSheet = page.getByRole('dialog', { name: 'Check out' });
+  await checkOutSheet.getByRole('radio', { name: 'Cash' }).click();
+  await addCharge(otherDevice, stay);
+  await expect(checkOutSheet.getByText('How is €368.00 paid?')).toBeVisible();
+  await getButton(checkOutSheet, 'Check out').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'check-out-bill-changed');
 });
 
 test('A channel that collects', async ({ page, hotel }) => {

@@ -5,6 +5,7 @@ import { sizes } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
 
 const MIN_TEXT_WIDTH = 120;
+const MIN_TOTAL_TEXT_WIDTH = 88;
 
 /** A line with an amount. A negative `amount`, which lowers the balance, is green. */
 export function BillRow({ amount, currency, color, isTotal, isVoided, ...props }) {
@@ -20,7 +21,7 @@ export function BillRow({ amount, currency, color, isTotal, isVoided, ...props }
     </Text>
   );
   const accessory = (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.accessory}>
       {props.onPress && <Icon name="pencil-outline" size={15} color="textMuted" />}
       {amountText}
     </Row>
@@ -30,7 +31,7 @@ export function BillRow({ amount, currency, color, isTotal, isVoided, ...props }
       accessible
       titleColor={isVoided ? 'textSecondary' : color}
       accessory={accessory}
-      minTextWidth={MIN_TEXT_WIDTH}
+      minTextWidth={isTotal ? MIN_TOTAL_TEXT_WIDTH : MIN_TEXT_WIDTH}
       style={styles.row}
       {...props}
     />
@@ -39,6 +40,8 @@ export function BillRow({ amount, currency, color, isTotal, isVoided, ...props }
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, paddingVertical: 6 },
+  // Keeps a long amount in the right-hand column when it wraps below the title.
+  accessory: { marginLeft: 'auto' },
   amount: { flexShrink: 0 },
   voidedAmount: { textDecorationLine: 'line-through' },
 });
