@@ -45,6 +45,7 @@ def test_edit_records_only_changed_fields(hotel, reservation):
         {"field": "channelName", "before": "Direct", "after": "Airbnb"},
         {"field": "adults", "before": 2, "after": 1},
         {"field": "totalPrice", "before": "200.00", "after": "180.00"},
+        {"field": "channelCollects", "before": False, "after": True},
     ]
 
 

@@ -96,6 +96,14 @@ def test_reservation_row_has_every_booking_field(hotel):
             "Phone": "040 123 456",
             "E-mail": "lena@example.com",
             "Note": "Late arrival\nCot",
+            "Charges": "0.00",
+            "Tourist tax": "0.00",
+            "Bill": "100.00",
+            "Collected by channel": "0.00",
+            "Payments": "0.00",
+            "Balance": "100.00",
+            "Payer": "",
+            "Invoice number": "",
         }
     ]
 
