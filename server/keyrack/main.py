@@ -40,12 +40,14 @@ from keyrack.api import (
     properties,
     registration,
     reservation_actions,
+    reservation_groups,
     reservations,
     scanner,
     settlements,
     statistics,
     team,
     tourist_tax,
+    unit_groups,
     units,
 )
 from keyrack.api.common.access import check_access_declarations
@@ -74,7 +76,10 @@ from keyrack.messaging.live_updates.listener import BroadcastListener
 from keyrack.messaging.notifications.arrivals import announce_arrivals
 from keyrack.messaging.notifications.fallback_mail import queue_fallback_mail
 from keyrack.messaging.notifications.inbox import delete_old_notifications
+from keyrack.messaging.notifications.options import process_due_options
 from keyrack.messaging.notifications.sending import notify_reservation_change
+from keyrack.reservations.commands.check_out import discard_obsolete_snapshot
+from keyrack.reservations.commands.options import confirm_paid_option
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.history import record_bill_history, record_reservation_history
 
@@ -119,6 +124,8 @@ ROUTERS = [
     statistics.router,
     team.router,
     tourist_tax.router,
+    reservation_groups.router,
+    unit_groups.router,
     units.router,
 ]
 
@@ -126,6 +133,7 @@ JOBS = [
     Job(send_queued_mail, timedelta(seconds=2)),
     Job(queue_fallback_mail, timedelta(seconds=2)),
     Job(send_due_records, timedelta(seconds=3)),
+    Job(process_due_options, timedelta(seconds=5)),
     Job(poll_due_feeds, timedelta(seconds=15)),
     Job(stop_restored_accounts, timedelta(seconds=30)),
     Job(announce_arrivals, timedelta(seconds=30)),
@@ -138,11 +146,12 @@ EVENT_HANDLERS: EventHandlers = {
     PropertyChanged: [broadcast_property_change],
     ReservationChanged: [
         record_reservation_history,
+        discard_obsolete_snapshot,
         notify_reservation_change,
         queue_registration_changes,
         place_after_reservation_change,
     ],
-    BillChanged: [record_bill_history],
+    BillChanged: [record_bill_history, confirm_paid_option],
     ServiceDatesChanged: [place_after_service_change],
 }
 

@@ -1,5 +1,6 @@
 """A generated property with its units, channels and two years of day rates."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
@@ -17,7 +18,7 @@ from keyrack.inventory.channels import COLLECTING_SITES, propose_site
 from keyrack.models.channels import Channel
 from keyrack.models.properties import Membership, Property, Role
 from keyrack.models.rates import DayRate
-from keyrack.models.units import Unit, UnitType
+from keyrack.models.units import Unit, UnitGroup, UnitType
 from keyrack.models.users import User
 
 # Name, type, maximum guests, base price.
@@ -73,6 +74,7 @@ def insert_sample_property(
     session.add(property)
     session.flush()
     units = [build_unit(property, index) for index in range(unit_count)]
+    insert_unit_groups(session, units)
     channels = [
         Channel(
             property_id=property.id,
@@ -105,6 +107,20 @@ def build_unit(property: Property, index: int) -> Unit:
         base_price=Decimal(base_price),
         sort_index=index,
     )
+
+
+def insert_unit_groups(session: Session, units: list[Unit]) -> None:
+    """Group the units that have the same base price."""
+    units_by_price = defaultdict(list)
+    for unit in units:
+        units_by_price[unit.base_price].append(unit)
+    for first_unit, *other_units in units_by_price.values():
+        if other_units:
+            group = UnitGroup(property_id=first_unit.property_id, name=f"Like {first_unit.name}")
+            session.add(group)
+            session.flush()
+            for unit in (first_unit, *other_units):
+                unit.unit_group_id = group.id
 
 
 def insert_day_rates(sample: SampleProperty) -> None:

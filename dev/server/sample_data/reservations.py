@@ -10,6 +10,7 @@ from dev.server.sample_data.bills import generate_bills
 from dev.server.sample_data.bookings import Booking
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.contacts import insert_contacts
+from dev.server.sample_data.direct_stays import insert_groups, mark_options
 from dev.server.sample_data.people import Person, generate_main_guest, generate_person
 from dev.server.sample_data.properties import SampleProperty
 from dev.server.sample_data.seasons import get_seasonal_price
@@ -57,6 +58,9 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
         )
     ]
     charge_rows, payment_rows = generate_bills(sample, bookings)
+    direct_stays = [booking.reservation for booking in bookings if booking.channel.is_default]
+    mark_options(sample, direct_stays)
+    insert_groups(sample, direct_stays)
     insert_contacts(sample, bookings)
     copy_rows(sample.session, Reservation, [vars(row) for row in rows])
     copy_rows(sample.session, Night, night_rows)
@@ -105,6 +109,9 @@ def generate_booking(
         commission_pct=channel.commission_pct,
         note=random.choice(NOTES) if random.random() < 0.15 else "",
         status=stay.status,
+        hold_until=None,
+        hold_reminder_at=None,
+        group_id=None,
         nights_released=stay.status is ReservationStatus.CANCELLED,
         version=1,
         created_at=created_at,

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
@@ -5,6 +6,7 @@ from fastapi import APIRouter, Query
 from pydantic import Field
 
 from keyrack.api.common.access import CanEditReservations, CanViewInventory
+from keyrack.api.common.bookings import ChildAges
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.inputs import build_input
 from keyrack.core.fields import (
@@ -12,9 +14,11 @@ from keyrack.core.fields import (
 )
 from keyrack.core.night_ranges import get_range
 from keyrack.core.schemas import ItemList, Schema
+from keyrack.inventory import full_nights
 from keyrack.models.reservations import Reservation
 from keyrack.models.units import MAX_GUESTS_PER_UNIT, Unit
-from keyrack.pricing import quotes
+from keyrack.pricing import alternatives, quotes
+from keyrack.pricing.alternatives import Alternative, StayRequest
 from keyrack.pricing.quotes import UnitAvailability
 from keyrack.reports.bills.proposals import ProposedSurcharges, propose_surcharges
 from keyrack.reservations.commands.creation import ReservationInput
@@ -38,6 +42,17 @@ class AvailabilityQuery(Schema):
     )
 
 
+class AlternativeQuery(Schema):
+    property_id: UUID
+    arrival: CalendarDate
+    departure: CalendarDate
+    adults: int = Field(default=1, ge=1, le=MAX_GUESTS_PER_UNIT)
+    children: int = Field(default=0, ge=0, le=MAX_GUESTS_PER_UNIT)
+    unit_id: UUID | None = Field(
+        default=None, description="Only free this unit, as for an extension or a double booking."
+    )
+
+
 class SurchargeQuery(Schema):
     unit_id: UUID
     channel_id: UUID | None = Field(default=None, description="Null means the default channel.")
@@ -45,6 +60,14 @@ class SurchargeQuery(Schema):
     departure: CalendarDate
     adults: int = Field(ge=1, le=MAX_GUESTS_PER_UNIT)
     children: int = Field(default=0, ge=0, le=MAX_GUESTS_PER_UNIT)
+    child_ages: ChildAges = Field(default=[])
+
+
+class FullNightQuery(Schema):
+    property_id: UUID
+    first_date: CalendarDate = Field(alias="from")
+    last_date: CalendarDate = Field(alias="to")
+    party_size: int = Field(default=1, ge=1, le=2 * MAX_GUESTS_PER_UNIT)
 
 
 @router.get("/availability")
@@ -84,3 +107,27 @@ async def get_surcharges(
     scope, _unit = await access.load_record(Unit, query.unit_id)
     values = build_input(ReservationInput, query, main_guest_name=None)
     return await propose_surcharges(scope, values)
+
+
+@router.get("/availability/alternatives")
+async def list_alternatives(
+    query: Annotated[AlternativeQuery, Query()], access: CanEditReservations
+) -> ItemList[Alternative]:
+    """List the ways to take a party. There are none to list if a single unit is free."""
+    scope, request = access.get_scope(query.property_id), build_input(StayRequest, query)
+    return ItemList(
+        items=await alternatives.list_alternatives(scope, request, unit_id=query.unit_id)
+    )
+
+
+@router.get("/availability/full-nights")
+async def list_full_nights(
+    query: Annotated[FullNightQuery, Query()], access: CanViewInventory
+) -> ItemList[date]:
+    """List the nights, within at most 62, on which no unit for `partySize` is free."""
+    scope = access.get_scope(query.property_id)
+    return ItemList(
+        items=await full_nights.list_full_nights(
+            scope, query.first_date, query.last_date, query.party_size
+        )
+    )

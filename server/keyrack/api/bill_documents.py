@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Response, UploadFile
 from pydantic import Field
 
 from keyrack.accounts.access.caller import PropertyAccess
-from keyrack.accounts.access.scope import change_property
+from keyrack.accounts.access.scope import PropertyScope, change_property
 from keyrack.api.common.access import CanEditReservations, CanManageProperty, CanViewReservations
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
@@ -17,8 +17,9 @@ from keyrack.billing.documents import BillDetailsInput, BillingProfileInput
 from keyrack.core.fields import CalendarDate, Language, limit_text
 from keyrack.core.money import Amount, Percentage
 from keyrack.core.schemas import Schema
-from keyrack.models.reservations import Reservation
-from keyrack.reports.pdf.document import ProForma, load_document
+from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.reports.pdf.document import BillDocument, ProForma, load_document
+from keyrack.reports.pdf.groups import load_group_document
 from keyrack.reports.pdf.rendering import MAX_LOGO_FILE_SIZE_BYTES, convert_logo, render_pdf
 
 router = APIRouter(tags=["bills"], route_class=IdempotentRoute)
@@ -140,6 +141,15 @@ async def get_pro_forma_pdf(
     return await build_pdf_response(access, reservation_id, query.language, pro_forma)
 
 
+@router.get("/reservation-groups/{id}/bill.pdf", response_class=PdfResponse)
+async def get_group_bill_pdf(
+    group_id: RecordId, query: Annotated[BillQuery, Query()], access: CanViewReservations
+) -> PdfResponse:
+    scope, group = await access.load_record(ReservationGroup, group_id)
+    language = query.language or access.caller.user.language
+    return await render_response(scope, await load_group_document(scope, group, language))
+
+
 async def build_pdf_response(
     access: PropertyAccess,
     reservation_id: UUID,
@@ -148,9 +158,14 @@ async def build_pdf_response(
 ) -> PdfResponse:
     scope, reservation = await access.load_record(Reservation, reservation_id)
     language = language or access.caller.user.language
-    document = await load_document(scope, reservation, language, pro_forma)
+    return await render_response(
+        scope, await load_document(scope, reservation, language, pro_forma)
+    )
+
+
+async def render_response(scope: PropertyScope, document: BillDocument) -> PdfResponse:
     # Frees the connection while the PDF waits for its thread.
     await scope.session.commit()
-    file_name = f"{'pro-forma' if pro_forma else 'bill'}-{reservation.reference}.pdf"
+    file_name = f"{'pro-forma' if document.pro_forma else 'bill'}-{document.detail.reference}.pdf"
     headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return PdfResponse(await render_pdf(document), headers=headers)

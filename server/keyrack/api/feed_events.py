@@ -14,7 +14,8 @@ from keyrack.core.schemas import ItemList, Schema
 from keyrack.integrations.icalendar import corrections
 from keyrack.integrations.icalendar.sync import double_bookings
 from keyrack.models.blocks import Block
-from keyrack.models.feeds import FeedEvent
+from keyrack.models.feeds import CalendarFeed, FeedEvent
+from keyrack.pricing.alternatives import Alternative, StayRequest, list_alternatives
 from keyrack.reports.double_bookings import DoubleBooking, list_open_double_bookings
 from keyrack.reports.reservations.detail import load_detail
 from keyrack.reports.reservations.schemas import ReservationDetail
@@ -38,6 +39,19 @@ async def list_double_bookings(
 ) -> ItemList[DoubleBooking]:
     """List up to 100 open double bookings by arrival. `GET /availability` has the free units."""
     return ItemList(items=await list_open_double_bookings(access.get_scope(property_id)))
+
+
+@router.get("/double-bookings/{id}/alternatives")
+async def list_double_booking_alternatives(
+    event_id: RecordId, access: CanEditReservations
+) -> ItemList[Alternative]:
+    """List the reassignment, if any, that frees the booking's unit. See `POST /reassignments`."""
+    scope, event = await access.load_record(FeedEvent, event_id)
+    feed = await scope.session.get_one(CalendarFeed, event.feed_id)
+    request = StayRequest(event.arrival, event.departure, adults=1, children=0)
+    return ItemList(
+        items=await list_alternatives(scope, request, unit_id=feed.unit_id, double_booking=event)
+    )
 
 
 @router.post("/double-bookings/{id}/assign", dependencies=[RUN_ONCE])

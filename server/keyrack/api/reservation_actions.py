@@ -2,12 +2,13 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from fastapi import APIRouter
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.api.common.access import CanEditReservations
 from keyrack.api.common.bodies import PaymentFields
+from keyrack.api.common.bookings import HoldFields
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import build_input
@@ -29,8 +30,9 @@ from keyrack.core.money import Amount
 from keyrack.models.reservations import Reservation
 from keyrack.reports.reservations.detail import load_detail
 from keyrack.reports.reservations.schemas import ReservationDetail
-from keyrack.reservations.commands import check_out, editing, transitions
+from keyrack.reservations.commands import check_out, editing, options, rebooking, transitions
 from keyrack.reservations.commands.check_out import CheckOutInput
+from keyrack.reservations.commands.options import HoldInput
 
 router = APIRouter(
     prefix="/reservations/{id}",
@@ -56,6 +58,16 @@ class NoShowRequest(CancelRequest):
     release_nights: bool = False
 
 
+class ExtendHoldRequest(HoldFields, VersionedRequest):
+    """An omitted `requestedDeposit` keeps its stored value."""
+
+    hold_until: AwareDatetime
+
+
+class RebookRequest(VersionedRequest):
+    override_restrictions: bool = False
+
+
 class MoveRequest(VersionedRequest):
     unit_id: UUID
     from_date: CalendarDate = Field(description="The first night in the new unit.")
@@ -78,6 +90,25 @@ async def move_reservation(
             total_price=body.total_price,
             override_restrictions=body.override_restrictions,
         )
+    return await load_detail(scope, reservation)
+
+
+@router.post("/confirm")
+async def confirm_option(
+    reservation_id: RecordId, body: VersionedRequest, access: CanEditReservations
+) -> ReservationDetail:
+    """Make an option `confirmed`, as a payment does too."""
+    async with change_reservation(access, reservation_id, body) as (scope, reservation):
+        await options.confirm_option(scope, reservation)
+    return await load_detail(scope, reservation)
+
+
+@router.post("/extend-hold")
+async def extend_hold(
+    reservation_id: RecordId, body: ExtendHoldRequest, access: CanEditReservations
+) -> ReservationDetail:
+    async with change_reservation(access, reservation_id, body) as (scope, reservation):
+        await options.extend_hold(scope, reservation, build_input(HoldInput, body, reservation))
     return await load_detail(scope, reservation)
 
 
@@ -135,6 +166,39 @@ async def release_nights(
     """Put the nights of a no-show back on sale."""
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
         await transitions.release_nights(scope, reservation)
+    return await load_detail(scope, reservation)
+
+
+@router.post("/undo-check-in")
+async def undo_check_in(
+    reservation_id: RecordId, body: VersionedRequest, access: CanEditReservations
+) -> ReservationDetail:
+    """Make a checked-in stay `confirmed` again, and cancel its guests' registrations."""
+    async with change_reservation(access, reservation_id, body) as (scope, reservation):
+        await transitions.undo_check_in(scope, reservation)
+    return await load_detail(scope, reservation)
+
+
+@router.post("/undo-check-out")
+async def undo_check_out(
+    reservation_id: RecordId, body: VersionedRequest, access: CanEditReservations
+) -> ReservationDetail:
+    """Until the end of the next day, restore the dates, price and party. Payments stay."""
+    async with change_reservation(access, reservation_id, body) as (scope, reservation):
+        await check_out.undo_check_out(scope, reservation)
+    return await load_detail(scope, reservation)
+
+
+@router.post("/rebook", status_code=201)
+async def rebook_reservation(
+    reservation_id: RecordId, body: RebookRequest, access: CanEditReservations
+) -> ReservationDetail:
+    """Restore a cancellation or a no-show, with its guests and bill. Return the new reservation."""
+    async with change_reservation(access, reservation_id, body) as (scope, original):
+        authorize_override(scope, body.override_restrictions)
+        reservation = await rebooking.rebook_reservation(
+            scope, original, override_restrictions=body.override_restrictions
+        )
     return await load_detail(scope, reservation)
 
 

@@ -2,9 +2,15 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from pydantic import Field
 
 from keyrack.api.common.access import CanEditReservations, CanViewReservations
+from keyrack.api.common.bookings import (
+    MoveList,
+    ReservationCreate,
+    ReservationFields,
+    apply_requested_moves,
+    book_reservation,
+)
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import build_input
@@ -14,26 +20,16 @@ from keyrack.api.common.reservations import (
     authorize_override,
     change_reservation,
 )
-from keyrack.core.fields import (
-    BlankAsNone,
-    CalendarDate,
-    CountryCode,
-    Email,
-    Name,
-    Note,
-    Phone,
-)
-from keyrack.core.money import Amount
 from keyrack.core.pagination import PageQuery
-from keyrack.core.schemas import Page, Schema
+from keyrack.core.schemas import Page
 from keyrack.models.reservations import Reservation
-from keyrack.models.units import MAX_GUESTS_PER_UNIT, Unit
+from keyrack.models.units import Unit
 from keyrack.reports.reservations import history, search
 from keyrack.reports.reservations.detail import load_detail
 from keyrack.reports.reservations.history import HistoryEntryResponse
 from keyrack.reports.reservations.schemas import ReservationDetail
 from keyrack.reports.reservations.search import ReservationPage, ReservationQuery
-from keyrack.reservations.commands import creation, editing
+from keyrack.reservations.commands import editing
 from keyrack.reservations.commands.creation import ReservationInput
 
 router = APIRouter(
@@ -41,31 +37,12 @@ router = APIRouter(
 )
 
 
-class ReservationCreate(Schema):
-    unit_id: UUID
-    arrival: CalendarDate
-    departure: CalendarDate
-    adults: Annotated[int, Field(ge=1, le=MAX_GUESTS_PER_UNIT)]
-    children: Annotated[int, Field(ge=0, le=MAX_GUESTS_PER_UNIT)] = 0
-    main_guest_name: Name
-    guest_country: Annotated[CountryCode | None, BlankAsNone] = None
-    phone: Annotated[Phone | None, BlankAsNone] = None
-    email: Annotated[Email | None, BlankAsNone] = None
-    contact_id: UUID | None = Field(
-        default=None,
-        description="The main guest in the directory. Null matches by name with e-mail or phone.",
-    )
-    channel_id: UUID | None = Field(default=None, description="Null means the default channel.")
-    external_reference: Annotated[Name | None, BlankAsNone] = None
-    total_price: Amount | None = Field(
-        default=None, description="Null means the sum of the nights' rates, or the stored price."
-    )
-    note: Note = ""
-    override_restrictions: bool = False
-
-
-class ReservationUpdate(ReservationCreate, VersionedRequest):
+class ReservationUpdate(ReservationFields, VersionedRequest):
     """An omitted optional field keeps its stored value."""
+
+
+class ReassignmentRequest(MoveList):
+    property_id: UUID
 
 
 @router.get("/reservations")
@@ -81,13 +58,7 @@ async def create_reservation(
     body: ReservationCreate, access: CanEditReservations
 ) -> ReservationDetail:
     async with access.change_record(Unit, body.unit_id) as (scope, _unit):
-        authorize_override(scope, body.override_restrictions)
-        reservation = await creation.create_reservation(
-            scope,
-            build_input(ReservationInput, body),
-            total_price=body.total_price,
-            override_restrictions=body.override_restrictions,
-        )
+        reservation = await book_reservation(scope, body)
     return await load_detail(scope, reservation)
 
 
@@ -106,6 +77,7 @@ async def update_reservation(
     """Edit a reservation. Only added nights and a new arrival, departure or unit are checked."""
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
         authorize_override(scope, body.override_restrictions)
+        await apply_requested_moves(scope, body)
         await editing.update_reservation(
             scope,
             reservation,
@@ -123,3 +95,10 @@ async def list_history(
     """List a reservation's changes, newest first."""
     scope, reservation = await access.load_record(Reservation, reservation_id)
     return await history.list_history(scope, reservation.id, query)
+
+
+@router.post("/reassignments", status_code=204, dependencies=[RUN_ONCE])
+async def apply_reassignment(body: ReassignmentRequest, access: CanEditReservations) -> None:
+    """Apply moves on their own. A double booking then takes the unit that they free."""
+    async with access.change_property(body.property_id) as scope:
+        await apply_requested_moves(scope, body)

@@ -1,5 +1,4 @@
 from datetime import date, datetime
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -12,7 +11,7 @@ from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.billing import settlements
 from keyrack.billing.settlements import SettlementTotals
 from keyrack.core.fields import CalendarDate
-from keyrack.core.money import BoundedExponent
+from keyrack.core.money import Total
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.models.payments import Settlement
 
@@ -25,7 +24,7 @@ class SettlementQuery(Schema):
 
 
 class SettlementCreate(SettlementQuery):
-    expected_amount: Annotated[Decimal, BoundedExponent] | None = Field(
+    expected_amount: Total | None = Field(
         default=None, description="Any other total is refused with `settlement_changed`."
     )
 

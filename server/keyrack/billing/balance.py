@@ -8,9 +8,13 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.core.money import round_amount
 from keyrack.models.payments import MoneyRecord
-from keyrack.models.reservations import Reservation
+from keyrack.models.reservations import Reservation, ReservationStatus
 
-IS_UNPAID = and_(Reservation.balance > 0, ~Reservation.payments_unknown)
+IS_UNPAID = and_(
+    Reservation.balance > 0,
+    ~Reservation.payments_unknown,
+    Reservation.status != ReservationStatus.TENTATIVE,
+)
 IS_REFUND_DUE = and_(Reservation.balance < 0, ~Reservation.payments_unknown)
 
 

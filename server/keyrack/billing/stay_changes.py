@@ -1,15 +1,18 @@
 """Keeps a bill in step with its reservation's dates, party, unit and channel."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
+
+from sqlalchemy import select
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.billing.charges.building import (
     build_automatic_charges,
     calculate_quantity,
     clamp_to_stay,
+    copy_charge,
 )
 from keyrack.billing.charges.editing import (
     insert_charges,
@@ -19,11 +22,12 @@ from keyrack.billing.charges.editing import (
     void_charge,
 )
 from keyrack.billing.tourist_tax.storage import recalculate_taxes
+from keyrack.models.charges import Charge
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
     ARRIVED_STATUSES,
+    EXPECTED_STATUSES,
     Reservation,
-    ReservationStatus,
 )
 from keyrack.pricing.extras import filter_automatic_extras, list_extras
 
@@ -48,6 +52,7 @@ def get_billed_stay(reservation: Reservation) -> BilledStay:
             reservation.spent_night_count,
             reservation.adults,
             reservation.children,
+            *reservation.child_ages,
         ),
         unit_id=reservation.unit_id,
         channel_id=reservation.channel_id,
@@ -55,14 +60,17 @@ def get_billed_stay(reservation: Reservation) -> BilledStay:
 
 
 async def update_bill(scope: LockedScope, reservation: Reservation, previous: BilledStay) -> None:
-    """Check-out is the last change that quantities and the tax follow."""
+    """Check-out is the last change that quantities and the tax follow, unless it is undone."""
     current = get_billed_stay(reservation)
-    if (current.arrival, current.counts) != (previous.arrival, previous.counts):
+    is_reopened = current.is_active and not previous.is_active
+    if is_reopened:
+        previous = replace(previous, is_active=True)
+    if is_reopened or (current.arrival, current.counts) != (previous.arrival, previous.counts):
         await fit_charges_to_stay(scope, reservation, previous)
         if previous.is_active:
             await recalculate_taxes(scope, [reservation])
     is_reassigned = (current.unit_id, current.channel_id) != (previous.unit_id, previous.channel_id)
-    if is_reassigned and reservation.status is ReservationStatus.CONFIRMED:
+    if is_reassigned and reservation.status in EXPECTED_STATUSES:
         await replace_automatic_charges(scope, reservation, previous)
 
 
@@ -72,6 +80,17 @@ async def cancel_bill(
     """Make `fee_amount` the whole bill of a new cancellation or no-show."""
     await recalculate_taxes(scope, [reservation])
     await replace_bill_with_fee(scope, reservation, fee_amount or Decimal(0))
+
+
+async def restore_bill(scope: LockedScope, original: Reservation, reservation: Reservation) -> None:
+    """Void the fee of `original`, and give `reservation` the lines that `cancel_bill` removed."""
+    await replace_bill_with_fee(scope, original, Decimal(0))
+    query = select(Charge).filter_by(reservation_id=original.id, voided_with_stay=True)
+    charges = await scope.session.scalars(query.order_by(Charge.sequence_number))
+    copies = [copy_charge(scope, reservation, charge) for charge in charges]
+    scope.session.add_all(copies)
+    reservation.charge_amount = sum((charge.amount for charge in copies), Decimal(0))
+    await recalculate_taxes(scope, [reservation])
 
 
 async def fit_charges_to_stay(

@@ -26,6 +26,8 @@ def validate_exponent(value: Decimal) -> Decimal:
 BoundedExponent = AfterValidator(validate_exponent)
 
 Amount = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT), BoundedExponent]
+# A sum of amounts, which can be negative and can exceed MAX_AMOUNT.
+Total = Annotated[Decimal, Field(gt=-(10**15), lt=10**15), BoundedExponent]
 
 
 def get_minor_unit(currency: str) -> Decimal:

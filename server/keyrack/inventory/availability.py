@@ -13,6 +13,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
+from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.inventory.allocations import Allocation, get_added_nights, list_segments
 from keyrack.inventory.rate_table import RateTable, load_rate_table
@@ -66,6 +67,19 @@ class Availability:
             if index < len(holds) and holds[index].arrival < segment.departure:
                 return holds[index]
         return None
+
+    def is_free(self, rates: RateTable, unit_ids_by_night: dict[date, UUID]) -> bool:
+        """Whether each night is in service, open, not blocked and not held."""
+        return self.find_conflict(unit_ids_by_night) is None and all(
+            rates.is_on_sale(self.units[unit_id], night)
+            for night, unit_id in unit_ids_by_night.items()
+        )
+
+    def count_gaps(self, allocation: Allocation) -> int:
+        """Count the ends of `allocation`, 0 to 2, that do not adjoin another stay."""
+        night_before = {allocation.arrival - ONE_DAY: allocation.arrival_unit_id}
+        night_after = {allocation.departure: allocation.departure_unit_id}
+        return sum(self.find_conflict(night) is None for night in (night_before, night_after))
 
     def check_nights(self, unit_ids_by_night: dict[date, UUID], party_size: int) -> None:
         """Apply the rules that nobody can override: capacity, service dates and overlap."""

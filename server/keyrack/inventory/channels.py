@@ -13,7 +13,7 @@ from keyrack.core.errors import ApiError
 from keyrack.core.fields import Language, validate_unique_name
 from keyrack.models.channels import BookingSite, Channel
 from keyrack.models.feeds import CalendarFeed, FeedEvent, match_open_double_bookings
-from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.models.reservations import EXPECTED_STATUSES, Reservation
 
 MAX_CHANNELS_PER_PROPERTY = 50
 DEFAULT_CHANNEL_NAMES: dict[Language, str] = {"en": "Direct", "sl": "Neposredno"}
@@ -131,7 +131,7 @@ async def apply_collection_to_reservations(scope: LockedScope, channel: Channel)
         is_affected = Reservation.balance >= collected_amount
     else:
         is_affected = and_(
-            Reservation.status == ReservationStatus.CONFIRMED,
+            Reservation.status.in_(EXPECTED_STATUSES),
             Reservation.arrival >= scope.get_today(),
         )
     await scope.session.execute(

@@ -50,6 +50,11 @@ class RateTable:
     def is_blocked(self, unit_id: UUID, night: date) -> bool:
         return any(block.first_date <= night <= block.last_date for block in self.blocks[unit_id])
 
+    def is_on_sale(self, unit: Unit, night: date) -> bool:
+        """A night is free if it is on sale and no reservation holds it."""
+        is_open = self.get_rate(unit.id, night).open and not self.is_blocked(unit.id, night)
+        return is_open and unit.is_in_service(night)
+
     def list_closed_nights(self, unit_id: UUID) -> list[date]:
         return [
             night

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, false
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -46,6 +46,8 @@ class Charge(MoneyRecord):
     service_date: Mapped[date]
     # True if it was added because of `Extra.is_automatic`.
     is_automatic: Mapped[bool]
+    # True if a cancellation or a no-show voided it, so that booking again restores it.
+    voided_with_stay: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     @hybrid_property
     def amount(self) -> Decimal:

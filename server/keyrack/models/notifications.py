@@ -18,6 +18,8 @@ class NotificationKind(StrEnum):
     MODIFIED = "modified"
     CANCELLED = "cancelled"
     ARRIVAL_TODAY = "arrival_today"
+    OPTION_ENDING = "option_ending"
+    OPTION_ENDED = "option_ended"
     DOUBLE_BOOKING = "double_booking"
     FEED_FAILING = "feed_failing"
     FEED_EMPTY = "feed_empty"

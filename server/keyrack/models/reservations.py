@@ -12,6 +12,7 @@ from sqlalchemy import (
     Computed,
     ForeignKey,
     Index,
+    Integer,
     Numeric,
     UniqueConstraint,
     false,
@@ -27,6 +28,8 @@ MAX_NIGHT_COUNT = 365
 
 
 class ReservationStatus(StrEnum):
+    # An option: it holds its nights until `hold_until`, but is not sold.
+    TENTATIVE = "tentative"
     CONFIRMED = "confirmed"
     CHECKED_IN = "checked_in"
     CHECKED_OUT = "checked_out"
@@ -40,9 +43,11 @@ SOLD_STATUSES = (
     ReservationStatus.CHECKED_IN,
     ReservationStatus.CHECKED_OUT,
 )
-UNSOLD_STATUSES = (ReservationStatus.CANCELLED, ReservationStatus.NO_SHOW)
+EXPECTED_STATUSES = (ReservationStatus.TENTATIVE, ReservationStatus.CONFIRMED)
 # The guests are expected or in the house.
-ACTIVE_STATUSES = (ReservationStatus.CONFIRMED, ReservationStatus.CHECKED_IN)
+ACTIVE_STATUSES = (*EXPECTED_STATUSES, ReservationStatus.CHECKED_IN)
+# The stay does not take place, and its bill is at most a fee.
+CANCELLED_STATUSES = (ReservationStatus.CANCELLED, ReservationStatus.NO_SHOW)
 # The guests have checked in, and may have left since.
 ARRIVED_STATUSES = (ReservationStatus.CHECKED_IN, ReservationStatus.CHECKED_OUT)
 
@@ -67,6 +72,13 @@ def generate_column(expression_sql: str) -> MappedColumn[Any]:
     return mapped_column(Computed(expression_sql, persisted=True), deferred_raiseload=True)
 
 
+class ReservationGroup(PropertyRecord):
+    __tablename__ = "reservation_group"
+    __table_args__ = (Index(None, "property_id"),)
+
+    name: Mapped[str]
+
+
 class Reservation(PropertyRecord):
     __tablename__ = "reservation"
     __table_args__ = (
@@ -80,6 +92,9 @@ class Reservation(PropertyRecord):
         Index(None, "property_id", "departure", "arrival"),
         Index(None, "property_id", "created_at", "id"),
         Index(None, "property_id", "status", "arrival"),
+        Index(None, "group_id", postgresql_where="group_id IS NOT NULL"),
+        Index(None, "hold_until", postgresql_where="status = 'tentative'"),
+        Index(None, "rebooked_as_id", postgresql_where="rebooked_as_id IS NOT NULL"),
         Index(
             None,
             "property_id",
@@ -128,6 +143,10 @@ class Reservation(PropertyRecord):
     actual_departure: Mapped[datetime.date | None]
     adults: Mapped[int]
     children: Mapped[int]
+    # The known ages on arrival. Entries beyond `children` are ignored.
+    child_ages: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list, server_default="{}")
+    # The local time at which the guests are expected.
+    arrival_time: Mapped[datetime.time | None]
     main_guest_name: Mapped[str]
     # True while the guest's name is unknown and `main_guest_name` is a placeholder.
     is_unnamed: Mapped[bool] = mapped_column(default=False, server_default=false())
@@ -169,6 +188,22 @@ class Reservation(PropertyRecord):
     balance: Mapped[Decimal] = generate_column(round_to_currency(BALANCE_SQL))
     note: Mapped[str]
     status: Mapped[ReservationStatus]
+    group_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(ReservationGroup.id, ondelete="SET NULL")
+    )
+    # True if no reassignment may move it to another unit.
+    is_pinned: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Set for an option, also after its cancellation. Confirming it clears this.
+    hold_until: Mapped[datetime.datetime | None]
+    # Null once the members have been reminded.
+    hold_reminder_at: Mapped[datetime.datetime | None]
+    requested_deposit: Mapped[Decimal | None]
+    # Null unless the status is CHECKED_OUT, and for a stay that was imported with that status.
+    check_out_undoable_until: Mapped[datetime.date | None]
+    # The reservation that has restored this cancellation or no-show.
+    rebooked_as_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("reservation.id", ondelete="SET NULL")
+    )
     # True once a cancellation or a released no-show has put the nights back on sale.
     nights_released: Mapped[bool] = mapped_column(default=False, server_default=false())
     # True if it was cancelled because its calendar event was a closure, not a booking.

@@ -1,8 +1,9 @@
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import DATEMULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -21,6 +22,15 @@ class UnitType(StrEnum):
     OTHER = "other"
 
 
+class UnitGroup(PropertyRecord):
+    """Units that the owner calls interchangeable."""
+
+    __tablename__ = "unit_group"
+    __table_args__ = (UniqueConstraint("property_id", "name"),)
+
+    name: Mapped[str]
+
+
 class Unit(PropertyRecord):
     __tablename__ = "unit"
     __table_args__ = (Index(None, "property_id"),)
@@ -30,6 +40,9 @@ class Unit(PropertyRecord):
     max_guests: Mapped[int]
     base_price: Mapped[Decimal]
     sort_index: Mapped[int]
+    unit_group_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(UnitGroup.id, ondelete="SET NULL"), index=True
+    )
     # The nights on which the unit can be sold and counts towards occupancy, as ordered ranges
     # with an exclusive upper bound. Deactivation closes the last range; reactivation adds one.
     service_dates: Mapped[list[Range[date]]] = mapped_column(DATEMULTIRANGE, server_default="{(,)}")

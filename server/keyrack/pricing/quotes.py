@@ -35,8 +35,11 @@ class UnitAvailability(Schema):
     unit_id: UUID
     unit_name: str
     max_guests: int
-    is_free: bool
-    is_bookable: bool = Field(description="The unit is free and large enough for the party.")
+    unit_group_id: UUID | None
+    is_free: bool = Field(description="Every night is open, not blocked and not held.")
+    is_held: bool = Field(description="Another reservation holds a night.")
+    is_bookable: bool = Field(description="Not held, and large enough for the party.")
+    gap_count: int = Field(description="The ends of the stay, 0 to 2, that adjoin no other stay.")
     total_price: Decimal
     violations: list[Violation]
 
@@ -62,14 +65,17 @@ class Quoter:
             added_nights = get_added_nights(allocation, self.previous_allocation)
             if self.availability.find_night_out_of_service(added_nights):
                 continue
-            is_free = self.availability.find_conflict(added_nights) is None
+            is_held = self.availability.find_conflict(added_nights) is not None
             quotes.append(
                 UnitAvailability(
                     unit_id=unit.id,
                     unit_name=unit.name,
                     max_guests=unit.max_guests,
-                    is_free=is_free,
-                    is_bookable=is_free and has_capacity(unit, self.party_size),
+                    unit_group_id=unit.unit_group_id,
+                    is_free=self.availability.is_free(self.rates, added_nights),
+                    is_held=is_held,
+                    is_bookable=not is_held and has_capacity(unit, self.party_size),
+                    gap_count=self.availability.count_gaps(allocation),
                     total_price=calculate_price(allocation),
                     violations=find_violations(self.rates, allocation, self.previous_allocation),
                 )
@@ -81,7 +87,8 @@ async def load_quoter(
     scope: PropertyScope, dates: NightRange, party_size: int, previous_allocation: Allocation | None
 ) -> Quoter:
     units = await list_units(scope)
-    is_in_dates = Night.date.between(dates.arrival, dates.departure - ONE_DAY)
+    # One night beyond each end shows whether another stay adjoins it.
+    is_in_dates = Night.date.between(dates.arrival - ONE_DAY, dates.departure)
     availability = await load_availability(scope, units, is_in_dates)
     rates = await load_rate_table(scope.session, units, *dates)
     return Quoter(availability, rates, party_size, previous_allocation)

@@ -6,16 +6,28 @@ from typing import Protocol
 
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError
-from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.models.reservations import (
+    CANCELLED_STATUSES,
+    Reservation,
+    ReservationStatus,
+)
 
 
 class ReservationAction(StrEnum):
+    CONFIRM = "confirm"
+    EXTEND_HOLD = "extend_hold"
     CHECK_IN = "check_in"
     CHECK_OUT = "check_out"
     CANCEL = "cancel"
     NO_SHOW = "no_show"
     RELEASE_NIGHTS = "release_nights"
     MOVE = "move"
+
+
+class Correction(StrEnum):
+    UNDO_CHECK_IN = "undo_check_in"
+    UNDO_CHECK_OUT = "undo_check_out"
+    REBOOK = "rebook"
 
 
 class InvalidTransitionError(ApiError):
@@ -35,6 +47,13 @@ class ReservationState(Protocol):
 
 def list_allowed_actions(reservation: ReservationState, today: date) -> list[ReservationAction]:
     match reservation.status:
+        case ReservationStatus.TENTATIVE:
+            return [
+                ReservationAction.CONFIRM,
+                ReservationAction.EXTEND_HOLD,
+                ReservationAction.CANCEL,
+                ReservationAction.MOVE,
+            ]
         case ReservationStatus.CONFIRMED if today >= reservation.arrival:
             return [
                 ReservationAction.CHECK_IN,
@@ -57,6 +76,24 @@ def require_action(reservation: Reservation, action: ReservationAction, today: d
         raise InvalidTransitionError(
             f"{action} is not allowed on {today} for a reservation with status "
             f"{reservation.status} and arrival {reservation.arrival}."
+        )
+
+
+def find_allowed_correction(reservation: Reservation, today: date) -> Correction | None:
+    if reservation.status is ReservationStatus.CHECKED_IN:
+        return Correction.UNDO_CHECK_IN
+    if today <= (reservation.check_out_undoable_until or date.min):
+        return Correction.UNDO_CHECK_OUT
+    if reservation.status in CANCELLED_STATUSES and reservation.rebooked_as_id is None:
+        return Correction.REBOOK
+    return None
+
+
+def require_correction(reservation: Reservation, correction: Correction, today: date) -> None:
+    if correction is not find_allowed_correction(reservation, today):
+        raise InvalidTransitionError(
+            f"{correction} is not allowed on {today} for reservation {reservation.reference} "
+            f"with status {reservation.status}."
         )
 
 

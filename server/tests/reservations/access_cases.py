@@ -1,4 +1,5 @@
 from tests.support.access import OWNER_AND_STAFF, AccessCase, build_property_query
+from tests.support.groups import build_members, build_reservation_group_body, create_group
 from tests.support.hotel import build_update_body
 
 
@@ -40,7 +41,54 @@ def build_release_request(hotel):
     return build_versioned_request(hotel.apply_action(hotel.create_reservation(), "no-show"))
 
 
+def build_option_request(hotel):
+    hold = {"holdUntil": "2027-06-10T16:00:00Z"}
+    return build_versioned_request(hotel.create_reservation(**hold), **hold)
+
+
+def build_undo_check_out_request(hotel):
+    stay = hotel.create_checked_in_reservation()
+    return build_versioned_request(hotel.apply_action(stay, "check-out"))
+
+
+def build_group_request(hotel, **fields):
+    """The body suits every route of a group."""
+    group = create_group(hotel, **fields)
+    member = group["reservations"][0]
+    hotel.add_guest(member)
+    body = {
+        "name": "Choir",
+        "members": build_members([hotel.reload_reservation(member)]),
+        "arrival": member["departure"],
+        "amount": "10",
+        "date": member["arrival"],
+        "method": "cash",
+    }
+    return {"path_params": {"id": group["id"]}, "json": body}
+
+
+GROUP_ACTIONS = ("reservations", "payments", "check-in", "cancel", "move", "unlink")
+
 ACCESS_CASES = [
+    AccessCase(
+        "POST /reservation-groups",
+        OWNER_AND_STAFF,
+        lambda hotel: {"json": build_reservation_group_body(hotel)},
+    ),
+    AccessCase("GET /reservation-groups/{id}", OWNER_AND_STAFF, build_group_request),
+    AccessCase("PUT /reservation-groups/{id}", OWNER_AND_STAFF, build_group_request),
+    AccessCase("GET /reservation-groups/{id}/bill.pdf", OWNER_AND_STAFF, build_group_request),
+    AccessCase(
+        "POST /reservation-groups/{id}/confirm",
+        OWNER_AND_STAFF,
+        lambda hotel: build_group_request(hotel, holdUntil="2027-06-10T21:00:00Z"),
+    ),
+    *(
+        AccessCase(
+            f"POST /reservation-groups/{{id}}/{action}", OWNER_AND_STAFF, build_group_request
+        )
+        for action in GROUP_ACTIONS
+    ),
     AccessCase(
         "GET /availability",
         OWNER_AND_STAFF,
@@ -57,9 +105,16 @@ ACCESS_CASES = [
     AccessCase("PUT /reservations/{id}", OWNER_AND_STAFF, build_write_request),
     AccessCase("GET /reservations/{id}/move-quotes", OWNER_AND_STAFF, build_move_quotes_request),
     AccessCase("POST /reservations/{id}/move", OWNER_AND_STAFF, build_move_request),
+    AccessCase("POST /reservations/{id}/confirm", OWNER_AND_STAFF, build_option_request),
+    AccessCase("POST /reservations/{id}/extend-hold", OWNER_AND_STAFF, build_option_request),
     AccessCase("POST /reservations/{id}/check-in", OWNER_AND_STAFF, build_check_in_request),
     AccessCase("POST /reservations/{id}/check-out", OWNER_AND_STAFF, build_check_out_request),
     AccessCase("POST /reservations/{id}/cancel", OWNER_AND_STAFF, build_write_request),
     AccessCase("POST /reservations/{id}/no-show", OWNER_AND_STAFF, build_write_request),
     AccessCase("POST /reservations/{id}/release-nights", OWNER_AND_STAFF, build_release_request),
+    AccessCase("POST /reservations/{id}/undo-check-in", OWNER_AND_STAFF, build_check_out_request),
+    AccessCase(
+        "POST /reservations/{id}/undo-check-out", OWNER_AND_STAFF, build_undo_check_out_request
+    ),
+    AccessCase("POST /reservations/{id}/rebook", OWNER_AND_STAFF, build_release_request),
 ]

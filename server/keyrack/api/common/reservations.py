@@ -2,8 +2,6 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from decimal import Decimal
-from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
@@ -14,7 +12,7 @@ from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.api.common.dependencies import RequestSession
 from keyrack.core.errors import VersionConflictError
-from keyrack.core.money import Amount, BoundedExponent
+from keyrack.core.money import Amount, Total
 from keyrack.core.schemas import Schema
 from keyrack.inventory.availability import OverlapError
 from keyrack.models.reservations import Reservation
@@ -28,7 +26,7 @@ class VersionedRequest(Schema):
 
 
 class BalanceExpectation(Schema):
-    expected_balance: Annotated[Decimal, BoundedExponent] | None = Field(
+    expected_balance: Total | None = Field(
         default=None,
         description="The balance after this request. Any other is refused with `balance_changed`.",
     )
@@ -40,13 +38,17 @@ async def change_reservation(
 ) -> AsyncIterator[tuple[LockedScope, Reservation]]:
     """Run `access.change_record`, provided that `body.version` is the stored version."""
     async with access.change_record(Reservation, reservation_id) as (scope, reservation):
-        if body.version != reservation.version:
-            raise VersionConflictError(
-                f"version is {body.version}, but the stored version is {reservation.version}.",
-                latest_reservation=await load_detail(scope, reservation),
-                history=await list_history_since(scope, reservation.id, body.version),
-            )
+        await check_version(scope, reservation, body.version)
         yield scope, reservation
+
+
+async def check_version(scope: PropertyScope, reservation: Reservation, version: int) -> None:
+    if version != reservation.version:
+        raise VersionConflictError(
+            f"version is {version}, but the stored version is {reservation.version}.",
+            latest_reservation=await load_detail(scope, reservation),
+            history=await list_history_since(scope, reservation.id, version),
+        )
 
 
 async def describe_overlap(session: RequestSession) -> AsyncIterator[None]:

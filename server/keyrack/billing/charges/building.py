@@ -12,6 +12,17 @@ from keyrack.models.reservations import Reservation
 from keyrack.pricing.extras import filter_automatic_extras
 
 NO_VAT_PCT = Decimal("0.00")
+COPIED_CHARGE_FIELDS = (
+    "extra_id",
+    "category",
+    "vat_pct",
+    "pricing_unit",
+    "counts_children",
+    "follows_stay",
+    "quantity",
+    "service_date",
+    "is_automatic",
+)
 
 
 def build_charge(
@@ -68,6 +79,13 @@ def build_fee(scope: PropertyScope, reservation: Reservation, amount: Decimal) -
     fee.kind = ChargeKind.FEE
     fee.service_date = reservation.arrival
     return fee
+
+
+def copy_charge(scope: PropertyScope, reservation: Reservation, original: Charge) -> Charge:
+    charge = build_charge(scope, reservation, original.description, original.unit_price)
+    for name in COPIED_CHARGE_FIELDS:
+        setattr(charge, name, getattr(original, name))
+    return charge
 
 
 def calculate_quantity(charge: Charge, reservation: Reservation) -> int:

@@ -16,7 +16,7 @@ from keyrack.core.money import MAX_AMOUNT, validate_amount
 from keyrack.models.charges import Charge, ChargeKind
 from keyrack.models.extras import Extra, ExtraCategory
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.reservations import CANCELLED_STATUSES, Reservation
 
 # Includes voided charges, which every detail response lists.
 MAX_CHARGES_PER_RESERVATION = 500
@@ -133,20 +133,21 @@ async def replace_bill_with_fee(
     scope: LockedScope, reservation: Reservation, fee_amount: Decimal, reason: str = ""
 ) -> None:
     """Void the charges of a cancellation or a no-show with `reason`. A fee of 0 adds no charge."""
-    if reservation.status in SOLD_STATUSES:
+    if reservation.status not in CANCELLED_STATUSES:
         raise FeeNotAllowedError(f"A reservation with status {reservation.status} has no fee.")
     fee_amount = validate_amount(fee_amount, reservation.currency, field="feeAmount")
     charges = await list_charges(scope, reservation)
     if [(charge.kind, charge.amount) for charge in charges] == [(ChargeKind.FEE, fee_amount)]:
         return
     for charge in charges:
+        charge.voided_with_stay = charge.kind is ChargeKind.EXTRA
         await void_charge(scope, charge, reason)
     if fee_amount:
         await insert_charges(scope, reservation, [build_fee(scope, reservation, fee_amount)])
 
 
 def require_sold_status(reservation: Reservation) -> None:
-    if reservation.status not in SOLD_STATUSES:
+    if reservation.status in CANCELLED_STATUSES:
         raise OnlyFeeAllowedError(
             f"The bill of a reservation with status {reservation.status} is only its fee."
         )

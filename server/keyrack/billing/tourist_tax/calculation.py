@@ -9,7 +9,9 @@ from uuid import UUID
 
 from keyrack.billing.tourist_tax.categories import (
     AGE_7_TO_18,
+    CHILD_UNDER_7,
     NO_EXEMPTION,
+    categorize_age,
     get_age_category,
     get_payable_pct,
     resolve_category,
@@ -37,19 +39,22 @@ class Taxpayer(NamedTuple):
 
 
 def list_taxpayers(reservation: Reservation, guests: Sequence[Guest]) -> list[Taxpayer]:
-    """An unlisted adult pays in full, and an unlisted child, whose age is unknown, pays half."""
+    """An unlisted adult pays in full, and an unlisted child whose age is unknown pays half."""
     arrival = reservation.arrival
     taxpayers = [
         Taxpayer(guest.id, 1, resolve_category(guest.tax_category, guest.birth_date, arrival))
         for guest in guests
     ]
-    listed_child_count = sum(
-        get_age_category(guest.birth_date, arrival) != NO_EXEMPTION for guest in guests
-    )
+    listed_categories = [get_age_category(guest.birth_date, arrival) for guest in guests]
+    booked_categories = list(map(categorize_age, reservation.child_ages))
+    listed_child_count = len(guests) - listed_categories.count(NO_EXEMPTION)
     unlisted_count = max(reservation.party_size - len(guests), 0)
     child_count = min(max(reservation.children - listed_child_count, 0), unlisted_count)
     taxpayers.append(Taxpayer(None, unlisted_count - child_count, NO_EXEMPTION))
-    taxpayers.append(Taxpayer(None, child_count, AGE_7_TO_18))
+    exempt_count = booked_categories.count(CHILD_UNDER_7) - listed_categories.count(CHILD_UNDER_7)
+    exempt_count = min(max(exempt_count, 0), child_count)
+    taxpayers.append(Taxpayer(None, child_count - exempt_count, AGE_7_TO_18))
+    taxpayers.append(Taxpayer(None, exempt_count, CHILD_UNDER_7))
     return [taxpayer for taxpayer in taxpayers if taxpayer.guest_count]
 
 

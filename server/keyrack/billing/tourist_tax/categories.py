@@ -23,7 +23,10 @@ def resolve_category(chosen_category: int | None, birth_date: date, arrival: dat
 
 def get_age_category(birth_date: date, arrival: date) -> int:
     is_before_birthday = (arrival.month, arrival.day) < (birth_date.month, birth_date.day)
-    age = arrival.year - birth_date.year - is_before_birthday
+    return categorize_age(arrival.year - birth_date.year - is_before_birthday)
+
+
+def categorize_age(age: int) -> int:
     if age < 7:
         return CHILD_UNDER_7
     return AGE_7_TO_18 if age < 18 else NO_EXEMPTION

@@ -17,7 +17,7 @@ from keyrack.core.database import match_any
 from keyrack.models.guests import Guest
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
-    SOLD_STATUSES,
+    CANCELLED_STATUSES,
     Reservation,
     group_by_reservation,
 )
@@ -55,7 +55,7 @@ async def recalculate_taxes(scope: LockedScope, reservations: Sequence[Reservati
     ids = [reservation.id for reservation in reservations]
     await scope.session.execute(delete(TaxLine).where(match_any(TaxLine.reservation_id, ids)))
     for reservation in reservations:
-        is_taxed = reservation.status in SOLD_STATUSES
+        is_taxed = reservation.status not in CANCELLED_STATUSES
         lines = (
             build_tax_lines(rates, reservation, guests_by_id[reservation.id]) if is_taxed else []
         )

@@ -9,7 +9,7 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.dates import ONE_DAY, get_day_start
 from keyrack.models.guests import Guest, RegistrationStatus
 from keyrack.models.history import HistoryAction, HistoryEntry
-from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.models.reservations import ARRIVED_STATUSES, Reservation, ReservationStatus
 
 SERVICE_TIME_ZONE = "Europe/Ljubljana"
 REPORTING_PERIOD = timedelta(hours=12)
@@ -42,12 +42,14 @@ async def find_arrival_time(scope: PropertyScope, reservation: Reservation) -> d
     Outside the arrival period, the time is unknown and the arrival day's midnight is reported.
     """
     checked_in_at = await scope.session.scalar(
-        select(func.min(HistoryEntry.created_at)).where(
+        select(func.max(HistoryEntry.created_at)).where(
             HistoryEntry.reservation_id == reservation.id,
             HistoryEntry.action == HistoryAction.CHECKED_IN,
         )
     )
-    arrived_at = checked_in_at or scope.get_current_time()
+    # An undone check-in keeps its history entry.
+    has_arrived = reservation.status in ARRIVED_STATUSES
+    arrived_at = checked_in_at if checked_in_at and has_arrived else scope.get_current_time()
     if is_in_arrival_period(arrived_at, reservation):
         return arrived_at
     return get_day_start(reservation.arrival, SERVICE_TIME_ZONE)

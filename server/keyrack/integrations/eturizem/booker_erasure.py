@@ -16,7 +16,7 @@ from keyrack.models.contacts import Contact
 from keyrack.models.feeds import FeedEvent
 from keyrack.models.history import HistoryEntry
 from keyrack.models.notifications import Notification
-from keyrack.models.reservations import Reservation
+from keyrack.models.reservations import Reservation, ReservationGroup
 from keyrack.reservations.contacts.storage import IS_UNUSED_CONTACT
 
 # Selects the items of `HistoryEntry.changes` that do not identify a person.
@@ -59,6 +59,7 @@ async def erase_bookers(
         .values(booker_kept_until=build_later_departure(last_date))
     )
     await erase_payers(scope, list(contact_ids_by_reservation))
+    await erase_group_names(scope, reservation_ids)
     contact_ids = filter(None, contact_ids_by_reservation.values())
     await connection.execute(
         delete(Contact).where(match_any(Contact.id, contact_ids), IS_UNUSED_CONTACT)
@@ -73,6 +74,21 @@ async def erase_payers(scope: LockedScope, reservation_ids: Sequence[UUID]) -> N
         update(BillDetails)
         .where(match_any(BillDetails.reservation_id, reservation_ids))
         .values(payer_name="", payer_street="", payer_town="", payer_vat_id="")
+    )
+
+
+async def erase_group_names(scope: LockedScope, reservation_ids: Sequence[UUID]) -> None:
+    """Once no member names a booker, a member's reference replaces the group's name."""
+    members = select(Reservation.reference).where(Reservation.group_id == ReservationGroup.id)
+    connection = await scope.session.connection()
+    await connection.execute(
+        update(ReservationGroup)
+        .where(
+            ReservationGroup.property_id == scope.property.id,
+            members.where(match_any(Reservation.id, reservation_ids)).exists(),
+            ~members.where(~Reservation.is_unnamed).exists(),
+        )
+        .values(name=members.limit(1).scalar_subquery())
     )
 
 

@@ -32,7 +32,10 @@ async def queue_registration_changes(scope: LockedScope, event: ReservationChang
     if not is_registration_set_up(scope.property) or not concerns_guests:
         return
     guests = await list_guests(scope.session, reservation.id)
-    if reservation.status not in SOLD_STATUSES or reservation.arrival > scope.get_today():
+    is_withdrawn = (
+        reservation.status not in SOLD_STATUSES or action is HistoryAction.CHECK_IN_UNDONE
+    )
+    if is_withdrawn or reservation.arrival > scope.get_today():
         for guest in guests:
             mark_settled(guest, RegistrationStatus.NOT_SENT)
         guests = []

@@ -31,6 +31,7 @@ MAIL_FALLBACK_KINDS = {NotificationKind.NEW, NotificationKind.CANCELLED}
 KIND_BY_ACTION = {
     HistoryAction.CREATED: NotificationKind.NEW,
     HistoryAction.EDITED: NotificationKind.MODIFIED,
+    HistoryAction.CONFIRMED: NotificationKind.MODIFIED,
     HistoryAction.MOVED: NotificationKind.MODIFIED,
     HistoryAction.NO_SHOW: NotificationKind.MODIFIED,
     HistoryAction.CANCELLED: NotificationKind.CANCELLED,

@@ -13,7 +13,7 @@ from pydantic import Field
 from keyrack.core.money import sum_amounts
 from keyrack.core.schemas import Schema
 from keyrack.models.charges import Charge
-from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.reservations import CANCELLED_STATUSES, Reservation
 from keyrack.models.tax_lines import TaxLine
 from keyrack.reports.bills.records import ChargeResponse
 
@@ -58,9 +58,9 @@ def build_bill_lines(
     charges: Sequence[ChargeResponse],
     tax_lines: Sequence[TaxLine],
 ) -> list[BillLine]:
-    is_sold = reservation.status in SOLD_STATUSES
+    is_cancelled = reservation.status in CANCELLED_STATUSES
     return [
-        *(build_accommodation_lines(reservation, segments) if is_sold else []),
+        *([] if is_cancelled else build_accommodation_lines(reservation, segments)),
         *map(build_charge_line, charges),
         *build_tourist_tax_lines(tax_lines),
     ]

@@ -6,12 +6,13 @@ from uuid import UUID
 from pydantic import Field
 
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.billing.charges.building import build_extra_charge
+from keyrack.billing.charges.building import build_automatic_charges, build_extra_charge
 from keyrack.billing.opening import load_bill_opener
 from keyrack.core.money import sum_amounts
 from keyrack.core.schemas import Schema
 from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.channels import load_channel
+from keyrack.inventory.units import list_units
 from keyrack.models.extras import ExtraIcon, PricingUnit
 from keyrack.models.reservations import Reservation
 from keyrack.pricing.extras import list_extras
@@ -31,6 +32,7 @@ class ProposedCharge(Schema):
 class ProposedSurcharges(Schema):
     bill_lines: list[BillLine] = Field(description="Automatic extras and the estimated tax.")
     amount: Decimal
+    amounts_by_unit: dict[UUID, Decimal] = Field(description="`amount` for each unit's id.")
 
 
 async def list_proposed_charges(
@@ -59,5 +61,13 @@ async def propose_surcharges(scope: PropertyScope, values: ReservationInput) -> 
     lines = list(map(build_charge_line, charges))
     if reservation.tax_amount:
         lines += build_tourist_tax_lines(tax_lines)
-    amount = sum_amounts((line.amount for line in lines), reservation.currency)
-    return ProposedSurcharges(bill_lines=lines, amount=amount)
+    amounts = {}
+    for unit in await list_units(scope):
+        reservation.unit_id = unit.id
+        charges = build_automatic_charges(scope, reservation, bill_opener.extras)
+        amounts[unit.id] = sum_amounts(
+            [reservation.tax_amount, *(charge.amount for charge in charges)], reservation.currency
+        )
+    return ProposedSurcharges(
+        bill_lines=lines, amount=amounts[values.unit_id], amounts_by_unit=amounts
+    )

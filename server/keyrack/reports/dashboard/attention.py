@@ -56,6 +56,10 @@ IS_RESCHEDULED = and_(
         )
     ),
 )
+# The members have been reminded.
+IS_ENDING_OPTION = and_(
+    Reservation.status == ReservationStatus.TENTATIVE, Reservation.hold_reminder_at.is_(None)
+)
 IS_OVERDUE = and_(Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < DAY)
 
 
@@ -63,12 +67,19 @@ def select_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
     return select(func.count()).where(*conditions).scalar_subquery()
 
 
+CONDITIONS_BY_KIND = {
+    AttentionKind.EXTENDED_STAY: IS_EXTENDED,
+    AttentionKind.RESCHEDULED_STAY: IS_RESCHEDULED,
+    AttentionKind.OVERDUE_ARRIVAL: IS_OVERDUE,
+    AttentionKind.ENDING_OPTION: IS_ENDING_OPTION,
+}
 COUNTS_QUERY = select(
     select_count(match_open_double_bookings(PROPERTY_ID, DAY)),
     select_count(CalendarFeed.property_id == PROPERTY_ID, IS_ALERTED_FEED),
-    select_count(Reservation.property_id == PROPERTY_ID, IS_EXTENDED),
-    select_count(Reservation.property_id == PROPERTY_ID, IS_RESCHEDULED),
-    select_count(Reservation.property_id == PROPERTY_ID, IS_OVERDUE),
+    *(
+        select_count(Reservation.property_id == PROPERTY_ID, condition)
+        for condition in CONDITIONS_BY_KIND.values()
+    ),
 )
 
 
@@ -89,17 +100,15 @@ async def load_item(
 
 async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
     result = await run_query(scope, scope.get_today(), COUNTS_QUERY)
-    double_booking_count, feed_count, extended_count, rescheduled_count, overdue_count = (
-        result.one()
-    )
+    double_booking_count, feed_count, *stay_counts = result.one()
     can_fix_feeds = scope.has_permission(Permission.MANAGE_CHANNELS)
-    return [
+    items = [
         AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=double_booking_count),
         AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=feed_count if can_fix_feeds else 0),
-        await load_item(scope, AttentionKind.EXTENDED_STAY, IS_EXTENDED, extended_count),
-        await load_item(scope, AttentionKind.RESCHEDULED_STAY, IS_RESCHEDULED, rescheduled_count),
-        await load_item(scope, AttentionKind.OVERDUE_ARRIVAL, IS_OVERDUE, overdue_count),
     ]
+    for (kind, condition), count in zip(CONDITIONS_BY_KIND.items(), stay_counts, strict=True):
+        items.append(await load_item(scope, kind, condition, count))
+    return items
 
 
 def find_overdue_departures(stays: list[DashboardStay], today: date) -> AttentionItem:

@@ -44,6 +44,7 @@ class AttentionKind(StrEnum):
     RESCHEDULED_STAY = "rescheduled_stay"
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
+    ENDING_OPTION = "ending_option"
     BALANCE_DUE = "balance_due"
     REFUND_DUE = "refund_due"
     MONTHLY_REPORT_DUE = "monthly_report_due"

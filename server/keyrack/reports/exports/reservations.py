@@ -17,7 +17,7 @@ from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY
-from keyrack.reports.statistics.queries import match_reservations, match_sold_nights
+from keyrack.reports.statistics.queries import match_bookings, match_sold_nights
 
 
 def get_arrival_unit_name(row: ResultRow) -> str:
@@ -104,7 +104,7 @@ def select_reservations(property: Property, period: Period) -> Select[*tuple[Any
         )
         .join_from(Reservation, night_totals, true())
         .outerjoin_from(Reservation, BillDetails)
-        .where(match_reservations(property, period), ~Reservation.converted_to_block)
+        .where(match_bookings(property, period))
         .order_by(Reservation.arrival, Reservation.reference)
     )
 

@@ -69,7 +69,7 @@ def build_heading(document: BillDocument) -> dict[str, object]:
     stay_lines = [
         f"{document.format_day(detail.arrival)} – {document.format_day(detail.departure)}",
         join_parts(
-            format_fact("nights", len(detail.night_prices)),
+            format_fact("nights", (detail.departure - detail.arrival).days),
             format_fact("adults", detail.adults),
             format_fact("children", detail.children),
         ),

@@ -15,7 +15,11 @@ from keyrack.reports.bills.tourist_tax import build_reservation_tax
 from keyrack.reports.guests import build_guest_summary
 from keyrack.reports.reservations.related_rows import RelatedRows, load_related_rows
 from keyrack.reports.reservations.schemas import EarlyCheckOut, ReservationDetail
-from keyrack.reservations.status import find_early_departure, list_allowed_actions
+from keyrack.reservations.status import (
+    find_allowed_correction,
+    find_early_departure,
+    list_allowed_actions,
+)
 
 
 async def load_detail(scope: PropertyScope, reservation: Reservation) -> ReservationDetail:
@@ -50,6 +54,8 @@ def build_detail(
         tourist_tax=build_reservation_tax(reservation, rows.guests, rows.tax_lines),
         paid_amount=round_amount(reservation.paid_amount, reservation.currency),
         allowed_actions=list_allowed_actions(reservation, today),
+        allowed_correction=find_allowed_correction(reservation, today),
+        rebooked_as_id=reservation.rebooked_as_id,
         early_check_out=early_departure
         and plan_early_check_out(reservation, rows, early_departure),
         feed_link=rows.feed_link,

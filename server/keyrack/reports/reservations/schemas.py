@@ -2,6 +2,7 @@
 
 import datetime
 from decimal import Decimal
+from uuid import UUID
 
 from pydantic import Field
 
@@ -12,7 +13,7 @@ from keyrack.reports.bills.records import ChargeResponse, PaymentResponse
 from keyrack.reports.guests import GuestSummary
 from keyrack.reports.reservations.feed_links import FeedLink
 from keyrack.reports.reservations.summaries import ReservationSummary
-from keyrack.reservations.status import ReservationAction
+from keyrack.reservations.status import Correction, ReservationAction
 
 
 class EarlyCheckOut(Schema):
@@ -37,5 +38,7 @@ class ReservationDetail(ReservationSummary):
     tourist_tax: ReservationTax | None = Field(description="Null if no night has a tax rate.")
     paid_amount: Decimal
     allowed_actions: list[ReservationAction]
+    allowed_correction: Correction | None
+    rebooked_as_id: UUID | None = Field(description="The reservation that has restored this one.")
     early_check_out: EarlyCheckOut | None
     feed_link: FeedLink | None = None

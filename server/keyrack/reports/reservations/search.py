@@ -47,7 +47,9 @@ class ReservationQuery(PageQuery):
     first_date: CalendarDate | None = Field(default=None, alias="from")
     last_date: CalendarDate | None = Field(default=None, alias="to")
     date_field: DateField = DateField.ARRIVAL
-    statuses: list[ReservationStatus] = Field(default=[], alias="status", max_length=5)
+    statuses: list[ReservationStatus] = Field(
+        default=[], alias="status", max_length=len(ReservationStatus)
+    )
     channel_ids: list[UUID] = Field(default=[], alias="channel", max_length=100)
     unit_ids: list[UUID] = Field(default=[], alias="unit", max_length=MAX_UNITS_PER_PROPERTY)
     countries: list[Literal["unknown"] | CountryCode] = Field(
@@ -55,8 +57,11 @@ class ReservationQuery(PageQuery):
     )
     price_estimated: bool | None = None
     is_sold: bool | None = None
+    is_option: bool | None = Field(
+        default=None, description="Also matches an option that has ended."
+    )
     has_balance: bool | None = Field(
-        default=None, description="`balance` is above 0, and `paymentsUnknown` is false."
+        default=None, description="`balance` is above 0, except for options and `paymentsUnknown`."
     )
     has_refund_due: bool | None = Field(default=None, description="`balance` is below 0.")
     search_text: Annotated[str, limit_text(100)] = Field(default="", alias="q")
@@ -160,6 +165,8 @@ def build_conditions(
     if query.is_sold is not None:
         is_sold = Reservation.status.in_(SOLD_STATUSES)
         yield is_sold if query.is_sold else ~is_sold
+    if query.is_option is not None:
+        yield Reservation.hold_until.is_not(None) == query.is_option
     if query.has_balance is not None:
         yield IS_UNPAID if query.has_balance else ~IS_UNPAID
     if query.has_refund_due is not None:

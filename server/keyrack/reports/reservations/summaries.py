@@ -1,6 +1,6 @@
 """Reservations as list rows, read without ORM entities."""
 
-from datetime import date, datetime
+from datetime import date, datetime, time
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -17,6 +17,7 @@ from keyrack.inventory.blocks import MAX_BLOCKED_NIGHT_COUNT
 from keyrack.models.channels import Channel
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
+    CANCELLED_STATUSES,
     SOLD_STATUSES,
     Night,
     Reservation,
@@ -38,12 +39,15 @@ class ReservationSummary(Schema):
     departure: date
     adults: int
     children: int
+    child_ages: list[int]
+    arrival_time: time | None
     main_guest_name: str
     is_unnamed: bool = Field(description="`mainGuestName` is a placeholder.")
     guest_country: str | None
     phone: str | None
     email: str | None
     contact_id: UUID | None
+    group_id: UUID | None
     total_price: Decimal
     price_estimated: bool
     bill_amount: Decimal = Field(description="Accommodation, charges and tax, or only the fee.")
@@ -57,9 +61,13 @@ class ReservationSummary(Schema):
     )
     currency: str
     note: str
+    is_pinned: bool
     status: ReservationStatus
     is_sold: bool = Field(description="The status counts towards occupancy and revenue.")
     is_active: bool = Field(description="The guests are expected or in the house.")
+    is_cancelled: bool = Field(description="The status is `cancelled` or `no_show`.")
+    hold_until: datetime | None = Field(description="Set for an option that was never confirmed.")
+    requested_deposit: Decimal | None
     nights_released: bool
     version: int
     created_at: datetime
@@ -77,6 +85,7 @@ SUMMARY_QUERY = (
         *SUMMARY_COLUMNS,
         Reservation.status.in_(SOLD_STATUSES).label("is_sold"),
         Reservation.status.in_(ACTIVE_STATUSES).label("is_active"),
+        Reservation.status.in_(CANCELLED_STATUSES).label("is_cancelled"),
         Unit.name.label("unit_name"),
         Channel.name.label("channel_name"),
     )
@@ -101,12 +110,13 @@ async def load_summary(session: AsyncSession, reservation_id: UUID) -> Reservati
 async def list_affected_reservations(
     scope: PropertyScope, unit: Unit, period: Period
 ) -> list[ReservationSummary]:
-    """List the reservations that have a sold night in `unit` during `period`, by arrival."""
+    """List the reservations and options with a night in `unit` during `period`, by arrival."""
     validate_period(period.first_date, period.last_date, max_day_count=MAX_BLOCKED_NIGHT_COUNT)
     reservation_ids = select(Night.reservation_id).where(
         Night.unit_id == unit.id,
         Night.date.between(period.first_date, period.last_date),
-        Night.sold,
     )
-    query = SUMMARY_QUERY.where(Reservation.id.in_(reservation_ids)).order_by(Reservation.arrival)
+    query = SUMMARY_QUERY.where(
+        Reservation.id.in_(reservation_ids), Reservation.status.not_in(CANCELLED_STATUSES)
+    ).order_by(Reservation.arrival)
     return await load_summaries(scope.session, query)

@@ -11,7 +11,7 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
 from keyrack.core.money import calculate_percentage
 from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
-from keyrack.reports.statistics.queries import match_reservations
+from keyrack.reports.statistics.queries import match_bookings
 from keyrack.reports.statistics.schemas import BookingFigures
 
 
@@ -45,7 +45,7 @@ async def list_reservation_groups(scope: PropertyScope, period: Period) -> list[
             func.coalesce(func.sum(lead_time_days).filter(has_booking_date), 0),
             func.count().filter(has_booking_date),
         )
-        .where(match_reservations(scope.property, period), ~Reservation.converted_to_block)
+        .where(match_bookings(scope.property, period))
         .group_by(*group_columns)
         # A Counter ranks equal counts in insertion order.
         .order_by(Reservation.guest_country)

@@ -12,7 +12,7 @@ from keyrack.core.money import round_amount
 from keyrack.models.charges import Charge, ChargeKind
 from keyrack.models.extras import NIGHTLY_UNITS, ExtraCategory
 from keyrack.models.properties import Property
-from keyrack.models.reservations import MAX_NIGHT_COUNT, Reservation
+from keyrack.models.reservations import MAX_NIGHT_COUNT, Reservation, ReservationStatus
 
 IS_NIGHTLY = Charge.pricing_unit.in_(NIGHTLY_UNITS)
 
@@ -36,6 +36,7 @@ def match_charges(property: Property, period: Period) -> ColumnElement[bool]:
         Charge.property_id == property.id,
         Charge.voided_at.is_(None),
         Reservation.property_id == property.id,
+        Reservation.status != ReservationStatus.TENTATIVE,
         Reservation.arrival <= period.last_date,
         Reservation.departure.between(
             period.first_date, period.last_date + timedelta(days=MAX_NIGHT_COUNT)

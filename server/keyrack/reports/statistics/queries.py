@@ -39,6 +39,15 @@ def match_reservations(property: Property, period: Period) -> ColumnElement[bool
     )
 
 
+def match_bookings(property: Property, period: Period) -> ColumnElement[bool]:
+    """Like `match_reservations`, without options and closures, which were never sold."""
+    return and_(
+        match_reservations(property, period),
+        Reservation.hold_until.is_(None),
+        ~Reservation.converted_to_block,
+    )
+
+
 def build_night_commission(currency: str) -> ColumnElement[Decimal]:
     """Commission is rounded per night, so that adjacent periods add up."""
     commission = Night.amount * Reservation.commission_pct * Decimal("0.01")

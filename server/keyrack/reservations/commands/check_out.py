@@ -1,18 +1,43 @@
-"""Check-out, which fixes the bill's quantities and tax and can take the last payments."""
+"""Check-out, which fixes the bill's quantities and tax, and its undo."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from decimal import Decimal
 
+from sqlalchemy import delete
+
 from keyrack.accounts.access.scope import LockedScope
+from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import InvalidFieldError
-from keyrack.inventory.allocations import revise_allocation
+from keyrack.inventory.allocations import Allocation, revise_allocation
+from keyrack.models.check_outs import CheckOutSnapshot
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.pricing.prices import apply_entered_price
-from keyrack.reservations.commands.editing import check_guest_list_fits
-from keyrack.reservations.commands.revisions import revise_reservation
+from keyrack.reservations.commands.editing import change_allocation, check_guest_list_fits
+from keyrack.reservations.commands.revisions import Revision, revise_reservation
 from keyrack.reservations.departure import calculate_actual_departure
-from keyrack.reservations.status import ReservationAction, find_early_departure, require_action
+from keyrack.reservations.events import ReservationChanged
+from keyrack.reservations.status import (
+    Correction,
+    ReservationAction,
+    find_early_departure,
+    require_action,
+    require_correction,
+)
+
+# The attributes that CheckOutSnapshot shares with Reservation.
+SNAPSHOT_FIELDS = (
+    "night_prices",
+    "total_price",
+    "discount_amount",
+    "discount_pct",
+    "price_estimated",
+    "adults",
+    "children",
+)
+# A later change of one of these fields makes the snapshot obsolete.
+SUPERSEDING_FIELDS = {"arrival", "departure", "unitName", "totalPrice", "adults", "children"}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,6 +58,8 @@ async def check_out_reservation(
     today = scope.get_today()
     async with revise_reservation(scope, reservation, HistoryAction.CHECKED_OUT) as revision:
         require_action(reservation, ReservationAction.CHECK_OUT, today)
+        if values != CheckOutInput():
+            scope.session.add(build_snapshot(reservation, revision.allocation))
         early_departure = find_early_departure(reservation, today)
         if values.shorten_stay and early_departure:
             revision.allocation = revise_allocation(
@@ -42,6 +69,7 @@ async def check_out_reservation(
         apply_entered_price(reservation, values.total_price)
         reduce_party(reservation, values)
         reservation.status = ReservationStatus.CHECKED_OUT
+        reservation.check_out_undoable_until = today + ONE_DAY
         reservation.actual_departure = calculate_actual_departure(reservation, today)
 
 
@@ -55,3 +83,49 @@ def reduce_party(reservation: Reservation, values: CheckOutInput) -> None:
             )
         setattr(reservation, name, count)
         check_guest_list_fits(reservation)
+
+
+def build_snapshot(reservation: Reservation, allocation: Allocation) -> CheckOutSnapshot:
+    return CheckOutSnapshot(
+        **{name: getattr(reservation, name) for name in SNAPSHOT_FIELDS},
+        reservation_id=reservation.id,
+        unit_ids=list(allocation.unit_ids_by_night.values()),
+    )
+
+
+async def undo_check_out(scope: LockedScope, reservation: Reservation) -> None:
+    """Payments stay. A released night that another reservation holds raises OverlapError."""
+    async with revise_reservation(scope, reservation, HistoryAction.CHECK_OUT_UNDONE) as revision:
+        require_correction(reservation, Correction.UNDO_CHECK_OUT, scope.get_today())
+        if snapshot := await scope.session.get(CheckOutSnapshot, reservation.id):
+            await restore_snapshot(scope, reservation, revision, snapshot)
+        reservation.status = ReservationStatus.CHECKED_IN
+        reservation.actual_departure = reservation.check_out_undoable_until = None
+
+
+async def restore_snapshot(
+    scope: LockedScope, reservation: Reservation, revision: Revision, snapshot: CheckOutSnapshot
+) -> None:
+    allocation = Allocation(
+        {
+            reservation.arrival + timedelta(days=night_index): unit_id
+            for night_index, unit_id in enumerate(snapshot.unit_ids)
+        }
+    )
+    await change_allocation(scope, reservation, revision, allocation, override_restrictions=True)
+    revision.night_prices = snapshot.night_prices
+    for name in SNAPSHOT_FIELDS:
+        setattr(reservation, name, getattr(snapshot, name))
+    await scope.session.delete(snapshot)
+
+
+async def discard_obsolete_snapshot(scope: LockedScope, event: ReservationChanged) -> None:
+    """An undo must not overwrite an edit that was made after the check-out."""
+    reservation = event.reservation
+    is_later_change = (
+        reservation.check_out_undoable_until and event.action is not HistoryAction.CHECKED_OUT
+    )
+    if is_later_change and any(change.field in SUPERSEDING_FIELDS for change in event.changes):
+        await scope.session.execute(
+            delete(CheckOutSnapshot).filter_by(reservation_id=reservation.id)
+        )

@@ -1,14 +1,20 @@
 """Booking a new reservation."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, time
 from decimal import Decimal
 from uuid import UUID, uuid4
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.opening import load_bill_opener
 from keyrack.core.money import split_amount, sum_amounts
-from keyrack.inventory.allocations import Allocation, build_allocation
+from keyrack.inventory.allocations import (
+    Allocation,
+    build_allocation,
+    move_allocation,
+    validate_move_date,
+)
 from keyrack.inventory.availability import check_availability
 from keyrack.inventory.channels import load_channel
 from keyrack.inventory.nights import apply_allocation, write_allocation
@@ -20,6 +26,7 @@ from keyrack.pricing.prices import (
     apply_night_prices,
     price_nights,
 )
+from keyrack.reservations.commands.options import HoldInput, apply_hold
 from keyrack.reservations.contacts.main_guests import link_main_guest
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.references import generate_reference, replace_used_references
@@ -54,6 +61,9 @@ class ReservationInput:
     channel_id: UUID | None = None
     external_reference: str | None = None
     note: str = ""
+    is_pinned: bool = False
+    child_ages: Sequence[int] = ()
+    arrival_time: time | None = None
 
 
 async def create_reservation(
@@ -61,11 +71,20 @@ async def create_reservation(
     values: ReservationInput,
     *,
     total_price: Decimal | None = None,
+    hold: HoldInput | None = None,
+    later_unit: tuple[UUID, date] | None = None,
+    group_id: UUID | None = None,
     override_restrictions: bool = False,
     history_details: dict[str, str] | None = None,
 ) -> Reservation:
-    """Without `total_price`, the price is the sum of the nights' rates."""
+    """Without `total_price`, the price is the sum of the nights' rates.
+
+    `hold` makes an option. `later_unit` is the id of a second unit and the first night in it.
+    """
     allocation = build_allocation(values.unit_id, values.arrival, values.departure)
+    if later_unit:
+        validate_move_date(allocation, later_unit[1])
+        allocation = move_allocation(allocation, *later_unit)
     channel = await load_channel(scope, values.channel_id)
     rates, violations = await check_availability(
         scope,
@@ -76,8 +95,11 @@ async def create_reservation(
     night_prices = price_nights(rates, allocation)
     default_price = sum_amounts(night_prices, scope.property.currency)
     reservation = build_reservation(scope, values, channel, allocation, default_price)
+    reservation.group_id = group_id
     apply_entered_price(reservation, total_price)
     apply_night_prices(reservation, night_prices)
+    if hold:
+        apply_hold(scope, reservation, hold)
     bill_opener = await load_bill_opener(scope)
     charges, tax_lines = bill_opener.open_bills([reservation])
     await replace_used_references(scope, [reservation])
@@ -124,8 +146,15 @@ def build_reservation(
         updated_at=now,
     )
     apply_allocation(reservation, allocation)
+    apply_stay_details(reservation, values)
     set_main_guest_name(reservation, values.main_guest_name, channel)
     return reservation
+
+
+def apply_stay_details(reservation: Reservation, values: ReservationInput) -> None:
+    reservation.is_pinned = values.is_pinned
+    reservation.child_ages = list(values.child_ages[: values.children])
+    reservation.arrival_time = values.arrival_time
 
 
 def set_main_guest_name(reservation: Reservation, name: str | None, channel: Channel) -> None:

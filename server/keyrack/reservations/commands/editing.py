@@ -16,12 +16,17 @@ from keyrack.inventory.availability import check_availability, check_capacity
 from keyrack.inventory.channels import load_channel
 from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import ARRIVED_STATUSES, SOLD_STATUSES, Reservation
+from keyrack.models.reservations import (
+    ARRIVED_STATUSES,
+    CANCELLED_STATUSES,
+    Reservation,
+)
 from keyrack.models.units import Unit
 from keyrack.pricing.prices import apply_entered_price, price_revised_nights
 from keyrack.reservations.commands.creation import (
     PLAIN_FIELDS,
     ReservationInput,
+    apply_stay_details,
     set_main_guest_name,
 )
 from keyrack.reservations.commands.revisions import Revision, revise_reservation
@@ -44,6 +49,7 @@ async def update_reservation(
         if values.channel_id != reservation.channel_id:
             change_channel(reservation, await load_channel(scope, values.channel_id))
         await change_guest_fields(scope, reservation, values)
+        apply_stay_details(reservation, values)
         apply_entered_price(reservation, total_price)
 
         allocation = revise_allocation(
@@ -129,7 +135,7 @@ async def change_allocation(
 ) -> None:
     if allocation == revision.allocation:
         return
-    if reservation.status not in SOLD_STATUSES:
+    if reservation.status in CANCELLED_STATUSES:
         raise InvalidTransitionError(
             f"The dates and unit of a reservation with status {reservation.status} are final."
         )

@@ -11,7 +11,7 @@ from keyrack.models.guests import DocumentKind, DocumentType, Guest, Sex
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
-    SOLD_STATUSES,
+    CANCELLED_STATUSES,
     Reservation,
     ReservationStatus,
 )
@@ -57,7 +57,7 @@ UNENCRYPTED_FIELDS = [item.name for item in fields(GuestInput) if item.name != "
 
 
 async def add_guest(scope: LockedScope, reservation: Reservation, values: GuestInput) -> Guest:
-    if reservation.status not in SOLD_STATUSES:
+    if reservation.status in CANCELLED_STATUSES:
         raise InvalidTransitionError(
             f"A guest cannot be added to a reservation with status {reservation.status}."
         )

@@ -45,11 +45,23 @@ RECORDED_FIELDS = (
     "price_estimated",
     "channel_collects",
     "note",
+    "is_pinned",
+    "arrival_time",
     "status",
     "nights_released",
     "created_at",
 )
-VERSIONED_FIELDS = (*RECORDED_FIELDS, "contact_id", "discount_pct", "discount_reason")
+VERSIONED_FIELDS = (
+    *RECORDED_FIELDS,
+    "child_ages",
+    "contact_id",
+    "group_id",
+    "hold_until",
+    "requested_deposit",
+    "rebooked_as_id",
+    "discount_pct",
+    "discount_reason",
+)
 PRICED_FIELDS = ("arrival", "departure", "total_price")
 MODELS_BY_FOREIGN_KEY: dict[str, type[Unit | Channel]] = {"unit_id": Unit, "channel_id": Channel}
 
@@ -63,6 +75,8 @@ class Revision:
     night_prices: Sequence[Decimal]
     overridden_violations: list[Violation] = field(default_factory=list)
     history_details: dict[str, str] = field(default_factory=dict)
+    # True if another unit must not add or void automatic extras.
+    keeps_bill: bool = False
 
 
 @asynccontextmanager
@@ -94,7 +108,8 @@ async def revise_reservation(
     reservation.updated_at = scope.get_current_time()
     if build_night_rows(reservation, revision.allocation) != previous_night_rows:
         await write_allocation(scope, reservation, revision.allocation)
-    await update_bill(scope, reservation, previous_stay)
+    if not revision.keeps_bill:
+        await update_bill(scope, reservation, previous_stay)
     changes = [
         await build_field_change(scope.session, name, previous_values[name], values[name])
         for name in RECORDED_FIELDS

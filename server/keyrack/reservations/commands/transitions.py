@@ -13,7 +13,12 @@ from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.contacts.main_guests import relink_main_guest
 from keyrack.reservations.contacts.storage import get_main_guest_details
 from keyrack.reservations.guest_list import list_guests
-from keyrack.reservations.status import ReservationAction, require_action
+from keyrack.reservations.status import (
+    Correction,
+    ReservationAction,
+    require_action,
+    require_correction,
+)
 
 
 class GuestRequiredError(ApiError):
@@ -38,6 +43,12 @@ async def complete_main_guest(scope: LockedScope, reservation: Reservation, gues
         await relink_main_guest(scope, reservation, previous_details, reservation.contact_id)
     if reservation.guest_country is None:
         reservation.guest_country = guest.address_country or guest.nationality
+
+
+async def undo_check_in(scope: LockedScope, reservation: Reservation) -> None:
+    async with revise_reservation(scope, reservation, HistoryAction.CHECK_IN_UNDONE):
+        require_correction(reservation, Correction.UNDO_CHECK_IN, scope.get_today())
+        reservation.status = ReservationStatus.CONFIRMED
 
 
 async def cancel_reservation(

@@ -63,6 +63,19 @@ def test_erasure_leaves_the_booker_in_no_table(hotel, database):
     assert list_stored_traces(database) == []
 
 
+def test_erasure_covers_the_name_of_a_group(hotel, old_stay, database):
+    body = {
+        "propertyId": hotel.id,
+        "name": BOOKER["mainGuestName"],
+        "reservationIds": [old_stay["id"]],
+    }
+    hotel.owner.post("/reservation-groups", body).raise_for_status()
+
+    erase_guest_data(hotel)
+
+    assert list_stored_traces(database) == []
+
+
 def test_erasure_covers_a_cancelled_stay(hotel, old_stay, database):
     hotel.apply_action(old_stay, "cancel")
 

@@ -211,3 +211,12 @@ def test_changes_wait_while_registration_is_disabled(
     send_queued_records()
 
     assert len(eturizem.envelopes) == 1
+
+
+def test_undone_check_in_cancels_record(
+    hotel, reservation, registered_guest, eturizem, send_queued_records
+):
+    hotel.apply_action(hotel.apply_action(reservation, "check-in"), "undo-check-in")
+    send_queued_records()
+
+    assert list_statuses(eturizem) == {build_key(1): "2"}

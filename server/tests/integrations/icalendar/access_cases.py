@@ -80,6 +80,9 @@ ACCESS_CASES = [
     AccessCase("GET /ical/{token}.ics", PUBLIC, build_export_request),
     AccessCase("HEAD /ical/{token}.ics", PUBLIC, build_export_request),
     AccessCase("GET /double-bookings", OWNER_AND_STAFF, build_property_query()),
+    AccessCase(
+        "GET /double-bookings/{id}/alternatives", OWNER_AND_STAFF, build_double_booking_request
+    ),
     AccessCase("POST /double-bookings/{id}/assign", OWNER_AND_STAFF, build_double_booking_request),
     AccessCase("POST /double-bookings/{id}/dismiss", OWNER_AND_STAFF, build_double_booking_request),
     AccessCase("POST /feed-echoes/{id}/convert-to-booking", OWNER_ONLY, build_echo_request),

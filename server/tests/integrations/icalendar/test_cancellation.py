@@ -84,6 +84,16 @@ def test_checked_in_stay_is_never_cancelled(airbnb, hotel, clock, stay):
     assert load_status(hotel) == "checked_in"
 
 
+def test_returning_event_restores_price_and_deposit(airbnb, hotel, stay):
+    hotel.add_payment(hotel.update_reservation(stay, totalPrice="333"), amount="50")
+    airbnb.sync_until_settled(PAST_EVENT)
+
+    airbnb.sync_events(build_airbnb_stay())
+
+    restored = hotel.reload_reservation({"id": hotel.reload_reservation(stay)["rebookedAsId"]})
+    assert (restored["totalPrice"], restored["paidAmount"]) == ("333.00", "50.00")
+
+
 def test_rebooking_replaces_a_cancelled_stay_without_a_double_booking_alert(airbnb, hotel, stay):
     airbnb.sync_until_settled(build_airbnb_stay("06-20", "06-23", "HMAAAA0002"))
 

@@ -255,6 +255,13 @@ def test_update_is_recorded_in_the_history(hotel, reservation):
     assert entry["details"] == {"kind": "import"}
 
 
+def test_rooms_of_one_booking_form_a_group(hotel):
+    import_records(hotel, TWO_ROOM_ROW)
+
+    [(group_id,), _] = list_stored_values(hotel, "groupId")
+    assert len(hotel.load_resource(f"/reservation-groups/{group_id}")["reservations"]) == 2
+
+
 def test_all_rooms_of_a_rescheduled_booking_are_updated(hotel):
     import_records(hotel, TWO_ROOM_ROW)
 

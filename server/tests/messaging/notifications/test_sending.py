@@ -1,8 +1,8 @@
 import pytest
 
 from keyrack.accounts.access.permissions import Permission
+from keyrack.api.common.bookings import ReservationCreate
 from keyrack.api.common.inputs import build_input
-from keyrack.api.reservations import ReservationCreate
 from keyrack.messaging.notifications.sending import notify_members
 from keyrack.models.notifications import NotificationKind
 from keyrack.reservations.commands.creation import ReservationInput, create_reservation

@@ -1,9 +1,11 @@
+import pypdfium2
 import pytest
 
 from keyrack.reports.pdf.document import load_texts
 from tests.support.bill_documents import load_pdf, read_pdf_text, save_profile
 from tests.support.bills import CHARGE_FIELDS, add_charge, create_extra, set_discount, void_charge
 from tests.support.clients import read_body, read_field_errors
+from tests.support.groups import create_group
 from tests.support.registration import set_up_registration
 
 
@@ -101,3 +103,14 @@ def test_pro_forma_cannot_exceed_balance(hotel, reservation):
     response = hotel.owner.get(f"/reservations/{reservation['id']}/pro-forma.pdf", {"amount": 201})
 
     assert read_field_errors(response) == {"amount": "amount_exceeds_balance"}
+
+
+def test_group_has_one_bill(hotel):
+    group = create_group(hotel, totalPrice="200")
+    hotel.apply_action(group["reservations"][1], "cancel", feeAmount="30")
+
+    response = hotel.owner.get(f"/reservation-groups/{group['id']}/bill.pdf")
+
+    text = read_pdf_text(pypdfium2.PdfDocument(response.content))
+    assert "Cancellation fee · Unit B" in text
+    assert "Balance due €230.00" in text

@@ -1,6 +1,6 @@
 """Applies a feed's events to reservations and blocks."""
 
-from datetime import date
+from datetime import date, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -11,13 +11,17 @@ from keyrack.core.dates import ONE_DAY
 from keyrack.inventory.allocations import move_allocation, revise_allocation
 from keyrack.models.blocks import Block, BlockReason
 from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
-from keyrack.models.history import HistoryAction
+from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.reservations import ACTIVE_STATUSES, Night, Reservation, ReservationStatus
 from keyrack.pricing.prices import calculate_total_price
 from keyrack.reservations.commands.creation import ReservationInput, create_reservation
 from keyrack.reservations.commands.editing import change_allocation
+from keyrack.reservations.commands.rebooking import rebook_reservation
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.commands.transitions import cancel_reservation
+
+# Without a booking number, the same dates can also be the new booking of another guest.
+MAX_UNNUMBERED_ABSENCE = timedelta(hours=24)
 
 
 class ChangeKind(StrEnum):
@@ -78,6 +82,10 @@ async def find_arrival(scope: PropertyScope, event: FeedEvent, unit_id: UUID) ->
 async def create_booking(
     scope: LockedScope, feed: CalendarFeed, event: FeedEvent, kind: ChangeKind, unit_id: UUID
 ) -> Reservation:
+    if cancellation := await find_cancellation(scope, feed, event):
+        return await rebook_reservation(
+            scope, cancellation, unit_id=unit_id, override_restrictions=True
+        )
     values = ReservationInput(
         unit_id=unit_id,
         channel_id=feed.channel_id,
@@ -92,6 +100,38 @@ async def create_booking(
     )
     reservation.price_estimated = True
     return reservation
+
+
+async def find_cancellation(
+    scope: PropertyScope, feed: CalendarFeed, event: FeedEvent
+) -> Reservation | None:
+    """Return the stay that a poll cancelled while `event` was missing from the feed."""
+    query = (
+        select(Reservation)
+        .filter_by(
+            property_id=scope.property.id,
+            status=ReservationStatus.CANCELLED,
+            channel_id=feed.channel_id,
+            arrival=event.arrival,
+            departure=event.departure,
+            rebooked_as_id=None,
+        )
+        .join(HistoryEntry)
+        .where(
+            HistoryEntry.action == HistoryAction.CANCELLED,
+            HistoryEntry.details.contains({"kind": ChangeKind.SYNC}),
+        )
+    )
+    if event.booking_number:
+        query = query.where(Reservation.external_reference == event.booking_number)
+    else:
+        query = query.where(
+            Reservation.unit_id == feed.unit_id,
+            Reservation.main_guest_name.icontains(event.guest_name or "", autoescape=True),
+            HistoryEntry.created_at > scope.get_current_time() - MAX_UNNUMBERED_ABSENCE,
+        )
+    reservations = await scope.session.scalars(query.order_by(HistoryEntry.created_at.desc()))
+    return reservations.first()
 
 
 async def revise_booking(

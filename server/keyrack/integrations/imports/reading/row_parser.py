@@ -19,7 +19,7 @@ from keyrack.integrations.imports.reading.values import parse_name, validate_fie
 from keyrack.integrations.imports.rows import ImportRow, Problem, UnitMove
 from keyrack.integrations.imports.schemas import DateOrder, DecimalSeparator, ImportField, Layout
 from keyrack.inventory.allocations import validate_stay_dates
-from keyrack.models.reservations import UNSOLD_STATUSES, ReservationStatus
+from keyrack.models.reservations import CANCELLED_STATUSES, ReservationStatus
 
 # An invalid value in one of these fields is left out with a warning, and the row is imported.
 DISPENSABLE_FIELDS = {
@@ -58,7 +58,7 @@ class CellReader:
         text = self.record.cells.get(field)
         problem = Problem(code, field, text and text[:MAX_EXCERPT_LENGTH])
         # A negative amount on an unsold stay is a refund or a host's penalty.
-        is_penalty = code == "negative_amount" and self.row.status in UNSOLD_STATUSES
+        is_penalty = code == "negative_amount" and self.row.status in CANCELLED_STATUSES
         if field in DISPENSABLE_FIELDS or is_penalty:
             self.row.warnings += (problem,)
         else:
@@ -140,7 +140,7 @@ class RowParser:
             return
         has_started = row.arrival is not None and row.arrival <= self.today
         has_ended = row.departure is not None and row.departure < self.today
-        if status in UNSOLD_STATUSES:
+        if status in CANCELLED_STATUSES:
             row.status = status
             is_released = cells.read_value(ImportField.NIGHTS_RELEASED, values.parse_boolean)
             row.nights_released = row.is_cancelled or bool(is_released)
@@ -235,7 +235,7 @@ def move_name_list_to_note(record: Record) -> None:
 
 def warn_of_unassigned_status(record: Record, row: ImportRow) -> None:
     for cell in record.raw_cells:
-        if cell[:1].isalpha() and find_status(cell[:MAX_EXCERPT_LENGTH]) in UNSOLD_STATUSES:
+        if cell[:1].isalpha() and find_status(cell[:MAX_EXCERPT_LENGTH]) in CANCELLED_STATUSES:
             row.warnings += (Problem("unassigned_status", value=cell[:MAX_EXCERPT_LENGTH]),)
             return
 

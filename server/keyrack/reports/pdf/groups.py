@@ -1,0 +1,52 @@
+"""One bill for all members of a group."""
+
+from dataclasses import replace
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.fields import Language
+from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.reports.bills.lines import BillLine, BillLineKind
+from keyrack.reports.pdf.content import join_parts
+from keyrack.reports.pdf.document import BillDocument, load_document
+from keyrack.reports.reservations.groups import SUMMED_FIELDS, load_group_detail
+from keyrack.reports.reservations.schemas import ReservationDetail
+
+
+async def load_group_document(
+    scope: PropertyScope, group: ReservationGroup, language: Language
+) -> BillDocument:
+    """Return the payer's document with the stay, lines and payments of the whole group."""
+    detail = await load_group_detail(scope, group)
+    payer = await scope.session.get_one(Reservation, detail.payer_reservation_id)
+    document = await load_document(scope, payer, language, None)
+    members = detail.reservations
+    stays = [member for member in members if not member.is_cancelled] or members
+    taxes = [member.tourist_tax for member in members if member.tourist_tax]
+    payments = [payment for member in members for payment in member.payments]
+    channel_names = {member.channel_name for member in members if member.channel_amount}
+    values = {
+        **{name: getattr(detail, name) for name in SUMMED_FIELDS},
+        "unit_name": group.name,
+        "arrival": min(stay.arrival for stay in stays),
+        "departure": max(stay.departure for stay in stays),
+        "adults": sum(stay.adults for stay in stays),
+        "children": sum(stay.children for stay in stays),
+        "bill_lines": [
+            name_line(document, member, line) for member in members for line in member.bill_lines
+        ],
+        "charges": [charge for member in members for charge in member.charges],
+        "payments": sorted(payments, key=lambda payment: payment.date),
+        "payments_unknown": any(member.payments_unknown for member in members),
+        "channel_name": ", ".join(sorted(channel_names)),
+        "tourist_tax": max(taxes, key=lambda tax: tax.is_estimate, default=None),
+    }
+    return replace(document, detail=document.detail.model_copy(update=values))
+
+
+def name_line(document: BillDocument, member: ReservationDetail, line: BillLine) -> BillLine:
+    """Add the unit's name to the text of an extra or a fee."""
+    if line.kind not in (BillLineKind.EXTRA, BillLineKind.FEE):
+        return line
+    title = line.description if line.kind is BillLineKind.EXTRA else document.texts[member.status]
+    description = join_parts(title, member.unit_name)
+    return line.model_copy(update={"kind": BillLineKind.EXTRA, "description": description})

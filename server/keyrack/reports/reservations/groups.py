@@ -1,0 +1,44 @@
+"""A group with its members and their sums."""
+
+from decimal import Decimal
+from operator import attrgetter
+from uuid import UUID
+
+from pydantic import Field
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.money import sum_amounts
+from keyrack.core.schemas import Schema
+from keyrack.models.reservations import ReservationGroup
+from keyrack.reports.reservations.detail import load_details
+from keyrack.reports.reservations.schemas import ReservationDetail
+from keyrack.reservations.commands.groups import load_members
+
+SUMMED_FIELDS = ("bill_amount", "paid_amount", "channel_amount", "balance")
+
+
+class GroupDetail(Schema):
+    id: UUID
+    property_id: UUID
+    name: str
+    payer_reservation_id: UUID = Field(description="Its main guest and bill details are the payer.")
+    reservations: list[ReservationDetail]
+    currency: str
+    bill_amount: Decimal
+    paid_amount: Decimal
+    channel_amount: Decimal
+    balance: Decimal
+
+
+async def load_group_detail(scope: PropertyScope, group: ReservationGroup) -> GroupDetail:
+    details = await load_details(scope, await load_members(scope, group))
+    currency = scope.property.currency
+    return GroupDetail(
+        id=group.id,
+        property_id=group.property_id,
+        name=group.name,
+        payer_reservation_id=details[0].id,
+        reservations=sorted(details, key=attrgetter("is_cancelled", "arrival", "unit_name")),
+        currency=currency,
+        **{name: sum_amounts(map(attrgetter(name), details), currency) for name in SUMMED_FIELDS},
+    )

@@ -1,0 +1,64 @@
+"""Options: reservations with the status TENTATIVE, which end unless they are confirmed."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from decimal import Decimal
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.billing.events import BillChanged
+from keyrack.core.dates import get_day_start
+from keyrack.core.errors import InvalidFieldError
+from keyrack.core.money import validate_amount
+from keyrack.models.history import HistoryAction
+from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.reservations.commands.revisions import revise_reservation
+from keyrack.reservations.status import ReservationAction, require_action
+
+# A shorter hold is reminded of at half its duration.
+REMINDER_LEAD_TIME = timedelta(hours=24)
+
+
+@dataclass(frozen=True)
+class HoldInput:
+    hold_until: datetime
+    requested_deposit: Decimal | None
+
+
+def apply_hold(scope: PropertyScope, reservation: Reservation, values: HoldInput) -> None:
+    now = scope.get_current_time()
+    if values.hold_until <= now:
+        raise InvalidFieldError("holdUntil", "hold_in_past", f"holdUntil must be after {now}.")
+    if values.hold_until > get_day_start(reservation.departure, scope.property.time_zone):
+        raise InvalidFieldError(
+            "holdUntil", "hold_after_stay", f"holdUntil must be before {reservation.departure}."
+        )
+    deposit = values.requested_deposit
+    reservation.requested_deposit = (
+        validate_amount(deposit, reservation.currency, field="requestedDeposit")
+        if deposit
+        else None
+    )
+    reservation.status = ReservationStatus.TENTATIVE
+    reservation.hold_until = values.hold_until
+    lead_time = min(REMINDER_LEAD_TIME, (values.hold_until - now) / 2)
+    reservation.hold_reminder_at = values.hold_until - lead_time
+
+
+async def extend_hold(scope: LockedScope, reservation: Reservation, values: HoldInput) -> None:
+    async with revise_reservation(scope, reservation, HistoryAction.HOLD_CHANGED) as revision:
+        require_action(reservation, ReservationAction.EXTEND_HOLD, scope.get_today())
+        apply_hold(scope, reservation, values)
+        revision.history_details = {"holdUntil": values.hold_until.isoformat()}
+
+
+async def confirm_option(scope: LockedScope, reservation: Reservation) -> None:
+    async with revise_reservation(scope, reservation, HistoryAction.CONFIRMED):
+        require_action(reservation, ReservationAction.CONFIRM, scope.get_today())
+        reservation.status = ReservationStatus.CONFIRMED
+        reservation.hold_until = reservation.hold_reminder_at = None
+
+
+async def confirm_paid_option(scope: LockedScope, event: BillChanged) -> None:
+    is_option = event.reservation.status is ReservationStatus.TENTATIVE
+    if is_option and event.action is HistoryAction.PAYMENT_ADDED:
+        await confirm_option(scope, event.reservation)
