@@ -37,7 +37,7 @@ test('balances due today lead to their stays and amounts', async ({ page, hotel 
   await createCheckedInStay(hotel, [-1, 0], { unitId: hotel.units[1].id });
   await openApp(page, hotel.session);
 
-  await getButton(page, '2 balances to collect today').click();
+  await getButton(page, '2 balances to collect €350.00').click();
 
   await expect(getButton(page, /Unit B.*€150\.00/)).toBeVisible();
 });

@@ -37,8 +37,8 @@ test('a cancelled reservation can be booked again', async ({ page, hotel }) => {
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Cancel reservation').click();
 
-  await getButton(page, 'Book again').click();
-  await getButton(page, 'Save').click();
+  const sheet = await openSheet(page, 'Book again', 'Book this guest again?');
+  await getButton(sheet, 'Book again').click();
 
   await expect(getVisibleText(page, 'Confirmed')).toBeVisible();
   await expect(getVisibleText(page, '€400.00 due')).toBeVisible();

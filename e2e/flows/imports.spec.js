@@ -24,6 +24,7 @@ test('an owner imports a Booking.com export from the empty list', async ({ page,
   await getButton(page, 'Import 2 reservations').click();
   await getButton(page, 'See calendar').click();
   await openTab(page, 'Reservations');
+  await page.getByRole('radio', { name: 'All' }).click();
 
   await expect(getVisibleText(page, 'Marco Rossi')).toBeVisible();
 });

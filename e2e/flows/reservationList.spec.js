@@ -27,6 +27,7 @@ test.beforeEach(async ({ page, hotel }) => {
     });
   }
   await openApp(page, hotel.session, '/reservations');
+  await page.getByRole('radio', { name: 'All' }).click();
 });
 
 test('acceptance check 12: Date filter', async ({ page }) => {

@@ -245,7 +245,7 @@ test('Unpaid reservations', async ({ page, hotel }) => {
   await page.getByRole('radio', { name: 'Unpaid' }).click();
   await captureScreen(page, 'reservations-unpaid');
 
-  await page.getByRole('radio', { name: 'To refund' }).click();
+  await getButton(page, 'Refunds due').click();
   await captureScreen(page, 'reservations-no-refunds');
 });
 

@@ -59,7 +59,7 @@ test('Dashboard of 200 units', async ({ page }) => {
   await captureScreen(page, 'dashboard-arrivals');
 
   await getButton(page, 'Back').click();
-  await getButton(page, '2 balances to collect today').click();
+  await getButton(page, /^2 balances to collect/).click();
   await captureScreen(page, 'dashboard-balances');
 });
 

@@ -5,7 +5,7 @@ import { captureScreen, emulatePhone } from '../support/screenshots';
 
 const DEMO_SCREENS = [
   { name: 'dashboard', path: '/', loadedText: /^Zasedeno/ },
-  { name: 'reservations', path: '/reservations', loadedText: 'Potrjeno' },
+  { name: 'reservations', path: '/reservations', loadedText: 'Danes,' },
   { name: 'calendar', path: '/calendar', loadedText: /%$/ },
   { name: 'statistics', path: '/statistics', loadedText: 'Dnevna zasedenost' },
   { name: 'settings', path: '/settings', loadedText: 'Enote' },

@@ -11,7 +11,8 @@ const TRACK_PADDING = 3;
 /** `options` is a list of `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
-  const widthStyle = useIsCompactLayout() ? styles.labelWidth : styles.equalWidth;
+  const widthStyle =
+    useIsCompactLayout() || options.length > 4 ? styles.labelWidth : styles.equalWidth;
 
   function selectOption(option) {
     playSelectionHaptic();

@@ -10,13 +10,16 @@ import { createStyles, radii, shadows, spacing } from '../theme';
 import { IconTile } from './IconTile';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { TextButton } from './TextButton';
 import { getErrorMessage, isUnknownOutcome } from '../utils/errorMessages';
 
 // Clears the tab bar or a bottom bar.
 const BOTTOM_OFFSET = 92;
 
 const TOAST_RENDERERS = {
-  success: ({ text1 }) => <ToastCard icon="check" tint="green" message={text1} />,
+  success: ({ text1, props }) => (
+    <ToastCard icon="check" tint="green" message={text1} action={props.action} />
+  ),
   warning: ({ text1 }) => <ToastCard icon="help" tint="amber" message={text1} />,
   error: ({ text1 }) => <ToastCard icon="exclamation-thick" tint="red" message={text1} />,
 };
@@ -24,12 +27,12 @@ const TOAST_RENDERERS = {
 // The arguments of the last `showToast` call behind the lock screen.
 let deferredToastArguments = null;
 
-function showToast(type, message, visibilityTime) {
+function showToast(type, message, visibilityTime, action) {
   if (useSessionStore.getState().isRelocked) {
     deferredToastArguments = [type, message, visibilityTime];
     return;
   }
-  Toast.show({ type, text1: message, visibilityTime });
+  Toast.show({ type, text1: message, visibilityTime, props: { action } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -37,9 +40,10 @@ function clearDeferredToast() {
   deferredToastArguments = null;
 }
 
-export function showSuccessToast(message) {
+/** The optional `action`, `{ label, onPress }`, adds a button, and time to press it. */
+export function showSuccessToast(message, action) {
   playSuccessHaptic();
-  showToast('success', message, 2500);
+  showToast('success', message, action ? 6000 : 2500, action);
 }
 
 export function showErrorToast(message) {
@@ -79,14 +83,26 @@ export function ToastHost() {
   );
 }
 
-function ToastCard({ icon, tint, message }) {
+function ToastCard({ icon, tint, message, action }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  function runAction() {
+    Toast.hide();
+    action.onPress();
+  }
+
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.container}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, action && styles.interactive]}
+    >
       <Row gap="md" style={styles.card}>
         <IconTile icon={icon} tint={tint} size={30} isRound />
         <Text variant="title">{message}</Text>
+        {action && (
+          <TextButton label={action.label} isInline onPress={runAction} style={styles.action} />
+        )}
       </Row>
     </KeyboardStickyView>
   );
@@ -94,6 +110,8 @@ function ToastCard({ icon, tint, message }) {
 
 const useStyles = createStyles((colors) => ({
   container: { maxWidth: '92%', pointerEvents: 'none' },
+  interactive: { pointerEvents: 'auto' },
+  action: { flexShrink: 0 },
   card: {
     paddingVertical: 10,
     paddingLeft: spacing.md,

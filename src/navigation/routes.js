@@ -7,6 +7,7 @@ import { channelRoutes } from '../features/channels/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
 import { extraRoutes } from '../features/extras/routes';
 import { feedRoutes } from '../features/feeds/routes';
+import { groupRoutes } from '../features/groups/routes';
 import { guestRoutes } from '../features/guests/routes';
 import { importRoutes } from '../features/imports/routes';
 import { notificationRoutes } from '../features/notifications/routes';
@@ -45,6 +46,7 @@ export const propertyRoutes = [
   ...rateRoutes,
   ...registrationRoutes,
   ...reservationRoutes,
+  ...groupRoutes,
   ...scannerRoutes,
   ...propertySettingsRoutes,
   ...statisticsRoutes,

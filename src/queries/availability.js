@@ -3,8 +3,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
 import { fetchMoveQuotes } from '../services/reservationActions';
-import { fetchAvailability } from '../services/reservations';
+import { fetchAlternatives, fetchAvailability, fetchFullNights } from '../services/reservations';
 import { usePropertyId } from '../stores/currentPropertyContext';
+import { shiftDate, shiftMonth } from '../utils/dates';
 
 // `gcTime` is 0, because a form proposes a unit and a price from the first result that it gets.
 
@@ -16,6 +17,26 @@ export function useAvailabilityQuery(params, options) {
     queryFn: () => fetchAvailability({ propertyId, ...params }),
     gcTime: 0,
     ...options,
+  });
+}
+
+/** `params` are query parameters of `GET /availability/alternatives`, without `propertyId`. */
+export function useAlternativesQuery(params) {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.AVAILABILITY, 'alternatives', params),
+    queryFn: () => fetchAlternatives({ propertyId, ...params }),
+    gcTime: 0,
+  });
+}
+
+/** The nights of the month that starts on `month` on which no unit for `partySize` is free. */
+export function useFullNightsQuery(month, partySize) {
+  const propertyId = usePropertyId();
+  const params = { from: month, to: shiftDate(shiftMonth(month, 1), -1), partySize };
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.AVAILABILITY, 'fullNights', params),
+    queryFn: () => fetchFullNights({ propertyId, ...params }),
   });
 }
 

@@ -27,11 +27,12 @@ export function useProposedChargesQuery(reservationId, options) {
 }
 
 /** `stay` has the query parameters of `GET /availability/surcharges`. */
-export function useSurchargesQuery(stay) {
+export function useSurchargesQuery(stay, options) {
   return useQuery({
     queryKey: buildPropertyKey(usePropertyId(), resources.SURCHARGES, stay),
     queryFn: () => fetchSurcharges(stay),
     placeholderData: usePreviousDataWhileOnline(),
+    ...options,
   });
 }
 

@@ -6,11 +6,13 @@ import * as resources from './resources';
 import { buildCreation, buildWrite } from './writes';
 import {
   answerExtension,
+  applyReassignment,
   assignDoubleBooking,
   convertBlockToReservation,
   convertEchoToBooking,
   convertReservationToBlock,
   dismissDoubleBooking,
+  fetchDoubleBookingAlternatives,
   fetchDoubleBookings,
 } from '../services/feedEvents';
 import { usePropertyId } from '../stores/currentPropertyContext';
@@ -22,6 +24,21 @@ export function useDoubleBookingsQuery() {
     queryFn: () => fetchDoubleBookings(propertyId),
     ...PERSISTED_QUERY,
   });
+}
+
+export function useDoubleBookingAlternativesQuery(doubleBookingId) {
+  return useQuery({
+    queryKey: buildPropertyKey(usePropertyId(), resources.AVAILABILITY, doubleBookingId),
+    queryFn: () => fetchDoubleBookingAlternatives(doubleBookingId),
+    gcTime: 0,
+  });
+}
+
+/** The write takes `{ moves }`. */
+export function buildReassignment(propertyId) {
+  return buildWrite(resources.RESERVATION_VIEWS, (values, key) =>
+    applyReassignment({ ...values, propertyId }, key),
+  );
 }
 
 export function buildDoubleBookingAssignment(doubleBookingId) {

@@ -1,21 +1,32 @@
 import * as resources from './resources';
 import { buildCreation, buildWrite } from './writes';
+import { createGroup, sendGroupAction } from '../services/groups';
 import {
   cancelReservation,
   checkInReservation,
   checkOutReservation,
+  confirmOption,
+  extendHold,
   markNoShow,
   moveReservation,
+  rebookReservation,
   releaseNights,
+  undoCheckIn,
+  undoCheckOut,
 } from '../services/reservationActions';
 import { createReservation, fetchReservation, updateReservation } from '../services/reservations';
 
 const REQUESTS_BY_ACTION = {
+  confirm: confirmOption,
+
   check_in: checkInReservation,
   check_out: checkOutReservation,
   cancel: cancelReservation,
   no_show: markNoShow,
   release_nights: releaseNights,
+  undo_check_in: undoCheckIn,
+  undo_check_out: undoCheckOut,
+  rebook: rebookReservation,
 };
 
 async function loadVersion(reservation) {
@@ -37,8 +48,13 @@ function sendProposedMove({ proposal, targetUnit }, { version, totalPrice }, key
     : updateReservation(id, { ...fields, arrival, departure, adults, mainGuestName }, key);
 }
 
-export function buildReservationCreation() {
-  return buildCreation(resources.RESERVATION_VIEWS, createReservation);
+/** A body with `reservations` adds them to the group `groupId`, or else to a new group. */
+export function buildReservationCreation(propertyId, groupId) {
+  return buildCreation(resources.RESERVATION_VIEWS, (body, key) => {
+    if (!body.reservations) return createReservation(body, key);
+    if (groupId) return sendGroupAction(groupId, 'reservations', body, key);
+    return createGroup({ ...body, propertyId }, key);
+  });
 }
 
 export function buildReservationUpdate(reservationId) {
@@ -55,6 +71,12 @@ export function buildReservationMove(reservationId) {
     // A second move would keep the first one's price, and its unit for any earlier nights.
     keepsFirstResult: () => true,
   };
+}
+
+export function buildHoldExtension(reservationId) {
+  return buildWrite(resources.DETAIL_VIEWS, (values, key) =>
+    extendHold(reservationId, values, key),
+  );
 }
 
 /** The write takes `{ actionName, reservation, fields }`. */

@@ -22,6 +22,7 @@ export const EXTRAS = 'extras';
 export const FEED = 'feed';
 export const FEEDS = 'feeds';
 export const GUEST = 'guest';
+export const GROUP = 'group';
 export const HISTORY = 'history';
 export const IMPORT_PROGRESS = 'importProgress';
 export const INVITE_PREVIEW = 'invitePreview';
@@ -49,6 +50,7 @@ export const TAX_CORRECTION = 'taxCorrection';
 export const TEAM = 'team';
 export const TOKEN_REVOCATION = 'tokenRevocation';
 export const UNCACHED_RESERVATION = 'uncachedReservation';
+export const UNIT_GROUPS = 'unitGroups';
 export const UNITS = 'units';
 
 /** The queries that show rates, restrictions, blocks or free units. */
@@ -67,6 +69,7 @@ export const DETAIL_VIEWS = [
   CHECK_OUT_PREVIEW,
   CONTACT_STAYS,
   DASHBOARD,
+  GROUP,
   HISTORY,
   OPEN_CANCELLATIONS,
   RESERVATION,

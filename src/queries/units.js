@@ -14,7 +14,12 @@ import {
 } from '../services/units';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
-const UNIT_VIEWS = [resources.FEEDS, resources.UNITS, ...resources.RESERVATION_VIEWS];
+const UNIT_VIEWS = [
+  resources.FEEDS,
+  resources.UNIT_GROUPS,
+  resources.UNITS,
+  ...resources.RESERVATION_VIEWS,
+];
 
 export function buildUnitsQuery(propertyId) {
   return {

@@ -50,16 +50,22 @@ function decodeJsonBody(body, headers) {
  *
  * @param {'bill' | 'pro-forma'} kind
  */
-export async function fetchBillPdf({ id, reference }, kind, params) {
+export function fetchBillPdf({ id, reference }, kind, params) {
+  return fetchPdf(`/reservations/${id}/${kind}.pdf`, params, `${kind}-${reference}.pdf`);
+}
+
+/** Like `fetchBillPdf`, for the whole group whose payer is the given reservation. */
+export function fetchGroupPdf({ groupId, reference }, params) {
+  return fetchPdf(`/reservation-groups/${groupId}/bill.pdf`, params, `bill-${reference}.pdf`);
+}
+
+async function fetchPdf(url, params, name) {
   const body = await sendRequest({
-    url: `/reservations/${id}/${kind}.pdf`,
+    url,
+
     params,
     responseType: 'arraybuffer',
     transformResponse: decodeJsonBody,
   });
-  return {
-    name: `${kind}-${reference}.pdf`,
-    mimeType: 'application/pdf',
-    content: new Uint8Array(body),
-  };
+  return { name, mimeType: 'application/pdf', content: new Uint8Array(body) };
 }

@@ -15,6 +15,17 @@ export function assignDoubleBooking(doubleBookingId, data, idempotencyKey) {
   return sendRequest({ method: 'POST', url, data, idempotencyKey });
 }
 
+/** @returns {Promise<import('./schema').Alternative[]>} */
+export async function fetchDoubleBookingAlternatives(doubleBookingId) {
+  const { items } = await sendRequest({ url: `/double-bookings/${doubleBookingId}/alternatives` });
+  return items;
+}
+
+/** @param {import('./schema').ReassignmentRequest} data */
+export function applyReassignment(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/reassignments', data, idempotencyKey });
+}
+
 export function dismissDoubleBooking(doubleBookingId, idempotencyKey) {
   return sendRequest({
     method: 'POST',

@@ -46,3 +46,28 @@ export async function fetchMoveQuotes(reservationId, fromDate) {
   const { items } = await sendRequest({ url, params: { fromDate } });
   return items;
 }
+
+/** @param {import('./schema').VersionedRequest} data */
+export function undoCheckIn(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'undo-check-in', data, idempotencyKey);
+}
+
+/** @param {import('./schema').VersionedRequest} data */
+export function undoCheckOut(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'undo-check-out', data, idempotencyKey);
+}
+
+/** @param {import('./schema').RebookRequest} data */
+export function rebookReservation(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'rebook', data, idempotencyKey);
+}
+
+/** @param {import('./schema').VersionedRequest} data */
+export function confirmOption(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'confirm', data, idempotencyKey);
+}
+
+/** @param {import('./schema').ExtendHoldRequest} data */
+export function extendHold(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'extend-hold', data, idempotencyKey);
+}

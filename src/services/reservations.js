@@ -23,6 +23,24 @@ export async function fetchAvailability(params) {
 }
 
 /**
+ * @param {import('./schema').operations['list_full_nights']['parameters']['query']} params
+ * @returns {Promise<string[]>}
+ */
+export async function fetchFullNights(params) {
+  const { items } = await sendRequest({ url: '/availability/full-nights', params });
+  return items;
+}
+
+/**
+ * @param {import('./schema').operations['list_alternatives']['parameters']['query']} params
+ * @returns {Promise<import('./schema').Alternative[]>}
+ */
+export async function fetchAlternatives(params) {
+  const { items } = await sendRequest({ url: '/availability/alternatives', params });
+  return items;
+}
+
+/**
  * @param {import('./schema').ReservationCreate} data
  * @returns {Promise<import('./schema').ReservationDetail>}
  */

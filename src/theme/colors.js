@@ -7,6 +7,7 @@ const sharedColors = {
   switchThumb: '#ffffff',
   backdrop: 'rgba(3, 7, 18, 0.55)',
   statusBars: {
+    tentative: '#7e22ce',
     confirmed: '#2563eb',
     checked_in: '#047857',
     checked_out: '#6b7280',
@@ -14,6 +15,7 @@ const sharedColors = {
   },
   onStatusBar: '#ffffff',
   selection: 'rgba(16, 185, 129, 0.16)',
+  optionHatching: 'rgba(255, 255, 255, 0.16)',
   blockHatching: 'rgba(168, 85, 247, 0.28)',
   chartSeries: ['#10b981', '#3b82f6', '#f59e0b', '#a855f7'],
   chartOther: '#9ca3af',

@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { sl } from 'date-fns/locale/sl';
 
 import { getLanguageCode, i18n } from '../i18n';
-import { countDaysBetween, shiftDate } from './dates';
+import { countDaysBetween, getDateTimeInTimeZone, shiftDate } from './dates';
 
 const DATE_LOCALES = { en: enUS, sl };
 const REFERENCE_MONDAY = '2024-01-01';
@@ -45,4 +45,15 @@ export function formatWeekday(weekday, formatName) {
 /** Formats the length of a stay: "3 nights". */
 export function formatNightCount(arrival, departure) {
   return i18n.t('common.nightCount', { count: countDaysBetween(arrival, departure) });
+}
+
+/** Returns "12 Jun, 18:00". */
+export function formatDateTime(instant, timeZone) {
+  const localDateTime = getDateTimeInTimeZone(instant, timeZone);
+  return `${formatDate(localDateTime)}, ${formatDate(localDateTime, 'time')}`;
+}
+
+/** `time` is "HH:mm" or "HH:mm:ss". */
+export function formatTimeOfDay(time) {
+  return formatDate(`2000-01-01T${time}`, 'time');
 }

@@ -1,6 +1,14 @@
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  isValid,
+  lightFormat,
+  parseISO,
+} from 'date-fns';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+
 // Calendar dates are "YYYY-MM-DD" strings, which compare correctly with < and >.
-import { addDays, addMonths, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
-import { formatInTimeZone } from 'date-fns-tz';
 
 const ISO_DATE_FORMAT = 'yyyy-MM-dd';
 
@@ -42,4 +50,10 @@ export function getDateInTimeZone(instant, timeZone) {
 /** Returns the local date and time in `timeZone`, as an ISO timestamp without an offset. */
 export function getDateTimeInTimeZone(instant, timeZone) {
   return formatInstant(instant, timeZone, `${ISO_DATE_FORMAT}'T'HH:mm`);
+}
+
+/** The inverse of `getDateTimeInTimeZone`. */
+export function getInstantInTimeZone(localDateTime, timeZone) {
+  const instant = fromZonedTime(localDateTime, timeZone);
+  return (isValid(instant) ? instant : parseISO(localDateTime)).toISOString();
 }

@@ -11,7 +11,7 @@ export function countUnlistedGuests(reservation) {
 }
 
 export function canAddGuest(reservation) {
-  return reservation.isSold && countUnlistedGuests(reservation) > 0;
+  return !reservation.isCancelled && countUnlistedGuests(reservation) > 0;
 }
 
 /** A reservation with `feedLink` starts with one adult, because a feed has no party size. */

@@ -14,8 +14,17 @@ import { Touchable } from '../Touchable';
 import { MONTH_GRID_HEIGHT, MonthGrid } from './MonthGrid';
 import { YearGrid } from './YearGrid';
 
-/** A month with paging. Its title switches to the year's months, for distant dates. */
-export function DatePicker({ today, startDate, onDayPress, ...gridProps }) {
+/**
+ * A month with paging. Its title switches to the year's months, for distant dates. `renderMonth`
+ * takes the props of MonthGrid.
+ */
+export function DatePicker({
+  today,
+  startDate,
+  onDayPress,
+  renderMonth = (props) => <MonthGrid {...props} />,
+  ...gridProps
+}) {
   const { t } = useTranslation();
   const [month, setMonth] = useState(getMonthStart(startDate ?? today));
   const [isYearView, setIsYearView] = useState(false);
@@ -59,13 +68,7 @@ export function DatePicker({ today, startDate, onDayPress, ...gridProps }) {
         {isYearView ? (
           <YearGrid selectedMonth={month} onMonthPress={openMonth} />
         ) : (
-          <MonthGrid
-            month={month}
-            today={today}
-            startDate={startDate}
-            onDayPress={selectDay}
-            {...gridProps}
-          />
+          renderMonth({ month, today, startDate, onDayPress: selectDay, ...gridProps })
         )}
       </View>
     </View>

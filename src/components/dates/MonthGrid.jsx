@@ -1,5 +1,6 @@
 import { useCalendar } from '@marceloterreiro/flash-calendar';
 import { getCalendars } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, radii, sizes } from '../../theme';
@@ -14,8 +15,20 @@ const WEEKDAY_ROW_HEIGHT = 24;
 /** The height of a month of six weeks. */
 export const MONTH_GRID_HEIGHT = WEEKDAY_ROW_HEIGHT + 6 * sizes.touchTarget;
 
-/** The days of `month`, with `startDate` to `endDate` highlighted. Either can be null. */
-export function MonthGrid({ month, today, startDate, endDate, minDate, maxDate, onDayPress }) {
+/**
+ * The days of `month`, with `startDate` to `endDate` highlighted. Either can be null. `fullDates`
+ * are struck through, but can be chosen.
+ */
+export function MonthGrid({
+  month,
+  today,
+  startDate,
+  endDate,
+  minDate,
+  maxDate,
+  fullDates = [],
+  onDayPress,
+}) {
   const styles = useStyles();
   const { weeksList } = useCalendar({
     calendarMonthId: month,
@@ -43,7 +56,9 @@ export function MonthGrid({ month, today, startDate, endDate, minDate, maxDate, 
                 key={day.id}
                 day={day}
                 isToday={day.id === today}
+                isFull={fullDates.includes(day.id)}
                 startDate={startDate}
+
                 endDate={endDate}
                 onPress={() => onDayPress(day.id)}
               />
@@ -55,15 +70,18 @@ export function MonthGrid({ month, today, startDate, endDate, minDate, maxDate, 
   );
 }
 
-function DayCell({ day, isToday, startDate, endDate, onPress }) {
+function DayCell({ day, isToday, isFull, startDate, endDate, onPress }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isEndpoint = day.id === startDate || day.id === endDate;
   const isInRange = Boolean(endDate) && startDate <= day.id && day.id <= endDate;
-  const unselectedColor = isInRange ? 'green' : 'text';
+  const freeColor = isInRange ? 'green' : 'text';
+  const unselectedColor = isFull ? 'red' : freeColor;
+  const date = formatDate(day.id, 'full');
   return (
     <Touchable
       role="checkbox"
-      aria-label={formatDate(day.id, 'full')}
+      aria-label={isFull ? t('datePicker.fullDate', { date }) : date}
       aria-checked={isEndpoint || isInRange}
       disabled={day.isDisabled}
       onPress={onPress}
@@ -82,6 +100,7 @@ function DayCell({ day, isToday, startDate, endDate, onPress }) {
         <Text
           variant={isEndpoint || isToday ? 'title' : 'body'}
           color={isEndpoint ? 'onPrimary' : unselectedColor}
+          style={isFull && styles.full}
         >
           {day.date.getDate()}
         </Text>
@@ -96,6 +115,7 @@ const useStyles = createStyles((colors) => ({
   week: { flexDirection: 'row' },
   cell: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.3 },
+  full: { textDecorationLine: 'line-through' },
   band: {
     position: 'absolute',
     left: 0,

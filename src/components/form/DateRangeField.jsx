@@ -9,7 +9,7 @@ import { DateRangeSheet } from '../dates/DateRangeSheet';
 import { describeRangeLength } from '../dates/DateRangeSummary';
 
 /** Edits the two date fields `startName` and `endName`. `kind` is "stay", "period" or "nights". */
-export function DateRangeField({ control, startName, endName, label, kind, today }) {
+export function DateRangeField({ control, startName, endName, label, kind, today, renderMonth }) {
   const { t } = useTranslation();
   const start = useController({ control, name: startName });
   const end = useController({ control, name: endName });
@@ -46,6 +46,8 @@ export function DateRangeField({ control, startName, endName, label, kind, today
         title={label}
         kind={kind}
         today={today}
+        renderMonth={renderMonth}
+
         value={{ startDate, endDate }}
         onChange={setRange}
       />

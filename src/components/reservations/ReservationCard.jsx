@@ -7,7 +7,7 @@ import { Card } from '../Card';
 import { describeReservation, ReservationSummary } from './ReservationSummary';
 
 /** `onLongPress` is optional, and is called with the reservation. */
-export function ReservationCard({ reservation, onLongPress }) {
+export function ReservationCard({ reservation, timeZone, onLongPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const longPressProps = onLongPress && {
@@ -18,16 +18,16 @@ export function ReservationCard({ reservation, onLongPress }) {
 
   return (
     <Card
-      aria-label={describeReservation(t, reservation)}
+      aria-label={describeReservation(t, reservation, timeZone)}
       onPress={() => navigation.navigate('ReservationDetail', { reservationId: reservation.id })}
       style={styles.card}
       {...longPressProps}
     >
-      <ReservationSummary reservation={reservation} />
+      <ReservationSummary reservation={reservation} timeZone={timeZone} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md, paddingVertical: 14, gap: 10 },
+  card: { marginBottom: spacing.sm, paddingHorizontal: 14, paddingVertical: 10 },
 });

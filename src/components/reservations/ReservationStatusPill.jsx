@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../StatusPill';
 
 const TINTS_BY_STATUS = {
+  tentative: 'purple',
   confirmed: 'blue',
   checked_in: 'green',
   checked_out: 'grey',

@@ -1,22 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { getBalanceState } from '../../utils/balances';
 import { appendCountryFlag } from '../../utils/countries';
-import { formatDateRange, formatNightCount } from '../../utils/dateFormats';
-import { countDaysBetween } from '../../utils/dates';
+import { formatDateRange, formatDateTime, formatNightCount } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/numberFormats';
 import { joinDetails } from '../../utils/text';
 import { AccessoryRow } from '../AccessoryRow';
-import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
-import { IconLabel } from '../IconLabel';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { ReservationStatusPill } from './ReservationStatusPill';
 
-const MIN_NAME_WIDTH = 120;
+const MIN_NAME_WIDTH = 140;
 
 /** A reservation without a bill, such as a cancellation, is shown with its booked price. */
 function describePrice(t, { billAmount, totalPrice, currency, priceEstimated }) {
@@ -26,12 +22,18 @@ function describePrice(t, { billAmount, totalPrice, currency, priceEstimated }) 
 
 /** Returns the state of the balance, or null if a row has nothing to say about it. */
 function findListedState(reservation) {
+  if (reservation.status === 'tentative') return null;
   const state = getBalanceState(reservation);
   return ['nothingDue', 'unknown'].includes(state.name) ? null : state;
 }
 
+function describeHold(t, { status, holdUntil }, timeZone) {
+  if (status !== 'tentative' || !timeZone) return null;
+  return t('reservations.option.ends', { time: formatDateTime(holdUntil, timeZone) });
+}
+
 /** Returns the content of ReservationSummary as one label for screen readers. */
-export function describeReservation(t, reservation) {
+export function describeReservation(t, reservation, timeZone) {
   const { arrival, departure, adults, children } = reservation;
   return [
     reservation.mainGuestName,
@@ -43,39 +45,37 @@ export function describeReservation(t, reservation) {
     t('common.guestCount', { count: adults + children }),
     describePrice(t, reservation),
     findListedState(reservation)?.text,
+    describeHold(t, reservation, timeZone),
   ]
     .filter(Boolean)
     .join(', ');
 }
 
-/** The two rows of a reservation's card. */
-export function ReservationSummary({ reservation }) {
-  const isCompact = useIsCompactLayout();
-  const { arrival, departure, adults, children } = reservation;
+/** A reservation in three lines. With `timeZone`, an option shows when it ends. */
+export function ReservationSummary({ reservation, timeZone }) {
+  const { t } = useTranslation();
+  const { status, arrival, departure, adults, children } = reservation;
   return (
-    <>
-      <Row gap="md">
-        {!isCompact && <Avatar name={reservation.mainGuestName} />}
-        <AccessoryRow
-          isFlexible
-          accessory={<ReservationStatusPill status={reservation.status} />}
-          minTextWidth={MIN_NAME_WIDTH}
-        >
-          <Text variant="title" numberOfLines={3}>
-            {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
-          </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-            {joinDetails(reservation.unitName, reservation.channelName)}
-          </Text>
-        </AccessoryRow>
+    <Column gap="xs">
+      <AccessoryRow accessory={<Amounts reservation={reservation} />} minTextWidth={MIN_NAME_WIDTH}>
+        <Text variant="title" numberOfLines={3}>
+          {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
+        </Text>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          {joinDetails(reservation.unitName, formatDateRange(arrival, departure))}
+        </Text>
+      </AccessoryRow>
+      <Row isSpread isWrapping>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(
+            reservation.channelName,
+            t('common.guestCount', { count: adults + children }),
+            describeHold(t, reservation, timeZone),
+          )}
+        </Text>
+        {status !== 'confirmed' && <ReservationStatusPill status={status} />}
       </Row>
-      <Row gap="md" isWrapping>
-        <IconLabel icon="calendar-range" text={formatDateRange(arrival, departure)} />
-        <IconLabel icon="weather-night" text={countDaysBetween(arrival, departure)} />
-        <IconLabel icon="account-multiple-outline" text={adults + children} />
-        <Amounts reservation={reservation} />
-      </Row>
-    </>
+    </Column>
   );
 }
 

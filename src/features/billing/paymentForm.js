@@ -62,12 +62,14 @@ export function getCorrectionValues({ kind, amount, date, method, note }) {
 }
 
 /** Returns `{ label, amount }` for each usual deposit, while nothing is paid before the arrival. */
-export function listDepositOptions({ status, payments, balance, totalPrice, nightPrices }) {
-  if (status !== 'confirmed' || payments.length > 0) return [];
+export function listDepositOptions(reservation) {
+  const { status, payments, balance, totalPrice, nightPrices, requestedDeposit } = reservation;
+  if (!['tentative', 'confirmed'].includes(status) || payments.length > 0) return [];
   const options = DEPOSIT_PERCENTAGES.map((percentage) => ({
     label: formatExactPercentage(percentage),
     amount: multiplyAmount(totalPrice, percentage / 100),
   }));
+  options.unshift({ label: i18n.t('reservations.option.requested'), amount: requestedDeposit });
   options.push({ label: i18n.t('payments.firstNight'), amount: nightPrices[0] });
   return options.filter(({ amount }) => amount > 0 && Number(amount) < balance);
 }

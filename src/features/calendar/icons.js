@@ -1,4 +1,5 @@
 export const STATUS_ICONS = {
+  tentative: 'timer-sand',
   confirmed: 'login',
   checked_in: 'bed',
   checked_out: 'check',

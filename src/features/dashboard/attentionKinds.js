@@ -24,6 +24,7 @@ export const ATTENTION_KINDS = {
   rescheduled_stay: { icon: 'calendar-sync-outline', openItem: openStays },
   overdue_arrival: { icon: 'account-clock-outline', openItem: openStays },
   overdue_departure: { icon: 'clock-alert-outline', openItem: openStays },
+  ending_option: { icon: 'timer-sand', openItem: openStays },
   balance_due: { icon: 'cash-clock', openItem: openStays },
   refund_due: { icon: 'cash-refund', openItem: openStays },
   failed_registration: { icon: 'shield-alert-outline', tint: 'red', openItem: openStays },

@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import { getCountryName } from '../../utils/countries';
-import { formatDate } from '../../utils/dateFormats';
+import { formatDate, formatDateTime, formatTimeOfDay } from '../../utils/dateFormats';
 import { getDateTimeInTimeZone } from '../../utils/dates';
 import { formatMoney } from '../../utils/numberFormats';
 
@@ -9,6 +9,7 @@ const VALUE_FORMATTERS = {
   mainGuestName: String,
   arrival: (date) => formatDate(date),
   departure: (date) => formatDate(date),
+  arrivalTime: formatTimeOfDay,
   unitName: String,
   adults: String,
   children: String,
@@ -24,10 +25,12 @@ const VALUE_FORMATTERS = {
 
 const isBlank = (value) => value === null || value === '';
 
-export function describeAction({ action, details }, currency) {
+export function describeAction({ action, details }, currency, timeZone) {
   return i18n.t(`history.actions.${action}`, {
     context: details.kind,
     guestName: details.guestName,
+    reference: details.reference,
+    time: details.holdUntil && formatDateTime(details.holdUntil, timeZone),
     date: details.fromDate && formatDate(details.fromDate),
     amount: details.amount && formatMoney(details.amount, currency),
     previousAmount: details.previousAmount && formatMoney(details.previousAmount, currency),

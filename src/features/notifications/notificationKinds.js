@@ -7,6 +7,8 @@ const NOTIFICATION_KINDS = {
   modified: { icon: 'calendar-edit', tint: 'purple' },
   cancelled: { icon: 'calendar-remove', tint: 'red' },
   arrival_today: { icon: 'login', tint: 'blue' },
+  option_ending: { icon: 'timer-sand', tint: 'purple' },
+  option_ended: { icon: 'timer-sand-complete', tint: 'grey' },
   double_booking: { icon: 'calendar-alert', tint: 'red', route: 'DoubleBookings' },
   feed_failing: { icon: 'sync-alert', tint: 'amber', route: 'Channels' },
   feed_empty: { icon: 'calendar-question', tint: 'amber', route: 'Channels' },

@@ -22,10 +22,8 @@ export function isRegistered(guest) {
   return guest.registrationStatus === 'sent';
 }
 
-export function canRegister(property, reservation) {
-  const { guests } = reservation;
-  const isComplete = guests.length > 0 && guests.every(isRegistered);
-  return isInSlovenia(property) && reservation.isSold && !isComplete;
+export function needsRegistration(property, reservation) {
+  return isInSlovenia(property) && reservation.isSold && reservation.guests.length > 0;
 }
 
 function getPillName({ registrationStatus, registrationPending, registrationProblem }) {

@@ -7,7 +7,7 @@ function getSearchableText({ mainGuestName, guests = [], reference, externalRefe
   return [mainGuestName, ...guests.map(formatGuestName), reference, externalReference].join(' ');
 }
 
-function matchesPeriod(reservation, { dateField, from, to }, timeZone) {
+function matchesPeriod(reservation, { dateField, from, to = '9999-12-31' }, timeZone) {
   if (!dateField) return true;
   if (dateField === 'stay') return reservation.arrival <= to && reservation.departure > from;
   const date =
@@ -29,7 +29,9 @@ export function matchesFilters(reservation, filters, timeZone) {
     matchesSelection(reservation.unitId, filters.unit) &&
     matchesSelection(reservation.guestCountry ?? 'unknown', filters.country) &&
     (filters.isSold === undefined || filters.isSold === reservation.isSold) &&
-    (!filters.hasBalance || getBalanceState(reservation).name === 'due') &&
+    (filters.isOption === undefined || filters.isOption === Boolean(reservation.holdUntil)) &&
+    (!filters.hasBalance ||
+      (getBalanceState(reservation).name === 'due' && reservation.status !== 'tentative')) &&
     (!filters.hasRefundDue || getBalanceState(reservation).name === 'refundDue') &&
     (!filters.priceEstimated || reservation.priceEstimated) &&
     matchesPeriod(reservation, filters, timeZone) &&

@@ -6,7 +6,10 @@ const INPUTS = [
   { labelKey: 'dates', names: ['arrival', 'departure'] },
   { labelKey: 'adults', names: ['adults'] },
   { labelKey: 'children', names: ['children'] },
+  { labelKey: 'childAges', names: ['childAges'] },
+  { labelKey: 'arrivalTime', names: ['arrivalTime'] },
   { labelKey: 'unit', names: ['unitId'] },
+  { labelKey: 'isPinned', names: ['isPinned'] },
   { labelKey: 'name', names: ['mainGuestName', 'contactId'] },
   { labelKey: 'country', names: ['guestCountry'] },
   { labelKey: 'phone', names: ['phone'] },
@@ -18,7 +21,9 @@ const INPUTS = [
 ];
 
 function listChangedInputs(before, after) {
-  return INPUTS.filter(({ names }) => names.some((name) => before[name] !== after[name]));
+  return INPUTS.filter(({ names }) =>
+    names.some((name) => String(before[name]) !== String(after[name])),
+  );
 }
 
 function isStayInput({ names }) {
@@ -29,7 +34,7 @@ function isStayInput({ names }) {
 export function mergeEdit(baseReservation, values, latestReservation) {
   const changedInputs = listChangedInputs(getEditReservationValues(baseReservation), values);
   const keptInputs = changedInputs.filter(
-    (input) => latestReservation.isSold || !isStayInput(input),
+    (input) => !latestReservation.isCancelled || !isStayInput(input),
   );
   const remotelyChangedInputs = listChangedInputs(baseReservation, latestReservation);
   const keptEntries = keptInputs.flatMap(({ names }) => names.map((name) => [name, values[name]]));

@@ -3,12 +3,16 @@ import { getMonthStart, shiftDate, shiftMonth } from '../../utils/dates';
 /** `period` is `{ dateField, from, to }`. The other filters list the values that they accept. */
 export const EMPTY_FILTERS = { period: null, status: [], channel: [], unit: [] };
 
-/** The query parameters of each segment above the list. */
-export const PARAMS_BY_SEGMENT = {
-  all: {},
-  unpaid: { hasBalance: true },
-  refundDue: { hasRefundDue: true },
-};
+/** Returns the query parameters of each segment above the list. */
+export function getParamsBySegment(today) {
+  return {
+    upcoming: { status: ['tentative', 'confirmed'], dateField: 'stay', from: today },
+    inHouse: { status: ['checked_in'] },
+    unpaid: { hasBalance: true },
+    options: { status: ['tentative'] },
+    all: {},
+  };
+}
 
 export function buildFilterParams({ period, ...valueFilters }) {
   return { ...period, ...valueFilters };

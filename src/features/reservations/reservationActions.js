@@ -1,8 +1,11 @@
-// The actions that the detail and the action sheet offer. The server decides which are allowed.
 import { canAddGuest } from '../../utils/guestList';
 
-/** An action without `isAvailable` is available when `allowedActions` has its name. */
+// The actions that the detail and the action sheet offer. The server decides which are allowed.
+
+/** An action without `isAvailable` is available when the reservation names it as allowed. */
 const ACTIONS = [
+  { name: 'confirm', icon: 'check', tint: 'green' },
+  { name: 'extend_hold', icon: 'timer-sand', tint: 'purple' },
   { name: 'check_in', icon: 'login', tint: 'green' },
   { name: 'check_out', icon: 'logout', tint: 'amber' },
   {
@@ -37,6 +40,14 @@ const ACTIONS = [
   { name: 'record_payment', icon: 'cash', tint: 'green', isAvailable: () => true },
   { name: 'move', icon: 'swap-horizontal', tint: 'purple' },
   { name: 'edit', icon: 'pencil', tint: 'amber', isAvailable: () => true },
+  {
+    name: 'make_group',
+    icon: 'account-group-outline',
+    tint: 'blue',
+    isAvailable: (reservation) => reservation.isActive && !reservation.groupId,
+  },
+  { name: 'undo_check_in', icon: 'undo', tint: 'grey' },
+  { name: 'undo_check_out', icon: 'undo', tint: 'grey' },
   { name: 'no_show', icon: 'account-off-outline', tint: 'amber' },
   { name: 'cancel', icon: 'close-circle-outline', tint: 'red' },
   { name: 'history', icon: 'history', tint: 'grey', worksOffline: true, isAvailable: () => true },
@@ -45,15 +56,28 @@ const ACTIONS = [
 export const TILE_ACTION_NAMES = ['call', 'message', 'scan_id', 'edit', 'cancel'];
 
 export function listActions(reservation) {
+  const allowedNames = [...reservation.allowedActions, reservation.allowedCorrection];
   return ACTIONS.filter(({ name, isAvailable }) =>
-    isAvailable ? isAvailable(reservation) : reservation.allowedActions.includes(name),
+    isAvailable ? isAvailable(reservation) : allowedNames.includes(name),
   );
+}
+
+/** Returns NewReservation's `prefill` for the same guest and party. */
+export function getPrefill({
+  mainGuestName,
+  guestCountry,
+  phone,
+  email,
+  adults,
+  children,
+  contactId,
+}) {
+  return { mainGuestName, guestCountry, phone, email, adults, children, contactId };
 }
 
 /** Returns NewReservation's parameters: the same guest, and the unused nights that are still ahead. */
 export function buildRebookingParams(reservation, today) {
-  const { mainGuestName, guestCountry, phone, email, adults, children, contactId } = reservation;
-  const prefill = { mainGuestName, guestCountry, phone, email, adults, children, contactId };
+  const prefill = getPrefill(reservation);
   if (reservation.isSold || reservation.departure <= today) return { prefill };
   return {
     prefill,
@@ -61,4 +85,9 @@ export function buildRebookingParams(reservation, today) {
     departure: reservation.departure,
     unitId: reservation.nightsReleased ? reservation.unitId : undefined,
   };
+}
+
+/** For a stay that has ended, Book again only starts a new reservation for the same guest. */
+export function canRestoreBooking(reservation, today) {
+  return reservation.allowedCorrection === 'rebook' && reservation.departure > today;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NIGHT_COUNT } from '../../config/limits';
+import { MAX_GUESTS_PER_UNIT, MAX_NIGHT_COUNT } from '../../config/limits';
 import { countDaysBetween, shiftDate } from '../../utils/dates';
 import {
   createAmountSchema,
@@ -12,7 +12,12 @@ import {
 
 // The space under the focused name field that keeps a suggested guest above the keyboard.
 export const SUGGESTION_CLEARANCE = 100;
-export const STAY_FIELD_NAMES = ['arrival', 'departure', 'adults', 'children', 'unitId'];
+export const STAY_FIELD_NAMES = ['arrival', 'departure', 'adults', 'children', 'unitId', 'rooms'];
+
+/** The form's `childAges` has null for each unknown age, and keeps those of removed children. */
+export function listKnownAges({ childAges, children }) {
+  return childAges.slice(0, children).filter(Number.isInteger);
+}
 
 export function createReservationSchema(currency) {
   return z
@@ -24,6 +29,7 @@ export function createReservationSchema(currency) {
       totalPrice: createAmountSchema(currency).nullable(),
       note: createTextSchema(2000),
     })
+    .overwrite((values) => ({ ...values, childAges: listKnownAges(values) }))
     .refine(({ arrival, departure }) => countDaysBetween(arrival, departure) <= MAX_NIGHT_COUNT, {
       path: ['departure'],
       ...translateFieldError('invalid_night_count'),
@@ -34,6 +40,11 @@ function getPartyValues(party) {
   return {
     adults: party.adults ?? 2,
     children: party.children ?? 0,
+    childAges: Array.from(
+      { length: MAX_GUESTS_PER_UNIT },
+      (_, index) => party.childAges?.[index] ?? null,
+    ),
+
     contactId: party.contactId ?? null,
     mainGuestName: party.mainGuestName ?? '',
     guestCountry: party.guestCountry ?? null,
@@ -58,6 +69,8 @@ export function getNewReservationValues({
     externalReference: '',
     totalPrice: null,
     note: '',
+    isPinned: false,
+    arrivalTime: null,
   };
 }
 
@@ -72,15 +85,30 @@ export function getEditReservationValues(reservation) {
     externalReference: reservation.externalReference ?? '',
     totalPrice: null,
     note: reservation.note,
+    isPinned: reservation.isPinned,
+    arrivalTime: reservation.arrivalTime,
   };
+}
+
+/** A blocked or closed unit is not available, although an owner can book it with an override. */
+export function isAvailable(quote) {
+  return quote.isFree && quote.isBookable;
 }
 
 /** Prefers a unit without violations and, among those, `previousUnitId`. */
 export function proposeQuote(quotes, previousUnitId) {
-  const bookableQuotes = quotes.filter((quote) => quote.isBookable);
-  const unrestrictedQuotes = bookableQuotes.filter((quote) => quote.violations.length === 0);
-  const candidates = unrestrictedQuotes.length > 0 ? unrestrictedQuotes : bookableQuotes;
-  return candidates.find((quote) => quote.unitId === previousUnitId) ?? candidates[0];
+  const availableQuotes = quotes.filter(isAvailable);
+  const unrestrictedQuotes = availableQuotes.filter((quote) => quote.violations.length === 0);
+  const candidates = unrestrictedQuotes.length > 0 ? unrestrictedQuotes : availableQuotes;
+  return candidates.find((quote) => quote.unitId === previousUnitId) ?? findBestFit(candidates);
+}
+
+/** Returns the first quote or, if its unit is in a group, that group's with the fewest gaps. */
+function findBestFit(quotes) {
+  const groupId = quotes[0]?.unitGroupId;
+  if (!groupId) return quotes[0];
+  const groupQuotes = quotes.filter((quote) => quote.unitGroupId === groupId);
+  return groupQuotes.sort((first, second) => first.gapCount - second.gapCount)[0];
 }
 
 /** Returns the segment to which the unit of an edit applies, if any starts before `departure`. */

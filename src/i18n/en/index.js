@@ -7,6 +7,7 @@ import dashboard from './dashboard.json';
 import errors from './errors.json';
 import extras from './extras.json';
 import feeds from './feeds.json';
+import groups from './groups.json';
 import guests from './guests.json';
 import history from './history.json';
 import imports from './imports.json';
@@ -34,6 +35,7 @@ export const englishTexts = {
   ...errors,
   ...extras,
   ...feeds,
+  ...groups,
   ...guests,
   ...history,
   ...imports,

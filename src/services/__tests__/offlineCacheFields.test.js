@@ -11,6 +11,8 @@ const UNPERSISTED_PATHS = [
   '/account',
   '/account/deletion',
   '/availability',
+  '/availability/alternatives',
+  '/availability/full-nights',
   '/availability/surcharges',
   '/billing-profile',
   '/blocks/affected-reservations',
@@ -18,6 +20,7 @@ const UNPERSISTED_PATHS = [
   '/calendar/move-proposal',
   '/document-copies',
   '/document-copies/{id}',
+  '/double-bookings/{id}/alternatives',
   '/guests/{id}',
   '/health',
   '/imports/progress',
@@ -28,6 +31,7 @@ const UNPERSISTED_PATHS = [
   '/registration/monthly-report',
   '/registration/retention',
   '/registration/settings',
+  '/reservation-groups/{id}',
   '/reservations/{id}/bill-details',
   '/reservations/{id}/check-out-preview',
   '/reservations/{id}/move-quotes',
@@ -37,6 +41,7 @@ const UNPERSISTED_PATHS = [
   '/settlements',
   '/settlements/preview',
   '/team/invites/received',
+  '/unit-groups',
 ];
 
 /** Returns `{ name, location, isMap }` for each field of a JSON schema, at any depth. */

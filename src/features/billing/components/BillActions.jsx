@@ -21,20 +21,27 @@ export function BillActions({ reservation }) {
   const isOffline = useIsOffline();
   const canManageRegistration = useHasPermission('manage_registration');
   const { data: channels } = useChannelsQuery();
-  const { id: reservationId, isSold, status, billLines, channelId, channelCollects } = reservation;
+  const {
+    id: reservationId,
+    isCancelled,
+    status,
+    billLines,
+    channelId,
+    channelCollects,
+  } = reservation;
   const hasLine = (lineKind) => billLines.some(({ kind }) => kind === lineKind);
   const isFromChannel = channels?.some(({ id, isDefault }) => id === channelId && !isDefault);
-  const hasCollectionRow = isSold && (channelCollects || isFromChannel);
+  const hasCollectionRow = !isCancelled && (channelCollects || isFromChannel);
   const canCorrectTax =
     status === 'checked_out' && canManageRegistration && isRegistrationSetUp(property);
   const actions = [
-    isSold &&
+    !isCancelled &&
       !hasLine('discount') && {
         name: 'discount',
         icon: 'sale-outline',
         screenName: 'DiscountForm',
       },
-    !isSold && !hasLine('fee') && { name: 'fee', icon: 'cash-lock', screenName: 'FeeForm' },
+    isCancelled && !hasLine('fee') && { name: 'fee', icon: 'cash-lock', screenName: 'FeeForm' },
     canCorrectTax && { name: 'taxCorrection', icon: 'bank-outline', screenName: 'TaxCorrection' },
   ].filter(Boolean);
 

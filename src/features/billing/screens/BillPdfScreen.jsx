@@ -18,7 +18,7 @@ import {
 } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { getLanguageCode, SUPPORTED_LANGUAGES } from '../../../i18n';
+import { SUPPORTED_LANGUAGES } from '../../../i18n';
 import { useBillingProfileQuery } from '../../../queries/billDocuments';
 import { useReservationQuery } from '../../../queries/reservations';
 import { fetchBillPdf } from '../../../services/billDocuments';
@@ -27,6 +27,7 @@ import { useToday } from '../../../session/useToday';
 import { formatAmountText } from '../../../utils/amounts';
 import { shiftDate } from '../../../utils/dates';
 import { choiceSchema } from '../../../utils/validation';
+import { getBillLanguage } from '../billTexts';
 import { BillDetailsRow } from '../components/BillActions';
 import { DepositShortcuts } from '../components/DepositShortcuts';
 import { createPositiveAmountSchema, listDepositOptions } from '../paymentForm';
@@ -46,13 +47,13 @@ function createRequestSchema(currency) {
 }
 
 function getRequestValues(reservation, today) {
-  const { balance, arrival, guestCountry } = reservation;
+  const { balance, arrival } = reservation;
   const [deposit] = listDepositOptions(reservation);
   const dueDate = shiftDate(today, DEPOSIT_DUE_DAY_COUNT);
-  const guestLanguage = guestCountry === 'SI' ? 'sl' : 'en';
+
   return {
     kind: 'bill',
-    language: guestCountry ? guestLanguage : getLanguageCode(),
+    language: getBillLanguage(reservation),
     amount: formatAmountText(deposit?.amount ?? balance),
     dueDate: arrival >= today && arrival < dueDate ? arrival : dueDate,
   };

@@ -27,7 +27,7 @@ import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { describeBillLine, describePayment, describeVoid } from '../billTexts';
 import { AddChargeSheet, ExtraShortcuts } from '../components/AddChargeSheet';
-import { EstimatedPriceNotice } from '../components/BalanceCard';
+import { EstimatedPriceNotice } from '../components/BalanceRows';
 import { BalanceSummary } from '../components/BalanceSummary';
 import { BillActions } from '../components/BillActions';
 import { BillLines } from '../components/BillLines';
@@ -71,7 +71,7 @@ export function BillScreen({ route, navigation }) {
               onPaymentPress={paymentSheet.openSheet}
             />
           </Card>
-          {reservation.isSold && (
+          {!reservation.isCancelled && (
             <ExtraShortcuts reservationId={reservationId} onPress={openExtras} />
           )}
           <BillActions reservation={reservation} />
@@ -91,7 +91,7 @@ export function BillScreen({ route, navigation }) {
       subtitle={joinDetails(mainGuestName, unitName) || undefined}
       left={<BackButton />}
       right={
-        reservationQuery.data?.isSold && (
+        reservationQuery.data?.isCancelled === false && (
           <HeaderButton
             icon="cart-plus"
             label={t('charges.add')}

@@ -1,15 +1,10 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AmountField,
   Card,
-  ChipField,
   confirmAction,
-  DateField,
   ReservationFormScreen,
   SaveForm,
-  SegmentedControl,
   TextField,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
@@ -21,10 +16,8 @@ import { formatMoney } from '../../../utils/numberFormats';
 import { BalanceSummary } from '../components/BalanceSummary';
 import { ChangeNotice, mayHaveSaved, VoidNotice } from '../components/ChangeNotices';
 import { DepositShortcuts } from '../components/DepositShortcuts';
+import { PaymentFields } from '../components/PaymentFields';
 import { createPaymentSchema, getCorrectionValues, getNewPaymentValues } from '../paymentForm';
-import { listMethodOptions } from '../paymentMethods';
-
-const PAYMENT_KINDS = ['payment', 'refund'];
 
 /** Corrects the route parameter `payment`, or records a new one without it. */
 export function PaymentFormScreen({ route }) {
@@ -75,49 +68,11 @@ function PaymentForm({ reservation, payment }) {
         <BalanceSummary reservation={reservation} />
       </Card>
       <Card>
-        <Controller
-          control={control}
-          name="kind"
-          render={({ field }) => (
-            <SegmentedControl
-              label={t('payments.kind')}
-              options={PAYMENT_KINDS.map((value) => ({
-                value,
-                label: t(`payments.kinds.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
+        <PaymentFields control={control} currency={currency}>
+          {!payment && (
+            <DepositShortcuts form={form} reservation={reservation} onChoose={fillDepositNote} />
           )}
-        />
-        <AmountField
-          control={control}
-          name="amount"
-          label={t('payments.amount')}
-          currency={currency}
-        />
-        {!payment && (
-          <DepositShortcuts form={form} reservation={reservation} onChoose={fillDepositNote} />
-        )}
-        <ChipField
-          control={control}
-          name="method"
-          label={t('payments.method')}
-          options={listMethodOptions()}
-        />
-        <DateField
-          control={control}
-          name="date"
-          label={t('payments.date')}
-          today={today}
-          maxDate={today}
-        />
-        <TextField
-          control={control}
-          name="note"
-          label={t('payments.note')}
-          placeholder={t('payments.optional')}
-        />
+        </PaymentFields>
         {payment && (
           <TextField
             control={control}

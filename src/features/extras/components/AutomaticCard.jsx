@@ -1,43 +1,34 @@
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
   ButtonRow,
-  Card,
   Field,
   MultiOptionSheet,
   PickerButton,
-  SwitchField,
+  SwitchCard,
 } from '../../../components';
 import { useChannelsQuery } from '../../../queries/channels';
 import { useUnitsQuery } from '../../../queries/units';
-import { spacing } from '../../../theme';
 import { buildNameOptions } from '../../../utils/options';
 
 /** The fields `isAutomatic`, `unitIds` and `channelIds`. */
 export function AutomaticCard({ control }) {
   const { t } = useTranslation();
-  const isAutomatic = useWatch({ control, name: 'isAutomatic' });
   const { data: units } = useUnitsQuery();
   const { data: channels } = useChannelsQuery();
   return (
-    <Card style={[styles.card, !isAutomatic && styles.collapsedCard]}>
-      <SwitchField
-        control={control}
-        name="isAutomatic"
-        label={t('extras.isAutomatic')}
-        hint={t('extras.isAutomaticHint')}
-      />
-      {isAutomatic && (
-        <>
-          <SubsetField control={control} name="unitIds" options={buildNameOptions(units)} />
-          <SubsetField control={control} name="channelIds" options={buildNameOptions(channels)} />
-        </>
-      )}
-    </Card>
+    <SwitchCard
+      control={control}
+      name="isAutomatic"
+      label={t('extras.isAutomatic')}
+      hint={t('extras.isAutomaticHint')}
+    >
+      <SubsetField control={control} name="unitIds" options={buildNameOptions(units)} />
+      <SubsetField control={control} name="channelIds" options={buildNameOptions(channels)} />
+    </SwitchCard>
   );
 }
 
@@ -80,8 +71,3 @@ function SubsetField({ control, name, options }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
-  collapsedCard: { paddingBottom: spacing.xs },
-});

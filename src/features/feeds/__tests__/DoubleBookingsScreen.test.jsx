@@ -39,7 +39,7 @@ test('pressing a free unit puts the booking there', async () => {
 });
 
 test('a taken unit is not offered', async () => {
-  await openFreeUnits({ ...QUOTE, isFree: false });
+  await openFreeUnits({ ...QUOTE, isFree: false, isHeld: true });
 
   expect(await screen.findByText('No unit is free for all these nights')).toBeOnTheScreen();
 });

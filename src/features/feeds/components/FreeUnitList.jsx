@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  AlternativeCard,
+  Button,
   Column,
   EmptyState,
   IconTile,
@@ -11,12 +13,13 @@ import {
 } from '../../../components';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useAvailabilityQuery } from '../../../queries/availability';
-import { buildDoubleBookingAssignment } from '../../../queries/feedEvents';
+import {
+  buildDoubleBookingAssignment,
+  buildReassignment,
+  useDoubleBookingAlternativesQuery,
+} from '../../../queries/feedEvents';
+import { usePropertyId } from '../../../stores/currentPropertyContext';
 import { joinDetails } from '../../../utils/text';
-
-function isOffSale(quote) {
-  return quote.violations.some(({ code }) => code === 'blocked' || code === 'closed');
-}
 
 /** The units that `doubleBooking` fits into. A press puts it there. */
 export function FreeUnitList({ doubleBooking, onAssigned }) {
@@ -24,7 +27,7 @@ export function FreeUnitList({ doubleBooking, onAssigned }) {
   const { arrival, departure, reservationId } = doubleBooking;
   const freeUnitsQuery = useAvailabilityQuery(
     { arrival, departure, reservationId },
-    { select: (quotes) => quotes.filter((quote) => quote.isFree) },
+    { select: (quotes) => quotes.filter((quote) => !quote.isHeld) },
   );
   const assignment = useWriteAction({
     ...buildDoubleBookingAssignment(doubleBooking.id),
@@ -34,7 +37,7 @@ export function FreeUnitList({ doubleBooking, onAssigned }) {
 
   function renderUnit(quote) {
     // The unit of `doubleBooking` is blocked by that booking itself, so it gets no warning.
-    const hasWarning = quote.unitId !== doubleBooking.unitId && isOffSale(quote);
+    const hasWarning = quote.unitId !== doubleBooking.unitId && !quote.isFree;
     return (
       <ListRow
         key={quote.unitId}
@@ -63,14 +66,42 @@ export function FreeUnitList({ doubleBooking, onAssigned }) {
         quotes.length > 0 ? (
           <Column>{quotes.map(renderUnit)}</Column>
         ) : (
-          <EmptyState
-            icon="door-closed-lock"
-            tint="amber"
-            title={t('doubleBookings.noFreeUnitTitle')}
-            message={t('doubleBookings.noFreeUnitMessage')}
-          />
+          <ReassignmentOffer doubleBooking={doubleBooking} onApplied={onAssigned} />
         )
       }
     </QueryContent>
+  );
+}
+
+/** Offers the moves of other stays that free the unit of `doubleBooking`, if there are any. */
+function ReassignmentOffer({ doubleBooking, onApplied }) {
+  const { t } = useTranslation();
+  const alternative = useDoubleBookingAlternativesQuery(doubleBooking.id).data?.[0];
+  const reassignment = useWriteAction({
+    ...buildReassignment(usePropertyId()),
+    successMessage: t('doubleBookings.resolved'),
+    onSuccess: onApplied,
+  });
+  if (!alternative) {
+    return (
+      <EmptyState
+        icon="door-closed-lock"
+        tint="amber"
+        title={t('doubleBookings.noFreeUnitTitle')}
+        message={t('doubleBookings.noFreeUnitMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <AlternativeCard alternative={alternative} isSelected />
+      <Button
+        icon="swap-horizontal"
+        label={t('doubleBookings.applyMoves')}
+        requiresConnection
+        isLoading={reassignment.isPending}
+        onPress={() => reassignment.runAction({ moves: alternative.moves })}
+      />
+    </>
   );
 }

@@ -4,30 +4,32 @@ import { StyleSheet, View } from 'react-native';
 
 import { GuestRow } from './GuestRow';
 import { PartySizeNotice } from './PartySizeNotice';
-import { ListCard, SectionHeader, Text, TextButton } from '../../../components';
+import { ChecklistRow, ListCard, TextButton } from '../../../components';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
 import { canAddGuest, getPartySize, isPartySizeAssumed } from '../../../utils/guestList';
 import { GuestProblemNotice } from '../../registration/components/GuestProblemNotice';
 import { RegisterRow } from '../../registration/components/RegisterRow';
-import { canRegister } from '../../registration/registrationStatus';
+import { needsRegistration } from '../../registration/registrationStatus';
 
-/** The listed guests of a ReservationDetail. */
-export function GuestListCard({ reservation }) {
+/** The guests of a ReservationDetail and their registration. `children` are further rows. */
+export function GuestListCard({ reservation, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const property = useCurrentProperty();
   const { guests } = reservation;
-  if (guests.length === 0 && !canAddGuest(reservation)) return null;
+  if (guests.length === 0 && !canAddGuest(reservation)) return <ListCard>{children}</ListCard>;
 
   return (
     <ListCard>
-      <SectionHeader
+      <ChecklistRow
+        progress={guests.length / getPartySize(reservation)}
+
         title={t('guests.listTitle', {
           listedCount: guests.length,
           partySize: getPartySize(reservation),
         })}
-        action={
+        accessory={
           canAddGuest(reservation) && (
             <TextButton
               label={t('guests.add')}
@@ -38,13 +40,9 @@ export function GuestListCard({ reservation }) {
             />
           )
         }
-        style={styles.row}
+        subtitle={guests.length === 0 ? t('guests.emptyList') : undefined}
       />
-      {guests.length === 0 && (
-        <Text variant="secondary" color="textSecondary" style={styles.row}>
-          {t('guests.emptyList')}
-        </Text>
-      )}
+
       {guests.map((guest) => (
         <View key={guest.id}>
           <GuestRow guest={guest} />
@@ -56,7 +54,8 @@ export function GuestListCard({ reservation }) {
           <PartySizeNotice reservation={reservation} />
         </View>
       )}
-      {canRegister(property, reservation) && <RegisterRow reservation={reservation} />}
+      {needsRegistration(property, reservation) && <RegisterRow reservation={reservation} />}
+      {children}
     </ListCard>
   );
 }

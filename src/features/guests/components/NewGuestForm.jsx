@@ -21,6 +21,8 @@ import { useOpenScanner } from '../hooks/useOpenScanner';
 /**
  * "Save and add next" calls `onAddNext(savedGuest)` instead of closing the screen. `notice` replaces
  * the offer to scan, `warnings` highlights fields by name, and `children` follow the fields.
+ * `onDone` replaces going back after Save.
+
  */
 export function NewGuestForm({
   reservation,
@@ -31,6 +33,7 @@ export function NewGuestForm({
   addNextLabel,
   onAdded,
   onAddNext,
+  onDone,
   children,
 }) {
   const { t } = useTranslation();
@@ -44,7 +47,9 @@ export function NewGuestForm({
     isCheckingIn,
     onAdded,
   });
-  useAfterSuccess(mutation, (guest) => (isAddingNext ? onAddNext(guest) : navigation.goBack()));
+  useAfterSuccess(mutation, (guest) =>
+    isAddingNext ? onAddNext(guest) : (onDone ?? navigation.goBack)(),
+  );
 
   function buildButtonProps({ addsNext }) {
     return {

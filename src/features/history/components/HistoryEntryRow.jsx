@@ -11,8 +11,15 @@ const TILES_BY_ACTION = {
   created: { icon: 'calendar-plus', tint: 'blue' },
   edited: { icon: 'pencil', tint: 'amber' },
   moved: { icon: 'swap-horizontal', tint: 'purple' },
+  confirmed: { icon: 'check', tint: 'green' },
+  hold_changed: { icon: 'timer-sand', tint: 'purple' },
   checked_in: { icon: 'login', tint: 'green' },
   checked_out: { icon: 'logout', tint: 'grey' },
+  check_in_undone: { icon: 'undo', tint: 'amber' },
+  check_out_undone: { icon: 'undo', tint: 'amber' },
+  linked: { icon: 'link-variant', tint: 'blue' },
+  unlinked: { icon: 'link-variant-off', tint: 'grey' },
+  rebooked: { icon: 'calendar-refresh-outline', tint: 'blue' },
   cancelled: { icon: 'close-circle-outline', tint: 'red' },
   no_show: { icon: 'account-off-outline', tint: 'amber' },
   nights_released: { icon: 'lock-open-variant-outline', tint: 'blue' },
@@ -36,7 +43,7 @@ export function HistoryEntryRow({ entry, currency }) {
     <Row accessible gap="md" style={styles.row}>
       <IconTile {...TILES_BY_ACTION[entry.action]} size={36} isRound />
       <Column isFlexible style={styles.texts}>
-        <Text variant="title">{describeAction(entry, currency)}</Text>
+        <Text variant="title">{describeAction(entry, currency, timeZone)}</Text>
         {describeChanges(entry.changes, currency).map((line) => (
           <Text key={line} variant="secondary" color="textSecondary">
             {line}

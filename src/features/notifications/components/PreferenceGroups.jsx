@@ -16,7 +16,15 @@ import { useIsOffline } from '../../../stores/connectionStore';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { getKindOptions } from '../notificationKinds';
 
-const RESERVATION_KINDS = ['new', 'modified', 'cancelled', 'arrival_today', 'import_summary'];
+const RESERVATION_KINDS = [
+  'new',
+  'modified',
+  'cancelled',
+  'arrival_today',
+  'option_ending',
+  'option_ended',
+  'import_summary',
+];
 
 const PERMISSIONS_BY_PROBLEM_KIND = {
   double_booking: 'view_reservations',

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { showErrorToast, TextButton } from '../../../components';
+import { ChecklistRow, showErrorToast, TextButton } from '../../../components';
 import { useCurrentProperty, useHasPermission } from '../../../session/currentProperty';
+import { getPartySize } from '../../../utils/guestList';
 import { useRegisterGuests } from '../hooks/useRegisterGuests';
+import { isRegistered } from '../registrationStatus';
 
 /** Registers the guests of a ReservationDetail, or leads to what is missing for that. */
 export function RegisterRow({ reservation }) {
@@ -19,21 +20,27 @@ export function RegisterRow({ reservation }) {
   function handlePress() {
     if (!registrationEnabled && canManageRegistration) navigation.navigate('RegistrationSettings');
     else if (!registrationEnabled) showErrorToast(t('errors.registration_not_set_up'));
-    else if (reservation.guests.length > 0) mutation.mutate();
-    else navigation.navigate('GuestForm', { reservationId: reservation.id });
+    else mutation.mutate();
   }
 
+  const registeredCount = reservation.guests.filter(isRegistered).length;
+  const partySize = getPartySize(reservation);
   return (
-    <TextButton
-      icon={hasFailed ? 'refresh' : 'shield-check-outline'}
-      label={mutation.isPending ? t('registration.registering') : idleLabel}
-      aria-busy={mutation.isPending}
-      disabled={mutation.isPending}
-      requiresConnection
-      onPress={handlePress}
-      style={styles.row}
+    <ChecklistRow
+      progress={registeredCount / partySize}
+      title={t('registration.progress', { registeredCount, partySize })}
+      accessory={
+        registeredCount < reservation.guests.length && (
+          <TextButton
+            label={mutation.isPending ? t('registration.registering') : idleLabel}
+            aria-busy={mutation.isPending}
+            disabled={mutation.isPending}
+            isInline
+            requiresConnection
+            onPress={handlePress}
+          />
+        )
+      }
     />
   );
 }
-
-const styles = StyleSheet.create({ row: { minHeight: 48 } });

@@ -97,6 +97,7 @@ test('an owner can override a restriction', async () => {
   apiMock.onPut(RESERVATION_URL).replyOnce(422, { code: 'restriction_violation', violations });
   await renderForm();
   await selectUnit(/Attic/);
+  await pressControl('button', 'Keep €670.00');
 
   await pressControl('button', 'Save');
 
@@ -110,6 +111,7 @@ test('a stay is extended without choosing its arrival again', async () => {
   await pressControl('button', /^Departure/);
   await pressControl('checkbox', /20 June 2027/);
   await pressControl('button', 'Done');
+  await pressControl('button', 'Use €700.00');
 
   expect(await saveForm()).toMatchObject({ arrival: '2027-06-08', departure: '2027-06-20' });
 });
@@ -145,10 +147,19 @@ describe('the price', () => {
     expect(screen.queryByText('New price for the changed stay')).toBeNull();
   });
 
-  test('is kept after a change of unit', async () => {
+  test('must be decided before a changed stay is saved', async () => {
     await renderForm();
 
     await selectUnit(/Attic/);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('is kept when the proposal is declined', async () => {
+    await renderForm();
+
+    await selectUnit(/Attic/);
+    await pressControl('button', 'Keep €670.00');
 
     expect(await saveForm()).toMatchObject({ unitId: 'unit-2', totalPrice: null });
   });

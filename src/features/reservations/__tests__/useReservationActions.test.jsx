@@ -68,14 +68,18 @@ test('a declined cancellation sends nothing', async () => {
 });
 
 test('a cancellation offers to book the same guest and stay again', async () => {
-  const cancelledFields = { status: 'cancelled', nightsReleased: true, allowedActions: [] };
+  const cancelledFields = {
+    status: 'cancelled',
+    nightsReleased: true,
+    allowedCorrection: 'rebook',
+  };
   mockAction('cancel', 200, buildReservation(cancelledFields));
   await startAction('openActionSheet');
   await pressControl('button', 'Cancel');
   apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(cancelledFields));
 
   await pressControl('button', 'Cancel reservation');
-  await pressControl('button', 'Book again');
+  await pressControl('button', 'Other dates or unit');
 
   expect(await findRouteParams('NewReservation')).toMatchObject({
     arrival: '2027-06-10',

@@ -30,18 +30,19 @@ export function useEditReservationForm(initialReservation) {
   useRefusalReset(form, mutation);
 
   function recordConflict(error) {
-    if (error.code !== 'version_conflict') return;
+    // A conflict on one of `moves` has no `latestReservation`.
+    if (!error.details?.latestReservation) return;
     const { latestReservation, history } = error.details;
     const merge = mergeEdit(reservation, form.getValues(), latestReservation);
     cacheReservation(queryClient, latestReservation);
     setLastConflict({ latestReservation, history, merge });
   }
 
-  function saveChanges(overrideRestrictions) {
+  function saveChanges(requestFields) {
     function sendValues(values) {
       const totalPrice = values.totalPrice ?? (mayHaveSavedPrice ? reservation.totalPrice : null);
       mutation.mutate(
-        { ...values, totalPrice, version: reservation.version, overrideRestrictions },
+        { ...values, totalPrice, version: reservation.version, ...requestFields },
         { onError: recordConflict },
       );
     }
@@ -64,7 +65,7 @@ export function useEditReservationForm(initialReservation) {
     mutation,
     reservation,
     lastConflict,
-    hasConflict: mutation.error?.code === 'version_conflict',
+    hasConflict: Boolean(mutation.error?.details?.latestReservation),
     saveChanges,
     reloadLatestVersion,
     keepOwnChanges,

@@ -7,7 +7,7 @@ import { formatDateRange } from '../../../utils/dateFormats';
 import { buildNameOptions } from '../../../utils/options';
 import { buildFilterParams, EMPTY_FILTERS } from '../listFilters';
 
-const STATUSES = ['confirmed', 'checked_in', 'checked_out', 'cancelled', 'no_show'];
+const STATUSES = ['tentative', 'confirmed', 'checked_in', 'checked_out', 'cancelled', 'no_show'];
 
 function describePeriod(t, period) {
   if (period === null) return null;

@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
-import { useQuoteSelection } from './useQuoteSelection';
 import { useMoveQuotesQuery } from '../../../queries/availability';
+import { isAvailable } from '../reservationForm';
+import { useQuoteSelection } from './useQuoteSelection';
 
 /** Quotes each other unit from the form's `fromDate`, and selects one with `useQuoteSelection`. */
 export function useMoveQuotes(control, mutation, reservation) {
@@ -15,10 +16,10 @@ export function useMoveQuotes(control, mutation, reservation) {
   return { ...selection, fromDate };
 }
 
-/** Proposes a unit only if no other can be booked, and keeps it for as long as it can be. */
+/** Proposes a unit only if no other is available, and keeps it for as long as it is. */
 function proposeMoveQuote(quotes, previousUnitId) {
-  const bookableQuotes = quotes.filter((quote) => quote.isBookable);
-  return bookableQuotes.length === 1
-    ? bookableQuotes[0]
-    : bookableQuotes.find((quote) => quote.unitId === previousUnitId);
+  const availableQuotes = quotes.filter(isAvailable);
+  return availableQuotes.length === 1
+    ? availableQuotes[0]
+    : availableQuotes.find((quote) => quote.unitId === previousUnitId);
 }

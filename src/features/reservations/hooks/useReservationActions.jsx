@@ -9,17 +9,28 @@ import { startCall } from '../../../components/contactLinks';
 import { playErrorHaptic, playImpactHaptic, playSuccessHaptic } from '../../../device/haptics';
 import { useSheetState } from '../../../hooks/useSheetState';
 import { useWrite } from '../../../hooks/useWrite';
+import { buildGroupCreation } from '../../../queries/groups';
 import { cacheReservation } from '../../../queries/reservations';
 import { buildStatusChange } from '../../../queries/reservationWrites';
 import { useToday } from '../../../session/useToday';
+import { usePropertyId } from '../../../stores/currentPropertyContext';
 import { findFieldErrorMessage } from '../../../utils/errorMessages';
-import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
+import { describeRefusal } from '../../../utils/refusalMessages';
+import { isRegistered } from '../../registration/registrationStatus';
+import {
+  confirmAddingContact,
+  confirmCancellation,
+  confirmRelease,
+  confirmUndo,
+} from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
-import { buildRebookingParams } from '../reservationActions';
+import { buildRebookingParams, canRestoreBooking } from '../reservationActions';
 
 const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 const ACTIONS_OFFERING_REBOOKING = ['cancel', 'no_show'];
+
+const UNDO_NAMES_BY_ACTION = { check_in: 'undo_check_in', check_out: 'undo_check_out' };
 
 const SCREENS_BY_ACTION = {
   add_guest: 'GuestForm',
@@ -48,6 +59,12 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     onSuccess: handleSuccess,
     onError: handleError,
   });
+  const groupCreation = useWrite({
+    ...buildGroupCreation(usePropertyId()),
+    getSubject: ({ reservationIds }) => `group ${reservationIds}`,
+    onSuccess: (group) => openScreen('Group', { groupId: group.id }),
+    onError: showToastForError,
+  });
   // A fast check-in puts Check out, or the next guest's Check in, under a double tap's second tap.
   const [isPaused, setIsPaused] = useState(false);
   const scheduleResume = useDebouncedCallback(() => setIsPaused(false), DOUBLE_TAP_TIMEOUT_MS);
@@ -71,9 +88,25 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       playSuccessHaptic();
       openSheet({ name: 'rebooking', reservation, resultMessage });
     } else {
-      showSuccessToast(resultMessage);
+      showSuccessToast(resultMessage, buildUndoAction(actionName, reservation));
       closeSheet();
+      if (actionName === 'rebook')
+        openScreen('ReservationDetail', { reservationId: reservation.id });
     }
+  }
+
+  function buildUndoAction(actionName, reservation) {
+    const undoName = UNDO_NAMES_BY_ACTION[actionName];
+    if (!undoName) return undefined;
+    // Only a cancelled registration is worth a second tap.
+    const asksFirst = undoName === 'undo_check_in' && reservation.guests.some(isRegistered);
+    return {
+      label: t('reservations.actions.undo'),
+      async onPress() {
+        if (asksFirst && !(await confirmUndo(undoName, reservation))) return;
+        statusChange.mutate({ actionName: undoName, reservation });
+      },
+    };
   }
 
   function handleError(error, { reservation }) {
@@ -85,6 +118,10 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       openSheet({ name: 'conflict', reservation, error });
     } else if (fieldErrorMessage) {
       showErrorToast(fieldErrorMessage);
+    } else if (error.code === 'restriction_violation') {
+      openSheet({ name: 'rebooking', reservation, error });
+    } else if (error.code === 'overlap') {
+      showErrorToast(describeRefusal(error));
     } else {
       showToastForError(error);
     }
@@ -95,6 +132,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     if (isPaused && ['check_in', 'check_out'].includes(actionName)) return;
     playImpactHaptic();
     switch (actionName) {
+      case 'confirm':
       case 'check_in':
         setIsPaused(true);
         scheduleResume();
@@ -102,6 +140,8 @@ export function useReservationActions({ offersRebooking = true } = {}) {
         break;
       case 'menu':
       case 'check_out':
+      case 'add_night':
+      case 'extend_hold':
       case 'no_show':
         openSheet({ name: actionName, reservation });
         break;
@@ -111,8 +151,16 @@ export function useReservationActions({ offersRebooking = true } = {}) {
           changeStatus(actionName, reservation, { expectedBalance: '0' });
         }
         break;
+
+      case 'undo_check_in':
+      case 'undo_check_out':
+        if (await confirmUndo(actionName, reservation)) changeStatus(actionName, reservation);
+        break;
       case 'release_nights':
         if (await confirmRelease(reservation)) changeStatus(actionName, reservation);
+        break;
+      case 'make_group':
+        groupCreation.mutate({ name: reservation.mainGuestName, reservationIds: [reservationId] });
         break;
       case 'call':
         if (phone) startCall(phone);
@@ -123,6 +171,10 @@ export function useReservationActions({ offersRebooking = true } = {}) {
         else if (await confirmAddingContact(actionName)) runAction('edit', reservation);
         break;
       case 'book_again':
+        if (canRestoreBooking(reservation, today)) openSheet({ name: 'rebooking', reservation });
+        else runAction('book_other_stay', reservation);
+        break;
+      case 'book_other_stay':
         openScreen('NewReservation', buildRebookingParams(reservation, today));
         break;
       default:

@@ -15,7 +15,11 @@ export function EditReservationScreen({ route }) {
         skeleton={<FormSkeleton cardCount={2} fieldCount={3} />}
       >
         {(reservation) => (
-          <EditReservationForm key={reservation.id} initialReservation={reservation} />
+          <EditReservationForm
+            key={reservation.id}
+            initialReservation={reservation}
+            proposedDeparture={route.params.departure}
+          />
         )}
       </QueryContent>
     </FormScreen>

@@ -1,8 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { DiscardGuard, FormLayout, FormScreen, showSuccessToast } from '../../../components';
+import {
+  Card,
+  DiscardGuard,
+  FormLayout,
+  FormScreen,
+  showSuccessToast,
+  TextField,
+} from '../../../components';
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { useStaleFeedRefresh } from '../../../queries/feeds';
@@ -10,12 +19,22 @@ import { cacheReservation } from '../../../queries/reservations';
 import { buildReservationCreation } from '../../../queries/reservationWrites';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
+import { createTextSchema } from '../../../utils/validation';
+import { Alternatives } from '../components/form/Alternatives';
 import { BookingFields } from '../components/form/BookingFields';
+import {
+  buildHoldRequest,
+  createDepositSchema,
+  getHoldValues,
+  OptionCard,
+} from '../components/form/HoldFields';
 import { MainGuestFields } from '../components/form/MainGuestFields';
+import { NewGroupFooter } from '../components/form/NewGroupFooter';
 import { NewReservationFooter } from '../components/form/NewReservationFooter';
 import { PriceField } from '../components/form/PriceField';
+import { RoomModeButton } from '../components/form/RoomList';
 import { StayFields } from '../components/form/StayFields';
-import { StayQuoteProvider } from '../components/form/StayQuoteProvider';
+import { StayQuoteProvider, useStayQuote } from '../components/form/StayQuoteProvider';
 import {
   createReservationSchema,
   getNewReservationValues,
@@ -24,53 +43,120 @@ import {
 
 /**
  * The optional route parameters `arrival`, `departure` and `unitId` set the stay. `prefill` sets any
- * of `mainGuestName`, `guestCountry`, `phone`, `email`, `contactId`, `adults` and `children`.
+ * of `mainGuestName`, `guestCountry`, `phone`, `email`, `contactId`, `adults` and `children`. With
+ * `groupId`, the screen adds rooms to that group.
  */
 export function NewReservationScreen({ route, navigation }) {
   const { t } = useTranslation();
+  const { prefill, groupId } = route.params ?? {};
   const { form, mutation } = useNewReservationForm(route.params);
+  const hasRooms = useWatch({ control: form.control, name: 'rooms', compute: Boolean });
+  const Footer = hasRooms ? NewGroupFooter : NewReservationFooter;
 
-  useAfterSuccess(mutation, (reservation) => {
+  useAfterSuccess(mutation, ({ id, reservations }) => {
     showSuccessToast(t('reservationForm.saved'));
-    navigation.replace('ReservationDetail', { reservationId: reservation.id });
+    if (groupId) navigation.goBack();
+    else if (reservations) navigation.replace('Group', { groupId: id });
+    else navigation.replace('ReservationDetail', { reservationId: id });
   });
 
   return (
-    <FormScreen title={t('reservations.add')}>
+    <FormScreen title={groupId ? t('groups.addRoom') : t('reservations.add')}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <StayQuoteProvider control={form.control} mutation={mutation}>
+        <SingleRoomDefault form={form} />
         <FormLayout
           focusClearance={SUGGESTION_CLEARANCE}
-          footer={<NewReservationFooter form={form} mutation={mutation} />}
+          footer={<Footer form={form} mutation={mutation} />}
         >
-          <NewReservationFields form={form} prefill={route.params?.prefill} />
+          <StayFields control={form.control} />
+          <Alternatives form={form} mutation={mutation} />
+          {!groupId && <RoomModeButton form={form} />}
+          <NewReservationFields
+            form={form}
+            prefill={prefill}
+            hasRooms={hasRooms}
+            groupId={groupId}
+          />
         </FormLayout>
       </StayQuoteProvider>
     </FormScreen>
   );
 }
 
+/** Starts with one adult if the form opens on a single room, or every unit is one. */
+function SingleRoomDefault({ form: { formState, getFieldState, resetField } }) {
+  const { unitId } = formState.defaultValues;
+  const quotes = useStayQuote().quotes.filter((quote) => !unitId || quote.unitId === unitId);
+  const isSingleRoom = quotes.length > 0 && quotes.every((quote) => quote.maxGuests === 1);
+  useEffect(() => {
+    if (isSingleRoom && !getFieldState('adults').isDirty) resetField('adults', { defaultValue: 1 });
+  }, [isSingleRoom, getFieldState, resetField]);
+  return null;
+}
+
 // useForm renders its screen a second time before the first paint.
-const NewReservationFields = memo(function NewReservationFields({ form, prefill }) {
+const NewReservationFields = memo(function NewReservationFields({
+  form,
+  prefill,
+  hasRooms,
+  groupId,
+}) {
+  const { t } = useTranslation();
   return (
     <>
-      <StayFields control={form.control} />
       <MainGuestFields form={form} prefill={prefill} />
-      <BookingFields form={form} priceField={<PriceField form={form} />} />
+      {hasRooms && !groupId && (
+        <Card>
+          <TextField
+            control={form.control}
+            name="groupName"
+            label={t('groups.name')}
+            placeholder={t('payments.optional')}
+          />
+        </Card>
+      )}
+      <BookingFields form={form} priceField={!hasRooms && <PriceField form={form} />} />
+      <OptionCard control={form.control} />
     </>
   );
 });
 
+function createRequestSchema({ currency, timeZone }) {
+  return z
+    .preprocess(
+      (values) => (values.isOption ? values : { ...values, requestedDeposit: '' }),
+      createReservationSchema(currency).safeExtend({
+        requestedDeposit: createDepositSchema(currency),
+        groupName: createTextSchema(),
+      }),
+    )
+    .transform(({ isOption, holdUntil, holdTime, requestedDeposit, ...values }) => ({
+      ...values,
+      rooms: undefined,
+      ...(isOption && buildHoldRequest({ holdUntil, holdTime, requestedDeposit }, timeZone)),
+    }));
+}
+
 /** Without arguments, the stay is tonight in the first free unit. */
 function useNewReservationForm(params = {}) {
   const queryClient = useQueryClient();
-  const { currency } = useCurrentProperty();
+  const property = useCurrentProperty();
   const today = useToday();
   useStaleFeedRefresh();
   return useMutationForm({
-    schema: createReservationSchema(currency),
-    defaultValues: getNewReservationValues({ ...params, arrival: params.arrival ?? today }),
-    ...buildReservationCreation(),
-    onSuccess: (reservation) => cacheReservation(queryClient, reservation),
+    schema: createRequestSchema(property),
+    defaultValues: {
+      ...getNewReservationValues({ ...params, arrival: params.arrival ?? today }),
+      ...getHoldValues(today),
+      isOption: false,
+      rooms: params.groupId ? [] : null,
+      groupName: '',
+    },
+    ...buildReservationCreation(property.id, params.groupId),
+    onSuccess(result) {
+      for (const reservation of result.reservations ?? [result])
+        cacheReservation(queryClient, reservation);
+    },
   });
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { clearInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,9 @@ import {
   BackButton,
   Card,
   HeaderButton,
+  IconTile,
+  ListCard,
+  ListRow,
   QueryContent,
   Screen,
   ScreenHeader,
@@ -14,9 +18,10 @@ import {
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useGroupQuery } from '../../../queries/groups';
 import { useReservationQuery } from '../../../queries/reservations';
 import { selectProperty } from '../../../stores/preferencesStore';
-import { BalanceCard } from '../../billing/components/BalanceCard';
+import { PaymentStep } from '../../billing/components/BalanceRows';
 import { ExtensionQuestion } from '../../feeds/components/ExtensionQuestion';
 import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
 import { FeedNotice } from '../../feeds/components/FeedNotice';
@@ -66,15 +71,18 @@ export function ReservationDetailScreen({ route }) {
               <FeedNotice reservation={reservation} />
               <ExtensionQuestion reservation={reservation} />
               <OpenCancellationNotices reservationId={reservation.id} />
-              <StayCard reservation={reservation} />
+              <StayCard reservation={reservation} actions={actions} />
               <ActionTiles reservation={reservation} actions={actions} />
-              <BalanceCard reservation={reservation} />
+              {reservation.groupId && <GroupLink groupId={reservation.groupId} />}
+              <GuestListCard reservation={reservation}>
+                <PaymentStep reservation={reservation} />
+              </GuestListCard>
+
               {reservation.note !== '' && (
                 <Card title={t('reservations.detail.note')}>
                   <Text selectable>{reservation.note}</Text>
                 </Card>
               )}
-              <GuestListCard reservation={reservation} />
 
               {reservation.touristTax && <TouristTaxCard reservation={reservation} />}
               <FeedLinkCard reservation={reservation} />
@@ -86,6 +94,22 @@ export function ReservationDetailScreen({ route }) {
       </QueryContent>
       {actions.sheets}
     </Screen>
+  );
+}
+
+function GroupLink({ groupId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: group } = useGroupQuery(groupId);
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="account-group-outline" tint="blue" />}
+        title={t('groups.membership')}
+        subtitle={group?.name}
+        onPress={() => navigation.navigate('Group', { groupId }, { pop: true })}
+      />
+    </ListCard>
   );
 }
 

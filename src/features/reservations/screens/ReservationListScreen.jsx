@@ -8,17 +8,19 @@ import {
   Screen,
   SearchField,
   SegmentedControl,
+  TextButton,
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useReservationListQuery } from '../../../queries/reservations';
 import { PropertyHeader } from '../../../session/PropertyHeader';
+import { useToday } from '../../../session/useToday';
 import { spacing } from '../../../theme';
 import { FilterBar } from '../components/list/FilterBar';
 import { NoMatchesState, NoReservationsState } from '../components/list/ListEmptyState';
 import { ReservationList } from '../components/list/ReservationList';
 import { NewReservationButton } from '../components/NewReservationButton';
 import { useListFilters } from '../hooks/useListFilters';
-import { PARAMS_BY_SEGMENT } from '../listFilters';
+import { getParamsBySegment } from '../listFilters';
 
 /** The route parameter `shouldFocusSearch` focuses the search field once. */
 export function ReservationListScreen({ route, navigation }) {
@@ -27,10 +29,13 @@ export function ReservationListScreen({ route, navigation }) {
   const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
   const [isOverviewOpen, setIsOverviewOpen] = useState(false);
-  const [segment, setSegment] = useState('all');
+  const [chosenSegment, setChosenSegment] = useState('upcoming');
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
+  const paramsBySegment = getParamsBySegment(useToday());
   const listFilters = useListFilters();
   const hasFilters = listFilters.activeCount > 0;
-  const params = { ...listFilters.params, ...PARAMS_BY_SEGMENT[segment], q: searchText };
+  const segment = hasFilters || searchText ? 'all' : chosenSegment;
+  const params = { ...listFilters.params, ...paramsBySegment[segment], q: searchText };
   const listQuery = useReservationListQuery(params);
   useRefetchOnFocus(listQuery);
 
@@ -49,6 +54,14 @@ export function ReservationListScreen({ route, navigation }) {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [serializedParams]);
+
+  function chooseSegment(nextSegment) {
+    setChosenSegment(nextSegment);
+    if (nextSegment === 'all') return;
+    listFilters.clearFilters();
+    setSearchText('');
+    setSearchFieldKey(searchFieldKey + 1);
+  }
 
   const header = (
     <PropertyHeader
@@ -79,19 +92,32 @@ export function ReservationListScreen({ route, navigation }) {
     <Screen header={header} dataUpdatedAt={listQuery.dataUpdatedAt}>
       <View style={styles.search}>
         <SearchField
+          key={searchFieldKey}
           ref={searchInputRef}
           placeholder={t('reservations.searchPlaceholder')}
           onSearch={setSearchText}
         />
         <SegmentedControl
           label={t('reservations.segments.label')}
-          options={Object.keys(PARAMS_BY_SEGMENT).map((value) => ({
+          options={Object.keys(paramsBySegment).map((value) => ({
             value,
             label: t(`reservations.segments.${value}`),
           }))}
           value={segment}
-          onChange={setSegment}
+          onChange={chooseSegment}
         />
+        {segment === 'unpaid' && (
+          <TextButton
+            icon="cash-refund"
+            label={t('reservations.refundsDue')}
+            onPress={() =>
+              navigation.navigate('FilteredReservations', {
+                title: t('reservations.refundsDue'),
+                filters: { hasRefundDue: true },
+              })
+            }
+          />
+        )}
       </View>
       <FilterBar
         listFilters={listFilters}
@@ -103,6 +129,7 @@ export function ReservationListScreen({ route, navigation }) {
         ref={listRef}
         listQuery={listQuery}
         filters={params}
+        hasDateHeadings={segment === 'upcoming' && !listQuery.isPlaceholderData}
         emptyState={emptyState}
       />
       <NewReservationButton />

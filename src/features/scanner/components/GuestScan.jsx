@@ -8,7 +8,7 @@ import { CameraStep } from './CameraStep';
 import { ScannedGuestForm } from './ScannedGuestForm';
 import { ScannerLayout } from './ScannerLayout';
 import { Button, EmptyState, Notice, NoticeButton } from '../../../components';
-import { canAddGuest, getPartySize } from '../../../utils/guestList';
+import { canAddGuest, countUnlistedGuests, getPartySize } from '../../../utils/guestList';
 import { NewGuestForm } from '../../guests/components/NewGuestForm';
 import { getNewGuestValues, getNextGuestValues } from '../../guests/guestForm';
 import { useCameraStatus } from '../hooks/useCameraStatus';
@@ -17,6 +17,7 @@ import { useCameraStatus } from '../hooks/useCameraStatus';
 export function GuestScan({ reservation, previousGuest, isCheckingIn, onAddNext }) {
   const { t } = useTranslation();
   const { status, reportFailure } = useCameraStatus();
+  const navigation = useNavigation();
   const [result, setResult] = useState(null);
   const [isManual, setIsManual] = useState(false);
   // Saving adds this guest to `reservation` while the form is still on screen.
@@ -32,10 +33,14 @@ export function GuestScan({ reservation, previousGuest, isCheckingIn, onAddNext 
     position: initialReservation.guests.length + 1,
     partySize: getPartySize(reservation),
   });
+  // The detail's main button leads on to check-in, registration and payment.
+  const openNextStep = () =>
+    navigation.popTo('ReservationDetail', { reservationId: reservation.id });
   const formProps = {
     reservation,
     isCheckingIn,
     onAddNext,
+    onDone: countUnlistedGuests(initialReservation) === 1 ? openNextStep : undefined,
     addNextLabel: lacksCamera ? undefined : t('scanner.scanNext'),
   };
   const manualValues = previousGuest
@@ -104,7 +109,7 @@ function CameraNotice({ status }) {
 function ClosedGuestList({ reservation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isComplete = reservation.isSold;
+  const isComplete = !reservation.isCancelled;
   return (
     <ScannerLayout>
       <EmptyState

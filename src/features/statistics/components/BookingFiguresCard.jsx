@@ -20,7 +20,11 @@ export function BookingFiguresCard({ statistics, period }) {
   const describeLastYear = (formatFigure) =>
     comparison && t('statistics.lastYearValue', { value: formatFigure(comparison) });
   const openCancelledReservations = () =>
-    openReservations(t('statistics.cancelledTitle'), { isSold: false, status: ['cancelled'] });
+    openReservations(t('statistics.cancelledTitle'), {
+      isSold: false,
+      isOption: false,
+      status: ['cancelled'],
+    });
 
   return (
     <RowsCard title={t('statistics.bookingsTitle')}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,9 @@ import {
   Column,
   EmptyState,
   HeaderButton,
+  IconTile,
+  ListCard,
+  ListRow,
   QueryContent,
   Skeleton,
   SkeletonCard,
@@ -76,10 +80,28 @@ function UnitList({ units, onRefresh }) {
           {t('units.activeCount', { count: units.filter((unit) => unit.active).length })}
         </Text>
       }
+      ListFooterComponent={units.length > 1 && <UnitGroupsLink />}
+      ListFooterComponentStyle={styles.footer}
       refreshControl={refreshControl}
+
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+function UnitGroupsLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="select-group" tint="blue" />}
+        title={t('units.groups.title')}
+        subtitle={t('units.groups.hint')}
+        onPress={() => navigation.navigate('UnitGroups')}
+      />
+    </ListCard>
   );
 }
 
@@ -93,4 +115,7 @@ function UnitListSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  footer: { marginTop: spacing.xl },
+});

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Hatching } from './Hatching';
 import { useTheme } from '../../../../theme';
 
 /**
@@ -15,7 +16,11 @@ export function StayShape({ status, width, height, slant, isStartCut, isEndCut }
   const right = width + (isEndCut ? slant : slant / 2);
   const transform = [{ skewX: `${-Math.atan(slant / height)}rad` }];
   return (
-    <View style={[styles.bar, { left, width: right - left, height, backgroundColor, transform }]} />
+    <View style={[styles.bar, { left, width: right - left, height, backgroundColor, transform }]}>
+      {status === 'tentative' && (
+        <Hatching width={right - left} height={height} color="optionHatching" lineWidth={3} />
+      )}
+    </View>
   );
 }
 

@@ -1,10 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu } from './ActionMenu';
-import { CheckOutForm } from './CheckOutForm';
-import { ConflictSummary } from './ConflictSummary';
-import { NoShowForm } from './NoShowForm';
 import {
   Button,
   Column,
@@ -20,18 +17,29 @@ import {
 import { composeEmail, composeTextMessage } from '../../../../components/contactLinks';
 import { useReservationQuery } from '../../../../queries/reservations';
 import { useCurrentProperty } from '../../../../session/currentProperty';
+import { useToday } from '../../../../session/useToday';
 import { spacing } from '../../../../theme';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { joinDetails } from '../../../../utils/text';
 import { CancellationFeeForm } from '../../../billing/components/CancellationFeeForm';
 import { CancellationWarning } from '../../../registration/components/CancellationWarning';
 import { describeCancellationEffect } from '../../actionConfirmations';
+import { canRestoreBooking } from '../../reservationActions';
+import { ExtendHoldForm } from '../form/HoldFields';
+import { RefusalNotice } from '../RefusalNotice';
+import { ActionMenu } from './ActionMenu';
+import { AddNightForm } from './AddNightForm';
+import { CheckOutForm } from './CheckOutForm';
+import { ConflictSummary } from './ConflictSummary';
+import { NoShowForm } from './NoShowForm';
 
 const CONTENTS_BY_NAME = {
   menu: ActionMenu,
   check_out: CheckOutForm,
   cancel: PaidCancellationForm,
   no_show: NoShowForm,
+  add_night: AddNightForm,
+  extend_hold: ExtendHoldForm,
   message: MessageOptions,
   rebooking: RebookingOffer,
   conflict: ConflictSummary,
@@ -101,18 +109,38 @@ function PaidCancellationForm({ reservation, actions }) {
   );
 }
 
-function RebookingOffer({ reservation, resultMessage, actions, onClose }) {
+function RebookingOffer({ reservation, resultMessage, error, actions, onClose }) {
   const { t } = useTranslation();
+  const today = useToday();
+  // A retry after a lost response needs the button, although the booking is restored by then.
+  const [canRestore] = useState(canRestoreBooking(reservation, today));
+  const restoreBooking = (fields) => actions.changeStatus('rebook', reservation, fields);
+  const openForm = () => actions.runAction('book_other_stay', reservation);
   return (
     <>
-      <Notice tint="green" title={resultMessage} />
-      <Text color="textSecondary">{t('reservations.rebooking.message')}</Text>
+      {resultMessage && <Notice tint="green" title={resultMessage} />}
+      <Text color="textSecondary">
+        {t(canRestore ? 'reservations.rebooking.restoreMessage' : 'reservations.rebooking.message')}
+      </Text>
+      <RefusalNotice
+        error={error}
+        onOverride={() => restoreBooking({ overrideRestrictions: true })}
+      />
       <Column gap="sm">
         <Button
           icon="calendar-refresh-outline"
           label={t('reservations.actions.book_again')}
-          onPress={() => actions.runAction('book_again', reservation)}
+          requiresConnection
+          isLoading={actions.pendingChange !== null}
+          onPress={canRestore ? () => restoreBooking() : openForm}
         />
+        {canRestore && (
+          <Button
+            label={t('reservations.rebooking.otherStay')}
+            variant="tinted"
+            onPress={openForm}
+          />
+        )}
         <Button label={t('reservations.rebooking.decline')} variant="neutral" onPress={onClose} />
       </Column>
     </>

@@ -1,25 +1,50 @@
 import { useTranslation } from 'react-i18next';
 
-import { BottomBar, Button } from '../../../../components';
+import { BottomBar, Button, ButtonRow } from '../../../../components';
+import { useCurrentProperty } from '../../../../session/currentProperty';
+import { useToday } from '../../../../session/useToday';
+import { getBalanceState } from '../../../../utils/balances';
 import { formatDate } from '../../../../utils/dateFormats';
+import { canAddGuest } from '../../../../utils/guestList';
+import { useRegisterGuests } from '../../../registration/hooks/useRegisterGuests';
 import { listActions } from '../../reservationActions';
 
-const NEXT_STEP_NAMES = ['check_in', 'check_out', 'book_again'];
+const STATUS_STEP_NAMES = ['confirm', 'check_in', 'check_out', 'book_again'];
+
+/** Returns the desk's task that comes before the status change `statusStepName`, if there is one. */
+function findOpenTask(reservation, statusStepName, property, today) {
+  const isStaying = statusStepName === 'check_out' && reservation.departure > today;
+  const isUnsent = (guest) => guest.registrationStatus === 'not_sent' && !guest.registrationPending;
+  if ((statusStepName === 'check_in' || isStaying) && canAddGuest(reservation)) return 'scan_id';
+  if (isStaying && property.registrationEnabled && reservation.guests.some(isUnsent))
+    return 'register';
+  const isDue = getBalanceState(reservation).name === 'due';
+  return isDue && (isStaying || reservation.status === 'checked_out') ? 'record_payment' : null;
+}
 
 export function NextStepBar({ reservation, actions }) {
   const { t } = useTranslation();
-  const nextStep = listActions(reservation).find(({ name }) => NEXT_STEP_NAMES.includes(name));
+  const property = useCurrentProperty();
+  const today = useToday();
+  const step = listActions(reservation).find(({ name }) => STATUS_STEP_NAMES.includes(name));
+  const taskName = findOpenTask(reservation, step?.name, property, today);
   return (
     <BottomBar>
-      {nextStep ? (
-        <Button
-          icon={nextStep.icon}
-          label={t(`reservations.actions.${nextStep.name}`)}
-          requiresConnection
-          disabled={actions.isPaused && actions.pendingChange === null}
-          isLoading={actions.pendingChange !== null}
-          onPress={() => actions.runAction(nextStep.name, reservation)}
-        />
+      {step ? (
+        <ButtonRow>
+          <Button
+            icon={taskName ? undefined : step.icon}
+            label={t(`reservations.actions.${step.name}`)}
+            variant={taskName ? 'tinted' : 'primary'}
+            requiresConnection
+            disabled={actions.isPaused && actions.pendingChange === null}
+            isLoading={actions.pendingChange !== null}
+            onPress={() => actions.runAction(step.name, reservation)}
+          />
+          {taskName && (
+            <TaskButton taskName={taskName} reservation={reservation} actions={actions} />
+          )}
+        </ButtonRow>
       ) : (
         <Button
           icon="calendar-clock-outline"
@@ -30,5 +55,30 @@ export function NextStepBar({ reservation, actions }) {
         />
       )}
     </BottomBar>
+  );
+}
+
+const ICONS_BY_TASK = {
+  scan_id: 'line-scan',
+  register: 'shield-check-outline',
+  record_payment: 'cash',
+};
+
+function TaskButton({ taskName, reservation, actions }) {
+  const { t } = useTranslation();
+  const registration = useRegisterGuests(reservation);
+  return (
+    <Button
+      icon={ICONS_BY_TASK[taskName]}
+      label={t(`reservations.tasks.${taskName}`, {
+        position: reservation.guests.length + 1,
+        amount: getBalanceState(reservation).amount,
+      })}
+      requiresConnection
+      isLoading={registration.isPending}
+      onPress={() =>
+        taskName === 'register' ? registration.mutate() : actions.runAction(taskName, reservation)
+      }
+    />
   );
 }

@@ -7,16 +7,20 @@ import {
   Card,
   Column,
   DateRangeSummary,
+  Divider,
   IconLabel,
   ReservationStatusPill,
   Row,
   Text,
+  TextButton,
 } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { getCountryFlag, getCountryName } from '../../../../utils/countries';
+import { formatTimeOfDay } from '../../../../utils/dateFormats';
 import { joinDetails } from '../../../../utils/text';
+import { BalanceRow } from '../../../billing/components/BalanceRows';
 
-export function StayCard({ reservation }) {
+export function StayCard({ reservation, actions }) {
   const { t } = useTranslation();
   const { guestCountry, adults, children, segments } = reservation;
   const isSplit = segments.length > 1;
@@ -29,7 +33,7 @@ export function StayCard({ reservation }) {
     <Card>
       <Row gap="md">
         <Avatar name={reservation.mainGuestName} />
-        <Row isFlexible isSpread isWrapping style={styles.heading}>
+        <Row isFlexible isSpread isWrapping style={styles.wrappingRow}>
           <Column style={styles.guest}>
             <Text role="heading" variant="section">
               {reservation.mainGuestName}
@@ -49,13 +53,34 @@ export function StayCard({ reservation }) {
         endDate={reservation.departure}
       />
       {isSplit && <StaySegments segments={segments} />}
-      <Row isSpread>
+      <Row isSpread isWrapping style={styles.wrappingRow}>
         {!isSplit && <IconLabel icon="door" text={reservation.unitName} />}
         <IconLabel icon="account-multiple-outline" text={party.join(', ')} />
+        {reservation.isActive && (
+          <TextButton
+            label={t('reservations.actions.add_night')}
+            isInline
+            requiresConnection
+            onPress={() => actions.runAction('add_night', reservation)}
+          />
+        )}
       </Row>
+      {reservation.arrivalTime && reservation.isActive && reservation.status !== 'checked_in' && (
+        <IconLabel
+          icon="clock-outline"
+          text={t('reservations.detail.arrivalTime', {
+            time: formatTimeOfDay(reservation.arrivalTime),
+          })}
+        />
+      )}
+      <Divider />
+      <BalanceRow reservation={reservation} />
     </Card>
   );
 }
 
 // The status moves below a name that would otherwise have to wrap beside it.
-const styles = StyleSheet.create({ heading: { rowGap: spacing.xs }, guest: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  wrappingRow: { rowGap: spacing.xs },
+  guest: { maxWidth: '100%' },
+});

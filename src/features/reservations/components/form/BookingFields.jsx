@@ -1,8 +1,17 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChipField, QueryContent, SkeletonBlock, TextField } from '../../../../components';
+import {
+  Card,
+  ChipField,
+  QueryContent,
+  SelectField,
+  SkeletonBlock,
+  TextField,
+} from '../../../../components';
 import { useChannelsQuery } from '../../../../queries/channels';
+import { formatTimeOfDay } from '../../../../utils/dateFormats';
 import { buildNameOptions } from '../../../../utils/options';
 
 export function BookingFields({ form, priceField }) {
@@ -41,6 +50,8 @@ export function BookingFields({ form, priceField }) {
         />
       )}
       {priceField}
+      <ArrivalTimeField control={control} />
+
       <TextField
         control={control}
         name="note"
@@ -49,5 +60,31 @@ export function BookingFields({ form, priceField }) {
         multiline
       />
     </Card>
+  );
+}
+
+const HALF_HOURS = Array.from({ length: 48 }, (_, index) => {
+  // The list starts at noon, because most guests arrive in the afternoon.
+  const hour = (12 + Math.floor(index / 2)) % 24;
+  return `${String(hour).padStart(2, '0')}:${index % 2 ? '30' : '00'}:00`;
+});
+
+function ArrivalTimeField({ control }) {
+  const { t } = useTranslation();
+  const options = useMemo(
+    () => [
+      { value: null, label: t('reservationForm.notKnown') },
+      ...HALF_HOURS.map((value) => ({ value, label: formatTimeOfDay(value) })),
+    ],
+    [t],
+  );
+  return (
+    <SelectField
+      control={control}
+      name="arrivalTime"
+      label={t('reservationForm.arrivalTime')}
+      placeholder={t('payments.optional')}
+      options={options}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { PriceProposal } from './PriceProposal';
@@ -9,7 +10,7 @@ import { PostponementWarning } from '../../../registration/components/Cancellati
 import { usePriceAcceptance } from '../../hooks/usePriceAcceptance';
 import { RefusalNotice } from '../RefusalNotice';
 
-/** `onSave` is called with `overrideRestrictions`. `refusal` is the error of the last save. */
+/** `onSave` takes further request fields. `refusal` is the error of the last save. */
 export function EditReservationFooter({ form, mutation, reservation, refusal, onSave }) {
   const { control } = form;
   const selection = useStayQuote();
@@ -28,14 +29,20 @@ export function EditReservationFooter({ form, mutation, reservation, refusal, on
     unitId !== reservation.unitId;
   // Saving waits for the quote, so that the user sees the new price first.
   const isQuoting = hasStayChanged && (query.isLoading || query.isPlaceholderData);
+  const stayKey = [arrival, departure, unitId].join();
+  const [declinedStayKey, setDeclinedStayKey] = useState(null);
   const hasProposal =
     hasStayChanged &&
+    stayKey !== declinedStayKey &&
     !isQuoting &&
     selectedQuote?.isBookable &&
     totalPrice !== null &&
     Number(selectedQuote.totalPrice) !== Number(totalPrice);
-  const stayKey = [arrival, departure, unitId].join();
+
   const { acceptPrice, isReverted } = usePriceAcceptance(form, stayKey);
+
+  const saveChanges = (overrideRestrictions) =>
+    onSave({ ...selection.alternativeFields, overrideRestrictions });
 
   return (
     <>
@@ -45,20 +52,21 @@ export function EditReservationFooter({ form, mutation, reservation, refusal, on
       )}
       {hasProposal && (
         <PriceProposal
-          key={stayKey}
           currentPrice={totalPrice}
           proposedPrice={selectedQuote.totalPrice}
           currency={reservation.currency}
           onAccept={() => acceptPrice(selectedQuote.totalPrice)}
+          onDecline={() => setDeclinedStayKey(stayKey)}
         />
       )}
       <PostponementWarning reservation={reservation} arrival={arrival} />
-      <RefusalNotice error={refusal} onOverride={() => onSave(true)} />
+      <RefusalNotice error={refusal} onOverride={() => saveChanges(true)} />
       <SaveBar
         control={control}
         totalPrice={totalPrice}
+        disabled={hasProposal}
         isLoading={mutation.isPending || isQuoting}
-        onPress={() => onSave(false)}
+        onPress={() => saveChanges(false)}
       />
     </>
   );

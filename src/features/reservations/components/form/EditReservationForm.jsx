@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Alternatives } from './Alternatives';
 import { BookingFields } from './BookingFields';
 import { ConflictSheet } from './ConflictSheet';
 import { EditReservationFooter } from './EditReservationFooter';
@@ -25,12 +26,17 @@ import { joinDetails } from '../../../../utils/text';
 import { useEditReservationForm } from '../../hooks/useEditReservationForm';
 import { SUGGESTION_CLEARANCE } from '../../reservationForm';
 
-export function EditReservationForm({ initialReservation }) {
+export function EditReservationForm({ initialReservation, proposedDeparture }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const edit = useEditReservationForm(initialReservation);
   const { form, mutation, reservation } = edit;
   const [isMergeUnsaved, setIsMergeUnsaved] = useState(false);
+
+  const { setValue } = form;
+  useEffect(() => {
+    if (proposedDeparture) setValue('departure', proposedDeparture, { shouldDirty: true });
+  }, [proposedDeparture, setValue]);
 
   useAfterSuccess(mutation, () => {
     showSuccessToast(t('reservationForm.changesSaved'));
@@ -42,9 +48,9 @@ export function EditReservationForm({ initialReservation }) {
     edit.keepOwnChanges();
   }
 
-  function saveChanges(overrideRestrictions) {
+  function saveChanges(requestFields) {
     setIsMergeUnsaved(false);
-    return edit.saveChanges(overrideRestrictions);
+    return edit.saveChanges(requestFields);
   }
 
   const footer = (
@@ -64,11 +70,12 @@ export function EditReservationForm({ initialReservation }) {
     <StayQuoteProvider control={form.control} mutation={mutation} reservation={reservation}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <FormLayout focusClearance={SUGGESTION_CLEARANCE} footer={footer}>
-        {reservation.isSold ? (
-          <StayFields key={reservation.version} control={form.control} reservation={reservation} />
-        ) : (
+        {reservation.isCancelled ? (
           <ReadOnlyStay reservation={reservation} />
+        ) : (
+          <StayFields key={reservation.version} control={form.control} reservation={reservation} />
         )}
+        <Alternatives form={form} mutation={mutation} />
         <MainGuestFields form={form} />
         <BookingFields
           form={form}

@@ -35,6 +35,8 @@ export function NewReservationFooter({ form, mutation }) {
     const sendValues = (values) =>
       mutation.mutate({
         ...values,
+        ...selection.alternativeFields,
+
         unitId: shownQuote.unitId,
         totalPrice,
         overrideRestrictions,

@@ -8,6 +8,7 @@ import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { SurchargeHint } from '../../../billing/components/SurchargeHint';
+import { useSurchargedStay } from '../../hooks/useSurchargedStay';
 
 /** Shows the quoted price while `totalPrice` is null, and offers it once the user has typed one. */
 export function PriceField({ form }) {
@@ -50,11 +51,7 @@ export function PriceField({ form }) {
 }
 
 function Surcharges({ control, unitId }) {
-  const [arrival, departure, adults, children, channelId] = useWatch({
-    control,
-    name: ['arrival', 'departure', 'adults', 'children', 'channelId'],
-  });
-  return <SurchargeHint stay={{ unitId, arrival, departure, adults, children, channelId }} />;
+  return <SurchargeHint stay={useSurchargedStay(control, unitId)} />;
 }
 
 const styles = StyleSheet.create({ resetButton: { alignSelf: 'flex-start' } });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +5,7 @@ import { Notice, Row, TextButton } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
 
-/** Offers the rates' price, until the user accepts or declines it. */
+/** Offers the rates' price instead of the current one. */
 export function PriceProposal({
   title,
   currentPrice,
@@ -16,8 +15,6 @@ export function PriceProposal({
   onDecline,
 }) {
   const { t } = useTranslation();
-  const [isDeclined, setIsDeclined] = useState(false);
-  if (isDeclined) return null;
 
   const price = formatMoney(proposedPrice, currency);
   const keptPrice = formatMoney(currentPrice, currency);
@@ -37,7 +34,7 @@ export function PriceProposal({
         <TextButton
           label={t('reservationForm.proposal.decline', { price: keptPrice })}
           color="blue"
-          onPress={onDecline ?? (() => setIsDeclined(true))}
+          onPress={onDecline}
         />
       </Row>
     </Notice>

@@ -1,18 +1,21 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PartyFields } from './PartyFields';
+import { RoomList } from './RoomList';
 import { UnitField } from './UnitField';
-import { Card, DateRangeField, FieldRow, Notice, StepperField } from '../../../../components';
-import { MAX_GUESTS_PER_UNIT } from '../../../../config/limits';
+import { Card, DateRangeField, MonthGrid, Notice } from '../../../../components';
+import { useFullNightsQuery } from '../../../../queries/availability';
 import { useToday } from '../../../../session/useToday';
 import { formatDate } from '../../../../utils/dateFormats';
 import { findLastKeptSegment } from '../../reservationForm';
 
 /** `reservation` is the stored reservation when one is edited. */
-export function StayFields({ control, reservation }) {
+export const StayFields = memo(function StayFields({ control, reservation }) {
   const { t } = useTranslation();
   const today = useToday();
-  const arrival = useWatch({ control, name: 'arrival' });
+  const [arrival, rooms] = useWatch({ control, name: ['arrival', 'rooms'] });
   return (
     <Card title={t('reservationForm.stay')}>
       <DateRangeField
@@ -22,32 +25,33 @@ export function StayFields({ control, reservation }) {
         label={t('reservationForm.dates')}
         kind="stay"
         today={today}
+        renderMonth={
+          reservation ? undefined : (props) => <StayMonth control={control} {...props} />
+        }
       />
       {arrival < today && arrival !== reservation?.arrival && (
         <Notice tint="amber" icon="history" message={t('reservationForm.pastArrival')} />
       )}
-      <FieldRow>
-        <StepperField
-          control={control}
-          name="adults"
-          label={t('reservationForm.adults')}
-          min={1}
-          max={MAX_GUESTS_PER_UNIT}
-        />
-        <StepperField
-          control={control}
-          name="children"
-          label={t('reservationForm.children')}
-          min={0}
-          max={MAX_GUESTS_PER_UNIT}
-        />
-      </FieldRow>
-      <UnitField control={control} reservation={reservation} />
+      {rooms ? (
+        <RoomList control={control} />
+      ) : (
+        <>
+          <PartyFields control={control} />
+          <UnitField control={control} reservation={reservation} />
+        </>
+      )}
       {reservation?.segments.length > 1 && (
         <MovedStayNotice control={control} reservation={reservation} />
       )}
     </Card>
   );
+});
+
+/** Marks the nights on which no unit for the form's party is free. */
+function StayMonth({ control, ...gridProps }) {
+  const [adults, children, rooms] = useWatch({ control, name: ['adults', 'children', 'rooms'] });
+  const { data: fullDates } = useFullNightsQuery(gridProps.month, rooms ? 1 : adults + children);
+  return <MonthGrid {...gridProps} fullDates={fullDates} />;
 }
 
 /** Says to which nights of a stay in several units the chosen unit applies. */

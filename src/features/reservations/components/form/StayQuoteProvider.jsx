@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { MAX_NIGHT_COUNT } from '../../../../config/limits';
 import { useAvailabilityQuery } from '../../../../queries/availability';
 import { countDaysBetween } from '../../../../utils/dates';
+import { useAlternativeSelection } from '../../hooks/useAlternativeSelection';
 import { useQuoteSelection } from '../../hooks/useQuoteSelection';
 import { findLastKeptSegment, proposeQuote } from '../../reservationForm';
 
@@ -31,17 +32,20 @@ export function StayQuoteProvider({ control, mutation, reservation, children }) 
       select: (quotes) => quotes.filter((quote) => resolveUnitId(quote.unitId) === quote.unitId),
     },
   );
-  const selection = useQuoteSelection(availabilityQuery, {
+  const quoteSelection = useQuoteSelection(availabilityQuery, {
     requestKey: [arrival, departure, partySize].join(),
     chosenUnitId: resolveUnitId(unitId),
     proposeQuote,
     mutation,
   });
 
+  const stay = { arrival, departure, adults: adultCount, children: childCount };
+  const selection = useAlternativeSelection(quoteSelection, { stay, unitId, reservation });
+
   return <StayQuoteContext value={{ ...selection, isTooLong }}>{children}</StayQuoteContext>;
 }
 
-/** Returns the result of `useQuoteSelection` for the form, and `isTooLong`. */
+/** Returns the result of `useAlternativeSelection` for the form, and `isTooLong`. */
 export function useStayQuote() {
   return useContext(StayQuoteContext);
 }

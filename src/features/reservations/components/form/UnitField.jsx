@@ -5,10 +5,14 @@ import { StyleSheet } from 'react-native';
 import { ReplacedUnitNotice } from './QuoteNotices';
 import { useStayQuote } from './StayQuoteProvider';
 import { UnitPicker } from './UnitPicker';
-import { Notice, QueryContent, Row, Skeleton, SkeletonBlock } from '../../../../components';
+import { Notice, QueryContent, Skeleton, SkeletonBlock, SwitchField } from '../../../../components';
+import { useSurchargesQuery } from '../../../../queries/bills';
 import { useToday } from '../../../../session/useToday';
 import { radii } from '../../../../theme';
+import { sumAmounts } from '../../../../utils/amounts';
 import { describeViolations } from '../../../../utils/refusalMessages';
+import { useSurchargedStay } from '../../hooks/useSurchargedStay';
+import { isAvailable } from '../../reservationForm';
 
 function hasPastNightsInUnit(reservation, today) {
   return reservation?.status === 'checked_in' && reservation.segments.at(-1).arrival < today;
@@ -23,6 +27,13 @@ export function UnitField({ control, reservation }) {
   } = useController({ control, name: 'unitId' });
   const selection = useStayQuote();
   const { query, quotes, selectedQuote, isTooLong } = selection;
+  const surcharges = useSurchargesQuery(useSurchargedStay(control, quotes[0]?.unitId), {
+    enabled: !reservation && quotes.length > 0,
+  }).data?.amountsByUnit;
+  const addSurcharges = (quote) => ({
+    ...quote,
+    totalPrice: sumAmounts([quote.totalPrice, surcharges?.[quote.unitId] ?? '0']),
+  });
   if (isTooLong) return <Notice tint="amber" message={t('fieldErrors.invalid_night_count')} />;
 
   return (
@@ -31,7 +42,9 @@ export function UnitField({ control, reservation }) {
         <>
           <UnitPicker
             ref={ref}
-            quotes={quotes}
+            quotes={quotes.map(addSurcharges)}
+            hint={surcharges?.[selectedQuote?.unitId] > 0 && t('reservationForm.wholePrices')}
+
             selectedUnitId={selectedQuote?.unitId}
             onChange={field.onChange}
             error={fieldState.error}
@@ -44,11 +57,20 @@ export function UnitField({ control, reservation }) {
               message={t('reservationForm.movesPastNights', { unitName: reservation.unitName })}
             />
           )}
-          {!quotes.some((quote) => quote.isBookable) && (
+          {!quotes.some(isAvailable) && !selection.alternativeParams && (
             <Notice tint="amber" message={t('reservationForm.noFreeUnit')} />
           )}
+
           {selectedQuote?.isBookable && selectedQuote.violations.length > 0 && (
             <Notice tint="amber" message={describeViolations(selectedQuote.violations)} />
+          )}
+          {selectedQuote?.unitGroupId && (
+            <SwitchField
+              control={control}
+              name="isPinned"
+              label={t('reservationForm.isPinned')}
+              hint={t('reservationForm.isPinnedHint')}
+            />
           )}
         </>
       )}
@@ -60,11 +82,9 @@ function UnitFieldSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock width={90} height={12} />
-      <Row>
-        {[0, 1, 2].map((index) => (
-          <SkeletonBlock key={index} width={92} height={54} radius={radii.control} />
-        ))}
-      </Row>
+      {[0, 1, 2].map((index) => (
+        <SkeletonBlock key={index} height={40} radius={radii.control} />
+      ))}
     </Skeleton>
   );
 }

@@ -1,23 +1,22 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 
 import { describeQuote, UnitOption } from './UnitOption';
-import { Field, OptionSheet, TextButton } from '../../../../components';
+import { Column, Field, OptionSheet, TextButton } from '../../../../components';
 import { playSelectionHaptic } from '../../../../device/haptics';
 import { useSheetState } from '../../../../hooks/useSheetState';
 import { useCurrentProperty } from '../../../../session/currentProperty';
-import { spacing } from '../../../../theme';
+import { isAvailable } from '../../reservationForm';
 
 const MAX_UNITS_WITHOUT_SHEET = 3;
 
-/** Puts `pinnedUnitId` first and the bookable units next, keeping the display order otherwise. */
+/** Puts `pinnedUnitId` first and the available units next, keeping the display order otherwise. */
 function sortQuotes(quotes, pinnedUnitId) {
-  const getRank = (quote) => (quote.unitId === pinnedUnitId ? 0 : 2 - Number(quote.isBookable));
+  const getRank = (quote) => (quote.unitId === pinnedUnitId ? 0 : 2 - Number(isAvailable(quote)));
   return [...quotes].sort((first, second) => getRank(first) - getRank(second));
 }
 
-/** A unit that is selected other than by a press in the row is pinned, so that it is in view. */
+/** A unit that is selected other than by a press in the list is pinned, so that it is in view. */
 function usePinnedUnitId(selectedUnitId, pressedUnitId) {
   const [pinnedUnitId, setPinnedUnitId] = useState(selectedUnitId);
   const [previousUnitId, setPreviousUnitId] = useState(selectedUnitId);
@@ -28,22 +27,16 @@ function usePinnedUnitId(selectedUnitId, pressedUnitId) {
   return pinnedUnitId;
 }
 
-/** A row of units with their prices, and a sheet of all units. */
-export function UnitPicker({ ref, quotes, selectedUnitId, onChange, error }) {
+/** The first units with their prices, and a sheet of all units. */
+export function UnitPicker({ ref, quotes, selectedUnitId, onChange, hint, error }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
-  const listRef = useRef(null);
   // `hasSheet` defers building the options, which formats one price per unit.
   const { subject: hasSheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
   const [pressedUnitId, setPressedUnitId] = useState(null);
   const pinnedUnitId = usePinnedUnitId(selectedUnitId, pressedUnitId);
-  const sortedQuotes = sortQuotes(quotes, pinnedUnitId);
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0 });
-  }, [pinnedUnitId]);
-
-  function selectFromRow(unitId) {
+  function selectFromList(unitId) {
     playSelectionHaptic();
     setPressedUnitId(unitId);
     onChange(unitId);
@@ -52,14 +45,13 @@ export function UnitPicker({ ref, quotes, selectedUnitId, onChange, error }) {
   function selectFromSheet(unitId) {
     setPressedUnitId(null);
     onChange(unitId);
-    listRef.current.scrollToOffset({ offset: 0 });
   }
 
   return (
     <Field
       ref={ref}
       label={t('reservationForm.freeUnitCount', {
-        count: quotes.filter((quote) => quote.isBookable).length,
+        count: quotes.filter(isAvailable).length,
       })}
       action={
         quotes.length > MAX_UNITS_WITHOUT_SHEET && (
@@ -70,29 +62,21 @@ export function UnitPicker({ ref, quotes, selectedUnitId, onChange, error }) {
           />
         )
       }
+      hint={hint}
       error={error}
     >
-      <FlatList
-        ref={listRef}
-        role="radiogroup"
-        aria-label={t('reservationForm.unit')}
-        horizontal
-        data={sortedQuotes}
-        keyExtractor={(quote) => quote.unitId}
-        renderItem={({ item }) => (
-          <UnitOption
-            quote={item}
-            isSelected={item.unitId === selectedUnitId}
-            onPress={() => selectFromRow(item.unitId)}
-          />
-        )}
-        initialNumToRender={5}
-        windowSize={5}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
-      />
+      <Column role="radiogroup" aria-label={t('reservationForm.unit')} gap="sm">
+        {sortQuotes(quotes, pinnedUnitId)
+          .slice(0, MAX_UNITS_WITHOUT_SHEET)
+          .map((quote) => (
+            <UnitOption
+              key={quote.unitId}
+              quote={quote}
+              isSelected={quote.unitId === selectedUnitId}
+              onPress={() => selectFromList(quote.unitId)}
+            />
+          ))}
+      </Column>
       {hasSheet && (
         <OptionSheet
           isOpen={isSheetOpen}
@@ -110,8 +94,3 @@ export function UnitPicker({ ref, quotes, selectedUnitId, onChange, error }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg },
-  listContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
-});

@@ -8,7 +8,7 @@ export function NoReservationsState({ segment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canImportReservations = useHasPermission('import_reservations');
-  if (segment !== 'all') {
+  if (!['upcoming', 'all'].includes(segment)) {
     return (
       <EmptyState
         icon="check"
@@ -20,7 +20,7 @@ export function NoReservationsState({ segment }) {
   return (
     <EmptyState
       icon="book-open-page-variant-outline"
-      title={t('reservations.emptyTitle')}
+      title={t('reservations.emptyTitle', { context: segment })}
       message={t('reservations.emptyMessage')}
     >
       <Button

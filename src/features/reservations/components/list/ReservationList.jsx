@@ -19,8 +19,11 @@ import {
 import { useRefreshControl } from '../../../../hooks/useRefreshControl';
 import { listCachedReservations } from '../../../../queries/reservations';
 import { useCurrentProperty } from '../../../../session/currentProperty';
+import { useToday } from '../../../../session/useToday';
 import { useIsOffline } from '../../../../stores/connectionStore';
 import { spacing } from '../../../../theme';
+import { formatDate } from '../../../../utils/dateFormats';
+import { countDaysBetween } from '../../../../utils/dates';
 import { BalanceTotal } from '../../../billing/components/BalanceTotal';
 import { matchesFilters } from '../../cachedReservations';
 import { useReservationActions } from '../../hooks/useReservationActions';
@@ -28,9 +31,10 @@ import { useReservationActions } from '../../hooks/useReservationActions';
 const CARD_COUNT = 6;
 
 /** Every state of `useReservationListQuery(filters)`. `ref` is that of the FlashList. */
-export function ReservationList({ ref, listQuery, filters, emptyState }) {
+export function ReservationList({ ref, listQuery, filters, hasDateHeadings, emptyState }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(listQuery.refetch);
+  const { timeZone } = useCurrentProperty();
   const actions = useReservationActions();
   const offlineMatches = useOfflineMatches(listQuery, filters);
 
@@ -50,8 +54,17 @@ export function ReservationList({ ref, listQuery, filters, emptyState }) {
         ref={ref}
         query={listQuery}
         data={reservations}
-        renderItem={({ item }) => (
-          <ReservationCard reservation={item} onLongPress={actions.openActionSheet} />
+        renderItem={({ item, index }) => (
+          <>
+            {hasDateHeadings && item.arrival !== reservations[index - 1]?.arrival && (
+              <DateHeading date={item.arrival} />
+            )}
+            <ReservationCard
+              reservation={item}
+              timeZone={timeZone}
+              onLongPress={actions.openActionSheet}
+            />
+          </>
         )}
         ListHeaderComponent={
           <Column style={styles.count}>
@@ -70,7 +83,10 @@ export function ReservationList({ ref, listQuery, filters, emptyState }) {
   return (
     <>
       {offlineMatches.length > 0 ? (
-        renderList(offlineMatches, t('reservations.offlineCount', { count: offlineMatches.length }))
+        renderList(
+          hasDateHeadings ? [...offlineMatches].reverse() : offlineMatches,
+          t('reservations.offlineCount', { count: offlineMatches.length }),
+        )
       ) : (
         <QueryContent query={listQuery} skeleton={<ReservationListSkeleton />}>
           {renderResult}
@@ -78,6 +94,16 @@ export function ReservationList({ ref, listQuery, filters, emptyState }) {
       )}
       {actions.sheets}
     </>
+  );
+}
+
+function DateHeading({ date }) {
+  const { t } = useTranslation();
+  const context = ['today', 'tomorrow'][countDaysBetween(useToday(), date)];
+  return (
+    <Text role="heading" variant="label" style={styles.heading}>
+      {t('reservations.dateHeading', { context, date: formatDate(date, 'weekdayDayMonth') })}
+    </Text>
   );
 }
 
@@ -117,6 +143,7 @@ function ReservationListSkeleton() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  count: { marginTop: spacing.xs, marginBottom: spacing.md },
+  count: { marginTop: spacing.xs, marginBottom: spacing.sm },
+  heading: { marginTop: spacing.xs, marginBottom: spacing.sm },
   skeleton: { paddingTop: spacing.xs },
 });

@@ -1,0 +1,74 @@
+import { addStaffMember, createHotelWithRooms } from '../support/api';
+import { clickAndDropResponse, getButton, getInput, getVisibleText } from '../support/app';
+import { createGroup, openGroup, startEnquiry } from '../support/enquiries';
+import { expect, test } from '../support/fixtures';
+import { addGuest } from '../support/guests';
+import { bookStay, openSheet } from '../support/reservationDetail';
+
+async function listValues(hotel, group, name) {
+  const { reservations } = await hotel.sendRequest('GET', `/reservation-groups/${group.id}`);
+  return reservations.map((reservation) => reservation[name]);
+}
+
+test('four rooms are booked at once', async ({ page }) => {
+  const hotel = await createHotelWithRooms(4);
+  await startEnquiry(page, hotel.session, [2, 4]);
+
+  await getButton(page, 'Book several units').click();
+  for (const { name } of hotel.units) await page.getByRole('checkbox', { name }).click();
+  await getInput(page, 'Name').fill('Nika Novak');
+  await getButton(page, 'Save').click();
+
+  await expect(getVisibleText(page, '€720.00 due')).toBeVisible();
+});
+
+test('a payment whose response is lost is recorded once', async ({ page, hotel }) => {
+  const group = await createGroup(hotel);
+  await openGroup(page, hotel.session, group);
+  await getButton(page, 'Record payment').click();
+  await getInput(page, 'Amount').fill('100');
+
+  await clickAndDropResponse(getButton(page, 'Save'), `/reservation-groups/${group.id}/payments`);
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Novak wedding' })).toBeVisible();
+  expect(await listValues(hotel, group, 'paidAmount')).toEqual(['40.00', '60.00']);
+});
+
+test('staff check in the rooms that have a guest', async ({ page, hotel }) => {
+  const group = await createGroup(hotel);
+  await addGuest(hotel, group.reservations[1]);
+  await openGroup(page, await addStaffMember(hotel), group);
+
+  const sheet = await openSheet(page, 'Check in', 'Check in');
+  await getButton(sheet, 'Check in (1)').click();
+
+  await expect(sheet).toBeHidden();
+  expect(await listValues(hotel, group, 'status')).toEqual(['confirmed', 'checked_in']);
+});
+
+test('a cancelled room is added again', async ({ page, hotel }) => {
+  const group = await createGroup(hotel);
+  await openGroup(page, hotel.session, group);
+  const sheet = await openSheet(page, 'Cancel rooms', 'Cancel rooms');
+  await sheet.getByRole('checkbox', { name: 'Unit B' }).click();
+  await getButton(sheet, 'Cancel rooms (1)').click();
+  await expect(sheet).toBeHidden();
+
+  await getButton(page, 'Add room').click();
+  await page.getByRole('checkbox', { name: 'Unit B' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Novak wedding' })).toBeVisible();
+  expect(await listValues(hotel, group, 'status')).toEqual(['confirmed', 'confirmed', 'cancelled']);
+});
+
+test('an existing stay is linked', async ({ page, hotel }) => {
+  await bookStay(hotel, 2);
+  await openGroup(page, hotel.session, await createGroup(hotel));
+
+  const sheet = await openSheet(page, 'Link a stay', 'Link a stay');
+  await getButton(sheet, /^Lena Hoffmann/).click();
+
+  await expect(getVisibleText(page, '€900.00 due')).toBeVisible();
+});

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, CheckRow, DateField, showSuccessToast, Text } from '../../../components';
+import { useWrite } from '../../../hooks/useWrite';
+import { buildGroupAction } from '../../../queries/groups';
+import { useToday } from '../../../session/useToday';
+import { formatDateRange } from '../../../utils/dateFormats';
+import { CancellationWarning } from '../../registration/components/CancellationWarning';
+import { RefusalNotice } from '../../reservations/components/RefusalNotice';
+import { getOverallDates, listEligibleMembers, MEMBER_ACTIONS } from '../memberActions';
+
+// One tap must not cancel or dissolve a whole group.
+const ACTIONS_WITHOUT_PRESELECTION = ['cancel', 'unlink'];
+
+/** Applies `action`, a key of MEMBER_ACTIONS, to the members that the user ticks. */
+export function MemberActionForm({ group, action, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  // The rows stay after the action, so that a lost response can be retried.
+  const [members] = useState(listEligibleMembers(group, action));
+  const lacksGuest = (member) => action === 'check-in' && member.guests.length === 0;
+  const [chosenMembers, setChosenMembers] = useState(
+    ACTIONS_WITHOUT_PRESELECTION.includes(action)
+      ? []
+      : members.filter((member) => !lacksGuest(member)),
+  );
+  const { control, getValues } = useForm({ defaultValues: getOverallDates(members) });
+  const mutation = useWrite({
+    ...buildGroupAction(group.id, action),
+    onSuccess() {
+      showSuccessToast(t(`groups.actions.${action}.result`));
+      onClose();
+      if (action === 'unlink' && chosenMembers.length === members.length) navigation.goBack();
+    },
+  });
+
+  function toggleMember(member) {
+    const otherMembers = chosenMembers.filter((other) => other !== member);
+    setChosenMembers(chosenMembers.includes(member) ? otherMembers : [...otherMembers, member]);
+  }
+
+  function sendAction(overrideRestrictions) {
+    mutation.mutate({
+      members: chosenMembers.map(({ id, version }) => ({ reservationId: id, version })),
+      ...(action === 'move' && { arrival: getValues('arrival'), overrideRestrictions }),
+    });
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">{t(`groups.actions.${action}.message`)}</Text>
+      <View>
+        {members.map((member) => (
+          <CheckRow
+            key={member.id}
+            isChecked={chosenMembers.includes(member)}
+            title={member.unitName}
+            subtitle={
+              lacksGuest(member)
+                ? t('groups.noGuests')
+                : formatDateRange(member.arrival, member.departure)
+            }
+            disabled={lacksGuest(member)}
+            onPress={() => toggleMember(member)}
+          />
+        ))}
+      </View>
+      {action === 'move' && (
+        <DateField
+          control={control}
+          name="arrival"
+          label={t('groups.newArrival')}
+          today={today}
+          minDate={today}
+        />
+      )}
+      {action === 'cancel' && (
+        <CancellationWarning guests={chosenMembers.flatMap((member) => member.guests)} />
+      )}
+      <RefusalNotice error={mutation.error} onOverride={() => sendAction(true)} />
+      <Button
+        icon={MEMBER_ACTIONS[action].icon}
+        label={t(`groups.actions.${action}.submit`, { chosenCount: chosenMembers.length })}
+        requiresConnection
+        disabled={chosenMembers.length === 0}
+        isLoading={mutation.isPending}
+        onPress={() => sendAction(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,174 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BackButton,
+  BottomBar,
+  Button,
+  ButtonRow,
+  Card,
+  ChecklistRow,
+  Column,
+  DateRangeSummary,
+  Divider,
+  Icon,
+  IconLabel,
+  QueryContent,
+  ReservationStatusPill,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  SettingsGroup,
+  Sheet,
+  Skeleton,
+  SkeletonCard,
+  Text,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useSheetState } from '../../../hooks/useSheetState';
+import { useGroupQuery } from '../../../queries/groups';
+import { formatDateRange } from '../../../utils/dateFormats';
+import { getPartySize } from '../../../utils/guestList';
+import { formatMoney } from '../../../utils/numberFormats';
+import { joinDetails } from '../../../utils/text';
+import { getBalancingPayment } from '../../billing/paymentForm';
+import { GroupActions } from '../components/GroupActions';
+import { GroupBalance } from '../components/GroupBalance';
+import { MemberActionForm } from '../components/MemberActionForm';
+import { findPayer, getOverallDates, listEligibleMembers } from '../memberActions';
+
+export function GroupScreen({ route }) {
+  const { t } = useTranslation();
+  const groupQuery = useGroupQuery(route.params.groupId);
+  const refreshControl = useRefreshControl(groupQuery.refetch);
+  const { subject: action, isOpen, openSheet, closeSheet } = useSheetState();
+  const skeleton = (
+    <Skeleton>
+      <SkeletonCard rowCount={2} />
+      <SkeletonCard rowCount={4} />
+    </Skeleton>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('groups.title')} left={<BackButton />} />}
+      dataUpdatedAt={groupQuery.dataUpdatedAt}
+    >
+      <QueryContent query={groupQuery} skeleton={skeleton}>
+        {(group) => (
+          <>
+            <ScreenScrollView refreshControl={refreshControl}>
+              <GroupCard group={group} />
+              <SettingsGroup title={t('groups.rooms')}>
+                {group.reservations.map((member) => (
+                  <MemberRow key={member.id} member={member} />
+                ))}
+              </SettingsGroup>
+              <GroupActions group={group} onMemberAction={openSheet} />
+            </ScreenScrollView>
+            <NextSteps group={group} onMemberAction={openSheet} />
+            {action && (
+              <Sheet
+                isOpen={isOpen}
+                onClose={closeSheet}
+                title={t(`groups.actions.${action}.title`)}
+                subtitle={group.name}
+              >
+                <MemberActionForm key={action} group={group} action={action} onClose={closeSheet} />
+              </Sheet>
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function GroupCard({ group }) {
+  const { t } = useTranslation();
+  const stays = group.reservations.filter((member) => !member.isCancelled);
+  const { arrival, departure } = getOverallDates(stays.length > 0 ? stays : group.reservations);
+  const guestCount = stays.reduce((count, stay) => count + getPartySize(stay), 0);
+  return (
+    <Card>
+      <Column>
+        <Text role="heading" variant="section">
+          {group.name}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {joinDetails(
+            t('groups.roomCount', { count: stays.length }),
+            t('common.guestCount', { count: guestCount }),
+          )}
+        </Text>
+      </Column>
+      <DateRangeSummary kind="stay" startDate={arrival} endDate={departure} />
+      <IconLabel
+        icon="link-variant"
+        text={t('groups.payer', { name: findPayer(group).mainGuestName })}
+      />
+      <Divider />
+      <GroupBalance group={group} />
+    </Card>
+  );
+}
+
+function MemberRow({ member }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const counts = { listedCount: member.guests.length, partySize: getPartySize(member) };
+  return (
+    <ChecklistRow
+      progress={counts.listedCount / counts.partySize}
+      title={member.unitName}
+      subtitle={joinDetails(
+        formatDateRange(member.arrival, member.departure),
+        t('guests.listTitle', counts),
+      )}
+      accessory={
+        <Column gap="xs" style={styles.amount}>
+          <Text variant="label" isTabular>
+            {formatMoney(member.billAmount, member.currency)}
+          </Text>
+          {member.status !== 'confirmed' && <ReservationStatusPill status={member.status} />}
+        </Column>
+      }
+      trailing={<Icon name="chevron-right" size={22} />}
+      onPress={() => navigation.push('ReservationDetail', { reservationId: member.id })}
+    />
+  );
+}
+
+function NextSteps({ group, onMemberAction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const action = ['confirm', 'check-in'].find(
+    (name) => listEligibleMembers(group, name).length > 0,
+  );
+  const payment = getBalancingPayment(group.balance);
+  if (!action && !payment) return null;
+  return (
+    <BottomBar>
+      <ButtonRow>
+        {payment && (
+          <Button
+            label={t('payments.record', { context: payment.kind })}
+            variant={action ? 'tinted' : 'primary'}
+            requiresConnection
+            onPress={() => navigation.navigate('GroupPayment', { groupId: group.id })}
+          />
+        )}
+        {action && (
+          <Button
+            label={t(`groups.actions.${action}.title`)}
+            requiresConnection
+            onPress={() => onMemberAction(action)}
+          />
+        )}
+      </ButtonRow>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({ amount: { alignItems: 'flex-end' } });

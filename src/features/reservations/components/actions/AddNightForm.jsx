@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Notice,
+  QueryContent,
+  showSuccessToast,
+  SkeletonBlock,
+  Text,
+} from '../../../../components';
+import { useWrite } from '../../../../hooks/useWrite';
+import { useAvailabilityQuery } from '../../../../queries/availability';
+import { buildReservationUpdate } from '../../../../queries/reservationWrites';
+import { negateAmount, sumAmounts } from '../../../../utils/amounts';
+import { formatDate } from '../../../../utils/dateFormats';
+import { shiftDate } from '../../../../utils/dates';
+import { formatMoney } from '../../../../utils/numberFormats';
+import { RefusalNotice } from '../RefusalNotice';
+
+/** The content of ActionSheet that extends a stay by one night at that night's rate. */
+export function AddNightForm({ reservation: latestReservation, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // A retry, or a colleague's extension, must not lead to a second night.
+  const [reservation] = useState(latestReservation);
+  const { id, version, unitId, arrival, adults, mainGuestName, currency } = reservation;
+  const departure = shiftDate(reservation.departure, 1);
+  const mutation = useWrite({
+    ...buildReservationUpdate(id),
+    onSuccess() {
+      showSuccessToast(t('reservations.actionResults.add_night'));
+      onClose();
+    },
+  });
+  const quoteQuery = useAvailabilityQuery(
+    { arrival, departure, reservationId: id, keepEarlierUnits: true },
+    { select: (quotes) => quotes.filter((quote) => quote.unitId === unitId) },
+  );
+
+  function openForm() {
+    onClose();
+    navigation.navigate('EditReservation', { reservationId: id, departure });
+  }
+
+  function renderQuote([quote]) {
+    if (!quote?.isBookable) {
+      return (
+        <>
+          <Notice
+            tint="amber"
+            message={t('reservations.addNight.unavailable', { unitName: reservation.unitName })}
+          />
+          <Button label={t('reservations.addNight.otherWays')} onPress={openForm} />
+        </>
+      );
+    }
+    const { totalPrice } = quote;
+    const nightPrice = sumAmounts([totalPrice, negateAmount(reservation.totalPrice)]);
+    const body = { version, unitId, arrival, departure, adults, mainGuestName, totalPrice };
+    return (
+      <>
+        <Text color="textSecondary">
+          {t('reservations.addNight.message', {
+            date: formatDate(departure, 'weekdayDayMonth'),
+            price: formatMoney(totalPrice, currency),
+          })}
+        </Text>
+        <RefusalNotice
+          error={mutation.error}
+          onOverride={() => mutation.mutate({ ...body, overrideRestrictions: true })}
+        />
+        <Button
+          label={t('reservations.addNight.confirm', { price: formatMoney(nightPrice, currency) })}
+          requiresConnection
+          isLoading={mutation.isPending}
+          onPress={() => mutation.mutate(body)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <QueryContent query={quoteQuery} skeleton={<SkeletonBlock height={104} />}>
+      {renderQuote}
+    </QueryContent>
+  );
+}
