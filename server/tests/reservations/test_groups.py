@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from tests.support.bills import set_discount
 from tests.support.clients import read_body, read_error
 from tests.support.groups import build_members, create_group, post_group
 from tests.support.unit_groups import build_dates
@@ -123,6 +124,31 @@ def test_move_keeps_lengths_and_prices(hotel):
     assert list_values(hotel, group, "totalPrice") == ["150.00", "150.00"]
 
 
+def test_move_keeps_percentage_discount(hotel):
+    group = create_group(hotel, totalPrice="150", **build_dates(20, 23))
+    member = set_discount(hotel, group["reservations"][0], pct="10")
+
+    post_action(hotel, group, "move", [member], arrival="2027-06-21").raise_for_status()
+
+    discount_line = hotel.reload_reservation(member)["billLines"][-1]
+    assert discount_line == member["billLines"][-1]
+
+
+def test_move_keeps_units_of_split_stay(hotel, group):
+    later_unit = {"unitId": hotel.unit_b_id, "fromDate": "2027-06-21"}
+    stay = hotel.create_reservation(**build_dates(20, 23), laterUnit=later_unit)
+    post_to_group(hotel, group, "reservations", reservationIds=[stay["id"]]).raise_for_status()
+    members = [hotel.reload_reservation(stay)]
+
+    post_action(hotel, group, "move", members, arrival="2027-06-25").raise_for_status()
+
+    segments = hotel.reload_reservation(stay)["segments"]
+    assert [(segment["unitName"], segment["arrival"]) for segment in segments] == [
+        ("Unit A", "2027-06-25"),
+        ("Unit B", "2027-06-26"),
+    ]
+
+
 def test_overlap_of_one_member_moves_none(hotel):
     group = create_group(hotel, **build_dates(20, 23))
     hotel.create_reservation(unitId=hotel.unit_b_id, **build_dates(23, 24))
@@ -172,3 +198,13 @@ def test_rebooked_member_stays_in_group(hotel, group):
     cancellation = hotel.apply_action(group["reservations"][0], "cancel")
 
     assert hotel.apply_action(cancellation, "rebook")["groupId"] == group["id"]
+
+
+def test_rebooking_of_payer_becomes_payer(hotel, group, clock):
+    payer = hotel.reload_reservation({"id": group["payerReservationId"]})
+    clock.advance_time(minutes=1)
+
+    rebooked = hotel.apply_action(hotel.apply_action(payer, "cancel"), "rebook")
+
+    stored_group = hotel.load_resource(f"/reservation-groups/{group['id']}")
+    assert stored_group["payerReservationId"] == rebooked["id"]

@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, case, exists, or_, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
@@ -64,7 +64,8 @@ STORED_RESERVATION_QUERY = select(
     Reservation.id,
     Reservation.version,
     Reservation.reference,
-    Reservation.external_reference,
+    # The booking number of a rebooked reservation must match only its replacement.
+    case((Reservation.rebooked_as_id.is_(None), Reservation.external_reference)),
     Reservation.channel_id,
     Reservation.unit_id,
     Reservation.arrival,

@@ -1,5 +1,6 @@
 """A group with its members and their sums."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
@@ -33,12 +34,24 @@ class GroupDetail(Schema):
 async def load_group_detail(scope: PropertyScope, group: ReservationGroup) -> GroupDetail:
     details = await load_details(scope, await load_members(scope, group))
     currency = scope.property.currency
+    sums = {name: sum_amounts(map(attrgetter(name), details), currency) for name in SUMMED_FIELDS}
+    # An imported past stay whose payments are unknown is not a debt.
+    sums["balance"] -= sum(detail.balance for detail in details if detail.payments_unknown)
     return GroupDetail(
         id=group.id,
         property_id=group.property_id,
         name=group.name,
-        payer_reservation_id=details[0].id,
+        payer_reservation_id=find_payer(details).id,
         reservations=sorted(details, key=attrgetter("is_cancelled", "arrival", "unit_name")),
         currency=currency,
-        **{name: sum_amounts(map(attrgetter(name), details), currency) for name in SUMMED_FIELDS},
+        **sums,
     )
+
+
+def find_payer(members: Sequence[ReservationDetail]) -> ReservationDetail:
+    """Return the first of `members`, or the rebooking that has taken over its bill details."""
+    members_by_id = {member.id: member for member in members}
+    payer = members[0]
+    while payer.rebooked_as_id in members_by_id:
+        payer = members_by_id[payer.rebooked_as_id]
+    return payer

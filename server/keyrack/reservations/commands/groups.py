@@ -10,7 +10,7 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.payments import PaymentInput, add_payment
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.money import distribute_amount, validate_amount
-from keyrack.inventory.allocations import revise_allocation
+from keyrack.inventory.allocations import Allocation
 from keyrack.models.history import HistoryAction
 from keyrack.models.payments import PaymentKind
 from keyrack.models.reservations import EXPECTED_STATUSES, Reservation, ReservationGroup
@@ -72,20 +72,17 @@ async def unlink_members(
 async def move_members(
     scope: LockedScope, members: Sequence[Reservation], arrival: date, override_restrictions: bool
 ) -> None:
-    """Shift all by the days that put the earliest on `arrival`. Each keeps its length and price."""
+    """Shift all by the days that put the earliest on `arrival`. Each keeps its units and prices."""
     shift = arrival - min(member.arrival for member in members)
     # The member that is furthest in the direction of `shift` frees its nights first.
     for member in sorted(members, key=lambda item: item.arrival, reverse=shift.days > 0):
         if member.status not in EXPECTED_STATUSES:
             raise InvalidTransitionError(f"Reservation {member.id} has the status {member.status}.")
         async with revise_reservation(scope, member, HistoryAction.EDITED) as revision:
-            allocation = revise_allocation(
-                revision.allocation,
-                member.unit_id,
-                member.arrival + shift,
-                member.departure + shift,
-            )
+            nights = revision.allocation.unit_ids_by_night.items()
+            allocation = Allocation({night + shift: unit_id for night, unit_id in nights})
             await change_allocation(scope, member, revision, allocation, override_restrictions)
+            revision.night_prices = member.night_prices
 
 
 async def add_group_payment(

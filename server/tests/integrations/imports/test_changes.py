@@ -262,6 +262,24 @@ def test_rooms_of_one_booking_form_a_group(hotel):
     assert len(hotel.load_resource(f"/reservation-groups/{group_id}")["reservations"]) == 2
 
 
+def test_group_of_past_rooms_is_no_debt(hotel):
+    import_records(hotel, TWO_ROOM_ROW | {"Check-in": "2027-05-01", "Check-out": "2027-05-03"})
+
+    [(group_id,), _] = list_stored_values(hotel, "groupId")
+    assert hotel.load_resource(f"/reservation-groups/{group_id}")["balance"] == "0.00"
+
+
+def test_booking_number_matches_rebooking_instead_of_its_cancellation(hotel):
+    stay = hotel.create_reservation(
+        arrival="2027-07-03", departure="2027-07-05", externalReference=BOOKING_ROW["Book number"]
+    )
+    hotel.apply_action(hotel.apply_action(stay, "cancel"), "rebook")
+
+    [row] = preview_records(hotel, BOOKING_ROW | {"Unit type": "Unit A"})
+
+    assert row["outcome"] == "duplicate"
+
+
 def test_all_rooms_of_a_rescheduled_booking_are_updated(hotel):
     import_records(hotel, TWO_ROOM_ROW)
 
