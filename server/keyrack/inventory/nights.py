@@ -6,12 +6,16 @@ from sqlalchemy import delete, insert, inspect, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import LockedScope
+from keyrack.core.dates import list_nights
 from keyrack.core.money import split_amount
 from keyrack.inventory.allocations import Allocation, build_allocation
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation
 
 
 async def load_allocation(session: AsyncSession, reservation: Reservation) -> Allocation:
+    if reservation.released_unit_ids:
+        nights = list_nights(reservation.arrival, reservation.departure)
+        return Allocation(dict(zip(nights, reservation.released_unit_ids, strict=True)))
     if reservation.nights_released:
         return build_allocation(reservation.unit_id, reservation.arrival, reservation.departure)
     rows = await session.execute(
@@ -45,6 +49,9 @@ def apply_allocation(reservation: Reservation, allocation: Allocation) -> None:
     reservation.unit_id = allocation.departure_unit_id
     reservation.arrival = allocation.arrival
     reservation.departure = allocation.departure
+    unit_ids = list(allocation.unit_ids_by_night.values())
+    is_released_split = reservation.nights_released and len(set(unit_ids)) > 1
+    reservation.released_unit_ids = unit_ids if is_released_split else None
 
 
 async def write_allocation(

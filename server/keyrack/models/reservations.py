@@ -15,6 +15,7 @@ from sqlalchemy import (
     Integer,
     Numeric,
     UniqueConstraint,
+    Uuid,
     false,
 )
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
@@ -200,6 +201,8 @@ class Reservation(PropertyRecord):
     requested_deposit: Mapped[Decimal | None]
     # Null unless the status is CHECKED_OUT, and for a stay that was imported with that status.
     check_out_undoable_until: Mapped[datetime.date | None]
+    # The unit of each night, for a stay in several units whose Night rows are released.
+    released_unit_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     # The reservation that has restored this cancellation or no-show.
     rebooked_as_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("reservation.id", ondelete="SET NULL")

@@ -74,3 +74,12 @@ def test_confirmed_reservation_cannot_be_rebooked(hotel):
     response = hotel.post_action(hotel.create_reservation(), "rebook")
 
     assert read_error(response) == (422, "invalid_transition")
+
+
+def test_split_stay_gets_both_units_back(hotel):
+    later_unit = {"unitId": hotel.unit_b_id, "fromDate": "2027-06-11"}
+    stay = hotel.create_reservation(laterUnit=later_unit)
+
+    rebooked = hotel.apply_action(hotel.apply_action(stay, "cancel"), "rebook")
+
+    assert rebooked["segments"] == stay["segments"]

@@ -11,6 +11,7 @@ def upgrade() -> None:
         SET CONSTRAINTS ALL IMMEDIATE;
         ALTER TABLE reservation
             ADD check_out_undoable_until date,
+            ADD released_unit_ids uuid[],
             ADD rebooked_as_id uuid REFERENCES reservation ON DELETE SET NULL;
         CREATE INDEX ON reservation (rebooked_as_id) WHERE rebooked_as_id IS NOT NULL;
         ALTER TABLE charge ADD voided_with_stay boolean NOT NULL DEFAULT false;

@@ -142,3 +142,25 @@ def test_simultaneous_bookings_apply_plan_once(hotel, rossi):
 
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 99}
     assert hotel.reload_reservation(rossi)["version"] == 2
+
+
+def test_simultaneous_groups_and_plans_leave_no_partial_booking(hotel, rossi):
+    [plan] = list_plans(hotel)
+    stays = [
+        hotel.build_reservation_body(**build_dates(25, 26)),
+        hotel.build_reservation_body(**build_dates(22, 24)),
+    ]
+
+    def post_request(index):
+        if index % 2:
+            return post_booking(hotel, plan)
+        group = {"propertyId": hotel.id, "name": "Choir", "reservations": stays}
+        return hotel.owner.post("/reservation-groups", group)
+
+    with ThreadPoolExecutor(20) as executor:
+        responses = list(executor.map(post_request, range(100)))
+
+    [winner] = [response.json() for response in responses if response.is_success]
+    expected = (4, "Room 1") if "reservations" in winner else (3, "Room 2")
+    reservation_count = hotel.load_resource("/reservations")["totalCount"]
+    assert (reservation_count, hotel.reload_reservation(rossi)["unitName"]) == expected
