@@ -41,8 +41,9 @@ export function useSettlementPreviewQuery(lastDate) {
   });
 }
 
+/** A payment confirms an option, which changes its status in the calendar. */
 export function buildPaymentCreation(reservationId) {
-  return buildCreation(resources.BILL_VIEWS, (values, key) =>
+  return buildCreation([...resources.BILL_VIEWS, resources.CALENDAR], (values, key) =>
     createPayment({ ...values, reservationId }, key),
   );
 }

@@ -10,7 +10,9 @@ const STALE_DATA_ERROR_CODES = [
   'balance_changed',
   'charge_voided',
   'feed_state_changed',
+  'invalid_move',
   'invalid_transition',
+  'not_a_member',
   'not_found',
   'nothing_to_settle',
   'only_fee_allowed',
@@ -20,6 +22,7 @@ const STALE_DATA_ERROR_CODES = [
   'payment_refunded',
   'refund_exceeds_paid',
   'settlement_changed',
+  'stay_in_other_group',
   'version_conflict',
 ];
 

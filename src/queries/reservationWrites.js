@@ -18,7 +18,6 @@ import { createReservation, fetchReservation, updateReservation } from '../servi
 
 const REQUESTS_BY_ACTION = {
   confirm: confirmOption,
-
   check_in: checkInReservation,
   check_out: checkOutReservation,
   cancel: cancelReservation,
@@ -84,9 +83,10 @@ export function buildStatusChange() {
   return {
     ...buildWrite(resources.RESERVATION_VIEWS, sendStatusChange),
     getSubject: ({ actionName, reservation }) => `${actionName} ${reservation.id}`,
-    // The same action on a later version is a new change, such as after an undo.
-    keepsFirstResult: async ({ reservation }, firstResult) =>
-      (await loadVersion(reservation)) <= firstResult.version,
+    // The same action on a later version is a new change, such as after an undo. The result of
+    // "rebook" is another reservation, whose version is not comparable.
+    keepsFirstResult: async ({ actionName, reservation }, firstResult) =>
+      actionName === 'rebook' || (await loadVersion(reservation)) <= firstResult.version,
   };
 }
 

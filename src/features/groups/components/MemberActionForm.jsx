@@ -11,6 +11,7 @@ import { useToday } from '../../../session/useToday';
 import { formatDateRange } from '../../../utils/dateFormats';
 import { CancellationWarning } from '../../registration/components/CancellationWarning';
 import { RefusalNotice } from '../../reservations/components/RefusalNotice';
+import { closeOnVersionConflict } from '../../reservations/versionConflicts';
 import { getOverallDates, listEligibleMembers, MEMBER_ACTIONS } from '../memberActions';
 
 // One tap must not cancel or dissolve a whole group.
@@ -32,6 +33,7 @@ export function MemberActionForm({ group, action, onClose }) {
   const { control, getValues } = useForm({ defaultValues: getOverallDates(members) });
   const mutation = useWrite({
     ...buildGroupAction(group.id, action),
+    onError: (error) => closeOnVersionConflict(error, onClose),
     onSuccess() {
       showSuccessToast(t(`groups.actions.${action}.result`));
       onClose();

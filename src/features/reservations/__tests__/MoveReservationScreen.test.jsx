@@ -88,6 +88,15 @@ test('the proposed price is sent once it is accepted', async () => {
   expect(await findPendingBody()).toMatchObject({ totalPrice: '720.00' });
 });
 
+test('a declined price proposal closes', async () => {
+  await renderMoveForm();
+  await pressControl('radio', /Loft/);
+
+  await pressControl('button', 'Keep €670.00');
+
+  expect(screen.queryByRole('button', { name: 'Use €720.00' })).toBeNull();
+});
+
 test('a price accepted for one unit is not sent for another', async () => {
   await renderMoveForm();
   await pressControl('radio', /Loft/);

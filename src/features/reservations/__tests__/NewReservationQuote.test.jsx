@@ -86,6 +86,27 @@ test('the proposed unit stays first in the list', async () => {
   expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Loft/);
 });
 
+test('the chosen unit stays listed when other units become free', async () => {
+  await pressControl('radio', /Attic/);
+
+  await refetchQuotes([buildQuote(), buildQuote({ unitId: 'unit-4' }), LOFT_QUOTE, ATTIC_QUOTE]);
+
+  expect(screen.getByRole('radio', { name: /Attic/ })).toBeChecked();
+});
+
+test('an emptied price does not block a booking of several units', async () => {
+  apiMock.onPost('/reservation-groups').reply(createPendingReply);
+  await fireEvent.changeText(screen.getByDisplayValue('85.00'), '');
+  await pressControl('button', 'Book several units');
+  await pressControl('checkbox', /Loft/);
+
+  await saveForm();
+
+  expect(listRequestBodies('post', '/reservation-groups')).toMatchObject([
+    { reservations: [{ unitId: 'unit-2', totalPrice: '85.00' }] },
+  ]);
+});
+
 test('the proposed unit is kept for a changed party that fits it', async () => {
   mockQuotes([buildQuote(), LOFT_QUOTE, ATTIC_QUOTE]);
 

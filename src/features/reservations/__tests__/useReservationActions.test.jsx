@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listActionBodies, mockAction, startAction } from './actionScreen';
-import { apiMock } from '../../../../jest/apiMock';
+import { apiMock, buildKeyReusedReply } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
 import {
@@ -100,4 +100,18 @@ test('the offer to book again states the result itself, without a toast', async 
   expect(sheet).toContainElement(
     screen.getByText('Reservation cancelled', { includeHiddenElements: true }),
   );
+});
+
+test('a retry of a saved rebooking keeps the first result', async () => {
+  mockAction('rebook', ...buildKeyReusedReply(buildReservation({ id: 'reservation-2' })));
+  await startAction('openActionSheet', {
+    status: 'cancelled',
+    allowedCorrection: 'rebook',
+    version: 3,
+  });
+  await pressControl('button', 'Book again');
+
+  await pressControl('button', 'Book again');
+
+  expect(await screen.findByText('Your earlier attempt was saved')).toBeOnTheScreen();
 });

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice, Notice, NoticeButton, Text } from '../../../components';
 import { useHasPermission } from '../../../session/currentProperty';
+import { findFieldErrorMessage } from '../../../utils/errorMessages';
 import { describeOverlap, describeViolations } from '../../../utils/refusalMessages';
+
+const FIELDS_WITHOUT_INPUT = ['moves', 'members', 'reservations'];
 
 /** Explains why the server refused a stay. An owner can call `onOverride` for restrictions. */
 export function RefusalNotice({ error, onOverride }) {
@@ -16,6 +19,9 @@ export function RefusalNotice({ error, onOverride }) {
         message={describeOverlap(error.details.conflictingReservation)}
       />
     );
+  }
+  if (FIELDS_WITHOUT_INPUT.includes(error?.details?.fieldErrors?.[0]?.field)) {
+    return <ErrorNotice error={error} message={findFieldErrorMessage(error)} />;
   }
   if (error?.code !== 'restriction_violation') return <ErrorNotice error={error} />;
   return (

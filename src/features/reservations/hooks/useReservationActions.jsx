@@ -113,7 +113,8 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     const fieldErrorMessage = findFieldErrorMessage(error);
     if (error.code === 'guest_required') {
       openScreen('GuestForm', { reservationId: reservation.id, isCheckingIn: true });
-    } else if (error.code === 'version_conflict') {
+    } else if (error.code === 'version_conflict' && navigation.isFocused()) {
+      // The toast's Undo outlives the screen, and with it the sheet.
       playErrorHaptic();
       openSheet({ name: 'conflict', reservation, error });
     } else if (fieldErrorMessage) {

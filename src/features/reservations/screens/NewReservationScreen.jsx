@@ -122,10 +122,19 @@ const NewReservationFields = memo(function NewReservationFields({
   );
 });
 
+/** A hidden input cannot display a validation error. */
+function clearHiddenAmounts(values) {
+  return {
+    ...values,
+    requestedDeposit: values.isOption ? values.requestedDeposit : '',
+    totalPrice: values.rooms ? null : values.totalPrice,
+  };
+}
+
 function createRequestSchema({ currency, timeZone }) {
   return z
     .preprocess(
-      (values) => (values.isOption ? values : { ...values, requestedDeposit: '' }),
+      clearHiddenAmounts,
       createReservationSchema(currency).safeExtend({
         requestedDeposit: createDepositSchema(currency),
         groupName: createTextSchema(),

@@ -17,6 +17,7 @@ import { negateAmount, sumAmounts } from '../../../../utils/amounts';
 import { formatDate } from '../../../../utils/dateFormats';
 import { shiftDate } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
+import { closeOnVersionConflict } from '../../versionConflicts';
 import { RefusalNotice } from '../RefusalNotice';
 
 /** The content of ActionSheet that extends a stay by one night at that night's rate. */
@@ -29,6 +30,7 @@ export function AddNightForm({ reservation: latestReservation, onClose }) {
   const departure = shiftDate(reservation.departure, 1);
   const mutation = useWrite({
     ...buildReservationUpdate(id),
+    onError: (error) => closeOnVersionConflict(error, onClose),
     onSuccess() {
       showSuccessToast(t('reservations.actionResults.add_night'));
       onClose();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -17,6 +18,7 @@ import { formatAmountText } from '../../../../utils/amounts';
 import { formatTimeOfDay } from '../../../../utils/dateFormats';
 import { getDateInTimeZone, getInstantInTimeZone, shiftDate } from '../../../../utils/dates';
 import { createAmountSchema } from '../../../../utils/validation';
+import { closeOnVersionConflict } from '../../versionConflicts';
 
 const HOLD_TIMES = ['10:00', '14:00', '18:00', '23:59'];
 const DEFAULT_HOLD_DAY_COUNT = 2;
@@ -61,7 +63,8 @@ export function OptionCard({ control }) {
 export function ExtendHoldForm({ reservation, onClose }) {
   const { t } = useTranslation();
   const { currency, timeZone } = useCurrentProperty();
-  const { id, version, holdUntil, requestedDeposit } = reservation;
+  // A refetched `version` would let the default values overwrite a colleague's change.
+  const [{ id, version, holdUntil, requestedDeposit }] = useState(reservation);
   const today = useToday();
   const { form, mutation, submitForm } = useMutationForm({
     schema: z
@@ -72,6 +75,7 @@ export function ExtendHoldForm({ reservation, onClose }) {
       requestedDeposit,
     ),
     ...buildHoldExtension(id),
+    onError: (error) => closeOnVersionConflict(error, onClose),
     onSuccess() {
       showSuccessToast(t('reservations.actionResults.extend_hold'));
       onClose();

@@ -18,10 +18,11 @@ export function NewGroupFooter({ form, mutation }) {
 
   function saveGroup(overrideRestrictions) {
     function sendValues({ groupName, requestedDeposit, ...values }) {
+      const unassignedAges = [...values.childAges];
       const reservations = pricedRooms.map((room, index) => ({
         ...values,
         ...room,
-        childAges: [],
+        childAges: unassignedAges.splice(0, room.children),
         requestedDeposit: index === 0 ? requestedDeposit : null,
         overrideRestrictions,
       }));

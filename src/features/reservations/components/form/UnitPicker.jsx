@@ -16,6 +16,14 @@ function sortQuotes(quotes, pinnedUnitId) {
   return [...quotes].sort((first, second) => getRank(first) - getRank(second));
 }
 
+/** Returns the first of `sortedQuotes`. The selected one replaces the last if it ranks lower. */
+function listVisibleQuotes(sortedQuotes, selectedUnitId) {
+  const selectedIndex = sortedQuotes.findIndex((quote) => quote.unitId === selectedUnitId);
+  if (selectedIndex < MAX_UNITS_WITHOUT_SHEET)
+    return sortedQuotes.slice(0, MAX_UNITS_WITHOUT_SHEET);
+  return [...sortedQuotes.slice(0, MAX_UNITS_WITHOUT_SHEET - 1), sortedQuotes[selectedIndex]];
+}
+
 /** A unit that is selected other than by a press in the list is pinned, so that it is in view. */
 function usePinnedUnitId(selectedUnitId, pressedUnitId) {
   const [pinnedUnitId, setPinnedUnitId] = useState(selectedUnitId);
@@ -66,16 +74,14 @@ export function UnitPicker({ ref, quotes, selectedUnitId, onChange, hint, error 
       error={error}
     >
       <Column role="radiogroup" aria-label={t('reservationForm.unit')} gap="sm">
-        {sortQuotes(quotes, pinnedUnitId)
-          .slice(0, MAX_UNITS_WITHOUT_SHEET)
-          .map((quote) => (
-            <UnitOption
-              key={quote.unitId}
-              quote={quote}
-              isSelected={quote.unitId === selectedUnitId}
-              onPress={() => selectFromList(quote.unitId)}
-            />
-          ))}
+        {listVisibleQuotes(sortQuotes(quotes, pinnedUnitId), selectedUnitId).map((quote) => (
+          <UnitOption
+            key={quote.unitId}
+            quote={quote}
+            isSelected={quote.unitId === selectedUnitId}
+            onPress={() => selectFromList(quote.unitId)}
+          />
+        ))}
       </Column>
       {hasSheet && (
         <OptionSheet

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -39,6 +40,7 @@ function MovePriceField({ form, reservation, proposedPrice, priceAcceptance }) {
   const typedText = useWatch({ control: form.control, name: 'totalPrice' });
   const price = typedText === null ? agreedPrice : parseAmountText(typedText, currency);
   const hasProposal = Number(price) !== Number(proposedPrice);
+  const [declinedPrice, setDeclinedPrice] = useState(null);
 
   return (
     <>
@@ -46,13 +48,13 @@ function MovePriceField({ form, reservation, proposedPrice, priceAcceptance }) {
       {priceAcceptance.isReverted && !hasProposal && (
         <RevertedPriceNotice price={price} currency={currency} />
       )}
-      {hasProposal && (
+      {hasProposal && proposedPrice !== declinedPrice && (
         <PriceProposal
-          key={proposedPrice}
           currentPrice={price ?? agreedPrice}
           proposedPrice={proposedPrice}
           currency={currency}
           onAccept={() => priceAcceptance.acceptPrice(proposedPrice)}
+          onDecline={() => setDeclinedPrice(proposedPrice)}
         />
       )}
     </>
