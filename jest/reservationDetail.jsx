@@ -8,6 +8,8 @@ import { renderScreen } from './renderScreen';
 
 export const RESERVATION_URL = '/reservations/reservation-1';
 
+const STUB_ROUTE_NAMES = ['GuestForm', 'NewReservation', 'ReservationDetail'];
+
 export function buildHistoryEntry(fields) {
   return {
     id: 1,
@@ -49,11 +51,11 @@ export function renderReservationScreen(component, fields, property) {
   return renderScreen(component, {
     params: { reservationId: 'reservation-1' },
     property,
-    routes: ['GuestForm', 'NewReservation'].map((name) => ({ name, component: RouteParamsScreen })),
+    routes: STUB_ROUTE_NAMES.map((name) => ({ name, component: RouteParamsScreen })),
   });
 }
 
-/** Waits until "GuestForm" or "NewReservation" is opened, and returns its parameters. */
+/** Waits until one of STUB_ROUTE_NAMES is opened, and returns its parameters. */
 export async function findRouteParams(routeName) {
   return JSON.parse((await screen.findByTestId(routeName)).props.children);
 }
