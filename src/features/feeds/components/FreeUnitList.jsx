@@ -54,14 +54,7 @@ export function FreeUnitList({ doubleBooking, onAssigned }) {
   }
 
   return (
-    <QueryContent
-      query={freeUnitsQuery}
-      skeleton={
-        <Skeleton>
-          <SkeletonRow />
-        </Skeleton>
-      }
-    >
+    <QueryContent query={freeUnitsQuery} skeleton={<UnitSkeleton />}>
       {(quotes) =>
         quotes.length > 0 ? (
           <Column>{quotes.map(renderUnit)}</Column>
@@ -73,15 +66,25 @@ export function FreeUnitList({ doubleBooking, onAssigned }) {
   );
 }
 
+function UnitSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonRow />
+    </Skeleton>
+  );
+}
+
 /** Offers the moves of other stays that free the unit of `doubleBooking`, if there are any. */
 function ReassignmentOffer({ doubleBooking, onApplied }) {
   const { t } = useTranslation();
-  const alternative = useDoubleBookingAlternativesQuery(doubleBooking.id).data?.[0];
+  const alternativesQuery = useDoubleBookingAlternativesQuery(doubleBooking.id);
+  const alternative = alternativesQuery.data?.[0];
   const reassignment = useWriteAction({
     ...buildReassignment(usePropertyId()),
     successMessage: t('doubleBookings.resolved'),
     onSuccess: onApplied,
   });
+  if (alternativesQuery.isLoading) return <UnitSkeleton />;
   if (!alternative) {
     return (
       <EmptyState

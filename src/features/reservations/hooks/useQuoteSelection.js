@@ -3,6 +3,7 @@ import { useState } from 'react';
 /**
  * Selects a unit from the quotes of `query`. Only the user's input changes the selection, never a
  * refetch. `shownQuote` is the unit's quote as it was selected, and `selectedQuote` its latest one.
+ * `listShownQuotes` returns each unit's latest availability at the price that was first shown.
  * `replacedQuote` is the earlier proposal, if the input has led to another.
  *
  * @param {object} options
@@ -34,6 +35,12 @@ export function useQuoteSelection(query, { requestKey, chosenUnitId, proposeQuot
   return {
     query,
     quotes,
+    listShownQuotes: () =>
+      (selection.quotes ?? []).map((quote) => ({
+        ...quote,
+        ...findQuote(quote.unitId),
+        totalPrice: quote.totalPrice,
+      })),
     shownQuote,
     selectedQuote,
     replacedQuote: isCurrent && shownQuote ? selection.replacedQuote : undefined,

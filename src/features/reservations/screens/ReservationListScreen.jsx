@@ -38,6 +38,10 @@ export function ReservationListScreen({ route, navigation }) {
   const params = { ...listFilters.params, ...paramsBySegment[segment], q: searchText };
   const listQuery = useReservationListQuery(params);
   useRefetchOnFocus(listQuery);
+  // The previous segment's rows keep their headings while the next one loads. FlashList throws if a
+  // row is resized just before it is removed.
+  const [shownSegment, setShownSegment] = useState(segment);
+  if (!listQuery.isPlaceholderData && shownSegment !== segment) setShownSegment(segment);
 
   const shouldFocusSearch = route.params?.shouldFocusSearch;
   useEffect(() => {
@@ -129,7 +133,7 @@ export function ReservationListScreen({ route, navigation }) {
         ref={listRef}
         listQuery={listQuery}
         filters={params}
-        hasDateHeadings={segment === 'upcoming' && !listQuery.isPlaceholderData}
+        hasDateHeadings={shownSegment === 'upcoming'}
         emptyState={emptyState}
       />
       <NewReservationButton />

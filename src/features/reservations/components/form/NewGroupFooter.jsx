@@ -9,9 +9,9 @@ import { useStayQuote } from './StayQuoteProvider';
 
 /** Saves one reservation for each of the form's `rooms`, at the prices that it displays. */
 export function NewGroupFooter({ form, mutation }) {
-  const { query, quotes } = useStayQuote();
+  const { query, listShownQuotes } = useStayQuote();
   const rooms = useWatch({ control: form.control, name: 'rooms' }) ?? [];
-  const pricedRooms = quotes.flatMap(({ unitId, totalPrice }) =>
+  const pricedRooms = listShownQuotes().flatMap(({ unitId, totalPrice }) =>
     rooms.filter((room) => room.unitId === unitId).map((room) => ({ ...room, totalPrice })),
   );
   useRefusalReset(form, mutation);

@@ -22,10 +22,10 @@ const DEFAULT_ADULT_COUNT = 2;
 export function RoomList({ control }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'rooms' });
-  const { query, quotes, isTooLong } = useStayQuote();
+  const { query, listShownQuotes, isTooLong } = useStayQuote();
   const rooms = field.value ?? [];
   const findRoom = (quote) => rooms.find(({ unitId }) => unitId === quote.unitId);
-  const listedQuotes = quotes.filter((quote) => quote.isFree || findRoom(quote));
+  const listedQuotes = listShownQuotes().filter((quote) => quote.isFree || findRoom(quote));
   if (isTooLong) return <Notice tint="amber" message={t('fieldErrors.invalid_night_count')} />;
 
   function setRoom({ unitId }, party) {
