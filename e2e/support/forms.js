@@ -20,6 +20,6 @@ export async function fillNewReservation(page, { arrival, departure, unitName, g
   await getButton(page, 'New reservation').click();
   await getButton(page, /^Dates:/).click();
   await pickDateRange(page, arrival, departure);
-  await page.getByRole('radio', { name: unitName }).click();
+  if (unitName) await page.getByRole('radio', { name: unitName }).click();
   await getInput(page, 'Name').fill(guestName);
 }

@@ -20,7 +20,10 @@ async function saveReservation(page, guestName) {
 async function bookTwoNightStay(page, arrivalOffset, unitName, guestName) {
   const arrival = getRelativeDate(arrivalOffset);
   const departure = getRelativeDate(arrivalOffset + 2);
-  await fillNewReservation(page, { arrival, departure, unitName, guestName });
+  await fillNewReservation(page, { arrival, departure, guestName });
+  const sheet = await openSheet(page, /^See all/, 'Unit');
+  await sheet.getByRole('radio', { name: unitName }).click();
+  await expect(sheet).toBeHidden();
   await saveReservation(page, guestName);
 }
 
