@@ -1,13 +1,13 @@
 """Validated field types for request bodies and query parameters."""
 
 from collections.abc import Iterable
-from datetime import date
+from datetime import date, time
 from importlib.resources import files
 from typing import Annotated, Literal
 
 import pycountry
 from babel.numbers import get_territory_currencies
-from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints, WithJsonSchema
 from pydantic_core import PydanticCustomError
 
 from keyrack.core.errors import InvalidFieldError
@@ -83,3 +83,15 @@ def validate_unique_name(name: str, other_names: Iterable[str], *, field: str = 
     """Refuse a `name` that equals one of `other_names`, ignoring letter case."""
     if name.casefold() in map(str.casefold, other_names):
         raise InvalidFieldError(field, "duplicate_name", f"{field} ({name!r}) is already in use.")
+
+
+def truncate_to_minute(value: time) -> time:
+    return time(value.hour, value.minute)
+
+
+# JSON Schema's format "time" would require a UTC offset.
+LocalTime = Annotated[
+    time,
+    AfterValidator(truncate_to_minute),
+    WithJsonSchema({"type": "string", "pattern": r"^\d\d:\d\d(:\d\d)?$", "maxLength": 8}),
+]

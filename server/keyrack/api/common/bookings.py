@@ -1,10 +1,9 @@
 """The body of a booking, and its conversion to commands."""
 
-from datetime import time
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AwareDatetime, Field
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.api.common.inputs import build_input
@@ -17,6 +16,7 @@ from keyrack.core.fields import (
     CalendarDate,
     CountryCode,
     Email,
+    LocalTime,
     Name,
     Note,
     Phone,
@@ -35,10 +35,6 @@ ChildAges = Annotated[
     list[Annotated[int, Field(ge=0, le=17)]],
     Field(max_length=MAX_GUESTS_PER_UNIT, description="The known ages, for the tax estimate."),
 ]
-
-
-def truncate_to_minute(value: time) -> time:
-    return time(value.hour, value.minute)
 
 
 class HoldFields(Schema):
@@ -68,7 +64,7 @@ class ReservationFields(MoveList):
     adults: Annotated[int, Field(ge=1, le=MAX_GUESTS_PER_UNIT)]
     children: Annotated[int, Field(ge=0, le=MAX_GUESTS_PER_UNIT)] = 0
     child_ages: ChildAges = Field(default=[])
-    arrival_time: Annotated[time, AfterValidator(truncate_to_minute)] | None = Field(
+    arrival_time: LocalTime | None = Field(
         default=None, description="The expected time, in the property's time zone."
     )
     main_guest_name: Name

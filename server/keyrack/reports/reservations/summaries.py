@@ -1,6 +1,6 @@
 """Reservations as list rows, read without ORM entities."""
 
-from datetime import date, datetime, time
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import list_dicts
 from keyrack.core.dates import Period, validate_period
+from keyrack.core.fields import LocalTime
 from keyrack.core.schemas import Schema
 from keyrack.inventory.blocks import MAX_BLOCKED_NIGHT_COUNT
 from keyrack.models.channels import Channel
@@ -40,7 +41,7 @@ class ReservationSummary(Schema):
     adults: int
     children: int
     child_ages: list[int]
-    arrival_time: time | None
+    arrival_time: LocalTime | None
     main_guest_name: str
     is_unnamed: bool = Field(description="`mainGuestName` is a placeholder.")
     guest_country: str | None
