@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../theme';
 import { Column } from './Layout';
@@ -17,6 +18,7 @@ export function PagedList({ query, ...props }) {
   return (
     <FlashList
       keyExtractor={(item) => String(item.id)}
+      CellRendererComponent={ListCell}
       ListFooterComponent={<NextPageStatus query={query} onRetry={loadNextPage} />}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -24,6 +26,22 @@ export function PagedList({ query, ...props }) {
       keyboardShouldPersistTaps="handled"
       {...props}
     />
+  );
+}
+
+/** FlashList throws if a late layout event reaches the `onLayout` of an index that is gone. */
+function ListCell({ ref, style, onLayout, children }) {
+  const handlerRef = useRef(null);
+  useLayoutEffect(() => {
+    handlerRef.current = onLayout;
+    return () => {
+      handlerRef.current = null;
+    };
+  }, [onLayout]);
+  return (
+    <View ref={ref} style={style} onLayout={(event) => handlerRef.current?.(event)}>
+      {children}
+    </View>
   );
 }
 

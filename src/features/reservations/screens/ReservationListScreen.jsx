@@ -38,8 +38,7 @@ export function ReservationListScreen({ route, navigation }) {
   const params = { ...listFilters.params, ...paramsBySegment[segment], q: searchText };
   const listQuery = useReservationListQuery(params);
   useRefetchOnFocus(listQuery);
-  // The previous segment's rows keep their headings while the next one loads. FlashList throws if a
-  // row is resized just before it is removed.
+  // The previous segment's rows keep their headings while the next one loads.
   const [shownSegment, setShownSegment] = useState(segment);
   if (!listQuery.isPlaceholderData && shownSegment !== segment) setShownSegment(segment);
 
