@@ -1,4 +1,5 @@
 import {
+  clickAndDropResponse,
   getButton,
   getInput,
   getVisibleText,
@@ -86,6 +87,17 @@ test('a kept copy can be deleted', async ({ page, hotel }) => {
 
   await expect(getInput(page, 'Document number')).toBeVisible();
   await expect(getVisibleText(page, 'Copy of the document')).toBeHidden();
+});
+
+test('the deletion of a copy can be retried after a lost response', async ({ page, hotel }) => {
+  await openKeptCopy(page, hotel);
+  await getButton(page, 'Delete copy').click();
+  await clickAndDropResponse(getButton(page, 'Delete'), '/document-copies/*');
+
+  await getButton(page, 'Delete copy').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getInput(page, 'Document number')).toBeVisible();
 });
 
 test('a barcode that is scanned offline is saved after reconnecting', async ({ page, hotel }) => {
