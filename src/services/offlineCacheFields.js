@@ -54,6 +54,7 @@ export const STORED_FIELDS = new Set([
   'channelCollects',
   'channelId',
   'channelIds',
+  'channelKind',
   'channelName',
   'channelSite',
   'chargeId',

@@ -23,6 +23,8 @@ CURRENCY_CODES = frozenset(
 # zoneinfo.available_timezones() would add this machine's own files, which PostgreSQL lacks.
 TIME_ZONE_IDS = frozenset(files("tzdata").joinpath("zones").read_text().split()) - {"Factory"}
 Language = Literal["en", "sl"]
+# The languages of messages, pages and PDFs for guests.
+GuestLanguage = Literal["en", "sl", "de", "it"]
 
 
 def limit_line(max_length: int) -> StringConstraints:

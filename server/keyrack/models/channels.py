@@ -1,7 +1,8 @@
 from decimal import Decimal
 from enum import StrEnum
+from typing import Literal
 
-from sqlalchemy import Numeric, UniqueConstraint, false
+from sqlalchemy import Numeric, Text, UniqueConstraint, case, cast, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.tables import PropertyRecord
@@ -12,6 +13,8 @@ class BookingSite(StrEnum):
     BOOKING_COM = "booking_com"
     EXPEDIA = "expedia"
     VRBO = "vrbo"
+    # The property's own booking page.
+    WEBSITE = "website"
     OTHER = "other"
 
 
@@ -26,3 +29,8 @@ class Channel(PropertyRecord):
     collects_payment: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Exactly one channel per property: it takes the reservations that name no channel.
     is_default: Mapped[bool] = mapped_column(default=False)
+
+
+# The kind decides a channel's colour and mark in the app.
+ChannelKind = BookingSite | Literal["direct"]
+CHANNEL_KIND = case((Channel.is_default, "direct"), else_=cast(Channel.site, Text))

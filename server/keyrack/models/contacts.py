@@ -1,8 +1,9 @@
 from datetime import datetime
 
-from sqlalchemy import Computed, Index
+from sqlalchemy import Computed, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from keyrack.core.fields import GuestLanguage
 from keyrack.core.tables import PropertyRecord
 
 
@@ -28,6 +29,10 @@ class Contact(PropertyRecord):
     country: Mapped[str | None]
     phone: Mapped[str | None]
     email: Mapped[str | None]
+    language: Mapped[GuestLanguage | None] = mapped_column(Text)
+    # Shown on each of the person's stays.
+    note: Mapped[str] = mapped_column(default="", server_default="")
+    version: Mapped[int] = mapped_column(default=1, server_default="1")
     # The keys of `keyrack.reservations.contacts.matching`. Each includes the name.
     email_key: Mapped[str | None]
     phone_key: Mapped[str | None]

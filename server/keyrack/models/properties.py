@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, time
 from enum import StrEnum
 from uuid import UUID
 
@@ -21,6 +21,11 @@ class Property(Record):
     country_code: Mapped[str]
     currency: Mapped[str]
     time_zone: Mapped[str]
+    # Local times. Guests can arrive from the first, and leave by the second.
+    check_in_time: Mapped[time] = mapped_column(default=time(15), server_default="15:00")
+    check_out_time: Mapped[time] = mapped_column(default=time(11), server_default="11:00")
+    # An occupied unit is serviced after each run of this many nights. Null means never.
+    service_interval_nights: Mapped[int | None]
     registration_username: Mapped[str | None]
     registration_enabled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[datetime]

@@ -14,12 +14,14 @@ from sqlalchemy import (
     Index,
     Integer,
     Numeric,
+    Text,
     UniqueConstraint,
     Uuid,
     false,
 )
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
+from keyrack.core.fields import GuestLanguage
 from keyrack.core.tables import Base, PropertyRecord
 from keyrack.models.channels import Channel
 from keyrack.models.contacts import Contact
@@ -142,6 +144,8 @@ class Reservation(PropertyRecord):
     # The day on which the guests left: after `arrival`, and at most `departure`. Null until
     # check-out, and for a stay that was imported as checked out.
     actual_departure: Mapped[datetime.date | None]
+    # Null unless the status is CHECKED_OUT, and for a stay that was imported with that status.
+    checked_out_at: Mapped[datetime.datetime | None]
     adults: Mapped[int]
     children: Mapped[int]
     # The known ages on arrival. Entries beyond `children` are ignored.
@@ -152,6 +156,8 @@ class Reservation(PropertyRecord):
     # True while the guest's name is unknown and `main_guest_name` is a placeholder.
     is_unnamed: Mapped[bool] = mapped_column(default=False, server_default=false())
     guest_country: Mapped[str | None]
+    # Chosen for this stay, as on the booking page. Null follows the contact, then the country.
+    guest_language: Mapped[GuestLanguage | None] = mapped_column(Text)
     phone: Mapped[str | None]
     email: Mapped[str | None]
     # The departure of the later stay for which an erasure kept the booker. It saves the Dashboard
@@ -188,6 +194,8 @@ class Reservation(PropertyRecord):
     channel_amount: Mapped[Decimal] = generate_column(round_to_currency(CHANNEL_AMOUNT_SQL))
     balance: Mapped[Decimal] = generate_column(round_to_currency(BALANCE_SQL))
     note: Mapped[str]
+    # Unlike `note`, it is shown to cleaners.
+    cleaning_note: Mapped[str] = mapped_column(default="", server_default="")
     status: Mapped[ReservationStatus]
     group_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(ReservationGroup.id, ondelete="SET NULL")
@@ -213,6 +221,10 @@ class Reservation(PropertyRecord):
     converted_to_block: Mapped[bool] = mapped_column(default=False, server_default=false())
     # True if it was imported without a booking date, which makes `created_at` a substitute.
     booking_date_unknown: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The property's dates on which the stay was really booked, and cancelled or marked as a
+    # no-show. Null if unknown.
+    booked_on: Mapped[datetime.date | None]
+    cancelled_on: Mapped[datetime.date | None]
     imported_as_checked_out: Mapped[bool] = mapped_column(default=False, server_default=false())
     # An import has no Payment rows, so the `balance` of a stay that had already ended is no debt.
     payments_unknown: Mapped[bool] = generate_column("imported_as_checked_out AND paid_amount = 0")

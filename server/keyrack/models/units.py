@@ -39,6 +39,11 @@ class Unit(PropertyRecord):
     type: Mapped[UnitType]
     max_guests: Mapped[int]
     base_price: Mapped[Decimal]
+    # The guests whom a nightly rate includes. Null means all.
+    included_guests: Mapped[int | None]
+    # Per night, for each guest beyond `included_guests`.
+    extra_adult_price: Mapped[Decimal] = mapped_column(default=Decimal(0), server_default="0")
+    extra_child_price: Mapped[Decimal] = mapped_column(default=Decimal(0), server_default="0")
     sort_index: Mapped[int]
     unit_group_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(UnitGroup.id, ondelete="SET NULL"), index=True

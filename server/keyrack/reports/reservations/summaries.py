@@ -15,7 +15,7 @@ from keyrack.core.dates import Period, validate_period
 from keyrack.core.fields import LocalTime
 from keyrack.core.schemas import Schema
 from keyrack.inventory.blocks import MAX_BLOCKED_NIGHT_COUNT
-from keyrack.models.channels import Channel
+from keyrack.models.channels import CHANNEL_KIND, Channel, ChannelKind
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
     CANCELLED_STATUSES,
@@ -36,6 +36,7 @@ class ReservationSummary(Schema):
     unit_name: str
     channel_id: UUID
     channel_name: str
+    channel_kind: ChannelKind
     arrival: date
     departure: date
     adults: int
@@ -89,6 +90,7 @@ SUMMARY_QUERY = (
         Reservation.status.in_(CANCELLED_STATUSES).label("is_cancelled"),
         Unit.name.label("unit_name"),
         Channel.name.label("channel_name"),
+        CHANNEL_KIND.label("channel_kind"),
     )
     .join(Unit, Unit.id == Reservation.unit_id)
     .join(Channel, Channel.id == Reservation.channel_id)

@@ -1,0 +1,1 @@
+"""HTML pages for guests, with their own errors and limits."""

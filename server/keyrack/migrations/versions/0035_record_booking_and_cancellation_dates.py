@@ -1,0 +1,8 @@
+"""Record booking and cancellation dates"""
+
+revision = "0035"
+down_revision = "0034"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,51 @@
+"""The secret links to guests' own pages. A token is a stored selector and its MAC."""
+
+import hmac
+import secrets
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.accounts.access.scope import LockedScope
+from keyrack.core.context import AppContext
+from keyrack.models.guest_site import GuestLink
+from keyrack.models.reservations import Reservation
+
+SELECTOR_LENGTH = 22
+MAC_LENGTH = 20
+
+
+def build_token(context: AppContext, selector: str) -> str:
+    return selector + context.cipher.compute_digest(f"guest-link:{selector}".encode())[:MAC_LENGTH]
+
+
+def build_guest_url(context: AppContext, link: GuestLink) -> str:
+    return context.settings.build_public_url(f"/stay/{build_token(context, link.selector)}")
+
+
+async def ensure_guest_url(scope: LockedScope, reservation: Reservation) -> str:
+    """Return the URL of the guest's page. It stays the same until `revoke_guest_link`."""
+    link = await scope.session.get(GuestLink, reservation.id)
+    if link is None:
+        link = GuestLink(
+            reservation_id=reservation.id,
+            selector=secrets.token_urlsafe(16),
+            created_at=scope.get_current_time(),
+        )
+        scope.session.add(link)
+        await scope.session.flush()
+    return build_guest_url(scope.context, link)
+
+
+async def revoke_guest_link(scope: LockedScope, reservation: Reservation) -> None:
+    await scope.session.execute(delete(GuestLink).filter_by(reservation_id=reservation.id))
+
+
+async def find_linked_reservation(
+    context: AppContext, session: AsyncSession, token: str
+) -> Reservation | None:
+    selector = token[:SELECTOR_LENGTH]
+    if not hmac.compare_digest(token.encode(), build_token(context, selector).encode()):
+        return None
+    query = select(Reservation).join(GuestLink).where(GuestLink.selector == selector)
+    return (await session.scalars(query)).one_or_none()
