@@ -19,6 +19,15 @@ const sharedColors = {
   blockHatching: 'rgba(168, 85, 247, 0.28)',
   chartSeries: ['#10b981', '#3b82f6', '#f59e0b', '#a855f7'],
   chartOther: '#9ca3af',
+  channels: {
+    airbnb: { background: '#d1383f', foreground: '#ffffff' },
+    booking_com: { background: '#1e3a8a', foreground: '#ffffff' },
+    direct: { background: '#15803d', foreground: '#ffffff' },
+    expedia: { background: '#fbbf24', foreground: '#422006' },
+    vrbo: { background: '#6d28d9', foreground: '#ffffff' },
+    website: { background: '#0e7490', foreground: '#ffffff' },
+    other: { background: '#57534e', foreground: '#ffffff' },
+  },
   camera: {
     background: '#0f141b',
     scrim: 'rgba(15, 20, 27, 0.72)',
@@ -48,6 +57,10 @@ export const lightColors = {
   textMuted: '#656c79',
   border: '#e5e7eb',
   borderStrong: '#cbd0d8',
+  channelOutline: 'transparent',
+  chartSoft: '#8fd3b8',
+  headerAction: '#ffffff',
+  onHeaderAction: '#047857',
   tints: {
     green: { background: '#d1fae5', foreground: '#065f46' },
     blue: { background: '#dbeafe', foreground: '#1d4ed8' },
@@ -77,6 +90,10 @@ export const darkColors = {
   textMuted: '#9ca3af',
   border: '#374151',
   borderStrong: '#4b5563',
+  channelOutline: 'rgba(255, 255, 255, 0.45)',
+  chartSoft: '#2c7562',
+  headerAction: '#34d399',
+  onHeaderAction: '#052e22',
   tints: {
     green: { background: '#0b3f31', foreground: '#6ee7b7' },
     blue: { background: '#1c3260', foreground: '#93c5fd' },

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import {
   Column,
   EmptyState,
-  FLOATING_BUTTON_CLEARANCE,
   IconTile,
   ListCard,
   ListRow,
+  NewReservationButton,
   QueryContent,
   Row,
   Screen,
@@ -27,7 +27,6 @@ import { radii } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
 import { shiftDate } from '../../../utils/dates';
 import { InboxButton } from '../../notifications/components/InboxButton';
-import { NewReservationButton } from '../../reservations/components/NewReservationButton';
 import { SearchReservationsButton } from '../../reservations/components/SearchReservationsButton';
 import { useReservationActions } from '../../reservations/hooks/useReservationActions';
 import { AttentionStrip } from '../components/AttentionStrip';
@@ -73,16 +72,17 @@ export function DashboardScreen() {
         <PropertyHeader
           title={t('tabs.dashboard')}
           left={<SearchReservationsButton />}
-          right={<InboxButton />}
+          right={
+            <Row>
+              <InboxButton />
+              <NewReservationButton arrival={date > today ? date : today} />
+            </Row>
+          }
         />
       }
       dataUpdatedAt={dashboardQuery.dataUpdatedAt}
     >
-      <ScreenScrollView
-        ref={scrollViewRef}
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
-      >
+      <ScreenScrollView ref={scrollViewRef} refreshControl={refreshControl}>
         <OccupancyCard
           dashboardQuery={dashboardQuery}
           date={date}
@@ -93,7 +93,6 @@ export function DashboardScreen() {
           {renderLists}
         </QueryContent>
       </ScreenScrollView>
-      <NewReservationButton arrival={date > today ? date : today} />
       {actions.sheets}
     </Screen>
   );
@@ -157,7 +156,6 @@ function usePickedDate() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   placeholder: { opacity: 0.5, pointerEvents: 'none' },
   skeleton: { padding: 0 },
   tile: { flex: 1 },

@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   CountBadge,
   HeaderButton,
+  IconButton,
+  NewReservationButton,
+  Row,
   Screen,
   SearchField,
   SegmentedControl,
@@ -18,7 +21,6 @@ import { spacing } from '../../../theme';
 import { FilterBar } from '../components/list/FilterBar';
 import { NoMatchesState, NoReservationsState } from '../components/list/ListEmptyState';
 import { ReservationList } from '../components/list/ReservationList';
-import { NewReservationButton } from '../components/NewReservationButton';
 import { useListFilters } from '../hooks/useListFilters';
 import { getParamsBySegment } from '../listFilters';
 
@@ -76,12 +78,7 @@ export function ReservationListScreen({ route, navigation }) {
           onPress={() => navigation.navigate('GuestDirectory')}
         />
       }
-      right={
-        <FilterButton
-          activeCount={listFilters.activeCount}
-          onPress={() => setIsOverviewOpen(true)}
-        />
-      }
+      right={<NewReservationButton />}
     />
   );
   const emptyState =
@@ -94,12 +91,20 @@ export function ReservationListScreen({ route, navigation }) {
   return (
     <Screen header={header} dataUpdatedAt={listQuery.dataUpdatedAt}>
       <View style={styles.search}>
-        <SearchField
-          key={searchFieldKey}
-          ref={searchInputRef}
-          placeholder={t('reservations.searchPlaceholder')}
-          onSearch={setSearchText}
-        />
+        <Row>
+          <View style={styles.searchField}>
+            <SearchField
+              key={searchFieldKey}
+              ref={searchInputRef}
+              placeholder={t('reservations.searchPlaceholder')}
+              onSearch={setSearchText}
+            />
+          </View>
+          <FilterButton
+            activeCount={listFilters.activeCount}
+            onPress={() => setIsOverviewOpen(true)}
+          />
+        </Row>
         <SegmentedControl
           label={t('reservations.segments.label')}
           options={Object.keys(paramsBySegment).map((value) => ({
@@ -135,12 +140,11 @@ export function ReservationListScreen({ route, navigation }) {
         hasDateHeadings={shownSegment === 'upcoming'}
         emptyState={emptyState}
       />
-      <NewReservationButton />
     </Screen>
   );
 }
 
-/** The header's filter button, with the number of filters in use. */
+/** The filter button, with the number of filters in use. */
 function FilterButton({ activeCount, onPress }) {
   const { t } = useTranslation();
   const label =
@@ -148,13 +152,14 @@ function FilterButton({ activeCount, onPress }) {
       ? t('reservations.filters.buttonWithCount', { count: activeCount })
       : t('reservations.filters.title');
   return (
-    <HeaderButton icon="tune-variant" label={label} onPress={onPress}>
+    <IconButton icon="tune-variant" color="primary" label={label} onPress={onPress}>
       <CountBadge count={activeCount} style={styles.badge} />
-    </HeaderButton>
+    </IconButton>
   );
 }
 
 const styles = StyleSheet.create({
   search: { padding: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
+  searchField: { flex: 1 },
   badge: { top: 2, right: 0 },
 });

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   Column,
-  FLOATING_BUTTON_CLEARANCE,
   PagedList,
   QueryContent,
   ReservationCard,
@@ -142,7 +141,7 @@ function ReservationListSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   count: { marginTop: spacing.xs, marginBottom: spacing.sm },
   heading: { marginTop: spacing.xs, marginBottom: spacing.sm },
   skeleton: { paddingTop: spacing.xs },
