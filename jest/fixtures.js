@@ -6,6 +6,7 @@ const STAFF_PERMISSIONS = [
   'register_guests',
   'record_payments',
   'edit_charges',
+  'manage_cleaning',
   'leave_property',
 ];
 const MANAGEMENT_PERMISSIONS = [
@@ -24,6 +25,7 @@ const MANAGEMENT_PERMISSIONS = [
 
 /** The fields of a PropertyResponse that depend on the member's role. */
 export const AS_STAFF = { role: 'staff', permissions: STAFF_PERMISSIONS };
+export const AS_CLEANER = { role: 'cleaner', permissions: ['manage_cleaning', 'leave_property'] };
 export const AS_OWNER = {
   role: 'owner',
   permissions: [...STAFF_PERMISSIONS, ...MANAGEMENT_PERMISSIONS],
@@ -41,6 +43,10 @@ export const PROPERTY = {
   countryCode: 'SI',
   currency: 'EUR',
   timeZone: 'Europe/Ljubljana',
+  checkInTime: '15:00:00',
+  checkOutTime: '11:00:00',
+  serviceIntervalNights: null,
+  showsCleaningStatus: true,
   ...AS_OWNER,
 };
 

@@ -160,9 +160,20 @@ def other_hotel(non_member):
     return create_hotel(non_member, name="Hotel Planina")
 
 
+def insert_membership(database, client, hotel, role):
+    database.add(Membership(user_id=client.user_id, property_id=hotel.id, role=role))
+    database.commit()
+
+
 @pytest.fixture
 def staff(anonymous, hotel, database):
     client = sign_up_user(anonymous, "staff@example.com", "Luka Kranjc")
-    database.add(Membership(user_id=client.user_id, property_id=hotel.id, role=Role.STAFF))
-    database.commit()
+    insert_membership(database, client, hotel, Role.STAFF)
+    return client
+
+
+@pytest.fixture
+def cleaner(anonymous, hotel, database):
+    client = sign_up_user(anonymous, "cleaner@example.com", "Vesna Pirc")
+    insert_membership(database, client, hotel, Role.CLEANER)
     return client

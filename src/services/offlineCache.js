@@ -6,7 +6,7 @@ import { useSessionStore } from '../stores/sessionStore';
 
 const STORAGE_KEY = 'offline-cache';
 // Increase this when a cached response changes shape. A cache of another version is discarded.
-const CACHE_VERSION = 4;
+const CACHE_VERSION = 5;
 
 /** Returns the options that persist the queries with `meta.isPersisted` for one user. */
 export function createOfflineCacheOptions(userId) {

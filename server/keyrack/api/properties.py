@@ -11,13 +11,16 @@ from keyrack.api.common.bodies import UnitFields
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import allow_omitted_fields, build_input
-from keyrack.core.fields import CountryCode, CurrencyCode, Name, TimeZoneId
+from keyrack.core.fields import CountryCode, CurrencyCode, LocalTime, Name, TimeZoneId
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory.channels import create_initial_channels
 from keyrack.inventory.units import UnitInput, create_initial_units
+from keyrack.models.properties import DEFAULT_CHECK_IN_TIME, DEFAULT_CHECK_OUT_TIME
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY
 from keyrack.reports import property_deletion
 from keyrack.reports.property_deletion import PropertyDeletionPreview
+
+MAX_SERVICE_INTERVAL_NIGHTS = 30
 
 router = APIRouter(prefix="/properties", tags=["properties"], route_class=IdempotentRoute)
 
@@ -27,6 +30,18 @@ class PropertyFields(Schema):
     country_code: CountryCode
     currency: CurrencyCode
     time_zone: TimeZoneId
+    check_in_time: LocalTime = DEFAULT_CHECK_IN_TIME
+    check_out_time: LocalTime = DEFAULT_CHECK_OUT_TIME
+    service_interval_nights: int | None = Field(
+        default=None,
+        ge=1,
+        le=MAX_SERVICE_INTERVAL_NIGHTS,
+        description="An occupied unit is cleaned after each run of this many nights.",
+    )
+    shows_cleaning_status: bool = Field(
+        default=True, description="The app shows it at the desk, and warns of it at check-in."
+    )
+    first_steps_hidden: bool = False
 
 
 class PropertyCreate(PropertyFields):

@@ -2,16 +2,20 @@ from datetime import datetime, time
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, false
+from sqlalchemy import ForeignKey, UniqueConstraint, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.tables import Base, PropertyRecord, Record
 from keyrack.models.users import User
 
+DEFAULT_CHECK_IN_TIME = time(15)
+DEFAULT_CHECK_OUT_TIME = time(11)
+
 
 class Role(StrEnum):
     OWNER = "owner"
     STAFF = "staff"
+    CLEANER = "cleaner"
 
 
 class Property(Record):
@@ -22,10 +26,17 @@ class Property(Record):
     currency: Mapped[str]
     time_zone: Mapped[str]
     # Local times. Guests can arrive from the first, and leave by the second.
-    check_in_time: Mapped[time] = mapped_column(default=time(15), server_default="15:00")
-    check_out_time: Mapped[time] = mapped_column(default=time(11), server_default="11:00")
+    check_in_time: Mapped[time] = mapped_column(
+        default=DEFAULT_CHECK_IN_TIME, server_default="15:00"
+    )
+    check_out_time: Mapped[time] = mapped_column(
+        default=DEFAULT_CHECK_OUT_TIME, server_default="11:00"
+    )
     # An occupied unit is serviced after each run of this many nights. Null means never.
     service_interval_nights: Mapped[int | None]
+    # False hides the cleaning status, and the warning at check-in, from the desk's screens.
+    shows_cleaning_status: Mapped[bool] = mapped_column(default=True, server_default=true())
+    first_steps_hidden: Mapped[bool] = mapped_column(default=False, server_default=false())
     registration_username: Mapped[str | None]
     registration_enabled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[datetime]

@@ -18,6 +18,7 @@ def admit_roles(*roles):
 # The refusal that each kind of caller gets. A caller who is not listed succeeds.
 PUBLIC = {}
 SIGNED_IN = {"anonymous": 401}
+ALL_MEMBERS = admit_roles(*Role)
 OWNER_AND_STAFF = admit_roles(Role.OWNER, Role.STAFF)
 OWNER_ONLY = admit_roles(Role.OWNER)
 

@@ -9,6 +9,13 @@ export const propertyDetailsSchema = z.object({
   timeZone: choiceSchema,
 });
 
+export const propertySettingsSchema = propertyDetailsSchema.extend({
+  checkInTime: choiceSchema,
+  checkOutTime: choiceSchema,
+  serviceIntervalNights: z.number().nullable(),
+  showsCleaningStatus: z.boolean(),
+});
+
 export function createUnitSchema(currency) {
   return z.object({
     name: createRequiredTextSchema(),

@@ -20,6 +20,8 @@ class Permission(StrEnum):
     EDIT_CHARGES = auto()
     # Marking all stays up to a date as paid.
     SETTLE_STAYS = auto()
+    # The cleaning list, which has no name or amount, and the cleaning status of units.
+    MANAGE_CLEANING = auto()
     LEAVE_PROPERTY = auto()
     OVERRIDE_RESTRICTIONS = auto()
     # Statistics, exports and commission.
@@ -48,9 +50,11 @@ PERMISSIONS_BY_ROLE: dict[Role, frozenset[Permission]] = {
             Permission.REGISTER_GUESTS,
             Permission.RECORD_PAYMENTS,
             Permission.EDIT_CHARGES,
+            Permission.MANAGE_CLEANING,
             Permission.LEAVE_PROPERTY,
         }
     ),
+    Role.CLEANER: frozenset({Permission.MANAGE_CLEANING, Permission.LEAVE_PROPERTY}),
 }
 
 

@@ -1,6 +1,7 @@
 """Creation of a property and of its first membership."""
 
 from dataclasses import asdict, dataclass
+from datetime import time
 
 from keyrack.accounts.access.caller import Caller, lock_account
 from keyrack.accounts.access.scope import Actor, LockedScope
@@ -20,6 +21,11 @@ class PropertyInput:
     country_code: str
     currency: str
     time_zone: str
+    check_in_time: time
+    check_out_time: time
+    service_interval_nights: int | None
+    shows_cleaning_status: bool
+    first_steps_hidden: bool
 
 
 def check_property_limit(property_count: int) -> None:

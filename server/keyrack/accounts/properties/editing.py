@@ -1,4 +1,6 @@
-"""Changes to a property's name, country, currency and time zone."""
+"""Changes to a property's settings."""
+
+from dataclasses import asdict
 
 from babel.numbers import get_currency_precision
 from sqlalchemy import exists, func, select, update
@@ -20,18 +22,17 @@ async def update_property(scope: LockedScope, values: PropertyInput) -> None:
     if values.currency != scope.property.currency:
         await change_currency(scope, values.currency)
     if values.country_code != scope.property.country_code:
-        change_country(scope.property, values.country_code)
-    scope.property.name = values.name
-    scope.property.time_zone = values.time_zone
+        check_country_can_change(scope.property)
+    for name, value in asdict(values).items():
+        setattr(scope.property, name, value)
 
 
-def change_country(property: Property, country_code: str) -> None:
+def check_country_can_change(property: Property) -> None:
     """Refuse a new `country_code` after registration set-up: tax and guest book need "SI"."""
     if is_registration_set_up(property):
         raise InvalidFieldError(
             "countryCode", "country_fixed", "countryCode is fixed once registration is set up."
         )
-    property.country_code = country_code
 
 
 async def change_currency(scope: LockedScope, currency: str) -> None:

@@ -9,6 +9,7 @@ from keyrack.accounts.access.caller import Caller
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.accounts.properties.registration import is_registration_enabled
+from keyrack.core.fields import LocalTime
 from keyrack.core.schemas import Schema
 from keyrack.models.properties import Role
 from keyrack.models.reservations import Night, Reservation
@@ -20,6 +21,10 @@ class PropertyResponse(Schema):
     country_code: str
     currency: str
     time_zone: str
+    check_in_time: LocalTime
+    check_out_time: LocalTime
+    service_interval_nights: int | None
+    shows_cleaning_status: bool
     role: Role
     permissions: list[Permission] = Field(description="What the caller may do in the property.")
     registration_enabled: bool
@@ -40,6 +45,10 @@ def build_property_response(scope: PropertyScope) -> PropertyResponse:
         country_code=property.country_code,
         currency=property.currency,
         time_zone=property.time_zone,
+        check_in_time=property.check_in_time,
+        check_out_time=property.check_out_time,
+        service_interval_nights=property.service_interval_nights,
+        shows_cleaning_status=property.shows_cleaning_status,
         role=scope.actor.role,
         permissions=list(filter(scope.has_permission, Permission)),
         registration_enabled=is_registration_enabled(property),

@@ -80,6 +80,9 @@ CanManageBlocks = Annotated[PropertyAccess, Depends(RequiredPermission(Permissio
 CanManageChannels = Annotated[
     PropertyAccess, Depends(RequiredPermission(Permission.MANAGE_CHANNELS))
 ]
+CanManageCleaning = Annotated[
+    PropertyAccess, Depends(RequiredPermission(Permission.MANAGE_CLEANING))
+]
 CanManageProperty = Annotated[
     PropertyAccess, Depends(RequiredPermission(Permission.MANAGE_PROPERTY))
 ]

@@ -8,6 +8,7 @@ from string import Template
 from sqlalchemy import RowMapping, and_, exists, select
 from sqlalchemy.orm import aliased
 
+from keyrack.accounts.access.permissions import Permission, list_roles_with
 from keyrack.core.fields import Language
 from keyrack.messaging.notifications.schemas import NotificationResponse
 from keyrack.models.notifications import Notification
@@ -20,7 +21,8 @@ HAS_OTHER_PROPERTIES = exists().where(
     OtherMembership.property_id != Notification.property_id,
 )
 
-# The join with Membership hides the notifications of a property that the user has left.
+# The join with Membership hides the notifications of a property that the user has left, or whose
+# reservations they may no longer see.
 NOTIFICATION_QUERY = (
     select(
         Notification.__table__,
@@ -33,6 +35,7 @@ NOTIFICATION_QUERY = (
         and_(
             Membership.user_id == Notification.user_id,
             Membership.property_id == Notification.property_id,
+            Membership.role.in_(list_roles_with(Permission.VIEW_RESERVATIONS)),
         ),
     )
     .join(Property, Property.id == Notification.property_id)

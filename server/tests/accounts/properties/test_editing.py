@@ -84,3 +84,25 @@ def test_past_stay_has_sold_night_before_today(hotel, owner, arrival, expected):
     hotel.create_reservation(arrival=arrival)
 
     assert read_body(owner.get(f"/properties/{hotel.id}"))["hasPastStays"] is expected
+
+
+def test_stay_times_and_service_interval_are_listed_for_every_member(hotel, cleaner):
+    changes = {"checkInTime": "14:30:00", "checkOutTime": "10:00:00", "serviceIntervalNights": 3}
+
+    put_property(hotel, **changes)
+
+    [listed_property] = read_body(cleaner.get("/properties"))["items"]
+    assert {field: listed_property[field] for field in changes} == changes
+
+
+def test_edit_keeps_omitted_stay_times(hotel):
+    put_property(hotel, checkInTime="14:00")
+
+    assert read_body(put_property(hotel, name="Vila Bled"))["checkInTime"] == "14:00:00"
+
+
+@pytest.mark.parametrize("night_count", [0, 31])
+def test_service_interval_out_of_range_is_refused(hotel, night_count):
+    response = put_property(hotel, serviceIntervalNights=night_count)
+
+    assert read_field_errors(response).keys() == {"serviceIntervalNights"}

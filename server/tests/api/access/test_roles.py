@@ -21,5 +21,6 @@ def test_property_list_names_the_permissions_of_staff(staff):
         "register_guests",
         "record_payments",
         "edit_charges",
+        "manage_cleaning",
         "leave_property",
     ]

@@ -16,7 +16,8 @@ import {
   usePropertyQuery,
 } from '../../../queries/properties';
 import { PropertyFields } from '../components/PropertyFields';
-import { propertyDetailsSchema } from '../propertySchemas';
+import { StayRoutineCard } from '../components/StayRoutineCard';
+import { propertySettingsSchema } from '../propertySchemas';
 
 export function EditPropertyScreen({ route }) {
   const { t } = useTranslation();
@@ -39,10 +40,10 @@ export function EditPropertyScreen({ route }) {
 function PropertyForm({ property, localeOptions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name, countryCode, currency, timeZone } = property;
   const editor = useMutationForm({
-    schema: propertyDetailsSchema,
-    defaultValues: { name, countryCode, currency, timeZone },
+    schema: propertySettingsSchema,
+    // Parsing drops the fields that the form lacks.
+    defaultValues: propertySettingsSchema.parse(property),
     ...buildPropertyUpdate(property.id),
   });
   return (
@@ -50,6 +51,7 @@ function PropertyForm({ property, localeOptions }) {
       <Card>
         <PropertyFields form={editor.form} localeOptions={localeOptions} savedProperty={property} />
       </Card>
+      <StayRoutineCard control={editor.form.control} />
       <Button
         label={t('propertyDeletion.title')}
         icon="trash-can-outline"
