@@ -14,13 +14,15 @@ from keyrack.api.common.inputs import build_input
 from keyrack.billing import documents
 from keyrack.billing.charges.building import NO_VAT_PCT
 from keyrack.billing.documents import BillDetailsInput, BillingProfileInput
-from keyrack.core.fields import CalendarDate, Language, limit_text
+from keyrack.core.fields import CalendarDate, GuestLanguage, limit_text
 from keyrack.core.money import Amount, Percentage
 from keyrack.core.schemas import Schema
 from keyrack.models.reservations import Reservation, ReservationGroup
 from keyrack.reports.pdf.document import BillDocument, ProForma, load_document
 from keyrack.reports.pdf.groups import load_group_document
 from keyrack.reports.pdf.rendering import MAX_LOGO_FILE_SIZE_BYTES, convert_logo, render_pdf
+from keyrack.reservations.commands.groups import load_members
+from keyrack.reservations.guest_language import load_guest_language
 
 router = APIRouter(tags=["bills"], route_class=IdempotentRoute)
 
@@ -62,7 +64,7 @@ class BillDetailsFields(Schema):
 
 
 class BillQuery(Schema):
-    language: Language | None = Field(default=None, description="Null means the caller's.")
+    language: GuestLanguage | None = Field(default=None, description="Null means the guest's.")
 
 
 class ProFormaQuery(BillQuery):
@@ -146,18 +148,19 @@ async def get_group_bill_pdf(
     group_id: RecordId, query: Annotated[BillQuery, Query()], access: CanViewReservations
 ) -> PdfResponse:
     scope, group = await access.load_record(ReservationGroup, group_id)
-    language = query.language or access.caller.user.language
+    payer, *_ = await load_members(scope, group)
+    language = query.language or await load_guest_language(scope.session, payer)
     return await render_response(scope, await load_group_document(scope, group, language))
 
 
 async def build_pdf_response(
     access: PropertyAccess,
     reservation_id: UUID,
-    language: Language | None,
+    language: GuestLanguage | None,
     pro_forma: ProForma | None,
 ) -> PdfResponse:
     scope, reservation = await access.load_record(Reservation, reservation_id)
-    language = language or access.caller.user.language
+    language = language or await load_guest_language(scope.session, reservation)
     return await render_response(
         scope, await load_document(scope, reservation, language, pro_forma)
     )
@@ -166,6 +169,5 @@ async def build_pdf_response(
 async def render_response(scope: PropertyScope, document: BillDocument) -> PdfResponse:
     # Frees the connection while the PDF waits for its thread.
     await scope.session.commit()
-    file_name = f"{'pro-forma' if document.pro_forma else 'bill'}-{document.detail.reference}.pdf"
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    headers = {"Content-Disposition": f'attachment; filename="{document.file_name}"'}
     return PdfResponse(await render_pdf(document), headers=headers)

@@ -12,6 +12,7 @@ from keyrack.core.network import Network
 from keyrack.core.settings import Settings
 
 # Maps an event class to its handlers, each of which takes a LockedScope and the event.
+# MailFinished belongs to no property, so its handlers take the context, a session and the event.
 type EventHandlers = Mapping[type, Sequence[Callable[..., Awaitable[None]]]]
 
 

@@ -46,6 +46,8 @@ class Settings(BaseSettings):
     )
     # Defaults to no-reply at the host of `public_url`.
     mail_from: EmailStr | None = None
+    # For each property. All properties share the reputation of one sender address.
+    guest_mail_daily_quota: int = Field(default=200, ge=0)
     invite_only_sign_up: bool = False
     eturizem_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["https"])] = AnyUrl(
         "https://www.ajpes.si/wsrno/eTurizem/wsETurizemPorocanje.asmx"

@@ -1,9 +1,11 @@
 """Sends the queued mail, with retries."""
 
 import logging
+from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
-from aiosmtplib import SMTPRecipientsRefused
+from aiosmtplib import SMTPDataError, SMTPRecipientsRefused
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +18,14 @@ FIRST_RETRY_DELAY = timedelta(seconds=10)
 MAX_ATTEMPTS = 14
 
 logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class MailFinished:
+    """Event: the SMTP server has accepted a message, or no further attempt will be made."""
+
+    mail_id: UUID
+    is_sent: bool
 
 
 async def send_queued_mail(context: AppContext) -> None:
@@ -48,8 +58,20 @@ async def attempt_delivery(context: AppContext, session: AsyncSession, mail: Que
             mail.next_attempt_at = context.get_current_time() + retry_delay
             return
         logger.error("Mail %s is undeliverable and was discarded.", mail.id)
+        await finish_mail(context, session, mail, is_sent=False)
+    else:
+        await finish_mail(context, session, mail, is_sent=True)
+
+
+async def finish_mail(
+    context: AppContext, session: AsyncSession, mail: QueuedMail, *, is_sent: bool
+) -> None:
     await session.delete(mail)
+    for handle_event in context.event_handlers.get(MailFinished, ()):
+        await handle_event(context, session, MailFinished(mail.id, is_sent))
 
 
 def is_permanent_failure(error: Exception) -> bool:
-    return isinstance(error, SMTPRecipientsRefused) and error.recipients[0].code >= 500
+    if isinstance(error, SMTPRecipientsRefused):
+        return error.recipients[0].code >= 500
+    return isinstance(error, SMTPDataError) and error.code >= 500

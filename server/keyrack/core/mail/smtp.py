@@ -1,6 +1,10 @@
 """Builds one message and submits it to the server at SMTP_URL."""
 
+import re
 from email.header import Header
+from email.message import Message
+from email.mime.application import MIMEApplication
+from email.mime.multipart import MIMEMultipart
 from email.mime.text import MIMEText
 from email.utils import format_datetime, formataddr
 from urllib.parse import unquote
@@ -12,6 +16,8 @@ from keyrack.core.mail.outbox import QueuedMail
 
 SENDER_NAME = "Keyrack"
 SMTP_TIMEOUT_SECONDS = 20
+# With these, a display name could imitate an address or hold an RFC 2047 encoded word.
+ADDRESS_SYNTAX = re.compile(r'[@:;,<>="\\]')
 
 
 def encode_subject(subject: str) -> str:
@@ -19,10 +25,27 @@ def encode_subject(subject: str) -> str:
     return Header(" ".join(subject.split()), "utf-8", header_name="Subject").encode()
 
 
-def build_message(context: AppContext, mail: QueuedMail, sender: str) -> MIMEText:
+def build_display_name(author_name: str | None) -> str:
+    words = ADDRESS_SYNTAX.sub(" ", author_name or "").split()
+    return " ".join([*words, "via", SENDER_NAME]) if words else SENDER_NAME
+
+
+def build_payload(context: AppContext, mail: QueuedMail) -> Message:
     # EmailMessage is not used, because it decodes the encoded words of an assigned header.
-    message = MIMEText(context.cipher.decrypt_text(mail.encrypted_body), "plain", "utf-8")
-    message["From"] = formataddr((SENDER_NAME, sender))
+    text = MIMEText(context.cipher.decrypt_text(mail.encrypted_body), "plain", "utf-8")
+    if mail.encrypted_attachment is None:
+        return text
+    pdf = MIMEApplication(context.cipher.decrypt_bytes(mail.encrypted_attachment), "pdf")
+    pdf.add_header("Content-Disposition", "attachment", filename=mail.attachment_name)
+    return MIMEMultipart(_subparts=[text, pdf])
+
+
+def build_message(context: AppContext, mail: QueuedMail, sender: str) -> Message:
+    message = build_payload(context, mail)
+    # The author's own address in From would fail DMARC.
+    message["From"] = formataddr((build_display_name(mail.author_name), sender))
+    if mail.reply_address:
+        message["Reply-To"] = mail.reply_address
     message["To"] = mail.recipient
     message["Subject"] = encode_subject(context.cipher.decrypt_text(mail.encrypted_subject))
     # After a crash, the retry has the same Date and Message-ID, which identify it as a duplicate.

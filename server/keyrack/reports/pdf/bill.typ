@@ -2,7 +2,7 @@
 #let data = json(bytes(sys.inputs.data))
 #let texts = data.texts
 
-#let accent = rgb("#17455c")
+#let accent = rgb(data.accent)
 #let muted = rgb("#5b6370")
 #let hairline = 0.5pt + rgb("#d9dde3")
 

@@ -37,6 +37,7 @@ def build_content(document: BillDocument) -> dict[str, object]:
         "language": document.language,
         "texts": texts,
         "title": document.title,
+        "accent": document.brand_color,
         "logo": profile.logo_png and list(profile.logo_png),
         **build_heading(document),
         "columns": [texts[name] for name in column_names],
@@ -169,11 +170,12 @@ def build_vat_rows(document: BillDocument, vat_pcts: Sequence[Decimal]) -> list[
     ]
 
 
-def build_transfer_box(document: BillDocument) -> dict[str, object] | None:
-    profile, texts, amount = document.profile, document.texts, get_amount_due(document)
+def build_transfer(document: BillDocument) -> Transfer | None:
+    """Return None without an IBAN or an amount to pay."""
+    profile, amount = document.profile, get_amount_due(document)
     if not profile.iban or amount is None or amount <= 0:
         return None
-    transfer = Transfer(
+    return Transfer(
         payer=document.payer,
         recipient=Party(
             profile.company_name or document.property_name, profile.street, profile.town
@@ -184,13 +186,19 @@ def build_transfer_box(document: BillDocument) -> dict[str, object] | None:
         reference=build_creditor_reference(document.detail.reference),
         due_date=document.pro_forma.due_date if document.pro_forma else None,
     )
+
+
+def build_transfer_box(document: BillDocument) -> dict[str, object] | None:
+    transfer, texts = build_transfer(document), document.texts
+    if transfer is None:
+        return None
     return {
         "code": draw_payment_code(document, transfer),
         "rows": [
             (texts["recipient"], transfer.recipient.name),
             ("IBAN", transfer.iban),
             (texts["reference"], transfer.reference),
-            (texts["amount"], document.format_money(amount)),
+            (texts["amount"], document.format_money(transfer.amount)),
         ],
     }
 

@@ -11,9 +11,10 @@ from babel.dates import format_date
 from babel.numbers import format_currency, format_percent
 
 from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.properties.host_profile import load_host_profile
 from keyrack.billing.documents import load_bill_details, load_profile
 from keyrack.core.errors import InvalidFieldError
-from keyrack.core.fields import Language
+from keyrack.core.fields import GuestLanguage
 from keyrack.core.money import validate_amount
 from keyrack.models.bill_documents import BillDetails, BillingProfile
 from keyrack.models.reservations import Reservation
@@ -22,7 +23,7 @@ from keyrack.reports.reservations.detail import load_detail
 from keyrack.reports.reservations.schemas import ReservationDetail
 
 # British English writes the day before the month, as the app does.
-LOCALES: dict[Language, str] = {"en": "en_GB", "sl": "sl"}
+LOCALES: dict[GuestLanguage, str] = {"en": "en_GB", "sl": "sl", "de": "de", "it": "it"}
 
 
 @dataclass(frozen=True)
@@ -32,7 +33,7 @@ class ProForma:
 
 
 @cache
-def load_texts(language: Language) -> dict[str, str]:
+def load_texts(language: GuestLanguage) -> dict[str, str]:
     texts: dict[str, str] = json.loads(
         (files(__package__) / "texts" / f"{language}.json").read_bytes()
     )
@@ -42,10 +43,11 @@ def load_texts(language: Language) -> dict[str, str]:
 @dataclass(frozen=True)
 class BillDocument:
     property_name: str
+    brand_color: str
     profile: BillingProfile
     detail: ReservationDetail
     bill_details: BillDetails
-    language: Language
+    language: GuestLanguage
     today: date
     # None for a bill.
     pro_forma: ProForma | None
@@ -57,6 +59,10 @@ class BillDocument:
     @property
     def title(self) -> str:
         return f"{self.texts['proForma' if self.pro_forma else 'bill']} {self.detail.reference}"
+
+    @property
+    def file_name(self) -> str:
+        return f"{'pro-forma' if self.pro_forma else 'bill'}-{self.detail.reference}.pdf"
 
     @property
     def payer(self) -> Party:
@@ -78,7 +84,10 @@ class BillDocument:
 
 
 async def load_document(
-    scope: PropertyScope, reservation: Reservation, language: Language, pro_forma: ProForma | None
+    scope: PropertyScope,
+    reservation: Reservation,
+    language: GuestLanguage,
+    pro_forma: ProForma | None,
 ) -> BillDocument:
     detail = await load_detail(scope, reservation)
     if pro_forma:
@@ -91,6 +100,7 @@ async def load_document(
             )
     return BillDocument(
         property_name=scope.property.name,
+        brand_color=(await load_host_profile(scope)).brand_color,
         profile=await load_profile(scope),
         detail=detail,
         bill_details=await load_bill_details(scope, reservation),

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.core.fields import Language
+from keyrack.core.fields import GuestLanguage
 from keyrack.models.reservations import Reservation, ReservationGroup
 from keyrack.reports.bills.lines import BillLine, BillLineKind
 from keyrack.reports.pdf.content import join_parts
@@ -13,7 +13,7 @@ from keyrack.reports.reservations.schemas import ReservationDetail
 
 
 async def load_group_document(
-    scope: PropertyScope, group: ReservationGroup, language: Language
+    scope: PropertyScope, group: ReservationGroup, language: GuestLanguage
 ) -> BillDocument:
     """Return the payer's document with the stay, lines and payments of the whole group."""
     detail = await load_group_detail(scope, group)

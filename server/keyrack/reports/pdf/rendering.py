@@ -14,6 +14,7 @@ from PIL import ImageOps
 
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.images import InvalidImageError, read_image_header
+from keyrack.core.mail.outbox import Attachment
 from keyrack.reports.pdf.content import build_content
 from keyrack.reports.pdf.document import BillDocument
 
@@ -29,6 +30,10 @@ EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf")
 
 async def render_pdf(document: BillDocument) -> bytes:
     return await asyncio.wrap_future(EXECUTOR.submit(compile_document, document))
+
+
+async def render_attachment(document: BillDocument) -> Attachment:
+    return Attachment(document.file_name, await render_pdf(document))
 
 
 async def convert_logo(file: BinaryIO) -> bytes:

@@ -1,0 +1,1 @@
+"""Messages to guests: templates, sending, and automatic mail."""
