@@ -68,6 +68,7 @@ export * from './reservations/NewReservationButton';
 export { ReservationCard } from './reservations/ReservationCard';
 export { ReservationFormScreen } from './reservations/ReservationFormScreen';
 export { ReservationStatusPill } from './reservations/ReservationStatusPill';
+export * from './reservations/StayNumberPill';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './SearchField';

@@ -9,6 +9,7 @@ from sqlalchemy import any_, exists, insert, select
 from keyrack.accounts.access.permissions import Permission, list_roles_with
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.database import match_any
+from keyrack.core.money import round_amount
 from keyrack.messaging.broadcasts import PushBroadcast, send_broadcast
 from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
@@ -62,12 +63,15 @@ async def notify_of_reservation(
 ) -> None:
     unit = await scope.session.get_one(Unit, unit_id)
     channel = await scope.session.get_one(Channel, reservation.channel_id)
+    price = round_amount(reservation.total_price, reservation.currency)
     parameters: NotificationParameters = {
         "guestName": reservation.main_guest_name,
         "unitName": unit.name,
         "channelName": channel.name,
         "arrival": reservation.arrival.isoformat(),
         "departure": reservation.departure.isoformat(),
+        "estimatedAmount" if reservation.price_estimated else "amount": str(price),
+        "currency": reservation.currency,
     }
     await notify_members(scope, kind, parameters, reservation_id=reservation.id)
 

@@ -30,9 +30,12 @@ from keyrack.reports.bills.records import (
 )
 from keyrack.reports.reservations.feed_links import FeedLink, load_feed_links
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY
+from keyrack.reservations.contacts.stay_columns import GUEST_NOTE, STAY_NUMBER
 
 # Built once, because every write of a reservation returns its detail.
 FLAGGED_SUMMARY_QUERY = SUMMARY_QUERY.add_columns(
+    STAY_NUMBER.label("stay_number"),
+    GUEST_NOTE.label("guest_note"),
     exists().where(Charge.reservation_id == Reservation.id).label("has_charges"),
     exists().where(Payment.reservation_id == Reservation.id).label("has_payments"),
     exists().where(FeedEvent.reservation_id == Reservation.id).label("has_feed_event"),

@@ -32,6 +32,8 @@ def test_new_reservation_notifies_member_with_stay_parameters(hotel, staff):
             "channelName": "Direct",
             "arrival": "2027-06-10",
             "departure": "2027-06-12",
+            "amount": "200.00",
+            "currency": "EUR",
         },
         "title": "New reservation: Lena Hoffmann, Unit A",
         "sentAt": "2027-06-10T10:00:00Z",

@@ -19,6 +19,7 @@ import { getCountryFlag, getCountryName } from '../../../../utils/countries';
 import { formatTimeOfDay } from '../../../../utils/dateFormats';
 import { joinDetails } from '../../../../utils/text';
 import { BalanceRow } from '../../../billing/components/BalanceRows';
+import { MainGuestRow } from '../../../guests/components/MainGuestRow';
 
 export function StayCard({ reservation, actions }) {
   const { t } = useTranslation();
@@ -73,6 +74,7 @@ export function StayCard({ reservation, actions }) {
           })}
         />
       )}
+      <MainGuestRow reservation={reservation} />
       <Divider />
       <BalanceRow reservation={reservation} />
     </Card>
