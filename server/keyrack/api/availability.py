@@ -8,7 +8,6 @@ from pydantic import Field
 from keyrack.api.common.access import CanEditReservations, CanViewInventory
 from keyrack.api.common.bookings import ChildAges
 from keyrack.api.common.dependencies import RecordId
-from keyrack.api.common.inputs import build_input
 from keyrack.core.fields import (
     CalendarDate,
 )
@@ -17,22 +16,39 @@ from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory import full_nights
 from keyrack.models.reservations import Reservation
 from keyrack.models.units import MAX_GUESTS_PER_UNIT, Unit
-from keyrack.pricing import alternatives, quotes
-from keyrack.pricing.alternatives import Alternative, StayRequest
-from keyrack.pricing.quotes import UnitAvailability
-from keyrack.reports.bills.proposals import ProposedSurcharges, propose_surcharges
-from keyrack.reservations.commands.creation import ReservationInput
+from keyrack.pricing.default_prices import Party
+from keyrack.reports.quotes import alternatives, units
+from keyrack.reports.quotes.alternatives import Alternative, StayRequest
+from keyrack.reports.quotes.surcharges import ProposedSurcharges, propose_surcharges
+from keyrack.reports.quotes.units import UnitAvailability
 from keyrack.reservations.status import ReservationAction, require_action
 
 router = APIRouter(tags=["reservations"])
 
 
-class AvailabilityQuery(Schema):
-    property_id: UUID
+class StayQuery(Schema):
     arrival: CalendarDate
     departure: CalendarDate
-    party_size: int = Field(
-        default=1, ge=1, le=2 * MAX_GUESTS_PER_UNIT, description="Adults plus children."
+    children: int = Field(default=0, ge=0, le=MAX_GUESTS_PER_UNIT)
+    child_ages: ChildAges = Field(default=[])
+    channel_id: UUID | None = Field(
+        default=None, description="Null means the default channel, or that of the reservation."
+    )
+
+    def build_party(self, adults: int) -> Party:
+        return Party(adults, self.children, tuple(self.child_ages[: self.children]))
+
+
+class AvailabilityQuery(StayQuery):
+    property_id: UUID
+    adults: int | None = Field(
+        default=None,
+        ge=1,
+        le=MAX_GUESTS_PER_UNIT,
+        description="Null quotes the party of the reservation, or `partySize` guests.",
+    )
+    party_size: int | None = Field(
+        default=None, ge=1, le=2 * MAX_GUESTS_PER_UNIT, description="Adults plus children."
     )
     reservation_id: UUID | None = Field(
         default=None, description="A reservation being changed: its nights are free at their price."
@@ -42,25 +58,17 @@ class AvailabilityQuery(Schema):
     )
 
 
-class AlternativeQuery(Schema):
+class AlternativeQuery(StayQuery):
     property_id: UUID
-    arrival: CalendarDate
-    departure: CalendarDate
     adults: int = Field(default=1, ge=1, le=MAX_GUESTS_PER_UNIT)
-    children: int = Field(default=0, ge=0, le=MAX_GUESTS_PER_UNIT)
     unit_id: UUID | None = Field(
         default=None, description="Only free this unit, as for an extension or a double booking."
     )
 
 
-class SurchargeQuery(Schema):
+class SurchargeQuery(StayQuery):
     unit_id: UUID
-    channel_id: UUID | None = Field(default=None, description="Null means the default channel.")
-    arrival: CalendarDate
-    departure: CalendarDate
     adults: int = Field(ge=1, le=MAX_GUESTS_PER_UNIT)
-    children: int = Field(default=0, ge=0, le=MAX_GUESTS_PER_UNIT)
-    child_ages: ChildAges = Field(default=[])
 
 
 class FullNightQuery(Schema):
@@ -70,19 +78,34 @@ class FullNightQuery(Schema):
     party_size: int = Field(default=1, ge=1, le=2 * MAX_GUESTS_PER_UNIT)
 
 
+def resolve_party(query: AvailabilityQuery, default_party: Party) -> Party:
+    """A `party_size` other than that of `default_party` is quoted as adults."""
+    if query.adults is not None:
+        return query.build_party(query.adults)
+    if query.party_size is None or query.party_size == default_party.size:
+        return default_party
+    return Party(adults=query.party_size)
+
+
 @router.get("/availability")
 async def list_unit_availability(
     query: Annotated[AvailabilityQuery, Query()], access: CanViewInventory
 ) -> ItemList[UnitAvailability]:
-    """List each unit's availability, default price and violated restrictions for a stay."""
+    """List each unit's availability, quote and violated restrictions for a stay."""
     scope, dates = access.get_scope(query.property_id), get_range(query)
     if query.reservation_id is None:
-        return ItemList(items=await quotes.list_unit_quotes(scope, dates, query.party_size))
+        party = resolve_party(query, Party(adults=1))
+        return ItemList(items=await units.list_unit_quotes(scope, dates, party, query.channel_id))
     reservation = await scope.load_referenced_record(
         Reservation, query.reservation_id, field="reservationId"
     )
-    items = await quotes.list_edit_quotes(
-        scope, reservation, dates, query.party_size, keep_earlier_units=query.keep_earlier_units
+    items = await units.list_edit_quotes(
+        scope,
+        reservation,
+        dates,
+        resolve_party(query, units.get_party(reservation)),
+        channel_id=query.channel_id,
+        keep_earlier_units=query.keep_earlier_units,
     )
     return ItemList(items=items)
 
@@ -96,7 +119,7 @@ async def list_move_quotes(
     """Quote a move from `fromDate` to each other unit. `totalPrice` covers the whole stay."""
     scope, reservation = await access.load_record(Reservation, reservation_id)
     require_action(reservation, ReservationAction.MOVE, scope.get_today())
-    return ItemList(items=await quotes.list_move_quotes(scope, reservation, from_date))
+    return ItemList(items=await units.list_move_quotes(scope, reservation, from_date))
 
 
 @router.get("/availability/surcharges")
@@ -105,8 +128,8 @@ async def get_surcharges(
 ) -> ProposedSurcharges:
     """Return what a new reservation would be charged on top of its `totalPrice`."""
     scope, _unit = await access.load_record(Unit, query.unit_id)
-    values = build_input(ReservationInput, query, main_guest_name=None)
-    return await propose_surcharges(scope, values)
+    party = query.build_party(query.adults)
+    return await propose_surcharges(scope, query.unit_id, get_range(query), party, query.channel_id)
 
 
 @router.get("/availability/alternatives")
@@ -114,10 +137,13 @@ async def list_alternatives(
     query: Annotated[AlternativeQuery, Query()], access: CanEditReservations
 ) -> ItemList[Alternative]:
     """List the ways to take a party. There are none to list if a single unit is free."""
-    scope, request = access.get_scope(query.property_id), build_input(StayRequest, query)
-    return ItemList(
-        items=await alternatives.list_alternatives(scope, request, unit_id=query.unit_id)
+    items = await alternatives.list_alternatives(
+        access.get_scope(query.property_id),
+        StayRequest(query.arrival, query.departure, **query.build_party(query.adults)._asdict()),
+        channel_id=query.channel_id,
+        unit_id=query.unit_id,
     )
+    return ItemList(items=items)
 
 
 @router.get("/availability/full-nights")

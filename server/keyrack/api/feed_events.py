@@ -15,8 +15,8 @@ from keyrack.integrations.icalendar import corrections
 from keyrack.integrations.icalendar.sync import double_bookings
 from keyrack.models.blocks import Block
 from keyrack.models.feeds import CalendarFeed, FeedEvent
-from keyrack.pricing.alternatives import Alternative, StayRequest, list_alternatives
 from keyrack.reports.double_bookings import DoubleBooking, list_open_double_bookings
+from keyrack.reports.quotes.alternatives import Alternative, StayRequest, list_alternatives
 from keyrack.reports.reservations.detail import load_detail
 from keyrack.reports.reservations.schemas import ReservationDetail
 

@@ -1,5 +1,6 @@
 """Keeps a bill in step with its reservation's dates, party, unit and channel."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from decimal import Decimal
@@ -23,6 +24,7 @@ from keyrack.billing.charges.editing import (
 )
 from keyrack.billing.tourist_tax.storage import recalculate_taxes
 from keyrack.models.charges import Charge
+from keyrack.models.extras import Extra
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
     ARRIVED_STATUSES,
@@ -110,20 +112,34 @@ async def replace_automatic_charges(
 ) -> None:
     """Add and void the extras that a new unit or channel starts or stops making automatic."""
     extras = await list_extras(scope)
-    previous_extras = filter_automatic_extras(extras, previous.unit_id, previous.channel_id)
-    current_extras = filter_automatic_extras(extras, reservation.unit_id, reservation.channel_id)
-    if current_extras == previous_extras:
+    if not any(extra.is_automatic for extra in extras):
         return
     charges = await list_charges(scope, reservation)
+    ended_charges, new_extras = plan_automatic_charges(extras, charges, previous, reservation)
+    for charge in ended_charges:
+        await void_charge(scope, charge)
+    if new_extras:
+        new_charges = build_automatic_charges(scope, reservation, new_extras)
+        await insert_charges(scope, reservation, new_charges)
+
+
+def plan_automatic_charges(
+    extras: Sequence[Extra],
+    charges: Sequence[Charge],
+    previous: BilledStay,
+    reservation: Reservation,
+) -> tuple[list[Charge], list[Extra]]:
+    """Return the `charges` to void, and the `extras` to charge."""
+    previous_extras = filter_automatic_extras(extras, previous.unit_id, previous.channel_id)
+    current_extras = filter_automatic_extras(extras, reservation.unit_id, reservation.channel_id)
     ended_extra_ids = {extra.id for extra in previous_extras if extra not in current_extras}
-    for charge in charges:
-        if charge.is_automatic and charge.extra_id in ended_extra_ids:
-            await void_charge(scope, charge)
+    ended_charges = [
+        charge for charge in charges if charge.is_automatic and charge.extra_id in ended_extra_ids
+    ]
     charged_extra_ids = {charge.extra_id for charge in charges}
     new_extras = [
         extra
         for extra in current_extras
         if extra not in previous_extras and extra.id not in charged_extra_ids
     ]
-    new_charges = build_automatic_charges(scope, reservation, new_extras)
-    await insert_charges(scope, reservation, new_charges)
+    return ended_charges, new_extras

@@ -40,6 +40,7 @@ DAY_RATES_QUERY = select(
 
 @dataclass(frozen=True)
 class RateTable:
+    units: dict[UUID, Unit]
     base_rates: dict[UUID, EffectiveRate]
     day_rates: dict[tuple[UUID, date], EffectiveRate]
     blocks: dict[UUID, list[Block]]
@@ -84,4 +85,4 @@ async def load_rate_table(
     )
     for block in await session.scalars(query):
         blocks[block.unit_id].append(block)
-    return RateTable(base_rates, day_rates, blocks)
+    return RateTable({unit.id: unit for unit in units}, base_rates, day_rates, blocks)

@@ -1,8 +1,9 @@
 from datetime import datetime, time
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, false, true
+from sqlalchemy import ARRAY, ForeignKey, Integer, Numeric, UniqueConstraint, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.tables import Base, PropertyRecord, Record
@@ -37,6 +38,14 @@ class Property(Record):
     # False hides the cleaning status, and the warning at check-in, from the desk's screens.
     shows_cleaning_status: Mapped[bool] = mapped_column(default=True, server_default=true())
     first_steps_hidden: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The length-of-stay discounts: from how many nights, ascending, and the percentage of each.
+    # They are on this row because every booking reads them.
+    stay_discount_nights: Mapped[list[int]] = mapped_column(
+        ARRAY(Integer), default=list, server_default="{}"
+    )
+    stay_discount_pcts: Mapped[list[Decimal]] = mapped_column(
+        ARRAY(Numeric), default=list, server_default="{}"
+    )
     registration_username: Mapped[str | None]
     registration_enabled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[datetime]

@@ -1,46 +1,66 @@
 """The price of a reservation's accommodation: its nights' prices minus its discount."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
+from uuid import UUID
 
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.money import distribute_amount, round_amount, sum_amounts, validate_amount
 from keyrack.inventory.allocations import Allocation
 from keyrack.inventory.rate_table import RateTable
+from keyrack.models.properties import Property
 from keyrack.models.reservations import Reservation
+from keyrack.models.units import Unit
+from keyrack.pricing.default_prices import HasGuestCounts, find_extra_guests, price_nights
+
+# The stored price of each night, by its date and its unit's id.
+type AgreedPrices = dict[tuple[date, UUID], Decimal]
 
 
-def price_nights(rates: RateTable, allocation: Allocation) -> list[Decimal]:
-    """Return the rate of each night of `allocation`."""
-    nights = allocation.unit_ids_by_night.items()
-    return [rates.get_rate(unit_id, night).price for night, unit_id in nights]
+def get_agreed_prices(allocation: Allocation, night_prices: Sequence[Decimal]) -> AgreedPrices:
+    return dict(zip(allocation.unit_ids_by_night.items(), night_prices, strict=True))
 
 
-def calculate_default_price(rates: RateTable, allocation: Allocation) -> Decimal:
-    return sum(price_nights(rates, allocation), Decimal(0))
+def reprice_for_party(
+    units: Mapping[UUID, Unit],
+    agreed_prices: AgreedPrices,
+    previous_party: HasGuestCounts,
+    party: HasGuestCounts,
+) -> list[Decimal]:
+    """Add the difference between the two parties' extra guests to each night, down to 0."""
+    prices = []
+    for (_, unit_id), price in agreed_prices.items():
+        previous_amount = find_extra_guests(units[unit_id], previous_party).amount
+        difference = find_extra_guests(units[unit_id], party).amount - previous_amount
+        prices.append(price + max(difference, -price))
+    return prices
 
 
 def price_revised_nights(
+    property: Property,
     rates: RateTable,
-    reservation: Reservation,
-    stored_allocation: Allocation,
+    agreed_prices: AgreedPrices,
     allocation: Allocation,
+    party: HasGuestCounts,
 ) -> list[Decimal]:
-    """A night that keeps its date and unit keeps its price. Any other night takes its rate."""
-    stored_nights = stored_allocation.unit_ids_by_night.items()
-    stored_prices = dict(zip(stored_nights, reservation.night_prices, strict=True))
-    nights = zip(allocation.unit_ids_by_night.items(), price_nights(rates, allocation), strict=True)
-    return [stored_prices.get(night, rate) for night, rate in nights]
+    """A night that keeps its date and unit keeps its price. Any other takes its default price."""
+    default_prices = price_nights(property, rates, allocation, party)
+    nights = zip(allocation.unit_ids_by_night.items(), default_prices, strict=True)
+    return [agreed_prices.get(night, default_price.amount) for night, default_price in nights]
 
 
 def propose_revised_price(
+    property: Property,
     rates: RateTable,
     reservation: Reservation,
     stored_allocation: Allocation,
     allocation: Allocation,
 ) -> Decimal:
-    night_prices = price_revised_nights(rates, reservation, stored_allocation, allocation)
+    """Return the `total_price` of `reservation` in `allocation`, with the same party."""
+    agreed_prices = get_agreed_prices(stored_allocation, reservation.night_prices)
+    night_prices = price_revised_nights(property, rates, agreed_prices, allocation, reservation)
     return calculate_total_price(reservation, night_prices)
 
 

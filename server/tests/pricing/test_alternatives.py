@@ -1,6 +1,6 @@
 import pytest
 
-from keyrack.pricing.alternatives import choose_units
+from keyrack.reports.quotes.combinations import choose_units
 from tests.support.blocks import create_block
 from tests.support.unit_groups import (
     build_dates,

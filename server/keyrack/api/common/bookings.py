@@ -78,7 +78,7 @@ class ReservationFields(MoveList):
     channel_id: UUID | None = Field(default=None, description="Null means the default channel.")
     external_reference: Annotated[Name | None, BlankAsNone] = None
     total_price: Amount | None = Field(
-        default=None, description="Null means the sum of the nights' rates, or the stored price."
+        default=None, description="Null means the default price, or the stored price."
     )
     note: Note = ""
     is_pinned: bool = Field(default=False, description="No reassignment moves the stay.")

@@ -14,6 +14,7 @@ from sqlalchemy import select
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import list_nights
+from keyrack.core.money import MAX_AMOUNT
 from keyrack.integrations.imports.allocation import UnitAllocator
 from keyrack.integrations.imports.channels import assign_channels
 from keyrack.integrations.imports.differences import PRICE_FIELDS, RowComparer
@@ -34,15 +35,21 @@ from keyrack.integrations.imports.matching.identical import (
 )
 from keyrack.integrations.imports.matching.merged import load_booking_com_ranges, match_merged_rows
 from keyrack.integrations.imports.rooms import detect_unit_lists, split_rows
-from keyrack.integrations.imports.rows import ImportRow, filter_rows
-from keyrack.integrations.imports.schemas import ImportCounts, ImportOptions, RowOutcome
+from keyrack.integrations.imports.rows import ImportRow, Problem, filter_rows
+from keyrack.integrations.imports.schemas import (
+    ImportCounts,
+    ImportField,
+    ImportOptions,
+    RowOutcome,
+)
 from keyrack.integrations.imports.stored_reservations import load_allocations
 from keyrack.inventory.availability import load_availability
 from keyrack.inventory.channels import list_channels
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.models.blocks import Block
 from keyrack.models.reservations import Night, Reservation, ReservationStatus
-from keyrack.pricing.prices import price_nights, propose_revised_price
+from keyrack.pricing.default_prices import list_amounts, price_nights
+from keyrack.pricing.prices import propose_revised_price
 
 
 @dataclass(frozen=True)
@@ -93,7 +100,7 @@ async def plan_import(
     for batch in batched(valid_rows, BATCH_ROW_COUNT):
         await price_rows(scope, batch, allocator)
         await name_overlapped_reservations(scope, batch)
-    return ImportPlan(listing_map, rows, updated_rows)
+    return ImportPlan(listing_map, rows, [row for row in updated_rows if not row.errors])
 
 
 async def match_rows(
@@ -175,13 +182,17 @@ async def price_rows(
         allocation = allocator.build_row_allocation(row, row.get_unit_id())
         if stored_allocation := allocator.find_stored_allocation(row):
             reservation = await scope.session.get_one(Reservation, row.get_match().stored.id)
-            estimate = propose_revised_price(rates, reservation, stored_allocation, allocation)
+            estimate = propose_revised_price(
+                scope.property, rates, reservation, stored_allocation, allocation
+            )
             row.get_match().updated_fields |= PRICE_FIELDS
         else:
-            row.night_rates = price_nights(rates, allocation)
+            row.night_rates = list_amounts(price_nights(scope.property, rates, allocation, row))
             estimate = sum(row.night_rates, Decimal(0))
         if not row.has_price:
             row.total_price, row.price_estimated = estimate, True
+            if estimate > MAX_AMOUNT:
+                row.add_error(Problem("invalid_value", ImportField.TOTAL_PRICE, str(estimate)))
 
 
 async def name_overlapped_reservations(scope: PropertyScope, rows: Sequence[ImportRow]) -> None:

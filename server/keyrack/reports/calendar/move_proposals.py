@@ -35,7 +35,9 @@ async def propose_move(
         override_restrictions=scope.has_permission(Permission.OVERRIDE_RESTRICTIONS),
     )
 
-    proposed_price = propose_revised_price(rates, reservation, allocation, moved_allocation)
+    proposed_price = propose_revised_price(
+        scope.property, rates, reservation, allocation, moved_allocation
+    )
     return MoveProposal(
         reservation=await load_summary(scope.session, reservation.id),
         arrival=moved_allocation.arrival,

@@ -21,11 +21,8 @@ from keyrack.inventory.nights import apply_allocation, write_allocation
 from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
-from keyrack.pricing.prices import (
-    apply_entered_price,
-    apply_night_prices,
-    price_nights,
-)
+from keyrack.pricing.default_prices import list_amounts, price_nights, validate_default_price
+from keyrack.pricing.prices import apply_entered_price, apply_night_prices
 from keyrack.reservations.commands.options import HoldInput, apply_hold
 from keyrack.reservations.contacts.main_guests import link_main_guest
 from keyrack.reservations.events import ReservationChanged
@@ -77,7 +74,7 @@ async def create_reservation(
     override_restrictions: bool = False,
     history_details: dict[str, str] | None = None,
 ) -> Reservation:
-    """Without `total_price`, the price is the sum of the nights' rates.
+    """Without `total_price`, the stay has its default price.
 
     `hold` makes an option. `later_unit` is the id of a second unit and the first night in it.
     """
@@ -92,8 +89,10 @@ async def create_reservation(
         party_size=values.adults + values.children,
         override_restrictions=override_restrictions,
     )
-    night_prices = price_nights(rates, allocation)
+    night_prices = list_amounts(price_nights(scope.property, rates, allocation, values))
     default_price = sum_amounts(night_prices, scope.property.currency)
+    if total_price is None:
+        validate_default_price(default_price)
     reservation = build_reservation(scope, values, channel, allocation, default_price)
     reservation.group_id = group_id
     apply_entered_price(reservation, total_price)

@@ -22,7 +22,13 @@ from keyrack.models.reservations import (
     Reservation,
 )
 from keyrack.models.units import Unit
-from keyrack.pricing.prices import apply_entered_price, price_revised_nights
+from keyrack.pricing.default_prices import Party
+from keyrack.pricing.prices import (
+    apply_entered_price,
+    get_agreed_prices,
+    price_revised_nights,
+    reprice_for_party,
+)
 from keyrack.reservations.commands.creation import (
     PLAIN_FIELDS,
     ReservationInput,
@@ -45,7 +51,7 @@ async def update_reservation(
 ) -> None:
     async with revise_reservation(scope, reservation, HistoryAction.EDITED) as revision:
         unit = await scope.load_referenced_record(Unit, values.unit_id, field="unitId")
-        previous_party_size = reservation.party_size
+        previous_party = Party(reservation.adults, reservation.children)
         if values.channel_id != reservation.channel_id:
             change_channel(reservation, await load_channel(scope, values.channel_id))
         await change_guest_fields(scope, reservation, values)
@@ -55,10 +61,11 @@ async def update_reservation(
         allocation = revise_allocation(
             revision.allocation, unit.id, values.arrival, values.departure
         )
-        if reservation.party_size > previous_party_size:
+        if reservation.party_size > previous_party.size:
             await check_remaining_units_fit(scope, allocation, reservation.party_size)
-        if reservation.party_size < previous_party_size:
+        if reservation.party_size < previous_party.size:
             check_guest_list_fits(reservation)
+        await reprice_changed_party(scope, reservation, revision, previous_party)
         await change_allocation(scope, reservation, revision, allocation, override_restrictions)
 
 
@@ -79,6 +86,17 @@ async def move_reservation(
         allocation = move_allocation(revision.allocation, unit_id, from_date)
         await change_allocation(scope, reservation, revision, allocation, override_restrictions)
         revision.history_details["fromDate"] = from_date.isoformat()
+
+
+async def reprice_changed_party(
+    scope: PropertyScope, reservation: Reservation, revision: Revision, previous_party: Party
+) -> None:
+    if Party(reservation.adults, reservation.children) == previous_party:
+        return
+    unit_ids = set(revision.allocation.unit_ids_by_night.values())
+    units = {unit_id: await scope.session.get_one(Unit, unit_id) for unit_id in unit_ids}
+    agreed_prices = get_agreed_prices(revision.allocation, revision.night_prices)
+    revision.night_prices = reprice_for_party(units, agreed_prices, previous_party, reservation)
 
 
 async def check_remaining_units_fit(
@@ -154,7 +172,8 @@ async def change_allocation(
         previous_allocation=revision.allocation,
         override_restrictions=override_restrictions,
     )
+    agreed_prices = get_agreed_prices(revision.allocation, revision.night_prices)
     revision.night_prices = price_revised_nights(
-        rates, reservation, revision.allocation, allocation
+        scope.property, rates, agreed_prices, allocation, reservation
     )
     revision.allocation = allocation

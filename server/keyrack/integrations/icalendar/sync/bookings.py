@@ -13,6 +13,7 @@ from keyrack.models.blocks import Block, BlockReason
 from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
 from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.reservations import ACTIVE_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.pricing.default_prices import validate_default_price
 from keyrack.pricing.prices import calculate_total_price
 from keyrack.reservations.commands.creation import ReservationInput, create_reservation
 from keyrack.reservations.commands.editing import change_allocation
@@ -155,7 +156,9 @@ async def revise_booking(
             scope, reservation, revision, allocation, override_restrictions=True
         )
         if reservation.price_estimated:
-            reservation.total_price = calculate_total_price(reservation, revision.night_prices)
+            estimate = calculate_total_price(reservation, revision.night_prices)
+            validate_default_price(estimate)
+            reservation.total_price = estimate
 
 
 def write_event_block(scope: LockedScope, feed: CalendarFeed, event: FeedEvent) -> None:
