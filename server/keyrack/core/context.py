@@ -6,6 +6,7 @@ from datetime import UTC, datetime
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from keyrack.core.concurrency import ConcurrencyLimit
 from keyrack.core.database import create_pooled_engine
 from keyrack.core.encryption import Cipher
 from keyrack.core.network import Network
@@ -41,6 +42,8 @@ class AppContext:
         # For writes that commit while the request's transaction is open. With one shared pool,
         # requests that each hold a connection would deadlock waiting for a second one.
         self.autonomous_engine = create_pooled_engine(database_url, pool_size=2)
+        # Guest pages can take only this many of the engine's connections from signed-in users.
+        self.anonymous_request_limit = ConcurrencyLimit(max_running_count=3, max_waiting_count=200)
 
     def get_current_time(self) -> datetime:
         return self.runtime.get_current_time()

@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.fuzzing.variants import NIL_UUID, build_variant
@@ -46,7 +48,7 @@ def test_every_route_refuses_a_body_above_the_largest_limit(anonymous, is_chunke
         [media_type] = get_operation(case.route)["requestBody"]["content"]
         response = case.send_request(
             anonymous,
-            path_params={"id": NIL_UUID, "userId": NIL_UUID},
+            path_params=dict.fromkeys(re.findall(r"{(\w+)}", case.route), NIL_UUID),
             headers={"Content-Type": f"{media_type}; boundary=part"},
             content=iter([content]) if is_chunked else content,
         )

@@ -1,9 +1,11 @@
-"""Converts every failure to a `{code, message, ...details}` response."""
+"""Converts every failure to a `{code, message, ...details}` response, or to a page for a guest."""
 
 import logging
+from collections.abc import Awaitable, Callable
 from http import HTTPStatus
+from typing import Any
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
@@ -11,6 +13,7 @@ from pydantic_core import to_jsonable_python
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from keyrack.api.common.guest_pages import GuestPageRoute, render_error_page
 from keyrack.api.common.privacy import NO_STORE_HEADERS
 from keyrack.api.common.request_log import REQUEST_ID_HEADER
 from keyrack.core.database import CONNECTION_ERRORS
@@ -22,6 +25,8 @@ from keyrack.core.errors import (
 )
 from keyrack.core.logs import current_request_id, describe_exception
 from keyrack.core.schemas import FieldError
+
+type ErrorHandler = Callable[[Request, Any], Awaitable[Response]]
 
 logger = logging.getLogger(__name__)
 
@@ -88,11 +93,23 @@ class PayloadTooLargeMiddleware:
             await build_error_response(error)(scope, receive, send)
 
 
+def add_error_page(handle_error: ErrorHandler) -> ErrorHandler:
+    async def handle_error_of_route(request: Request, error: Exception) -> Response:
+        response = await handle_error(request, error)
+        is_guest_page = isinstance(request.scope.get("route"), GuestPageRoute)
+        return await render_error_page(request, response) if is_guest_page else response
+
+    return handle_error_of_route
+
+
 def register_error_handlers(app: FastAPI) -> None:
-    app.exception_handler(ApiError)(handle_api_error)
-    app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(HTTPException)(handle_http_error)
-    for error_type in CONNECTION_ERRORS:
-        app.exception_handler(error_type)(handle_connection_error)
-    app.exception_handler(Exception)(handle_unexpected_error)
+    handlers: dict[type[Exception], ErrorHandler] = {
+        ApiError: handle_api_error,
+        RequestValidationError: handle_validation_error,
+        HTTPException: handle_http_error,
+        **dict.fromkeys(CONNECTION_ERRORS, handle_connection_error),
+        Exception: handle_unexpected_error,
+    }
+    for error_type, handle_error in handlers.items():
+        app.add_exception_handler(error_type, add_error_page(handle_error))
     app.add_middleware(PayloadTooLargeMiddleware)

@@ -9,7 +9,7 @@ NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 
 
 class NoStoreMiddleware:
-    """Forbids caching. A phone's HTTP cache is on its disk, and outlasts a sign-out."""
+    """Forbids caching by default. A phone's HTTP cache is on its disk, and outlasts a sign-out."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -17,7 +17,9 @@ class NoStoreMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_no_store(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message).update(NO_STORE_HEADERS)
+                headers = MutableHeaders(scope=message)
+                if "Cache-Control" not in headers:
+                    headers.update(NO_STORE_HEADERS)
             await send(message)
 
         await self.app(scope, receive, send_with_no_store)
