@@ -62,7 +62,7 @@ from keyrack.core.schemas import ErrorResponse
 from keyrack.core.settings import Settings, load_settings
 from keyrack.integrations.eturizem.changes import queue_registration_changes
 from keyrack.integrations.eturizem.delivery import send_due_records
-from keyrack.integrations.eturizem.restores import stop_restored_accounts
+from keyrack.integrations.eturizem.restores import renew_confirmations, stop_restored_accounts
 from keyrack.integrations.icalendar.scheduling import poll_due_feeds
 from keyrack.integrations.icalendar.sync.placement import (
     place_after_reservation_change,
@@ -79,7 +79,7 @@ from keyrack.messaging.notifications.inbox import delete_old_notifications
 from keyrack.messaging.notifications.options import process_due_options
 from keyrack.messaging.notifications.sending import notify_reservation_change
 from keyrack.reservations.commands.check_out import discard_obsolete_snapshot
-from keyrack.reservations.commands.options import confirm_paid_option
+from keyrack.reservations.commands.options import confirm_paid_option, limit_hold_to_stay
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.history import record_bill_history, record_reservation_history
 
@@ -137,6 +137,7 @@ JOBS = [
     Job(poll_due_feeds, timedelta(seconds=15)),
     Job(stop_restored_accounts, timedelta(seconds=30)),
     Job(announce_arrivals, timedelta(seconds=30)),
+    Job(renew_confirmations, timedelta(minutes=1)),
     Job(delete_orphaned_files, timedelta(minutes=5)),
     Job(delete_expired_rows, timedelta(hours=1)),
     Job(delete_old_notifications, timedelta(hours=1)),
@@ -147,6 +148,7 @@ EVENT_HANDLERS: EventHandlers = {
     ReservationChanged: [
         record_reservation_history,
         discard_obsolete_snapshot,
+        limit_hold_to_stay,
         notify_reservation_change,
         queue_registration_changes,
         place_after_reservation_change,

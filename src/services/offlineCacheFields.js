@@ -126,6 +126,7 @@ export const STORED_FIELDS = new Set([
   'isPinned',
   'isProposed',
   'isReported',
+  'isReturnUnconfirmed',
   'isSold',
   'isUnlisted',
   'isUnnamed',

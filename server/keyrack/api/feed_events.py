@@ -102,7 +102,7 @@ async def convert_reservation_to_block(
 async def answer_extension(
     reservation_id: RecordId, body: ExtensionAnswer, access: CanEditReservations
 ) -> ReservationDetail:
-    """Keep the nights that a feed added to a stay, or split them off as another reservation."""
+    """Say whether the nights that a feed added to a stay, or restored, are the same guest's."""
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
         await corrections.answer_extension(scope, reservation, is_same_guest=body.same_guest)
     return await load_detail(scope, reservation)

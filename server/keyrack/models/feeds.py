@@ -8,6 +8,7 @@ from sqlalchemy import (
     Index,
     UniqueConstraint,
     and_,
+    false,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -110,6 +111,8 @@ class FeedEvent(PropertyRecord):
     # The dates before an extension that may be another guest, until a user decides.
     previous_arrival: Mapped[date | None]
     previous_departure: Mapped[date | None]
+    # True from restoring a cancelled stay that may be another guest's, until a user decides.
+    is_return_unconfirmed: Mapped[bool] = mapped_column(default=False, server_default=false())
     # True once the owner has decided whether this is a booking or a closure.
     reclassified: Mapped[bool] = mapped_column(default=False)
     # Whether the event's block is exported to the other channels.

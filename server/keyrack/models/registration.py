@@ -1,7 +1,15 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, Text, UniqueConstraint, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    func,
+    literal_column,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.tables import Base, PropertyRecord
@@ -57,14 +65,18 @@ def build_stamp(transaction_id_sql: str) -> ColumnElement[str]:
     return literal_column(f"({database_oid_sql} || '/' || {transaction_id_sql})", Text)
 
 
+CURRENT_STAMP = build_stamp("pg_current_xact_id()::xid")
+
+
 class SerialConfirmation(Base):
     """Says that a facility's SerialCounter is right. No restore brings back a valid row.
 
     - `stamp` names the database and the transaction that inserted the row. A dump is restored by
       another transaction, which PostgreSQL stores in the row's `xmin`.
     - PostgreSQL empties an unlogged table when it recovers from a base backup or a disk snapshot.
+    - A copy of a stopped cluster, or a snapshot with memory, has an old `renewed_at`.
 
-    An UPDATE, or a migration that rewrites this table, also changes `xmin`.
+    An UPDATE must set `stamp` again, and a migration that rewrites this table invalidates it.
     """
 
     __tablename__ = "serial_confirmation"
@@ -74,7 +86,9 @@ class SerialConfirmation(Base):
         ForeignKey(Property.id, ondelete="CASCADE"), primary_key=True
     )
     facility_id: Mapped[int] = mapped_column(primary_key=True)
-    stamp: Mapped[str] = mapped_column(default=build_stamp("pg_current_xact_id()::xid"))
+    stamp: Mapped[str] = mapped_column(default=CURRENT_STAMP, onupdate=CURRENT_STAMP)
+    # By PostgreSQL's clock. A running server renews each valid row.
+    renewed_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
 HAS_ORIGINAL_STAMP = SerialConfirmation.stamp == build_stamp("serial_confirmation.xmin")

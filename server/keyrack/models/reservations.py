@@ -80,6 +80,8 @@ class ReservationGroup(PropertyRecord):
     __table_args__ = (Index(None, "property_id"),)
 
     name: Mapped[str]
+    # Null, or a stay that has left the group, means the member that was booked first.
+    payer_reservation_id: Mapped[UUID | None]
 
 
 class Reservation(PropertyRecord):

@@ -27,10 +27,20 @@ def connection():
         yield connection
 
 
-def test_upgrade_is_no_restore(connection):
+@pytest.mark.parametrize(("data_age", "is_stopped"), [("5 minutes", False), ("1 day", True)])
+def test_upgrade_of_old_data_counts_as_a_restore(data_age, is_stopped):
+    aging_sql = f"""
+        UPDATE public.history_entry SET created_at = now() - interval '{data_age}';
+        UPDATE public.calendar_feed SET last_imported_at = NULL;
+        DELETE FROM public.device_session
+    """
     query = select(RegistrationAccount.facility_id, AWAITS_CONFIRMATION)
 
-    assert connection.execute(query).all() == [(4711, False)]
+    with (
+        create_upgraded_database(DUMP_FILES[0], aging_sql) as database_url,
+        create_blocking_engine(database_url).connect() as connection,
+    ):
+        assert connection.execute(query).all() == [(4711, is_stopped)]
 
 
 def test_upgrade_marks_only_the_accepted_guest_as_reported(connection):

@@ -1,8 +1,21 @@
 """Stops a restored database from reusing the serial numbers that were sent after its backup."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, insert, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    delete,
+    exists,
+    func,
+    insert,
+    or_,
+    select,
+    tuple_,
+    update,
+)
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
 from keyrack.core.context import AppContext
@@ -20,7 +33,12 @@ from keyrack.models.registration import (
 
 RESTORE_FAILURE = Failure(
     RegistrationProblem.DATABASE_RESTORED,
-    "The database was restored, and nextSerialNumber has not been confirmed since.",
+    "The database may have been restored, and nextSerialNumber has not been confirmed since.",
+)
+# A database that no server has used for longer cannot be told from a restored copy.
+MAX_DOWNTIME = timedelta(minutes=30)
+IS_VALID_CONFIRMATION = and_(
+    HAS_ORIGINAL_STAMP, SerialConfirmation.renewed_at > func.now() - MAX_DOWNTIME
 )
 
 
@@ -32,7 +50,7 @@ def match_confirmed(
         .where(
             SerialConfirmation.property_id == property_id,
             SerialConfirmation.facility_id == facility_id,
-            HAS_ORIGINAL_STAMP,
+            IS_VALID_CONFIRMATION,
         )
         .correlate_except(SerialConfirmation)
     )
@@ -69,6 +87,18 @@ async def confirm_facility(scope: LockedScope, facility_id: int) -> None:
     )
     await scope.session.execute(delete(SerialConfirmation).filter_by(**key))
     await scope.session.execute(insert(SerialConfirmation).values(key))
+
+
+async def renew_confirmations(context: AppContext) -> None:
+    key_columns = (SerialConfirmation.property_id, SerialConfirmation.facility_id)
+    # Waiting for a row could deadlock with a request that deletes several.
+    keys = select(*key_columns).where(IS_VALID_CONFIRMATION).with_for_update(skip_locked=True)
+    async with context.session_factory.begin() as session:
+        await session.execute(
+            update(SerialConfirmation)
+            .where(tuple_(*key_columns).in_(keys))
+            .values(renewed_at=func.now())
+        )
 
 
 async def stop_restored_accounts(context: AppContext) -> None:

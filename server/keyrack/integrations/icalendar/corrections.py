@@ -14,7 +14,7 @@ from keyrack.integrations.icalendar.sync.events import get_dates_before_extensio
 from keyrack.inventory.allocations import validate_stay_dates
 from keyrack.models.blocks import Block
 from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
-from keyrack.models.reservations import Reservation
+from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.reservations.commands.transitions import cancel_reservation
 
 
@@ -59,8 +59,11 @@ async def convert_to_block(scope: LockedScope, reservation: Reservation) -> None
 async def answer_extension(
     scope: LockedScope, reservation: Reservation, *, is_same_guest: bool
 ) -> None:
-    """Keep an extension, or give the added nights a reservation of their own."""
+    """Keep an extension or a restored stay, or give its nights a reservation of their own."""
     event = await load_event(scope, FeedEvent.reservation_id == reservation.id)
+    if event.is_return_unconfirmed and reservation.status is ReservationStatus.CONFIRMED:
+        await answer_return(scope, event, reservation, is_same_guest=is_same_guest)
+        return
     previous_dates = get_dates_before_extension(event)
     if previous_dates is None:
         raise FeedStateError(f"Reservation {reservation.id} has no unconfirmed extension.")
@@ -73,3 +76,19 @@ async def answer_extension(
     scope.session.add_all(new_events)
     event.status = EventStatus.PENDING
     await apply_bookings(scope, feed, [event, *new_events], ChangeKind.SPLIT)
+
+
+async def answer_return(
+    scope: LockedScope, event: FeedEvent, reservation: Reservation, *, is_same_guest: bool
+) -> None:
+    """For another guest, `reservation` is cancelled again, and keeps its guests and payments."""
+    event.is_return_unconfirmed = False
+    if is_same_guest:
+        return
+    await cancel_reservation(
+        scope.suppress_notifications(), reservation, {"kind": ChangeKind.SPLIT}
+    )
+    event.reservation = event.previous_arrival = event.previous_departure = None
+    event.status = EventStatus.PENDING
+    feed = await scope.session.get_one(CalendarFeed, event.feed_id)
+    await apply_bookings(scope, feed, [event], ChangeKind.SPLIT)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, or_, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
@@ -42,11 +42,13 @@ async def delete_feed(scope: LockedScope, feed: CalendarFeed, *, remove_stays: b
 async def list_untouched_stays(scope: PropertyScope, feed: CalendarFeed) -> Sequence[Reservation]:
     """List the reservations that a poll of `feed` created and that only polls have changed."""
     has_entry = exists().where(HistoryEntry.reservation_id == Reservation.id)
+    is_listed = Reservation.id.in_(select(FeedEvent.reservation_id).filter_by(feed_id=feed.id))
+    is_cancelled_by_poll = has_entry.where(HistoryEntry.details.contains({"feedId": str(feed.id)}))
     reservations = await scope.session.scalars(
-        select(Reservation)
-        .join(FeedEvent)
-        .where(
-            FeedEvent.feed_id == feed.id,
+        select(Reservation).where(
+            Reservation.unit_id == feed.unit_id,
+            Reservation.channel_id == feed.channel_id,
+            or_(is_listed, is_cancelled_by_poll),
             has_entry.where(HistoryEntry.action == HistoryAction.CREATED),
             ~has_entry.where(~HistoryEntry.details.contains({"kind": ChangeKind.SYNC})),
             ~exists().where(BillDetails.reservation_id == Reservation.id),

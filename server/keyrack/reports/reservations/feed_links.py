@@ -21,6 +21,7 @@ class FeedLink(Schema):
     previous_departure: date | None = Field(description="Before an unconfirmed extension.")
     pending_arrival: date | None = Field(description="Set while the channel's dates do not fit.")
     pending_departure: date | None = Field(description="Set while the channel's dates do not fit.")
+    is_return_unconfirmed: bool = Field(description="The stay was restored without a number.")
     is_unlisted: bool = Field(description="The stay has left the calendar before its departure.")
 
 
@@ -38,6 +39,7 @@ async def load_feed_links(
             FeedEvent.reservation_id,
             FeedEvent.previous_arrival,
             FeedEvent.previous_departure,
+            FeedEvent.is_return_unconfirmed,
             case((is_unplaced, FeedEvent.arrival)).label("pending_arrival"),
             case((is_unplaced, FeedEvent.departure)).label("pending_departure"),
             is_unlisted.label("is_unlisted"),

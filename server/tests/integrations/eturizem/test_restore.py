@@ -1,14 +1,16 @@
 """The backup ends before Jonas, whom eTurizem holds under serial number 2."""
 
 import subprocess
+from datetime import timedelta
 
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
-from sqlalchemy import text
+from sqlalchemy import text, update
 
-from keyrack.integrations.eturizem.restores import stop_restored_accounts
+from keyrack.integrations.eturizem.restores import renew_confirmations, stop_restored_accounts
 from keyrack.main import create_app
+from keyrack.models.registration import SerialConfirmation
 from tests.support.clients import ApiClient, read_body, read_field_errors
 from tests.support.databases import create_temporary_database
 from tests.support.hotel import load_hotel
@@ -217,3 +219,42 @@ def test_confirmations_are_unlogged_so_that_a_recovery_deletes_them(database):
     query = text("SELECT relpersistence FROM pg_class WHERE relname = 'serial_confirmation'")
 
     assert database.scalar(query) == "u"
+
+
+def age_confirmations(database, minutes):
+    renewed_at = SerialConfirmation.renewed_at - timedelta(minutes=minutes)
+    database.execute(update(SerialConfirmation).values(renewed_at=renewed_at))
+
+
+@pytest.mark.parametrize(("minutes", "expected_problem"), [(29, None), (31, "database_restored")])
+def test_copy_that_was_unused_for_30_minutes_counts_as_restored(
+    hotel, account, database, run_job, minutes, expected_problem
+):
+    age_confirmations(database, minutes)
+
+    run_job(renew_confirmations)
+
+    assert load_stop_problem(hotel) == expected_problem
+
+
+def test_running_server_keeps_a_confirmation_valid(hotel, account, database, run_job):
+    age_confirmations(database, 20)
+    run_job(renew_confirmations)
+
+    age_confirmations(database, 20)
+
+    assert load_stop_problem(hotel) is None
+
+
+def test_renewal_does_not_hide_a_restore(hotel, restored_stay, run_job):
+    run_job(renew_confirmations)
+
+    assert load_stop_problem(hotel) == "database_restored"
+
+
+def test_confirmation_ends_the_stop_after_a_downtime(hotel, account, database):
+    age_confirmations(database, 31)
+
+    confirm_serial_number(hotel, 1)
+
+    assert load_stop_problem(hotel) is None

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.clients import read_error
 from tests.support.feeds import (
+    PAST_EVENT,
     build_airbnb_closure,
     build_airbnb_stay,
     build_booking_com_event,
@@ -119,3 +120,12 @@ def test_removal_places_the_booking_that_a_copy_was_overlapping(airbnb, booking_
     remove_with_stays(airbnb)
 
     assert list_stay_dates(hotel) == [("06-22", "06-25")]
+
+
+def test_removal_deletes_a_stay_that_a_poll_has_cancelled(airbnb, hotel):
+    airbnb.sync_events(STAY)
+    airbnb.sync_until_settled(PAST_EVENT)
+
+    remove_with_stays(airbnb)
+
+    assert list_reservations(hotel) == []

@@ -5,29 +5,33 @@ import { useWriteAction } from '../../../hooks/useWriteAction';
 import { buildExtensionAnswer } from '../../../queries/feedEvents';
 import { formatDateRange } from '../../../utils/dateFormats';
 
-/** Asks whose nights a channel has added to `reservation`. It renders nothing if there are none. */
+/** Asks whose nights a channel has added to `reservation` or listed again, if it has. */
 export function ExtensionQuestion({ reservation }) {
   const { t } = useTranslation();
+  const { channelName, previousArrival, previousDeparture, isReturnUnconfirmed } =
+    reservation.feedLink ?? {};
+  const isRestored = isReturnUnconfirmed && reservation.status === 'confirmed';
+  const context = isRestored ? 'restored' : undefined;
   const keepAction = useWriteAction({
     ...buildExtensionAnswer(reservation, { sameGuest: true }),
-    successMessage: t('feeds.extension.kept'),
+    successMessage: t('feeds.extension.kept', { context }),
   });
   const splitAction = useWriteAction({
     ...buildExtensionAnswer(reservation, { sameGuest: false }),
-    successMessage: t('feeds.extension.split'),
+    successMessage: t('feeds.extension.split', { context }),
   });
-  if (!reservation.feedLink?.previousDeparture || reservation.nightsReleased) return null;
+  if (!(isRestored || previousDeparture) || reservation.nightsReleased) return null;
 
-  const { channelName, previousArrival, previousDeparture } = reservation.feedLink;
-  const dates = formatDateRange(previousArrival, previousDeparture);
+  const dates = previousDeparture && formatDateRange(previousArrival, previousDeparture);
+  const otherGuestLabel = t('feeds.extension.otherGuest', { context });
   return (
     <QuestionCard
       icon="account-question-outline"
       title={t('feeds.extension.title')}
-      message={t('feeds.extension.message', { channelName, dates })}
+      message={t('feeds.extension.message', { context, channelName, dates })}
       answers={[
         { label: t('feeds.extension.sameGuest'), variant: 'tinted', action: keepAction },
-        { label: t('feeds.extension.otherGuest'), variant: 'neutral', action: splitAction },
+        { label: otherGuestLabel, variant: 'neutral', action: splitAction },
       ]}
     />
   );

@@ -84,9 +84,12 @@ async def create_booking(
     scope: LockedScope, feed: CalendarFeed, event: FeedEvent, kind: ChangeKind, unit_id: UUID
 ) -> Reservation:
     if cancellation := await find_cancellation(scope, feed, event):
-        return await rebook_reservation(
+        reservation = await rebook_reservation(
             scope, cancellation, unit_id=unit_id, override_restrictions=True
         )
+        is_identified = event.booking_number or event.guest_name
+        event.is_return_unconfirmed = not is_identified and has_guest_details(reservation)
+        return reservation
     values = ReservationInput(
         unit_id=unit_id,
         channel_id=feed.channel_id,
@@ -101,6 +104,13 @@ async def create_booking(
     )
     reservation.price_estimated = True
     return reservation
+
+
+def has_guest_details(reservation: Reservation) -> bool:
+    """Whether `reservation` holds anything that would be wrong for another guest."""
+    is_placeholder = reservation.is_unnamed and reservation.price_estimated
+    details = ("listed_guest_count", "paid_amount", "phone", "email", "note")
+    return not is_placeholder or any(getattr(reservation, name) for name in details)
 
 
 async def find_cancellation(
@@ -190,7 +200,9 @@ async def remove_event(scope: LockedScope, event: FeedEvent) -> None:
     """
     reservation = event.reservation
     if reservation is not None and is_cancellable(scope, reservation):
-        await cancel_reservation(scope, reservation, {"kind": ChangeKind.SYNC})
+        # `feedId` is the stay's only link to its feed once `event` is deleted.
+        details = {"kind": ChangeKind.SYNC, "feedId": str(event.feed_id)}
+        await cancel_reservation(scope, reservation, details)
     await delete_event_block(scope, event)
     if reservation is None or has_final_reservation(event):
         await scope.session.delete(event)

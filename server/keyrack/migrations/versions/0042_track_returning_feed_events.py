@@ -1,8 +1,0 @@
-"""Track returning feed events"""
-
-revision = "0042"
-down_revision = "0041"
-
-
-def upgrade() -> None:
-    pass
