@@ -17,7 +17,7 @@ export function updateGroup(groupId, data, idempotencyKey) {
   return sendRequest({ method: 'PUT', url: `${BASE_URL}/${groupId}`, data, idempotencyKey });
 }
 
-/** @param {'reservations'|'payments'|'confirm'|'check-in'|'cancel'|'move'|'unlink'} action */
+/** `action` is the last part of the path, such as "payments" or "check-in". */
 export function sendGroupAction(groupId, action, data, idempotencyKey) {
   return sendRequest({
     method: 'POST',

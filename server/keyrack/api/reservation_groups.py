@@ -66,6 +66,17 @@ class GroupMove(GroupAction):
     override_restrictions: bool = False
 
 
+class MovedMember(ChosenMember):
+    unit_id: UUID
+
+
+class GroupUnitChange(Schema):
+    """The members move in the order of `members`, all or none."""
+
+    members: list[MovedMember] = Field(min_length=1, max_length=MAX_MEMBER_COUNT)
+    override_restrictions: bool = False
+
+
 @router.post("", status_code=201, dependencies=[RUN_ONCE])
 async def create_group(body: GroupCreate, access: CanEditReservations) -> GroupDetail:
     """Book and link all of the stays, or none."""
@@ -125,6 +136,15 @@ async def check_in_group(
             await transitions.check_in_reservation(scope, member)
 
 
+@router.post("/{id}/undo-check-in", status_code=204, dependencies=[RUN_ONCE])
+async def undo_group_check_in(
+    group_id: RecordId, body: GroupAction, access: CanEditReservations
+) -> None:
+    async with change_members(access, group_id, body) as (scope, _group, members):
+        for member in members:
+            await transitions.undo_check_in(scope, member)
+
+
 @router.post("/{id}/cancel", status_code=204, dependencies=[RUN_ONCE])
 async def cancel_group(group_id: RecordId, body: GroupAction, access: CanEditReservations) -> None:
     """Cancel without a fee. What a member has paid becomes a refund that is due."""
@@ -139,6 +159,18 @@ async def move_group(group_id: RecordId, body: GroupMove, access: CanEditReserva
     async with change_members(access, group_id, body) as (scope, _group, members):
         authorize_override(scope, body.override_restrictions)
         await groups.move_members(scope, members, body.arrival, body.override_restrictions)
+
+
+@router.post("/{id}/change-units", status_code=204, dependencies=[RUN_ONCE])
+async def change_group_units(
+    group_id: RecordId, body: GroupUnitChange, access: CanEditReservations
+) -> None:
+    """Move the nights from today on to other units, at their agreed prices."""
+    async with change_members(access, group_id, body) as (scope, _group, members):
+        authorize_override(scope, body.override_restrictions)
+        members_by_id = {member.id: member for member in members}
+        unit_ids = {members_by_id[item.reservation_id]: item.unit_id for item in body.members}
+        await groups.change_member_units(scope, unit_ids, body.override_restrictions)
 
 
 @router.post("/{id}/unlink", status_code=204, dependencies=[RUN_ONCE])
@@ -162,7 +194,7 @@ async def add_members(scope: LockedScope, group: ReservationGroup, body: NewMemb
 
 @asynccontextmanager
 async def change_members(
-    access: PropertyAccess, group_id: UUID, body: GroupAction
+    access: PropertyAccess, group_id: UUID, body: GroupAction | GroupUnitChange
 ) -> AsyncIterator[tuple[LockedScope, ReservationGroup, list[Reservation]]]:
     """Run `access.change_record`, provided that each of `body.members` is unchanged."""
     async with access.change_record(ReservationGroup, group_id) as (scope, group):

@@ -1,5 +1,10 @@
 from tests.support.access import OWNER_AND_STAFF, AccessCase, build_property_query
-from tests.support.groups import build_members, build_reservation_group_body, create_group
+from tests.support.groups import (
+    build_members,
+    build_reservation_group_body,
+    create_group,
+    create_spare_unit_id,
+)
 from tests.support.hotel import build_update_body
 
 
@@ -67,9 +72,30 @@ def build_group_request(hotel, **fields):
     return {"path_params": {"id": group["id"]}, "json": body}
 
 
+def build_group_undo_request(hotel):
+    group = create_group(hotel)
+    member = group["reservations"][0]
+    hotel.add_guest(member)
+    checked_in = hotel.apply_action(hotel.reload_reservation(member), "check-in")
+    return {"path_params": {"id": group["id"]}, "json": {"members": build_members([checked_in])}}
+
+
+def build_unit_change_request(hotel):
+    group = create_group(hotel)
+    [member] = build_members(group["reservations"][:1])
+    members = [member | {"unitId": create_spare_unit_id(hotel, "Unit C")}]
+    return {"path_params": {"id": group["id"]}, "json": {"members": members}}
+
+
 GROUP_ACTIONS = ("reservations", "payments", "check-in", "cancel", "move", "unlink")
 
 ACCESS_CASES = [
+    AccessCase(
+        "POST /reservation-groups/{id}/undo-check-in", OWNER_AND_STAFF, build_group_undo_request
+    ),
+    AccessCase(
+        "POST /reservation-groups/{id}/change-units", OWNER_AND_STAFF, build_unit_change_request
+    ),
     AccessCase(
         "POST /reservation-groups",
         OWNER_AND_STAFF,

@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.bills import set_discount
 from tests.support.clients import read_body, read_error
-from tests.support.groups import build_members, create_group, post_group
+from tests.support.groups import build_members, create_group, create_spare_unit_id, post_group
 from tests.support.unit_groups import build_dates
 
 
@@ -208,3 +208,48 @@ def test_rebooking_of_payer_becomes_payer(hotel, group, clock):
 
     stored_group = hotel.load_resource(f"/reservation-groups/{group['id']}")
     assert stored_group["payerReservationId"] == rebooked["id"]
+
+
+def test_linking_an_older_stay_keeps_the_payer(hotel, clock):
+    older_stay = hotel.create_reservation(**build_dates(20, 21))
+    clock.advance_time(minutes=1)
+    group = create_group(hotel)
+
+    response = post_to_group(hotel, group, "reservations", reservationIds=[older_stay["id"]])
+
+    assert read_body(response)["payerReservationId"] == group["payerReservationId"]
+
+
+def post_unit_change(hotel, group, unit_ids):
+    members = build_members(group["reservations"])
+    moves = [
+        member | {"unitId": unit_id} for member, unit_id in zip(members, unit_ids, strict=True)
+    ]
+    return post_to_group(hotel, group, "change-units", members=moves)
+
+
+def test_members_change_units_at_their_prices(hotel, group):
+    unit_ids = [create_spare_unit_id(hotel, name) for name in ("Unit C", "Unit D")]
+
+    post_unit_change(hotel, group, unit_ids).raise_for_status()
+
+    assert list_values(hotel, group, "unitName") == ["Unit C", "Unit D"]
+    assert list_values(hotel, group, "totalPrice") == ["200.00", "200.00"]
+
+
+def test_two_members_in_one_unit_move_none(hotel, group):
+    unit_id = create_spare_unit_id(hotel, "Unit C")
+
+    assert read_error(post_unit_change(hotel, group, [unit_id, unit_id])) == (422, "overlap")
+    assert list_values(hotel, group, "unitName") == ["Unit A", "Unit B"]
+
+
+def test_check_in_of_all_members_can_be_undone(hotel, group):
+    members = []
+    for member in group["reservations"]:
+        hotel.add_guest(member)
+        members.append(hotel.apply_action(hotel.reload_reservation(member), "check-in"))
+
+    post_action(hotel, group, "undo-check-in", members).raise_for_status()
+
+    assert list_values(hotel, group, "status") == ["confirmed", "confirmed"]

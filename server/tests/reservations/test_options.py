@@ -142,3 +142,9 @@ def test_hold_must_end_between_now_and_departure(hotel, hold_until, expected_cod
     response = hotel.post_reservation(**STAY_FIELDS, holdUntil=hold_until)
 
     assert read_field_errors(response) == {"holdUntil": expected_code}
+
+
+def test_option_that_moves_earlier_ends_with_its_stay(hotel, option):
+    moved = hotel.update_reservation(option, arrival="2027-06-11", departure="2027-06-12")
+
+    assert moved["holdUntil"] == "2027-06-11T22:00:00Z"

@@ -69,8 +69,17 @@ def test_undo_keeps_payments(hotel, stay):
     assert hotel.apply_action(checked_out, "undo-check-out")["paidAmount"] == "50.00"
 
 
-def test_undo_keeps_price_that_was_edited_since(hotel, stay):
+def test_undo_restores_shortened_stay_whose_price_was_edited(hotel, stay):
     edited = hotel.update_reservation(check_out_early(hotel, stay), totalPrice="80")
+
+    undone = hotel.apply_action(edited, "undo-check-out")
+
+    assert (undone["departure"], undone["totalPrice"]) == ("2027-06-14", stay["totalPrice"])
+
+
+def test_undo_keeps_later_price_of_stay_that_kept_its_dates(hotel, stay):
+    checked_out = hotel.apply_action(stay, "check-out", totalPrice="70")
+    edited = hotel.update_reservation(checked_out, totalPrice="80")
 
     assert hotel.apply_action(edited, "undo-check-out")["totalPrice"] == "80.00"
 

@@ -18,3 +18,8 @@ def create_group(hotel, **fields):
 
 def build_members(reservations):
     return [{"reservationId": item["id"], "version": item["version"]} for item in reservations]
+
+
+def create_spare_unit_id(hotel, name):
+    body = {"propertyId": hotel.id, "name": name, "type": "room", "maxGuests": 2, "basePrice": "80"}
+    return read_body(hotel.owner.post("/units", body))["id"]

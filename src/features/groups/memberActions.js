@@ -4,6 +4,12 @@ const allowsAction = (name) => (member) => member.allowedActions.includes(name);
 export const MEMBER_ACTIONS = {
   confirm: { icon: 'check', tint: 'green', isEligible: allowsAction('confirm') },
   'check-in': { icon: 'login', tint: 'green', isEligible: allowsAction('check_in') },
+  'undo-check-in': {
+    icon: 'undo',
+    tint: 'amber',
+    isEligible: (member) => member.allowedCorrection === 'undo_check_in',
+  },
+  'change-units': { icon: 'swap-horizontal', tint: 'purple', isEligible: allowsAction('move') },
   move: { icon: 'calendar-arrow-right', tint: 'purple', isEligible: allowsAction('cancel') },
   unlink: { icon: 'link-variant-off', tint: 'grey', isEligible: () => true },
   cancel: { icon: 'close-circle-outline', tint: 'red', isEligible: allowsAction('cancel') },

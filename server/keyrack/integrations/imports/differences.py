@@ -88,7 +88,10 @@ class RowComparer:
         row.unit_id = unit_ids[0] if unit_ids and stored.unit_id not in unit_ids else stored.unit_id
 
         names: set[str] = set()
-        is_sold = row.status in SOLD_STATUSES and stored.status in SOLD_STATUSES
+        is_option = stored.status is ReservationStatus.TENTATIVE
+        is_sold = row.status in SOLD_STATUSES and (stored.status in SOLD_STATUSES or is_option)
+        if is_option and (is_sold or row.is_cancelled):
+            names.add("status")
         if is_sold and (row.fingerprint != stored.fingerprint or row.merged_reservation):
             names |= {*DATE_FIELDS, "unit_id"}
             if not is_same_name(row.main_guest_name, stored.main_guest_name):

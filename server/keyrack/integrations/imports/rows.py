@@ -11,7 +11,7 @@ from uuid import UUID
 from keyrack.integrations.imports.schemas import ImportField, RowOutcome
 from keyrack.integrations.imports.stored_reservations import StoredReservation
 from keyrack.integrations.imports.texts import build_key
-from keyrack.models.reservations import ReservationStatus
+from keyrack.models.reservations import CANCELLED_STATUSES, ReservationStatus
 from keyrack.reservations.contacts.matching import normalize_name
 
 
@@ -113,7 +113,9 @@ class ImportRow:
 
     @property
     def is_status_update(self) -> bool:
-        return self.match is not None and "status" in self.match.updated_fields
+        """Whether the row makes its stored reservation a cancellation or a no-show."""
+        has_new_status = self.match is not None and "status" in self.match.updated_fields
+        return has_new_status and self.status in CANCELLED_STATUSES
 
     @property
     def has_new_nights(self) -> bool:

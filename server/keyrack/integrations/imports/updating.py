@@ -6,10 +6,11 @@ from keyrack.integrations.imports.differences import PRICE_FIELDS
 from keyrack.integrations.imports.rows import ImportRow
 from keyrack.inventory.allocations import revise_allocation
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
 from keyrack.pricing.prices import apply_entered_price
 from keyrack.reservations.commands.creation import ReservationInput
 from keyrack.reservations.commands.editing import change_allocation, change_guest_fields
+from keyrack.reservations.commands.options import confirm_option
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.commands.transitions import cancel_reservation, mark_no_show
 
@@ -19,6 +20,8 @@ HISTORY_DETAILS = {"kind": "import"}
 async def update_from_row(scope: LockedScope, row: ImportRow) -> None:
     stored = row.get_match().stored
     reservation = await scope.session.get_one(Reservation, stored.id)
+    if stored.status is ReservationStatus.TENTATIVE and row.status in SOLD_STATUSES:
+        await confirm_option(scope, reservation)
     async with revise_reservation(scope, reservation, HistoryAction.EDITED) as revision:
         revision.history_details = HISTORY_DETAILS
         if stored.has_assumed_check_out and row.status is not stored.status:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
 
-from sqlalchemy import delete
+from sqlalchemy import delete, func
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.dates import ONE_DAY
@@ -37,7 +37,7 @@ SNAPSHOT_FIELDS = (
     "children",
 )
 # A later change of one of these fields makes the snapshot obsolete.
-SUPERSEDING_FIELDS = {"arrival", "departure", "unitName", "totalPrice", "adults", "children"}
+SUPERSEDING_FIELDS = {"arrival", "departure", "unitName", "adults", "children"}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -120,12 +120,17 @@ async def restore_snapshot(
 
 
 async def discard_obsolete_snapshot(scope: LockedScope, event: ReservationChanged) -> None:
-    """An undo must not overwrite an edit that was made after the check-out."""
+    """An undo must not overwrite an edit that was made after the check-out.
+
+    The price of a shortened stay is an exception, because it does not cover the restored nights.
+    """
     reservation = event.reservation
-    is_later_change = (
-        reservation.check_out_undoable_until and event.action is not HistoryAction.CHECKED_OUT
-    )
-    if is_later_change and any(change.field in SUPERSEDING_FIELDS for change in event.changes):
-        await scope.session.execute(
-            delete(CheckOutSnapshot).filter_by(reservation_id=reservation.id)
-        )
+    if not reservation.check_out_undoable_until or event.action is HistoryAction.CHECKED_OUT:
+        return
+    changed_fields = {change.field for change in event.changes}
+    statement = delete(CheckOutSnapshot).filter_by(reservation_id=reservation.id)
+    if changed_fields & SUPERSEDING_FIELDS:
+        await scope.session.execute(statement)
+    elif "totalPrice" in changed_fields:
+        has_same_nights = func.cardinality(CheckOutSnapshot.unit_ids) == reservation.night_count
+        await scope.session.execute(statement.where(has_same_nights))

@@ -3,11 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
+from uuid import UUID
 
 from sqlalchemy import select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.payments import PaymentInput, add_payment
+from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.money import distribute_amount, validate_amount
 from keyrack.inventory.allocations import Allocation
@@ -15,7 +17,7 @@ from keyrack.models.history import HistoryAction
 from keyrack.models.payments import PaymentKind
 from keyrack.models.reservations import EXPECTED_STATUSES, Reservation, ReservationGroup
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY
-from keyrack.reservations.commands.editing import change_allocation
+from keyrack.reservations.commands.editing import change_allocation, move_reservation
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.status import InvalidTransitionError
 
@@ -23,10 +25,10 @@ MAX_MEMBER_COUNT = MAX_UNITS_PER_PROPERTY
 
 
 async def load_members(scope: PropertyScope, group: ReservationGroup) -> Sequence[Reservation]:
-    """The first member is the one booked first, whose main guest and bill details are the payer."""
+    """The first member's main guest and bill details are the payer."""
     query = select(Reservation).filter_by(group_id=group.id)
     members = await scope.session.scalars(query.order_by(Reservation.created_at, Reservation.id))
-    return members.all()
+    return sorted(members, key=lambda member: member.id != group.payer_reservation_id)
 
 
 async def create_group(scope: LockedScope, name: str) -> ReservationGroup:
@@ -43,6 +45,9 @@ def rename_group(_scope: LockedScope, group: ReservationGroup, name: str) -> Non
 async def link_members(
     scope: LockedScope, group: ReservationGroup, reservations: Sequence[Reservation]
 ) -> None:
+    """The payer stays the same, even if one of `reservations` was booked earlier."""
+    if members := await load_members(scope, group):
+        group.payer_reservation_id = members[0].id
     for reservation in reservations:
         if reservation.group_id not in (None, group.id):
             raise InvalidFieldError(
@@ -52,7 +57,7 @@ async def link_members(
             )
         async with revise_reservation(scope, reservation, HistoryAction.LINKED):
             reservation.group_id = group.id
-    if not 1 <= len(await load_members(scope, group)) <= MAX_MEMBER_COUNT:
+    if not 1 <= len({*members, *reservations}) <= MAX_MEMBER_COUNT:
         raise InvalidFieldError(
             "reservations", "invalid_group_size", f"A group has 1 to {MAX_MEMBER_COUNT} members."
         )
@@ -83,6 +88,17 @@ async def move_members(
             allocation = Allocation({night + shift: unit_id for night, unit_id in nights})
             await change_allocation(scope, member, revision, allocation, override_restrictions)
             revision.night_prices = member.night_prices
+
+
+async def change_member_units(
+    scope: LockedScope, unit_ids: dict[Reservation, UUID], override_restrictions: bool
+) -> None:
+    """Put each member's remaining nights in its unit of `unit_ids`, at its agreed price."""
+    for member, unit_id in unit_ids.items():
+        from_date = min(max(scope.get_today(), member.arrival), member.departure - ONE_DAY)
+        await move_reservation(
+            scope, member, unit_id, from_date, override_restrictions=override_restrictions
+        )
 
 
 async def add_group_payment(

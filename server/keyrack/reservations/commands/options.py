@@ -12,6 +12,7 @@ from keyrack.core.money import validate_amount
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.reservations.commands.revisions import revise_reservation
+from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.status import ReservationAction, require_action
 
 # A shorter hold is reminded of at half its duration.
@@ -39,9 +40,21 @@ def apply_hold(scope: PropertyScope, reservation: Reservation, values: HoldInput
         else None
     )
     reservation.status = ReservationStatus.TENTATIVE
-    reservation.hold_until = values.hold_until
-    lead_time = min(REMINDER_LEAD_TIME, (values.hold_until - now) / 2)
-    reservation.hold_reminder_at = values.hold_until - lead_time
+    schedule_hold_end(reservation, values.hold_until, now)
+
+
+def schedule_hold_end(reservation: Reservation, hold_until: datetime, now: datetime) -> None:
+    reservation.hold_until = hold_until
+    reservation.hold_reminder_at = hold_until - min(REMINDER_LEAD_TIME, (hold_until - now) / 2)
+
+
+async def limit_hold_to_stay(scope: LockedScope, event: ReservationChanged) -> None:
+    """An option that has moved to earlier dates ends with its last night at the latest."""
+    reservation = event.reservation
+    if reservation.status is ReservationStatus.TENTATIVE and reservation.hold_until:
+        stay_end = get_day_start(reservation.departure, scope.property.time_zone)
+        if reservation.hold_until > stay_end:
+            schedule_hold_end(reservation, stay_end, scope.get_current_time())
 
 
 async def extend_hold(scope: LockedScope, reservation: Reservation, values: HoldInput) -> None:

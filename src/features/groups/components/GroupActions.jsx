@@ -89,7 +89,7 @@ export function GroupActions({ group, onMemberAction }) {
         {renderRow(t('groups.rename'), { icon: 'pencil', tint: 'amber' }, () =>
           openSheet('rename'),
         )}
-        {['move', 'unlink', 'cancel']
+        {['move', 'change-units', 'undo-check-in', 'unlink', 'cancel']
           .filter((action) => listEligibleMembers(group, action).length > 0)
           .map((action) =>
             renderRow(t(`groups.actions.${action}.title`), MEMBER_ACTIONS[action], () =>

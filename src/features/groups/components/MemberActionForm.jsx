@@ -15,10 +15,11 @@ import { closeOnVersionConflict } from '../../reservations/versionConflicts';
 import { getOverallDates, listEligibleMembers, MEMBER_ACTIONS } from '../memberActions';
 
 // One tap must not cancel or dissolve a whole group.
-const ACTIONS_WITHOUT_PRESELECTION = ['cancel', 'unlink'];
+const ACTIONS_WITHOUT_PRESELECTION = ['cancel', 'unlink', 'undo-check-in'];
+const ACTIONS_WITHDRAWING_GUESTS = ['cancel', 'undo-check-in'];
 
 /** Applies `action`, a key of MEMBER_ACTIONS, to the members that the user ticks. */
-export function MemberActionForm({ group, action, onClose }) {
+export function MemberActionForm({ group, action, preselectedIds, onUndo, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -27,7 +28,7 @@ export function MemberActionForm({ group, action, onClose }) {
   const lacksGuest = (member) => action === 'check-in' && member.guests.length === 0;
   const [chosenMembers, setChosenMembers] = useState(
     ACTIONS_WITHOUT_PRESELECTION.includes(action)
-      ? []
+      ? members.filter((member) => preselectedIds?.includes(member.id))
       : members.filter((member) => !lacksGuest(member)),
   );
   const { control, getValues } = useForm({ defaultValues: getOverallDates(members) });
@@ -35,7 +36,14 @@ export function MemberActionForm({ group, action, onClose }) {
     ...buildGroupAction(group.id, action),
     onError: (error) => closeOnVersionConflict(error, onClose),
     onSuccess() {
-      showSuccessToast(t(`groups.actions.${action}.result`));
+      const undoAction = {
+        label: t('reservations.actions.undo'),
+        onPress: () => onUndo(chosenMembers.map(({ id }) => id)),
+      };
+      showSuccessToast(
+        t(`groups.actions.${action}.result`),
+        action === 'check-in' ? undoAction : undefined,
+      );
       onClose();
       if (action === 'unlink' && chosenMembers.length === members.length) navigation.goBack();
     },
@@ -81,7 +89,7 @@ export function MemberActionForm({ group, action, onClose }) {
           minDate={today}
         />
       )}
-      {action === 'cancel' && (
+      {ACTIONS_WITHDRAWING_GUESTS.includes(action) && (
         <CancellationWarning guests={chosenMembers.flatMap((member) => member.guests)} />
       )}
       <RefusalNotice error={mutation.error} onOverride={() => sendAction(true)} />

@@ -36,13 +36,22 @@ import { getBalancingPayment } from '../../billing/paymentForm';
 import { GroupActions } from '../components/GroupActions';
 import { GroupBalance } from '../components/GroupBalance';
 import { MemberActionForm } from '../components/MemberActionForm';
+import { UnitChangeForm } from '../components/UnitChangeForm';
 import { findPayer, getOverallDates, listEligibleMembers } from '../memberActions';
 
 export function GroupScreen({ route }) {
   const { t } = useTranslation();
   const groupQuery = useGroupQuery(route.params.groupId);
   const refreshControl = useRefreshControl(groupQuery.refetch);
-  const { subject: action, isOpen, openSheet, closeSheet } = useSheetState();
+  const { subject: sheet, isOpen, openSheet, closeSheet } = useSheetState();
+  const openAction = (action) => openSheet({ action });
+
+  // The undo needs the members' versions after the check-in.
+  async function openUndo(preselectedIds) {
+    await groupQuery.refetch();
+    openSheet({ action: 'undo-check-in', preselectedIds });
+  }
+
   const skeleton = (
     <Skeleton>
       <SkeletonCard rowCount={2} />
@@ -65,17 +74,27 @@ export function GroupScreen({ route }) {
                   <MemberRow key={member.id} member={member} />
                 ))}
               </SettingsGroup>
-              <GroupActions group={group} onMemberAction={openSheet} />
+              <GroupActions group={group} onMemberAction={openAction} />
             </ScreenScrollView>
-            <NextSteps group={group} onMemberAction={openSheet} />
-            {action && (
+            <NextSteps group={group} onMemberAction={openAction} />
+            {sheet && (
               <Sheet
                 isOpen={isOpen}
                 onClose={closeSheet}
-                title={t(`groups.actions.${action}.title`)}
+                title={t(`groups.actions.${sheet.action}.title`)}
                 subtitle={group.name}
               >
-                <MemberActionForm key={action} group={group} action={action} onClose={closeSheet} />
+                {sheet.action === 'change-units' ? (
+                  <UnitChangeForm group={group} onClose={closeSheet} />
+                ) : (
+                  <MemberActionForm
+                    key={sheet.action}
+                    {...sheet}
+                    group={group}
+                    onUndo={openUndo}
+                    onClose={closeSheet}
+                  />
+                )}
               </Sheet>
             )}
           </>

@@ -1,0 +1,40 @@
+"""A row that matches an option."""
+
+import pytest
+
+from tests.integrations.imports.support import (
+    SHEET_ROW,
+    import_with_decision,
+    list_stored_values,
+    preview_records,
+)
+
+
+@pytest.fixture(autouse=True)
+def option(hotel):
+    return hotel.create_reservation(
+        arrival=SHEET_ROW["Arrival"],
+        departure=SHEET_ROW["Departure"],
+        mainGuestName=SHEET_ROW["Guest"],
+        holdUntil="2027-06-13T10:00:00Z",
+    )
+
+
+def test_row_is_offered_as_a_change(hotel):
+    [row] = preview_records(hotel, SHEET_ROW)
+
+    assert row["outcome"] == "changed"
+
+
+@pytest.mark.parametrize(
+    ("action", "cells", "expected_status"),
+    [
+        ("update", {}, "confirmed"),
+        ("update", {"Status": "Cancelled"}, "cancelled"),
+        ("keep", {}, "tentative"),
+    ],
+)
+def test_decision_sets_the_status(hotel, action, cells, expected_status):
+    import_with_decision(hotel, action, SHEET_ROW | cells)
+
+    assert list_stored_values(hotel, "status") == [(expected_status,)]

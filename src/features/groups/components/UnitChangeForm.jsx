@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, SelectField, showSuccessToast, Text } from '../../../components';
+import { useWrite } from '../../../hooks/useWrite';
+import { useMoveQuotesQuery } from '../../../queries/availability';
+import { buildGroupAction } from '../../../queries/groups';
+import { useToday } from '../../../session/useToday';
+import { formatDateRange } from '../../../utils/dateFormats';
+import { shiftDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { RefusalNotice } from '../../reservations/components/RefusalNotice';
+import { closeOnVersionConflict } from '../../reservations/versionConflicts';
+import { listEligibleMembers } from '../memberActions';
+
+const ACTION = 'change-units';
+
+/** Moves the members for which the user picks another unit. */
+export function UnitChangeForm({ group, onClose }) {
+  const { t } = useTranslation();
+  // The rows stay after the action, so that a lost response can be retried.
+  const [members] = useState(listEligibleMembers(group, ACTION));
+  const { control } = useForm({
+    defaultValues: Object.fromEntries(members.map(({ id, unitId }) => [id, unitId])),
+  });
+  const unitIdsByMember = useWatch({ control });
+  const moves = members
+    .filter(({ id, unitId }) => unitIdsByMember[id] !== unitId)
+    .map(({ id, version }) => ({ reservationId: id, version, unitId: unitIdsByMember[id] }));
+  const mutation = useWrite({
+    ...buildGroupAction(group.id, ACTION),
+    onError: (error) => closeOnVersionConflict(error, onClose),
+    onSuccess() {
+      showSuccessToast(t(`groups.actions.${ACTION}.result`));
+      onClose();
+    },
+  });
+
+  return (
+    <>
+      <Text color="textSecondary">{t(`groups.actions.${ACTION}.message`)}</Text>
+      {members.map((member) => (
+        <MemberUnitField key={member.id} control={control} member={member} />
+      ))}
+      <RefusalNotice
+        error={mutation.error}
+        onOverride={() => mutation.mutate({ members: moves, overrideRestrictions: true })}
+      />
+      <Button
+        icon="swap-horizontal"
+        label={t('groups.actions.move.submit', { chosenCount: moves.length })}
+        requiresConnection
+        disabled={moves.length === 0}
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate({ members: moves })}
+      />
+    </>
+  );
+}
+
+function MemberUnitField({ control, member }) {
+  const { id, unitId, unitName, arrival, departure } = member;
+  // The median is today, limited to the stay's nights.
+  const [, fromDate] = [arrival, useToday(), shiftDate(departure, -1)].sort();
+  const { data: quotes = [] } = useMoveQuotesQuery(id, fromDate);
+  const freeUnits = quotes.filter(
+    (quote) => quote.isFree && quote.isBookable && quote.unitId !== unitId,
+  );
+  return (
+    <SelectField
+      control={control}
+      name={id}
+      label={joinDetails(unitName, formatDateRange(arrival, departure))}
+      options={[member, ...freeUnits].map((unit) => ({ value: unit.unitId, label: unit.unitName }))}
+    />
+  );
+}
