@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CheckboxIcon } from './CheckRow';
 import { Divider } from './Divider';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
@@ -52,13 +53,7 @@ export function MultiOptionSheet({ values, onChange, ...sheetProps }) {
         role="checkbox"
         option={option}
         isSelected={isSelected}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            size={24}
-            color={isSelected ? 'primary' : 'textMuted'}
-          />
-        }
+        trailing={<CheckboxIcon isChecked={isSelected} />}
         onPress={() => onChange(isSelected ? otherValues : [...values, option.value])}
       />
     );

@@ -5,10 +5,10 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export function StatusPill({ label, tint, icon }) {
+export function StatusPill({ label, tint, icon, isCompact }) {
   const backgroundColor = useTheme().colors.tints[tint].background;
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
+    <Row gap="xs" style={[styles.pill, isCompact && styles.compact, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={tint} />}
       <Text variant="captionStrong" color={tint} numberOfLines={1}>
         {label}
@@ -19,4 +19,5 @@ export function StatusPill({ label, tint, icon }) {
 
 const styles = StyleSheet.create({
   pill: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.pill },
+  compact: { paddingHorizontal: spacing.sm, paddingVertical: 1 },
 });

@@ -11,7 +11,13 @@ const TINTS_BY_STATUS = {
   no_show: 'amber',
 };
 
-export function ReservationStatusPill({ status }) {
+export function ReservationStatusPill({ status, isCompact }) {
   const { t } = useTranslation();
-  return <StatusPill label={t(`reservations.status.${status}`)} tint={TINTS_BY_STATUS[status]} />;
+  return (
+    <StatusPill
+      label={t(`reservations.status.${status}`)}
+      tint={TINTS_BY_STATUS[status]}
+      isCompact={isCompact}
+    />
+  );
 }

@@ -5,8 +5,8 @@ import { getBalanceState } from '../../utils/balances';
 import { appendCountryFlag } from '../../utils/countries';
 import { formatDateRange, formatDateTime, formatNightCount } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/numberFormats';
-import { joinDetails } from '../../utils/text';
 import { AccessoryRow } from '../AccessoryRow';
+import { ChannelMark } from '../ChannelMark';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -51,31 +51,42 @@ export function describeReservation(t, reservation, timeZone) {
     .join(', ');
 }
 
-/** A reservation in three lines. With `timeZone`, an option shows when it ends. */
+/** A reservation as a compact row. With `timeZone`, an option shows when it ends. */
 export function ReservationSummary({ reservation, timeZone }) {
   const { t } = useTranslation();
   const { status, arrival, departure, adults, children } = reservation;
+  const holdText = describeHold(t, reservation, timeZone);
   return (
-    <Column gap="xs">
-      <AccessoryRow accessory={<Amounts reservation={reservation} />} minTextWidth={MIN_NAME_WIDTH}>
+    <AccessoryRow accessory={<Amounts reservation={reservation} />} minTextWidth={MIN_NAME_WIDTH}>
+      <Row isWrapping style={styles.line}>
         <Text variant="title" numberOfLines={3}>
           {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
         </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-          {joinDetails(reservation.unitName, formatDateRange(arrival, departure))}
-        </Text>
-      </AccessoryRow>
-      <Row isSpread isWrapping>
-        <Text variant="caption" color="textMuted">
-          {joinDetails(
-            reservation.channelName,
-            t('common.guestCount', { count: adults + children }),
-            describeHold(t, reservation, timeZone),
-          )}
-        </Text>
-        {status !== 'confirmed' && <ReservationStatusPill status={status} />}
+        {status !== 'confirmed' && <ReservationStatusPill status={status} isCompact />}
       </Row>
-    </Column>
+      <Row isWrapping style={styles.line}>
+        <Row gap="xs" style={styles.unit}>
+          <ChannelMark kind={reservation.channelKind} name={reservation.channelName} />
+          <Text variant="label" color="textSecondary" numberOfLines={2}>
+            {reservation.unitName}
+          </Text>
+        </Row>
+        <Text variant="secondary" color="textSecondary">
+          {formatDateRange(arrival, departure)}
+        </Text>
+        <Row style={styles.party}>
+          <Icon name="account-outline" size={15} color="textSecondary" />
+          <Text variant="secondary" color="textSecondary">
+            {children > 0 ? `${adults} + ${children}` : adults}
+          </Text>
+        </Row>
+      </Row>
+      {holdText && (
+        <Text variant="captionStrong" color="purple">
+          {holdText}
+        </Text>
+      )}
+    </AccessoryRow>
   );
 }
 
@@ -89,8 +100,8 @@ function Amounts({ reservation }) {
   return (
     <Column style={styles.amounts}>
       <Row gap="xs">
-        {state?.name === 'paid' && <Icon name="check" size={16} color={state.color} />}
-        <Text variant="title" color={state?.color ?? 'textSecondary'} isTabular>
+        {state?.name === 'paid' && <Icon name="check" size={14} color={state.color} />}
+        <Text variant="label" color={state?.color ?? 'textSecondary'} isTabular>
           {state?.text ?? total}
         </Text>
       </Row>
@@ -103,4 +114,9 @@ function Amounts({ reservation }) {
   );
 }
 
-const styles = StyleSheet.create({ amounts: { marginLeft: 'auto', alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  line: { columnGap: 6, rowGap: 0, marginVertical: 1 },
+  unit: { maxWidth: '100%' },
+  party: { gap: 0 },
+  amounts: { marginLeft: 'auto', alignItems: 'flex-end' },
+});

@@ -41,14 +41,3 @@ export function confirmAddingContact(actionName) {
     confirmLabel: i18n.t('reservations.contact.editReservation'),
   });
 }
-
-/** `actionName` is "undo_check_in" or "undo_check_out". */
-export function confirmUndo(actionName, { mainGuestName, guests }) {
-  const message = i18n.t(`reservations.undo.${actionName}.message`, { guestName: mainGuestName });
-  return confirmAction({
-    icon: 'undo',
-    title: i18n.t(`reservations.undo.${actionName}.title`),
-    message: appendCancellationWarning(message, actionName === 'undo_check_in' ? guests : []),
-    confirmLabel: i18n.t(`reservations.actions.${actionName}`),
-  });
-}

@@ -16,21 +16,14 @@ import { useToday } from '../../../session/useToday';
 import { usePropertyId } from '../../../stores/currentPropertyContext';
 import { findFieldErrorMessage } from '../../../utils/errorMessages';
 import { describeRefusal } from '../../../utils/refusalMessages';
-import { isRegistered } from '../../registration/registrationStatus';
-import {
-  confirmAddingContact,
-  confirmCancellation,
-  confirmRelease,
-  confirmUndo,
-} from '../actionConfirmations';
+import { buildUndoAction, confirmUndo } from '../../registration/undoActions';
+import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
 import { buildRebookingParams, canRestoreBooking } from '../reservationActions';
 
 const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 const ACTIONS_OFFERING_REBOOKING = ['cancel', 'no_show'];
-
-const UNDO_NAMES_BY_ACTION = { check_in: 'undo_check_in', check_out: 'undo_check_out' };
 
 const SCREENS_BY_ACTION = {
   add_guest: 'GuestForm',
@@ -88,25 +81,14 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       playSuccessHaptic();
       openSheet({ name: 'rebooking', reservation, resultMessage });
     } else {
-      showSuccessToast(resultMessage, buildUndoAction(actionName, reservation));
+      showSuccessToast(
+        resultMessage,
+        buildUndoAction(actionName, reservation, statusChange.mutate),
+      );
       closeSheet();
       if (actionName === 'rebook')
         openScreen('ReservationDetail', { reservationId: reservation.id });
     }
-  }
-
-  function buildUndoAction(actionName, reservation) {
-    const undoName = UNDO_NAMES_BY_ACTION[actionName];
-    if (!undoName) return undefined;
-    // Only a cancelled registration is worth a second tap.
-    const asksFirst = undoName === 'undo_check_in' && reservation.guests.some(isRegistered);
-    return {
-      label: t('reservations.actions.undo'),
-      async onPress() {
-        if (asksFirst && !(await confirmUndo(undoName, reservation))) return;
-        statusChange.mutate({ actionName: undoName, reservation });
-      },
-    };
   }
 
   function handleError(error, { reservation }) {

@@ -11,12 +11,11 @@ import {
   Text,
 } from '../../../../components';
 import { useWrite } from '../../../../hooks/useWrite';
-import { useAvailabilityQuery } from '../../../../queries/availability';
 import { buildReservationUpdate } from '../../../../queries/reservationWrites';
-import { negateAmount, sumAmounts } from '../../../../utils/amounts';
 import { formatDate } from '../../../../utils/dateFormats';
 import { shiftDate } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
+import { useAddedNightQuote } from '../../hooks/useAddedNightQuote';
 import { closeOnVersionConflict } from '../../versionConflicts';
 import { RefusalNotice } from '../RefusalNotice';
 
@@ -36,18 +35,15 @@ export function AddNightForm({ reservation: latestReservation, onClose }) {
       onClose();
     },
   });
-  const quoteQuery = useAvailabilityQuery(
-    { arrival, departure, reservationId: id, keepEarlierUnits: true },
-    { select: (quotes) => quotes.filter((quote) => quote.unitId === unitId) },
-  );
+  const quoteQuery = useAddedNightQuote(reservation);
 
   function openForm() {
     onClose();
     navigation.navigate('EditReservation', { reservationId: id, departure });
   }
 
-  function renderQuote([quote]) {
-    if (!quote?.isBookable) {
+  function renderQuote(quote) {
+    if (!quote) {
       return (
         <>
           <Notice
@@ -58,8 +54,7 @@ export function AddNightForm({ reservation: latestReservation, onClose }) {
         </>
       );
     }
-    const { totalPrice } = quote;
-    const nightPrice = sumAmounts([totalPrice, negateAmount(reservation.totalPrice)]);
+    const { totalPrice, nightPrice } = quote;
     const body = { version, unitId, arrival, departure, adults, mainGuestName, totalPrice };
     return (
       <>
@@ -76,6 +71,8 @@ export function AddNightForm({ reservation: latestReservation, onClose }) {
         <Button
           label={t('reservations.addNight.confirm', { price: formatMoney(nightPrice, currency) })}
           requiresConnection
+          // A quote that is being refetched can predate the stay's current price.
+          disabled={quoteQuery.isFetching && mutation.isIdle}
           isLoading={mutation.isPending}
           onPress={() => mutation.mutate(body)}
         />

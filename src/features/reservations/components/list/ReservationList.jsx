@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Card,
   Column,
   PagedList,
   QueryContent,
   ReservationCard,
-  Row,
   ScreenScrollView,
   Skeleton,
   SkeletonBlock,
-  SkeletonRow,
+  SkeletonCard,
   Text,
 } from '../../../../components';
 import { useRefreshControl } from '../../../../hooks/useRefreshControl';
@@ -27,7 +25,7 @@ import { BalanceTotal } from '../../../billing/components/BalanceTotal';
 import { matchesFilters } from '../../cachedReservations';
 import { useReservationActions } from '../../hooks/useReservationActions';
 
-const CARD_COUNT = 6;
+const SKELETON_ROW_COUNT = 7;
 
 /** Every state of `useReservationListQuery(filters)`. `ref` is that of the FlashList. */
 export function ReservationList({ ref, listQuery, filters, hasDateHeadings, emptyState }) {
@@ -48,6 +46,8 @@ export function ReservationList({ ref, listQuery, filters, hasDateHeadings, empt
   }
 
   function renderList(reservations, caption, balanceTotal) {
+    const isSameCard = (reservation, neighbour) =>
+      Boolean(neighbour) && (!hasDateHeadings || neighbour.arrival === reservation.arrival);
     return (
       <PagedList
         ref={ref}
@@ -55,12 +55,14 @@ export function ReservationList({ ref, listQuery, filters, hasDateHeadings, empt
         data={reservations}
         renderItem={({ item, index }) => (
           <>
-            {hasDateHeadings && item.arrival !== reservations[index - 1]?.arrival && (
+            {hasDateHeadings && !isSameCard(item, reservations[index - 1]) && (
               <DateHeading date={item.arrival} />
             )}
             <ReservationCard
               reservation={item}
               timeZone={timeZone}
+              isFirst={!isSameCard(item, reservations[index - 1])}
+              isLast={!isSameCard(item, reservations[index + 1])}
               onLongPress={actions.openActionSheet}
             />
           </>
@@ -117,25 +119,11 @@ function useOfflineMatches(listQuery, filters) {
   );
 }
 
-function ReservationCardSkeleton() {
-  return (
-    <Card>
-      <SkeletonRow />
-      <Row isSpread>
-        <SkeletonBlock width="50%" />
-        <SkeletonBlock width={68} height={18} />
-      </Row>
-    </Card>
-  );
-}
-
 function ReservationListSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock width={96} />
-      {Array.from({ length: CARD_COUNT }, (_, index) => (
-        <ReservationCardSkeleton key={index} />
-      ))}
+      <SkeletonCard rowCount={SKELETON_ROW_COUNT} />
     </Skeleton>
   );
 }

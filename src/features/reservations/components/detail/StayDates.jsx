@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column, Icon, Row, Text, Touchable } from '../../../../components';
+import { useCurrentProperty } from '../../../../session/currentProperty';
+import { useIsOffline } from '../../../../stores/connectionStore';
+import { createStyles, radii, sizes, spacing } from '../../../../theme';
+import { formatDate, formatNightCount, formatTimeOfDay } from '../../../../utils/dateFormats';
+import { formatMoney } from '../../../../utils/numberFormats';
+import { useAddedNightQuote } from '../../hooks/useAddedNightQuote';
+
+/** Arrival and departure with their times, and the offer of one more night. */
+export function StayDates({ reservation, onAddNight }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { checkOutTime } = useCurrentProperty();
+  const { arrival, departure, arrivalTime, isActive, status } = reservation;
+  const isTimeExpected = arrivalTime && isActive && status !== 'checked_in';
+  return (
+    <Row isWrapping style={styles.panel}>
+      <Row isSpread style={styles.dates}>
+        <Column accessible style={styles.date}>
+          <Text variant="title">{formatDate(arrival, 'weekdayDayMonth')}</Text>
+          <Text variant="caption" color={isTimeExpected ? 'blue' : 'textMuted'}>
+            {isTimeExpected
+              ? t('reservations.detail.arrivalTime', { time: formatTimeOfDay(arrivalTime) })
+              : t('datePicker.stay.start')}
+          </Text>
+        </Column>
+        <Column style={styles.length}>
+          <Icon name="arrow-right" size={18} color="textMuted" />
+          <Text variant="caption" color="textMuted">
+            {formatNightCount(arrival, departure)}
+          </Text>
+        </Column>
+        <Column accessible style={styles.date}>
+          <Text variant="title">{formatDate(departure, 'weekdayDayMonth')}</Text>
+          <Text variant="caption" color="textMuted">
+            {isActive && checkOutTime
+              ? t('reservations.detail.departureTime', { time: formatTimeOfDay(checkOutTime) })
+              : t('datePicker.stay.end')}
+          </Text>
+        </Column>
+      </Row>
+      {isActive && <AddNightButton reservation={reservation} onPress={onAddNight} />}
+    </Row>
+  );
+}
+
+function AddNightButton({ reservation, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const { data: quote } = useAddedNightQuote(reservation);
+  const price = quote ? formatMoney(quote.nightPrice, reservation.currency) : undefined;
+  return (
+    <Touchable
+      aria-label={t('reservations.actions.add_night')}
+      accessibilityHint={price}
+      disabled={isOffline}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Text variant="label" color={isOffline ? 'textMuted' : 'primary'}>
+        {t('reservations.actions.add_night')}
+      </Text>
+      {price && (
+        <Text variant="small" color="textSecondary" isTabular>
+          {price}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panel: { padding: 10, borderRadius: radii.control, backgroundColor: colors.surfaceMuted },
+  dates: { flexGrow: 100, maxWidth: '100%' },
+  date: { flexShrink: 1 },
+  length: { alignItems: 'center' },
+  button: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+}));
