@@ -61,7 +61,7 @@ class UnitAllocator:
             return Problem("cancelled_in_file", value=stored.reference)
         if stored.has_check_in and names & fixed_names:
             return Problem("dates_differ", value=stored.reference)
-        if "status" in names and not row.is_cancelled and stored.arrival > self.today:
+        if row.is_status_update and not row.is_cancelled and stored.arrival > self.today:
             return Problem("no_show_before_arrival", value=stored.reference)
         return None
 

@@ -28,7 +28,7 @@ from keyrack.integrations.imports.stored_reservations import (
     StoredReservation,
     load_stored_reservations,
 )
-from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.reservations import CANCELLED_STATUSES, SOLD_STATUSES, Reservation
 from keyrack.reservations.contacts.matching import normalize_name
 
 MAX_ARRIVAL_DISTANCE = timedelta(days=7)
@@ -48,7 +48,7 @@ async def match_corrected_rows(
         return
     conditions = [
         Reservation.property_id == scope.property.id,
-        Reservation.status.in_(SOLD_STATUSES),
+        Reservation.status.not_in(CANCELLED_STATUSES),
         ~Reservation.is_unnamed,
         match_any(Reservation.main_guest_name, {row.main_guest_name for row in new_rows}),
     ]
@@ -120,7 +120,7 @@ def match_by_guest(rows: list[ImportRow], matcher: ReservationMatcher) -> None:
 def can_correct(row: ImportRow, stored: StoredReservation) -> bool:
     """A row with a `reference` or another booking number is a reservation of its own."""
     return (
-        stored.status in SOLD_STATUSES
+        stored.status not in CANCELLED_STATUSES
         and not row.reference
         and not has_other_number(row, stored)
         and (row.status in SOLD_STATUSES or has_same_dates(row, stored))
