@@ -1,0 +1,1 @@
+"""A property's public booking page."""

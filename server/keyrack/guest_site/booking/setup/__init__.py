@@ -1,0 +1,1 @@
+"""What the owner enters for the booking page."""
