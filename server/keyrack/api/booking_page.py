@@ -5,7 +5,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query, UploadFile
 from pydantic import Field, StringConstraints
 
-from keyrack.accounts.access.scope import change_property
 from keyrack.api.common.access import CanManageProperty
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
@@ -112,23 +111,19 @@ async def update_listing(unit_id: RecordId, body: ListingUpdate, access: CanMana
         await listings.update_listing(scope, unit, build_input(ListingInput, body))
 
 
-@router.post(
-    "/photos",
-    status_code=201,
-    dependencies=[RUN_ONCE],
-    max_body_size=photos.MAX_PHOTO_FILE_SIZE_BYTES,
-)
+@router.post("/photos", status_code=201, max_body_size=photos.MAX_PHOTO_FILE_SIZE_BYTES)
 async def add_photo(
     property_id: PropertyId,
     file: UploadFile,
     access: CanManageProperty,
     unit_id: Annotated[UUID | None, Query(alias="unitId")] = None,
 ) -> PhotoResponse:
-    """Add a JPEG or PNG of at most 20 MB to a unit's listing, or to the property without `unitId`."""
+    """Add a JPEG or PNG of at most 20 MB to a unit's listing, or else to the property.
+
+    A repeated upload returns the stored photo.
+    """
     scope = access.get_scope(property_id)
-    files = await photos.convert_photo(file.file)
-    async with change_property(scope) as locked_scope:
-        photo = await photos.add_photo(locked_scope, unit_id, files)
+    photo = await photos.upload_photo(scope, unit_id, file.file)
     return build_photo_response(scope.context, photo)
 
 

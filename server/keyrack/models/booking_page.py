@@ -68,6 +68,8 @@ class Photo(PropertyRecord):
         ForeignKey(Unit.id, ondelete="CASCADE"), index=True
     )
     sort_index: Mapped[int]
+    # Of the largest file. It makes a repeated upload find the first one.
+    digest: Mapped[str]
 
 
 class OrderStatus(StrEnum):

@@ -35,7 +35,8 @@ def upgrade() -> None:
             id uuid PRIMARY KEY,
             property_id uuid NOT NULL REFERENCES property ON DELETE CASCADE,
             unit_id uuid REFERENCES unit ON DELETE CASCADE,
-            sort_index integer NOT NULL
+            sort_index integer NOT NULL,
+            digest text NOT NULL
         );
         CREATE INDEX photo_property_id_idx ON photo (property_id);
         CREATE INDEX photo_unit_id_idx ON photo (unit_id);

@@ -1,8 +1,10 @@
 """The booking page's photos. Each is stored as JPEG files of several sizes, without metadata."""
 
 import asyncio
+import hashlib
 import struct
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from enum import StrEnum, auto
 from io import BytesIO
 from pathlib import Path
@@ -12,10 +14,15 @@ from uuid import UUID
 from PIL import Image, ImageCms, ImageOps
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keyrack.accounts.access.scope import LockedScope
+from keyrack.accounts.access.scope import (
+    LockedScope,
+    PropertyScope,
+    change_property_in_new_transaction,
+)
 from keyrack.core.context import AppContext
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.core.images import InvalidImageError, read_image_header
+from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
 from keyrack.core.stored_files import delete_files_without_row, load_directory, write_file
 from keyrack.guest_site.booking.setup.listings import list_photos
 from keyrack.models.booking_page import Photo
@@ -28,6 +35,7 @@ MAX_JPEG_PIXEL_COUNT = 64_000_000
 MAX_PHOTOS_PER_SUBJECT = 12
 MAX_PHOTOS_PER_PROPERTY = 200
 JPEG_QUALITY = 80
+UPLOAD_LIMIT = RateLimit("page_photo", max_attempts=60, window=timedelta(minutes=1))
 
 # One thread bounds the memory that Pillow uses.
 EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo")
@@ -48,8 +56,13 @@ class PhotoLimitError(ApiError):
     code = "photo_limit_reached"
 
 
-async def convert_photo(file: BinaryIO) -> PhotoFiles:
-    return await asyncio.wrap_future(EXECUTOR.submit(encode_sizes, file))
+async def upload_photo(scope: PropertyScope, unit_id: UUID | None, file: BinaryIO) -> Photo:
+    """End the transaction of `scope`, so that a queued photo holds no database connection."""
+    await enforce_rate_limit(scope.context, UPLOAD_LIMIT, str(scope.actor.user_id))
+    await scope.session.close()
+    files = await asyncio.wrap_future(EXECUTOR.submit(encode_sizes, file))
+    async with change_property_in_new_transaction(scope) as locked_scope:
+        return await add_photo(locked_scope, unit_id, files)
 
 
 def encode_sizes(file: BinaryIO) -> PhotoFiles:
@@ -106,12 +119,15 @@ async def load_photo_directory(context: AppContext, session: AsyncSession, size:
 
 
 async def add_photo(scope: LockedScope, unit_id: UUID | None, files: PhotoFiles) -> Photo:
-    """Append a photo of the unit `unit_id`, or of the property for None."""
+    """Append a photo of the unit `unit_id`, or of the property for None, unless it is there."""
     if unit_id is not None:
         await scope.load_referenced_record(Unit, unit_id, field="unitId")
     photos = await list_photos(scope)
-    subject_count = sum(photo.unit_id == unit_id for photo in photos)
-    if subject_count >= MAX_PHOTOS_PER_SUBJECT or len(photos) >= MAX_PHOTOS_PER_PROPERTY:
+    subject_photos = {photo.digest: photo for photo in photos if photo.unit_id == unit_id}
+    digest = hashlib.sha256(files[PhotoSize.LARGE]).hexdigest()
+    if digest in subject_photos:
+        return subject_photos[digest]
+    if len(subject_photos) >= MAX_PHOTOS_PER_SUBJECT or len(photos) >= MAX_PHOTOS_PER_PROPERTY:
         raise PhotoLimitError(
             f"The limits are {MAX_PHOTOS_PER_SUBJECT} photos of one subject, "
             f"and {MAX_PHOTOS_PER_PROPERTY} in all."
@@ -120,6 +136,7 @@ async def add_photo(scope: LockedScope, unit_id: UUID | None, files: PhotoFiles)
         property_id=scope.property.id,
         unit_id=unit_id,
         sort_index=photos[-1].sort_index + 1 if photos else 0,
+        digest=digest,
     )
     scope.session.add(photo)
     await scope.session.flush()
