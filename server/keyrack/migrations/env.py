@@ -11,6 +11,7 @@ from keyrack.core.tables import Base
 from keyrack.models import (
     bill_documents,
     blocks,
+    booking_page,
     channels,
     charges,
     check_outs,
@@ -41,6 +42,7 @@ TABLE_MODULES = [
     rate_limits,
     bill_documents,
     blocks,
+    booking_page,
     channels,
     charges,
     check_outs,

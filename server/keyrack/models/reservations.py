@@ -17,12 +17,14 @@ from sqlalchemy import (
     Text,
     UniqueConstraint,
     Uuid,
+    and_,
     false,
 )
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
 from keyrack.core.fields import GuestLanguage
 from keyrack.core.tables import Base, PropertyRecord
+from keyrack.models.booking_page import BookingOrder
 from keyrack.models.channels import Channel
 from keyrack.models.contacts import Contact
 from keyrack.models.units import Unit
@@ -98,6 +100,7 @@ class Reservation(PropertyRecord):
         Index(None, "property_id", "created_at", "id"),
         Index(None, "property_id", "status", "arrival"),
         Index(None, "group_id", postgresql_where="group_id IS NOT NULL"),
+        Index(None, "booking_order_id", postgresql_where="booking_order_id IS NOT NULL"),
         Index(None, "hold_until", postgresql_where="status = 'tentative'"),
         Index(None, "rebooked_as_id", postgresql_where="rebooked_as_id IS NOT NULL"),
         Index(
@@ -202,6 +205,10 @@ class Reservation(PropertyRecord):
     group_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(ReservationGroup.id, ondelete="SET NULL")
     )
+    # Set if a guest has booked it on the booking page.
+    booking_order_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(BookingOrder.id, ondelete="SET NULL")
+    )
     # True if no reassignment may move it to another unit.
     is_pinned: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Set for an option, also after its cancellation. Confirming it clears this.
@@ -249,6 +256,11 @@ class Reservation(PropertyRecord):
         return self.adults + self.children
 
     @property
+    def is_booking_request(self) -> bool:
+        """Whether it was ordered on the booking page and waits to be accepted or declined."""
+        return self.status is ReservationStatus.TENTATIVE and self.booking_order_id is not None
+
+    @property
     def night_count(self) -> int:
         return (self.departure - self.arrival).days
 
@@ -256,6 +268,11 @@ class Reservation(PropertyRecord):
     def spent_night_count(self) -> int:
         """Less than `night_count` after an early check-out that kept the booked dates."""
         return ((self.actual_departure or self.departure) - self.arrival).days
+
+
+IS_BOOKING_REQUEST = and_(
+    Reservation.status == ReservationStatus.TENTATIVE, Reservation.booking_order_id.is_not(None)
+)
 
 
 class Night(Base):
