@@ -9,6 +9,9 @@ class MailQuotaError(ApiError):
     code = "mail_quota_exceeded"
     status_code = 429
 
+    def __init__(self, quota: int) -> None:
+        super().__init__(f"The daily quota of {quota} messages is used up.")
+
 
 def get_daily_quota(scope: PropertyScope) -> int:
     context = scope.context
@@ -31,11 +34,16 @@ async def count_remaining_mail(scope: PropertyScope) -> int:
     return max(get_daily_quota(scope) - (await load_usage(scope)).mail_count, 0)
 
 
+async def require_remaining_mail(scope: PropertyScope) -> None:
+    if await count_remaining_mail(scope) == 0:
+        raise MailQuotaError(get_daily_quota(scope))
+
+
 async def consume_quota(scope: LockedScope, *, is_to_visitor: bool) -> None:
     """Anonymous visitors can use half of the quota, so that they cannot silence the desk."""
     quota, usage = get_daily_quota(scope), await load_usage(scope)
     if usage.mail_count >= quota or (is_to_visitor and usage.visitor_mail_count * 2 >= quota):
-        raise MailQuotaError(f"The daily quota of {quota} messages is used up.")
+        raise MailQuotaError(quota)
     usage.mail_count += 1
     usage.visitor_mail_count += is_to_visitor
     await scope.session.merge(usage)

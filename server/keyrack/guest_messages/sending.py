@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from keyrack.accounts.access.scope import LockedScope
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.accounts.properties.host_profile import load_host_profile
 from keyrack.core.errors import ApiError
 from keyrack.core.mail.outbox import Attachment, Author, queue_mail
@@ -17,7 +17,7 @@ class ReplyAddressRequiredError(ApiError):
     status_code = 409
 
 
-async def require_reply_address(scope: LockedScope) -> str:
+async def require_reply_address(scope: PropertyScope) -> str:
     reply_address = (await load_host_profile(scope)).reply_address
     if reply_address is None:
         raise ReplyAddressRequiredError(f"Property {scope.property.id} has no reply address.")

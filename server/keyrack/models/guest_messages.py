@@ -16,9 +16,9 @@ class MessageKind(StrEnum):
     # These six have a template.
     OFFER = "offer"
     CONFIRMATION = "confirmation"
-    DEPOSIT = "deposit"
     ARRIVAL = "arrival"
     CHECK_IN_LINK = "check_in_link"
+    DEPOSIT = "deposit"
     THANKS = "thanks"
     # Written without a template.
     CUSTOM = "custom"
@@ -108,17 +108,6 @@ class AutomaticMail(PropertyKeyed):
     day_count: Mapped[int]
     # Null while it is off. Nothing is sent for a moment before this.
     enabled_at: Mapped[datetime | None]
-
-
-class PendingConfirmation(Base):
-    """A reservation that was confirmed while the automatic confirmation was on."""
-
-    __tablename__ = "pending_confirmation"
-
-    reservation_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Reservation.id, ondelete="CASCADE"), primary_key=True
-    )
-    confirmed_at: Mapped[datetime]
 
 
 class GuestMailUsage(PropertyKeyed):

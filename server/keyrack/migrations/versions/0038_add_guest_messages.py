@@ -50,10 +50,6 @@ def upgrade() -> None:
             enabled_at timestamptz,
             PRIMARY KEY (property_id, kind)
         );
-        CREATE TABLE pending_confirmation (
-            reservation_id uuid PRIMARY KEY REFERENCES reservation ON DELETE CASCADE,
-            confirmed_at timestamptz NOT NULL
-        );
         CREATE TABLE guest_mail_usage (
             property_id uuid PRIMARY KEY REFERENCES property ON DELETE CASCADE,
             day date NOT NULL,

@@ -1,0 +1,97 @@
+"""The stays that one message is about: a reservation, or the members of its group."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.fields import GuestLanguage
+from keyrack.models.guest_messages import MessageKind
+from keyrack.models.reservations import (
+    CANCELLED_STATUSES,
+    EXPECTED_STATUSES,
+    Reservation,
+    ReservationGroup,
+    ReservationStatus,
+)
+from keyrack.reports.pdf.content import get_amount_due
+from keyrack.reports.pdf.document import BillDocument, ProForma, load_document
+from keyrack.reports.pdf.groups import load_group_document
+from keyrack.reservations.commands.groups import load_members
+from keyrack.reservations.guest_language import load_guest_language
+
+DEPOSIT_KINDS = (MessageKind.OFFER, MessageKind.DEPOSIT)
+KINDS_WITH_PDF = (*DEPOSIT_KINDS, MessageKind.CONFIRMATION, MessageKind.THANKS)
+
+
+@dataclass(frozen=True)
+class Audience:
+    stays: Sequence[Reservation]
+    # The joint bill of `stays`, in the guest's language. Its main guest is the addressee.
+    bill: BillDocument
+    time_zone: ZoneInfo
+
+    @property
+    def has_agreed_price(self) -> bool:
+        """False for an estimate or a channel's payout, neither of which the guest has seen."""
+        return not any(stay.price_estimated or stay.price_is_payout for stay in self.stays)
+
+    @property
+    def amount_due(self) -> Decimal:
+        amount = get_amount_due(self.bill)
+        return amount if amount and amount > 0 and self.has_agreed_price else Decimal(0)
+
+    @property
+    def deposit_due(self) -> Decimal:
+        deposit = sum(
+            max(stay.requested_deposit - stay.paid_amount, 0)
+            for stay in self.stays
+            if stay.requested_deposit and stay.status in EXPECTED_STATUSES
+        )
+        return min(Decimal(deposit), self.amount_due)
+
+    @property
+    def hold_until(self) -> datetime | None:
+        """The local time at which the first option ends."""
+        times = [
+            stay.hold_until.astimezone(self.time_zone)
+            for stay in self.stays
+            if stay.hold_until and stay.status is ReservationStatus.TENTATIVE
+        ]
+        return min(times, default=None)
+
+    def has_pdf_by_default(self, kind: MessageKind) -> bool:
+        return kind in KINDS_WITH_PDF and self.has_agreed_price
+
+    def build_document(self, kind: MessageKind, language: GuestLanguage) -> BillDocument:
+        """A request for a deposit gets a pro forma, and any other message the bill."""
+        pro_forma = None
+        if kind in DEPOSIT_KINDS and self.deposit_due:
+            pro_forma = ProForma(self.deposit_due, self.hold_until and self.hold_until.date())
+        return replace(self.bill, language=language, pro_forma=pro_forma)
+
+
+async def load_stays(
+    scope: PropertyScope, reservation: Reservation, *, is_for_group: bool
+) -> Sequence[Reservation]:
+    """A group's cancelled members are left out, unless all are cancelled."""
+    if not (is_for_group and reservation.group_id):
+        return [reservation]
+    group = await scope.session.get_one(ReservationGroup, reservation.group_id)
+    members = await load_members(scope, group)
+    return [member for member in members if member.status not in CANCELLED_STATUSES] or members
+
+
+async def load_audience(
+    scope: PropertyScope, reservation: Reservation, *, is_for_group: bool
+) -> Audience:
+    language = await load_guest_language(scope.session, reservation)
+    if is_for_group and reservation.group_id:
+        group = await scope.session.get_one(ReservationGroup, reservation.group_id)
+        bill = await load_group_document(scope, group, language)
+    else:
+        bill = await load_document(scope, reservation, language, None)
+    stays = await load_stays(scope, reservation, is_for_group=is_for_group)
+    return Audience(stays, bill, ZoneInfo(scope.property.time_zone))
