@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from keyrack.accounts.access.scope import PropertyChanged
 from keyrack.accounts.cleanup import delete_expired_rows
+from keyrack.accounts.team.invites import record_invite_outcome
 from keyrack.api import (
     account,
     app_links,
@@ -29,11 +30,13 @@ from keyrack.api import (
     exports,
     extras,
     feed_events,
+    guest_messages,
     guests,
     health,
     imports,
     live_updates,
     locales,
+    message_settings,
     notifications,
     offline,
     payments,
@@ -56,10 +59,13 @@ from keyrack.api.common.privacy import apply_privacy_defaults
 from keyrack.api.common.request_log import RequestLogMiddleware
 from keyrack.billing.events import BillChanged
 from keyrack.core.context import AppContext, EventHandlers, Runtime
-from keyrack.core.mail.delivery import send_queued_mail
+from keyrack.core.mail.delivery import MailFinished, send_queued_mail
 from keyrack.core.scheduler import Job, start_scheduler
 from keyrack.core.schemas import ErrorResponse
 from keyrack.core.settings import Settings, load_settings
+from keyrack.guest_messages.automatic import send_automatic_mail
+from keyrack.guest_messages.outcomes import record_mail_outcome
+from keyrack.guest_messages.reply_address import record_code_outcome
 from keyrack.integrations.eturizem.changes import queue_registration_changes
 from keyrack.integrations.eturizem.delivery import send_due_records
 from keyrack.integrations.eturizem.restores import renew_confirmations, stop_restored_accounts
@@ -110,11 +116,13 @@ ROUTERS = [
     exports.router,
     extras.router,
     feed_events.router,
+    guest_messages.router,
     guests.router,
     health.router,
     imports.router,
     live_updates.router,
     locales.router,
+    message_settings.router,
     offline.router,
     payments.router,
     properties.router,
@@ -135,6 +143,7 @@ JOBS = [
     Job(send_due_records, timedelta(seconds=3)),
     Job(process_due_options, timedelta(seconds=5)),
     Job(poll_due_feeds, timedelta(seconds=15)),
+    Job(send_automatic_mail, timedelta(seconds=15)),
     Job(stop_restored_accounts, timedelta(seconds=30)),
     Job(announce_arrivals, timedelta(seconds=30)),
     Job(renew_confirmations, timedelta(minutes=1)),
@@ -154,6 +163,7 @@ EVENT_HANDLERS: EventHandlers = {
         place_after_reservation_change,
     ],
     BillChanged: [record_bill_history, confirm_paid_option],
+    MailFinished: [record_mail_outcome, record_code_outcome, record_invite_outcome],
     ServiceDatesChanged: [place_after_service_change],
 }
 

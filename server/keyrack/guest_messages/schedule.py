@@ -37,13 +37,15 @@ def match_due_confirmations(now: datetime) -> ColumnElement[bool]:
     return and_(
         Reservation.status == ReservationStatus.CONFIRMED,
         Reservation.arrival >= convert_to_local_date(now),
+        # The booking page sends its own confirmation, with the terms.
+        Reservation.booking_order_id.is_(None),
         Reservation.updated_at >= earliest_time,
         exists().where(
             HistoryEntry.reservation_id == Reservation.id,
             HistoryEntry.action.in_([HistoryAction.CREATED, HistoryAction.CONFIRMED]),
             HistoryEntry.created_at >= earliest_time,
             # A stay from a file or a calendar feed was confirmed elsewhere, at an unknown time.
-            func.coalesce(HistoryEntry.details["kind"].astext, "").not_in(["import", "sync"]),
+            func.coalesce(HistoryEntry.details["kind"].astext, "").in_(["", "rebooking"]),
         ),
     )
 

@@ -20,6 +20,7 @@ class NotificationKind(StrEnum):
     ARRIVAL_TODAY = "arrival_today"
     OPTION_ENDING = "option_ending"
     OPTION_ENDED = "option_ended"
+    MESSAGE_FAILED = "message_failed"
     DOUBLE_BOOKING = "double_booking"
     FEED_FAILING = "feed_failing"
     FEED_EMPTY = "feed_empty"

@@ -73,3 +73,6 @@ class Invite(PropertyRecord):
     # The owner who was shown the current code.
     inviter_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
+    # The outbox's id of the mail with the current code, and whether the outbox gave up on it.
+    mail_id: Mapped[UUID | None]
+    is_undeliverable: Mapped[bool] = mapped_column(default=False, server_default=false())

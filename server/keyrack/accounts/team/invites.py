@@ -2,14 +2,17 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.accounts.team.codes import compute_code_digest, generate_invite_code
 from keyrack.accounts.team.members import list_members
 from keyrack.accounts.team.schemas import InviteResponse, IssuedInvite
 from keyrack.core.app_links.links import build_app_link
+from keyrack.core.context import AppContext
 from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.core.mail.delivery import MailFinished
 from keyrack.core.mail.outbox import queue_mail
 from keyrack.core.mail.rendering import render_mail
 from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
@@ -34,6 +37,7 @@ def build_invite_response(invite: Invite, now: datetime) -> InviteResponse:
         role=invite.role,
         expires_at=invite.expires_at,
         expired=invite.expires_at <= now,
+        is_undeliverable=invite.is_undeliverable,
     )
 
 
@@ -88,9 +92,18 @@ async def issue_invite(scope: LockedScope, inviter: User, invite: Invite) -> Iss
         invite_code=invite_code,
         lifetime_days=INVITE_LIFETIME.days,
     )
-    queue_mail(context, session, invite.email, content)
+    invite.mail_id = queue_mail(context, session, invite.email, content)
+    invite.is_undeliverable = False
     return IssuedInvite(
         **build_invite_response(invite, now).model_dump(),
         invite_code=invite_code,
         invite_url=invite_url,
     )
+
+
+async def record_invite_outcome(
+    _context: AppContext, session: AsyncSession, event: MailFinished
+) -> None:
+    if not event.is_sent:
+        statement = update(Invite).filter_by(mail_id=event.mail_id)
+        await session.execute(statement.values(is_undeliverable=True))

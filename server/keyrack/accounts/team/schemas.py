@@ -13,6 +13,7 @@ class InviteResponse(Schema):
     role: Role
     expires_at: datetime
     expired: bool
+    is_undeliverable: bool = Field(description="The mail with the code could not be sent.")
 
 
 class IssuedInvite(InviteResponse):

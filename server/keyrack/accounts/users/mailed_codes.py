@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.core.context import AppContext
+from keyrack.core.tables import Base
 from keyrack.models.users import EmailChange, PasswordReset, User
 
 CODE_LENGTH = 8
@@ -16,7 +17,11 @@ CODE_LIFETIME_MINUTES = 30
 type CodeModel = type[EmailChange] | type[PasswordReset]
 
 
-def compute_code_digest(context: AppContext, model: CodeModel, email: str, code: str) -> str:
+def generate_code() -> str:
+    return str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+
+
+def compute_code_digest(context: AppContext, model: type[Base], email: str, code: str) -> str:
     """Whitespace in `code` is ignored."""
     digits = "".join(code.split())
     return context.cipher.compute_digest(f"{model.__tablename__}:{email}:{digits}".encode())
@@ -26,7 +31,7 @@ async def issue_code(
     context: AppContext, session: AsyncSession, model: CodeModel, user: User, email: str
 ) -> str:
     """Return a code to mail to `email`. It replaces the user's previous code in `model`."""
-    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+    code = generate_code()
     values = {
         "code_digest": compute_code_digest(context, model, email, code),
         "expires_at": context.get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),

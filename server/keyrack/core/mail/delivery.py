@@ -67,7 +67,7 @@ async def finish_mail(
     context: AppContext, session: AsyncSession, mail: QueuedMail, *, is_sent: bool
 ) -> None:
     await session.delete(mail)
-    for handle_event in context.event_handlers.get(MailFinished, ()):
+    for handle_event in context.event_handlers[MailFinished]:
         await handle_event(context, session, MailFinished(mail.id, is_sent))
 
 

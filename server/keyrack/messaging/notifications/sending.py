@@ -59,7 +59,12 @@ async def notify_reservation_change(scope: LockedScope, event: ReservationChange
 
 
 async def notify_of_reservation(
-    scope: PropertyScope, kind: NotificationKind, reservation: Reservation, unit_id: UUID
+    scope: PropertyScope,
+    kind: NotificationKind,
+    reservation: Reservation,
+    unit_id: UUID,
+    *,
+    only_user_id: UUID | None = None,
 ) -> None:
     unit = await scope.session.get_one(Unit, unit_id)
     channel = await scope.session.get_one(Channel, reservation.channel_id)
@@ -73,7 +78,9 @@ async def notify_of_reservation(
         "estimatedAmount" if reservation.price_estimated else "amount": str(price),
         "currency": reservation.currency,
     }
-    await notify_members(scope, kind, parameters, reservation_id=reservation.id)
+    await notify_members(
+        scope, kind, parameters, reservation_id=reservation.id, only_user_id=only_user_id
+    )
 
 
 async def notify_members(
@@ -83,6 +90,7 @@ async def notify_members(
     *,
     reservation_id: UUID | None = None,
     permission: Permission = Permission.VIEW_RESERVATIONS,
+    only_user_id: UUID | None = None,
 ) -> None:
     """Notify the members who have `permission` and have not turned `kind` off.
 
@@ -99,6 +107,8 @@ async def notify_members(
         )
 
     recipients = await list_recipients(scope, kind, permission)
+    if only_user_id:
+        recipients = [item for item in recipients if item.user_id == only_user_id]
     notifications = [
         Notification(
             user_id=recipient.user_id,

@@ -13,6 +13,9 @@ def upgrade() -> None:
             ADD reply_address text,
             ADD attachment_name text,
             ADD encrypted_attachment bytea;
+        ALTER TABLE invite
+            ADD mail_id uuid,
+            ADD is_undeliverable boolean NOT NULL DEFAULT false;
         CREATE TABLE guest_message (
             id uuid PRIMARY KEY,
             property_id uuid NOT NULL REFERENCES property ON DELETE CASCADE,
