@@ -245,8 +245,8 @@ class Reservation(PropertyRecord):
     guest_names: Mapped[str] = mapped_column(server_default="")
     search_text: Mapped[str] = mapped_column(
         Computed(
-            "normalize_text(main_guest_name || ' ' || guest_names || ' ' || reference"
-            " || ' ' || coalesce(external_reference, ''))",
+            "build_search_text(main_guest_name || ' ' || guest_names || ' ' || reference"
+            " || ' ' || coalesce(external_reference, ''), email, phone)",
             persisted=True,
         )
     )

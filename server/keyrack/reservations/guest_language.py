@@ -17,6 +17,10 @@ LANGUAGES_BY_COUNTRY: dict[str | None, GuestLanguage] = {
 }
 
 
+def get_country_language(country: str | None) -> GuestLanguage:
+    return LANGUAGES_BY_COUNTRY.get(country, "en")
+
+
 async def load_guest_language(session: AsyncSession, reservation: Reservation) -> GuestLanguage:
     """Use the stay's language, else the contact's, else that of the guest's country."""
     if reservation.guest_language:
@@ -24,4 +28,4 @@ async def load_guest_language(session: AsyncSession, reservation: Reservation) -
     contact = await session.get(Contact, reservation.contact_id) if reservation.contact_id else None
     if contact and contact.language:
         return contact.language
-    return LANGUAGES_BY_COUNTRY.get(reservation.guest_country, "en")
+    return get_country_language(reservation.guest_country)

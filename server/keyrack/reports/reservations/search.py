@@ -23,10 +23,10 @@ from keyrack.core.fields import (
 )
 from keyrack.core.pagination import PageQuery, decode_cursor, split_page
 from keyrack.core.schemas import Page
-from keyrack.core.search import match_search_words
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY, ReservationSummary, load_summaries
+from keyrack.reservations.contacts.search import match_search_text
 
 # A short `search_text` matches a large share of all rows, and an exact count reads each of them.
 MAX_SEARCH_COUNT = 1000
@@ -157,7 +157,7 @@ def build_conditions(
     scope: PropertyScope, query: ReservationQuery
 ) -> Iterator[ColumnElement[bool]]:
     yield Reservation.property_id == scope.property.id
-    yield match_search_words(Reservation.search_text, query.search_text)
+    yield match_search_text(Reservation, query.search_text)
     if has_period(query):
         yield match_period(scope, query)
     if query.statuses:

@@ -80,13 +80,13 @@ async def add_guest(scope: LockedScope, reservation: Reservation, values: GuestI
 
 
 async def update_guest(scope: LockedScope, guest: Guest, values: GuestInput) -> None:
-    previous_values = read_guest_input(scope, guest)
+    previous_values, previous_name = read_guest_input(scope, guest), guest.full_name
     apply_guest_input(scope, guest, values)
     if values != previous_values:
         guest.version += 1
         reservation = await scope.session.get_one(Reservation, guest.reservation_id)
         preserve_charged_category(reservation, guest, previous_values.birth_date)
-        await link_listed_guest(scope, reservation, guest)
+        await link_listed_guest(scope, reservation, guest, previous_name)
         await complete_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
 
 

@@ -6,36 +6,49 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.models.contacts import Contact
 from keyrack.models.guests import Guest
 from keyrack.models.reservations import Reservation
-from keyrack.reservations.contacts.matching import is_same_name
+from keyrack.reservations.contacts.matching import is_same_name, is_similar_name
+from keyrack.reservations.contacts.merging import replace_unused_contact
 from keyrack.reservations.contacts.storage import (
     ContactDetails,
     delete_unused_contact,
-    find_contact_with_name,
     get_main_guest_details,
     save_contact,
     select_reservation_ids,
 )
 
 
-async def link_listed_guest(scope: LockedScope, reservation: Reservation, guest: Guest) -> None:
-    """Link `guest` by document, else as the reservation's main guest, else as a new person."""
-    previous_contact_id = guest.contact_id
+async def link_listed_guest(
+    scope: LockedScope, reservation: Reservation, guest: Guest, previous_name: str | None = None
+) -> None:
+    """Link `guest` by document, else as the main guest, else as a companion, else as a new person.
+
+    `previous_name` is the name with which a stored `guest` was linked.
+    """
+    previous_id = guest.contact_id
+    is_same_person = is_similar_name(previous_name or guest.full_name, guest.full_name)
     document_contact = await find_contact_by_document(scope, guest)
     main_contact = await find_main_guest_contact(scope, reservation, guest)
-    contact = (
-        document_contact
-        or main_contact
-        or await find_contact_with_name(scope, previous_contact_id, guest.full_name)
-    )
+    contact = document_contact or main_contact
+    if contact is None and previous_id and is_same_person:
+        contact = await scope.session.get_one(Contact, previous_id)
+    contact = contact or await find_earlier_companion(scope, reservation, guest)
+
+    name = guest.full_name
+    is_unchanged = contact and contact.id == previous_id and previous_name == name
     # Keep `contact.name` without middle names, because `email_key` and `phone_key` include it.
-    name = contact.name if contact and omits_middle_names(contact.name, guest) else guest.full_name
+    if contact and (is_unchanged or omits_middle_names(contact.name, guest)):
+        name = contact.name
     details = ContactDetails(name, reservation.created_at, country=guest.nationality)
     guest.contact_id = await save_contact(scope, contact, details)
 
     if document_contact and main_contact and document_contact is not main_contact:
         await replace_duplicate_contact(scope, reservation, main_contact, document_contact)
-    if previous_contact_id not in (None, guest.contact_id):
-        await delete_unused_contact(scope, previous_contact_id)
+    if previous_id is None or previous_id == guest.contact_id:
+        return
+    if is_same_person:
+        await replace_unused_contact(scope, previous_id, guest.contact_id)
+    else:
+        await delete_unused_contact(scope, previous_id)
 
 
 def omits_middle_names(name: str, guest: Guest) -> bool:
@@ -68,7 +81,10 @@ async def find_main_guest_contact(
     if reservation.contact_id is None:
         return None
     contact = await scope.session.get_one(Contact, reservation.contact_id)
-    if not (is_same_name(contact.name, guest.full_name) or omits_middle_names(contact.name, guest)):
+    if not any(
+        is_same_name(name, guest.full_name) or omits_middle_names(name, guest)
+        for name in (contact.name, reservation.main_guest_name)
+    ):
         return None
     is_linked_to_other_guest = await scope.session.scalar(
         select(
@@ -82,6 +98,27 @@ async def find_main_guest_contact(
     return None if is_linked_to_other_guest else contact
 
 
+async def find_earlier_companion(
+    scope: PropertyScope, reservation: Reservation, guest: Guest
+) -> Contact | None:
+    """Find `guest` by name and birth date on the main guest's other stays, with any document."""
+    if reservation.contact_id is None:
+        return None
+    rows = await scope.session.execute(
+        select(Contact, Guest.first_name, Guest.last_name)
+        .join(Guest, Guest.contact_id == Contact.id)
+        .where(
+            Guest.reservation_id.in_(select_reservation_ids(reservation.contact_id)),
+            Guest.reservation_id != reservation.id,
+            Guest.birth_date == guest.birth_date,
+        )
+    )
+    for contact, first_name, last_name in rows:
+        if is_same_name(f"{first_name} {last_name}", guest.full_name):
+            return contact
+    return None
+
+
 async def replace_duplicate_contact(
     scope: LockedScope, reservation: Reservation, duplicate: Contact, original: Contact
 ) -> None:
@@ -91,4 +128,4 @@ async def replace_duplicate_contact(
         return
     details = get_main_guest_details(reservation)
     reservation.contact_id = await save_contact(scope, original, details)
-    await delete_unused_contact(scope, duplicate.id)
+    await replace_unused_contact(scope, duplicate.id, original.id)

@@ -2,19 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.models.contacts import Contact
 from keyrack.models.reservations import Reservation
 from keyrack.reservations.contacts.listed_guests import link_listed_guest
-from keyrack.reservations.contacts.matching import build_email_key, build_phone_key
+from keyrack.reservations.contacts.matching import is_similar_name
+from keyrack.reservations.contacts.merging import replace_unused_contact
 from keyrack.reservations.contacts.storage import (
+    DETAIL_FIELDS,
     ContactDetails,
     delete_unused_contact,
-    find_contact_with_name,
     get_main_guest_details,
+    refresh_keys,
     save_contact,
+    select_matching_contacts,
 )
 from keyrack.reservations.guest_list import list_guests
 
@@ -43,46 +46,71 @@ async def relink_main_guest(
     requested_contact_id: UUID | None,
 ) -> None:
     """Update `reservation.contact_id` and its Contact after a change from `previous_details`."""
-    previous_contact_id = reservation.contact_id
+    previous_id = reservation.contact_id
     details = get_main_guest_details(reservation)
-    if requested_contact_id == previous_contact_id and details == previous_details:
+    if requested_contact_id == previous_id and details == previous_details:
         return
 
-    if requested_contact_id != previous_contact_id:
-        await link_main_guest(scope, reservation, requested_contact_id)
-    elif reservation.is_unnamed:
-        reservation.contact_id = None
+    is_renamed = details.name != previous_details.name
+    is_similar = not reservation.is_unnamed and is_similar_name(previous_details.name, details.name)
+    # A form drops its chosen contact whenever the name is typed, even for a correction.
+    keeps_choice = requested_contact_id == previous_id or (is_renamed and not requested_contact_id)
+    if previous_id and is_similar and keeps_choice:
+        await update_linked_contact(scope, reservation, previous_details)
     else:
-        contact = await find_matching_contact(scope, details) or await find_contact_with_name(
-            scope, previous_contact_id, details.name
-        )
-        reservation.contact_id = await save_contact(scope, contact, details)
+        await link_main_guest(scope, reservation, None if keeps_choice else requested_contact_id)
 
-    if previous_contact_id is not None:
-        await clear_removed_details(scope, previous_contact_id)
-    if reservation.contact_id != previous_contact_id:
-        for guest in await list_guests(scope.session, reservation.id):
-            await link_listed_guest(scope, reservation, guest)
-        await delete_unused_contact(scope, previous_contact_id)
+    if previous_id:
+        await clear_removed_details(scope, previous_id, previous_details)
+    if is_renamed or reservation.contact_id != previous_id:
+        await relink_listed_guests(scope, reservation)
+    if previous_id in (None, reservation.contact_id):
+        return
+    if previous_id and is_similar and reservation.contact_id:
+        await replace_unused_contact(scope, previous_id, reservation.contact_id)
+    else:
+        await delete_unused_contact(scope, previous_id)
+
+
+async def update_linked_contact(
+    scope: LockedScope, reservation: Reservation, previous_details: ContactDetails
+) -> None:
+    """Copy only the changed details, so that an edit of the profile or a merge is not undone."""
+    contact = await scope.session.get_one(Contact, reservation.contact_id)
+    details = get_main_guest_details(reservation)
+    if details.list_keys() != previous_details.list_keys():
+        other_contact = await find_matching_contact(scope, details)
+        if other_contact not in (None, contact):
+            reservation.contact_id = await save_contact(scope, other_contact, details)
+            return
+    is_newest = details.booked_at >= contact.last_booked_at
+    for field in DETAIL_FIELDS:
+        value, previous_value = getattr(details, field), getattr(previous_details, field)
+        is_replaceable = is_newest or getattr(contact, field) in (None, previous_value)
+        if value not in (None, previous_value) and is_replaceable:
+            setattr(contact, field, value)
+    refresh_keys(contact)
+
+
+async def relink_listed_guests(scope: LockedScope, reservation: Reservation) -> None:
+    for guest in await list_guests(scope.session, reservation.id):
+        # A guest without a contact has been erased from the directory.
+        if guest.contact_id:
+            await link_listed_guest(scope, reservation, guest, guest.full_name)
 
 
 async def find_matching_contact(scope: PropertyScope, details: ContactDetails) -> Contact | None:
     """Find the contact that has the same name together with the same e-mail address or phone."""
-    conditions = []
-    if email_key := build_email_key(details.name, details.email):
-        conditions.append(Contact.email_key == email_key)
-    if phone_key := build_phone_key(details.name, details.phone):
-        conditions.append(Contact.phone_key == phone_key)
-    if not conditions:
+    if not (keys := details.list_keys()):
         return None
-    contacts = await scope.session.scalars(
-        select(Contact).where(Contact.property_id == scope.property.id, or_(*conditions))
-    )
+    contacts = await scope.session.scalars(select_matching_contacts(scope, keys))
     return max(contacts, key=lambda contact: contact.last_booked_at, default=None)
 
 
-async def clear_removed_details(scope: LockedScope, contact_id: UUID) -> None:
-    """Clear a phone or an e-mail address that none of the contact's reservations still has."""
+async def clear_removed_details(
+    scope: LockedScope, contact_id: UUID, previous_details: ContactDetails
+) -> None:
+    """Clear a phone or e-mail address of `previous_details` that no reservation still has."""
     contact = await scope.session.get_one(Contact, contact_id)
     has_reservation = exists().where(Reservation.contact_id == contact_id)
     result = await scope.session.execute(
@@ -92,7 +120,8 @@ async def clear_removed_details(scope: LockedScope, contact_id: UUID) -> None:
         )
     )
     has_phone, has_email = result.one()
-    if not has_phone:
-        contact.phone = contact.phone_key = None
-    if not has_email:
-        contact.email = contact.email_key = None
+    if not has_phone and contact.phone == previous_details.phone:
+        contact.phone = None
+    if not has_email and contact.email == previous_details.email:
+        contact.email = None
+    refresh_keys(contact)

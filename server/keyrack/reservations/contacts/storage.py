@@ -1,25 +1,35 @@
-"""Creating, updating and deleting contacts."""
+"""Creating, finding, updating and deleting contacts."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
     CompoundSelect,
+    Select,
     SQLColumnExpression,
     and_,
     delete,
     exists,
+    or_,
     select,
     union_all,
 )
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.database import match_any
 from keyrack.models.contacts import Contact
 from keyrack.models.guests import Guest
 from keyrack.models.reservations import Reservation
-from keyrack.reservations.contacts.matching import build_email_key, build_phone_key, is_same_name
+from keyrack.reservations.contacts.matching import (
+    build_email_key,
+    build_phone_key,
+    is_simplified_spelling,
+    list_match_keys,
+)
 
+DETAIL_FIELDS = ("name", "country", "phone", "email")
 IS_UNUSED_CONTACT = and_(
     ~exists().where(Reservation.contact_id == Contact.id),
     ~exists().where(Guest.contact_id == Contact.id),
@@ -36,6 +46,9 @@ class ContactDetails:
     phone: str | None = None
     email: str | None = None
 
+    def list_keys(self) -> list[str]:
+        return list_match_keys(self.name, self.email, self.phone)
+
 
 def get_main_guest_details(reservation: Reservation) -> ContactDetails:
     return ContactDetails(
@@ -47,22 +60,56 @@ def get_main_guest_details(reservation: Reservation) -> ContactDetails:
     )
 
 
+def list_stored_keys(contact: Contact) -> list[str]:
+    keys = (contact.email_key, contact.phone_key, *(contact.alias_keys or ()))
+    return [key for key in keys if key]
+
+
+def select_matching_contacts(scope: PropertyScope, keys: Sequence[str]) -> Select[Contact]:
+    return select(Contact).where(
+        Contact.property_id == scope.property.id,
+        or_(
+            match_any(Contact.email_key, keys),
+            match_any(Contact.phone_key, keys),
+            Contact.alias_keys.overlap(keys),
+        ),
+    )
+
+
 def build_contact(property_id: UUID, details: ContactDetails) -> Contact:
-    contact = Contact(id=uuid4(), property_id=property_id, last_booked_at=details.booked_at)
-    apply_contact_details(contact, details)
+    contact = Contact(
+        id=uuid4(),
+        property_id=property_id,
+        last_booked_at=details.booked_at,
+        **{field: getattr(details, field) for field in DETAIL_FIELDS},
+    )
+    refresh_keys(contact)
     return contact
 
 
 def apply_contact_details(contact: Contact, details: ContactDetails) -> None:
     """Copy `details` to `contact`. If `booked_at` is not the latest, fill only null fields."""
     is_newest = details.booked_at >= contact.last_booked_at
-    for field in ("name", "country", "phone", "email"):
+    is_alias = contact.alias_keys and set(contact.alias_keys).intersection(details.list_keys())
+    if is_newest and not is_alias and not is_simplified_spelling(details.name, contact.name):
+        contact.name = details.name
+    for field in ("country", "phone", "email"):
         value = getattr(details, field)
         if value is not None and (is_newest or getattr(contact, field) is None):
             setattr(contact, field, value)
     contact.last_booked_at = max(contact.last_booked_at, details.booked_at)
+    refresh_keys(contact)
+
+
+def refresh_keys(contact: Contact) -> None:
     contact.email_key = build_email_key(contact.name, contact.email)
     contact.phone_key = build_phone_key(contact.name, contact.phone)
+
+
+def add_alias_keys(contact: Contact, keys: Sequence[str]) -> None:
+    """Keep matching `contact` under `keys`, which a channel can go on sending."""
+    alias_keys = {*keys, *(contact.alias_keys or ())} - {contact.email_key, contact.phone_key}
+    contact.alias_keys = sorted(filter(None, alias_keys)) or None
 
 
 async def save_contact(
@@ -76,14 +123,6 @@ async def save_contact(
         apply_contact_details(contact, details)
     await scope.session.flush()
     return contact.id
-
-
-async def find_contact_with_name(
-    scope: PropertyScope, contact_id: UUID | None, name: str
-) -> Contact | None:
-    """Return the contact `contact_id`, provided that it is named `name`."""
-    contact = await scope.session.get(Contact, contact_id) if contact_id else None
-    return contact if contact and is_same_name(contact.name, name) else None
 
 
 async def delete_unused_contact(scope: LockedScope, contact_id: UUID | None) -> None:

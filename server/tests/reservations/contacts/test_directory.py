@@ -1,9 +1,7 @@
 import pytest
 
+from tests.reservations.contacts.support import JULY_DATES, MAY_DATES
 from tests.support.clients import read_body
-
-MAY_DATES = {"arrival": "2027-05-01", "departure": "2027-05-04"}
-JULY_DATES = {"arrival": "2027-07-01", "departure": "2027-07-02"}
 
 
 @pytest.fixture
@@ -70,7 +68,26 @@ def test_a_person_with_only_a_cancellation_has_zero_totals(hotel):
 
 
 def test_staff_get_no_revenue(staff, profile_path):
-    assert read_body(staff.get(profile_path))["revenue"] is None
+    profile = read_body(staff.get(profile_path))
+
+    assert (profile["revenue"], profile["billTotal"]) == (None, None)
+
+
+def test_the_amount_due_sums_the_unpaid_stays(hotel):
+    earlier = hotel.create_reservation(**MAY_DATES)
+    hotel.add_payment(hotel.create_reservation(contactId=earlier["contactId"]), amount="50.00")
+
+    assert hotel.load_resource(f"/contacts/{earlier['contactId']}")["amountDue"] == "450.00"
+
+
+def test_the_current_stay_is_the_next_one(hotel):
+    contact_id = hotel.create_reservation(**MAY_DATES)["contactId"]
+    hotel.create_reservation(**JULY_DATES, contactId=contact_id)
+    next_stay = hotel.create_reservation(contactId=contact_id)
+
+    current_stay = hotel.load_resource(f"/contacts/{contact_id}")["currentStay"]
+
+    assert current_stay == {"id": next_stay["id"], "stayNumber": 2, "isActive": True}
 
 
 def test_stays_are_paged_from_the_latest_arrival(hotel, profile_path):

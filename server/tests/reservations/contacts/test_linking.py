@@ -1,18 +1,13 @@
 import pytest
 
+from tests.reservations.contacts.support import (
+    EMAIL,
+    MAY_DATES,
+    PHONE,
+    list_contacts,
+    list_stay_counts,
+)
 from tests.support.clients import read_body, read_field_errors
-
-MAY_DATES = {"arrival": "2027-05-01", "departure": "2027-05-04"}
-EMAIL = "lena@example.com"
-PHONE = "+49 555 010 2030"
-
-
-def list_contacts(hotel):
-    return hotel.load_resource("/contacts")["items"]
-
-
-def list_stay_counts(hotel):
-    return sorted((contact["name"], contact["stayCount"]) for contact in list_contacts(hotel))
 
 
 @pytest.mark.parametrize(
@@ -20,6 +15,9 @@ def list_stay_counts(hotel):
     [
         {"email": "LENA@example.com"},
         {"phone": "0049 (555) 0102030"},
+        {"phone": "0555 010 2030"},
+        {"phone": "+49 (0)555 010 2030"},
+        {"phone": "495550102030"},
         {"email": EMAIL, "mainGuestName": "HOFFMANN, Léna"},
     ],
 )

@@ -1,5 +1,4 @@
-APRIL_DATES = {"arrival": "2027-04-01", "departure": "2027-04-04"}
-MAY_DATES = {"arrival": "2027-05-01", "departure": "2027-05-04"}
+from tests.reservations.contacts.support import APRIL_DATES, MAY_DATES
 
 
 def test_a_stay_is_numbered_after_the_earlier_stays_of_its_main_guest(hotel):

@@ -2,30 +2,22 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime
-from decimal import Decimal
 from operator import attrgetter
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import (
-    func,
-    select,
-    true,
-    tuple_,
-)
+from sqlalchemy import Select, func, select, true, tuple_
 
-from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import list_dicts, match_any
 from keyrack.core.fields import limit_text
-from keyrack.core.money import round_amount
 from keyrack.core.pagination import PageQuery, decode_cursor, split_page
 from keyrack.core.schemas import Page, Schema
-from keyrack.core.search import match_search_words
 from keyrack.models.contacts import Contact
 from keyrack.models.reservations import SOLD_STATUSES, Reservation
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY, ReservationSummary, load_summaries
+from keyrack.reservations.contacts.search import match_search_text
 from keyrack.reservations.contacts.storage import select_reservation_ids
 
 NEWEST_FIRST = (Contact.last_booked_at.desc(), Contact.id.desc())
@@ -47,13 +39,8 @@ class ContactSummary(Schema):
     stay_count: int
     earlier_stay_count: int = Field(description="The stays that began before today.")
     night_count: int
+    first_arrival: date | None
     latest_arrival: date | None
-
-
-class ContactProfile(ContactSummary):
-    revenue: Decimal | None = Field(
-        description="The total price of the sold stays as main guest. Null for staff."
-    )
 
 
 async def list_contacts(scope: PropertyScope, query: ContactQuery) -> Page[ContactSummary]:
@@ -61,7 +48,7 @@ async def list_contacts(scope: PropertyScope, query: ContactQuery) -> Page[Conta
         select(Contact.last_booked_at, Contact.id)
         .where(
             Contact.property_id == scope.property.id,
-            match_search_words(Contact.search_text, query.search_text),
+            match_search_text(Contact, query.search_text),
         )
         .order_by(*NEWEST_FIRST)
         .limit(query.limit + 1)
@@ -75,16 +62,7 @@ async def list_contacts(scope: PropertyScope, query: ContactQuery) -> Page[Conta
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def load_profile(scope: PropertyScope, contact: Contact) -> ContactProfile:
-    [summary] = await load_contact_summaries(scope, [contact.id])
-    can_view_revenue = scope.has_permission(Permission.VIEW_REVENUE)
-    revenue = await calculate_revenue(scope, contact.id) if can_view_revenue else None
-    return ContactProfile(**dict(summary), revenue=revenue)
-
-
-async def load_contact_summaries(
-    scope: PropertyScope, contact_ids: Sequence[UUID]
-) -> list[ContactSummary]:
+def select_summaries(scope: PropertyScope, contact_ids: Sequence[UUID]) -> Select[*tuple[Any, ...]]:
     night_count = func.sum(Reservation.departure - Reservation.arrival)
     totals = (
         select(
@@ -93,6 +71,7 @@ async def load_contact_summaries(
             .filter(Reservation.arrival < scope.get_today())
             .label("earlier_stay_count"),
             func.coalesce(night_count, 0).label("night_count"),
+            func.min(Reservation.arrival).label("first_arrival"),
             func.max(Reservation.arrival).label("latest_arrival"),
         )
         .where(
@@ -101,22 +80,19 @@ async def load_contact_summaries(
         )
         .lateral()
     )
-    result = await scope.session.execute(
+    return (
         select(Contact.id, Contact.name, Contact.country, Contact.phone, Contact.email, totals)
         .join_from(Contact, totals, true())
         .where(match_any(Contact.id, contact_ids))
         .order_by(*NEWEST_FIRST)
     )
+
+
+async def load_contact_summaries(
+    scope: PropertyScope, contact_ids: Sequence[UUID]
+) -> list[ContactSummary]:
+    result = await scope.session.execute(select_summaries(scope, contact_ids))
     return [ContactSummary.model_validate(row) for row in list_dicts(result)]
-
-
-async def calculate_revenue(scope: PropertyScope, contact_id: UUID) -> Decimal:
-    revenue = await scope.session.scalar(
-        select(func.sum(Reservation.total_price)).where(
-            Reservation.contact_id == contact_id, Reservation.status.in_(SOLD_STATUSES)
-        )
-    )
-    return round_amount(revenue or 0, scope.property.currency)
 
 
 async def list_contact_reservations(
