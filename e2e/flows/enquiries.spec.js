@@ -4,7 +4,7 @@ import { getRelativeDate } from '../support/dates';
 import { buildStay, createFragmentedHotel, startEnquiry } from '../support/enquiries';
 import { connectFeed } from '../support/feeds';
 import { expect, test } from '../support/fixtures';
-import { addGuest } from '../support/guests';
+import { addGuest, fillGuestForm } from '../support/guests';
 import { bookStay, openDetail } from '../support/reservationDetail';
 
 async function saveAs(page, guestName) {
@@ -111,4 +111,18 @@ test('a check-in is undone from its toast', async ({ page, hotel }) => {
   await getButton(page, 'Undo').click();
 
   await expect(getVisibleText(page, /^Confirmed$/)).toBeVisible();
+});
+
+test('a check-in through the guest form is undone from its toast', async ({ page, hotel }) => {
+  const stay = await bookStay(hotel, 0);
+  await openDetail(page, hotel, stay);
+  await getButton(page, 'Check in').click();
+  await fillGuestForm(page);
+  await getButton(page, 'Save and check in').click();
+
+  await getButton(page, 'Undo').click();
+
+  await expect
+    .poll(async () => (await hotel.sendRequest('GET', `/reservations/${stay.id}`)).status)
+    .toBe('confirmed');
 });

@@ -72,3 +72,31 @@ test('an existing stay is linked', async ({ page, hotel }) => {
 
   await expect(getVisibleText(page, '€900.00 due')).toBeVisible();
 });
+
+test('a check-in is undone from its toast', async ({ page, hotel }) => {
+  const group = await createGroup(hotel);
+  for (const member of group.reservations) await addGuest(hotel, member);
+  await openGroup(page, hotel.session, group);
+  await getButton(await openSheet(page, 'Check in', 'Check in'), 'Check in (2)').click();
+
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo check-in (2)').click();
+
+  await expect(getVisibleText(page, 'Check-in undone')).toBeVisible();
+  expect(await listValues(hotel, group, 'status')).toEqual(['confirmed', 'confirmed']);
+});
+
+test('a room moves to a free unit', async ({ page }) => {
+  const hotel = await createHotelWithRooms(3);
+  const [firstUnit, secondUnit, freeUnit] = hotel.units;
+  const group = await createGroup({ ...hotel, units: [firstUnit, secondUnit] });
+  await openGroup(page, hotel.session, group);
+  const sheet = await openSheet(page, 'Move to other units', 'Move to other units');
+
+  await getButton(sheet, new RegExp(`^${firstUnit.name}`)).click();
+  await page.getByRole('radio', { name: freeUnit.name }).click();
+  await getButton(sheet, 'Move (1)').click();
+
+  await expect(sheet).toBeHidden();
+  expect(await listValues(hotel, group, 'unitName')).toEqual([secondUnit.name, freeUnit.name]);
+});

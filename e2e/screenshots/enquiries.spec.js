@@ -1,7 +1,7 @@
 import { createHotelWithRooms } from '../support/api';
 import { getButton, getInput, openApp } from '../support/app';
 import { getRelativeDate } from '../support/dates';
-import { createFragmentedHotel, createGroup, openGroup, startEnquiry } from '../support/enquiries';
+import { createFragmentedHotel, createGroup, startEnquiry } from '../support/enquiries';
 import { test } from '../support/fixtures';
 import { addGuest } from '../support/guests';
 import { bookStay, openDetail, openSheet, recordPayment } from '../support/reservationDetail';
@@ -29,17 +29,6 @@ test('Several units at once', async ({ page, hotel }) => {
 
   await getButton(page, /^Dates:/).click();
   await captureScreen(page, 'new-reservation-full-nights');
-});
-
-test('Group', async ({ page }) => {
-  const hotel = await createHotelWithRooms(3);
-  const group = await createGroup(hotel);
-  await addGuest(hotel, group.reservations[1]);
-  await openGroup(page, hotel.session, group);
-  await captureScreen(page, 'group');
-
-  await openSheet(page, 'Change dates', 'Change dates');
-  await captureScreen(page, 'group-move');
 });
 
 test('Option, checklist and upcoming stays', async ({ page, hotel }) => {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconTile, Row, Text, Touchable } from '../../../../components';
+import { Card, Icon, Text, Touchable } from '../../../../components';
 import { useIsOffline } from '../../../../stores/connectionStore';
-import { MAX_BAR_FONT_SCALE } from '../../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../../theme';
 import { listActions, TILE_ACTION_NAMES } from '../../reservationActions';
 
 export function ActionTiles({ reservation, actions }) {
@@ -14,10 +14,11 @@ export function ActionTiles({ reservation, actions }) {
   );
 
   return (
-    <Row style={styles.row}>
-      {tileActions.map(({ name, icon, tint, worksOffline }) => {
+    <Card style={styles.row}>
+      {tileActions.map(({ name, icon, worksOffline }) => {
         const label = t(`reservations.actions.${name}`);
         const isDisabled = isOffline && !worksOffline;
+        const color = name === 'cancel' ? 'danger' : 'primary';
         return (
           <Touchable
             key={name}
@@ -26,9 +27,10 @@ export function ActionTiles({ reservation, actions }) {
             onPress={() => actions.runAction(name, reservation)}
             style={[styles.tile, isDisabled && styles.disabled]}
           >
-            <IconTile icon={icon} tint={isDisabled ? 'grey' : tint} size={48} />
+            <Icon name={icon} size={24} color={color} />
             <Text
               variant="captionStrong"
+              color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -38,12 +40,12 @@ export function ActionTiles({ reservation, actions }) {
           </Touchable>
         );
       })}
-    </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', columnGap: 2, paddingVertical: 2 },
-  tile: { flex: 1, alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', gap: 2, padding: spacing.xs },
+  tile: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   disabled: { opacity: 0.5 },
 });

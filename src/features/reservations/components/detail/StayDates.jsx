@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Column, Icon, Row, Text, Touchable } from '../../../../components';
+import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useIsOffline } from '../../../../stores/connectionStore';
 import { createStyles, radii, sizes, spacing } from '../../../../theme';
@@ -12,12 +14,13 @@ import { useAddedNightQuote } from '../../hooks/useAddedNightQuote';
 export function StayDates({ reservation, onAddNight }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { checkOutTime } = useCurrentProperty();
   const { arrival, departure, arrivalTime, isActive, status } = reservation;
   const isTimeExpected = arrivalTime && isActive && status !== 'checked_in';
   return (
-    <Row isWrapping style={styles.panel}>
-      <Row isSpread style={styles.dates}>
+    <View style={[styles.panel, !isCompact && styles.widePanel]}>
+      <Row isSpread gap="xs" style={!isCompact && styles.dates}>
         <Column accessible style={styles.date}>
           <Text variant="title">{formatDate(arrival, 'weekdayDayMonth')}</Text>
           <Text variant="caption" color={isTimeExpected ? 'blue' : 'textMuted'}>
@@ -35,14 +38,14 @@ export function StayDates({ reservation, onAddNight }) {
         <Column accessible style={styles.date}>
           <Text variant="title">{formatDate(departure, 'weekdayDayMonth')}</Text>
           <Text variant="caption" color="textMuted">
-            {isActive && checkOutTime
+            {isActive
               ? t('reservations.detail.departureTime', { time: formatTimeOfDay(checkOutTime) })
               : t('datePicker.stay.end')}
           </Text>
         </Column>
       </Row>
       {isActive && <AddNightButton reservation={reservation} onPress={onAddNight} />}
-    </Row>
+    </View>
   );
 }
 
@@ -73,14 +76,19 @@ function AddNightButton({ reservation, onPress }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  panel: { padding: 10, borderRadius: radii.control, backgroundColor: colors.surfaceMuted },
-  dates: { flexGrow: 100, maxWidth: '100%' },
+  panel: {
+    padding: 10,
+    gap: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  widePanel: { flexDirection: 'row', alignItems: 'center' },
+  dates: { flex: 1 },
   date: { flexShrink: 1 },
   length: { alignItems: 'center' },
   button: {
-    flexGrow: 1,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
