@@ -8,6 +8,7 @@ export const BILL_DETAILS = 'billDetails';
 export const BILLING_PROFILE = 'billingProfile';
 export const BULK_EDIT_PREVIEW = 'bulkEditPreview';
 export const CALENDAR = 'calendar';
+export const CALENDAR_MONTHS = 'calendarMonths';
 export const CHANNELS = 'channels';
 export const CHECK_OUT_PREVIEW = 'checkOutPreview';
 export const CONTACT = 'contact';
@@ -55,9 +56,11 @@ export const UNITS = 'units';
 
 /** The queries that show rates, restrictions, blocks or free units. */
 export const INVENTORY_VIEWS = [
+  AFFECTED_RESERVATIONS,
   AVAILABILITY,
   BULK_EDIT_PREVIEW,
   CALENDAR,
+  CALENDAR_MONTHS,
   DASHBOARD,
   DOUBLE_BOOKINGS,
   MONTHLY_REPORT,
@@ -66,6 +69,7 @@ export const INVENTORY_VIEWS = [
 
 /** The queries that show the guests, balance or history of single reservations. */
 export const DETAIL_VIEWS = [
+  CALENDAR,
   CHECK_OUT_PREVIEW,
   CONTACT_STAYS,
   DASHBOARD,
@@ -88,7 +92,6 @@ export const RESERVATION_VIEWS = [
   ...INVENTORY_VIEWS,
   ...BILL_VIEWS,
   ...CONTACT_VIEWS,
-  AFFECTED_RESERVATIONS,
   FEED,
   NOTIFICATIONS,
   PROPOSED_CHARGES,

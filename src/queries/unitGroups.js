@@ -11,7 +11,7 @@ import {
 } from '../services/unitGroups';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
-const GROUP_VIEWS = [resources.AVAILABILITY, resources.UNIT_GROUPS];
+const GROUP_VIEWS = [resources.AVAILABILITY, resources.CALENDAR, resources.UNIT_GROUPS];
 
 export function useUnitGroupsQuery() {
   const propertyId = usePropertyId();

@@ -15,6 +15,7 @@ from keyrack.inventory import blocks
 from keyrack.inventory.blocks import BlockInput
 from keyrack.models.blocks import Block, BlockReason
 from keyrack.models.units import Unit
+from keyrack.reports.calendar.blocks import list_blocks
 from keyrack.reports.calendar.schemas import BlockResponse
 from keyrack.reports.reservations import summaries
 from keyrack.reports.reservations.summaries import ReservationSummary
@@ -30,7 +31,7 @@ class BlockPeriod(Schema):
 
 class BlockFields(BlockPeriod):
     reason: BlockReason
-    note: Annotated[str, limit_text(200)] = ""
+    note: Annotated[str, limit_text(blocks.MAX_NOTE_LENGTH)] = ""
 
 
 @allow_omitted_fields
@@ -38,18 +39,26 @@ class BlockUpdate(BlockFields):
     pass
 
 
+class AffectedRecords(ItemList[ReservationSummary]):
+    blocks: list[BlockResponse] = Field(description="The stored blocks on any of the nights.")
+
+
 @router.get("/affected-reservations")
 async def list_affected_reservations(
     query: Annotated[BlockPeriod, Query()], access: CanViewReservations
-) -> ItemList[ReservationSummary]:
+) -> AffectedRecords:
     """List the stays that a block of these nights would touch. A block leaves them as they are."""
     scope, unit = await access.load_record(Unit, query.unit_id)
     period = Period(query.first_date, query.last_date)
-    return ItemList(items=await summaries.list_affected_reservations(scope, unit, period))
+    return AffectedRecords(
+        items=await summaries.list_affected_reservations(scope, unit, period),
+        blocks=await list_blocks(scope, unit, period),
+    )
 
 
 @router.post("", status_code=201, dependencies=[RUN_ONCE])
 async def create_block(body: BlockFields, access: CanManageBlocks) -> BlockResponse:
+    """The block absorbs those that it overlaps. One with another reason is a `block_overlap`."""
     async with access.change_record(Unit, body.unit_id) as (scope, _unit):
         block = await blocks.create_block(scope, build_input(BlockInput, body))
     return BlockResponse.model_validate(block)

@@ -71,6 +71,9 @@ class RebookRequest(VersionedRequest):
 class MoveRequest(VersionedRequest):
     unit_id: UUID
     from_date: CalendarDate = Field(description="The first night in the new unit.")
+    to_date: CalendarDate | None = Field(
+        default=None, description="The last night in the new unit. Null means the stay's last."
+    )
     total_price: Amount | None = Field(default=None, description="Null keeps the price.")
     override_restrictions: bool = False
 
@@ -79,7 +82,7 @@ class MoveRequest(VersionedRequest):
 async def move_reservation(
     reservation_id: RecordId, body: MoveRequest, access: CanEditReservations
 ) -> ReservationDetail:
-    """Put the nights from `fromDate` in another unit. Earlier nights keep their unit."""
+    """Put the nights from `fromDate` to `toDate` in another unit. The others keep their unit."""
     async with change_reservation(access, reservation_id, body) as (scope, reservation):
         authorize_override(scope, body.override_restrictions)
         await editing.move_reservation(
@@ -87,6 +90,7 @@ async def move_reservation(
             reservation,
             body.unit_id,
             body.from_date,
+            to_date=body.to_date,
             total_price=body.total_price,
             override_restrictions=body.override_restrictions,
         )

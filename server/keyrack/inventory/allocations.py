@@ -48,6 +48,10 @@ class Segment(NamedTuple):
     arrival: date
     departure: date
 
+    @property
+    def last_night(self) -> date:
+        return self.departure - ONE_DAY
+
 
 def list_segments(unit_ids_by_night: dict[date, UUID]) -> list[Segment]:
     """The nights of `unit_ids_by_night` must be in order, and can have gaps."""
@@ -84,11 +88,13 @@ def validate_move_date(allocation: Allocation, from_date: date) -> None:
         )
 
 
-def move_allocation(allocation: Allocation, unit_id: UUID, from_date: date) -> Allocation:
-    """Put the nights on and after `from_date` in `unit_id`."""
+def move_allocation(
+    allocation: Allocation, unit_id: UUID, from_date: date, to_date: date = date.max
+) -> Allocation:
+    """Put the nights from `from_date` to `to_date`, both inclusive, in `unit_id`."""
     return Allocation(
         {
-            night: unit_id if night >= from_date else current_unit_id
+            night: unit_id if from_date <= night <= to_date else current_unit_id
             for night, current_unit_id in allocation.unit_ids_by_night.items()
         }
     )

@@ -150,7 +150,11 @@ async def check_availability(
 
     rates = await load_rate_table(scope.session, units, allocation.arrival, allocation.departure)
     violations = find_violations(rates, allocation, previous_allocation)
+    check_violations(violations, override_restrictions=override_restrictions)
+    return rates, violations
+
+
+def check_violations(violations: list[Violation], *, override_restrictions: bool) -> None:
     if violations and not override_restrictions:
         codes = ", ".join(sorted({violation.code for violation in violations}))
         raise RestrictionViolationError(f"The stay violates: {codes}.", violations=violations)
-    return rates, violations

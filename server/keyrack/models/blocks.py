@@ -19,7 +19,8 @@ class BlockReason(StrEnum):
 class Block(PropertyRecord):
     """Takes a unit out of sale for the nights from `first_date` to `last_date`, both inclusive.
 
-    A block holds no night rows, so it is never a sold night and can overlap stays and other blocks.
+    A block holds no night rows, so it is never a sold night and can overlap stays. A channel's
+    block can also overlap other blocks.
     """
 
     __tablename__ = "block"

@@ -1,6 +1,11 @@
 import { i18n } from '../../i18n';
 import { getCountryName } from '../../utils/countries';
-import { formatDate, formatDateTime, formatTimeOfDay } from '../../utils/dateFormats';
+import {
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatTimeOfDay,
+} from '../../utils/dateFormats';
 import { getDateTimeInTimeZone } from '../../utils/dates';
 import { formatMoney } from '../../utils/numberFormats';
 
@@ -32,6 +37,8 @@ export function describeAction({ action, details }, currency, timeZone) {
     reference: details.reference,
     time: details.holdUntil && formatDateTime(details.holdUntil, timeZone),
     date: details.fromDate && formatDate(details.fromDate),
+    dates: details.toDate && formatDateRange(details.fromDate, details.toDate),
+    unitName: details.unitName,
     amount: details.amount && formatMoney(details.amount, currency),
     previousAmount: details.previousAmount && formatMoney(details.previousAmount, currency),
     description: details.description,

@@ -18,6 +18,7 @@ const UNPERSISTED_PATHS = [
   '/blocks/affected-reservations',
   '/calendar-feeds/{id}',
   '/calendar/move-proposal',
+  '/calendar/swap-proposal',
   '/document-copies',
   '/document-copies/{id}',
   '/double-bookings/{id}/alternatives',

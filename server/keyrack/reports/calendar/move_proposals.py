@@ -1,19 +1,24 @@
-"""What dropping a bar on another unit or date would do. Nothing here writes."""
+"""What dropping a bar on another unit, date or stay would do. Nothing here writes."""
 
 from datetime import date
 
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.core.dates import ONE_DAY
-from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.core.errors import ApiError
 from keyrack.inventory.allocations import Allocation, build_allocation, move_allocation
 from keyrack.inventory.availability import check_availability
 from keyrack.inventory.nights import load_allocation
 from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.pricing.prices import propose_revised_price
-from keyrack.reports.calendar.schemas import MoveProposal, MoveProposalQuery
+from keyrack.reports.calendar.schemas import (
+    MoveProposal,
+    MoveProposalQuery,
+    ProposedSwapMove,
+    SwapQuery,
+)
 from keyrack.reports.reservations.summaries import load_summary
-from keyrack.reservations.status import ReservationAction, require_action
+from keyrack.reservations.commands.swaps import SwapInput, plan_swap
+from keyrack.reservations.segments import find_movable_segment
 
 
 class DatesNotMovableError(ApiError):
@@ -24,9 +29,9 @@ async def propose_move(
     scope: PropertyScope, reservation: Reservation, query: MoveProposalQuery
 ) -> MoveProposal:
     """Raise the errors of the move. With OVERRIDE_RESTRICTIONS, return violations instead."""
-    require_action(reservation, ReservationAction.MOVE, scope.get_today())
+    today = scope.get_today()
     allocation = await load_allocation(scope.session, reservation)
-    moved_allocation, from_date = plan_move(reservation, allocation, query, scope.get_today())
+    moved_allocation, from_date, to_date = plan_move(reservation, allocation, query, today)
     rates, violations = await check_availability(
         scope,
         moved_allocation,
@@ -38,11 +43,14 @@ async def propose_move(
     proposed_price = propose_revised_price(
         scope.property, rates, reservation, allocation, moved_allocation
     )
+    arrival = moved_allocation.arrival
     return MoveProposal(
         reservation=await load_summary(scope.session, reservation.id),
-        arrival=moved_allocation.arrival,
+        arrival=arrival,
         departure=moved_allocation.departure,
         from_date=from_date,
+        to_date=to_date,
+        moves_into_past=arrival != allocation.arrival and arrival < today,
         proposed_price=proposed_price,
         price_difference=proposed_price - reservation.total_price,
         violations=violations,
@@ -51,34 +59,38 @@ async def propose_move(
 
 def plan_move(
     reservation: Reservation, allocation: Allocation, query: MoveProposalQuery, today: date
-) -> tuple[Allocation, date]:
-    """Return the allocation after the move, and its first night in the target unit."""
-    if query.night not in allocation.unit_ids_by_night:
-        raise InvalidFieldError(
-            "night", "date_outside_stay", f"{query.night} is not a night of the stay."
+) -> tuple[Allocation, date, date]:
+    """Return the allocation after the move, and the first and last night that have moved."""
+    segment = find_movable_segment(reservation, allocation, query.night, today)
+    offset = query.target_night - query.night
+    if not offset:
+        moved_nights = (segment.arrival, segment.last_night)
+        return move_allocation(allocation, query.unit_id, *moved_nights), *moved_nights
+
+    is_in_several_units = len(set(allocation.unit_ids_by_night.values())) > 1
+    if reservation.status is ReservationStatus.CHECKED_IN or is_in_several_units:
+        raise DatesNotMovableError(
+            "targetNight must equal night for a stay that is checked in or in several units."
         )
-    is_checked_in = reservation.status is ReservationStatus.CHECKED_IN
+    shifted_allocation = build_allocation(
+        query.unit_id, allocation.arrival + offset, allocation.departure + offset
+    )
+    return shifted_allocation, shifted_allocation.arrival, shifted_allocation.last_night
 
-    if offset := query.target_night - query.night:
-        if is_checked_in or len(set(allocation.unit_ids_by_night.values())) > 1:
-            raise DatesNotMovableError(
-                "targetNight must equal night for a stay that is checked in or in several units."
-            )
-        shifted_allocation = build_allocation(
-            query.unit_id, allocation.arrival + offset, allocation.departure + offset
+
+async def propose_swap(
+    scope: PropertyScope, reservation: Reservation, query: SwapQuery
+) -> list[ProposedSwapMove]:
+    """Raise the errors of the swap. With OVERRIDE_RESTRICTIONS, return violations instead."""
+    can_override = scope.has_permission(Permission.OVERRIDE_RESTRICTIONS)
+    moves = await plan_swap(scope, reservation, SwapInput(query.night, query.unit_id, can_override))
+    return [
+        ProposedSwapMove(
+            reservation=await load_summary(scope.session, move.reservation.id),
+            unit_id=move.unit_id,
+            from_date=move.segment.arrival,
+            to_date=move.segment.last_night,
+            violations=move.violations,
         )
-        return shifted_allocation, shifted_allocation.arrival
-
-    from_date = find_segment_start(allocation, query.night)
-    if is_checked_in:
-        # A checked-in reservation moves from `today` at the earliest.
-        from_date = min(max(from_date, today), allocation.last_night)
-    return move_allocation(allocation, query.unit_id, from_date), from_date
-
-
-def find_segment_start(allocation: Allocation, night: date) -> date:
-    """Return the first of the consecutive nights that share the unit of `night`."""
-    unit_id = allocation.unit_ids_by_night[night]
-    while allocation.unit_ids_by_night.get(night - ONE_DAY) == unit_id:
-        night -= ONE_DAY
-    return night
+        for move in moves
+    ]

@@ -11,6 +11,7 @@ from keyrack.core.schemas import Schema
 from keyrack.inventory.occupancy import DayOccupancy
 from keyrack.inventory.restrictions import Violation
 from keyrack.models.blocks import BlockReason
+from keyrack.models.channels import ChannelKind
 from keyrack.models.reservations import ReservationStatus
 from keyrack.reports.reservations.summaries import ReservationSummary
 
@@ -23,6 +24,7 @@ class BlockResponse(Schema):
     reason: BlockReason
     note: str
     channel_name: str | None = Field(default=None, description="Set if a feed maintains it.")
+    channel_kind: ChannelKind | None = None
 
 
 class CalendarQuery(Schema):
@@ -40,7 +42,7 @@ class CalendarRestrictions(Schema):
 
 
 class CalendarStay(Schema):
-    """Consecutive nights of a reservation in one unit."""
+    """Consecutive nights of a reservation in one unit. A field with its default is omitted."""
 
     reservation_id: UUID
     main_guest_name: str
@@ -50,6 +52,19 @@ class CalendarStay(Schema):
     departure: datetime.date = Field(description="Of the whole reservation.")
     first_night: datetime.date = Field(description="At the earliest, the day before `from`.")
     last_night: datetime.date = Field(description="At the latest, the day after `to`.")
+    channel_index: int = Field(description="Its channel's index in `channels`.")
+    is_unpaid: bool = False
+    is_pinned: bool = False
+    group_id: UUID | None = None
+    hold_until: datetime.datetime | None = None
+
+
+class OverdueStay(Schema):
+    """A stay that is still checked in after its departure day."""
+
+    reservation_id: UUID
+    main_guest_name: str
+    departure: datetime.date
 
 
 class CalendarUnit(Schema):
@@ -61,27 +76,70 @@ class CalendarUnit(Schema):
     restrictions: list[CalendarRestrictions] = Field(description="Only the restricted dates.")
     stays: list[CalendarStay]
     blocks: list[BlockResponse]
+    overdue_stays: list[OverdueStay] = Field(description="As of today, whatever the period.")
+    unit_group_id: UUID | None = Field(default=None, description="Omitted without a group.")
+
+
+class CalendarUnitGroup(Schema):
+    id: UUID | None = Field(default=None, description="Omitted for the units without a group.")
+    name: str | None = None
+    free_unit_counts: list[int] = Field(description="One per date.")
+
+
+class CalendarChannel(Schema):
+    name: str
+    kind: ChannelKind
 
 
 class CalendarResponse(Schema):
     daily_occupancy: list[DayOccupancy]
+    channels: list[CalendarChannel]
+    unit_groups: list[CalendarUnitGroup] = Field(description="In the order of their first units.")
     units: list[CalendarUnit] = Field(description="Those in service on any of the dates.")
 
 
-class MoveProposalQuery(Schema):
+class MonthsQuery(Schema):
+    property_id: UUID
+    date: CalendarDate = Field(description="Any day of the first month.")
+
+
+class MonthDay(DayOccupancy):
+    free_unit_count: int
+    lowest_price: Decimal | None = Field(description="Of the free units.")
+
+
+class CalendarMonth(Schema):
+    occupancy_pct: float
+    days: list[MonthDay]
+
+
+class SwapQuery(Schema):
     reservation_id: UUID
     night: CalendarDate = Field(description="A night of the bar that was dragged.")
-    target_night: CalendarDate = Field(description="The date on which `night` was dropped.")
     unit_id: UUID = Field(description="The unit on which `night` was dropped.")
+
+
+class ProposedSwapMove(Schema):
+    reservation: ReservationSummary = Field(description="As it is before the swap.")
+    unit_id: UUID = Field(description="The unit that it moves to.")
+    from_date: datetime.date = Field(description="The first night that moves.")
+    to_date: datetime.date = Field(description="The last night that moves.")
+    violations: list[Violation] = Field(description="The restrictions that an owner must override.")
+
+
+class MoveProposalQuery(SwapQuery):
+    target_night: CalendarDate = Field(description="The date on which `night` was dropped.")
 
 
 class MoveProposal(Schema):
     reservation: ReservationSummary = Field(description="As it is before the move.")
     arrival: datetime.date
     departure: datetime.date
-    from_date: datetime.date = Field(description="The first night in the target unit.")
+    from_date: datetime.date = Field(description="The first night that moves.")
+    to_date: datetime.date = Field(description="The last night that moves.")
+    moves_into_past: bool = Field(description="`arrival` changes to a day before today.")
     proposed_price: Decimal = Field(
-        description="The amounts of the nights before `fromDate` plus the rates of the others."
+        description="The rates of the nights that move plus the prices of the others."
     )
     price_difference: Decimal = Field(description="`proposedPrice` minus the agreed price.")
     violations: list[Violation] = Field(description="The restrictions that an owner must override.")

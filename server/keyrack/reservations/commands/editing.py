@@ -75,17 +75,30 @@ async def move_reservation(
     unit_id: UUID,
     from_date: date,
     *,
+    to_date: date | None = None,
     total_price: Decimal | None = None,
     override_restrictions: bool = False,
 ) -> None:
-    """Put the nights from `from_date` on in `unit_id`."""
+    """Put the nights from `from_date` to `to_date`, or to the last one, in `unit_id`."""
     async with revise_reservation(scope, reservation, HistoryAction.MOVED) as revision:
         require_action(reservation, ReservationAction.MOVE, scope.get_today())
         validate_move_date(revision.allocation, from_date)
+        to_date = to_date or revision.allocation.last_night
+        if not from_date <= to_date < reservation.departure:
+            message = f"toDate ({to_date}) is not a night of the stay on or after fromDate."
+            raise InvalidFieldError("toDate", "date_outside_stay", message)
         apply_entered_price(reservation, total_price)
-        allocation = move_allocation(revision.allocation, unit_id, from_date)
+        allocation = move_allocation(revision.allocation, unit_id, from_date, to_date)
         await change_allocation(scope, reservation, revision, allocation, override_restrictions)
         revision.history_details["fromDate"] = from_date.isoformat()
+        if to_date < allocation.last_night:
+            # The entry's changes name only the unit of the last night, which stays.
+            unit = await scope.load_referenced_record(Unit, unit_id, field="unitId")
+            revision.history_details |= {
+                "kind": "part",
+                "toDate": to_date.isoformat(),
+                "unitName": unit.name,
+            }
 
 
 async def reprice_changed_party(

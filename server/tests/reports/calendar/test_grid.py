@@ -5,28 +5,44 @@ import pytest
 from keyrack.reports.calendar.schemas import CalendarResponse
 from tests.inventory.units.support import put_unit
 from tests.support.blocks import create_block
-from tests.support.calendar import load_calendar
-from tests.support.clients import read_field_errors
+from tests.support.calendar import list_bars, load_calendar
+from tests.support.clients import read_body, read_field_errors
 from tests.support.rates import insert_day_rate
-
-
-def list_bars(hotel):
-    return [
-        (unit["name"], stay["firstNight"], stay["lastNight"])
-        for unit in load_calendar(hotel)["units"]
-        for stay in unit["stays"]
-    ]
+from tests.support.unit_groups import create_unit_group
 
 
 def test_json_built_in_sql_equals_the_serialized_response_model(hotel, database):
     hotel.create_reservation(mainGuestName='Žiga "Z" \\ Kovačič')
-    create_block(hotel)
+    hotel.create_checked_in_reservation(arrival="2027-06-05", departure="2027-06-08")
+    create_unit_group(hotel, name='The "doubles"')
+    create_block(hotel, note="Shower\nTiles")
     insert_day_rate(database, hotel.unit_a_id, "2027-06-12", price=Decimal("80.50"), min_stay=2)
 
     body = load_calendar(hotel)
 
     assert all(body["units"][0].values())
-    assert body == CalendarResponse.model_validate(body).model_dump(mode="json", by_alias=True)
+    response = CalendarResponse.model_validate(body)
+    assert body == response.model_dump(mode="json", by_alias=True, exclude_unset=True)
+
+
+def test_free_units_are_counted_per_group_with_the_ungrouped_units_last(hotel):
+    third_unit = {"propertyId": hotel.id, "name": "Unit C", "maxGuests": 4, "basePrice": "150"}
+    unit_ids = [hotel.unit_b_id, read_body(hotel.owner.post("/units", third_unit))["id"]]
+    group = create_unit_group(hotel, unitIds=unit_ids)
+    hotel.create_reservation(unitId=hotel.unit_b_id)
+    create_block(hotel, "2027-06-13", "2027-06-13")
+
+    assert load_calendar(hotel)["unitGroups"] == [
+        {"id": group["id"], "name": "Doubles", "freeUnitCounts": [1, 1, 2, 2]},
+        {"freeUnitCounts": [1, 1, 1, 0]},
+    ]
+
+
+def test_prices_of_a_fully_priced_period_are_in_the_order_of_their_dates(hotel, database):
+    for day in (13, 11, 10, 12):
+        insert_day_rate(database, hotel.unit_a_id, f"2027-06-{day}", price=Decimal(f"{day}.50"))
+
+    assert load_calendar(hotel)["units"][0]["prices"] == ["10.50", "11.50", "12.50", "13.50"]
 
 
 def test_price_falls_back_to_the_base_price(hotel, database):

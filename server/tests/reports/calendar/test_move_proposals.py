@@ -1,7 +1,9 @@
 from decimal import Decimal
 
+import pytest
+
 from tests.support.blocks import create_block
-from tests.support.calendar import build_move_query
+from tests.support.calendar import build_move_query, list_bars
 from tests.support.clients import read_body, read_error, read_field_errors
 from tests.support.rates import insert_day_rate
 
@@ -53,6 +55,75 @@ def test_move_of_a_later_segment_starts_at_that_segment(hotel):
     )
 
     assert read_body(response)["fromDate"] == "2027-06-11"
+
+
+def test_move_of_an_earlier_segment_ends_with_that_segment(hotel):
+    reservation = hotel.create_reservation(departure="2027-06-14")
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-12")
+
+    proposal = read_body(request_proposal(hotel.owner, reservation, unitId=hotel.unit_b_id))
+
+    assert (proposal["fromDate"], proposal["toDate"]) == ("2027-06-10", "2027-06-11")
+
+
+def test_move_with_a_last_night_leaves_the_later_nights_in_their_unit(hotel):
+    reservation = hotel.create_reservation(departure="2027-06-14")
+    nights = {"fromDate": "2027-06-10", "toDate": "2027-06-11"}
+
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, **nights)
+
+    assert list_bars(hotel) == [
+        ("Unit A", "2027-06-12", "2027-06-13"),
+        ("Unit B", "2027-06-10", "2027-06-11"),
+    ]
+
+
+def test_history_of_a_moved_part_names_its_nights_and_unit(hotel):
+    reservation = hotel.create_reservation()
+    nights = {"fromDate": "2027-06-10", "toDate": "2027-06-10"}
+
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, **nights)
+
+    [entry, _] = read_body(hotel.owner.get(f"/reservations/{reservation['id']}/history"))["items"]
+    assert entry["details"] == {"kind": "part", "unitName": "Unit B", **nights}
+
+
+@pytest.mark.parametrize("to_date", ["2027-06-10", "2027-06-12"])
+def test_last_night_outside_the_moved_nights_is_refused(hotel, to_date):
+    fields = {"unitId": hotel.unit_b_id, "fromDate": "2027-06-11", "toDate": to_date}
+
+    response = hotel.post_action(hotel.create_reservation(), "move", **fields)
+
+    assert read_field_errors(response) == {"toDate": "date_outside_stay"}
+
+
+def test_segment_that_the_guests_have_left_is_not_moved(hotel):
+    reservation = hotel.create_checked_in_reservation(arrival="2027-06-08")
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-10")
+
+    response = request_proposal(hotel.owner, reservation, unitId=hotel.unit_b_id)
+
+    assert read_error(response) == (422, "segment_ended")
+
+
+@pytest.mark.parametrize(
+    ("arrival", "target_night", "expected"),
+    [
+        ("2027-06-11", "2027-06-09", True),
+        ("2027-06-11", "2027-06-10", False),
+        ("2027-06-09", "2027-06-09", False),
+    ],
+)
+def test_only_a_new_arrival_before_today_moves_into_the_past(
+    hotel, arrival, target_night, expected
+):
+    reservation = hotel.create_reservation(arrival=arrival)
+
+    response = request_proposal(
+        hotel.owner, reservation, unitId=hotel.unit_b_id, targetNight=target_night
+    )
+
+    assert read_body(response)["movesIntoPast"] is expected
 
 
 def test_checked_in_stay_cannot_shift_its_dates(hotel):
