@@ -66,7 +66,8 @@ def upgrade() -> None:
             GENERATED ALWAYS AS (left(build_search_text(name, email, phone), 600)) STORED;
         CREATE INDEX ON reservation USING gin (property_id, search_text gin_trgm_ops);
         CREATE INDEX ON contact USING gin (property_id, search_text gin_trgm_ops);
-        CREATE INDEX ON contact (property_id, last_booked_at, id) INCLUDE (search_text);
+        CREATE INDEX contact_property_id_last_booked_at_id_idx
+            ON contact (property_id, last_booked_at, id) INCLUDE (search_text);
         CREATE INDEX ON contact USING gin (alias_keys) WHERE alias_keys IS NOT NULL;
         CREATE TABLE dismissed_duplicate (
             contact_id uuid REFERENCES contact ON DELETE CASCADE,
