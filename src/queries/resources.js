@@ -13,6 +13,8 @@ export const CHANNELS = 'channels';
 export const CHECK_OUT_PREVIEW = 'checkOutPreview';
 export const CONTACT = 'contact';
 export const CONTACTS = 'contacts';
+export const CONTACT_DUPLICATES = 'contactDuplicates';
+export const CONTACT_ERASURE = 'contactErasure';
 export const CONTACT_STAYS = 'contactStays';
 export const CONTACT_SUGGESTIONS = 'contactSuggestions';
 export const DASHBOARD = 'dashboard';
@@ -42,6 +44,7 @@ export const REGISTRATION_SETTINGS = 'registrationSettings';
 export const RESERVATION = 'reservation';
 export const RESERVATIONS = 'reservations';
 export const RETENTION = 'retention';
+export const RETURNING_GUESTS = 'returningGuests';
 export const SETTLEMENT_PREVIEW = 'settlementPreview';
 export const SETTLEMENTS = 'settlements';
 export const STATISTICS = 'statistics';
@@ -71,6 +74,7 @@ export const INVENTORY_VIEWS = [
 export const DETAIL_VIEWS = [
   CALENDAR,
   CHECK_OUT_PREVIEW,
+  CONTACT,
   CONTACT_STAYS,
   DASHBOARD,
   GROUP,
@@ -85,7 +89,15 @@ export const DETAIL_VIEWS = [
 /** The queries whose data changes with a charge or a payment. */
 export const BILL_VIEWS = [...DETAIL_VIEWS, SETTLEMENT_PREVIEW, SETTLEMENTS, STATISTICS, TAKINGS];
 
-export const CONTACT_VIEWS = [CONTACT, CONTACTS, CONTACT_STAYS, CONTACT_SUGGESTIONS];
+export const CONTACT_VIEWS = [
+  CONTACT,
+  CONTACTS,
+  CONTACT_DUPLICATES,
+  CONTACT_ERASURE,
+  CONTACT_STAYS,
+  CONTACT_SUGGESTIONS,
+  RETURNING_GUESTS,
+];
 
 /** The queries whose data changes when a reservation is added, moved, renamed or cancelled. */
 export const RESERVATION_VIEWS = [
