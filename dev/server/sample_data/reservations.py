@@ -1,6 +1,6 @@
 """Turns generated stays into reservations with their nights."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from types import SimpleNamespace
 from uuid import uuid4
@@ -14,8 +14,8 @@ from dev.server.sample_data.direct_stays import insert_groups, mark_options
 from dev.server.sample_data.people import Person, generate_main_guest, generate_person
 from dev.server.sample_data.properties import SampleProperty
 from dev.server.sample_data.seasons import get_seasonal_price
-from dev.server.sample_data.stays import SampleStay
-from keyrack.core.dates import get_day_start, list_nights
+from dev.server.sample_data.stays import SampleStay, generate_lead_days
+from keyrack.core.dates import get_day_start, get_local_date, list_nights
 from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.nights import build_night_rows
 from keyrack.models.charges import Charge
@@ -81,6 +81,7 @@ def generate_booking(
     if stay.status in ARRIVED_STATUSES:
         listed_guests = generate_party(sample, main_guest, adults, children)
     created_at = generate_creation_time(sample, stay)
+    booked_on = get_local_date(created_at, sample.property.time_zone)
     nights = list_nights(stay.arrival, stay.departure)
     night_prices = [get_seasonal_price(stay.unit.base_price, night) for night in nights]
     reservation = SimpleNamespace(
@@ -114,6 +115,8 @@ def generate_booking(
         group_id=None,
         nights_released=stay.status is ReservationStatus.CANCELLED,
         version=1,
+        booked_on=booked_on,
+        cancelled_on=generate_cancellation_date(sample, stay, booked_on),
         created_at=created_at,
         updated_at=created_at,
         listed_guest_count=len(listed_guests),
@@ -137,5 +140,15 @@ def generate_party(
 
 
 def generate_creation_time(sample: SampleProperty, stay: SampleStay) -> datetime:
-    latest_time = min(get_day_start(stay.arrival, sample.property.time_zone), sample.now)
-    return latest_time - timedelta(days=sample.random.expovariate(1 / 35))
+    arrival_time = get_day_start(stay.arrival, sample.property.time_zone) + timedelta(hours=15)
+    creation_time = arrival_time - timedelta(days=generate_lead_days(sample, stay))
+    return min(creation_time, sample.now - timedelta(minutes=sample.random.randint(5, 600)))
+
+
+def generate_cancellation_date(
+    sample: SampleProperty, stay: SampleStay, booked_on: date
+) -> date | None:
+    if stay.status is ReservationStatus.CANCELLED:
+        day_count = (min(stay.arrival, sample.today) - booked_on).days
+        return booked_on + timedelta(days=sample.random.randint(0, day_count))
+    return stay.arrival if stay.status is ReservationStatus.NO_SHOW else None

@@ -17,6 +17,11 @@ def get_expected_occupancy(day: date) -> float:
     return OCCUPANCY_BY_MONTH[day.month - 1]
 
 
+def get_lead_time_exponent(day: date) -> float:
+    """A larger exponent means later bookings. Busy months are booked earlier."""
+    return 4 - 3.2 * get_expected_occupancy(day)
+
+
 @cache
 def get_seasonal_price(base_price: Decimal, day: date) -> Decimal:
     factor = PRICE_FACTOR_BY_MONTH[day.month - 1]

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from dev.server.sample_data.properties import SampleProperty
-from dev.server.sample_data.seasons import get_expected_occupancy
+from dev.server.sample_data.seasons import get_expected_occupancy, get_lead_time_exponent
 from keyrack.models.reservations import ReservationStatus
 from keyrack.models.units import Unit
 
@@ -42,11 +42,19 @@ def generate_stays(sample: SampleProperty, unit: Unit) -> Iterator[SampleStay]:
 def calculate_departure_probability(day: date, today: date) -> float:
     """Return the chance of a stay ending on a free `day` that yields the expected occupancy."""
     days_ahead = max((day - today).days, 0)
-    occupancy = get_expected_occupancy(day) * (1 - 0.7 * days_ahead / BOOKING_HORIZON_DAYS)
+    booked_share = (1 - days_ahead / BOOKING_HORIZON_DAYS) ** get_lead_time_exponent(day)
+    occupancy = get_expected_occupancy(day) * booked_share
     # The two weeks around today are busy in every season, so that each screen has content.
     if abs((day - today).days) <= 7:
         occupancy = max(occupancy, 0.8)
     return occupancy / (MEAN_NIGHT_COUNT * (1 - occupancy) + occupancy)
+
+
+def generate_lead_days(sample: SampleProperty, stay: SampleStay) -> float:
+    """Draw from the distribution that `booked_share` implies, so that each year's pace is alike."""
+    min_days = max((stay.arrival - sample.today).days, 0)
+    late_share = sample.random.random() ** (1 / get_lead_time_exponent(stay.arrival))
+    return BOOKING_HORIZON_DAYS - (BOOKING_HORIZON_DAYS - min_days) * late_share
 
 
 def choose_status(sample: SampleProperty, arrival: date, departure: date) -> ReservationStatus:

@@ -2,6 +2,8 @@
 
 import datetime
 from datetime import date
+from decimal import Decimal
+from typing import NamedTuple
 
 from sqlalchemy import text
 
@@ -16,7 +18,7 @@ DAILY_COUNTS_QUERY = text("""
         FROM unit WHERE property_id = :property_id
         GROUP BY service_dates
     ), sold_day AS (
-        SELECT date, count(*) AS unit_count
+        SELECT date, count(*) AS unit_count, sum(amount) AS revenue
         FROM night
         WHERE property_id = :property_id AND date BETWEEN :first_date AND :last_date AND sold
         GROUP BY date
@@ -27,7 +29,8 @@ DAILY_COUNTS_QUERY = text("""
         day.date,
         coalesce(sold_day.unit_count, 0),
         (SELECT coalesce(sum(unit_count), 0)::int
-         FROM service_group WHERE service_dates @> day.date)
+         FROM service_group WHERE service_dates @> day.date),
+        coalesce(sold_day.revenue, 0)
     FROM day LEFT JOIN sold_day USING (date)
     ORDER BY day.date
 """)
@@ -40,20 +43,34 @@ class DayOccupancy(Schema):
     occupancy_pct: float
 
 
-async def list_daily_occupancy(
+class DayTotals(NamedTuple):
+    date: datetime.date
+    sold_unit_count: int
+    active_unit_count: int
+    revenue: Decimal
+
+
+async def list_daily_totals(
     scope: PropertyScope, first_date: date, last_date: date
-) -> list[DayOccupancy]:
+) -> list[DayTotals]:
     """Return one item per date from `first_date` to `last_date`, both inclusive."""
     rows = await scope.session.execute(
         DAILY_COUNTS_QUERY,
         {"property_id": scope.property.id, "first_date": first_date, "last_date": last_date},
     )
-    return [
-        DayOccupancy(
-            date=day,
-            sold_unit_count=sold_unit_count,
-            active_unit_count=active_unit_count,
-            occupancy_pct=calculate_percentage(sold_unit_count, active_unit_count),
-        )
-        for day, sold_unit_count, active_unit_count in rows
-    ]
+    return [DayTotals(*row) for row in rows]
+
+
+def build_day_occupancy(day: DayTotals) -> DayOccupancy:
+    return DayOccupancy(
+        date=day.date,
+        sold_unit_count=day.sold_unit_count,
+        active_unit_count=day.active_unit_count,
+        occupancy_pct=calculate_percentage(day.sold_unit_count, day.active_unit_count),
+    )
+
+
+async def list_daily_occupancy(
+    scope: PropertyScope, first_date: date, last_date: date
+) -> list[DayOccupancy]:
+    return list(map(build_day_occupancy, await list_daily_totals(scope, first_date, last_date)))

@@ -97,6 +97,7 @@ class Reservation(PropertyRecord):
         Index(None, "unit_id", "property_id", postgresql_include=["id"]),
         Index(None, "property_id", "arrival"),
         Index(None, "property_id", "departure", "arrival"),
+        Index(None, "property_id", "booked_on"),
         Index(None, "property_id", "created_at", "id"),
         Index(None, "property_id", "status", "arrival"),
         Index(None, "group_id", postgresql_where="group_id IS NOT NULL"),
@@ -228,10 +229,8 @@ class Reservation(PropertyRecord):
     nights_released: Mapped[bool] = mapped_column(default=False, server_default=false())
     # True if it was cancelled because its calendar event was a closure, not a booking.
     converted_to_block: Mapped[bool] = mapped_column(default=False, server_default=false())
-    # True if it was imported without a booking date, which makes `created_at` a substitute.
-    booking_date_unknown: Mapped[bool] = mapped_column(default=False, server_default=false())
     # The property's dates on which the stay was really booked, and cancelled or marked as a
-    # no-show. Null if unknown.
+    # no-show. Null if unknown. An option is booked when it is confirmed.
     booked_on: Mapped[datetime.date | None]
     cancelled_on: Mapped[datetime.date | None]
     imported_as_checked_out: Mapped[bool] = mapped_column(default=False, server_default=false())

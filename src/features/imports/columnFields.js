@@ -19,6 +19,7 @@ export const ASSIGNABLE_FIELDS = [
   'bookerName',
   'externalReference',
   'createdAt',
+  'cancelledAt',
   'nightlyPrice',
   'currency',
   'commissionPct',

@@ -30,7 +30,10 @@ async def convert_to_reservation(scope: LockedScope, block: Block) -> Reservatio
     feed = await scope.session.get_one(CalendarFeed, event.feed_id)
     validate_stay_dates(event.arrival, event.departure)
     event.reclassified = event.exported = True
-    return await apply_booking(scope, feed, event, ChangeKind.CONVERSION)
+    reservation = await apply_booking(scope, feed, event, ChangeKind.CONVERSION)
+    # The channel sold the nights at an unknown time before the conversion.
+    reservation.booked_on = None
+    return reservation
 
 
 async def convert_echo_to_booking(scope: LockedScope, event: FeedEvent) -> None:

@@ -82,6 +82,7 @@ class ImportRow:
     status: ReservationStatus | None = None
     nights_released: bool = False
     created_at: datetime | None = None
+    cancelled_at: datetime | None = None
     fingerprint: bytes = b""
     errors: tuple[Problem, ...] = ()
     warnings: tuple[Problem, ...] = ()

@@ -42,6 +42,7 @@ class ImportField(StrEnum):
     COMMISSION_AMOUNT = "commissionAmount"
     BOOKING_NUMBER = "externalReference"
     CREATED_AT = "createdAt"
+    CANCELLED_AT = "cancelledAt"
     COUNTRY = "guestCountry"
     PHONE = "phone"
     EMAIL = "email"

@@ -39,7 +39,6 @@ async def update_from_row(scope: LockedScope, row: ImportRow) -> None:
         if row.created_at:
             # The `created_at` of a feed's reservation is the time of a poll, not of the booking.
             reservation.created_at = min(reservation.created_at, row.created_at)
-            reservation.booking_date_unknown = False
 
     if row.is_status_update and row.is_cancelled:
         await cancel_reservation(scope, reservation, HISTORY_DETAILS)

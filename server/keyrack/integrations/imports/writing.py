@@ -15,6 +15,11 @@ from keyrack.core.bulk_insert import copy_rows, get_assigned_values
 from keyrack.core.database import match_any
 from keyrack.core.dates import get_day_start
 from keyrack.core.money import distribute_amount
+from keyrack.integrations.imports.booking_dates import (
+    correct_stored_dates,
+    get_booking_date,
+    get_cancellation_date,
+)
 from keyrack.integrations.imports.channels import create_new_channels
 from keyrack.integrations.imports.limits import BATCH_ROW_COUNT
 from keyrack.integrations.imports.listings import ListingMap, store_listing_units
@@ -56,6 +61,7 @@ async def write_plan(scope: LockedScope, plan: ImportPlan) -> None:
     await create_new_channels(scope, plan.rows)
     for row in plan.updated_rows:
         await update_from_row(scope.suppress_notifications(), row)
+    await correct_stored_dates(scope, plan.rows)
 
     channels = {channel.id: channel for channel in await list_channels(scope)}
     new_rows = filter_rows(plan.rows, RowOutcome.CREATE)
@@ -181,7 +187,9 @@ class ReservationWriter:
         reservation.group_id = self.group_ids.get(row.row_number)
         reservation.reference = row.reference or reservation.reference
         reservation.imported_as_checked_out = row.status is ReservationStatus.CHECKED_OUT
-        reservation.booking_date_unknown = row.created_at is None
+        today = self.scope.get_today()
+        reservation.booked_on = get_booking_date(row, today)
+        reservation.cancelled_on = get_cancellation_date(row, today)
         # Without `row.created_at`, a past stay must not appear among the newest reservations.
         booked_at = row.created_at or get_day_start(
             allocation.arrival, self.scope.property.time_zone

@@ -3,14 +3,13 @@
 from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, case, select
 
-from keyrack.core.dates import Period
 from keyrack.models.charges import Charge
-from keyrack.models.properties import Property
 from keyrack.models.reservations import Reservation
 from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
-from keyrack.reports.statistics.charges import build_charge_revenue, match_charges
+from keyrack.reports.statistics.charges import CHARGE_AMOUNT, IS_TAX, match_charges
+from keyrack.reports.statistics.queries import MINOR_UNIT
 
 COLUMNS: Columns[ResultRow] = {
     "Date": attrgetter("service_date"),
@@ -28,20 +27,20 @@ COLUMNS: Columns[ResultRow] = {
 }
 
 
-def select_charges(property: Property, period: Period) -> Select[*tuple[Any, ...]]:
+def select_charges() -> Select[*tuple[Any, ...]]:
     return (
         select(
             Charge.__table__,
             Charge.amount.label("amount"),
-            build_charge_revenue(property, period).label("revenue"),
+            case((IS_TAX, 0 * MINOR_UNIT), else_=CHARGE_AMOUNT).label("revenue"),
             Reservation.reference,
             Reservation.main_guest_name,
             Reservation.currency,
         )
         .join_from(Charge, Reservation)
-        .where(match_charges(property, period))
+        .where(match_charges())
         .order_by(Charge.service_date, Charge.sequence_number)
     )
 
 
-CHARGE_TABLE = ExportTable(select_charges, COLUMNS)
+CHARGE_TABLE = ExportTable(select_charges(), COLUMNS)

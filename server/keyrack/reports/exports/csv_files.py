@@ -15,9 +15,6 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select
 
-from keyrack.core.dates import Period
-from keyrack.models.properties import Property
-
 # Maps each column's header to the function that reads its cell from a row.
 type Columns[Row] = Mapping[str, Callable[[Row], object]]
 type ResultRow = Row[*tuple[Any, ...]]
@@ -99,5 +96,6 @@ async def build_csv_response[Row](
 
 @dataclass(frozen=True)
 class ExportTable:
-    select_rows: Callable[[Property, Period], Select[*tuple[Any, ...]]]
+    # It takes the result of `build_parameters`.
+    query: Select[*tuple[Any, ...]]
     columns: Columns[ResultRow]

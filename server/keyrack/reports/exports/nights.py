@@ -5,17 +5,11 @@ from typing import Any
 
 from sqlalchemy import Select, select
 
-from keyrack.core.dates import Period
 from keyrack.models.channels import Channel
-from keyrack.models.properties import Property
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
-from keyrack.reports.statistics.queries import (
-    build_night_commission,
-    match_reservations,
-    match_sold_nights,
-)
+from keyrack.reports.statistics.queries import MATCH_SOLD_NIGHTS, NIGHT_COMMISSION
 
 COLUMNS: Columns[ResultRow] = {
     "Date": attrgetter("date"),
@@ -33,12 +27,12 @@ COLUMNS: Columns[ResultRow] = {
 }
 
 
-def select_nights(property: Property, period: Period) -> Select[*tuple[Any, ...]]:
+def select_nights() -> Select[*tuple[Any, ...]]:
     return (
         select(
             Night.date,
             Night.amount,
-            build_night_commission(property.currency).label("commission"),
+            NIGHT_COMMISSION.label("commission"),
             Unit.name.label("unit_name"),
             Channel.name.label("channel_name"),
             Reservation.reference,
@@ -51,9 +45,9 @@ def select_nights(property: Property, period: Period) -> Select[*tuple[Any, ...]
         .join_from(Night, Reservation)
         .join(Unit, Unit.id == Night.unit_id)
         .join(Channel, Channel.id == Reservation.channel_id)
-        .where(match_sold_nights(property, period), match_reservations(property, period))
+        .where(MATCH_SOLD_NIGHTS)
         .order_by(Night.date, Unit.sort_index)
     )
 
 
-NIGHT_TABLE = ExportTable(select_nights, COLUMNS)
+NIGHT_TABLE = ExportTable(select_nights(), COLUMNS)

@@ -5,12 +5,10 @@ from typing import Any
 
 from sqlalchemy import Select, select
 
-from keyrack.core.dates import Period
 from keyrack.models.payments import Payment
-from keyrack.models.properties import Property
 from keyrack.models.reservations import Reservation
 from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
-from keyrack.reports.statistics.queries import match_payments
+from keyrack.reports.statistics.queries import MATCH_PAYMENTS
 
 COLUMNS: Columns[ResultRow] = {
     "Date": attrgetter("date"),
@@ -23,7 +21,7 @@ COLUMNS: Columns[ResultRow] = {
 }
 
 
-def select_payments(property: Property, period: Period) -> Select[*tuple[Any, ...]]:
+def select_payments() -> Select[*tuple[Any, ...]]:
     return (
         select(
             Payment.date,
@@ -35,9 +33,9 @@ def select_payments(property: Property, period: Period) -> Select[*tuple[Any, ..
             Reservation.currency,
         )
         .join_from(Payment, Reservation)
-        .where(match_payments(property, period))
+        .where(MATCH_PAYMENTS)
         .order_by(Payment.date, Payment.created_at, Payment.sequence_number)
     )
 
 
-PAYMENT_TABLE = ExportTable(select_payments, COLUMNS)
+PAYMENT_TABLE = ExportTable(select_payments(), COLUMNS)

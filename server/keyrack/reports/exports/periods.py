@@ -14,6 +14,7 @@ from keyrack.reports.exports.csv_files import (
 from keyrack.reports.exports.nights import NIGHT_TABLE
 from keyrack.reports.exports.payments import PAYMENT_TABLE
 from keyrack.reports.exports.reservations import RESERVATION_TABLE
+from keyrack.reports.statistics.queries import build_parameters
 
 
 class ExportKind(StrEnum):
@@ -37,6 +38,7 @@ async def export_period(
     table = TABLES[kind]
     file_name = f"{kind}_{period.first_date}_{period.last_date}.csv"
     result = await scope.session.stream(
-        table.select_rows(scope.property, period).execution_options(yield_per=BATCH_ROW_COUNT)
+        table.query.execution_options(yield_per=BATCH_ROW_COUNT),
+        build_parameters(scope.property, period),
     )
     return await build_csv_response(file_name, table.columns, result.partitions(), dialect)

@@ -5,19 +5,22 @@ from itertools import pairwise
 from operator import attrgetter
 from typing import Any
 
-from babel.numbers import get_currency_precision
 from sqlalchemy import Select, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from keyrack.core.dates import Period
 from keyrack.core.money import round_amount
 from keyrack.models.bill_documents import BillDetails
-from keyrack.models.properties import Property
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY
-from keyrack.reports.statistics.queries import match_bookings, match_sold_nights
+from keyrack.reports.statistics.queries import (
+    IS_NIGHT_IN_PERIOD,
+    MATCH_BOOKINGS,
+    MINOR_UNIT,
+    TIME_ZONE,
+)
+from keyrack.reservations.booking_dates import choose_booking_date
 
 
 def get_arrival_unit_name(row: ResultRow) -> str:
@@ -37,7 +40,11 @@ def format_unit_moves(row: ResultRow) -> str:
 
 
 def format_booking_time(row: ResultRow) -> str:
-    return "" if row.booking_date_unknown else f"{row.local_created_at:%Y-%m-%d %H:%M:%S}"
+    """An import of the result must give the same `booked_on`."""
+    entry_date = row.local_created_at.date()
+    if row.booked_on == choose_booking_date(entry_date, row.arrival):
+        return f"{row.local_created_at:%Y-%m-%d %H:%M:%S}"
+    return f"{row.booked_on} 00:00:00" if row.booked_on else ""
 
 
 COLUMNS: Columns[ResultRow] = {
@@ -73,17 +80,17 @@ COLUMNS: Columns[ResultRow] = {
     "Balance": lambda row: None if row.payments_unknown else row.balance,
     "Payer": attrgetter("payer_name"),
     "Invoice number": attrgetter("invoice_number"),
+    "Cancellation date": attrgetter("cancelled_on"),
 }
 
 
-def select_reservations(property: Property, period: Period) -> Select[*tuple[Any, ...]]:
-    is_sold_night = match_sold_nights(property, period)
-    revenue = func.coalesce(func.sum(Night.amount).filter(is_sold_night), 0)
+def select_reservations() -> Select[*tuple[Any, ...]]:
+    revenue = func.coalesce(func.sum(Night.amount).filter(IS_NIGHT_IN_PERIOD), 0)
     night_totals = (
         select(
             func.array_agg(aggregate_order_by(Unit.name, Night.date)).label("night_unit_names"),
-            func.count().filter(is_sold_night).label("sold_nights"),
-            func.round(revenue, get_currency_precision(property.currency)).label("revenue"),
+            func.count().filter(IS_NIGHT_IN_PERIOD).label("sold_nights"),
+            func.round(revenue, func.scale(MINOR_UNIT)).label("revenue"),
         )
         .join_from(Night, Unit)
         .where(Night.reservation_id == Reservation.id)
@@ -98,15 +105,16 @@ def select_reservations(property: Property, period: Period) -> Select[*tuple[Any
             Reservation.paid_amount,
             BillDetails.payer_name,
             BillDetails.invoice_number,
-            Reservation.booking_date_unknown,
-            func.timezone(property.time_zone, Reservation.created_at).label("local_created_at"),
+            Reservation.booked_on,
+            Reservation.cancelled_on,
+            func.timezone(TIME_ZONE, Reservation.created_at).label("local_created_at"),
             *night_totals.c,
         )
         .join_from(Reservation, night_totals, true())
         .outerjoin_from(Reservation, BillDetails)
-        .where(match_bookings(property, period))
+        .where(MATCH_BOOKINGS)
         .order_by(Reservation.arrival, Reservation.reference)
     )
 
 
-RESERVATION_TABLE = ExportTable(select_reservations, COLUMNS)
+RESERVATION_TABLE = ExportTable(select_reservations(), COLUMNS)

@@ -35,8 +35,12 @@ def sum_by_vat_rate(detail: ReservationDetail, vat_pcts: Sequence[Decimal]) -> l
     gross_amounts: defaultdict[Decimal, Decimal] = defaultdict(Decimal)
     for line, vat_pct in zip(detail.bill_lines, vat_pcts, strict=True):
         gross_amounts[vat_pct] += line.amount
-    totals = []
-    for vat_pct, gross_amount in sorted(gross_amounts.items(), reverse=True):
-        net_amount = round_amount(gross_amount / (1 + vat_pct / 100), detail.currency)
-        totals.append(VatTotal(vat_pct, net_amount, gross_amount - net_amount, gross_amount))
-    return totals
+    return [
+        split_vat(gross_amount, vat_pct, detail.currency)
+        for vat_pct, gross_amount in sorted(gross_amounts.items(), reverse=True)
+    ]
+
+
+def split_vat(gross_amount: Decimal, vat_pct: Decimal, currency: str) -> VatTotal:
+    net_amount = round_amount(gross_amount / (1 + vat_pct / 100), currency)
+    return VatTotal(vat_pct, net_amount, gross_amount - net_amount, gross_amount)

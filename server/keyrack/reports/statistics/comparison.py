@@ -1,16 +1,66 @@
 """The comparison of a period with the same period a year earlier."""
 
+from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
+from fractions import Fraction
+from typing import NamedTuple
+
+from sqlalchemy import Integer, and_, case, cast, func, literal, select, true
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period, get_month_end, list_dates
 from keyrack.core.money import calculate_percentage
-from keyrack.inventory.occupancy import list_daily_occupancy
-from keyrack.reports.statistics.bookings import calculate_booking_figures, list_reservation_groups
-from keyrack.reports.statistics.figures import calculate_headline_figures
-from keyrack.reports.statistics.revenue import sum_revenue
+from keyrack.inventory.occupancy import DayTotals, list_daily_totals
+from keyrack.models.reservations import Reservation
+from keyrack.reports.statistics import queries
+from keyrack.reports.statistics.bookings import COUNT_COLUMNS, calculate_booking_figures
+from keyrack.reports.statistics.figures import summarize_days
+from keyrack.reports.statistics.queries import (
+    IS_DATED,
+    IS_ON_THE_BOOKS,
+    IS_SOLD,
+    IS_UNDATED_CANCELLATION,
+    MATCH_BOOKINGS,
+    build_parameters,
+)
+from keyrack.reports.statistics.records import LateNights, is_reconstructable, load_record_start
 from keyrack.reports.statistics.schemas import Comparison, HeadlineFigures
+
+COUNTS_QUERY = select(
+    *COUNT_COLUMNS, func.count().filter(IS_UNDATED_CANCELLATION).label("undated_cancelled_count")
+).where(MATCH_BOOKINGS)
+
+NIGHT_INDEX = (
+    func.generate_series(queries.FIRST_INDEX, queries.END_INDEX - 1)
+    .table_valued("value")
+    .render_derived()
+    .lateral()
+)
+NIGHT_DATE = (Reservation.arrival + cast(NIGHT_INDEX.c.value, Integer)).label("night")
+NIGHT_AMOUNT = queries.MINOR_UNIT * (
+    queries.SHARE + cast(NIGHT_INDEX.c.value < queries.REMAINDER, Integer)
+)
+SIGN = case((IS_SOLD, literal(-1)), else_=literal(1))
+# What turns each final night into that of `as_of`: later bookings go, later cancellations return.
+LATER_CHANGES_QUERY = (
+    select(
+        NIGHT_DATE,
+        func.sum(SIGN).label("night_change"),
+        func.sum(SIGN * NIGHT_AMOUNT).label("revenue_change"),
+        func.count().filter(IS_SOLD).label("late_count"),
+        func.count().filter(and_(IS_SOLD, ~IS_DATED)).label("undated_count"),
+    )
+    .join_from(Reservation, NIGHT_INDEX, true())
+    .where(MATCH_BOOKINGS, IS_SOLD != IS_ON_THE_BOOKS)
+    .group_by(NIGHT_DATE)
+)
+
+
+class LastYear(NamedTuple):
+    comparison: Comparison
+    # As they stood on `comparison.as_of`.
+    days: Sequence[DayTotals]
 
 
 def subtract_year(day: date) -> date:
@@ -27,35 +77,100 @@ def get_comparison_period(period: Period) -> Period:
     return Period(subtract_year(first_date), subtract_year(last_date))
 
 
-def calculate_change_pct(current: Decimal | None, previous: Decimal | None) -> float | None:
+def divide_exactly(amount: Decimal | int, divisor: int) -> Fraction | None:
+    return Fraction(amount) / divisor if divisor else None
+
+
+def calculate_change_pct(current: Fraction | None, previous: Fraction | None) -> float | None:
     if current is None or not previous:
         return None
-    return calculate_percentage(current - previous, previous)
+    return calculate_percentage(*(current / previous - 1).as_integer_ratio())
 
 
-async def load_comparison(
+def calculate_changes(
+    current: HeadlineFigures, previous: HeadlineFigures
+) -> dict[str, float | None]:
+    """The averages of both figures are rounded, so each is derived again from its sums."""
+    pair = (current, previous)
+    current_share, previous_share = (
+        divide_exactly(item.sold_nights, item.available_nights) or Fraction() for item in pair
+    )
+    return {
+        "occupancy_change_points": calculate_percentage(
+            *(current_share - previous_share).as_integer_ratio()
+        ),
+        "revenue_change_pct": calculate_change_pct(*(Fraction(item.revenue) for item in pair)),
+        "adr_change_pct": calculate_change_pct(
+            *(divide_exactly(item.revenue, item.sold_nights) for item in pair)
+        ),
+        "revpar_change_pct": calculate_change_pct(
+            *(divide_exactly(item.revenue, item.available_nights) for item in pair)
+        ),
+    }
+
+
+async def reconstruct_days(
+    scope: PropertyScope, final_days: Sequence[DayTotals], as_of: date
+) -> tuple[list[DayTotals], bool]:
+    """Return `final_days` as they stood at the end of `as_of`, and whether that is reliable."""
+    period = Period(final_days[0].date, final_days[-1].date)
+    parameters = build_parameters(scope.property, period, as_of)
+    changes = (await scope.session.execute(LATER_CHANGES_QUERY, parameters)).all()
+    days = {day.date: day for day in final_days}
+    for change in changes:
+        day = days[change.night]
+        days[change.night] = day._replace(
+            sold_unit_count=day.sold_unit_count + change.night_change,
+            revenue=day.revenue + change.revenue_change,
+        )
+    late_nights = LateNights(
+        sum(change.late_count for change in changes),
+        sum(change.undated_count for change in changes),
+    )
+    sold_night_count = sum(day.sold_unit_count for day in final_days)
+    record_start = await load_record_start(scope)
+    return list(days.values()), is_reconstructable(
+        record_start, as_of, late_nights, sold_night_count
+    )
+
+
+async def load_last_year(
     scope: PropertyScope, period: Period, current: HeadlineFigures
-) -> Comparison | None:
+) -> LastYear | None:
+    """A `period` that has not ended is compared with the earlier one as it stood a year ago."""
+    today, currency = scope.get_today(), scope.property.currency
+    as_of = subtract_year(today) if period.last_date >= today else None
     previous_period = get_comparison_period(period)
-    days = await list_daily_occupancy(scope, previous_period.first_date, previous_period.last_date)
-    if not any(day.sold_unit_count for day in days):
+    final_days = await list_daily_totals(
+        scope, previous_period.first_date, previous_period.last_date
+    )
+    days, is_comparable = (
+        await reconstruct_days(scope, final_days, as_of) if as_of else (final_days, True)
+    )
+    previous, final = summarize_days(days, currency), summarize_days(final_days, currency)
+    if not previous.sold_nights and not final.sold_nights:
         return None
 
-    revenue = await sum_revenue(scope, previous_period)
-    previous = calculate_headline_figures(days, revenue, scope.property.currency)
-    reservation_groups = await list_reservation_groups(scope, previous_period)
-    occupancy_by_date = {day.date: day.occupancy_pct for day in days}
-    return Comparison(
-        **previous.model_dump(),
-        **calculate_booking_figures(reservation_groups).model_dump(),
+    parameters = build_parameters(scope.property, previous_period, as_of)
+    counts = (await scope.session.execute(COUNTS_QUERY, parameters)).one()
+    changes = calculate_changes(current, previous)
+    occupancy_by_date = {
+        day.date: calculate_percentage(day.sold_unit_count, day.active_unit_count)
+        for day in final_days
+    }
+    comparison = Comparison(
+        **dict(previous),
+        **dict(calculate_booking_figures([counts])),
+        **(changes if is_comparable else dict.fromkeys(changes)),
         first_date=previous_period.first_date,
         last_date=previous_period.last_date,
-        occupancy_change_points=round(current.occupancy_pct - previous.occupancy_pct, 1),
-        revenue_change_pct=calculate_change_pct(current.revenue, previous.revenue),
-        adr_change_pct=calculate_change_pct(current.adr, previous.adr),
-        revpar_change_pct=calculate_change_pct(current.revpar, previous.revpar),
+        as_of=as_of,
+        is_comparable=is_comparable,
+        has_undated_cancellations=as_of is not None and counts.undated_cancelled_count > 0,
+        final=final,
         daily_occupancy_pct=[
             occupancy_by_date[subtract_year(day)]
             for day in list_dates(period.first_date, period.last_date)
         ],
     )
+    return LastYear(comparison, days)

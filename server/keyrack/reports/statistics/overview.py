@@ -1,58 +1,104 @@
-"""Assembles the statistics of a period."""
+"""Assembles the statistics of a period, for one property or for several."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
-from keyrack.core.money import round_amount
-from keyrack.inventory.occupancy import list_daily_occupancy
+from keyrack.core.money import sum_amounts
+from keyrack.inventory.occupancy import build_day_occupancy, list_daily_totals
+from keyrack.inventory.units import list_units
 from keyrack.models.charges import ChargeKind
+from keyrack.models.payments import Payment
 from keyrack.reports.statistics.bookings import (
     calculate_booking_figures,
-    count_sold_reservations,
-    list_reservation_groups,
+    list_channel_figures,
+    list_country_counts,
+    select_booking_groups,
 )
 from keyrack.reports.statistics.charges import sum_charge_revenue
-from keyrack.reports.statistics.comparison import load_comparison
-from keyrack.reports.statistics.figures import calculate_headline_figures, list_weekday_occupancy
-from keyrack.reports.statistics.revenue import (
-    list_channel_revenue,
-    list_method_payments,
-    list_unit_revenue,
+from keyrack.reports.statistics.comparison import load_last_year
+from keyrack.reports.statistics.figures import (
+    list_weekday_occupancy,
+    sum_headline_figures,
+    summarize_days,
 )
-from keyrack.reports.statistics.schemas import CountryReservations, StatisticsResponse
+from keyrack.reports.statistics.filters import ALL_STAYS, StayFilter
+from keyrack.reports.statistics.queries import MATCH_PAYMENTS, build_parameters
+from keyrack.reports.statistics.schemas import (
+    MethodPayments,
+    PropertyFigures,
+    PropertyTotals,
+    StatisticsResponse,
+)
+from keyrack.reports.statistics.series import build_series, choose_interval
+from keyrack.reports.statistics.units import list_unit_figures
+
+BOOKING_GROUPS_QUERY = select_booking_groups(ALL_STAYS)
+PAYMENT_SUM = func.sum(Payment.signed_amount).label("amount")
+METHOD_PAYMENTS_QUERY = (
+    select(Payment.method, PAYMENT_SUM)
+    .where(MATCH_PAYMENTS)
+    .group_by(Payment.method)
+    .order_by(PAYMENT_SUM.desc(), Payment.method)
+)
 
 
 async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsResponse:
-    days = await list_daily_occupancy(scope, period.first_date, period.last_date)
-    reservation_groups = await list_reservation_groups(scope, period)
-    counts = count_sold_reservations(reservation_groups)
-    units = await list_unit_revenue(scope, period)
-    channels = await list_channel_revenue(scope, period, counts.by_channel)
-    payments = await list_method_payments(scope, period)
-    charge_revenue = await sum_charge_revenue(scope, period)
-
     currency = scope.property.currency
-    revenue = round_amount(sum(channel.revenue for channel in channels), currency)
-    commission = round_amount(sum(channel.commission for channel in channels), currency)
-    headline_figures = calculate_headline_figures(days, revenue, currency)
+    parameters = build_parameters(scope.property, period)
+    days = await list_daily_totals(scope, period.first_date, period.last_date)
+    groups = (await scope.session.execute(BOOKING_GROUPS_QUERY, parameters)).all()
+    channels = await list_channel_figures(scope, groups)
+    units = await list_unit_figures(scope, period, await list_units(scope), StayFilter())
+    payments = (await scope.session.execute(METHOD_PAYMENTS_QUERY, parameters)).all()
+    charge_revenue = await sum_charge_revenue(scope, period)
+    figures = summarize_days(days, currency)
+    last_year = await load_last_year(scope, period, figures)
+
+    commission = sum_amounts((channel.commission for channel in channels), currency)
     return StatisticsResponse(
-        **headline_figures.model_dump(),
-        **calculate_booking_figures(reservation_groups).model_dump(),
+        **dict(figures),
+        **dict(calculate_booking_figures(groups)),
         currency=currency,
-        estimated_revenue=round_amount(sum(item.estimated_revenue for item in channels), currency),
+        estimated_revenue=sum_amounts((item.estimated_revenue for item in channels), currency),
         commission=commission,
-        net_revenue=revenue - commission,
+        net_revenue=figures.revenue - commission,
         extras_revenue=charge_revenue[ChargeKind.EXTRA],
         fee_revenue=charge_revenue[ChargeKind.FEE],
-        total_revenue=revenue + sum(charge_revenue.values()),
-        payment_total=round_amount(sum(method.amount for method in payments), currency),
+        total_revenue=figures.revenue + sum(charge_revenue.values()),
+        payment_total=sum_amounts((method.amount for method in payments), currency),
         revenue_by_unit=units,
-        reservations_by_channel=channels,
-        reservations_by_country=[
-            CountryReservations(country_code=country_code, reservation_count=reservation_count)
-            for country_code, reservation_count in counts.by_country.most_common()
-        ],
-        payments_by_method=payments,
-        daily_occupancy=days,
+        reservations_by_channel=[channel for channel in channels if channel.reservation_count],
+        reservations_by_country=list_country_counts(groups),
+        payments_by_method=list(map(MethodPayments.model_validate, payments)),
+        daily_occupancy=list(map(build_day_occupancy, days)),
         occupancy_by_weekday=list_weekday_occupancy(days),
-        comparison=await load_comparison(scope, period, headline_figures),
+        series_interval=choose_interval(len(days)),
+        series=build_series(scope, days, last_year),
+        comparison=last_year.comparison if last_year else None,
+    )
+
+
+async def load_property_totals(
+    scopes: Sequence[PropertyScope], currency: str, period: Period
+) -> PropertyTotals:
+    """Total those of `scopes` whose property has `currency`."""
+    items = []
+    for scope in scopes:
+        if scope.property.currency == currency:
+            days = await list_daily_totals(scope, period.first_date, period.last_date)
+            items.append(
+                PropertyFigures(
+                    **dict(summarize_days(days, currency)),
+                    property_id=scope.property.id,
+                    property_name=scope.property.name,
+                )
+            )
+    return PropertyTotals(
+        **dict(sum_headline_figures(items, currency)),
+        currency=currency,
+        items=sorted(items, key=lambda item: -item.revenue),
+        other_currency_count=len(scopes) - len(items),
     )

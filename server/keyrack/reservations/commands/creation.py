@@ -23,6 +23,7 @@ from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.pricing.default_prices import list_amounts, price_nights, validate_default_price
 from keyrack.pricing.prices import apply_entered_price, apply_night_prices
+from keyrack.reservations.booking_dates import choose_booking_date
 from keyrack.reservations.commands.options import HoldInput, apply_hold
 from keyrack.reservations.contacts.main_guests import link_main_guest
 from keyrack.reservations.events import ReservationChanged
@@ -141,6 +142,7 @@ def build_reservation(
         currency=scope.property.currency,
         status=ReservationStatus.CONFIRMED,
         version=1,
+        booked_on=choose_booking_date(scope.get_today(), allocation.arrival),
         created_at=now,
         updated_at=now,
     )

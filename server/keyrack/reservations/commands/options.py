@@ -11,6 +11,7 @@ from keyrack.core.errors import InvalidFieldError
 from keyrack.core.money import validate_amount
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.reservations.booking_dates import choose_booking_date
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.status import ReservationAction, require_action
@@ -69,6 +70,7 @@ async def confirm_option(scope: LockedScope, reservation: Reservation) -> None:
         require_action(reservation, ReservationAction.CONFIRM, scope.get_today())
         reservation.status = ReservationStatus.CONFIRMED
         reservation.hold_until = reservation.hold_reminder_at = None
+        reservation.booked_on = choose_booking_date(scope.get_today(), reservation.arrival)
 
 
 async def confirm_paid_option(scope: LockedScope, event: BillChanged) -> None:

@@ -62,6 +62,7 @@ async def cancel_reservation(
         revision.history_details = history_details or {}
         require_action(reservation, ReservationAction.CANCEL, scope.get_today())
         reservation.status = ReservationStatus.CANCELLED
+        reservation.cancelled_on = scope.get_today()
         reservation.nights_released = True
     await cancel_bill(scope, reservation, fee_amount)
 
@@ -76,6 +77,7 @@ async def mark_no_show(
     async with revise_reservation(scope, reservation, HistoryAction.NO_SHOW):
         require_action(reservation, ReservationAction.NO_SHOW, scope.get_today())
         reservation.status = ReservationStatus.NO_SHOW
+        reservation.cancelled_on = scope.get_today()
         reservation.nights_released = release_nights
     await cancel_bill(scope, reservation, fee_amount)
 

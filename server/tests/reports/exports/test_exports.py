@@ -104,6 +104,7 @@ def test_reservation_row_has_every_booking_field(hotel):
             "Balance": "100.00",
             "Payer": "",
             "Invoice number": "",
+            "Cancellation date": "",
         }
     ]
 

@@ -64,9 +64,12 @@ async def reconcile_feed(scope: LockedScope, feed: CalendarFeed, snapshot: Snaps
         if event.status is EventStatus.CLOSURE:
             write_event_block(scope, feed, event)
 
-    created_count = sum(event.reservation is not None for event in new_bookings)
-    if is_first_import and created_count:
-        await send_import_summary(scope, feed, created_count)
+    new_reservations = [event.reservation for event in new_bookings if event.reservation]
+    if is_first_import and new_reservations:
+        # They were booked at unknown times before the feed was connected.
+        for reservation in new_reservations:
+            reservation.booked_on = None
+        await send_import_summary(scope, feed, len(new_reservations))
 
 
 async def update_events(

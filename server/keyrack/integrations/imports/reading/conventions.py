@@ -8,12 +8,17 @@ from keyrack.integrations.imports.reading.amounts import (
     list_readings,
     split_currency_sign,
 )
-from keyrack.integrations.imports.reading.dates import YEAR_LAST_DATE, find_timestamp
+from keyrack.integrations.imports.reading.dates import YEAR_LAST_DATE, find_timestamp, is_date
 from keyrack.integrations.imports.reading.tables import Record
 from keyrack.integrations.imports.schemas import Ambiguity, DateOrder, DecimalSeparator, ImportField
 from keyrack.models.reservations import MAX_NIGHT_COUNT
 
-DATE_FIELDS = (ImportField.ARRIVAL, ImportField.DEPARTURE, ImportField.CREATED_AT)
+DATE_FIELDS = (
+    ImportField.ARRIVAL,
+    ImportField.DEPARTURE,
+    ImportField.CREATED_AT,
+    ImportField.CANCELLED_AT,
+)
 AMOUNT_FIELDS = (ImportField.TOTAL_PRICE, ImportField.NIGHTLY_PRICE, ImportField.COMMISSION_AMOUNT)
 INSPECTED_FIELDS = {*DATE_FIELDS, ImportField.NIGHT_COUNT, *AMOUNT_FIELDS}
 # With day and month swapped, a stay of a few nights lasts at least a month.
@@ -24,9 +29,10 @@ MIN_DECIDING_DATE_COUNT = 2
 
 def fits_date_order(record: Record, order: DateOrder, max_night_count: int) -> bool:
     timestamps = {
-        date_field: find_timestamp(record.cells[date_field], order)
+        date_field: find_timestamp(text, order)
         for date_field in DATE_FIELDS
-        if date_field in record.cells
+        # A placeholder, such as "-" for the cancellation date, says nothing about the order.
+        if (text := record.cells.get(date_field)) and is_date(text)
     }
     if None in timestamps.values():
         return False

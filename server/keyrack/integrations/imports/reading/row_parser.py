@@ -24,6 +24,7 @@ from keyrack.models.reservations import CANCELLED_STATUSES, ReservationStatus
 # An invalid value in one of these fields is left out with a warning, and the row is imported.
 DISPENSABLE_FIELDS = {
     ImportField.BOOKING_NUMBER,
+    ImportField.CANCELLED_AT,
     ImportField.COUNTRY,
     ImportField.CREATED_AT,
     ImportField.EMAIL,
@@ -144,6 +145,7 @@ class RowParser:
             row.status = status
             is_released = cells.read_value(ImportField.NIGHTS_RELEASED, values.parse_boolean)
             row.nights_released = row.is_cancelled or bool(is_released)
+            row.cancelled_at = cells.read_value(ImportField.CANCELLED_AT, self.parse_instant)
         elif has_ended or (has_started and status is ReservationStatus.CHECKED_OUT):
             row.status = ReservationStatus.CHECKED_OUT
         else:

@@ -1,0 +1,78 @@
+"""The figures of each unit. A night belongs to the unit that the guest slept in."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, func, select
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.dates import ONE_DAY, Period
+from keyrack.models.reservations import Night
+from keyrack.models.units import Unit
+from keyrack.reports.statistics.figures import calculate_headline_figures
+from keyrack.reports.statistics.filters import StayFilter
+from keyrack.reports.statistics.queries import (
+    IS_NIGHT_IN_PERIOD,
+    MATCH_BOOKINGS,
+    MATCH_SOLD_NIGHTS,
+    build_parameters,
+    match_reservation_ids,
+)
+from keyrack.reports.statistics.schemas import UnitRevenue
+
+
+def select_unit_totals(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """Grouping twice is faster than `count(DISTINCT)`, which sorts the nights."""
+    stays = (
+        select(
+            Night.unit_id, func.count().label("night_count"), func.sum(Night.amount).label("amount")
+        )
+        .where(*conditions)
+        .group_by(Night.unit_id, Night.reservation_id)
+        .subquery()
+    )
+    return select(
+        stays.c.unit_id, func.sum(stays.c.night_count), func.sum(stays.c.amount), func.count()
+    ).group_by(stays.c.unit_id)
+
+
+ALL_CHANNELS_QUERY = select_unit_totals(MATCH_SOLD_NIGHTS)
+
+
+def count_service_nights(unit: Unit, period: Period) -> int:
+    start_date, end_date = period.first_date, period.last_date + ONE_DAY
+    durations = (
+        min(dates.upper or end_date, end_date) - max(dates.lower or start_date, start_date)
+        for dates in unit.service_dates
+    )
+    return sum(max(duration.days, 0) for duration in durations)
+
+
+async def list_unit_figures(
+    scope: PropertyScope, period: Period, units: Sequence[Unit], stay_filter: StayFilter
+) -> list[UnitRevenue]:
+    """List each of `units` that was in service during `period`, even if it earned nothing."""
+    query = ALL_CHANNELS_QUERY
+    if stay_filter.channel_ids:
+        conditions = (MATCH_BOOKINGS, stay_filter.match_channels())
+        query = select_unit_totals(
+            IS_NIGHT_IN_PERIOD, match_reservation_ids(Night.reservation_id, *conditions)
+        )
+    rows = await scope.session.execute(query, build_parameters(scope.property, period))
+    totals_by_unit_id = {unit_id: totals for unit_id, *totals in rows}
+    items = []
+    for unit in units:
+        sold_nights, revenue, reservation_count = totals_by_unit_id.get(unit.id, (0, 0, 0))
+        figures = calculate_headline_figures(
+            int(sold_nights), count_service_nights(unit, period), revenue, scope.property.currency
+        )
+        if figures.available_nights or figures.sold_nights:
+            items.append(
+                UnitRevenue(
+                    **dict(figures),
+                    unit_id=unit.id,
+                    unit_name=unit.name,
+                    reservation_count=reservation_count,
+                )
+            )
+    return sorted(items, key=lambda item: -item.revenue)
