@@ -33,6 +33,7 @@ from keyrack.api import (
     guest_messages,
     guests,
     health,
+    housekeeping,
     imports,
     live_updates,
     locales,
@@ -88,6 +89,7 @@ from keyrack.reservations.commands.check_out import discard_obsolete_snapshot
 from keyrack.reservations.commands.options import confirm_paid_option, limit_hold_to_stay
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.history import record_bill_history, record_reservation_history
+from keyrack.reservations.housekeeping.changes import update_cleaning_status
 
 # An upload route sets its own `max_body_size`.
 MAX_BODY_SIZE_BYTES = 256 * 1024
@@ -119,6 +121,7 @@ ROUTERS = [
     guest_messages.router,
     guests.router,
     health.router,
+    housekeeping.router,
     imports.router,
     live_updates.router,
     locales.router,
@@ -157,6 +160,7 @@ EVENT_HANDLERS: EventHandlers = {
     ReservationChanged: [
         record_reservation_history,
         discard_obsolete_snapshot,
+        update_cleaning_status,
         limit_hold_to_stay,
         notify_reservation_change,
         queue_registration_changes,

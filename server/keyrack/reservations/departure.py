@@ -2,11 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import func, select
-
-from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.dates import ONE_DAY, get_local_date
-from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.reservations import Reservation
 
 
@@ -15,16 +11,8 @@ def calculate_actual_departure(reservation: Reservation, check_out_date: date) -
     return min(max(check_out_date, reservation.arrival + ONE_DAY), reservation.departure)
 
 
-async def refresh_actual_departure(scope: LockedScope, reservation: Reservation) -> None:
+def refresh_actual_departure(reservation: Reservation, time_zone: str) -> None:
     """Fit `actual_departure` to an edited `arrival` or `departure`."""
-    if reservation.actual_departure is None:
-        return
-    checked_out_at = await scope.session.scalar(
-        select(func.max(HistoryEntry.created_at)).where(
-            HistoryEntry.reservation_id == reservation.id,
-            HistoryEntry.action == HistoryAction.CHECKED_OUT,
-        )
-    )
-    if checked_out_at:
-        check_out_date = get_local_date(checked_out_at, scope.property.time_zone)
+    if reservation.checked_out_at:
+        check_out_date = get_local_date(reservation.checked_out_at, time_zone)
         reservation.actual_departure = calculate_actual_departure(reservation, check_out_date)

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from pydantic import Field
 
 from keyrack.core.schemas import Schema
+from keyrack.inventory.allocations import Allocation
 from keyrack.inventory.restrictions import Violation
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation
@@ -26,3 +27,6 @@ class ReservationChanged:
     changes: Sequence[FieldChange] = ()
     overridden_violations: Sequence[Violation] = ()
     details: dict[str, str] = field(default_factory=dict)
+    # Both are set for a change of a stored reservation's own fields.
+    previous_allocation: Allocation | None = None
+    allocation: Allocation | None = None

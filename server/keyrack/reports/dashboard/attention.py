@@ -1,18 +1,34 @@
-"""What needs attention today."""
+"""What needs attention today. One query finds the items, and the ids of their stays."""
 
-from datetime import date
+from datetime import datetime
+from decimal import Decimal
+from typing import Any, NamedTuple
+from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
-    ScalarSelect,
+    DateTime,
+    Numeric,
+    Select,
+    Uuid,
     and_,
+    cast,
     func,
+    literal,
     or_,
     select,
+    union_all,
 )
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import QueryableAttribute
 
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.properties.registration import is_registration_enabled
+from keyrack.billing.balance import IS_REFUND_DUE, IS_UNPAID
+from keyrack.integrations.eturizem.cancellations import IS_WAITING_CANCELLATION
+from keyrack.models.blocks import Block
 from keyrack.models.feeds import (
     CalendarFeed,
     EmptyCalendarQuestion,
@@ -20,111 +36,214 @@ from keyrack.models.feeds import (
     FeedEvent,
     match_open_double_bookings,
 )
-from keyrack.models.reservations import ACTIVE_STATUSES, Reservation, ReservationStatus
-from keyrack.reports.dashboard.balances import list_balance_items
-from keyrack.reports.dashboard.registration import list_registration_items
+from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.models.registration import GuestRecord
+from keyrack.models.reservations import (
+    ACTIVE_STATUSES,
+    IS_BOOKING_REQUEST,
+    Night,
+    Reservation,
+    ReservationStatus,
+)
+from keyrack.reports.dashboard.registration import list_account_kinds
 from keyrack.reports.dashboard.schemas import (
     MAX_ATTENTION_STAY_COUNT,
     AttentionItem,
     AttentionKind,
     DashboardStay,
 )
-from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, STAYS_QUERY, load_stays, run_query
+from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, run_query
+
+type FindingQuery = Select[*tuple[Any, ...]]
 
 # The feed has been failing or empty for an hour.
 IS_ALERTED_FEED = or_(
     CalendarFeed.failure_alerted, CalendarFeed.empty_question == EmptyCalendarQuestion.OPEN
 )
 LINKED_IDS_QUERY = select(FeedEvent.reservation_id).where(FeedEvent.property_id == PROPERTY_ID)
-# A feed has added nights that may be another guest's.
-IS_EXTENDED = and_(
-    Reservation.status.in_(ACTIVE_STATUSES),
-    Reservation.id.in_(
-        LINKED_IDS_QUERY.where(FeedEvent.previous_departure.is_not(None), FeedEvent.departure > DAY)
+# A channel's blocks are left out, because they often repeat the property's own stays.
+BLOCKED_IDS_QUERY = (
+    select(Night.reservation_id)
+    .join_from(Block, Night, Night.unit_id == Block.unit_id)
+    .where(
+        Block.property_id == PROPERTY_ID,
+        Block.channel_id.is_(None),
+        Block.last_date >= DAY,
+        Night.date.between(func.greatest(Block.first_date, DAY), Block.last_date),
+    )
+)
+IS_ACTIVE = Reservation.status.in_(ACTIVE_STATUSES)
+IS_CONFIRMED = Reservation.status == ReservationStatus.CONFIRMED
+
+# Each kind lists the reservations that match its condition.
+STAY_CONDITIONS = {
+    AttentionKind.BOOKING_REQUEST: IS_BOOKING_REQUEST,
+    AttentionKind.BLOCKED_STAY: and_(IS_ACTIVE, Reservation.id.in_(BLOCKED_IDS_QUERY)),
+    # A feed has added or restored nights that may be another guest's.
+    AttentionKind.EXTENDED_STAY: and_(
+        IS_ACTIVE,
+        Reservation.id.in_(
+            LINKED_IDS_QUERY.where(
+                or_(FeedEvent.previous_departure.is_not(None), FeedEvent.is_return_unconfirmed),
+                FeedEvent.departure > DAY,
+            )
+        ),
     ),
-)
-# A settled date change has left the reservation on nights outside its event's dates.
-IS_RESCHEDULED = and_(
-    Reservation.status == ReservationStatus.CONFIRMED,
-    Reservation.id.in_(
-        LINKED_IDS_QUERY.join(Reservation).where(
-            FeedEvent.status == EventStatus.DISMISSED,
-            Reservation.departure > DAY,
-            or_(
-                Reservation.arrival < FeedEvent.arrival, Reservation.departure > FeedEvent.departure
-            ),
-        )
+    # A settled date change has left the reservation on nights outside its event's dates.
+    AttentionKind.RESCHEDULED_STAY: and_(
+        IS_CONFIRMED,
+        Reservation.id.in_(
+            LINKED_IDS_QUERY.join(Reservation).where(
+                FeedEvent.status == EventStatus.DISMISSED,
+                Reservation.departure > DAY,
+                or_(
+                    Reservation.arrival < FeedEvent.arrival,
+                    Reservation.departure > FeedEvent.departure,
+                ),
+            )
+        ),
     ),
-)
-# The members have been reminded.
-IS_ENDING_OPTION = and_(
-    Reservation.status == ReservationStatus.TENTATIVE, Reservation.hold_reminder_at.is_(None)
-)
-IS_OVERDUE = and_(Reservation.status == ReservationStatus.CONFIRMED, Reservation.arrival < DAY)
-
-
-def select_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-    return select(func.count()).where(*conditions).scalar_subquery()
-
-
-CONDITIONS_BY_KIND = {
-    AttentionKind.EXTENDED_STAY: IS_EXTENDED,
-    AttentionKind.RESCHEDULED_STAY: IS_RESCHEDULED,
-    AttentionKind.OVERDUE_ARRIVAL: IS_OVERDUE,
-    AttentionKind.ENDING_OPTION: IS_ENDING_OPTION,
+    AttentionKind.OVERDUE_ARRIVAL: and_(IS_CONFIRMED, Reservation.arrival < DAY),
+    AttentionKind.OVERDUE_DEPARTURE: and_(
+        Reservation.status == ReservationStatus.CHECKED_IN, Reservation.departure < DAY
+    ),
+    # The members have been reminded.
+    AttentionKind.ENDING_OPTION: and_(
+        Reservation.status == ReservationStatus.TENTATIVE,
+        Reservation.hold_reminder_at.is_(None),
+        ~IS_BOOKING_REQUEST,
+    ),
 }
-COUNTS_QUERY = select(
-    select_count(match_open_double_bookings(PROPERTY_ID, DAY)),
-    select_count(CalendarFeed.property_id == PROPERTY_ID, IS_ALERTED_FEED),
-    *(
-        select_count(Reservation.property_id == PROPERTY_ID, condition)
-        for condition in CONDITIONS_BY_KIND.values()
+# These also sum the balances, and stay on the Dashboard until they are settled.
+BALANCE_CONDITIONS = {
+    AttentionKind.BALANCE_DUE: and_(IS_UNPAID, or_(Reservation.departure <= DAY, ~IS_ACTIVE)),
+    AttentionKind.REFUND_DUE: IS_REFUND_DUE,
+}
+# These count guests, so a stay can occur several times.
+GUEST_KINDS = {
+    AttentionKind.FAILED_REGISTRATION,
+    AttentionKind.UNREGISTERED_GUEST,
+    AttentionKind.WAITING_CANCELLATION,
+}
+
+
+class Finding(NamedTuple):
+    """An attention item whose stays are not loaded yet."""
+
+    kind: AttentionKind
+    item_count: int
+    stay_ids: list[UUID] | None = None
+    balance_total: Decimal | None = None
+    due_at: datetime | None = None
+
+    def list_distinct_ids(self) -> list[UUID]:
+        return list(dict.fromkeys(self.stay_ids or ()))
+
+    def list_shown_ids(self) -> list[UUID]:
+        return self.list_distinct_ids()[:MAX_ATTENTION_STAY_COUNT]
+
+
+def select_finding(
+    kind: AttentionKind,
+    *conditions: ColumnElement[bool],
+    stay_ids: ColumnElement[Any] | None = None,
+    balance_total: ColumnElement[Any] | None = None,
+    due_at: ColumnElement[Any] | None = None,
+) -> FindingQuery:
+    """Select the columns of Finding for the rows that match `conditions`."""
+    return select(
+        literal(kind.value).label("kind"),
+        func.count().label("item_count"),
+        cast(stay_ids, ARRAY(Uuid)).label("stay_ids"),
+        cast(balance_total, Numeric).label("balance_total"),
+        cast(due_at, DateTime(timezone=True)).label("due_at"),
+    ).where(*conditions)
+
+
+def select_stay_finding(
+    kind: AttentionKind,
+    condition: ColumnElement[bool],
+    sort_date: QueryableAttribute[Any],
+    balance_total: ColumnElement[Any] | None = None,
+) -> FindingQuery:
+    """List the stays with the latest `sort_date` first."""
+    ids = func.array_agg(aggregate_order_by(Reservation.id, sort_date.desc(), Reservation.id))
+    return select_finding(
+        kind,
+        Reservation.property_id == PROPERTY_ID,
+        condition,
+        stay_ids=ids[1:MAX_ATTENTION_STAY_COUNT],
+        balance_total=balance_total,
+    )
+
+
+def select_guest_finding(kind: AttentionKind, status: RegistrationStatus) -> FindingQuery:
+    """List the stays with the earliest deadline first."""
+    return select_finding(
+        kind,
+        Guest.property_id == PROPERTY_ID,
+        Guest.registration_due_at.is_not(None),
+        Guest.registration_status == status,
+        stay_ids=func.array_agg(
+            aggregate_order_by(Guest.reservation_id, Guest.registration_due_at)
+        ),
+        due_at=func.min(Guest.registration_due_at),
+    )
+
+
+GENERAL_QUERIES = [
+    select_finding(AttentionKind.DOUBLE_BOOKING, match_open_double_bookings(PROPERTY_ID, DAY)),
+    select_finding(
+        AttentionKind.FEED_PROBLEM, CalendarFeed.property_id == PROPERTY_ID, IS_ALERTED_FEED
     ),
-)
+    *(
+        select_stay_finding(kind, condition, Reservation.arrival)
+        for kind, condition in STAY_CONDITIONS.items()
+    ),
+    *(
+        select_stay_finding(kind, condition, Reservation.departure, func.sum(Reservation.balance))
+        for kind, condition in BALANCE_CONDITIONS.items()
+    ),
+]
+REGISTRATION_QUERIES = [
+    select_guest_finding(AttentionKind.FAILED_REGISTRATION, RegistrationStatus.FAILED),
+    select_guest_finding(AttentionKind.UNREGISTERED_GUEST, RegistrationStatus.NOT_SENT),
+    select_finding(
+        AttentionKind.WAITING_CANCELLATION,
+        GuestRecord.property_id == PROPERTY_ID,
+        IS_WAITING_CANCELLATION,
+        stay_ids=func.array_agg(
+            aggregate_order_by(GuestRecord.reservation_id, GuestRecord.next_attempt_at)
+        ),
+    ),
+]
+FINDINGS_QUERY = select(union_all(*GENERAL_QUERIES).subquery())
+REGISTERING_FINDINGS_QUERY = select(union_all(*GENERAL_QUERIES, *REGISTRATION_QUERIES).subquery())
 
 
-def build_item(kind: AttentionKind, stays: list[DashboardStay]) -> AttentionItem:
-    return AttentionItem(kind=kind, count=len(stays), stays=stays[:MAX_ATTENTION_STAY_COUNT])
-
-
-async def load_item(
-    scope: PropertyScope, kind: AttentionKind, condition: ColumnElement[bool], count: int
-) -> AttentionItem:
-    """`count` reservations match `condition`. List those that arrived last."""
-    if not count:
-        return build_item(kind, [])
-    query = STAYS_QUERY.where(condition).order_by(Reservation.arrival.desc(), Reservation.id)
-    stays = await load_stays(scope, scope.get_today(), query.limit(MAX_ATTENTION_STAY_COUNT))
-    return AttentionItem(kind=kind, count=count, stays=stays)
-
-
-async def load_counted_items(scope: PropertyScope) -> list[AttentionItem]:
-    result = await run_query(scope, scope.get_today(), COUNTS_QUERY)
-    double_booking_count, feed_count, *stay_counts = result.one()
-    can_fix_feeds = scope.has_permission(Permission.MANAGE_CHANNELS)
-    items = [
-        AttentionItem(kind=AttentionKind.DOUBLE_BOOKING, count=double_booking_count),
-        AttentionItem(kind=AttentionKind.FEED_PROBLEM, count=feed_count if can_fix_feeds else 0),
+async def list_findings(scope: PropertyScope) -> list[Finding]:
+    """Return today's findings in display order."""
+    is_registering = is_registration_enabled(scope.property)
+    query = REGISTERING_FINDINGS_QUERY if is_registering else FINDINGS_QUERY
+    rows = await run_query(scope, scope.get_today(), query)
+    findings = {kind: Finding(AttentionKind(kind), *columns) for kind, *columns in rows}
+    findings |= {kind: Finding(kind, 1) for kind in await list_account_kinds(scope)}
+    if not scope.has_permission(Permission.MANAGE_CHANNELS):
+        del findings[AttentionKind.FEED_PROBLEM]
+    return [
+        findings[kind] for kind in AttentionKind if kind in findings and findings[kind].item_count
     ]
-    for (kind, condition), count in zip(CONDITIONS_BY_KIND.items(), stay_counts, strict=True):
-        items.append(await load_item(scope, kind, condition, count))
-    return items
 
 
-def find_overdue_departures(stays: list[DashboardStay], today: date) -> AttentionItem:
-    overdue_stays = [stay for stay in stays if stay.departure < today]
-    return build_item(AttentionKind.OVERDUE_DEPARTURE, overdue_stays)
-
-
-async def list_attention_items(
-    scope: PropertyScope, stays: list[DashboardStay]
-) -> list[AttentionItem]:
-    """`stays` are today's arrivals and departures and all checked-in stays."""
-    items = [
-        *await load_counted_items(scope),
-        find_overdue_departures(stays, scope.get_today()),
-        *await list_balance_items(scope),
-        *await list_registration_items(scope, stays),
-    ]
-    items.sort(key=lambda item: list(AttentionKind).index(item.kind))
-    return [item for item in items if item.count > 0]
+def build_attention_item(finding: Finding, stays_by_id: dict[UUID, DashboardStay]) -> AttentionItem:
+    stays = [stays_by_id[stay_id] for stay_id in finding.list_shown_ids()]
+    has_balances = finding.kind in BALANCE_CONDITIONS
+    return AttentionItem(
+        kind=finding.kind,
+        count=finding.item_count,
+        stays=stays,
+        balances={stay.id: stay.balance for stay in stays} if has_balances else {},
+        balance_total=finding.balance_total,
+        stay_count=len(finding.list_distinct_ids()) if finding.kind in GUEST_KINDS else None,
+        due_at=finding.due_at,
+    )

@@ -5,9 +5,13 @@ from uuid import UUID
 
 from pydantic import Field
 
+from keyrack.core.fields import LocalTime
 from keyrack.core.schemas import Schema
 from keyrack.inventory.occupancy import DayOccupancy
+from keyrack.inventory.unit_nights import NightUse
+from keyrack.models.channels import ChannelKind
 from keyrack.models.reservations import ReservationStatus
+from keyrack.reservations.housekeeping.turnover import Readiness
 from keyrack.reservations.status import ReservationAction
 
 MAX_ATTENTION_STAY_COUNT = 50
@@ -21,33 +25,54 @@ class DashboardStay(Schema):
     status: ReservationStatus
     unit_id: UUID = Field(description="The unit of the night nearest to the dashboard's `date`.")
     unit_name: str
+    channel_name: str
+    channel_kind: ChannelKind
     arrival: datetime.date
     departure: datetime.date
+    actual_departure: datetime.date | None = Field(description="The day on which the guests left.")
+    arrival_time: LocalTime | None
+    checked_out_at: datetime.datetime | None
+    adults: int
+    children: int
+    note: str
+    cleaning_note: str
+    stay_number: int | None = Field(description="Set for an arrival on `date`. 1 is a first stay.")
+    guest_note: str | None = Field(description="The guest's standing note, for such an arrival.")
     version: int
+    created_at: datetime.datetime
+    bill_amount: Decimal
     balance: Decimal
     payments_unknown: bool
     due_action: ReservationAction | None = Field(
         description="`check_in` from the arrival day, and `check_out` from the departure day."
+    )
+    unit_readiness: Readiness | None = Field(
+        default=None, description="Set while the check-in is due, and after today's check-out."
     )
 
 
 class AttentionKind(StrEnum):
     """In display order."""
 
-    DOUBLE_BOOKING = "double_booking"
+    # Legal deadlines.
     REGISTRATION_STOPPED = "registration_stopped"
     FAILED_REGISTRATION = "failed_registration"
     UNREGISTERED_GUEST = "unregistered_guest"
     WAITING_CANCELLATION = "waiting_cancellation"
+    MONTHLY_REPORT_DUE = "monthly_report_due"
+    # Money.
+    DOUBLE_BOOKING = "double_booking"
+    BOOKING_REQUEST = "booking_request"
+    BALANCE_DUE = "balance_due"
+    REFUND_DUE = "refund_due"
+    # The rest.
+    BLOCKED_STAY = "blocked_stay"
     FEED_PROBLEM = "feed_problem"
     EXTENDED_STAY = "extended_stay"
     RESCHEDULED_STAY = "rescheduled_stay"
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
     ENDING_OPTION = "ending_option"
-    BALANCE_DUE = "balance_due"
-    REFUND_DUE = "refund_due"
-    MONTHLY_REPORT_DUE = "monthly_report_due"
     CERTIFICATE_EXPIRING = "certificate_expiring"
     GUEST_DATA_EXPIRED = "guest_data_expired"
 
@@ -62,11 +87,37 @@ class AttentionItem(Schema):
     due_at: datetime.datetime | None = Field(default=None, description="The earliest deadline.")
 
 
+class NamedUnit(Schema):
+    id: UUID
+    name: str
+
+
+class UnavailableUnit(NamedUnit):
+    use: NightUse = Field(description="`held`, `blocked` or `closed`.")
+
+
+class FirstStepName(StrEnum):
+    IMPORT = "import"
+    CHANNELS = "channels"
+    RATES = "rates"
+    REGISTRATION = "registration"
+    TEAM = "team"
+
+
+class FirstStep(Schema):
+    name: FirstStepName
+    is_done: bool
+
+
 class DashboardResponse(Schema):
     date: datetime.date
     occupancy_pct: float
     daily_occupancy: list[DayOccupancy] = Field(
         description="Seven days that include `date` and start a whole number of weeks from today."
+    )
+    free_units: list[NamedUnit] = Field(description="The units that are free on `date`'s night.")
+    unavailable_units: list[UnavailableUnit] = Field(
+        description="The units in service that are neither free nor sold on that night."
     )
     arrivals: list[DashboardStay]
     departures: list[DashboardStay]
@@ -74,3 +125,16 @@ class DashboardResponse(Schema):
     newest_reservations: list[DashboardStay]
     next_arrival: DashboardStay | None = Field(description="Null unless `arrivals` is empty.")
     attention_items: list[AttentionItem] = Field(description="Empty unless `date` is today.")
+    first_steps: list[FirstStep] = Field(
+        description="For owners. Empty once all steps are done or `firstStepsHidden` is set."
+    )
+
+
+class PropertyDay(Schema):
+    """Today at one property."""
+
+    property_id: UUID
+    occupancy_pct: float
+    free_unit_count: int
+    arrival_count: int
+    departure_count: int

@@ -15,6 +15,7 @@ from keyrack.reports.bills.tourist_tax import build_reservation_tax
 from keyrack.reports.guests import build_guest_summary
 from keyrack.reports.reservations.related_rows import RelatedRows, load_related_rows
 from keyrack.reports.reservations.schemas import EarlyCheckOut, ReservationDetail
+from keyrack.reservations.housekeeping.turnover import load_turnovers, needs_ready_unit
 from keyrack.reservations.status import (
     find_allowed_correction,
     find_early_departure,
@@ -30,9 +31,24 @@ async def load_detail(scope: PropertyScope, reservation: Reservation) -> Reserva
 async def load_details(
     scope: PropertyScope, reservations: Sequence[Reservation]
 ) -> list[ReservationDetail]:
-    """Return the details in the order of `reservations`, with at most 7 queries for any number."""
+    """Return the details in the order of `reservations`, with at most 8 queries for any number."""
     rows_by_id = await load_related_rows(scope, reservations)
-    return [build_detail(scope, item, rows_by_id[item.id]) for item in reservations]
+    details = [build_detail(scope, item, rows_by_id[item.id]) for item in reservations]
+    await add_unit_readiness(scope, details)
+    return details
+
+
+async def add_unit_readiness(scope: PropertyScope, details: list[ReservationDetail]) -> None:
+    today = scope.get_today()
+    unit_ids = {
+        detail.id: next(item.unit_id for item in detail.segments if today < item.departure)
+        for detail in details
+        if needs_ready_unit(detail.status, detail.arrival, detail.departure, today)
+    }
+    turnovers = await load_turnovers(scope, set(unit_ids.values()))
+    for detail in details:
+        if detail.id in unit_ids:
+            detail.unit_readiness = turnovers[unit_ids[detail.id]].readiness
 
 
 def build_detail(
@@ -58,6 +74,8 @@ def build_detail(
         rebooked_as_id=reservation.rebooked_as_id,
         early_check_out=early_departure
         and plan_early_check_out(reservation, rows, early_departure),
+        cleaning_note=reservation.cleaning_note,
+        unit_readiness=None,
         feed_link=rows.feed_link,
     )
 

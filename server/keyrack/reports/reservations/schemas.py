@@ -13,6 +13,7 @@ from keyrack.reports.bills.records import ChargeResponse, PaymentResponse
 from keyrack.reports.guests import GuestSummary
 from keyrack.reports.reservations.feed_links import FeedLink
 from keyrack.reports.reservations.summaries import ReservationSummary
+from keyrack.reservations.housekeeping.turnover import Readiness
 from keyrack.reservations.status import Correction, ReservationAction
 
 
@@ -43,4 +44,6 @@ class ReservationDetail(ReservationSummary):
     allowed_correction: Correction | None
     rebooked_as_id: UUID | None = Field(description="The reservation that has restored this one.")
     early_check_out: EarlyCheckOut | None
+    cleaning_note: str
+    unit_readiness: Readiness | None = Field(description="Set while the check-in is due.")
     feed_link: FeedLink | None = None

@@ -69,6 +69,7 @@ async def check_out_reservation(
         apply_entered_price(reservation, values.total_price)
         reduce_party(reservation, values)
         reservation.status = ReservationStatus.CHECKED_OUT
+        reservation.checked_out_at = scope.get_current_time()
         reservation.check_out_undoable_until = today + ONE_DAY
         reservation.actual_departure = calculate_actual_departure(reservation, today)
 
@@ -101,6 +102,7 @@ async def undo_check_out(scope: LockedScope, reservation: Reservation) -> None:
             await restore_snapshot(scope, reservation, revision, snapshot)
         reservation.status = ReservationStatus.CHECKED_IN
         reservation.actual_departure = reservation.check_out_undoable_until = None
+        reservation.checked_out_at = None
 
 
 async def restore_snapshot(

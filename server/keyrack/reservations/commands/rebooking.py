@@ -31,6 +31,7 @@ COPIED_FIELDS = (
     "contact_id",
     "group_id",
     "is_unnamed",
+    "cleaning_note",
     "night_prices",
     "discount_amount",
     "discount_pct",

@@ -45,6 +45,7 @@ RECORDED_FIELDS = (
     "price_estimated",
     "channel_collects",
     "note",
+    "cleaning_note",
     "is_pinned",
     "arrival_time",
     "status",
@@ -100,7 +101,7 @@ async def revise_reservation(
     if values == previous_values and revision.allocation == previous_allocation:
         return
     if action is not HistoryAction.CHECKED_OUT:
-        await refresh_actual_departure(scope, reservation)
+        refresh_actual_departure(reservation, scope.property.time_zone)
     # A move at the same price, such as a free upgrade, leaves each night's price as it is.
     if any(values[name] != previous_values[name] for name in PRICED_FIELDS):
         apply_night_prices(reservation, revision.night_prices)
@@ -117,7 +118,13 @@ async def revise_reservation(
     ]
     await scope.publish_event(
         ReservationChanged(
-            reservation, action, changes, revision.overridden_violations, revision.history_details
+            reservation,
+            action,
+            changes,
+            revision.overridden_violations,
+            revision.history_details,
+            previous_allocation,
+            revision.allocation,
         )
     )
 

@@ -1,3 +1,4 @@
+from tests.support.blocks import create_block
 from tests.support.dashboard import load_dashboard, read_guest_names
 
 DEPARTING_TODAY = {"arrival": "2027-06-08", "departure": "2027-06-10"}
@@ -74,3 +75,27 @@ def test_another_date_has_no_items(hotel):
     hotel.create_reservation(arrival="2027-06-09")
 
     assert load_dashboard(hotel, date="2027-06-11")["attentionItems"] == []
+
+
+def test_block_over_a_booked_night_needs_attention(hotel):
+    hotel.create_reservation(arrival="2027-07-01", departure="2027-07-04")
+
+    create_block(hotel, "2027-07-02", "2027-07-09")
+
+    assert find_attention_item(hotel, "blocked_stay")["count"] == 1
+
+
+def test_block_from_the_departure_day_needs_no_attention(hotel):
+    hotel.create_reservation(arrival="2027-07-01", departure="2027-07-04")
+
+    create_block(hotel, "2027-07-04", "2027-07-09")
+
+    assert find_attention_item(hotel, "blocked_stay") is None
+
+
+def test_money_ranks_before_an_overdue_stay(hotel):
+    hotel.create_checked_in_reservation(**DEPARTING_YESTERDAY)
+
+    kinds = [item["kind"] for item in load_dashboard(hotel)["attentionItems"]]
+
+    assert kinds == ["balance_due", "overdue_departure"]

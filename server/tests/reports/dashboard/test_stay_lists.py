@@ -123,3 +123,41 @@ def test_stays_of_another_property_are_not_listed(hotel, other_hotel):
     dashboard = load_dashboard(hotel)
 
     assert (dashboard["arrivals"], dashboard["newestReservations"]) == ([], [])
+
+
+@pytest.mark.parametrize(
+    ("requested_date", "list_name", "expected_count"),
+    [
+        ("2027-06-09", "inHouse", 1),
+        ("2027-06-11", "inHouse", 0),
+        ("2027-06-10", "departures", 1),
+        ("2027-06-12", "departures", 0),
+    ],
+)
+def test_early_check_out_that_keeps_the_dates_ends_the_stay_in_the_lists(
+    hotel, requested_date, list_name, expected_count
+):
+    hotel.apply_action(hotel.create_checked_in_reservation(arrival="2027-06-08"), "check-out")
+
+    assert len(load_dashboard(hotel, date=requested_date)[list_name]) == expected_count
+
+
+def test_departure_has_its_check_out_time(hotel):
+    hotel.apply_action(hotel.create_checked_in_reservation(arrival="2027-06-08"), "check-out")
+
+    assert load_dashboard(hotel)["departures"][0]["checkedOutAt"] == "2027-06-10T10:00:00Z"
+
+
+def test_undo_clears_the_check_out_time(hotel):
+    checked_out = hotel.apply_action(hotel.create_checked_in_reservation(), "check-out")
+
+    hotel.apply_action(checked_out, "undo-check-out")
+
+    assert load_dashboard(hotel)["inHouse"][0]["checkedOutAt"] is None
+
+
+def test_arrival_of_a_returning_guest_has_its_stay_number(hotel):
+    hotel.create_reservation(email="lena@example.com", arrival="2027-05-01", departure="2027-05-03")
+    hotel.create_reservation(email="lena@example.com")
+
+    assert load_dashboard(hotel)["arrivals"][0]["stayNumber"] == 2
