@@ -21,6 +21,7 @@ const IMPORTED_FEATURES = [
   'guests',
   'team',
   'properties',
+  'cleaning',
   'unlock',
   'auth',
   'feeds',

@@ -27,6 +27,7 @@ export const FEEDS = 'feeds';
 export const GUEST = 'guest';
 export const GROUP = 'group';
 export const HISTORY = 'history';
+export const HOUSEKEEPING = 'housekeeping';
 export const IMPORT_PROGRESS = 'importProgress';
 export const INVITE_PREVIEW = 'invitePreview';
 export const LOCALE_OPTIONS = 'localeOptions';
@@ -105,6 +106,7 @@ export const RESERVATION_VIEWS = [
   ...BILL_VIEWS,
   ...CONTACT_VIEWS,
   FEED,
+  HOUSEKEEPING,
   NOTIFICATIONS,
   PROPOSED_CHARGES,
   REGISTRATION_SETTINGS,

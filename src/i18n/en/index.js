@@ -2,6 +2,7 @@ import account from './account.json';
 import bill from './bill.json';
 import calendar from './calendar.json';
 import channels from './channels.json';
+import cleaning from './cleaning.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import errors from './errors.json';
@@ -30,6 +31,7 @@ export const englishTexts = {
   ...bill,
   ...calendar,
   ...channels,
+  ...cleaning,
   ...common,
   ...dashboard,
   ...errors,
