@@ -46,7 +46,7 @@ class Audience:
     @property
     def deposit_due(self) -> Decimal:
         deposit = sum(
-            max(stay.requested_deposit - stay.paid_amount, 0)
+            max(stay.requested_deposit - stay.paid_amount, Decimal(0))
             for stay in self.stays
             if stay.requested_deposit and stay.status in EXPECTED_STATUSES
         )
