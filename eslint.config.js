@@ -23,6 +23,7 @@ const IMPORTED_FEATURES = [
   'properties',
   'cleaning',
   'unlock',
+  'messages',
   'auth',
   'feeds',
   'history',

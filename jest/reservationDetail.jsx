@@ -37,6 +37,7 @@ function RouteParamsScreen({ route }) {
 
 export function mockReservation(fields) {
   apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(fields));
+  apiMock.onGet(`${RESERVATION_URL}/messages`).reply(200, { items: [] });
 }
 
 /** Refetches the reservation as `buildReservation(fields)`, as a live update does. */

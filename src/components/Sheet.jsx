@@ -29,7 +29,8 @@ export function Sheet(props) {
   return <SheetModal key={openingCount} {...props} />;
 }
 
-function useOpeningCount(isOpen) {
+/** Returns how often `isOpen` has become true. As a `key`, it gives each opening fresh state. */
+export function useOpeningCount(isOpen) {
   const [openingCount, setOpeningCount] = useState(0);
   const [wasOpen, setWasOpen] = useState(false);
   if (isOpen !== wasOpen) {

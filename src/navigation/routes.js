@@ -10,6 +10,7 @@ import { feedRoutes } from '../features/feeds/routes';
 import { groupRoutes } from '../features/groups/routes';
 import { guestRoutes } from '../features/guests/routes';
 import { importRoutes } from '../features/imports/routes';
+import { messageRoutes } from '../features/messages/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { propertySettingsRoutes } from '../features/properties/routes';
 import { PropertySetupScreen } from '../features/properties/screens/PropertySetupScreen';
@@ -42,6 +43,7 @@ export const propertyRoutes = [
   ...feedRoutes,
   ...guestRoutes,
   ...importRoutes,
+  ...messageRoutes,
   ...notificationRoutes,
   ...rateRoutes,
   ...registrationRoutes,

@@ -12,6 +12,7 @@ const STALE_DATA_ERROR_CODES = [
   'feed_state_changed',
   'invalid_move',
   'invalid_transition',
+  'mail_quota_exceeded',
   'not_a_member',
   'not_found',
   'nothing_to_settle',

@@ -55,8 +55,8 @@ export function fetchBillPdf({ id, reference }, kind, params) {
 }
 
 /** Like `fetchBillPdf`, for the whole group whose payer is the given reservation. */
-export function fetchGroupPdf({ groupId, reference }, params) {
-  return fetchPdf(`/reservation-groups/${groupId}/bill.pdf`, params, `bill-${reference}.pdf`);
+export function fetchGroupPdf({ groupId, reference }) {
+  return fetchPdf(`/reservation-groups/${groupId}/bill.pdf`, {}, `bill-${reference}.pdf`);
 }
 
 async function fetchPdf(url, params, name) {

@@ -153,6 +153,7 @@ export const STORED_FIELDS = new Set([
   'isReported',
   'isReturnUnconfirmed',
   'isSold',
+  'isUndeliverable',
   'isUnlisted',
   'isUnnamed',
   'isUnpaid',

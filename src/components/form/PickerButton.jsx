@@ -14,6 +14,7 @@ export function PickerButton({
   placeholder,
   detail,
   textVariant = 'body',
+  hasMenuIcon = !detail,
   ...props
 }) {
   const content = [text || placeholder, detail].filter(Boolean).join(', ');
@@ -30,7 +31,7 @@ export function PickerButton({
           </Text>
         )}
       </Row>
-      {!detail && <Icon name="menu-down" color="textMuted" />}
+      {hasMenuIcon && <Icon name="menu-down" color="textMuted" />}
     </InputFrame>
   );
 }

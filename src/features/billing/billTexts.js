@@ -1,4 +1,4 @@
-import { getLanguageCode, i18n } from '../../i18n';
+import { i18n } from '../../i18n';
 import { negateAmount } from '../../utils/amounts';
 import { formatDate } from '../../utils/dateFormats';
 import { getDateInTimeZone } from '../../utils/dates';
@@ -58,10 +58,4 @@ export function describeVoid({ voidedAt, voidedByName, voidReason }, timeZone) {
 /** A refund is negative. */
 export function getSignedAmount({ kind, amount }) {
   return kind === 'refund' ? negateAmount(amount) : amount;
-}
-
-/** Returns the language of a PDF for the reservation's main guest. */
-export function getBillLanguage({ guestCountry }) {
-  if (!guestCountry) return getLanguageCode();
-  return guestCountry === 'SI' ? 'sl' : 'en';
 }

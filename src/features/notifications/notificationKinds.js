@@ -9,6 +9,7 @@ const NOTIFICATION_KINDS = {
   arrival_today: { icon: 'login', tint: 'blue' },
   option_ending: { icon: 'timer-sand', tint: 'purple' },
   option_ended: { icon: 'timer-sand-complete', tint: 'grey' },
+  message_failed: { icon: 'email-alert-outline', tint: 'red' },
   double_booking: { icon: 'calendar-alert', tint: 'red', route: 'DoubleBookings' },
   feed_failing: { icon: 'sync-alert', tint: 'amber', route: 'Channels' },
   feed_empty: { icon: 'calendar-question', tint: 'amber', route: 'Channels' },

@@ -12,6 +12,7 @@ import groups from './groups.json';
 import guests from './guests.json';
 import history from './history.json';
 import imports from './imports.json';
+import messages from './messages.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
 import payments from './payments.json';
@@ -41,6 +42,7 @@ export const englishTexts = {
   ...guests,
   ...history,
   ...imports,
+  ...messages,
   ...notifications,
   ...offline,
   ...payments,

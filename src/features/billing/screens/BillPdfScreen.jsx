@@ -18,7 +18,6 @@ import {
 } from '../../../components';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { SUPPORTED_LANGUAGES } from '../../../i18n';
 import { useBillingProfileQuery } from '../../../queries/billDocuments';
 import { useReservationQuery } from '../../../queries/reservations';
 import { fetchBillPdf } from '../../../services/billDocuments';
@@ -26,8 +25,8 @@ import { useHasPermission } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
 import { formatAmountText } from '../../../utils/amounts';
 import { shiftDate } from '../../../utils/dates';
+import { buildGuestLanguageOption, GUEST_LANGUAGES } from '../../../utils/guestLanguages';
 import { choiceSchema } from '../../../utils/validation';
-import { getBillLanguage } from '../billTexts';
 import { BillDetailsRow } from '../components/BillActions';
 import { DepositShortcuts } from '../components/DepositShortcuts';
 import { createPositiveAmountSchema, listDepositOptions } from '../paymentForm';
@@ -36,10 +35,10 @@ const DEPOSIT_DUE_DAY_COUNT = 7;
 
 function createRequestSchema(currency) {
   return z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('bill'), language: choiceSchema }),
+    z.object({ kind: z.literal('bill'), language: choiceSchema.nullable() }),
     z.object({
       kind: z.literal('pro-forma'),
-      language: choiceSchema,
+      language: choiceSchema.nullable(),
       amount: createPositiveAmountSchema(currency),
       dueDate: choiceSchema,
     }),
@@ -53,7 +52,8 @@ function getRequestValues(reservation, today) {
 
   return {
     kind: 'bill',
-    language: getBillLanguage(reservation),
+    // The server then uses the guest's language.
+    language: null,
     amount: formatAmountText(deposit?.amount ?? balance),
     dueDate: arrival >= today && arrival < dueDate ? arrival : dueDate,
   };
@@ -132,10 +132,10 @@ function BillPdfForm({ reservation }) {
           name="language"
           label={t('billPdf.language')}
           hint={t('billPdf.notAnInvoice')}
-          options={SUPPORTED_LANGUAGES.map((value) => ({
-            value,
-            label: t('languageName', { lng: value }),
-          }))}
+          options={[
+            { value: null, label: t('billPdf.guestLanguage') },
+            ...GUEST_LANGUAGES.map(buildGuestLanguageOption),
+          ]}
         />
       </Card>
       <ListCard>

@@ -30,7 +30,6 @@ import { formatDateRange } from '../../../utils/dateFormats';
 import { shiftDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { createRequiredTextSchema } from '../../../utils/validation';
-import { getBillLanguage } from '../../billing/billTexts';
 import { BillDetailsRow } from '../../billing/components/BillActions';
 import { getPrefill } from '../../reservations/reservationActions';
 import { findPayer, getOverallDates, listEligibleMembers, MEMBER_ACTIONS } from '../memberActions';
@@ -39,7 +38,7 @@ import { findPayer, getOverallDates, listEligibleMembers, MEMBER_ACTIONS } from 
 const LINK_MARGIN_DAY_COUNT = 3;
 
 /** `onMemberAction` takes a key of MEMBER_ACTIONS. */
-export function GroupActions({ group, onMemberAction }) {
+export function GroupActions({ group, onMemberAction, onMessage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -47,8 +46,7 @@ export function GroupActions({ group, onMemberAction }) {
   const { subject: sheetName, isOpen, openSheet, closeSheet } = useSheetState();
   const payer = findPayer(group);
   const pdfSharing = useWrite({
-    mutationFn: async () =>
-      sharing.shareFile(await fetchGroupPdf(payer, { language: getBillLanguage(payer) })),
+    mutationFn: async () => sharing.shareFile(await fetchGroupPdf(payer)),
     onError: showToastForError,
     changesData: false,
   });
@@ -78,6 +76,11 @@ export function GroupActions({ group, onMemberAction }) {
   return (
     <>
       <ListCard>
+        {renderRow(
+          t('reservations.actions.message'),
+          { icon: 'message-text-outline', tint: 'blue' },
+          onMessage,
+        )}
         {renderRow(t('groups.addRoom'), { icon: 'plus' }, openRoomForm)}
         {renderRow(t('groups.link'), { icon: 'link-variant', tint: 'blue' }, () =>
           openSheet('link'),

@@ -33,6 +33,7 @@ import { getPartySize } from '../../../utils/guestList';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { getBalancingPayment } from '../../billing/paymentForm';
+import { MessageSheet } from '../../messages/components/MessageSheet';
 import { GroupActions } from '../components/GroupActions';
 import { GroupBalance } from '../components/GroupBalance';
 import { MemberActionForm } from '../components/MemberActionForm';
@@ -44,6 +45,7 @@ export function GroupScreen({ route }) {
   const groupQuery = useGroupQuery(route.params.groupId);
   const refreshControl = useRefreshControl(groupQuery.refetch);
   const { subject: sheet, isOpen, openSheet, closeSheet } = useSheetState();
+  const messageSheet = useSheetState();
   const openAction = (action) => openSheet({ action });
 
   // The undo needs the members' versions after the check-in.
@@ -74,9 +76,24 @@ export function GroupScreen({ route }) {
                   <MemberRow key={member.id} member={member} />
                 ))}
               </SettingsGroup>
-              <GroupActions group={group} onMemberAction={openAction} />
+              <GroupActions
+                onMessage={() => messageSheet.openSheet(null)}
+                group={group}
+                onMemberAction={openAction}
+              />
             </ScreenScrollView>
-            <NextSteps group={group} onMemberAction={openAction} />
+            <NextSteps
+              group={group}
+              onMemberAction={openAction}
+              onSendLinks={() => messageSheet.openSheet('check_in_link')}
+            />
+            <MessageSheet
+              reservationId={group.payerReservationId}
+              isForGroup
+              initialKind={messageSheet.subject}
+              isOpen={messageSheet.isOpen}
+              onClose={messageSheet.closeSheet}
+            />
             {sheet && (
               <Sheet
                 isOpen={isOpen}
@@ -159,21 +176,26 @@ function MemberRow({ member }) {
   );
 }
 
-function NextSteps({ group, onMemberAction }) {
+function NextSteps({ group, onMemberAction, onSendLinks }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const action = ['confirm', 'check-in'].find(
     (name) => listEligibleMembers(group, name).length > 0,
   );
   const payment = getBalancingPayment(group.balance);
-  if (!action && !payment) return null;
+  const offersLinks =
+    !action &&
+    group.reservations.some(
+      (member) => member.status === 'confirmed' && member.guests.length < getPartySize(member),
+    );
+  if (!action && !payment && !offersLinks) return null;
   return (
     <BottomBar>
       <ButtonRow>
         {payment && (
           <Button
             label={t('payments.record', { context: payment.kind })}
-            variant={action ? 'tinted' : 'primary'}
+            variant={action || offersLinks ? 'tinted' : 'primary'}
             requiresConnection
             onPress={() => navigation.navigate('GroupPayment', { groupId: group.id })}
           />
@@ -184,6 +206,9 @@ function NextSteps({ group, onMemberAction }) {
             requiresConnection
             onPress={() => onMemberAction(action)}
           />
+        )}
+        {offersLinks && (
+          <Button label={t('messages.sendCheckInLink')} requiresConnection onPress={onSendLinks} />
         )}
       </ButtonRow>
     </BottomBar>

@@ -149,7 +149,11 @@ function MessageDetail({ message, onResend, onEditAddress }) {
         })}
       >
         {status === 'failed' && (
-          <NoticeButton label={t('messages.list.editAddress')} color="red" onPress={onEditAddress} />
+          <NoticeButton
+            label={t('messages.list.editAddress')}
+            color="red"
+            onPress={onEditAddress}
+          />
         )}
       </Notice>
       <Column gap="sm">

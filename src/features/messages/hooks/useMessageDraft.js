@@ -37,7 +37,8 @@ export function useMessageDraft({ reservationId, addressee, guest, initialMessag
 
   const offlineSubject = t('messages.offlineSubject', { propertyName: property.name });
   const drafts =
-    draftsQuery.data ?? (isOffline && guest ? buildOfflineDrafts(guest, offlineSubject) : undefined);
+    draftsQuery.data ??
+    (isOffline && guest ? buildOfflineDrafts(guest, offlineSubject) : undefined);
   const query = { ...draftsQuery, data: drafts };
   if (!drafts) return { query, isEdited: false };
 

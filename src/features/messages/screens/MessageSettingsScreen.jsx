@@ -89,7 +89,9 @@ function MailGroup({ settings }) {
         onPress={() => navigation.navigate('ReplyAddress')}
       />
       <ListRow
-        leading={<IconTile icon="send-outline" tint={mailCountToday < dailyQuota ? 'blue' : 'red'} />}
+        leading={
+          <IconTile icon="send-outline" tint={mailCountToday < dailyQuota ? 'blue' : 'red'} />
+        }
         title={t('messages.settings.sentToday')}
         value={t('messages.settings.quota', { mailCountToday, dailyQuota })}
       />

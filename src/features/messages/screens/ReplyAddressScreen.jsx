@@ -79,7 +79,11 @@ function AddressStep({ address, onSent }) {
   return (
     <FormLayout
       footer={
-        <SubmitFooter label={t('account.email.sendCode')} mutation={mutation} onPress={submitForm} />
+        <SubmitFooter
+          label={t('account.email.sendCode')}
+          mutation={mutation}
+          onPress={submitForm}
+        />
       }
     >
       <DiscardGuard control={form.control} />

@@ -28,6 +28,7 @@ const RESERVATION_KINDS = [
 
 const PERMISSIONS_BY_PROBLEM_KIND = {
   double_booking: 'view_reservations',
+  message_failed: 'edit_reservations',
   feed_failing: 'manage_channels',
   feed_empty: 'manage_channels',
   registration_stopped: 'manage_registration',

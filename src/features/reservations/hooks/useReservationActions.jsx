@@ -16,6 +16,7 @@ import { useToday } from '../../../session/useToday';
 import { usePropertyId } from '../../../stores/currentPropertyContext';
 import { findFieldErrorMessage } from '../../../utils/errorMessages';
 import { describeRefusal } from '../../../utils/refusalMessages';
+import { MessageSheet } from '../../messages/components/MessageSheet';
 import { buildUndoAction, confirmUndo } from '../../registration/undoActions';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
@@ -47,6 +48,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
   const queryClient = useQueryClient();
   const today = useToday();
   const { subject: sheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
+  const messageSheet = useSheetState();
   const statusChange = useWrite({
     ...buildStatusChange(),
     onSuccess: handleSuccess,
@@ -65,6 +67,11 @@ export function useReservationActions({ offersRebooking = true } = {}) {
   function openScreen(screenName, params) {
     closeSheet();
     navigation.navigate(screenName, params);
+  }
+
+  function openMessageSheet(reservationId) {
+    closeSheet();
+    messageSheet.openSheet(reservationId);
   }
 
   function changeStatus(actionName, reservation, fields) {
@@ -150,7 +157,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
         else if (await confirmAddingContact(actionName)) runAction('edit', reservation);
         break;
       case 'message':
-        if (phone || email) openSheet({ name: actionName, reservation });
+        if (phone || email) openMessageSheet(reservationId);
         else if (await confirmAddingContact(actionName)) runAction('edit', reservation);
         break;
       case 'book_again':
@@ -178,8 +185,17 @@ export function useReservationActions({ offersRebooking = true } = {}) {
   };
   return {
     ...actions,
-    sheets: sheet && (
-      <ActionSheet {...sheet} isOpen={isSheetOpen} onClose={closeSheet} actions={actions} />
+    sheets: (
+      <>
+        {sheet && (
+          <ActionSheet {...sheet} isOpen={isSheetOpen} onClose={closeSheet} actions={actions} />
+        )}
+        <MessageSheet
+          reservationId={messageSheet.subject}
+          isOpen={messageSheet.isOpen}
+          onClose={messageSheet.closeSheet}
+        />
+      </>
     ),
   };
 }

@@ -26,6 +26,7 @@ import { ExtensionQuestion } from '../../feeds/components/ExtensionQuestion';
 import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
 import { FeedNotice } from '../../feeds/components/FeedNotice';
 import { GuestListCard } from '../../guests/components/GuestListCard';
+import { SentMessages } from '../../messages/components/SentMessages';
 import { OpenCancellationNotices } from '../../registration/components/OpenCancellationNotices';
 import { TouristTaxCard } from '../../registration/components/TouristTaxCard';
 import { ActionTiles } from '../components/actions/ActionTiles';
@@ -85,6 +86,7 @@ export function ReservationDetailScreen({ route }) {
               )}
 
               {reservation.touristTax && <TouristTaxCard reservation={reservation} />}
+              <SentMessages reservationId={reservation.id} />
               <FeedLinkCard reservation={reservation} />
               <BookingDetailsCard reservation={reservation} actions={actions} />
             </ScreenScrollView>

@@ -41,6 +41,11 @@ export function OwnerGroup() {
         title={t('billPdf.profile.title')}
         onPress={() => navigation.navigate('BillingProfile')}
       />
+      <ListRow
+        leading={<IconTile icon="message-text-outline" />}
+        title={t('messages.settings.title')}
+        onPress={() => navigation.navigate('MessageSettings')}
+      />
       {isInSlovenia(property) && <RegistrationSettingsRow property={property} />}
       <ListRow
         leading={<IconTile icon="file-import-outline" />}

@@ -7,12 +7,18 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { formatDate } from '../../../utils/dateFormats';
 import { useInviteActions } from '../hooks/useInviteActions';
 
+function getStatusKey({ expired, isUndeliverable }) {
+  if (expired) return 'team.inviteExpired';
+  return isUndeliverable ? 'team.inviteUndeliverable' : 'team.inviteExpires';
+}
+
 export function InviteRow({ invite }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isCompact = useIsCompactLayout();
   const closeSheet = () => setIsSheetOpen(false);
-  const status = t(invite.expired ? 'team.inviteExpired' : 'team.inviteExpires', {
+  const hasProblem = invite.expired || invite.isUndeliverable;
+  const status = t(getStatusKey(invite), {
     role: t(`roles.${invite.role}`),
     date: formatDate(invite.expiresAt),
   });
@@ -23,8 +29,8 @@ export function InviteRow({ invite }) {
         leading={
           !isCompact && (
             <IconTile
-              icon={invite.expired ? 'email-alert-outline' : 'email-outline'}
-              tint={invite.expired ? 'red' : 'amber'}
+              icon={hasProblem ? 'email-alert-outline' : 'email-outline'}
+              tint={hasProblem ? 'red' : 'amber'}
               size={44}
               isRound
             />

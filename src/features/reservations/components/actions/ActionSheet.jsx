@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
   Column,
-  IconTile,
-  ListRow,
   Notice,
   QueryContent,
   Sheet,
@@ -14,9 +12,7 @@ import {
   SkeletonRow,
   Text,
 } from '../../../../components';
-import { composeEmail, composeTextMessage } from '../../../../components/contactLinks';
 import { useReservationQuery } from '../../../../queries/reservations';
-import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useToday } from '../../../../session/useToday';
 import { spacing } from '../../../../theme';
 import { formatDateRange } from '../../../../utils/dateFormats';
@@ -40,7 +36,6 @@ const CONTENTS_BY_NAME = {
   no_show: NoShowForm,
   add_night: AddNightForm,
   extend_hold: ExtendHoldForm,
-  message: MessageOptions,
   rebooking: RebookingOffer,
   conflict: ConflictSummary,
 };
@@ -144,31 +139,6 @@ function RebookingOffer({ reservation, resultMessage, error, actions, onClose })
         <Button label={t('reservations.rebooking.decline')} variant="neutral" onPress={onClose} />
       </Column>
     </>
-  );
-}
-
-function MessageOptions({ reservation, onClose }) {
-  const { t } = useTranslation();
-  const property = useCurrentProperty();
-  const { phone, email } = reservation;
-  return (
-    <View>
-      <ListRow
-        leading={<IconTile icon="message-text" tint="blue" />}
-        title={t('reservations.contact.textMessage')}
-        subtitle={phone ?? t('reservations.contact.noPhone')}
-        disabled={!phone}
-        onPress={() => composeTextMessage(phone).then(onClose)}
-      />
-      <ListRow
-        leading={<IconTile icon="email" tint="purple" />}
-        title={t('reservations.contact.email')}
-        subtitle={email ?? t('reservations.contact.noEmail')}
-        isSubtitleSingleLine={Boolean(email)}
-        disabled={!email}
-        onPress={() => composeEmail(reservation, property.name).then(onClose)}
-      />
-    </View>
   );
 }
 
