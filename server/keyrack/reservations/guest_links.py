@@ -2,17 +2,28 @@
 
 import hmac
 import secrets
+from datetime import date, timedelta
 
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keyrack.accounts.access.scope import LockedScope
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.context import AppContext
 from keyrack.models.guest_site import GuestLink
 from keyrack.models.reservations import Reservation
 
 SELECTOR_LENGTH = 22
 MAC_LENGTH = 20
+# Leaves time to pay, and to download the bill.
+VALIDITY_AFTER_DEPARTURE = timedelta(days=30)
+
+
+def get_last_valid_date(reservation: Reservation) -> date:
+    return (reservation.actual_departure or reservation.departure) + VALIDITY_AFTER_DEPARTURE
+
+
+def is_link_expired(reservation: Reservation, today: date) -> bool:
+    return today > get_last_valid_date(reservation)
 
 
 def build_token(context: AppContext, selector: str) -> str:
@@ -21,6 +32,11 @@ def build_token(context: AppContext, selector: str) -> str:
 
 def build_guest_url(context: AppContext, link: GuestLink) -> str:
     return context.settings.build_public_url(f"/stay/{build_token(context, link.selector)}")
+
+
+async def find_guest_url(scope: PropertyScope, reservation: Reservation) -> str | None:
+    link = await scope.session.get(GuestLink, reservation.id)
+    return build_guest_url(scope.context, link) if link else None
 
 
 async def ensure_guest_url(scope: LockedScope, reservation: Reservation) -> str:
@@ -44,6 +60,7 @@ async def revoke_guest_link(scope: LockedScope, reservation: Reservation) -> Non
 async def find_linked_reservation(
     context: AppContext, session: AsyncSession, token: str
 ) -> Reservation | None:
+    """The link can have expired. A token with a wrong MAC costs no query."""
     selector = token[:SELECTOR_LENGTH]
     if not hmac.compare_digest(token.encode(), build_token(context, selector).encode()):
         return None

@@ -1,7 +1,23 @@
 """What guest pages and messages say about a property."""
 
-from keyrack.accounts.access.scope import PropertyScope
+import math
+from dataclasses import dataclass
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.core.errors import InvalidFieldError
 from keyrack.models.guest_site import DEFAULT_BRAND_COLOR, HostProfile
+
+# WCAG 2's minimum for text. Pages put white text on the colour, and the colour on white.
+MIN_CONTRAST = 4.5
+LUMINANCE_WEIGHTS = (0.2126, 0.7152, 0.0722)
+
+
+@dataclass(frozen=True)
+class HostProfileInput:
+    brand_color: str
+    address: str
+    directions: str
+    phone: str
 
 
 async def load_host_profile(scope: PropertyScope) -> HostProfile:
@@ -13,3 +29,22 @@ async def load_host_profile(scope: PropertyScope) -> HostProfile:
         directions="",
         phone="",
     )
+
+
+def calculate_contrast_with_white(hex_color: str) -> float:
+    channels = [byte / 255 for byte in bytes.fromhex(hex_color.removeprefix("#"))]
+    linear_channels = [
+        value / 12.92 if value <= 0.04045 else ((value + 0.055) / 1.055) ** 2.4
+        for value in channels
+    ]
+    return 1.05 / (math.sumprod(LUMINANCE_WEIGHTS, linear_channels) + 0.05)
+
+
+def save_host_profile(scope: LockedScope, profile: HostProfile, values: HostProfileInput) -> None:
+    if calculate_contrast_with_white(values.brand_color) < MIN_CONTRAST:
+        raise InvalidFieldError(
+            "brandColor", "color_too_light", f"brandColor has a contrast below {MIN_CONTRAST}."
+        )
+    for name, value in vars(values).items():
+        setattr(profile, name, value)
+    scope.session.add(profile)

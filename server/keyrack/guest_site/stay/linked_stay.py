@@ -1,0 +1,108 @@
+"""What a link gives access to."""
+
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property
+from keyrack.core.context import AppContext
+from keyrack.core.errors import NotFoundError
+from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
+from keyrack.guest_site.brand import load_brand
+from keyrack.guest_site.rendering import Page
+from keyrack.models.properties import Property
+from keyrack.models.reservations import CANCELLED_STATUSES, Reservation, ReservationGroup
+from keyrack.reservations.commands.groups import load_members
+from keyrack.reservations.guest_language import load_guest_language
+from keyrack.reservations.guest_links import find_linked_reservation, is_link_expired
+
+# Each write takes the property's lock.
+WRITE_LIMIT = RateLimit("guest_page_write", max_attempts=60, window=timedelta(minutes=10))
+
+
+@dataclass(frozen=True)
+class LinkedStay:
+    scope: PropertyScope
+    page: Page
+    token: str
+    # The link's reservation.
+    reservation: Reservation
+    # The reservations that the page shows. There is at least one.
+    rooms: Sequence[Reservation]
+    # True for a member of a group whose payer is another reservation.
+    has_other_payer: bool
+
+    @property
+    def path(self) -> str:
+        return f"/stay/{self.token}"
+
+    def get_room(self, reference: str | None) -> Reservation:
+        """A `reference` of None means the first room."""
+        room = next((room for room in self.rooms if reference in (None, room.reference)), None)
+        if room is None:
+            raise NotFoundError("The room was not found.")
+        return room
+
+    def build_url(self, subpath: str = "", room: Reservation | None = None) -> str:
+        return self.page.build_url(self.path + subpath, room=self.get_room_parameter(room))
+
+    def get_room_parameter(self, room: Reservation | None) -> str | None:
+        return room.reference if room and len(self.rooms) > 1 else None
+
+
+async def load_linked_stay(
+    context: AppContext, session: AsyncSession, page: Page, token: str
+) -> LinkedStay:
+    reservation = await find_linked_reservation(context, session, token)
+    property = reservation and await session.get(Property, reservation.property_id)
+    scope = property and PropertyScope(context, session, property)
+    if not reservation or not scope or is_link_expired(reservation, scope.get_today()):
+        raise NotFoundError("The link is unknown, expired or revoked.")
+
+    members = await load_group_members(scope, reservation)
+    # A rebooking takes over the payer's role, but is newer than the other members.
+    payer = members[0]
+    while successor := next((item for item in members if item.id == payer.rebooked_as_id), None):
+        payer = successor
+    rooms = list_own_rooms(reservation, members) if payer is reservation else [reservation]
+    language = await load_guest_language(session, reservation)
+    branded_page = page.apply_brand(await load_brand(scope), language)
+    return LinkedStay(scope, branded_page, token, reservation, rooms, payer is not reservation)
+
+
+async def load_group_members(
+    scope: PropertyScope, reservation: Reservation
+) -> Sequence[Reservation]:
+    if reservation.group_id is None:
+        return [reservation]
+    group = await scope.session.get_one(ReservationGroup, reservation.group_id)
+    return await load_members(scope, group)
+
+
+def list_own_rooms(payer: Reservation, members: Sequence[Reservation]) -> list[Reservation]:
+    """Return the members that are booked in the name of `payer`. Those that take place are first."""
+
+    def has_same_booker(member: Reservation) -> bool:
+        return (
+            not payer.is_unnamed
+            and member.main_guest_name == payer.main_guest_name
+            and member.email in (None, payer.email)
+            and member.rebooked_as_id is None
+        )
+
+    others = [member for member in members if member is not payer and has_same_booker(member)]
+    return sorted([payer, *others], key=lambda room: room.status in CANCELLED_STATUSES)
+
+
+@asynccontextmanager
+async def change_linked_stay(stay: LinkedStay) -> AsyncIterator[tuple[LockedScope, LinkedStay]]:
+    """Run `change_property`, and load the stay again: its link can be revoked during the wait."""
+    context, session = stay.scope.context, stay.scope.session
+    await enforce_rate_limit(context, WRITE_LIMIT, str(stay.reservation.id))
+    async with change_property(stay.scope) as scope:
+        for room in {stay.reservation, *stay.rooms}:
+            await session.refresh(room)
+        yield scope, await load_linked_stay(context, session, stay.page, stay.token)

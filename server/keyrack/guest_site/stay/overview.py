@@ -1,0 +1,143 @@
+"""The guest's main page. Its template gets only values that a forwarded link may reveal."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, time
+from enum import StrEnum
+from urllib.parse import urlencode
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from starlette.responses import HTMLResponse
+
+from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.properties.host_profile import load_host_profile
+from keyrack.core.dates import ONE_DAY
+from keyrack.guest_site.stay.linked_stay import LinkedStay
+from keyrack.guest_site.stay.party import Party, load_party, split_booker_name
+from keyrack.guest_site.stay.payment import has_bill, load_payment
+from keyrack.models.channels import BookingSite
+from keyrack.models.history import HistoryAction, HistoryEntry
+from keyrack.models.reservations import EXPECTED_STATUSES, Reservation, ReservationStatus
+from keyrack.reports.reservations.detail import load_details
+from keyrack.reports.reservations.schemas import ReservationDetail
+from keyrack.reservations.online_check_in.submissions import is_check_in_open
+
+MAP_URL = "https://www.google.com/maps/search/"
+
+
+class StayState(StrEnum):
+    """A status as the guest reads it."""
+
+    REQUESTED = "requested"
+    HELD = "held"
+    CONFIRMED = "confirmed"
+    STAYING = "staying"
+    ENDED = "ended"
+    DECLINED = "declined"
+    EXPIRED = "expired"
+    CANCELLED = "cancelled"
+
+
+@dataclass(frozen=True)
+class RoomView:
+    reference: str
+    unit_name: str
+    arrival: date
+    departure: date
+    arrival_time: time | None
+    adults: int
+    children: int
+    state: StayState
+    # None while online check-in is closed.
+    party: Party | None
+    bill_url: str | None
+
+
+async def find_state(scope: PropertyScope, detail: ReservationDetail) -> StayState:
+    is_from_website = detail.channel_kind == BookingSite.WEBSITE
+    match detail.status:
+        case ReservationStatus.TENTATIVE:
+            return StayState.REQUESTED if is_from_website else StayState.HELD
+        case ReservationStatus.CONFIRMED if scope.get_today() <= detail.departure:
+            return StayState.CONFIRMED
+        case ReservationStatus.CHECKED_IN:
+            return StayState.STAYING
+        case ReservationStatus.CANCELLED if detail.hold_until:
+            if await has_expired(scope, detail):
+                return StayState.EXPIRED
+            return StayState.DECLINED if is_from_website else StayState.CANCELLED
+        case _:
+            return StayState.CANCELLED if detail.is_cancelled else StayState.ENDED
+
+
+async def has_expired(scope: PropertyScope, detail: ReservationDetail) -> bool:
+    query = select(HistoryEntry.details).filter_by(
+        reservation_id=detail.id, action=HistoryAction.CANCELLED
+    )
+    return any(item.get("kind") == "expiry" for item in await scope.session.scalars(query))
+
+
+async def build_room_view(
+    stay: LinkedStay, room: Reservation, detail: ReservationDetail
+) -> RoomView:
+    is_open = is_check_in_open(room, stay.scope.get_today())
+    unit_names = [segment.unit_name for segment in detail.segments] or [detail.unit_name]
+    return RoomView(
+        reference=room.reference,
+        unit_name=", ".join(dict.fromkeys(unit_names)),
+        arrival=room.arrival,
+        departure=room.actual_departure or room.departure,
+        arrival_time=room.arrival_time,
+        adults=room.adults,
+        children=room.children,
+        state=await find_state(stay.scope, detail),
+        party=await load_party(stay, room) if is_open else None,
+        bill_url=stay.build_url("/bill.pdf", room) if has_bill(room) else None,
+    )
+
+
+def choose_heading(view: RoomView, today: date) -> str:
+    """Return a key of the catalogue's `headings`."""
+    if view.state is not StayState.CONFIRMED:
+        return view.state
+    if view.arrival <= today:
+        return "today"
+    return "tomorrow" if view.arrival == today + ONE_DAY else "upcoming"
+
+
+def get_local_hold_end(stay: LinkedStay) -> datetime | None:
+    room = stay.rooms[0]
+    if room.status is not ReservationStatus.TENTATIVE or room.hold_until is None:
+        return None
+    return room.hold_until.astimezone(ZoneInfo(stay.scope.property.time_zone))
+
+
+async def render_overview(stay: LinkedStay, notice_name: str | None) -> HTMLResponse:
+    scope, main_room = stay.scope, stay.rooms[0]
+    details = await load_details(scope, stay.rooms)
+    views = [await build_room_view(stay, *item) for item in zip(stay.rooms, details, strict=True)]
+    profile = await load_host_profile(scope)
+    state = views[0].state
+    is_expected = main_room.status in EXPECTED_STATUSES and state is not StayState.ENDED
+    return stay.page.render_template(
+        "stay/overview.html",
+        rooms=views,
+        state=state,
+        heading=choose_heading(views[0], scope.get_today()),
+        first_name=split_booker_name(main_room)[0],
+        hold_end=get_local_hold_end(stay),
+        check_in_time=scope.property.check_in_time,
+        check_out_time=scope.property.check_out_time,
+        arrival_url=stay.build_url("/arrival") if is_expected else None,
+        payment=await load_payment(stay, details),
+        currency=main_room.currency,
+        has_other_payer=stay.has_other_payer,
+        address=profile.address,
+        map_url=f"{MAP_URL}?{urlencode({'api': 1, 'query': profile.address})}",
+        # They can hold a door code.
+        directions=profile.directions if is_check_in_open(main_room, scope.get_today()) else "",
+        phone=profile.phone,
+        phone_url="tel:" + "".join(item for item in profile.phone if item in "+0123456789"),
+        email=profile.reply_address,
+        notice_name=notice_name,
+    )

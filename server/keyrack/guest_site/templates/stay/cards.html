@@ -1,0 +1,92 @@
+{% from "icons.html" import icon %}
+{% set PILLS = {
+  "requested": ("amber", "hourglass"),
+  "held": ("amber", "hourglass"),
+  "confirmed": ("blue", "check"),
+  "staying": ("green", "bed"),
+  "ended": ("grey", "check"),
+  "declined": ("red", "close"),
+  "expired": ("grey", "clock"),
+  "cancelled": ("red", "close"),
+} %}
+
+{% macro room_summary(room) %}
+{% set tint, icon_name = PILLS[room.state] %}
+{% set has_times = room.state in ("requested", "held", "confirmed", "staying") %}
+<div class="room">
+  <div class="row">
+    <h2>{{ room.unit_name }}</h2>
+    <span class="pill {{ tint }}">{{ icon(icon_name) }}{{ t("stay.states." ~ room.state) }}</span>
+  </div>
+  <dl class="dates">
+    <div>
+      <dt>{{ t("stay.arrival") }}</dt>
+      <dd><strong>{{ translator.format_day(room.arrival) }}</strong></dd>
+      {% if has_times %}
+      <dd>{{ t("stay.expectedAt" if room.arrival_time else "stay.from", time=translator.format_time(room.arrival_time or check_in_time)) }}</dd>
+      {% endif %}
+    </div>
+    <div>
+      <dt>{{ t("stay.departure") }}</dt>
+      <dd><strong>{{ translator.format_day(room.departure) }}</strong></dd>
+      {% if has_times %}<dd>{{ t("stay.until", time=translator.format_time(check_out_time)) }}</dd>{% endif %}
+    </div>
+  </dl>
+  <p class="secondary facts">
+    {{ t("site.nights", count=(room.departure - room.arrival).days) }} ·
+    {{ translator.format_party(room.adults, room.children) }} ·
+    <span>{{ room.reference }}</span>
+    {% if rooms | length > 1 and room.bill_url %} · <a href="{{ room.bill_url }}">{{ t("stay.tiles.bill") }}</a>{% endif %}
+  </p>
+</div>
+{% endmacro %}
+
+{% macro progress_bar(done_count, total_count) %}
+<div class="progress" aria-hidden="true">
+  {% for index in range(total_count) %}<span{% if index < done_count %} class="done"{% endif %}></span>{% endfor %}
+</div>
+{% endmacro %}
+
+{% macro party_list(room, is_primary) %}
+{% set party = room.party %}
+{% set entered_count = party.entered_guests | length %}
+<section class="card stack">
+  <div class="row">
+    <h2>{{ t("stay.checkIn.title") }}{% if rooms | length > 1 %} · {{ room.unit_name }}{% endif %}</h2>
+    <strong class="facts">{{ t("stay.checkIn.progress", entered=entered_count, count=party.size) }}</strong>
+  </div>
+  {{ progress_bar(entered_count, party.size) }}
+  <ul class="people">
+    {% for guest in party.entered_guests %}
+    <li>
+      <span class="mark done">{{ icon("check") }}</span>
+      <span class="name">{{ guest.name }}</span>
+      {% if guest.edit_url %}
+      <a href="{{ guest.edit_url }}">{{ t("stay.checkIn.change") }}<span class="visually-hidden">: {{ guest.name }}</span></a>
+      {% else %}
+      <span class="caption">{{ t("stay.checkIn.done") }}</span>
+      {% endif %}
+    </li>
+    {% endfor %}
+    {% for kind in party.missing_kinds %}
+    <li>
+      <span class="mark"></span>
+      <span class="name">{{ t("stay.checkIn.missing." ~ kind) }}</span>
+      <span class="missing">{{ t("stay.checkIn.detailsMissing") }}</span>
+    </li>
+    {% endfor %}
+  </ul>
+  {% if party.missing_kinds %}
+  <a class="button{{ '' if is_primary else ' outlined' }}" href="{{ party.add_url }}">
+    {{ t("stay.checkIn.add." ~ (party.missing_kinds[0] if entered_count else "first")) }}
+  </a>
+  {% elif party.add_url %}
+  <a class="button outlined" href="{{ party.add_url }}">{{ t("stay.checkIn.add.another") }}</a>
+  {% endif %}
+  {% if not entered_count %}
+  <p class="caption">{{ t("stay.checkIn.introduction") }}</p>
+  {% elif party.entered_guests[-1].edit_url and not party.missing_kinds %}
+  <p class="caption">{{ t("stay.checkIn.bringDocuments") }}</p>
+  {% endif %}
+</section>
+{% endmacro %}

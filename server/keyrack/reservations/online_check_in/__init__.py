@@ -1,0 +1,1 @@
+"""Guests enter their details on their own page, and the desk accepts them."""
