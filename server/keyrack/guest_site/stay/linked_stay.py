@@ -15,6 +15,7 @@ from keyrack.guest_site.brand import load_brand
 from keyrack.guest_site.rendering import Page
 from keyrack.models.properties import Property
 from keyrack.models.reservations import CANCELLED_STATUSES, Reservation, ReservationGroup
+from keyrack.reports.reservations.groups import find_payer
 from keyrack.reservations.commands.groups import load_members
 from keyrack.reservations.guest_language import load_guest_language
 from keyrack.reservations.guest_links import find_linked_reservation, is_link_expired
@@ -63,14 +64,11 @@ async def load_linked_stay(
         raise NotFoundError("The link is unknown, expired or revoked.")
 
     members = await load_group_members(scope, reservation)
-    # A rebooking takes over the payer's role, but is newer than the other members.
-    payer = members[0]
-    while successor := next((item for item in members if item.id == payer.rebooked_as_id), None):
-        payer = successor
-    rooms = list_own_rooms(reservation, members) if payer is reservation else [reservation]
+    payer = find_payer(members)
+    rooms = list_own_rooms(reservation, payer, members)
     language = await load_guest_language(session, reservation)
     branded_page = page.apply_brand(await load_brand(scope), language)
-    return LinkedStay(scope, branded_page, token, reservation, rooms, payer is not reservation)
+    return LinkedStay(scope, branded_page, token, reservation, rooms, payer not in rooms)
 
 
 async def load_group_members(
@@ -82,19 +80,24 @@ async def load_group_members(
     return await load_members(scope, group)
 
 
-def list_own_rooms(payer: Reservation, members: Sequence[Reservation]) -> list[Reservation]:
-    """Return the members that are booked in the name of `payer`. Those that take place are first."""
+def list_own_rooms(
+    reservation: Reservation, payer: Reservation, members: Sequence[Reservation]
+) -> list[Reservation]:
+    """Return `reservation`, the rest of its website order, and a payer's rooms in the same name."""
 
-    def has_same_booker(member: Reservation) -> bool:
+    def is_own_room(member: Reservation) -> bool:
+        order_id = reservation.booking_order_id
+        is_same_order = order_id is not None and member.booking_order_id == order_id
         return (
-            not payer.is_unnamed
-            and member.main_guest_name == payer.main_guest_name
-            and member.email in (None, payer.email)
+            (is_same_order or reservation is payer)
+            and not reservation.is_unnamed
+            and member.main_guest_name == reservation.main_guest_name
+            and member.email in (None, reservation.email)
             and member.rebooked_as_id is None
         )
 
-    others = [member for member in members if member is not payer and has_same_booker(member)]
-    return sorted([payer, *others], key=lambda room: room.status in CANCELLED_STATUSES)
+    others = [member for member in members if member is not reservation and is_own_room(member)]
+    return sorted([reservation, *others], key=lambda room: room.status in CANCELLED_STATUSES)
 
 
 @asynccontextmanager

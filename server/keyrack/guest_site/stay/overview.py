@@ -15,9 +15,8 @@ from keyrack.core.dates import ONE_DAY
 from keyrack.guest_site.stay.linked_stay import LinkedStay
 from keyrack.guest_site.stay.party import Party, load_party, split_booker_name
 from keyrack.guest_site.stay.payment import has_bill, load_payment
-from keyrack.models.channels import BookingSite
 from keyrack.models.history import HistoryAction, HistoryEntry
-from keyrack.models.reservations import EXPECTED_STATUSES, Reservation, ReservationStatus
+from keyrack.models.reservations import CANCELLED_STATUSES, EXPECTED_STATUSES, Reservation, ReservationStatus
 from keyrack.reports.reservations.detail import load_details
 from keyrack.reports.reservations.schemas import ReservationDetail
 from keyrack.reservations.online_check_in.submissions import is_check_in_open
@@ -53,26 +52,25 @@ class RoomView:
     bill_url: str | None
 
 
-async def find_state(scope: PropertyScope, detail: ReservationDetail) -> StayState:
-    is_from_website = detail.channel_kind == BookingSite.WEBSITE
-    match detail.status:
+async def find_state(scope: PropertyScope, room: Reservation) -> StayState:
+    match room.status:
         case ReservationStatus.TENTATIVE:
-            return StayState.REQUESTED if is_from_website else StayState.HELD
-        case ReservationStatus.CONFIRMED if scope.get_today() <= detail.departure:
+            return StayState.REQUESTED if room.is_booking_request else StayState.HELD
+        case ReservationStatus.CONFIRMED if scope.get_today() <= room.departure:
             return StayState.CONFIRMED
         case ReservationStatus.CHECKED_IN:
             return StayState.STAYING
-        case ReservationStatus.CANCELLED if detail.hold_until:
-            if await has_expired(scope, detail):
+        case ReservationStatus.CANCELLED if room.hold_until:
+            if await has_expired(scope, room):
                 return StayState.EXPIRED
-            return StayState.DECLINED if is_from_website else StayState.CANCELLED
+            return StayState.DECLINED if room.booking_order_id else StayState.CANCELLED
         case _:
-            return StayState.CANCELLED if detail.is_cancelled else StayState.ENDED
+            return StayState.CANCELLED if room.status in CANCELLED_STATUSES else StayState.ENDED
 
 
-async def has_expired(scope: PropertyScope, detail: ReservationDetail) -> bool:
+async def has_expired(scope: PropertyScope, room: Reservation) -> bool:
     query = select(HistoryEntry.details).filter_by(
-        reservation_id=detail.id, action=HistoryAction.CANCELLED
+        reservation_id=room.id, action=HistoryAction.CANCELLED
     )
     return any(item.get("kind") == "expiry" for item in await scope.session.scalars(query))
 
@@ -90,7 +88,7 @@ async def build_room_view(
         arrival_time=room.arrival_time,
         adults=room.adults,
         children=room.children,
-        state=await find_state(stay.scope, detail),
+        state=await find_state(stay.scope, room),
         party=await load_party(stay, room) if is_open else None,
         bill_url=stay.build_url("/bill.pdf", room) if has_bill(room) else None,
     )
