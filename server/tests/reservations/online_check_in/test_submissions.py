@@ -1,0 +1,92 @@
+import pytest
+from sqlalchemy import select
+
+from keyrack.messaging.notifications.online_check_in import announce_idle_submissions
+from keyrack.models.guest_submissions import GuestSubmission
+from keyrack.reservations.online_check_in.submissions import delete_obsolete_submissions
+from tests.support.notifications import list_kinds
+from tests.support.stay_page import (
+    create_family_stay,
+    create_link,
+    list_submissions,
+    post_guest_form,
+    submit_family,
+    submit_guest,
+)
+
+
+@pytest.fixture
+def reservation(hotel):
+    return create_family_stay(hotel)
+
+
+def count_notifications(hotel):
+    return list_kinds(hotel.owner).count("online_check_in")
+
+
+def test_details_are_stored_encrypted(hotel, reservation, database):
+    submit_guest(hotel, reservation)
+
+    stored_row = repr(database.execute(select(GuestSubmission.__table__)).one())
+
+    assert not any(value in stored_row for value in ("Hoffmann", "C01X00T47", "1988-03-14"))
+
+
+def test_complete_party_is_announced_at_once(hotel, reservation):
+    submit_family(hotel, reservation)
+
+    assert count_notifications(hotel) == 1
+
+
+def test_arrival_time_of_a_check_in_sends_no_second_notification(hotel, http_client, reservation):
+    submit_family(hotel, reservation)
+
+    http_client.post(f"{create_link(hotel, reservation)}/arrival", data={"arrival_time": "18:30"})
+
+    assert list_kinds(hotel.owner) == ["online_check_in", "new"]
+
+
+def test_incomplete_party_is_announced_once_after_ten_minutes(hotel, reservation, clock, run_job):
+    submit_guest(hotel, reservation)
+
+    counts = []
+    for minutes in (9, 1, 10):
+        clock.advance_time(minutes=minutes)
+        run_job(announce_idle_submissions)
+        counts.append(count_notifications(hotel))
+
+    assert counts == [0, 1, 1]
+
+
+def test_correction_is_not_announced(hotel, reservation, clock, run_job):
+    submission = submit_family(hotel, reservation)[0]
+
+    post_guest_form(hotel, create_link(hotel, reservation), submission["id"], first_name="Helena")
+    clock.advance_time(minutes=10)
+    run_job(announce_idle_submissions)
+
+    assert count_notifications(hotel) == 1
+
+
+@pytest.mark.parametrize(
+    ("time", "expected_count"), [("2027-06-12T23:59+02:00", 1), ("2027-06-14T03:00+02:00", 0)]
+)
+def test_submission_is_deleted_after_the_stay(
+    hotel, reservation, clock, run_job, database, time, expected_count
+):
+    submit_guest(hotel, reservation)
+    clock.set_time(time)
+
+    run_job(delete_obsolete_submissions)
+
+    assert len(database.scalars(select(GuestSubmission.id)).all()) == expected_count
+    assert hotel.reload_reservation(reservation)["submittedGuestCount"] == expected_count
+
+
+def test_submission_of_a_cancelled_stay_is_deleted(hotel, reservation, run_job):
+    submit_guest(hotel, reservation)
+    hotel.apply_action(reservation, "cancel")
+
+    run_job(delete_obsolete_submissions)
+
+    assert list_submissions(hotel, reservation) == []
