@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import read_body
+from tests.support.feeds import build_airbnb_stay, connect_feed, load_only_reservation
 from tests.support.guest_pages import parse_page, read_form_errors, read_page_text
 from tests.support.notifications import list_kinds
 from tests.support.stay_page import (
@@ -205,3 +206,14 @@ def test_desk_is_told_of_an_arrival_time(hotel, http_client, path):
     post_arrival_time(http_client, path, "23:30")
 
     assert list_kinds(hotel.owner) == ["modified", "new"]
+
+
+def test_feed_stay_takes_as_many_guests_as_its_unit(hotel):
+    connect_feed(hotel).sync_events(build_airbnb_stay())
+    reservation = load_only_reservation(hotel)
+    path = create_link(hotel, reservation)
+
+    for fields in FAMILY_FORMS:
+        post_guest_form(hotel, path, **fields)
+
+    assert (reservation["adults"], len(list_submissions(hotel, reservation))) == (1, 2)
