@@ -30,9 +30,12 @@ from keyrack.api import (
     exports,
     extras,
     feed_events,
+    guest_links,
     guest_messages,
+    guest_submissions,
     guests,
     health,
+    host_profile,
     housekeeping,
     imports,
     live_updates,
@@ -48,7 +51,9 @@ from keyrack.api import (
     reservations,
     scanner,
     settlements,
+    site_assets,
     statistics,
+    stay_page,
     team,
     tourist_tax,
     unit_groups,
@@ -83,6 +88,7 @@ from keyrack.messaging.live_updates.listener import BroadcastListener
 from keyrack.messaging.notifications.arrivals import announce_arrivals
 from keyrack.messaging.notifications.fallback_mail import queue_fallback_mail
 from keyrack.messaging.notifications.inbox import delete_old_notifications
+from keyrack.messaging.notifications.online_check_in import announce_idle_submissions
 from keyrack.messaging.notifications.options import process_due_options
 from keyrack.messaging.notifications.sending import notify_reservation_change
 from keyrack.reservations.commands.check_out import discard_obsolete_snapshot
@@ -90,6 +96,7 @@ from keyrack.reservations.commands.options import confirm_paid_option, limit_hol
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.history import record_bill_history, record_reservation_history
 from keyrack.reservations.housekeeping.changes import update_cleaning_status
+from keyrack.reservations.online_check_in.submissions import delete_obsolete_submissions
 
 # An upload route sets its own `max_body_size`.
 MAX_BODY_SIZE_BYTES = 256 * 1024
@@ -119,8 +126,11 @@ ROUTERS = [
     extras.router,
     feed_events.router,
     guest_messages.router,
+    guest_links.router,
+    guest_submissions.router,
     guests.router,
     health.router,
+    host_profile.router,
     housekeeping.router,
     imports.router,
     live_updates.router,
@@ -132,7 +142,10 @@ ROUTERS = [
     registration.router,
     scanner.router,
     settlements.router,
+    site_assets.logo_router,
+    site_assets.static_router,
     statistics.router,
+    stay_page.router,
     team.router,
     tourist_tax.router,
     reservation_groups.router,
@@ -150,8 +163,10 @@ JOBS = [
     Job(stop_restored_accounts, timedelta(seconds=30)),
     Job(announce_arrivals, timedelta(seconds=30)),
     Job(renew_confirmations, timedelta(minutes=1)),
+    Job(announce_idle_submissions, timedelta(minutes=1)),
     Job(delete_orphaned_files, timedelta(minutes=5)),
     Job(delete_expired_rows, timedelta(hours=1)),
+    Job(delete_obsolete_submissions, timedelta(hours=1)),
     Job(delete_old_notifications, timedelta(hours=1)),
 ]
 

@@ -10,7 +10,7 @@ from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import allow_omitted_fields, build_input
 from keyrack.core.errors import VersionConflictError
-from keyrack.core.fields import BlankAsNone, CountryCode, Name, limit_line
+from keyrack.core.fields import BlankAsNone, CountryCode, DocumentNumber, Name
 from keyrack.core.schemas import Schema
 from keyrack.models.guests import (
     DocumentKind,
@@ -24,8 +24,6 @@ from keyrack.reservations.commands import guests
 from keyrack.reservations.commands.guests import GuestInput
 
 router = APIRouter(prefix="/guests", tags=["guests"], route_class=IdempotentRoute)
-
-DocumentNumber = Annotated[str, limit_line(40)]
 
 
 class GuestFields(Schema):

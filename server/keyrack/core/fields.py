@@ -64,6 +64,7 @@ BlankAsNone = BeforeValidator(convert_blank_to_none)
 
 Name = Annotated[str, limit_line(100)]
 Phone = Annotated[str, limit_line(40)]
+DocumentNumber = Annotated[str, limit_line(40)]
 Note = Annotated[str, limit_text(2000)]
 Reason = Annotated[str, limit_line(200)]
 ShortNote = Annotated[str, limit_text(200)]

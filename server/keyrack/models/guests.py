@@ -113,6 +113,7 @@ class Guest(PropertyRecord):
     registration_due_at: Mapped[datetime | None]
     # Null follows the guest's age.
     tax_category: Mapped[int | None]
+    is_added_online: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Counts the edits of the person and the document. Registration and `tax_category` keep it.
     version: Mapped[int] = mapped_column(server_default="1")
     created_at: Mapped[datetime]

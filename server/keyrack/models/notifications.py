@@ -18,6 +18,7 @@ class NotificationKind(StrEnum):
     MODIFIED = "modified"
     CANCELLED = "cancelled"
     ARRIVAL_TODAY = "arrival_today"
+    ONLINE_CHECK_IN = "online_check_in"
     OPTION_ENDING = "option_ending"
     OPTION_ENDED = "option_ended"
     MESSAGE_FAILED = "message_failed"

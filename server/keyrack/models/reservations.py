@@ -114,6 +114,12 @@ class Reservation(PropertyRecord):
         ),
         Index(None, "property_id", "departure", postgresql_where="listed_guest_count > 0"),
         Index(
+            "reservation_submitted_guests_idx",
+            "property_id",
+            "arrival",
+            postgresql_where="submitted_guest_count > 0",
+        ),
+        Index(
             None,
             "property_id",
             "external_reference",
@@ -240,6 +246,8 @@ class Reservation(PropertyRecord):
     created_at: Mapped[datetime.datetime]
     updated_at: Mapped[datetime.datetime]
     listed_guest_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    # The count of its GuestSubmission rows.
+    submitted_guest_count: Mapped[int] = mapped_column(default=0, server_default="0")
     # The names of the listed guests, copied here so that one index serves the search.
     guest_names: Mapped[str] = mapped_column(server_default="")
     search_text: Mapped[str] = mapped_column(

@@ -29,6 +29,7 @@ class GuestIdentity(Schema):
     nationality: str
     document_type: DocumentType
     document_kind: DocumentKind | None
+    is_added_online: bool = Field(description="The desk has accepted the guest's own entry.")
     is_reported: bool = Field(description="eTurizem may hold the guest, so a removal is sent too.")
     registration_status: RegistrationStatus
     registration_pending: bool = Field(description="True while an attempt is queued or running.")

@@ -107,8 +107,7 @@ def test_unknown_expired_and_revoked_links_look_the_same(hotel, reservation):
     revoke_link(hotel, reservation)
 
     unknown, expired, revoked = (
-        describe_response(get_page(hotel, path))
-        for path in ("/stay/ž", expired_path, revoked_path)
+        describe_response(get_page(hotel, path)) for path in ("/stay/ž", expired_path, revoked_path)
     )
 
     assert unknown[0] == 404

@@ -13,6 +13,7 @@ AGE_7_TO_18 = 11
 PARTIAL_PAYMENT = 15
 HALF_RATE_CATEGORIES = (AGE_7_TO_18, 12, 14)
 
+ADULT_AGE = 18
 TEMPORARY_WORKER_TAXED_NIGHT_COUNT = 30
 
 
@@ -22,14 +23,18 @@ def resolve_category(chosen_category: int | None, birth_date: date, arrival: dat
 
 
 def get_age_category(birth_date: date, arrival: date) -> int:
-    is_before_birthday = (arrival.month, arrival.day) < (birth_date.month, birth_date.day)
-    return categorize_age(arrival.year - birth_date.year - is_before_birthday)
+    return categorize_age(calculate_age(birth_date, arrival))
+
+
+def calculate_age(birth_date: date, day: date) -> int:
+    is_before_birthday = (day.month, day.day) < (birth_date.month, birth_date.day)
+    return day.year - birth_date.year - is_before_birthday
 
 
 def categorize_age(age: int) -> int:
     if age < 7:
         return CHILD_UNDER_7
-    return AGE_7_TO_18 if age < 18 else NO_EXEMPTION
+    return AGE_7_TO_18 if age < ADULT_AGE else NO_EXEMPTION
 
 
 def get_payable_pct(category: int, night_index: int, partial_pct: int) -> int:

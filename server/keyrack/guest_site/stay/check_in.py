@@ -36,7 +36,9 @@ class GuestStep:
     submission: GuestSubmission | None
 
     def read_stored_details(self) -> GuestInput | None:
-        return self.submission and submissions.decrypt_details(self.stay.scope, self.submission)
+        if self.submission is None:
+            return None
+        return submissions.decrypt_details(self.stay.scope, self.submission)
 
 
 async def find_step(
@@ -159,7 +161,9 @@ def show_arrival_form(stay: LinkedStay, *, is_previous_saved: bool) -> Response:
     options = [format_time(value) for value in dict.fromkeys([*ARRIVAL_TIMES, *stored_times])]
     return stay.page.render_template(
         "stay/arrival.html",
-        form=FormState({"arrival_time": format_time(value) for value in stored_times}),
+        form=FormState(
+            {"arrival_time": format_time(room.arrival_time)} if room.arrival_time else {}
+        ),
         options=[(option, option) for option in options],
         arrival=room.arrival,
         check_in_time=stay.scope.property.check_in_time,

@@ -58,10 +58,13 @@ async def load_linked_stay(
     context: AppContext, session: AsyncSession, page: Page, token: str
 ) -> LinkedStay:
     reservation = await find_linked_reservation(context, session, token)
-    property = reservation and await session.get(Property, reservation.property_id)
-    scope = property and PropertyScope(context, session, property)
-    if not reservation or not scope or is_link_expired(reservation, scope.get_today()):
-        raise NotFoundError("The link is unknown, expired or revoked.")
+    if reservation is None:
+        raise NotFoundError("The link is unknown or revoked.")
+    scope = PropertyScope(
+        context, session, await session.get_one(Property, reservation.property_id)
+    )
+    if is_link_expired(reservation, scope.get_today()):
+        raise NotFoundError("The link has expired.")
 
     members = await load_group_members(scope, reservation)
     payer = find_payer(members)

@@ -16,7 +16,12 @@ from keyrack.guest_site.stay.linked_stay import LinkedStay
 from keyrack.guest_site.stay.party import Party, load_party, split_booker_name
 from keyrack.guest_site.stay.payment import has_bill, load_payment
 from keyrack.models.history import HistoryAction, HistoryEntry
-from keyrack.models.reservations import CANCELLED_STATUSES, EXPECTED_STATUSES, Reservation, ReservationStatus
+from keyrack.models.reservations import (
+    CANCELLED_STATUSES,
+    EXPECTED_STATUSES,
+    Reservation,
+    ReservationStatus,
+)
 from keyrack.reports.reservations.detail import load_details
 from keyrack.reports.reservations.schemas import ReservationDetail
 from keyrack.reservations.online_check_in.submissions import is_check_in_open

@@ -10,7 +10,7 @@ from pydantic import Field
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.money import sum_amounts
 from keyrack.core.schemas import Schema
-from keyrack.models.reservations import ReservationGroup
+from keyrack.models.reservations import Reservation, ReservationGroup
 from keyrack.reports.reservations.detail import load_details
 from keyrack.reports.reservations.schemas import ReservationDetail
 from keyrack.reservations.commands.groups import load_members
@@ -48,7 +48,7 @@ async def load_group_detail(scope: PropertyScope, group: ReservationGroup) -> Gr
     )
 
 
-def find_payer(members: Sequence[ReservationDetail]) -> ReservationDetail:
+def find_payer[Member: (Reservation, ReservationDetail)](members: Sequence[Member]) -> Member:
     """Return the first of `members`, or the rebooking that has taken over its bill details."""
     members_by_id = {member.id: member for member in members}
     payer = members[0]

@@ -70,6 +70,7 @@ class ReservationSummary(Schema):
     is_cancelled: bool = Field(description="The status is `cancelled` or `no_show`.")
     hold_until: datetime | None = Field(description="Set for an option that was never confirmed.")
     requested_deposit: Decimal | None
+    submitted_guest_count: int = Field(description="Online check-ins that await acceptance.")
     nights_released: bool
     version: int
     created_at: datetime

@@ -46,6 +46,10 @@ class GuestInput:
     document_number: str | None = field(repr=False)
 
     @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}"
+
+    @property
     def has_document(self) -> bool:
         return not (
             self.document_type is DocumentType.OTHER
@@ -125,13 +129,21 @@ def read_guest_input(scope: PropertyScope, guest: Guest) -> GuestInput:
     )
 
 
-def apply_guest_input(scope: PropertyScope, guest: Guest, values: GuestInput) -> None:
-    if not MIN_BIRTH_DATE <= values.birth_date <= scope.get_today():
+def is_valid_birth_date(birth_date: date, today: date) -> bool:
+    return MIN_BIRTH_DATE <= birth_date <= today
+
+
+def validate_guest_input(scope: PropertyScope, values: GuestInput) -> None:
+    if not is_valid_birth_date(values.birth_date, scope.get_today()):
         raise InvalidFieldError(
             "birthDate", "invalid_birth_date", f"birthDate must be from {MIN_BIRTH_DATE} to today."
         )
     if values.has_document and not values.document_number:
         raise InvalidFieldError("documentNumber", "required", "documentNumber is required.")
+
+
+def apply_guest_input(scope: PropertyScope, guest: Guest, values: GuestInput) -> None:
+    validate_guest_input(scope, values)
     document_number = values.document_number or ""
     for name in UNENCRYPTED_FIELDS:
         setattr(guest, name, getattr(values, name))

@@ -15,6 +15,8 @@ from keyrack.inventory.channels import load_channel
 from keyrack.inventory.nights import load_allocation, write_allocation
 from keyrack.models.bill_documents import BillDetails
 from keyrack.models.feeds import FeedEvent
+from keyrack.models.guest_site import GuestLink
+from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.guests import Guest
 from keyrack.models.history import HistoryAction
 from keyrack.models.imports import ImportedRow
@@ -42,9 +44,10 @@ COPIED_FIELDS = (
     "channel_collects",
 )
 # The rows that move to the new reservation, and the values that the old one has without them.
-MOVED_MODELS = (Guest, Payment, BillDetails, FeedEvent, ImportedRow)
+MOVED_MODELS = (Guest, GuestLink, GuestSubmission, Payment, BillDetails, FeedEvent, ImportedRow)
 EMPTIED_FIELDS = {
     "listed_guest_count": 0,
+    "submitted_guest_count": 0,
     "guest_names": "",
     "paid_amount": Decimal(0),
     "channel_paid_amount": Decimal(0),

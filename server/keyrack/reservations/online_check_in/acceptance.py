@@ -1,10 +1,9 @@
 """Moves submissions to the guest list, from which eTurizem is told."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import replace
 from uuid import UUID
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.accounts.access.scope import LockedScope
 from keyrack.billing.tourist_tax.categories import ADULT_AGE, calculate_age
 from keyrack.core.errors import ApiError
 from keyrack.inventory.availability import has_capacity
@@ -50,7 +49,7 @@ def require_version(submission_id: UUID, stored_version: int | None, version: in
 async def accept_submissions(
     scope: LockedScope, reservation: Reservation, versions_by_id: Mapping[UUID, int]
 ) -> None:
-    """Accept exactly the versions that the desk has compared. A listed person is not added twice."""
+    """Accept only the versions that the desk has compared. A listed person is not added twice."""
     submissions = await list_submissions(scope, reservation)
     stored_versions = {submission.id: submission.version for submission in submissions}
     for submission_id, version in versions_by_id.items():

@@ -5,7 +5,10 @@ from tests.support.stay_page import GUEST_FORM, create_link, submit_guest
 def build_request(hotel, **options):
     reservation = hotel.create_reservation()
     token = create_link(hotel, reservation).removeprefix("/stay/")
-    return {"path_params": {"token": token, "id": submit_guest(hotel, reservation)["id"]}, **options}
+    return {
+        "path_params": {"token": token, "id": submit_guest(hotel, reservation)["id"]},
+        **options,
+    }
 
 
 ACCESS_CASES = [

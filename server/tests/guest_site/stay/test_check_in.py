@@ -44,7 +44,9 @@ def post_arrival_time(http_client, path, value):
 def test_first_form_proposes_the_booker(hotel):
     reservation = hotel.create_reservation(mainGuestName="Tom de Vries", guestCountry="NL")
 
-    values = read_form_values(get_page(hotel, f"{create_link(hotel, reservation)}/guests/{uuid4()}"))
+    values = read_form_values(
+        get_page(hotel, f"{create_link(hotel, reservation)}/guests/{uuid4()}")
+    )
 
     names = ("first_name", "last_name", "nationality")
     assert [values[name] for name in names] == ["Tom", "de Vries", "NL"]
@@ -63,7 +65,9 @@ def test_next_form_proposes_what_a_family_shares(hotel, path):
 def test_last_guest_leads_to_the_arrival_time(hotel, path):
     post_guest_form(hotel, path)
 
-    assert "When will you arrive?" in read_page_text(post_guest_form(hotel, path, **FAMILY_FORMS[1]))
+    assert "When will you arrive?" in read_page_text(
+        post_guest_form(hotel, path, **FAMILY_FORMS[1])
+    )
 
 
 def test_page_lists_who_is_missing(hotel):
