@@ -100,6 +100,9 @@ async def build_copy(
     reservation = build_reservation(scope, values, channel, allocation, original.total_price)
     for name in COPIED_FIELDS:
         setattr(reservation, name, getattr(original, name))
+    # An option that ended was never sold, so its copy is booked today.
+    if original.hold_until is None:
+        reservation.booked_on = original.booked_on
     await replace_used_references(scope, [reservation])
     return reservation
 
