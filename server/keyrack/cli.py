@@ -12,7 +12,7 @@ from keyrack.core.database import check_database_connection, create_blocking_eng
 from keyrack.core.encryption import Cipher
 from keyrack.core.errors import StartupError
 from keyrack.core.logs import LOG_CONFIG
-from keyrack.core.settings import Settings, load_settings
+from keyrack.core.settings import Settings, check_production_settings, load_settings
 from keyrack.main import build_api
 from keyrack.messaging.live_updates.schemas import MAX_CLIENT_MESSAGE_SIZE_BYTES
 from keyrack.migrations.runner import check_database_version, migrate_database
@@ -21,6 +21,8 @@ from keyrack.models.guests import Guest
 # Android's HTTP client reuses a connection unchecked for 10 seconds, and cannot resend a file.
 # With uvicorn's default of 5 seconds, an upload could be sent on a closed connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# After SIGTERM, requests that run longer, such as a stalled upload, are cancelled and rolled back.
+SHUTDOWN_TIMEOUT_SECONDS = 15
 
 
 def check_encryption_key(settings: Settings) -> None:
@@ -43,6 +45,7 @@ def run_migrations(_arguments: argparse.Namespace) -> None:
 
 def run_server(arguments: argparse.Namespace) -> None:
     settings = load_settings()
+    check_production_settings(settings)
     database_url = settings.database_url.get_secret_value()
     check_database_connection(database_url)
     check_database_version(database_url)
@@ -56,6 +59,7 @@ def run_server(arguments: argparse.Namespace) -> None:
         # The default of 5 seconds kills a worker that is still importing on a busy machine.
         timeout_worker_healthcheck=60,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         log_config=LOG_CONFIG,
         # RequestLogMiddleware replaces the access log, which would record URLs.
         access_log=False,

@@ -6,15 +6,21 @@ from tests.support.settings import ENCRYPTION_KEY, SECRET_KEY
 
 
 @pytest.fixture
-def run_command(monkeypatch, database_url):
+def run_command(monkeypatch, database_url, tmp_path):
     def run_with_environment(command, **overrides):
         environment = {
             "DATABASE_URL": database_url,
             "SECRET_KEY": SECRET_KEY,
             "ENCRYPTION_KEY": ENCRYPTION_KEY,
+            "PUBLIC_URL": "https://keyrack.example",
+            "SMTP_URL": "smtp://mail.example",
+            "STORAGE_DIRECTORY": str(tmp_path),
         }
         for name, value in (environment | overrides).items():
-            monkeypatch.setenv(name, value)
+            if value is None:
+                monkeypatch.delenv(name, raising=False)
+            else:
+                monkeypatch.setenv(name, value)
         monkeypatch.setattr("sys.argv", ["keyrack", command])
         main()
 
@@ -32,6 +38,23 @@ def test_unreachable_database_stops_with_one_line_naming_setting(run_command, bo
 @pytest.mark.parametrize("value", ["", "changeme", "a" * 64])
 def test_weak_secret_stops_with_its_name(run_command, name, value):
     with pytest.raises(SystemExit, match=name):
+        run_command("serve", **{name: value})
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("PUBLIC_URL", None),
+        ("PUBLIC_URL", "http://localhost:8000"),
+        ("PUBLIC_URL", "http://[::1]"),
+        ("SMTP_URL", None),
+        ("STORAGE_DIRECTORY", None),
+        ("STORAGE_DIRECTORY", "storage"),
+        ("STORAGE_DIRECTORY", f"{__file__}/storage"),
+    ],
+)
+def test_serve_names_a_setting_that_would_fail_silently(run_command, name, value):
+    with pytest.raises(SystemExit, match=f"Invalid settings: {name}: expected"):
         run_command("serve", **{name: value})
 
 

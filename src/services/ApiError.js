@@ -19,7 +19,7 @@ export class ApiError extends Error {
 }
 
 export function convertAxiosError({ response, message }) {
-  if (!response || response.status >= 500) {
+  if (!response || (response.status >= 500 && response.data?.code !== 'storage_full')) {
     return new ApiError(response?.status ?? null, { code: 'unreachable', message });
   }
   // A proxy or a captive portal can answer with a body that is not an API error.

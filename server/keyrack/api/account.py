@@ -12,6 +12,7 @@ from keyrack.accounts.users.schemas import (
 )
 from keyrack.api.common.access import SignedInCaller
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.workloads import SLOW_WRITE
 
 router = APIRouter(prefix="/account", tags=["account"], route_class=IdempotentRoute)
 
@@ -51,7 +52,7 @@ async def preview_account_deletion(caller: SignedInCaller) -> AccountDeletionPre
     return await deletion.preview_account_deletion(caller)
 
 
-@router.post("/deletion", status_code=204)
+@router.post("/deletion", status_code=204, dependencies=[SLOW_WRITE])
 async def delete_account(body: AccountDeletionRequest, caller: SignedInCaller) -> None:
     """Delete the caller, and every property of theirs that has no other owner."""
     await deletion.delete_account(caller, body.current_password)

@@ -8,6 +8,7 @@ from pydantic import Field
 from keyrack.api.common.access import CanEditReservations, CanViewInventory
 from keyrack.api.common.bookings import ChildAges
 from keyrack.api.common.dependencies import RecordId
+from keyrack.api.common.workloads import COMPUTATION
 from keyrack.core.fields import (
     CalendarDate,
 )
@@ -132,7 +133,7 @@ async def get_surcharges(
     return await propose_surcharges(scope, query.unit_id, get_range(query), party, query.channel_id)
 
 
-@router.get("/availability/alternatives")
+@router.get("/availability/alternatives", dependencies=[COMPUTATION])
 async def list_alternatives(
     query: Annotated[AlternativeQuery, Query()], access: CanEditReservations
 ) -> ItemList[Alternative]:

@@ -11,6 +11,7 @@ from keyrack.api.common.access import CanEditReservations, CanManageProperty, Ca
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import build_input
+from keyrack.api.common.workloads import COMPUTATION
 from keyrack.billing import documents
 from keyrack.billing.charges.building import NO_VAT_PCT
 from keyrack.billing.documents import BillDetailsInput, BillingProfileInput
@@ -94,7 +95,7 @@ async def update_billing_profile(body: BillingProfileUpdate, access: CanManagePr
 @router.put(
     "/billing-profile/logo",
     status_code=204,
-    dependencies=[RUN_ONCE],
+    dependencies=[COMPUTATION, RUN_ONCE],
     max_body_size=MAX_LOGO_FILE_SIZE_BYTES,
 )
 async def store_logo(property_id: PropertyId, file: UploadFile, access: CanManageProperty) -> None:
@@ -128,14 +129,16 @@ async def update_bill_details(
         documents.save_bill_details(scope, details, build_input(BillDetailsInput, body, details))
 
 
-@router.get("/reservations/{id}/bill.pdf", response_class=PdfResponse)
+@router.get("/reservations/{id}/bill.pdf", response_class=PdfResponse, dependencies=[COMPUTATION])
 async def get_bill_pdf(
     reservation_id: RecordId, query: Annotated[BillQuery, Query()], access: CanViewReservations
 ) -> PdfResponse:
     return await build_pdf_response(access, reservation_id, query.language, None)
 
 
-@router.get("/reservations/{id}/pro-forma.pdf", response_class=PdfResponse)
+@router.get(
+    "/reservations/{id}/pro-forma.pdf", response_class=PdfResponse, dependencies=[COMPUTATION]
+)
 async def get_pro_forma_pdf(
     reservation_id: RecordId, query: Annotated[ProFormaQuery, Query()], access: CanViewReservations
 ) -> PdfResponse:
@@ -143,7 +146,9 @@ async def get_pro_forma_pdf(
     return await build_pdf_response(access, reservation_id, query.language, pro_forma)
 
 
-@router.get("/reservation-groups/{id}/bill.pdf", response_class=PdfResponse)
+@router.get(
+    "/reservation-groups/{id}/bill.pdf", response_class=PdfResponse, dependencies=[COMPUTATION]
+)
 async def get_group_bill_pdf(
     group_id: RecordId, query: Annotated[BillQuery, Query()], access: CanViewReservations
 ) -> PdfResponse:

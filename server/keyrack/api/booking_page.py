@@ -9,6 +9,7 @@ from keyrack.api.common.access import CanManageProperty
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import allow_omitted_fields, build_input
+from keyrack.api.common.workloads import COMPUTATION
 from keyrack.core.fields import GuestLanguage, limit_text
 from keyrack.core.money import Percentage
 from keyrack.core.schemas import Schema
@@ -111,7 +112,12 @@ async def update_listing(unit_id: RecordId, body: ListingUpdate, access: CanMana
         await listings.update_listing(scope, unit, build_input(ListingInput, body))
 
 
-@router.post("/photos", status_code=201, max_body_size=photos.MAX_PHOTO_FILE_SIZE_BYTES)
+@router.post(
+    "/photos",
+    status_code=201,
+    max_body_size=photos.MAX_PHOTO_FILE_SIZE_BYTES,
+    dependencies=[COMPUTATION],
+)
 async def add_photo(
     property_id: PropertyId,
     file: UploadFile,

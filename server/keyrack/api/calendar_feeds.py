@@ -11,6 +11,7 @@ from keyrack.accounts.access.scope import LockedScope
 from keyrack.api.common.access import CanEditReservations, CanManageChannels
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.workloads import SLOW_WRITE
 from keyrack.core.fields import BlankAsNone, limit_line
 from keyrack.core.money import Percentage
 from keyrack.core.schemas import ItemList, Schema
@@ -67,7 +68,7 @@ async def create_feed(body: FeedCreate, access: CanManageChannels) -> FeedDetail
     return await responses.load_feed_detail(scope, feed.id)
 
 
-@router.post("/refresh", status_code=204)
+@router.post("/refresh", status_code=204, dependencies=[SLOW_WRITE])
 async def refresh_stale_feeds(
     property_id: PropertyId, access: CanEditReservations, background_tasks: BackgroundTasks
 ) -> None:
@@ -104,7 +105,7 @@ async def delete_feed(
         await disconnection.delete_feed(scope, feed, remove_stays=remove_stays)
 
 
-@router.post("/{id}/sync")
+@router.post("/{id}/sync", dependencies=[SLOW_WRITE])
 async def sync_feed(feed_id: RecordId, access: CanManageChannels) -> FeedDetail:
     """Poll the feed, and answer when that is done. A failed poll sets `errorCode`."""
     scope, feed = await access.load_record(CalendarFeed, feed_id)

@@ -2,6 +2,7 @@ from fastapi import APIRouter, Response
 
 from keyrack.api.common.access import CanViewRevenue
 from keyrack.api.common.dependencies import PropertyId, RequestPeriod
+from keyrack.api.common.workloads import FILE_TRANSFER
 from keyrack.api.statistics import SINGLE_SNAPSHOT
 from keyrack.core.fields import Language
 from keyrack.reports.exports import periods
@@ -15,7 +16,9 @@ class WorkbookResponse(Response):
     media_type = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 
-@router.get("/workbook.xlsx", response_class=WorkbookResponse, dependencies=[SINGLE_SNAPSHOT])
+@router.get(
+    "/workbook.xlsx", response_class=WorkbookResponse, dependencies=[FILE_TRANSFER, SINGLE_SNAPSHOT]
+)
 async def export_workbook(
     property_id: PropertyId,
     access: CanViewRevenue,
@@ -29,7 +32,7 @@ async def export_workbook(
     return WorkbookResponse(content, headers=headers)
 
 
-@router.get("/{kind}", response_class=CsvResponse)
+@router.get("/{kind}", response_class=CsvResponse, dependencies=[FILE_TRANSFER])
 async def export_period(
     kind: periods.ExportKind,
     property_id: PropertyId,

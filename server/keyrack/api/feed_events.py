@@ -10,6 +10,7 @@ from keyrack.api.common.access import (
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.reservations import DESCRIBE_OVERLAP, VersionedRequest, change_reservation
+from keyrack.api.common.workloads import COMPUTATION
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.integrations.icalendar import corrections
 from keyrack.integrations.icalendar.sync import double_bookings
@@ -41,7 +42,7 @@ async def list_double_bookings(
     return ItemList(items=await list_open_double_bookings(access.get_scope(property_id)))
 
 
-@router.get("/double-bookings/{id}/alternatives")
+@router.get("/double-bookings/{id}/alternatives", dependencies=[COMPUTATION])
 async def list_double_booking_alternatives(
     event_id: RecordId, access: CanEditReservations
 ) -> ItemList[Alternative]:

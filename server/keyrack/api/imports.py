@@ -6,6 +6,7 @@ from fastapi import APIRouter, File, UploadFile
 from keyrack.api.common.access import CanImportReservations
 from keyrack.api.common.dependencies import PropertyId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.workloads import FILE_TRANSFER
 from keyrack.integrations.imports import service
 from keyrack.integrations.imports.limits import MAX_FILE_SIZE_BYTES
 from keyrack.integrations.imports.progress import load_progress
@@ -24,7 +25,7 @@ MAX_FILE_NAME_LENGTH = 100
 router = APIRouter(prefix="/imports", tags=["imports"], route_class=IdempotentRoute)
 
 
-@router.post("/preview", max_body_size=MAX_BODY_SIZE_BYTES)
+@router.post("/preview", max_body_size=MAX_BODY_SIZE_BYTES, dependencies=[FILE_TRANSFER])
 async def preview_import(
     form: Annotated[ImportForm, File()], access: CanImportReservations
 ) -> ImportPreview:
@@ -33,7 +34,7 @@ async def preview_import(
     return await service.preview_import(scope, form.file.file, form.options or ImportOptions())
 
 
-@router.post("", max_body_size=MAX_BODY_SIZE_BYTES, dependencies=[RUN_ONCE])
+@router.post("", max_body_size=MAX_BODY_SIZE_BYTES, dependencies=[FILE_TRANSFER, RUN_ONCE])
 async def import_file(
     form: Annotated[ImportForm, File()], access: CanImportReservations
 ) -> ImportResult:

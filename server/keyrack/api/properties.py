@@ -11,6 +11,7 @@ from keyrack.api.common.bodies import UnitFields
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import allow_omitted_fields, build_input
+from keyrack.api.common.workloads import SLOW_WRITE
 from keyrack.core.fields import CountryCode, CurrencyCode, LocalTime, Name, TimeZoneId
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory.channels import create_initial_channels
@@ -97,7 +98,7 @@ async def preview_property_deletion(
     return await property_deletion.preview_property_deletion(access.get_scope(property_id))
 
 
-@router.post("/{id}/deletion", status_code=204, dependencies=[RUN_ONCE])
+@router.post("/{id}/deletion", status_code=204, dependencies=[SLOW_WRITE, RUN_ONCE])
 async def delete_property(
     property_id: RecordId, body: PropertyDeletion, access: CanManageProperty
 ) -> None:

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Form, Query
 from keyrack.api.common.access import CanManageRegistration, CanRegisterGuests
 from keyrack.api.common.dependencies import PropertyId, RecordId, RequestPeriod
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.workloads import FILE_TRANSFER, SLOW_WRITE
 from keyrack.core.schemas import ItemList
 from keyrack.integrations.eturizem import (
     cancellations,
@@ -39,7 +40,7 @@ from keyrack.reports.guests import GuestResponse, build_guest_response
 router = APIRouter(tags=["registration"], route_class=IdempotentRoute)
 
 
-@router.post("/guests/{id}/register")
+@router.post("/guests/{id}/register", dependencies=[SLOW_WRITE])
 async def register_guest(guest_id: RecordId, access: CanRegisterGuests) -> GuestResponse:
     """Report a guest to eTurizem, once. A refusal by the service is in `registrationStatus`."""
     scope, _guest = await access.load_record(Guest, guest_id)
@@ -121,7 +122,7 @@ async def get_monthly_report(
     return await monthly_reports.load_month_overview(scope, query.month)
 
 
-@router.put("/registration/monthly-report")
+@router.put("/registration/monthly-report", dependencies=[SLOW_WRITE])
 async def send_monthly_report(
     body: ReportSubmission, access: CanManageRegistration
 ) -> FacilityReport:
@@ -129,7 +130,7 @@ async def send_monthly_report(
     return await monthly_reports.send_report(access.get_scope(body.property_id), body)
 
 
-@router.get("/registration/guest-book", response_class=CsvResponse)
+@router.get("/registration/guest-book", response_class=CsvResponse, dependencies=[FILE_TRANSFER])
 async def export_guest_book(
     property_id: PropertyId,
     access: CanManageRegistration,
@@ -147,7 +148,7 @@ async def get_retention_status(
     return await retention.load_retention_status(access.get_scope(property_id))
 
 
-@router.post("/registration/erasures", status_code=201, dependencies=[RUN_ONCE])
+@router.post("/registration/erasures", status_code=201, dependencies=[SLOW_WRITE, RUN_ONCE])
 async def erase_guest_data(
     body: ErasureRequest, access: CanManageRegistration
 ) -> DeletionRecordResponse:

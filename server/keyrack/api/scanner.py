@@ -6,6 +6,7 @@ from fastapi import APIRouter, Form, Query, UploadFile
 from keyrack.api.common.access import CanEditGuests
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.workloads import COMPUTATION
 from keyrack.core.schemas import ItemList
 from keyrack.integrations.scanner import copies, scans
 from keyrack.integrations.scanner.photos import MAX_FILE_SIZE_BYTES
@@ -23,7 +24,7 @@ MAX_UPLOAD_SIZE_BYTES = MAX_FILE_SIZE_BYTES + MULTIPART_OVERHEAD_BYTES
 router = APIRouter(tags=["scanner"], route_class=IdempotentRoute)
 
 
-@router.post("/document-scans", max_body_size=MAX_UPLOAD_SIZE_BYTES)
+@router.post("/document-scans", max_body_size=MAX_UPLOAD_SIZE_BYTES, dependencies=[COMPUTATION])
 async def scan_document(
     body: Annotated[DocumentScanRequest, Form(media_type="multipart/form-data")],
     access: CanEditGuests,
@@ -32,7 +33,9 @@ async def scan_document(
     return await scans.scan_document(access.get_scope(body.property_id), body)
 
 
-@router.put("/guests/{id}/document-copy", max_body_size=MAX_UPLOAD_SIZE_BYTES)
+@router.put(
+    "/guests/{id}/document-copy", max_body_size=MAX_UPLOAD_SIZE_BYTES, dependencies=[COMPUTATION]
+)
 async def store_document_copy(
     guest_id: RecordId, file: UploadFile, access: CanEditGuests
 ) -> DocumentCopySummary:

@@ -8,6 +8,7 @@ from pydantic import Field
 from keyrack.api.common.access import CanSettleStays
 from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
+from keyrack.api.common.workloads import SLOW_WRITE
 from keyrack.billing import settlements
 from keyrack.billing.settlements import SettlementTotals
 from keyrack.core.fields import CalendarDate
@@ -52,7 +53,7 @@ async def preview_settlement(
     return await settlements.preview_settlement(scope, query.last_date)
 
 
-@router.post("", status_code=201, dependencies=[RUN_ONCE])
+@router.post("", status_code=201, dependencies=[SLOW_WRITE, RUN_ONCE])
 async def settle_stays(body: SettlementCreate, access: CanSettleStays) -> SettlementResponse:
     """Record each unpaid stay's balance as a payment, method `other`, on its departure day."""
     async with access.change_property(body.property_id) as scope:
@@ -60,7 +61,7 @@ async def settle_stays(body: SettlementCreate, access: CanSettleStays) -> Settle
     return SettlementResponse.model_validate(settlement)
 
 
-@router.post("/{id}/void", status_code=204, dependencies=[RUN_ONCE])
+@router.post("/{id}/void", status_code=204, dependencies=[SLOW_WRITE, RUN_ONCE])
 async def void_settlement(settlement_id: RecordId, access: CanSettleStays) -> None:
     """Undo a settlement by voiding its payments."""
     async with access.change_record(Settlement, settlement_id) as (scope, settlement):

@@ -4,9 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from keyrack.core.errors import ApiError
-
-RETRY_AFTER_SECONDS = 5
+from keyrack.core.errors import RETRY_AFTER_SECONDS, ApiError
 
 
 class OverloadedError(ApiError):

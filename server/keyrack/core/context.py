@@ -1,8 +1,11 @@
 """The resources of one server process."""
 
-from collections.abc import Awaitable, Callable, Mapping, Sequence
+import asyncio
+from collections.abc import Awaitable, Callable, Hashable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
@@ -37,13 +40,17 @@ class AppContext:
         self.runtime = runtime
         self.event_handlers = event_handlers
         self.cipher = Cipher(settings.encryption_key.get_secret_value())
-        self.engine = create_pooled_engine(database_url, pool_size=10)
+        self.engine = create_pooled_engine(database_url, pool_size=15)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         # For writes that commit while the request's transaction is open. With one shared pool,
         # requests that each hold a connection would deadlock waiting for a second one.
         self.autonomous_engine = create_pooled_engine(database_url, pool_size=2)
         # Guest pages can take only this many of the engine's connections from signed-in users.
         self.anonymous_request_limit = ConcurrencyLimit(max_running_count=3, max_waiting_count=200)
+        # An entry of these two lasts only while a task uses it.
+        self.request_limits: WeakValueDictionary[Hashable, ConcurrencyLimit] = WeakValueDictionary()
+        self.system_write_locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+        self.health_probe: asyncio.Task[bool] | None = None
 
     def get_current_time(self) -> datetime:
         return self.runtime.get_current_time()

@@ -4,6 +4,8 @@ from typing import ClassVar
 
 from keyrack.core.schemas import FieldError
 
+RETRY_AFTER_SECONDS = 5
+
 
 class StartupError(Exception):
     """The server cannot start. The message is one sentence for the operator."""
@@ -50,6 +52,22 @@ class PayloadTooLargeError(ApiError):
 class DatabaseUnavailableError(ApiError):
     code = "database_unavailable"
     status_code = 503
+
+
+class StorageFullError(ApiError):
+    code = "storage_full"
+    status_code = 507
+
+
+class BusyError(ApiError):
+    """Other work has kept the request waiting too long. It has changed nothing."""
+
+    code = "busy"
+    status_code = 429
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message, retry_after_seconds=RETRY_AFTER_SECONDS)
+        self.headers["Retry-After"] = str(RETRY_AFTER_SECONDS)
 
 
 class RateLimitedError(ApiError):

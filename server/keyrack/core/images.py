@@ -18,9 +18,18 @@ def read_image_header(file: BinaryIO) -> ImageFile:
     """Decode no pixel, and leave `file` at its start."""
     for image_class in (JpegImageFile, PngImageFile):
         try:
-            return image_class(file)
+            return refuse_animation(image_class(file), file)
         except (SyntaxError, OSError, ValueError):
             continue
         finally:
             file.seek(0)
     raise InvalidImageError
+
+
+def refuse_animation(image: ImageFile, file: BinaryIO) -> ImageFile:
+    """A decoder keeps several full-size frames for any PNG that has an `acTL` chunk."""
+    if isinstance(image, PngImageFile) and image.tile:
+        file.seek(0)
+        if b"acTL" in file.read(image.tile[0].offset):
+            raise InvalidImageError
+    return image

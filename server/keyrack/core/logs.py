@@ -1,6 +1,7 @@
 """The server's log. Every line has a request id, and none has a value that a user sent."""
 
 import logging
+import os
 import secrets
 import traceback
 from contextvars import ContextVar
@@ -25,6 +26,8 @@ def describe_exception(error: BaseException) -> str:
             return f"{type_name}: {str(error).partition('\n')[0]}"
         case psycopg.IntegrityError():
             return f"{type_name}: {error.diag.constraint_name or error.diag.column_name}"
+        case OSError(errno=int(number)):
+            return f"{type_name}: errno {number} ({os.strerror(number)})"
         case _:
             return type_name
 

@@ -1,6 +1,8 @@
 """Server settings, read from environment variables."""
 
+from ipaddress import ip_address
 from pathlib import Path
+from tempfile import TemporaryFile
 from typing import Annotated
 
 from pydantic import (
@@ -34,6 +36,14 @@ def validate_database_url(url: SecretStr) -> SecretStr:
     if not url.get_secret_value().startswith(schemes):
         raise ValueError("expected postgresql://user:password@host:port/database")
     return url
+
+
+def is_loopback(url: AnyUrl) -> bool:
+    host = url.host or ""
+    try:
+        return ip_address(host.strip("[]")).is_loopback
+    except ValueError:
+        return host.rpartition(".")[2] == "localhost"
 
 
 class Settings(BaseSettings):
@@ -70,3 +80,22 @@ def load_settings() -> Settings:
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise StartupError(f"Invalid settings: {'; '.join(problems)}.") from None
+
+
+def check_production_settings(settings: Settings) -> None:
+    """Refuse the defaults that suit only development, with which a server would fail silently."""
+    problems = []
+    if is_loopback(settings.public_url):
+        problems.append("PUBLIC_URL: expected the address at which others reach this server")
+    if "smtp_url" not in settings.model_fields_set:
+        problems.append("SMTP_URL: expected the address of a mail server")
+    if not settings.storage_directory.is_absolute():
+        problems.append("STORAGE_DIRECTORY: expected an absolute path")
+    else:
+        try:
+            settings.storage_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+            TemporaryFile(dir=settings.storage_directory).close()
+        except OSError as error:
+            problems.append(f"STORAGE_DIRECTORY: expected a writable directory ({error.strerror})")
+    if problems:
+        raise StartupError(f"Invalid settings: {'; '.join(problems)}.")

@@ -4,6 +4,8 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import cache
+from itertools import batched
 from typing import NamedTuple
 from uuid import UUID
 
@@ -33,6 +35,7 @@ EFFECTIVE_RESTRICTIONS = [
     func.coalesce(DayRate.__table__.c[name], default).label(name)
     for name, default in DEFAULT_RESTRICTIONS.items()
 ]
+BATCH_UNIT_DAY_COUNT = 10_000
 DAY_RATES_QUERY = select(
     DayRate.unit_id, DayRate.date, EFFECTIVE_PRICE, *EFFECTIVE_RESTRICTIONS
 ).join_from(DayRate, Unit)
@@ -42,11 +45,11 @@ DAY_RATES_QUERY = select(
 class RateTable:
     units: dict[UUID, Unit]
     base_rates: dict[UUID, EffectiveRate]
-    day_rates: dict[tuple[UUID, date], EffectiveRate]
+    day_rates: dict[UUID, dict[date, EffectiveRate]]
     blocks: dict[UUID, list[Block]]
 
     def get_rate(self, unit_id: UUID, day: date) -> EffectiveRate:
-        return self.day_rates.get((unit_id, day), self.base_rates[unit_id])
+        return self.day_rates[unit_id].get(day, self.base_rates[unit_id])
 
     def is_blocked(self, unit_id: UUID, night: date) -> bool:
         return any(block.first_date <= night <= block.last_date for block in self.blocks[unit_id])
@@ -57,11 +60,7 @@ class RateTable:
         return is_open and unit.is_in_service(night)
 
     def list_closed_nights(self, unit_id: UUID) -> list[date]:
-        return [
-            night
-            for (rate_unit_id, night), rate in self.day_rates.items()
-            if rate_unit_id == unit_id and not rate.open
-        ]
+        return [night for night, rate in self.day_rates[unit_id].items() if not rate.open]
 
 
 async def load_rate_table(
@@ -70,12 +69,7 @@ async def load_rate_table(
     """Load the rates and blocks of `units` from `first_date` to `last_date`, both inclusive."""
     base_rates = {unit.id: EffectiveRate(price=unit.base_price) for unit in units}
     unit_ids = list(base_rates)
-    rows = await session.execute(
-        DAY_RATES_QUERY.where(
-            match_any(DayRate.unit_id, unit_ids), DayRate.date.between(first_date, last_date)
-        )
-    )
-    day_rates = {(unit_id, day): EffectiveRate._make(rate) for unit_id, day, *rate in rows}
+    day_rates = await load_day_rates(session, unit_ids, first_date, last_date)
 
     blocks: dict[UUID, list[Block]] = {unit_id: [] for unit_id in unit_ids}
     query = select(Block).where(
@@ -86,3 +80,21 @@ async def load_rate_table(
     for block in await session.scalars(query):
         blocks[block.unit_id].append(block)
     return RateTable({unit.id: unit for unit in units}, base_rates, day_rates, blocks)
+
+
+async def load_day_rates(
+    session: AsyncSession, unit_ids: list[UUID], first_date: date, last_date: date
+) -> dict[UUID, dict[date, EffectiveRate]]:
+    """Read a year of many units in batches, and share equal rates, to bound memory and latency."""
+    day_rates: dict[UUID, dict[date, EffectiveRate]] = {unit_id: {} for unit_id in unit_ids}
+    build_rate = cache(EffectiveRate)
+    day_count = max((last_date - first_date).days, 0) + 1
+    for batch in batched(unit_ids, BATCH_UNIT_DAY_COUNT // day_count + 1):
+        rows = await session.execute(
+            DAY_RATES_QUERY.where(
+                match_any(DayRate.unit_id, batch), DayRate.date.between(first_date, last_date)
+            )
+        )
+        for unit_id, day, *rate in rows:
+            day_rates[unit_id][day] = build_rate(*rate)
+    return day_rates

@@ -28,6 +28,7 @@ def create_deployment(tmp_path_factory, smtp_server, eturizem_server):
             "DATABASE_URL": databases.enter_context(create_temporary_database()),
             "SECRET_KEY": SECRET_KEY,
             "ENCRYPTION_KEY": ENCRYPTION_KEY,
+            "PUBLIC_URL": "https://keyrack.example",
             "SMTP_URL": smtp_server.url,
             "ETURIZEM_URL": eturizem_server.url,
         }

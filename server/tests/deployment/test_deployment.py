@@ -3,6 +3,7 @@
 import os
 import re
 import signal
+import socket
 import subprocess
 
 import pytest
@@ -96,3 +97,15 @@ def test_killed_worker_is_replaced(deployment, keyrack_path):
 
         wait_until(lambda: len(list_started_pids()) == 3)
         assert http_client.get("/health").is_success
+
+
+def test_stalled_upload_does_not_block_the_shutdown(deployment, keyrack_path):
+    head = "POST /auth/sign-in HTTP/1.1\r\nHost: keyrack.example\r\nContent-Length: 100\r\n\r\n{"
+
+    with socket.socket() as client, deployment.migrate_and_serve(keyrack_path) as http_client:
+        client.connect((http_client.base_url.host, http_client.base_url.port))
+        client.sendall(head.encode())
+        # The server has read `head` once it has answered a later request.
+        http_client.get("/health")
+
+    assert "timeout graceful shutdown exceeded" in deployment.log_path.read_text()

@@ -1,5 +1,6 @@
 """The first argument of every function that reads or changes a property."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field, replace
@@ -7,7 +8,7 @@ from datetime import date, datetime
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.permissions import PERMISSIONS_BY_ROLE, Permission
@@ -174,8 +175,13 @@ async def change_property_in_new_transaction(scope: PropertyScope) -> AsyncItera
 async def change_property_as_system(
     context: AppContext, property_id: UUID
 ) -> AsyncIterator[LockedScope]:
-    """Run `change_property` in a new transaction, which commits at the end of the block."""
-    async with context.session_factory.begin() as session:
+    """Run `change_property` in a new transaction, which commits at the end of the block.
+
+    It waits for the lock without a limit, but only one such wait per property holds a connection.
+    """
+    write_lock = context.system_write_locks.setdefault(property_id, asyncio.Lock())
+    async with write_lock, context.session_factory.begin() as session:
+        await session.execute(text("SET LOCAL lock_timeout = 0"))
         property = await session.get(Property, property_id)
         if property is None:
             raise NotFoundError(f"Property {property_id} was not found.")

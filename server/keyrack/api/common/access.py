@@ -1,15 +1,17 @@
 """The dependencies with which a route declares who may call it."""
 
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request
 from fastapi.routing import APIRoute, APIWebSocketRoute
 from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
 
 from keyrack.accounts.access.caller import Caller, PropertyAccess, load_caller
 from keyrack.accounts.access.permissions import Permission
 from keyrack.api.common.dependencies import RequestContext, RequestSession
+from keyrack.api.common.workloads import admit_caller
 from keyrack.core.errors import StartupError, UnauthorizedError
 from keyrack.messaging.notifications.devices import Device, load_device
 
@@ -20,13 +22,16 @@ DEVICE_TOKEN_HEADER = APIKeyHeader(
 
 
 async def authenticate_user(
+    request: Request,
     context: RequestContext,
     session: RequestSession,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_HEADER)],
-) -> Caller:
+) -> AsyncIterator[Caller]:
     if bearer is None:
         raise UnauthorizedError("The Authorization header must carry a bearer token.")
-    return await load_caller(context, session, bearer.credentials)
+    caller = await load_caller(context, session, bearer.credentials)
+    async with admit_caller(request, caller) as admitted_caller:
+        yield admitted_caller
 
 
 async def authenticate_device(
@@ -43,7 +48,7 @@ async def allow_anonymous_caller() -> None:
 
 PUBLIC = Depends(allow_anonymous_caller)
 # For a route that reaches only the user's own data.
-SignedInCaller = Annotated[Caller, Depends(authenticate_user)]
+SignedInCaller = Annotated[Caller, Depends(authenticate_user, scope="function")]
 RegisteredDevice = Annotated[Device, Depends(authenticate_device)]
 
 

@@ -27,8 +27,9 @@ RequestContext = Annotated[AppContext, Depends(get_context)]
 
 
 async def open_transaction(context: RequestContext) -> AsyncIterator[AsyncSession]:
-    async with context.session_factory.begin() as session:
+    async with context.session_factory() as session:
         yield session
+        await session.commit()
 
 
 # scope="function" commits before the response is sent.

@@ -1,5 +1,6 @@
 """Converts every failure to a `{code, message, ...details}` response, or to a page for a guest."""
 
+import errno
 import logging
 from collections.abc import Awaitable, Callable
 from http import HTTPStatus
@@ -11,22 +12,27 @@ from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from keyrack.api.common.guest_pages import GuestPageRoute, render_error_page
 from keyrack.api.common.privacy import NO_STORE_HEADERS
-from keyrack.api.common.request_log import REQUEST_ID_HEADER
-from keyrack.core.database import CONNECTION_ERRORS
+from keyrack.api.common.request_log import CLIENT_GONE_STATUS_CODE, REQUEST_ID_HEADER
+from keyrack.core.database import CONNECTION_ERRORS, is_lock_timeout
 from keyrack.core.errors import (
     ApiError,
+    BusyError,
     DatabaseUnavailableError,
     InvalidInputError,
     PayloadTooLargeError,
+    StorageFullError,
 )
 from keyrack.core.logs import current_request_id, describe_exception
 from keyrack.core.schemas import FieldError
 
 type ErrorHandler = Callable[[Request, Any], Awaitable[Response]]
+
+MAX_FIELD_ERROR_COUNT = 100
 
 logger = logging.getLogger(__name__)
 
@@ -49,7 +55,7 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
             code=item["type"],
             message=item["msg"],
         )
-        for item in error.errors()
+        for item in error.errors()[:MAX_FIELD_ERROR_COUNT]
     ]
     return build_error_response(InvalidInputError(field_errors))
 
@@ -60,8 +66,21 @@ async def handle_http_error(_request: Request, error: HTTPException) -> JSONResp
 
 
 async def handle_connection_error(_request: Request, error: Exception) -> JSONResponse:
+    if is_lock_timeout(error):
+        return build_error_response(BusyError("Another change holds a lock that this one needs."))
     logger.error("PostgreSQL is unavailable: %s", describe_exception(error.__cause__ or error))
     return build_error_response(DatabaseUnavailableError("PostgreSQL does not answer."))
+
+
+async def handle_os_error(_request: Request, error: OSError) -> JSONResponse:
+    if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+        raise error
+    logger.error("A file cannot be written: %s", describe_exception(error))
+    return build_error_response(StorageFullError("The server's disk is full."))
+
+
+async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> Response:
+    return Response(status_code=CLIENT_GONE_STATUS_CODE)
 
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
@@ -108,6 +127,8 @@ def register_error_handlers(app: FastAPI) -> None:
         RequestValidationError: handle_validation_error,
         HTTPException: handle_http_error,
         **dict.fromkeys(CONNECTION_ERRORS, handle_connection_error),
+        OSError: handle_os_error,
+        ClientDisconnect: handle_disconnect,
         Exception: handle_unexpected_error,
     }
     for error_type, handle_error in handlers.items():

@@ -9,6 +9,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from keyrack.core.logs import assign_request_id
 
 REQUEST_ID_HEADER = "X-Request-Id"
+# nginx's code for a request that its client has abandoned.
+CLIENT_GONE_STATUS_CODE = 499
 
 logger = logging.getLogger(__name__)
 
@@ -38,8 +40,8 @@ class RequestLogMiddleware:
             return
 
         start_time = time.perf_counter()
-        # An unhandled exception is answered outside this middleware.
-        status_code = 500
+        # A streamed response ends without a start if its client has gone.
+        status_code = CLIENT_GONE_STATUS_CODE
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status_code
@@ -50,5 +52,9 @@ class RequestLogMiddleware:
 
         try:
             await self.app(scope, receive, send_with_request_id)
+        except Exception:
+            # It is answered outside this middleware.
+            status_code = 500
+            raise
         finally:
             log_request(scope, status_code, time.perf_counter() - start_time)

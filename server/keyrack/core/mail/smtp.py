@@ -13,6 +13,7 @@ import aiosmtplib
 
 from keyrack.core.context import AppContext
 from keyrack.core.mail.outbox import QueuedMail
+from keyrack.core.settings import is_loopback
 
 SENDER_NAME = "Keyrack"
 SMTP_TIMEOUT_SECONDS = 20
@@ -72,5 +73,7 @@ async def send_mail(context: AppContext, mail: QueuedMail) -> None:
         use_tls=uses_implicit_tls,
         # With None, the connection is upgraded only if the server offers STARTTLS.
         start_tls=True if requires_starttls else None,
+        # A relay on this machine usually has a self-signed certificate, and no network is crossed.
+        validate_certs=not is_loopback(url),
         timeout=SMTP_TIMEOUT_SECONDS,
     )

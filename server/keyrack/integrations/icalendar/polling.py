@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from keyrack.accounts.access.scope import PropertyScope, change_property
+from keyrack.accounts.access.scope import PropertyScope, change_property_as_system
 from keyrack.core.context import AppContext
 from keyrack.core.dates import get_local_date
 from keyrack.integrations.icalendar.errors import FeedError
@@ -80,18 +80,18 @@ async def fetch_result(context: AppContext, lease: Lease) -> PollResult:
 async def store_result(context: AppContext, lease: Lease, result: PollResult) -> None:
     now = context.get_current_time()
     has_new_status = result.error_code != lease.feed.error_code or is_alert_due(lease.feed, now)
-    async with context.session_factory.begin() as session:
-        scope = PropertyScope(context, session, lease.property)
-        # A poll that changes nothing neither waits for the lock nor refreshes any phone.
-        if not result.snapshot and not has_new_status:
+    # A poll that changes nothing neither waits for the lock nor refreshes any phone.
+    if not result.snapshot and not has_new_status:
+        async with context.session_factory.begin() as session:
+            scope = PropertyScope(context, session, lease.property)
             if feed := await load_leased_feed(scope, lease):
                 await record_poll(scope, feed, result)
-            return
-        async with change_property(scope) as locked_scope:
-            if feed := await load_leased_feed(locked_scope, lease):
-                if result.snapshot:
-                    await reconcile_feed(locked_scope, feed, result.snapshot)
-                await record_poll(locked_scope, feed, result)
+        return
+    async with change_property_as_system(context, lease.property.id) as locked_scope:
+        if feed := await load_leased_feed(locked_scope, lease):
+            if result.snapshot:
+                await reconcile_feed(locked_scope, feed, result.snapshot)
+            await record_poll(locked_scope, feed, result)
 
 
 async def load_leased_feed(scope: PropertyScope, lease: Lease) -> CalendarFeed | None:

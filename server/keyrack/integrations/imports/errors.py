@@ -3,8 +3,8 @@ from keyrack.integrations.imports.limits import MAX_FILE_SIZE_BYTES, MAX_ROW_COU
 
 
 class FileTooLargeError(PayloadTooLargeError):
-    def __init__(self) -> None:
-        super().__init__(f"file exceeds {MAX_FILE_SIZE_BYTES} bytes or {MAX_ROW_COUNT} rows.")
+    def __init__(self, limit: str = f"{MAX_FILE_SIZE_BYTES} bytes or {MAX_ROW_COUNT} rows") -> None:
+        super().__init__(f"file exceeds {limit}.")
 
 
 class UnreadableFileError(ApiError):

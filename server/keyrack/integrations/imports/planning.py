@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
-from itertools import batched
+from itertools import batched, groupby
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
@@ -18,8 +18,9 @@ from keyrack.core.money import MAX_AMOUNT
 from keyrack.integrations.imports.allocation import UnitAllocator
 from keyrack.integrations.imports.channels import assign_channels
 from keyrack.integrations.imports.differences import PRICE_FIELDS, RowComparer
+from keyrack.integrations.imports.errors import FileTooLargeError
 from keyrack.integrations.imports.groups import allocate_groups, build_groups, list_written_rows
-from keyrack.integrations.imports.limits import BATCH_ROW_COUNT
+from keyrack.integrations.imports.limits import BATCH_ROW_COUNT, MAX_TOTAL_NIGHT_COUNT
 from keyrack.integrations.imports.listings import (
     ListingMap,
     build_listing_map,
@@ -35,7 +36,7 @@ from keyrack.integrations.imports.matching.identical import (
 )
 from keyrack.integrations.imports.matching.merged import load_booking_com_ranges, match_merged_rows
 from keyrack.integrations.imports.rooms import detect_unit_lists, split_rows
-from keyrack.integrations.imports.rows import ImportRow, Problem, filter_rows
+from keyrack.integrations.imports.rows import ImportRow, Problem, batch_rows, filter_rows
 from keyrack.integrations.imports.schemas import (
     ImportCounts,
     ImportField,
@@ -93,12 +94,19 @@ async def plan_import(
         filter_rows(rows, RowOutcome.CREATE),
         key=lambda row: (row.status is ReservationStatus.NO_SHOW, row.arrival),
     )
+    if sum(row.night_count for row in valid_rows) > MAX_TOTAL_NIGHT_COUNT:
+        raise FileTooLargeError(f"{MAX_TOTAL_NIGHT_COUNT} nights")
     merged_rows = await match_rows(scope, valid_rows, listing_map, options)
     allocator = await load_allocator(scope, list_written_rows(valid_rows), listing_map)
     groups = await run_in_threadpool(build_groups, valid_rows, merged_rows)
     updated_rows = await run_in_threadpool(allocate_groups, groups, allocator)
-    for batch in batched(valid_rows, BATCH_ROW_COUNT):
-        await price_rows(scope, batch, allocator)
+    # One year at a time bounds the rates that a batch loads.
+    for _, year_rows in groupby(
+        filter(needs_rates, valid_rows), lambda row: row.get_dates()[0].year
+    ):
+        for batch in batch_rows(year_rows):
+            await price_rows(scope, batch, allocator)
+    for batch in batch_rows(valid_rows):
         await name_overlapped_reservations(scope, batch)
     return ImportPlan(listing_map, rows, [row for row in updated_rows if not row.errors])
 
@@ -172,9 +180,6 @@ def needs_rates(row: ImportRow) -> bool:
 async def price_rows(
     scope: PropertyScope, rows: Sequence[ImportRow], allocator: UnitAllocator
 ) -> None:
-    rows = list(filter(needs_rates, rows))
-    if not rows:
-        return
     dates = [day for row in rows for day in row.get_dates()]
     units = allocator.listing_map.units.values()
     rates = await load_rate_table(scope.session, units, min(dates), max(dates))

@@ -1,13 +1,14 @@
 """A reservation on its way from a file to the database."""
 
 import hashlib
-from collections.abc import Iterable, Sequence, Set
+from collections.abc import Iterable, Iterator, Sequence, Set
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
+from keyrack.integrations.imports.limits import BATCH_NIGHT_COUNT, BATCH_ROW_COUNT
 from keyrack.integrations.imports.schemas import ImportField, RowOutcome
 from keyrack.integrations.imports.stored_reservations import StoredReservation
 from keyrack.integrations.imports.texts import build_key
@@ -113,6 +114,11 @@ class ImportRow:
         return self.status is ReservationStatus.CANCELLED
 
     @property
+    def night_count(self) -> int:
+        arrival, departure = self.get_dates()
+        return (departure - arrival).days
+
+    @property
     def is_status_update(self) -> bool:
         """Whether the row makes its stored reservation a cancellation or a no-show."""
         has_new_status = self.match is not None and "status" in self.match.updated_fields
@@ -173,3 +179,17 @@ def filter_rows(rows: Iterable[ImportRow], outcome: RowOutcome) -> list[ImportRo
 
 def list_unmatched_rows(rows: Iterable[ImportRow]) -> list[ImportRow]:
     return [row for row in rows if row.outcome is RowOutcome.CREATE and row.match is None]
+
+
+def batch_rows(rows: Iterable[ImportRow]) -> Iterator[list[ImportRow]]:
+    """Yield batches of at most BATCH_ROW_COUNT rows and about BATCH_NIGHT_COUNT nights."""
+    batch: list[ImportRow] = []
+    night_count = 0
+    for row in rows:
+        batch.append(row)
+        night_count += row.night_count
+        if len(batch) == BATCH_ROW_COUNT or night_count >= BATCH_NIGHT_COUNT:
+            yield batch
+            batch, night_count = [], 0
+    if batch:
+        yield batch

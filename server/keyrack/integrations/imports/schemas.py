@@ -126,12 +126,15 @@ class ImportOptions(Schema):
     decimal_separator: DecimalSeparator | None = None
     unit_ids_by_listing: dict[
         str, Annotated[list[UUID], Field(max_length=MAX_UNITS_PER_PROPERTY)]
-    ] = Field(default={}, max_length=MAX_LISTING_COUNT)
+    ] = Field(default={}, max_length=MAX_LISTING_COUNT, fail_fast=True)
     statuses_by_name: dict[str, Literal["confirmed", "checked_out", "cancelled", "no_show"]] = (
-        Field(default={}, max_length=MAX_STATUS_NAME_COUNT)
+        Field(default={}, max_length=MAX_STATUS_NAME_COUNT, fail_fast=True)
     )
     decisions: dict[UUID, Decision] = Field(
-        default={}, max_length=MAX_LISTED_ROW_COUNT, description="By reservation id."
+        default={},
+        max_length=MAX_LISTED_ROW_COUNT,
+        fail_fast=True,
+        description="By reservation id.",
     )
 
 

@@ -1,3 +1,5 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 
 from fastapi.concurrency import run_in_threadpool
@@ -13,12 +15,21 @@ from keyrack.integrations.imports.writing import write_plan
 from keyrack.messaging.notifications.sending import notify_members
 from keyrack.models.notifications import NotificationKind
 
+# One thread, because converting a workbook takes up to 384 MB.
+PARSING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="import")
+
 
 async def parse_upload(scope: PropertyScope, file: BinaryIO, options: ImportOptions) -> ParsedFile:
     file.seek(0)
     mapped_statuses = await load_mapped_statuses(scope, options)
-    return await run_in_threadpool(
-        parse_file, file, options, mapped_statuses, scope.property, scope.get_today()
+    return await asyncio.get_running_loop().run_in_executor(
+        PARSING_EXECUTOR,
+        parse_file,
+        file,
+        options,
+        mapped_statuses,
+        scope.property,
+        scope.get_today(),
     )
 
 

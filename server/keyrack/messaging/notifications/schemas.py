@@ -34,7 +34,7 @@ class PreferencesResponse(Schema):
 
 
 class PreferencesUpdate(Schema):
-    kinds: dict[NotificationKind, bool] = Field(default_factory=dict)
+    kinds: dict[NotificationKind, bool] = Field(default_factory=dict, fail_fast=True)
     mail_fallback: bool | None = None
 
 

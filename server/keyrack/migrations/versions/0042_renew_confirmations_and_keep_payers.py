@@ -29,3 +29,10 @@ def upgrade() -> None:
         ALTER TABLE reservation_group ADD payer_reservation_id uuid;
         ALTER TABLE feed_event ADD is_return_unconfirmed boolean NOT NULL DEFAULT false
     """)
+    # By default a table is analyzed after a tenth of it has changed. Until then, PostgreSQL would
+    # expect one row of a property that is new on a large server.
+    for table_name in ("reservation", "night", "contact", "guest", "charge", "payment", "tax_line"):
+        op.execute(f"""
+            ALTER TABLE {table_name}
+            SET (autovacuum_analyze_threshold = 200, autovacuum_analyze_scale_factor = 0.001)
+        """)

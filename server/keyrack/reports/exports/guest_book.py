@@ -85,11 +85,11 @@ async def export_guest_book(
     scope: PropertyScope, period: Period, dialect: CsvDialect
 ) -> CsvResponse:
     columns = build_columns(scope.context.cipher)
-    result = await scope.session.stream(
+    async with scope.session.stream(
         GUEST_BOOK_QUERY.where(
             Reservation.property_id == scope.property.id,
             Reservation.arrival.between(period.first_date, period.last_date),
         )
-    )
-    file_name = f"guest-book_{period.first_date}_{period.last_date}.csv"
-    return await build_csv_response(file_name, columns, result.partitions(), dialect)
+    ) as result:
+        file_name = f"guest-book_{period.first_date}_{period.last_date}.csv"
+        return await build_csv_response(file_name, columns, result.partitions(), dialect)

@@ -1,5 +1,6 @@
 """Which units can take a stay, and at what price."""
 
+import asyncio
 from collections.abc import Callable
 from datetime import date
 from uuid import UUID
@@ -56,6 +57,8 @@ async def quote_units(
     previous_allocation = quoter.stored_allocation if isinstance(quoter, RevisionQuoter) else None
     quotes = []
     for unit in units:
+        # A year in 500 units takes a second, during which other requests must get their turn.
+        await asyncio.sleep(0)
         allocation = allocate_unit(unit.id)
         added_nights = get_added_nights(allocation, previous_allocation)
         if availability.find_night_out_of_service(added_nights):

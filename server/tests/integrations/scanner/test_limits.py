@@ -1,4 +1,7 @@
+from io import BytesIO
+
 import pytest
+from PIL import Image
 
 from keyrack.integrations.scanner import scans
 from keyrack.integrations.scanner.photos import MAX_FILE_SIZE_BYTES
@@ -37,6 +40,14 @@ def test_progressive_jpeg_has_a_lower_pixel_limit(hotel):
 )
 def test_file_that_is_no_image_is_refused(hotel, content):
     assert read_field_errors(post_photo(hotel, content)) == {"file": "invalid_image"}
+
+
+def test_animated_png_is_refused(hotel):
+    file = BytesIO()
+    first_frame, second_frame = (Image.new("L", (64, 64), shade) for shade in (0, 255))
+    first_frame.save(file, "PNG", save_all=True, append_images=[second_frame])
+
+    assert read_field_errors(post_photo(hotel, file.getvalue())) == {"file": "invalid_image"}
 
 
 def test_scan_requires_a_file_or_text(hotel):

@@ -9,7 +9,11 @@ from dataclasses import dataclass
 from zipfile import BadZipFile, ZipFile
 
 from keyrack.integrations.imports.errors import FileTooLargeError, UnreadableFileError
-from keyrack.integrations.imports.limits import MAX_FILE_SIZE_BYTES
+from keyrack.integrations.imports.limits import (
+    MAX_FILE_SIZE_BYTES,
+    MAX_LINE_COUNT,
+    MAX_LINE_SIZE_BYTES,
+)
 from keyrack.integrations.imports.reading import workbook_converter
 from keyrack.integrations.imports.reading.encodings import decode_file
 from keyrack.integrations.imports.schemas import TextEncoding
@@ -34,8 +38,23 @@ def read_sheets(content: bytes, encoding: TextEncoding) -> list[Sheet]:
     if content.startswith(XLSX_SIGNATURE):
         check_expanded_size(content)
     if content.startswith((XLSX_SIGNATURE, XLS_SIGNATURE)):
-        return read_workbook(content)
-    return [Sheet("", decode_file(content, encoding).encode())]
+        return build_sheets(read_workbook(content))
+    return build_sheets({"": decode_file(content, encoding)})
+
+
+def build_sheets(texts_by_name: dict[str, str]) -> list[Sheet]:
+    """Refuse shapes that are slow to read. Trailing empty rows, as Excel saves them, are cut."""
+    sheets = [
+        Sheet(name, text.rstrip(",;\t|\r\n ").encode()) for name, text in texts_by_name.items()
+    ]
+    line_count = sum(max(map(sheet.content.count, (b"\n", b"\r"))) for sheet in sheets)
+    if line_count > MAX_LINE_COUNT:
+        raise FileTooLargeError(f"{MAX_LINE_COUNT} lines")
+    if any(
+        len(line) > MAX_LINE_SIZE_BYTES for item in sheets for line in item.content.splitlines()
+    ):
+        raise FileTooLargeError(f"{MAX_LINE_SIZE_BYTES} bytes in one line")
+    return sheets
 
 
 def check_expanded_size(content: bytes) -> None:
@@ -48,7 +67,7 @@ def check_expanded_size(content: bytes) -> None:
         raise FileTooLargeError
 
 
-def read_workbook(content: bytes) -> list[Sheet]:
+def read_workbook(content: bytes) -> dict[str, str]:
     try:
         process = subprocess.run(
             [sys.executable, "-m", workbook_converter.__name__],
@@ -62,4 +81,4 @@ def read_workbook(content: bytes) -> list[Sheet]:
         raise FileTooLargeError
     if process.returncode != 0:
         raise UnreadableFileError("file is not a workbook, is damaged or has a password.")
-    return [Sheet(name, text.encode()) for name, text in json.loads(process.stdout).items()]
+    return dict(json.loads(process.stdout))

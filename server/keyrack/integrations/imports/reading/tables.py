@@ -14,7 +14,7 @@ from keyrack.integrations.imports.errors import (
     FileTooLargeError,
     UnclosedQuoteError,
 )
-from keyrack.integrations.imports.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from keyrack.integrations.imports.limits import MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT
 from keyrack.integrations.imports.reading.columns import collect_known_fields, find_field
 from keyrack.integrations.imports.reading.dates import is_date
 from keyrack.integrations.imports.reading.files import Sheet
@@ -79,6 +79,8 @@ def iterate_rows(sheet: Sheet, delimiter: str) -> Iterator[tuple[int, list[str]]
     cells: list[str] = []
     try:
         for row_number, cells in enumerate(reader, start=1):
+            if len(cells) > MAX_CELL_COUNT:
+                raise FileTooLargeError(f"{MAX_CELL_COUNT} columns")
             if clean_cell("".join(cells)):
                 yield row_number, cells
     except csv.Error:

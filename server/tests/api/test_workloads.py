@@ -1,0 +1,89 @@
+"""While one property is locked, as during an import, its requests are bounded and others run."""
+
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+
+import pytest
+from sqlalchemy import select, text
+
+from keyrack.models.payments import Payment
+from keyrack.models.properties import Property
+from keyrack.models.reservations import Night
+from tests.support.clients import read_error
+from tests.support.databases import count_rows
+from tests.support.hotel import PAYMENT_FIELDS
+from tests.support.locks import COUNT_BLOCKED_CONNECTIONS
+from tests.support.processes import wait_until
+
+BUSY = (429, "busy")
+
+
+@contextmanager
+def hold_lock(database, statement):
+    engine = database.get_bind().execution_options(isolation_level="READ COMMITTED")
+    with engine.begin() as connection:
+        connection.execute(statement)
+        yield
+
+
+def build_property_lock(hotel):
+    return select(Property.id).filter_by(id=hotel.id).with_for_update(key_share=True)
+
+
+def count_blocked_connections(database):
+    return database.scalar(text(COUNT_BLOCKED_CONNECTIONS))
+
+
+@pytest.fixture
+def executor():
+    with ThreadPoolExecutor(max_workers=30) as executor:
+        yield executor
+
+
+@pytest.fixture
+def post_payment(hotel):
+    body = PAYMENT_FIELDS | {"reservationId": hotel.create_reservation()["id"], "amount": "1"}
+    return lambda: hotel.owner.post("/payments", body)
+
+
+def test_write_behind_a_long_lock_is_refused_and_not_stored_later(hotel, database, post_payment):
+    with hold_lock(database, build_property_lock(hotel)):
+        response = post_payment()
+
+    assert read_error(response) == BUSY
+    assert count_rows(database, Payment) == 0
+
+
+def test_queued_writes_leave_connections_for_another_property(
+    hotel, other_hotel, database, executor, post_payment
+):
+    with hold_lock(database, build_property_lock(hotel)):
+        for _ in range(30):
+            executor.submit(post_payment)
+        wait_until(lambda: count_blocked_connections(database) == 3)
+
+        response = other_hotel.post_reservation()
+
+        assert (response.status_code, count_blocked_connections(database)) == (201, 3)
+
+
+def test_queued_writes_do_not_hold_up_reads_of_their_property(
+    hotel, database, executor, post_payment
+):
+    with hold_lock(database, build_property_lock(hotel)):
+        futures = [executor.submit(post_payment) for _ in range(10)]
+        wait_until(lambda: count_blocked_connections(database) == 3)
+
+        hotel.load_resource("/dashboard")
+
+        assert not any(future.done() for future in futures)
+
+
+def test_exports_beyond_the_queue_are_refused_at_once(hotel, database, executor):
+    params = {"propertyId": hotel.id, "from": "2027-06-01", "to": "2027-06-30"}
+
+    with hold_lock(database, text(f"LOCK TABLE {Night.__tablename__}")):
+        futures = [executor.submit(hotel.owner.get, "/exports/nights", params) for _ in range(6)]
+        wait_until(lambda: sum(future.done() for future in futures) == 2)
+
+    assert sorted(future.result().status_code for future in futures) == [200] * 4 + [429] * 2
