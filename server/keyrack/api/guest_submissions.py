@@ -24,12 +24,12 @@ from keyrack.reservations.online_check_in import acceptance, submissions
 router = APIRouter(tags=["online check-in"], route_class=IdempotentRoute)
 
 
-class ComparedSubmission(VersionedRequest):
+class SubmissionVersion(VersionedRequest):
     id: UUID
 
 
 class AcceptanceRequest(Schema):
-    submissions: list[ComparedSubmission] = Field(min_length=1, max_length=MAX_GUESTS_PER_UNIT)
+    submissions: list[SubmissionVersion] = Field(min_length=1, max_length=MAX_GUESTS_PER_UNIT)
     check_in: bool = Field(default=False, description="Also check the stay in, unless it is.")
 
 
@@ -63,13 +63,14 @@ async def accept_guest_submissions(
     return await load_detail(scope, reservation)
 
 
-@router.put("/guest-submissions/{id}", status_code=204, dependencies=[RUN_ONCE])
+@router.put("/guest-submissions/{id}", dependencies=[RUN_ONCE])
 async def correct_guest_submission(
     submission_id: RecordId, body: GuestSubmissionUpdate, access: CanEditGuests
-) -> None:
+) -> SubmissionVersion:
     async with access.change_record(GuestSubmission, submission_id) as (scope, submission):
         acceptance.require_version(submission.id, submission.version, body.version)
         submissions.update_submission(scope, submission, build_input(GuestInput, body))
+    return SubmissionVersion.model_validate(submission)
 
 
 @router.delete("/guest-submissions/{id}", status_code=204, dependencies=[RUN_ONCE])
