@@ -8,6 +8,7 @@ import { dashboardRoutes } from '../features/dashboard/routes';
 import { extraRoutes } from '../features/extras/routes';
 import { feedRoutes } from '../features/feeds/routes';
 import { groupRoutes } from '../features/groups/routes';
+import { guestPageRoutes } from '../features/guestPage/routes';
 import { guestRoutes } from '../features/guests/routes';
 import { importRoutes } from '../features/imports/routes';
 import { messageRoutes } from '../features/messages/routes';
@@ -41,6 +42,7 @@ export const propertyRoutes = [
   ...dashboardRoutes,
   ...extraRoutes,
   ...feedRoutes,
+  ...guestPageRoutes,
   ...guestRoutes,
   ...importRoutes,
   ...messageRoutes,

@@ -38,6 +38,12 @@ const ACTIONS = [
     isAvailable: () => true,
   },
   { name: 'record_payment', icon: 'cash', tint: 'green', isAvailable: () => true },
+  {
+    name: 'guest_page',
+    icon: 'cellphone-link',
+    tint: 'blue',
+    isAvailable: () => true,
+  },
   { name: 'move', icon: 'swap-horizontal', tint: 'purple' },
   { name: 'edit', icon: 'pencil', tint: 'amber', isAvailable: () => true },
   {
@@ -60,6 +66,11 @@ export function listActions(reservation) {
   return ACTIONS.filter(({ name, isAvailable }) =>
     isAvailable ? isAvailable(reservation) : allowedNames.includes(name),
   );
+}
+
+/** Whether guests have checked in online, and the desk has yet to accept them. */
+export function hasOnlineCheckIn({ status, submittedGuestCount }) {
+  return submittedGuestCount > 0 && ['confirmed', 'checked_in'].includes(status);
 }
 
 /** Returns NewReservation's `prefill` for the same guest and party. */

@@ -9,6 +9,7 @@ import errors from './errors.json';
 import extras from './extras.json';
 import feeds from './feeds.json';
 import groups from './groups.json';
+import guestPage from './guestPage.json';
 import guests from './guests.json';
 import history from './history.json';
 import imports from './imports.json';
@@ -39,6 +40,7 @@ export const englishTexts = {
   ...extras,
   ...feeds,
   ...groups,
+  ...guestPage,
   ...guests,
   ...history,
   ...imports,

@@ -6,6 +6,7 @@ import { useCurrentProperty } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { appendCountryFlag, getCountryName } from '../../../utils/countries';
 import { formatGuestName } from '../../../utils/guestList';
+import { joinDetails } from '../../../utils/text';
 import { getRegistrationPill } from '../../registration/registrationStatus';
 import { hasDocument } from '../guestForm';
 
@@ -31,7 +32,7 @@ export function GuestRow({ guest }) {
   return (
     <ListRow
       title={appendCountryFlag(formatGuestName(guest), guest.nationality)}
-      subtitle={getSubtitle()}
+      subtitle={joinDetails(getSubtitle(), guest.isAddedOnline && t('onlineCheckIn.addedOnline'))}
       accessory={registrationEnabled && <RegistrationPill guest={guest} />}
       minTextWidth={MIN_NAME_WIDTH}
       onPress={isOffline ? undefined : openGuestForm}

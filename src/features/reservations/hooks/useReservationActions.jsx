@@ -20,7 +20,7 @@ import { MessageSheet } from '../../messages/components/MessageSheet';
 import { buildUndoAction, confirmUndo } from '../../registration/undoActions';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
-import { buildRebookingParams, canRestoreBooking } from '../reservationActions';
+import { buildRebookingParams, canRestoreBooking, hasOnlineCheckIn } from '../reservationActions';
 
 const DOUBLE_TAP_TIMEOUT_MS = 600;
 
@@ -29,10 +29,12 @@ const ACTIONS_OFFERING_REBOOKING = ['cancel', 'no_show'];
 const SCREENS_BY_ACTION = {
   add_guest: 'GuestForm',
   edit: 'EditReservation',
+  guest_page: 'GuestLink',
   history: 'ReservationHistory',
   move: 'MoveReservation',
   open_bill: 'Bill',
   record_payment: 'PaymentForm',
+  review_check_in: 'OnlineCheckIn',
   scan_id: 'ScanDocument',
 };
 
@@ -120,6 +122,10 @@ export function useReservationActions({ offersRebooking = true } = {}) {
   async function runAction(actionName, reservation) {
     const { id: reservationId, phone, email } = reservation;
     if (isPaused && ['check_in', 'check_out'].includes(actionName)) return;
+    if (actionName === 'check_in' && hasOnlineCheckIn(reservation)) {
+      await runAction('review_check_in', reservation);
+      return;
+    }
     playImpactHaptic();
     switch (actionName) {
       case 'confirm':

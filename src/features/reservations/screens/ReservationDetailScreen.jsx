@@ -33,6 +33,7 @@ import { ActionTiles } from '../components/actions/ActionTiles';
 import { BookingDetailsCard } from '../components/detail/BookingDetailsCard';
 import { DetailSkeleton } from '../components/detail/DetailSkeleton';
 import { NextStepBar } from '../components/detail/NextStepBar';
+import { OnlineCheckInRow } from '../components/detail/OnlineCheckInRow';
 import { StatusNotice } from '../components/detail/StatusNotice';
 import { StayCard } from '../components/detail/StayCard';
 import { useReservationActions } from '../hooks/useReservationActions';
@@ -75,6 +76,7 @@ export function ReservationDetailScreen({ route }) {
               <StayCard reservation={reservation} actions={actions} />
               <ActionTiles reservation={reservation} actions={actions} />
               {reservation.groupId && <GroupLink groupId={reservation.groupId} />}
+              <OnlineCheckInRow reservation={reservation} actions={actions} />
               <GuestListCard reservation={reservation}>
                 <PaymentStep reservation={reservation} />
               </GuestListCard>

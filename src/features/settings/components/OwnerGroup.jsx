@@ -42,6 +42,11 @@ export function OwnerGroup() {
         onPress={() => navigation.navigate('BillingProfile')}
       />
       <ListRow
+        leading={<IconTile icon="cellphone-link" />}
+        title={t('hostProfile.title')}
+        onPress={() => navigation.navigate('HostProfile')}
+      />
+      <ListRow
         leading={<IconTile icon="message-text-outline" />}
         title={t('messages.settings.title')}
         onPress={() => navigation.navigate('MessageSettings')}

@@ -7,12 +7,15 @@ import { getBalanceState } from '../../../../utils/balances';
 import { formatDate } from '../../../../utils/dateFormats';
 import { canAddGuest } from '../../../../utils/guestList';
 import { useRegisterGuests } from '../../../registration/hooks/useRegisterGuests';
-import { listActions } from '../../reservationActions';
+import { hasOnlineCheckIn, listActions } from '../../reservationActions';
 
 const STATUS_STEP_NAMES = ['confirm', 'check_in', 'check_out', 'book_again'];
 
 /** Returns the desk's task that comes before the status change `statusStepName`, if there is one. */
 function findOpenTask(reservation, statusStepName, property, today) {
+  // Check in opens the review itself.
+  if (hasOnlineCheckIn(reservation))
+    return statusStepName === 'check_in' ? null : 'review_check_in';
   const isStaying = statusStepName === 'check_out' && reservation.departure > today;
   const isUnsent = (guest) => guest.registrationStatus === 'not_sent' && !guest.registrationPending;
   if ((statusStepName === 'check_in' || isStaying) && canAddGuest(reservation)) return 'scan_id';
@@ -59,6 +62,7 @@ export function NextStepBar({ reservation, actions }) {
 }
 
 const ICONS_BY_TASK = {
+  review_check_in: 'account-check-outline',
   scan_id: 'line-scan',
   register: 'shield-check-outline',
   record_payment: 'cash',
