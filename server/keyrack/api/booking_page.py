@@ -124,7 +124,7 @@ async def add_photo(
     access: CanManageProperty,
     unit_id: Annotated[UUID | None, Query(alias="unitId")] = None,
 ) -> PhotoResponse:
-    """Add a JPEG or PNG of at most 20 MB to a unit's listing, or else to the property.
+    """Add a JPEG or PNG of at most 10 MB to a unit's listing, or else to the property.
 
     A repeated upload returns the stored photo.
     """

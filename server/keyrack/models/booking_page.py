@@ -75,6 +75,8 @@ class Photo(PropertyRecord):
 class OrderStatus(StrEnum):
     # The link has been mailed. No night is held.
     DRAFT = auto()
+    # The reservations exist, and the guest has not been mailed yet.
+    PLACED = auto()
     # The guest has been told that the request waits for an answer.
     REQUESTED = auto()
     # The guest has been told the outcome.
@@ -85,17 +87,19 @@ class BookingOrder(PropertyRecord):
     """A visitor's choice on the booking page, which becomes one reservation for each unit."""
 
     __tablename__ = "booking_order"
-    __table_args__ = (Index(None, "property_id", "status"),)
+    __table_args__ = (
+        Index(None, "property_id"),
+        Index(None, "status", postgresql_where="status <> 'answered'"),
+    )
 
     status: Mapped[OrderStatus]
-    token_hash: Mapped[str] = mapped_column(unique=True)
     link_expires_at: Mapped[datetime]
     language: Mapped[GuestLanguage] = mapped_column(Text)
     # The dates, party, units and extras.
     selection: Mapped[dict[str, Any]] = mapped_column(JSONB)
     # The visitor's name and contact details. Null once the reservations hold them.
     encrypted_booker: Mapped[bytes | None]
-    # The total that a draft's visitor last saw, and then the one that the guest agreed to.
+    # The total when the link was mailed, and then the one that the guest agreed to.
     total_amount: Mapped[Decimal]
     accepted_terms: Mapped[str | None]
     ordered_at: Mapped[datetime | None]

@@ -15,9 +15,10 @@ from keyrack.core.fields import GuestLanguage
 from keyrack.core.schemas import Schema
 from keyrack.guest_site.booking.setup.listings import Catalog, Listing, load_catalog
 from keyrack.guest_site.booking.setup.photos import PhotoSize
-from keyrack.guest_site.booking.setup.settings import load_page
+from keyrack.guest_site.booking.setup.settings import is_optional, load_page
 from keyrack.guest_site.booking.urls import build_page_url, build_photo_url, build_preview_address
 from keyrack.models.booking_page import BookingPage, Photo
+from keyrack.pricing.extras import list_extras
 
 # Pixels per module, which makes the code sharp enough to print.
 QR_CODE_SCALE = 24
@@ -74,6 +75,7 @@ class BookingPageResponse(BookingPageSettings):
     qr_code_uri: str = Field(description="A PNG data URI that encodes `url`.")
     photos: list[PhotoResponse]
     listings: list[ListingResponse]
+    optional_extra_ids: list[UUID] = Field(description="Offered unless in `hiddenExtraIds`.")
     open_steps: list[SetupStep]
 
 
@@ -89,6 +91,7 @@ async def load_overview(scope: PropertyScope) -> BookingPageResponse:
         qr_code_uri=segno.make_qr(url, error="m").png_data_uri(scale=QR_CODE_SCALE),
         photos=[build_photo_response(context, photo) for photo in catalog.photos],
         listings=[build_listing_response(context, listing) for listing in catalog.listings],
+        optional_extra_ids=[extra.id for extra in await list_extras(scope) if is_optional(extra)],
         open_steps=await list_open_steps(scope, page, catalog),
     )
 

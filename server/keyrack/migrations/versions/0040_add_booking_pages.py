@@ -44,7 +44,6 @@ def upgrade() -> None:
             id uuid PRIMARY KEY,
             property_id uuid NOT NULL REFERENCES property ON DELETE CASCADE,
             status varchar(40) NOT NULL,
-            token_hash text NOT NULL UNIQUE,
             link_expires_at timestamptz NOT NULL,
             language text NOT NULL,
             selection jsonb NOT NULL,
@@ -53,7 +52,8 @@ def upgrade() -> None:
             accepted_terms text,
             ordered_at timestamptz
         );
-        CREATE INDEX booking_order_property_id_status_idx ON booking_order (property_id, status);
+        CREATE INDEX booking_order_property_id_idx ON booking_order (property_id);
+        CREATE INDEX booking_order_status_idx ON booking_order (status) WHERE status <> 'answered';
         ALTER TABLE reservation
             ADD booking_order_id uuid REFERENCES booking_order ON DELETE SET NULL;
         CREATE INDEX reservation_booking_order_id_idx ON reservation (booking_order_id)

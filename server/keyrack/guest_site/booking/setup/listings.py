@@ -45,10 +45,12 @@ class Catalog:
     # The photos of the property as a whole.
     photos: list[Photo]
 
+    def find_listing(self, unit_id: UUID) -> Listing | None:
+        return next((listing for listing in self.listings if listing.has_unit(unit_id)), None)
+
     def get_listing(self, unit_id: UUID) -> Listing:
-        for listing in self.listings:
-            if listing.has_unit(unit_id):
-                return listing
+        if listing := self.find_listing(unit_id):
+            return listing
         raise NotFoundError(f"No listing has unit {unit_id}.")
 
 

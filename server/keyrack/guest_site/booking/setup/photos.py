@@ -20,7 +20,7 @@ from keyrack.accounts.access.scope import (
     change_property_in_new_transaction,
 )
 from keyrack.core.context import AppContext
-from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.core.errors import ApiError, InvalidFieldError, NotFoundError
 from keyrack.core.images import InvalidImageError, read_image_header
 from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
 from keyrack.core.stored_files import delete_files_without_row, load_directory, write_file
@@ -28,7 +28,7 @@ from keyrack.guest_site.booking.setup.listings import list_photos
 from keyrack.models.booking_page import Photo
 from keyrack.models.units import Unit
 
-MAX_PHOTO_FILE_SIZE_BYTES = 20 * 1024 * 1024
+MAX_PHOTO_FILE_SIZE_BYTES = 10 * 1024 * 1024
 # A JPEG decoder scales a larger photo down while it reads.
 MAX_DECODED_PIXEL_COUNT = 16_000_000
 MAX_JPEG_PIXEL_COUNT = 64_000_000
@@ -116,6 +116,15 @@ def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Imag
 
 async def load_photo_directory(context: AppContext, session: AsyncSession, size: PhotoSize) -> Path:
     return await load_directory(context, session, "photos") / size
+
+
+async def find_photo_file(
+    context: AppContext, session: AsyncSession, photo_id: UUID, size: PhotoSize
+) -> Path:
+    path = await load_photo_directory(context, session, size) / str(photo_id)
+    if await session.get(Photo, photo_id) is None or not await asyncio.to_thread(path.is_file):
+        raise NotFoundError(f"Photo {photo_id} was not found.")
+    return path
 
 
 async def add_photo(scope: LockedScope, unit_id: UUID | None, files: PhotoFiles) -> Photo:

@@ -13,6 +13,7 @@ from keyrack.core.fields import Language
 from keyrack.inventory.channels import list_channels
 from keyrack.models.booking_page import BookingPage, Translations
 from keyrack.models.channels import BookingSite, Channel
+from keyrack.models.extras import Extra, ExtraCategory
 
 MIN_SLUG_LENGTH = 3
 MAX_SLUG_LENGTH = 50
@@ -86,6 +87,11 @@ def apply_values(record: object, values: dict[str, object]) -> None:
             setattr(record, name, {language: text for language, text in texts.items() if text})
         else:
             setattr(record, name, value)
+
+
+def is_optional(extra: Extra) -> bool:
+    """Whether a guest could choose `extra`."""
+    return not extra.is_automatic and extra.category is not ExtraCategory.LOCAL_TAX
 
 
 async def load_website_channel(scope: PropertyScope, language: Language = "en") -> Channel:
