@@ -19,6 +19,9 @@ from keyrack.api import (
     bill_documents,
     bills,
     blocks,
+    booking_page,
+    booking_requests,
+    booking_site,
     bulk_edit,
     calendar,
     calendar_export,
@@ -72,6 +75,9 @@ from keyrack.core.settings import Settings, load_settings
 from keyrack.guest_messages.automatic import send_automatic_mail
 from keyrack.guest_messages.outcomes import record_mail_outcome
 from keyrack.guest_messages.reply_address import record_code_outcome
+from keyrack.guest_site.booking.drafts import delete_expired_drafts
+from keyrack.guest_site.booking.outcome_mail import mail_order_outcomes
+from keyrack.guest_site.booking.setup.photos import delete_orphaned_photos
 from keyrack.integrations.eturizem.changes import queue_registration_changes
 from keyrack.integrations.eturizem.delivery import send_due_records
 from keyrack.integrations.eturizem.restores import renew_confirmations, stop_restored_accounts
@@ -116,6 +122,11 @@ ROUTERS = [
     bill_documents.router,
     bills.router,
     blocks.router,
+    booking_page.router,
+    booking_requests.router,
+    booking_site.order_router,
+    booking_site.photo_router,
+    booking_site.router,
     bulk_edit.router,
     calendar_export.router,
     calendar_feeds.router,
@@ -156,6 +167,7 @@ ROUTERS = [
 JOBS = [
     Job(send_queued_mail, timedelta(seconds=2)),
     Job(queue_fallback_mail, timedelta(seconds=2)),
+    Job(mail_order_outcomes, timedelta(seconds=2)),
     Job(send_due_records, timedelta(seconds=3)),
     Job(process_due_options, timedelta(seconds=5)),
     Job(poll_due_feeds, timedelta(seconds=15)),
@@ -165,6 +177,8 @@ JOBS = [
     Job(renew_confirmations, timedelta(minutes=1)),
     Job(announce_idle_submissions, timedelta(minutes=1)),
     Job(delete_orphaned_files, timedelta(minutes=5)),
+    Job(delete_orphaned_photos, timedelta(minutes=5)),
+    Job(delete_expired_drafts, timedelta(hours=1)),
     Job(delete_expired_rows, timedelta(hours=1)),
     Job(delete_obsolete_submissions, timedelta(hours=1)),
     Job(delete_old_notifications, timedelta(hours=1)),

@@ -218,6 +218,7 @@ export const STORED_FIELDS = new Set([
   'reason',
   'reducedBalance',
   'reducedPrice',
+  'isBookingRequest',
   'rebookedAsId',
   'reference',
   'registrationEnabled',

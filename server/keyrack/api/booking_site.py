@@ -73,7 +73,9 @@ RequestVisit = Annotated[Visit, Depends(load_visit, scope="function")]
 
 
 @router.get("")
-async def show_booking_page(query: Annotated[ResultQuery, Query()], visit: RequestVisit) -> Response:
+async def show_booking_page(
+    query: Annotated[ResultQuery, Query()], visit: RequestVisit
+) -> Response:
     """Present the property, or with dates list its offers."""
     return await views.show_search(visit, query, query.start, query.taken)
 
@@ -95,7 +97,9 @@ async def show_booking_terms(visit: RequestVisit) -> Response:
     return visit.render("terms", is_indexable=True)
 
 
-@router.get("/preview.png", response_class=Response, responses={200: {"content": {"image/png": {}}}})
+@router.get(
+    "/preview.png", response_class=Response, responses={200: {"content": {"image/png": {}}}}
+)
 async def get_booking_preview_image(visit: RequestVisit) -> Response:
     brand = visit.page.brand
     png = await run_in_threadpool(draw_preview_image, brand.name, brand.color)

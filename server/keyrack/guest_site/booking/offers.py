@@ -138,7 +138,9 @@ def price_extra(
     quoter: StayQuoter, unit: PricedUnit, extra: Extra, item_count: int = 1
 ) -> ChosenExtra:
     """`item_count` applies to a price per item. Any other quantity follows the stay."""
-    charge = build_extra_charge(quoter.scope, quoter.build_draft(unit.allocation, unit.party), extra)
+    charge = build_extra_charge(
+        quoter.scope, quoter.build_draft(unit.allocation, unit.party), extra
+    )
     quantity = item_count if extra.pricing_unit is PricingUnit.PER_ITEM else charge.quantity
     return ChosenExtra(extra, build_extra_line(charge, quantity))
 
@@ -176,7 +178,10 @@ async def load_checkout(public_page: PublicPage, selection: Selection) -> Checko
     offer = build_offer(public_page, finder, selection)
     if offer is None:
         return None
-    extras, quantities = list_offered_extras(public_page, finder.quoter), selection.quantities_by_extra_id
+    extras, quantities = (
+        list_offered_extras(public_page, finder.quoter),
+        selection.quantities_by_extra_id,
+    )
     priced_units = [
         replace(
             unit,

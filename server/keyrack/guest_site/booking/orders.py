@@ -159,7 +159,9 @@ def get_first_member(reservations: Sequence[Reservation]) -> Reservation:
 
 async def list_ordered_reservations(scope: PropertyScope, order_id: UUID) -> Sequence[Reservation]:
     query = select(Reservation).filter_by(booking_order_id=order_id)
-    reservations = await scope.session.scalars(query.order_by(Reservation.created_at, Reservation.id))
+    reservations = await scope.session.scalars(
+        query.order_by(Reservation.created_at, Reservation.id)
+    )
     return reservations.all()
 
 

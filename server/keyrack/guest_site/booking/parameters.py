@@ -146,7 +146,9 @@ def parse_selection(public_page: PublicPage, query: SelectionQuery) -> Selection
         if match is None:
             return None
         child_count = int(match[3])
-        units.append(ChosenUnit(UUID(match[1]), Party(int(match[2]), child_count, ages[:child_count])))
+        units.append(
+            ChosenUnit(UUID(match[1]), Party(int(match[2]), child_count, ages[:child_count]))
+        )
         ages = ages[child_count:]
     adult_count = sum(unit.party.adults for unit in units)
     child_count = sum(unit.party.children for unit in units)

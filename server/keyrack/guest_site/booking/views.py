@@ -105,7 +105,9 @@ async def show_search(visit: Visit, query: SearchQuery, start: int, is_taken: bo
     shown = slice(start, start + PAGE_SIZE)
     if stay is None:
         status_code = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
-        return visit.render("home", status_code=status_code, is_indexable=True, form=form, shown=shown)
+        return visit.render(
+            "home", status_code=status_code, is_indexable=True, form=form, shown=shown
+        )
     await visit.count_search()
     result = await search_offers(visit.public_page, stay)
     return visit.render(

@@ -69,7 +69,7 @@ class Wording:
         return f"{label}, {line.quantity} × {unit_price}" if line.quantity > 1 else label
 
     def summarize_price(self, unit: PricedUnit) -> str:
-        """Such as "3 × €188.50 + tax"."""
+        """Multiply the nights by their price if only the tax comes on top. Else name the nights."""
         nights, *other_lines = unit.lines
         other_kinds = {line.kind for line in other_lines}
         if nights.unit_price is None or other_kinds - {QuoteLineKind.TOURIST_TAX}:

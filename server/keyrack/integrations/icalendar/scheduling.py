@@ -7,7 +7,7 @@ from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, or_, select, update
+from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 
 from keyrack.accounts.access.scope import PropertyScope, lock_property
 from keyrack.core.context import AppContext
@@ -88,14 +88,29 @@ async def poll_due_feeds(context: AppContext) -> None:
     await poll_matching_feeds(context, CalendarFeed.next_poll_at <= context.get_current_time())
 
 
-async def poll_stale_feeds(context: AppContext, property_id: UUID) -> None:
-    """Poll the feeds older than STALE_AGE. A feed with an `error_code` keeps its retry delay."""
-    is_stale = and_(
+def match_stale_feeds(context: AppContext, property_id: UUID) -> ColumnElement[bool]:
+    """Match the feeds older than STALE_AGE. A feed with an `error_code` keeps its retry delay."""
+    return and_(
         CalendarFeed.property_id == property_id,
         CalendarFeed.error_code.is_(None),
         CalendarFeed.last_imported_at <= context.get_current_time() - STALE_AGE,
     )
+
+
+async def poll_stale_feeds(context: AppContext, property_id: UUID) -> None:
+    await poll_matching_feeds(context, match_stale_feeds(context, property_id))
+
+
+async def refresh_stale_feeds(context: AppContext, property_id: UUID) -> None:
+    """Poll the stale feeds, and also wait for those that are already being polled."""
+    is_stale = match_stale_feeds(context, property_id)
     await poll_matching_feeds(context, is_stale)
+    is_leased = CalendarFeed.lease_expires_at > context.get_current_time()
+    for _ in range(round(TIMEOUT_SECONDS / LEASE_RETRY_SECONDS)):
+        async with context.session_factory() as session:
+            if not await session.scalar(select(exists().where(is_stale, is_leased))):
+                return
+        await asyncio.sleep(LEASE_RETRY_SECONDS)
 
 
 async def poll_feed_now(context: AppContext, feed_id: UUID) -> None:

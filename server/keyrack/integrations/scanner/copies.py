@@ -2,13 +2,11 @@
 
 import asyncio
 from base64 import b64encode
-from datetime import timedelta
-from itertools import batched
 from pathlib import Path
 
 from cryptography.fernet import Fernet
 from fastapi import UploadFile
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import (
@@ -18,26 +16,15 @@ from keyrack.accounts.access.scope import (
 )
 from keyrack.core.context import AppContext
 from keyrack.core.errors import NotFoundError
+from keyrack.core.stored_files import delete_files_without_row, load_directory, write_file
 from keyrack.integrations.scanner.photos import encode_copy
 from keyrack.integrations.scanner.schemas import DocumentCopyResponse, DocumentCopySummary
-from keyrack.integrations.scanner.storage import (
-    delete_files,
-    list_file_ids,
-    read_encrypted_file,
-    write_encrypted_file,
-)
 from keyrack.integrations.scanner.worker import process_photo
 from keyrack.models.guests import DocumentCopy, Guest
 
-# A newer file can belong to an upload whose row is not yet committed.
-MIN_ORPHAN_AGE = timedelta(minutes=5)
-BATCH_SIZE = 1000
-
 
 async def load_copy_directory(context: AppContext, session: AsyncSession) -> Path:
-    """Name the directory by installation id, so that no database deletes another's files."""
-    installation_id = await session.scalar(select(func.get_installation_id()))
-    return context.settings.storage_directory / "document-copies" / str(installation_id)
+    return await load_directory(context, session, "document-copies")
 
 
 async def store_copy(scope: PropertyScope, guest: Guest, upload: UploadFile) -> DocumentCopySummary:
@@ -60,7 +47,7 @@ async def replace_copy(scope: LockedScope, guest: Guest, jpeg: bytes) -> Documen
     scope.session.add(copy)
     await scope.session.flush()
     path = await load_copy_directory(scope.context, scope.session) / str(copy.id)
-    await asyncio.to_thread(write_encrypted_file, path, jpeg, file_key)
+    await asyncio.to_thread(lambda: write_file(path, Fernet(file_key).encrypt(jpeg)))
     return DocumentCopySummary.model_validate(copy)
 
 
@@ -75,7 +62,7 @@ async def decrypt_copy(scope: PropertyScope, copy: DocumentCopy) -> DocumentCopy
     path = await load_copy_directory(scope.context, scope.session) / str(copy.id)
     file_key = scope.context.cipher.decrypt_bytes(copy.encrypted_file_key)
     try:
-        jpeg = await asyncio.to_thread(read_encrypted_file, path, file_key)
+        jpeg = await asyncio.to_thread(lambda: Fernet(file_key).decrypt(path.read_bytes()))
     except FileNotFoundError:
         raise NotFoundError(f"The file of document copy {copy.id} is missing.") from None
     return DocumentCopyResponse(
@@ -86,12 +73,6 @@ async def decrypt_copy(scope: PropertyScope, copy: DocumentCopy) -> DocumentCopy
 
 
 async def delete_orphaned_files(context: AppContext) -> None:
-    """Delete the files of document copies whose row was deleted or rolled back."""
     async with context.session_factory() as session:
         directory = await load_copy_directory(context, session)
-    file_ids = await asyncio.to_thread(list_file_ids, directory, MIN_ORPHAN_AGE)
-    for batch in batched(file_ids, BATCH_SIZE):
-        async with context.session_factory() as session:
-            query = select(DocumentCopy.id).where(DocumentCopy.id.in_(batch))
-            row_ids = set(await session.scalars(query))
-        await asyncio.to_thread(delete_files, directory, set(batch) - row_ids)
+    await delete_files_without_row(context, directory, DocumentCopy)

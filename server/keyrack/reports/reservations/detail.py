@@ -71,6 +71,7 @@ def build_detail(
         paid_amount=round_amount(reservation.paid_amount, reservation.currency),
         allowed_actions=list_allowed_actions(reservation, today),
         allowed_correction=find_allowed_correction(reservation, today),
+        is_booking_request=reservation.is_booking_request,
         rebooked_as_id=reservation.rebooked_as_id,
         early_check_out=early_departure
         and plan_early_check_out(reservation, rows, early_departure),

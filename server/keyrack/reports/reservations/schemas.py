@@ -42,6 +42,7 @@ class ReservationDetail(ReservationSummary):
     paid_amount: Decimal
     allowed_actions: list[ReservationAction]
     allowed_correction: Correction | None
+    is_booking_request: bool = Field(description="From the booking page, and not yet answered.")
     rebooked_as_id: UUID | None = Field(description="The reservation that has restored this one.")
     early_check_out: EarlyCheckOut | None
     cleaning_note: str

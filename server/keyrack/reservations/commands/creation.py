@@ -72,6 +72,7 @@ async def create_reservation(
     hold: HoldInput | None = None,
     later_unit: tuple[UUID, date] | None = None,
     group_id: UUID | None = None,
+    booking_order_id: UUID | None = None,
     override_restrictions: bool = False,
     history_details: dict[str, str] | None = None,
 ) -> Reservation:
@@ -96,6 +97,7 @@ async def create_reservation(
         validate_default_price(default_price)
     reservation = build_reservation(scope, values, channel, allocation, default_price)
     reservation.group_id = group_id
+    reservation.booking_order_id = booking_order_id
     apply_entered_price(reservation, total_price)
     apply_night_prices(reservation, night_prices)
     if hold:
