@@ -86,11 +86,14 @@ async def find_due_audience(
         return None
     [reservation] = due_reservations
     members = await load_stays(scope, reservation, is_for_group=True)
-    is_for_group = len(members) > 1 and all(item.email == reservation.email for item in members)
-    if is_for_group:
+    if len(members) > 1 and all(member.email == reservation.email for member in members):
         due_members = await filter_due_reservations(scope, kind, [item.id for item in members])
-        is_for_group = len(due_members) == len(members)
-    return await load_audience(scope, reservation, is_for_group=is_for_group)
+        if len(due_members) == len(members):
+            audience = await load_audience(scope, reservation, is_for_group=True)
+            # The payer can be a cancelled member, who is someone else.
+            if audience.bill.detail.email == reservation.email:
+                return audience
+    return await load_audience(scope, reservation, is_for_group=False)
 
 
 async def filter_due_reservations(

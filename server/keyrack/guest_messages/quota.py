@@ -14,8 +14,7 @@ class MailQuotaError(ApiError):
 
 
 def get_daily_quota(scope: PropertyScope) -> int:
-    context = scope.context
-    return context.settings.guest_mail_daily_quota * context.runtime.rate_limit_multiplier
+    return scope.context.settings.guest_mail_daily_quota
 
 
 async def load_usage(scope: PropertyScope) -> GuestMailUsage:

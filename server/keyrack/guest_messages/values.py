@@ -90,8 +90,9 @@ async def load_facts(scope: LockedScope, audience: Audience, sender_name: str) -
     """Create each stay's guest link if it has none."""
     detail = audience.bill.detail
     unit_names = await load_unit_names(scope, audience)
+    is_one_stay = [stay.id for stay in audience.stays] == [detail.id]
     # A stay with a planned move has several units.
-    own_names = [segment.unit_name for segment in detail.segments] or [detail.unit_name]
+    segment_names = [segment.unit_name for segment in detail.segments if is_one_stay]
     return MessageFacts(
         property=scope.property,
         host=await load_host_profile(scope),
@@ -99,7 +100,7 @@ async def load_facts(scope: LockedScope, audience: Audience, sender_name: str) -
         sender_name=sender_name,
         guest_name="" if detail.is_unnamed else detail.main_guest_name,
         reference=detail.reference,
-        unit_names=", ".join(unit_names.values() if len(audience.stays) > 1 else own_names),
+        unit_names=", ".join(segment_names or unit_names.values()),
         arrival=detail.arrival,
         departure=detail.departure,
         party_size=detail.adults + detail.children,

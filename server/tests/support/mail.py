@@ -12,7 +12,7 @@ ACCEPTED_REPLY = "250 OK"
 
 
 class SmtpServer:
-    """Records what it receives. Set `recipient_reply` to an SMTP error to refuse mail."""
+    """Records what it receives. An SMTP error in `recipient_reply` or `data_reply` refuses it."""
 
     def __init__(self, port):
         self.url = f"smtp://127.0.0.1:{port}"
@@ -22,6 +22,7 @@ class SmtpServer:
         self.messages = []
         self.logins = []
         self.recipient_reply = ACCEPTED_REPLY
+        self.data_reply = ACCEPTED_REPLY
 
     def record_login(self, _server, _session, _envelope, _mechanism, login):
         self.logins.append(login)
@@ -33,7 +34,7 @@ class SmtpServer:
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return ACCEPTED_REPLY
+        return self.data_reply
 
 
 @contextmanager

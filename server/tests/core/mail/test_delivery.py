@@ -111,6 +111,17 @@ def test_permanently_refused_recipient_is_not_retried(
     assert list_outbox_rows(database) == []
 
 
+def test_permanently_refused_content_is_not_retried(
+    queue_message, deliver_mail, smtp_server, database
+):
+    smtp_server.data_reply = "554 Message rejected"
+    queue_message()
+
+    deliver_mail()
+
+    assert list_outbox_rows(database) == []
+
+
 def test_mail_claimed_by_another_process_is_skipped(queue_message, deliver_mail, database_url):
     queue_message(subject="Claimed")
     with create_blocking_engine(database_url).begin() as connection:

@@ -25,14 +25,34 @@ def test_bill_needs_no_company_details(hotel, reservation):
 @pytest.mark.parametrize("name", ["bill", "pro-forma"])
 @pytest.mark.parametrize(
     ("language", "expected"),
-    [("en", "This is not a tax invoice."), ("sl", "Ta dokument ni račun.")],
+    [
+        ("en", "This is not a tax invoice."),
+        ("sl", "Ta dokument ni račun."),
+        ("de", "Dieses Dokument ist keine Rechnung."),
+        ("it", "Questo documento non è una fattura."),
+    ],
 )
 def test_document_says_that_it_is_no_invoice(hotel, reservation, name, language, expected):
     assert expected in load_text(hotel, reservation, name, language=language, amount="60")
 
 
-def test_languages_have_same_texts():
-    assert load_texts("sl").keys() == load_texts("en").keys()
+@pytest.mark.parametrize("language", ["sl", "de", "it"])
+def test_languages_have_same_texts(language):
+    assert load_texts(language).keys() == load_texts("en").keys()
+
+
+def test_bill_follows_the_guests_language(hotel):
+    reservation = hotel.create_reservation(guestCountry="AT")
+
+    assert "Offener Betrag 200,00 €" in load_text(hotel, reservation)
+
+
+def test_group_bill_follows_the_payers_language(hotel):
+    group = create_group(hotel, guestCountry="IT")
+
+    content = hotel.owner.get(f"/reservation-groups/{group['id']}/bill.pdf").content
+
+    assert "Saldo da pagare" in read_pdf_text(pypdfium2.PdfDocument(content))
 
 
 def test_vat_is_summed_by_rate(hotel, reservation):
