@@ -10,6 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.server.demo_feeds import insert_demo_feeds
+from dev.server.demo_messages import insert_demo_messages
 from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
 from dev.server.sample_data.registration import FIRST_FACILITY_ID, insert_registration
@@ -51,3 +52,4 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
     insert_restrictions(sample)
     insert_registration(sample, FIRST_FACILITY_ID, first_date)
     insert_notifications(sample)
+    insert_demo_messages(sample)

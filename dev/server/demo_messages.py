@@ -9,7 +9,6 @@ from dev.server.sample_data.properties import SampleProperty
 from keyrack.models.guest_messages import GuestMessage, MessageKind, MessageMedium, MessageStatus
 from keyrack.models.guest_site import HostProfile
 from keyrack.models.reservations import Reservation, ReservationStatus
-from keyrack.models.users import User
 
 REPLY_ADDRESS = "hello@vilajezero.example.com"
 MESSAGED_STAY_COUNT = 12
@@ -20,8 +19,8 @@ OUTCOMES = [
 ]
 
 
-def insert_demo_messages(sample: SampleProperty, sender: User) -> None:
-    session, property = sample.session, sample.property
+def insert_demo_messages(sample: SampleProperty) -> None:
+    session, property, sender = sample.session, sample.property, sample.owner
     session.merge(HostProfile(property_id=property.id, reply_address=REPLY_ADDRESS))
     reservations = session.scalars(
         select(Reservation)

@@ -35,7 +35,11 @@ test('Message sheet and the list of messages', async ({ page, hotel }) => {
       ...TEXT_FIELDS,
       ...fields,
     });
-  await addMessage('mail', { kind: 'arrival', recipient: UNDELIVERABLE_ADDRESS, pdfLanguage: 'de' });
+  await addMessage('mail', {
+    kind: 'arrival',
+    recipient: UNDELIVERABLE_ADDRESS,
+    pdfLanguage: 'de',
+  });
   await addMessage('opened-messages', {
     kind: 'check_in_link',
     medium: 'whatsapp',
@@ -143,7 +147,7 @@ test.describe('in Slovenian', () => {
 
   test('Message sheet and settings', async ({ page, hotel }) => {
     await openDetail(page, hotel, await bookReachableGuest(hotel, { email: EMAIL }));
-    await openSheet(page, 'Sporočilo', 'Sporočilo: Katrin Krüger');
+    await openSheet(page, 'Piši', 'Sporočilo: Katrin Krüger');
     await expect(getButton(page, /^Guten Tag/)).toBeVisible();
     await captureScreen(page, 'slovenian-messages-sheet');
 
