@@ -7,6 +7,7 @@ const NOTIFICATION_KINDS = {
   modified: { icon: 'calendar-edit', tint: 'purple' },
   cancelled: { icon: 'calendar-remove', tint: 'red' },
   arrival_today: { icon: 'login', tint: 'blue' },
+  online_check_in: { icon: 'account-check-outline', tint: 'blue' },
   option_ending: { icon: 'timer-sand', tint: 'purple' },
   option_ended: { icon: 'timer-sand-complete', tint: 'grey' },
   message_failed: { icon: 'email-alert-outline', tint: 'red' },

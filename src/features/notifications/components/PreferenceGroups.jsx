@@ -21,6 +21,7 @@ const RESERVATION_KINDS = [
   'modified',
   'cancelled',
   'arrival_today',
+  'online_check_in',
   'option_ending',
   'option_ended',
   'import_summary',
