@@ -17,7 +17,7 @@ from keyrack.core.encryption import Cipher
 from keyrack.inventory.channels import COLLECTING_SITES, propose_site
 from keyrack.models.channels import Channel
 from keyrack.models.properties import Membership, Property, Role
-from keyrack.models.rates import DayRate
+from keyrack.models.rates import DayRate, Season
 from keyrack.models.units import Unit, UnitGroup, UnitType
 from keyrack.models.users import User
 
@@ -36,6 +36,15 @@ UNIT_TEMPLATES = (
     ("Castle View", UnitType.ROOM, 2, "125.00"),
     ("Boathouse", UnitType.APARTMENT, 4, "175.00"),
 )
+PARTY_PRICES = {
+    "included_guests": 2,
+    "extra_adult_price": Decimal("20.00"),
+    "extra_child_price": Decimal("10.00"),
+}
+RANGES_BY_SEASON = {
+    "High season": [("07-01", "08-31")],
+    "Shoulder season": [("05-01", "06-30"), ("09-01", "09-30")],
+}
 COMMISSION_PCT_BY_CHANNEL = {"Direct": 0, "Booking.com": 15, "Airbnb": 15.5, "Expedia": 18}
 
 
@@ -71,6 +80,7 @@ def insert_sample_property(
     property = Property(
         name=name, country_code="SI", currency="EUR", time_zone="Europe/Ljubljana", created_at=now
     )
+    property.stay_discount_nights, property.stay_discount_pcts = [7], [Decimal("10.00")]
     session.add(property)
     session.flush()
     units = [build_unit(property, index) for index in range(unit_count)]
@@ -93,6 +103,7 @@ def insert_sample_property(
     today = get_local_date(now, property.time_zone)
     sample = SampleProperty(session, random, cipher, now, today, owner, property, units, channels)
     insert_day_rates(sample)
+    insert_seasons(sample)
     return sample
 
 
@@ -106,6 +117,7 @@ def build_unit(property: Property, index: int) -> Unit:
         max_guests=max_guests,
         base_price=Decimal(base_price),
         sort_index=index,
+        **(PARTY_PRICES if unit_type is UnitType.APARTMENT else {}),
     )
 
 
@@ -121,6 +133,13 @@ def insert_unit_groups(session: Session, units: list[Unit]) -> None:
             session.flush()
             for unit in (first_unit, *other_units):
                 unit.unit_group_id = group.id
+
+
+def insert_seasons(sample: SampleProperty) -> None:
+    year = sample.today.year
+    for name, days in RANGES_BY_SEASON.items():
+        ranges = [{"from": f"{year}-{first}", "to": f"{year}-{last}"} for first, last in days]
+        sample.session.add(Season(property_id=sample.property.id, name=name, ranges=ranges))
 
 
 def insert_day_rates(sample: SampleProperty) -> None:

@@ -13,27 +13,43 @@ from keyrack.api.common.dependencies import PropertyId, RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import allow_omitted_fields, build_input
 from keyrack.core.fields import CalendarDate
+from keyrack.core.money import Amount
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory import service_dates, units
 from keyrack.inventory.units import UnitInput
-from keyrack.models.units import MAX_UNITS_PER_PROPERTY, Unit, UnitType
+from keyrack.models.units import MAX_GUESTS_PER_UNIT, MAX_UNITS_PER_PROPERTY, Unit, UnitType
 
 router = APIRouter(prefix="/units", tags=["units"], route_class=IdempotentRoute)
 
 
-class DatedUnitFields(UnitFields):
+class UnitSettings(UnitFields):
     first_service_date: CalendarDate | None = Field(
         default=None, description="Null: the unit counts towards occupancy on all past dates."
     )
+    included_guests: int | None = Field(
+        default=None,
+        ge=1,
+        le=MAX_GUESTS_PER_UNIT,
+        description="The guests whom a nightly rate includes, adults first. Null means all.",
+    )
+    extra_adult_price: Amount = Field(
+        default=Decimal(0), description="Per further adult and night."
+    )
+    extra_child_price: Amount = Field(
+        default=Decimal(0), description="Per further child and night."
+    )
 
 
-class UnitCreate(DatedUnitFields):
+class UnitCreate(UnitSettings):
     property_id: UUID
 
 
 @allow_omitted_fields
-class UnitUpdate(DatedUnitFields):
-    pass
+class UnitUpdate(UnitSettings):
+    apply_to_group: bool = Field(
+        default=False,
+        description="Give the unit's group its `includedGuests` and its two extra guest prices.",
+    )
 
 
 class UnitDeactivation(Schema):
@@ -59,6 +75,10 @@ class UnitResponse(Schema):
     type: UnitType
     max_guests: int
     base_price: Decimal
+    included_guests: int | None
+    extra_adult_price: Decimal
+    extra_child_price: Decimal
+    unit_group_id: UUID | None
     active: bool = Field(description="False from `deactivationDate` on.")
     first_service_date: date | None
     deactivation_date: date | None = Field(
@@ -93,7 +113,8 @@ async def reorder_units(body: UnitOrder, access: CanManageUnits) -> None:
 async def update_unit(unit_id: RecordId, body: UnitUpdate, access: CanManageUnits) -> UnitResponse:
     """Edit a unit. Existing reservations keep their price and their number of guests."""
     async with access.change_record(Unit, unit_id) as (scope, unit):
-        await units.update_unit(scope, unit, build_input(UnitInput, body, unit))
+        values = build_input(UnitInput, body, unit)
+        await units.update_unit(scope, unit, values, apply_to_group=body.apply_to_group)
     return build_unit_response(scope, unit)
 
 

@@ -29,6 +29,9 @@ class UnitInput:
     max_guests: int
     base_price: Decimal
     first_service_date: date | None = None
+    included_guests: int | None = None
+    extra_adult_price: Decimal = Decimal(0)
+    extra_child_price: Decimal = Decimal(0)
 
 
 async def list_units(scope: PropertyScope) -> Sequence[Unit]:
@@ -46,7 +49,7 @@ def build_unit(
         raise UnitLimitError(f"A property can have at most {MAX_UNITS_PER_PROPERTY} units.")
     other_names = [unit.name for unit in other_units]
     validate_unique_name(values.name, other_names, field=f"{field_prefix}name")
-    return Unit(
+    unit = Unit(
         property_id=property.id,
         name=values.name,
         type=values.type,
@@ -56,6 +59,18 @@ def build_unit(
         ),
         sort_index=other_units[-1].sort_index + 1 if other_units else 0,
         service_dates=[Range(values.first_service_date, None)],
+    )
+    apply_party_prices(unit, values, property.currency)
+    return unit
+
+
+def apply_party_prices(unit: Unit, values: UnitInput, currency: str) -> None:
+    unit.included_guests = values.included_guests
+    unit.extra_adult_price = validate_amount(
+        values.extra_adult_price, currency, field="extraAdultPrice"
+    )
+    unit.extra_child_price = validate_amount(
+        values.extra_child_price, currency, field="extraChildPrice"
     )
 
 
@@ -73,9 +88,17 @@ async def create_unit(scope: LockedScope, values: UnitInput) -> Unit:
     return unit
 
 
-async def update_unit(scope: LockedScope, unit: Unit, values: UnitInput) -> None:
-    other_names = [other.name for other in await list_units(scope) if other.id != unit.id]
-    validate_unique_name(values.name, other_names)
+async def update_unit(
+    scope: LockedScope, unit: Unit, values: UnitInput, *, apply_to_group: bool = False
+) -> None:
+    """`apply_to_group` gives the other units of the group the same party prices."""
+    other_units = [other for other in await list_units(scope) if other.id != unit.id]
+    validate_unique_name(values.name, [other.name for other in other_units])
+    apply_party_prices(unit, values, scope.property.currency)
+    if apply_to_group and unit.unit_group_id:
+        for other in other_units:
+            if other.unit_group_id == unit.unit_group_id:
+                apply_party_prices(other, values, scope.property.currency)
     unit.name = values.name
     unit.type = values.type
     unit.max_guests = values.max_guests

@@ -38,8 +38,11 @@ def replace_stay_discounts(
     previous_discounts: list[StayDiscount] | None,
 ) -> None:
     """Existing reservations keep their prices."""
-    if previous_discounts not in (None, list_stay_discounts(scope.property)):
-        raise VersionConflictError("previousItems are not the stored discounts.")
+    stored_discounts = list_stay_discounts(scope.property)
+    if previous_discounts not in (None, stored_discounts):
+        raise VersionConflictError(
+            "previousItems are not the stored discounts.", latest_items=stored_discounts
+        )
     pcts_by_min_nights: dict[int, Decimal] = {}
     for index, discount in enumerate(discounts):
         if discount.min_nights in pcts_by_min_nights:

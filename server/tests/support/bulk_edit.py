@@ -35,3 +35,20 @@ def list_day_rates(database):
 
 def list_prices(database):
     return [str(day_rate.price) for day_rate in list_day_rates(database)]
+
+
+def post_undo(hotel, edit, **options):
+    return hotel.owner.post(f"/bulk-edit/{edit['id']}/undo", **options)
+
+
+def undo_bulk_edit(hotel, edit):
+    return read_body(post_undo(hotel, edit))
+
+
+def build_ranges(*dates):
+    return [{"from": first_date, "to": last_date} for first_date, last_date in dates]
+
+
+def select_ranges(*dates):
+    """Return the fields of `build_bulk_edit_body` that replace `from` and `to` with `ranges`."""
+    return {"first_date": None, "last_date": None, "ranges": build_ranges(*dates)}

@@ -44,6 +44,8 @@ async def change_currency(scope: LockedScope, currency: str) -> None:
     is_property_unit = Unit.property_id == scope.property.id
     price_columns = [
         (Unit, Unit.base_price, is_property_unit),
+        (Unit, Unit.extra_adult_price, is_property_unit),
+        (Unit, Unit.extra_child_price, is_property_unit),
         (Extra, Extra.price, Extra.property_id == scope.property.id),
         (DayRate, DayRate.price, DayRate.unit_id.in_(select(Unit.id).where(is_property_unit))),
     ]
