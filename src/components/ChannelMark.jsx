@@ -10,16 +10,22 @@ export function getChannelKind(channel) {
   return channel.isDefault ? 'direct' : channel.site;
 }
 
-/** A channel's initial on its colour. The label of the enclosing row must name the channel. */
-export function ChannelMark({ kind, name }) {
+/**
+ * A channel's initial on its colour. The label of the enclosing row must name the channel. With
+ * `isLarge`, it has the size of an IconTile.
+ */
+export function ChannelMark({ kind, name, isLarge = false }) {
   const styles = useStyles();
   const { channels } = useTheme().colors;
   const { background, foreground } = channels[kind] ?? channels.other;
   const [initial] = name;
   return (
-    <View aria-hidden style={[styles.mark, { backgroundColor: background }]}>
+    <View
+      aria-hidden
+      style={[styles.mark, isLarge && styles.large, { backgroundColor: background }]}
+    >
       <Text
-        variant="small"
+        variant={isLarge ? 'header' : 'small'}
         maxFontSizeMultiplier={1}
         style={[styles.initial, { color: foreground }]}
       >
@@ -39,5 +45,6 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.channelOutline,
   },
+  large: { width: 38, height: 38, borderRadius: 11 },
   initial: { fontFamily: fonts.bold },
 }));

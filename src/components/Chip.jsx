@@ -4,12 +4,13 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, isSelected = false, leadingIcon, trailingIcon, ...props }) {
+export function Chip({ label, isSelected = false, leading, leadingIcon, trailingIcon, ...props }) {
   const styles = useStyles();
   const color = isSelected ? 'green' : 'textSecondary';
   return (
     <Touchable aria-label={label} style={styles.touchTarget} {...props}>
       <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
+        {leading}
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1}>
           {label}

@@ -38,12 +38,12 @@ async function sendStatusChange({ actionName, reservation, fields }, key) {
 }
 
 function sendProposedMove({ proposal, targetUnit }, { version, totalPrice }, key) {
-  const { reservation, arrival, departure, fromDate, violations } = proposal;
+  const { reservation, arrival, departure, fromDate, toDate, violations } = proposal;
   const { id, adults, mainGuestName } = reservation;
   const overrideRestrictions = violations.length > 0;
   const fields = { version, unitId: targetUnit.id, totalPrice, overrideRestrictions };
   return arrival === reservation.arrival
-    ? moveReservation(id, { ...fields, fromDate }, key)
+    ? moveReservation(id, { ...fields, fromDate, toDate }, key)
     : updateReservation(id, { ...fields, arrival, departure, adults, mainGuestName }, key);
 }
 

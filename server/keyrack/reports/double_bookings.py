@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.schemas import Schema
-from keyrack.models.channels import Channel
+from keyrack.models.channels import CHANNEL_KIND, Channel, ChannelKind
 from keyrack.models.feeds import (
     CalendarFeed,
     FeedEvent,
@@ -26,6 +26,7 @@ class DoubleBooking(Schema):
     unit_id: UUID
     unit_name: str
     channel_name: str
+    channel_kind: ChannelKind
     arrival: date
     departure: date
     guest_name: str | None
@@ -55,6 +56,7 @@ async def list_open_double_bookings(scope: PropertyScope) -> list[DoubleBooking]
             Unit.id.label("unit_id"),
             Unit.name.label("unit_name"),
             Channel.name.label("channel_name"),
+            CHANNEL_KIND.label("channel_kind"),
             conflicting_ids.label("conflicting_ids"),
         )
         .join_from(FeedEvent, CalendarFeed)

@@ -4,7 +4,10 @@ import { Chip } from '../Chip';
 import { Row } from '../Layout';
 import { Field } from './Field';
 
-/** Picks one of a few `options`, each `{ value, label }`. A null value selects `fallbackValue`. */
+/**
+ * Picks one of a few `options`, each `{ value, label }` with an optional `leading` element. A null
+ * value selects `fallbackValue`.
+ */
 export function ChipField({ control, name, label, hint, options, fallbackValue = null }) {
   const {
     field: { ref, ...field },
@@ -21,6 +24,7 @@ export function ChipField({ control, name, label, hint, options, fallbackValue =
             aria-checked={option.value === selectedValue}
             isSelected={option.value === selectedValue}
             label={option.label}
+            leading={option.leading}
             onPress={() => field.onChange(option.value)}
           />
         ))}

@@ -15,7 +15,7 @@ from keyrack.core.schemas import Schema
 from keyrack.integrations.icalendar.disconnection import list_untouched_stays
 from keyrack.integrations.icalendar.sync.empty_calendars import is_upcoming_booking
 from keyrack.integrations.icalendar.sync.events import load_current_events
-from keyrack.models.channels import BookingSite, Channel
+from keyrack.models.channels import BookingSite, Channel, ChannelKind
 from keyrack.models.feeds import CalendarFeed, EmptyCalendarQuestion, EventStatus, FeedErrorCode
 from keyrack.models.units import Unit
 
@@ -44,6 +44,7 @@ class FeedResponse(Schema):
     channel_id: UUID
     channel_name: str
     channel_site: BookingSite
+    channel_kind: ChannelKind
     export_url: str
     import_host: str | None = Field(description="The rest of `importUrl` is never returned.")
     bookings_only: bool
@@ -97,6 +98,7 @@ def build_feed_response(
         channel_id=feed.channel_id,
         channel_name=channel.name,
         channel_site=channel.site,
+        channel_kind="direct" if channel.is_default else channel.site,
         export_url=context.settings.build_public_url(f"/ical/{export_token}.ics"),
         import_host=get_import_host(context, feed),
         bookings_only=feed.bookings_only,

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, IconTile, ListCard, ListRow, TextButton } from '../../../components';
+import {
+  ChannelMark,
+  getChannelKind,
+  IconTile,
+  ListCard,
+  ListRow,
+  TextButton,
+} from '../../../components';
 import { formatExactPercentage } from '../../../utils/numberFormats';
 import { describeStatus, hasProblem, STATUS_STYLES } from '../../feeds/feedStatus';
 
@@ -40,7 +47,7 @@ function ChannelRow({ channel }) {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<Avatar name={channel.name} size={38} />}
+      leading={<ChannelMark kind={getChannelKind(channel)} name={channel.name} isLarge />}
       title={channel.name}
       subtitle={describeCommission(t, channel.commissionPct)}
       value={channel.isDefault ? t('channels.default') : undefined}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  ChannelMark,
   ChipField,
   ErrorNotice,
   FormScreen,
@@ -82,7 +83,14 @@ export function ChannelFormScreen({ route }) {
 /** The server proposes both fields from a new channel's name, so only an edit shows this card. */
 function SiteCard({ control }) {
   const { t } = useTranslation();
-  const options = SITES.map((value) => ({ value, label: t(`channels.sites.${value}`) }));
+  const options = SITES.map((value) => {
+    const label = t(`channels.sites.${value}`);
+    return {
+      value,
+      label,
+      leading: value !== 'other' && <ChannelMark kind={value} name={label} />,
+    };
+  });
   return (
     <Card>
       <ChipField control={control} name="site" label={t('channels.site')} options={options} />

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Avatar,
   Button,
   Card,
+  ChannelMark,
   Column,
-  IconTile,
   ListRow,
   Notice,
   Text,
@@ -45,7 +44,7 @@ export function DoubleBookingCard({ doubleBooking, onAssignPress }) {
             : t('doubleBookings.incoming', { channelName })}
         </Text>
         <ListRow
-          leading={<IconTile icon="calendar-alert" tint="red" size={40} isRound />}
+          leading={<ChannelMark kind={doubleBooking.channelKind} name={channelName} isLarge />}
           title={guestName ?? t('doubleBookings.unnamedGuest', { channelName })}
           subtitle={joinDetails(describeDates(doubleBooking), externalReference)}
         />
@@ -60,7 +59,13 @@ export function DoubleBookingCard({ doubleBooking, onAssignPress }) {
           {conflictingReservations.map((reservation) => (
             <ListRow
               key={reservation.id}
-              leading={<Avatar name={reservation.mainGuestName} />}
+              leading={
+                <ChannelMark
+                  kind={reservation.channelKind}
+                  name={reservation.channelName}
+                  isLarge
+                />
+              }
               title={reservation.mainGuestName}
               subtitle={joinDetails(describeDates(reservation), reservation.channelName)}
               onPress={() =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  ChannelMark,
   IconTile,
   ListRow,
   Notice,
@@ -25,7 +26,10 @@ export function ImportCard({ feed, now, onEditPress }) {
     : t('feeds.import.missing', { channelName });
 
   return (
-    <Card title={t('feeds.import.title', { channelName })}>
+    <Card
+      title={t('feeds.import.title', { channelName })}
+      action={<ChannelMark kind={feed.channelKind} name={channelName} />}
+    >
       <ListRow
         leading={<IconTile {...STATUS_STYLES[status]} />}
         title={t(`feeds.status.${status}`)}

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  ChannelMark,
   ChipField,
   DiscardGuard,
   FormLayout,
+  getChannelKind,
   Notice,
   PercentageField,
   SelectField,
@@ -27,6 +29,11 @@ function getChannelDefaults({ site, commissionPct }) {
     bookingsOnly: site === 'booking_com',
     commissionPct: Number(commissionPct) ? formatAmountText(String(Number(commissionPct))) : '',
   };
+}
+
+function buildChannelOption(channel) {
+  const leading = <ChannelMark kind={getChannelKind(channel)} name={channel.name} />;
+  return { value: channel.id, label: channel.name, leading };
 }
 
 export function NewFeedForm({ channels, units }) {
@@ -74,7 +81,7 @@ export function NewFeedForm({ channels, units }) {
           control={control}
           name="channelId"
           label={t('feeds.form.channel')}
-          options={buildNameOptions(sortedChannels)}
+          options={sortedChannels.map(buildChannelOption)}
         />
         {channel.site === 'booking_com' && (
           <Notice
