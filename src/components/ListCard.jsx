@@ -5,9 +5,9 @@ import { Card } from './Card';
 import { Divider } from './Divider';
 
 /** A card whose children are rows, with a divider between them. */
-export function ListCard({ children }) {
+export function ListCard({ style, children }) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

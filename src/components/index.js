@@ -69,6 +69,7 @@ export { ReservationCard } from './reservations/ReservationCard';
 export { ReservationFormScreen } from './reservations/ReservationFormScreen';
 export { ReservationStatusPill } from './reservations/ReservationStatusPill';
 export * from './reservations/StayNumberPill';
+export * from './RowButton';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './SearchField';

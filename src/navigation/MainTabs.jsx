@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from './TabBar';
 import { CalendarScreen } from '../features/calendar/screens/CalendarScreen';
+import { RoomsScreen } from '../features/cleaning/screens/CleaningScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { NotificationOpener } from '../features/notifications/components/NotificationOpener';
 import { useForegroundService } from '../features/notifications/hooks/useForegroundService';
@@ -35,45 +36,58 @@ export function MainTabs() {
 function TabNavigator() {
   const { t } = useTranslation();
   const property = useCurrentProperty();
+  const isAtDesk = hasPermission(property, 'view_reservations');
   const { unreadCount, inboxLabel } = useUnreadCount();
+  const fourthTab = hasPermission(property, 'view_revenue') ? (
+    <Tabs.Screen
+      name="Statistics"
+      component={StatisticsScreen}
+      options={{ title: t('tabs.statistics'), icon: 'chart-box' }}
+    />
+  ) : (
+    <Tabs.Screen
+      name="InboxTab"
+      component={InboxScreen}
+      options={{
+        title: t('notifications.inbox'),
+        icon: 'bell',
+        tabBarBadge: unreadCount,
+        tabBarAccessibilityLabel: inboxLabel,
+      }}
+    />
+  );
   return (
     <Tabs.Navigator
       // Filters and dates belong to one property, so switching property remounts the tabs.
-      key={property.id}
+      key={`${property.id} ${isAtDesk}`}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen
-        name="Dashboard"
-        component={DashboardScreen}
-        options={{ title: t('tabs.dashboard'), icon: 'view-dashboard' }}
-      />
-      <Tabs.Screen
-        name="Reservations"
-        component={ReservationListScreen}
-        options={{ title: t('tabs.reservations'), icon: 'book-open-page-variant' }}
-      />
-      <Tabs.Screen
-        name="Calendar"
-        component={CalendarScreen}
-        options={{ title: t('tabs.calendar'), icon: 'calendar-month', isRaised: true }}
-      />
-      {hasPermission(property, 'view_revenue') ? (
-        <Tabs.Screen
-          name="Statistics"
-          component={StatisticsScreen}
-          options={{ title: t('tabs.statistics'), icon: 'chart-box' }}
-        />
+      {isAtDesk ? (
+        <>
+          <Tabs.Screen
+            name="Dashboard"
+            component={DashboardScreen}
+            options={{ title: t('tabs.dashboard'), icon: 'view-dashboard' }}
+          />
+          <Tabs.Screen
+            name="Reservations"
+            component={ReservationListScreen}
+            options={{ title: t('tabs.reservations'), icon: 'book-open-page-variant' }}
+          />
+          <Tabs.Screen
+            name="Calendar"
+            component={CalendarScreen}
+            options={{ title: t('tabs.calendar'), icon: 'calendar-month', isRaised: true }}
+          />
+          {fourthTab}
+        </>
       ) : (
         <Tabs.Screen
-          name="InboxTab"
-          component={InboxScreen}
-          options={{
-            title: t('notifications.inbox'),
-            icon: 'bell',
-            tabBarBadge: unreadCount,
-            tabBarAccessibilityLabel: inboxLabel,
-          }}
+          // Links and other screens open the first tab by this name.
+          name="Dashboard"
+          component={RoomsScreen}
+          options={{ title: t('cleaning.tab'), icon: 'bed' }}
         />
       )}
       <Tabs.Screen

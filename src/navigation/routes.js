@@ -4,6 +4,7 @@ import { authRoutes } from '../features/auth/routes';
 import { billingRoutes } from '../features/billing/routes';
 import { calendarRoutes } from '../features/calendar/routes';
 import { channelRoutes } from '../features/channels/routes';
+import { cleaningRoutes } from '../features/cleaning/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
 import { extraRoutes } from '../features/extras/routes';
 import { feedRoutes } from '../features/feeds/routes';
@@ -39,6 +40,7 @@ export const propertyRoutes = [
   ...billingRoutes,
   ...calendarRoutes,
   ...channelRoutes,
+  ...cleaningRoutes,
   ...dashboardRoutes,
   ...extraRoutes,
   ...feedRoutes,

@@ -1,5 +1,6 @@
 import { buildChannelsQuery } from './channels';
 import { buildDashboardQuery } from './dashboard';
+import { buildHousekeepingQuery } from './housekeeping';
 import { buildPropertyKey } from './keys';
 import { PERSISTED_QUERY } from './queryOptions';
 import { buildReservationQuery } from './reservations';
@@ -15,11 +16,15 @@ function storeReservation(queryClient, reservation, requestedAt) {
   queryClient.setQueryData(queryKey, reservation, { updatedAt: requestedAt });
 }
 
-/** Caches the Dashboard and every reservation of `today` and the next day, and the filter options. */
+/**
+ * Caches the Dashboard, the cleaning list and every reservation of `today` and the next day, and
+ * the filter options.
+ */
 export async function prefetchReservations(queryClient, propertyId, today) {
   const queries = [
     buildDashboardQuery(propertyId, today),
     buildDashboardQuery(propertyId, shiftDate(today, 1)),
+    buildHousekeepingQuery(propertyId),
     buildChannelsQuery(propertyId),
     buildUnitsQuery(propertyId),
   ];

@@ -24,6 +24,7 @@ export function eraseRevokedData(queryClient, previousProperties, properties) {
     } else if (permissions.some((permission) => !permissionsById.get(id).includes(permission))) {
       // The cache can hold data that the lost permission gave access to, such as revenue.
       queryClient.resetQueries({ queryKey: buildPropertyKey(id) });
+      eraseInbox(queryClient);
     }
   }
 }

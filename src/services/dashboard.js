@@ -4,3 +4,9 @@ import { sendRequest } from './apiClient';
 export function fetchDashboard(propertyId, date) {
   return sendRequest({ url: '/dashboard', params: { propertyId, date } });
 }
+
+/** @returns {Promise<import('./schema').PropertyDay[]>} */
+export async function fetchPropertyDays() {
+  const { items } = await sendRequest({ url: '/dashboard/properties' });
+  return items;
+}

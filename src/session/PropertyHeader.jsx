@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, HeaderTitle, Icon, ScreenHeader, Sheet, Touchable } from '../components';
+import { usePropertyDaysQuery } from '../queries/dashboard';
 import { usePropertiesQuery } from '../queries/properties';
 import { sizes } from '../theme';
 import { useCurrentProperty } from './currentProperty';
@@ -45,11 +46,17 @@ export function PropertyHeader({ title, left, right }) {
 function PropertySwitcher({ onSelect, onManage }) {
   const { t } = useTranslation();
   const { data: properties = [] } = usePropertiesQuery();
+  const { data: days } = usePropertyDaysQuery({ enabled: properties.length > 1 });
   return (
     <>
       <Column role="radiogroup" aria-label={t('properties.title')}>
         {properties.map((property) => (
-          <PropertyOption key={property.id} property={property} onSelect={onSelect} />
+          <PropertyOption
+            key={property.id}
+            property={property}
+            day={days?.find((day) => day.propertyId === property.id)}
+            onSelect={onSelect}
+          />
         ))}
       </Column>
       <Button label={t('properties.manage')} variant="tinted" onPress={onManage} />

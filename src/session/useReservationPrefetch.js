@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useCurrentProperty } from './currentProperty';
+import { useCurrentProperty, useHasPermission } from './currentProperty';
 import { useToday } from './useToday';
 import { prefetchReservations } from '../queries/offlinePrefetch';
 import { getIsOffline } from '../stores/connectionStore';
@@ -16,8 +16,10 @@ export function useReservationPrefetch() {
   const queryClient = useQueryClient();
   const propertyId = useCurrentProperty().id;
   const today = useToday();
+  const canViewReservations = useHasPermission('view_reservations');
 
   useEffect(() => {
+    if (!canViewReservations) return undefined;
     let dueAt = 0;
     async function prefetchIfDue() {
       if (getIsOffline() || Date.now() < dueAt) return;
@@ -30,5 +32,5 @@ export function useReservationPrefetch() {
     }
     const interval = setInterval(prefetchIfDue, CHECK_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [queryClient, propertyId, today]);
+  }, [queryClient, propertyId, today, canViewReservations]);
 }

@@ -9,7 +9,6 @@ export const usePreferencesStore = create(
       appearance: 'system',
       language: 'system',
       selectedPropertyId: null,
-      firstStepsPropertyId: null,
       signOutReason: null,
       staysConnected: false,
       hasRequestedNotifications: false,

@@ -48,3 +48,8 @@ export function formatExactPercentage(percentage) {
 export function getCurrencySymbol(currency) {
   return formatWholeMoney(0, currency).replace(/[\d\s]/g, '');
 }
+
+/** Formats a party as its adults and children: "2" or "2 + 1". */
+export function formatParty({ adults, children }) {
+  return children > 0 ? `${adults} + ${children}` : String(adults);
+}

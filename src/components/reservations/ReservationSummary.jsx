@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getBalanceState } from '../../utils/balances';
 import { appendCountryFlag } from '../../utils/countries';
 import { formatDateRange, formatDateTime, formatNightCount } from '../../utils/dateFormats';
-import { formatMoney } from '../../utils/numberFormats';
+import { formatMoney, formatParty } from '../../utils/numberFormats';
 import { AccessoryRow } from '../AccessoryRow';
 import { ChannelMark } from '../ChannelMark';
 import { Icon } from '../Icon';
@@ -54,7 +54,7 @@ export function describeReservation(t, reservation, timeZone) {
 /** A reservation as a compact row. With `timeZone`, an option shows when it ends. */
 export function ReservationSummary({ reservation, timeZone }) {
   const { t } = useTranslation();
-  const { status, arrival, departure, adults, children } = reservation;
+  const { status, arrival, departure } = reservation;
   const holdText = describeHold(t, reservation, timeZone);
   return (
     <AccessoryRow accessory={<Amounts reservation={reservation} />} minTextWidth={MIN_NAME_WIDTH}>
@@ -77,7 +77,7 @@ export function ReservationSummary({ reservation, timeZone }) {
         <Row style={styles.party}>
           <Icon name="account-outline" size={15} color="textSecondary" />
           <Text variant="secondary" color="textSecondary">
-            {children > 0 ? `${adults} + ${children}` : adults}
+            {formatParty(reservation)}
           </Text>
         </Row>
       </Row>

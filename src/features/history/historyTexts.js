@@ -9,6 +9,8 @@ import {
 import { getDateTimeInTimeZone } from '../../utils/dates';
 import { formatMoney } from '../../utils/numberFormats';
 
+const quoteText = (text) => i18n.t('history.quotedText', { text });
+
 // A field that is absent here, such as `status`, is already told by the entry's title.
 const VALUE_FORMATTERS = {
   mainGuestName: String,
@@ -25,7 +27,8 @@ const VALUE_FORMATTERS = {
   guestCountry: (countryCode) => getCountryName(countryCode),
   phone: String,
   email: String,
-  note: (text) => i18n.t('history.quotedText', { text }),
+  note: quoteText,
+  cleaningNote: quoteText,
 };
 
 const isBlank = (value) => value === null || value === '';

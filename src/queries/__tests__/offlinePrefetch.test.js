@@ -10,6 +10,7 @@ const TODAY = '2027-06-10';
 
 beforeEach(() => {
   apiMock.onGet('/dashboard').reply(200, {});
+  apiMock.onGet('/housekeeping').reply(200, {});
   apiMock.onGet('/channels').reply(200, { items: [{ name: 'Direct' }] });
   apiMock.onGet('/units').reply(200, { items: [{ name: 'Unit A' }] });
 });

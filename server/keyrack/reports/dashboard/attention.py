@@ -107,6 +107,12 @@ STAY_CONDITIONS = {
     AttentionKind.OVERDUE_DEPARTURE: and_(
         Reservation.status == ReservationStatus.CHECKED_IN, Reservation.departure < DAY
     ),
+    AttentionKind.ONLINE_CHECK_IN: and_(
+        Reservation.submitted_guest_count > 0,
+        Reservation.status.in_([ReservationStatus.CONFIRMED, ReservationStatus.CHECKED_IN]),
+        Reservation.arrival <= DAY,
+        Reservation.departure >= DAY,
+    ),
     # The members have been reminded.
     AttentionKind.ENDING_OPTION: and_(
         Reservation.status == ReservationStatus.TENTATIVE,

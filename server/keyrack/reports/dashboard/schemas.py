@@ -38,6 +38,7 @@ class DashboardStay(Schema):
     cleaning_note: str
     stay_number: int | None = Field(description="Set for an arrival on `date`. 1 is a first stay.")
     guest_note: str | None = Field(description="The guest's standing note, for such an arrival.")
+    submitted_guest_count: int = Field(description="Guests whose online check-in awaits review.")
     version: int
     created_at: datetime.datetime
     bill_amount: Decimal
@@ -72,6 +73,7 @@ class AttentionKind(StrEnum):
     RESCHEDULED_STAY = "rescheduled_stay"
     OVERDUE_ARRIVAL = "overdue_arrival"
     OVERDUE_DEPARTURE = "overdue_departure"
+    ONLINE_CHECK_IN = "online_check_in"
     ENDING_OPTION = "ending_option"
     CERTIFICATE_EXPIRING = "certificate_expiring"
     GUEST_DATA_EXPIRED = "guest_data_expired"

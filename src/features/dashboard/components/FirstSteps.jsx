@@ -2,60 +2,62 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, SettingsGroup, TextButton } from '../../../components';
-import { useCurrentProperty, useHasPermission } from '../../../session/currentProperty';
-import { usePreferencesStore } from '../../../stores/preferencesStore';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildFirstStepsHiding } from '../../../queries/dashboard';
+import { usePropertyId } from '../../../stores/currentPropertyContext';
+import { joinDetails } from '../../../utils/text';
 
-const STEPS = [
-  { name: 'import', icon: 'file-import-outline', tint: 'blue', routeName: 'Import' },
-  { name: 'channels', icon: 'sync', tint: 'purple', routeName: 'Channels' },
-  { name: 'rates', icon: 'tag-outline', tint: 'amber', routeName: 'BulkEdit' },
-  { name: 'team', icon: 'account-group-outline', tint: 'green', routeName: 'Team' },
-];
+const STEPS = {
+  import: { icon: 'file-import-outline', tint: 'blue', routeName: 'Import' },
+  channels: { icon: 'sync', tint: 'purple', routeName: 'Channels' },
+  rates: { icon: 'tag-outline', tint: 'amber', routeName: 'BulkEdit' },
+  registration: { icon: 'shield-account-outline', tint: 'red', routeName: 'RegistrationSettings' },
+  team: { icon: 'account-group-outline', tint: 'blue', routeName: 'Team' },
+};
 
-function setPinnedProperty(firstStepsPropertyId) {
-  usePreferencesStore.setState({ firstStepsPropertyId });
-}
-
-/**
- * Leads an owner to the set-up screens until the property has a reservation. Some steps create
- * reservations, so opening a step pins the list until the owner hides it.
- */
+/** Leads an owner to the set-up screens. The server sends no step once all are done or hidden. */
 export function FirstSteps({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManageProperty = useHasPermission('manage_property');
-  const propertyId = useCurrentProperty().id;
-  const isPinned = usePreferencesStore((state) => state.firstStepsPropertyId === propertyId);
-  const hasReservations = dashboard.newestReservations.length > 0;
-  if (!canManageProperty || (hasReservations && !isPinned)) return null;
+  const hiding = useWriteAction({
+    ...buildFirstStepsHiding(usePropertyId()),
+    successMessage: t('dashboard.firstSteps.hidden'),
+  });
+  const steps = dashboard.firstSteps.filter(({ name }) => name in STEPS);
+  if (steps.length === 0) return null;
 
-  function openStep(routeName) {
-    setPinnedProperty(propertyId);
-    navigation.navigate(routeName);
-  }
-
+  const progress = t('dashboard.firstSteps.progress', {
+    doneCount: steps.filter(({ isDone }) => isDone).length,
+    totalCount: steps.length,
+  });
   return (
     <SettingsGroup
-      title={t('dashboard.firstSteps.title')}
+      title={joinDetails(t('dashboard.firstSteps.title'), progress)}
       action={
-        hasReservations && (
-          <TextButton
-            label={t('dashboard.firstSteps.hide')}
-            isInline
-            onPress={() => setPinnedProperty(null)}
-          />
-        )
+        <TextButton
+          label={t('dashboard.firstSteps.hide')}
+          isInline
+          requiresConnection
+          disabled={hiding.isPending}
+          onPress={() => hiding.runAction()}
+        />
       }
     >
-      {STEPS.map(({ name, icon, tint, routeName }) => (
-        <ListRow
-          key={name}
-          leading={<IconTile icon={icon} tint={tint} />}
-          title={t(`dashboard.firstSteps.${name}.title`)}
-          subtitle={t(`dashboard.firstSteps.${name}.hint`)}
-          onPress={() => openStep(routeName)}
-        />
-      ))}
+      {steps.map(({ name, isDone }) => {
+        const { icon, tint, routeName } = STEPS[name];
+        return (
+          <ListRow
+            key={name}
+            leading={isDone ? <IconTile icon="check" /> : <IconTile icon={icon} tint={tint} />}
+            title={t(`dashboard.firstSteps.${name}.title`)}
+            titleColor={isDone ? 'textSecondary' : undefined}
+            subtitle={
+              isDone ? t('dashboard.firstSteps.done') : t(`dashboard.firstSteps.${name}.hint`)
+            }
+            onPress={() => navigation.navigate(routeName)}
+          />
+        );
+      })}
     </SettingsGroup>
   );
 }

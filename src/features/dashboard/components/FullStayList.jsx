@@ -12,10 +12,10 @@ import { BalanceTotal } from '../../billing/components/BalanceTotal';
 const MAX_STAYS_WITHOUT_SEARCH = 8;
 
 /** `list` is a result of `getStayList`. */
-export function FullStayList({ list, listName, actions, refreshControl }) {
+export function FullStayList({ list, actions, refreshControl }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const { stays, count, balances, balanceTotal } = list;
+  const { stays, count, balanceTotal } = list;
   const isSearchable = stays.length > MAX_STAYS_WITHOUT_SEARCH || searchText !== '';
   const matchingStays = stays.filter(({ mainGuestName, unitName, reference }) =>
     matchesSearchText(`${mainGuestName} ${unitName} ${reference}`, searchText),
@@ -39,12 +39,7 @@ export function FullStayList({ list, listName, actions, refreshControl }) {
         keyExtractor={(stay) => stay.id}
         renderItem={({ item: stay }) => (
           <Card style={styles.card}>
-            <StayRow
-              stay={stay}
-              listName={listName}
-              balance={balances?.[stay.id]}
-              actions={actions}
-            />
+            <StayRow stay={stay} list={list} actions={actions} />
           </Card>
         )}
         ListEmptyComponent={<EmptyState icon="magnify" tint="grey" title={t('common.noMatches')} />}
@@ -61,5 +56,5 @@ export function FullStayList({ list, listName, actions, refreshControl }) {
 const styles = StyleSheet.create({
   header: { padding: spacing.lg, paddingBottom: spacing.md },
   content: { paddingHorizontal: spacing.lg, paddingBottom: 2 * spacing.xxl },
-  card: { marginBottom: spacing.sm, paddingVertical: 2 },
+  card: { marginBottom: spacing.sm, paddingVertical: 2, paddingHorizontal: spacing.md },
 });

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { Text, Touchable } from '../../../components';
 import { playSelectionHaptic } from '../../../device/haptics';
-import { createStyles, spacing } from '../../../theme';
+import { createStyles, fonts, MAX_BAR_FONT_SCALE } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
-import { formatPercentage } from '../../../utils/numberFormats';
+import { formatPercentage, roundHalfUp } from '../../../utils/numberFormats';
 
-const BAR_MARGIN = 3;
+const MAX_BAR_HEIGHT = 26;
+const MIN_BAR_HEIGHT = 2;
 
 export function WeekBars({ days, selectedDate, onSelect }) {
   const { t } = useTranslation();
@@ -22,6 +23,13 @@ export function WeekBars({ days, selectedDate, onSelect }) {
     <View role="radiogroup" aria-label={t('dashboard.occupancyByDay')} style={styles.week}>
       {days.map(({ date, occupancyPct }) => {
         const isSelected = date === selectedDate;
+        const height = Math.max((MAX_BAR_HEIGHT * occupancyPct) / 100, MIN_BAR_HEIGHT);
+        const textProps = {
+          variant: 'small',
+          color: isSelected ? 'primary' : 'textMuted',
+          maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+          style: isSelected && styles.selectedText,
+        };
         return (
           <Touchable
             key={date}
@@ -31,22 +39,9 @@ export function WeekBars({ days, selectedDate, onSelect }) {
             onPress={() => selectDate(date)}
             style={styles.day}
           >
-            <View style={[styles.track, isSelected && styles.selectedTrack]}>
-              <View
-                style={[
-                  styles.fill,
-                  isSelected && styles.selectedFill,
-                  { height: `${occupancyPct}%` },
-                ]}
-              />
-            </View>
-            <Text
-              variant={isSelected ? 'captionStrong' : 'caption'}
-              color={isSelected ? 'primary' : 'textMuted'}
-              isCentered
-            >
-              {formatDate(date, 'weekdayInitial')}
-            </Text>
+            <Text {...textProps}>{roundHalfUp(occupancyPct, 0)}</Text>
+            <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
+            <Text {...textProps}>{formatDate(date, 'weekday').slice(0, 2)}</Text>
           </Touchable>
         );
       })}
@@ -55,16 +50,9 @@ export function WeekBars({ days, selectedDate, onSelect }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  week: { flexDirection: 'row', marginHorizontal: -BAR_MARGIN },
-  day: { flex: 1, paddingHorizontal: BAR_MARGIN, gap: spacing.xs },
-  track: {
-    height: 44,
-    justifyContent: 'flex-end',
-    borderRadius: 6,
-    overflow: 'hidden',
-    backgroundColor: colors.surfaceMuted,
-  },
-  selectedTrack: { backgroundColor: colors.tints.green.background },
-  fill: { backgroundColor: colors.primaryMuted },
-  selectedFill: { backgroundColor: colors.primary },
+  week: { flexDirection: 'row', minHeight: 58 },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  bar: { width: '78%', borderRadius: 5, backgroundColor: colors.chartSoft },
+  selectedBar: { backgroundColor: colors.primary },
+  selectedText: { fontFamily: fonts.bold },
 }));

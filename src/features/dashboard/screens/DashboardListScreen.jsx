@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useDashboardQuery } from '../../../queries/dashboard';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
 import { formatDate } from '../../../utils/dateFormats';
 import { useReservationActions } from '../../reservations/hooks/useReservationActions';
@@ -22,13 +23,14 @@ import { describeEmptyList, getStayList } from '../stayLists';
 export function DashboardListScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { date, listName } = route.params;
+  const property = useCurrentProperty();
   const today = useToday();
   const dashboardQuery = useDashboardQuery(date);
   const actions = useReservationActions();
   const refreshControl = useRefreshControl(dashboardQuery.refetch);
 
   function renderList(dashboard) {
-    const list = getStayList(dashboard, listName);
+    const list = getStayList(dashboard, listName, property);
     if (list.count === 0) {
       return (
         <EmptyState icon="check" title={describeEmptyList(listName, date === today)}>
@@ -36,14 +38,7 @@ export function DashboardListScreen({ route, navigation }) {
         </EmptyState>
       );
     }
-    return (
-      <FullStayList
-        list={list}
-        listName={listName}
-        actions={actions}
-        refreshControl={refreshControl}
-      />
-    );
+    return <FullStayList list={list} actions={actions} refreshControl={refreshControl} />;
   }
 
   return (

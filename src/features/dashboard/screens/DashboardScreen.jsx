@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import {
   Column,
-  EmptyState,
   IconTile,
   ListCard,
   ListRow,
@@ -21,24 +20,23 @@ import {
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useDashboardQuery } from '../../../queries/dashboard';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { PropertyHeader } from '../../../session/PropertyHeader';
 import { useToday } from '../../../session/useToday';
 import { radii } from '../../../theme';
-import { formatDate } from '../../../utils/dateFormats';
-import { shiftDate } from '../../../utils/dates';
 import { InboxButton } from '../../notifications/components/InboxButton';
 import { SearchReservationsButton } from '../../reservations/components/SearchReservationsButton';
 import { useReservationActions } from '../../reservations/hooks/useReservationActions';
 import { AttentionStrip } from '../components/AttentionStrip';
-import { CountTiles } from '../components/CountTiles';
 import { FirstSteps } from '../components/FirstSteps';
+import { ListTiles } from '../components/ListTiles';
 import { OccupancyCard } from '../components/OccupancyCard';
 import { StaySection } from '../components/StaySection';
-import { describeEmptyList } from '../stayLists';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
   const { today, date, pickDate } = usePickedDate();
+  const [listName, setListName] = useState('arrivals');
   const dashboardQuery = useDashboardQuery(date);
   const actions = useReservationActions();
   const refreshControl = useRefreshControl(dashboardQuery.refetch);
@@ -47,21 +45,13 @@ export function DashboardScreen() {
   useRefetchOnFocus(dashboardQuery);
 
   function renderLists(dashboard) {
-    const sectionProps = { dashboard, today, actions };
     return (
-      <Column gap="md" style={dashboardQuery.isPlaceholderData && styles.placeholder}>
-        <CountTiles dashboard={dashboard} />
+      <Column style={[styles.lists, dashboardQuery.isPlaceholderData && styles.placeholder]}>
         <AttentionStrip dashboard={dashboard} />
+        <ListTiles dashboard={dashboard} selectedListName={listName} onSelect={setListName} />
+        <StaySection dashboard={dashboard} listName={listName} today={today} actions={actions} />
         <FirstSteps dashboard={dashboard} />
-        <StaySection
-          listName="arrivals"
-          emptyState={<NoArrivals dashboard={dashboard} today={today} />}
-          {...sectionProps}
-        />
-        <StaySection listName="departures" {...sectionProps} />
-        {dashboard.date <= today && <TakingsLink date={dashboard.date} />}
-        <StaySection listName="inHouse" {...sectionProps} />
-        <StaySection listName="newestReservations" {...sectionProps} />
+        {dashboard.date <= today && <DeskLinks date={dashboard.date} today={today} />}
       </Column>
     );
   }
@@ -82,7 +72,11 @@ export function DashboardScreen() {
       }
       dataUpdatedAt={dashboardQuery.dataUpdatedAt}
     >
-      <ScreenScrollView ref={scrollViewRef} refreshControl={refreshControl}>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         <OccupancyCard
           dashboardQuery={dashboardQuery}
           date={date}
@@ -100,25 +94,34 @@ export function DashboardScreen() {
 
 /** The count tiles and the first list. */
 function DashboardSkeleton() {
-  const tile = <SkeletonBlock height={70} radius={radii.control} style={styles.tile} />;
+  const tile = <SkeletonBlock height={57} radius={radii.control} style={styles.tile} />;
   return (
     <Skeleton style={styles.skeleton}>
       <Row>
         {tile}
         {tile}
         {tile}
+        {tile}
       </Row>
-      <SkeletonBlock width="30%" height={20} />
       <SkeletonCard rowCount={4} />
     </Skeleton>
   );
 }
 
-function TakingsLink({ date }) {
+function DeskLinks({ date, today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { showsCleaningStatus } = useCurrentProperty();
   return (
     <ListCard>
+      {showsCleaningStatus && date === today && (
+        <ListRow
+          leading={<IconTile icon="broom" tint="blue" />}
+          title={t('cleaning.title')}
+          subtitle={t('cleaning.hint')}
+          onPress={() => navigation.navigate('Cleaning')}
+        />
+      )}
       <ListRow
         leading={<IconTile icon="cash-register" />}
         title={t('takings.title')}
@@ -126,24 +129,6 @@ function TakingsLink({ date }) {
         onPress={() => navigation.navigate('Takings', { date })}
       />
     </ListCard>
-  );
-}
-
-function NoArrivals({ dashboard: { date, nextArrival }, today }) {
-  const { t } = useTranslation();
-
-  function describeNextArrival({ arrival, unitName }) {
-    return arrival === shiftDate(today, 1)
-      ? t('dashboard.nextArrivalTomorrow', { unitName })
-      : t('dashboard.nextArrival', { date: formatDate(arrival, 'weekdayDayMonth'), unitName });
-  }
-
-  return (
-    <EmptyState
-      icon="bag-suitcase-outline"
-      title={describeEmptyList('arrivals', date === today)}
-      message={nextArrival ? describeNextArrival(nextArrival) : t('dashboard.noArrivalsHint')}
-    />
   );
 }
 
@@ -156,6 +141,8 @@ function usePickedDate() {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: 10, gap: 10 },
+  lists: { gap: 10 },
   placeholder: { opacity: 0.5, pointerEvents: 'none' },
   skeleton: { padding: 0 },
   tile: { flex: 1 },

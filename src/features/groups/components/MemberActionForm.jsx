@@ -9,6 +9,7 @@ import { useWrite } from '../../../hooks/useWrite';
 import { buildGroupAction } from '../../../queries/groups';
 import { useToday } from '../../../session/useToday';
 import { formatDateRange } from '../../../utils/dateFormats';
+import { UnreadyUnitsNotice } from '../../cleaning/components/UnreadyUnitsNotice';
 import { CancellationWarning } from '../../registration/components/CancellationWarning';
 import { RefusalNotice } from '../../reservations/components/RefusalNotice';
 import { closeOnVersionConflict } from '../../reservations/versionConflicts';
@@ -92,6 +93,7 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
       {ACTIONS_WITHDRAWING_GUESTS.includes(action) && (
         <CancellationWarning guests={chosenMembers.flatMap((member) => member.guests)} />
       )}
+      {action === 'check-in' && <UnreadyUnitsNotice reservations={chosenMembers} />}
       <RefusalNotice error={mutation.error} onOverride={() => sendAction(true)} />
       <Button
         icon={MEMBER_ACTIONS[action].icon}

@@ -28,6 +28,7 @@ import { buildStatusChange } from '../../../queries/reservationWrites';
 import { formatDateRange, formatTimeOfDay } from '../../../utils/dateFormats';
 import { getPartySize } from '../../../utils/guestList';
 import { joinDetails } from '../../../utils/text';
+import { UnreadyUnitsNotice } from '../../cleaning/components/UnreadyUnitsNotice';
 import { buildUndoAction } from '../../registration/undoActions';
 import { SubmissionCard } from '../components/SubmissionCard';
 import { useSubmissionSelection } from '../hooks/useSubmissionSelection';
@@ -109,6 +110,7 @@ function Review({ reservation, submissions: storedSubmissions, correction }) {
     <>
       <ScreenScrollView>
         <StepHeading title={t('onlineCheckIn.heading')} message={describeStay(t, reservation)} />
+        <UnreadyUnitsNotice reservations={[reservation]} />
         {!isClosing && <PartyNotice reservation={reservation} submissions={submissions} />}
         {submissions.map((submission) => (
           <SubmissionCard

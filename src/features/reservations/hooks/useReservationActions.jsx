@@ -12,10 +12,11 @@ import { useWrite } from '../../../hooks/useWrite';
 import { buildGroupCreation } from '../../../queries/groups';
 import { cacheReservation } from '../../../queries/reservations';
 import { buildStatusChange } from '../../../queries/reservationWrites';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
-import { usePropertyId } from '../../../stores/currentPropertyContext';
 import { findFieldErrorMessage } from '../../../utils/errorMessages';
 import { describeRefusal } from '../../../utils/refusalMessages';
+import { confirmUnreadyCheckIn, isUnitUnready } from '../../cleaning/readiness';
 import { MessageSheet } from '../../messages/components/MessageSheet';
 import { buildUndoAction, confirmUndo } from '../../registration/undoActions';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
@@ -48,6 +49,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const property = useCurrentProperty();
   const today = useToday();
   const { subject: sheet, isOpen: isSheetOpen, openSheet, closeSheet } = useSheetState();
   const messageSheet = useSheetState();
@@ -57,7 +59,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     onError: handleError,
   });
   const groupCreation = useWrite({
-    ...buildGroupCreation(usePropertyId()),
+    ...buildGroupCreation(property.id),
     getSubject: ({ reservationIds }) => `group ${reservationIds}`,
     onSuccess: (group) => openScreen('Group', { groupId: group.id }),
     onError: showToastForError,
@@ -126,6 +128,8 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       await runAction('review_check_in', reservation);
       return;
     }
+    const isUnready = actionName === 'check_in' && isUnitUnready(reservation, property);
+    if (isUnready && !(await confirmUnreadyCheckIn(reservation, today))) return;
     playImpactHaptic();
     switch (actionName) {
       case 'confirm':

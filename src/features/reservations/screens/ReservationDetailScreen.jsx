@@ -22,6 +22,7 @@ import { useGroupQuery } from '../../../queries/groups';
 import { useReservationQuery } from '../../../queries/reservations';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { PaymentStep } from '../../billing/components/BalanceRows';
+import { StayCleaningCard } from '../../cleaning/components/StayCleaningCard';
 import { ExtensionQuestion } from '../../feeds/components/ExtensionQuestion';
 import { FeedLinkCard } from '../../feeds/components/FeedLinkCard';
 import { FeedNotice } from '../../feeds/components/FeedNotice';
@@ -80,6 +81,7 @@ export function ReservationDetailScreen({ route }) {
               <GuestListCard reservation={reservation}>
                 <PaymentStep reservation={reservation} />
               </GuestListCard>
+              <StayCleaningCard reservation={reservation} />
 
               {reservation.note !== '' && (
                 <Card title={t('reservations.detail.note')}>

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, OptionSheet, SettingsGroup } from '../../../components';
 import { SUPPORTED_LANGUAGES } from '../../../i18n';
 import { useNotificationPermission } from '../../../queries/device';
+import { usePropertiesQuery } from '../../../queries/properties';
+import { hasPermission, useCurrentProperty } from '../../../session/currentProperty';
 import { changeAppearance, changeLanguage } from '../../../stores/preferences';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { BiometricUnlockRow } from '../../unlock/components/BiometricUnlockRow';
@@ -13,10 +15,14 @@ export function PhoneGroup() {
   const { t } = useTranslation();
   const appearance = usePreferencesStore((state) => state.appearance);
   const language = usePreferencesStore((state) => state.language);
+  const { data: properties = [] } = usePropertiesQuery();
+  const receivesNotifications = [useCurrentProperty(), ...properties].some((property) =>
+    hasPermission(property, 'view_reservations'),
+  );
   const description = t('settings.followsPhone');
   return (
     <SettingsGroup title={t('settings.thisPhone')}>
-      <NotificationSettingsRow />
+      {receivesNotifications && <NotificationSettingsRow />}
       <BiometricUnlockRow />
       <ChoiceRow
         icon="theme-light-dark"
