@@ -1,7 +1,14 @@
-import { getButton, getInput, getVisibleText, openApp, readOfflineCache } from '../support/app';
+import {
+  clickAndDropResponse,
+  getButton,
+  getInput,
+  getVisibleText,
+  openApp,
+  readOfflineCache,
+} from '../support/app';
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { addGuest, fillGuestForm } from '../support/guests';
+import { addGuest, createPastFamilyStay, fillGuestForm } from '../support/guests';
 
 function createStay(hotel, dayOffset, fields) {
   return hotel.createReservation({
@@ -89,4 +96,53 @@ test('a person found in the directory is booked again', async ({ page, hotel }) 
 
   await expect(getInput(page, 'Name')).toHaveValue('Žiga Kovačič');
   await expect(getInput(page, 'Phone')).toHaveValue('+386 40 123 456');
+});
+
+test('a returning family is confirmed against its documents and checked in', async ({
+  page,
+  hotel,
+}) => {
+  const { contactId } = await createPastFamilyStay(hotel);
+  const reservation = await createStay(hotel, 0, { contactId });
+  await openApp(page, hotel.session, `/reservations/${reservation.id}`);
+
+  await getButton(page, /^Use details from earlier stays/).click();
+  await page.getByRole('checkbox', { name: /Lena Hoffmann.*C01X00T47/ }).click();
+  await page.getByRole('checkbox', { name: /Mia Hoffmann.*L9Z558K21/ }).click();
+  const path = `/reservations/${reservation.id}/returning-guests`;
+  await clickAndDropResponse(getButton(page, 'Add and check in'), path);
+  await getButton(page, 'Add and check in').click();
+
+  await expect(getVisibleText(page, 'Guests · 2 of 2')).toBeVisible();
+  await expect(getVisibleText(page, 'Checked in')).toBeVisible();
+});
+
+test('a duplicate is merged, and the note then shows on its stay', async ({ page, hotel }) => {
+  const { contactId } = await createStay(hotel, -30, { phone: '+49 171 555 0142' });
+  await createStay(hotel, 0, { mainGuestName: 'L. Hofmann', phone: '0171 5550142' });
+  await openApp(page, hotel.session, `/guests/${contactId}`);
+
+  await getButton(page, 'Edit profile').click();
+  await getInput(page, 'Note, shown on every stay').fill('Feather-free pillows.');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Merge').click();
+  await getButton(page, 'Merge guests').click();
+  await getButton(page, /Arrives today/).click();
+
+  await expect(getButton(page, /2nd stay.*Feather-free pillows/)).toBeVisible();
+});
+
+test('an erased guest leaves the directory and the offline cache', async ({ page, hotel }) => {
+  await createPastFamilyStay(hotel);
+  await openApp(page, hotel.session, '/guests');
+  await getButton(page, /Lena Hoffmann/).click();
+  await expect.poll(() => readOfflineCache(page)).toContain('lena@example.com');
+
+  await getButton(page, 'Export or erase data').click();
+  await getButton(page, 'Erase data').click();
+  await getButton(page, 'Erase for good').click();
+
+  await expect(getButton(page, /Mia Hoffmann/)).toBeVisible();
+  await expect(getButton(page, /Lena Hoffmann/)).toBeHidden();
+  await expect.poll(() => readOfflineCache(page)).not.toContain('lena@example.com');
 });

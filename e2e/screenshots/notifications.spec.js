@@ -30,6 +30,8 @@ function buildNotification(kind, index) {
     channelName: 'Booking.com',
     arrival: getRelativeDate(0),
     departure: getRelativeDate(4),
+    amount: '1234567.00',
+    currency: 'EUR',
     count: 128,
     sourceName: 'Smoobu',
   };

@@ -18,6 +18,30 @@ export function addGuest(hotel, reservation, fields) {
   return hotel.sendRequest('POST', '/guests', body);
 }
 
+/** Returns a checked-out stay of Lena and Mia Hoffmann. `fields` are those of the reservation. */
+export async function createPastFamilyStay(hotel, fields) {
+  const reservation = await hotel.createReservation({
+    arrival: getRelativeDate(-60),
+    departure: getRelativeDate(-56),
+    guestCountry: 'DE',
+    phone: '+49 171 555 0142',
+    email: 'lena@example.com',
+    ...fields,
+  });
+  await addGuest(hotel, reservation);
+  await addGuest(hotel, reservation, {
+    firstName: 'Mia',
+    birthDate: '2016-05-02',
+    documentType: 'id_card',
+    documentNumber: 'L9Z558K21',
+  });
+  const path = `/reservations/${reservation.id}`;
+  const { version } = await hotel.sendRequest('POST', `${path}/check-in`, {
+    version: reservation.version,
+  });
+  return hotel.sendRequest('POST', `${path}/check-out`, { version });
+}
+
 /** Fills in the fields that the Guest form never prefills, without saving. */
 export async function fillGuestForm(page, { documentNumber = GUEST_FIELDS.documentNumber } = {}) {
   await getInput(page, 'Date of birth').pressSequentially('14031988');

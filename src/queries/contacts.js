@@ -4,7 +4,18 @@ import { useDebounce } from 'use-debounce';
 import { buildPropertyKey } from './keys';
 import { PAGED_QUERY, PERSISTED_QUERY, usePreviousDataWhileOnline } from './queryOptions';
 import * as resources from './resources';
-import { fetchContact, fetchContacts, fetchContactStays } from '../services/contacts';
+import { buildEdit, buildWrite } from './writes';
+import {
+  dismissDuplicate,
+  eraseContact,
+  fetchContact,
+  fetchContacts,
+  fetchContactStays,
+  fetchDuplicates,
+  fetchErasurePreview,
+  mergeContacts,
+  updateContact,
+} from '../services/contacts';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
 const SUGGESTION_DELAY_MS = 200;
@@ -43,15 +54,66 @@ export function useContactStaysQuery(contactId) {
 }
 
 /** Returns the contacts that match a name being typed. A failed request suggests nobody. */
-export function useContactSuggestions(typedName) {
+export function useContactSuggestions(typedName, limit = MAX_SUGGESTION_COUNT) {
   const propertyId = usePropertyId();
   const [searchText] = useDebounce(typedName.trim(), SUGGESTION_DELAY_MS);
   const isSearchable = searchText.length >= MIN_SUGGESTION_TEXT_LENGTH;
   const { data: page } = useQuery({
-    queryKey: buildPropertyKey(propertyId, resources.CONTACT_SUGGESTIONS, searchText),
-    queryFn: () => fetchContacts({ propertyId, q: searchText, limit: MAX_SUGGESTION_COUNT }),
+    queryKey: buildPropertyKey(propertyId, resources.CONTACT_SUGGESTIONS, searchText, limit),
+    queryFn: () => fetchContacts({ propertyId, q: searchText, limit }),
     enabled: isSearchable,
     placeholderData: keepPreviousData,
   });
   return isSearchable && page ? page.items : [];
+}
+
+export function useDuplicatesQuery(contactId) {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.CONTACT_DUPLICATES, contactId),
+    queryFn: () => fetchDuplicates(contactId),
+  });
+}
+
+export function useErasurePreviewQuery(contactId) {
+  const propertyId = usePropertyId();
+  return useQuery({
+    queryKey: buildPropertyKey(propertyId, resources.CONTACT_ERASURE, contactId),
+    queryFn: () => fetchErasurePreview(contactId),
+    gcTime: 0,
+  });
+}
+
+/** Only a changed note is checked against `version`, because it can hold a colleague's text too. */
+export function buildContactUpdate(contactId) {
+  return buildEdit(
+    resources.RESERVATION_VIEWS,
+    (values, key) => updateContact(contactId, values, key),
+    { linkedFields: ['note', 'version'] },
+  );
+}
+
+export function buildContactMerge(contactId) {
+  return buildWrite(resources.RESERVATION_VIEWS, (duplicateId, key) =>
+    mergeContacts(contactId, duplicateId, key),
+  );
+}
+
+export function buildDuplicateDismissal(contactId) {
+  return buildWrite([resources.CONTACT_DUPLICATES], (duplicateId, key) =>
+    dismissDuplicate(contactId, duplicateId, key),
+  );
+}
+
+export function buildContactErasure(contactId) {
+  return buildWrite([...resources.RESERVATION_VIEWS, resources.RETENTION], (_, key) =>
+    eraseContact(contactId, key),
+  );
+}
+
+/** Drops each cached response that refers to an erased contact, also from the offline cache. */
+export function evictContact(queryClient, contactId) {
+  return queryClient.resetQueries({
+    predicate: ({ state }) => Boolean(JSON.stringify(state.data)?.includes(contactId)),
+  });
 }

@@ -3,7 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
 import { buildCreation, buildEdit, buildWrite } from './writes';
-import { addGuest, fetchGuest, removeGuest, updateGuest } from '../services/guests';
+import {
+  addGuest,
+  addReturningGuests,
+  fetchGuest,
+  fetchReturningGuests,
+  removeGuest,
+  updateGuest,
+} from '../services/guests';
 import { setTaxCategory } from '../services/touristTax';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
@@ -28,6 +35,23 @@ export function buildGuestQuery(propertyId, guestId) {
 
 export function useGuestQuery(guestId) {
   return useQuery(buildGuestQuery(usePropertyId(), guestId));
+}
+
+/** Like `buildGuestQuery`, it holds document numbers. */
+export function useReturningGuestsQuery(reservationId, options) {
+  return useQuery({
+    queryKey: buildPropertyKey(usePropertyId(), resources.RETURNING_GUESTS, reservationId),
+    queryFn: () => fetchReturningGuests(reservationId),
+    gcTime: 0,
+    ...options,
+  });
+}
+
+/** The write takes `{ guestIds }`. */
+export function buildReturningGuestsCreation(reservationId) {
+  return buildCreation(GUEST_VIEWS, ({ guestIds }, key) =>
+    addReturningGuests(reservationId, guestIds, key),
+  );
 }
 
 export function buildGuestCreation(reservationId) {

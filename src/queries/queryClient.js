@@ -22,6 +22,7 @@ const STALE_DATA_ERROR_CODES = [
   'overpayment',
   'payment_refunded',
   'refund_exceeds_paid',
+  'returning_guests_changed',
   'settlement_changed',
   'stay_in_other_group',
   'version_conflict',

@@ -24,3 +24,13 @@ export function updateGuest(guestId, data, idempotencyKey) {
 export function removeGuest(guestId, idempotencyKey) {
   return sendRequest({ method: 'DELETE', url: `/guests/${guestId}`, idempotencyKey });
 }
+
+/** @returns {Promise<import('./schema').GuestResponse[]>} */
+export async function fetchReturningGuests(reservationId) {
+  return (await sendRequest({ url: `/reservations/${reservationId}/returning-guests` })).items;
+}
+
+export function addReturningGuests(reservationId, guestIds, idempotencyKey) {
+  const url = `/reservations/${reservationId}/returning-guests`;
+  return sendRequest({ method: 'POST', url, data: { guestIds }, idempotencyKey });
+}

@@ -44,6 +44,8 @@ def list_events(sample: SampleProperty) -> list[dict]:
             "channelName": reservation.channel_name,
             "arrival": reservation.arrival.isoformat(),
             "departure": reservation.departure.isoformat(),
+            "amount": str(reservation.total_price),
+            "currency": reservation.currency,
         }
         event = {
             "property_id": sample.property.id,

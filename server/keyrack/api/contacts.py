@@ -4,15 +4,24 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from pydantic import Field
 
-from keyrack.api.common.access import CanEditGuests, CanEditReservations, CanViewReservations
+from keyrack.api.common.access import (
+    CanEditGuests,
+    CanEditReservations,
+    CanManageRegistration,
+    CanViewReservations,
+)
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import allow_omitted_fields, build_input
+from keyrack.api.common.workloads import FILE_TRANSFER
 from keyrack.core.fields import BlankAsNone, CountryCode, Email, GuestLanguage, Name, Note, Phone
 from keyrack.core.pagination import PageQuery
 from keyrack.core.schemas import ItemList, Page, Schema
 from keyrack.models.contacts import Contact
 from keyrack.models.reservations import Reservation
+from keyrack.personal_data import erasure, export
+from keyrack.personal_data.erasure import ErasurePreview
+from keyrack.personal_data.schemas import PersonExport
 from keyrack.reports.contacts import directory, duplicates
 from keyrack.reports.contacts.directory import ContactQuery, ContactSummary
 from keyrack.reports.contacts.duplicates import Duplicate
@@ -104,13 +113,35 @@ async def merge_contacts(
     return await load_profile(scope, contact)
 
 
-@router.post("/contacts/{id}/dismiss-duplicate", status_code=204)
+@router.post("/contacts/{id}/dismiss-duplicate", status_code=204, dependencies=[RUN_ONCE])
 async def dismiss_duplicate(
     contact_id: RecordId, body: DuplicateChoice, access: CanEditReservations
 ) -> None:
     """Record that `duplicateId` is another person."""
     async with access.change_record(Contact, contact_id) as (scope, contact):
         await merging.dismiss_duplicate(scope, contact, body.duplicate_id)
+
+
+@router.get("/contacts/{id}/export", dependencies=[FILE_TRANSFER])
+async def export_person(contact_id: RecordId, access: CanManageRegistration) -> PersonExport:
+    """Read everything that is stored about the person, with document numbers. Owner only."""
+    scope, contact = await access.load_record(Contact, contact_id)
+    return await export.export_person(scope, contact)
+
+
+@router.get("/contacts/{id}/erasure")
+async def preview_person_erasure(
+    contact_id: RecordId, access: CanManageRegistration
+) -> ErasurePreview:
+    scope, contact = await access.load_record(Contact, contact_id)
+    return await erasure.preview_erasure(scope, contact)
+
+
+@router.post("/contacts/{id}/erasure", status_code=204, dependencies=[RUN_ONCE])
+async def erase_person(contact_id: RecordId, access: CanManageRegistration) -> None:
+    """Erase the person, except for guest book entries within their legal term. Owner only."""
+    async with access.change_record(Contact, contact_id) as (scope, contact):
+        await erasure.erase_person(scope, contact)
 
 
 @router.get("/reservations/{id}/returning-guests")

@@ -14,6 +14,8 @@ from keyrack.models.bill_documents import BillDetails
 from keyrack.models.channels import Channel
 from keyrack.models.contacts import Contact
 from keyrack.models.feeds import FeedEvent
+from keyrack.models.guest_messages import GuestMessage
+from keyrack.models.guest_site import GuestLink
 from keyrack.models.history import HistoryEntry
 from keyrack.models.notifications import Notification
 from keyrack.models.reservations import Reservation, ReservationGroup
@@ -29,7 +31,8 @@ async def erase_bookers(
     scope: LockedScope, reservation_ids: Sequence[UUID], last_date: date
 ) -> int:
     """Erase the bookers who have no stay after `last_date`. Return the count of their stays."""
-    await delete_booker_copies(scope, reservation_ids, last_date)
+    await delete_booker_copies(scope, reservation_ids)
+    await erase_feed_names(scope, last_date)
     connection = await scope.session.connection()
     rows = await connection.execute(
         select(Reservation.id, Reservation.contact_id).where(
@@ -38,12 +41,26 @@ async def erase_bookers(
         )
     )
     contact_ids_by_reservation = {row.id: row.contact_id for row in rows}
+    await anonymize_bookers(scope, list(contact_ids_by_reservation))
     await connection.execute(
         update(Reservation)
-        .where(
-            match_any(Reservation.id, contact_ids_by_reservation),
-            Reservation.channel_id == Channel.id,
-        )
+        .where(match_any(Reservation.id, reservation_ids), Reservation.contact_id.is_not(None))
+        .values(booker_kept_until=build_later_departure(last_date))
+    )
+    await erase_group_names(scope, reservation_ids)
+    contact_ids = filter(None, contact_ids_by_reservation.values())
+    await connection.execute(
+        delete(Contact).where(match_any(Contact.id, contact_ids), IS_UNUSED_CONTACT)
+    )
+    return len(contact_ids_by_reservation)
+
+
+async def anonymize_bookers(scope: LockedScope, reservation_ids: Sequence[UUID]) -> None:
+    """The channel's name replaces the booker's. The payer, who can be the booker, is cleared."""
+    connection = await scope.session.connection()
+    await connection.execute(
+        update(Reservation)
+        .where(match_any(Reservation.id, reservation_ids), Reservation.channel_id == Channel.id)
         .values(
             main_guest_name=Channel.name,
             is_unnamed=True,
@@ -53,23 +70,6 @@ async def erase_bookers(
             version=Reservation.version + 1,
         )
     )
-    await connection.execute(
-        update(Reservation)
-        .where(match_any(Reservation.id, reservation_ids), Reservation.contact_id.is_not(None))
-        .values(booker_kept_until=build_later_departure(last_date))
-    )
-    await erase_payers(scope, list(contact_ids_by_reservation))
-    await erase_group_names(scope, reservation_ids)
-    contact_ids = filter(None, contact_ids_by_reservation.values())
-    await connection.execute(
-        delete(Contact).where(match_any(Contact.id, contact_ids), IS_UNUSED_CONTACT)
-    )
-    return len(contact_ids_by_reservation)
-
-
-async def erase_payers(scope: LockedScope, reservation_ids: Sequence[UUID]) -> None:
-    """A bill's payer can be the booker, with a home address."""
-    connection = await scope.session.connection()
     await connection.execute(
         update(BillDetails)
         .where(match_any(BillDetails.reservation_id, reservation_ids))
@@ -92,9 +92,7 @@ async def erase_group_names(scope: LockedScope, reservation_ids: Sequence[UUID])
     )
 
 
-async def delete_booker_copies(
-    scope: LockedScope, reservation_ids: Sequence[UUID], last_date: date
-) -> None:
+async def delete_booker_copies(scope: LockedScope, reservation_ids: Sequence[UUID]) -> None:
     """A copy can name an earlier booker, so it is deleted even if the current one is kept."""
     connection = await scope.session.connection()
     kept_changes = func.jsonb_path_query_array(
@@ -108,10 +106,15 @@ async def delete_booker_copies(
         )
         .values(changes=kept_changes)
     )
-    await connection.execute(
-        delete(Notification).where(match_any(Notification.reservation_id, reservation_ids))
-    )
-    # Matched by date, because the event of a double booking has no reservation.
+    for model in (Notification, GuestMessage, GuestLink):
+        await connection.execute(
+            delete(model).where(match_any(model.reservation_id, reservation_ids))
+        )
+
+
+async def erase_feed_names(scope: LockedScope, last_date: date) -> None:
+    """Match by date, because the event of a double booking has no reservation."""
+    connection = await scope.session.connection()
     await connection.execute(
         update(FeedEvent)
         .where(

@@ -39,6 +39,10 @@ def get_year_end(year: int) -> date:
     return date(year, 12, 31)
 
 
+def get_retention_end(departure: date) -> date:
+    return get_year_end(departure.year + 1)
+
+
 def match_ended_stays(property_id: Bound[UUID], last_date: Bound[date]) -> ColumnElement[bool]:
     """Match by `departure`, so that a reservation that spans two years counts in the later."""
     return and_(Reservation.property_id == property_id, Reservation.departure <= last_date)

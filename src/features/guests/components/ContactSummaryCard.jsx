@@ -1,55 +1,107 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, Column, Row, StatusPill, Text } from '../../../components';
+import {
+  Card,
+  Column,
+  IconButton,
+  Row,
+  StatusPill,
+  StayNumberPill,
+  Text,
+} from '../../../components';
+import { startCall } from '../../../components/contactLinks';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { createStyles, radii, spacing } from '../../../theme';
-import { getCountryFlag, getCountryName } from '../../../utils/countries';
-import { formatNumber, formatWholeMoney } from '../../../utils/numberFormats';
+import { appendCountryFlag } from '../../../utils/countries';
+import { formatMoney, formatNumber, formatWholeMoney } from '../../../utils/numberFormats';
+import { joinDetails } from '../../../utils/text';
 
-export function ContactSummaryCard({ contact }) {
+const MIN_DETAILS_WIDTH = 160;
+
+/** `onMessage` is left out for a guest who cannot be written to. */
+export function ContactSummaryCard({ contact, onMessage }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { currency } = useCurrentProperty();
-  const { name, country, stayCount, nightCount, revenue } = contact;
+  const flexBasis = MIN_DETAILS_WIDTH * useFontScale();
+  const { name, country, phone, email } = contact;
+  const language = contact.language ?? contact.defaultLanguage;
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={name} size={56} />
-        <Column isFlexible gap="xs">
-          <Text role="heading" variant="header">
-            {name}
+      <Row isSpread isWrapping style={styles.wrappingRow}>
+        <Text role="heading" variant="header">
+          {appendCountryFlag(name, country)}
+        </Text>
+        <ReturningPill contact={contact} />
+      </Row>
+      <Row isWrapping style={styles.wrappingRow}>
+        <Column gap="xs" style={[styles.details, { flexBasis }]}>
+          <Text variant="secondary" color="textSecondary" selectable>
+            {joinDetails(phone, language && t(`guestLanguages.${language}`))}
           </Text>
-          <Row isWrapping>
-            {country && (
-              <Text variant="secondary" color="textSecondary">
-                {`${getCountryFlag(country)} ${getCountryName(country)}`}
-              </Text>
-            )}
-            {stayCount > 1 && (
-              <StatusPill tint="purple" icon="history" label={t('contacts.returning')} />
-            )}
-          </Row>
+          {email && (
+            <Text variant="secondary" color="textSecondary" isSingleLine selectable>
+              {email}
+            </Text>
+          )}
         </Column>
+        <Row>
+          {phone && (
+            <ContactButton
+              icon="phone-outline"
+              label={t('contacts.call')}
+              onPress={() => startCall(phone)}
+            />
+          )}
+          {onMessage && (
+            <ContactButton
+              icon="message-text-outline"
+              label={t('contacts.message')}
+              onPress={onMessage}
+            />
+          )}
+        </Row>
       </Row>
-      <Row isWrapping style={styles.totals}>
-        <Total label={t('contacts.stays', { count: stayCount })} value={formatNumber(stayCount)} />
-        <Total
-          label={t('contacts.nights', { count: nightCount })}
-          value={formatNumber(nightCount)}
-        />
-        {revenue !== null && (
-          <Total label={t('contacts.revenue')} value={formatWholeMoney(revenue, currency)} />
-        )}
-      </Row>
+      <Totals contact={contact} />
     </Card>
   );
 }
 
-function Total({ label, value }) {
+function ReturningPill({ contact: { currentStay, stayCount } }) {
+  const { t } = useTranslation();
+  if (currentStay?.isActive) return <StayNumberPill stayNumber={currentStay.stayNumber} />;
+  return stayCount > 1 && <StatusPill tint="purple" icon="star" label={t('contacts.returning')} />;
+}
+
+function ContactButton(props) {
+  return <IconButton color="primary" size={22} style={useStyles().button} {...props} />;
+}
+
+function Totals({ contact: { stayCount, nightCount, billTotal, amountDue } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { currency } = useCurrentProperty();
+  // A debt is never rounded, but a whole amount needs no minor unit.
+  const formatDebt = amountDue % 1 === 0 ? formatWholeMoney : formatMoney;
+  return (
+    <Row gap="lg" isWrapping style={styles.totals}>
+      <Total label={t('contacts.stays', { count: stayCount })} value={formatNumber(stayCount)} />
+      <Total label={t('contacts.nights', { count: nightCount })} value={formatNumber(nightCount)} />
+      {billTotal > 0 && (
+        <Total label={t('contacts.billTotal')} value={formatWholeMoney(billTotal, currency)} />
+      )}
+      {amountDue > 0 && (
+        <Total label={t('contacts.due')} value={formatDebt(amountDue, currency)} color="warning" />
+      )}
+    </Row>
+  );
+}
+
+function Total({ label, value, color }) {
   const styles = useStyles();
   return (
     <Column accessible style={styles.total}>
-      <Text variant="figure" isTabular>
+      <Text variant="header" color={color} isTabular>
         {value}
       </Text>
       <Text variant="caption" color="textSecondary">
@@ -60,10 +112,14 @@ function Total({ label, value }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  wrappingRow: { rowGap: spacing.sm },
+  details: { flexGrow: 1, maxWidth: '100%' },
+  button: { borderWidth: 1, borderColor: colors.borderStrong, borderRadius: radii.control },
   totals: {
     padding: spacing.md,
+    rowGap: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
-  total: { flexGrow: 1, alignItems: 'center' },
+  total: { flexGrow: 1 },
 }));

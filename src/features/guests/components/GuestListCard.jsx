@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GuestRow } from './GuestRow';
 import { PartySizeNotice } from './PartySizeNotice';
+import { ReturningGuestsRow, useOfferedGuests } from './ReturningGuestsRow';
 import { ChecklistRow, ListCard, TextButton } from '../../../components';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
@@ -17,6 +18,7 @@ export function GuestListCard({ reservation, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const property = useCurrentProperty();
+  const offeredGuests = useOfferedGuests(reservation);
   const { guests } = reservation;
   if (guests.length === 0 && !canAddGuest(reservation)) return <ListCard>{children}</ListCard>;
 
@@ -49,6 +51,12 @@ export function GuestListCard({ reservation, children }) {
           {guest.registrationProblem && <GuestProblemNotice guest={guest} guests={guests} />}
         </View>
       ))}
+      {offeredGuests.length > 0 && (
+        <ReturningGuestsRow
+          guests={offeredGuests}
+          onPress={() => navigation.navigate('ReturningGuests', { reservationId: reservation.id })}
+        />
+      )}
       {isPartySizeAssumed(reservation) && (
         <View style={styles.row}>
           <PartySizeNotice reservation={reservation} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GuestFormLayout } from './GuestFormLayout';
 import { PartySizeNotice } from './PartySizeNotice';
+import { ReturningGuestsRow, useOfferedGuests } from './ReturningGuestsRow';
 import {
   Button,
   ButtonRow,
@@ -22,7 +23,6 @@ import { useOpenScanner } from '../hooks/useOpenScanner';
  * "Save and add next" calls `onAddNext(savedGuest)` instead of closing the screen. `notice` replaces
  * the offer to scan, `warnings` highlights fields by name, and `children` follow the fields.
  * `onDone` replaces going back after Save.
-
  */
 export function NewGuestForm({
   reservation,
@@ -81,12 +81,12 @@ export function NewGuestForm({
               />
             )}
             {isPartySizeAssumed(reservation) && <PartySizeNotice reservation={reservation} />}
-            {notice ?? <ScanOffer reservation={reservation} isCheckingIn={isCheckingIn} />}
+            {notice ?? <Shortcuts reservation={reservation} isCheckingIn={isCheckingIn} />}
           </>
         }
         buttons={
           <ButtonRow>
-            {countUnlistedGuests(reservation) > 1 && (
+            {onAddNext && countUnlistedGuests(reservation) > 1 && (
               <Button
                 label={addNextLabel ?? t('guestForm.saveAndAddNext')}
                 variant="tinted"
@@ -106,12 +106,20 @@ export function NewGuestForm({
   );
 }
 
-/** Leads from an empty Guest form to the camera. */
-function ScanOffer({ reservation, isCheckingIn }) {
+/** Leads from an empty Guest form to the people of earlier stays, or to the camera. */
+function Shortcuts({ reservation, isCheckingIn }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const offeredGuests = useOfferedGuests(reservation);
   const openScanner = useOpenScanner({ reservation, isCheckingIn });
   return (
     <ListCard>
+      {offeredGuests.length > 0 && (
+        <ReturningGuestsRow
+          guests={offeredGuests}
+          onPress={() => navigation.replace('ReturningGuests', { reservationId: reservation.id })}
+        />
+      )}
       <ListRow
         leading={<IconTile icon="line-scan" tint="purple" />}
         title={t('scanner.title')}

@@ -1,13 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showSuccessToast, showToastForError } from '../../../components';
+import { useCheckInCompletion } from './useCheckInCompletion';
+import { showSuccessToast } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { useWrite } from '../../../hooks/useWrite';
 import { buildGuestCreation } from '../../../queries/guests';
 import { waitForReservation } from '../../../queries/reservations';
-import { buildStatusChange } from '../../../queries/reservationWrites';
-import { buildUndoAction } from '../../registration/undoActions';
 import { guestSchema } from '../guestForm';
 
 /**
@@ -17,26 +15,7 @@ import { guestSchema } from '../guestForm';
 export function useNewGuestForm({ reservation, defaultValues, isCheckingIn, onAdded }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const checkInMutation = useWrite(buildStatusChange());
-  const undoMutation = useWrite({
-    ...buildStatusChange(),
-    onSuccess: ({ mainGuestName: guestName }) =>
-      showSuccessToast(t('reservations.actionResults.undo_check_in', { guestName })),
-    onError: showToastForError,
-  });
-
-  // Catches its error, because a retry of the form would add the stored guest again.
-  async function completeCheckIn() {
-    try {
-      const checkedIn = await checkInMutation.mutateAsync({ actionName: 'check_in', reservation });
-      showSuccessToast(
-        t('guestForm.checkedIn'),
-        buildUndoAction('check_in', checkedIn, undoMutation.mutate),
-      );
-    } catch (error) {
-      showErrorToast(t('guestForm.checkInFailed', { context: error.code }));
-    }
-  }
+  const completeCheckIn = useCheckInCompletion(reservation, 'guestForm');
 
   return useMutationForm({
     schema: guestSchema,

@@ -84,7 +84,11 @@ export function GuestDirectoryScreen({ navigation }) {
   return (
     <PropertyScreen title={t('contacts.title')} dataUpdatedAt={listQuery.dataUpdatedAt}>
       <View style={styles.search}>
-        <SearchField placeholder={t('contacts.searchPlaceholder')} onSearch={searchContacts} />
+        <SearchField
+          aria-label={t('contacts.searchLabel')}
+          placeholder={t('contacts.searchPlaceholder')}
+          onSearch={searchContacts}
+        />
       </View>
       <QueryContent query={listQuery} skeleton={<DirectorySkeleton />}>
         {renderList}

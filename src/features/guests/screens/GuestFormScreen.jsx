@@ -1,21 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, FormSkeleton, QueryContent } from '../../../components';
+import { FormScreen, FormSkeleton, Notice, QueryContent } from '../../../components';
 import { useGuestQuery } from '../../../queries/guests';
 import { useReservationQuery } from '../../../queries/reservations';
 import { getPartySize } from '../../../utils/guestList';
 import { EditGuestForm } from '../components/EditGuestForm';
 import { NewGuestForm } from '../components/NewGuestForm';
-import { getNewGuestValues, getNextGuestValues } from '../guestForm';
+import { getNewGuestValues, getNextGuestValues, getStoredGuestValues } from '../guestForm';
 
 /**
  * Edits the guest of the route parameter `guestId`, or adds one to `reservationId`. With
- * `isCheckingIn`, saving the first guest also completes the check-in.
+ * `isCheckingIn`, saving the first guest also completes the check-in. With `sourceGuestId`, the
+ * new guest starts from that guest of an earlier stay.
  */
 export function GuestFormScreen({ route }) {
   const { t } = useTranslation();
-  const { reservationId, guestId, isCheckingIn = false } = route.params;
+  const { reservationId, guestId, sourceGuestId, isCheckingIn = false } = route.params;
   const reservationQuery = useReservationQuery(reservationId);
   const reservation = reservationQuery.data;
   const subtitle =
@@ -25,13 +26,19 @@ export function GuestFormScreen({ route }) {
       partySize: getPartySize(reservation),
     });
 
+  function renderContent() {
+    if (guestId) {
+      return <StoredGuestContent guestId={guestId} listedGuests={reservation?.guests ?? []} />;
+    }
+    if (sourceGuestId) {
+      return <ReturningGuestContent reservationQuery={reservationQuery} guestId={sourceGuestId} />;
+    }
+    return <NewGuestContent reservationQuery={reservationQuery} isCheckingIn={isCheckingIn} />;
+  }
+
   return (
     <FormScreen title={guestId ? t('guestForm.editTitle') : t('guests.add')} subtitle={subtitle}>
-      {guestId ? (
-        <StoredGuestContent guestId={guestId} listedGuests={reservation?.guests ?? []} />
-      ) : (
-        <NewGuestContent reservationQuery={reservationQuery} isCheckingIn={isCheckingIn} />
-      )}
+      {renderContent()}
     </FormScreen>
   );
 }
@@ -65,6 +72,26 @@ function NewGuestContent({ reservationQuery, isCheckingIn }) {
           isCheckingIn={isCheckingIn && !previousGuest}
           onAddNext={setPreviousGuest}
         />
+      )}
+    </QueryContent>
+  );
+}
+
+function ReturningGuestContent({ reservationQuery, guestId }) {
+  const { t } = useTranslation();
+  const guestQuery = useGuestQuery(guestId);
+  return (
+    <QueryContent query={reservationQuery} skeleton={<GuestFormSkeleton />}>
+      {(reservation) => (
+        <QueryContent query={guestQuery} skeleton={<GuestFormSkeleton />}>
+          {(guest) => (
+            <NewGuestForm
+              reservation={reservation}
+              defaultValues={getStoredGuestValues(guest)}
+              notice={<Notice tint="blue" message={t('returningGuests.prefilled')} />}
+            />
+          )}
+        </QueryContent>
       )}
     </QueryContent>
   );

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -5,71 +7,65 @@ import {
   BackButton,
   BottomBar,
   Button,
+  Card,
   Column,
+  HeaderButton,
   PagedList,
   QueryContent,
-  ReservationCard,
+  Row,
   Screen,
   ScreenHeader,
   SectionHeader,
   Skeleton,
   SkeletonCard,
+  Text,
+  TextButton,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { useContactQuery, useContactStaysQuery } from '../../../queries/contacts';
+import { useToday } from '../../../session/useToday';
+import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
-import { ContactDetailsCard } from '../components/ContactDetailsCard';
+import { formatDate } from '../../../utils/dateFormats';
+import { MessageSheet } from '../../messages/components/MessageSheet';
+import { ContactStayRow } from '../components/ContactStayRow';
 import { ContactSummaryCard } from '../components/ContactSummaryCard';
+import { MergeSheet } from '../components/MergeSheet';
+import { ProfileFooter } from '../components/ProfileFooter';
 import { getMainGuestValues } from '../contactValues';
 
 export function GuestProfileScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const contactQuery = useContactQuery(route.params.contactId);
-  const staysQuery = useContactStaysQuery(route.params.contactId);
+  const isOffline = useIsOffline();
+  const { contactId } = route.params;
+  const contactQuery = useContactQuery(contactId);
+  const staysQuery = useContactStaysQuery(contactId);
   const refreshControl = useRefreshControl(() =>
     Promise.all([contactQuery.refetch(), staysQuery.refetch()]),
   );
 
-  function renderProfile(contact, stays) {
-    return (
-      <>
-        <PagedList
-          query={staysQuery}
-          data={stays}
-          renderItem={({ item }) => <ReservationCard reservation={item} />}
-          ListHeaderComponent={
-            <Column gap="md">
-              <ContactSummaryCard contact={contact} />
-              <ContactDetailsCard contact={contact} reference={stays[0]?.reference} />
-              <SectionHeader title={t('contacts.reservations')} style={styles.sectionHeader} />
-            </Column>
-          }
-          refreshControl={refreshControl}
-          contentContainerStyle={styles.content}
-        />
-        <BottomBar>
-          <Button
-            label={t('reservations.add')}
-            icon="plus"
-            requiresConnection
-            onPress={() =>
-              navigation.navigate('NewReservation', { prefill: getMainGuestValues(contact) })
-            }
-          />
-        </BottomBar>
-      </>
-    );
-  }
-
+  const editButton = contactQuery.data && (
+    <HeaderButton
+      icon="pencil-outline"
+      label={t('contactForm.title')}
+      disabled={isOffline}
+      onPress={() => navigation.navigate('ContactForm', { contactId })}
+    />
+  );
   return (
     <Screen
-      header={<ScreenHeader title={t('contacts.profileTitle')} left={<BackButton />} />}
+      header={
+        <ScreenHeader title={t('contacts.profileTitle')} left={<BackButton />} right={editButton} />
+      }
       dataUpdatedAt={contactQuery.dataUpdatedAt}
     >
       <QueryContent query={contactQuery} skeleton={<ProfileSkeleton />}>
         {(contact) => (
           <QueryContent query={staysQuery} skeleton={<ProfileSkeleton />}>
-            {(stays) => renderProfile(contact, stays)}
+            {() => (
+              <Profile contact={contact} staysQuery={staysQuery} refreshControl={refreshControl} />
+            )}
           </QueryContent>
         )}
       </QueryContent>
@@ -77,17 +73,120 @@ export function GuestProfileScreen({ route, navigation }) {
   );
 }
 
+function Profile({ contact, staysQuery, refreshControl }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [isMessageSheetOpen, setIsMessageSheetOpen] = useState(false);
+  const mergeSheet = useSheetState();
+  const stays = staysQuery.data;
+  const messageStayId = (contact.phone || contact.email) && contact.currentStay?.id;
+
+  const header = (
+    <Column gap="md">
+      <ContactSummaryCard
+        contact={contact}
+        onMessage={messageStayId ? () => setIsMessageSheetOpen(true) : undefined}
+      />
+      <NoteCard contact={contact} />
+      <SectionHeader
+        title={t('contacts.stayListTitle')}
+        action={
+          contact.firstArrival <= today && (
+            <Text variant="secondary" color="textSecondary">
+              {t('contacts.guestSince', { year: formatDate(contact.firstArrival, 'year') })}
+            </Text>
+          )
+        }
+        style={styles.sectionHeader}
+      />
+    </Column>
+  );
+  // Until the last page, the list's own footer shows the state of the next one.
+  const footerProps = !staysQuery.hasNextPage && {
+    ListFooterComponent: <ProfileFooter contact={contact} onMerge={mergeSheet.openSheet} />,
+  };
+
+  return (
+    <>
+      <PagedList
+        query={staysQuery}
+        data={stays}
+        renderItem={({ item, index }) => (
+          <ContactStayRow
+            stay={item}
+            contactId={contact.id}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === stays.length - 1}
+          />
+        )}
+        ListHeaderComponent={header}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        {...footerProps}
+      />
+      <BottomBar>
+        <Button
+          label={t('reservations.add')}
+          icon="plus"
+          requiresConnection
+          onPress={() =>
+            navigation.navigate('NewReservation', { prefill: getMainGuestValues(contact) })
+          }
+        />
+      </BottomBar>
+      {messageStayId && (
+        <MessageSheet
+          reservationId={messageStayId}
+          contact={contact}
+          isOpen={isMessageSheetOpen}
+          onClose={() => setIsMessageSheetOpen(false)}
+        />
+      )}
+      <MergeSheet
+        contact={contact}
+        duplicate={mergeSheet.subject}
+        isOpen={mergeSheet.isOpen}
+        onClose={mergeSheet.closeSheet}
+      />
+    </>
+  );
+}
+
+function NoteCard({ contact: { id, note } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.noteCard}>
+      <Row isSpread>
+        <Text variant="secondary" color="textMuted">
+          {t('contactForm.note')}
+        </Text>
+        <TextButton
+          label={note ? t('contacts.editNote') : t('contacts.addNote')}
+          isInline
+          requiresConnection
+          onPress={() => navigation.navigate('ContactForm', { contactId: id, isNoteFocused: true })}
+        />
+      </Row>
+      {Boolean(note) && <Text selectable>{note}</Text>}
+    </Card>
+  );
+}
+
 function ProfileSkeleton() {
   return (
     <Skeleton>
       <SkeletonCard rowCount={2} />
-      <SkeletonCard />
       <SkeletonCard rowCount={1} />
+      <SkeletonCard />
     </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
-  sectionHeader: { marginTop: spacing.xs, marginBottom: spacing.md },
+  noteCard: { gap: spacing.xs },
+  sectionHeader: { marginTop: spacing.xs, marginBottom: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
 import { pressButton } from '../../../../jest/interactions';
@@ -67,6 +67,20 @@ test.each([
   await renderInbox([buildNotification({ kind, parameters, title: 'A title from the server' })]);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a price', { amount: '670.00', currency: 'EUR' }, /^Lena Hoffmann€670.00New reservation/],
+  ['an estimate', { estimatedAmount: '670.00', currency: 'EUR' }, /^Lena Hoffmann.+€670.00/],
+  ['no stored amount', {}, /^Lena HoffmannNew reservation/],
+])('a stay with %s leads with its guest', async (_description, amounts, expected) => {
+  const parameters = { ...buildNotification().parameters, ...amounts };
+
+  await renderInbox([buildNotification({ parameters })]);
+
+  const row = await screen.findByRole('button', { name: /Lena Hoffmann/ });
+  const texts = within(row).getAllByText(/\w/);
+  expect(texts.map((text) => text.children[0]).join('')).toMatch(expected);
 });
 
 test('the permission is requested only after its reason is accepted', async () => {

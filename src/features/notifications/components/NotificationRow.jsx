@@ -3,48 +3,90 @@ import { View } from 'react-native';
 
 import { Column, IconTile, Row, Text, Touchable } from '../../../components';
 import { createStyles, fonts, radii, spacing } from '../../../theme';
-import { formatDate } from '../../../utils/dateFormats';
+import { formatDate, formatDateRange } from '../../../utils/dateFormats';
+import { formatMoney } from '../../../utils/numberFormats';
+import { joinDetails } from '../../../utils/text';
 import { describeNotification, getKindOptions } from '../notificationKinds';
 import { openNotification } from '../openedNotificationStore';
 
 const UNREAD_MARK_SIZE = 14;
 
-/** The rows of one day form a card, whose corners belong to the `isFirst` and `isLast` rows. */
+/**
+ * A notification about a stay leads with its guest and price. The rows of one day form a card, whose
+ * corners belong to the `isFirst` and `isLast` rows.
+ */
 export function NotificationRow({ notification, isFirst, isLast, showsProperty }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { icon, tint } = getKindOptions(notification.kind);
   const { title, message } = describeNotification(notification);
-  const { read: isRead, propertyName, sentAt } = notification;
+  const { read: isRead, parameters, sentAt } = notification;
+  const { guestName } = parameters;
+  const price = describePrice(t, parameters);
+  const details = guestName ? describeStay(parameters) : message;
+  const time = formatDate(sentAt, 'time');
+  const propertyName = showsProperty && notification.propertyName;
+  const unreadLabel = !isRead && t('notifications.unread');
+  const titleStyle = isRead && styles.readTitle;
   return (
     <Touchable
+      aria-label={[title, guestName, price, details, time, propertyName, unreadLabel]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => openNotification(notification)}
       style={[styles.row, isFirst && styles.first, isLast && styles.last, !isRead && styles.unread]}
     >
       <IconTile icon={icon} tint={tint} size={42} isRound />
       <Column isFlexible style={styles.texts}>
+        {guestName && (
+          <Row isSpread isWrapping style={styles.titleLine}>
+            <Text variant="title" style={titleStyle}>
+              {guestName}
+            </Text>
+            {price && (
+              <Text variant="title" isTabular style={titleStyle}>
+                {price}
+              </Text>
+            )}
+          </Row>
+        )}
         <Row isSpread style={styles.titleLine}>
-          <Text variant="title" style={isRead && styles.readTitle}>
-            {title}
-          </Text>
+          {guestName ? (
+            <Text variant="label" color={tint}>
+              {title}
+            </Text>
+          ) : (
+            <Text variant="title" style={titleStyle}>
+              {title}
+            </Text>
+          )}
           <Text variant="caption" color="textSecondary" isTabular style={styles.time}>
-            {formatDate(sentAt, 'time')}
+            {time}
           </Text>
         </Row>
         <Text variant="secondary" color="textSecondary">
-          {message}
+          {details}
         </Text>
-        {showsProperty && (
+        {propertyName && (
           <Text variant="captionStrong" color="textMuted" numberOfLines={1}>
             {propertyName}
           </Text>
         )}
       </Column>
-      {!isRead && (
-        <View role="img" aria-label={t('notifications.unread')} style={styles.unreadMark} />
-      )}
+      {unreadLabel && <View role="img" aria-label={unreadLabel} style={styles.unreadMark} />}
     </Touchable>
   );
+}
+
+function describeStay({ unitName, arrival, departure, channelName }) {
+  return joinDetails(unitName, arrival && formatDateRange(arrival, departure), channelName);
+}
+
+/** Returns null for a notification that an earlier version has stored without an amount. */
+function describePrice(t, { amount, estimatedAmount, currency }) {
+  if (!currency) return null;
+  const price = formatMoney(amount ?? estimatedAmount, currency);
+  return amount ? price : t('reservations.estimatedPrice', { price });
 }
 
 const useStyles = createStyles((colors) => ({

@@ -1,0 +1,1 @@
+"""Export and erasure of what a property stores about one person."""
