@@ -10,6 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.server.demo_feeds import insert_demo_feeds
+from dev.server.demo_guest_pages import insert_demo_guest_pages
 from dev.server.demo_messages import insert_demo_messages
 from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
@@ -53,3 +54,4 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
     insert_registration(sample, FIRST_FACILITY_ID, first_date)
     insert_notifications(sample)
     insert_demo_messages(sample)
+    insert_demo_guest_pages(sample)

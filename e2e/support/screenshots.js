@@ -6,6 +6,7 @@ import { listTextLayoutFindings } from './textLayout';
 
 // The status bar and the home indicator of a 390 × 844 iPhone.
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const LAPTOP_VIEWPORT = { width: 1280, height: 800 };
 const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
 const RENDER_DELAY_MS = 300;
 
@@ -27,4 +28,21 @@ export async function captureScreen(page, name) {
     expect.soft(await listAccessibilityFindings(page), `${name}.${colorScheme}`).toEqual([]);
   }
   expect.soft(await listTextLayoutFindings(page), name).toEqual([]);
+}
+
+/** Saves all of a server-rendered page as `<name>.phone.png` and `.laptop.png`, and checks it. */
+export async function captureGuestPage(page, name) {
+  const viewports = { laptop: LAPTOP_VIEWPORT, phone: page.viewportSize() };
+  await page.evaluate(async (fontScale) => {
+    document.documentElement.style.fontSize = `${fontScale * 100}%`;
+    await document.fonts.ready;
+  }, FONT_SCALE);
+  for (const [deviceName, viewport] of Object.entries(viewports)) {
+    const fileName = `${name}.${deviceName}`;
+    await page.setViewportSize(viewport);
+    await page.screenshot({ path: `screenshots/${fileName}.png`, fullPage: true });
+    const contentWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+    expect.soft(contentWidth, fileName).toBeLessThanOrEqual(viewport.width);
+    expect.soft(await listAccessibilityFindings(page), fileName).toEqual([]);
+  }
 }

@@ -11,7 +11,6 @@ from keyrack.core.concurrency import ConcurrencyLimit
 from keyrack.core.rate_limits import RateLimitCounter, build_counter_key
 from keyrack.core.tables import Base
 from keyrack.guest_site.stay.linked_stay import WRITE_LIMIT
-from keyrack.models.properties import Property
 from tests.support.guest_pages import parse_page, read_page_text
 from tests.support.processes import wait_until
 from tests.support.stay_page import create_link, get_page, post_guest_form, submit_guest
@@ -141,16 +140,18 @@ def test_request_beyond_the_queue_is_refused_at_once(hotel, context, path):
     assert "We are busy right now" in read_page_text(get_page(hotel, path), 503)
 
 
-def test_waiting_guests_leave_connections_for_the_desk(hotel, context, path, database_engine):
+def test_waiting_guests_leave_connections_for_the_desk(hotel, http_client, context, path):
     request_count = context.engine.pool.size() + 5
+    limit = ConcurrencyLimit(max_running_count=0, max_waiting_count=request_count)
+    context.anonymous_request_limit = limit
 
-    with ThreadPoolExecutor(request_count) as executor, database_engine.connect() as connection:
-        connection.execution_options(isolation_level="READ COMMITTED")
-        connection.execute(Property.__table__.select().with_for_update())
-        futures = [executor.submit(post_guest_form, hotel, path) for _ in range(request_count)]
-        wait_until(lambda: context.anonymous_request_limit.waiting_count == request_count - 3)
-        dashboard = hotel.load_resource("/dashboard")
-        connection.rollback()
+    with ThreadPoolExecutor(request_count) as executor:
+        futures = [executor.submit(get_page, hotel, path) for _ in range(request_count)]
+        try:
+            wait_until(lambda: limit.waiting_count == request_count)
+            dashboard = hotel.load_resource("/dashboard")
+        finally:
+            http_client.portal.call(limit.semaphore.release)
 
     assert len(dashboard["arrivals"]) == 1
     assert {future.result().status_code for future in futures} == {200}
