@@ -89,7 +89,7 @@ def test_reservation_has_the_details_of_the_visitor(hotel, published_page):
 
 def test_bill_is_the_total_above_the_order_button(hotel, published_page, http_client):
     set_up_registration(hotel)
-    save_tax_rate(hotel, "2027-01-01", "2.00")
+    save_tax_rate(hotel, "2027-06-15", "2.00")
     create_extra(hotel, **CLEANING_FIELDS)
     bike = create_extra(hotel, name="Bike", price="5", pricingUnit="per_item")
     extras = [build_extra_value(create_extra(hotel)), build_extra_value(bike, 3)]

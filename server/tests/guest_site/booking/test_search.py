@@ -51,7 +51,7 @@ def test_offers_are_listed_cheapest_first(hotel, published_page, search, databas
 def test_total_includes_cleaning_and_the_tax_by_age(hotel, published_page, search):
     create_extra(hotel, **CLEANING_FIELDS)
     set_up_registration(hotel)
-    save_tax_rate(hotel, "2027-01-01", "2.00")
+    save_tax_rate(hotel, "2027-06-15", "2.00")
 
     response = search(children=2, age=[9, 3])
 
