@@ -17,7 +17,10 @@ export const browserServices = {
   biometrics,
   camera,
   filePicker,
-  imagePicker: { pickImage: filePicker.pickFile },
+  imagePicker: {
+    pickImage: filePicker.pickFile,
+    pickImages: async () => [await filePicker.pickFile()].filter(Boolean),
+  },
   pushService,
   sharing,
   tokenStorage,

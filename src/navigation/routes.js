@@ -2,6 +2,7 @@
 import { accountRoutes } from '../features/account/routes';
 import { authRoutes } from '../features/auth/routes';
 import { billingRoutes } from '../features/billing/routes';
+import { bookingPageRoutes } from '../features/bookingPage/routes';
 import { calendarRoutes } from '../features/calendar/routes';
 import { channelRoutes } from '../features/channels/routes';
 import { cleaningRoutes } from '../features/cleaning/routes';
@@ -38,6 +39,7 @@ export const invitedRoutes = [...joinRoutes, PROPERTY_SETUP_ROUTE, ...accountRou
 export const propertyRoutes = [
   ...accountRoutes,
   ...billingRoutes,
+  ...bookingPageRoutes,
   ...calendarRoutes,
   ...channelRoutes,
   ...cleaningRoutes,

@@ -2,10 +2,12 @@ import * as resources from './resources';
 import { buildCreation, buildWrite } from './writes';
 import { createGroup, sendGroupAction } from '../services/groups';
 import {
+  acceptRequest,
   cancelReservation,
   checkInReservation,
   checkOutReservation,
   confirmOption,
+  declineRequest,
   extendHold,
   markNoShow,
   moveReservation,
@@ -17,6 +19,8 @@ import {
 import { createReservation, fetchReservation, updateReservation } from '../services/reservations';
 
 const REQUESTS_BY_ACTION = {
+  accept: acceptRequest,
+  decline: declineRequest,
   confirm: confirmOption,
   check_in: checkInReservation,
   check_out: checkOutReservation,

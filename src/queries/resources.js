@@ -6,6 +6,7 @@ export const AFFECTED_RESERVATIONS = 'affectedReservations';
 export const AVAILABILITY = 'availability';
 export const BILL_DETAILS = 'billDetails';
 export const BILLING_PROFILE = 'billingProfile';
+export const BOOKING_PAGE = 'bookingPage';
 export const BULK_EDIT_PREVIEW = 'bulkEditPreview';
 export const CALENDAR = 'calendar';
 export const CALENDAR_MONTHS = 'calendarMonths';

@@ -71,3 +71,13 @@ export function confirmOption(reservationId, data, idempotencyKey) {
 export function extendHold(reservationId, data, idempotencyKey) {
   return postAction(reservationId, 'extend-hold', data, idempotencyKey);
 }
+
+/** @param {import('./schema').VersionedRequest} data */
+export function acceptRequest(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'accept', data, idempotencyKey);
+}
+
+/** @param {import('./schema').VersionedRequest} data */
+export function declineRequest(reservationId, data, idempotencyKey) {
+  return postAction(reservationId, 'decline', data, idempotencyKey);
+}

@@ -54,7 +54,10 @@ class Canvas:
         """Fill `box` with the middle of `picture`."""
         left, top, right, bottom = scale_values(box)
         ratio = min(picture.width / (right - left), picture.height / (bottom - top))
-        x, y = (picture.width - (right - left) * ratio) / 2, (picture.height - (bottom - top) * ratio) / 2
+        x, y = (
+            (picture.width - (right - left) * ratio) / 2,
+            (picture.height - (bottom - top) * ratio) / 2,
+        )
         region = (x, y, picture.width - x, picture.height - y)
         size = (right - left, bottom - top)
         self.image.paste(picture.resize(size, Image.Resampling.BILINEAR, region), (left, top))

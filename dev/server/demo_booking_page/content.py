@@ -65,15 +65,27 @@ class SampleListing(NamedTuple):
 
 
 LISTINGS_BY_UNIT_NAME = {
-    "Lake Suite": SampleListing("Lake Suite", "Jezerska suita", 48, Decor("#e4edf0", "#2f6f86", "#e0a458")),
-    "Room 1": SampleListing("Double room", "Dvoposteljna soba", 22, Decor("#f3ead9", "#6f9677", "#d9825b")),
-    "Room 3": SampleListing("Triple room", "Triposteljna soba", 27, Decor("#f1e3dc", "#b5654f", "#e8c07d")),
+    "Lake Suite": SampleListing(
+        "Lake Suite", "Jezerska suita", 48, Decor("#e4edf0", "#2f6f86", "#e0a458")
+    ),
+    "Room 1": SampleListing(
+        "Double room", "Dvoposteljna soba", 22, Decor("#f3ead9", "#6f9677", "#d9825b")
+    ),
+    "Room 3": SampleListing(
+        "Triple room", "Triposteljna soba", 27, Decor("#f1e3dc", "#b5654f", "#e8c07d")
+    ),
     "Studio": SampleListing("Studio", "Studio", 30, Decor("#e9e7ef", "#5b6391", "#e7a8a0")),
-    "Attic": SampleListing("Attic apartment", "Mansardni apartma", 44, Decor("#f6efe2", "#c99a3f", "#4f7a80")),
-    "Garden": SampleListing("Garden apartment", "Vrtni apartma", 58, Decor("#e3ecdf", "#47745a", "#e6b655")),
+    "Attic": SampleListing(
+        "Attic apartment", "Mansardni apartma", 44, Decor("#f6efe2", "#c99a3f", "#4f7a80")
+    ),
+    "Garden": SampleListing(
+        "Garden apartment", "Vrtni apartma", 58, Decor("#e3ecdf", "#47745a", "#e6b655")
+    ),
     "Chalet": SampleListing("Chalet", "Brunarica", 85, Decor("#ead7bd", "#9c3f3a", "#52705e")),
     "Loft": SampleListing("Loft", "Loft", 34, Decor("#e6e4e0", "#46505c", "#d98b4f")),
-    "Castle View": SampleListing("Castle view room", "Soba z razgledom na grad", 26, Decor("#efe4ea", "#7c4f6e", "#dcb574")),
+    "Castle View": SampleListing(
+        "Castle view room", "Soba z razgledom na grad", 26, Decor("#efe4ea", "#7c4f6e", "#dcb574")
+    ),
     "Boathouse": SampleListing("Boathouse", "Čolnarna", 52, Decor("#dfeeee", "#2b8a8a", "#f0c987")),
 }
 
@@ -95,7 +107,9 @@ def insert_demo_booking_page(sample: SampleProperty, storage_directory: Path) ->
             session.add(describe_unit(unit, listing))
             pictures += [(unit, item) for item in draw_unit(unit, listing.decor, views[index % 3])]
 
-    directory = storage_directory / "photos" / str(session.scalar(select(func.get_installation_id())))
+    directory = (
+        storage_directory / "photos" / str(session.scalar(select(func.get_installation_id())))
+    )
     for sort_index, (subject, picture) in enumerate(pictures):
         photo_id = uuid4()
         session.add(

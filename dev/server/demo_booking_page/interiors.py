@@ -25,7 +25,9 @@ def draw_room(decor: Decor, view: Image.Image, window: Box) -> Canvas:
     canvas.fill_gradient(FLOOR_Y, HEIGHT, "#c99d6e", "#deb98b")
     for x in range(-600, WIDTH + 600, 90):
         near_x = x + (x - WIDTH / 2) * 0.5
-        canvas.fill_polygon([x, FLOOR_Y, x + 2, FLOOR_Y, near_x + 3, HEIGHT, near_x, HEIGHT], SHADOW)
+        canvas.fill_polygon(
+            [x, FLOOR_Y, x + 2, FLOOR_Y, near_x + 3, HEIGHT, near_x, HEIGHT], SHADOW
+        )
     canvas.fill_box((0, FLOOR_Y - 18, WIDTH, FLOOR_Y), LINEN)
     left, top, right, bottom = window
     canvas.fill_box((left - 14, top - 14, right + 14, bottom + 14), LINEN, 4)
@@ -38,7 +40,9 @@ def draw_room(decor: Decor, view: Image.Image, window: Box) -> Canvas:
         for index in range(4):
             color = darken_color(curtain, 0.07 * (index % 2))
             canvas.fill_box((x + 18 * index, top - 36, x + 18 * index + 20, FLOOR_Y - 6), color, 8)
-    canvas.fill_polygon([left, FLOOR_Y, right, FLOOR_Y, right - 40, HEIGHT, left - 260, HEIGHT], "#fff6d833")
+    canvas.fill_polygon(
+        [left, FLOOR_Y, right, FLOOR_Y, right - 40, HEIGHT, left - 260, HEIGHT], "#fff6d833"
+    )
     return canvas
 
 
@@ -62,7 +66,10 @@ def draw_wall_picture(canvas: Canvas, x: float, y: float, decor: Decor) -> None:
     canvas.fill_box((x - 56, y, x + 56, y + 136), WOOD, 3)
     canvas.fill_box((x - 50, y + 6, x + 50, y + 130), LINEN)
     canvas.fill_circle(x + 16, y + 44, 15, decor.accent)
-    canvas.fill_polygon([x - 38, y + 114, x - 10, y + 58, x + 10, y + 92, x + 20, y + 80, x + 38, y + 114], decor.fabric)
+    canvas.fill_polygon(
+        [x - 38, y + 114, x - 10, y + 58, x + 10, y + 92, x + 20, y + 80, x + 38, y + 114],
+        decor.fabric,
+    )
 
 
 def draw_bedroom(decor: Decor, view: Image.Image) -> Image.Image:
@@ -81,7 +88,9 @@ def draw_bedroom(decor: Decor, view: Image.Image) -> Image.Image:
         canvas.fill_box((x + 40, 452, x + 128, 524), decor.accent, 18)
     canvas.fill_polygon([158, 548, 628, 548, 668, 620, 118, 620], decor.fabric)
     canvas.fill_box((116, 612, 670, 722), darken_color(decor.fabric), 14)
-    canvas.fill_polygon([164, 536, 622, 536, 636, 562, 150, 562], mix_colors(decor.fabric, LINEN, 0.55))
+    canvas.fill_polygon(
+        [164, 536, 622, 536, 636, 562, 150, 562], mix_colors(decor.fabric, LINEN, 0.55)
+    )
     draw_plant(canvas, 1090, 720, decor.accent)
     return canvas.finish_picture()
 

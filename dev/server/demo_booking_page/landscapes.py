@@ -41,14 +41,18 @@ def draw_mountains(canvas: Canvas, light: Light, random: Random) -> None:
     for x in range(-100, WIDTH + 200, 230):
         peak_x, peak_y = x + random.uniform(-50, 50), random.uniform(130, 260)
         color, width = mix_colors(light.rock, light.horizon, 0.3), (SHORE_Y - peak_y) * 1.25
-        canvas.fill_polygon([peak_x - width, SHORE_Y, peak_x, peak_y, peak_x + width, SHORE_Y], color)
+        canvas.fill_polygon(
+            [peak_x - width, SHORE_Y, peak_x, peak_y, peak_x + width, SHORE_Y], color
+        )
         snow = [(0, 0), (85, 68), (40, 54), (12, 84), (-22, 52), (-80, 64)]
         canvas.fill_polygon([v for dx, dy in snow for v in (peak_x + dx, peak_y + dy)], light.wall)
         shadow = [peak_x, peak_y, peak_x + width, SHORE_Y, peak_x + 50, SHORE_Y]
         canvas.fill_polygon(shadow, f"{darken_color(light.rock)}44")
     for base_y, haze in [(385, 0.5), (430, 0.22)]:
         phase = random.uniform(0, 6)
-        ridge = [v for x in range(0, WIDTH + 1, 10) for v in (x, base_y + 34 * math.sin(x / 170 + phase))]
+        ridge = [
+            v for x in range(0, WIDTH + 1, 10) for v in (x, base_y + 34 * math.sin(x / 170 + phase))
+        ]
         color = mix_colors(light.forest, light.horizon, haze)
         canvas.fill_polygon([*ridge, WIDTH, SHORE_Y, 0, SHORE_Y], color)
     for x in range(0, WIDTH + 16, 16):
@@ -94,8 +98,12 @@ def draw_water(canvas: Canvas, light: Light, random: Random) -> None:
 
 def draw_boat(canvas: Canvas, x: float, y: float, color: str) -> None:
     canvas.fill_ellipse((x - 125, y + 20, x + 125, y + 48), "#10203044")
-    canvas.fill_polygon([x - 130, y - 10, x + 135, y - 18, x + 92, y + 32, x - 104, y + 32], "#8a5632")
-    canvas.fill_polygon([x - 130, y - 10, x + 135, y - 18, x + 126, y - 6, x - 124, y + 1], "#c58c55")
+    canvas.fill_polygon(
+        [x - 130, y - 10, x + 135, y - 18, x + 92, y + 32, x - 104, y + 32], "#8a5632"
+    )
+    canvas.fill_polygon(
+        [x - 130, y - 10, x + 135, y - 18, x + 126, y - 6, x - 124, y + 1], "#c58c55"
+    )
     for offset in (-72, -2, 68):
         canvas.fill_box((x + offset, y - 68, x + offset + 4, y - 10), "#5d3b25")
     canvas.fill_box((x - 86, y - 88, x + 86, y - 62), "#fff6e6", 12)
@@ -137,6 +145,9 @@ def draw_house(light: Light, seed: int, wall: str, shutter: str) -> Image.Image:
     for x, y, height in [(240, 630, 300), (110, 700, 420), (970, 640, 280), (1110, 720, 440)]:
         draw_spruce(canvas, x, y, height, mix_colors("#2c6650", light.forest, 0.3))
     for _ in range(70):
-        x, y = random.choice([random.uniform(0, 480), random.uniform(780, WIDTH)]), random.uniform(700, HEIGHT)
+        x, y = (
+            random.choice([random.uniform(0, 480), random.uniform(780, WIDTH)]),
+            random.uniform(700, HEIGHT),
+        )
         canvas.fill_circle(x, y, random.uniform(2, 5), random.choice(["#fff8ea", "#f6d365"]))
     return canvas.finish_picture()

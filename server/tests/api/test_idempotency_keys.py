@@ -113,6 +113,7 @@ def test_only_repeatable_writes_take_no_key():
 
     assert {case.route for case in writes if not accepts_key(case)} == {
         "POST /account/deletion",
+        "POST /booking-page/photos",
         "POST /bulk-edit/preview",
         "POST /calendar-feeds/refresh",
         "POST /calendar-feeds/{id}/sync",

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from keyrack.api.common.guest_pages import REQUEST_LIMIT, get_client_network
 from keyrack.api.stay_page import PDF_LIMIT
 from keyrack.core.concurrency import ConcurrencyLimit
-from keyrack.core.rate_limits import RateLimitCounter, build_counter_key
+from keyrack.core.rate_limits import RateLimitCounter
 from keyrack.core.tables import Base
 from keyrack.guest_site.stay.linked_stay import WRITE_LIMIT
 from tests.support.guest_pages import parse_page, read_page_text
@@ -26,25 +26,6 @@ def reservation(hotel):
 @pytest.fixture
 def path(hotel, reservation):
     return create_link(hotel, reservation)
-
-
-@pytest.fixture
-def context(http_client):
-    return http_client.app.state.context
-
-
-@pytest.fixture
-def exhaust_limit(context, database, clock):
-    def store_counter(limit, subject):
-        counter = RateLimitCounter(
-            key=build_counter_key(context, limit, subject),
-            attempt_count=limit.max_attempts,
-            expires_at=clock.current_time + limit.window,
-        )
-        database.merge(counter)
-        database.commit()
-
-    return store_counter
 
 
 def dump_tables(database):

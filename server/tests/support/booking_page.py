@@ -61,7 +61,9 @@ def get_context(hotel):
 
 def open_database(hotel):
     """For an access case, which has no fixture but `hotel`."""
-    return Session(create_blocking_engine(get_context(hotel).settings.database_url.get_secret_value()))
+    return Session(
+        create_blocking_engine(get_context(hotel).settings.database_url.get_secret_value())
+    )
 
 
 def publish_page(hotel, **fields):
@@ -111,7 +113,9 @@ def submit_order(hotel, link_path, **fields):
 
 
 def list_reservations(hotel):
-    return [hotel.reload_reservation(item) for item in hotel.load_resource("/reservations")["items"]]
+    return [
+        hotel.reload_reservation(item) for item in hotel.load_resource("/reservations")["items"]
+    ]
 
 
 def place_order(hotel, query=None, **fields):

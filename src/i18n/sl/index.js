@@ -1,5 +1,6 @@
 import account from './account.json';
 import bill from './bill.json';
+import bookingPage from './bookingPage.json';
 import calendar from './calendar.json';
 import channels from './channels.json';
 import cleaning from './cleaning.json';
@@ -31,6 +32,7 @@ import units from './units.json';
 export const slovenianTexts = {
   ...account,
   ...bill,
+  ...bookingPage,
   ...calendar,
   ...channels,
   ...cleaning,

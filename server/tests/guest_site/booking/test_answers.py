@@ -31,7 +31,9 @@ def test_waiting_request_needs_attention_until_it_is_answered(hotel, reservation
     assert (counts_before, load_attention_counts(hotel)) == ({"booking_request": 1}, {})
 
 
-@pytest.mark.parametrize(("action", "expected"), [("accept", "confirmed"), ("decline", "cancelled")])
+@pytest.mark.parametrize(
+    ("action", "expected"), [("accept", "confirmed"), ("decline", "cancelled")]
+)
 def test_answer_covers_every_unit_of_the_request(hotel, published_page, action, expected):
     reservations = place_order(hotel, build_two_unit_query(hotel))
 
@@ -90,7 +92,9 @@ def test_payment_confirms_the_request_and_tells_the_guest(hotel, reservation, de
     assert list_subjects(deliver_outcomes(), reservation) == ["Your booking is confirmed"]
 
 
-def test_unanswered_request_expires_and_the_guest_is_told(reservation, clock, run_job, deliver_outcomes):
+def test_unanswered_request_expires_and_the_guest_is_told(
+    reservation, clock, run_job, deliver_outcomes
+):
     deliver_outcomes()
     clock.advance_time(hours=24)
 
@@ -112,9 +116,12 @@ def test_confirmation_has_the_price_the_accepted_terms_and_the_seller(hotel, del
 
 
 @pytest.mark.parametrize(
-    ("language", "expected"), [("sl", "je potrjena"), ("de", "ist bestätigt"), ("it", "è confermata")]
+    ("language", "expected"),
+    [("sl", "je potrjena"), ("de", "ist bestätigt"), ("it", "è confermata")],
 )
-def test_mail_is_in_the_language_of_the_page(hotel, http_client, deliver_outcomes, language, expected):
+def test_mail_is_in_the_language_of_the_page(
+    hotel, http_client, deliver_outcomes, language, expected
+):
     publish_page(hotel, confirmsInstantly=True)
     http_client.headers["Accept-Language"] = language
 
@@ -123,7 +130,9 @@ def test_mail_is_in_the_language_of_the_page(hotel, http_client, deliver_outcome
     assert deliver_outcomes()[0]["Subject"].endswith(expected)
 
 
-def test_partly_confirmed_request_gets_one_mail_that_names_both_parts(hotel, published_page, deliver_outcomes):
+def test_partly_confirmed_request_gets_one_mail_that_names_both_parts(
+    hotel, published_page, deliver_outcomes
+):
     first, second = place_order(hotel, build_two_unit_query(hotel))
     deliver_outcomes()
     hotel.apply_action(first, "cancel")
@@ -136,7 +145,9 @@ def test_partly_confirmed_request_gets_one_mail_that_names_both_parts(hotel, pub
     assert "Total: €450.00" in message.get_content()
 
 
-def test_mail_beyond_the_quota_goes_on_the_next_day(hotel, reservation, settings, clock, deliver_outcomes):
+def test_mail_beyond_the_quota_goes_on_the_next_day(
+    hotel, reservation, settings, clock, deliver_outcomes
+):
     settings.guest_mail_daily_quota = 1
     hotel.apply_action(reservation, "accept")
     count_today = len(deliver_outcomes())

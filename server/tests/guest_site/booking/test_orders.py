@@ -50,7 +50,10 @@ def test_order_is_an_option_for_24_hours_under_the_channel_website(hotel, publis
     [reservation] = place_order(hotel)
 
     assert (reservation["status"], reservation["isBookingRequest"]) == ("tentative", True)
-    assert (reservation["channelName"], reservation["holdUntil"]) == ("Website", "2027-06-11T10:00:00Z")
+    assert (reservation["channelName"], reservation["holdUntil"]) == (
+        "Website",
+        "2027-06-11T10:00:00Z",
+    )
 
 
 def test_request_for_tonight_ends_with_its_night(hotel, published_page):
@@ -116,7 +119,10 @@ def test_order_ends_on_the_payment_code_of_the_deposit(hotel, is_instant):
 def test_order_of_several_units_is_a_group(hotel, published_page):
     reservations = place_order(hotel, build_two_unit_query(hotel))
 
-    assert [(item["unitName"], item["adults"]) for item in reservations] == [("Unit A", 2), ("Unit B", 3)]
+    assert [(item["unitName"], item["adults"]) for item in reservations] == [
+        ("Unit A", 2),
+        ("Unit B", 3),
+    ]
     assert reservations[0]["groupId"] == reservations[1]["groupId"] is not None
 
 

@@ -28,7 +28,15 @@ MARKUP = '"><script>alert(1)</script>{{ 7 * 7 }}{name}'
 
 def load_all_pages(hotel, http_client, language="en", **booker_fields):
     query = build_selection_query(hotel, lang=language)
-    subpaths = ["", f"/units/{hotel.unit_a_id}", "/extras", "/details", "/sent", "/photos", "/terms"]
+    subpaths = [
+        "",
+        f"/units/{hotel.unit_a_id}",
+        "/extras",
+        "/details",
+        "/sent",
+        "/photos",
+        "/terms",
+    ]
     return [
         http_client.get(PAGE_PATH, params={"lang": language}),
         *(http_client.get(PAGE_PATH + subpath, params=query) for subpath in subpaths),
@@ -51,7 +59,9 @@ def test_every_page_is_rendered_in_the_language(hotel, http_client, language):
     assert {page.get("lang") for page in pages} == {language}
 
 
-def test_no_page_has_a_script_a_cookie_or_a_link_to_another_host(hotel, published_page, http_client):
+def test_no_page_has_a_script_a_cookie_or_a_link_to_another_host(
+    hotel, published_page, http_client
+):
     add_photo(hotel)
 
     for response in load_all_pages(hotel, http_client):
@@ -86,7 +96,9 @@ def test_pages_of_a_large_hotel_stay_under_100_kb_with_their_styles(owner, http_
 
 
 def test_further_offers_are_on_the_next_page(owner, http_client):
-    units = [{"name": f"Room {index}", "maxGuests": 2, "basePrice": index} for index in range(1, 22)]
+    units = [
+        {"name": f"Room {index}", "maxGuests": 2, "basePrice": index} for index in range(1, 22)
+    ]
     publish_page(create_hotel(owner, units=units))
     first_page = parse_page(http_client.get(PAGE_PATH, params=STAY_QUERY))
 
@@ -115,7 +127,10 @@ def test_page_without_photos_has_a_drawn_preview_image(published_page, http_clie
 def test_owner_text_falls_back_to_english(hotel, http_client, language, expected):
     publish_page(hotel, headline={"de": "Am See", "en": "By the lake"})
 
-    assert parse_page(http_client.get(PAGE_PATH, params={"lang": language})).findtext(".//h1") == expected
+    assert (
+        parse_page(http_client.get(PAGE_PATH, params={"lang": language})).findtext(".//h1")
+        == expected
+    )
 
 
 def test_footer_names_the_seller(hotel, http_client):
@@ -130,7 +145,9 @@ def test_footer_names_the_seller(hotel, http_client):
 @pytest.mark.parametrize(
     ("day_count", "expected"), [(7, "Free cancellation until 24 June 2027"), (30, "No free cancel")]
 )
-def test_free_cancellation_is_promised_only_before_its_last_day(hotel, http_client, day_count, expected):
+def test_free_cancellation_is_promised_only_before_its_last_day(
+    hotel, http_client, day_count, expected
+):
     publish_page(hotel, freeCancellationDays=day_count)
 
     assert expected in read_page_text(http_client.get(PAGE_PATH, params=STAY_QUERY))
@@ -142,7 +159,9 @@ def test_hidden_unit_has_no_page(hotel, published_page, http_client):
     assert http_client.get(f"{PAGE_PATH}/units/{hotel.unit_a_id}").status_code == 404
 
 
-def test_only_optional_extras_that_are_not_hidden_are_offered_unticked(hotel, published_page, http_client):
+def test_only_optional_extras_that_are_not_hidden_are_offered_unticked(
+    hotel, published_page, http_client
+):
     create_extra(hotel, **CLEANING_FIELDS)
     create_extra(hotel, name="Breakfast")
     update_page(hotel, hiddenExtraIds=[create_extra(hotel, name="Damage")["id"]])
@@ -162,6 +181,8 @@ def test_step_for_extras_is_skipped_without_any(hotel, published_page, http_clie
 def test_changed_slug_moves_the_page(hotel, published_page, http_client):
     update_page(hotel, slug="by-the-lake")
 
-    status_codes = [http_client.get(url).status_code for url in (PAGE_PATH, load_page(hotel)["url"])]
+    status_codes = [
+        http_client.get(url).status_code for url in (PAGE_PATH, load_page(hotel)["url"])
+    ]
 
     assert status_codes == [404, 200]

@@ -20,7 +20,9 @@ def list_remaining_files(settings, run_job):
     """Run the cleanup as if the files were old."""
 
     def list_files():
-        return [path for path in (settings.storage_directory / "photos").rglob("*") if path.is_file()]
+        return [
+            path for path in (settings.storage_directory / "photos").rglob("*") if path.is_file()
+        ]
 
     def clean_and_list_files():
         for path in list_files():

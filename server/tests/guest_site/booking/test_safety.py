@@ -22,7 +22,6 @@ from tests.support.booking_page import (
     build_selection_query,
     build_two_unit_query,
     create_draft,
-    get_context,
     list_reservations,
     place_order,
     post_details,
@@ -35,7 +34,6 @@ from tests.support.booking_page import (
 from tests.support.feeds import PAST_EVENT, build_airbnb_stay, build_calendar, connect_feed
 from tests.support.guest_pages import read_page_text
 from tests.support.processes import TIMEOUT_SECONDS
-from tests.support.rate_limits import exhaust_limit
 from tests.support.rates import insert_day_rate
 
 STAY_DATES = {"arrival": "2027-07-01", "departure": "2027-07-04"}
@@ -69,7 +67,9 @@ def test_refusal_says_nothing_about_the_other_guest(hotel, order_page, http_clie
     response = submit_form(http_client, order_page)
 
     assert UNAVAILABLE_TEXT in read_page_text(response, 409)
-    assert [name for name in ("id", "reference", "mainGuestName") if other[name] in response.text] == []
+    assert [
+        name for name in ("id", "reference", "mainGuestName") if other[name] in response.text
+    ] == []
 
 
 def test_order_obeys_a_new_restriction(hotel, order_page, http_client, database):
@@ -100,9 +100,9 @@ def test_order_refreshes_a_stale_feed_first(stale_feed, order_page, http_client)
 
 
 def test_order_waits_for_a_poll_that_is_already_running(
-    hotel, stale_feed, order_page, http_client, monkeypatch
+    context, stale_feed, order_page, http_client, monkeypatch
 ):
-    context, portal, is_waiting = get_context(hotel), http_client.portal, Event()
+    portal, is_waiting = http_client.portal, Event()
     [lease] = portal.call(claim_feeds, context, CalendarFeed.id == stale_feed.id, 1)
 
     async def signal_and_sleep(seconds):
@@ -119,7 +119,9 @@ def test_order_waits_for_a_poll_that_is_already_running(
     assert UNAVAILABLE_TEXT in read_page_text(pending_order.result(), 409)
 
 
-def test_changed_price_books_nothing_and_names_both_totals(hotel, order_page, http_client, database):
+def test_changed_price_books_nothing_and_names_both_totals(
+    hotel, order_page, http_client, database
+):
     insert_day_rate(database, hotel.unit_a_id, "2027-07-01", price=150)
 
     response = submit_form(http_client, order_page)
@@ -145,7 +147,9 @@ def test_changed_terms_need_new_consent(hotel, order_page, http_client):
 def test_no_field_sets_a_price(hotel):
     prices = {"totalPrice": "1", "total_price": "1", "total": "1", "price": "1", "amount": "1"}
 
-    submit_order(hotel, create_draft(hotel, build_selection_query(hotel, **prices), **prices), **prices)
+    submit_order(
+        hotel, create_draft(hotel, build_selection_query(hotel, **prices), **prices), **prices
+    )
 
     assert list_reservations(hotel)[0]["billAmount"] == "300.00"
 
@@ -158,13 +162,20 @@ def test_hidden_extra_cannot_be_chosen(hotel):
     assert place_order(hotel, query)[0]["charges"] == []
 
 
-@pytest.mark.parametrize(("adults", "choice"), [(3, "{a}-3-0"), (2, "{a}-1-0"), (2, "{a}-1-0_{a}-1-0"), (2, "{other}-2-0")])
+@pytest.mark.parametrize(
+    ("adults", "choice"),
+    [(3, "{a}-3-0"), (2, "{a}-1-0"), (2, "{a}-1-0_{a}-1-0"), (2, "{other}-2-0")],
+)
 def test_choice_that_the_page_does_not_offer_returns_to_the_search(
     hotel, other_hotel, http_client, adults, choice
 ):
-    choice = choice.format(a=hotel.unit_a_id.replace("-", ""), other=other_hotel.unit_a_id.replace("-", ""))
+    choice = choice.format(
+        a=hotel.unit_a_id.replace("-", ""), other=other_hotel.unit_a_id.replace("-", "")
+    )
 
-    response = http_client.get(f"{PAGE_PATH}/details", params=STAY_QUERY | {"adults": adults, "choice": choice})
+    response = http_client.get(
+        f"{PAGE_PATH}/details", params=STAY_QUERY | {"adults": adults, "choice": choice}
+    )
 
     assert response.url.path == PAGE_PATH
 
@@ -235,8 +246,8 @@ def test_outdated_form_can_be_sent_again_with_its_values(hotel, http_client, clo
     assert (refusal.status_code, len(deliver_mail())) == (422, 1)
 
 
-def test_searches_are_limited_per_client(hotel, http_client, database):
-    exhaust_limit(get_context(hotel), database, SEARCH_LIMIT, "testclient")
+def test_searches_are_limited_per_client(http_client, exhaust_limit):
+    exhaust_limit(SEARCH_LIMIT, "testclient")
 
     assert http_client.get(PAGE_PATH, params=STAY_QUERY).status_code == 429
 
@@ -250,8 +261,8 @@ def test_searches_are_limited_per_client(hotel, http_client, database):
     ],
     ids=["client", "recipient", "property"],
 )
-def test_mailed_links_are_limited(hotel, database, deliver_mail, limit, subject):
-    exhaust_limit(get_context(hotel), database, limit, subject or hotel.id)
+def test_mailed_links_are_limited(hotel, exhaust_limit, deliver_mail, limit, subject):
+    exhaust_limit(limit, subject or hotel.id)
 
     response = post_details(hotel)
 

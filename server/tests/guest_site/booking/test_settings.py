@@ -88,7 +88,10 @@ def test_edit_keeps_omitted_fields_and_languages(hotel):
 
     page = update_page(hotel, headline={"de": "Direkt am See", "it": ""})
 
-    assert (page["noticeDays"], page["headline"]) == (2, {"en": "By the lake", "de": "Direkt am See"})
+    assert (page["noticeDays"], page["headline"]) == (
+        2,
+        {"en": "By the lake", "de": "Direkt am See"},
+    )
 
 
 def test_qr_code_encodes_the_url(hotel):

@@ -91,6 +91,7 @@ function RulesForm({ page }) {
           control={control}
           name="freeCancellationDays"
           label={t('bookingPage.rules.cancellation')}
+          placeholder={t('bookingPage.rules.noFreeCancellation')}
           options={[
             { value: null, label: t('bookingPage.rules.noFreeCancellation') },
             ...listDayOptions('cancellation', CANCELLATION_DAY_COUNTS, freeCancellationDays),

@@ -63,7 +63,9 @@ export function ChannelFormScreen({ route }) {
             />
           )}
         </Card>
-        {channel && !channel.isDefault && <SiteCard control={mutationForm.form.control} />}
+        {channel && !channel.isDefault && channel.site !== 'website' && (
+          <SiteCard control={mutationForm.form.control} />
+        )}
         <ErrorNotice error={removal.error} />
         {channel && !channel.isDefault && (
           <Button

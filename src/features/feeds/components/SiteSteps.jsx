@@ -19,7 +19,7 @@ export function SiteSteps({ site, direction }) {
             </Text>
           </View>
           <Text variant="secondary" color="textSecondary" style={styles.text}>
-            {t(`feeds.steps.${site}.${step}`)}
+            {t([`feeds.steps.${site}.${step}`, `feeds.steps.other.${step}`])}
           </Text>
         </Row>
       ))}

@@ -132,6 +132,8 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     if (isUnready && !(await confirmUnreadyCheckIn(reservation, today))) return;
     playImpactHaptic();
     switch (actionName) {
+      case 'accept':
+      case 'decline':
       case 'confirm':
       case 'check_in':
         setIsPaused(true);

@@ -32,6 +32,7 @@ import { OpenCancellationNotices } from '../../registration/components/OpenCance
 import { TouristTaxCard } from '../../registration/components/TouristTaxCard';
 import { ActionTiles } from '../components/actions/ActionTiles';
 import { BookingDetailsCard } from '../components/detail/BookingDetailsCard';
+import { BookingRequestBar } from '../components/detail/BookingRequest';
 import { DetailSkeleton } from '../components/detail/DetailSkeleton';
 import { NextStepBar } from '../components/detail/NextStepBar';
 import { OnlineCheckInRow } from '../components/detail/OnlineCheckInRow';
@@ -94,7 +95,11 @@ export function ReservationDetailScreen({ route }) {
               <FeedLinkCard reservation={reservation} />
               <BookingDetailsCard reservation={reservation} actions={actions} />
             </ScreenScrollView>
-            <NextStepBar reservation={reservation} actions={actions} />
+            {reservation.isBookingRequest ? (
+              <BookingRequestBar reservation={reservation} actions={actions} />
+            ) : (
+              <NextStepBar reservation={reservation} actions={actions} />
+            )}
           </>
         )}
       </QueryContent>

@@ -31,6 +31,11 @@ export function OwnerGroup() {
       />
       <ChannelsRow />
       <ListRow
+        leading={<IconTile icon="web" />}
+        title={t('bookingPage.title')}
+        onPress={() => navigation.navigate('BookingPage')}
+      />
+      <ListRow
         leading={<IconTile icon="account-group-outline" />}
         title={t('settings.team')}
         value={team?.members.length}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { BookingRequestNotice } from './BookingRequest';
 import { Notice, NoticeButton, TextButton } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useToday } from '../../../../session/useToday';
@@ -49,6 +50,7 @@ export function StatusNotice({ reservation, actions }) {
   if (nightsReleased) {
     return <Notice tint="grey" message={t('reservations.detail.nightsReleased')} />;
   }
+  if (reservation.isBookingRequest) return <BookingRequestNotice reservation={reservation} />;
   if (status === 'tentative') {
     const { holdUntil, requestedDeposit, currency } = reservation;
     return (
