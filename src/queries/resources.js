@@ -25,6 +25,7 @@ export const DOUBLE_BOOKINGS = 'doubleBookings';
 export const EXTRAS = 'extras';
 export const FEED = 'feed';
 export const FEEDS = 'feeds';
+export const GAPS = 'gaps';
 export const GUEST = 'guest';
 export const GUEST_LINK = 'guestLink';
 export const GUEST_SUBMISSIONS = 'guestSubmissions';
@@ -48,15 +49,18 @@ export const PROPERTIES = 'properties';
 export const PROPERTY_DELETION = 'propertyDeletion';
 export const PROPERTY_DETAIL = 'propertyDetail';
 export const PROPOSED_CHARGES = 'proposedCharges';
+export const RATE_EDITS = 'rateEdits';
 export const RECEIVED_INVITE = 'receivedInvite';
 export const REGISTRATION_SETTINGS = 'registrationSettings';
 export const RESERVATION = 'reservation';
 export const RESERVATIONS = 'reservations';
 export const RETENTION = 'retention';
 export const RETURNING_GUESTS = 'returningGuests';
+export const SEASONS = 'seasons';
 export const SETTLEMENT_PREVIEW = 'settlementPreview';
 export const SETTLEMENTS = 'settlements';
 export const STATISTICS = 'statistics';
+export const STAY_DISCOUNTS = 'stayDiscounts';
 export const SURCHARGES = 'surcharges';
 export const TAKINGS = 'takings';
 export const TAX_CORRECTION = 'taxCorrection';
@@ -76,6 +80,7 @@ export const INVENTORY_VIEWS = [
   CALENDAR_MONTHS,
   DASHBOARD,
   DOUBLE_BOOKINGS,
+  GAPS,
   MONTHLY_REPORT,
   MOVE_QUOTES,
 ];

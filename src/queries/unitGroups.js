@@ -11,7 +11,12 @@ import {
 } from '../services/unitGroups';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
-const GROUP_VIEWS = [resources.AVAILABILITY, resources.CALENDAR, resources.UNIT_GROUPS];
+const GROUP_VIEWS = [
+  resources.AVAILABILITY,
+  resources.CALENDAR,
+  resources.UNIT_GROUPS,
+  resources.UNITS,
+];
 
 export function useUnitGroupsQuery() {
   const propertyId = usePropertyId();

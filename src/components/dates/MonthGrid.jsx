@@ -17,7 +17,8 @@ export const MONTH_GRID_HEIGHT = WEEKDAY_ROW_HEIGHT + 6 * sizes.touchTarget;
 
 /**
  * The days of `month`, with `startDate` to `endDate` highlighted. Either can be null. `fullDates`
- * are struck through, but can be chosen.
+ * are struck through, but can be chosen. `getHighlight(date)` returns the two dates for one day, to
+ * highlight several ranges.
  */
 export function MonthGrid({
   month,
@@ -27,6 +28,7 @@ export function MonthGrid({
   minDate,
   maxDate,
   fullDates = [],
+  getHighlight = () => ({ startDate, endDate }),
   onDayPress,
 }) {
   const styles = useStyles();
@@ -57,9 +59,7 @@ export function MonthGrid({
                 day={day}
                 isToday={day.id === today}
                 isFull={fullDates.includes(day.id)}
-                startDate={startDate}
-
-                endDate={endDate}
+                {...getHighlight(day.id)}
                 onPress={() => onDayPress(day.id)}
               />
             ),
