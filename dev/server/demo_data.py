@@ -9,6 +9,7 @@ from random import Random
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.server.demo_cleaning import insert_demo_cleaning
 from dev.server.demo_feeds import insert_demo_feeds
 from dev.server.demo_guest_pages import insert_demo_guest_pages
 from dev.server.demo_messages import insert_demo_messages
@@ -53,5 +54,6 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
     insert_restrictions(sample)
     insert_registration(sample, FIRST_FACILITY_ID, first_date)
     insert_notifications(sample)
+    insert_demo_cleaning(sample, insert_user(session, LOGINS["cleaner"]))
     insert_demo_messages(sample)
     insert_demo_guest_pages(sample)

@@ -59,7 +59,7 @@ test.describe('New reservation for tonight', () => {
     await getButton(page, 'Save').click();
     await getButton(page, 'Back').click();
 
-    await expect(page.getByRole('heading', { name: 'Arrivals · 1' })).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Arrivals: 1' })).toBeVisible();
   });
 
   test('the saved stay appears in the list', async ({ page }) => {

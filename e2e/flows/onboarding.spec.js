@@ -23,7 +23,7 @@ test('acceptance check 1: New account', async ({ page }) => {
   await getButton(page, 'Add another unit').click();
   await getButton(page, 'Save property').click();
 
-  await expect(page.getByRole('heading', { name: 'Arrivals · 0' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Arrivals: 0' })).toBeVisible();
   await expect(getVisibleText(page, 'No arrivals today')).toBeVisible();
   await expect(getVisibleText(page, '0 of 2 units occupied')).toBeVisible();
 });

@@ -1,7 +1,13 @@
 import { API_URL } from '../support/addresses';
 import { createHotel } from '../support/api';
 import { getButton, getVisibleText, openApp, openDemoApp, stallApiRequests } from '../support/app';
-import { createCheckedInStay, createStayWithGuest, getSection } from '../support/dashboard';
+import {
+  createCheckedInStay,
+  createStayWithGuest,
+  expandAttention,
+  getListTile,
+} from '../support/dashboard';
+import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, emulatePhone } from '../support/screenshots';
 
@@ -21,6 +27,8 @@ async function createLargeHotel() {
   await createCheckedInStay(hotel, [-3, -1], { unitId: unitIds.pop() });
   await createStayWithGuest(hotel, [-1, 2], { unitId: unitIds.pop() });
   await createCheckedInStay(hotel, [0, 2], { unitId: unitIds.pop() });
+  const night = { from: getRelativeDate(0), to: getRelativeDate(0), reason: 'repair' };
+  await hotel.sendRequest('POST', '/blocks', { ...night, unitId: hotel.units[20].id });
   await Promise.all(unitIds.map((unitId) => createStayWithGuest(hotel, [0, 3], { unitId })));
   return hotel;
 }
@@ -32,9 +40,12 @@ test('Dashboard', async ({ page, context }) => {
   await expect(getVisibleText(page, 'units occupied')).toBeVisible();
   await captureScreen(page, 'dashboard');
 
-  await getSection(page, 'Newest reservations').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'dashboard-newest');
+  for (const name of ['Departures', 'In-house', 'Newest']) {
+    await getListTile(page, name).click();
+    await captureScreen(page, `dashboard-${name.toLowerCase()}`);
+  }
 
+  await getListTile(page, 'Arrivals').click();
   await getButton(page, 'Next day').click();
   await captureScreen(page, 'dashboard-tomorrow');
 
@@ -52,9 +63,15 @@ test('Dashboard of 200 units', async ({ page }) => {
   await expect(getVisibleText(page, 'of 200 units occupied')).toBeVisible();
   await captureScreen(page, 'dashboard-large');
 
-  await getSection(page, 'In-house').scrollIntoViewIfNeeded();
+  await getButton(page, /^Show all \d+ free units$/).click();
+  await captureScreen(page, 'dashboard-free-units');
+
+  await getButton(page, 'Close').click();
+  await getListTile(page, 'Departures').click();
+  await expandAttention(page);
   await captureScreen(page, 'dashboard-long-names');
 
+  await getListTile(page, 'Arrivals').click();
   await getButton(page, 'See all 12').click();
   await captureScreen(page, 'dashboard-arrivals');
 
@@ -68,6 +85,27 @@ test('Dashboard without arrivals', async ({ page, hotel }) => {
   await openApp(page, hotel.session);
   await expect(getVisibleText(page, 'No arrivals today')).toBeVisible();
   await captureScreen(page, 'dashboard-no-arrivals');
+});
+
+test('Dashboard of an owner of two properties', async ({ page, hotel }) => {
+  await createStayWithGuest(hotel, [0, 3], { note: 'Arrives by the late train' });
+  const { countryCode, currency, timeZone } = hotel.property;
+  const units = [{ name: 'Chalet', maxGuests: 6, basePrice: '210' }];
+  const fields = { name: 'Hotel Planina', countryCode, currency, timeZone, units };
+  await hotel.sendRequest('POST', '/properties', fields);
+  await openApp(page, hotel.session);
+  await getButton(page, /^Invite your staff/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dashboard-first-steps');
+
+  await getButton(page, /Switch property/).click();
+  await expect(getVisibleText(page, '50% occupied')).toBeVisible();
+  await captureScreen(page, 'dashboard-switcher');
+});
+
+test('Dashboard as staff', async ({ page }) => {
+  await openDemoApp(page, 'staff');
+  await expect(getVisibleText(page, 'units occupied')).toBeVisible();
+  await captureScreen(page, 'dashboard-staff');
 });
 
 test('Dashboard while loading', async ({ page, hotel }) => {

@@ -76,10 +76,10 @@ export function createHotelWithRooms(roomCount) {
   return createHotel({ units });
 }
 
-/** Signs up a new user, who joins the property of `hotel` as staff. Returns their session. */
-export async function addStaffMember(hotel) {
+/** Signs up a new user, who joins the property of `hotel` with `role`. Returns their session. */
+export async function addStaffMember(hotel, role = 'staff') {
   const session = await signUpUser('Luka Kranjc');
-  const invite = { propertyId: hotel.property.id, email: session.user.email, role: 'staff' };
+  const invite = { propertyId: hotel.property.id, email: session.user.email, role };
   const { inviteCode } = await hotel.sendRequest('POST', '/team/invites', invite);
   await createRequestSender(session)('POST', '/team/invites/accept', { inviteCode });
   return session;

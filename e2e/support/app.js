@@ -11,7 +11,7 @@ export async function openApp(page, session, path = '/') {
   await page.goto(path);
 }
 
-/** Opens the demo guesthouse as "owner" or "staff". Tests share it, so they must not change it. */
+/** Opens the demo guesthouse as a key of logins.json. Tests share it, so they must not change it. */
 export async function openDemoApp(page, role, path) {
   await openApp(page, await signInUser(logins[role]), path);
 }

@@ -1,3 +1,4 @@
+import { getButton } from './app';
 import { getRelativeDate } from './dates';
 import { addGuest } from './guests';
 
@@ -19,4 +20,13 @@ export async function createCheckedInStay(hotel, dayOffsets, fields) {
 
 export function getSection(page, name) {
   return page.getByRole('group', { name, exact: true });
+}
+
+/** `name` is the title of a tile, such as "Departures". */
+export function getListTile(page, name) {
+  return page.getByRole('radio', { name: new RegExp(`^${name}: \\d`) });
+}
+
+export function expandAttention(page) {
+  return getButton(getSection(page, 'Needs attention'), /^\d+ more$/).click();
 }

@@ -78,7 +78,12 @@ def insert_sample_property(
 ) -> SampleProperty:
     now = get_system_time()
     property = Property(
-        name=name, country_code="SI", currency="EUR", time_zone="Europe/Ljubljana", created_at=now
+        name=name,
+        country_code="SI",
+        currency="EUR",
+        time_zone="Europe/Ljubljana",
+        first_steps_hidden=True,
+        created_at=now,
     )
     property.stay_discount_nights, property.stay_discount_pcts = [7], [Decimal("10.00")]
     session.add(property)

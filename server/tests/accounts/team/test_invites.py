@@ -25,6 +25,14 @@ def test_invite_is_mailed_with_its_code_and_link(hotel, deliver_mail, role):
     assert {invite["inviteCode"], invite["inviteUrl"]} <= set(message.get_content().splitlines())
 
 
+def test_invite_mail_to_a_cleaner_describes_that_role(hotel, deliver_mail):
+    create_invite(hotel, role="cleaner")
+
+    [message] = deliver_mail()
+
+    assert "as a cleaner" in message.get_content()
+
+
 def test_mail_to_a_new_user_is_in_the_language_of_the_inviter(hotel, deliver_mail):
     hotel.owner.put("/account", {"language": "sl"})
     create_invite(hotel)
