@@ -54,9 +54,7 @@ test('a family checks in from a mailed link without JavaScript, and is registere
   await getButton(page, /^Check in Katrin Krüger/).click();
   await expect(getVisibleText(page, 'C7KK21P90')).toBeVisible();
   await getButton(page, 'Accept and check in').click();
-  await getButton(page, /^Register/)
-    .last()
-    .click();
+  await getButton(page, 'Send to eTurizem').click();
 
   await expect(getVisibleText(page, /^Registered$/)).toHaveCount(4);
   await expect(getVisibleText(page, /added online/)).toHaveCount(4);

@@ -66,9 +66,9 @@ class Translator:
     def format_money(self, amount: Decimal, currency: str) -> str:
         return format_currency(amount, currency, locale=self.locale)
 
-    def format_day(self, day: date) -> str:
+    def format_day(self, day: date, has_year: bool = False) -> str:
         """Such as "Sat 10 Jul"."""
-        return format_skeleton("MMMEd", day, locale=self.locale)
+        return format_skeleton("yMMMEd" if has_year else "MMMEd", day, locale=self.locale)
 
     def format_date(self, day: date) -> str:
         """Such as "10 July 2027"."""

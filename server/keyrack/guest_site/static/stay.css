@@ -136,8 +136,7 @@
 
 /* The code's own quiet zone is its margin. */
 .transfer img {
-  margin: -8px;
-  margin-right: 0;
+  margin: -8px 0 -8px -8px;
 }
 
 .transfer > div {
@@ -276,6 +275,33 @@
 
   .columns > :nth-child(2) {
     grid-area: 1 / 2 / span 2;
+  }
+
+  /* A phone has to read a UPN code's 85 modules from this screen. */
+  .transfer img {
+    width: 255px;
+    height: 255px;
+  }
+
+  .transfer > div {
+    flex-basis: 100%;
+  }
+
+  .transfer h3 {
+    margin-bottom: 8px;
+    text-align: center;
+  }
+
+  .transfer dl {
+    display: grid;
+    grid-template-columns: auto 1fr;
+    align-items: baseline;
+    gap: 2px 16px;
+  }
+
+  .transfer dd {
+    font-size: 0.875rem;
+    text-align: right;
   }
 
   .directions {

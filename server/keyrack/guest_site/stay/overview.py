@@ -1,5 +1,6 @@
 """The guest's main page. Its template gets only values that a forwarded link may reveal."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from enum import StrEnum
@@ -17,6 +18,7 @@ from keyrack.guest_site.stay.party import Party, load_party, split_booker_name
 from keyrack.guest_site.stay.payment import has_bill, load_payment
 from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.reservations import (
+    ACTIVE_STATUSES,
     CANCELLED_STATUSES,
     EXPECTED_STATUSES,
     Reservation,
@@ -24,6 +26,7 @@ from keyrack.models.reservations import (
 )
 from keyrack.reports.reservations.detail import load_details
 from keyrack.reports.reservations.schemas import ReservationDetail
+from keyrack.reservations.housekeeping.turnover import Readiness, load_turnovers
 from keyrack.reservations.online_check_in.submissions import is_check_in_open
 
 MAP_URL = "https://www.google.com/maps/search/"
@@ -99,12 +102,24 @@ async def build_room_view(
     )
 
 
-def choose_heading(view: RoomView, today: date) -> str:
+async def are_units_ready(scope: PropertyScope, details: Sequence[ReservationDetail]) -> bool:
+    """Only a cleaning of today is worth telling: a unit that is never marked counts as clean."""
+    unit_ids = {detail.segments[0].unit_id for detail in details if detail.segments}
+    return all(
+        turnover.readiness is Readiness.READY and turnover.event_date == scope.get_today()
+        for turnover in (await load_turnovers(scope, unit_ids)).values()
+    )
+
+
+async def choose_heading(
+    scope: PropertyScope, view: RoomView, details: Sequence[ReservationDetail]
+) -> str:
     """Return a key of the catalogue's `headings`."""
+    today = scope.get_today()
     if view.state is not StayState.CONFIRMED:
         return view.state
     if view.arrival <= today:
-        return "today"
+        return "ready" if await are_units_ready(scope, details) else "today"
     return "tomorrow" if view.arrival == today + ONE_DAY else "upcoming"
 
 
@@ -126,7 +141,8 @@ async def render_overview(stay: LinkedStay, notice_name: str | None) -> HTMLResp
         "stay/overview.html",
         rooms=views,
         state=state,
-        heading=choose_heading(views[0], scope.get_today()),
+        heading=await choose_heading(scope, views[0], details),
+        current_year=scope.get_today().year,
         first_name=split_booker_name(main_room)[0],
         hold_end=get_local_hold_end(stay),
         check_in_time=scope.property.check_in_time,
@@ -135,7 +151,7 @@ async def render_overview(stay: LinkedStay, notice_name: str | None) -> HTMLResp
         payment=await load_payment(stay, details),
         currency=main_room.currency,
         has_other_payer=stay.has_other_payer,
-        address=profile.address,
+        address=profile.address if main_room.status in ACTIVE_STATUSES else "",
         map_url=f"{MAP_URL}?{urlencode({'api': 1, 'query': profile.address})}",
         # They can hold a door code.
         directions=profile.directions if is_check_in_open(main_room, scope.get_today()) else "",

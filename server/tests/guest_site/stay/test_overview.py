@@ -75,6 +75,24 @@ def test_page_has_the_property_color_and_logo(hotel):
     assert get_page(hotel, logo_url).headers["Content-Type"] == "image/png"
 
 
+def test_unit_is_called_ready_only_after_a_cleaning(hotel):
+    reservation = hotel.create_reservation()
+    path = f"/units/{hotel.unit_a_id}/cleaning-status"
+
+    texts = [read_stay_page(hotel, reservation)]
+    for status in ("dirty", "clean"):
+        hotel.owner.put(path, {"status": status}).raise_for_status()
+        texts.append(read_stay_page(hotel, reservation))
+
+    assert ["Everything is ready" in text for text in texts] == [False, False, True]
+
+
+def test_stay_in_another_year_names_it(hotel):
+    reservation = hotel.create_reservation(arrival="2028-07-10", departure="2028-07-14")
+
+    assert "10 Jul 2028" in read_stay_page(hotel, reservation)
+
+
 def test_option_names_its_deadline(hotel):
     text = read_stay_page(hotel, hotel.create_reservation(**FUTURE_DATES, holdUntil=HOLD_UNTIL))
 

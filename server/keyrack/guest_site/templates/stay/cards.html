@@ -13,6 +13,7 @@
 {% macro room_summary(room) %}
 {% set tint, icon_name = PILLS[room.state] %}
 {% set has_times = room.state in ("requested", "held", "confirmed", "staying") %}
+{% set has_year = room.arrival.year != current_year %}
 <div class="room">
   <div class="row">
     <h2>{{ room.unit_name }}</h2>
@@ -21,14 +22,14 @@
   <dl class="dates">
     <div>
       <dt>{{ t("stay.arrival") }}</dt>
-      <dd><strong>{{ translator.format_day(room.arrival) }}</strong></dd>
+      <dd><strong>{{ translator.format_day(room.arrival, has_year) }}</strong></dd>
       {% if has_times %}
       <dd>{{ t("stay.expectedAt" if room.arrival_time else "stay.from", time=translator.format_time(room.arrival_time or check_in_time)) }}</dd>
       {% endif %}
     </div>
     <div>
       <dt>{{ t("stay.departure") }}</dt>
-      <dd><strong>{{ translator.format_day(room.departure) }}</strong></dd>
+      <dd><strong>{{ translator.format_day(room.departure, has_year) }}</strong></dd>
       {% if has_times %}<dd>{{ t("stay.until", time=translator.format_time(check_out_time)) }}</dd>{% endif %}
     </div>
   </dl>
@@ -56,6 +57,7 @@
     <strong class="facts">{{ t("stay.checkIn.progress", entered=entered_count, count=party.size) }}</strong>
   </div>
   {{ progress_bar(entered_count, party.size) }}
+  {% if entered_count %}
   <ul class="people">
     {% for guest in party.entered_guests %}
     <li>
@@ -76,6 +78,9 @@
     </li>
     {% endfor %}
   </ul>
+  {% elif is_primary %}
+  <p class="secondary facts">{{ t("stay.checkIn.introduction") }}</p>
+  {% endif %}
   {% if party.missing_kinds %}
   <a class="button{{ '' if is_primary else ' outlined' }}" href="{{ party.add_url }}">
     {{ t("stay.checkIn.add." ~ (party.missing_kinds[0] if entered_count else "first")) }}
@@ -83,9 +88,7 @@
   {% elif party.add_url %}
   <a class="button outlined" href="{{ party.add_url }}">{{ t("stay.checkIn.add.another") }}</a>
   {% endif %}
-  {% if not entered_count %}
-  <p class="caption">{{ t("stay.checkIn.introduction") }}</p>
-  {% elif party.entered_guests[-1].edit_url and not party.missing_kinds %}
+  {% if not party.missing_kinds and party.entered_guests[-1].edit_url %}
   <p class="caption">{{ t("stay.checkIn.bringDocuments") }}</p>
   {% endif %}
 </section>
