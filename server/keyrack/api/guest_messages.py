@@ -8,6 +8,7 @@ from keyrack.api.common.access import CanEditReservations, CanViewReservations
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.idempotency import RUN_ONCE, IdempotentRoute
 from keyrack.api.common.inputs import build_input
+from keyrack.api.common.workloads import COMPUTATION
 from keyrack.core.fields import Email, GuestLanguage, limit_line, limit_text
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.guest_messages import writing
@@ -71,7 +72,7 @@ async def prepare_message_drafts(
     return await prepare_drafts(locked_scope, reservation, body.addressee, sender_name)
 
 
-@router.post("/reservations/{id}/mail", status_code=204, dependencies=[RUN_ONCE])
+@router.post("/reservations/{id}/mail", status_code=204, dependencies=[COMPUTATION, RUN_ONCE])
 async def send_guest_mail(
     reservation_id: RecordId, body: MailRequest, access: CanEditReservations
 ) -> None:

@@ -113,7 +113,8 @@ def list_kinds(audience: Audience) -> list[MessageKind]:
 def suggest_kind(audience: Audience, today: date) -> MessageKind:
     stay = min(audience.stays, key=lambda stay: stay.arrival)
     kind = KINDS_BY_STATUS[stay.status][0]
-    if kind is MessageKind.CONFIRMATION and stay.arrival < today:
+    is_overdue = kind is MessageKind.CONFIRMATION and stay.arrival < today
+    if is_overdue or stay.is_booking_request:
         return MessageKind.CUSTOM
     if kind is MessageKind.CONFIRMATION and stay.arrival <= today + ARRIVAL_LEAD_TIME:
         return MessageKind.ARRIVAL

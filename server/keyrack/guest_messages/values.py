@@ -156,5 +156,5 @@ async def load_example_facts(scope: PropertyScope, sender_name: str) -> MessageF
         balance=4 * nightly_price,
         deposit=nightly_price,
         hold_until=datetime.combine(today + timedelta(days=3), time(18)),
-        links=scope.context.settings.build_public_url("/stay/…"),
+        links=scope.context.settings.build_public_url("/stay/x8Kq2mExample"),
     )

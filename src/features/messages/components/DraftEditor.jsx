@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MessageText } from './MessageText';
 import { Chip, Field, PickerButton, Row, TextButton, TextInput } from '../../../components';
@@ -13,29 +14,44 @@ const MAX_BODY_LENGTH = 40_000;
 /** The template, language and text of the `draft` from `useMessageDraft`. */
 export function DraftEditor({ drafts, draft, onChooseLanguage }) {
   const { t } = useTranslation();
+  // Above the keyboard there is room only for the text.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isTyping = isKeyboardVisible && draft.isEditing;
   const { label, symbol } = buildGuestLanguageOption(draft.language);
   return (
     <>
-      {drafts.items.length > 1 && <TemplateChips templates={drafts.items} draft={draft} />}
-      <PickerButton
-        label={t('messages.language')}
-        text={`${symbol}  ${label}`}
-        textVariant="title"
-        detail={draft.language === drafts.guestLanguage ? t('messages.guestLanguage') : undefined}
-        hasMenuIcon
-        onPress={onChooseLanguage}
-      />
+      {!isTyping && drafts.items.length > 1 && (
+        <TemplateChips templates={drafts.items} draft={draft} />
+      )}
+      {!isTyping && !drafts.isOfflineFallback && (
+        <PickerButton
+          label={t('messages.language')}
+          text={`${symbol}  ${label}`}
+          textVariant="title"
+          detail={draft.language === drafts.guestLanguage ? t('messages.guestLanguage') : undefined}
+          hasMenuIcon
+          onPress={onChooseLanguage}
+        />
+      )}
       {draft.isEditing ? (
-        <Field label={t('messages.text')}>
+        <Field
+          label={t('messages.text')}
+          action={
+            isTyping && (
+              <TextButton label={t('common.done')} isInline onPress={() => Keyboard.dismiss()} />
+            )
+          }
+        >
           <TextInput
             aria-label={t('messages.text')}
             value={draft.body}
             onChangeText={draft.setBody}
             placeholder={t('messages.textPlaceholder')}
             maxLength={MAX_BODY_LENGTH}
-            autoFocus={draft.template.kind !== 'custom'}
+            // It opens with a template's text only after a tap on the preview.
+            autoFocus={draft.hasTemplateText && draft.body !== ''}
             multiline
-            style={styles.input}
+            style={[styles.input, isTyping && styles.shortInput]}
           />
         </Field>
       ) : (
@@ -100,4 +116,7 @@ function Preview({ draft }) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 260, lineHeight: 21 } });
+const styles = StyleSheet.create({
+  input: { minHeight: 300, lineHeight: 21 },
+  shortInput: { minHeight: 180, maxHeight: 180 },
+});

@@ -111,6 +111,7 @@ function OpenedMessageSheet({
             <>
               <BottomSheetScrollView
                 keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
                 contentContainerStyle={styles.content}
               >
                 {isOffline && (
@@ -176,6 +177,8 @@ function DraftSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  // Reaches the sheet's edges, so that it does not clip an input's focus ring.
+  scrollView: { marginHorizontal: -spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: 2, gap: spacing.md },
   skeleton: { padding: 0, gap: spacing.lg },
 });

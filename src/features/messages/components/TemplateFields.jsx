@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Chip, Field, OptionSheet, Row, TextField } from '../../../components';
 
 // The server lists the most used placeholders first.
-const CHIP_COUNT = 5;
+const CHIP_COUNT = 4;
 
 /** The subject and body of a template, and the `placeholders` to insert at the cursor. */
 export function TemplateFields({ form, placeholders, maxLengths }) {

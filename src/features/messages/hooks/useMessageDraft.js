@@ -17,6 +17,7 @@ function buildOfflineDrafts({ phone, email }, subject) {
     items: [{ kind: 'custom', texts }],
     suggestedKind: 'custom',
     guestLanguage: 'en',
+    isOfflineFallback: true,
     email,
     phone,
     internationalPhone: phone?.startsWith('+') ? phone.replace('(0)', '') : null,
@@ -43,11 +44,14 @@ export function useMessageDraft({ reservationId, addressee, guest, initialMessag
   if (!drafts) return { query, isEdited: false };
 
   const findTemplate = (kind) => drafts.items.find((item) => item.kind === kind);
-  const template = findTemplate(choice.kind) ?? findTemplate(drafts.suggestedKind);
+  // A text whose template no longer applies is kept as a blank message.
+  const fallbackKind = choice.body === undefined ? drafts.suggestedKind : 'custom';
+  const template = findTemplate(choice.kind) ?? findTemplate(fallbackKind);
   const language = choice.language ?? drafts.guestLanguage;
   const { subject, bodyParts } = template.texts[language];
   const body = choice.body ?? joinParts(bodyParts);
-  const isEdited = body !== joinParts(bodyParts);
+  const hasTemplateText = body === joinParts(bodyParts);
+  const isEdited = !hasTemplateText && body !== initialMessage.body;
 
   async function changeTemplate(change) {
     if (isEdited && !(await confirmDiscard())) return;
@@ -59,6 +63,7 @@ export function useMessageDraft({ reservationId, addressee, guest, initialMessag
     language,
     subject,
     body,
+    hasTemplateText,
     isEditing: choice.body !== undefined || template.kind === 'custom',
     setBody: (text) => setChoice({ kind: template.kind, language, body: text }),
     selectKind: (kind) => kind !== template.kind && changeTemplate({ kind }),
