@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from keyrack.core.database import create_blocking_engine
-from keyrack.guest_site.booking.urls import sign_value
+from keyrack.guest_site.booking.drafts import build_order_token
 from keyrack.models.booking_page import BookingOrder
 from tests.support.clients import read_body
 from tests.support.guest_messages import store_reply_address
@@ -104,7 +104,7 @@ def create_draft(hotel, query=None, **fields):
         earlier_ids = set(database.scalars(select(BookingOrder.id)))
         post_details(hotel, query, **fields).raise_for_status()
         [order_id] = set(database.scalars(select(BookingOrder.id))) - earlier_ids
-    return f"{PAGE_PATH}/orders/{sign_value(get_context(hotel), 'booking-order', order_id.hex)}"
+    return f"{PAGE_PATH}/orders/{build_order_token(get_context(hotel), order_id)}"
 
 
 def submit_order(hotel, link_path, **fields):

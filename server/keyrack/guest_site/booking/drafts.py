@@ -62,7 +62,7 @@ async def mail_order_link(wording: Wording, offer: Offer, booker: Booker, client
     draft.link_expires_at = scope.get_current_time() + LINK_DURATION
     draft.language = wording.translator.language
     draft.total_amount = offer.amount
-    token = sign_value(context, "booking-order", draft.id.hex)
+    token = build_order_token(context, draft.id)
     stay = offer.selection.stay
     # The mail has no text that the visitor typed, so it cannot carry spam.
     values = {
@@ -103,6 +103,10 @@ async def load_draft(scope: PropertyScope, offer: Offer, booker: Booker) -> Book
 def decrypt_booker(context: AppContext, draft: BookingOrder) -> Booker:
     assert draft.encrypted_booker is not None
     return Booker.model_validate_json(context.cipher.decrypt_text(draft.encrypted_booker))
+
+
+def build_order_token(context: AppContext, order_id: UUID) -> str:
+    return sign_value(context, "booking-order", order_id.hex)
 
 
 async def load_linked_order(scope: PropertyScope, token: str) -> BookingOrder:
