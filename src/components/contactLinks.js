@@ -22,16 +22,3 @@ export function getDialableNumber(phone) {
 export function startCall(phone) {
   return openLink(`tel:${getDialableNumber(phone)}`, i18n.t('reservations.contact.cannotCall'));
 }
-
-export function composeTextMessage(phone) {
-  return openLink(`sms:${getDialableNumber(phone)}`, i18n.t('reservations.contact.cannotText'));
-}
-
-export function composeEmail({ email, reference }, propertyName) {
-  const subject = i18n.t('reservations.contact.emailSubject', { propertyName, reference });
-  const address = email.split('@').map(encodeURIComponent).join('@');
-  return openLink(
-    `mailto:${address}?subject=${encodeURIComponent(subject)}`,
-    i18n.t('reservations.contact.cannotEmail'),
-  );
-}
