@@ -1,8 +1,8 @@
 """CSV downloads that Excel opens correctly, written with constant memory."""
 
 import io
-from collections.abc import AsyncIterable, Callable, Iterable, Iterator, Mapping, Sequence
-from contextlib import ExitStack
+from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
+from contextlib import AsyncExitStack
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
@@ -14,6 +14,7 @@ from defusedcsv import csv
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select
+from sqlalchemy.ext.asyncio import AsyncResult
 
 # Maps each column's header to the function that reads its cell from a row.
 type Columns[Row] = Mapping[str, Callable[[Row], object]]
@@ -63,29 +64,30 @@ def read_chunks(file: IO[bytes], fernet: Fernet) -> Iterator[bytes]:
             yield fernet.decrypt(line.rstrip())
 
 
-async def build_csv_response[Row](
+async def build_csv_response(
     file_name: str,
-    columns: Columns[Row],
-    batches: AsyncIterable[Sequence[Row]],
+    columns: Columns[ResultRow],
+    result: AsyncResult[*tuple[Any, ...]],
     dialect: CsvDialect,
 ) -> CsvResponse:
-    """Stream `batches` to the client through a temporary file. `file_name` must be ASCII.
+    """Stream `result` to the client through a temporary file. `file_name` must be ASCII.
 
     The file is complete when the request's transaction ends, so a slow download holds no database
     connection, and a failed query is an error response instead of a truncated file.
     """
     # The file holds guest data, so it is encrypted with a key that exists only in memory.
     fernet = Fernet(Fernet.generate_key())
-    with ExitStack() as cleanup:
+    async with AsyncExitStack() as cleanup:
+        cleanup.push_async_callback(result.close)
         file = cleanup.enter_context(TemporaryFile())
 
-        def write_batch(batch: Sequence[Row]) -> None:
+        def write_batch(batch: Sequence[ResultRow]) -> None:
             rows = ([read_cell(row) for read_cell in columns.values()] for row in batch)
             write_chunk(file, fernet, format_rows(rows, dialect).encode())
 
         # Without a byte order mark, Excel decodes the file in the system's legacy code page.
         write_chunk(file, fernet, format_rows([columns.keys()], dialect).encode("utf-8-sig"))
-        async for batch in batches:
+        async for batch in result.partitions(BATCH_ROW_COUNT):
             await run_in_threadpool(write_batch, batch)
         # From here on, read_chunks closes the file.
         cleanup.pop_all()

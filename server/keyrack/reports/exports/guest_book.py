@@ -85,11 +85,11 @@ async def export_guest_book(
     scope: PropertyScope, period: Period, dialect: CsvDialect
 ) -> CsvResponse:
     columns = build_columns(scope.context.cipher)
-    async with scope.session.stream(
+    result = await scope.session.stream(
         GUEST_BOOK_QUERY.where(
             Reservation.property_id == scope.property.id,
             Reservation.arrival.between(period.first_date, period.last_date),
         )
-    ) as result:
-        file_name = f"guest-book_{period.first_date}_{period.last_date}.csv"
-        return await build_csv_response(file_name, columns, result.partitions(), dialect)
+    )
+    file_name = f"guest-book_{period.first_date}_{period.last_date}.csv"
+    return await build_csv_response(file_name, columns, result, dialect)

@@ -37,8 +37,8 @@ async def export_period(
 ) -> CsvResponse:
     table = TABLES[kind]
     file_name = f"{kind}_{period.first_date}_{period.last_date}.csv"
-    async with scope.session.stream(
+    result = await scope.session.stream(
         table.query.execution_options(yield_per=BATCH_ROW_COUNT),
         build_parameters(scope.property, period),
-    ) as result:
-        return await build_csv_response(file_name, table.columns, result.partitions(), dialect)
+    )
+    return await build_csv_response(file_name, table.columns, result, dialect)
