@@ -2,6 +2,7 @@ import { formatDate } from '../../utils/dateFormats';
 import { getMonthStart } from '../../utils/dates';
 
 const FULL_TURN = 2 * Math.PI;
+const AXIS_FACTORS = [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8, 10];
 
 /** Ticks are put on the dates that end with `dateSuffix`. `maxCount` labels fit a 320 pt screen. */
 function chooseTickRule(dates) {
@@ -49,17 +50,31 @@ export function createLineScale(pointCount, { left, right, top, bottom }) {
     return Math.min(Math.max(index, 0), lastIndex);
   }
 
-  function buildLinePath(percentages) {
-    const points =
+  /** `points` are `[index, percentage]` pairs. */
+  function buildLinePath(points) {
+    const coordinates =
       pointCount === 1
-        ? [left, right].map((x) => formatPoint(x, percentages[0]))
-        : percentages.map((percentage, index) => formatPoint(getX(index), percentage));
-    return `M${points.join('L')}`;
+        ? [left, right].map((x) => formatPoint(x, points[0][1]))
+        : points.map(([index, percentage]) => formatPoint(getX(index), percentage));
+    return `M${coordinates.join('L')}`;
   }
 
-  const buildAreaPath = (percentages) => `${buildLinePath(percentages)}V${bottom}H${left}Z`;
+  const buildAreaPath = (points) => `${buildLinePath(points)}V${bottom}H${left}Z`;
 
   return { left, right, top, bottom, getX, getY, findNearestIndex, buildLinePath, buildAreaPath };
+}
+
+/** Returns the smallest round number that is at least `value`, and whose half is round too. */
+export function chooseAxisMaximum(value) {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(value, 10)));
+  return magnitude * AXIS_FACTORS.find((factor) => factor * magnitude >= value);
+}
+
+/** Returns the divisor that leaves labels up to `maxValue` with at most four digits. */
+export function chooseLabelUnit(maxValue) {
+  if (maxValue >= 10_000_000) return { name: 'millions', divisor: 1_000_000 };
+  if (maxValue >= 10_000) return { name: 'thousands', divisor: 1000 };
+  return { name: 'ones', divisor: 1 };
 }
 
 /** Returns each value's `{ start, end }`, as fractions of a clockwise turn from the top. */

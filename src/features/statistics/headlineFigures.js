@@ -19,39 +19,49 @@ function formatPoints(points) {
   return i18n.t('statistics.change.points', { value });
 }
 
+function getRevenueShare(item) {
+  return item.stayedRevenue / item.revenue;
+}
+
 /**
- * `field` is read from the statistics and from their comparison, and `changeField` from the
- * comparison. A card uses `formatRounded` where there is one; the figure's sheet is always exact.
+ * `field` is read from any HeadlineFigures, and `changeField` from the comparison. A tile uses
+ * `formatRounded` where there is one. `getStayedShare` gives the part of a series item that is in
+ * the past.
  */
 export const HEADLINE_FIGURES = [
   {
-    name: 'occupancy',
-    icon: 'bed',
-    tint: 'green',
-    field: 'occupancyPct',
-    formatValue: (percentage) => formatPercentage(percentage),
-    changeField: 'occupancyChangePoints',
-    formatChange: formatPoints,
-  },
-  {
     name: 'revenue',
     icon: 'cash-multiple',
-    tint: 'amber',
+    tint: 'green',
     field: 'revenue',
     formatValue: formatMoney,
     formatRounded: formatWholeMoney,
     changeField: 'revenueChangePct',
     formatChange: formatPercentage,
+    getStayedShare: getRevenueShare,
+  },
+  {
+    name: 'occupancy',
+    icon: 'bed',
+    tint: 'blue',
+    field: 'occupancyPct',
+    isPercentage: true,
+    formatValue: (percentage) => formatPercentage(percentage),
+    changeField: 'occupancyChangePoints',
+    formatChange: formatPoints,
+    getStayedShare: (item) => item.stayedNights / item.soldNights,
   },
   {
     name: 'adr',
     icon: 'tag-outline',
-    tint: 'blue',
+    tint: 'amber',
     field: 'adr',
     formatValue: formatMoney,
     formatRounded: formatRate,
     changeField: 'adrChangePct',
     formatChange: formatPercentage,
+    // An average has no parts.
+    getStayedShare: (item) => Number(item.stayedNights === item.soldNights),
   },
   {
     name: 'revpar',
@@ -62,5 +72,12 @@ export const HEADLINE_FIGURES = [
     formatRounded: formatRate,
     changeField: 'revparChangePct',
     formatChange: formatPercentage,
+    getStayedShare: getRevenueShare,
   },
 ];
+
+/** Returns the exact value of `figure` in `figures`, or a dash for an average of nothing. */
+export function formatFigure(figure, figures, currency) {
+  const value = figures[figure.field];
+  return value === null ? i18n.t('statistics.noValue') : figure.formatValue(value, currency);
+}

@@ -4,7 +4,7 @@ import { Chip, DateRangeSheet, Row } from '../../../components';
 import { useToday } from '../../../session/useToday';
 import { buildPresetPeriods, isPeriodTooLong, isSamePeriod } from '../periods';
 
-const PRESET_NAMES = ['thisYear', 'lastYear', 'next90Days'];
+const PRESET_NAMES = ['lastYear', 'next90Days'];
 
 export function CustomPeriodSheet({ isOpen, onClose, period, onChange }) {
   const { t } = useTranslation();

@@ -1,15 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountingRows } from './AccountingRows';
 import { CsvDialectPicker, getDefaultCsvDialect, HeaderButton, Sheet } from '../../../components';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { ExportList } from '../../properties/components/ExportList';
 import { formatPeriod } from '../periods';
 
-/** A header button that opens the choice of CSV files for `period`. */
+/** A header button that opens the choice of files for `period`. */
 export function ExportButton({ period }) {
   const { t } = useTranslation();
-  const propertyId = useCurrentProperty().id;
+  const navigation = useNavigation();
+  const property = useCurrentProperty();
   const [isOpen, setIsOpen] = useState(false);
   const [dialect, setDialect] = useState(getDefaultCsvDialect);
   const closeSheet = () => setIsOpen(false);
@@ -19,13 +22,19 @@ export function ExportButton({ period }) {
     <>
       <HeaderButton icon="export-variant" label={title} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={closeSheet} title={title} subtitle={formatPeriod(period)}>
-        <CsvDialectPicker value={dialect} onChange={setDialect} />
+        <AccountingRows
+          property={property}
+          period={period}
+          navigation={navigation}
+          onDone={closeSheet}
+        />
         <ExportList
-          propertyId={propertyId}
+          propertyId={property.id}
           period={period}
           dialect={dialect}
           onShared={closeSheet}
         />
+        <CsvDialectPicker value={dialect} onChange={setDialect} />
       </Sheet>
     </>
   );

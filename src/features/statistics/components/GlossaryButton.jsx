@@ -7,10 +7,15 @@ import { HEADLINE_FIGURES } from '../headlineFigures';
 
 const FIGURES = [
   ...HEADLINE_FIGURES,
+  { name: 'totalRevenue', icon: 'cart-outline', tint: 'purple' },
+  { name: 'sameTime', icon: 'calendar-sync-outline', tint: 'grey' },
+  { name: 'pickup', icon: 'trending-up', tint: 'green' },
+  { name: 'forecast', icon: 'chart-bell-curve-cumulative', tint: 'blue' },
   { name: 'stays', icon: 'chart-donut', tint: 'green' },
   { name: 'netRevenue', icon: 'wallet-outline', tint: 'amber' },
   { name: 'averageStay', icon: 'weather-night', tint: 'blue' },
   { name: 'leadTime', icon: 'calendar-clock', tint: 'purple' },
+  { name: 'returning', icon: 'account-heart-outline', tint: 'green' },
   { name: 'cancellationRate', icon: 'calendar-remove', tint: 'red' },
   { name: 'payments', icon: 'credit-card-outline', tint: 'green' },
 ];

@@ -13,7 +13,7 @@ export function RankingEntryCard({ entry, maxValue, onPress }) {
       </Text>
       <Column gap="xs" isFlexible>
         <AccessoryRow accessory={<RowValue value={entry.valueText} />}>
-          <Text variant="title">{entry.name}</Text>
+          <Text variant="title">{entry.label ?? entry.name}</Text>
         </AccessoryRow>
         <HorizontalBar value={entry.value} maxValue={maxValue} height={8} />
         <Text variant="caption" color="textSecondary">

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components';
+import { Card, Icon, ValueRow } from '../../../components';
 import { spacing } from '../../../theme';
 
 /** A titled card whose children are rows with their own vertical padding. */
@@ -12,4 +12,13 @@ export function RowsCard({ children, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingBottom: spacing.sm } });
+/** A ValueRow that opens what adds up to it. Without `onPress`, its value still lines up. */
+export function FigureRow(props) {
+  const chevron = <View style={styles.chevron}>{props.onPress && <Icon name="chevron-right" />}</View>;
+  return <ValueRow trailing={chevron} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingBottom: spacing.sm },
+  chevron: { width: 20, marginHorizontal: -6 },
+});

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Skeleton, SkeletonBlock } from '../../../components';
+import { Card, Row, Skeleton, SkeletonBlock, SkeletonCard, SkeletonValueRow } from '../../../components';
+import { spacing } from '../../../theme';
 
 export function StatisticsSkeleton() {
   return (
@@ -26,14 +27,26 @@ export function StatisticsSkeleton() {
   );
 }
 
+/** A summary above a table, as in Outlook and Breakdown. */
+export function TableSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <Card>
+        <SkeletonBlock width="45%" height={18} />
+        <SkeletonBlock height={48} />
+      </Card>
+      <SkeletonCard rowCount={7} RowComponent={SkeletonValueRow} />
+    </Skeleton>
+  );
+}
+
 function FigureSkeleton() {
   return (
     <Card style={styles.figure}>
       <SkeletonBlock width="55%" />
       <SkeletonBlock width="70%" height={22} />
-      <SkeletonBlock width="85%" height={10} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { padding: 0 }, figure: { flex: 1 } });
+const styles = StyleSheet.create({ skeleton: { padding: 0 }, figure: { flex: 1, padding: spacing.md, gap: spacing.sm } });

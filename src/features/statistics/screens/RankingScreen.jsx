@@ -14,7 +14,7 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { useStatisticsQuery } from '../../../queries/statistics';
+import { useStatisticsViewQuery } from '../../../queries/statistics';
 import { spacing } from '../../../theme';
 import { matchesSearchText } from '../../../utils/text';
 import { RankingEntryCard } from '../components/RankingEntryCard';
@@ -24,13 +24,13 @@ import { listRankingEntries } from '../rankings';
 
 const MAX_ENTRIES_WITHOUT_SEARCH = 10;
 
-/** Every unit, channel or country of a period, largest first. */
+/** Every unit, unit group, channel or country of a period. */
 export function RankingScreen({ route }) {
   const { t } = useTranslation();
-  const { dimension, period } = route.params;
-  const statisticsQuery = useStatisticsQuery(period);
-  const refreshControl = useRefreshControl(statisticsQuery.refetch);
-  const { openEntry } = useDrillDown(period);
+  const { dimension, period, filters, sort } = route.params;
+  const breakdownQuery = useStatisticsViewQuery('breakdown', period, filters);
+  const refreshControl = useRefreshControl(breakdownQuery.refetch);
+  const { openEntry } = useDrillDown(period, filters);
 
   return (
     <Screen
@@ -41,20 +41,20 @@ export function RankingScreen({ route }) {
           left={<BackButton />}
         />
       }
-      dataUpdatedAt={statisticsQuery.dataUpdatedAt}
+      dataUpdatedAt={breakdownQuery.dataUpdatedAt}
     >
       <QueryContent
-        query={statisticsQuery}
+        query={breakdownQuery}
         skeleton={
           <Skeleton>
             <SkeletonCard rowCount={6} />
           </Skeleton>
         }
       >
-        {(statistics) => (
+        {(breakdown) => (
           <RankingList
-            entries={listRankingEntries(statistics, dimension)}
-            onEntryPress={(entry) => openEntry(dimension, entry)}
+            entries={listRankingEntries(breakdown, dimension, sort)}
+            onEntryPress={openEntry}
             refreshControl={refreshControl}
           />
         )}
@@ -66,6 +66,7 @@ export function RankingScreen({ route }) {
 function RankingList({ entries, onEntryPress, refreshControl }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const maxValue = Math.max(...entries.map((entry) => entry.value));
   const matchingEntries = entries
     .map((entry, index) => ({ ...entry, rank: index + 1 }))
     .filter((entry) => matchesSearchText(entry.name, searchText));
@@ -83,7 +84,7 @@ function RankingList({ entries, onEntryPress, refreshControl }) {
         renderItem={({ item }) => (
           <RankingEntryCard
             entry={item}
-            maxValue={entries[0].value}
+            maxValue={maxValue}
             onPress={() => onEntryPress(item)}
           />
         )}

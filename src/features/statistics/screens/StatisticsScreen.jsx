@@ -5,53 +5,75 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen, ScreenScrollView } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { useStatisticsQuery } from '../../../queries/statistics';
+import { useStatisticsViewQuery } from '../../../queries/statistics';
+import { useCurrentProperty } from '../../../session/currentProperty';
 import { PropertyHeader } from '../../../session/PropertyHeader';
 import { useToday } from '../../../session/useToday';
+import { BreakdownReport } from '../components/breakdown/BreakdownReport';
+import { FilterChips, NO_FILTERS } from '../components/breakdown/FilterChips';
 import { CustomPeriodSheet } from '../components/CustomPeriodSheet';
 import { ExportButton } from '../components/ExportButton';
 import { GlossaryButton } from '../components/GlossaryButton';
+import { OutlookReport } from '../components/outlook/OutlookReport';
+import { OverviewReport } from '../components/overview/OverviewReport';
 import { PeriodSelector } from '../components/PeriodSelector';
-import { StatisticsReport } from '../components/StatisticsReport';
-import { StatisticsSkeleton } from '../components/StatisticsSkeleton';
+import { StatisticsSkeleton, TableSkeleton } from '../components/StatisticsSkeleton';
+import { ViewTabs } from '../components/ViewTabs';
 import { buildPresetPeriods } from '../periods';
+import { DEFAULT_SORT } from '../rankings';
+
+const REPORTS = { overview: OverviewReport, outlook: OutlookReport, breakdown: BreakdownReport };
+// How the reports are shown. It outlives a report, which a skeleton replaces for each new period.
+const INITIAL_CHOICES = { figureName: 'revenue', unitDimension: 'unit', sort: DEFAULT_SORT };
 
 export function StatisticsScreen() {
   const { t } = useTranslation();
-  const { mode, period, selectMonth, selectCustomPeriod } = usePeriodSelection();
+  const { thisMonth } = buildPresetPeriods(useToday());
+  const [view, setView] = useState('overview');
+  // Until another period is chosen, the month follows the property's date.
+  const [chosenPeriod, setPeriod] = useState(null);
+  const [filters, setFilters] = usePropertyFilters();
+  const [choices, setChoices] = useState(INITIAL_CHOICES);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
-  const statisticsQuery = useStatisticsQuery(period);
-  const refreshControl = useRefreshControl(statisticsQuery.refetch);
+  const period = chosenPeriod ?? thisMonth;
+  const query = useStatisticsViewQuery(view, period, filters);
+  const refreshControl = useRefreshControl(query.refetch);
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
-  useRefetchOnFocus(statisticsQuery);
+  useRefetchOnFocus(query);
   const openPeriodSheet = () => setIsPeriodSheetOpen(true);
+  const Report = REPORTS[view];
 
   return (
     <Screen
       header={
-        <PropertyHeader
-          title={t('tabs.statistics')}
-          left={<GlossaryButton />}
-          right={<ExportButton period={period} />}
-        />
+        <>
+          <PropertyHeader
+            title={t('tabs.statistics')}
+            left={<GlossaryButton />}
+            right={<ExportButton period={period} />}
+          />
+          <ViewTabs views={Object.keys(REPORTS)} value={view} onChange={setView} />
+        </>
       }
-      dataUpdatedAt={statisticsQuery.dataUpdatedAt}
+      dataUpdatedAt={query.dataUpdatedAt}
     >
-      <ScreenScrollView ref={scrollViewRef} refreshControl={refreshControl}>
-        <PeriodSelector
-          mode={mode}
-          period={period}
-          onMonthPress={selectMonth}
-          onCustomPress={openPeriodSheet}
-        />
-        <QueryContent query={statisticsQuery} skeleton={<StatisticsSkeleton />}>
-          {(statistics) => (
-            <StatisticsReport
-              // `key` resets the selected day or slice when `period` changes.
-              key={`${period.startDate}/${period.endDate}`}
-              statistics={statistics}
+      <ScreenScrollView key={view} ref={scrollViewRef} refreshControl={refreshControl}>
+        {view !== 'outlook' && (
+          <PeriodSelector period={period} onChange={setPeriod} onCustomPress={openPeriodSheet} />
+        )}
+        {view === 'breakdown' && <FilterChips filters={filters} onChange={setFilters} />}
+        <QueryContent
+          query={query}
+          skeleton={view === 'overview' ? <StatisticsSkeleton /> : <TableSkeleton />}
+        >
+          {(report) => (
+            <Report
+              report={report}
               period={period}
+              filters={filters}
+              choices={choices}
+              onChoicesChange={(changes) => setChoices({ ...choices, ...changes })}
               onChoosePeriod={openPeriodSheet}
             />
           )}
@@ -61,20 +83,18 @@ export function StatisticsScreen() {
         isOpen={isPeriodSheetOpen}
         onClose={() => setIsPeriodSheetOpen(false)}
         period={period}
-        onChange={selectCustomPeriod}
+        onChange={setPeriod}
       />
     </Screen>
   );
 }
 
-/** `mode` is "thisMonth", "lastMonth" or "custom". The two months follow the property's date. */
-function usePeriodSelection() {
-  const today = useToday();
-  const [{ mode, customPeriod }, setSelection] = useState({ mode: 'thisMonth' });
-  return {
-    mode,
-    period: customPeriod ?? buildPresetPeriods(today)[mode],
-    selectMonth: (monthMode) => setSelection({ mode: monthMode }),
-    selectCustomPeriod: (period) => setSelection({ mode: 'custom', customPeriod: period }),
-  };
+/** The filters name one property's units and channels, so another property starts without any. */
+function usePropertyFilters() {
+  const propertyId = useCurrentProperty().id;
+  const [filtersByProperty, setFiltersByProperty] = useState({});
+  return [
+    filtersByProperty[propertyId] ?? NO_FILTERS,
+    (filters) => setFiltersByProperty({ [propertyId]: filters }),
+  ];
 }

@@ -3,25 +3,26 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '../../../../components';
-import { spacing } from '../../../../theme';
+import { spacing, useTheme } from '../../../../theme';
 import { findSliceIndex, listSliceRanges } from '../../chartGeometry';
 
-const SIZE = 140;
+const SIZE = 124;
 const CENTER = SIZE / 2;
-const THICKNESS = 20;
-const SELECTED_THICKNESS = 26;
+const THICKNESS = 19;
+const SELECTED_THICKNESS = 24;
 const RADIUS = CENTER - SELECTED_THICKNESS / 2;
 const HOLE_RADIUS = CENTER - SELECTED_THICKNESS;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const SLICE_GAP = 2;
 // Smaller than the hole, so that the ring is a large enough touch target.
-const DESELECT_RADIUS = 26;
+const DESELECT_RADIUS = 20;
 
 /**
  * `slices` are `{ id, value, color }`, and `value` and `caption` fill the centre. `onSelect` gets
- * the id of a tapped slice, or null for the centre.
+ * the id of a tapped slice, or null for the centre. `hasOutline` sets dark slices off a dark card.
  */
-export function DonutChart({ slices, selectedSlice, onSelect, summary, value, caption }) {
+export function DonutChart({ slices, selectedSlice, onSelect, summary, value, caption, hasOutline }) {
+  const { colors } = useTheme();
   const ranges = listSliceRanges(slices.map((slice) => slice.value));
   const gap = slices.length > 1 ? SLICE_GAP : 0;
 
@@ -56,6 +57,16 @@ export function DonutChart({ slices, selectedSlice, onSelect, summary, value, ca
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
       <View accessible role="img" aria-label={summary} style={styles.chart}>
         <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+          {hasOutline && (
+            <Circle
+              cx={CENTER}
+              cy={CENTER}
+              r={RADIUS}
+              fill="none"
+              stroke={colors.channelOutline}
+              strokeWidth={THICKNESS + 2}
+            />
+          )}
           {slices.map(renderSlice)}
         </Svg>
         <View style={styles.center}>

@@ -1,92 +1,91 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import Svg, { Circle, Line } from 'react-native-svg';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import { OccupancyPlot } from './OccupancyPlot';
+import { DateTicks, GridLines } from './axes';
+import { ChartFrame } from './ChartFrame';
+import { useMarkStyles } from './Legend';
 import { useTheme } from '../../../../theme';
-import { createLineScale } from '../../chartGeometry';
+import {
+  calculateMovingAverage,
+  chooseWindowSize,
+  createLineScale,
+  listDateTicks,
+} from '../../chartGeometry';
 
-const HEIGHT = 148;
-const MARGINS = { left: 42, right: 8, top: 12, bottom: 22 };
+const HEIGHT = 136;
 
-/** `onSelect` gets the index of the day under a tap or a drag. */
-export function OccupancyLineChart({
-  days,
-  previousPercentages,
-  selectedIndex,
-  onSelect,
-  summary,
-}) {
-  const [width, setWidth] = useState(0);
-  const scale = useMemo(
-    () =>
-      createLineScale(days.length, {
-        left: MARGINS.left,
-        right: width - MARGINS.right,
-        top: MARGINS.top,
-        bottom: HEIGHT - MARGINS.bottom,
-      }),
-    [days.length, width],
-  );
+function createScale(dayCount, width) {
+  return createLineScale(dayCount, { left: 42, right: width - 8, top: 12, bottom: HEIGHT - 22 });
+}
 
-  const selectDayAt = ({ x }) => onSelect(scale.findNearestIndex(x));
-  const panGesture = usePanGesture({
-    disableReanimated: true,
-    // A drag that starts vertically scrolls the screen instead.
-    activeOffsetX: [-6, 6],
-    failOffsetY: [-12, 12],
-    onActivate: selectDayAt,
-    onUpdate: selectDayAt,
-  });
-  const tapGesture = useTapGesture({ disableReanimated: true, onActivate: selectDayAt });
-  const gesture = useCompetingGestures(panGesture, tapGesture);
+/** Returns the `[index, percentage]` pairs of the smoothed line. */
+function listPoints(percentages) {
+  return [...calculateMovingAverage(percentages, chooseWindowSize(percentages.length)).entries()];
+}
 
+const getPercentages = (days) => days.map((day) => day.occupancyPct);
+
+/** `onSelect` gets the index of the day under a tap or a drag. `selectedIndex` can be null. */
+export function OccupancyLineChart({ selectedIndex, onSelect, summary, ...plotProps }) {
+  const { days } = plotProps;
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={styles.chart}
-      >
-        {width > 0 && (
-          <OccupancyPlot days={days} previousPercentages={previousPercentages} scale={scale} />
-        )}
-        {selectedIndex !== null && (
-          <Cursor
-            scale={scale}
-            index={selectedIndex}
-            percentage={days[selectedIndex].occupancyPct}
-          />
-        )}
-      </View>
-    </GestureDetector>
+    <ChartFrame
+      height={HEIGHT}
+      summary={summary}
+      onTouch={(x, width) => onSelect(createScale(days.length, width).findNearestIndex(x))}
+    >
+      {(width) => (
+        <>
+          <Plot width={width} {...plotProps} />
+          {selectedIndex !== null && (
+            <Cursor
+              scale={createScale(days.length, width)}
+              point={listPoints(getPercentages(days))[selectedIndex]}
+            />
+          )}
+        </>
+      )}
+    </ChartFrame>
   );
 }
 
-function Cursor({ scale, index, percentage }) {
+/** The axes and lines. It is memoized, because its parent renders on every step of a drag. */
+const Plot = memo(function Plot({ width, days, previousPercentages, today }) {
+  // Renders the labels again when the language changes.
+  useTranslation();
+  const marks = useMarkStyles();
+  const scale = createScale(days.length, width);
+  const points = listPoints(getPercentages(days));
+  const pastPoints = points.filter(([index]) => days[index].date <= today);
+  const futurePoints = points.filter(([index]) => days[index].date >= today);
+
+  return (
+    <Svg width="100%" height="100%">
+      <GridLines scale={scale} />
+      <DateTicks scale={scale} ticks={listDateTicks(days.map((day) => day.date))} />
+      {previousPercentages && (
+        <Path d={scale.buildLinePath(listPoints(previousPercentages))} {...marks.lastYearLine} />
+      )}
+      {futurePoints.length > 0 && <Path d={scale.buildLinePath(futurePoints)} {...marks.softLine} />}
+      {pastPoints.length > 0 && (
+        <>
+          <Path d={scale.buildAreaPath(pastPoints)} {...marks.area} fillOpacity={0.14} />
+          <Path d={scale.buildLinePath(pastPoints)} {...marks.line} />
+        </>
+      )}
+    </Svg>
+  );
+});
+
+function Cursor({ scale, point: [index, percentage] }) {
   const { colors } = useTheme();
-  const x = scale.getX(index);
+  const [x, y] = [scale.getX(index), scale.getY(percentage)];
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Line x1={x} x2={x} y1={scale.top} y2={scale.bottom} stroke={colors.textMuted} />
-      <Circle
-        cx={x}
-        cy={scale.getY(percentage)}
-        r={6}
-        fill={colors.primary}
-        stroke={colors.surface}
-        strokeWidth={2}
-      />
+      <Line x1={x} x2={x} y1={y} y2={scale.bottom} stroke={colors.text} strokeDasharray={[2, 2]} />
+      <Circle cx={x} cy={y} r={5} fill={colors.text} stroke={colors.surface} strokeWidth={2} />
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: HEIGHT } });

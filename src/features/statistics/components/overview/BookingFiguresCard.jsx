@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowsCard } from './RowsCard';
-import { IconTile, ValueRow } from '../../../components';
-import { formatPercentage } from '../../../utils/numberFormats';
-import { joinDetails } from '../../../utils/text';
-import { useDrillDown } from '../hooks/useDrillDown';
+import { FigureRow, RowsCard } from '../RowsCard';
+import { IconTile } from '../../../../components';
+import { formatPercentage } from '../../../../utils/numberFormats';
+import { joinDetails } from '../../../../utils/text';
+import { useDrillDown } from '../../hooks/useDrillDown';
 
 export function BookingFiguresCard({ statistics, period }) {
   const { t } = useTranslation();
-  const { openReservations } = useDrillDown(period);
+  const { openRows } = useDrillDown(period);
   const { comparison, cancelledCount, reservationCount } = statistics;
 
   const formatStay = (figures) => t('statistics.nightCount', { count: figures.averageStayNights });
@@ -18,33 +18,34 @@ export function BookingFiguresCard({ statistics, period }) {
       : t('statistics.dayCount', { count: figures.averageLeadTimeDays });
   const formatCancellationRate = (figures) => formatPercentage(figures.cancellationPct);
   const describeLastYear = (formatFigure) =>
-    comparison && t('statistics.lastYearValue', { value: formatFigure(comparison) });
-  const openCancelledReservations = () =>
-    openReservations(t('statistics.cancelledTitle'), {
-      isSold: false,
-      isOption: false,
-      status: ['cancelled'],
-    });
+    comparison?.isComparable &&
+ comparison.reservationCount > 0 &&
+ t(comparison.asOf ? 'statistics.sameTimeValue' : 'statistics.lastYearValue', { value: formatFigure(comparison) });
+  const openCancellations = () =>
+    openRows(t('statistics.cancelledTitle'), { figure: 'cancellations' });
 
   return (
     <RowsCard title={t('statistics.bookingsTitle')}>
       {reservationCount > 0 && (
         <>
-          <ValueRow
+          <FigureRow
             leading={<IconTile icon="weather-night" tint="blue" />}
             title={t('statistics.figures.averageStay.name')}
             subtitle={describeLastYear(formatStay)}
             value={formatStay(statistics)}
+            onPress={() => openRows(t('statistics.figures.averageStay.name'))}
           />
-          <ValueRow
+          <FigureRow
             leading={<IconTile icon="calendar-clock" tint="purple" />}
             title={t('statistics.figures.leadTime.name')}
             subtitle={describeLastYear(formatLeadTime)}
             value={formatLeadTime(statistics)}
+            onPress={() =>
+ openRows(t('statistics.figures.leadTime.name'), { hasBookingDate: true })}
           />
         </>
       )}
-      <ValueRow
+      <FigureRow
         leading={<IconTile icon="calendar-remove" tint="red" />}
         title={t('statistics.figures.cancellationRate.name')}
         subtitle={joinDetails(
@@ -52,7 +53,7 @@ export function BookingFiguresCard({ statistics, period }) {
           describeLastYear(formatCancellationRate),
         )}
         value={formatCancellationRate(statistics)}
-        onPress={cancelledCount > 0 ? openCancelledReservations : undefined}
+        onPress={cancelledCount > 0 ? openCancellations : undefined}
       />
     </RowsCard>
   );

@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TextButton } from '../../../components';
-import { useDrillDown } from '../hooks/useDrillDown';
+import { TextButton } from '../../../../components';
 
 /** Opens the full ranking of `dimension`, which has `count` entries. */
-export function ShowAllButton({ dimension, period, count }) {
+export function ShowAllButton({ dimension, count, onPress }) {
   const { t } = useTranslation();
-  const { openRanking } = useDrillDown(period);
-  if (count === 1) return null;
-
   const title = t(`statistics.rankings.${dimension}`);
   return (
     <TextButton
@@ -17,7 +13,7 @@ export function ShowAllButton({ dimension, period, count }) {
       aria-label={t('statistics.showAllLabel', { title, count })}
       isInline
       style={styles.button}
-      onPress={() => openRanking(dimension)}
+      onPress={onPress}
     />
   );
 }

@@ -2,25 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { Card, Column, Row, Text } from '../../../components';
-import { useTheme } from '../../../theme';
-import { formatWeekday } from '../../../utils/dateFormats';
-import { formatPercentage } from '../../../utils/numberFormats';
+import { Card, Row, Text, Touchable } from '../../../../components';
+import { spacing, useTheme } from '../../../../theme';
+import { formatWeekday } from '../../../../utils/dateFormats';
+import { formatPercentage } from '../../../../utils/numberFormats';
+import { useDrillDown } from '../../hooks/useDrillDown';
 
 const BAR = { width: 26, height: 88, rx: 7 };
 
-export function WeekdayCard({ weekdays }) {
+export function WeekdayCard({ weekdays, period }) {
   const { t } = useTranslation();
+  const { openRows } = useDrillDown(period);
   const highestPct = Math.max(...weekdays.map(({ occupancyPct }) => occupancyPct ?? 0));
   return (
     <Card title={t('statistics.weekdaysTitle')}>
-      <Row gap="xs">
+      <Row style={styles.row}>
         {weekdays.map(({ weekday, occupancyPct }) => (
           <WeekdayBar
             key={weekday}
             weekday={weekday}
             occupancyPct={occupancyPct}
             isHighest={occupancyPct === highestPct}
+            onPress={() => openRows(formatWeekday(weekday, 'weekdayLong'), { weekday })}
           />
         ))}
       </Row>
@@ -29,20 +32,18 @@ export function WeekdayCard({ weekdays }) {
 }
 
 /** `occupancyPct` is null for a weekday that the period does not include. */
-function WeekdayBar({ weekday, occupancyPct, isHighest }) {
+function WeekdayBar({ weekday, occupancyPct, isHighest, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const value = occupancyPct === null ? t('statistics.noValue') : formatPercentage(occupancyPct, 0);
   const height = (BAR.height * (occupancyPct ?? 0)) / 100;
-  const color = isHighest ? colors.primary : colors.primaryMuted;
+  const color = isHighest ? colors.primary : colors.chartSoft;
 
   return (
-    <Column
-      accessible
-      role="img"
+    <Touchable
       aria-label={`${formatWeekday(weekday, 'weekdayLong')}, ${value}`}
-      gap="xs"
-      isFlexible
+      disabled={!occupancyPct}
+      onPress={onPress}
       style={styles.column}
     >
       <Text
@@ -60,8 +61,8 @@ function WeekdayBar({ weekday, occupancyPct, isHighest }) {
       <Text variant="small" color="textMuted" numberOfLines={1}>
         {formatWeekday(weekday, 'weekday')}
       </Text>
-    </Column>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ column: { alignItems: 'center' } });
+const styles = StyleSheet.create({ row: { columnGap: 0 }, column: { flex: 1, alignItems: 'center', gap: spacing.xs } });

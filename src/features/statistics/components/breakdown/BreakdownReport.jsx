@@ -1,0 +1,45 @@
+import { useDeferredValue } from 'react';
+
+import { ChannelsCard } from './ChannelsCard';
+import { DonutCard } from './DonutCard';
+import { hasFilters } from './FilterChips';
+import { PropertiesCard } from './PropertiesCard';
+import { LeadTimeCard, ReturningGuestsCard, StayLengthCard } from './stayCards';
+import { UnitsCard } from './UnitsCard';
+import { useDrillDown } from '../../hooks/useDrillDown';
+import { EmptyPeriod } from '../EmptyPeriod';
+
+export function BreakdownReport({ report, period, filters, onChoosePeriod, ...choiceProps }) {
+  // The cards below the first screen mount in a second render, so the units appear sooner.
+  const isFirstRender = useDeferredValue(false, true);
+  const cardProps = { breakdown: report, drillDown: useDrillDown(period, filters) };
+  const isFiltered = hasFilters(filters);
+  const propertiesCard = !isFiltered && <PropertiesCard period={period} />;
+
+  if (report.soldNights === 0) {
+    return (
+      <>
+        <EmptyPeriod period={period} isFiltered={isFiltered} onChoosePeriod={onChoosePeriod} />
+        {report.cancelledCount > 0 && <ChannelsCard {...cardProps} />}
+        {propertiesCard}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <UnitsCard {...cardProps} {...choiceProps} />
+      {!isFirstRender && (
+        <>
+          <DonutCard dimension="country" {...cardProps} />
+          <DonutCard dimension="channel" {...cardProps} />
+          <ChannelsCard {...cardProps} />
+          <StayLengthCard {...cardProps} />
+          <LeadTimeCard {...cardProps} />
+          <ReturningGuestsCard {...cardProps} />
+          {propertiesCard}
+        </>
+      )}
+    </>
+  );
+}
