@@ -10,14 +10,16 @@ import {
 import { getRelativeDate, pickDateRange } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, emulatePhone } from '../support/screenshots';
+import { createHotelWithSlowDates, getOutlookMonth, openView } from '../support/statistics';
 
 test.beforeEach(emulatePhone);
 
-function scrollToCard(page, title) {
-  return page.getByRole('heading', { name: title }).evaluate((heading) => {
+async function captureCard(page, title, screenshotName) {
+  await page.getByRole('heading', { name: title }).evaluate((heading) => {
     heading.style.scrollMarginTop = '32px';
     heading.scrollIntoView({ container: 'nearest' });
   });
+  await captureScreen(page, screenshotName);
 }
 
 function getLineChart(page) {
@@ -31,31 +33,63 @@ async function captureSheet(page, buttonName, screenshotName) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('Statistics', async ({ page }) => {
+test('Statistics overview', async ({ page }) => {
   await openDemoApp(page, 'owner', '/statistics');
   await expect(getLineChart(page)).toBeVisible();
   await captureScreen(page, 'statistics');
 
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(page.getByRole('img', { name: 'Revenue by month chart' })).toBeVisible();
+  await captureScreen(page, 'statistics-year');
+  await captureCard(page, 'Daily occupancy', 'statistics-revenue');
+  await captureCard(page, 'How guests book', 'statistics-payments');
+
+  await getButton(page, /^Revenue,/).click();
+  await expect(getVisibleText(page, 'Accommodation in this period')).toBeVisible();
+  await captureScreen(page, 'statistics-rows');
+});
+
+test('Statistics outlook', async ({ page }) => {
+  await openDemoApp(page, 'owner', '/statistics');
+  await openView(page, 'Outlook');
+  await expect(getOutlookMonth(page, 1)).toBeVisible();
+  await captureScreen(page, 'statistics-outlook');
+
+  await getOutlookMonth(page, 1).click();
+  await expect(page.getByRole('img', { name: 'Booking pace chart' })).toBeVisible();
+  await captureScreen(page, 'statistics-pace');
+});
+
+test('Statistics with dates that stand out, and no forecast', async ({ page }) => {
+  const { hotel } = await createHotelWithSlowDates();
+  await openApp(page, hotel.session, '/statistics');
+  await openView(page, 'Outlook');
+  await expect(getOutlookMonth(page, 2)).toBeVisible();
+  await captureScreen(page, 'statistics-outlook-limits');
+
+  await getOutlookMonth(page, 2).click();
+  await captureCard(page, 'Dates that stand out', 'statistics-pace-dates');
+});
+
+test('Statistics breakdown', async ({ page }) => {
+  await openDemoApp(page, 'owner', '/statistics');
+  await page.getByRole('radio', { name: 'Last month' }).click();
+  await openView(page, 'Breakdown');
+  await expect(getButton(page, /^Chalet/)).toBeVisible();
+  await captureScreen(page, 'statistics-breakdown');
+
   const donut = page.getByRole('img', { name: 'Reservations by country chart' });
-  await donut.click({ position: { x: 110, y: 30 } });
-  await scrollToCard(page, 'Reservations by channel');
-  await captureScreen(page, 'statistics-donuts');
-  await scrollToCard(page, 'Net revenue per channel');
-  await captureScreen(page, 'statistics-net-revenue');
-  await scrollToCard(page, 'How guests book');
-  await captureScreen(page, 'statistics-payments');
+  await donut.click({ position: { x: 98, y: 26 } });
+  await captureCard(page, 'Reservations by country', 'statistics-donuts');
+  await captureCard(page, 'Channels after commission', 'statistics-channels');
+  await captureCard(page, 'Booked ahead', 'statistics-lead-time');
 
-  await getButton(page, /^Revenue per unit: show all/).click();
+  await getButton(page, /^Reservations by country: show all/).click();
   await captureScreen(page, 'statistics-ranking');
-
-  await getButton(page, /^Chalet/).click();
-  await expect(getVisibleText(page, /^\d+ reservations?$/)).toBeVisible();
-  await captureScreen(page, 'statistics-reservations');
 });
 
 test('Statistics sheets', async ({ page, context }) => {
   await openDemoApp(page, 'owner', '/statistics');
-  await captureSheet(page, /^Revenue,/, 'statistics-figure');
   await captureSheet(page, 'What the figures mean', 'statistics-glossary');
   await captureSheet(page, 'Export', 'statistics-export');
   await context.setOffline(true);
@@ -69,17 +103,12 @@ test('Statistics periods', async ({ page }) => {
   await captureScreen(page, 'statistics-period');
 
   await pickDateRange(page, getRelativeDate(0), getRelativeDate(0));
-  await getLineChart(page).click();
+  await expect(getLineChart(page)).toBeVisible();
   await captureScreen(page, 'statistics-one-day');
 
   await customSegment.click();
-  await getButton(page, 'Last year').click();
-  await getLineChart(page).click();
-  await captureScreen(page, 'statistics-year');
-
-  await customSegment.click();
   await pickDateRange(page, getRelativeDate(-1640), getRelativeDate(180));
-  await expect(getLineChart(page)).toBeVisible();
+  await page.getByRole('img', { name: 'Revenue by year chart' }).click();
   await captureScreen(page, 'statistics-five-years');
 });
 
@@ -97,14 +126,20 @@ test('Statistics with 200 units and large amounts', async ({ page }) => {
   await openApp(page, hotel.session, '/statistics');
   await expect(getLineChart(page)).toBeVisible();
   await captureScreen(page, 'statistics-large');
-  await scrollToCard(page, 'Net revenue per channel');
-  await captureScreen(page, 'statistics-large-net-revenue');
+
+  await openView(page, 'Breakdown');
+  await expect(getButton(page, /^Revenue per unit: show all/)).toBeVisible();
+  await captureScreen(page, 'statistics-large-breakdown');
 
   await getButton(page, /^Revenue per unit: show all/).click();
   await captureScreen(page, 'statistics-large-ranking');
 });
 
 test('Statistics without data', async ({ page, hotel }) => {
+  await hotel.createReservation({
+    arrival: getRelativeDate(-372),
+    departure: getRelativeDate(-358),
+  });
   await openApp(page, hotel.session, '/statistics');
   await expect(getVisibleText(page, 'Not enough data for this period')).toBeVisible();
   await captureScreen(page, 'statistics-empty');
@@ -114,8 +149,7 @@ test('Statistics without data', async ({ page, hotel }) => {
   await captureScreen(page, 'statistics-loading');
 
   await failApiRequests(page);
-  await page.getByRole('radio', { name: 'Custom' }).click();
-  await getButton(page, 'This year').click();
+  await page.getByRole('radio', { name: 'Year' }).click();
   await expect(getVisibleText(page, 'Can’t reach Keyrack')).toBeVisible();
   await captureScreen(page, 'statistics-error');
 });

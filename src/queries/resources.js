@@ -83,6 +83,7 @@ export const INVENTORY_VIEWS = [
   GAPS,
   MONTHLY_REPORT,
   MOVE_QUOTES,
+  STATISTICS,
 ];
 
 /** The queries that show the guests, balance or history of single reservations. */

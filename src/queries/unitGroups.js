@@ -14,6 +14,7 @@ import { usePropertyId } from '../stores/currentPropertyContext';
 const GROUP_VIEWS = [
   resources.AVAILABILITY,
   resources.CALENDAR,
+  resources.STATISTICS,
   resources.UNIT_GROUPS,
   resources.UNITS,
 ];

@@ -37,3 +37,15 @@ export function sendMultipartRequest({ fields, ...config }) {
   }
   return sendRequest({ ...config, data, headers: { 'Content-Type': 'multipart/form-data' } });
 }
+
+/** The body of an error is JSON, which also arrives as an ArrayBuffer. */
+function decodeJsonBody(body, headers) {
+  const isJson = headers.get('Content-Type') === 'application/json';
+  return isJson ? JSON.parse(new TextDecoder().decode(body)) : body;
+}
+
+/** Like `sendRequest`, for a binary file. */
+export async function fetchBytes(config) {
+  const options = { responseType: 'arraybuffer', transformResponse: decodeJsonBody };
+  return new Uint8Array(await sendRequest({ ...config, ...options }));
+}

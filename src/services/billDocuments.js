@@ -1,4 +1,4 @@
-import { sendMultipartRequest, sendRequest } from './apiClient';
+import { fetchBytes, sendMultipartRequest, sendRequest } from './apiClient';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
@@ -39,12 +39,6 @@ export function updateBillDetails(reservationId, data, idempotencyKey) {
   return sendRequest({ method: 'PUT', url, data, idempotencyKey });
 }
 
-/** The body of an error is JSON, which also arrives as an ArrayBuffer. */
-function decodeJsonBody(body, headers) {
-  const isJson = headers.get('Content-Type') === 'application/json';
-  return isJson ? JSON.parse(new TextDecoder().decode(body)) : body;
-}
-
 /**
  * Downloads a PDF, as the argument of `sharing.shareFile`.
  *
@@ -60,12 +54,5 @@ export function fetchGroupPdf({ groupId, reference }) {
 }
 
 async function fetchPdf(url, params, name) {
-  const body = await sendRequest({
-    url,
-
-    params,
-    responseType: 'arraybuffer',
-    transformResponse: decodeJsonBody,
-  });
-  return { name, mimeType: 'application/pdf', content: new Uint8Array(body) };
+  return { name, mimeType: 'application/pdf', content: await fetchBytes({ url, params }) };
 }

@@ -48,7 +48,8 @@ export function getPeriodKind(period) {
 export function stepPeriod(period, direction) {
   const { startDate, endDate } = period;
   const monthCount = MONTH_COUNTS[getPeriodKind(period)];
-  if (monthCount) return buildMonthsPeriod(shiftMonth(startDate, direction * monthCount), monthCount);
+  if (monthCount)
+    return buildMonthsPeriod(shiftMonth(startDate, direction * monthCount), monthCount);
   const offset = direction * (countDaysBetween(startDate, endDate) + 1);
   return { startDate: shiftDate(startDate, offset), endDate: shiftDate(endDate, offset) };
 }

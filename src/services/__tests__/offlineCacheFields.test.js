@@ -52,6 +52,8 @@ const UNPERSISTED_PATHS = [
   '/settlements',
   '/settlements/preview',
   '/stay-discounts',
+  '/stats/properties',
+  '/stats/rows',
   '/team/invites/received',
   '/unit-groups',
 ];

@@ -70,6 +70,7 @@ def test_one_more_stay_is_not_ahead(hotel, night_count, expected):
 
 
 def test_curve_shows_how_the_period_filled_up(hotel):
+    import_stay(hotel, "2027-03-01", booked_on="2027-01-01")
     import_stay(hotel, "2027-07-01", 31, booked_on="2027-05-01")
 
     curve = {point["date"]: point["bookedPct"] for point in load_pace(hotel)["curve"]}

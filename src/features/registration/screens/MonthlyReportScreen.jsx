@@ -21,10 +21,10 @@ import { FacilityReportCard } from '../components/FacilityReportCard';
 import { MonthStepper } from '../components/MonthStepper';
 import { MonthTaxCard } from '../components/MonthTaxCard';
 
-export function MonthlyReportScreen({ navigation }) {
+export function MonthlyReportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const currentMonth = getMonthStart(useToday());
-  const [month, setMonth] = useState(shiftMonth(currentMonth, -1));
+  const [month, setMonth] = useState(route.params?.month ?? shiftMonth(currentMonth, -1));
   const reportQuery = useMonthlyReportQuery(month);
   const refreshControl = useRefreshControl(reportQuery.refetch);
 

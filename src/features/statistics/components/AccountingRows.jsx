@@ -11,9 +11,9 @@ import { getPeriodKind } from '../periods';
 
 /**
  * The accountant's workbook, and the monthly report of a property that registers its guests. It
- * takes `property` and `navigation`, because a sheet is outside the screen's providers.
+ * takes `property`, `today` and `navigation`, because a sheet is outside the screen's providers.
  */
-export function AccountingRows({ property, period, navigation, onDone }) {
+export function AccountingRows({ property, period, today, navigation, onDone }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOffline = useIsOffline();
@@ -25,8 +25,9 @@ export function AccountingRows({ property, period, navigation, onDone }) {
 
   function openMonthlyReport() {
     onDone?.();
-    const month = getPeriodKind(period) === 'month' ? period.startDate : undefined;
-    navigation.navigate('MonthlyReport', { month });
+    // Otherwise it opens on last month, which is the one that is due.
+    const isPastMonth = getPeriodKind(period) === 'month' && period.endDate < today;
+    navigation.navigate('MonthlyReport', isPastMonth ? { month: period.startDate } : {});
   }
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountingRows } from './AccountingRows';
 import { CsvDialectPicker, getDefaultCsvDialect, HeaderButton, Sheet } from '../../../components';
 import { useCurrentProperty } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { ExportList } from '../../properties/components/ExportList';
 import { formatPeriod } from '../periods';
 
@@ -13,6 +14,7 @@ export function ExportButton({ period }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const property = useCurrentProperty();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const [dialect, setDialect] = useState(getDefaultCsvDialect);
   const closeSheet = () => setIsOpen(false);
@@ -25,6 +27,7 @@ export function ExportButton({ period }) {
         <AccountingRows
           property={property}
           period={period}
+          today={today}
           navigation={navigation}
           onDone={closeSheet}
         />

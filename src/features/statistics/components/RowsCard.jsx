@@ -14,7 +14,9 @@ export function RowsCard({ children, ...props }) {
 
 /** A ValueRow that opens what adds up to it. Without `onPress`, its value still lines up. */
 export function FigureRow(props) {
-  const chevron = <View style={styles.chevron}>{props.onPress && <Icon name="chevron-right" />}</View>;
+  const chevron = (
+    <View style={styles.chevron}>{props.onPress && <Icon name="chevron-right" />}</View>
+  );
   return <ValueRow trailing={chevron} {...props} />;
 }
 

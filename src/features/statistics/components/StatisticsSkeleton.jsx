@@ -1,6 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Skeleton, SkeletonBlock, SkeletonCard, SkeletonValueRow } from '../../../components';
+import {
+  Card,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
+  SkeletonValueRow,
+} from '../../../components';
 import { spacing } from '../../../theme';
 
 export function StatisticsSkeleton() {
@@ -49,4 +56,7 @@ function FigureSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { padding: 0 }, figure: { flex: 1, padding: spacing.md, gap: spacing.sm } });
+const styles = StyleSheet.create({
+  skeleton: { padding: 0 },
+  figure: { flex: 1, padding: spacing.md, gap: spacing.sm },
+});

@@ -121,7 +121,8 @@ function Totals({ page, filters: { figure = 'revenue', asOf }, figureName, avail
 function describeRecord(t, row) {
   const name = row.method
     ? t(`payments.methods.${row.method}`)
-    : row.description || t(`statistics.rows.fees.${row.status === 'no_show' ? 'noShow' : 'cancellation'}`);
+    : row.description ||
+      t(`statistics.rows.fees.${row.status === 'no_show' ? 'noShow' : 'cancellation'}`);
   return joinDetails(formatDate(row.date), name);
 }
 

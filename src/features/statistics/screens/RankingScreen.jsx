@@ -82,11 +82,7 @@ function RankingList({ entries, onEntryPress, refreshControl }) {
         data={matchingEntries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => (
-          <RankingEntryCard
-            entry={item}
-            maxValue={maxValue}
-            onPress={() => onEntryPress(item)}
-          />
+          <RankingEntryCard entry={item} maxValue={maxValue} onPress={() => onEntryPress(item)} />
         )}
         ListEmptyComponent={
           <EmptyState

@@ -40,7 +40,12 @@ export function ChannelsCard({ breakdown: { reservationsByChannel, currency }, d
           <Text variant="title">{channelName}</Text>
         </Row>
         <Row isWrapping style={styles.cells}>
-          {renderCell('netRevenue', formatWholeMoney(channel.netRevenue, currency), 'net_revenue', isUnsold)}
+          {renderCell(
+            'netRevenue',
+            formatWholeMoney(channel.netRevenue, currency),
+            'net_revenue',
+            isUnsold,
+          )}
           {renderCell('netAdr', rate, 'net_revenue', isUnsold)}
           {renderCell('cancelled', cancellationRate, 'cancellations', channel.cancelledCount === 0)}
         </Row>

@@ -51,7 +51,11 @@ function TotalsTable({ totals, period }) {
   const [sort, setSort] = useState(DEFAULT_SORT);
   const { currency, otherCurrencyCount } = totals;
   const entries = totals.items.map((item) =>
-    buildRevenueEntry(item, currency, { id: item.propertyId, name: item.propertyName, filters: {} }),
+    buildRevenueEntry(item, currency, {
+      id: item.propertyId,
+      name: item.propertyName,
+      filters: {},
+    }),
   );
 
   return (

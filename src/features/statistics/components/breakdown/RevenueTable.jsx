@@ -58,7 +58,10 @@ export function RevenueTable({ entries, total, maxValue, currency, sort, onSortC
       <Container
         key={entry.id}
         accessible
-        {...(entry.filters && { 'aria-label': describeEntry(entry), onPress: () => onPress(entry) })}
+        {...(entry.filters && {
+          'aria-label': describeEntry(entry),
+          onPress: () => onPress(entry),
+        })}
         style={isStacked ? styles.stackedRow : styles.row}
       >
         {isStacked ? (
@@ -112,16 +115,18 @@ function SortHeading({ field, sort, onChange, style }) {
   const isSorted = sort.field === field;
   const name = t(`statistics.table.headings.${field}`);
   const color = isSorted ? 'primary' : 'textMuted';
-  const state = isSorted ? (sort.isDescending ? 'descending' : 'ascending') : 'unsorted';
+  const order = sort.isDescending ? 'descending' : 'ascending';
   return (
     <Touchable
-      aria-label={t(`statistics.table.sort.${state}`, { name })}
+      aria-label={t(`statistics.table.sort.${isSorted ? order : 'unsorted'}`, { name })}
       onPress={() =>
         onChange({ field, isDescending: isSorted ? !sort.isDescending : field !== 'name' })
       }
       style={[styles.heading, field !== 'name' && styles.numberHeading, style]}
     >
-      {isSorted && <Icon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} size={12} color={color} />}
+      {isSorted && (
+        <Icon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} size={12} color={color} />
+      )}
       <Text variant="captionStrong" color={color} numberOfLines={1}>
         {name}
       </Text>

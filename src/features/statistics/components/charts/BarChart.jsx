@@ -46,7 +46,9 @@ export function BarChart({ bars, formatLabel, selectedIndex, onSelect, summary }
     const slotWidth = getSlotWidth(width);
     const barWidth = Math.min(0.7 * slotWidth, MAX_BAR_WIDTH);
     const longestTick = Math.max(...bars.map((bar) => bar.tickLabel.length));
-    const tickStep = Math.ceil(((longestTick + (hasAxis ? 3 : 0.4)) * LABEL_CHARACTER_WIDTH) / slotWidth);
+    const tickStep = Math.ceil(
+      ((longestTick + (hasAxis ? 3 : 0.4)) * LABEL_CHARACTER_WIDTH) / slotWidth,
+    );
 
     function renderBar({ value, stayedShare, lastYearValue, tickLabel, isCurrent }, index) {
       const center = left + (index + 0.5) * slotWidth;
@@ -64,7 +66,13 @@ export function BarChart({ bars, formatLabel, selectedIndex, onSelect, summary }
               />
             )}
             {stayedShare > 0 && stayedShare < 1 && (
-              <Rect x={x} y={stayedTop} width={barWidth} height={bottom - stayedTop} {...marks.area} />
+              <Rect
+                x={x}
+                y={stayedTop}
+                width={barWidth}
+                height={bottom - stayedTop}
+                {...marks.area}
+              />
             )}
             {lastYearValue > 0 && (
               <Line

@@ -21,7 +21,15 @@ const DESELECT_RADIUS = 20;
  * `slices` are `{ id, value, color }`, and `value` and `caption` fill the centre. `onSelect` gets
  * the id of a tapped slice, or null for the centre. `hasOutline` sets dark slices off a dark card.
  */
-export function DonutChart({ slices, selectedSlice, onSelect, summary, value, caption, hasOutline }) {
+export function DonutChart({
+  slices,
+  selectedSlice,
+  onSelect,
+  summary,
+  value,
+  caption,
+  hasOutline,
+}) {
   const { colors } = useTheme();
   const ranges = listSliceRanges(slices.map((slice) => slice.value));
   const gap = slices.length > 1 ? SLICE_GAP : 0;

@@ -68,7 +68,9 @@ const Plot = memo(function Plot({ width, days, previousPercentages, today }) {
       {previousPercentages && (
         <Path d={scale.buildLinePath(listPoints(previousPercentages))} {...marks.lastYearLine} />
       )}
-      {futurePoints.length > 0 && <Path d={scale.buildLinePath(futurePoints)} {...marks.softLine} />}
+      {futurePoints.length > 0 && (
+        <Path d={scale.buildLinePath(futurePoints)} {...marks.softLine} />
+      )}
       {pastPoints.length > 0 && (
         <>
           <Path d={scale.buildAreaPath(pastPoints)} {...marks.area} fillOpacity={0.14} />

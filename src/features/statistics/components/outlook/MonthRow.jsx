@@ -34,7 +34,8 @@ export function MonthRow({ month, currency, onPress }) {
     pickup:
       month.pickupNights !== 0 &&
       t('statistics.outlook.recentPickup', { change: formatNightChange(month.pickupNights) }),
-    forecast: forecast && t('statistics.outlook.forecast', { value: formatShare(forecast.expected) }),
+    forecast:
+      forecast && t('statistics.outlook.forecast', { value: formatShare(forecast.expected) }),
     range: forecast && describeForecastRange(forecast),
   };
 
@@ -104,7 +105,14 @@ function BulletBar({ month, forecast }) {
       {month.bookedPct > 0 && <Rect {...TRACK} width={toX(month.bookedPct)} {...marks.area} />}
       {!month.lastYearGap && (
         <>
-          <Line x1={lastYearX} x2={lastYearX} y1={0} y2={18} stroke={colors.surface} strokeWidth={5} />
+          <Line
+            x1={lastYearX}
+            x2={lastYearX}
+            y1={0}
+            y2={18}
+            stroke={colors.surface}
+            strokeWidth={5}
+          />
           <Line x1={lastYearX} x2={lastYearX} y1={1} y2={17} {...marks.marker} />
         </>
       )}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { FigureRow, RowsCard } from '../RowsCard';
 import { IconTile } from '../../../../components';
 import { formatPercentage } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
 import { useDrillDown } from '../../hooks/useDrillDown';
+import { FigureRow, RowsCard } from '../RowsCard';
 
 export function BookingFiguresCard({ statistics, period }) {
   const { t } = useTranslation();
@@ -19,8 +19,10 @@ export function BookingFiguresCard({ statistics, period }) {
   const formatCancellationRate = (figures) => formatPercentage(figures.cancellationPct);
   const describeLastYear = (formatFigure) =>
     comparison?.isComparable &&
- comparison.reservationCount > 0 &&
- t(comparison.asOf ? 'statistics.sameTimeValue' : 'statistics.lastYearValue', { value: formatFigure(comparison) });
+    comparison.reservationCount > 0 &&
+    t(comparison.asOf ? 'statistics.sameTimeValue' : 'statistics.lastYearValue', {
+      value: formatFigure(comparison),
+    });
   const openCancellations = () =>
     openRows(t('statistics.cancelledTitle'), { figure: 'cancellations' });
 
@@ -41,7 +43,8 @@ export function BookingFiguresCard({ statistics, period }) {
             subtitle={describeLastYear(formatLeadTime)}
             value={formatLeadTime(statistics)}
             onPress={() =>
- openRows(t('statistics.figures.leadTime.name'), { hasBookingDate: true })}
+              openRows(t('statistics.figures.leadTime.name'), { hasBookingDate: true })
+            }
           />
         </>
       )}

@@ -31,7 +31,10 @@ export function DailyOccupancyCard({ statistics, period }) {
   const today = useToday();
   const days = statistics.dailyOccupancy;
   const [selectedIndex, setSelectedIndex] = useState(() =>
-    Math.max(days.findIndex((day) => day.date === today), 0),
+    Math.max(
+      days.findIndex((day) => day.date === today),
+      0,
+    ),
   );
   const previousPercentages = statistics.comparison?.dailyOccupancyPct;
   const windowSize = chooseWindowSize(days.length);
@@ -79,7 +82,10 @@ function DayRow({ day, previousPercentage }) {
     <FigureRow
       title={formatDate(day.date, 'weekdayDayMonth')}
       subtitle={joinDetails(
-        t('statistics.daily.soldUnits', { soldCount: day.soldUnitCount, count: day.activeUnitCount }),
+        t('statistics.daily.soldUnits', {
+          soldCount: day.soldUnitCount,
+          count: day.activeUnitCount,
+        }),
         previousPercentage !== undefined &&
           t('statistics.outlook.lastYear', { value: formatPercentage(previousPercentage, 0) }),
       )}

@@ -49,7 +49,9 @@ export function HeadlineTiles({ statistics, period, selectedFigure, onSelect }) 
           />
         ))}
       </TileGrid>
-      {statistics.comparison && <ComparisonNote comparison={statistics.comparison} period={period} />}
+      {statistics.comparison && (
+        <ComparisonNote comparison={statistics.comparison} period={period} />
+      )}
     </Column>
   );
 }
@@ -61,7 +63,8 @@ function HeadlineTile({ figure, statistics, isSelected, onPress }) {
   const value = (figure.formatRounded ?? figure.formatValue)(statistics[figure.field], currency);
   const change = describeChange(figure, comparison);
   const basis = comparison?.asOf ? 'sameTime' : 'final';
-  const changeLabel = change && t(`statistics.change.${basis}.${change.name}`, { change: change.text });
+  const changeLabel =
+    change && t(`statistics.change.${basis}.${change.name}`, { change: change.text });
 
   return (
     <FigureTile
@@ -93,7 +96,8 @@ function ComparisonNote({ comparison, period }) {
 
   function describeBasis() {
     if (!comparison.isComparable) return t('statistics.comparison.unknown');
-    if (!comparison.asOf) return t('statistics.comparison.final', { previous: formatPeriod(getPeriod(comparison)) });
+    if (!comparison.asOf)
+      return t('statistics.comparison.final', { previous: formatPeriod(getPeriod(comparison)) });
     const name = period.startDate < today ? 'started' : 'upcoming';
     const date = formatDate(comparison.asOf, 'dayLongMonth');
     const basis = t(`statistics.comparison.${name}`, { date });

@@ -10,6 +10,7 @@ import { LastYearRows, SeriesCard } from './SeriesCard';
 import { WeekdayCard } from './WeekdayCard';
 import { Notice, NoticeButton } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
+import { useToday } from '../../../../session/useToday';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { HEADLINE_FIGURES } from '../../headlineFigures';
 import { formatPeriod } from '../../periods';
@@ -20,13 +21,15 @@ import { RowsCard } from '../RowsCard';
 export function OverviewReport({ report, period, choices, onChoicesChange, onChoosePeriod }) {
   const navigation = useNavigation();
   const property = useCurrentProperty();
+  const today = useToday();
   // The cards below the first screen mount in a second render, so the headline appears sooner.
   const isFirstRender = useDeferredValue(false, true);
   const figure = HEADLINE_FIGURES.find(({ name }) => name === choices.figureName);
   const cardProps = { statistics: report, period };
   // It resets a chart's selected day or month when `period` changes.
   const periodKey = formatPeriod(period);
-  if (report.soldNights === 0) return <EmptyReport {...cardProps} onChoosePeriod={onChoosePeriod} />;
+  if (report.soldNights === 0)
+    return <EmptyReport {...cardProps} onChoosePeriod={onChoosePeriod} />;
 
   return (
     <>
@@ -44,7 +47,12 @@ export function OverviewReport({ report, period, choices, onChoicesChange, onCho
           <WeekdayCard weekdays={report.occupancyByWeekday} period={period} />
           <BookingFiguresCard {...cardProps} />
           <PaymentsCard {...cardProps} />
-          <AccountingRows property={property} period={period} navigation={navigation} />
+          <AccountingRows
+            property={property}
+            period={period}
+            today={today}
+            navigation={navigation}
+          />
         </>
       )}
     </>

@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Divider, Text } from '../../../../components';
 import { useToday } from '../../../../session/useToday';
 import { formatDate } from '../../../../utils/dateFormats';
-import {
-  formatNumber,
-  getCurrencySymbol,
-  roundHalfUp,
-} from '../../../../utils/numberFormats';
+import { formatNumber, getCurrencySymbol, roundHalfUp } from '../../../../utils/numberFormats';
 import { chooseLabelUnit } from '../../chartGeometry';
 import { formatFigure } from '../../headlineFigures';
 import { useDrillDown } from '../../hooks/useDrillDown';
@@ -127,7 +123,9 @@ export function LastYearRows({ statistics: { comparison, currency }, figure }) {
       )}
       <PeriodRow
         {...rowProps}
-        title={comparison.asOf && t('statistics.finalPeriod', { period: formatPeriod(rowProps.period) })}
+        title={
+          comparison.asOf && t('statistics.finalPeriod', { period: formatPeriod(rowProps.period) })
+        }
         figures={comparison.final}
       />
     </>

@@ -65,4 +65,7 @@ function WeekdayBar({ weekday, occupancyPct, isHighest, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 0 }, column: { flex: 1, alignItems: 'center', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  row: { columnGap: 0 },
+  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+});
