@@ -10,6 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.server.demo_cleaning import insert_demo_cleaning
+from dev.server.demo_booking_page.content import insert_demo_booking_page
 from dev.server.demo_feeds import insert_demo_feeds
 from dev.server.demo_guest_pages import insert_demo_guest_pages
 from dev.server.demo_messages import insert_demo_messages
@@ -34,10 +35,11 @@ def load_demo_data_once(settings: Settings) -> None:
     engine = create_blocking_engine(settings.database_url.get_secret_value())
     with Session(engine) as session, session.begin():
         if session.scalar(select(User.id).limit(1)) is None:
-            insert_demo_data(session, Cipher(settings.encryption_key.get_secret_value()))
+            insert_demo_data(session, settings)
 
 
-def insert_demo_data(session: Session, cipher: Cipher) -> None:
+def insert_demo_data(session: Session, settings: Settings) -> None:
+    cipher = Cipher(settings.encryption_key.get_secret_value())
     owner = insert_user(session, LOGINS["owner"])
     staff = insert_user(session, LOGINS["staff"])
     sample = insert_sample_property(session, Random(1), cipher, owner, "Vila Jezero", unit_count=12)
@@ -57,3 +59,4 @@ def insert_demo_data(session: Session, cipher: Cipher) -> None:
     insert_demo_cleaning(sample, insert_user(session, LOGINS["cleaner"]))
     insert_demo_messages(sample)
     insert_demo_guest_pages(sample)
+    insert_demo_booking_page(sample, settings.storage_directory)

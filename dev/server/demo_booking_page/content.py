@@ -139,10 +139,10 @@ def describe_unit(unit: Unit, listing: SampleListing) -> UnitDescription:
             for language, feature in features.items()
         },
         description={
-            "en": "Oak floors, a wide bed with linen sheets, and a window on the lake. The bathroom "
-            "has a walk-in shower. Wi-Fi, towels and parking are included.",
+            "en": "Oak floors, a wide bed with linen sheets, and a window on the lake. "
+            "The bathroom has a walk-in shower. Wi-Fi and parking are included.",
             "sl": "Hrastov pod, široka postelja z laneno posteljnino in okno proti jezeru. "
-            "Kopalnica ima prho. Wi-Fi, brisače in parkirišče so vključeni.",
+            "Kopalnica ima prho. Wi-Fi in parkirišče sta vključena.",
         },
     )
 

@@ -116,7 +116,7 @@ def draw_lake(light: Light, seed: int, island_x: float = 600) -> Image.Image:
     draw_mountains(canvas, light, random)
     draw_island(canvas, light, island_x, random)
     draw_water(canvas, light, random)
-    draw_boat(canvas, (island_x + 380) % 900 + 60, 670, "#c8553d")
+    draw_boat(canvas, island_x - 300, 670, "#c8553d")
     return canvas.finish_picture()
 
 
