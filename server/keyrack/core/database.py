@@ -41,7 +41,8 @@ CONNECT_ARGUMENTS = {
 # These are no start-up options, which PgBouncer refuses. JIT compilation takes longer than any of
 # the queries. The Calendar's JSON contains dates in their text form, which `datestyle` decides.
 SESSION_SETTINGS_SQL = "SET timezone = 'UTC'; SET jit = off; SET datestyle = ISO"
-LOCK_TIMEOUT_SECONDS = 4
+# A wait for a row can take twice as long: first behind other waiters, then for its holder.
+LOCK_TIMEOUT_SECONDS = 3
 
 
 def build_driver_url(database_url: str) -> URL:

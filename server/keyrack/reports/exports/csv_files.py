@@ -2,7 +2,7 @@
 
 import io
 from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
-from contextlib import AsyncExitStack
+from contextlib import ExitStack
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
@@ -64,6 +64,28 @@ def read_chunks(file: IO[bytes], fernet: Fernet) -> Iterator[bytes]:
             yield fernet.decrypt(line.rstrip())
 
 
+async def write_file(
+    fernet: Fernet,
+    columns: Columns[ResultRow],
+    result: AsyncResult[*tuple[Any, ...]],
+    dialect: CsvDialect,
+) -> IO[bytes]:
+    with ExitStack() as cleanup:
+        file = cleanup.enter_context(TemporaryFile())
+
+        def write_batch(batch: Sequence[ResultRow]) -> None:
+            rows = ([read_cell(row) for read_cell in columns.values()] for row in batch)
+            write_chunk(file, fernet, format_rows(rows, dialect).encode())
+
+        # Without a byte order mark, Excel decodes the file in the system's legacy code page.
+        write_chunk(file, fernet, format_rows([columns.keys()], dialect).encode("utf-8-sig"))
+        async for batch in result.partitions(BATCH_ROW_COUNT):
+            await run_in_threadpool(write_batch, batch)
+        # From here on, read_chunks closes the file.
+        cleanup.pop_all()
+    return file
+
+
 async def build_csv_response(
     file_name: str,
     columns: Columns[ResultRow],
@@ -77,21 +99,10 @@ async def build_csv_response(
     """
     # The file holds guest data, so it is encrypted with a key that exists only in memory.
     fernet = Fernet(Fernet.generate_key())
-    async with AsyncExitStack() as cleanup:
-        cleanup.push_async_callback(result.close)
-        file = cleanup.enter_context(TemporaryFile())
-
-        def write_batch(batch: Sequence[ResultRow]) -> None:
-            rows = ([read_cell(row) for read_cell in columns.values()] for row in batch)
-            write_chunk(file, fernet, format_rows(rows, dialect).encode())
-
-        # Without a byte order mark, Excel decodes the file in the system's legacy code page.
-        write_chunk(file, fernet, format_rows([columns.keys()], dialect).encode("utf-8-sig"))
-        async for batch in result.partitions(BATCH_ROW_COUNT):
-            await run_in_threadpool(write_batch, batch)
-        # From here on, read_chunks closes the file.
-        cleanup.pop_all()
-
+    try:
+        file = await write_file(fernet, columns, result, dialect)
+    finally:
+        await result.close()
     headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return CsvResponse(read_chunks(file, fernet), headers=headers)
 
