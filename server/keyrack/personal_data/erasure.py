@@ -33,8 +33,14 @@ from keyrack.models.reservations import (
     ReservationGroup,
     ReservationStatus,
 )
-from keyrack.personal_data.records import PersonRecords, list_received_messages, load_person_records
+from keyrack.personal_data.records import (
+    PersonRecords,
+    list_own_submissions,
+    list_received_messages,
+    load_person_records,
+)
 from keyrack.reservations.contacts.matching import split_name
+from keyrack.reservations.online_check_in.submissions import delete_submission
 
 # The items of `HistoryEntry.changes` that hold free text.
 NOTE_FIELD_NAMES = ("note", "cleaningNote")
@@ -99,6 +105,8 @@ async def erase_person(scope: LockedScope, contact: Contact) -> None:
     if has_active_stay(scope, person):
         raise GuestHasActiveStayError(f"Contact {contact.id} has a running or future stay.")
     await delete_messages(scope, person)
+    for submission in await list_own_submissions(scope, person):
+        await delete_submission(scope, submission)
     await erase_history(scope, person)
     await rename_groups(scope, person)
     await erase_guest_entries(scope, person)

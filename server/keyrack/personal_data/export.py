@@ -23,17 +23,24 @@ from keyrack.models.guests import DocumentCopy
 from keyrack.models.history import HistoryEntry
 from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import ReservationGroup, group_by_reservation
-from keyrack.personal_data.records import PersonRecords, list_received_messages, load_person_records
+from keyrack.personal_data.records import (
+    PersonRecords,
+    list_own_submissions,
+    list_received_messages,
+    load_person_records,
+)
 from keyrack.personal_data.schemas import (
     ExportedBooking,
     ExportedContact,
     ExportedGuestEntry,
     ExportedMessage,
     ExportedStay,
+    ExportedSubmission,
     PersonExport,
 )
 from keyrack.reports.guests import build_guest_response
 from keyrack.reports.reservations.detail import load_details
+from keyrack.reservations.online_check_in.submissions import decrypt_details
 
 
 async def export_person(scope: PropertyScope, contact: Contact) -> PersonExport:
@@ -44,6 +51,10 @@ async def export_person(scope: PropertyScope, contact: Contact) -> PersonExport:
         person=ExportedContact.model_validate(contact),
         bookings=await list_bookings(scope, person),
         guest_entries=await list_guest_entries(scope, person),
+        pending_check_ins=[
+            ExportedSubmission.model_validate(decrypt_details(scope, submission))
+            for submission in await list_own_submissions(scope, person)
+        ],
         messages=[
             decrypt_message(scope, message)
             for message in await list_received_messages(scope, person)

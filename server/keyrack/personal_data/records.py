@@ -10,10 +10,12 @@ from keyrack.core.database import match_any
 from keyrack.core.phones import get_national_digits
 from keyrack.models.contacts import Contact
 from keyrack.models.guest_messages import GuestMessage
+from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.guests import Guest
 from keyrack.models.reservations import Reservation
 from keyrack.reservations.contacts.matching import is_similar_name
 from keyrack.reservations.contacts.storage import select_reservation_ids
+from keyrack.reservations.online_check_in.submissions import decrypt_details
 
 
 @dataclass(frozen=True)
@@ -74,6 +76,18 @@ async def list_received_messages(scope: PropertyScope, person: PersonRecords) ->
         if message.reservation_id in single_stay_ids
         or normalize_address(decrypt_text(message.encrypted_recipient)) in addresses
     ]
+
+
+async def list_own_submissions(
+    scope: PropertyScope, person: PersonRecords
+) -> list[GuestSubmission]:
+    """An online check-in has no contact until it is accepted, so its name decides."""
+    submissions = await scope.session.scalars(
+        select(GuestSubmission)
+        .where(match_any(GuestSubmission.reservation_id, [stay.id for stay in person.stays]))
+        .order_by(GuestSubmission.sequence_number)
+    )
+    return [item for item in submissions if person.has_name(decrypt_details(scope, item).full_name)]
 
 
 def normalize_address(email_or_phone: str) -> str:

@@ -8,6 +8,7 @@ from pydantic import Field
 from keyrack.core.fields import GuestLanguage, LocalTime
 from keyrack.core.schemas import Schema
 from keyrack.models.guest_messages import MessageMedium, MessageStatus
+from keyrack.models.guests import DocumentKind, DocumentType, Sex
 from keyrack.models.history import HistoryAction
 from keyrack.models.payments import PaymentKind, PaymentMethod
 from keyrack.models.reservations import ReservationStatus
@@ -99,6 +100,18 @@ class ExportedGuestEntry(GuestResponse):
     document_photo: str | None = Field(description="A data URI.")
 
 
+class ExportedSubmission(Schema):
+    first_name: str
+    last_name: str
+    birth_date: date = Field(repr=False)
+    sex: Sex
+    nationality: str
+    address_country: str | None
+    document_type: DocumentType
+    document_kind: DocumentKind | None
+    document_number: str | None = Field(repr=False)
+
+
 class ExportedMessage(Schema):
     medium: MessageMedium
     status: MessageStatus
@@ -115,4 +128,5 @@ class PersonExport(Schema):
     person: ExportedContact
     bookings: list[ExportedBooking] = Field(description="The stays as main guest.")
     guest_entries: list[ExportedGuestEntry]
+    pending_check_ins: list[ExportedSubmission] = Field(description="Not accepted by the desk yet.")
     messages: list[ExportedMessage]

@@ -1,6 +1,8 @@
 import pytest
 
 from keyrack.models.guest_messages import GuestMessage
+from keyrack.models.guest_site import GuestLink
+from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.guests import DocumentCopy
 from tests.personal_data.support import list_tables_with, record_message
 from tests.reservations.contacts.support import (
@@ -16,6 +18,7 @@ from tests.support.groups import create_group
 from tests.support.hotel import create_hotel
 from tests.support.registration import register_guest, set_up_registration
 from tests.support.reservations import list_guest_names
+from tests.support.stay_page import submit_guest
 
 LENAS_DATA_PATTERN = r"\mlena|555 ?010 ?2030|lindenweg"
 
@@ -53,6 +56,16 @@ def test_encrypted_records_are_deleted(hotel, database, recent_stay, model):
     erase_main_guest(hotel, recent_stay)
 
     assert count_rows(database, model) == 0
+
+
+def test_an_online_check_in_and_its_link_are_deleted(hotel, database):
+    reservation = hotel.create_reservation()
+    submit_guest(hotel, reservation, first_name="Lena", last_name="Hoffmann")
+    hotel.apply_action(hotel.reload_reservation(reservation), "cancel")
+
+    erase_main_guest(hotel, reservation)
+
+    assert (count_rows(database, GuestSubmission), count_rows(database, GuestLink)) == (0, 0)
 
 
 def test_the_preview_says_what_the_law_keeps(hotel, recent_stay):

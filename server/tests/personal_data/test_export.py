@@ -4,6 +4,7 @@ from tests.personal_data.support import record_message
 from tests.reservations.contacts.support import EMAIL, PHONE, list_contacts
 from tests.support.groups import create_group
 from tests.support.registration import register_guest, set_up_registration
+from tests.support.stay_page import submit_guest
 
 
 def export_person(hotel, contact_id):
@@ -49,6 +50,16 @@ def test_messages_are_exported_in_plain_text(hotel, recent_stay):
     [message] = export_person(hotel, recent_stay["contactId"])["messages"]
 
     assert (message["recipient"], message["body"]) == (PHONE, "See you soon.")
+
+
+def test_only_the_persons_own_online_check_in_is_exported(hotel):
+    reservation = hotel.create_reservation()
+    for first_name in ("Lena", "Jonas"):
+        submit_guest(hotel, reservation, first_name=first_name, last_name="Hoffmann")
+
+    submissions = export_person(hotel, reservation["contactId"])["pendingCheckIns"]
+
+    assert [submission["firstName"] for submission in submissions] == ["Lena"]
 
 
 def test_the_export_names_no_companion(hotel, recent_stay):

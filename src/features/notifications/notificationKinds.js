@@ -29,11 +29,21 @@ export function getKindOptions(kind) {
   return NOTIFICATION_KINDS[kind] ?? UNKNOWN_KIND;
 }
 
+/** A kind about one stay opens its reservation, and has the parameters of a stay. */
+export function isStayKind(kind) {
+  const options = NOTIFICATION_KINDS[kind];
+  return Boolean(options) && !options.route && !options.tab;
+}
+
 /** Returns `{ title, message }` in the app's language. */
 export function describeNotification({ kind, parameters, title }) {
   if (!NOTIFICATION_KINDS[kind]) return { title: i18n.t('appName'), message: title };
   const { arrival, departure } = parameters;
-  const values = { ...parameters, dates: arrival && formatDateRange(arrival, departure) };
+  const values = {
+    ...parameters,
+    dates: arrival && formatDateRange(arrival, departure),
+    context: parameters.isBookingRequest ? 'request' : undefined,
+  };
   return {
     title: i18n.t(`notifications.kinds.${kind}.title`, values),
     message: i18n.t(`notifications.kinds.${kind}.message`, values),

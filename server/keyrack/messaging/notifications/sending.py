@@ -78,6 +78,8 @@ async def notify_of_reservation(
         "estimatedAmount" if reservation.price_estimated else "amount": str(price),
         "currency": reservation.currency,
     }
+    if reservation.is_booking_request:
+        parameters["isBookingRequest"] = 1
     await notify_members(
         scope, kind, parameters, reservation_id=reservation.id, only_user_id=only_user_id
     )

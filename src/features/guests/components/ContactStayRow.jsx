@@ -84,5 +84,5 @@ const useStyles = createStyles((colors) => ({
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   details: { marginTop: 2, columnGap: 6 },
-  accessory: { maxWidth: '100%', rowGap: 2 },
+  accessory: { maxWidth: '100%', rowGap: 2, paddingVertical: 2 },
 }));

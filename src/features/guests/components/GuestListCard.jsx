@@ -54,6 +54,7 @@ export function GuestListCard({ reservation, children }) {
       {offeredGuests.length > 0 && (
         <ReturningGuestsRow
           guests={offeredGuests}
+          iconSize={26}
           onPress={() => navigation.navigate('ReturningGuests', { reservationId: reservation.id })}
         />
       )}

@@ -17,7 +17,7 @@ export function MainGuestRow({ reservation: { contactId, stayNumber, guestNote }
   if (!isReturning && !guestNote) return null;
   return (
     <Touchable
-      onPress={() => navigation.navigate('GuestProfile', { contactId }, { pop: true })}
+      onPress={() => navigation.navigate('GuestProfile', { contactId })}
       style={styles.row}
     >
       <Row gap="md" isWrapping style={styles.content}>

@@ -16,13 +16,13 @@ export function useOfferedGuests(reservation) {
   return (enabled && guests) || [];
 }
 
-export function ReturningGuestsRow({ guests, onPress }) {
+export function ReturningGuestsRow({ guests, iconSize, onPress }) {
   const { t } = useTranslation();
   const names = guests.slice(0, MAX_NAME_COUNT).map(({ firstName }) => firstName);
   if (guests.length > MAX_NAME_COUNT) names.push('…');
   return (
     <ListRow
-      leading={<IconTile icon="history" tint="purple" />}
+      leading={<IconTile icon="history" tint="purple" size={iconSize} />}
       title={t('returningGuests.offer')}
       subtitle={names.join(', ')}
       onPress={onPress}

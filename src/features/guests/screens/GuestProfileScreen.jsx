@@ -92,7 +92,7 @@ function Profile({ contact, staysQuery, refreshControl }) {
       <SectionHeader
         title={t('contacts.stayListTitle')}
         action={
-          contact.firstArrival <= today && (
+          contact.firstArrival < today && (
             <Text variant="secondary" color="textSecondary">
               {t('contacts.guestSince', { year: formatDate(contact.firstArrival, 'year') })}
             </Text>

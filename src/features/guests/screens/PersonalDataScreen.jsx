@@ -143,7 +143,7 @@ function ErasureEffects({ preview }) {
           isKept
           text={t('personalData.effects.retainedEntries', {
             count: retainedEntryCount,
-            date: formatDate(preview.retainedUntil),
+            date: formatDate(preview.retainedUntil, 'dayMonthWithYear'),
           })}
         />
       )}

@@ -83,6 +83,14 @@ test.each([
   expect(texts.map((text) => text.children[0]).join('')).toMatch(expected);
 });
 
+test('a request from the booking page is not called a reservation', async () => {
+  const parameters = { ...buildNotification().parameters, isBookingRequest: 1 };
+
+  await renderInbox([buildNotification({ parameters })]);
+
+  expect(await screen.findByText('Booking request')).toBeOnTheScreen();
+});
+
 test('the permission is requested only after its reason is accepted', async () => {
   const { tray } = await renderInbox([], { permission: 'undetermined' });
   const button = await screen.findByRole('button', { name: 'Turn on notifications' });

@@ -6,7 +6,7 @@ import { createStyles, fonts, radii, spacing } from '../../../theme';
 import { formatDate, formatDateRange } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
-import { describeNotification, getKindOptions } from '../notificationKinds';
+import { describeNotification, getKindOptions, isStayKind } from '../notificationKinds';
 import { openNotification } from '../openedNotificationStore';
 
 const UNREAD_MARK_SIZE = 14;
@@ -21,8 +21,8 @@ export function NotificationRow({ notification, isFirst, isLast, showsProperty }
   const { icon, tint } = getKindOptions(notification.kind);
   const { title, message } = describeNotification(notification);
   const { read: isRead, parameters, sentAt } = notification;
-  const { guestName } = parameters;
-  const price = describePrice(t, parameters);
+  const guestName = isStayKind(notification.kind) && parameters.guestName;
+  const price = guestName && describePrice(t, parameters);
   const details = guestName ? describeStay(parameters) : message;
   const time = formatDate(sentAt, 'time');
   const propertyName = showsProperty && notification.propertyName;
@@ -79,7 +79,7 @@ export function NotificationRow({ notification, isFirst, isLast, showsProperty }
 }
 
 function describeStay({ unitName, arrival, departure, channelName }) {
-  return joinDetails(unitName, arrival && formatDateRange(arrival, departure), channelName);
+  return joinDetails(unitName, formatDateRange(arrival, departure), channelName);
 }
 
 /** Returns null for a notification that an earlier version has stored without an amount. */

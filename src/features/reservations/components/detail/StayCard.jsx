@@ -17,6 +17,7 @@ import { spacing } from '../../../../theme';
 import { getCountryFlag, getCountryName } from '../../../../utils/countries';
 import { joinDetails } from '../../../../utils/text';
 import { BalanceRow } from '../../../billing/components/BalanceRows';
+import { MainGuestHeading } from '../../../guests/components/MainGuestHeading';
 import { MainGuestRow } from '../../../guests/components/MainGuestRow';
 
 export function StayCard({ reservation, actions }) {
@@ -31,9 +32,7 @@ export function StayCard({ reservation, actions }) {
     <Card>
       <Column gap="xs">
         <Row isSpread isWrapping style={styles.wrappingRow}>
-          <Text role="heading" variant="header">
-            {reservation.mainGuestName}
-          </Text>
+          <MainGuestHeading reservation={reservation} />
           <ReservationStatusPill status={reservation.status} />
         </Row>
         <Row>
