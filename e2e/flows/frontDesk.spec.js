@@ -65,6 +65,7 @@ test('a mid-stay move shows both parts of the stay', async ({ page, hotel }) => 
   await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
   await page.getByRole('radio', { name: 'Unit B' }).click();
+  await getButton(page, /^Keep €/).click();
   await getButton(page, 'Move to Unit B').click();
 
   await expect(getButton(page, 'Check out')).toBeVisible();

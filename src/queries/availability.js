@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
 
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
@@ -9,14 +9,24 @@ import { shiftDate, shiftMonth } from '../utils/dates';
 
 // `gcTime` is 0, because a form proposes a unit and a price from the first result that it gets.
 
-/** `params` are query parameters of `GET /availability`, without `propertyId`. */
-export function useAvailabilityQuery(params, options) {
-  const propertyId = usePropertyId();
-  return useQuery({
+function buildAvailabilityQuery(propertyId, params) {
+  return {
     queryKey: buildPropertyKey(propertyId, resources.AVAILABILITY, params),
     queryFn: () => fetchAvailability({ propertyId, ...params }),
     gcTime: 0,
-    ...options,
+  };
+}
+
+/** `params` are query parameters of `GET /availability`, without `propertyId`. */
+export function useAvailabilityQuery(params, options) {
+  return useQuery({ ...buildAvailabilityQuery(usePropertyId(), params), ...options });
+}
+
+/** Runs `useAvailabilityQuery` for each item of `paramsList`. */
+export function useAvailabilityQueries(paramsList) {
+  const propertyId = usePropertyId();
+  return useQueries({
+    queries: paramsList.map((params) => buildAvailabilityQuery(propertyId, params)),
   });
 }
 
@@ -26,6 +36,7 @@ export function useAlternativesQuery(params) {
   return useQuery({
     queryKey: buildPropertyKey(propertyId, resources.AVAILABILITY, 'alternatives', params),
     queryFn: () => fetchAlternatives({ propertyId, ...params }),
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }

@@ -10,7 +10,6 @@ import {
   createCharges,
   fetchCheckOutPreview,
   fetchProposedCharges,
-  fetchSurcharges,
   fetchTaxCorrection,
   updateBillPart,
   updateCharge,
@@ -22,16 +21,6 @@ export function useProposedChargesQuery(reservationId, options) {
   return useQuery({
     queryKey: buildPropertyKey(usePropertyId(), resources.PROPOSED_CHARGES, reservationId),
     queryFn: () => fetchProposedCharges(reservationId),
-    ...options,
-  });
-}
-
-/** `stay` has the query parameters of `GET /availability/surcharges`. */
-export function useSurchargesQuery(stay, options) {
-  return useQuery({
-    queryKey: buildPropertyKey(usePropertyId(), resources.SURCHARGES, stay),
-    queryFn: () => fetchSurcharges(stay),
-    placeholderData: usePreviousDataWhileOnline(),
     ...options,
   });
 }

@@ -7,7 +7,7 @@ import { buildCreation, buildEdit, buildWrite } from './writes';
 import { createExtra, deleteExtra, fetchExtras, updateExtra } from '../services/extras';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
-const EXTRA_VIEWS = [resources.EXTRAS, resources.PROPOSED_CHARGES, resources.SURCHARGES];
+const EXTRA_VIEWS = [resources.EXTRAS, resources.PROPOSED_CHARGES, resources.AVAILABILITY];
 
 export function useExtrasQuery() {
   const propertyId = usePropertyId();

@@ -76,7 +76,7 @@ export function buildPropertyUpdate(propertyId) {
       resources.EXTRAS,
       resources.PROPERTIES,
       resources.PROPERTY_DETAIL,
-      resources.SURCHARGES,
+      resources.AVAILABILITY,
       resources.UNITS,
       ...resources.RESERVATION_VIEWS,
     ],

@@ -21,7 +21,7 @@ import { deleteTaxRate, saveTaxRate, updateTaxRate } from '../services/touristTa
 import { usePropertyId } from '../stores/currentPropertyContext';
 
 // The settings decide the tourist tax and the registration status of every guest.
-const SETTINGS_VIEWS = [resources.PROPERTIES, resources.SURCHARGES, ...GUEST_VIEWS];
+const SETTINGS_VIEWS = [resources.PROPERTIES, resources.AVAILABILITY, ...GUEST_VIEWS];
 
 function buildSettingsQueryKey(propertyId) {
   return buildPropertyKey(propertyId, resources.REGISTRATION_SETTINGS);

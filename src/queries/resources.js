@@ -61,7 +61,6 @@ export const SETTLEMENT_PREVIEW = 'settlementPreview';
 export const SETTLEMENTS = 'settlements';
 export const STATISTICS = 'statistics';
 export const STAY_DISCOUNTS = 'stayDiscounts';
-export const SURCHARGES = 'surcharges';
 export const TAKINGS = 'takings';
 export const TAX_CORRECTION = 'taxCorrection';
 export const TEAM = 'team';

@@ -6,11 +6,6 @@ export async function fetchProposedCharges(reservationId) {
   return items;
 }
 
-/** @returns {Promise<import('./schema').ProposedSurcharges>} */
-export function fetchSurcharges(params) {
-  return sendRequest({ url: '/availability/surcharges', params });
-}
-
 /** @returns {Promise<import('./schema').ReservationDetail>} */
 export function fetchCheckOutPreview(reservationId, params) {
   return sendRequest({ url: `/reservations/${reservationId}/check-out-preview`, params });

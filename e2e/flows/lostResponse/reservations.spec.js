@@ -124,6 +124,7 @@ test('the Move form retries its move instead of proposing the unit just left', a
   await openDetail(page, hotel, reservation);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
+  await getButton(page, /^Keep €/).click();
   await clickAndDropResponse(
     getButton(page, 'Move to Unit B'),
     `/reservations/${reservation.id}/move`,

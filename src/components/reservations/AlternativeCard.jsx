@@ -45,7 +45,7 @@ export function AlternativeCard({ alternative, currency, isSelected, onPress }) 
   const { title, detail } = describeAlternative(t, alternative);
   const price = currency && (
     <Text variant="title" isTabular>
-      {formatMoney(alternative.totalPrice, currency)}
+      {formatMoney(alternative.billAmount, currency)}
     </Text>
   );
   return (

@@ -1,42 +1,83 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, radii, spacing } from '../../theme';
-import { countDaysBetween } from '../../utils/dates';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { createStyles, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
+import { formatDate } from '../../utils/dateFormats';
+import { countDaysBetween, shiftDate } from '../../utils/dates';
+import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
-/** Draws the units of a reassignment before and after its moves. */
-export function MoveDiagram({ alternative }) {
+const MAX_SIDE_BY_SIDE_NIGHT_COUNT = 6;
+const MAX_DAY_LABEL_COUNT = 9;
+const MIN_LABELLED_BAR_SHARE = 0.15;
+const TRACK_HEIGHT = 26;
+const TEXT_COLORS = { new: 'onPrimary', moved: 'blue', neighbor: 'textSecondary' };
+
+/** Returns the nights of `stays`, and one more at each end at which one of `neighbors` continues. */
+function findRange(stays, neighbors) {
+  const dates = stays.flatMap(({ arrival, departure }) => [arrival, departure]).sort();
+  const isHeld = (night) =>
+    neighbors.some((stay) => stay.arrival <= night && night < stay.departure);
+  const nightBefore = shiftDate(dates[0], -1);
+  const start = isHeld(nightBefore) ? nightBefore : dates[0];
+  const end = shiftDate(dates.at(-1), isHeld(dates.at(-1)) ? 1 : 0);
+  return { start, nightCount: countDaysBetween(start, end) };
+}
+
+/** Draws the units of a reassignment, with their other stays, before and after its moves. */
+export function MoveDiagram({ alternative: { moves, parts, neighbors } }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { moves, parts } = alternative;
-  const staysBefore = moves.map((move) => ({
+  const isCompact = useIsCompactLayout();
+  const newStay = { ...parts[0], kind: 'new' };
+  const movedStays = moves.map((move) => ({ ...move, kind: 'moved' }));
+  const originalStays = movedStays.map((move) => ({
     ...move,
     unitId: move.previousUnitId,
     unitName: move.previousUnitName,
   }));
-  const staysAfter = [parts[0], ...moves];
-  const stays = [...staysAfter, ...staysBefore];
-  const units = [...new Map(stays.map(({ unitId, unitName }) => [unitId, unitName]))];
-  const dates = stays.flatMap(({ arrival, departure }) => [arrival, departure]).sort();
-  const range = { start: dates[0], nightCount: countDaysBetween(dates[0], dates.at(-1)) };
+  const otherStays = neighbors.map((stay) => ({ ...stay, kind: 'neighbor' }));
+  const changedStays = [newStay, ...movedStays, ...originalStays];
+  const unitNamesById = new Map(changedStays.map(({ unitId, unitName }) => [unitId, unitName]));
+  const range = findRange(changedStays, neighbors);
+
+  const names = <UnitNames names={[...unitNamesById.values()]} />;
+  const renderPanel = (name, stays) => (
+    <Panel
+      title={t(`reservationForm.alternatives.${name}`)}
+      unitIds={[...unitNamesById.keys()]}
+      stays={[...otherStays, ...stays]}
+      range={range}
+    />
+  );
+  const before = renderPanel('before', originalStays);
+  const after = renderPanel('after', [newStay, ...movedStays]);
 
   return (
     <Column aria-hidden gap="sm" style={styles.diagram}>
-      {Object.entries({ before: staysBefore, after: staysAfter }).map(([name, shownStays]) => (
-        <Column key={name} gap="xs">
-          <Text variant="captionStrong">{t(`reservationForm.alternatives.${name}`)}</Text>
-          {units.map(([unitId, unitName]) => (
-            <UnitRow
-              key={unitId}
-              unitName={unitName}
-              stays={shownStays.filter((stay) => stay.unitId === unitId)}
-              range={range}
-            />
-          ))}
-        </Column>
-      ))}
+      {isCompact || range.nightCount > MAX_SIDE_BY_SIDE_NIGHT_COUNT ? (
+        <>
+          <Row style={styles.panels}>
+            {names}
+            {before}
+          </Row>
+          <Row style={styles.panels}>
+            {names}
+            {after}
+          </Row>
+        </>
+      ) : (
+        <Row gap="xs" style={styles.panels}>
+          {names}
+          {before}
+          <View style={styles.arrow}>
+            <Icon name="arrow-right" size={14} color="textMuted" />
+          </View>
+          {after}
+        </Row>
+      )}
       <Text variant="caption" color="textSecondary">
         {t('reservationForm.alternatives.keepsDates')}
       </Text>
@@ -44,60 +85,99 @@ export function MoveDiagram({ alternative }) {
   );
 }
 
-function UnitRow({ unitName, stays, range }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const getShare = (start, end) => `${(countDaysBetween(start, end) / range.nightCount) * 100}%`;
+function Label(props) {
   return (
-    <Row gap="sm">
-      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.unitName}>
-        {unitName}
-      </Text>
-      <View style={styles.track}>
-        {stays.map(({ reservationId, mainGuestName, arrival, departure }) => (
-          <View
-            key={arrival}
-            style={[
-              styles.bar,
-              reservationId ? styles.movedBar : styles.newBar,
-              { left: getShare(range.start, arrival), width: getShare(arrival, departure) },
-            ]}
-          >
-            <Text
-              variant="captionStrong"
-              color={reservationId ? 'blue' : 'green'}
-              numberOfLines={1}
-            >
-              {mainGuestName ?? t('reservationForm.alternatives.newStay')}
-            </Text>
-          </View>
+    <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} {...props} />
+  );
+}
+
+function UnitNames({ names }) {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" style={styles.unitNames}>
+      {names.map((name) => (
+        <View key={name} style={styles.unitName}>
+          <Label color="textSecondary">{name}</Label>
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+function Panel({ title, unitIds, stays, range }) {
+  const styles = useStyles();
+  const labelStep = Math.ceil(range.nightCount / MAX_DAY_LABEL_COUNT);
+  const labelledDates = Array.from(
+    { length: Math.ceil(range.nightCount / labelStep) },
+    (_, index) => shiftDate(range.start, index * labelStep),
+  );
+  const labelStyle = { width: `${(100 * labelStep) / range.nightCount}%` };
+  return (
+    <Column gap="xs" isFlexible>
+      <Text variant="captionStrong">{title}</Text>
+      <View style={styles.axis}>
+        {labelledDates.map((date) => (
+          <Label key={date} color="textSecondary" isCentered={labelStep === 1} style={labelStyle}>
+            {formatDate(date, 'day')}
+          </Label>
         ))}
       </View>
-    </Row>
+      {unitIds.map((unitId) => (
+        <View key={unitId} style={styles.track}>
+          {stays
+            .filter((stay) => stay.unitId === unitId)
+            .map((stay) => (
+              <StayBar key={stay.arrival} stay={stay} range={range} />
+            ))}
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+/** A stay that extends beyond `range` is clipped to it. */
+function StayBar({ stay: { kind, mainGuestName, arrival, departure }, range }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getPosition = (date) =>
+    Math.min(Math.max(countDaysBetween(range.start, date) / range.nightCount, 0), 1);
+  const left = getPosition(arrival);
+  const share = getPosition(departure) - left;
+  if (share === 0) return null;
+  const label = mainGuestName?.split(' ').at(-1) ?? t('reservationForm.alternatives.newStay');
+  return (
+    <View style={[styles.bar, styles[kind], { left: `${100 * left}%`, width: `${100 * share}%` }]}>
+      {share >= MIN_LABELLED_BAR_SHARE && <Label color={TEXT_COLORS[kind]}>{label}</Label>}
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   diagram: {
-    padding: spacing.md,
+    padding: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
-  unitName: { width: '32%' },
-  track: { flex: 1, height: 26, borderRadius: 6, backgroundColor: colors.surface },
+  panels: { alignItems: 'flex-end' },
+  unitNames: { maxWidth: '26%' },
+  unitName: { height: TRACK_HEIGHT, justifyContent: 'center' },
+  arrow: { marginBottom: TRACK_HEIGHT - 5 },
+  axis: { flexDirection: 'row' },
+  track: { height: TRACK_HEIGHT, borderRadius: 6, backgroundColor: colors.surface },
   bar: {
     position: 'absolute',
     height: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 1,
     borderRadius: 6,
     borderWidth: 1,
     overflow: 'hidden',
   },
-  movedBar: {
+  new: { borderColor: colors.primary, backgroundColor: colors.primary },
+  moved: {
     borderColor: colors.tints.blue.foreground,
     backgroundColor: colors.tints.blue.background,
   },
-  newBar: { borderColor: colors.primary, backgroundColor: colors.tints.green.background },
+  neighbor: { borderColor: colors.surface, backgroundColor: colors.tints.grey.background },
 }));

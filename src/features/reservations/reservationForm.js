@@ -12,6 +12,7 @@ import {
 
 // The space under the focused name field that keeps a suggested guest above the keyboard.
 export const SUGGESTION_CLEARANCE = 100;
+const DEFAULT_ADULT_COUNT = 2;
 export const STAY_FIELD_NAMES = ['arrival', 'departure', 'adults', 'children', 'unitId', 'rooms'];
 
 /** The form's `childAges` has null for each unknown age, and keeps those of removed children. */
@@ -36,9 +37,13 @@ export function createReservationSchema(currency) {
     });
 }
 
+export function getDefaultAdultCount(maxGuests) {
+  return Math.min(DEFAULT_ADULT_COUNT, maxGuests);
+}
+
 function getPartyValues(party) {
   return {
-    adults: party.adults ?? 2,
+    adults: party.adults ?? DEFAULT_ADULT_COUNT,
     children: party.children ?? 0,
     childAges: Array.from(
       { length: MAX_GUESTS_PER_UNIT },

@@ -155,6 +155,53 @@ describe('the price', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
+  test('is proposed for a changed party', async () => {
+    await renderForm();
+
+    await pressControl('button', 'Adults: more');
+    await pressControl('button', 'Use €700.00');
+
+    expect(await saveForm()).toMatchObject({ adults: 3, totalPrice: '700.00' });
+  });
+
+  test('is not proposed for a changed party that costs the same', async () => {
+    await renderForm({}, [buildQuote({ totalPrice: '670.00' })]);
+
+    await pressControl('button', 'Adults: more');
+
+    expect(await saveForm()).toMatchObject({ adults: 3, totalPrice: null });
+  });
+
+  test('of a proposal opens its lines', async () => {
+    await renderForm();
+    await selectUnit(/Attic/);
+
+    await pressControl('button', 'Details');
+
+    expect(await screen.findByText('1 night × €480.00')).toBeOnTheScreen();
+  });
+
+  describe('that fails to load for a changed stay', () => {
+    beforeEach(async () => {
+      await renderForm();
+      apiMock.onGet('/availability').reply(429, { code: 'rate_limited' });
+      await pressControl('button', 'Adults: more');
+      await screen.findByText(/didn’t load, so it can’t be saved yet/);
+    });
+
+    test('blocks saving', () => {
+      expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    });
+
+    test('is proposed after a retry', async () => {
+      apiMock.onGet('/availability').reply(200, { items: QUOTES });
+
+      await pressControl('button', 'Load the price');
+
+      expect(await screen.findByRole('button', { name: 'Use €700.00' })).toBeOnTheScreen();
+    });
+  });
+
   test('is kept when the proposal is declined', async () => {
     await renderForm();
 

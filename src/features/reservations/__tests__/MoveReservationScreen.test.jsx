@@ -16,8 +16,9 @@ import {
 import { MoveReservationScreen } from '../screens/MoveReservationScreen';
 
 const MOVE_URL = `${RESERVATION_URL}/move`;
-const LOFT_QUOTE = buildQuote({ unitId: 'unit-2', unitName: 'Loft', totalPrice: '720.00' });
-const ATTIC_QUOTE = buildQuote({ unitId: 'unit-3', unitName: 'Attic' });
+const LOFT_QUOTE = buildQuote({ unitId: 'unit-2', unitName: 'Loft', totalPrice: '670.00' });
+const DEARER_LOFT_QUOTE = buildQuote({ unitId: 'unit-2', unitName: 'Loft', totalPrice: '720.00' });
+const ATTIC_QUOTE = buildQuote({ unitId: 'unit-3', unitName: 'Attic', totalPrice: '670.00' });
 const IN_HOUSE_FIELDS = {
   status: 'checked_in',
   arrival: '2027-06-08',
@@ -78,8 +79,16 @@ test('the preview shows both parts of the stay', async () => {
   expect(screen.getByText('10 – 14 Jun · 4 nights')).toBeOnTheScreen();
 });
 
+test('a move cannot be saved before its price proposal is answered', async () => {
+  await renderMoveForm([DEARER_LOFT_QUOTE]);
+
+  await screen.findByText('New price for the changed stay');
+
+  expect(screen.getByRole('button', { name: 'Move to Loft' })).toBeDisabled();
+});
+
 test('the proposed price is sent once it is accepted', async () => {
-  await renderMoveForm();
+  await renderMoveForm([DEARER_LOFT_QUOTE]);
   await pressControl('radio', /Loft/);
 
   await pressControl('button', 'Use €720.00');
@@ -88,17 +97,18 @@ test('the proposed price is sent once it is accepted', async () => {
   expect(await findPendingBody()).toMatchObject({ totalPrice: '720.00' });
 });
 
-test('a declined price proposal closes', async () => {
-  await renderMoveForm();
+test('the agreed price is kept once the proposal is declined', async () => {
+  await renderMoveForm([DEARER_LOFT_QUOTE]);
   await pressControl('radio', /Loft/);
 
   await pressControl('button', 'Keep €670.00');
+  await pressControl('button', 'Move to Loft');
 
-  expect(screen.queryByRole('button', { name: 'Use €720.00' })).toBeNull();
+  expect(await findPendingBody()).toMatchObject({ totalPrice: null });
 });
 
 test('a price accepted for one unit is not sent for another', async () => {
-  await renderMoveForm();
+  await renderMoveForm([DEARER_LOFT_QUOTE, ATTIC_QUOTE]);
   await pressControl('radio', /Loft/);
   await pressControl('button', 'Use €720.00');
 

@@ -27,7 +27,7 @@ function listQuotes(partySize) {
 async function renderForm(options) {
   apiMock
     .onGet('/availability')
-    .reply(({ params }) => [200, { items: listQuotes(params.partySize) }]);
+    .reply(({ params }) => [200, { items: listQuotes(params.adults + params.children) }]);
   apiMock.onGet('/channels').reply(200, { items: CHANNELS });
   const routes = [
     {
@@ -106,9 +106,7 @@ test('a refusal names the violated restriction', async () => {
 
   await pressControl('button', 'Save');
 
-  expect(
-    await screen.findByText('Arrivals on 10 Jun must stay at least 3 nights.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('The minimum stay from 10 Jun is 3 nights.')).toBeOnTheScreen();
 });
 
 test('staff cannot override a restriction', async () => {
@@ -117,7 +115,7 @@ test('staff cannot override a restriction', async () => {
 
   await pressControl('button', 'Save');
 
-  await screen.findByText(/must stay at least 3 nights/);
+  await screen.findByText(/minimum stay from 10 Jun/);
   expect(screen.queryByRole('button', { name: 'Save anyway' })).toBeNull();
 });
 

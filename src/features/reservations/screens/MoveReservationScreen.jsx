@@ -13,13 +13,14 @@ import {
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useReservationQuery } from '../../../queries/reservations';
 import { ConflictSummary } from '../components/actions/ConflictSummary';
+import { RevisedPriceNotice } from '../components/form/PriceProposal';
 import { UnavailableUnitNotice } from '../components/form/QuoteNotices';
 import { DestinationCard } from '../components/move/DestinationCard';
 import { MovePreviewCard } from '../components/move/MovePreviewCard';
 import { RefusalNotice } from '../components/RefusalNotice';
 import { useMoveForm } from '../hooks/useMoveForm';
 import { useMoveQuotes } from '../hooks/useMoveQuotes';
-import { usePriceAcceptance } from '../hooks/usePriceAcceptance';
+import { usePriceProposal } from '../hooks/usePriceProposal';
 
 export function MoveReservationScreen({ route }) {
   const { t } = useTranslation();
@@ -37,7 +38,13 @@ function MoveForm({ reservation }) {
   const { form, mutation, saveMove, acceptLatestVersion } = useMoveForm(reservation);
   const selection = useMoveQuotes(form.control, mutation, reservation);
   const { selectedQuote, fromDate } = selection;
-  const priceAcceptance = usePriceAcceptance(form, [fromDate, selectedQuote?.unitId].join());
+  const isQuoting = selection.query.isPlaceholderData;
+  const proposal = usePriceProposal(
+    form,
+    reservation,
+    [fromDate, selectedQuote?.unitId].join(),
+    selectedQuote?.isBookable && !isQuoting ? selectedQuote : undefined,
+  );
   const { error, variables } = mutation;
   // The error applies only while the unit and `fromDate` equal those of the last request.
   const isLastAttemptShown =
@@ -51,7 +58,8 @@ function MoveForm({ reservation }) {
   const footer = (
     <>
       <UnavailableUnitNotice form={form} mutation={mutation} selection={selection} />
-      {isLastAttemptShown && (
+      {!isQuoting && <RevisedPriceNotice proposal={proposal} />}
+      {isLastAttemptShown && !proposal.isOpen && (
         <RefusalNotice error={error} onOverride={() => saveMove(selectedQuote.unitId, true)} />
       )}
       <Button
@@ -62,8 +70,8 @@ function MoveForm({ reservation }) {
             : t('reservations.move.chooseUnit')
         }
         requiresConnection
-        disabled={!selectedQuote?.isBookable}
-        isLoading={mutation.isPending || selection.query.isPlaceholderData}
+        disabled={!selectedQuote?.isBookable || proposal.isOpen}
+        isLoading={mutation.isPending || isQuoting}
         onPress={() => saveMove(selectedQuote.unitId, false)}
       />
     </>
@@ -85,7 +93,7 @@ function MoveForm({ reservation }) {
             form={form}
             reservation={reservation}
             selection={selection}
-            priceAcceptance={priceAcceptance}
+            price={proposal.price}
           />
         </FormLayout>
       )}

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -19,6 +19,7 @@ import { cacheReservation } from '../../../queries/reservations';
 import { buildReservationCreation } from '../../../queries/reservationWrites';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
+import { getDateTimeInTimeZone } from '../../../utils/dates';
 import { createTextSchema } from '../../../utils/validation';
 import { Alternatives } from '../components/form/Alternatives';
 import { BookingFields } from '../components/form/BookingFields';
@@ -35,6 +36,7 @@ import { PriceField } from '../components/form/PriceField';
 import { RoomModeButton } from '../components/form/RoomList';
 import { StayFields } from '../components/form/StayFields';
 import { StayQuoteProvider, useStayQuote } from '../components/form/StayQuoteProvider';
+import { useSingleRoomParty } from '../hooks/useSingleRoomParty';
 import {
   createReservationSchema,
   getNewReservationValues,
@@ -64,7 +66,7 @@ export function NewReservationScreen({ route, navigation }) {
     <FormScreen title={groupId ? t('groups.addRoom') : t('reservations.add')}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <StayQuoteProvider control={form.control} mutation={mutation}>
-        <SingleRoomDefault form={form} />
+        <SingleRoomParty form={form} hasGivenParty={Boolean(prefill?.adults)} />
         <FormLayout
           focusClearance={SUGGESTION_CLEARANCE}
           footer={<Footer form={form} mutation={mutation} />}
@@ -84,14 +86,9 @@ export function NewReservationScreen({ route, navigation }) {
   );
 }
 
-/** Starts with one adult if the form opens on a single room, or every unit is one. */
-function SingleRoomDefault({ form: { formState, getFieldState, resetField } }) {
-  const { unitId } = formState.defaultValues;
-  const quotes = useStayQuote().quotes.filter((quote) => !unitId || quote.unitId === unitId);
-  const isSingleRoom = quotes.length > 0 && quotes.every((quote) => quote.maxGuests === 1);
-  useEffect(() => {
-    if (isSingleRoom && !getFieldState('adults').isDirty) resetField('adults', { defaultValue: 1 });
-  }, [isSingleRoom, getFieldState, resetField]);
+/** A component, because the quotes come from StayQuoteProvider. */
+function SingleRoomParty({ form, hasGivenParty }) {
+  useSingleRoomParty(form, useStayQuote().quotes, hasGivenParty);
   return null;
 }
 
@@ -117,7 +114,7 @@ const NewReservationFields = memo(function NewReservationFields({
         </Card>
       )}
       <BookingFields form={form} priceField={!hasRooms && <PriceField form={form} />} />
-      <OptionCard control={form.control} />
+      <OptionCard form={form} />
     </>
   );
 });
@@ -152,12 +149,13 @@ function useNewReservationForm(params = {}) {
   const queryClient = useQueryClient();
   const property = useCurrentProperty();
   const today = useToday();
+  const arrival = params.arrival ?? today;
   useStaleFeedRefresh();
   return useMutationForm({
     schema: createRequestSchema(property),
     defaultValues: {
-      ...getNewReservationValues({ ...params, arrival: params.arrival ?? today }),
-      ...getHoldValues(today),
+      ...getNewReservationValues({ ...params, arrival }),
+      ...getHoldValues(getDateTimeInTimeZone(new Date(), property.timeZone), arrival),
       isOption: false,
       rooms: params.groupId ? [] : null,
       groupName: '',

@@ -15,6 +15,7 @@ import {
 import { playSelectionHaptic } from '../../../../device/haptics';
 import { useAlternativesQuery } from '../../../../queries/availability';
 import { useCurrentProperty } from '../../../../session/currentProperty';
+import { hasSurcharges } from '../../quoteLines';
 
 /** Offers ways to take the stay of the form while no unit is free for it. */
 export function Alternatives({ form, mutation }) {
@@ -29,11 +30,19 @@ export function Alternatives({ form, mutation }) {
   );
 }
 
+/** Leaves out the extras and the tax, which the channel and the children's ages change. */
+function getIdentity({ kind, moves, parts }) {
+  const stays = parts.map(({ unitId, arrival, totalPrice }) => [unitId, arrival, totalPrice]);
+  return JSON.stringify([kind, moves, stays]);
+}
+
 function AlternativeList({ form, mutation, params }) {
   const { t } = useTranslation();
   const { chosenAlternative, chooseAlternative } = useStayQuote();
   const { currency } = useCurrentProperty();
   const alternativesQuery = useAlternativesQuery(params);
+  const isChosen = (alternative) =>
+    Boolean(chosenAlternative) && getIdentity(alternative) === getIdentity(chosenAlternative);
 
   function selectAlternative(alternative) {
     playSelectionHaptic();
@@ -57,7 +66,7 @@ function AlternativeList({ form, mutation, params }) {
   function renderAlternatives(alternatives) {
     const offers = [...alternatives];
     // The choice stays in view when a refetch no longer lists it, because Save still sends it.
-    if (chosenAlternative && !offers.includes(chosenAlternative)) offers.unshift(chosenAlternative);
+    if (chosenAlternative && !offers.some(isChosen)) offers.unshift(chosenAlternative);
     if (offers.length === 0) {
       return params.unitId ? null : (
         <Notice tint="amber" message={t('reservationForm.noFreeUnit')} />
@@ -76,12 +85,17 @@ function AlternativeList({ form, mutation, params }) {
           <AlternativeCard
             key={index}
             alternative={alternative}
-            currency={currency}
-
-            isSelected={alternative === chosenAlternative}
+            // The price of an extension is proposed once its alternative is chosen.
+            currency={params.unitId ? undefined : currency}
+            isSelected={isChosen(alternative)}
             onPress={() => selectAlternative(alternative)}
           />
         ))}
+        {!params.unitId && offers.some(hasSurcharges) && (
+          <Text variant="caption" color="textMuted">
+            {t('reservationForm.wholePrices')}
+          </Text>
+        )}
       </Column>
     );
   }

@@ -11,8 +11,7 @@ import {
   TextField,
 } from '../../../../components';
 import { useChannelsQuery } from '../../../../queries/channels';
-import { formatTimeOfDay } from '../../../../utils/dateFormats';
-import { buildNameOptions } from '../../../../utils/options';
+import { buildNameOptions, buildTimeOptions } from '../../../../utils/options';
 
 export function BookingFields({ form, priceField }) {
   const { t } = useTranslation();
@@ -63,18 +62,15 @@ export function BookingFields({ form, priceField }) {
   );
 }
 
-const HALF_HOURS = Array.from({ length: 48 }, (_, index) => {
-  // The list starts at noon, because most guests arrive in the afternoon.
-  const hour = (12 + Math.floor(index / 2)) % 24;
-  return `${String(hour).padStart(2, '0')}:${index % 2 ? '30' : '00'}:00`;
-});
+// Most guests arrive in the afternoon.
+const FIRST_LISTED_HOUR = 12;
 
 function ArrivalTimeField({ control }) {
   const { t } = useTranslation();
   const options = useMemo(
     () => [
       { value: null, label: t('reservationForm.notKnown') },
-      ...HALF_HOURS.map((value) => ({ value, label: formatTimeOfDay(value) })),
+      ...buildTimeOptions(FIRST_LISTED_HOUR),
     ],
     [t],
   );

@@ -1,45 +1,47 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { PriceProposal } from './PriceProposal';
-import { RevertedPriceNotice, UnavailableUnitNotice } from './QuoteNotices';
+import { RevisedPriceNotice } from './PriceProposal';
+import { QuoteErrorNotice, UnavailableUnitNotice } from './QuoteNotices';
 import { SaveBar } from './SaveBar';
 import { useStayQuote } from './StayQuoteProvider';
-import { parseAmountText } from '../../../../utils/amounts';
 import { PostponementWarning } from '../../../registration/components/CancellationWarning';
-import { usePriceAcceptance } from '../../hooks/usePriceAcceptance';
+import { usePriceProposal } from '../../hooks/usePriceProposal';
+import { replacePrice } from '../../quoteLines';
 import { RefusalNotice } from '../RefusalNotice';
+
+const STAY_NAMES = ['arrival', 'departure', 'unitId', 'adults', 'children'];
 
 /** `onSave` takes further request fields. `refusal` is the error of the last save. */
 export function EditReservationFooter({ form, mutation, reservation, refusal, onSave }) {
   const { control } = form;
   const selection = useStayQuote();
-  const { query, selectedQuote } = selection;
-  const [arrival, departure, unitId, typedPrice] = useWatch({
-    control,
-    name: ['arrival', 'departure', 'unitId', 'totalPrice'],
-  });
-  const totalPrice =
-    typedPrice === null
-      ? reservation.totalPrice
-      : parseAmountText(typedPrice, reservation.currency);
-  const hasStayChanged =
+  const { query, selectedQuote, isTooLong } = selection;
+  const stayValues = useWatch({ control, name: STAY_NAMES });
+  const [arrival, departure, unitId, adults, children] = stayValues;
+  const hasNewNights =
     arrival !== reservation.arrival ||
     departure !== reservation.departure ||
     unitId !== reservation.unitId;
-  // Saving waits for the quote, so that the user sees the new price first.
-  const isQuoting = hasStayChanged && (query.isLoading || query.isPlaceholderData);
-  const stayKey = [arrival, departure, unitId].join();
-  const [declinedStayKey, setDeclinedStayKey] = useState(null);
-  const hasProposal =
-    hasStayChanged &&
-    stayKey !== declinedStayKey &&
-    !isQuoting &&
-    selectedQuote?.isBookable &&
-    totalPrice !== null &&
-    Number(selectedQuote.totalPrice) !== Number(totalPrice);
+  const hasNewParty = adults !== reservation.adults || children !== reservation.children;
 
-  const { acceptPrice, isReverted } = usePriceAcceptance(form, stayKey);
+  // Saving waits for the quote, so that the user sees the new price first.
+  const needsQuote = (hasNewNights || hasNewParty) && !isTooLong;
+  const isQuoteMissing = needsQuote && (!query.data || query.isPlaceholderData);
+  const hasQuoteFailed = isQuoteMissing && query.errorUpdateCount > 0;
+
+  function findProposedQuote() {
+    if (!needsQuote || isQuoteMissing || !selectedQuote || selectedQuote.isHeld) return undefined;
+    // A party that its own unit has become too small for can still shorten its stay.
+    const isSameUnitAndParty = unitId === reservation.unitId && !hasNewParty;
+    if (!selectedQuote.isBookable && !isSameUnitAndParty) return undefined;
+    const isPriceAffected =
+      hasNewNights || Number(selectedQuote.totalPrice) !== Number(reservation.totalPrice);
+    return isPriceAffected ? selectedQuote : undefined;
+  }
+
+  const proposal = usePriceProposal(form, reservation, stayValues.join(), findProposedQuote());
+  const { price } = proposal;
+  const hasLines = selectedQuote && price !== null && !reservation.isCancelled;
 
   const saveChanges = (overrideRestrictions) =>
     onSave({ ...selection.alternativeFields, overrideRestrictions });
@@ -47,25 +49,16 @@ export function EditReservationFooter({ form, mutation, reservation, refusal, on
   return (
     <>
       <UnavailableUnitNotice form={form} mutation={mutation} selection={selection} />
-      {isReverted && !isQuoting && !hasProposal && totalPrice !== null && (
-        <RevertedPriceNotice price={totalPrice} currency={reservation.currency} />
-      )}
-      {hasProposal && (
-        <PriceProposal
-          currentPrice={totalPrice}
-          proposedPrice={selectedQuote.totalPrice}
-          currency={reservation.currency}
-          onAccept={() => acceptPrice(selectedQuote.totalPrice)}
-          onDecline={() => setDeclinedStayKey(stayKey)}
-        />
-      )}
+      {hasQuoteFailed && <QuoteErrorNotice query={query} />}
+      {!isQuoteMissing && <RevisedPriceNotice proposal={proposal} />}
       <PostponementWarning reservation={reservation} arrival={arrival} />
-      <RefusalNotice error={refusal} onOverride={() => saveChanges(true)} />
+      {!proposal.isOpen && <RefusalNotice error={refusal} onOverride={() => saveChanges(true)} />}
       <SaveBar
         control={control}
-        totalPrice={totalPrice}
-        disabled={hasProposal}
-        isLoading={mutation.isPending || isQuoting}
+        quotes={hasLines ? [replacePrice(selectedQuote, price)] : []}
+        fallbackPrice={price}
+        disabled={proposal.isOpen || hasQuoteFailed}
+        isLoading={mutation.isPending || (isQuoteMissing && !hasQuoteFailed)}
         onPress={() => saveChanges(false)}
       />
     </>

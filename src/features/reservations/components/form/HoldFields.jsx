@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -16,12 +17,10 @@ import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useToday } from '../../../../session/useToday';
 import { formatAmountText } from '../../../../utils/amounts';
 import { formatTimeOfDay } from '../../../../utils/dateFormats';
-import { getDateInTimeZone, getInstantInTimeZone, shiftDate } from '../../../../utils/dates';
+import { getDateTimeInTimeZone, getInstantInTimeZone, shiftDate } from '../../../../utils/dates';
 import { createAmountSchema } from '../../../../utils/validation';
+import { HOLD_TIMES, proposeHold } from '../../holdProposal';
 import { closeOnVersionConflict } from '../../versionConflicts';
-
-const HOLD_TIMES = ['10:00', '14:00', '18:00', '23:59'];
-const DEFAULT_HOLD_DAY_COUNT = 2;
 
 /** Accepts typed text, and outputs a decimal string, or null if the text is empty. */
 export function createDepositSchema(currency) {
@@ -29,10 +28,9 @@ export function createDepositSchema(currency) {
 }
 
 /** The field `holdUntil` is a date, so that it shows the server's error for that timestamp. */
-export function getHoldValues(startDate, requestedDeposit) {
+export function getHoldValues(start, lastDate, requestedDeposit) {
   return {
-    holdUntil: shiftDate(startDate, DEFAULT_HOLD_DAY_COUNT),
-    holdTime: '18:00',
+    ...proposeHold(start, lastDate),
     requestedDeposit: formatAmountText(requestedDeposit ?? ''),
   };
 }
@@ -45,18 +43,31 @@ export function buildHoldRequest({ holdUntil, holdTime, requestedDeposit }, time
 }
 
 /** The switch `isOption` of a new reservation, with the fields of its hold. */
-export function OptionCard({ control }) {
+export function OptionCard({ form }) {
   const { t } = useTranslation();
   return (
     <SwitchCard
-      control={control}
+      control={form.control}
       name="isOption"
       label={t('reservations.option.toggle')}
       hint={t('reservations.option.toggleHint')}
     >
-      <HoldFields control={control} />
+      <NewHoldFields form={form} />
     </SwitchCard>
   );
+}
+
+/** Until the user changes them, the date and the time follow the stay, and end by its arrival day. */
+function NewHoldFields({ form: { control, getFieldState, resetField } }) {
+  const { timeZone } = useCurrentProperty();
+  const [arrival, departure] = useWatch({ control, name: ['arrival', 'departure'] });
+  useEffect(() => {
+    const proposal = proposeHold(getDateTimeInTimeZone(new Date(), timeZone), arrival);
+    for (const [name, defaultValue] of Object.entries(proposal)) {
+      if (!getFieldState(name).isDirty) resetField(name, { defaultValue });
+    }
+  }, [arrival, timeZone, getFieldState, resetField]);
+  return <HoldFields control={control} departure={departure} />;
 }
 
 /** The content of ActionSheet that extends an option. */
@@ -64,14 +75,14 @@ export function ExtendHoldForm({ reservation, onClose }) {
   const { t } = useTranslation();
   const { currency, timeZone } = useCurrentProperty();
   // A refetched `version` would let the default values overwrite a colleague's change.
-  const [{ id, version, holdUntil, requestedDeposit }] = useState(reservation);
-  const today = useToday();
+  const [{ id, version, holdUntil, requestedDeposit, departure }] = useState(reservation);
   const { form, mutation, submitForm } = useMutationForm({
     schema: z
       .looseObject({ requestedDeposit: createDepositSchema(currency) })
       .transform((values) => ({ version, ...buildHoldRequest(values, timeZone) })),
     defaultValues: getHoldValues(
-      holdUntil ? getDateInTimeZone(holdUntil, timeZone) : today,
+      getDateTimeInTimeZone(holdUntil ?? new Date(), timeZone),
+      shiftDate(departure, -1),
       requestedDeposit,
     ),
     ...buildHoldExtension(id),
@@ -83,13 +94,13 @@ export function ExtendHoldForm({ reservation, onClose }) {
   });
   return (
     <>
-      <HoldFields control={form.control} />
+      <HoldFields control={form.control} departure={departure} />
       <SubmitFooter label={t('common.save')} mutation={mutation} onPress={submitForm} />
     </>
   );
 }
 
-function HoldFields({ control }) {
+function HoldFields({ control, departure }) {
   const { t } = useTranslation();
   const today = useToday();
   const { currency } = useCurrentProperty();
@@ -101,6 +112,7 @@ function HoldFields({ control }) {
         label={t('reservations.option.date')}
         today={today}
         minDate={today}
+        maxDate={shiftDate(departure, -1)}
       />
       <ChipField
         control={control}

@@ -1,28 +1,25 @@
-import { useWatch } from 'react-hook-form';
-
 import { playErrorHaptic } from '../../../../device/haptics';
-import { sumAmounts } from '../../../../utils/amounts';
 import { useRefusalReset } from '../../hooks/useRefusalReset';
 import { RefusalNotice } from '../RefusalNotice';
+import { QuoteErrorNotice } from './QuoteNotices';
 import { SaveBar } from './SaveBar';
 import { useStayQuote } from './StayQuoteProvider';
 
 /** Saves one reservation for each of the form's `rooms`, at the prices that it displays. */
 export function NewGroupFooter({ form, mutation }) {
-  const { query, listShownQuotes } = useStayQuote();
-  const rooms = useWatch({ control: form.control, name: 'rooms' }) ?? [];
-  const pricedRooms = listShownQuotes().flatMap(({ unitId, totalPrice }) =>
-    rooms.filter((room) => room.unitId === unitId).map((room) => ({ ...room, totalPrice })),
-  );
+  const { query, roomQuotes } = useStayQuote();
+  const { offers, failedQuery } = roomQuotes;
+  const chosenOffers = offers.filter((offer) => offer.isChosen);
+  const isPriced = chosenOffers.every((offer) => offer.quote);
   useRefusalReset(form, mutation);
 
   function saveGroup(overrideRestrictions) {
     function sendValues({ groupName, requestedDeposit, ...values }) {
-      const unassignedAges = [...values.childAges];
-      const reservations = pricedRooms.map((room, index) => ({
+      const reservations = chosenOffers.map(({ party, quote }, index) => ({
         ...values,
-        ...room,
-        childAges: unassignedAges.splice(0, room.children),
+        ...party,
+        unitId: quote.unitId,
+        totalPrice: quote.totalPrice,
         requestedDeposit: index === 0 ? requestedDeposit : null,
         overrideRestrictions,
       }));
@@ -33,14 +30,13 @@ export function NewGroupFooter({ form, mutation }) {
 
   return (
     <>
+      {failedQuery && <QuoteErrorNotice query={failedQuery} />}
       <RefusalNotice error={mutation.error} onOverride={() => saveGroup(true)} />
       <SaveBar
         control={form.control}
-        totalPrice={
-          pricedRooms.length > 0 && sumAmounts(pricedRooms.map((room) => room.totalPrice))
-        }
-        disabled={pricedRooms.length === 0}
-        isLoading={mutation.isPending || query.isPlaceholderData}
+        quotes={isPriced ? chosenOffers.map((offer) => offer.quote) : []}
+        disabled={chosenOffers.length === 0 || (!isPriced && Boolean(failedQuery))}
+        isLoading={mutation.isPending || query.isPlaceholderData || (!isPriced && !failedQuery)}
         onPress={() => saveGroup(false)}
       />
     </>

@@ -9,6 +9,7 @@ import { playErrorHaptic } from '../../../../device/haptics';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
 import { useRefusalReset } from '../../hooks/useRefusalReset';
+import { replacePrice } from '../../quoteLines';
 import { RefusalNotice } from '../RefusalNotice';
 
 /** Saves the form with the unit and the price that it displays. */
@@ -36,7 +37,6 @@ export function NewReservationFooter({ form, mutation }) {
       mutation.mutate({
         ...values,
         ...selection.alternativeFields,
-
         unitId: shownQuote.unitId,
         totalPrice,
         overrideRestrictions,
@@ -51,8 +51,7 @@ export function NewReservationFooter({ form, mutation }) {
         <PriceProposal
           title={t('reservationForm.proposal.ratesChanged')}
           currentPrice={totalPrice}
-          proposedPrice={selectedQuote.totalPrice}
-          currency={currency}
+          quote={selectedQuote}
           onAccept={selection.acceptLatestQuote}
           onDecline={keepShownPrice}
         />
@@ -60,7 +59,7 @@ export function NewReservationFooter({ form, mutation }) {
       <RefusalNotice error={mutation.error} onOverride={() => saveReservation(true)} />
       <SaveBar
         control={form.control}
-        totalPrice={totalPrice}
+        quotes={shownQuote && totalPrice ? [replacePrice(shownQuote, totalPrice)] : []}
         disabled={!shownQuote}
         isLoading={mutation.isPending || selection.query.isPlaceholderData}
         onPress={() => saveReservation(false)}

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStayQuote } from './StayQuoteProvider';
-import { AmountField, TextButton } from '../../../../components';
+import { AmountField, Text, TextButton } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
-import { formatAmountText, parseAmountText } from '../../../../utils/amounts';
+import { formatAmountText, parseAmountText, sumAmounts } from '../../../../utils/amounts';
 import { formatMoney } from '../../../../utils/numberFormats';
-import { SurchargeHint } from '../../../billing/components/SurchargeHint';
-import { useSurchargedStay } from '../../hooks/useSurchargedStay';
+import { describeQuoteLine, hasSurcharges, isSurcharge } from '../../quoteLines';
 
 /** Shows the quoted price while `totalPrice` is null, and offers it once the user has typed one. */
 export function PriceField({ form }) {
@@ -37,7 +36,9 @@ export function PriceField({ form }) {
         currency={currency}
         fallbackText={shownQuote && formatAmountText(shownQuote.totalPrice)}
       />
-      {shownQuote && <Surcharges control={form.control} unitId={shownQuote.unitId} />}
+      {shownQuote && hasSurcharges(shownQuote) && (
+        <SurchargeHint quote={shownQuote} currency={currency} />
+      )}
       {differsFromRates && (
         <TextButton
           icon="restore"
@@ -50,8 +51,19 @@ export function PriceField({ form }) {
   );
 }
 
-function Surcharges({ control, unitId }) {
-  return <SurchargeHint stay={useSurchargedStay(control, unitId)} />;
+/** Names what the stay is charged on top of the price in the field. */
+function SurchargeHint({ quote, currency }) {
+  const { t } = useTranslation();
+  const lines = quote.lines.filter(isSurcharge);
+  const titles = lines.map((line) => describeQuoteLine(line, currency).title);
+  return (
+    <Text aria-live="polite" variant="secondary" color="textSecondary">
+      {t('bill.surcharges', {
+        amount: formatMoney(sumAmounts(lines.map((line) => line.amount)), currency),
+        items: [...new Set(titles)].join(', '),
+      })}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({ resetButton: { alignSelf: 'flex-start' } });

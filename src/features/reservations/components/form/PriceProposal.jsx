@@ -1,22 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { QuoteSheet } from './QuoteSheet';
 import { Notice, Row, TextButton } from '../../../../components';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { spacing } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
 
-/** Offers the rates' price instead of the current one. */
-export function PriceProposal({
-  title,
-  currentPrice,
-  proposedPrice,
-  currency,
-  onAccept,
-  onDecline,
-}) {
+/** Offers the accommodation price of `quote` instead of `currentPrice`. */
+export function PriceProposal({ title, currentPrice, quote, onAccept, onDecline }) {
   const { t } = useTranslation();
-
-  const price = formatMoney(proposedPrice, currency);
+  const { currency } = useCurrentProperty();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const price = formatMoney(quote.totalPrice, currency);
   const keptPrice = formatMoney(currentPrice, currency);
   return (
     <Notice
@@ -25,7 +22,7 @@ export function PriceProposal({
       title={title ?? t('reservationForm.proposal.title')}
       message={t('reservationForm.proposal.message', { price, keptPrice })}
     >
-      <Row gap="xl" isWrapping style={styles.buttons}>
+      <Row gap="lg" isWrapping style={styles.buttons}>
         <TextButton
           label={t('reservationForm.proposal.accept', { price })}
           color="blue"
@@ -36,9 +33,35 @@ export function PriceProposal({
           color="blue"
           onPress={onDecline}
         />
+        <TextButton
+          label={t('reservationForm.proposal.details')}
+          color="blue"
+          onPress={() => setIsSheetOpen(true)}
+        />
       </Row>
+      <QuoteSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} quotes={[quote]} />
     </Notice>
   );
+}
+
+/** Shows the open `proposal`, a result of `usePriceProposal`, or that an accepted price is gone. */
+export function RevisedPriceNotice({ proposal }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  const { isOpen, isReverted, price, quote, acceptPrice, declinePrice } = proposal;
+  if (isOpen) {
+    return (
+      <PriceProposal
+        currentPrice={price}
+        quote={quote}
+        onAccept={acceptPrice}
+        onDecline={declinePrice}
+      />
+    );
+  }
+  if (!isReverted || price === null) return null;
+  const message = t('reservationForm.priceReverted', { price: formatMoney(price, currency) });
+  return <Notice tint="blue" icon="restore" message={message} />;
 }
 
 const styles = StyleSheet.create({ buttons: { marginBottom: -spacing.sm } });

@@ -37,7 +37,7 @@ export function UnavailableUnitNotice({ form, mutation, selection, showsPrice = 
           icon="swap-horizontal"
           label={t(`reservationForm.unavailableUnit.${showsPrice ? 'useAtPrice' : 'use'}`, {
             unitName: offeredQuote.unitName,
-            price: formatMoney(offeredQuote.totalPrice, currency),
+            price: formatMoney(offeredQuote.billAmount, currency),
           })}
           color="amber"
           onPress={chooseOfferedUnit}
@@ -56,8 +56,18 @@ export function ReplacedUnitNotice({ selection: { replacedQuote, shownQuote } })
   );
 }
 
-export function RevertedPriceNotice({ price, currency }) {
+/** Says why a stay whose `query` has failed cannot be saved yet. */
+export function QuoteErrorNotice({ query }) {
   const { t } = useTranslation();
-  const message = t('reservationForm.priceReverted', { price: formatMoney(price, currency) });
-  return <Notice tint="blue" icon="restore" message={message} />;
+  return (
+    <Notice tint="amber" role="alert" message={t('reservationForm.quote.loadError')}>
+      <NoticeButton
+        icon="refresh"
+        label={t('reservationForm.quote.reload')}
+        color="amber"
+        disabled={query.isFetching}
+        onPress={() => query.refetch()}
+      />
+    </Notice>
+  );
 }

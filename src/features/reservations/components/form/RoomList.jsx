@@ -15,63 +15,72 @@ import {
   TextButton,
 } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
-
-const DEFAULT_ADULT_COUNT = 2;
+import { hasSurcharges } from '../../quoteLines';
 
 /** Edits `rooms`, the `{ unitId, adults, children }` of each stay of a group. */
 export function RoomList({ control }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'rooms' });
-  const { query, listShownQuotes, isTooLong } = useStayQuote();
-  const rooms = field.value ?? [];
-  const findRoom = (quote) => rooms.find(({ unitId }) => unitId === quote.unitId);
-  const listedQuotes = listShownQuotes().filter((quote) => quote.isFree || findRoom(quote));
+  const { query, roomQuotes, isTooLong } = useStayQuote();
+  const { offers } = roomQuotes;
   if (isTooLong) return <Notice tint="amber" message={t('fieldErrors.invalid_night_count')} />;
 
-  function setRoom({ unitId }, party) {
-    const otherRooms = rooms.filter((room) => room.unitId !== unitId);
-    field.onChange(party ? [...otherRooms, { ...party, unitId }] : otherRooms);
+  function setRoom(unitId, party) {
+    const otherRooms = field.value.filter((room) => room.unitId !== unitId);
+    const room = party && { unitId, adults: party.adults, children: party.children };
+    field.onChange(room ? [...otherRooms, room] : otherRooms);
+  }
+
+  function renderOffers() {
+    if (offers.length === 0)
+      return <Notice tint="amber" message={t('reservationForm.noFreeUnit')} />;
+    const includesSurcharges = offers.some(({ quote }) => quote && hasSurcharges(quote));
+    return (
+      <Field hint={includesSurcharges && t('reservationForm.wholePrices')}>
+        <View>
+          {offers.map((offer) => (
+            <RoomRow
+              key={offer.availability.unitId}
+              offer={offer}
+              onChange={(party) => setRoom(offer.availability.unitId, party)}
+            />
+          ))}
+        </View>
+      </Field>
+    );
   }
 
   return (
     <QueryContent query={query} skeleton={<SkeletonBlock height={160} />}>
-      {() =>
-        listedQuotes.length === 0 ? (
-          <Notice tint="amber" message={t('reservationForm.noFreeUnit')} />
-        ) : (
-          <View>
-            {listedQuotes.map((quote) => (
-              <RoomRow
-                key={quote.unitId}
-                quote={quote}
-                room={findRoom(quote)}
-                onChange={(party) => setRoom(quote, party)}
-              />
-            ))}
-          </View>
-        )
-      }
+      {renderOffers}
     </QueryContent>
   );
 }
 
 /** `onChange` takes the room's party, or null to remove the room. */
-function RoomRow({ quote, room, onChange }) {
+function RoomRow({ offer: { availability, party, isChosen, quote }, onChange }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
-  const defaultParty = { adults: Math.min(DEFAULT_ADULT_COUNT, quote.maxGuests), children: 0 };
+  const { unitName, maxGuests } = availability;
+  const description = quote
+    ? describeQuote(
+        t,
+        { ...availability, billAmount: quote.billAmount, isBookable: true },
+        currency,
+      )
+    : '…';
 
   function renderStepper(name, min) {
     const label = t(`reservationForm.${name}`);
-    const freeBedCount = quote.maxGuests - room.adults - room.children;
+    const freeBedCount = maxGuests - party.adults - party.children;
     return (
       <Field label={label}>
         <Stepper
-          label={`${label}, ${quote.unitName}`}
-          value={room[name]}
+          label={`${label}, ${unitName}`}
+          value={party[name]}
           min={min}
-          max={room[name] + freeBedCount}
-          onChange={(count) => onChange({ ...room, [name]: count })}
+          max={party[name] + freeBedCount}
+          onChange={(count) => onChange({ ...party, [name]: count })}
         />
       </Field>
     );
@@ -80,13 +89,13 @@ function RoomRow({ quote, room, onChange }) {
   return (
     <>
       <CheckRow
-        isChecked={Boolean(room)}
-        title={quote.unitName}
-        subtitle={t('doubleBookings.capacity', { count: quote.maxGuests })}
-        value={describeQuote(t, { ...quote, isBookable: true }, currency)}
-        onPress={() => onChange(room ? null : defaultParty)}
+        isChecked={isChosen}
+        title={unitName}
+        subtitle={t('doubleBookings.capacity', { count: maxGuests })}
+        value={description}
+        onPress={() => onChange(isChosen ? null : party)}
       />
-      {room && (
+      {isChosen && (
         <FieldRow>
           {renderStepper('adults', 1)}
           {renderStepper('children', 0)}

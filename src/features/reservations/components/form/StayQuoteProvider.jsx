@@ -5,47 +5,97 @@ import { useWatch } from 'react-hook-form';
 import { MAX_NIGHT_COUNT } from '../../../../config/limits';
 import { useAvailabilityQuery } from '../../../../queries/availability';
 import { countDaysBetween } from '../../../../utils/dates';
-import { useAlternativeSelection } from '../../hooks/useAlternativeSelection';
 import { useQuoteSelection } from '../../hooks/useQuoteSelection';
-import { findLastKeptSegment, proposeQuote } from '../../reservationForm';
+import { useRoomQuotes } from '../../hooks/useRoomQuotes';
+import {
+  findLastKeptSegment,
+  isAvailable,
+  listKnownAges,
+  proposeQuote,
+} from '../../reservationForm';
 
 const StayQuoteContext = createContext(null);
+const WATCHED_NAMES = [
+  'arrival',
+  'departure',
+  'adults',
+  'children',
+  'childAges',
+  'channelId',
+  'unitId',
+  'rooms',
+];
+
+/** A new stay needs an alternative if no unit is free, and an extension if its own unit is held. */
+function findAlternativeParams(quotes, stay, unitId, reservation) {
+  if (!reservation) return quotes.some(isAvailable) ? null : stay;
+  const isExtension =
+    stay.arrival === reservation.arrival && stay.departure > reservation.departure;
+  const isOwnUnitHeld =
+    unitId === reservation.unitId &&
+    quotes.some((quote) => quote.unitId === unitId && quote.isHeld);
+  return isExtension && isOwnUnitHeld ? { ...stay, arrival: reservation.departure, unitId } : null;
+}
+
+/** Returns the fields that a request needs besides those of the form to apply `alternative`. */
+function buildAlternativeFields({ moves, parts: [, laterPart] }) {
+  return {
+    moves: moves.map(({ reservationId, version, unitId }) => ({ reservationId, version, unitId })),
+    laterUnit: laterPart && { unitId: laterPart.unitId, fromDate: laterPart.arrival },
+  };
+}
 
 /** Quotes each unit for the form's dates and party. `reservation` is set in an edit. */
 export function StayQuoteProvider({ control, mutation, reservation, children }) {
-  const [arrival, departure, adultCount, childCount, unitId] = useWatch({
+  const [arrival, departure, adultCount, childCount, ages, channelId, unitId, rooms] = useWatch({
     control,
-    name: ['arrival', 'departure', 'adults', 'children', 'unitId'],
+    name: WATCHED_NAMES,
   });
+  const childAges = listKnownAges({ childAges: ages, children: childCount });
+  const stay = {
+    arrival,
+    departure,
+    adults: adultCount,
+    children: childCount,
+    childAges,
+    channelId,
+  };
+  const params = reservation
+    ? { ...stay, reservationId: reservation.id, keepEarlierUnits: true }
+    : stay;
 
   const isTooLong = countDaysBetween(arrival, departure) > MAX_NIGHT_COUNT;
-  const partySize = adultCount + childCount;
   // A stay that is shortened to before a move ends in an earlier unit. The server reads the unchanged
   // `reservation.unitId` as that unit, so it is no choice of its own.
   const keptUnitId = reservation && findLastKeptSegment(reservation, departure)?.unitId;
   const resolveUnitId = (id) => (keptUnitId && id === reservation.unitId ? keptUnitId : id);
-  const availabilityQuery = useAvailabilityQuery(
-    { arrival, departure, partySize, reservationId: reservation?.id, keepEarlierUnits: true },
-    {
-      enabled: !isTooLong,
-      placeholderData: isTooLong ? undefined : keepPreviousData,
-      select: (quotes) => quotes.filter((quote) => resolveUnitId(quote.unitId) === quote.unitId),
-    },
-  );
-  const quoteSelection = useQuoteSelection(availabilityQuery, {
-    requestKey: [arrival, departure, partySize].join(),
+  const availabilityQuery = useAvailabilityQuery(params, {
+    enabled: !isTooLong,
+    placeholderData: isTooLong ? undefined : keepPreviousData,
+    select: (quotes) => quotes.filter((quote) => resolveUnitId(quote.unitId) === quote.unitId),
+  });
+  const selection = useQuoteSelection(availabilityQuery, {
+    requestKey: [arrival, departure, adultCount, childCount].join(),
     chosenUnitId: resolveUnitId(unitId),
     proposeQuote,
+    getAlternativeParams: (quotes) => findAlternativeParams(quotes, stay, unitId, reservation),
     mutation,
   });
+  const { chosenAlternative, quotes } = selection;
+  const value = {
+    ...selection,
+    alternativeFields: chosenAlternative && buildAlternativeFields(chosenAlternative),
+    roomQuotes: useRoomQuotes(rooms, stay, quotes),
+    isTooLong,
+  };
 
-  const stay = { arrival, departure, adults: adultCount, children: childCount };
-  const selection = useAlternativeSelection(quoteSelection, { stay, unitId, reservation });
-
-  return <StayQuoteContext value={{ ...selection, isTooLong }}>{children}</StayQuoteContext>;
+  return <StayQuoteContext value={value}>{children}</StayQuoteContext>;
 }
 
-/** Returns the result of `useAlternativeSelection` for the form, and `isTooLong`. */
+/**
+ * Returns the result of `useQuoteSelection` for the form, with `roomQuotes` from `useRoomQuotes`,
+ * `isTooLong`, and the `alternativeFields` to send with the reservation.
+ */
 export function useStayQuote() {
   return useContext(StayQuoteContext);
 }

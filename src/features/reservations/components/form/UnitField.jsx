@@ -6,12 +6,9 @@ import { ReplacedUnitNotice } from './QuoteNotices';
 import { useStayQuote } from './StayQuoteProvider';
 import { UnitPicker } from './UnitPicker';
 import { Notice, QueryContent, Skeleton, SkeletonBlock, SwitchField } from '../../../../components';
-import { useSurchargesQuery } from '../../../../queries/bills';
 import { useToday } from '../../../../session/useToday';
 import { radii } from '../../../../theme';
-import { sumAmounts } from '../../../../utils/amounts';
 import { describeViolations } from '../../../../utils/refusalMessages';
-import { useSurchargedStay } from '../../hooks/useSurchargedStay';
 import { isAvailable } from '../../reservationForm';
 
 function hasPastNightsInUnit(reservation, today) {
@@ -27,13 +24,6 @@ export function UnitField({ control, reservation }) {
   } = useController({ control, name: 'unitId' });
   const selection = useStayQuote();
   const { query, quotes, selectedQuote, isTooLong } = selection;
-  const surcharges = useSurchargesQuery(useSurchargedStay(control, quotes[0]?.unitId), {
-    enabled: !reservation && quotes.length > 0,
-  }).data?.amountsByUnit;
-  const addSurcharges = (quote) => ({
-    ...quote,
-    totalPrice: sumAmounts([quote.totalPrice, surcharges?.[quote.unitId] ?? '0']),
-  });
   if (isTooLong) return <Notice tint="amber" message={t('fieldErrors.invalid_night_count')} />;
 
   return (
@@ -42,9 +32,7 @@ export function UnitField({ control, reservation }) {
         <>
           <UnitPicker
             ref={ref}
-            quotes={quotes.map(addSurcharges)}
-            hint={surcharges?.[selectedQuote?.unitId] > 0 && t('reservationForm.wholePrices')}
-
+            quotes={quotes}
             selectedUnitId={selectedQuote?.unitId}
             onChange={field.onChange}
             error={fieldState.error}

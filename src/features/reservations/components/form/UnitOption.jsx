@@ -6,7 +6,7 @@ import { createStyles, radii, sizes, spacing } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { isAvailable } from '../../reservationForm';
 
-/** Returns a unit's price for the stay, or the reason why it cannot be booked. */
+/** Returns a unit's whole price for the stay, or the reason why it cannot be booked. */
 export function describeQuote(t, quote, currency) {
   if (quote.isHeld) return t('reservationForm.unitBooked');
   if (!quote.isBookable) return t('reservationForm.unitTooSmall', { count: quote.maxGuests });
@@ -14,7 +14,7 @@ export function describeQuote(t, quote, currency) {
     const isBlocked = quote.violations.some(({ code }) => code === 'blocked');
     return isBlocked ? t('reservationForm.unitBlocked') : t('reservationForm.unitClosed');
   }
-  return formatMoney(quote.totalPrice, currency);
+  return formatMoney(quote.billAmount, currency);
 }
 
 export function UnitOption({ quote, isSelected, onPress }) {

@@ -6,6 +6,7 @@ import { Column, Field, OptionSheet, TextButton } from '../../../../components';
 import { playSelectionHaptic } from '../../../../device/haptics';
 import { useSheetState } from '../../../../hooks/useSheetState';
 import { useCurrentProperty } from '../../../../session/currentProperty';
+import { hasSurcharges } from '../../quoteLines';
 import { isAvailable } from '../../reservationForm';
 
 const MAX_UNITS_WITHOUT_SHEET = 3;
@@ -36,7 +37,7 @@ function usePinnedUnitId(selectedUnitId, pressedUnitId) {
 }
 
 /** The first units with their prices, and a sheet of all units. */
-export function UnitPicker({ ref, quotes, selectedUnitId, onChange, hint, error }) {
+export function UnitPicker({ ref, quotes, selectedUnitId, onChange, error }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   // `hasSheet` defers building the options, which formats one price per unit.
@@ -70,7 +71,7 @@ export function UnitPicker({ ref, quotes, selectedUnitId, onChange, hint, error 
           />
         )
       }
-      hint={hint}
+      hint={quotes.filter(isAvailable).some(hasSurcharges) && t('reservationForm.wholePrices')}
       error={error}
     >
       <Column role="radiogroup" aria-label={t('reservationForm.unit')} gap="sm">

@@ -1,18 +1,20 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider } from '../../../../components';
-import { parseAmountText } from '../../../../utils/amounts';
+import { Card, Divider, TextButton } from '../../../../components';
 import { previewSegments } from '../../moveForm';
+import { replacePrice } from '../../quoteLines';
 import { StaySegments } from '../detail/StaySegments';
-import { PriceProposal } from '../form/PriceProposal';
-import { RevertedPriceNotice } from '../form/QuoteNotices';
+import { QuoteSheet } from '../form/QuoteSheet';
 import { StoredPriceField } from '../form/StoredPriceField';
 
-/** The stay as it is until a unit is chosen, and then the stay and its price after the move. */
-export function MovePreviewCard({ form, reservation, selection, priceAcceptance }) {
+/**
+ * The stay as it is until a unit is chosen, and then the stay and its price after the move. `price`
+ * is null while the typed one is invalid.
+ */
+export function MovePreviewCard({ form, reservation, selection, price }) {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { selectedQuote, fromDate } = selection;
   if (!selectedQuote?.isBookable) {
     return (
@@ -21,42 +23,23 @@ export function MovePreviewCard({ form, reservation, selection, priceAcceptance 
       </Card>
     );
   }
+  const detailsButton = (
+    <TextButton
+      isInline
+      label={t('reservationForm.quote.title')}
+      onPress={() => setIsSheetOpen(true)}
+    />
+  );
   return (
-    <Card title={t('reservations.move.preview')}>
+    <Card title={t('reservations.move.preview')} action={detailsButton}>
       <StaySegments segments={previewSegments(reservation, selectedQuote, fromDate)} />
       <Divider />
-      <MovePriceField
-        form={form}
-        reservation={reservation}
-        proposedPrice={selectedQuote.totalPrice}
-        priceAcceptance={priceAcceptance}
+      <StoredPriceField form={form} reservation={reservation} />
+      <QuoteSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        quotes={[replacePrice(selectedQuote, price ?? reservation.totalPrice)]}
       />
     </Card>
-  );
-}
-
-function MovePriceField({ form, reservation, proposedPrice, priceAcceptance }) {
-  const { totalPrice: agreedPrice, currency } = reservation;
-  const typedText = useWatch({ control: form.control, name: 'totalPrice' });
-  const price = typedText === null ? agreedPrice : parseAmountText(typedText, currency);
-  const hasProposal = Number(price) !== Number(proposedPrice);
-  const [declinedPrice, setDeclinedPrice] = useState(null);
-
-  return (
-    <>
-      <StoredPriceField form={form} reservation={reservation} />
-      {priceAcceptance.isReverted && !hasProposal && (
-        <RevertedPriceNotice price={price} currency={currency} />
-      )}
-      {hasProposal && proposedPrice !== declinedPrice && (
-        <PriceProposal
-          currentPrice={price ?? agreedPrice}
-          proposedPrice={proposedPrice}
-          currency={currency}
-          onAccept={() => priceAcceptance.acceptPrice(proposedPrice)}
-          onDecline={() => setDeclinedPrice(proposedPrice)}
-        />
-      )}
-    </>
   );
 }
