@@ -9,9 +9,9 @@ import {
   getVisibleText,
   openApp,
 } from '../support/app';
-import { pickBulkEditDates, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
+import { pickBulkEditDates, pickPriceMode, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
 import { getCell } from '../support/calendar';
-import { getDateThisYear, getRelativeDate, pickDate } from '../support/dates';
+import { getDateThisYear, getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { fillNewReservation } from '../support/forms';
 
@@ -20,21 +20,16 @@ const JULY_DATES = [1, 2, 3, 4, 5, 6, 7].map((day) => getDateThisYear(`07-0${day
 test.beforeEach(async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/calendar');
   await getButton(page, 'Bulk edit').click();
-  await page.getByRole('checkbox', { name: 'Unit A' }).click();
 });
 
 test('acceptance check 4: Bulk edit', async ({ page }) => {
-  await page.getByRole('checkbox', { name: 'Unit B' }).click();
   await pickBulkEditDates(page, JULY_DATES[0], JULY_DATES[6]);
   await pickWeekdayPreset(page, 'Weekends');
-  await turnOnChange(page, 'Price');
   await getInput(page, 'Price per night').fill('80');
   await expect(getVisibleText(page, /^4 unit-days$/)).toBeVisible();
 
   await getButton(page, 'Apply').click();
   await getButton(page, 'Done').click();
-  await getButton(page, /go to date/).click();
-  await pickDate(page.getByRole('dialog', { name: 'Go to date' }), JULY_DATES[0]);
 
   for (const date of JULY_DATES.filter((isoDate) => isWeekend(parseISO(isoDate)))) {
     await expect(getCell(page, 'Unit A', date)).toHaveAccessibleName(/€80\.00/);
@@ -55,14 +50,14 @@ test('acceptance check 5: Minimum stay', async ({ page, hotel }) => {
     await getButton(page, 'Save').click();
   }
 
-  await pickBulkEditDates(page, JULY_DATES[0], JULY_DATES[0]);
+  await pickBulkEditDates(page, JULY_DATES[0]);
   await turnOnChange(page, 'Minimum stay');
   await getButton(page, 'Minimum stay: more').click();
   await getButton(page, 'Apply').click();
-  await expect(getVisibleText(page, '1 unit-day updated')).toBeVisible();
+  await expect(getVisibleText(page, '2 unit-days updated')).toBeVisible();
 
   await saveTwoNightStay(await addStaffMember(hotel));
-  await expect(page.getByRole('alert')).toContainText('must stay at least 3 nights');
+  await expect(page.getByRole('alert')).toContainText('minimum stay from 1 Jul is 3 nights');
   await expect(getButton(page, 'Save anyway')).toBeHidden();
 
   await saveTwoNightStay(hotel.session);
@@ -71,8 +66,8 @@ test('acceptance check 5: Minimum stay', async ({ page, hotel }) => {
 });
 
 test('a retry after a lost response raises the price once', async ({ page }) => {
-  await turnOnChange(page, 'Price');
-  await page.getByRole('radio', { name: 'Raise' }).click();
+  await pickBulkEditDates(page, getRelativeDate(1));
+  await pickPriceMode(page, 'Raise by a percentage');
   await getInput(page, 'Raise by').fill('10');
   await clickAndDropResponse(getButton(page, 'Apply'), '/bulk-edit');
 
@@ -83,8 +78,8 @@ test('a retry after a lost response raises the price once', async ({ page }) => 
 });
 
 test('a changed retry after a lost response does not raise the price again', async ({ page }) => {
-  await turnOnChange(page, 'Price');
-  await page.getByRole('radio', { name: 'Raise' }).click();
+  await pickBulkEditDates(page, getRelativeDate(1));
+  await pickPriceMode(page, 'Raise by a percentage');
   await getInput(page, 'Raise by').fill('10');
   await clickAndDropResponse(getButton(page, 'Apply'), '/bulk-edit');
 

@@ -7,7 +7,7 @@ import {
   stallApiRequests,
   waitForSheet,
 } from '../support/app';
-import { pickBulkEditDates, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
+import { openDateRanges, pickBulkEditDates, pickListedDate, pickPriceMode, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
 import { getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, emulatePhone } from '../support/screenshots';
@@ -15,21 +15,35 @@ import { captureScreen, emulatePhone } from '../support/screenshots';
 test.beforeEach(emulatePhone);
 
 test('Bulk edit', async ({ page, context }) => {
+  test.slow();
   await openDemoApp(page, 'owner', '/bulk-edit');
-  await expect(getButton(page, 'Select all')).toBeVisible();
+  await expect(getButton(page, 'High season')).toBeVisible();
   await captureScreen(page, 'bulk-edit-empty');
 
-  await getButton(page, /^Choose from the list/).click();
-  const sheet = page.getByRole('dialog', { name: 'Units' });
+  await getButton(page, /^Units:/).click();
+  const sheet = page.getByRole('dialog');
   await waitForSheet(sheet);
-  await sheet.getByRole('checkbox').nth(0).click();
-  await sheet.getByRole('checkbox').nth(1).click();
+  await sheet.getByRole('checkbox', { name: 'Like Room 1' }).click();
+  await sheet.getByRole('checkbox', { name: 'Lake Suite' }).click();
   await captureScreen(page, 'bulk-edit-units');
   await getButton(sheet, 'Done').click();
+  await expect(sheet).toBeHidden();
 
-  await pickWeekdayPreset(page, 'Weekends');
-  await turnOnChange(page, 'Price');
-  await getInput(page, 'Price per night').fill('80');
+  await openDateRanges(page);
+  for (const dayOffset of [2, 9, 16, 19]) await pickListedDate(sheet, getRelativeDate(dayOffset));
+  await captureScreen(page, 'bulk-edit-dates');
+  await getButton(sheet, 'Done').click();
+  await expect(sheet).toBeHidden();
+
+  await getButton(page, 'Seasons').click();
+  await waitForSheet(sheet);
+  await captureScreen(page, 'bulk-edit-seasons');
+  await getButton(sheet, 'Close').click();
+
+  await pickPriceMode(page, 'Raise by a percentage');
+  await getInput(page, 'Raise by').fill('45');
+  await page.getByRole('radio', { name: '€1', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Preview' })).toBeVisible();
   await captureScreen(page, 'bulk-edit');
 
   for (const label of [
@@ -54,11 +68,9 @@ test('Weekday presets', async ({ page, hotel }) => {
 
 test('Bulk edit with failed days', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/bulk-edit');
-  await getButton(page, 'Select all').click();
+  await pickBulkEditDates(page, getRelativeDate(0), getRelativeDate(6));
   await pickWeekdayPreset(page, 'Friday and Saturday nights');
-  await turnOnChange(page, 'Price');
-  await page.getByRole('radio', { name: 'Lower' }).click();
-  await page.getByRole('radio', { name: '€' }).click();
+  await pickPriceMode(page, 'Lower by an amount');
   await getInput(page, 'Lower by').fill('120');
   await expect(getVisibleText(page, 'will be skipped')).toBeVisible();
   await captureScreen(page, 'bulk-edit-relative');
@@ -68,6 +80,7 @@ test('Bulk edit with failed days', async ({ page, hotel }) => {
   await captureScreen(page, 'bulk-edit-failures');
 
   await getButton(page, 'Edit more').click();
+  await pickBulkEditDates(page, getRelativeDate(0), getRelativeDate(6));
   await turnOnChange(page, 'Minimum stay');
   await getButton(page, 'Apply').click();
   await expect(getButton(page, 'Done')).toBeVisible();
@@ -76,7 +89,6 @@ test('Bulk edit with failed days', async ({ page, hotel }) => {
 
 test('Bulk edit of more than 366 days', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/bulk-edit');
-  await getButton(page, 'Select all').click();
   await pickBulkEditDates(page, getRelativeDate(0), getRelativeDate(366));
   await captureScreen(page, 'bulk-edit-too-long');
 });
@@ -86,4 +98,14 @@ test('Bulk edit while loading', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/bulk-edit');
   await expect(page.getByRole('heading', { name: 'Bulk edit' })).toBeVisible();
   await captureScreen(page, 'bulk-edit-loading');
+});
+
+test('Prices before anything is set', async ({ page, hotel }) => {
+  const screens = { 'Recent edits': 'rate-edits', 'Gaps between': 'gaps', 'Long-stay': 'stay-discounts' };
+  for (const [title, name] of Object.entries(screens)) {
+    await openApp(page, hotel.session, '/prices');
+    await getButton(page, new RegExp(`^${title}`)).click();
+    await expect(getVisibleText(page, /^No .*(yet|gaps)$/)).toBeVisible();
+    await captureScreen(page, `${name}-empty`);
+  }
 });

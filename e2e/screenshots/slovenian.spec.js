@@ -9,7 +9,7 @@ const DEMO_SCREENS = [
   { name: 'calendar', path: '/calendar', loadedText: /%$/ },
   { name: 'statistics', path: '/statistics', loadedText: 'Dnevna zasedenost' },
   { name: 'settings', path: '/settings', loadedText: 'Enote' },
-  { name: 'bulk-edit', path: '/bulk-edit', loadedText: 'Dnevi' },
+  { name: 'bulk-edit', path: '/bulk-edit', loadedText: 'Dodaj datume' },
   { name: 'registration', path: '/registration', loadedText: 'Poročanje v eTurizem' },
 ];
 

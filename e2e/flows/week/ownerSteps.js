@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 
 import { generateEmail, PASSWORD } from '../../support/api';
 import { getButton, getInput, getVisibleText, openTab, selectOption } from '../../support/app';
-import { pickBulkEditDates, turnOnChange } from '../../support/bulkEdit';
+import { pickBulkEditDates, pickPriceMode } from '../../support/bulkEdit';
 import { getDateThisYear, getRelativeDate } from '../../support/dates';
 import { expect } from '../../support/fixtures';
 import { submitSignUpForm } from '../../support/forms';
@@ -83,10 +83,8 @@ export async function connectCalendar(page, feedUrl) {
 export async function setSummerPrices(page) {
   await openTab(page, 'Calendar');
   await getButton(page, 'Bulk edit').click();
-  await getButton(page, 'Select all').click();
   await pickBulkEditDates(page, getDateThisYear('07-01'), getDateThisYear('08-31'));
-  await turnOnChange(page, 'Price');
-  await page.getByRole('radio', { name: 'Raise' }).click();
+  await pickPriceMode(page, 'Raise by a percentage');
   await getInput(page, 'Raise by').fill('25');
   await getButton(page, 'Apply').click();
 

@@ -1,32 +1,63 @@
+import { formatRange } from './dateRanges';
 import { i18n } from '../../i18n';
-import { formatExactPercentage, formatMoney } from '../../utils/numberFormats';
+import { formatExactPercentage, formatMoney, formatWholeMoney } from '../../utils/numberFormats';
+import { joinDetails } from '../../utils/text';
 
-const MAX_LISTED_UNIT_COUNT = 3;
+const MAX_LISTED_ITEM_COUNT = 3;
+const RESTRICTION_FIELDS = ['open', 'minStay', 'closedToArrival', 'closedToDeparture'];
+
+function listFirstItems(texts) {
+  const names = texts.slice(0, MAX_LISTED_ITEM_COUNT).join(', ');
+  const count = texts.length - MAX_LISTED_ITEM_COUNT;
+  return count > 0 ? i18n.t('bulkEdit.moreItems', { names, count }) : names;
+}
 
 /** Names the first of the `units` in `unitIds`: "Room 1, Room 2, Room 3 and 9 more". */
 export function describeUnits(unitIds, units) {
-  const names = units.filter((unit) => unitIds.includes(unit.id)).map((unit) => unit.name);
-  const listedNames = names.slice(0, MAX_LISTED_UNIT_COUNT).join(', ');
-  const count = names.length - MAX_LISTED_UNIT_COUNT;
-  return count > 0 ? i18n.t('bulkEdit.moreUnits', { names: listedNames, count }) : listedNames;
+  return listFirstItems(units.filter((unit) => unitIds.includes(unit.id)).map((unit) => unit.name));
 }
 
-function describeRelativeChange(signedValue, difference) {
-  return i18n.t(signedValue < 0 ? 'bulkEdit.loweredBy' : 'bulkEdit.raisedBy', { difference });
+export function describeRanges(ranges) {
+  return listFirstItems(ranges.map(formatRange));
 }
 
-/** Describes the `value` of one `field` of a request's `changes`. */
-export function describeChange(field, value, currency) {
-  switch (field) {
-    case 'price':
-      return value === null ? i18n.t('bulkEdit.basePrice') : formatMoney(value, currency);
-    case 'priceChangePct':
-      return describeRelativeChange(value, formatExactPercentage(Math.abs(value)));
-    case 'priceChangeAmount':
-      return describeRelativeChange(value, formatMoney(Math.abs(value), currency));
-    case 'minStay':
-      return i18n.t('common.nightCount', { count: value });
-    default:
-      return i18n.t(`bulkEdit.values.${field}.${value}`);
-  }
+/** Omits a minor unit of zero: "€85", "€123.25". */
+export function formatPrice(amount, currency) {
+  return (Number.isInteger(Number(amount)) ? formatWholeMoney : formatMoney)(amount, currency);
+}
+
+/** Describes the price's part of a request's `changes`. It is empty if the price stays. */
+export function describePriceChange(changes, currency) {
+  const { price, priceChangePct, priceChangeAmount, copyLastYearPrices, roundTo } = changes;
+  if (price === null) return i18n.t('bulkEdit.basePrice');
+  if (price !== undefined) return i18n.t('bulkEdit.setTo', { price: formatPrice(price, currency) });
+
+  const signedValue = Number(priceChangePct ?? priceChangeAmount ?? 0);
+  const difference = priceChangePct
+    ? formatExactPercentage(Math.abs(signedValue))
+    : formatPrice(Math.abs(signedValue), currency);
+  return joinDetails(
+    copyLastYearPrices && i18n.t('bulkEdit.copiedPrices'),
+    signedValue !== 0 &&
+      i18n.t(`bulkEdit.${signedValue < 0 ? 'loweredBy' : 'raisedBy'}`, { difference }),
+    roundTo && i18n.t('bulkEdit.roundedTo', { step: formatPrice(roundTo, currency) }),
+  );
+}
+
+function describeRestriction(field, value) {
+  if (field !== 'minStay') return i18n.t(`bulkEdit.values.${field}.${value ?? field === 'open'}`);
+  return value > 1 ? i18n.t('bulkEdit.minNights', { count: value }) : i18n.t('bulkEdit.noMinimum');
+}
+
+/** Describes the restrictions of a request's `changes`, in which null stands for the default. */
+export function describeRestrictions(changes) {
+  const fields = RESTRICTION_FIELDS.filter((field) => changes[field] !== undefined);
+  return joinDetails(
+    changes.copyLastYearRestrictions && i18n.t('bulkEdit.copiedRestrictions'),
+    ...fields.map((field) => describeRestriction(field, changes[field])),
+  );
+}
+
+export function describeChanges(changes, currency) {
+  return joinDetails(describePriceChange(changes, currency), describeRestrictions(changes));
 }

@@ -11,7 +11,9 @@ const UNITS = ['Room', 'Suite'].flatMap((type) =>
 async function renderUnitSheet(selectedIds) {
   const onChange = jest.fn();
   await renderScreen(function UnitSheetScreen() {
-    return <UnitSheet isOpen units={UNITS} selectedIds={selectedIds} onChange={onChange} />;
+    return (
+      <UnitSheet isOpen units={UNITS} groups={[]} selectedIds={selectedIds} onChange={onChange} />
+    );
   });
   return onChange;
 }
@@ -27,7 +29,9 @@ test('a tap adds a unit to the selection', async () => {
 test('"Select all" adds only the units that match the search', async () => {
   const onChange = await renderUnitSheet(['Room-1']);
   await userEvent.type(await screen.findByRole('searchbox'), '3');
-  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(2));
+  await waitFor(() =>
+    expect(screen.getAllByRole('checkbox', { name: /Room|Suite/ })).toHaveLength(2),
+  );
 
   await pressButton('Select all');
 

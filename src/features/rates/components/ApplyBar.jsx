@@ -1,20 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { Button, Column, ErrorNotice, Icon, Row, Text } from '../../../components';
-import { useBulkEditPreviewQuery } from '../../../queries/rates';
-import { useCurrentProperty } from '../../../session/currentProperty';
-import { findSelectionError, hasChanges, parsePriceChange } from '../bulkEditForm';
-
-const TYPING_DELAY_MS = 300;
+import { findSelectionError, hasChanges } from '../bulkEditForm';
+import { useBulkEditPreview } from '../hooks/useBulkEditPreview';
 
 /** The live preview of the selection, beside the Apply button. */
 export function ApplyBar({ control, mutation, onApply }) {
   const { t } = useTranslation();
   const values = useWatch({ control });
-  const { data: preview, isError, isPlaceholderData } = useBulkEditPreview(values);
+  const { preview, isError, isStale } = useBulkEditPreview(values);
   const selectionError = findSelectionError(values);
 
   function describeSelection() {
@@ -37,7 +33,7 @@ export function ApplyBar({ control, mutation, onApply }) {
         <Column accessible aria-live="polite" isFlexible>
           <Text
             variant="figure"
-            color={preview && !isPlaceholderData ? 'text' : 'textMuted'}
+            color={preview && !isStale ? 'text' : 'textMuted'}
             numberOfLines={1}
             adjustsFontSizeToFit
           >
@@ -70,21 +66,6 @@ function Warning({ text }) {
       </Text>
     </Row>
   );
-}
-
-/** Counts the unit-days of the form's `values`. It has no data while the selection is invalid. */
-function useBulkEditPreview(values) {
-  const { currency } = useCurrentProperty();
-  const { unitIds, from, to, weekdays } = values;
-  const isSelectionValid = findSelectionError(values) === null;
-
-  // Only a relative price change can make a unit-day fail, so no other change affects the counts.
-  const { change } = parsePriceChange(values, currency);
-  const [priceChangePct] = useDebounce(change?.priceChangePct, TYPING_DELAY_MS);
-  const [priceChangeAmount] = useDebounce(change?.priceChangeAmount, TYPING_DELAY_MS);
-  const request = { unitIds, from, to, weekdays, changes: { priceChangePct, priceChangeAmount } };
-
-  return useBulkEditPreviewQuery(request, { enabled: isSelectionValid });
 }
 
 const styles = StyleSheet.create({ applyButton: { minWidth: '38%' } });

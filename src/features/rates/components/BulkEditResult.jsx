@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,16 +13,18 @@ import {
   IconTile,
   ListRow,
   SectionHeader,
+  TextButton,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
 import { describeUnits } from '../bulkEditMessages';
+import { useBulkEditUndo } from '../hooks/useBulkEditUndo';
 
 /** What `request` changed, unless it is null, followed by each day that failed and its reason. */
-export function BulkEditResult({ request, result, units, onEditMore }) {
+export function BulkEditResult({ request, result, units, onEditMore, onUndone, onDone }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { undoEdit, isPending: isUndoing } = useBulkEditUndo(onUndone);
   const failures = result.dayResults.flatMap((day) =>
     day.failures.map((failure) => ({ ...failure, date: day.date })),
   );
@@ -44,6 +45,15 @@ export function BulkEditResult({ request, result, units, onEditMore }) {
         />
         {request && <RequestSummary request={request} units={units} />}
       </Column>
+      {result.unitDayCount > 0 && (
+        <TextButton
+          icon="undo-variant"
+          label={t('rateEdits.undoConfirm')}
+          requiresConnection
+          disabled={isUndoing}
+          onPress={() => undoEdit(result.id)}
+        />
+      )}
       {hasFailures && <SectionHeader title={t('bulkEdit.failuresTitle')} />}
     </Column>
   );
@@ -61,7 +71,7 @@ export function BulkEditResult({ request, result, units, onEditMore }) {
       <BottomBar>
         <ButtonRow>
           <Button label={t('bulkEdit.editMore')} variant="tinted" onPress={onEditMore} />
-          <Button label={t('common.done')} onPress={navigation.goBack} />
+          <Button label={t('common.done')} onPress={onDone} />
         </ButtonRow>
       </BottomBar>
     </>

@@ -4,41 +4,38 @@ import { StyleSheet } from 'react-native';
 import { ListCard, Row, Text } from '../../../components';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
-import { formatDateRange } from '../../../utils/dateFormats';
-import { describeChange, describeUnits } from '../bulkEditMessages';
+import {
+  describePriceChange,
+  describeRanges,
+  describeRestrictions,
+  describeUnits,
+} from '../bulkEditMessages';
 import { findPresetName, formatWeekdays } from '../weekdays';
 
-export function RequestSummary({ request: { unitIds, from, to, weekdays, changes }, units }) {
+export function RequestSummary({ request: { unitIds, ranges, weekdays, changes }, units }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const presetName = findPresetName(weekdays);
+  const valuesByLabelKey = {
+    units: describeUnits(unitIds, units),
+    dates: describeRanges(ranges),
+    days: presetName ? t(`bulkEdit.presets.${presetName}`) : formatWeekdays(weekdays),
+    price: describePriceChange(changes, currency),
+    restrictions: describeRestrictions(changes),
+  };
   return (
     <ListCard>
-      <SummaryRow label={t('bulkEdit.units')} value={describeUnits(unitIds, units)} />
-      <SummaryRow label={t('bulkEdit.dates')} value={formatDateRange(from, to, 'dayLongMonth')} />
-      <SummaryRow
-        label={t('bulkEdit.days')}
-        value={presetName ? t(`bulkEdit.presets.${presetName}`) : formatWeekdays(weekdays)}
-      />
-      {Object.entries(changes).map(([field, value]) => (
-        <SummaryRow
-          key={field}
-          label={t(`bulkEdit.fields.${field}`)}
-          value={describeChange(field, value, currency)}
-        />
-      ))}
+      {Object.entries(valuesByLabelKey)
+        .filter(([, value]) => value)
+        .map(([labelKey, value]) => (
+          <Row key={labelKey} accessible gap="lg" style={styles.row}>
+            <Text color="textSecondary">{t(`bulkEdit.${labelKey}`)}</Text>
+            <Text variant="title" style={styles.value}>
+              {value}
+            </Text>
+          </Row>
+        ))}
     </ListCard>
-  );
-}
-
-function SummaryRow({ label, value }) {
-  return (
-    <Row accessible gap="lg" style={styles.row}>
-      <Text color="textSecondary">{label}</Text>
-      <Text variant="title" style={styles.value}>
-        {value}
-      </Text>
-    </Row>
   );
 }
 

@@ -25,6 +25,11 @@ export function OwnerGroup() {
         onPress={() => navigation.navigate('Units')}
       />
       <ListRow
+        leading={<IconTile icon="tag-outline" />}
+        title={t('prices.title')}
+        onPress={() => navigation.navigate('Prices')}
+      />
+      <ListRow
         leading={<IconTile icon="tag-multiple-outline" />}
         title={t('extras.title')}
         onPress={() => navigation.navigate('Extras')}

@@ -55,6 +55,15 @@ export function UnitCard({ unit, today }) {
               </Text>
             )}
           </Row>
+          {unit.includedGuests > 0 && unit.includedGuests < unit.maxGuests && (
+            <Text variant="caption" color="textMuted">
+              {t('units.party.summary', {
+                count: unit.includedGuests,
+                adultPrice: formatMoney(unit.extraAdultPrice, currency),
+                childPrice: formatMoney(unit.extraChildPrice, currency),
+              })}
+            </Text>
+          )}
           {status && (
             <Row style={styles.status}>
               <StatusPill {...status} />

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { createPartyPriceFields, PartyPriceCard } from './PartyPriceCard';
 import { Card, DateField, SaveForm, TextButton } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { useCurrentProperty } from '../../../session/currentProperty';
@@ -10,11 +11,14 @@ import { UnitFields } from '../../properties/components/UnitFields';
 import { createUnitSchema } from '../../properties/propertySchemas';
 
 /** `write` creates or updates the unit. `children` follow the fields. */
-export function UnitForm({ defaultValues, write, children }) {
+export function UnitForm({ defaultValues, write, unitGroupId, children }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const mutationForm = useMutationForm({
-    schema: createUnitSchema(currency).extend({ firstServiceDate: z.string().nullable() }),
+    schema: createUnitSchema(currency).extend({
+      firstServiceDate: z.string().nullable(),
+      ...createPartyPriceFields(currency),
+    }),
     defaultValues,
     ...write,
   });
@@ -24,6 +28,7 @@ export function UnitForm({ defaultValues, write, children }) {
         <UnitFields control={mutationForm.form.control} currency={currency} />
         <FirstServiceDateField control={mutationForm.form.control} />
       </Card>
+      <PartyPriceCard form={mutationForm.form} unitGroupId={unitGroupId} />
       {children}
     </SaveForm>
   );

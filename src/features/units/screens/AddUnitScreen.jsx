@@ -6,6 +6,7 @@ import { buildUnitCreation } from '../../../queries/units';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
 import { EMPTY_UNIT } from '../../properties/propertyDefaults';
+import { getPartyPriceValues } from '../components/PartyPriceCard';
 import { UnitForm } from '../components/UnitForm';
 
 export function AddUnitScreen() {
@@ -19,7 +20,11 @@ export function AddUnitScreen() {
         {({ hasPastStays }) => (
           <UnitForm
             // With a null `firstServiceDate`, a new unit would lower the occupancy of past periods.
-            defaultValues={{ ...EMPTY_UNIT, firstServiceDate: hasPastStays ? today : null }}
+            defaultValues={{
+              ...EMPTY_UNIT,
+              ...getPartyPriceValues({}),
+              firstServiceDate: hasPastStays ? today : null,
+            }}
             write={buildUnitCreation(propertyId)}
           />
         )}
