@@ -1,9 +1,11 @@
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
 from tests.support.clients import read_body
 from tests.support.feeds import build_airbnb_stay, connect_feed, load_only_reservation
+from tests.support.groups import create_group
 from tests.support.guest_pages import parse_page, read_form_errors, read_page_text
 from tests.support.notifications import list_kinds
 from tests.support.stay_page import (
@@ -221,3 +223,22 @@ def test_feed_stay_takes_as_many_guests_as_its_unit(hotel):
         post_guest_form(hotel, path, **fields)
 
     assert (reservation["adults"], len(list_submissions(hotel, reservation))) == (1, 2)
+
+
+def test_guest_of_a_second_room_is_stored_on_that_room(hotel):
+    group = create_group(hotel)
+    payer_id = group["payerReservationId"]
+    payer, other_room = sorted(group["reservations"], key=lambda room: room["id"] != payer_id)
+
+    post_guest_form(hotel, create_link(hotel, payer), params={"room": other_room["reference"]})
+
+    assert [len(list_submissions(hotel, room)) for room in (payer, other_room)] == [0, 1]
+
+
+def test_simultaneous_forms_do_not_exceed_the_party(hotel, reservation, path):
+    with ThreadPoolExecutor(6) as executor:
+        responses = list(executor.map(lambda _: post_guest_form(hotel, path), range(6)))
+
+    assert {response.status_code for response in responses} == {200}
+    assert len(list_submissions(hotel, reservation)) == 2
+    assert hotel.reload_reservation(reservation)["submittedGuestCount"] == 2
