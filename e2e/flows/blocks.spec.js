@@ -25,6 +25,21 @@ test('the owner blocks a unit after a warning about its stay', async ({ page, ho
   await expect(getButton(page, /^Blocked, Own use, Unit A/)).toBeVisible();
 });
 
+test('a block that overlaps another is joined with it', async ({ page, hotel }) => {
+  await blockTomorrow(hotel);
+  await openApp(page, hotel.session, '/calendar');
+
+  await getButton(page, 'Unit A, Sleeps 2').click();
+  await getButton(page, 'Block dates').click();
+  await getButton(page, /^Blocked nights:/).click();
+  await pickDateRange(page, getRelativeDate(1), getRelativeDate(3));
+  await expect(page.getByText('Saving joins the two into one.')).toBeVisible();
+  await getButton(page, 'Save').click();
+
+  await expect(getCell(page, 'Unit A', getRelativeDate(3))).toBeHidden();
+  await expect(getButton(page, /^Blocked, Repair, Unit A/)).toHaveCount(1);
+});
+
 test('a block refuses a booking', async ({ page, hotel }) => {
   await blockTomorrow(hotel);
   await openApp(page, hotel.session);

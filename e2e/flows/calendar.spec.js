@@ -1,12 +1,21 @@
 import { createHotelWithRooms } from '../support/api';
-import { getButton, getInput, getVisibleText, openApp, waitForSheet } from '../support/app';
+import {
+  clickAndDropResponse,
+  getButton,
+  getInput,
+  getVisibleText,
+  openApp,
+  waitForSheet,
+} from '../support/app';
 import {
   dragAndDrop,
   getBar,
   getCell,
   getDayHeading,
+  getMonthDay,
   holdAndDrag,
   ROW_HEIGHT,
+  showMonths,
   swipeGrid,
 } from '../support/calendar';
 import { getRelativeDate, pickDate } from '../support/dates';
@@ -40,7 +49,7 @@ test('the owner reprices and closes the night of a departure day', async ({ page
   await cell.click({ position: { x: 3, y: 14 } });
   await waitForSheet(page.getByRole('dialog', { name: 'Unit A' }));
   await getInput(page, 'Price per night').fill('80,50');
-  await page.getByRole('switch', { name: 'Open for booking' }).click();
+  await page.getByRole('switch', { name: 'Closed', exact: true }).click();
   await getButton(page, 'Save').click();
 
   await expect(cell).toHaveAccessibleName(/€80\.50, Closed$/);
@@ -67,7 +76,7 @@ test('dragging over free nights books them', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/calendar');
 
   await dragAndDrop(page, getCell(page, 'Unit B', getRelativeDate(1)), { columnCount: 2 });
-  await getButton(page, 'New reservation').click();
+  await getButton(page.getByRole('dialog'), 'New reservation').click();
   await getInput(page, 'Name').fill('Ana Horvat');
   await getButton(page, 'Save').click();
 
@@ -95,14 +104,111 @@ test('dragging a bar moves the stay at the chosen price', async ({ page, hotel }
 
 test('a refused move returns the bar and says why', async ({ page, hotel }) => {
   await createStay(hotel);
-  await createStay(hotel, { unitId: hotel.units[1].id, mainGuestName: 'Ana Horvat' });
+  await createStay(hotel, { unitId: hotel.units[1].id, mainGuestName: 'Ana Horvat', adults: 4 });
   await openApp(page, hotel.session, '/calendar');
 
   await dragAndDrop(page, getBar(page, 'Lena Hoffmann'), { rowCount: 1 });
 
-  await expect(page.getByText(/^Not moved\. Ana Horvat has this unit/)).toBeVisible();
+  await expect(
+    page.getByText(/^Not moved\. Ana Horvat has this unit.* wouldn’t fit/),
+  ).toBeVisible();
   await expect(getBar(page, 'Lena Hoffmann')).toHaveCSS('opacity', '1');
   await expect(getBar(page, 'Lena Hoffmann')).toHaveAccessibleName(/Unit A/);
+});
+
+test('dropping a stay on another swaps their units once, although the response is lost', async ({
+  page,
+  hotel,
+}) => {
+  await createStay(hotel);
+  const dates = { arrival: getRelativeDate(1), departure: getRelativeDate(4) };
+  await createStay(hotel, { unitId: hotel.units[1].id, mainGuestName: 'Ana Horvat', ...dates });
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getBar(page, 'Lena Hoffmann'), { rowCount: 1, columnCount: 1 });
+  await clickAndDropResponse(getButton(page, 'Swap units'), '/calendar/swap');
+  await getButton(page, 'Swap units').click();
+
+  await expect(getVisibleText(page, 'Units swapped')).toBeVisible();
+  const reservations = await hotel.listReservations();
+  reservations.sort((first, second) => first.totalPrice - second.totalPrice);
+  expect(reservations).toMatchObject([
+    { unitName: 'Unit B', arrival: getRelativeDate(0), totalPrice: '200.00', version: 2 },
+    { unitName: 'Unit A', arrival: getRelativeDate(1), totalPrice: '450.00', version: 2 },
+  ]);
+});
+
+test('dragging the first part of a stay in two units moves only that part', async ({ page }) => {
+  const hotel = await createHotelWithRooms(3);
+  const { id, version } = await createStay(hotel, { departure: getRelativeDate(4) });
+  const move = { version, unitId: hotel.units[1].id, fromDate: getRelativeDate(2) };
+  await hotel.sendRequest('POST', `/reservations/${id}/move`, move);
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getBar(page, 'Lena Hoffmann').first(), { rowCount: 2 });
+  await expect(page.getByRole('dialog')).toContainText(/Room 1.*Room 3.*Only this part moves/);
+  await getButton(page, 'Move stay').click();
+
+  await expect(getVisibleText(page, 'Stay moved')).toBeVisible();
+  const { segments } = await hotel.sendRequest('GET', `/reservations/${id}`);
+  expect(segments.map(({ unitName }) => unitName)).toEqual(['Room 3', 'Room 2']);
+});
+
+test('a drag into the past warns', async ({ page, hotel }) => {
+  await createStay(hotel);
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getBar(page, 'Lena Hoffmann'), { columnCount: -1 });
+
+  await expect(page.getByRole('dialog')).toContainText('This is in the past');
+  await expect(getButton(page, 'Move anyway')).toBeVisible();
+});
+
+test('nights that differ can all be set to the defaults', async ({ page, hotel }) => {
+  const date = getRelativeDate(2);
+  await hotel.sendRequest('POST', '/bulk-edit', {
+    propertyId: hotel.property.id,
+    unitIds: [hotel.units[0].id],
+    from: date,
+    to: date,
+    changes: { price: '188.50', open: false, minStay: 3 },
+  });
+  await openApp(page, hotel.session, '/calendar');
+
+  await dragAndDrop(page, getCell(page, 'Unit A', getRelativeDate(1)), { columnCount: 2 });
+  await waitForSheet(page.getByRole('dialog', { name: 'Unit A' }));
+  await getButton(page, 'Use the base price for all nights').click();
+  await page.getByRole('radio', { name: '1', exact: true }).click();
+  await page.getByRole('radio', { name: 'No', exact: true }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(getCell(page, 'Unit A', date)).toHaveAccessibleName(/€100\.00$/);
+});
+
+test('the month view shows what is free, and a tap opens that day', async ({ page, hotel }) => {
+  const date = getRelativeDate(20);
+  await createStay(hotel, { arrival: date, departure: getRelativeDate(21) });
+  await openApp(page, hotel.session, '/calendar');
+
+  await showMonths(page);
+  await expect(getMonthDay(page, date)).toHaveAccessibleName(/1 free, from €150\.00$/);
+  await getMonthDay(page, date).click();
+
+  await expect(getBar(page, 'Lena Hoffmann')).toBeInViewport();
+});
+
+test('the last of 200 units is reached under the row of its group', async ({ page }) => {
+  const hotel = await createHotelWithRooms(200);
+  const unitIds = hotel.units.slice(0, 30).map(({ id }) => id);
+  const group = { propertyId: hotel.property.id, name: 'Doubles', unitIds };
+  await hotel.sendRequest('POST', '/unit-groups', group);
+  await openApp(page, hotel.session, '/calendar');
+
+  await getCell(page, 'Room 2', getRelativeDate(1)).hover();
+  await page.mouse.wheel(0, 200 * ROW_HEIGHT);
+
+  await expect(getCell(page, 'Room 200', getRelativeDate(1))).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Others' })).toBeInViewport();
 });
 
 test('a movement of exactly the touch slop does not start a drag', async ({ page, hotel }) => {
@@ -134,7 +240,7 @@ test('a bar held at the bottom edge scrolls to units out of view', async ({ page
   await createStay(hotel);
   await openApp(page, hotel.session, '/calendar');
 
-  await holdAndDrag(page, getBar(page, 'Lena Hoffmann'), { rowCount: 10.4 });
+  await holdAndDrag(page, getBar(page, 'Lena Hoffmann'), { rowCount: 13 });
   await expect(getButton(page, 'Room 20, Sleeps 2')).toBeInViewport({ ratio: 1 });
   await page.mouse.up();
 

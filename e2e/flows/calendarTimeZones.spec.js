@@ -30,8 +30,10 @@ for (const { timezoneId, now, today, tomorrow } of CASES) {
 
       await openTab(page, 'Calendar');
 
-      await expect(getDayHeading(page, today)).toHaveAccessibleName(/, 50% occupied, today$/);
-      await expect(getDayHeading(page, tomorrow)).toHaveAccessibleName(/, 0% occupied$/);
+      await expect(getDayHeading(page, today)).toHaveAccessibleName(
+        /, 50% occupied, 1 free, today$/,
+      );
+      await expect(getDayHeading(page, tomorrow)).toHaveAccessibleName(/, 0% occupied, 2 free$/);
       await expect(getCell(page, 'Unit A', today)).toBeHidden();
       await expect(getCell(page, 'Unit A', tomorrow)).toBeVisible();
     });

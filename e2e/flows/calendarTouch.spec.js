@@ -18,7 +18,13 @@ test.beforeEach(async ({ page }) => {
 test('a vertical touch scrolls the units', async ({ page }) => {
   await dragByTouch(getCell(page, 'Room 9', getRelativeDate(1)), { offsetY: -7 * ROW_HEIGHT });
 
-  await expect(getButton(page, 'Room 16, Sleeps 2')).toBeInViewport();
+  await expect(getButton(page, 'Room 19, Sleeps 2')).toBeInViewport();
+});
+
+test('a vertical touch on a bar scrolls the units too', async ({ page }) => {
+  await dragByTouch(getBar(page, 'Lena Hoffmann'), { offsetY: -2 * ROW_HEIGHT });
+
+  await expect(getButton(page, 'Room 1, Sleeps 2')).not.toBeInViewport();
 });
 
 test('a horizontal touch scrolls the days', async ({ page }) => {
@@ -35,10 +41,10 @@ test('a held touch selects several nights', async ({ page }) => {
   await expect(page.getByRole('dialog', { name: 'Room 2' })).toContainText('3 nights');
 });
 
-test("a tap 22 pt above a bar's centre opens its reservation", async ({ page }) => {
+test("a tap 21 pt above a bar's centre opens its reservation", async ({ page }) => {
   const { x, y, width, height } = await getBar(page, 'Lena Hoffmann').boundingBox();
 
-  await page.touchscreen.tap(x + width / 2, y + height / 2 - 22);
+  await page.touchscreen.tap(x + width / 2, y + height / 2 - 21);
 
   await expect(getButton(page, 'Check in')).toBeVisible();
 });
@@ -50,9 +56,6 @@ test('a held touch drags a bar instead of scrolling the days', async ({ page }) 
 });
 
 test('a held touch drags a bar to another unit', async ({ page }) => {
-  // On a phone, an active gesture cancels the list's scrolling. A browser cancels the gesture.
-  await page.addStyleTag({ content: '* { touch-action: none !important }' });
-
   await dragByTouch(getBar(page, 'Lena Hoffmann'), { holdMs: HOLD_MS, offsetY: 2 * ROW_HEIGHT });
 
   await expect(page.getByRole('dialog', { name: 'Move this stay?' })).toContainText('Room 3');

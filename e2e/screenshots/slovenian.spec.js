@@ -6,7 +6,7 @@ import { captureScreen, emulatePhone } from '../support/screenshots';
 const DEMO_SCREENS = [
   { name: 'dashboard', path: '/', loadedText: /^Zasedeno/ },
   { name: 'reservations', path: '/reservations', loadedText: 'Danes,' },
-  { name: 'calendar', path: '/calendar', loadedText: /%$/ },
+  { name: 'calendar', path: '/calendar', loadedText: 'Legenda' },
   { name: 'statistics', path: '/statistics', loadedText: 'Dnevna zasedenost' },
   { name: 'settings', path: '/settings', loadedText: 'Enote' },
   { name: 'bulk-edit', path: '/bulk-edit', loadedText: 'Dodaj datume' },

@@ -2,8 +2,9 @@ import { format, parseISO } from 'date-fns';
 
 import { getButton } from './app';
 
-export const DAY_WIDTH = 48;
-export const ROW_HEIGHT = 54;
+export const DAY_WIDTH = 45;
+export const ROW_HEIGHT = 44;
+const GROUP_ROW_HEIGHT = 24;
 const LONG_PRESS_DELAY_MS = 700;
 
 function formatFullDate(isoDate) {
@@ -18,6 +19,20 @@ export function getCell(page, unitName, isoDate) {
 /** A date in the header. Its name continues with the occupancy. */
 export function getDayHeading(page, isoDate) {
   return getButton(page, new RegExp(`^${formatFullDate(isoDate)}, \\d+% occupied`));
+}
+
+/** A date of the month view. Its name continues with the free units and the lowest price. */
+export function getMonthDay(page, isoDate) {
+  return getButton(page, new RegExp(`^${formatFullDate(isoDate)}, (\\d+ free|Full)`));
+}
+
+export function showMonths(page) {
+  return page.getByRole('radio', { name: 'Month' }).click();
+}
+
+export async function showNextPage(page) {
+  await getButton(page, /go to date$/).click();
+  await getButton(page, 'Next 14 days').click();
 }
 
 /** A stay. Its name continues with the status, the unit and the dates. */
@@ -44,7 +59,7 @@ export async function dragAndDrop(page, locator, offset) {
 /** Swipes across the first row. `direction` is 1 towards later dates and -1 towards earlier ones. */
 export async function swipeGrid(page, direction) {
   const corner = await getButton(page, 'Legend').boundingBox();
-  const y = corner.y + corner.height + ROW_HEIGHT / 2;
+  const y = corner.y + corner.height + GROUP_ROW_HEIGHT + ROW_HEIGHT / 2;
   const edges = [page.viewportSize().width - 10, corner.width + 10];
   const [startX, endX] = direction > 0 ? edges : edges.toReversed();
   await page.mouse.move(startX, y);

@@ -3,18 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { buildPropertyKey } from './keys';
 import * as resources from './resources';
 import { buildCreation, buildEdit, buildWrite } from './writes';
-import {
-  createBlock,
-  deleteBlock,
-  fetchAffectedReservations,
-  updateBlock,
-} from '../services/blocks';
+import { createBlock, deleteBlock, fetchAffectedRecords, updateBlock } from '../services/blocks';
 import { usePropertyId } from '../stores/currentPropertyContext';
 
-export function useAffectedReservationsQuery({ unitId, from, to }) {
+export function useAffectedRecordsQuery({ unitId, from, to }) {
   return useQuery({
     queryKey: buildPropertyKey(usePropertyId(), resources.AFFECTED_RESERVATIONS, unitId, from, to),
-    queryFn: () => fetchAffectedReservations({ unitId, from, to }),
+    queryFn: () => fetchAffectedRecords({ unitId, from, to }),
   });
 }
 

@@ -1,14 +1,18 @@
-import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
+import { noop, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { buildPropertyKey } from './keys';
-import { PERSISTED_QUERY, useRetryWhileFocused } from './queryOptions';
+import { PAGED_QUERY, PERSISTED_QUERY, useRetryWhileFocused } from './queryOptions';
 import * as resources from './resources';
+import { buildWrite } from './writes';
 import { CALENDAR_PAGE_DAY_COUNT } from '../config/limits';
-import { fetchCalendar } from '../services/calendar';
+import { fetchCalendar, fetchCalendarMonths, swapUnits } from '../services/calendar';
 import { useIsOffline } from '../stores/connectionStore';
 import { usePropertyId } from '../stores/currentPropertyContext';
 import { shiftDate } from '../utils/dates';
+
+// A change refetches every loaded page, so the month view ends after two years.
+const MAX_MONTH_PAGE_COUNT = 12;
 
 function getCalendarQueryKey(propertyId) {
   return buildPropertyKey(propertyId, resources.CALENDAR);
@@ -84,6 +88,33 @@ export function useCalendarQuery({ startDate, defaultStartDate }) {
   }, [queryClient, propertyId, startDate, defaultStartDate, isLoaded]);
 
   return pageQuery;
+}
+
+/** Loads the months from `startMonth` on, two per page. */
+export function useCalendarMonthsQuery(startMonth, { enabled }) {
+  const propertyId = usePropertyId();
+  const canRetry = useRetryWhileFocused();
+  return useInfiniteQuery({
+    queryKey: buildPropertyKey(propertyId, resources.CALENDAR_MONTHS, startMonth),
+    queryFn: ({ pageParam }) => fetchCalendarMonths({ propertyId, date: pageParam ?? startMonth }),
+    ...PAGED_QUERY,
+    getNextPageParam: ({ items }, pages) =>
+      pages.length < MAX_MONTH_PAGE_COUNT ? shiftDate(items.at(-1).days.at(-1).date, 1) : null,
+    enabled: (query) => enabled && canRetry(query),
+    ...PERSISTED_QUERY,
+  });
+}
+
+/** `query` is that of the proposal, and `moves` are its items. The write takes no values. */
+export function buildSwap({ query, moves }) {
+  const stays = moves.map(({ reservation: { id, version } }) => ({ reservationId: id, version }));
+  const overrideRestrictions = moves.some(({ violations }) => violations.length > 0);
+  const body = { ...query, stays, overrideRestrictions };
+  return {
+    ...buildWrite(resources.RESERVATION_VIEWS, (_, key) => swapUnits(body, key)),
+    // A saved swap raises the versions, so the next proposal is a new subject.
+    getSubject: () => `swap ${JSON.stringify(body)}`,
+  };
 }
 
 /** Resolves when the visible page has the data of a write that has just succeeded. */

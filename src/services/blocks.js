@@ -2,11 +2,10 @@ import { sendRequest } from './apiClient';
 
 /**
  * @param {import('./schema').operations['list_affected_reservations']['parameters']['query']} params
- * @returns {Promise<import('./schema').ReservationSummary[]>}
+ * @returns {Promise<import('./schema').AffectedRecords>}
  */
-export async function fetchAffectedReservations(params) {
-  const { items } = await sendRequest({ url: '/blocks/affected-reservations', params });
-  return items;
+export function fetchAffectedRecords(params) {
+  return sendRequest({ url: '/blocks/affected-reservations', params });
 }
 
 /**

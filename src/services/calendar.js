@@ -15,3 +15,25 @@ export function fetchCalendar(params) {
 export function fetchMoveProposal(params) {
   return sendRequest({ url: '/calendar/move-proposal', params });
 }
+
+/**
+ * @param {import('./schema').operations['list_calendar_months']['parameters']['query']} params
+ * @returns {Promise<{ items: import('./schema').CalendarMonth[] }>}
+ */
+export function fetchCalendarMonths(params) {
+  return sendRequest({ url: '/calendar/months', params });
+}
+
+/**
+ * @param {import('./schema').operations['propose_swap']['parameters']['query']} params
+ * @returns {Promise<import('./schema').ProposedSwapMove[]>}
+ */
+export async function fetchSwapProposal(params) {
+  const { items } = await sendRequest({ url: '/calendar/swap-proposal', params });
+  return items;
+}
+
+/** @param {import('./schema').SwapRequest} data */
+export function swapUnits(data, idempotencyKey) {
+  return sendRequest({ method: 'POST', url: '/calendar/swap', data, idempotencyKey });
+}

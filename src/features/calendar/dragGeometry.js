@@ -1,25 +1,34 @@
 // Points are relative to the top left corner of the first cell, so scrolling does not change them.
 import { clamp } from 'react-native-reanimated';
 
-import { ROW_HEIGHT } from './gridMetrics';
-import { buildRow, coversColumn } from './gridModel';
+import { findRowIndex, ROW_HEIGHT } from './gridMetrics';
+import { coversColumn } from './gridModel';
 import { CALENDAR_PAGE_DAY_COUNT } from '../../config/limits';
+import { shiftDate } from '../../utils/dates';
 
 /**
  * Returns the drag that a long press at `origin` starts, or null. It has either the `stay` to move,
  * or the consecutive free `cells` that a selection can extend over.
  */
-export function createDrag(units, days, origin, dayWidth) {
-  const rowIndex = Math.floor(origin.y / ROW_HEIGHT);
+export function createDrag({ rows, rowTops }, origin, dayWidth) {
+  const rowIndex = findRowIndex(rowTops, origin.y);
   const column = Math.floor(origin.x / dayWidth);
-  if (!units[rowIndex]) return null;
-  const row = buildRow(units[rowIndex], days);
-  const drag = { origin, dayWidth, rowIndex, column, rowCount: units.length };
+  const row = rows[rowIndex];
+  if (origin.y >= row.top + ROW_HEIGHT) return null;
+  const drag = { origin, dayWidth, rowIndex, column, rowTops };
 
   const stay = row.stays.find((span) => coversColumn(span, column));
-  if (stay) return stay.isActive ? { ...drag, stay } : null;
+  if (stay) return stay.isActive ? { ...drag, stay, keepsDates: hasFixedDates(stay) } : null;
   const cells = listAdjacentFreeCells(row.cells, column);
   return cells.length > 0 ? { ...drag, cells } : null;
+}
+
+/** The dates of a stay that is checked in, or that continues in another unit, cannot be dragged. */
+function hasFixedDates(stay) {
+  const startsElsewhere = stay.firstColumn >= 0 && stay.firstNight !== stay.arrival;
+  const endsElsewhere =
+    stay.lastColumn < CALENDAR_PAGE_DAY_COUNT && shiftDate(stay.lastNight, 1) !== stay.departure;
+  return stay.status === 'checked_in' || startsElsewhere || endsElsewhere;
 }
 
 function listAdjacentFreeCells(cells, column) {
@@ -33,7 +42,7 @@ function listAdjacentFreeCells(cells, column) {
 /** Returns the row and the span that `drag` covers while the touch is at `point`. */
 export function getDragTarget(drag, point) {
   'worklet';
-  const { origin, dayWidth, column, stay, cells } = drag;
+  const { origin, dayWidth, column, rowTops, stay, cells } = drag;
   if (cells) {
     const pointedColumn = Math.floor(point.x / dayWidth);
     const endColumn = clamp(pointedColumn, cells[0].column, cells[cells.length - 1].column);
@@ -44,14 +53,13 @@ export function getDragTarget(drag, point) {
     };
   }
 
-  const rowOffset = Math.round((point.y - origin.y) / ROW_HEIGHT);
+  const barCenterY = rowTops[drag.rowIndex] + ROW_HEIGHT / 2 + point.y - origin.y;
   const draggedColumnCount = Math.round((point.x - origin.x) / dayWidth);
-  const columnOffset =
-    stay.status === 'checked_in'
-      ? 0
-      : clamp(draggedColumnCount, -column, CALENDAR_PAGE_DAY_COUNT - 1 - column);
+  const columnOffset = drag.keepsDates
+    ? 0
+    : clamp(draggedColumnCount, -column, CALENDAR_PAGE_DAY_COUNT - 1 - column);
   return {
-    rowIndex: clamp(drag.rowIndex + rowOffset, 0, drag.rowCount - 1),
+    rowIndex: findRowIndex(rowTops, barCenterY),
     firstColumn: stay.firstColumn + columnOffset,
     lastColumn: stay.lastColumn + columnOffset,
   };

@@ -1,17 +1,20 @@
 import { CALENDAR_PAGE_DAY_COUNT } from '../../config/limits';
 
-export const HEADER_HEIGHT = 68;
-export const ROW_HEIGHT = 54;
+export const HEADER_HEIGHT = 44;
+export const GROUP_ROW_HEIGHT = 24;
+export const ROW_HEIGHT = 44;
+export const BAR_HEIGHT = 32;
 // Lets the last row scroll clear of the raised tab button.
 export const GRID_BOTTOM_PADDING = 32;
 export const LONG_PRESS_MS = 300;
 
-const UNIT_COLUMN_WIDTH = 78;
-const ZOOMED_OUT_UNIT_COLUMN_WIDTH = 56;
-const MIN_DAY_WIDTH = 48;
+const UNIT_COLUMN_WIDTH = 75;
+const ZOOMED_OUT_UNIT_COLUMN_WIDTH = 60;
+const MIN_DAY_WIDTH = 45;
+const MAX_TEXT_SCALE = 1.1;
 
 /** Returns the horizontal dimensions of a grid that is `width` points wide. */
-export function calculateGridMetrics(width, isZoomedOut) {
+export function calculateGridMetrics(width, fontScale, isZoomedOut) {
   const unitColumnWidth = isZoomedOut ? ZOOMED_OUT_UNIT_COLUMN_WIDTH : UNIT_COLUMN_WIDTH;
   const viewportWidth = width - unitColumnWidth;
   const dayWidth = Math.max(
@@ -19,6 +22,7 @@ export function calculateGridMetrics(width, isZoomedOut) {
     isZoomedOut ? 0 : MIN_DAY_WIDTH,
   );
   const contentWidth = dayWidth * CALENDAR_PAGE_DAY_COUNT;
+  const isCompact = dayWidth < MIN_DAY_WIDTH;
   return {
     unitColumnWidth,
     viewportWidth,
@@ -26,7 +30,9 @@ export function calculateGridMetrics(width, isZoomedOut) {
     contentWidth,
     visibleColumnCount: Math.min(Math.ceil(viewportWidth / dayWidth), CALENDAR_PAGE_DAY_COUNT),
     maxScrollX: Math.max(0, contentWidth - viewportWidth),
-    isCompact: dayWidth < MIN_DAY_WIDTH,
+    isCompact,
+    // Cells have a fixed size, so their text follows the system's font scale only this far.
+    textScale: isCompact ? 1 : Math.max(1, Math.min(fontScale, MAX_TEXT_SCALE)),
   };
 }
 
@@ -35,4 +41,11 @@ export function getSpanFrame({ firstColumn, lastColumn }, dayWidth) {
   const startColumn = Math.max(firstColumn, 0);
   const endColumn = Math.min(lastColumn + 1, CALENDAR_PAGE_DAY_COUNT);
   return { left: startColumn * dayWidth, width: (endColumn - startColumn) * dayWidth };
+}
+
+/** Returns the index of the last of the ascending `rowTops` that is at most `y`, or else 0. */
+export function findRowIndex(rowTops, y) {
+  'worklet';
+  const nextIndex = rowTops.findIndex((top) => top > y);
+  return nextIndex === -1 ? rowTops.length - 1 : Math.max(nextIndex - 1, 0);
 }

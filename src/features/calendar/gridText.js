@@ -1,43 +1,63 @@
 import { i18n } from '../../i18n';
-import { formatNumber, roundHalfUp } from '../../utils/numberFormats';
+import { formatNumber } from '../../utils/numberFormats';
 import { getInitials } from '../../utils/text';
 
-const ABBREVIATIONS = [
-  { key: 'millions', divisor: 1_000_000 },
-  { key: 'thousands', divisor: 1_000 },
-];
+// Of Inter SemiBold, in em. Measuring each label would take a layout pass.
+const CHARACTER_WIDTHS = new Map(
+  [
+    [" .,:'’·Iijl", 0.27],
+    ['1frt-', 0.4],
+    ['023456789', 0.64],
+    ['mwMW…', 0.9],
+  ].flatMap(([characters, width]) => [...characters].map((character) => [character, width])),
+);
+const LOWERCASE_WIDTH = 0.58;
+const UPPERCASE_WIDTH = 0.7;
 
-function formatDigits(value, fractionDigits) {
-  return formatNumber(roundHalfUp(value, fractionDigits), {
-    useGrouping: false,
-    minimumFractionDigits: Number.isInteger(value) ? 0 : fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
+export function estimateTextWidth(text, fontSize) {
+  let width = 0;
+  for (const character of text) {
+    const isLowercase = character !== character.toUpperCase();
+    width += CHARACTER_WIDTHS.get(character) ?? (isLowercase ? LOWERCASE_WIDTH : UPPERCASE_WIDTH);
+  }
+  return width * fontSize;
 }
 
-/** Returns the most exact form of `price` within `maxLength` characters: "80.50", "81", "1.3M". */
+const MAX_PRICE_LINE_COUNT = 3;
+
+/**
+ * Returns the exact `price` as lines of at most `maxLength` digits: ["188.50"], ["188", ".50"] or
+ * ["12,", "400"]. A whole amount has no decimals.
+ */
 export function formatCellPrice(price, maxLength) {
-  const amount = Number(price);
-  const exactText = formatDigits(amount, 2);
-  if (exactText.length <= maxLength) return exactText;
+  const fractionDigits = Number.isInteger(Number(price)) ? 0 : price.split('.')[1].length;
+  const text = formatNumber(price, { useGrouping: false, minimumFractionDigits: fractionDigits });
+  if (text.length <= maxLength) return [text];
 
-  const abbreviatedTexts = ABBREVIATIONS.filter(({ divisor }) => amount >= divisor).flatMap(
-    ({ key, divisor }) =>
-      [1, 0].map((fractionDigits) =>
-        i18n.t(`calendar.${key}`, { amount: formatDigits(amount / divisor, fractionDigits) }),
-      ),
-  );
-  const texts = [formatDigits(amount, 0), ...abbreviatedTexts];
-  return texts.find((text) => text.length <= maxLength) ?? '…';
+  const [wholeText, ...fractionLines] = text.match(/^\d+|\D\d+/g);
+  const wholeLines = wholeText.length <= maxLength ? [wholeText] : wrapDigits(wholeText, maxLength);
+  const lines = [...wholeLines, ...fractionLines];
+  return lines.length <= MAX_PRICE_LINE_COUNT ? lines : ['…'];
 }
 
-// If fewer characters of the last name fit, the label shows the initials.
-const MIN_LAST_NAME_LENGTH = 5;
+function wrapDigits(digits, maxLength) {
+  const lines = [''];
+  for (const digitGroup of formatNumber(digits).match(/\d+\D?/g)) {
+    if (lines.at(-1).length + digitGroup.length > maxLength + 1) lines.push('');
+    lines[lines.length - 1] += digitGroup;
+  }
+  return lines;
+}
 
-/** Returns the full name if it has at most `maxLength` characters, else the last name or initials. */
-export function shortenGuestName(name, maxLength) {
-  if (name.length <= maxLength) return name;
-  return maxLength >= MIN_LAST_NAME_LENGTH ? name.split(/\s+/).at(-1) : getInitials(name);
+// If less of the last name fits, the label shows the initials.
+const MIN_LAST_NAME_LENGTH = 6;
+
+/** Returns the full name, the last name, its initials or "": the first that `fits` accepts. */
+export function shortenGuestName(name, fits) {
+  if (fits(name)) return name;
+  const lastName = name.split(/\s+/).at(-1);
+  if (fits(lastName) || fits(`${lastName.slice(0, MIN_LAST_NAME_LENGTH - 1)}…`)) return lastName;
+  return [getInitials(name), getInitials(lastName)].find(fits) ?? '';
 }
 
 /** Returns a phrase for each restriction of a cell. */

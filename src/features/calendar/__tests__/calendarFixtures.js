@@ -1,3 +1,4 @@
+import { apiMock } from '../../../../jest/apiMock';
 import { CALENDAR_PAGE_DAY_COUNT } from '../../../config/limits';
 import { shiftDate } from '../../../utils/dates';
 
@@ -12,6 +13,7 @@ export const STAY = {
   departure: '2027-06-14',
   firstNight: '2027-06-12',
   lastNight: '2027-06-13',
+  channelIndex: 0,
 };
 
 export const BLOCK = {
@@ -33,15 +35,31 @@ export function buildUnit(fields) {
     restrictions: [],
     stays: [],
     blocks: [],
+    overdueStays: [],
     ...fields,
   };
 }
 
-export function buildDailyOccupancy(firstDate = FIRST_DATE) {
-  return Array.from({ length: CALENDAR_PAGE_DAY_COUNT }, (_, index) => ({
-    date: shiftDate(firstDate, index),
-    soldUnitCount: 3,
-    activeUnitCount: 4,
-    occupancyPct: 75,
-  }));
+export function buildUnitGroup(fields) {
+  return { freeUnitCounts: Array(CALENDAR_PAGE_DAY_COUNT).fill(1), ...fields };
+}
+
+/** A CalendarResponse whose units are in no group, unless `fields` overrides it. */
+export function buildCalendar(fields, firstDate = FIRST_DATE) {
+  return {
+    dailyOccupancy: Array.from({ length: CALENDAR_PAGE_DAY_COUNT }, (_, index) => ({
+      date: shiftDate(firstDate, index),
+      soldUnitCount: 3,
+      activeUnitCount: 4,
+      occupancyPct: 75,
+    })),
+    channels: [{ name: 'Airbnb', kind: 'airbnb' }],
+    unitGroups: [buildUnitGroup()],
+    units: [buildUnit()],
+    ...fields,
+  };
+}
+
+export function replyWithCalendar(fields) {
+  apiMock.onGet('/calendar').reply(({ params }) => [200, buildCalendar(fields, params.from)]);
 }

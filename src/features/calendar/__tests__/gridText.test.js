@@ -1,20 +1,24 @@
 import { formatCellPrice, shortenGuestName } from '../gridText';
 
 test.each([
-  ['160.00', 5, '160'],
-  ['80.50', 5, '80.50'],
-  ['80.50', 3, '81'],
-  ['12400', 3, '12k'],
-  ['1250000.00', 5, '1.3M'],
-  ['125000', 3, '…'],
-])('the price %s within %i characters is %s', (price, maxLength, expected) => {
-  expect(formatCellPrice(price, maxLength)).toBe(expected);
+  ['160.00', 7, ['160']],
+  ['188.50', 7, ['188.50']],
+  ['188.50', 4, ['188', '.50']],
+  ['1550.00', 4, ['1550']],
+  ['12.125', 7, ['12.125']],
+  ['12400', 4, ['12,', '400']],
+  ['12500000', 7, ['12,500,', '000']],
+  ['1250000.50', 4, ['…']],
+])('the price %s in lines of %i characters is %j', (price, maxLength, expected) => {
+  expect(formatCellPrice(price, maxLength)).toEqual(expected);
 });
 
 test.each([
   [13, 'Lena Hoffmann'],
-  [9, 'Hoffmann'],
+  [6, 'Hoffmann'],
   [2, 'LH'],
-])('a guest name within %i characters is %s', (maxLength, expected) => {
-  expect(shortenGuestName('Lena Hoffmann', maxLength)).toBe(expected);
+  [1, 'H'],
+  [0, ''],
+])('a guest name within %i characters is "%s"', (maxLength, expected) => {
+  expect(shortenGuestName('Lena Hoffmann', (text) => text.length <= maxLength)).toBe(expected);
 });

@@ -1,23 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildDailyOccupancy, buildUnit } from './calendarFixtures';
+import { replyWithCalendar } from './calendarFixtures';
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
 import { pressButton } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { CalendarScreen } from '../screens/CalendarScreen';
 
-function replyWithPages() {
-  apiMock
-    .onGet('/calendar')
-    .reply(({ params }) => [
-      200,
-      { units: [buildUnit()], dailyOccupancy: buildDailyOccupancy(params.from) },
-    ]);
-}
-
 function launchOn(date) {
   jest.setSystemTime(new Date(`${date}T05:00:00Z`));
   return renderScreen(CalendarScreen);
+}
+
+async function turnPage() {
+  await pressButton(/go to date$/);
+  await pressButton('Next 14 days');
 }
 
 function findCell(dateLabel) {
@@ -26,7 +22,7 @@ function findCell(dateLabel) {
 
 // Saves the page of 9 to 22 June and its neighbours on 10 June, then loses the connection.
 beforeEach(async () => {
-  replyWithPages();
+  replyWithCalendar();
   await renderScreen(CalendarScreen);
   await findCell('Thursday 10 June');
   await act(() => jest.advanceTimersByTimeAsync(2000));
@@ -53,7 +49,7 @@ test('the saved page after it opens too', async () => {
   await launchOn('2027-06-11');
   await screen.findByText('Offline');
 
-  await pressButton(/^Next/);
+  await turnPage();
 
   expect(await findCell('Wednesday 23 June')).toBeOnTheScreen();
 });
@@ -69,7 +65,7 @@ test('dates that were never saved say so', async () => {
   await launchOn('2027-06-23');
   await screen.findByText('Offline');
 
-  await pressButton(/^Next/);
+  await turnPage();
 
   expect(await screen.findByText('Can’t reach Keyrack')).toBeOnTheScreen();
 });
@@ -78,7 +74,7 @@ test('the page follows today again when the connection returns', async () => {
   await launchOn('2027-06-11');
   await screen.findByText('Offline');
 
-  replyWithPages();
+  replyWithCalendar();
   await act(() => jest.advanceTimersByTimeAsync(5000));
 
   expect(await findCell('Wednesday 23 June')).toBeOnTheScreen();

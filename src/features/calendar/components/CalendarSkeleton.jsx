@@ -1,8 +1,8 @@
 import { Row, Skeleton, SkeletonBlock } from '../../../components';
-import { CALENDAR_PAGE_DAY_COUNT } from '../../../config/limits';
 import { createStyles, spacing } from '../../../theme';
-import { HEADER_HEIGHT, ROW_HEIGHT } from '../gridMetrics';
+import { BAR_HEIGHT, HEADER_HEIGHT, ROW_HEIGHT } from '../gridMetrics';
 
+const COLUMN_COUNT = 7;
 const ROW_COUNT = 12;
 const BARS = [
   { marginLeft: 48, width: 190 },
@@ -16,15 +16,15 @@ export function CalendarSkeleton() {
   const styles = useStyles();
   return (
     <Skeleton style={styles.skeleton}>
-      <Row gap="lg" style={styles.header}>
-        {Array.from({ length: CALENDAR_PAGE_DAY_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} width={32} height={44} />
+      <Row gap="md" style={styles.header}>
+        {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} width={32} height={34} />
         ))}
       </Row>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Row key={index} gap="xl" style={styles.row}>
           <SkeletonBlock width={54} />
-          <SkeletonBlock height={36} style={BARS[index % BARS.length]} />
+          <SkeletonBlock height={BAR_HEIGHT} style={BARS[index % BARS.length]} />
         </Row>
       ))}
     </Skeleton>
@@ -33,7 +33,7 @@ export function CalendarSkeleton() {
 
 const useStyles = createStyles((colors) => ({
   skeleton: { flex: 1, padding: 0, gap: 0, backgroundColor: colors.surface },
-  header: { height: HEADER_HEIGHT, paddingLeft: 86 },
+  header: { height: HEADER_HEIGHT, paddingLeft: 82 },
   row: {
     height: ROW_HEIGHT,
     paddingLeft: spacing.sm,

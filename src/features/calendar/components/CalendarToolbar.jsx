@@ -1,79 +1,118 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, DateSheet, Icon, IconButton, Row, Text, Touchable } from '../../../components';
-import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
+import {
+  Button,
+  ButtonRow,
+  Chip,
+  DatePicker,
+  Icon,
+  IconButton,
+  Row,
+  SegmentedControl,
+  Sheet,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { createStyles, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../theme';
-import { formatDateRange } from '../../../utils/dateFormats';
 
-const MAX_LONG_RANGE_LENGTH = 15;
+const MODES = ['days', 'month'];
+const MAX_LARGE_TITLE_LENGTH = 11;
 
-/** `view` is the result of `useCalendarView`. */
-export function CalendarToolbar({ view, today }) {
+/**
+ * `view` is the result of `useCalendarView`. `title` names the dates on screen, and `label` does so
+ * without abbreviations.
+ */
+export function CalendarToolbar({ view, today, title, label }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { startDate, endDate, isZoomedOut } = view;
-  const longRange = formatDateRange(startDate, endDate, 'dayLongMonth');
-  const isNarrow = useIsNarrowScreen();
-  const fitsLongRange = !isNarrow && longRange.length <= MAX_LONG_RANGE_LENGTH;
+  const isTitleLarge = !isCompact && title.length <= MAX_LARGE_TITLE_LENGTH;
+  const goToToday = () => view.goToDate(today);
 
   return (
-    <Row style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
+    <Row style={[styles.toolbar, isCompact && styles.compactToolbar]}>
       <Touchable
-        aria-label={t('calendar.rangeLabel', { dates: longRange })}
+        aria-label={t('calendar.rangeLabel', { dates: label })}
         onPress={() => setIsPickerOpen(true)}
         style={styles.range}
       >
         <Text
-          variant={isNarrow ? 'label' : 'section'}
+          variant={isTitleLarge ? 'title' : 'label'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.rangeText}
         >
-          {fitsLongRange ? longRange : formatDateRange(startDate, endDate)}
+          {title}
         </Text>
         <Icon name="menu-down" color="text" />
       </Touchable>
-      <Chip label={t('common.today')} onPress={() => view.goToDate(today)} />
-      <IconButton
-        icon={isZoomedOut ? 'magnify-plus-outline' : 'magnify-minus-outline'}
-        label={isZoomedOut ? t('calendar.zoomIn') : t('calendar.zoomOut')}
-        onPress={view.toggleZoom}
+      {view.mode === 'days' && (
+        <IconButton
+          icon={view.isZoomedOut ? 'magnify-plus-outline' : 'magnify-minus-outline'}
+          label={view.isZoomedOut ? t('calendar.zoomIn') : t('calendar.zoomOut')}
+          size={22}
+          onPress={view.toggleZoom}
+        />
+      )}
+      {isCompact ? (
+        <IconButton icon="calendar-today" label={t('common.today')} size={22} onPress={goToToday} />
+      ) : (
+        <Chip label={t('common.today')} onPress={goToToday} />
+      )}
+      <SegmentedControl
+        label={t('calendar.modeLabel')}
+        options={MODES.map((value) => ({ value, label: t(`calendar.modes.${value}`) }))}
+        value={view.mode}
+        onChange={view.setMode}
+        style={styles.modes}
       />
-      <IconButton
-        icon="chevron-left"
-        label={t('calendar.previousPage')}
-        onPress={() => view.turnPage(-1)}
-      />
-      <IconButton
-        icon="chevron-right"
-        label={t('calendar.nextPage')}
-        onPress={() => view.turnPage(1)}
-      />
-      <DateSheet
+      <Sheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title={t('calendar.goToDate')}
-        value={startDate}
-        today={today}
-        onChange={view.goToDate}
-      />
+      >
+        <DateChoice view={view} today={today} onDone={() => setIsPickerOpen(false)} />
+      </Sheet>
     </Row>
   );
 }
 
+function DateChoice({ view, today, onDone }) {
+  const { t } = useTranslation();
+
+  function goToDate(date) {
+    view.goToDate(date);
+    onDone();
+  }
+
+  function turnPage(direction) {
+    view.turnPage(direction);
+    onDone();
+  }
+
+  return (
+    <>
+      <DatePicker today={today} startDate={view.page.startDate ?? today} onDayPress={goToDate} />
+      {view.mode === 'days' && (
+        <ButtonRow>
+          <Button
+            label={t('calendar.previousPage')}
+            variant="tinted"
+            onPress={() => turnPage(-1)}
+          />
+          <Button label={t('calendar.nextPage')} variant="tinted" onPress={() => turnPage(1)} />
+        </ButtonRow>
+      )}
+    </>
+  );
+}
+
 const useStyles = createStyles((colors) => ({
-  toolbar: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    paddingVertical: spacing.xs,
-    columnGap: 0,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  narrowToolbar: { paddingLeft: spacing.sm, paddingRight: 0 },
-  range: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  rangeText: { lineHeight: 19 },
+  toolbar: { paddingHorizontal: spacing.md, columnGap: 0, backgroundColor: colors.surface },
+  compactToolbar: { paddingHorizontal: spacing.sm },
+  range: { flex: 1, minHeight: sizes.input, flexDirection: 'row', alignItems: 'center' },
+  // The segments' `hitSlop` restores the height of a touch target.
+  modes: { width: 124, minHeight: 38, marginLeft: 6 },
 }));

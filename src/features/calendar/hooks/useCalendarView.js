@@ -2,14 +2,18 @@ import { useCallback, useState } from 'react';
 
 import { CALENDAR_PAGE_DAY_COUNT } from '../../../config/limits';
 import { useAvailableStartDate } from '../../../queries/calendar';
-import { shiftDate } from '../../../utils/dates';
+import { getMonthStart, shiftDate } from '../../../utils/dates';
 
 // A null `startDate` follows today. `direction` is the side from which the page slides in.
 const INITIAL_PAGE = { startDate: null, direction: 0, opensAtEnd: false };
 
-/** The page of dates on screen, and its zoom. Each navigation creates a new `page` object. */
+/**
+ * The dates on screen, their `mode` ("days" or "month") and their zoom. Each navigation creates a
+ * new `page` object.
+ */
 export function useCalendarView(today) {
   const [page, setPage] = useState(INITIAL_PAGE);
+  const [mode, setMode] = useState('days');
   const [isZoomedOut, setIsZoomedOut] = useState(false);
   // Starting yesterday keeps the stays that depart today in view.
   const defaultStartDate = shiftDate(today, -1);
@@ -25,6 +29,7 @@ export function useCalendarView(today) {
   const zoomInOnDate = useCallback(
     (date) => {
       goToDate(date);
+      setMode('days');
       setIsZoomedOut(false);
     },
     [goToDate],
@@ -32,10 +37,13 @@ export function useCalendarView(today) {
 
   return {
     page,
+    mode,
     startDate,
     defaultStartDate,
     endDate: shiftDate(startDate, CALENDAR_PAGE_DAY_COUNT - 1),
+    startMonth: getMonthStart(page.startDate ?? today),
     isZoomedOut,
+    setMode,
     goToDate,
     toggleZoom: () => setIsZoomedOut(!isZoomedOut),
     zoomInOnDate,

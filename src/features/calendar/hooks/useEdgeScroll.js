@@ -1,6 +1,6 @@
 import { clamp, scrollTo, useFrameCallback } from 'react-native-reanimated';
 
-import { GRID_BOTTOM_PADDING, ROW_HEIGHT } from '../gridMetrics';
+import { GRID_BOTTOM_PADDING } from '../gridMetrics';
 import { useGrid } from './useGrid';
 
 const EDGE_SIZE = 28;
@@ -17,9 +17,9 @@ function getScrollDirection(position, translation, viewportSize) {
 
 /** Scrolls the grid while the touch of `drag` is at an edge of the visible cells. */
 export function useEdgeScroll(drag, touch, { listRef, listHeight, scrollY }) {
-  const { scrollX, maxScrollX, viewportWidth } = useGrid();
+  const { scrollX, maxScrollX, viewportWidth, height } = useGrid();
   const isDropped = Boolean(drag.fixedTarget);
-  const contentHeight = drag.rowCount * ROW_HEIGHT + GRID_BOTTOM_PADDING;
+  const contentHeight = height + GRID_BOTTOM_PADDING;
 
   useFrameCallback(({ timeSincePreviousFrame }) => {
     if (isDropped) return;

@@ -16,8 +16,8 @@ export const RETURN_DURATION_MS = 240;
  * the visible cells. Once a bar is dropped, `drag.fixedTarget` holds it in place.
  * `onMoveStay` resolves to whether the stay moved; if it did not, the bar returns.
  */
-export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNights, onMoveStay }) {
-  const { days, dayWidth, unitColumnWidth, scrollX } = grid;
+export function useGridDrag({ grid, scrollY, suppressPress, onMoveStay }) {
+  const { days, rows, dayWidth, unitColumnWidth, scrollX, onSelectNights } = grid;
   const isOffline = useIsOffline();
   const touch = useSharedValue({ x: 0, y: 0, translationX: 0, translationY: 0 });
   const [drag, setDrag] = useState(null);
@@ -25,7 +25,7 @@ export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNight
   const startedDrag = useRef(null);
 
   function startDrag(origin) {
-    const newDrag = createDrag(units, days, origin, dayWidth);
+    const newDrag = createDrag(grid, origin, dayWidth);
     if (!newDrag || (newDrag.stay && isOffline)) return;
     playImpactHaptic();
     startedDrag.current = newDrag;
@@ -38,15 +38,18 @@ export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNight
     if (columnOffset === 0 && target.rowIndex === rowIndex) return;
 
     setDrag({ ...droppedDrag, fixedTarget: target });
-    const isMoved = await onMoveStay({
+    const drop = {
       reservationId: stay.reservationId,
-      sourceUnit: units[rowIndex],
-      targetUnit: units[target.rowIndex],
+      sourceUnit: rows[rowIndex].unit,
+      targetUnit: rows[target.rowIndex].unit,
       night: days[column].date,
       targetNight: days[column + columnOffset].date,
-    });
-    if (isMoved) return;
-    setDrag({ ...droppedDrag, fixedTarget: getDragTarget(droppedDrag, origin) });
+    };
+    const source = getDragTarget(droppedDrag, origin);
+    const restoreDates = () =>
+      setDrag({ ...droppedDrag, fixedTarget: { ...source, rowIndex: target.rowIndex } });
+    if (await onMoveStay(drop, restoreDates)) return;
+    setDrag({ ...droppedDrag, fixedTarget: source });
     await new Promise((resolve) => setTimeout(resolve, RETURN_DURATION_MS));
   }
 
@@ -59,7 +62,7 @@ export function useGridDrag({ grid, units, scrollY, suppressPress, onSelectNight
         await dropStay(endedDrag, target);
       } else {
         const cells = endedDrag.cells.filter(({ column }) => coversColumn(target, column));
-        onSelectNights({ unit: units[target.rowIndex], cells });
+        onSelectNights({ unit: rows[target.rowIndex].unit, cells });
       }
     }
     setDrag(null);

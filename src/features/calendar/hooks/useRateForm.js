@@ -11,9 +11,10 @@ import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatAmountText } from '../../../utils/amounts';
 import { createAmountSchema } from '../../../utils/validation';
 
-// In the form, null stands for a field that varies between the nights and has not been set.
+// In the form, null stands for a field that varies between the nights and has not been set. The
+// form's `closed` is the API's `open`, inverted so that each switch turns a restriction on.
 
-const RATE_FIELD_NAMES = ['price', 'open', 'minStay', 'closedToArrival', 'closedToDeparture'];
+const RATE_FIELD_NAMES = ['price', 'closed', 'minStay', 'closedToArrival', 'closedToDeparture'];
 
 /** A form that saves its changed fields as a bulk edit of `cells`. */
 export function useRateForm(unit, cells, onSaved) {
@@ -39,10 +40,12 @@ export function useRateForm(unit, cells, onSaved) {
     },
   });
 
-  function saveChanges(values) {
+  function saveChanges({ closed, ...otherValues }) {
+    const values = { ...otherValues, open: !closed };
     // An unanswered request can have saved a field that now has its initial value again.
     const failedChanges = mutation.isError ? mutation.variables.changes : {};
-    const isChanged = ([name]) => dirtyFields[name] || name in failedChanges;
+    const dirtyChanges = { ...dirtyFields, open: dirtyFields.closed };
+    const isChanged = ([name]) => dirtyChanges[name] || name in failedChanges;
     mutation.mutate({
       unitIds: [unit.id],
       from: cells[0].date,
@@ -62,10 +65,11 @@ function createRateSchema(currency) {
 }
 
 function getRateValues(cells) {
+  const nights = cells.map((cell) => ({ ...cell, closed: !cell.open }));
   const values = Object.fromEntries(
     RATE_FIELD_NAMES.map((name) => {
-      const isShared = cells.every((cell) => cell[name] === cells[0][name]);
-      return [name, isShared ? cells[0][name] : null];
+      const isShared = nights.every((night) => night[name] === nights[0][name]);
+      return [name, isShared ? nights[0][name] : null];
     }),
   );
   return { ...values, price: values.price && formatAmountText(values.price) };

@@ -8,17 +8,22 @@ import {
   DateRangeField,
   Field,
   FormScreen,
+  Notice,
   SaveForm,
   Text,
   TextField,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { buildBlockCreation, buildBlockUpdate } from '../../../queries/blocks';
+import {
+  buildBlockCreation,
+  buildBlockUpdate,
+  useAffectedRecordsQuery,
+} from '../../../queries/blocks';
 import { useToday } from '../../../session/useToday';
 import { formatDate } from '../../../utils/dateFormats';
 import { shiftDate } from '../../../utils/dates';
 import { createTextSchema } from '../../../utils/validation';
-import { AffectedStaysNotice } from '../components/AffectedStaysNotice';
+import { AffectedStaysNotice, OverlapNotice } from '../components/BlockNotices';
 
 const REASONS = ['repair', 'own_use', 'other'];
 const blockSchema = z.looseObject({ note: createTextSchema(200) });
@@ -45,8 +50,10 @@ export function BlockFormScreen({ route }) {
           <Text variant="secondary" color="textSecondary">
             {t('blocks.introduction')}
           </Text>
-          <NightsField control={control} />
-          <AffectedStaysNotice control={control} />
+          <NightsFields
+            control={control}
+            storedBlock={blockId && { ...initialValues, id: blockId }}
+          />
         </Card>
         <Card>
           <ChipField
@@ -68,21 +75,39 @@ export function BlockFormScreen({ route }) {
   );
 }
 
-function NightsField({ control }) {
+/** The nights, and what is already on them. `storedBlock` is the block being edited, if any. */
+function NightsFields({ control, storedBlock }) {
   const { t } = useTranslation();
   const today = useToday();
-  const lastNight = useWatch({ control, name: 'to' });
-  const date = formatDate(shiftDate(lastNight, 1), 'weekdayDayMonth');
+  const [unitId, from, to, reason] = useWatch({
+    control,
+    name: ['unitId', 'from', 'to', 'reason'],
+  });
+  const { data, isError } = useAffectedRecordsQuery({ unitId, from, to });
+  const addsNights = !storedBlock || from < storedBlock.from || to > storedBlock.to;
+  const blocks = addsNights ? (data?.blocks ?? []).filter(({ id }) => id !== storedBlock?.id) : [];
+  const endDate = formatDate(shiftDate(to, 1), 'weekdayDayMonth');
+
   return (
-    <Field label={t('blocks.nights')} hint={t('blocks.freeAgain', { date })}>
-      <DateRangeField
-        control={control}
-        startName="from"
-        endName="to"
+    <>
+      <Field
         label={t('blocks.nights')}
-        kind="nights"
-        today={today}
-      />
-    </Field>
+        hint={blocks.length === 0 && t('blocks.endHint', { date: endDate })}
+      >
+        <DateRangeField
+          control={control}
+          startName="from"
+          endName="to"
+          label={t('blocks.nights')}
+          kind="nights"
+          today={today}
+        />
+      </Field>
+      {isError && <Notice tint="amber" message={t('blocks.affectedUnknown')} />}
+      {blocks.map((block) => (
+        <OverlapNotice key={block.id} block={block} reason={reason} />
+      ))}
+      <AffectedStaysNotice reservations={data?.items ?? []} />
+    </>
   );
 }

@@ -1,117 +1,112 @@
+import { isValid, parseISO } from 'date-fns';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, HeaderButton, QueryContent, Screen } from '../../../components';
+import { HeaderButton, NewReservationButton, Row, Screen } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
-import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { useSheetState } from '../../../hooks/useSheetState';
-import { useCalendarQuery } from '../../../queries/calendar';
+import { useCalendarMonthsQuery, useCalendarQuery } from '../../../queries/calendar';
 import { useHasPermission } from '../../../session/currentProperty';
 import { PropertyHeader } from '../../../session/PropertyHeader';
 import { useToday } from '../../../session/useToday';
+import { sizes } from '../../../theme';
+import { formatDate, formatDateRange } from '../../../utils/dateFormats';
+import { shiftMonth } from '../../../utils/dates';
 import { SearchReservationsButton } from '../../reservations/components/SearchReservationsButton';
-import { CalendarSkeleton } from '../components/CalendarSkeleton';
 import { CalendarToolbar } from '../components/CalendarToolbar';
-import { CalendarGrid } from '../components/grid/CalendarGrid';
-import { BlockSheet } from '../components/sheets/BlockSheet';
-import { MoveSheet } from '../components/sheets/MoveSheet';
-import { NightsSheet } from '../components/sheets/NightsSheet';
-import { UnitActionsSheet } from '../components/sheets/UnitActionsSheet';
+import { DaysView } from '../components/DaysView';
+import { MonthView } from '../components/month/MonthView';
 import { useCalendarView } from '../hooks/useCalendarView';
-import { useMoveRequest } from '../hooks/useMoveRequest';
 
-export function CalendarScreen({ navigation }) {
+/** The route parameter `date` starts the grid on that day. */
+export function CalendarScreen({ navigation, route }) {
   const { t } = useTranslation();
   const canManageRates = useHasPermission('manage_rates');
   const today = useToday();
   const view = useCalendarView(today);
-  const calendarQuery = useCalendarQuery(view);
-  const refreshControl = useRefreshControl(calendarQuery.refetch);
-  useRefetchOnFocus(calendarQuery);
-  const nightsSheet = useSheetState();
-  const unitSheet = useSheetState();
-  const blockSheet = useSheetState();
-  const moveRequest = useMoveRequest();
+  useRequestedDate(navigation, route.params?.date, view.zoomInOnDate);
+  const isMonthMode = view.mode === 'month';
+  const daysQuery = useCalendarQuery(view);
+  const monthsQuery = useCalendarMonthsQuery(view.startMonth, { enabled: isMonthMode });
+  const query = isMonthMode ? monthsQuery : daysQuery;
+  useRefetchOnFocus(query);
+  const [scrolledMonthCount, setScrolledMonthCount] = useState(0);
+  const rangeTexts = isMonthMode
+    ? describeMonths(shiftMonth(view.startMonth, scrolledMonthCount), today)
+    : describeDays(view);
 
-  const bulkEditButton = canManageRates && (
-    <HeaderButton
-      icon="playlist-edit"
-      label={t('calendar.bulkEdit')}
-      onPress={() => navigation.navigate('BulkEdit')}
-    />
-  );
-
-  function renderCalendar(calendar) {
-    if (calendar.units.length === 0) {
-      return (
-        <EmptyState
-          icon="bed-empty"
-          title={t('calendar.emptyTitle')}
-          message={t('calendar.emptyMessage')}
+  const actions = (
+    <Row style={styles.actions}>
+      {canManageRates && (
+        <HeaderButton
+          icon="playlist-edit"
+          label={t('calendar.bulkEdit')}
+          onPress={() => navigation.navigate('BulkEdit')}
         />
-      );
-    }
-    return (
-      <CalendarGrid
-        calendar={calendar}
-        view={view}
-        today={today}
-        isLoading={calendarQuery.isPlaceholderData}
-        selection={nightsSheet.isOpen ? nightsSheet.subject : null}
-        refreshControl={refreshControl}
-        onSelectNights={nightsSheet.openSheet}
-        onPressUnit={unitSheet.openSheet}
-        onPressBlock={blockSheet.openSheet}
-        onMoveStay={moveRequest.requestMove}
-      />
-    );
-  }
+      )}
+      <NewReservationButton arrival={view.page.startDate > today ? view.startDate : undefined} />
+    </Row>
+  );
 
   return (
     <Screen
       header={
         <PropertyHeader
           title={t('tabs.calendar')}
-          left={<SearchReservationsButton />}
-          right={bulkEditButton}
+          left={
+            <View style={canManageRates && styles.twoButtonWidth}>
+              <SearchReservationsButton />
+            </View>
+          }
+          right={actions}
         />
       }
-      dataUpdatedAt={calendarQuery.dataUpdatedAt}
+      dataUpdatedAt={query.dataUpdatedAt}
     >
-      <CalendarToolbar view={view} today={today} />
-      <QueryContent query={calendarQuery} skeleton={<CalendarSkeleton />}>
-        {renderCalendar}
-      </QueryContent>
-      {nightsSheet.subject && (
-        <NightsSheet
-          selection={nightsSheet.subject}
-          isOpen={nightsSheet.isOpen}
-          onClose={nightsSheet.closeSheet}
-        />
-      )}
-      {unitSheet.subject && (
-        <UnitActionsSheet
-          unit={unitSheet.subject}
+      <CalendarToolbar view={view} today={today} {...rangeTexts} />
+      {isMonthMode ? (
+        <MonthView
+          query={monthsQuery}
           view={view}
           today={today}
-          isOpen={unitSheet.isOpen}
-          onClose={unitSheet.closeSheet}
-          onPressBlock={blockSheet.openSheet}
+          onScrollToMonth={setScrolledMonthCount}
         />
-      )}
-      {blockSheet.subject && (
-        <BlockSheet
-          {...blockSheet.subject}
-          isOpen={blockSheet.isOpen}
-          onClose={blockSheet.closeSheet}
-        />
-      )}
-      {moveRequest.move && (
-        <MoveSheet
-          move={moveRequest.move}
-          isOpen={moveRequest.isOpen}
-          onSettle={moveRequest.settleMove}
-        />
+      ) : (
+        <DaysView query={daysQuery} view={view} today={today} />
       )}
     </Screen>
   );
 }
+
+/** Clears `date` once it is shown, because pressing the tab passes the parameters again. */
+function useRequestedDate(navigation, date, showDate) {
+  useEffect(() => {
+    if (!date) return;
+    if (isValid(parseISO(date))) showDate(date);
+    navigation.setParams({ date: undefined });
+  }, [navigation, date, showDate]);
+}
+
+function describeDays({ startDate, endDate }) {
+  return {
+    title: formatDateRange(startDate, endDate),
+    label: formatDateRange(startDate, endDate, 'dayLongMonth'),
+  };
+}
+
+/** Describes `month` and the next one, which fill the screen together. */
+function describeMonths(month, today) {
+  const nextMonth = shiftMonth(month, 1);
+  const isThisYear = nextMonth.slice(0, 4) === today.slice(0, 4);
+  const endText = formatDate(nextMonth, isThisYear ? 'month' : 'axisMonthYear');
+  return {
+    title: `${formatDate(month, 'month')} – ${endText}`,
+    label: `${formatDate(month, 'monthYear')} – ${formatDate(nextMonth, 'monthYear')}`,
+  };
+}
+
+const styles = StyleSheet.create({
+  actions: { columnGap: 0 },
+  // Keeps the title centred.
+  twoButtonWidth: { width: 2 * sizes.touchTarget },
+});

@@ -1,59 +1,70 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { GridText } from './GridText';
-import { Icon } from '../../../../components';
-import { fonts } from '../../../../theme';
-import { useGrid } from '../../hooks/useGrid';
+import { estimateTextWidth } from '../../gridText';
+import { useGrid, useIsFullyMounted } from '../../hooks/useGrid';
 
-const REGULAR_SIZES = { inset: 10, icon: 14, gap: 3, character: 7.2 };
-const COMPACT_SIZES = { inset: 6, icon: 12, gap: 2, character: 5.6 };
-// The part of a bar's slanted end that text can use.
-const LABEL_OVERHANG = 2;
+export const BAR_ICON_SIZE = 14;
+const FONT_SIZE = 12;
+const COMPACT_FONT_SIZE = 10.5;
+// The margins and borders of a BarShape.
+const SHAPE_INSET = 4;
 
 /**
- * The icon and text of the bar at `frame`. They stay in view while the bar's start scrolls out.
- * `getText` takes the number of characters that fit.
+ * Returns the padding `style` for the BarShape at `frame`, and `fits`, which tests whether a text
+ * fits beside marks of `markWidths`.
  */
-export function BarLabel({ frame: { left, width }, icon, color, getText, style }) {
-  const { maxScrollX, dayWidth, isCompact } = useGrid();
-  const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
-  const maxLength = Math.floor((width - sizes.inset - sizes.icon - sizes.gap) / sizes.character);
-  const boundsStyle = [styles.bounds, { width: width + LABEL_OVERHANG }, style];
-  const labelStyle = [styles.label, { paddingLeft: sizes.inset, gap: sizes.gap }];
-  const content = (
-    <>
-      <Icon name={icon} size={sizes.icon} color={color} />
-      {maxLength > 1 && (
-        <GridText variant={width > dayWidth ? 'label' : 'small'} color={color} style={styles.text}>
-          {getText(maxLength)}
-        </GridText>
-      )}
-    </>
-  );
+export function useBarLayout({ width }) {
+  const { dayWidth, isCompact, textScale } = useGrid();
+  const isTight = isCompact || width <= dayWidth;
+  const fontSize = isCompact ? COMPACT_FONT_SIZE : FONT_SIZE * textScale;
+  const style = isTight ? styles.tight : styles.regular;
+  const { paddingLeft, gap } = isTight ? TIGHT_SPACING : REGULAR_SPACING;
 
-  // An animated view is slow to mount, so a label that can never move has none.
+  function fits(text, markWidths) {
+    const usedWidth = markWidths.reduce((sum, markWidth) => sum + markWidth + gap, paddingLeft);
+    return usedWidth + estimateTextWidth(text, fontSize) <= width - SHAPE_INSET;
+  }
+
+  return { style, fits };
+}
+
+/** The content of the BarShape at `frame`. It stays in view while the bar's start scrolls out. */
+export function BarLabel({ frame: { left, width }, children }) {
+  const { maxScrollX, dayWidth } = useGrid();
+  const isFullyMounted = useIsFullyMounted();
   const maxOffset = Math.min(width - dayWidth, maxScrollX - left);
-  if (maxOffset <= 0) return <View style={[boundsStyle, labelStyle]}>{content}</View>;
+  // An animated view is slow to mount, so a label has none unless it can move.
+  if (maxOffset <= 0 || !isFullyMounted) return children;
   return (
-    <View style={boundsStyle}>
-      <StickyView left={left} maxOffset={maxOffset} style={labelStyle}>
-        {content}
-      </StickyView>
-    </View>
+    <StickyView left={left} maxOffset={maxOffset}>
+      {children}
+    </StickyView>
   );
 }
 
 /** Follows the grid's horizontal scrolling past `left`, for at most `maxOffset` points. */
-function StickyView({ left, maxOffset, style, children }) {
+function StickyView({ left, maxOffset, children }) {
   const { scrollX } = useGrid();
   const offset = useDerivedValue(() => clamp(scrollX.get() - left, 0, maxOffset));
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.sticky, offsetStyle]}>{children}</Animated.View>;
 }
 
+export function BarText({ tint, children }) {
+  return (
+    <GridText variant="captionStrong" color={tint}>
+      {children}
+    </GridText>
+  );
+}
+
+const REGULAR_SPACING = { paddingLeft: 6, gap: 4 };
+const TIGHT_SPACING = { paddingLeft: 2, gap: 2 };
+
 const styles = StyleSheet.create({
-  bounds: { overflow: 'hidden', pointerEvents: 'none' },
-  label: { flexDirection: 'row', alignItems: 'center' },
-  text: { fontFamily: fonts.semiBold },
+  regular: REGULAR_SPACING,
+  tight: TIGHT_SPACING,
+  sticky: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: REGULAR_SPACING.gap },
 });

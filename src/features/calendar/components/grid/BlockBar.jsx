@@ -1,60 +1,67 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { BarLabel } from './BarLabel';
+import { BAR_ICON_SIZE, BarLabel, BarText, useBarLayout } from './BarLabel';
+import { BarShape } from './BarShape';
 import { GridTouchable } from './GridTouchable';
-import { Hatching } from './Hatching';
-import { createStyles } from '../../../../theme';
+import { CHANNEL_MARK_SIZE, ChannelMark, Icon } from '../../../../components';
 import { formatDateRange } from '../../../../utils/dateFormats';
-import { getSpanFrame } from '../../gridMetrics';
+import { joinDetails } from '../../../../utils/text';
+import { getSpanFrame, ROW_HEIGHT } from '../../gridMetrics';
+import { coversColumn, isOverlapping } from '../../gridModel';
 import { useGrid } from '../../hooks/useGrid';
-import { getBlockIcon } from '../../icons';
+import { BLOCK_REASON_ICONS } from '../../icons';
 
-// Exceeds the height of a StayBar, so that a block is visible behind one.
-const BLOCK_HEIGHT = 46;
-
-export function BlockBar({ block, unitName, onPress }) {
-  const { t } = useTranslation();
-  const { dayWidth } = useGrid();
+/** `stays` are those of its row. The block is taller where one is drawn over it. */
+export function BlockBar({ block, unit, stays }) {
+  const { t, days, dayWidth, onPressBlock } = useGrid();
   const frame = getSpanFrame(block, dayWidth);
-  const labelFrame = getSpanFrame({ ...block, firstColumn: block.labelColumn }, dayWidth);
-  const reason = block.channelName ?? t(`blocks.reasons.${block.reason}`);
+  const labelFrame = getSpanFrame(findUncoveredSpan(block, stays, days) ?? block, dayWidth);
+  const { style, fits } = useBarLayout(labelFrame);
+  const { channelName, channelKind } = block;
+  const reason = channelName ?? t(`blocks.reasons.${block.reason}`);
+  const text = [
+    joinDetails(t('blocks.blocked'), reason),
+    channelName ? t('blocks.blocked') : reason,
+  ].find((candidate) => fits(candidate, [CHANNEL_MARK_SIZE]));
   const dates = formatDateRange(block.from, block.to);
   return (
     <GridTouchable
       frame={frame}
-      aria-label={[t('blocks.blocked'), reason, unitName, dates].join(', ')}
-      onPress={onPress}
+      aria-label={[t('blocks.blocked'), reason, unit.name, dates].join(', ')}
+      onPress={() => onPressBlock({ unit, block })}
     >
-      <BlockShape width={frame.width - 3} height={BLOCK_HEIGHT}>
-        <BarLabel
-          frame={labelFrame}
-          style={{ marginLeft: labelFrame.left - frame.left }}
-          icon={getBlockIcon(block)}
-          color="purple"
-          getText={(maxLength) => (reason.length <= maxLength ? reason : '')}
-        />
-      </BlockShape>
+      <BarShape
+        tint="purple"
+        isStartCut={block.firstColumn < 0}
+        isEndCut={block.lastColumn >= days.length}
+        style={[
+          style,
+          stays.some((stay) => isOverlapping(stay, block)) && styles.behindStay,
+          labelFrame.left > frame.left && { paddingLeft: labelFrame.left - frame.left + 4 },
+        ]}
+      >
+        <BarLabel frame={labelFrame}>
+          {channelName ? (
+            <ChannelMark kind={channelKind} name={channelName} />
+          ) : (
+            <Icon name={BLOCK_REASON_ICONS[block.reason]} size={BAR_ICON_SIZE} color="purple" />
+          )}
+          {text && <BarText tint="purple">{text}</BarText>}
+        </BarLabel>
+      </BarShape>
     </GridTouchable>
   );
 }
 
-export function BlockShape({ width, height, children }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.shape, { width, height }]}>
-      <Hatching width={width} height={height} color="blockHatching" lineWidth={2} />
-      {children}
-    </View>
-  );
+/** Returns the first run of the columns of `block` that none of `stays` covers, if any. */
+function findUncoveredSpan(block, stays, days) {
+  const isUncovered = (column) =>
+    coversColumn(block, column) && !stays.some((stay) => coversColumn(stay, column));
+  const firstColumn = [...days.keys()].find(isUncovered);
+  if (firstColumn === undefined) return undefined;
+  let lastColumn = firstColumn;
+  while (isUncovered(lastColumn + 1)) lastColumn += 1;
+  return { firstColumn, lastColumn };
 }
 
-const useStyles = createStyles((colors) => ({
-  shape: {
-    marginLeft: 1,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: 6,
-    backgroundColor: colors.tints.purple.background,
-  },
-}));
+const styles = StyleSheet.create({ behindStay: { height: ROW_HEIGHT - 3 } });

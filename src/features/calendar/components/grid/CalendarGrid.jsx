@@ -1,120 +1,119 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedRef,
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 
 import { DayColumns } from './DayColumns';
 import { DayHeader } from './DayHeader';
+import { DayTrack } from './DayTrack';
 import { DragOverlay } from './DragOverlay';
+import { GroupCounts, GroupHeading } from './GroupRow';
+import { buildHeadingLines, UnitHeading } from './UnitHeading';
 import { UnitRow } from './UnitRow';
-import { CALENDAR_PAGE_DAY_COUNT } from '../../../../config/limits';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { createStyles } from '../../../../theme';
-import { calculateGridMetrics, GRID_BOTTOM_PADDING, ROW_HEIGHT } from '../../gridMetrics';
-import { buildDays } from '../../gridModel';
-import { GridContext } from '../../hooks/useGrid';
+import { calculateGridMetrics, GRID_BOTTOM_PADDING } from '../../gridMetrics';
+import { buildGridModel } from '../../gridModel';
+import { GridContext, IsFullyMountedContext } from '../../hooks/useGrid';
 import { useGridDrag } from '../../hooks/useGridDrag';
 import { useGridSwipe } from '../../hooks/useGridSwipe';
-
-const AnimatedFlashList = Animated.createAnimatedComponent(FlashList);
-// By default the list fills the screen two rows at a time, with a layout pass after each batch.
-const LIST_OVERRIDES = { initialDrawBatchSize: 16 };
+import { useRowWindow } from '../../hooks/useRowWindow';
 
 /**
- * Units as rows and days as columns. `selection` is the `{ unit, cells }` to highlight.
- * Rows are memoized, so `onSelectNights`, `onPressUnit` and `onPressBlock` must be stable.
+ * Units as rows and days as columns. `selection` is the `{ unit, cells }` to highlight. `handlers`
+ * has `onSelectNights`, `onPressStay`, `onPressUnit` and `onPressBlock`, and must be stable.
  */
 export function CalendarGrid({
-  calendar: { units, dailyOccupancy },
+  calendar,
   view,
   today,
   isLoading,
   selection,
   refreshControl,
-  onSelectNights,
-  onPressUnit,
-  onPressBlock,
+  handlers,
   onMoveStay,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { currency } = useCurrentProperty();
+  const { width, fontScale } = useWindowDimensions();
   const metrics = useMemo(
-    () => calculateGridMetrics(width, view.isZoomedOut),
-    [width, view.isZoomedOut],
+    () => calculateGridMetrics(width, fontScale, view.isZoomedOut),
+    [width, fontScale, view.isZoomedOut],
   );
-  // The columns out of view mount after the first paint.
-  const mountedColumnCount = useDeferredValue(CALENDAR_PAGE_DAY_COUNT, metrics.visibleColumnCount);
   const { isPressSuppressed, suppressPress } = usePressSuppression();
   const { scrollX, swipeGesture } = useGridSwipe(view, metrics.maxScrollX, suppressPress);
   const grid = useMemo(
-    () => ({ ...metrics, t, scrollX, isPressSuppressed, days: buildDays(dailyOccupancy, today) }),
-    [metrics, t, scrollX, isPressSuppressed, dailyOccupancy, today],
+    () => ({
+      ...metrics,
+      ...buildGridModel(calendar, today),
+      ...handlers,
+      channels: calendar.channels,
+      headingLines: buildHeadingLines(calendar.units, metrics),
+      t,
+      currency,
+      scrollX,
+      isPressSuppressed,
+    }),
+    [metrics, calendar, today, handlers, t, currency, scrollX, isPressSuppressed],
   );
-  const listScroll = useListScroll();
+  // The rows and columns out of view mount after the first paint.
+  const isFullyMounted = useDeferredValue(true, false);
+  const { listScroll, topRow, slots } = useRowWindow(grid, isFullyMounted);
   const { listRef, scrollY, handleScroll, handleLayout } = listScroll;
-  const { drag, touch, dragGesture } = useGridDrag({
-    grid,
-    units,
-    scrollY,
-    suppressPress,
-    onSelectNights,
-    onMoveStay,
-  });
+  const { drag, touch, dragGesture } = useGridDrag({ grid, scrollY, suppressPress, onMoveStay });
   const gesture = useCompetingGestures(dragGesture, swipeGesture);
-
-  const renderRow = ({ item: unit, index }) => (
-    <UnitRow
-      unit={unit}
-      mountedColumnCount={mountedColumnCount}
-      draggedNight={drag?.rowIndex === index ? drag.stay?.firstNight : undefined}
-      selectedCells={selection?.unit.id === unit.id ? selection.cells : undefined}
-      onSelectNights={onSelectNights}
-      onPressUnit={onPressUnit}
-      onPressBlock={onPressBlock}
-    />
-  );
+  const groups = grid.groups.slice(slots[0].row.groupIndex + 1, slots.at(-1).row.groupIndex + 1);
+  const draggedRow = grid.rows[drag?.rowIndex];
 
   return (
     <GridContext value={grid}>
-      <View aria-busy={isLoading} style={[styles.grid, isLoading && styles.loading]}>
-        <DayColumns rowCount={units.length} />
-        <DayHeader mountedColumnCount={mountedColumnCount} onPressDate={view.zoomInOnDate} />
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false} onLayout={handleLayout} style={styles.rows}>
-            <AnimatedFlashList
-              ref={listRef}
-              data={units}
-              keyExtractor={(unit) => unit.id}
-              renderItem={renderRow}
-              drawDistance={3 * ROW_HEIGHT}
-              overrideProps={LIST_OVERRIDES}
-              onScroll={handleScroll}
-              scrollEventThrottle={16}
-              refreshControl={refreshControl}
-              contentContainerStyle={styles.listContent}
-            />
-            {drag && <DragOverlay drag={drag} touch={touch} listScroll={listScroll} />}
-          </View>
-        </GestureDetector>
-      </View>
+      <IsFullyMountedContext value={isFullyMounted}>
+        <View aria-busy={isLoading} style={[styles.grid, isLoading && styles.loading]}>
+          <DayColumns />
+          <DayHeader group={grid.groups[topRow.groupIndex]} onPressDate={view.zoomInOnDate} />
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} onLayout={handleLayout} style={styles.list}>
+              <Animated.ScrollView
+                ref={listRef}
+                onScroll={handleScroll}
+                scrollEventThrottle={16}
+                scrollEnabled={!drag}
+                refreshControl={refreshControl}
+                contentContainerStyle={[styles.rows, { height: grid.height + GRID_BOTTOM_PADDING }]}
+              >
+                <View style={{ width: grid.unitColumnWidth }}>
+                  {groups.map((group) => (
+                    <GroupHeading key={group.top} group={group} top={group.top} />
+                  ))}
+                  {slots.map(({ key, row }) => (
+                    <UnitHeading key={key} row={row} lines={grid.headingLines.get(row.unit.name)} />
+                  ))}
+                </View>
+                <DayTrack>
+                  {groups.map((group) => (
+                    <GroupCounts key={group.top} group={group} top={group.top} />
+                  ))}
+                  {slots.map(({ key, row }) => (
+                    <UnitRow
+                      key={key}
+                      row={row}
+                      draggedNight={row === draggedRow ? drag.stay?.firstNight : undefined}
+                      selectedCells={
+                        selection?.unit.id === row.unit.id ? selection.cells : undefined
+                      }
+                    />
+                  ))}
+                </DayTrack>
+              </Animated.ScrollView>
+              {drag && <DragOverlay drag={drag} touch={touch} listScroll={listScroll} />}
+            </View>
+          </GestureDetector>
+        </View>
+      </IsFullyMountedContext>
     </GridContext>
   );
-}
-
-/** Makes a list's vertical offset and height readable on the UI thread. */
-function useListScroll() {
-  const listRef = useAnimatedRef();
-  const listHeight = useSharedValue(0);
-  const scrollY = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
-  const handleLayout = (event) => listHeight.set(event.nativeEvent.layout.height);
-  return { listRef, listHeight, scrollY, handleScroll, handleLayout };
 }
 
 /** A gesture calls `suppressPress` when it ends, so that its release does not also press a cell. */
@@ -131,6 +130,6 @@ function usePressSuppression() {
 const useStyles = createStyles((colors) => ({
   grid: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   loading: { opacity: 0.5, pointerEvents: 'none' },
-  rows: { flex: 1 },
-  listContent: { paddingBottom: GRID_BOTTOM_PADDING },
+  list: { flex: 1 },
+  rows: { flexDirection: 'row' },
 }));

@@ -1,17 +1,18 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { DayTrackLayer } from './DayTrack';
 import { Icon } from '../../../../components';
 import { createStyles } from '../../../../theme';
-import { HEADER_HEIGHT, ROW_HEIGHT } from '../../gridMetrics';
+import { GROUP_ROW_HEIGHT, HEADER_HEIGHT } from '../../gridMetrics';
 import { useGrid } from '../../hooks/useGrid';
 
 /** The columns' lines and tints, drawn once behind all rows. An overscroll reveals the arrows. */
-export function DayColumns({ rowCount }) {
+export const DayColumns = memo(function DayColumns() {
   const styles = useStyles();
-  const { days } = useGrid();
+  const { days, height } = useGrid();
   return (
-    <DayTrackLayer style={{ maxHeight: HEADER_HEIGHT + rowCount * ROW_HEIGHT }}>
+    <DayTrackLayer style={{ maxHeight: HEADER_HEIGHT + GROUP_ROW_HEIGHT + height }}>
       {days.map(({ date, isToday, isWeekend }) => (
         <View
           key={date}
@@ -22,12 +23,12 @@ export function DayColumns({ rowCount }) {
       <Icon name="chevron-double-right" size={24} color="primary" style={styles.nextArrow} />
     </DayTrackLayer>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   column: { flex: 1, borderRightWidth: 1, borderRightColor: colors.border },
-  weekend: { backgroundColor: colors.surfaceMuted },
+  weekend: { backgroundColor: colors.weekendColumn },
   today: { backgroundColor: colors.primarySubtle },
-  previousArrow: { position: 'absolute', top: 22, left: -32 },
-  nextArrow: { position: 'absolute', top: 22, right: -32 },
+  previousArrow: { position: 'absolute', top: 10, left: -32 },
+  nextArrow: { position: 'absolute', top: 10, right: -32 },
 }));

@@ -1,102 +1,105 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DayTrack } from './DayTrack';
 import { GridText } from './GridText';
+import { GroupCounts, GroupHeading } from './GroupRow';
 import { Icon, Sheet, Touchable } from '../../../../components';
-import { createStyles, fonts, radii } from '../../../../theme';
+import { createStyles, fonts } from '../../../../theme';
 import { formatDate } from '../../../../utils/dateFormats';
 import { formatPercentage } from '../../../../utils/numberFormats';
 import { HEADER_HEIGHT } from '../../gridMetrics';
-import { useGrid } from '../../hooks/useGrid';
+import { useGrid, useMountedColumnCount } from '../../hooks/useGrid';
 import { Legend } from '../sheets/Legend';
 
-const DAY_BADGE_SIZE = 26;
-
-export function DayHeader({ mountedColumnCount, onPressDate }) {
+/** The dates, and the row of `group`, whose units are at the top of the list. */
+export const DayHeader = memo(function DayHeader({ group, onPressDate }) {
   const styles = useStyles();
   const { days, unitColumnWidth } = useGrid();
   return (
     <View style={styles.header}>
-      <View style={[styles.corner, { width: unitColumnWidth }]}>
+      <View style={{ width: unitColumnWidth }}>
         <LegendButton />
+        <GroupHeading group={group} />
       </View>
       <DayTrack>
-        {days.slice(0, mountedColumnCount).map((day, column) => (
-          <DayHeading key={column} day={day} onPressDate={onPressDate} />
-        ))}
+        <View style={styles.days}>
+          {days.slice(0, useMountedColumnCount()).map((day, column) => (
+            <DayHeading key={column} day={day} onPressDate={onPressDate} />
+          ))}
+        </View>
+        <GroupCounts group={group} />
       </DayTrack>
     </View>
   );
-}
+});
 
 const DayHeading = memo(function DayHeading({ day, onPressDate }) {
-  const { date, label, occupancyPct, isToday } = day;
+  const { date, label, occupancyPct, freeUnitCount, isToday } = day;
   const styles = useStyles();
   const { t, dayWidth, isCompact } = useGrid();
-  const occupancy = formatPercentage(occupancyPct, 0);
-  const badgeSize = Math.min(DAY_BADGE_SIZE, dayWidth - 1);
+  const margin = isCompact ? 1 : 4;
   return (
     <Touchable
       aria-label={t(isToday ? 'calendar.todayLabel' : 'calendar.dayLabel', {
         date: label,
-        occupancy,
+        occupancy: formatPercentage(occupancyPct, 0),
+        freeUnits: t('calendar.freeCount', { count: freeUnitCount }),
       })}
       accessibilityHint={t('calendar.dayHint')}
+      hitSlop={4}
       onPress={() => onPressDate(date)}
-      style={[styles.day, { width: dayWidth }]}
+      style={[
+        styles.day,
+        isToday && styles.today,
+        { width: dayWidth - 2 * margin, marginHorizontal: margin },
+      ]}
     >
-      <GridText variant="caption" color="textMuted">
+      <GridText variant="small" color={isToday ? 'onPrimary' : 'textMuted'}>
         {formatDate(date, isCompact ? 'weekdayInitial' : 'weekday')}
       </GridText>
-      <View
-        style={[styles.badge, { width: badgeSize, height: badgeSize }, isToday && styles.today]}
-      >
-        <GridText variant="title" color={isToday ? 'onPrimary' : 'text'} style={styles.dayNumber}>
-          {formatDate(date, 'day')}
-        </GridText>
-      </View>
-      <GridText variant="small" color="textMuted">
-        {isCompact ? Math.round(occupancyPct) : occupancy}
+      <GridText variant="title" color={isToday ? 'onPrimary' : 'text'} style={styles.dayNumber}>
+        {Number(date.slice(-2))}
       </GridText>
     </Touchable>
   );
 });
 
 function LegendButton() {
-  const { t } = useTranslation();
+  const styles = useStyles();
+  const { t, channels, isCompact } = useGrid();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('calendar.legend.title');
   return (
     <>
-      <Touchable aria-label={title} onPress={() => setIsOpen(true)} style={styles.button}>
-        <Icon name="information-outline" color="textMuted" />
-        <GridText variant="small" color="textMuted">
-          {title}
-        </GridText>
+      <Touchable aria-label={title} onPress={() => setIsOpen(true)} style={styles.legendButton}>
+        <Icon name="information-outline" size={isCompact ? 18 : 14} color="textMuted" />
+        {!isCompact && (
+          <GridText variant="small" color="textMuted">
+            {title}
+          </GridText>
+        )}
       </Touchable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
-        <Legend />
+        <Legend channels={channels} />
       </Sheet>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-});
-
 const useStyles = createStyles((colors) => ({
-  header: {
+  header: { flexDirection: 'row' },
+  legendButton: {
     height: HEADER_HEIGHT,
     flexDirection: 'row',
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
   },
-  corner: { borderRightWidth: 1, borderRightColor: colors.border },
-  day: { paddingVertical: 4, alignItems: 'center', justifyContent: 'space-evenly' },
-  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  days: { height: HEADER_HEIGHT, flexDirection: 'row' },
+  day: { marginVertical: 3, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
   today: { backgroundColor: colors.primary },
-  dayNumber: { fontFamily: fonts.bold },
+  dayNumber: { alignSelf: 'stretch', textAlign: 'center', fontFamily: fonts.bold, lineHeight: 18 },
 }));

@@ -9,7 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { DayTrackLayer } from './DayTrack';
 import { SelectionFrame } from './SelectionFrame';
-import { LabelledStayShape } from './StayBar';
+import { StayShape } from './StayBar';
 import { playSelectionHaptic } from '../../../../device/haptics';
 import { getDragTarget } from '../../dragGeometry';
 import { ROW_HEIGHT } from '../../gridMetrics';
@@ -40,7 +40,7 @@ export function DragOverlay({ drag, touch, listScroll }) {
     const { rowIndex, firstColumn, lastColumn } = target.get();
     return {
       width: (lastColumn - firstColumn + 1) * dayWidth,
-      transform: [{ translateX: firstColumn * dayWidth }, { translateY: rowIndex * ROW_HEIGHT }],
+      transform: [{ translateX: firstColumn * dayWidth }, { translateY: drag.rowTops[rowIndex] }],
     };
   });
 
@@ -54,7 +54,7 @@ export function DragOverlay({ drag, touch, listScroll }) {
   );
 }
 
-function DraggedBar({ drag: { stay, origin, rowIndex, dayWidth, fixedTarget }, point }) {
+function DraggedBar({ drag: { stay, origin, rowIndex, rowTops, dayWidth, fixedTarget }, point }) {
   const left = stay.firstColumn * dayWidth;
   const width = (stay.lastColumn - stay.firstColumn + 1) * dayWidth;
 
@@ -64,14 +64,14 @@ function DraggedBar({ drag: { stay, origin, rowIndex, dayWidth, fixedTarget }, p
       ? withTiming(fixedTarget.firstColumn * dayWidth, timing)
       : left + point.get().x - origin.x;
     const translateY = fixedTarget
-      ? withTiming(fixedTarget.rowIndex * ROW_HEIGHT, timing)
-      : rowIndex * ROW_HEIGHT + point.get().y - origin.y;
+      ? withTiming(rowTops[fixedTarget.rowIndex], timing)
+      : rowTops[rowIndex] + point.get().y - origin.y;
     return { transform: [{ translateX }, { translateY }] };
   });
 
   return (
-    <Animated.View style={[styles.bar, positionStyle]}>
-      <LabelledStayShape stay={stay} frame={{ left, width }} />
+    <Animated.View style={[styles.bar, { width }, positionStyle]}>
+      <StayShape stay={stay} frame={{ left, width }} />
     </Animated.View>
   );
 }

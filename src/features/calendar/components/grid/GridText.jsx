@@ -5,17 +5,17 @@ import { useGrid } from '../../hooks/useGrid';
 
 /** Text in a cell of fixed size. It shrinks with the zoom and follows the font scale only so far. */
 export function GridText({ style, ...props }) {
-  const { isCompact } = useGrid();
+  const { isCompact, textScale } = useGrid();
   return (
     <Text
       numberOfLines={1}
-      maxFontSizeMultiplier={isCompact ? 1 : 1.15}
-      style={[style, isCompact && styles.compact]}
+      maxFontSizeMultiplier={textScale}
+      style={isCompact ? [style, styles.compact] : style}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  compact: { fontSize: 11, lineHeight: 14, letterSpacing: -0.6 },
+  compact: { fontSize: 11, lineHeight: 13, letterSpacing: -0.4 },
 });

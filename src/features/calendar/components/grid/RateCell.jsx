@@ -1,30 +1,25 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
-import { GridText } from './GridText';
 import { GridTouchable } from './GridTouchable';
 import { Hatching } from './Hatching';
 import { Icon } from '../../../../components';
-import { useCurrentProperty } from '../../../../session/currentProperty';
-import { createStyles, fonts } from '../../../../theme';
+import { createStyles } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { ROW_HEIGHT } from '../../gridMetrics';
-import { formatCellPrice, listRestrictionLabels } from '../../gridText';
+import { listRestrictionLabels } from '../../gridText';
 import { useGrid } from '../../hooks/useGrid';
-import { RESTRICTION_ICONS } from '../../icons';
+import { OVERDUE_ICON, RESTRICTION_ICONS } from '../../icons';
+import { CellPrice } from '../CellPrice';
 
-const MAX_PRICE_LENGTH = 5;
-const MAX_COMPACT_PRICE_LENGTH = 3;
-// In a narrower cell, three digits would run into the next price.
-const MIN_UNCONDENSED_WIDTH = 22;
+const MARK_SIZE = 11;
 
-/** A night without a stay or a block: its price, and a mark for each restriction. */
-export const RateCell = memo(function RateCell({ cell, unit, onSelectNights }) {
+/** A night without a stay or a block: its price, and a mark for each restriction but `minStay`. */
+export const RateCell = memo(function RateCell({ cell, unit }) {
   const styles = useStyles();
-  const { currency } = useCurrentProperty();
-  const { t, days, dayWidth, isCompact } = useGrid();
+  const { t, days, dayWidth, isCompact, currency, onSelectNights } = useGrid();
+  const day = days[cell.column];
   const frame = { left: cell.column * dayWidth, width: dayWidth };
-  const buildLabel = (...details) => [unit.name, days[cell.column].label, ...details].join(', ');
+  const buildLabel = (...details) => [unit.name, day.label, ...details].filter(Boolean).join(', ');
 
   if (cell.price === null) {
     return (
@@ -38,71 +33,46 @@ export const RateCell = memo(function RateCell({ cell, unit, onSelectNights }) {
       </GridTouchable>
     );
   }
+
+  const isOverdue = day.isToday && unit.overdueStays.length > 0;
+  const renderMark = (icon, color, style) => (
+    <Icon name={icon} size={MARK_SIZE} color={color} style={[styles.mark, style]} />
+  );
   return (
     <GridTouchable
       frame={frame}
-      aria-label={buildLabel(formatMoney(cell.price, currency), ...listRestrictionLabels(cell))}
+      aria-label={buildLabel(
+        formatMoney(cell.price, currency),
+        ...listRestrictionLabels(cell),
+        isOverdue && t('calendar.marks.overdue'),
+      )}
       onPress={() => onSelectNights({ unit, cells: [cell] })}
-      style={styles.cell}
+      style={[styles.cell, isOverdue && styles.overdue]}
     >
-      {!cell.open && <Hatching width={dayWidth} height={ROW_HEIGHT} />}
-      <GridText
-        variant="secondary"
+      {!cell.open && <Hatching width={dayWidth} height={ROW_HEIGHT - 1} />}
+      <CellPrice
+        price={cell.price}
+        width={dayWidth - (isCompact ? 2 : 5)}
         color="textSecondary"
-        style={[
-          styles.price,
-          dayWidth < MIN_UNCONDENSED_WIDTH && styles.condensedPrice,
-          !cell.open && styles.closedPrice,
-        ]}
-      >
-        {formatCellPrice(cell.price, isCompact ? MAX_COMPACT_PRICE_LENGTH : MAX_PRICE_LENGTH)}
-      </GridText>
-      <RestrictionMarks cell={cell} />
+        style={!cell.open && styles.closedPrice}
+      />
+      {!cell.open && renderMark(RESTRICTION_ICONS.closed, 'textSecondary', styles.bottomMark)}
+      {isOverdue && renderMark(OVERDUE_ICON, 'red')}
+      {cell.closedToArrival &&
+        renderMark(RESTRICTION_ICONS.closedToArrival, 'danger', styles.startMark)}
+      {cell.closedToDeparture &&
+        renderMark(RESTRICTION_ICONS.closedToDeparture, 'danger', styles.endMark)}
     </GridTouchable>
   );
 });
 
-function RestrictionMarks({ cell: { open, minStay, closedToArrival, closedToDeparture } }) {
-  const styles = useStyles();
-  if (open && minStay === 1 && !closedToArrival && !closedToDeparture) return null;
-
-  // A cell that is not `open` shows no marks for its other restrictions.
-  return (
-    <View style={styles.marks}>
-      {!open && <Icon name={RESTRICTION_ICONS.closed} size={13} />}
-      {open && closedToArrival && (
-        <Icon name={RESTRICTION_ICONS.closedToArrival} size={11} color="danger" />
-      )}
-      {open && minStay > 1 && (
-        <View style={styles.marks}>
-          <Icon name={RESTRICTION_ICONS.minStay} size={11} />
-          <GridText variant="small" color="textSecondary">
-            {minStay}
-          </GridText>
-        </View>
-      )}
-      {closedToDeparture && (
-        <Icon name={RESTRICTION_ICONS.closedToDeparture} size={11} color="danger" />
-      )}
-    </View>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   cell: { alignItems: 'center' },
   notInService: { backgroundColor: colors.tints.grey.background },
-  price: { fontFamily: fonts.medium },
-  condensedPrice: {
-    minWidth: MIN_UNCONDENSED_WIDTH,
-    textAlign: 'center',
-    transform: [{ scaleX: 0.85 }],
-  },
+  overdue: { backgroundColor: colors.tints.red.background },
   closedPrice: { textDecorationLine: 'line-through' },
-  marks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 1,
-  },
+  mark: { position: 'absolute', top: 1 },
+  startMark: { left: 1 },
+  endMark: { right: 2 },
+  bottomMark: { top: ROW_HEIGHT - MARK_SIZE - 3 },
 }));

@@ -1,17 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow } from '../../../../components';
+import { ChannelMark, IconTile, ListRow } from '../../../../components';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { countDaysBetween } from '../../../../utils/dates';
 import { joinDetails } from '../../../../utils/text';
-import { getBlockIcon } from '../../icons';
+import { BLOCK_REASON_ICONS } from '../../icons';
 
 export function BlockRow({ block, onPress }) {
   const { t } = useTranslation();
-  const { from, to, reason, channelName } = block;
+  const { from, to, reason, channelName, channelKind } = block;
   return (
     <ListRow
-      leading={<IconTile icon={getBlockIcon(block)} tint="purple" />}
+      leading={
+        channelName ? (
+          <ChannelMark kind={channelKind} name={channelName} isLarge />
+        ) : (
+          <IconTile icon={BLOCK_REASON_ICONS[reason]} tint="purple" />
+        )
+      }
       title={channelName ?? t(`blocks.reasons.${reason}`)}
       subtitle={joinDetails(
         formatDateRange(from, to, 'weekdayDayMonth'),

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OverdueNotice } from './OverdueNotice';
 import { RateForm } from './RateForm';
 import {
   Button,
@@ -39,7 +40,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
     return true;
   }
 
-  async function openForm(routeName, params) {
+  async function openScreen(routeName, params) {
     if (await requestClose()) navigation.navigate(routeName, { unitId: unit.id, ...params });
   }
 
@@ -55,13 +56,16 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
       )}
     >
       <OfflineNotice />
+      <OverdueNotice unit={unit} onOpen={(params) => openScreen('ReservationDetail', params)} />
       {!canManageRates && <RateList cells={cells} />}
       <Column gap="sm">
         <Button
           icon="plus"
           label={t('reservations.add')}
           requiresConnection
-          onPress={() => openForm('NewReservation', { arrival: from, departure: shiftDate(to, 1) })}
+          onPress={() =>
+            openScreen('NewReservation', { arrival: from, departure: shiftDate(to, 1) })
+          }
         />
         {canManageBlocks && (
           <Button
@@ -69,7 +73,7 @@ export function NightsSheet({ selection: { unit, cells }, isOpen, onClose }) {
             label={t('blocks.add')}
             variant="neutral"
             requiresConnection
-            onPress={() => openForm('BlockForm', { unitName: unit.name, from, to })}
+            onPress={() => openScreen('BlockForm', { unitName: unit.name, from, to })}
           />
         )}
       </Column>

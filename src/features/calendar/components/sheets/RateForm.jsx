@@ -6,27 +6,32 @@ import { StyleSheet, View } from 'react-native';
 import {
   AmountField,
   Button,
+  ChipField,
   ErrorNotice,
   Field,
   FieldRow,
   ListRow,
   Notice,
   SectionHeader,
+  SegmentedControl,
   Stepper,
   Switch,
+  TextButton,
 } from '../../../../components';
 import { MAX_NIGHT_COUNT } from '../../../../config/limits';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { formatAmountText } from '../../../../utils/amounts';
 import { formatDate } from '../../../../utils/dateFormats';
+import { formatMoney } from '../../../../utils/numberFormats';
 import { describeRefusal } from '../../../../utils/refusalMessages';
 import { joinDetails } from '../../../../utils/text';
 import { useRateForm } from '../../hooks/useRateForm';
 
+const RESTRICTION_NAMES = ['closed', 'closedToArrival', 'closedToDeparture'];
+
 /** Edits the rate and the restrictions of `cells`. It saves only the fields that were changed. */
 export function RateForm({ unit, cells, onDraftChange, onSaved }) {
   const { t } = useTranslation();
-  const { currency } = useCurrentProperty();
   const { form, mutation, submitForm } = useRateForm(unit, cells, onSaved);
   const { control } = form;
   const { error, isOutcomeUnknown } = mutation;
@@ -41,28 +46,26 @@ export function RateForm({ unit, cells, onDraftChange, onSaved }) {
     <>
       <SectionHeader title={t('calendar.rates.title')} />
       <FieldRow>
-        <AmountField
-          control={control}
-          name="price"
-          currency={currency}
-          label={t('calendar.rates.price')}
-          placeholder={hasVaryingPrice ? undefined : formatAmountText(unit.basePrice)}
-          hint={hasVaryingPrice ? t('calendar.rates.varies') : t('calendar.rates.priceHint')}
-        />
-        <MinStayField control={control} />
+        <PriceField control={control} unit={unit} cells={cells} isVarying={hasVaryingPrice} />
+        <MinStayField control={control} cells={cells} />
       </FieldRow>
+      {hasVaryingPrice && (
+        <TextButton
+          label={t('calendar.rates.useBasePrice')}
+          isInline
+          onPress={() => form.setValue('price', '', { shouldDirty: true })}
+          style={styles.basePriceButton}
+        />
+      )}
       <View>
-        <SwitchRow control={control} name="open" label={t('calendar.rates.open')} />
-        <SwitchRow
-          control={control}
-          name="closedToArrival"
-          label={t('calendar.restrictions.closedToArrival')}
-        />
-        <SwitchRow
-          control={control}
-          name="closedToDeparture"
-          label={t('calendar.restrictions.closedToDeparture')}
-        />
+        {RESTRICTION_NAMES.map((name) => (
+          <RestrictionRow
+            key={name}
+            control={control}
+            name={name}
+            isMixed={defaultValues[name] === null}
+          />
+        ))}
       </View>
       {error && <ErrorNotice error={error} message={describeRefusal(error)} />}
       {mutation.data?.failedUnitDayCount > 0 && <FailureNotice result={mutation.data} />}
@@ -96,15 +99,53 @@ function FailureNotice({ result: { dayResults, unitDayCount, failedUnitDayCount 
   );
 }
 
-function MinStayField({ control }) {
+function PriceField({ control, unit, cells, isVarying }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  const prices = cells.map((cell) => Number(cell.price));
+  const range = [Math.min(...prices), Math.max(...prices)].map((price) =>
+    formatMoney(price, currency),
+  );
+  return (
+    <AmountField
+      control={control}
+      name="price"
+      currency={currency}
+      label={t('calendar.rates.price')}
+      placeholder={isVarying ? undefined : formatAmountText(unit.basePrice)}
+      hint={
+        isVarying
+          ? t('calendar.rates.priceVaries', { range: range.join(' – ') })
+          : t('calendar.rates.priceHint')
+      }
+    />
+  );
+}
+
+/** While the nights differ, it offers their values, because a stepper has no start. */
+function MinStayField({ control, cells }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'minStay' });
   const label = t('calendar.restrictions.minStay');
+  if (field.value === null) {
+    const values = [...new Set([1, ...cells.map((cell) => cell.minStay)])];
+    return (
+      <ChipField
+        control={control}
+        name="minStay"
+        label={label}
+        hint={t('calendar.rates.varies')}
+        options={values
+          .sort((first, second) => first - second)
+          .map((value) => ({ value, label: String(value) }))}
+      />
+    );
+  }
   return (
-    <Field label={label} hint={field.value === null && t('calendar.rates.varies')}>
+    <Field label={label}>
       <Stepper
         label={label}
-        value={field.value ?? 1}
+        value={field.value}
         onChange={field.onChange}
         min={1}
         max={MAX_NIGHT_COUNT}
@@ -113,19 +154,38 @@ function MinStayField({ control }) {
   );
 }
 
-function SwitchRow({ control, name, label }) {
+/** A switch, or Yes and No if the nights differ, because a switch cannot be undecided. */
+function RestrictionRow({ control, name, isMixed }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
+  const label = t(`calendar.restrictions.${name}`);
+  const options = [
+    { value: true, label: t('calendar.rates.yes') },
+    { value: false, label: t('calendar.rates.no') },
+  ];
+  const input = isMixed ? (
+    <SegmentedControl
+      label={label}
+      options={options}
+      value={field.value}
+      onChange={field.onChange}
+      style={styles.choice}
+    />
+  ) : (
+    <Switch label={label} value={field.value} onValueChange={field.onChange} />
+  );
   return (
     <ListRow
       title={label}
       subtitle={field.value === null && t('calendar.rates.varies')}
-      trailing={
-        <Switch label={label} value={field.value ?? false} onValueChange={field.onChange} />
-      }
-      style={styles.switchRow}
+      trailing={input}
+      style={styles.restrictionRow}
     />
   );
 }
 
-const styles = StyleSheet.create({ switchRow: { minHeight: 46, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  restrictionRow: { minHeight: 46, paddingVertical: 4 },
+  choice: { width: 112 },
+  basePriceButton: { alignSelf: 'flex-start' },
+});

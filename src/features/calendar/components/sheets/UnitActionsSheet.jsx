@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BlockRow } from './BlockRow';
+import { OverdueNotice } from './OverdueNotice';
 import { Button, Column, Sheet } from '../../../../components';
 import { useCurrentProperty, useHasPermission } from '../../../../session/currentProperty';
 import { formatMoney } from '../../../../utils/numberFormats';
@@ -16,7 +17,7 @@ export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBl
   const canManageBlocks = useHasPermission('manage_blocks');
   const from = view.startDate <= today && today <= view.endDate ? today : view.startDate;
 
-  function openForm(routeName, params) {
+  function openScreen(routeName, params) {
     onClose();
     navigation.navigate(routeName, params);
   }
@@ -36,6 +37,7 @@ export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBl
         t('calendar.basePrice', { price: formatMoney(unit.basePrice, currency) }),
       )}
     >
+      <OverdueNotice unit={unit} onOpen={(params) => openScreen('ReservationDetail', params)} />
       {unit.blocks.map((block) => (
         <BlockRow key={block.id} block={block} onPress={() => openBlock(block)} />
       ))}
@@ -44,7 +46,7 @@ export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBl
           icon="plus"
           label={t('reservations.add')}
           requiresConnection
-          onPress={() => openForm('NewReservation', { unitId: unit.id, arrival: from })}
+          onPress={() => openScreen('NewReservation', { unitId: unit.id, arrival: from })}
         />
         {canManageRates && (
           <Button
@@ -52,7 +54,7 @@ export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBl
             label={t('calendar.changeRates')}
             variant="neutral"
             requiresConnection
-            onPress={() => openForm('BulkEdit', { unitIds: [unit.id], from, to: view.endDate })}
+            onPress={() => openScreen('BulkEdit', { unitIds: [unit.id], from, to: view.endDate })}
           />
         )}
         {canManageBlocks && (
@@ -62,7 +64,7 @@ export function UnitActionsSheet({ unit, view, today, isOpen, onClose, onPressBl
             variant="neutral"
             requiresConnection
             onPress={() =>
-              openForm('BlockForm', { unitId: unit.id, unitName: unit.name, from, to: from })
+              openScreen('BlockForm', { unitId: unit.id, unitName: unit.name, from, to: from })
             }
           />
         )}
