@@ -60,7 +60,7 @@ test('Loading and failure', async ({ page, hotel }) => {
 
   await failApiRequests(page, '/booking-page');
   await openBookingPageSettings(page, hotel.session);
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(page, 'Retry').last()).toBeVisible();
   await captureScreen(page, 'booking-page-error');
 });
 
