@@ -15,6 +15,7 @@ from dev.server.sample_data.properties import SampleProperty
 from keyrack.core.stored_files import write_file
 from keyrack.guest_site.booking.setup.photos import PhotoSize
 from keyrack.guest_site.booking.setup.settings import BookingPageInput
+from keyrack.guest_site.language import LANGUAGE_NAMES
 from keyrack.models.booking_page import BookingPage, Photo, UnitDescription
 from keyrack.models.channels import BookingSite, Channel
 from keyrack.models.units import Unit, UnitType
@@ -58,35 +59,51 @@ SETTINGS = BookingPageInput(
 
 
 class SampleListing(NamedTuple):
-    english_title: str
-    slovenian_title: str
+    # In the order of LANGUAGE_NAMES.
+    titles: tuple[str, ...]
     square_metres: int
     decor: Decor
 
 
 LISTINGS_BY_UNIT_NAME = {
     "Lake Suite": SampleListing(
-        "Lake Suite", "Jezerska suita", 48, Decor("#e4edf0", "#2f6f86", "#e0a458")
+        ("Lake Suite", "Jezerska suita", "Seesuite", "Suite sul lago"),
+        48,
+        Decor("#e4edf0", "#2f6f86", "#e0a458"),
     ),
     "Room 1": SampleListing(
-        "Double room", "Dvoposteljna soba", 22, Decor("#f3ead9", "#6f9677", "#d9825b")
+        ("Double room", "Dvoposteljna soba", "Doppelzimmer", "Camera doppia"),
+        22,
+        Decor("#f3ead9", "#6f9677", "#d9825b"),
     ),
     "Room 3": SampleListing(
-        "Triple room", "Triposteljna soba", 27, Decor("#f1e3dc", "#b5654f", "#e8c07d")
+        ("Triple room", "Triposteljna soba", "Dreibettzimmer", "Camera tripla"),
+        27,
+        Decor("#f1e3dc", "#b5654f", "#e8c07d"),
     ),
-    "Studio": SampleListing("Studio", "Studio", 30, Decor("#e9e7ef", "#5b6391", "#e7a8a0")),
+    "Studio": SampleListing(("Studio",), 30, Decor("#e9e7ef", "#5b6391", "#e7a8a0")),
     "Attic": SampleListing(
-        "Attic apartment", "Mansardni apartma", 44, Decor("#f6efe2", "#c99a3f", "#4f7a80")
+        ("Attic apartment", "Mansardni apartma", "Dachwohnung", "Mansarda"),
+        44,
+        Decor("#f6efe2", "#c99a3f", "#4f7a80"),
     ),
     "Garden": SampleListing(
-        "Garden apartment", "Vrtni apartma", 58, Decor("#e3ecdf", "#47745a", "#e6b655")
+        ("Garden apartment", "Vrtni apartma", "Gartenwohnung", "Casa giardino"),
+        58,
+        Decor("#e3ecdf", "#47745a", "#e6b655"),
     ),
-    "Chalet": SampleListing("Chalet", "Brunarica", 85, Decor("#ead7bd", "#9c3f3a", "#52705e")),
-    "Loft": SampleListing("Loft", "Loft", 34, Decor("#e6e4e0", "#46505c", "#d98b4f")),
+    "Chalet": SampleListing(("Chalet", "Brunarica"), 85, Decor("#ead7bd", "#9c3f3a", "#52705e")),
+    "Loft": SampleListing(("Loft",), 34, Decor("#e6e4e0", "#46505c", "#d98b4f")),
     "Castle View": SampleListing(
-        "Castle view room", "Soba z razgledom na grad", 26, Decor("#efe4ea", "#7c4f6e", "#dcb574")
+        ("Castle view room", "Soba s pogledom na grad", "Burgblick", "Vista castello"),
+        26,
+        Decor("#efe4ea", "#7c4f6e", "#dcb574"),
     ),
-    "Boathouse": SampleListing("Boathouse", "Čolnarna", 52, Decor("#dfeeee", "#2b8a8a", "#f0c987")),
+    "Boathouse": SampleListing(
+        ("Boathouse", "Čolnarna", "Bootshaus", "Casa delle barche"),
+        52,
+        Decor("#dfeeee", "#2b8a8a", "#f0c987"),
+    ),
 }
 
 
@@ -133,7 +150,7 @@ def describe_unit(unit: Unit, listing: SampleListing) -> UnitDescription:
     )
     return UnitDescription(
         unit_id=unit.id,
-        title={"en": listing.english_title, "sl": listing.slovenian_title},
+        title=dict(zip(LANGUAGE_NAMES, listing.titles, strict=False)),
         highlights={
             language: f"{listing.square_metres} m² · {feature}"
             for language, feature in features.items()
@@ -143,6 +160,10 @@ def describe_unit(unit: Unit, listing: SampleListing) -> UnitDescription:
             "The bathroom has a walk-in shower. Wi-Fi and parking are included.",
             "sl": "Hrastov pod, široka postelja z laneno posteljnino in okno proti jezeru. "
             "Kopalnica ima prho. Wi-Fi in parkirišče sta vključena.",
+            "de": "Eichenboden, ein breites Bett mit Leinenwäsche und ein Fenster zum See. "
+            "Das Bad hat eine Dusche. WLAN und Parkplatz sind inbegriffen.",
+            "it": "Pavimento in rovere, un letto ampio con lenzuola di lino e una finestra sul "
+            "lago. Il bagno ha la doccia. Wi-Fi e parcheggio sono inclusi.",
         },
     )
 

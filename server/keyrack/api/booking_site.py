@@ -59,17 +59,17 @@ class OrderForm(BaseModel):
     consent: FormText = ""
 
 
-async def load_visit(
+async def load_request_visit(
     address: Address,
     context: RequestContext,
     session: RequestSession,
     page: RequestPage,
     client: ClientNetwork,
 ) -> Visit:
-    return await Visit.load(context, session, page, client, address)
+    return await views.load_visit(context, session, page, client, address)
 
 
-RequestVisit = Annotated[Visit, Depends(load_visit, scope="function")]
+RequestVisit = Annotated[Visit, Depends(load_request_visit, scope="function")]
 
 
 @router.get("")
@@ -89,12 +89,12 @@ async def show_booking_listing(
 
 @router.get("/photos")
 async def show_booking_photos(visit: RequestVisit) -> Response:
-    return visit.render("photos", is_indexable=True)
+    return visit.render_page("photos", is_indexable=True)
 
 
 @router.get("/terms")
 async def show_booking_terms(visit: RequestVisit) -> Response:
-    return visit.render("terms", is_indexable=True)
+    return visit.render_page("terms", is_indexable=True)
 
 
 @router.get(
@@ -135,7 +135,7 @@ async def submit_booking_details(
 async def show_booking_link_notice(
     query: Annotated[SelectionQuery, Query()], visit: RequestVisit
 ) -> Response:
-    return visit.render("sent", selection=parameters.parse_selection(visit.public_page, query))
+    return visit.render_page("sent", selection=parameters.parse_selection(visit.public_page, query))
 
 
 @router.get("/orders/{token}", responses=REDIRECT_RESPONSES)
@@ -168,7 +168,7 @@ async def submit_booking_order(
         except OrderRefusedError as error:
             refusal = error.refusal
         async with context.session_factory() as session:
-            visit = await Visit.load(context, session, page, client, address)
+            visit = await views.load_visit(context, session, page, client, address)
             return await views.show_order(visit, token, refusal)
 
 

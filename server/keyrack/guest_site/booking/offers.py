@@ -151,7 +151,7 @@ def is_charged_to(extra: Extra, unit_index: int) -> bool:
 
 
 @dataclass(frozen=True)
-class Checkout:
+class Cart:
     """An offer with the extras that the visitor has chosen, and all that could be."""
 
     offer: Offer
@@ -167,7 +167,7 @@ class Checkout:
         )
 
 
-async def load_checkout(public_page: PublicPage, selection: Selection) -> Checkout | None:
+async def load_cart(public_page: PublicPage, selection: Selection) -> Cart | None:
     """Return None if `selection` cannot be booked now. An extra that is not offered is left out."""
     stay = selection.stay
     if find_date_errors(public_page, stay.arrival, stay.departure):
@@ -193,4 +193,4 @@ async def load_checkout(public_page: PublicPage, selection: Selection) -> Checko
         )
         for index, unit in enumerate(offer.units)
     ]
-    return Checkout(Offer(selection, priced_units), finder.quoter, extras)
+    return Cart(Offer(selection, priced_units), finder.quoter, extras)

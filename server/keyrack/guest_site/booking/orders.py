@@ -13,7 +13,7 @@ from keyrack.billing.charges.editing import ChargeInput, add_charges
 from keyrack.core.dates import get_day_start
 from keyrack.core.errors import NotFoundError
 from keyrack.guest_site.booking.drafts import Booker, decrypt_booker, load_linked_order
-from keyrack.guest_site.booking.offers import Offer, PricedUnit, load_checkout
+from keyrack.guest_site.booking.offers import Offer, PricedUnit, load_cart
 from keyrack.guest_site.booking.parameters import Selection
 from keyrack.guest_site.booking.public_page import PublicPage, load_public_page
 from keyrack.guest_site.booking.setup.settings import ensure_website_channel
@@ -60,10 +60,10 @@ async def check_draft(public_page: PublicPage, draft: BookingOrder) -> Offer:
     """Return the draft's offer at today's price, or raise OrderRefusedError."""
     if draft.link_expires_at <= public_page.scope.get_current_time():
         raise OrderRefusedError(Refusal.EXPIRED)
-    checkout = await load_checkout(public_page, Selection.model_validate(draft.selection))
-    if checkout is None:
+    cart = await load_cart(public_page, Selection.model_validate(draft.selection))
+    if cart is None:
         raise OrderRefusedError(Refusal.UNAVAILABLE)
-    return checkout.offer
+    return cart.offer
 
 
 async def place_order(scope: LockedScope, token: str, consent: str, translator: Translator) -> None:

@@ -10,11 +10,11 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, exists, func, or_, select
 
-from keyrack.accounts.access.scope import LockedScope, change_property_as_system
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
 from keyrack.core.context import AppContext
 from keyrack.core.errors import NotFoundError
 from keyrack.core.mail.rendering import MailContent
-from keyrack.guest_messages.quota import MailQuotaError
+from keyrack.guest_messages.quota import MailQuotaError, count_remaining_mail
 from keyrack.guest_messages.sending import ReplyAddressRequiredError, queue_guest_mail
 from keyrack.guest_site.booking.orders import list_ordered_reservations
 from keyrack.guest_site.booking.public_page import load_public_page
@@ -22,6 +22,7 @@ from keyrack.guest_site.booking.wording import Wording
 from keyrack.guest_site.language import Translator
 from keyrack.models.booking_page import BookingOrder, OrderStatus
 from keyrack.models.guest_messages import MessageKind
+from keyrack.models.properties import Property
 from keyrack.models.reservations import CANCELLED_STATUSES, IS_BOOKING_REQUEST, Reservation
 from keyrack.models.units import Unit
 from keyrack.reservations.guest_links import ensure_guest_url
@@ -38,9 +39,15 @@ IS_MAIL_DUE = or_(
 async def mail_order_outcomes(context: AppContext) -> None:
     """Mail that exceeds the property's daily quota stays due, and goes once the quota allows."""
     async with context.session_factory() as session:
-        due_orders = await session.execute(
-            select(BookingOrder.property_id, BookingOrder.id).where(IS_MAIL_DUE)
+        rows = await session.execute(
+            select(Property, BookingOrder.id).join(BookingOrder).where(IS_MAIL_DUE)
         )
+        # A property whose quota is used up is not locked at each run.
+        due_orders = [
+            (property.id, order_id)
+            for property, order_id in rows
+            if await count_remaining_mail(PropertyScope(context, session, property))
+        ]
     for property_id, order_id in due_orders:
         # NotFoundError means that the property has just been deleted.
         with suppress(NotFoundError, MailQuotaError, ReplyAddressRequiredError):

@@ -2,7 +2,7 @@
 
 import re
 from datetime import date, timedelta
-from typing import Annotated, NamedTuple, Self
+from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel, Field, StringConstraints
@@ -76,10 +76,6 @@ class Selection(BaseModel):
     units: list[ChosenUnit]
     quantities_by_extra_id: dict[UUID, int] = {}
 
-    @classmethod
-    def for_listing(cls, stay: StayRequest, listing_id: UUID) -> Self:
-        return cls(stay=stay, units=[ChosenUnit(listing_id, stay.party)])
-
     def encode_units(self) -> str:
         return "_".join(
             f"{listing_id.hex}-{party.adults}-{party.children}" for listing_id, party in self.units
@@ -88,6 +84,10 @@ class Selection(BaseModel):
     def build_query(self) -> dict[str, object]:
         extras = [f"{key.hex}-{quantity}" for key, quantity in self.quantities_by_extra_id.items()]
         return build_search_query(self.stay) | {"choice": self.encode_units(), "extra": extras}
+
+
+def select_listing(stay: StayRequest, listing_id: UUID) -> Selection:
+    return Selection(stay=stay, units=[ChosenUnit(listing_id, stay.party)])
 
 
 def build_search_query(stay: StayRequest) -> dict[str, object]:

@@ -13,6 +13,7 @@ from keyrack.guest_site.booking.parameters import (
     ChosenUnit,
     Selection,
     find_date_errors,
+    select_listing,
 )
 from keyrack.guest_site.booking.public_page import PublicPage
 from keyrack.inventory.allocations import build_allocation
@@ -39,22 +40,24 @@ async def search_offers(public_page: PublicPage, stay: StayRequest) -> SearchRes
     if offers := await run_in_threadpool(list_single_offers, public_page, finder):
         return SearchResult(offers)
 
+    combination = await run_in_threadpool(find_combined_offer, public_page, finder)
+    is_party_too_large = bool(units) and not finder.list_fitting_units()
+    # No other date would put such a party in a single unit.
+    if combination and is_party_too_large:
+        return SearchResult([combination], is_party_too_large)
+
     violations = find_obstructing_violations(finder)
     longer_stay = extend_to_min_stay(finder, violations)
     wide_finder = await load_finder(public_page, longer_stay, units, SEARCH_MARGIN)
-    combination = await run_in_threadpool(find_combined_offer, public_page, finder)
-    return SearchResult(
-        offers=[combination] if combination else [],
-        is_party_too_large=bool(units) and not finder.list_fitting_units(),
-        violations=violations,
-        other_dates=await run_in_threadpool(list_other_dates, public_page, wide_finder, stay),
-    )
+    other_dates = await run_in_threadpool(list_other_dates, public_page, wide_finder, stay)
+    offers = [combination] if combination else []
+    return SearchResult(offers, is_party_too_large, violations, other_dates)
 
 
 def list_single_offers(public_page: PublicPage, finder: AlternativeFinder) -> list[Offer]:
     stay = finder.request
     offers = [
-        Offer(Selection.for_listing(stay, listing.id), [priced_unit])
+        Offer(select_listing(stay, listing.id), [priced_unit])
         for listing in public_page.listings
         if (priced_unit := price_unit(finder, listing, stay.party))
     ]

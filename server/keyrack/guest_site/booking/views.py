@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from http import HTTPStatus
-from typing import Self
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,7 +14,7 @@ from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
 from keyrack.guest_messages.quota import MailQuotaError
 from keyrack.guest_site.booking import drafts, orders, parameters
 from keyrack.guest_site.booking.drafts import Booker
-from keyrack.guest_site.booking.offers import Checkout, load_checkout
+from keyrack.guest_site.booking.offers import Cart, load_cart
 from keyrack.guest_site.booking.orders import OrderRefusedError, Refusal
 from keyrack.guest_site.booking.parameters import SearchQuery, Selection, SelectionQuery
 from keyrack.guest_site.booking.public_page import PublicPage, find_public_page
@@ -47,13 +46,6 @@ class Visit:
     public_page: PublicPage
     client: str
 
-    @classmethod
-    async def load(
-        cls, context: AppContext, session: AsyncSession, page: Page, client: str, address: str
-    ) -> Self:
-        public_page = await find_public_page(context, session, address)
-        return cls(page.apply_brand(await load_brand(public_page.scope)), public_page, client)
-
     @property
     def context(self) -> AppContext:
         return self.public_page.scope.context
@@ -74,7 +66,7 @@ class Visit:
             return build_photo_url(self.context, photos[0].id, PhotoSize.LARGE)
         return self.context.settings.build_public_url(f"{self.public_page.path}/preview.png")
 
-    def render(
+    def render_page(
         self,
         name: str,
         /,
@@ -98,6 +90,13 @@ class Visit:
         await enforce_rate_limit(self.context, SEARCH_LIMIT, self.client)
 
 
+async def load_visit(
+    context: AppContext, session: AsyncSession, page: Page, client: str, address: str
+) -> Visit:
+    public_page = await find_public_page(context, session, address)
+    return Visit(page.apply_brand(await load_brand(public_page.scope)), public_page, client)
+
+
 async def show_search(visit: Visit, query: SearchQuery, start: int, is_taken: bool) -> Response:
     """Without dates, present the property. `start` is the index of the first listing or offer."""
     form = parameters.build_search_form(query)
@@ -105,12 +104,12 @@ async def show_search(visit: Visit, query: SearchQuery, start: int, is_taken: bo
     shown = slice(start, start + PAGE_SIZE)
     if stay is None:
         status_code = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
-        return visit.render(
+        return visit.render_page(
             "home", status_code=status_code, is_indexable=True, form=form, shown=shown
         )
     await visit.count_search()
     result = await search_offers(visit.public_page, stay)
-    return visit.render(
+    return visit.render_page(
         "results", form=form, shown=shown, stay=stay, result=result, is_taken=is_taken
     )
 
@@ -121,24 +120,24 @@ async def show_listing(visit: Visit, listing_id: UUID, query: SearchQuery) -> Re
         raise NotFoundError(f"No listing has unit {listing_id}.")
     form = parameters.build_search_form(query)
     stay = parameters.parse_stay(visit.public_page, form) if query.has_dates else None
-    checkout = None
+    cart = None
     if stay:
         await visit.count_search()
-        checkout = await load_checkout(visit.public_page, Selection.for_listing(stay, listing.id))
-    return visit.render(
+        cart = await load_cart(visit.public_page, parameters.select_listing(stay, listing.id))
+    return visit.render_page(
         "listing",
         is_indexable=stay is None,
         listing=listing,
         form=form,
         stay=stay,
-        offer=checkout and checkout.offer,
+        offer=cart and cart.offer,
     )
 
 
-async def find_checkout(visit: Visit, query: SelectionQuery) -> Checkout | None:
+async def find_cart(visit: Visit, query: SelectionQuery) -> Cart | None:
     await visit.count_search()
     selection = parameters.parse_selection(visit.public_page, query)
-    return await load_checkout(visit.public_page, selection) if selection else None
+    return await load_cart(visit.public_page, selection) if selection else None
 
 
 def return_to_search(visit: Visit, query: SelectionQuery) -> Response:
@@ -146,33 +145,33 @@ def return_to_search(visit: Visit, query: SelectionQuery) -> Response:
 
 
 async def show_extras(visit: Visit, query: SelectionQuery) -> Response:
-    checkout = await find_checkout(visit, query)
-    if checkout is None:
+    cart = await find_cart(visit, query)
+    if cart is None:
         return return_to_search(visit, query)
-    if not checkout.extras:
-        return visit.redirect_to("/details", **checkout.offer.selection.build_query())
-    return visit.render("extras", checkout=checkout, offer=checkout.offer)
+    if not cart.extras:
+        return visit.redirect_to("/details", **cart.offer.selection.build_query())
+    return visit.render_page("extras", cart=cart, offer=cart.offer)
 
 
 async def show_details(visit: Visit, query: SelectionQuery) -> Response:
-    checkout = await find_checkout(visit, query)
-    if checkout is None:
+    cart = await find_cart(visit, query)
+    if cart is None:
         return return_to_search(visit, query)
-    return render_details(visit, checkout, FormState())
+    return render_details(visit, cart, FormState())
 
 
 def render_details(
     visit: Visit,
-    checkout: Checkout,
+    cart: Cart,
     form: FormState,
     status_code: int = HTTPStatus.OK,
     problem: str | None = None,
 ) -> Response:
-    return visit.render(
+    return visit.render_page(
         "details",
         status_code=status_code,
-        checkout=checkout,
-        offer=checkout.offer,
+        cart=cart,
+        offer=cart.offer,
         form=form,
         problem=problem,
         form_token=drafts.issue_form_token(visit.context),
@@ -184,22 +183,22 @@ async def submit_details(
     visit: Visit, query: SelectionQuery, form: FormState, form_token: str, is_automated: bool
 ) -> Response:
     """`is_automated` is true if the field that no person sees has been filled."""
-    checkout = await find_checkout(visit, query)
-    if checkout is None:
+    cart = await find_cart(visit, query)
+    if cart is None:
         return return_to_search(visit, query)
     if not visit.public_page.takes_orders:
-        return render_details(visit, checkout, form, HTTPStatus.CONFLICT)
+        return render_details(visit, cart, form, HTTPStatus.CONFLICT)
     booker = form.validate_as(Booker, BOOKER_ERROR_KEYS)
     if booker is None:
-        return render_details(visit, checkout, form, HTTPStatus.UNPROCESSABLE_ENTITY)
+        return render_details(visit, cart, form, HTTPStatus.UNPROCESSABLE_ENTITY)
     if not drafts.is_form_token_valid(visit.context, form_token):
-        return render_details(visit, checkout, form, HTTPStatus.UNPROCESSABLE_ENTITY, "outdated")
+        return render_details(visit, cart, form, HTTPStatus.UNPROCESSABLE_ENTITY, "outdated")
     try:
         if not is_automated:
-            await drafts.mail_order_link(visit.wording, checkout.offer, booker, visit.client)
+            await drafts.mail_order_link(visit.wording, cart.offer, booker, visit.client)
     except (RateLimitedError, MailQuotaError):
-        return render_details(visit, checkout, form, HTTPStatus.TOO_MANY_REQUESTS, "limited")
-    return visit.redirect_to("/sent", **checkout.offer.selection.build_query())
+        return render_details(visit, cart, form, HTTPStatus.TOO_MANY_REQUESTS, "limited")
+    return visit.redirect_to("/sent", **cart.offer.selection.build_query())
 
 
 async def show_order(visit: Visit, token: str, refusal: Refusal | None = None) -> Response:
@@ -215,7 +214,7 @@ async def show_order(visit: Visit, token: str, refusal: Refusal | None = None) -
         return render_refusal(visit, Selection.model_validate(order.selection), error.refusal)
     if refusal is Refusal.TOO_MANY_REQUESTS:
         return render_refusal(visit, offer.selection, refusal)
-    return visit.render(
+    return visit.render_page(
         "order",
         status_code=HTTPStatus.CONFLICT if refusal else HTTPStatus.OK,
         offer=offer,
@@ -229,4 +228,6 @@ async def show_order(visit: Visit, token: str, refusal: Refusal | None = None) -
 
 def render_refusal(visit: Visit, selection: Selection, refusal: Refusal) -> Response:
     status_code = STATUS_CODES_BY_REFUSAL[refusal]
-    return visit.render("refusal", status_code=status_code, selection=selection, refusal=refusal)
+    return visit.render_page(
+        "refusal", status_code=status_code, selection=selection, refusal=refusal
+    )

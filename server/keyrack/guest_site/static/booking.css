@@ -76,6 +76,8 @@
 .facts {
   display: grid;
   gap: 10px;
+  font-size: 0.875rem;
+  text-wrap: pretty;
 }
 
 .facts li,
@@ -85,7 +87,6 @@
 }
 
 :is(.facts, .address) .icon {
-  margin-top: 1px;
   color: var(--brand-text);
 }
 
@@ -602,6 +603,11 @@
   .offer-text {
     gap: 2px;
     padding-block: 4px;
+  }
+
+  .offer-description {
+    margin-top: 4px;
+    font-size: 0.875rem;
   }
 
   .offer-price strong {

@@ -101,7 +101,13 @@ test('the rules send instant confirmation and the deposit', async () => {
 });
 
 test('an extra is hidden with its switch', async () => {
-  const extra = { id: 'extra-1', name: 'Damage', icon: 'tag', price: '50', pricingUnit: 'per_item' };
+  const extra = {
+    id: 'extra-1',
+    name: 'Damage',
+    icon: 'tag',
+    price: '50',
+    pricingUnit: 'per_item',
+  };
   apiMock.onGet('/extras').reply(200, { items: [extra] });
   mockBookingPage({ optionalExtraIds: [extra.id] });
   await openScreen(PageExtrasScreen);

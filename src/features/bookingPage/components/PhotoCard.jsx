@@ -75,7 +75,11 @@ export function PhotoCard({ photos, listingId }) {
         onPress={() => addPhotos(freeCount)}
       />
       <Sheet isOpen={isOpen} onClose={closeSheet} title={t('bookingPage.photos.sheetTitle')}>
-        <PhotoActions photo={openPhoto} isCover={openPhoto === photos[0]} onDone={closeSheet} />
+        <PhotoActions
+          photo={openPhoto}
+          isCover={openPhoto?.id === photos[0]?.id}
+          onDone={closeSheet}
+        />
       </Sheet>
     </Card>
   );

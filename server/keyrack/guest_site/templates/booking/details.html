@@ -8,7 +8,7 @@
 {% block subtitle %}{{ t("booking.details.subtitle") }}{% endblock %}
 {% block back_link %}
 {% set search_url = visit.build_url(**parameters.build_search_query(offer.selection.stay)) %}
-{{ parts.back_link(visit.build_url("/extras", **query) if checkout.extras else search_url, t("booking.back")) }}
+{{ parts.back_link(visit.build_url("/extras", **query) if cart.extras else search_url, t("booking.back")) }}
 {% endblock %}
 
 {% block content %}

@@ -12,7 +12,7 @@
   <form class="card stack leading" action="{{ page.root_path }}{{ public_page.path }}/details">
     {{ parts.hidden_fields(dict(selection.build_query(), extra=none)) }}
     <ul class="extras">
-      {% for extra in checkout.extras %}
+      {% for extra in cart.extras %}
       {% set quantity = selection.quantities_by_extra_id.get(extra.id) %}
       <li>
         <label>
@@ -27,7 +27,7 @@
             </select>
           </span>
           {% else %}
-          <strong class="price">+{{ wording.format_money(checkout.calculate_extra_amount(extra)) }}</strong>
+          <strong class="price">+{{ wording.format_money(cart.calculate_extra_amount(extra)) }}</strong>
           <input type="checkbox" name="extra" value="{{ extra.id.hex }}-1"{{ " checked" if quantity }}>
           {% endif %}
         </label>
@@ -35,6 +35,7 @@
       {% endfor %}
     </ul>
     <button class="button">{{ t("booking.continue") }}</button>
+    <p class="caption centered">{{ t("booking.extras.hint") }}</p>
   </form>
 </div>
 {% endblock %}

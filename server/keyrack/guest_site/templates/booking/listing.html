@@ -34,7 +34,7 @@
     {% endif %}
     <section class="card stack">
       <h2>{{ t("booking.goodToKnow") }}</h2>
-      {{ parts.conditions(offer) }}
+      {{ parts.conditions(stay, offer) }}
     </section>
     {% if listing.photos | length > 1 %}
     <section class="card stack" id="photos">

@@ -22,7 +22,7 @@
       <p class="secondary">{{ [booker.email, booker.phone] | select | join(" · ") }}</p>
       {% if booker.message %}<p class="caption multiline">{{ booker.message }}</p>{% endif %}
     </div>
-    {{ parts.conditions(offer) }}
+    {{ parts.conditions(stay, offer) }}
     {% if public_page.settings.terms %}
     <details class="terms">
       <summary>{{ t("booking.terms.heading") }}{{ icon("chevron-down") }}</summary>
@@ -31,7 +31,7 @@
     {% endif %}
     <p class="caption">{{ t("booking.order.agreement") }} {{ t("booking.conditions.noWithdrawal") }}</p>
     <div class="row total">
-      <p><strong>{{ parts.offer_title(offer) }}</strong><br><span class="caption">{{ wording.format_dates(stay.arrival, stay.departure) }} · {{ translator.format_party(stay.adults, stay.children) }}</span></p>
+      <p><strong>{{ parts.offer_title(offer) }}</strong><br><span class="caption">{{ wording.format_dates(stay.arrival, stay.departure) }}<br>{{ translator.format_party(stay.adults, stay.children) }}</span></p>
       <p class="amount"><span class="visually-hidden">{{ parts.describe_total(offer) }}</span> {{ wording.format_money(offer.amount) }}</p>
     </div>
     <input type="hidden" name="consent" value="{{ consent }}">

@@ -64,9 +64,9 @@
 {% endif %}
 {% endmacro %}
 
-{% macro conditions(offer=none) %}
+{% macro conditions(stay=none, offer=none) %}
 <ul class="facts">
-  <li>{{ icon("calendar") }}{{ wording.describe_cancellation(offer.selection.stay.arrival if offer else none) }}</li>
+  <li>{{ icon("calendar") }}{{ wording.describe_cancellation(stay.arrival if stay else none) }}</li>
   <li>{{ icon("file") }}{{ wording.describe_payment(offer) }}</li>
   <li>{{ icon("clock") }}{{ wording.describe_times() }}</li>
   <li>{{ icon("check") }}{{ wording.describe_confirmation() }}</li>

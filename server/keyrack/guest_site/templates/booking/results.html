@@ -18,6 +18,7 @@
         {% if unit.free_count == 1 and unit.listing.offered_units | length > 1 %}<span class="pill amber">{{ t("booking.results.lastUnit") }}</span>{% endif %}
       </div>
       <p class="caption">{{ wording.describe_listing(unit.listing) }}</p>
+      <p class="secondary wide-only offer-description">{{ wording.choose_text(unit.listing.texts.description) | truncate(110) }}</p>
       {% else %}
       <h3>{{ t("booking.results.severalUnits", count=offer.units | length) }}</h3>
       {% for part in offer.units %}
@@ -64,7 +65,7 @@
     </details>
     <section class="card stack wide-only">
       <h2>{{ t("booking.goodToKnow") }}</h2>
-      {{ parts.conditions() }}
+      {{ parts.conditions(stay) }}
     </section>
   </div>
   <div class="stack results" id="units">
