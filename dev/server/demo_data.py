@@ -9,10 +9,11 @@ from random import Random
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dev.server.demo_cleaning import insert_demo_cleaning
 from dev.server.demo_booking_page.content import insert_demo_booking_page
+from dev.server.demo_cleaning import insert_demo_cleaning
 from dev.server.demo_feeds import insert_demo_feeds
 from dev.server.demo_guest_pages import insert_demo_guest_pages
+from dev.server.demo_guests import insert_demo_guests
 from dev.server.demo_messages import insert_demo_messages
 from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
@@ -52,6 +53,7 @@ def insert_demo_data(session: Session, settings: Settings) -> None:
         for stay in takewhile(lambda stay: stay.arrival >= first_date, generate_stays(sample, unit))
     ]
     insert_reservations(sample, stays)
+    insert_demo_guests(sample)
     insert_demo_feeds(sample)
     insert_restrictions(sample)
     insert_registration(sample, FIRST_FACILITY_ID, first_date)

@@ -46,14 +46,16 @@ async def list_duplicates(scope: PropertyScope, contact: Contact) -> list[Duplic
     ):
         if reason := find_reason(contact, candidate, is_listed, shares_stay):
             reasons_by_id[candidate.id] = reason
-    if not reasons_by_id:
+    reasons = list(DuplicateReason)
+    ids = sorted(reasons_by_id, key=lambda id: reasons.index(reasons_by_id[id]))
+    del ids[MAX_DUPLICATE_COUNT:]
+    if not ids:
         return []
     duplicates = [
         Duplicate(**dict(summary), reason=reasons_by_id[summary.id])
-        for summary in await load_contact_summaries(scope, list(reasons_by_id))
+        for summary in await load_contact_summaries(scope, ids)
     ]
-    duplicates.sort(key=lambda duplicate: list(DuplicateReason).index(duplicate.reason))
-    return duplicates[:MAX_DUPLICATE_COUNT]
+    return sorted(duplicates, key=lambda duplicate: ids.index(duplicate.id))
 
 
 async def load_candidates(
@@ -72,18 +74,19 @@ async def load_candidates(
         )
     )
     has_same_name = match_search_text(Contact, " ".join(split_name(contact.name)) or contact.name)
-    conditions = [
+    strong_conditions: list[ColumnElement[bool]] = [
         Contact.id.in_(party_ids),
-        and_(has_same_name, or_(has_birth_date, match_compatible_details(contact))),
+        and_(has_same_name, has_birth_date),
     ]
     if contact.email:
-        conditions.append(match_email(Contact, contact.email))
+        strong_conditions.append(match_email(Contact, contact.email))
     if contact.phone and contact.phone_key:
-        conditions.append(match_phone(Contact, contact.phone))
+        strong_conditions.append(match_phone(Contact, contact.phone))
+    is_strong = or_(*strong_conditions)
     query = select(Contact, has_birth_date).where(
         Contact.property_id == scope.property.id,
         Contact.id != contact.id,
-        or_(*conditions),
+        or_(is_strong, and_(has_same_name, *list_compatible_conditions(contact))),
         ~exists().where(
             DismissedDuplicate.contact_id == contact.id,
             DismissedDuplicate.other_contact_id == Contact.id,
@@ -92,20 +95,19 @@ async def load_candidates(
     if birth_dates:
         # Another birth date means another person, such as a child named after a parent.
         query = query.where(or_(has_birth_date, ~is_listed))
-    rows = await scope.session.execute(query.limit(MAX_CANDIDATE_COUNT))
+    rows = await scope.session.execute(
+        query.order_by(is_strong.is_not(True)).limit(MAX_CANDIDATE_COUNT)
+    )
     return [(candidate, is_match, candidate.id in party_ids) for candidate, is_match in rows]
 
 
-def match_compatible_details(contact: Contact) -> ColumnElement[bool]:
+def list_compatible_conditions(contact: Contact) -> list[ColumnElement[bool]]:
     """Namesakes are left out if they have another country, phone number or e-mail address."""
-    return and_(
-        *(
-            or_(column.is_(None), column == value)
-            for column in (Contact.country, Contact.phone, Contact.email)
-            if (value := getattr(contact, column.key))
-        ),
-        Contact.id != contact.id,
-    )
+    return [
+        or_(column.is_(None), column == value)
+        for column in (Contact.country, Contact.phone, Contact.email)
+        if (value := getattr(contact, column.key))
+    ]
 
 
 def find_reason(
