@@ -19,10 +19,7 @@ CORRECTION_STATEMENT = text("""
     FROM unnest(
         CAST(:ids AS uuid[]), CAST(:booking_dates AS date[]), CAST(:cancellation_dates AS date[])
     ) AS file (id, booked_on, cancelled_on)
-    WHERE reservation.id = file.id AND (
-        file.booked_on < coalesce(reservation.booked_on, 'infinity')
-        OR file.cancelled_on < coalesce(reservation.cancelled_on, 'infinity')
-    )
+    WHERE reservation.id = file.id
 """)
 
 
@@ -37,14 +34,21 @@ def get_cancellation_date(row: ImportRow, today: date) -> date | None:
     return min(row.cancelled_at.date(), today)
 
 
+def has_earlier_dates(row: ImportRow, today: date) -> bool:
+    stored = row.get_match().stored
+    date_pairs = (
+        (get_booking_date(row, today), stored.booked_on),
+        (get_cancellation_date(row, today), stored.cancelled_on),
+    )
+    return any(
+        file_date and file_date < (stored_date or date.max) for file_date, stored_date in date_pairs
+    )
+
+
 async def correct_stored_dates(scope: LockedScope, rows: Iterable[ImportRow]) -> None:
     """Apply the dates of matched `rows`. A stored date can be that of a poll or an import."""
     today = scope.get_today()
-    matched_rows = [
-        row
-        for row in rows
-        if row.match and row.outcome in (RowOutcome.UPDATE, RowOutcome.DUPLICATE)
-    ]
+    matched_rows = [row for row in rows if row.match and (row.outcome is RowOutcome.UPDATE or row.corrects_dates)]
     await scope.session.flush()
     await scope.session.execute(
         CORRECTION_STATEMENT,

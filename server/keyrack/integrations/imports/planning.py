@@ -16,6 +16,7 @@ from keyrack.core.database import match_any
 from keyrack.core.dates import list_nights
 from keyrack.core.money import MAX_AMOUNT
 from keyrack.integrations.imports.allocation import UnitAllocator
+from keyrack.integrations.imports.booking_dates import has_earlier_dates
 from keyrack.integrations.imports.channels import assign_channels
 from keyrack.integrations.imports.differences import PRICE_FIELDS, RowComparer
 from keyrack.integrations.imports.errors import FileTooLargeError
@@ -69,6 +70,7 @@ class ImportPlan:
             changed_count=counts[RowOutcome.CHANGED],
             duplicate_count=counts[RowOutcome.DUPLICATE],
             error_count=counts[RowOutcome.ERROR],
+            date_correction_count=sum(row.corrects_dates for row in self.rows),
         )
 
 
@@ -135,8 +137,10 @@ def resolve_matches(
     for row in filter_rows(rows, RowOutcome.CREATE):
         if row.match and row.match.stored.id not in deferred_ids:
             comparer.resolve_match(row)
+            if row.outcome is RowOutcome.DUPLICATE:
+                row.match.corrects_dates = has_earlier_dates(row, comparer.today)
             # Keeping the match of each unchanged row would double the memory of a large file.
-            if not row.match.file_values and not row.match.imported_values:
+            if not (row.match.file_values or row.match.imported_values or row.corrects_dates):
                 row.match = None
 
 

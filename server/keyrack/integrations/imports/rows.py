@@ -47,6 +47,8 @@ class Match:
     updated_fields: Set[str] = frozenset()
     # The next ImportedRow of `stored`. None keeps the current one.
     imported_values: dict[str, object] | None = None
+    # True for a DUPLICATE row that has an earlier booking or cancellation date than `stored`.
+    corrects_dates: bool = False
 
 
 @dataclass(slots=True, eq=False)
@@ -123,6 +125,10 @@ class ImportRow:
         """Whether the row makes its stored reservation a cancellation or a no-show."""
         has_new_status = self.match is not None and "status" in self.match.updated_fields
         return has_new_status and self.status in CANCELLED_STATUSES
+
+    @property
+    def corrects_dates(self) -> bool:
+        return self.match is not None and self.match.corrects_dates
 
     @property
     def has_new_nights(self) -> bool:

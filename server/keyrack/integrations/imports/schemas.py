@@ -248,6 +248,9 @@ class ImportCounts(Schema):
     changed_count: int
     duplicate_count: int
     error_count: int
+    date_correction_count: int = Field(
+        description="The duplicates whose booking or cancellation date the file adds or moves back."
+    )
 
 
 class ImportResult(ImportCounts):

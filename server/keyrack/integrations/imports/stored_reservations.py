@@ -34,6 +34,8 @@ class StoredReservation(NamedTuple):
     paid_amount: Decimal
     status: ReservationStatus
     imported_as_checked_out: bool
+    booked_on: date | None
+    cancelled_on: date | None
     fingerprint: bytes | None
     imported_price: Decimal | None
     imported_party_size: int | None
@@ -79,6 +81,8 @@ STORED_RESERVATION_QUERY = select(
     Reservation.paid_amount,
     Reservation.status,
     Reservation.imported_as_checked_out,
+    Reservation.booked_on,
+    Reservation.cancelled_on,
     ImportedRow.fingerprint,
     ImportedRow.total_price,
     ImportedRow.party_size,

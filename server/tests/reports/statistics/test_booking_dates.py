@@ -4,8 +4,11 @@ import pytest
 
 from tests.integrations.imports.support import (
     BOOKING_ROW,
+    build_csv,
     import_content,
+    load_preview,
     import_records,
+    import_with_decision,
     preview_records,
 )
 from tests.support.exports import get_export
@@ -180,11 +183,20 @@ def test_repeated_import_fills_in_the_missing_dates(hotel):
     assert list_booked_nights(hotel, "03-15", "04-01") == [2, 0]
 
 
+def test_preview_counts_only_the_duplicates_that_bring_a_date(hotel):
+    rows = [build_stay_row(day, booked_on="2027-03-01") for day in ("2027-07-01", "2027-07-10")]
+    import_records(hotel, rows[0], rows[1] | {"Booked on": ""})
+
+    preview = load_preview(hotel, build_csv(*rows))
+
+    assert (preview["duplicateCount"], preview["dateCorrectionCount"]) == (2, 1)
+
+
 def test_import_that_cancels_a_stored_stay_takes_the_date_from_the_file(hotel):
     row = BOOKING_ROW | {"Unit type": "Unit A", "Cancellation date": ""}
     import_records(hotel, row)
 
-    import_records(hotel, row | {"Status": "cancelled_by_guest", "Cancellation date": "2027-06-01"})
+    import_with_decision(hotel, "update", row | {"Status": "cancelled_by_guest", "Cancellation date": "2027-06-01"})
 
     assert list_booked_nights(hotel, "05-31", "06-01") == [2, 0]
 

@@ -12,6 +12,7 @@ const COUNTS = {
   updateCount: 0,
   changedCount: 0,
   duplicateCount: 0,
+  dateCorrectionCount: 0,
   errorCount: 0,
 };
 const ROW = {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from './CardList';
-import { OutcomeCounts } from './OutcomeCounts';
+import { countSavedRows, OutcomeCounts } from './OutcomeCounts';
 import { RowCard } from './RowCard';
 import { BottomBar, Button, ButtonRow, Column, EmptyState, StepHeading } from '../../../components';
 
@@ -16,7 +16,7 @@ export function ImportResult({ flow }) {
         <Column role="status" aria-live="polite">
           <EmptyState
             icon="check"
-            title={t('imports.result.title', { count: result.createCount + result.updateCount })}
+            title={t('imports.result.title', { count: countSavedRows(result) })}
             message={t('imports.result.message', {
               context: result.changedCount > 0 ? 'changed' : undefined,
             })}

@@ -11,6 +11,10 @@ const TILES_BY_COUNT = {
   errorCount: { icon: 'alert-circle-outline', tint: 'red' },
 };
 
+export function countSavedRows({ createCount, updateCount, dateCorrectionCount }) {
+  return createCount + updateCount + dateCorrectionCount;
+}
+
 export function OutcomeCounts({ counts }) {
   const { t } = useTranslation();
   const names = Object.keys(TILES_BY_COUNT).filter(

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from './CardList';
-import { OutcomeCounts } from './OutcomeCounts';
+import { countSavedRows, OutcomeCounts } from './OutcomeCounts';
 import { RowCard } from './RowCard';
 import { StepFooter } from './StepFooter';
 import { Notice, SegmentedControl, StepHeading } from '../../../components';
@@ -12,7 +12,7 @@ export function PreviewStep({ flow }) {
   const { preview } = flow;
   const problemRows = preview.rows.filter((row) => row.errors.length + row.warnings.length > 0);
   const [filter, setFilter] = useState(problemRows.length > 0 ? 'problems' : 'all');
-  const count = preview.createCount + preview.updateCount;
+  const count = countSavedRows(preview);
   const context = count === 0 ? 'nothing' : undefined;
   return (
     <>
@@ -54,11 +54,12 @@ export function PreviewStep({ flow }) {
 }
 
 function PreviewNotices({ preview }) {
-  const { layout, changedCount, newChannelNames, unlistedRowCount, rows } = preview;
+  const { layout, changedCount, dateCorrectionCount, newChannelNames, unlistedRowCount, rows } = preview;
   const { t } = useTranslation();
   const messages = [
     changedCount > 0 && t('imports.preview.undecided'),
     rows.some((row) => row.splitsStay && row.outcome === 'update') && t('imports.preview.split'),
+    dateCorrectionCount > 0 && t('imports.preview.dateCorrections', { count: dateCorrectionCount }),
     layout === 'airbnb' && t('imports.preview.airbnbEarnings'),
     rows.some((row) => row.outcome === 'create' && row.priceEstimated) &&
       t('imports.preview.estimates'),

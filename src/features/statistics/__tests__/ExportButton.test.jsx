@@ -12,12 +12,12 @@ function ExportScreen() {
   return <ExportButton period={{ startDate: '2027-06-01', endDate: '2027-06-30' }} />;
 }
 
-async function startExport(decimalSeparator = '.') {
+async function startExport(decimalSeparator = '.', fileName = /Nights/) {
   sharing.shareFile.mockClear();
   getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'GB', decimalSeparator }]);
   await renderScreen(ExportScreen, { services: { sharing } });
   await pressButton('Export');
-  await pressButton(/Nights/);
+  await pressButton(fileName);
 }
 
 function waitUntilShared() {
@@ -47,6 +47,19 @@ test('a phone with a decimal comma exports with semicolons', async () => {
   await waitUntilShared();
 
   expect(apiMock.history.get.at(-1).params.dialect).toBe('semicolon');
+});
+
+test('the workbook is shared as bytes, in the language of the app', async () => {
+  apiMock.onGet('/exports/workbook.xlsx').reply(200, new Uint8Array([80, 75]).buffer, {});
+
+  await startExport('.', /Accountant’s workbook/);
+  await waitUntilShared();
+
+  expect(apiMock.history.get.at(-1).params.language).toBe('en');
+  expect(sharing.shareFile.mock.lastCall[0]).toMatchObject({
+    name: 'accounts_2027-06-01_2027-06-30.xlsx',
+    content: new Uint8Array([80, 75]),
+  });
 });
 
 test('a refused export shows the reason and shares nothing', async () => {

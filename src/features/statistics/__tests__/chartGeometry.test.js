@@ -23,7 +23,7 @@ test.each([
 });
 
 test('a single day is a horizontal line across the chart', () => {
-  expect(createLineScale(1, BOUNDS).buildLinePath([25])).toBe('M10.0,75.0L110.0,75.0');
+  expect(createLineScale(1, BOUNDS).buildLinePath([[0, 25]])).toBe('M10.0,75.0L110.0,75.0');
 });
 
 test('a touch selects the nearest day, also beyond the edges', () => {

@@ -1,4 +1,4 @@
-import { buildPresetPeriods, formatPeriod, isPeriodTooLong } from '../periods';
+import { buildPresetPeriods, formatPeriod, getComparisonPeriod, isPeriodTooLong, stepPeriod } from '../periods';
 
 test.each([
   ['thisMonth', '2028-02-10', '2028-02-01', '2028-02-29'],
@@ -23,4 +23,21 @@ test.each([
   ['2027-06-02', '2 – 30 Jun'],
 ])('the period from %s to the end of the month is called %p', (startDate, expected) => {
   expect(formatPeriod({ startDate, endDate: '2027-06-30' })).toBe(expected);
+});
+
+test.each([
+  ['2027-01-01', '2027-01-31', '2027-02-01', '2027-02-28'],
+  ['2027-01-01', '2027-12-31', '2028-01-01', '2028-12-31'],
+  ['2027-06-07', '2027-06-13', '2027-06-14', '2027-06-20'],
+])('%s to %s is followed by %s to %s', (startDate, endDate, nextStartDate, nextEndDate) => {
+  expect(stepPeriod({ startDate, endDate }, 1)).toEqual({
+    startDate: nextStartDate,
+    endDate: nextEndDate,
+  });
+});
+
+test('February is compared with the whole February of a leap year', () => {
+  const period = getComparisonPeriod({ startDate: '2029-02-01', endDate: '2029-02-28' });
+
+  expect(period).toEqual({ startDate: '2028-02-01', endDate: '2028-02-29' });
 });
