@@ -79,7 +79,16 @@ export function buildStatistics(fields) {
       },
     ],
     reservationsByChannel: [
-      { channelId: 'channel-2', channelName: 'Booking.com', channelKind: 'booking_com', reservationCount: 16, cancelledCount: 4, cancellationPct: 20, netAdr: '85.01', ...amounts },
+      {
+        channelId: 'channel-2',
+        channelName: 'Booking.com',
+        channelKind: 'booking_com',
+        reservationCount: 16,
+        cancelledCount: 4,
+        cancellationPct: 20,
+        netAdr: '85.01',
+        ...amounts,
+      },
     ],
     reservationsByCountry: Object.entries(COUNTRY_COUNTS).map(
       ([countryCode, reservationCount]) => ({ countryCode, reservationCount }),

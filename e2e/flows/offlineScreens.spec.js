@@ -20,7 +20,7 @@ const SEARCHABLE_SCREENS = [
 const SCREENS = [
   ...SEARCHABLE_SCREENS,
   { path: '/calendar', queryName: 'calendar', expectedText: 'Unit B' },
-  { path: '/statistics', queryName: 'statistics', expectedText: 'Unit A' },
+  { path: '/statistics', queryName: 'statistics', expectedText: 'RevPAR' },
   { path: '/team', queryName: 'team', expectedText: 'Maja Zupan' },
 ];
 
@@ -96,7 +96,7 @@ test('a tab that failed loads when it is opened again', async ({ page, hotel }) 
 
   await openTab(page, 'Statistics');
 
-  await expect(getVisibleText(page, 'Unit A').first()).toBeVisible();
+  await expect(getVisibleText(page, 'RevPAR')).toBeVisible();
 });
 
 for (const [path, expectedText] of [

@@ -50,6 +50,9 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
         bookings.append(generate_booking(sample, stay, reference, main_guest))
 
     rows = [booking.reservation for booking in bookings]
+    charge_rows, payment_rows = generate_bills(sample, bookings)
+    direct_stays = [booking.reservation for booking in bookings if booking.channel.is_default]
+    mark_options(sample, direct_stays)
     night_rows = [
         night_row
         for row in rows
@@ -57,9 +60,6 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
             row, build_allocation(row.unit_id, row.arrival, row.departure)
         )
     ]
-    charge_rows, payment_rows = generate_bills(sample, bookings)
-    direct_stays = [booking.reservation for booking in bookings if booking.channel.is_default]
-    mark_options(sample, direct_stays)
     insert_groups(sample, direct_stays)
     insert_contacts(sample, bookings)
     copy_rows(sample.session, Reservation, [vars(row) for row in rows])

@@ -48,7 +48,11 @@ def has_earlier_dates(row: ImportRow, today: date) -> bool:
 async def correct_stored_dates(scope: LockedScope, rows: Iterable[ImportRow]) -> None:
     """Apply the dates of matched `rows`. A stored date can be that of a poll or an import."""
     today = scope.get_today()
-    matched_rows = [row for row in rows if row.match and (row.outcome is RowOutcome.UPDATE or row.corrects_dates)]
+    matched_rows = [
+        row
+        for row in rows
+        if row.match and (row.outcome is RowOutcome.UPDATE or row.corrects_dates)
+    ]
     await scope.session.flush()
     await scope.session.execute(
         CORRECTION_STATEMENT,

@@ -6,9 +6,9 @@ from tests.integrations.imports.support import (
     BOOKING_ROW,
     build_csv,
     import_content,
-    load_preview,
     import_records,
     import_with_decision,
+    load_preview,
     preview_records,
 )
 from tests.support.exports import get_export
@@ -196,7 +196,9 @@ def test_import_that_cancels_a_stored_stay_takes_the_date_from_the_file(hotel):
     row = BOOKING_ROW | {"Unit type": "Unit A", "Cancellation date": ""}
     import_records(hotel, row)
 
-    import_with_decision(hotel, "update", row | {"Status": "cancelled_by_guest", "Cancellation date": "2027-06-01"})
+    import_with_decision(
+        hotel, "update", row | {"Status": "cancelled_by_guest", "Cancellation date": "2027-06-01"}
+    )
 
     assert list_booked_nights(hotel, "05-31", "06-01") == [2, 0]
 

@@ -177,6 +177,12 @@ def test_missing_forecast_has_a_reason(hotel, first_date, last_date, expected):
     assert (pace["forecast"], pace["forecastGap"]) == (None, expected)
 
 
+def test_eight_weeks_without_a_stay_give_no_forecast(hotel):
+    import_stay(hotel, "2026-01-10", booked_on="2025-06-01")
+
+    assert load_pace(hotel)["forecastGap"] == "no_recent_stays"
+
+
 def test_history_without_booking_dates_gives_no_forecast(hotel):
     import_history(hotel, 120, has_booking_dates=False)
 

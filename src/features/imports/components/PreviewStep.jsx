@@ -54,7 +54,8 @@ export function PreviewStep({ flow }) {
 }
 
 function PreviewNotices({ preview }) {
-  const { layout, changedCount, dateCorrectionCount, newChannelNames, unlistedRowCount, rows } = preview;
+  const { layout, changedCount, dateCorrectionCount, newChannelNames, unlistedRowCount, rows } =
+    preview;
   const { t } = useTranslation();
   const messages = [
     changedCount > 0 && t('imports.preview.undecided'),

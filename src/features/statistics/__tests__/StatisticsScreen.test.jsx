@@ -2,8 +2,17 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply } from '../../../../jest/apiMock';
 import { pressButton, pressControl } from '../../../../jest/interactions';
-import { buildStatistics, COMPARISON, SAME_TIME_COMPARISON } from '../../../../jest/statisticsFixtures';
-import { findButton, getOpenedParams, findRowsRequest, renderStatisticsScreen } from '../../../../jest/statisticsScreen';
+import {
+  buildStatistics,
+  COMPARISON,
+  SAME_TIME_COMPARISON,
+} from '../../../../jest/statisticsFixtures';
+import {
+  findButton,
+  getOpenedParams,
+  findRowsRequest,
+  renderStatisticsScreen,
+} from '../../../../jest/statisticsScreen';
 
 async function renderStatistics(fields) {
   apiMock.onGet('/stats').reply(200, buildStatistics(fields));
@@ -97,7 +106,7 @@ test('last year is not mentioned without a comparison', async () => {
 test('a period that has not ended says that it is compared with the same time', async () => {
   await renderStatistics({ comparison: SAME_TIME_COMPARISON });
 
-  const note = 'Stayed and booked, against the same time last year (10 June 2026).';
+  const note = 'Stayed and booked, against the same time last year.';
   expect(await screen.findByText(note)).toBeOnTheScreen();
 });
 

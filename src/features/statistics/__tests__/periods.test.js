@@ -1,4 +1,10 @@
-import { buildPresetPeriods, formatPeriod, getComparisonPeriod, isPeriodTooLong, stepPeriod } from '../periods';
+import {
+  buildPresetPeriods,
+  formatPeriod,
+  getComparisonPeriod,
+  isPeriodTooLong,
+  stepPeriod,
+} from '../periods';
 
 test.each([
   ['thisMonth', '2028-02-10', '2028-02-01', '2028-02-29'],

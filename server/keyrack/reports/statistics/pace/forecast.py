@@ -46,6 +46,11 @@ def find_period_gap(timeline: Timeline, period: Period, as_of: date) -> Forecast
         or period.last_date - as_of > MAX_LAST_NIGHT_LEAD
     ):
         return ForecastGap.TOO_FAR_AHEAD
+    # Such weeks are a closed season or a gap in the records, and no evidence that nothing sells.
+    recent_period = samples.get_recent_period(as_of)
+    has_older_stays = timeline.record_start.first_arrival < recent_period.first_date
+    if has_older_stays and count_booked(timeline.list_nights(recent_period), as_of) == 0:
+        return ForecastGap.NO_RECENT_STAYS
     return None
 
 

@@ -24,6 +24,7 @@ class ForecastGap(StrEnum):
     TOO_FAR_AHEAD = auto()
     TOO_FEW_NIGHTS = auto()
     TOO_LITTLE_HISTORY = auto()
+    NO_RECENT_STAYS = auto()
     UNKNOWN_BOOKING_DATES = auto()
 
 

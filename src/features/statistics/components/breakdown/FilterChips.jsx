@@ -22,7 +22,7 @@ export function FilterChips({ filters, onChange }) {
   const sheet = useSheetState();
   const optionsByName = {
     unit: listOptions(useUnitsQuery().data),
-    unitGroup: listOptions(useUnitGroupsQuery().data),
+    unitGroup: listOptions(useUnitGroupsQuery().data?.items),
     channel: listOptions(useChannelsQuery().data),
   };
   const names = Object.keys(optionsByName).filter(

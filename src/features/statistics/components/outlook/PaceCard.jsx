@@ -35,7 +35,7 @@ export function PaceCard({ pace }) {
         <PaceChart pace={pace} summary={summary.filter(Boolean).join(', ')} />
         <Legend
           items={[
-            { mark: 'line', label: t('statistics.pace.bookedByDate') },
+            { mark: 'line', label: t('statistics.series.booked') },
             !pace.lastYearGap && { mark: 'lastYearLine', label: t('statistics.lastYear') },
             forecast && { mark: 'forecastArea', label: t('statistics.outlook.forecastRange') },
           ]}

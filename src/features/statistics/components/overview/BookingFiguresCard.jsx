@@ -20,7 +20,7 @@ export function BookingFiguresCard({ statistics, period }) {
   const describeLastYear = (formatFigure) =>
     comparison?.isComparable &&
     comparison.reservationCount > 0 &&
-    t(comparison.asOf ? 'statistics.sameTimeValue' : 'statistics.lastYearValue', {
+    t(comparison.asOf ? 'statistics.yearAgoValue' : 'statistics.lastYearValue', {
       value: formatFigure(comparison),
     });
   const openCancellations = () =>

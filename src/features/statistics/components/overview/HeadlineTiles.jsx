@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Text } from '../../../../components';
 import { playSelectionHaptic } from '../../../../device/haptics';
 import { useToday } from '../../../../session/useToday';
-import { formatDate } from '../../../../utils/dateFormats';
 import { HEADLINE_FIGURES } from '../../headlineFigures';
 import { useDrillDown } from '../../hooks/useDrillDown';
 import { formatPeriod, getPeriod } from '../../periods';
@@ -99,8 +98,7 @@ function ComparisonNote({ comparison, period }) {
     if (!comparison.asOf)
       return t('statistics.comparison.final', { previous: formatPeriod(getPeriod(comparison)) });
     const name = period.startDate < today ? 'started' : 'upcoming';
-    const date = formatDate(comparison.asOf, 'dayLongMonth');
-    const basis = t(`statistics.comparison.${name}`, { date });
+    const basis = t(`statistics.comparison.${name}`);
     return comparison.hasUndatedCancellations
       ? `${basis} ${t('statistics.undatedCancellations')}`
       : basis;
