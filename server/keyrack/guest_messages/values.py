@@ -22,7 +22,7 @@ from keyrack.models.reservations import CANCELLED_STATUSES
 from keyrack.models.units import Unit
 from keyrack.reports.pdf.document import LOCALES
 from keyrack.reports.pdf.payment_codes import build_creditor_reference
-from keyrack.reservations.guest_links import ensure_guest_url
+from keyrack.reservations.guest_links import ensure_guest_url, is_link_expired
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -121,7 +121,12 @@ async def load_unit_names(scope: PropertyScope, audience: Audience) -> dict[UUID
 async def ensure_links(scope: LockedScope, audience: Audience, unit_names: dict[UUID, str]) -> str:
     """Return the URL of a single stay, or a line with the unit and URL of each of several."""
     unit_ids = list(unit_names)
-    stays = [stay for stay in audience.stays if stay.status not in CANCELLED_STATUSES]
+    today = scope.get_today()
+    stays = [
+        stay
+        for stay in audience.stays
+        if stay.status not in CANCELLED_STATUSES and not is_link_expired(stay, today)
+    ]
     stays.sort(key=lambda stay: unit_ids.index(stay.unit_id))
     stay_ids = [stay.id for stay in stays]
     # While these are referenced, `ensure_guest_url` finds them without a query.

@@ -120,6 +120,18 @@ def test_link_is_the_same_in_later_drafts(hotel, reservation):
     assert list_links(load_draft_body(hotel, reservation, "arrival")) == [link]
 
 
+def test_link_opens_the_guests_page(hotel, reservation, anonymous):
+    [link] = list_links(load_draft_body(hotel, reservation, "check_in_link"))
+
+    assert reservation["reference"] in anonymous.get(link).text
+
+
+def test_expired_link_is_left_out(hotel, reservation, clock):
+    clock.advance_time(days=60)
+
+    assert list_links(load_draft_body(hotel, reservation, "confirmation")) == []
+
+
 def test_option_is_not_offered_a_confirmation(hotel):
     option = hotel.create_reservation(**OPTION_FIELDS)
 
