@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Date, DateTime, and_, cast, exists, func, or_, select
 from sqlalchemy.sql import Select
 
+from keyrack.guest_messages.settings import MAX_DAY_COUNT
 from keyrack.models.guest_messages import (
     AutomaticMail,
     GuestMessage,
@@ -64,7 +65,7 @@ def match_due_arrivals(now: datetime) -> ColumnElement[bool]:
 
 def match_due_thanks(now: datetime) -> ColumnElement[bool]:
     due_at = convert_to_sending_time(Reservation.actual_departure + AutomaticMail.day_count)
-    first_departure = convert_to_local_date(now - THANKS_WINDOW) - AutomaticMail.day_count
+    first_departure = (now - THANKS_WINDOW - timedelta(days=MAX_DAY_COUNT + 1)).date()
     return and_(
         Reservation.status == ReservationStatus.CHECKED_OUT,
         ~Reservation.imported_as_checked_out,

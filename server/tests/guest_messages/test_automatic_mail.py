@@ -6,8 +6,10 @@ import pytest
 from sqlalchemy import update
 
 from keyrack.guest_messages.automatic import send_automatic_mail
+from keyrack.guest_site.booking.outcome_mail import mail_order_outcomes
 from keyrack.models.reservations import Reservation
 from tests.integrations.imports.support import SHEET_ROW, import_records
+from tests.support.booking_page import place_order, publish_page
 from tests.support.clients import read_error
 from tests.support.groups import create_group
 from tests.support.guest_messages import (
@@ -150,6 +152,16 @@ class TestConfirmation:
         hotel.update_reservation(reservation, email=GUEST_ADDRESS)
 
         assert len(deliver_due_mail()) == expected_count
+
+    def test_website_booking_gets_only_the_pages_own(self, hotel, run_job, deliver_due_mail):
+        publish_page(hotel)
+        reservation = hotel.apply_action(place_order(hotel)[0], "accept")
+
+        deliver_due_mail()
+        run_job(mail_order_outcomes)
+        deliver_due_mail()
+
+        assert [item["kind"] for item in list_messages(hotel, reservation)] == ["confirmation"]
 
     def test_members_own_mail_replaces_it(self, hotel, deliver_due_mail):
         send_mail(hotel.owner, book_stay(hotel), kind="confirmation")

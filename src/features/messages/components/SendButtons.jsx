@@ -35,7 +35,7 @@ export function SendButtons({ drafts, onMail, onOpenInApp }) {
           {t('messages.sendBy')}
         </Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails(email, phone)}
+          {joinDetails(email, phone?.replaceAll(' ', '\u00a0'))}
         </Text>
       </Row>
       <Row>

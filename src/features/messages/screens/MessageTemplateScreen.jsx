@@ -22,6 +22,7 @@ import {
   Text,
   TextButton,
 } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { getLanguageCode } from '../../../i18n';
@@ -33,7 +34,7 @@ import {
 } from '../../../queries/messages';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { buildGuestLanguageOption, GUEST_LANGUAGES } from '../../../utils/guestLanguages';
+import { GUEST_LANGUAGES } from '../../../utils/guestLanguages';
 import { createRequiredTextSchema } from '../../../utils/validation';
 import { MessageText } from '../components/MessageText';
 import { TemplateFields } from '../components/TemplateFields';
@@ -75,6 +76,7 @@ export function MessageTemplateScreen({ route }) {
 function TemplateForm({ template, placeholders, onChangeLanguage }) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
+  const isCompact = useIsCompactLayout();
   const { subject, body, language } = template;
   const { form, mutation, submitForm } = useMutationForm({
     schema: templateSchema,
@@ -123,7 +125,10 @@ function TemplateForm({ template, placeholders, onChangeLanguage }) {
       <DiscardGuard control={form.control} />
       <SegmentedControl
         label={t('messages.language')}
-        options={GUEST_LANGUAGES.map(buildGuestLanguageOption)}
+        options={GUEST_LANGUAGES.map((value) => ({
+          value,
+          label: isCompact ? value.toUpperCase() : t(`guestLanguages.${value}`),
+        }))}
         value={language}
         onChange={changeLanguage}
       />
