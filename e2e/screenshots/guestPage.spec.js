@@ -1,3 +1,6 @@
+import { openAsBlob } from 'node:fs';
+
+import { API_URL } from '../support/addresses';
 import {
   failApiRequests,
   getButton,
@@ -22,6 +25,14 @@ import { openDetail, recordPayment } from '../support/reservationDetail';
 import { captureGuestPage, captureScreen, emulatePhone } from '../support/screenshots';
 
 test.beforeEach(emulatePhone);
+
+async function uploadLogo(hotel) {
+  const body = new FormData();
+  body.set('file', await openAsBlob('assets/icon.png'));
+  const headers = { Authorization: `Bearer ${hotel.session.accessToken}` };
+  const url = `${API_URL}/billing-profile/logo?propertyId=${hotel.property.id}`;
+  expect((await fetch(url, { method: 'PUT', headers, body })).ok).toBe(true);
+}
 
 test('Guest page', async ({ page, hotel }) => {
   await describeHost(hotel);
@@ -55,6 +66,7 @@ test('Guest page', async ({ page, hotel }) => {
 
 test('Guest page of an option and of several rooms', async ({ page, hotel }) => {
   await describeHost(hotel, { brandColor: '#a8431f' });
+  await uploadLogo(hotel);
   const holdUntil = `${getRelativeDate(2)}T16:00:00Z`;
   const option = await bookFamily(hotel, 30, { holdUntil, requestedDeposit: '180' });
   await page.goto(await createGuestLink(hotel, option));
@@ -80,7 +92,7 @@ test('Guest page of an option and of several rooms', async ({ page, hotel }) => 
 
 test('Review of an online check-in', async ({ page, hotel }) => {
   await setUpRegistration(hotel);
-  const reservation = await bookFamily(hotel, 0, { arrivalTime: '18:30' });
+  const reservation = await bookFamily(hotel, 0, { arrivalTime: '18:30', children: 3 });
   const url = await createGuestLink(hotel, reservation);
   await submitGuests(url, FAMILY.slice(0, 3));
   await openDetail(page, hotel, reservation);
@@ -141,4 +153,19 @@ test('Guest page settings', async ({ page, hotel }) => {
   await expect(getVisibleText(page, /Choose a darker colour/).first()).toBeVisible();
   await getButton(page, /Logo and bank account/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'host-profile-error');
+});
+
+test.describe('in Slovenian', () => {
+  test.use({ locale: 'sl-SI' });
+
+  test('Review of an online check-in', async ({ page, hotel }) => {
+    const reservation = await bookFamily(hotel, 0);
+    const longName = { first_name: 'Maximiliane Charlotte', last_name: 'Hohenberg-Schönfeld' };
+    const person = { ...FAMILY[0], ...longName, document: 'driving_licence' };
+    await submitGuests(await createGuestLink(hotel, reservation), [person, FAMILY[3]]);
+    await openDetail(page, hotel, reservation);
+    await getButton(page, /prek spleta/).click();
+    await expect(getVisibleText(page, 'L01X00T47')).toBeVisible();
+    await captureScreen(page, 'online-check-in-slovenian');
+  });
 });

@@ -222,13 +222,21 @@
 }
 
 .date-parts {
-  display: grid;
-  grid-template-columns: minmax(3.75rem, 2fr) minmax(0, 5fr) minmax(4.25rem, 3fr);
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
 }
 
+.date-parts > * {
+  flex: 1 1 4.25rem;
+}
+
+.date-parts > :nth-child(2) {
+  flex: 2 1 7.5rem;
+}
+
 .documents .choice {
-  flex-basis: 40%;
+  flex-basis: max(40%, 8.25rem);
 }
 
 .documents:has([value='none']:checked) .document-number {
