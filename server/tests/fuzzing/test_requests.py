@@ -45,6 +45,8 @@ def generate_changes(operation):
 def assert_valid_response(operation, response):
     assert not response.is_server_error
     if response.request.method != "HEAD":
+        # Schemathesis needs the request's body, which is unread after a redirect.
+        response.request.read()
         operation.validate_response(response)
 
 
