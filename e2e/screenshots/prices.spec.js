@@ -1,13 +1,20 @@
+import { englishTexts } from '../../src/i18n/en';
+import { slovenianTexts } from '../../src/i18n/sl';
 import { addStaffMember, createHotel } from '../support/api';
-import { failApiRequests, getButton, getInput, openApp, waitForSheet } from '../support/app';
+import {
+  failApiRequests,
+  getButton,
+  getInput,
+  openApp,
+  restoreApiRequests,
+  waitForSheet,
+} from '../support/app';
 import { editRates } from '../support/bulkEdit';
 import { getRelativeDate } from '../support/dates';
 import { buildStay, createFragmentedHotel } from '../support/enquiries';
 import { test } from '../support/fixtures';
 import { setUpRegistration } from '../support/registration';
 import { captureScreen, emulatePhone } from '../support/screenshots';
-import { englishTexts } from '../../src/i18n/en';
-import { slovenianTexts } from '../../src/i18n/sl';
 
 const LANGUAGES = [
   { prefix: '', locale: 'en-GB', texts: englishTexts },
@@ -22,15 +29,26 @@ async function createPricedHotel() {
   const { sendRequest, units } = hotel;
   const propertyId = hotel.property.id;
   const partyPrices = { includedGuests: 2, extraAdultPrice: '20', extraChildPrice: '10' };
-  const cleaning = { name: 'Final cleaning', price: '40', pricingUnit: 'per_stay', category: 'cleaning' };
-  const items = [{ minNights: 3, pct: '5' }, { minNights: 7, pct: '10' }];
+  const cleaning = {
+    name: 'Final cleaning',
+    price: '40',
+    pricingUnit: 'per_stay',
+    category: 'cleaning',
+  };
+  const items = [
+    { minNights: 3, pct: '5' },
+    { minNights: 7, pct: '10' },
+  ];
   await setUpRegistration(hotel);
   await sendRequest('PUT', `/units/${units[1].id}`, partyPrices);
   await sendRequest('PUT', '/stay-discounts', { propertyId, items });
   await sendRequest('POST', '/extras', { propertyId, ...cleaning, isAutomatic: true });
   await hotel.createReservation(buildStay(units[0], [9, 12], 'Marco Rossi'));
   await hotel.createReservation(buildStay(units[0], [14, 18], 'Emma Baker'));
-  await editRates(hotel, getRelativeDate(20), getRelativeDate(80), { priceChangePct: '45', roundTo: 1 });
+  await editRates(hotel, getRelativeDate(20), getRelativeDate(80), {
+    priceChangePct: '45',
+    roundTo: 1,
+  });
   const edit = await editRates(hotel, getRelativeDate(4), getRelativeDate(5), { open: false });
   await sendRequest('POST', `/bulk-edit/${edit.id}/undo`);
   await editRates(hotel, getRelativeDate(9), getRelativeDate(30), { minStay: 3 });
@@ -38,7 +56,9 @@ async function createPricedHotel() {
 }
 
 function pressStartingWith(page, text) {
-  return getButton(page, new RegExp(`^${text.split('{{')[0]}`)).first().click();
+  return getButton(page, new RegExp(`^${text.split('{{')[0]}`))
+    .first()
+    .click();
 }
 
 for (const { prefix, locale, texts } of LANGUAGES) {
@@ -75,7 +95,9 @@ for (const { prefix, locale, texts } of LANGUAGES) {
 
       await pressStartingWith(page, rateEdits.title);
       await capture(page, 'rate-edits');
-      await getButton(page, new RegExp(`^${rateEdits.undo}:`)).last().click();
+      await getButton(page, new RegExp(`^${rateEdits.undo}:`))
+        .last()
+        .click();
       await getButton(page, rateEdits.undoConfirm).click();
       await getButton(page, rateEdits.acknowledge).waitFor();
       await capture(page, 'rate-edits-skipped');
@@ -132,7 +154,7 @@ for (const { prefix, locale, texts } of LANGUAGES) {
       const stay = await hotel.createReservation(buildStay(hotel.units[1], [1, 4], 'Ana Novak'));
       const session = await addStaffMember(hotel);
       await openApp(page, session, `/reservations/${stay.id}`);
-      await getButton(page, common.edit).click();
+      await getButton(page, reservations.actions.edit).click();
       await addGuest(page, 'adults');
       await getButton(page, reservationForm.proposal.details).waitFor();
       await capture(page, 'edit-reservation-party');
@@ -144,8 +166,9 @@ for (const { prefix, locale, texts } of LANGUAGES) {
       await getButton(page, reservationForm.quote.reload).waitFor();
       await capture(page, 'edit-reservation-no-quote');
 
+      await restoreApiRequests(page);
       await page.goto(`/reservations/${stay.id}`);
-      await getButton(page, reservations.moreActions).click();
+      await getButton(page, reservations.detail.moreActions).click();
       await getButton(page, reservations.actions.move).click();
       await getButton(page, reservationForm.proposal.details).waitFor();
       await capture(page, 'move-proposal');

@@ -10,8 +10,10 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 const MAX_SIDE_BY_SIDE_NIGHT_COUNT = 6;
-const MAX_DAY_LABEL_COUNT = 9;
+// A name fits a bar of this share of a panel, side by side and at full width.
+const MIN_SIDE_BY_SIDE_BAR_SHARE = 0.3;
 const MIN_LABELLED_BAR_SHARE = 0.15;
+const MAX_DAY_LABEL_COUNT = 9;
 const TRACK_HEIGHT = 26;
 const TEXT_COLORS = { new: 'onPrimary', moved: 'blue', neighbor: 'textSecondary' };
 
@@ -24,6 +26,22 @@ function findRange(stays, neighbors) {
   const start = isHeld(nightBefore) ? nightBefore : dates[0];
   const end = shiftDate(dates.at(-1), isHeld(dates.at(-1)) ? 1 : 0);
   return { start, nightCount: countDaysBetween(start, end) };
+}
+
+/** Returns the start and the width of `stay`, clipped to `range`, as shares of it. */
+function measureBar({ arrival, departure }, range) {
+  const getPosition = (date) =>
+    Math.min(Math.max(countDaysBetween(range.start, date) / range.nightCount, 0), 1);
+  const left = getPosition(arrival);
+  return { left, share: getPosition(departure) - left };
+}
+
+function fitsSideBySide(stays, range) {
+  const shares = stays.map((stay) => measureBar(stay, range).share).filter(Boolean);
+  return (
+    range.nightCount <= MAX_SIDE_BY_SIDE_NIGHT_COUNT &&
+    Math.min(...shares) >= MIN_SIDE_BY_SIDE_BAR_SHARE
+  );
 }
 
 /** Draws the units of a reassignment, with their other stays, before and after its moves. */
@@ -57,7 +75,7 @@ export function MoveDiagram({ alternative: { moves, parts, neighbors } }) {
 
   return (
     <Column aria-hidden gap="sm" style={styles.diagram}>
-      {isCompact || range.nightCount > MAX_SIDE_BY_SIDE_NIGHT_COUNT ? (
+      {isCompact || !fitsSideBySide([...changedStays, ...neighbors], range) ? (
         <>
           <Row style={styles.panels}>
             {names}
@@ -135,14 +153,11 @@ function Panel({ title, unitIds, stays, range }) {
   );
 }
 
-/** A stay that extends beyond `range` is clipped to it. */
-function StayBar({ stay: { kind, mainGuestName, arrival, departure }, range }) {
+function StayBar({ stay, range }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const getPosition = (date) =>
-    Math.min(Math.max(countDaysBetween(range.start, date) / range.nightCount, 0), 1);
-  const left = getPosition(arrival);
-  const share = getPosition(departure) - left;
+  const { kind, mainGuestName } = stay;
+  const { left, share } = measureBar(stay, range);
   if (share === 0) return null;
   const label = mainGuestName?.split(' ').at(-1) ?? t('reservationForm.alternatives.newStay');
   return (

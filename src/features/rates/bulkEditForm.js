@@ -77,8 +77,12 @@ export function isRoundable(priceMode) {
   return priceMode !== 'fixed' && priceMode !== 'base';
 }
 
-export function getChangedRestrictions(restrictions) {
-  return Object.fromEntries(Object.entries(restrictions).filter(([, value]) => value !== null));
+/** Returns the restrictions' part of the request's `changes`. */
+export function getRestrictionChanges({ priceMode, copiesRestrictions, restrictions }) {
+  return {
+    ...(PRICE_MODES[priceMode].isCopy && copiesRestrictions && { copyLastYearRestrictions: true }),
+    ...Object.fromEntries(Object.entries(restrictions).filter(([, value]) => value !== null)),
+  };
 }
 
 function hasPriceInput({ priceMode, changes }) {
@@ -87,8 +91,7 @@ function hasPriceInput({ priceMode, changes }) {
 }
 
 export function hasChanges(values) {
-  const restrictions = getChangedRestrictions(values.restrictions);
-  return hasPriceInput(values) || Object.keys(restrictions).length > 0;
+  return hasPriceInput(values) || Object.keys(getRestrictionChanges(values)).length > 0;
 }
 
 /** Returns `{ change }`, the price's part of the request's `changes`, or `{ errorMessage }`. */
@@ -118,19 +121,14 @@ export function parsePriceChange(values, currency) {
 /** Outputs a BulkEditRequest without its `propertyId`. */
 export function createBulkEditSchema(currency) {
   return z.transform((values, context) => {
-    const { unitIds, ranges, weekdays, priceMode, copiesRestrictions, restrictions } = values;
-    const { field, isCopy } = PRICE_MODES[priceMode];
+    const { unitIds, ranges, weekdays, priceMode } = values;
     const { change, errorMessage } = parsePriceChange(values, currency);
     if (errorMessage) {
-      const path = ['changes', field];
+      const path = ['changes', PRICE_MODES[priceMode].field];
       context.issues.push({ code: 'custom', input: values, path, message: errorMessage });
       return z.NEVER;
     }
-    const changes = {
-      ...change,
-      ...(isCopy && copiesRestrictions && { copyLastYearRestrictions: true }),
-      ...getChangedRestrictions(restrictions),
-    };
+    const changes = { ...change, ...getRestrictionChanges(values) };
     return { unitIds, ranges, weekdays, changes };
   });
 }

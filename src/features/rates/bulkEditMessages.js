@@ -7,12 +7,13 @@ const MAX_LISTED_ITEM_COUNT = 3;
 const RESTRICTION_FIELDS = ['open', 'minStay', 'closedToArrival', 'closedToDeparture'];
 
 function listFirstItems(texts) {
-  const names = texts.slice(0, MAX_LISTED_ITEM_COUNT).join(', ');
-  const count = texts.length - MAX_LISTED_ITEM_COUNT;
-  return count > 0 ? i18n.t('bulkEdit.moreItems', { names, count }) : names;
+  if (texts.length <= MAX_LISTED_ITEM_COUNT) return texts.join(', ');
+  const listedTexts = texts.slice(0, MAX_LISTED_ITEM_COUNT - 1);
+  const count = texts.length - listedTexts.length;
+  return i18n.t('bulkEdit.moreItems', { names: listedTexts.join(', '), count });
 }
 
-/** Names the first of the `units` in `unitIds`: "Room 1, Room 2, Room 3 and 9 more". */
+/** Names the first of the `units` in `unitIds`: "Room 1, Room 2 and 10 more". */
 export function describeUnits(unitIds, units) {
   return listFirstItems(units.filter((unit) => unitIds.includes(unit.id)).map((unit) => unit.name));
 }

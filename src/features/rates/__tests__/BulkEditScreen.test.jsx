@@ -133,7 +133,7 @@ describe('the dates', () => {
     apiMock.onPost('/seasons').reply(201, {});
     await renderForm();
 
-    await pressControl('button', 'Save as season');
+    await pressControl('button', 'Seasons');
     await fireEvent.changeText(
       await screen.findByLabelText('Name for the chosen dates'),
       'Festival',

@@ -50,11 +50,7 @@ export function DateRangeChips({ ranges, onChange, children }) {
         />
       ))}
       {(ranges.length > 0 || seasons.length > 0) && (
-        <Chip
-          label={t(seasons.length > 0 ? 'seasons.title' : 'seasons.saveAs')}
-          leadingIcon="bookmark-multiple-outline"
-          onPress={() => setOpenSheetName('seasons')}
-        />
+        <Chip label={t('seasons.title')} onPress={() => setOpenSheetName('seasons')} />
       )}
       {children}
       <DateRangesSheet

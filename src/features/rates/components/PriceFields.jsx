@@ -11,7 +11,6 @@ import {
   PickerButton,
   Row,
   SegmentedControl,
-  SwitchField,
   Text,
 } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
@@ -54,12 +53,9 @@ export function PriceFields({ control }) {
       </LabelledRow>
       {isRoundable(priceMode) && <RoundingRow control={control} currency={currency} />}
       {isCopy && (
-        <SwitchField
-          control={control}
-          name="copiesRestrictions"
-          label={t('bulkEdit.copyRestrictions')}
-          hint={t('bulkEdit.copyRestrictionsHint')}
-        />
+        <Text variant="caption" color="textMuted">
+          {t('bulkEdit.lastYearHint')}
+        </Text>
       )}
     </Column>
   );

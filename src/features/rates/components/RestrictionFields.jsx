@@ -11,20 +11,26 @@ import {
   Row,
   SegmentedControl,
   Stepper,
+  SwitchField,
   Text,
   Touchable,
 } from '../../../components';
 import { MAX_NIGHT_COUNT } from '../../../config/limits';
 import { spacing } from '../../../theme';
-import { getChangedRestrictions } from '../bulkEditForm';
+import { getRestrictionChanges, PRICE_MODES } from '../bulkEditForm';
 import { describeRestrictions } from '../bulkEditMessages';
 
 /** A summary of the changed restrictions, which expands to their inputs. */
 export function RestrictionFields({ control }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const restrictions = useWatch({ control, name: 'restrictions' });
-  const summary = describeRestrictions(getChangedRestrictions(restrictions));
+  const [priceMode, copiesRestrictions, restrictions] = useWatch({
+    control,
+    name: ['priceMode', 'copiesRestrictions', 'restrictions'],
+  });
+  const summary = describeRestrictions(
+    getRestrictionChanges({ priceMode, copiesRestrictions, restrictions }),
+  );
   return (
     <Column>
       <Touchable
@@ -49,6 +55,13 @@ export function RestrictionFields({ control }) {
       </Touchable>
       {isExpanded && (
         <>
+          {PRICE_MODES[priceMode].isCopy && (
+            <SwitchField
+              control={control}
+              name="copiesRestrictions"
+              label={t('bulkEdit.copyRestrictions')}
+            />
+          )}
           <BooleanChangeRow control={control} fieldName="open" initialValue={false} />
           <MinStayChangeRow control={control} />
           <BooleanChangeRow control={control} fieldName="closedToArrival" initialValue />

@@ -1,11 +1,12 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStayQuote } from './StayQuoteProvider';
 import { describeQuote } from './UnitOption';
 import {
   CheckRow,
+  Divider,
   Field,
   FieldRow,
   Notice,
@@ -15,6 +16,7 @@ import {
   TextButton,
 } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
+import { spacing } from '../../../../theme';
 import { hasSurcharges } from '../../quoteLines';
 
 /** Edits `rooms`, the `{ unitId, adults, children }` of each stay of a group. */
@@ -96,11 +98,14 @@ function RoomRow({ offer: { availability, party, isChosen, quote }, onChange }) 
         onPress={() => onChange(isChosen ? null : party)}
       />
       {isChosen && (
-        <FieldRow>
-          {renderStepper('adults', 1)}
-          {renderStepper('children', 0)}
-        </FieldRow>
+        <View style={styles.party}>
+          <FieldRow>
+            {renderStepper('adults', 1)}
+            {renderStepper('children', 0)}
+          </FieldRow>
+        </View>
       )}
+      <Divider />
     </>
   );
 }
@@ -119,3 +124,5 @@ export function RoomModeButton({ form }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ party: { paddingBottom: spacing.md } });
