@@ -14,6 +14,7 @@ const SEPARATELY_HANDLED_CODES = [
 // These refuse requests that the app does not send.
 const MALFORMED_REQUEST_CODES = [
   'conflicting_price_changes',
+  'date_in_future',
   'invalid_columns',
   'invalid_cursor',
   'month_not_ended',
