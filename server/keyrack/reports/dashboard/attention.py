@@ -2,23 +2,19 @@
 
 from datetime import datetime
 from decimal import Decimal
-from typing import Any, NamedTuple
+from typing import Any
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    DateTime,
-    Numeric,
-    Select,
-    Uuid,
+    Label,
+    Text,
     and_,
     cast,
     func,
-    literal,
     or_,
     select,
-    union_all,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import QueryableAttribute
@@ -52,9 +48,10 @@ from keyrack.reports.dashboard.schemas import (
     AttentionKind,
     DashboardStay,
 )
-from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, run_query
+from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, match_reservation_ids, run_query
 
-type FindingQuery = Select[*tuple[Any, ...]]
+type FindingQuery = Label[Any]
+
 
 # The feed has been failing or empty for an hour.
 IS_ALERTED_FEED = or_(
@@ -78,11 +75,11 @@ IS_CONFIRMED = Reservation.status == ReservationStatus.CONFIRMED
 # Each kind lists the reservations that match its condition.
 STAY_CONDITIONS = {
     AttentionKind.BOOKING_REQUEST: IS_BOOKING_REQUEST,
-    AttentionKind.BLOCKED_STAY: and_(IS_ACTIVE, Reservation.id.in_(BLOCKED_IDS_QUERY)),
+    AttentionKind.BLOCKED_STAY: and_(IS_ACTIVE, match_reservation_ids(BLOCKED_IDS_QUERY)),
     # A feed has added or restored nights that may be another guest's.
     AttentionKind.EXTENDED_STAY: and_(
         IS_ACTIVE,
-        Reservation.id.in_(
+        match_reservation_ids(
             LINKED_IDS_QUERY.where(
                 or_(FeedEvent.previous_departure.is_not(None), FeedEvent.is_return_unconfirmed),
                 FeedEvent.departure > DAY,
@@ -92,8 +89,10 @@ STAY_CONDITIONS = {
     # A settled date change has left the reservation on nights outside its event's dates.
     AttentionKind.RESCHEDULED_STAY: and_(
         IS_CONFIRMED,
-        Reservation.id.in_(
-            LINKED_IDS_QUERY.join(Reservation).where(
+        match_reservation_ids(
+            LINKED_IDS_QUERY.join(Reservation)
+            .correlate(None)
+            .where(
                 FeedEvent.status == EventStatus.DISMISSED,
                 Reservation.departure > DAY,
                 or_(
@@ -125,6 +124,8 @@ BALANCE_CONDITIONS = {
     AttentionKind.BALANCE_DUE: and_(IS_UNPAID, or_(Reservation.departure <= DAY, ~IS_ACTIVE)),
     AttentionKind.REFUND_DUE: IS_REFUND_DUE,
 }
+# As text, because a JSON number would lose its fraction digits.
+BALANCE_TOTAL = cast(func.sum(Reservation.balance), Text)
 # These count guests, so a stay can occur several times.
 GUEST_KINDS = {
     AttentionKind.FAILED_REGISTRATION,
@@ -133,11 +134,11 @@ GUEST_KINDS = {
 }
 
 
-class Finding(NamedTuple):
+class Finding(BaseModel):
     """An attention item whose stays are not loaded yet."""
 
     kind: AttentionKind
-    item_count: int
+    count: int
     stay_ids: list[UUID] | None = None
     balance_total: Decimal | None = None
     due_at: datetime | None = None
@@ -150,27 +151,19 @@ class Finding(NamedTuple):
 
 
 def select_finding(
-    kind: AttentionKind,
-    *conditions: ColumnElement[bool],
-    stay_ids: ColumnElement[Any] | None = None,
-    balance_total: ColumnElement[Any] | None = None,
-    due_at: ColumnElement[Any] | None = None,
+    kind: AttentionKind, *conditions: ColumnElement[bool], **aggregates: ColumnElement[Any]
 ) -> FindingQuery:
-    """Select the columns of Finding for the rows that match `conditions`."""
-    return select(
-        literal(kind.value).label("kind"),
-        func.count().label("item_count"),
-        cast(stay_ids, ARRAY(Uuid)).label("stay_ids"),
-        cast(balance_total, Numeric).label("balance_total"),
-        cast(due_at, DateTime(timezone=True)).label("due_at"),
-    ).where(*conditions)
+    """Select the fields of a Finding as JSON, from the rows that match `conditions`."""
+    columns = [aggregate.label(name) for name, aggregate in aggregates.items()]
+    row = select(func.count().label("count"), *columns).where(*conditions).subquery()
+    return select(func.to_json(row.table_valued())).label(kind.value)
 
 
 def select_stay_finding(
     kind: AttentionKind,
     condition: ColumnElement[bool],
     sort_date: QueryableAttribute[Any],
-    balance_total: ColumnElement[Any] | None = None,
+    **aggregates: ColumnElement[Any],
 ) -> FindingQuery:
     """List the stays with the latest `sort_date` first."""
     ids = func.array_agg(aggregate_order_by(Reservation.id, sort_date.desc(), Reservation.id))
@@ -179,7 +172,7 @@ def select_stay_finding(
         Reservation.property_id == PROPERTY_ID,
         condition,
         stay_ids=ids[1:MAX_ATTENTION_STAY_COUNT],
-        balance_total=balance_total,
+        **aggregates,
     )
 
 
@@ -207,7 +200,7 @@ GENERAL_QUERIES = [
         for kind, condition in STAY_CONDITIONS.items()
     ),
     *(
-        select_stay_finding(kind, condition, Reservation.departure, func.sum(Reservation.balance))
+        select_stay_finding(kind, condition, Reservation.departure, balance_total=BALANCE_TOTAL)
         for kind, condition in BALANCE_CONDITIONS.items()
     ),
 ]
@@ -223,22 +216,25 @@ REGISTRATION_QUERIES = [
         ),
     ),
 ]
-FINDINGS_QUERY = select(union_all(*GENERAL_QUERIES).subquery())
-REGISTERING_FINDINGS_QUERY = select(union_all(*GENERAL_QUERIES, *REGISTRATION_QUERIES).subquery())
+# As a UNION, these would start parallel workers, which takes longer than all of them together.
+FINDINGS_QUERY = select(*GENERAL_QUERIES)
+REGISTERING_FINDINGS_QUERY = FINDINGS_QUERY.add_columns(*REGISTRATION_QUERIES)
 
 
 async def list_findings(scope: PropertyScope) -> list[Finding]:
     """Return today's findings in display order."""
     is_registering = is_registration_enabled(scope.property)
     query = REGISTERING_FINDINGS_QUERY if is_registering else FINDINGS_QUERY
-    rows = await run_query(scope, scope.get_today(), query)
-    findings = {kind: Finding(AttentionKind(kind), *columns) for kind, *columns in rows}
-    findings |= {kind: Finding(kind, 1) for kind in await list_account_kinds(scope)}
-    if not scope.has_permission(Permission.MANAGE_CHANNELS):
-        del findings[AttentionKind.FEED_PROBLEM]
-    return [
-        findings[kind] for kind in AttentionKind if kind in findings and findings[kind].item_count
+    result = await run_query(scope, scope.get_today(), query)
+    findings = [
+        Finding(kind=kind, **fields)
+        for kind, fields in result.mappings().one().items()
+        if fields["count"]
     ]
+    findings += [Finding(kind=kind, count=1) for kind in await list_account_kinds(scope)]
+    if not scope.has_permission(Permission.MANAGE_CHANNELS):
+        findings = [item for item in findings if item.kind is not AttentionKind.FEED_PROBLEM]
+    return sorted(findings, key=lambda finding: list(AttentionKind).index(finding.kind))
 
 
 def build_attention_item(finding: Finding, stays_by_id: dict[UUID, DashboardStay]) -> AttentionItem:
@@ -246,7 +242,7 @@ def build_attention_item(finding: Finding, stays_by_id: dict[UUID, DashboardStay
     has_balances = finding.kind in BALANCE_CONDITIONS
     return AttentionItem(
         kind=finding.kind,
-        count=finding.item_count,
+        count=finding.count,
         stays=stays,
         balances={stay.id: stay.balance for stay in stays} if has_balances else {},
         balance_total=finding.balance_total,

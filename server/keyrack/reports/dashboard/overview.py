@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from operator import attrgetter
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, union_all
+from sqlalchemy import ARRAY, Uuid, bindparam, func, select, union_all
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.inventory.occupancy import list_daily_occupancy
@@ -24,6 +24,7 @@ from keyrack.reports.dashboard.stays import (
     STAYS_QUERY,
     add_unit_readiness,
     load_stays,
+    match_reservation_ids,
     run_query,
 )
 
@@ -32,22 +33,22 @@ DAYS_PER_WEEK = 7
 
 # `search_text` starts with the normalized name, and normalizing it again is a third of the query.
 NORMALIZED_NAME = func.left(Reservation.search_text, func.length(Reservation.main_guest_name))
-PROPERTY_IDS = select(Reservation.id).where(Reservation.property_id == PROPERTY_ID)
+RESERVATION_IDS = select(Reservation.id).where(Reservation.property_id == PROPERTY_ID)
 # Each stay that arrives, departs or is in the house on DAY has one of these two nights.
 DAY_IDS = select(Night.reservation_id).where(
     Night.property_id == PROPERTY_ID, Night.date.between(DAY - 1, DAY), Night.sold
 )
-NEWEST_IDS = PROPERTY_IDS.order_by(Reservation.created_at.desc(), Reservation.id.desc()).limit(
+NEWEST_IDS = RESERVATION_IDS.order_by(Reservation.created_at.desc(), Reservation.id.desc()).limit(
     NEWEST_RESERVATION_COUNT
 )
-CHECKED_IN_IDS = PROPERTY_IDS.where(Reservation.status == ReservationStatus.CHECKED_IN)
 ATTENTION_IDS = select(func.unnest(bindparam("attention_ids", type_=ARRAY(Uuid)), type_=Uuid))
+# These have neither night, but are in the house today.
+OVERDUE_IDS = RESERVATION_IDS.where(
+    Reservation.status == ReservationStatus.CHECKED_IN, Reservation.departure < bindparam("today")
+)
 # Loads the stays of all lists at once.
 LISTED_STAYS_QUERY = STAYS_QUERY.where(
-    Reservation.id
-    == any_(
-        func.array(union_all(DAY_IDS, NEWEST_IDS, CHECKED_IN_IDS, ATTENTION_IDS).scalar_subquery())
-    )
+    match_reservation_ids(union_all(DAY_IDS, OVERDUE_IDS, NEWEST_IDS, ATTENTION_IDS))
 ).order_by(NORMALIZED_NAME, Unit.sort_index)
 NEXT_ARRIVAL_QUERY = (
     STAYS_QUERY.where(
@@ -75,8 +76,11 @@ async def load_dashboard(scope: PropertyScope, day: date) -> DashboardResponse:
 
     findings = await list_findings(scope) if day == today else []
     attention_ids = [stay_id for finding in findings for stay_id in finding.list_shown_ids()]
-    stays = await load_stays(scope, day, LISTED_STAYS_QUERY, attention_ids=attention_ids)
-    await add_unit_readiness(scope, stays)
+    stays = await load_stays(
+        scope, day, LISTED_STAYS_QUERY, today=today, attention_ids=attention_ids
+    )
+    if day <= today:
+        await add_unit_readiness(scope, stays)
     stays_by_id = {stay.id: stay for stay in stays}
     sold_stays = [stay for stay in stays if stay.status in SOLD_STATUSES]
     arrivals = [stay for stay in sold_stays if stay.arrival == day]

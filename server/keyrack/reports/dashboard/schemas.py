@@ -40,12 +40,15 @@ class DashboardStay(Schema):
     guest_note: str | None = Field(description="The guest's standing note, for such an arrival.")
     submitted_guest_count: int = Field(description="Guests whose online check-in awaits review.")
     version: int
-    created_at: datetime.datetime
+    # Read only to order the stays and to decide `due_action`.
+    created_at: datetime.datetime = Field(exclude=True)
+    nights_released: bool = Field(exclude=True)
     bill_amount: Decimal
     balance: Decimal
     payments_unknown: bool
     due_action: ReservationAction | None = Field(
-        description="`check_in` from the arrival day, and `check_out` from the departure day."
+        default=None,
+        description="`check_in` from the arrival day, and `check_out` from the departure day.",
     )
     unit_readiness: Readiness | None = Field(
         default=None, description="Set while the check-in is due, and after today's check-out."

@@ -6,16 +6,19 @@ each request doubled its time in Python.
 
 from collections.abc import Iterable
 from datetime import date
-from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import (
     BindParameter,
+    ColumnElement,
     Date,
     Result,
     Select,
+    SelectBase,
     Uuid,
+    any_,
     bindparam,
     case,
     func,
@@ -52,12 +55,12 @@ NEAREST_NIGHT = (
     .limit(1)
     .lateral()
 )
+STAY_LIST = TypeAdapter(list[DashboardStay])
 STORED_FIELDS = DashboardStay.model_fields.keys() - {"unit_id"}
 # The columns of DashboardStay. Each stay has its unit nearest to DAY.
 STAYS_QUERY: StaysQuery = (
     select(
         *(item for item in Reservation.__table__.columns if item.name in STORED_FIELDS),
-        Reservation.nights_released,
         Unit.id.label("unit_id"),
         Unit.name.label("unit_name"),
         Channel.name.label("channel_name"),
@@ -71,6 +74,11 @@ STAYS_QUERY: StaysQuery = (
 )
 
 
+def match_reservation_ids(ids: SelectBase) -> ColumnElement[bool]:
+    """Unlike IN, an array needs no join, whose planning takes longer than its execution."""
+    return Reservation.id == any_(func.array(ids.scalar_subquery()))
+
+
 async def run_query[*Columns](
     scope: PropertyScope, day: date, query: Select[*Columns], **parameters: object
 ) -> Result[*Columns]:
@@ -82,19 +90,19 @@ async def load_stays(
     scope: PropertyScope, day: date, query: StaysQuery, **parameters: object
 ) -> list[DashboardStay]:
     """Run `query`, which extends STAYS_QUERY."""
-    rows = list_dicts(await run_query(scope, day, query, **parameters))
+    stays = STAY_LIST.validate_python(list_dicts(await run_query(scope, day, query, **parameters)))
     today = scope.get_today()
-    return [
-        DashboardStay(**row, due_action=get_due_action(SimpleNamespace(**row), today))
-        for row in rows
-    ]
+    for stay in stays:
+        if due_action := get_due_action(stay, today):
+            stay.due_action = due_action
+    return stays
 
 
-def get_due_action(row: SimpleNamespace, today: date) -> ReservationAction | None:
-    allowed_actions = list_allowed_actions(row, today)
+def get_due_action(stay: DashboardStay, today: date) -> ReservationAction | None:
+    allowed_actions = list_allowed_actions(stay, today)
     if ReservationAction.CHECK_IN in allowed_actions:
         return ReservationAction.CHECK_IN
-    if ReservationAction.CHECK_OUT in allowed_actions and row.departure <= today:
+    if ReservationAction.CHECK_OUT in allowed_actions and stay.departure <= today:
         return ReservationAction.CHECK_OUT
     return None
 

@@ -5,13 +5,11 @@ from collections.abc import Iterable
 from datetime import date, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, bindparam, func, select
+from sqlalchemy import bindparam, func, select, true
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import ONE_DAY
-from keyrack.inventory.availability import HELD_NIGHTS
-from keyrack.inventory.unit_nights import match_units_in_service
 from keyrack.models.cleaning import CleaningStatus
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
@@ -24,18 +22,17 @@ from keyrack.reports.housekeeping.schemas import (
     Urgency,
 )
 from keyrack.reports.housekeeping.tasks import UnitSchedule, UnitStay
-from keyrack.reservations.housekeeping.turnover import Turnover, load_turnovers
+from keyrack.reservations.housekeeping.turnover import Turnover, list_turnovers, load_turnovers
 
 # A task names the next guests if they arrive within this time from today.
 ARRIVAL_HORIZON = timedelta(days=2)
 
-UNITS_QUERY = (
-    select(Unit.id, Unit.name)
-    .where(match_units_in_service(bindparam("property_id"), bindparam("day", type_=Date)))
-    .order_by(Unit.sort_index)
-)
-SOLD_RANGES = (
-    select(Night.unit_id, Night.reservation_id, HELD_NIGHTS.label("nights"))
+SOLD_NIGHTS = (
+    select(
+        Night.unit_id,
+        Night.reservation_id,
+        func.range_agg(func.daterange(Night.date, Night.date + 1)).label("ranges"),
+    )
     .where(
         Night.property_id == bindparam("property_id"),
         Night.date.between(bindparam("first_night"), bindparam("last_night")),
@@ -44,30 +41,30 @@ SOLD_RANGES = (
     .group_by(Night.unit_id, Night.reservation_id)
     .subquery()
 )
+# LIMIT keeps this an index lookup per stay.
+STAY = select(Reservation).where(Reservation.id == SOLD_NIGHTS.c.reservation_id).limit(1).lateral()
+NIGHT_RANGE = func.unnest(SOLD_NIGHTS.c.ranges)
 # The columns of UnitStay.
 STAYS_QUERY = (
     select(
-        SOLD_RANGES.c.unit_id,
-        func.lower(SOLD_RANGES.c.nights),
-        func.upper(SOLD_RANGES.c.nights),
-        Reservation.status,
-        Reservation.arrival,
-        Reservation.arrival_time,
-        Reservation.adults,
-        Reservation.children,
-        Reservation.cleaning_note,
+        SOLD_NIGHTS.c.unit_id,
+        func.lower(NIGHT_RANGE).label("start"),
+        func.upper(NIGHT_RANGE),
+        STAY.c.status,
+        STAY.c.arrival,
+        STAY.c.arrival_time,
+        STAY.c.adults,
+        STAY.c.children,
+        STAY.c.cleaning_note,
     )
-    .join_from(SOLD_RANGES, Reservation, Reservation.id == SOLD_RANGES.c.reservation_id)
-    .order_by(SOLD_RANGES.c.nights)
+    .join_from(SOLD_NIGHTS, STAY, true())
+    .order_by("start")
 )
 
 
 async def load_housekeeping(scope: PropertyScope) -> HousekeepingResponse:
     today = scope.get_today()
-    rows = await scope.session.execute(
-        UNITS_QUERY, {"property_id": scope.property.id, "day": today}
-    )
-    schedules = await load_schedules(scope, {row.id: row.name for row in rows})
+    schedules = await load_schedules(scope, await list_turnovers(scope))
     return HousekeepingResponse(
         date=today,
         items=await build_items(scope, schedules),
@@ -77,13 +74,13 @@ async def load_housekeeping(scope: PropertyScope) -> HousekeepingResponse:
 
 
 async def load_housekeeping_item(scope: PropertyScope, unit: Unit) -> HousekeepingItem:
-    [item] = await build_items(scope, await load_schedules(scope, {unit.id: unit.name}))
+    turnovers = await load_turnovers(scope, [unit.id])
+    [item] = await build_items(scope, await load_schedules(scope, turnovers.values()))
     return item
 
 
-async def load_schedules(scope: PropertyScope, unit_names: dict[UUID, str]) -> list[UnitSchedule]:
+async def load_schedules(scope: PropertyScope, turnovers: Iterable[Turnover]) -> list[UnitSchedule]:
     today = scope.get_today()
-    turnovers = await load_turnovers(scope, unit_names)
     parameters = {
         "property_id": scope.property.id,
         "first_night": today - ONE_DAY,
@@ -93,8 +90,8 @@ async def load_schedules(scope: PropertyScope, unit_names: dict[UUID, str]) -> l
     for stay in map(UnitStay._make, await scope.session.execute(STAYS_QUERY, parameters)):
         stays_by_unit[stay.unit_id].append(stay)
     return [
-        UnitSchedule(scope.property, name, turnovers[unit_id], stays_by_unit[unit_id])
-        for unit_id, name in unit_names.items()
+        UnitSchedule(scope.property, turnover, stays_by_unit[turnover.unit_id])
+        for turnover in turnovers
     ]
 
 
@@ -106,7 +103,7 @@ async def build_items(
     return [
         HousekeepingItem(
             unit_id=schedule.turnover.unit_id,
-            unit_name=schedule.unit_name,
+            unit_name=schedule.turnover.unit_name,
             status=CleaningStatus.DIRTY if schedule.is_dirty(today) else CleaningStatus.CLEAN,
             cleaning=cleanings.get(schedule.turnover.unit_id),
         )

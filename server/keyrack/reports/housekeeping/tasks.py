@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date, time, timedelta
+from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
@@ -34,7 +35,6 @@ class UnitStay(NamedTuple):
 @dataclass(frozen=True)
 class UnitSchedule:
     property: Property
-    unit_name: str
     turnover: Turnover
     # In order of `start`.
     stays: list[UnitStay]
@@ -44,24 +44,27 @@ class UnitSchedule:
 
     def find_present_stay(self, day: date) -> UnitStay | None:
         """Return the stay whose guests are in the unit on `day` and remain for its night."""
-        for stay in self.list_open_stays():
+        for stay in self.open_stays:
             has_arrived = stay.arrival == day and stay.status is ReservationStatus.CHECKED_IN
             if stay.start <= day < stay.end and (stay.start < day or has_arrived):
                 return stay
         return None
 
     def find_next_stay(self, day: date) -> UnitStay | None:
-        return next((stay for stay in self.list_open_stays() if stay.start >= day), None)
+        return next((stay for stay in self.open_stays if stay.start >= day), None)
 
-    def list_open_stays(self) -> list[UnitStay]:
+    @cached_property
+    def open_stays(self) -> list[UnitStay]:
         """A stay that is checked out can still hold nights, but nobody sleeps in them."""
         return [stay for stay in self.stays if stay.status is not ReservationStatus.CHECKED_OUT]
 
     def find_service_date(self, day: date) -> date | None:
         """Return the latest date up to `day` on which the present guests are due a service."""
         interval = self.property.service_interval_nights
+        if interval is None:
+            return None
         stay = self.find_present_stay(day)
-        if interval is None or stay is None or stay.start == day:
+        if stay is None or stay.start == day:
             return None
         night_count = (day - stay.arrival).days // interval * interval
         return stay.arrival + timedelta(days=night_count) if night_count else None
@@ -91,7 +94,7 @@ class UnitSchedule:
         )
 
     def plan_tomorrow(self, tomorrow: date) -> CleaningTask | None:
-        if self.find_ending_stay(tomorrow) in self.list_open_stays():
+        if self.find_ending_stay(tomorrow) in self.open_stays:
             return self.build_task(tomorrow, departure=tomorrow, is_departing=True)
         if self.find_service_date(tomorrow) == tomorrow or self.needs_preparation(tomorrow):
             return self.build_task(tomorrow, departure=None, is_departing=False)
@@ -109,7 +112,7 @@ class UnitSchedule:
             presence = Presence.DEPARTING if is_departing else Presence.EMPTY
         return CleaningTask(
             unit_id=self.turnover.unit_id,
-            unit_name=self.unit_name,
+            unit_name=self.turnover.unit_name,
             urgency=urgency,
             presence=presence,
             departure=departure,

@@ -32,6 +32,7 @@ from sqlalchemy.orm import aliased
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.fields import MIN_DATE
+from keyrack.inventory.unit_nights import match_units_in_service
 from keyrack.models.cleaning import CleaningEvent, CleaningStatus
 from keyrack.models.reservations import Night, Reservation, ReservationStatus
 from keyrack.models.units import Unit
@@ -47,6 +48,7 @@ class Readiness(StrEnum):
 
 class Turnover(NamedTuple):
     unit_id: UUID
+    unit_name: str
     # The fields of the unit's latest CleaningEvent. All are None if it has none.
     event_id: UUID | None
     event_status: CleaningStatus | None
@@ -130,36 +132,46 @@ DEPARTING_UNIT_IDS = select(Reservation.unit_id).where(
     Reservation.departure <= TODAY,
 )
 # The columns of Turnover. It is built once, because the Dashboard runs it.
-TURNOVER_QUERY: Select[*tuple[Any, ...]] = (
-    select(
-        Unit.id,
-        LATEST_EVENT.c.id,
-        LATEST_EVENT.c.status,
-        LATEST_EVENT.c.date,
-        LATEST_EVENT.c.created_at,
-        LATEST_EVENT.c.user_id,
-        LATEST_EVENT.c.checked_out_id,
-        select_last_departure(FIRST_UNCOVERED_NIGHT, DUE_DATE),
-        select_last_departure(func.greatest(FIRST_UNCOVERED_NIGHT, DUE_DATE), TODAY).is_not(None),
-        Unit.id.in_(DEPARTING_UNIT_IDS),
-    )
-    .outerjoin_from(Unit, LATEST_EVENT, true())
-    .where(Unit.id == any_(bindparam("unit_ids", type_=ARRAY(Uuid))))
+TURNOVER_QUERY: Select[*tuple[Any, ...]] = select(
+    Unit.id,
+    Unit.name,
+    LATEST_EVENT.c.id,
+    LATEST_EVENT.c.status,
+    LATEST_EVENT.c.date,
+    LATEST_EVENT.c.created_at,
+    LATEST_EVENT.c.user_id,
+    LATEST_EVENT.c.checked_out_id,
+    select_last_departure(FIRST_UNCOVERED_NIGHT, DUE_DATE),
+    select_last_departure(func.greatest(FIRST_UNCOVERED_NIGHT, DUE_DATE), TODAY).is_not(None),
+    Unit.id.in_(DEPARTING_UNIT_IDS),
+).outerjoin_from(Unit, LATEST_EVENT, true())
+SOME_UNITS_QUERY = TURNOVER_QUERY.where(Unit.id == any_(bindparam("unit_ids", type_=ARRAY(Uuid))))
+ALL_UNITS_QUERY = TURNOVER_QUERY.where(match_units_in_service(PROPERTY_ID, TODAY)).order_by(
+    Unit.sort_index
 )
+
+
+def build_parameters(scope: PropertyScope) -> dict[str, object]:
+    now = scope.get_current_time().astimezone(ZoneInfo(scope.property.time_zone))
+    today = now.date()
+    return {
+        "property_id": scope.property.id,
+        "today": today,
+        "due_date": today if now.time() >= scope.property.check_out_time else today - ONE_DAY,
+    }
+
+
+async def list_turnovers(scope: PropertyScope) -> list[Turnover]:
+    """Return one item for each unit that is in service today, in the units' order."""
+    rows = await scope.session.execute(ALL_UNITS_QUERY, build_parameters(scope))
+    return list(map(Turnover._make, rows))
 
 
 async def load_turnovers(scope: PropertyScope, unit_ids: Collection[UUID]) -> dict[UUID, Turnover]:
     if not unit_ids:
         return {}
-    now = scope.get_current_time().astimezone(ZoneInfo(scope.property.time_zone))
-    today = now.date()
-    parameters = {
-        "property_id": scope.property.id,
-        "unit_ids": list(unit_ids),
-        "today": today,
-        "due_date": today if now.time() >= scope.property.check_out_time else today - ONE_DAY,
-    }
-    rows = await scope.session.execute(TURNOVER_QUERY, parameters)
+    parameters = build_parameters(scope) | {"unit_ids": list(unit_ids)}
+    rows = await scope.session.execute(SOME_UNITS_QUERY, parameters)
     return {turnover.unit_id: turnover for turnover in map(Turnover._make, rows)}
 
 
