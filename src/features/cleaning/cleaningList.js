@@ -6,7 +6,7 @@ import { joinDetails } from '../../utils/text';
 
 /**
  * Returns the two days of a HousekeepingResponse, each as `{ date, isCurrent, tasks, cleanedItems,
- * idleItems }`. Only the day that `isCurrent` has a status that can be changed.
+ * idleItems, cleanUnitIds }`. Only the day that `isCurrent` has a status that can be changed.
  */
 export function listDays({ date, items, todayTasks, tomorrowTasks }) {
   const busyUnitIds = new Set(todayTasks.map((task) => task.unitId));
@@ -15,14 +15,18 @@ export function listDays({ date, items, todayTasks, tomorrowTasks }) {
     .filter((item) => item.cleaning)
     .sort((first, second) => second.cleaning.cleanedAt.localeCompare(first.cleaning.cleanedAt));
   const idleItems = otherItems.filter((item) => !item.cleaning);
+  const cleanUnitIds = new Set(
+    items.filter(({ status }) => status === 'clean').map(({ unitId }) => unitId),
+  );
   return [
-    { date, isCurrent: true, tasks: todayTasks, cleanedItems, idleItems },
+    { date, isCurrent: true, tasks: todayTasks, cleanedItems, idleItems, cleanUnitIds },
     {
       date: shiftDate(date, 1),
       isCurrent: false,
       tasks: tomorrowTasks,
       cleanedItems: [],
       idleItems: [],
+      cleanUnitIds,
     },
   ];
 }
@@ -54,8 +58,10 @@ export function getTaskStatus({ presence, urgency, arrivingParty }, day) {
   return { label: i18n.t('cleaning.presence.empty'), tint: 'grey', icon: 'door-open' };
 }
 
-function describeDeparture({ departure, presence, departingParty }, day, { checkOutTime }) {
-  if (!departure) return null;
+function describeDeparture(task, day, { checkOutTime }) {
+  const { unitId, departure, presence, departingParty } = task;
+  // A clean unit is listed for its next guests' cleaning note.
+  if (!departure) return day.cleanUnitIds.has(unitId) ? i18n.t('cleaning.alreadyClean') : null;
   const isAwaited = presence === 'departing';
   const values = { time: formatTimeOfDay(checkOutTime), date: formatDate(departure) };
   const key = isAwaited ? 'cleaning.leaving' : 'cleaning.left';

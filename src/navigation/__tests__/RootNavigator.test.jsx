@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { apiMock, createPendingReply, listRequestBodies } from '../../../jest/apiMock';
 import {
+  AS_CLEANER,
   buildReservation,
   CHANNELS,
   createMemoryTokenStorage,
@@ -114,4 +115,12 @@ describe('a tapped push of another property', () => {
 
     expect(screen.getByRole('button', { name: /Vila Jezero/ })).toBeOnTheScreen();
   });
+});
+
+test('a member who becomes a cleaner has only two tabs', async () => {
+  await refetchProperties([{ ...PROPERTY, ...AS_CLEANER }]);
+
+  const tabs = screen.getAllByRole('tab', { includeHiddenElements: true });
+
+  expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(['Rooms', 'Settings']);
 });

@@ -1,7 +1,9 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
+  confirmDiscard,
   Icon,
   ListCard,
   ListRow,
@@ -12,7 +14,6 @@ import {
   TextField,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { useSheetState } from '../../../hooks/useSheetState';
 import { buildCleaningNoteUpdate } from '../../../queries/housekeeping';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useToday } from '../../../session/useToday';
@@ -28,10 +29,15 @@ const noteSchema = z.object({ cleaningNote: createTextSchema(MAX_NOTE_LENGTH) })
 export function StayCleaningCard({ reservation }) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
-  const { isOpen, openSheet, closeSheet } = useSheetState();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isNoteChanged, setIsNoteChanged] = useState(false);
   const { cleaningNote, isActive } = reservation;
   const readiness = describeReadiness(reservation, property);
   if (!cleaningNote && !(isActive && property.showsCleaningStatus)) return null;
+
+  async function requestClose() {
+    if (!isNoteChanged || (await confirmDiscard())) setIsSheetOpen(false);
+  }
 
   return (
     <>
@@ -48,12 +54,21 @@ export function StayCleaningCard({ reservation }) {
         <ListRow
           leading={<Icon name="note-edit-outline" />}
           title={t('cleaning.note.title')}
-          subtitle={cleaningNote || t('cleaning.note.examples')}
-          onPress={() => openSheet(reservation.id)}
+          subtitle={cleaningNote || t('cleaning.note.empty')}
+          onPress={() => setIsSheetOpen(true)}
         />
       </ListCard>
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('cleaning.note.title')}>
-        <NoteForm reservation={reservation} onClose={closeSheet} />
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={requestClose}
+        isCloseGuarded={isNoteChanged}
+        title={t('cleaning.note.title')}
+      >
+        <NoteForm
+          reservation={reservation}
+          onChange={setIsNoteChanged}
+          onSaved={() => setIsSheetOpen(false)}
+        />
       </Sheet>
     </>
   );
@@ -74,7 +89,8 @@ function MarkCleanButton({ reservation }) {
   );
 }
 
-function NoteForm({ reservation, onClose }) {
+/** `onChange` receives whether the text differs from the stored note. */
+function NoteForm({ reservation, onChange, onSaved }) {
   const { t } = useTranslation();
   const { form, mutation, submitForm } = useMutationForm({
     schema: noteSchema,
@@ -82,9 +98,11 @@ function NoteForm({ reservation, onClose }) {
     ...buildCleaningNoteUpdate(reservation.id),
     onSuccess() {
       showSuccessToast(t('cleaning.note.saved'));
-      onClose();
+      onSaved();
     },
   });
+  const { isDirty } = form.formState;
+  useEffect(() => onChange(isDirty), [isDirty, onChange]);
   return (
     <>
       <TextField

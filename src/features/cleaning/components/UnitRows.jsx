@@ -104,7 +104,7 @@ export function IdleRow({ item, actions }) {
 }
 
 const styles = StyleSheet.create({
-  task: { minHeight: 72, paddingVertical: spacing.md },
-  title: { rowGap: 2, marginBottom: spacing.xs },
+  task: { paddingVertical: spacing.md },
+  title: { rowGap: 2, marginVertical: 2 },
   item: { paddingVertical: spacing.sm },
 });

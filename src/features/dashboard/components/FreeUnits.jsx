@@ -124,7 +124,12 @@ function AllUnits({ dashboard, getBookingProps }) {
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, paddingLeft: spacing.md },
   title: { flexShrink: 0 },
-  unit: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  unit: {
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   more: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

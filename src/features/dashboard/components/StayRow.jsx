@@ -7,6 +7,7 @@ import {
   Column,
   describeStayNumber,
   Icon,
+  IconLabel,
   ReservationStatusPill,
   Row,
   RowButton,
@@ -120,15 +121,14 @@ function StayFacts({ stay, texts: { unitState, remarks, note }, isFlexible }) {
       <Text variant="title" numberOfLines={3}>
         {appendCountryFlag(stay.mainGuestName, stay.guestCountry)}
       </Text>
-      <Row gap="xs">
-        <ChannelMark kind={stay.channelKind} name={stay.channelName} />
-        <Text variant="label" color="textSecondary" numberOfLines={2}>
-          {stay.unitName}
-        </Text>
-        <Icon name="account-outline" size={15} />
-        <Text variant="secondary" color="textSecondary" style={styles.party}>
-          {formatParty(stay)}
-        </Text>
+      <Row gap="xs" isWrapping>
+        <Row gap="xs" style={styles.unit}>
+          <ChannelMark kind={stay.channelKind} name={stay.channelName} />
+          <Text variant="label" color="textSecondary">
+            {stay.unitName}
+          </Text>
+        </Row>
+        <IconLabel icon="account-outline" text={formatParty(stay)} />
       </Row>
       {Boolean(unitState || remarks) && (
         <Row gap="xs" style={styles.line}>
@@ -175,7 +175,7 @@ const styles = StyleSheet.create({
   scheduleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   time: { fontSize: 14 },
   facts: { gap: 3 },
-  party: { flexShrink: 0, marginLeft: -2 },
+  unit: { maxWidth: '100%' },
   line: { alignItems: 'flex-start' },
   side: { maxWidth: 116, alignItems: 'flex-end', justifyContent: 'space-between', gap: 2 },
   footer: {

@@ -17,13 +17,14 @@ import {
   SkeletonBlock,
   SkeletonCard,
 } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useDashboardQuery } from '../../../queries/dashboard';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { PropertyHeader } from '../../../session/PropertyHeader';
 import { useToday } from '../../../session/useToday';
-import { radii } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
 import { InboxButton } from '../../notifications/components/InboxButton';
 import { SearchReservationsButton } from '../../reservations/components/SearchReservationsButton';
 import { useReservationActions } from '../../reservations/hooks/useReservationActions';
@@ -40,18 +41,21 @@ export function DashboardScreen() {
   const dashboardQuery = useDashboardQuery(date);
   const actions = useReservationActions();
   const refreshControl = useRefreshControl(dashboardQuery.refetch);
+  const isCompact = useIsCompactLayout();
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
   useRefetchOnFocus(dashboardQuery);
 
   function renderLists(dashboard) {
+    const hasReservations = dashboard.newestReservations.length > 0;
     return (
       <Column style={[styles.lists, dashboardQuery.isPlaceholderData && styles.placeholder]}>
         <AttentionStrip dashboard={dashboard} />
         <ListTiles dashboard={dashboard} selectedListName={listName} onSelect={setListName} />
         <StaySection dashboard={dashboard} listName={listName} today={today} actions={actions} />
-        <FirstSteps dashboard={dashboard} />
+        {!hasReservations && <FirstSteps dashboard={dashboard} />}
         {dashboard.date <= today && <DeskLinks date={dashboard.date} today={today} />}
+        {hasReservations && <FirstSteps dashboard={dashboard} />}
       </Column>
     );
   }
@@ -61,9 +65,13 @@ export function DashboardScreen() {
       header={
         <PropertyHeader
           title={t('tabs.dashboard')}
-          left={<SearchReservationsButton />}
+          left={
+            <Row style={!isCompact && styles.headerSide}>
+              <SearchReservationsButton />
+            </Row>
+          }
           right={
-            <Row>
+            <Row gap="xs">
               <InboxButton />
               <NewReservationButton arrival={date > today ? date : today} />
             </Row>
@@ -141,6 +149,8 @@ function usePickedDate() {
 }
 
 const styles = StyleSheet.create({
+  // As wide as the two buttons on the right, which centres the title.
+  headerSide: { width: 2 * sizes.touchTarget + spacing.xs },
   content: { paddingTop: 10, gap: 10 },
   lists: { gap: 10 },
   placeholder: { opacity: 0.5, pointerEvents: 'none' },
