@@ -114,7 +114,7 @@ test('a returning family is confirmed against its documents and checked in', asy
   await getButton(page, 'Add and check in').click();
 
   await expect(getVisibleText(page, 'Guests · 2 of 2')).toBeVisible();
-  await expect(getVisibleText(page, 'Checked in')).toBeVisible();
+  await expect(getVisibleText(page, /^Checked in$/)).toBeVisible();
 });
 
 test('a duplicate is merged, and the note then shows on its stay', async ({ page, hotel }) => {

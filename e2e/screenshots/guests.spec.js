@@ -158,6 +158,22 @@ test('Check-in of a regular guest', async ({ page, hotel }) => {
   await captureScreen(page, 'returning-guest-form');
 });
 
+test.describe('in Slovenian', () => {
+  test.use({ locale: 'sl-SI' });
+
+  test('Regular guest', async ({ page, hotel }) => {
+    const { id, contactId } = await createRegularsArrival(hotel);
+    await openApp(page, hotel.session, `/guests/${contactId}`);
+    await expect(getButton(page, 'Združi')).toBeVisible();
+    await captureScreen(page, 'slovenian-guest-profile');
+
+    await page.goto(`/reservations/${id}`);
+    await getButton(page, /^Uporabi podatke/).click();
+    await page.getByRole('checkbox', { name: /Lena/ }).click();
+    await captureScreen(page, 'slovenian-returning-guests');
+  });
+});
+
 test('Personal data', async ({ page, hotel }) => {
   const { contactId } = await createPastFamilyStay(hotel);
   await openApp(page, hotel.session, `/guests/${contactId}`);
