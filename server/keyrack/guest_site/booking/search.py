@@ -22,6 +22,10 @@ from keyrack.inventory.restrictions import Violation, find_violations
 from keyrack.pricing.default_prices import Party
 from keyrack.reports.quotes.alternatives import AlternativeFinder, StayRequest
 
+# The unit nights that a search for other dates checks in each direction. It bounds the CPU time
+# that one visitor can take.
+MAX_CHECKED_NIGHT_COUNT = 10_000
+
 
 @dataclass(frozen=True)
 class SearchResult:
@@ -48,8 +52,10 @@ async def search_offers(public_page: PublicPage, stay: StayRequest) -> SearchRes
 
     violations = find_obstructing_violations(finder)
     longer_stay = extend_to_min_stay(finder, violations)
-    wide_finder = await load_finder(public_page, longer_stay, units, SEARCH_MARGIN)
-    other_dates = await run_in_threadpool(list_other_dates, public_page, wide_finder, stay)
+    unit_night_count = max(len(units) * (longer_stay.departure - longer_stay.arrival).days, 1)
+    margin = min(SEARCH_MARGIN, ONE_DAY * (MAX_CHECKED_NIGHT_COUNT // unit_night_count))
+    wide_finder = await load_finder(public_page, longer_stay, units, margin)
+    other_dates = await run_in_threadpool(list_other_dates, public_page, wide_finder, stay, margin)
     offers = [combination] if combination else []
     return SearchResult(offers, is_party_too_large, violations, other_dates)
 
@@ -109,10 +115,13 @@ def extend_to_min_stay(finder: AlternativeFinder, violations: list[Violation]) -
 
 
 def list_other_dates(
-    public_page: PublicPage, finder: AlternativeFinder, requested_stay: StayRequest
+    public_page: PublicPage,
+    finder: AlternativeFinder,
+    requested_stay: StayRequest,
+    margin: timedelta,
 ) -> list[Offer]:
     """List the nearest earlier and later stay, and a longer one that meets the minimum stay."""
-    day_counts = range(1, SEARCH_MARGIN.days + 1)
+    day_counts = range(1, margin.days + 1)
     shift_lists = [
         [-ONE_DAY * count for count in day_counts],
         [timedelta(0)] if finder.request != requested_stay else [],
