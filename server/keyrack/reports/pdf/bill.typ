@@ -48,7 +48,7 @@
     text(size: 15pt, weight: 600, fill: accent, data.seller.name),
     caption(join-lines(data.seller.lines)),
   )),
-  block(width: 72mm, stack(
+  block(width: 82mm, stack(
     spacing: 10pt,
     text(size: 15pt, weight: 700, fill: accent, data.title),
     strong-text(texts.notAnInvoice),
