@@ -5,6 +5,7 @@ from keyrack.messaging.notifications.online_check_in import announce_idle_submis
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.reservations.online_check_in.submissions import delete_obsolete_submissions
 from tests.support.notifications import list_kinds
+from tests.support.registration import find_attention_item
 from tests.support.stay_page import (
     create_family_stay,
     create_link,
@@ -90,3 +91,12 @@ def test_submission_of_a_cancelled_stay_is_deleted(hotel, reservation, run_job):
     run_job(delete_obsolete_submissions)
 
     assert list_submissions(hotel, reservation) == []
+
+
+def test_dashboard_lists_the_review_from_the_arrival_day(hotel, clock):
+    submit_guest(hotel, hotel.create_reservation(arrival="2027-06-11"))
+
+    item_before = find_attention_item(hotel, "online_check_in")
+    clock.advance_time(days=1)
+
+    assert (item_before, find_attention_item(hotel, "online_check_in")["count"]) == (None, 1)
