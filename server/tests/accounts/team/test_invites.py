@@ -57,6 +57,7 @@ def test_invite_is_listed_without_its_code(hotel):
             "role": "staff",
             "expiresAt": "2027-06-17T10:00:00Z",
             "expired": False,
+            "isUndeliverable": False,
         }
     ]
 
