@@ -93,6 +93,11 @@ async function openLargeHotel(page) {
   await expect(getBar(page, 'Lena Hoffmann')).toBeVisible();
 }
 
+/** No drag starts until the bar of a cancelled one is back. */
+function waitForReturn(bar) {
+  return expect(bar).toHaveCSS('opacity', '1');
+}
+
 async function captureSheet(page, name) {
   const sheet = page.getByRole('dialog');
   await waitForSheet(sheet);
@@ -152,9 +157,11 @@ test('Calendar rates and moves', async ({ page }) => {
   await page.mouse.up();
   await captureSheet(page, 'calendar-move');
 
+  await waitForReturn(getBar(page, 'Lena Hoffmann'));
   await dragAndDrop(page, getBar(page, 'Marco Walsh'), { rowCount: 1 });
   await captureSheet(page, 'calendar-swap');
 
+  await waitForReturn(getBar(page, 'Marco Walsh'));
   await dragAndDrop(page, getBar(page, 'Lena Hoffmann'), { columnCount: -1 });
   await captureSheet(page, 'calendar-move-past');
 

@@ -47,7 +47,7 @@ export const RateCell = memo(function RateCell({ cell, unit }) {
         isOverdue && t('calendar.marks.overdue'),
       )}
       onPress={() => onSelectNights({ unit, cells: [cell] })}
-      style={[styles.cell, isOverdue && styles.overdue]}
+      style={[styles.cell, cell.minStay > 1 && styles.aboveBracket, isOverdue && styles.overdue]}
     >
       {!cell.open && <Hatching width={dayWidth} height={ROW_HEIGHT - 1} />}
       <CellPrice
@@ -68,6 +68,7 @@ export const RateCell = memo(function RateCell({ cell, unit }) {
 
 const useStyles = createStyles((colors) => ({
   cell: { alignItems: 'center' },
+  aboveBracket: { paddingBottom: 8 },
   notInService: { backgroundColor: colors.tints.grey.background },
   overdue: { backgroundColor: colors.tints.red.background },
   closedPrice: { textDecorationLine: 'line-through' },
