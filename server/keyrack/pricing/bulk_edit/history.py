@@ -1,18 +1,7 @@
 """The last bulk edits of a property, and their undo."""
 
-from sqlalchemy import (
-    CTE,
-    Insert,
-    Subquery,
-    and_,
-    delete,
-    func,
-    insert,
-    literal,
-    select,
-    true,
-    update,
-)
+from sqlalchemy import CTE, DateTime, Insert, Uuid, cast, delete, func, literal, select, true, Subquery
+from sqlalchemy.dialects.postgresql import insert
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
@@ -124,35 +113,49 @@ async def undo_edit(scope: LockedScope, edit: RateEdit) -> UndoResult:
     if edit.undone_at:
         raise AlreadyUndoneError(f"The edit was undone at {edit.undone_at}.")
     edit.undone_at = scope.get_current_time()
+    restored_count = await restore_rates(scope, edit)
+    skipped_count = edit.unit_day_count - restored_count
+    return UndoResult(
+        restored_unit_day_count=restored_count,
+        skipped_unit_day_count=skipped_count,
+        skipped_days=await list_skipped_days(scope, edit) if skipped_count else [],
+    )
+
+
+async def restore_rates(scope: LockedScope, edit: RateEdit) -> int:
+    """Return the number of restored rows.
+
+    Every row exists, but an upsert finds each by its key. For an UPDATE with a join, PostgreSQL
+    expects few rows with a new `edit_number`, and unnests the snapshot again for each.
+    """
     previous = select_previous_rates(edit)
-    is_same_unit_day = and_(DayRate.unit_id == previous.c.unit_id, DayRate.date == previous.c.date)
     values = {name: previous.c[name] for name in SNAPSHOT_FIELDS} | {
         # The property's currency, and so the fraction digits, can have changed since.
         "price": round_price(previous.c.price, None, scope.property.currency),
-        "updated_at": edit.undone_at,
-        "updated_by": scope.actor.user_id,
+        "updated_at": cast(edit.undone_at, DateTime(timezone=True)),
+        "updated_by": cast(scope.actor.user_id, Uuid),
     }
-    restored_rows = (
-        update(DayRate)
-        .where(is_same_unit_day, DayRate.edit_number == edit.number)
-        .values(values)
-        .returning(DayRate.date)
-        .cte()
+    statement = insert(DayRate).from_select(
+        ["unit_id", "date", *values], select(previous.c.unit_id, previous.c.date, *values.values())
     )
-    result = await scope.session.execute(select(func.count()).select_from(restored_rows))
-    restored_count = result.scalar_one()
-    skipped_days = []
-    if restored_count < edit.unit_day_count:
-        rows = await scope.session.execute(
-            select(DayRate.date, func.array_agg(DayRate.unit_id))
-            .join_from(previous, DayRate, is_same_unit_day)
-            .where(DayRate.edit_number > edit.number)
-            .group_by(DayRate.date)
-            .order_by(DayRate.date)
-        )
-        skipped_days = [SkippedDay(date=day, unit_ids=unit_ids) for day, unit_ids in rows]
-    return UndoResult(
-        restored_unit_day_count=restored_count,
-        skipped_unit_day_count=edit.unit_day_count - restored_count,
-        skipped_days=skipped_days,
+    restored_rows = statement.on_conflict_do_update(
+        index_elements=[DayRate.unit_id, DayRate.date],
+        set_={name: statement.excluded[name] for name in values},
+        where=DayRate.edit_number == edit.number,
+    ).returning(DayRate.date)
+    result = await scope.session.execute(select(func.count()).select_from(restored_rows.cte()))
+    return result.scalar_one()
+
+
+async def list_skipped_days(scope: LockedScope, edit: RateEdit) -> list[SkippedDay]:
+    previous = select_previous_rates(edit)
+    last_edit_number = select(DayRate.edit_number).where(
+        DayRate.unit_id == previous.c.unit_id, DayRate.date == previous.c.date
     )
+    rows = await scope.session.execute(
+        select(previous.c.date, func.array_agg(previous.c.unit_id))
+        .where(last_edit_number.scalar_subquery() > edit.number)
+        .group_by(previous.c.date)
+        .order_by(previous.c.date)
+    )
+    return [SkippedDay(date=day, unit_ids=unit_ids) for day, unit_ids in rows]

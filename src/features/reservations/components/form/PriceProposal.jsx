@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QuoteSheet } from './QuoteSheet';
-import { Notice, Row, TextButton } from '../../../../components';
+import { IconButton, Notice, Row, TextButton } from '../../../../components';
+import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { spacing } from '../../../../theme';
 import { formatMoney } from '../../../../utils/numberFormats';
@@ -13,6 +14,9 @@ export function PriceProposal({ title, currentPrice, quote, onAccept, onDecline 
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The notice stays above the keyboard, so a small screen gets a shorter one.
+  const isCompact = useIsCompactLayout();
+  const DetailsButton = isCompact ? IconButton : TextButton;
   const price = formatMoney(quote.totalPrice, currency);
   const keptPrice = formatMoney(currentPrice, currency);
   return (
@@ -20,7 +24,7 @@ export function PriceProposal({ title, currentPrice, quote, onAccept, onDecline 
       tint="blue"
       icon="tag-outline"
       title={title ?? t('reservationForm.proposal.title')}
-      message={t('reservationForm.proposal.message', { price, keptPrice })}
+      message={!isCompact && t('reservationForm.proposal.message', { price, keptPrice })}
     >
       <Row gap="lg" isWrapping style={styles.buttons}>
         <TextButton
@@ -33,7 +37,8 @@ export function PriceProposal({ title, currentPrice, quote, onAccept, onDecline 
           color="blue"
           onPress={onDecline}
         />
-        <TextButton
+        <DetailsButton
+          icon={isCompact ? 'information-outline' : undefined}
           label={t('reservationForm.proposal.details')}
           color="blue"
           onPress={() => setIsSheetOpen(true)}
