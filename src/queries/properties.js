@@ -76,7 +76,6 @@ export function buildPropertyUpdate(propertyId) {
       resources.EXTRAS,
       resources.PROPERTIES,
       resources.PROPERTY_DETAIL,
-      resources.AVAILABILITY,
       resources.UNITS,
       ...resources.RESERVATION_VIEWS,
     ],

@@ -1,6 +1,18 @@
 """The last bulk edits of a property, and their undo."""
 
-from sqlalchemy import CTE, DateTime, Insert, Uuid, cast, delete, func, literal, select, true, Subquery
+from sqlalchemy import (
+    CTE,
+    DateTime,
+    Insert,
+    Subquery,
+    Uuid,
+    cast,
+    delete,
+    func,
+    literal,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
