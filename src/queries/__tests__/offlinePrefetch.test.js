@@ -27,13 +27,13 @@ test.each([
   expect(queryClient.getQueryData(buildQuery(PROPERTY.id).queryKey)).toEqual([{ name }]);
 });
 
-test('300 reservations take five requests', async () => {
+test('300 reservations take six requests', async () => {
   const items = Array.from({ length: 300 }, (_, index) => buildReservation({ id: `id-${index}` }));
   apiMock.onGet('/offline/reservations').reply(200, { items });
 
   await prefetchReservations(createQueryClient(), PROPERTY.id, TODAY);
 
-  expect(apiMock.history.get).toHaveLength(5);
+  expect(apiMock.history.get).toHaveLength(6);
 });
 
 test('the result of a write during the prefetch is kept', async () => {
