@@ -100,7 +100,7 @@ test('a tab that failed loads when it is opened again', async ({ page, hotel }) 
 });
 
 for (const [path, expectedText] of [
-  ['/', 'Lena Hoffmann'],
+  ['/', '1 of 2 units occupied'],
   ['/calendar', 'Unit B'],
 ]) {
   test(`${path} opens offline the next day`, async ({ page, hotel }) => {

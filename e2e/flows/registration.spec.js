@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import testAccount from '../../dev/eturizem.json';
 import { getButton, getInput, getVisibleText, openApp } from '../support/app';
+import { expandAttention } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 import {
   addExpiredGuest,
@@ -189,6 +190,7 @@ test('expired guest data is erased with a deletion record', async ({ page, hotel
   await addExpiredGuest(hotel);
   await openApp(page, hotel.session);
 
+  await expandAttention(page);
   await getButton(page, 'Old guest data needs erasing').click();
   await getButton(page, 'Erase old guest data').click();
   await getButton(page, 'Erase for good').click();

@@ -10,6 +10,7 @@ import {
   readOfflineCache,
   stallApiRequests,
 } from '../support/app';
+import { expandAttention } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 import {
   addExpiredGuest,
@@ -183,6 +184,7 @@ test('Outdated report', async ({ page, hotel }) => {
 test('Guest book', async ({ page, hotel }) => {
   await addExpiredGuest(hotel);
   await openApp(page, hotel.session);
+  await expandAttention(page);
   await getButton(page, 'Old guest data needs erasing').click();
   await captureWithText(page, 'Export as CSV', 'guest-book');
   await getButton(page, 'Erase old guest data').click();
