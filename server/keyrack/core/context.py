@@ -47,6 +47,8 @@ class AppContext:
         self.autonomous_engine = create_pooled_engine(database_url, pool_size=2)
         # Guest pages can take only this many of the engine's connections from signed-in users.
         self.anonymous_request_limit = ConcurrencyLimit(max_running_count=3, max_waiting_count=200)
+        # A search on a booking page is CPU-bound. Several at once would crowd out the desk.
+        self.booking_search_lock = asyncio.Lock()
         # An entry of these two lasts only while a task uses it.
         self.request_limits: WeakValueDictionary[Hashable, ConcurrencyLimit] = WeakValueDictionary()
         self.system_write_locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
