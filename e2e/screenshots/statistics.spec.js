@@ -153,3 +153,25 @@ test('Statistics without data', async ({ page, hotel }) => {
   await expect(getVisibleText(page, 'Can’t reach Keyrack')).toBeVisible();
   await captureScreen(page, 'statistics-error');
 });
+
+test.describe('in Slovenian', () => {
+  test.use({ locale: 'sl-SI' });
+
+  test('Statistics outlook and breakdown', async ({ page }) => {
+    // Keeps the app from storing its language on the shared demo account.
+    await stallApiRequests(page, '/account');
+    await openDemoApp(page, 'owner', '/statistics');
+    await openView(page, 'Razčlenitev');
+    await expect(getButton(page, /^Chalet/)).toBeVisible();
+    await captureScreen(page, 'slovenian-statistics-breakdown');
+
+    await openView(page, 'Obeti');
+    const month = getButton(page, /rezervirano/).nth(1);
+    await expect(month).toBeVisible();
+    await captureScreen(page, 'slovenian-statistics-outlook');
+
+    await month.click();
+    await expect(getVisibleText(page, 'Tempo rezervacij')).toBeVisible();
+    await captureScreen(page, 'slovenian-statistics-pace');
+  });
+});

@@ -6,6 +6,7 @@ from keyrack.api.common.access import CanViewRevenue
 from keyrack.api.common.dependencies import (
     MAX_REPORT_DAY_COUNT,
     PropertyId,
+    RequestContext,
     RequestPeriod,
     RequestSession,
 )
@@ -18,9 +19,11 @@ from keyrack.reports.statistics.pace.schemas import OutlookResponse, PaceRespons
 from keyrack.reports.statistics.schemas import BreakdownResponse, PropertyTotals, StatisticsResponse
 
 
-async def use_single_snapshot(session: RequestSession) -> None:
+async def use_single_snapshot(context: RequestContext, session: RequestSession) -> None:
     """Keep the breakdowns equal to the totals when a booking commits between two queries."""
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    # Unlike an option of the connection, this outlives the wait for a workload's slot.
+    engine = context.engine.execution_options(isolation_level="REPEATABLE READ")
+    session.sync_session.bind = engine.sync_engine
 
 
 SINGLE_SNAPSHOT = Depends(use_single_snapshot)

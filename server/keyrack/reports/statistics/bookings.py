@@ -16,6 +16,7 @@ from keyrack.reports.statistics.filters import Stays
 from keyrack.reports.statistics.queries import (
     HAS_STARTED,
     IS_ON_THE_BOOKS,
+    IS_SOLD,
     LEAD_TIME,
     PROPERTY_ID,
     STAY_LENGTH,
@@ -26,19 +27,17 @@ from keyrack.reports.statistics.schemas import (
     CountryReservations,
 )
 
-# A row with COUNT_COLUMNS.
+# A row with `is_sold`, `is_cancelled` and COUNT_COLUMNS.
 type BookingGroup = Row[*tuple[Any, ...]]
 
 IS_CANCELLED = and_(
     Reservation.status == ReservationStatus.CANCELLED, HAS_STARTED, ~IS_ON_THE_BOOKS
 )
 COUNT_COLUMNS = (
-    func.count().filter(HAS_STARTED).label("booking_count"),
-    func.count().filter(IS_ON_THE_BOOKS).label("sold_count"),
-    func.count().filter(IS_CANCELLED).label("cancelled_count"),
-    func.coalesce(func.sum(STAY_LENGTH).filter(IS_ON_THE_BOOKS), 0).label("stay_length_sum"),
-    func.coalesce(func.sum(LEAD_TIME).filter(IS_ON_THE_BOOKS), 0).label("lead_time_sum"),
-    func.count(Reservation.booked_on).filter(IS_ON_THE_BOOKS).label("dated_count"),
+    func.count().label("booking_count"),
+    func.sum(STAY_LENGTH).label("stay_length_sum"),
+    func.coalesce(func.sum(LEAD_TIME), 0).label("lead_time_sum"),
+    func.count(Reservation.booked_on).label("dated_count"),
 )
 CHANNEL_QUERY = select(Channel.id, Channel.name, CHANNEL_KIND).where(
     Channel.property_id == PROPERTY_ID
@@ -46,21 +45,21 @@ CHANNEL_QUERY = select(Channel.id, Channel.name, CHANNEL_KIND).where(
 
 
 def select_booking_groups(stays: Stays) -> Select[*tuple[Any, ...]]:
-    """Select BookingGroups with the columns that the channel and country lists need."""
+    """Select the current BookingGroups, with what the channel and country lists need."""
     keys = (Reservation.channel_id, Reservation.guest_country, Reservation.price_estimated)
-    sums = {
-        "night_count": stays.night_count,
-        "revenue": stays.revenue,
-        "commission": stays.commission,
-    }
     return stays.query.add_columns(
         *keys,
+        IS_SOLD.label("is_sold"),
+        (Reservation.status == ReservationStatus.CANCELLED).label("is_cancelled"),
         *COUNT_COLUMNS,
-        *(
-            func.coalesce(func.sum(column).filter(IS_ON_THE_BOOKS), 0).label(name)
-            for name, column in sums.items()
-        ),
-    ).group_by(*keys)
+        func.sum(stays.night_count).label("night_count"),
+        func.sum(stays.revenue).label("revenue"),
+        func.sum(stays.commission).label("commission"),
+    ).group_by(*keys, Reservation.status)
+
+
+def filter_sold(groups: Sequence[BookingGroup]) -> list[BookingGroup]:
+    return [group for group in groups if group.is_sold]
 
 
 def calculate_average(total: int, count: int) -> float | None:
@@ -70,8 +69,9 @@ def calculate_average(total: int, count: int) -> float | None:
 
 
 def calculate_booking_figures(groups: Sequence[BookingGroup]) -> BookingFigures:
-    sold_count = sum(group.sold_count for group in groups)
-    cancelled_count = sum(group.cancelled_count for group in groups)
+    sold_groups = filter_sold(groups)
+    sold_count = sum(group.booking_count for group in sold_groups)
+    cancelled_count = sum(group.booking_count for group in groups if group.is_cancelled)
     return BookingFigures(
         reservation_count=sold_count,
         cancelled_count=cancelled_count,
@@ -79,10 +79,10 @@ def calculate_booking_figures(groups: Sequence[BookingGroup]) -> BookingFigures:
             cancelled_count, sum(group.booking_count for group in groups)
         ),
         average_stay_nights=calculate_average(
-            sum(group.stay_length_sum for group in groups), sold_count
+            sum(group.stay_length_sum for group in sold_groups), sold_count
         ),
         average_lead_time_days=calculate_average(
-            sum(group.lead_time_sum for group in groups), sum(group.dated_count for group in groups)
+            sum(group.lead_time_sum for group in sold_groups), sum(group.dated_count for group in sold_groups)
         ),
     )
 
@@ -98,14 +98,14 @@ async def list_channel_figures(
     channels = []
     rows = await scope.session.execute(CHANNEL_QUERY, {"property_id": scope.property.id})
     for channel_id, name, kind in rows:
-        own_groups = groups_by_channel_id[channel_id]
-        figures = calculate_booking_figures(own_groups)
+        figures = calculate_booking_figures(groups_by_channel_id[channel_id])
         if not figures.reservation_count and not figures.cancelled_count:
             continue
-        sold_nights = int(sum(group.night_count for group in own_groups))
-        revenue = sum_amounts((group.revenue for group in own_groups), currency)
-        commission = sum_amounts((group.commission for group in own_groups), currency)
-        estimates = (group.revenue for group in own_groups if group.price_estimated)
+        sold_groups = filter_sold(groups_by_channel_id[channel_id])
+        sold_nights = int(sum(group.night_count for group in sold_groups))
+        revenue = sum_amounts((group.revenue for group in sold_groups), currency)
+        commission = sum_amounts((group.commission for group in sold_groups), currency)
+        estimates = (group.revenue for group in sold_groups if group.price_estimated)
         channels.append(
             ChannelReservations(
                 **dict(figures),
@@ -125,11 +125,10 @@ async def list_channel_figures(
 
 def list_country_counts(groups: Sequence[BookingGroup]) -> list[CountryReservations]:
     counts: Counter[str | None] = Counter()
-    for group in groups:
-        counts[group.guest_country] += group.sold_count
+    for group in filter_sold(groups):
+        counts[group.guest_country] += group.booking_count
     ranking = sorted(counts.items(), key=lambda item: (-item[1], item[0] is None, item[0]))
     return [
         CountryReservations(country_code=country_code, reservation_count=count)
         for country_code, count in ranking
-        if count
     ]

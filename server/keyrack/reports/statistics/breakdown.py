@@ -12,7 +12,7 @@ from sqlalchemy.orm import aliased
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.money import calculate_percentage
 from keyrack.models.reservations import SOLD_STATUSES, Reservation
-from keyrack.models.units import Unit, UnitGroup
+from keyrack.models.units import UnitGroup
 from keyrack.reports.statistics.bookings import (
     calculate_booking_figures,
     list_channel_figures,
@@ -22,6 +22,7 @@ from keyrack.reports.statistics.bookings import (
 from keyrack.reports.statistics.figures import sum_headline_figures
 from keyrack.reports.statistics.filters import (
     FilterQuery,
+    UnitRow,
     build_stay_filter,
     list_filtered_units,
     select_stays,
@@ -71,7 +72,7 @@ def list_ranges(counts: Counter[int | None], bounds: Sequence[int]) -> list[Stay
 
 
 async def list_group_figures(
-    scope: PropertyScope, units: Sequence[Unit], unit_figures: Sequence[UnitRevenue]
+    scope: PropertyScope, units: Sequence[UnitRow], unit_figures: Sequence[UnitRevenue]
 ) -> list[UnitGroupRevenue]:
     """A group has the units that are in it today."""
     group_ids = {unit.id: unit.unit_group_id for unit in units}

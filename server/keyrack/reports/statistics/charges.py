@@ -32,7 +32,7 @@ def match_charges(*reservation_conditions: ColumnElement[bool]) -> ColumnElement
             Charge.reservation_id,
             Reservation.property_id == PROPERTY_ID,
             Reservation.status != ReservationStatus.TENTATIVE,
-            Reservation.arrival <= LAST_DATE,
+            Reservation.arrival.between(FIRST_DATE - MAX_NIGHT_COUNT, LAST_DATE),
             Reservation.departure.between(FIRST_DATE, LAST_DATE + MAX_NIGHT_COUNT),
             *reservation_conditions,
         ),

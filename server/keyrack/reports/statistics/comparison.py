@@ -6,7 +6,7 @@ from decimal import Decimal
 from fractions import Fraction
 from typing import NamedTuple
 
-from sqlalchemy import Integer, and_, case, cast, func, literal, select, true
+from sqlalchemy import Integer, and_, case, cast, func, literal, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period, get_month_end, list_dates
@@ -14,9 +14,10 @@ from keyrack.core.money import calculate_percentage
 from keyrack.inventory.occupancy import DayTotals, list_daily_totals
 from keyrack.models.reservations import Reservation
 from keyrack.reports.statistics import queries
-from keyrack.reports.statistics.bookings import COUNT_COLUMNS, calculate_booking_figures
+from keyrack.reports.statistics.bookings import COUNT_COLUMNS, IS_CANCELLED, calculate_booking_figures
 from keyrack.reports.statistics.figures import summarize_days
 from keyrack.reports.statistics.queries import (
+    HAS_STARTED,
     IS_DATED,
     IS_ON_THE_BOOKS,
     IS_SOLD,
@@ -27,20 +28,18 @@ from keyrack.reports.statistics.queries import (
 from keyrack.reports.statistics.records import LateNights, is_reconstructable, load_record_start
 from keyrack.reports.statistics.schemas import Comparison, HeadlineFigures
 
-COUNTS_QUERY = select(
-    *COUNT_COLUMNS, func.count().filter(IS_UNDATED_CANCELLATION).label("undated_cancelled_count")
-).where(MATCH_BOOKINGS)
+GROUP_KEYS = (
+    IS_ON_THE_BOOKS.label("is_sold"),
+    IS_CANCELLED.label("is_cancelled"),
+    IS_UNDATED_CANCELLATION.label("is_undated_cancellation"),
+)
+GROUPS_QUERY = select(*GROUP_KEYS, *COUNT_COLUMNS).where(MATCH_BOOKINGS, HAS_STARTED).group_by(*GROUP_KEYS)
 
-NIGHT_INDEX = (
-    func.generate_series(queries.FIRST_INDEX, queries.END_INDEX - 1)
-    .table_valued("value")
-    .render_derived()
-    .lateral()
-)
-NIGHT_DATE = (Reservation.arrival + cast(NIGHT_INDEX.c.value, Integer)).label("night")
-NIGHT_AMOUNT = queries.MINOR_UNIT * (
-    queries.SHARE + cast(NIGHT_INDEX.c.value < queries.REMAINDER, Integer)
-)
+# One row per night. The planner expects 1,000 rows of `generate_series`, and goes parallel.
+NIGHTS = func.unnest(Reservation.night_prices).table_valued("price", with_ordinality="number").render_derived().lateral()
+NIGHT_INDEX = cast(NIGHTS.c.number, Integer) - 1
+NIGHT_DATE = (Reservation.arrival + NIGHT_INDEX).label("night")
+NIGHT_AMOUNT = queries.MINOR_UNIT * (queries.SHARE + cast(NIGHT_INDEX < queries.REMAINDER, Integer))
 SIGN = case((IS_SOLD, literal(-1)), else_=literal(1))
 # What turns each final night into that of `as_of`: later bookings go, later cancellations return.
 LATER_CHANGES_QUERY = (
@@ -51,7 +50,7 @@ LATER_CHANGES_QUERY = (
         func.count().filter(IS_SOLD).label("late_count"),
         func.count().filter(and_(IS_SOLD, ~IS_DATED)).label("undated_count"),
     )
-    .join_from(Reservation, NIGHT_INDEX, true())
+    .join_from(Reservation, NIGHTS, NIGHT_DATE.between(queries.FIRST_DATE, queries.LAST_DATE))
     .where(MATCH_BOOKINGS, IS_SOLD != IS_ON_THE_BOOKS)
     .group_by(NIGHT_DATE)
 )
@@ -152,7 +151,7 @@ async def load_last_year(
         return None
 
     parameters = build_parameters(scope.property, previous_period, as_of)
-    counts = (await scope.session.execute(COUNTS_QUERY, parameters)).one()
+    groups = (await scope.session.execute(GROUPS_QUERY, parameters)).all()
     changes = calculate_changes(current, previous)
     occupancy_by_date = {
         day.date: calculate_percentage(day.sold_unit_count, day.active_unit_count)
@@ -160,13 +159,13 @@ async def load_last_year(
     }
     comparison = Comparison(
         **dict(previous),
-        **dict(calculate_booking_figures([counts])),
+        **dict(calculate_booking_figures(groups)),
         **(changes if is_comparable else dict.fromkeys(changes)),
         first_date=previous_period.first_date,
         last_date=previous_period.last_date,
         as_of=as_of,
         is_comparable=is_comparable,
-        has_undated_cancellations=as_of is not None and counts.undated_cancelled_count > 0,
+        has_undated_cancellations=as_of is not None and any(group.is_undated_cancellation for group in groups),
         final=final,
         daily_occupancy_pct=[
             occupancy_by_date[subtract_year(day)]

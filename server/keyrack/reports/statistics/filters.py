@@ -7,14 +7,13 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Select, case, false, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, case, false, func, or_, select, true
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import Period
 from keyrack.core.fields import CalendarDate
 from keyrack.core.schemas import Schema
-from keyrack.inventory.units import list_units
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY, Unit
 from keyrack.reports.statistics.queries import (
@@ -25,7 +24,16 @@ from keyrack.reports.statistics.queries import (
     PERIOD_COMMISSION,
     PERIOD_NIGHT_COUNT,
     PERIOD_REVENUE,
+    PROPERTY_ID,
 )
+
+UNITS_QUERY = (
+    select(Unit.id, Unit.name, Unit.unit_group_id, Unit.service_dates)
+    .where(Unit.property_id == PROPERTY_ID)
+    .order_by(Unit.sort_index)
+)
+# A row of UNITS_QUERY.
+type UnitRow = Row[*tuple[Any, ...]]
 
 
 class FilterQuery(Schema):
@@ -70,17 +78,21 @@ class Stays(NamedTuple):
     commission: ColumnElement[Decimal]
 
 
-async def list_filtered_units(scope: PropertyScope, query: FilterQuery) -> list[Unit]:
+async def list_unit_rows(scope: PropertyScope) -> Sequence[UnitRow]:
+    return (await scope.session.execute(UNITS_QUERY, {"property_id": scope.property.id})).all()
+
+
+async def list_filtered_units(scope: PropertyScope, query: FilterQuery) -> list[UnitRow]:
     return [
         unit
-        for unit in await list_units(scope)
+        for unit in await list_unit_rows(scope)
         if not query.has_unit_filter
         or unit.id in query.unit_ids
         or unit.unit_group_id in query.unit_group_ids
     ]
 
 
-def build_stay_filter(query: FilterQuery, units: Sequence[Unit]) -> StayFilter:
+def build_stay_filter(query: FilterQuery, units: Sequence[UnitRow]) -> StayFilter:
     unit_ids = {unit.id for unit in units} if query.has_unit_filter else None
     return StayFilter(unit_ids, query.channel_ids)
 

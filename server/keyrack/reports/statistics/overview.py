@@ -8,7 +8,6 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
 from keyrack.core.money import sum_amounts
 from keyrack.inventory.occupancy import build_day_occupancy, list_daily_totals
-from keyrack.inventory.units import list_units
 from keyrack.models.charges import ChargeKind
 from keyrack.models.payments import Payment
 from keyrack.reports.statistics.bookings import (
@@ -24,7 +23,7 @@ from keyrack.reports.statistics.figures import (
     sum_headline_figures,
     summarize_days,
 )
-from keyrack.reports.statistics.filters import ALL_STAYS, StayFilter
+from keyrack.reports.statistics.filters import ALL_STAYS, StayFilter, list_unit_rows
 from keyrack.reports.statistics.queries import MATCH_PAYMENTS, build_parameters
 from keyrack.reports.statistics.schemas import (
     MethodPayments,
@@ -51,7 +50,7 @@ async def load_statistics(scope: PropertyScope, period: Period) -> StatisticsRes
     days = await list_daily_totals(scope, period.first_date, period.last_date)
     groups = (await scope.session.execute(BOOKING_GROUPS_QUERY, parameters)).all()
     channels = await list_channel_figures(scope, groups)
-    units = await list_unit_figures(scope, period, await list_units(scope), StayFilter())
+    units = await list_unit_figures(scope, period, await list_unit_rows(scope), StayFilter())
     payments = (await scope.session.execute(METHOD_PAYMENTS_QUERY, parameters)).all()
     charge_revenue = await sum_charge_revenue(scope, period)
     figures = summarize_days(days, currency)

@@ -85,8 +85,9 @@ IS_BOOKING = and_(
 # The bookings of any status whose dates include a night of the period.
 MATCH_BOOKINGS = and_(
     Reservation.property_id == PROPERTY_ID,
-    Reservation.arrival <= LAST_DATE,
-    # The upper bound is implied by the condition on `arrival`, but it ends the index scan early.
+    # The outer bounds follow from the inner ones, but they end the index scan early and keep the
+    # planner from starting parallel workers for a single month.
+    Reservation.arrival.between(FIRST_DATE - MAX_NIGHT_COUNT, LAST_DATE),
     Reservation.departure.between(FIRST_DATE + 1, LAST_DATE + MAX_NIGHT_COUNT),
     IS_BOOKING,
 )
@@ -131,12 +132,13 @@ def build_commission(minor_units: ColumnElement[int]) -> ColumnElement[int]:
 # The part of a reservation that is in the period. It needs no Night rows, which a cancellation
 # has released.
 PERIOD_NIGHT_COUNT = END_INDEX - FIRST_INDEX
-PERIOD_REVENUE: ColumnElement[Decimal] = MINOR_UNIT * (
-    PERIOD_NIGHT_COUNT * SHARE + LARGER_SHARE_COUNT
+PERIOD_REVENUE: ColumnElement[Decimal] = case(
+    (and_(Reservation.arrival >= FIRST_DATE, Reservation.departure <= LAST_DATE), Reservation.total_price),
+    else_=MINOR_UNIT * (PERIOD_NIGHT_COUNT * SHARE + LARGER_SHARE_COUNT),
 )
 PERIOD_COMMISSION: ColumnElement[Decimal] = MINOR_UNIT * (
-    PERIOD_NIGHT_COUNT * build_commission(SHARE)
-    + LARGER_SHARE_COUNT * (build_commission(SHARE + 1) - build_commission(SHARE))
+    (PERIOD_NIGHT_COUNT - LARGER_SHARE_COUNT) * build_commission(SHARE)
+    + LARGER_SHARE_COUNT * build_commission(SHARE + 1)
 )
 NIGHT_COMMISSION: ColumnElement[Decimal] = MINOR_UNIT * build_commission(
     cast(Night.amount * MINOR_UNIT_COUNT, BigInteger)

@@ -180,7 +180,8 @@ async def list_figure_rows(scope: PropertyScope, query: RowQuery) -> FigureRowPa
     currency = scope.property.currency
     as_of = query.as_of or (scope.get_today() if query.figure is Figure.PICKUP else None)
     parameters = build_parameters(scope.property, query.period, as_of)
-    rows = (await select_rows(scope, query)).subquery()
+    # Otherwise the page is read in the order of an index, through all earlier stays.
+    rows = (await select_rows(scope, query)).cte().prefix_with("MATERIALIZED")
     totals_query = select(func.count(), func.sum(rows.c.amount), func.sum(rows.c.night_count))
     count, amount, night_count = (await scope.session.execute(totals_query, parameters)).one()
 

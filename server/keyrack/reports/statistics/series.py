@@ -46,7 +46,7 @@ def build_series(
         item_previous_days = [previous_days[day] for day in previous_dates if day in previous_days]
         past_days = [day for day in item_days if day.date < today]
         return SeriesItem(
-            **dict(summarize_days(item_days, currency)),
+            **vars(summarize_days(item_days, currency)),
             first_date=period.first_date,
             last_date=period.last_date,
             stayed_nights=sum(day.sold_unit_count for day in past_days),

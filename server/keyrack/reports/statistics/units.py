@@ -3,14 +3,13 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, func, literal, select, union_all
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY, Period
 from keyrack.models.reservations import Night
-from keyrack.models.units import Unit
 from keyrack.reports.statistics.figures import calculate_headline_figures
-from keyrack.reports.statistics.filters import StayFilter
+from keyrack.reports.statistics.filters import StayFilter, UnitRow
 from keyrack.reports.statistics.queries import (
     IS_NIGHT_IN_PERIOD,
     MATCH_BOOKINGS,
@@ -22,24 +21,27 @@ from keyrack.reports.statistics.schemas import UnitRevenue
 
 
 def select_unit_totals(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
-    """Grouping twice is faster than `count(DISTINCT)`, which sorts the nights."""
-    stays = (
+    """Two hashed passes take about half the time of `count(DISTINCT)`, which sorts the nights."""
+    stays = select(Night.unit_id, Night.reservation_id).where(*conditions).distinct().subquery()
+    parts = union_all(
         select(
-            Night.unit_id, func.count().label("night_count"), func.sum(Night.amount).label("amount")
+            Night.unit_id,
+            func.count().label("night_count"),
+            func.sum(Night.amount).label("amount"),
+            literal(0).label("stay_count"),
         )
         .where(*conditions)
-        .group_by(Night.unit_id, Night.reservation_id)
-        .subquery()
-    )
-    return select(
-        stays.c.unit_id, func.sum(stays.c.night_count), func.sum(stays.c.amount), func.count()
-    ).group_by(stays.c.unit_id)
+        .group_by(Night.unit_id),
+        select(stays.c.unit_id, literal(0), literal(0), func.count()).group_by(stays.c.unit_id),
+    ).subquery()
+    unit_id, *totals = parts.c
+    return select(unit_id, *map(func.sum, totals)).group_by(unit_id)
 
 
 ALL_CHANNELS_QUERY = select_unit_totals(MATCH_SOLD_NIGHTS)
 
 
-def count_service_nights(unit: Unit, period: Period) -> int:
+def count_service_nights(unit: UnitRow, period: Period) -> int:
     start_date, end_date = period.first_date, period.last_date + ONE_DAY
     durations = (
         min(dates.upper or end_date, end_date) - max(dates.lower or start_date, start_date)
@@ -49,7 +51,7 @@ def count_service_nights(unit: Unit, period: Period) -> int:
 
 
 async def list_unit_figures(
-    scope: PropertyScope, period: Period, units: Sequence[Unit], stay_filter: StayFilter
+    scope: PropertyScope, period: Period, units: Sequence[UnitRow], stay_filter: StayFilter
 ) -> list[UnitRevenue]:
     """List each of `units` that was in service during `period`, even if it earned nothing."""
     query = ALL_CHANNELS_QUERY
@@ -69,10 +71,10 @@ async def list_unit_figures(
         if figures.available_nights or figures.sold_nights:
             items.append(
                 UnitRevenue(
-                    **dict(figures),
+                    **vars(figures),
                     unit_id=unit.id,
                     unit_name=unit.name,
-                    reservation_count=reservation_count,
+                    reservation_count=int(reservation_count),
                 )
             )
     return sorted(items, key=lambda item: -item.revenue)

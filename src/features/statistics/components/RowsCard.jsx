@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, ValueRow } from '../../../components';
 import { spacing } from '../../../theme';
 
+// The longest word of a title, such as "Accommodation". A value that leaves less moves below it.
+const MIN_TITLE_WIDTH = 124;
+
 /** A titled card whose children are rows with their own vertical padding. */
 export function RowsCard({ children, ...props }) {
   return (
@@ -17,7 +20,7 @@ export function FigureRow(props) {
   const chevron = (
     <View style={styles.chevron}>{props.onPress && <Icon name="chevron-right" />}</View>
   );
-  return <ValueRow trailing={chevron} {...props} />;
+  return <ValueRow minTextWidth={MIN_TITLE_WIDTH} trailing={chevron} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ import { HorizontalBar } from '../charts/HorizontalBar';
 
 const FIELDS = ['name', 'occupancyPct', 'adr', 'revenue'];
 const DIGIT_WIDTH = 8.4;
+const BAR_COLUMN_WIDTH = 68;
 // A longer total leaves no room for the name on one line.
 const MAX_INLINE_AMOUNT_LENGTH = 9;
 
@@ -30,7 +31,7 @@ export function RevenueTable({ entries, total, maxValue, currency, sort, onSortC
     name: styles.nameColumn,
     occupancyPct: { width: getWidth(5) },
     adr: { width: getWidth(measureColumn('adr')) },
-    revenue: { width: amountWidth + 60 },
+    revenue: { width: amountWidth + BAR_COLUMN_WIDTH },
   };
 
   function renderRow(entry, isTotal = false) {

@@ -3,6 +3,7 @@ import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import { ChartLabel, GridLines, LABEL_CHARACTER_WIDTH } from './axes';
 import { ChartFrame } from './ChartFrame';
 import { useMarkStyles } from './Legend';
+import { useTheme } from '../../../../theme';
 import { chooseAxisMaximum, createLineScale } from '../../chartGeometry';
 
 const HEIGHT = 176;
@@ -26,6 +27,7 @@ function buildBarPath(x, width, top, bottom) {
  * index of a touched bar, or null when the selected one is tapped again.
  */
 export function BarChart({ bars, formatLabel, selectedIndex, onSelect, summary }) {
+  const { colors } = useTheme();
   const marks = useMarkStyles();
   const hasAxis = bars.length > MAX_LABELLED_BAR_COUNT;
   const left = hasAxis ? AXIS_WIDTH : 0;
@@ -55,10 +57,11 @@ export function BarChart({ bars, formatLabel, selectedIndex, onSelect, summary }
       const x = center - barWidth / 2;
       const [top, stayedTop] = [getY(value), getY(value * stayedShare)];
       const markerY = getY(lastYearValue ?? 0);
-      const isDimmed = selectedIndex !== null && index !== selectedIndex;
       return (
         <G key={index}>
-          <G opacity={isDimmed ? 0.35 : 1}>
+          {index === selectedIndex && (
+            <Rect x={center - slotWidth / 2} y={0} width={slotWidth} height={HEIGHT} rx={Math.min(6, slotWidth / 2)} fill={colors.border} fillOpacity={0.7} />
+          )}
             {value > 0 && (
               <Path
                 d={buildBarPath(x, barWidth, top, bottom)}
@@ -83,7 +86,6 @@ export function BarChart({ bars, formatLabel, selectedIndex, onSelect, summary }
                 {...marks.marker}
               />
             )}
-          </G>
           {!hasAxis && value > 0 && (
             <ChartLabel x={center} y={Math.min(top, markerY) - 6} color="text">
               {formatLabel(value)}
