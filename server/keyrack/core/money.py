@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
 from typing import Annotated
 
 from babel.numbers import get_currency_precision
@@ -30,6 +31,7 @@ Amount = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT), BoundedExponent]
 Total = Annotated[Decimal, Field(gt=-(10**15), lt=10**15), BoundedExponent]
 
 
+@cache
 def get_minor_unit(currency: str) -> Decimal:
     """Return 0.01 for EUR and 1 for JPY."""
     return Decimal(1).scaleb(-get_currency_precision(currency))

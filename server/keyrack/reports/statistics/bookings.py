@@ -82,7 +82,8 @@ def calculate_booking_figures(groups: Sequence[BookingGroup]) -> BookingFigures:
             sum(group.stay_length_sum for group in sold_groups), sold_count
         ),
         average_lead_time_days=calculate_average(
-            sum(group.lead_time_sum for group in sold_groups), sum(group.dated_count for group in sold_groups)
+            sum(group.lead_time_sum for group in sold_groups),
+            sum(group.dated_count for group in sold_groups),
         ),
     )
 

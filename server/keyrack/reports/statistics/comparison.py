@@ -14,7 +14,11 @@ from keyrack.core.money import calculate_percentage
 from keyrack.inventory.occupancy import DayTotals, list_daily_totals
 from keyrack.models.reservations import Reservation
 from keyrack.reports.statistics import queries
-from keyrack.reports.statistics.bookings import COUNT_COLUMNS, IS_CANCELLED, calculate_booking_figures
+from keyrack.reports.statistics.bookings import (
+    COUNT_COLUMNS,
+    IS_CANCELLED,
+    calculate_booking_figures,
+)
 from keyrack.reports.statistics.figures import summarize_days
 from keyrack.reports.statistics.queries import (
     HAS_STARTED,
@@ -33,10 +37,17 @@ GROUP_KEYS = (
     IS_CANCELLED.label("is_cancelled"),
     IS_UNDATED_CANCELLATION.label("is_undated_cancellation"),
 )
-GROUPS_QUERY = select(*GROUP_KEYS, *COUNT_COLUMNS).where(MATCH_BOOKINGS, HAS_STARTED).group_by(*GROUP_KEYS)
+GROUPS_QUERY = (
+    select(*GROUP_KEYS, *COUNT_COLUMNS).where(MATCH_BOOKINGS, HAS_STARTED).group_by(*GROUP_KEYS)
+)
 
 # One row per night. The planner expects 1,000 rows of `generate_series`, and goes parallel.
-NIGHTS = func.unnest(Reservation.night_prices).table_valued("price", with_ordinality="number").render_derived().lateral()
+NIGHTS = (
+    func.unnest(Reservation.night_prices)
+    .table_valued("price", with_ordinality="number")
+    .render_derived()
+    .lateral()
+)
 NIGHT_INDEX = cast(NIGHTS.c.number, Integer) - 1
 NIGHT_DATE = (Reservation.arrival + NIGHT_INDEX).label("night")
 NIGHT_AMOUNT = queries.MINOR_UNIT * (queries.SHARE + cast(NIGHT_INDEX < queries.REMAINDER, Integer))
@@ -165,7 +176,8 @@ async def load_last_year(
         last_date=previous_period.last_date,
         as_of=as_of,
         is_comparable=is_comparable,
-        has_undated_cancellations=as_of is not None and any(group.is_undated_cancellation for group in groups),
+        has_undated_cancellations=as_of is not None
+        and any(group.is_undated_cancellation for group in groups),
         final=final,
         daily_occupancy_pct=[
             occupancy_by_date[subtract_year(day)]

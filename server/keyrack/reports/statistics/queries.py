@@ -133,7 +133,10 @@ def build_commission(minor_units: ColumnElement[int]) -> ColumnElement[int]:
 # has released.
 PERIOD_NIGHT_COUNT = END_INDEX - FIRST_INDEX
 PERIOD_REVENUE: ColumnElement[Decimal] = case(
-    (and_(Reservation.arrival >= FIRST_DATE, Reservation.departure <= LAST_DATE), Reservation.total_price),
+    (
+        and_(Reservation.arrival >= FIRST_DATE, Reservation.departure <= LAST_DATE),
+        Reservation.total_price,
+    ),
     else_=MINOR_UNIT * (PERIOD_NIGHT_COUNT * SHARE + LARGER_SHARE_COUNT),
 )
 PERIOD_COMMISSION: ColumnElement[Decimal] = MINOR_UNIT * (

@@ -60,32 +60,40 @@ export function BarChart({ bars, formatLabel, selectedIndex, onSelect, summary }
       return (
         <G key={index}>
           {index === selectedIndex && (
-            <Rect x={center - slotWidth / 2} y={0} width={slotWidth} height={HEIGHT} rx={Math.min(6, slotWidth / 2)} fill={colors.border} fillOpacity={0.7} />
+            <Rect
+              x={center - slotWidth / 2}
+              y={0}
+              width={slotWidth}
+              height={HEIGHT}
+              rx={Math.min(6, slotWidth / 2)}
+              fill={colors.border}
+              fillOpacity={0.7}
+            />
           )}
-            {value > 0 && (
-              <Path
-                d={buildBarPath(x, barWidth, top, bottom)}
-                {...(stayedShare === 1 ? marks.area : marks.softArea)}
-              />
-            )}
-            {stayedShare > 0 && stayedShare < 1 && (
-              <Rect
-                x={x}
-                y={stayedTop}
-                width={barWidth}
-                height={bottom - stayedTop}
-                {...marks.area}
-              />
-            )}
-            {lastYearValue > 0 && (
-              <Line
-                x1={hasAxis ? x + 0.5 : x - 1}
-                x2={x + barWidth + (hasAxis ? -0.5 : 1)}
-                y1={markerY}
-                y2={markerY}
-                {...marks.marker}
-              />
-            )}
+          {value > 0 && (
+            <Path
+              d={buildBarPath(x, barWidth, top, bottom)}
+              {...(stayedShare === 1 ? marks.area : marks.softArea)}
+            />
+          )}
+          {stayedShare > 0 && stayedShare < 1 && (
+            <Rect
+              x={x}
+              y={stayedTop}
+              width={barWidth}
+              height={bottom - stayedTop}
+              {...marks.area}
+            />
+          )}
+          {lastYearValue > 0 && (
+            <Line
+              x1={hasAxis ? x + 0.5 : x - 1}
+              x2={x + barWidth + (hasAxis ? -0.5 : 1)}
+              y1={markerY}
+              y2={markerY}
+              {...marks.marker}
+            />
+          )}
           {!hasAxis && value > 0 && (
             <ChartLabel x={center} y={Math.min(top, markerY) - 6} color="text">
               {formatLabel(value)}
