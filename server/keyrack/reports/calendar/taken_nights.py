@@ -52,7 +52,7 @@ def select_segments() -> CTE:
         own_night.unit_id == Night.unit_id,
         own_night.date.between(*dates),
     )
-    # range_agg takes three times as long, and only a stay that returns to a unit needs it.
+    # range_agg takes twice as long, and only a stay that returns to a unit needs it.
     ranges = case(
         (
             last_night - first_night < func.count(),
