@@ -40,6 +40,7 @@ export function buildMessage(fields) {
     subject: 'Gebucht',
     body: 'Bis bald!',
     attachmentName: null,
+    payerReservationId: null,
     isAutomatic: false,
     userName: 'Luka Kranjc',
     createdAt: '2027-06-09T08:00:00Z',

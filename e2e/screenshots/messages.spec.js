@@ -110,6 +110,18 @@ test('Check-in links of a group', async ({ page, hotel }) => {
   await captureScreen(page, 'messages-group-links');
 });
 
+test('Message from a guest’s profile', async ({ page, hotel }) => {
+  await verifyReplyAddress(hotel);
+  const { contactId } = await bookReachableGuest(hotel, { email: EMAIL });
+  await openApp(page, hotel.session, `/guests/${contactId}`);
+  const sheet = await openSheet(page, /^Message/, SHEET_NAME);
+  await expect(getButton(sheet, /^Guten Tag/)).toBeVisible();
+  await captureScreen(page, 'messages-profile');
+
+  await getButton(await openSheet(page, 'E-mail', 'Send by e-mail'), 'Send e-mail').click();
+  await expect(getVisibleText(page, 'E-mail is on its way')).toBeVisible();
+});
+
 test('Setting up guest messages', async ({ page, hotel }) => {
   await openMessageSettings(page, hotel);
   await expect(getButton(page, 'Confirm a reply address')).toBeVisible();

@@ -73,7 +73,7 @@ from keyrack.core.mail.delivery import MailFinished, send_queued_mail
 from keyrack.core.scheduler import Job, start_scheduler
 from keyrack.core.schemas import ErrorResponse
 from keyrack.core.settings import Settings, load_settings
-from keyrack.guest_messages.automatic import send_automatic_mail
+from keyrack.guest_messages.automatic import discard_mail_of_cancelled_stay, send_automatic_mail
 from keyrack.guest_messages.outcomes import record_mail_outcome
 from keyrack.guest_messages.reply_address import record_code_outcome
 from keyrack.guest_site.booking.drafts import delete_expired_drafts
@@ -194,6 +194,7 @@ EVENT_HANDLERS: EventHandlers = {
         update_cleaning_status,
         limit_hold_to_stay,
         notify_reservation_change,
+        discard_mail_of_cancelled_stay,
         queue_registration_changes,
         place_after_reservation_change,
     ],

@@ -1,4 +1,4 @@
-"""The stays that one message is about: a reservation, or the members of its group."""
+"""The stays that one message is about: a reservation, or members of its group."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -19,6 +19,7 @@ from keyrack.models.reservations import (
 from keyrack.reports.pdf.content import get_amount_due
 from keyrack.reports.pdf.document import BillDocument, ProForma, load_document
 from keyrack.reports.pdf.groups import load_group_document
+from keyrack.reports.reservations.groups import find_payer
 from keyrack.reservations.commands.groups import load_members
 from keyrack.reservations.guest_language import load_guest_language
 
@@ -73,25 +74,34 @@ class Audience:
         return replace(self.bill, language=language, pro_forma=pro_forma)
 
 
-async def load_stays(
-    scope: PropertyScope, reservation: Reservation, *, is_for_group: bool
+async def load_group_members(
+    scope: PropertyScope, reservation: Reservation
 ) -> Sequence[Reservation]:
-    """A group's cancelled members are left out, unless all are cancelled."""
-    if not (is_for_group and reservation.group_id):
+    """Return only `reservation` if it is in no group."""
+    if reservation.group_id is None:
         return [reservation]
     group = await scope.session.get_one(ReservationGroup, reservation.group_id)
-    members = await load_members(scope, group)
+    return await load_members(scope, group)
+
+
+async def load_addressed_members(
+    scope: PropertyScope, reservation: Reservation, *, is_for_group: bool
+) -> Sequence[Reservation]:
+    return await load_group_members(scope, reservation) if is_for_group else [reservation]
+
+
+def exclude_cancelled(members: Sequence[Reservation]) -> Sequence[Reservation]:
+    """Return all of `members` if all are cancelled."""
     return [member for member in members if member.status not in CANCELLED_STATUSES] or members
 
 
-async def load_audience(
-    scope: PropertyScope, reservation: Reservation, *, is_for_group: bool
-) -> Audience:
-    language = await load_guest_language(scope.session, reservation)
-    if is_for_group and reservation.group_id:
-        group = await scope.session.get_one(ReservationGroup, reservation.group_id)
-        bill = await load_group_document(scope, group, language)
+async def load_audience(scope: PropertyScope, members: Sequence[Reservation]) -> Audience:
+    """`members` is one reservation, or several of one group in the order of `load_members`."""
+    payer = find_payer(members)
+    language = await load_guest_language(scope.session, payer)
+    if len(members) == 1:
+        bill = await load_document(scope, payer, language, None)
     else:
-        bill = await load_document(scope, reservation, language, None)
-    stays = await load_stays(scope, reservation, is_for_group=is_for_group)
-    return Audience(stays, bill, ZoneInfo(scope.property.time_zone))
+        group = await scope.session.get_one(ReservationGroup, payer.group_id)
+        bill = await load_group_document(scope, group, language, members)
+    return Audience(exclude_cancelled(members), bill, ZoneInfo(scope.property.time_zone))

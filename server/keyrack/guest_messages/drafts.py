@@ -9,7 +9,7 @@ from pydantic import Field
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.fields import GuestLanguage
 from keyrack.core.schemas import Schema
-from keyrack.guest_messages.audience import Audience, load_audience
+from keyrack.guest_messages.audience import Audience, load_addressed_members, load_audience
 from keyrack.guest_messages.placeholders import FilledTemplate, fill_template
 from keyrack.guest_messages.quota import count_remaining_mail
 from keyrack.guest_messages.templates import GUEST_LANGUAGES, load_templates
@@ -69,7 +69,9 @@ class DraftList(Schema):
 async def prepare_drafts(
     scope: LockedScope, reservation: Reservation, addressee: Addressee, sender_name: str
 ) -> DraftList:
-    audience = await load_audience(scope, reservation, is_for_group=addressee is Addressee.GROUP)
+    is_for_group = addressee is Addressee.GROUP
+    members = await load_addressed_members(scope, reservation, is_for_group=is_for_group)
+    audience = await load_audience(scope, members)
     facts = await load_facts(scope, audience, sender_name)
     values = {language: format_values(facts, language) for language in GUEST_LANGUAGES}
     templates = await load_templates(scope)

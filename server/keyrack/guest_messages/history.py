@@ -8,9 +8,11 @@ from sqlalchemy import select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.schemas import Schema
+from keyrack.guest_messages.audience import load_group_members
 from keyrack.models.guest_messages import GuestMessage, MessageKind, MessageMedium, MessageStatus
 from keyrack.models.reservations import Reservation
 from keyrack.models.users import User
+from keyrack.reports.reservations.groups import find_payer
 
 MAX_LISTED_MESSAGE_COUNT = 100
 
@@ -24,6 +26,7 @@ class MessageResponse(Schema):
     subject: str
     body: str
     attachment_name: str | None
+    payer_reservation_id: UUID | None = Field(description="Set if it was for the whole group.")
     is_automatic: bool
     user_name: str | None = Field(description="Null if automatic, or if the account is deleted.")
     created_at: datetime
@@ -37,6 +40,7 @@ async def list_messages(scope: PropertyScope, reservation: Reservation) -> list[
         .order_by(GuestMessage.sequence_number.desc())
         .limit(MAX_LISTED_MESSAGE_COUNT)
     )
+    payer = find_payer(await load_group_members(scope, reservation))
     decrypt_text = scope.context.cipher.decrypt_text
     return [
         MessageResponse(
@@ -48,6 +52,7 @@ async def list_messages(scope: PropertyScope, reservation: Reservation) -> list[
             subject=decrypt_text(message.encrypted_subject),
             body=decrypt_text(message.encrypted_body),
             attachment_name=message.attachment_name,
+            payer_reservation_id=payer.id if message.is_for_group else None,
             is_automatic=message.is_automatic,
             user_name=user_name,
             created_at=message.created_at,

@@ -4,6 +4,7 @@ from datetime import datetime, time, timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, Date, DateTime, and_, cast, exists, func, or_, select
+from sqlalchemy.orm import aliased
 from sqlalchemy.sql import Select
 
 from keyrack.guest_messages.settings import MAX_DAY_COUNT
@@ -14,6 +15,7 @@ from keyrack.models.guest_messages import (
     MessageMedium,
     MessageStatus,
 )
+from keyrack.models.guest_site import HostProfile
 from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.properties import Property
 from keyrack.models.reservations import Reservation, ReservationStatus
@@ -31,6 +33,15 @@ def convert_to_local_date(instant: Any) -> ColumnElement[Any]:
 
 def convert_to_sending_time(day: ColumnElement[Any]) -> ColumnElement[datetime]:
     return func.timezone(Property.time_zone, day.op("+")(SENDING_TIME), type_=DateTime(True))
+
+
+def match_mailed(kind: MessageKind) -> ColumnElement[bool]:
+    """A message that a member has mailed replaces the automatic one, unless it failed."""
+    return and_(
+        GuestMessage.kind == kind,
+        GuestMessage.medium == MessageMedium.EMAIL,
+        or_(GuestMessage.is_automatic, GuestMessage.status != MessageStatus.FAILED),
+    )
 
 
 def match_due_confirmations(now: datetime) -> ColumnElement[bool]:
@@ -54,12 +65,20 @@ def match_due_confirmations(now: datetime) -> ColumnElement[bool]:
 def match_due_arrivals(now: datetime) -> ColumnElement[bool]:
     today = convert_to_local_date(now)
     due_at = convert_to_sending_time(Reservation.arrival - AutomaticMail.day_count)
+    original = aliased(Reservation)
     return and_(
         Reservation.status == ReservationStatus.CONFIRMED,
         Reservation.arrival.between(today, today + AutomaticMail.day_count),
         due_at.between(AutomaticMail.enabled_at, now),
         # A guest who books on the day of arrival is usually at the desk.
         convert_to_local_date(Reservation.created_at) < Reservation.arrival,
+        # "Book again" keeps the guest's link, so the original's message still applies.
+        ~exists().where(
+            original.rebooked_as_id == Reservation.id,
+            original.arrival == Reservation.arrival,
+            GuestMessage.reservation_id == original.id,
+            match_mailed(MessageKind.ARRIVAL),
+        ),
     )
 
 
@@ -85,20 +104,16 @@ CONDITIONS_BY_KIND = {
 
 
 def select_due_reservations(kind: MessageKind, now: datetime) -> Select[Reservation]:
-    """A message that a member has mailed replaces the automatic one, unless it failed."""
-    was_mailed = exists().where(
-        GuestMessage.reservation_id == Reservation.id,
-        GuestMessage.kind == kind,
-        GuestMessage.medium == MessageMedium.EMAIL,
-        or_(GuestMessage.is_automatic, GuestMessage.status != MessageStatus.FAILED),
-    )
+    was_mailed = exists().where(GuestMessage.reservation_id == Reservation.id, match_mailed(kind))
     return (
         select(Reservation)
         .join(AutomaticMail, AutomaticMail.property_id == Reservation.property_id)
         .join(Property, Property.id == Reservation.property_id)
+        .join(HostProfile, HostProfile.property_id == Reservation.property_id)
         .where(
             AutomaticMail.kind == kind,
             AutomaticMail.enabled_at.is_not(None),
+            HostProfile.reply_address.is_not(None),
             Reservation.email.is_not(None),
             CONDITIONS_BY_KIND[kind](now),
             ~was_mailed,

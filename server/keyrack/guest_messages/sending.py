@@ -33,6 +33,7 @@ async def queue_guest_mail(
     kind: MessageKind = MessageKind.CUSTOM,
     attachment: Attachment | None = None,
     is_automatic: bool = True,
+    is_for_group: bool = False,
 ) -> None:
     """Queue mail in the property's name, and list it as `kind` on each of `reservations`.
 
@@ -47,6 +48,7 @@ async def queue_guest_mail(
         message = add_message(scope, reservation, kind, MessageMedium.EMAIL, recipient, content)
         message.status, message.mail_id = MessageStatus.SENDING, mail_id
         message.attachment_name = attachment.file_name if attachment else None
+        message.is_for_group = is_for_group
         if is_automatic:
             message.is_automatic, message.user_id = True, None
 

@@ -6,7 +6,7 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.fields import GuestLanguage
 from keyrack.core.mail.outbox import Attachment
 from keyrack.core.mail.rendering import MailContent
-from keyrack.guest_messages.audience import load_audience, load_stays
+from keyrack.guest_messages.audience import exclude_cancelled, load_addressed_members, load_audience
 from keyrack.guest_messages.quota import require_remaining_mail
 from keyrack.guest_messages.sending import add_message, queue_guest_mail, require_reply_address
 from keyrack.models.guest_messages import MessageKind, MessageMedium
@@ -33,7 +33,8 @@ async def prepare_attachment(
     """Takes no lock, so that rendering delays no other write. A refused mail renders nothing."""
     await require_reply_address(scope)
     await require_remaining_mail(scope)
-    audience = await load_audience(scope, reservation, is_for_group=values.is_for_group)
+    members = await load_addressed_members(scope, reservation, is_for_group=values.is_for_group)
+    audience = await load_audience(scope, members)
     return await render_attachment(audience.build_document(values.kind, language))
 
 
@@ -43,19 +44,23 @@ async def mail_message(
     values: MessageInput,
     attachment: Attachment | None,
 ) -> None:
+    members = await load_addressed_members(scope, reservation, is_for_group=values.is_for_group)
     await queue_guest_mail(
         scope,
         values.recipient,
         values.content,
-        reservations=await load_stays(scope, reservation, is_for_group=values.is_for_group),
+        reservations=exclude_cancelled(members),
         kind=values.kind,
         attachment=attachment,
         is_automatic=False,
+        is_for_group=values.is_for_group,
     )
 
 
 async def record_opened_message(
     scope: LockedScope, reservation: Reservation, values: MessageInput, medium: MessageMedium
 ) -> None:
-    for stay in await load_stays(scope, reservation, is_for_group=values.is_for_group):
-        add_message(scope, stay, values.kind, medium, values.recipient, values.content)
+    members = await load_addressed_members(scope, reservation, is_for_group=values.is_for_group)
+    for stay in exclude_cancelled(members):
+        message = add_message(scope, stay, values.kind, medium, values.recipient, values.content)
+        message.is_for_group = values.is_for_group

@@ -70,6 +70,8 @@ class GuestMessage(PropertyRecord):
     attachment_name: Mapped[str | None]
     # The id that the outbox gave it.
     mail_id: Mapped[UUID | None]
+    # It went to the payer of the reservation's group, and is about all members.
+    is_for_group: Mapped[bool] = mapped_column(default=False)
     is_automatic: Mapped[bool]
     # Null if `is_automatic`, and after the user's account is deleted.
     user_id: Mapped[UUID | None] = mapped_column(

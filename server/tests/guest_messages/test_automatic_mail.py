@@ -1,5 +1,6 @@
 """The clock starts on 10 June at 12:00 in Ljubljana, where 07:00 UTC is the sending time."""
 
+import re
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -7,15 +8,17 @@ from sqlalchemy import update
 
 from keyrack.guest_messages.automatic import send_automatic_mail
 from keyrack.guest_site.booking.outcome_mail import mail_order_outcomes
+from keyrack.models.guest_site import HostProfile
 from keyrack.models.reservations import Reservation
 from tests.integrations.imports.support import SHEET_ROW, import_records
 from tests.support.booking_page import place_order, publish_page
-from tests.support.clients import read_error
-from tests.support.groups import create_group
+from tests.support.clients import read_body, read_error
+from tests.support.groups import build_reservation_group_body, create_group, create_spare_unit_id
 from tests.support.guest_messages import (
     GUEST_ADDRESS,
     list_messages,
     put_automatic_mail,
+    put_template,
     read_attachment_text,
     record_opened_message,
     send_mail,
@@ -48,6 +51,18 @@ def deliver_due_mail(run_job, deliver_mail, clock):
 
 def book_stay(hotel, **fields):
     return hotel.create_reservation(**STAY_FIELDS | fields)
+
+
+def book_three_rooms(hotel, **third_room_fields):
+    body = build_reservation_group_body(hotel, **STAY_FIELDS)
+    unit_id = create_spare_unit_id(hotel, "Unit C")
+    body["reservations"].append(body["reservations"][0] | {"unitId": unit_id} | third_room_fields)
+    return read_body(hotel.owner.post("/reservation-groups", body))["reservations"]
+
+
+def list_unit_lines(mails):
+    bodies = [mail.get_body().get_content() for mail in mails]
+    return sorted(re.findall(r"Accommodation: ([\w ,]+)", "\n".join(bodies)))
 
 
 def test_all_are_off_by_default(mailing_hotel):
@@ -188,6 +203,56 @@ class TestConfirmation:
 
         assert [body.count("/stay/") for body in bodies] == [1, 1]
 
+    def test_rooms_that_share_an_address_get_one(self, hotel, deliver_due_mail):
+        book_three_rooms(hotel, email="tina@example.com")
+
+        assert list_unit_lines(deliver_due_mail()) == ["Unit A, Unit B", "Unit C"]
+
+    def test_bill_has_only_the_rooms_of_its_address(self, hotel, deliver_due_mail):
+        book_three_rooms(hotel, email="tina@example.com")
+
+        [mail] = [mail for mail in deliver_due_mail() if mail["To"] == GUEST_ADDRESS]
+
+        assert "Balance due €500.00" in read_attachment_text(mail)
+
+    def test_template_without_a_remaining_line_is_not_sent_blank(self, hotel, deliver_due_mail):
+        put_template(hotel, body="Welcome, {guest_name}! Yours, {sender_name}")
+        book_stay(hotel)
+
+        assert "Your reservation is confirmed." in deliver_due_mail()[0].get_body().get_content()
+
+    def test_none_is_attempted_without_a_reply_address(
+        self, hotel, deliver_due_mail, database, caplog
+    ):
+        book_stay(hotel)
+        database.execute(update(HostProfile).values(reply_address=None))
+
+        assert (deliver_due_mail(), "failed" in caplog.text) == ([], False)
+
+    def test_cancellation_discards_it_from_the_outbox(self, hotel, run_job, deliver_mail):
+        reservation = book_stay(hotel)
+        run_job(send_automatic_mail)
+
+        hotel.apply_action(reservation, "cancel")
+
+        assert (deliver_mail(), list_messages(hotel, reservation)) == ([], [])
+
+    def test_discarded_group_mail_goes_for_the_other_rooms(self, hotel, run_job, deliver_due_mail):
+        members = book_three_rooms(hotel)
+        run_job(send_automatic_mail)
+
+        hotel.apply_action(members[2], "cancel")
+
+        assert list_unit_lines(deliver_due_mail()) == ["Unit A, Unit B"]
+
+    def test_cancellation_keeps_a_members_own_mail(self, hotel, deliver_mail):
+        reservation = book_stay(hotel)
+        send_mail(hotel.owner, reservation, kind="confirmation")
+
+        hotel.apply_action(reservation, "cancel")
+
+        assert len(deliver_mail()) == 1
+
     def test_failure_is_told_to_the_team_once(self, hotel, staff, deliver_due_mail, smtp_server):
         smtp_server.recipient_reply = "550 No such user"
         book_stay(hotel)
@@ -270,6 +335,23 @@ class TestArrival:
         book_stay(hotel)
 
         assert len(deliver_due_mail()) == expected
+
+    def test_rooms_that_arrive_together_get_one(self, hotel, deliver_due_mail):
+        book_three_rooms(hotel, arrival="2027-06-21")
+
+        assert list_unit_lines(deliver_due_mail("2027-06-17T07:00")) == ["Unit A, Unit B"]
+
+    def test_booking_again_does_not_repeat_it(self, hotel, reservation, deliver_due_mail):
+        deliver_due_mail("2027-06-17T07:00")
+
+        hotel.apply_action(hotel.apply_action(reservation, "cancel"), "rebook")
+
+        assert len(deliver_due_mail()) == 1
+
+    def test_stay_that_is_booked_again_earlier_gets_it(self, hotel, reservation, deliver_due_mail):
+        hotel.apply_action(hotel.apply_action(reservation, "cancel"), "rebook")
+
+        assert len(deliver_due_mail("2027-06-17T07:00")) == 1
 
     def test_imported_future_stay_gets_it(self, hotel, deliver_due_mail):
         import_records(hotel, SHEET_ROW | {"Email": GUEST_ADDRESS})

@@ -1,3 +1,8 @@
+import pytest
+from sqlalchemy import update
+
+from keyrack.models.guest_site import HostProfile
+from tests.support.auth import post_account_deletion
 from tests.support.clients import read_error, read_field_errors
 from tests.support.guest_messages import (
     REPLY_ADDRESS,
@@ -5,6 +10,7 @@ from tests.support.guest_messages import (
     post_reply_address_code,
 )
 from tests.support.password_reset import find_mailed_code
+from tests.support.team import add_member, delete_member
 
 INVALID_CODE_ERRORS = {"emailCode": "invalid_email_code"}
 
@@ -86,3 +92,35 @@ def test_undeliverable_code_is_shown(hotel, deliver_mail, smtp_server):
     deliver_mail()
 
     assert load_settings(hotel)["pendingAddress"]["isUndeliverable"]
+
+
+class TestFormerOwner:
+    @pytest.fixture
+    def second_owner(self, mailing_hotel):
+        return add_member(mailing_hotel, "owner")
+
+    @pytest.fixture
+    def personal_address(self, second_owner, database):
+        database.execute(update(HostProfile).values(reply_address="member@example.com"))
+
+    def test_removal_ends_their_own_address(self, hotel, second_owner, personal_address):
+        delete_member(hotel, second_owner)
+
+        assert load_settings(hotel)["replyAddress"] is None
+
+    def test_account_deletion_ends_their_own_address(self, hotel, second_owner, personal_address):
+        post_account_deletion(second_owner)
+
+        assert load_settings(hotel)["replyAddress"] is None
+
+    def test_other_owner_is_told(self, hotel, second_owner, personal_address, deliver_mail):
+        delete_member(hotel, second_owner)
+
+        subjects = [mail["Subject"] for mail in deliver_mail()]
+
+        assert subjects.count("Vila Jezero needs a new reply address") == 1
+
+    def test_another_address_stays(self, hotel, second_owner):
+        delete_member(hotel, second_owner)
+
+        assert load_settings(hotel)["replyAddress"] == REPLY_ADDRESS

@@ -20,6 +20,7 @@ from tests.support.guest_messages import (
     store_reply_address,
 )
 from tests.support.notifications import list_kinds, run_in_job_scope
+from tests.support.team import delete_member
 
 pytestmark = pytest.mark.usefixtures("mailing_hotel")
 
@@ -120,6 +121,17 @@ def test_group_mail_is_listed_on_every_member(hotel, deliver_mail):
     assert [list_statuses(hotel, member) for member in members] == [["sent"], ["sent"]]
 
 
+@pytest.mark.parametrize("add_message", [send_mail, record_opened_message])
+def test_group_message_names_its_payer_on_another_room(hotel, add_message):
+    group = create_group(hotel)
+    payer_id = group["payerReservationId"]
+    [room] = [member for member in group["reservations"] if member["id"] != payer_id]
+
+    add_message(hotel.owner, room, isForGroup=True)
+
+    assert list_messages(hotel, room)[0]["payerReservationId"] == payer_id
+
+
 def test_retry_after_a_lost_response_sends_one_mail(owner, reservation, deliver_mail):
     for _ in range(2):
         send_mail(owner, reservation, headers={"Idempotency-Key": "key-1"})
@@ -183,6 +195,18 @@ def test_only_the_sender_is_told_of_a_failure(hotel, reservation, staff, deliver
     deliver_mail()
 
     assert ["message_failed" in list_kinds(user) for user in (staff, hotel.owner)] == [True, False]
+
+
+def test_team_is_told_of_a_failure_once_the_sender_has_left(
+    hotel, reservation, staff, deliver_mail, smtp_server
+):
+    smtp_server.recipient_reply = REFUSAL_REPLY
+    send_mail(staff, reservation)
+    delete_member(hotel, staff).raise_for_status()
+
+    deliver_mail()
+
+    assert "message_failed" in list_kinds(hotel.owner)
 
 
 def test_mail_of_a_deleted_property_does_not_block_the_outbox(

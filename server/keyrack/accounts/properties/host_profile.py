@@ -2,10 +2,17 @@
 
 import math
 from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select, update
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import InvalidFieldError
+from keyrack.core.mail.outbox import queue_mail
+from keyrack.core.mail.rendering import render_mail
 from keyrack.models.guest_site import DEFAULT_BRAND_COLOR, HostProfile
+from keyrack.models.properties import Membership, Role
+from keyrack.models.users import User
 
 # WCAG 2's minimum for text. Pages put white text on the colour, and the colour on white.
 MIN_CONTRAST = 4.5
@@ -48,3 +55,29 @@ def save_host_profile(scope: LockedScope, profile: HostProfile, values: HostProf
     for name, value in vars(values).items():
         setattr(profile, name, value)
     scope.session.add(profile)
+
+
+async def release_reply_address(scope: PropertyScope, former_owner_id: UUID) -> None:
+    """Remove the reply address if that user signs in with it, and tell the other owners."""
+    property = scope.property
+    own_address = select(User.email).filter_by(id=former_owner_id).scalar_subquery()
+    changed_id = await scope.session.scalar(
+        update(HostProfile)
+        .where(HostProfile.property_id == property.id, HostProfile.reply_address == own_address)
+        .values(reply_address=None)
+        .returning(HostProfile.property_id)
+    )
+    if changed_id is None:
+        return
+    other_owners = await scope.session.scalars(
+        select(User)
+        .join(Membership)
+        .where(
+            Membership.property_id == property.id,
+            Membership.role == Role.OWNER,
+            User.id != former_owner_id,
+        )
+    )
+    for owner in other_owners:
+        content = render_mail("reply_address_removed", owner.language, property_name=property.name)
+        queue_mail(scope.context, scope.session, owner.email, content)

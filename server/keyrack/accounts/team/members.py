@@ -6,6 +6,7 @@ from sqlalchemy import delete, func, select
 
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.accounts.properties.host_profile import release_reply_address
 from keyrack.accounts.team.schemas import MemberResponse
 from keyrack.core.errors import ApiError, NotFoundError
 from keyrack.models.properties import Invite, Membership, Role
@@ -72,3 +73,4 @@ async def release_ownership(scope: LockedScope, user_id: UUID) -> None:
     await scope.session.execute(
         delete(Invite).where(Invite.property_id == scope.property.id, Invite.inviter_id == user_id)
     )
+    await release_reply_address(scope, user_id)

@@ -4,6 +4,7 @@ from sqlalchemy import delete, func, select
 
 from keyrack.accounts.access.caller import Caller, lock_account
 from keyrack.accounts.properties.deletion import delete_property_rows
+from keyrack.accounts.properties.host_profile import release_reply_address
 from keyrack.accounts.users.profile import change_member_properties, require_current_password
 from keyrack.accounts.users.schemas import AccountDeletionPreview, AffectedProperty
 from keyrack.accounts.users.sessions import revoke_device_sessions
@@ -48,6 +49,8 @@ async def delete_account(caller: Caller, current_password: str) -> None:
     preview = await preview_account_deletion(caller)
     property_ids = [property.id for property in preview.deleted_properties]
 
+    for property in preview.retained_properties:
+        await release_reply_address(caller.scopes[property.id], caller.user.id)
     await delete_property_rows(caller.session, property_ids)
     await caller.session.execute(
         delete(QueuedMail).where(QueuedMail.recipient == caller.user.email)

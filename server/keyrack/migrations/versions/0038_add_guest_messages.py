@@ -29,6 +29,7 @@ def upgrade() -> None:
             encrypted_body bytea NOT NULL,
             attachment_name text,
             mail_id uuid,
+            is_for_group boolean NOT NULL,
             is_automatic boolean NOT NULL,
             user_id uuid REFERENCES user_account ON DELETE SET NULL,
             created_at timestamptz NOT NULL

@@ -1,5 +1,6 @@
 """One bill for all members of a group."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from keyrack.accounts.access.scope import PropertyScope
@@ -13,10 +14,13 @@ from keyrack.reports.reservations.schemas import ReservationDetail
 
 
 async def load_group_document(
-    scope: PropertyScope, group: ReservationGroup, language: GuestLanguage
+    scope: PropertyScope,
+    group: ReservationGroup,
+    language: GuestLanguage,
+    included_members: Sequence[Reservation] | None = None,
 ) -> BillDocument:
-    """Return the payer's document with the stay, lines and payments of the whole group."""
-    detail = await load_group_detail(scope, group)
+    """Return the payer's document with the joint stay, lines and payments, by default of all."""
+    detail = await load_group_detail(scope, group, included_members)
     payer = await scope.session.get_one(Reservation, detail.payer_reservation_id)
     document = await load_document(scope, payer, language, None)
     members = detail.reservations

@@ -31,8 +31,11 @@ class GroupDetail(Schema):
     balance: Decimal
 
 
-async def load_group_detail(scope: PropertyScope, group: ReservationGroup) -> GroupDetail:
-    details = await load_details(scope, await load_members(scope, group))
+async def load_group_detail(
+    scope: PropertyScope, group: ReservationGroup, members: Sequence[Reservation] | None = None
+) -> GroupDetail:
+    """`members` limits it to a part of the group, in the order of `load_members`."""
+    details = await load_details(scope, members or await load_members(scope, group))
     currency = scope.property.currency
     sums = {name: sum_amounts(map(attrgetter(name), details), currency) for name in SUMMED_FIELDS}
     # An imported past stay whose payments are unknown is not a debt.

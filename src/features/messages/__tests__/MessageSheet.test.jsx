@@ -218,6 +218,27 @@ describe('the reservation’s list', () => {
     expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Bis bald!');
   });
 
+  test('a message that is sent again keeps its subject', async () => {
+    await renderDetail({ messages: [buildMessage({ subject: 'Ihr Parkplatz' })] });
+    await pressButton(/Confirmation/);
+    await pressButton('Send again');
+
+    await pressButton('E-mail');
+
+    expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Ihr Parkplatz');
+  });
+
+  test('a group’s message is sent again to its payer, not to this room', async () => {
+    const payerDraftsUrl = '/reservations/payer-1/message-drafts';
+    await renderDetail({ messages: [buildMessage({ payerReservationId: 'payer-1' })] });
+    apiMock.onPost(payerDraftsUrl).reply(200, buildDrafts());
+    await pressButton(/Confirmation/);
+
+    await pressButton('Send again');
+
+    expect(await findRequestBody(payerDraftsUrl)).toEqual({ addressee: 'group' });
+  });
+
   test('a failed load does not look empty', async () => {
     await renderDetail();
     await screen.findByRole('button', { name: 'Message' });

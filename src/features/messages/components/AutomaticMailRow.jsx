@@ -27,7 +27,7 @@ export function AutomaticMailRow({ automaticMail, canEnable }) {
   const { kind } = automaticMail;
   const update = useWrite({ ...useAutomaticMailUpdate(kind), onError: showToastForError });
   const { isEnabled, dayCount } = { ...automaticMail, ...(update.isPending && update.variables) };
-  const isDisabled = isOffline || !canEnable;
+  const isDisabled = isOffline || !(canEnable || isEnabled);
   const title = t(`messages.kinds.${kind}`);
   const describeTiming = (count) => t(`messages.automatic.timings.${kind}`, { count });
 

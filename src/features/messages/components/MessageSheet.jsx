@@ -31,7 +31,7 @@ import { SendButtons } from './SendButtons';
 /**
  * Writes to the main guest of `reservationId`. With `contact`, it uses that profile's phone number
  * and address. With `isForGroup`, the message is about all rooms of the reservation's group.
- * `initialKind` selects a template, and `initialBody` replaces its text.
+ * `initialKind` selects a template, and `initialSubject` and `initialBody` replace its text.
  */
 export function MessageSheet(props) {
   const openingCount = useOpeningCount(props.isOpen);
@@ -48,6 +48,7 @@ function OpenedMessageSheet({
   contact,
   isForGroup = false,
   initialKind,
+  initialSubject,
   initialBody,
   isOpen,
   onClose,
@@ -60,7 +61,7 @@ function OpenedMessageSheet({
     reservationId,
     addressee: getAddressee(contact, isForGroup),
     guest: contact ?? reservation,
-    initialMessage: { kind: initialKind, body: initialBody },
+    initialMessage: { kind: initialKind, subject: initialSubject, body: initialBody },
     isOpen,
   });
   // The name of the sheet that is open above this one: "language" or "mail".

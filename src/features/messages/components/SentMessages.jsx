@@ -61,8 +61,12 @@ export function SentMessages({ reservationId }) {
 
   const isCollapsed = !isExpanded && messages.length > COLLAPSED_MESSAGE_COUNT;
   const selectedMessage = messages.find(({ id }) => id === detailSheet.subject);
+  const resentMessage = resendSheet.subject;
   const describeSender = (message) =>
     message.isAutomatic ? t('messages.list.automatic') : message.userName;
+
+  // A group's message has every room's link and amounts, which are only for the payer.
+  const getAddresseeId = (message) => message?.payerReservationId ?? reservationId;
 
   function resendMessage() {
     detailSheet.closeSheet();
@@ -71,7 +75,7 @@ export function SentMessages({ reservationId }) {
 
   function editAddress() {
     detailSheet.closeSheet();
-    navigation.navigate('EditReservation', { reservationId });
+    navigation.navigate('EditReservation', { reservationId: getAddresseeId(selectedMessage) });
   }
 
   return (
@@ -125,9 +129,11 @@ export function SentMessages({ reservationId }) {
         </Sheet>
       )}
       <MessageSheet
-        reservationId={reservationId}
-        initialKind={resendSheet.subject?.kind}
-        initialBody={resendSheet.subject?.body}
+        reservationId={getAddresseeId(resentMessage)}
+        isForGroup={Boolean(resentMessage?.payerReservationId)}
+        initialKind={resentMessage?.kind}
+        initialSubject={resentMessage?.subject}
+        initialBody={resentMessage?.body}
         isOpen={resendSheet.isOpen}
         onClose={resendSheet.closeSheet}
       />

@@ -61,11 +61,12 @@ export function useMessageDraft({ reservationId, addressee, guest, initialMessag
   const draft = {
     template,
     language,
-    subject,
+    // A message that was opened in WhatsApp or as an SMS has an empty subject.
+    subject: choice.subject || subject,
     body,
     hasTemplateText,
     isEditing: choice.body !== undefined || template.kind === 'custom',
-    setBody: (text) => setChoice({ kind: template.kind, language, body: text }),
+    setBody: (text) => setChoice({ ...choice, kind: template.kind, language, body: text }),
     selectKind: (kind) => kind !== template.kind && changeTemplate({ kind }),
     selectLanguage(code) {
       if (code === language) return;
