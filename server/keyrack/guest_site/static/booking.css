@@ -195,7 +195,8 @@
 .search-form,
 .ages {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  /* Two columns, or one where a date would not fit. */
+  grid-template-columns: repeat(auto-fill, minmax(clamp(40%, 8.75rem, 100%), 1fr));
   gap: 12px 8px;
 }
 
