@@ -16,6 +16,7 @@ const UNPERSISTED_PATHS = [
   '/availability/surcharges',
   '/billing-profile',
   '/blocks/affected-reservations',
+  '/booking-page',
   '/bulk-edit',
   '/calendar-feeds/{id}',
   '/calendar/move-proposal',
