@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
+    justifyContent: 'space-between',
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radii.control + 2,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ShowAllButton } from './ShowAllButton';
 import { Row, Text, Touchable } from '../../../../components';
 import { playSelectionHaptic } from '../../../../device/haptics';
+import { useFontScale } from '../../../../hooks/useFontScale';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { createStyles, radii, sizes, spacing, useTheme } from '../../../../theme';
 import { formatNumber } from '../../../../utils/numberFormats';
@@ -13,6 +14,7 @@ import { DonutChart } from '../charts/DonutChart';
 import { RowsCard } from '../RowsCard';
 
 const MAX_LEGEND_ROW_COUNT = 5;
+const SHARE_WIDTH = 32;
 
 /** A known channel has its own colour. Entries beyond the series' colours are grey. */
 function getSliceColor(colors, { item: { channelKind } }, index) {
@@ -85,6 +87,7 @@ export function DonutCard({ dimension, breakdown, drillDown }) {
 
 function LegendRow({ slice, isSelected, onPress }) {
   const styles = useStyles();
+  const minWidth = SHARE_WIDTH * useFontScale();
   return (
     <Touchable
       aria-label={describeEntry(slice)}
@@ -98,7 +101,7 @@ function LegendRow({ slice, isSelected, onPress }) {
       <Text variant="label" isTabular style={styles.number}>
         {formatNumber(slice.value)}
       </Text>
-      <Text variant="caption" color="textMuted" isTabular style={[styles.number, styles.share]}>
+      <Text variant="caption" color="textMuted" isTabular style={[styles.number, { minWidth }]}>
         {slice.valueText}
       </Text>
     </Touchable>
@@ -133,5 +136,4 @@ const useStyles = createStyles((colors) => ({
   },
   name: { flex: 1 },
   number: { flexShrink: 0, textAlign: 'right' },
-  share: { minWidth: 32 },
 }));

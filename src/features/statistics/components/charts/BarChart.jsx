@@ -49,7 +49,7 @@ export function BarChart({ bars, formatLabel, selectedIndex, onSelect, summary }
     const barWidth = Math.min(0.7 * slotWidth, MAX_BAR_WIDTH);
     const longestTick = Math.max(...bars.map((bar) => bar.tickLabel.length));
     const tickStep = Math.ceil(
-      ((longestTick + (hasAxis ? 3 : 0.4)) * LABEL_CHARACTER_WIDTH) / slotWidth,
+      ((longestTick + (hasAxis ? 3 : 1)) * LABEL_CHARACTER_WIDTH) / slotWidth,
     );
 
     function renderBar({ value, stayedShare, lastYearValue, tickLabel, isCurrent }, index) {

@@ -4,6 +4,7 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import { TrendPill } from './TrendPill';
 import { Column, Icon, Row, Text, Touchable } from '../../../../components';
+import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useToday } from '../../../../session/useToday';
 import { spacing, useTheme } from '../../../../theme';
 import { formatDate } from '../../../../utils/dateFormats';
@@ -22,6 +23,7 @@ const TRACK = { y: 3, height: 12, rx: 6 };
 export function MonthRow({ month, currency, onPress }) {
   const { t } = useTranslation();
   const isThisYear = useToday().slice(0, 4) === month.from.slice(0, 4);
+  const isCompact = useIsCompactLayout();
   const forecast = getForecastShares(month);
   const texts = {
     name: formatDate(month.from, isThisYear ? 'longMonth' : 'monthYear'),
@@ -71,7 +73,7 @@ export function MonthRow({ month, currency, onPress }) {
           )}
         </Column>
         {forecast && (
-          <Column style={styles.forecast}>
+          <Column style={!isCompact && styles.forecast}>
             <Text variant="label" color="blue">
               {texts.forecast}
             </Text>
