@@ -34,6 +34,9 @@ ROMANIZATIONS = {
     **pair_letters("хцчшщъыэюяєіґђјљњћџ", "kh ts ch sh shch ie y e iu ia ie i g d j lj nj c dz"),
     "ь": "",
 }
+# Serbian writes these letters as ž, h, c, č and š, unlike ROMANIZATIONS.
+SERBIAN_LETTERS, SERBIAN_SPELLINGS = "жхцчшЖХЦЧШ", "zhccszhccs"
+SERBIAN_TABLE = str.maketrans(SERBIAN_LETTERS, SERBIAN_SPELLINGS)
 PUNCTUATION_TABLE = str.maketrans("", "", DROPPED_PUNCTUATION)
 
 
@@ -45,6 +48,16 @@ def romanize_text(text: str) -> str:
         for letters, spelling in ROMANIZATIONS.items():
             text = text.replace(letters, spelling)
     return text
+
+
+def romanize_serbian_text(text: str) -> str:
+    return romanize_text(text.translate(SERBIAN_TABLE))
+
+
+def romanize_name(name: str) -> str:
+    """Use the Serbian spelling if `name` has a letter that only Serbian has."""
+    is_serbian = re.search("[ђћ]", name, re.IGNORECASE)
+    return romanize_serbian_text(name) if is_serbian else romanize_text(name)
 
 
 def shorten_digraphs(romanized_text: str) -> str:

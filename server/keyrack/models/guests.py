@@ -119,6 +119,11 @@ class Guest(PropertyRecord):
     created_at: Mapped[datetime]
 
     @property
+    def is_erased(self) -> bool:
+        """The person has left the directory and the search, and the law requires this entry."""
+        return self.contact_id is None
+
+    @property
     def full_name(self) -> str:
         return f"{self.first_name} {self.last_name}"
 

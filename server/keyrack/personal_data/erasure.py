@@ -1,23 +1,27 @@
 """Erases one person, except for the guest book entries that the law requires."""
 
+import re
 from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, exists, func, select, update
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.accounts.properties.registration import is_in_slovenia
 from keyrack.billing.balance import IS_UNPAID, sum_balances
 from keyrack.core.database import match_any
 from keyrack.core.errors import ApiError
+from keyrack.core.idempotency import IdempotencyKey
 from keyrack.core.mail.outbox import QueuedMail
 from keyrack.core.schemas import Schema
+from keyrack.guest_site.booking.drafts import decrypt_booker
 from keyrack.integrations.eturizem.booker_erasure import anonymize_bookers, delete_booker_copies
 from keyrack.integrations.eturizem.erasure import GUEST_ACTIONS
 from keyrack.integrations.eturizem.retention import get_retention_end
+from keyrack.models.booking_page import BookingOrder, OrderStatus
 from keyrack.models.charges import Charge
 from keyrack.models.contacts import Contact
 from keyrack.models.feeds import FeedEvent
@@ -28,18 +32,19 @@ from keyrack.models.payments import Payment
 from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import (
     ARRIVED_STATUSES,
-    EXPECTED_STATUSES,
     Reservation,
     ReservationGroup,
-    ReservationStatus,
 )
 from keyrack.personal_data.records import (
     PersonRecords,
+    collect_addresses,
     list_own_submissions,
     list_received_messages,
     load_person_records,
+    normalize_address,
 )
 from keyrack.reservations.contacts.matching import split_name
+from keyrack.reservations.contacts.stay_columns import match_active_stay
 from keyrack.reservations.online_check_in.submissions import delete_submission
 
 # The items of `HistoryEntry.changes` that hold free text.
@@ -65,7 +70,7 @@ async def preview_erasure(scope: PropertyScope, contact: Contact) -> ErasurePrev
     end_dates = find_retained_guests(scope, person)
     _, amount_due = await sum_balances(scope, Reservation.contact_id == contact.id, IS_UNPAID)
     return ErasurePreview(
-        has_active_stay=has_active_stay(scope, person),
+        has_active_stay=await has_active_stay(scope, person),
         reservation_count=len(person.booked_stays),
         amount_due=amount_due,
         retained_entry_count=len(end_dates),
@@ -75,14 +80,10 @@ async def preview_erasure(scope: PropertyScope, contact: Contact) -> ErasurePrev
     )
 
 
-def has_active_stay(scope: PropertyScope, person: PersonRecords) -> bool:
-    """A past stay that nobody checked in or cancelled is not active."""
-    today = scope.get_today()
-    return any(
-        stay.status is ReservationStatus.CHECKED_IN
-        or (stay.status in EXPECTED_STATUSES and stay.departure >= today)
-        for stay in person.stays
-    )
+async def has_active_stay(scope: PropertyScope, person: PersonRecords) -> bool:
+    is_own_stay = match_any(Reservation.id, [stay.id for stay in person.stays])
+    query = select(exists().where(is_own_stay, match_active_stay(scope.get_today())))
+    return bool(await scope.session.scalar(query))
 
 
 def find_retained_guests(scope: PropertyScope, person: PersonRecords) -> dict[UUID, date]:
@@ -102,8 +103,10 @@ def find_retained_guests(scope: PropertyScope, person: PersonRecords) -> dict[UU
 async def erase_person(scope: LockedScope, contact: Contact) -> None:
     """Dates, nights and amounts remain, so bills and statistics do not change. Nothing is sent."""
     person = await load_person_records(scope, contact)
-    if has_active_stay(scope, person):
+    if await has_active_stay(scope, person):
         raise GuestHasActiveStayError(f"Contact {contact.id} has a running or future stay.")
+    await redact_stored_responses(scope, person)
+    await delete_booking_drafts(scope, person)
     await delete_messages(scope, person)
     for submission in await list_own_submissions(scope, person):
         await delete_submission(scope, submission)
@@ -112,6 +115,38 @@ async def erase_person(scope: LockedScope, contact: Contact) -> None:
     await erase_guest_entries(scope, person)
     await erase_booked_stays(scope, [stay.id for stay in person.booked_stays])
     await scope.session.delete(contact)
+
+
+async def redact_stored_responses(scope: LockedScope, person: PersonRecords) -> None:
+    """The keys remain, so that a late retry does not run a write again."""
+    record_ids = [
+        person.contact.id,
+        *(stay.id for stay in person.stays),
+        *(guest.id for guest in person.guests),
+    ]
+    id_pattern = re.compile("|".join(map(str, record_ids)).encode())
+    keys = await scope.session.scalars(
+        select(IdempotencyKey)
+        .filter_by(property_id=scope.property.id)
+        # The request that holds a key's lock can be waiting for the property's lock.
+        .with_for_update(skip_locked=True)
+    )
+    cipher = scope.context.cipher
+    for key in keys:
+        if key.encrypted_response and id_pattern.search(
+            cipher.decrypt_bytes(key.encrypted_response)
+        ):
+            key.encrypted_response = cipher.encrypt_bytes(b"")
+
+
+async def delete_booking_drafts(scope: LockedScope, person: PersonRecords) -> None:
+    drafts = await scope.session.scalars(
+        select(BookingOrder).filter_by(property_id=scope.property.id, status=OrderStatus.DRAFT)
+    )
+    addresses = collect_addresses(person)
+    for draft in drafts.all():
+        if normalize_address(decrypt_booker(scope.context, draft).email) in addresses:
+            await scope.session.delete(draft)
 
 
 async def delete_messages(scope: LockedScope, person: PersonRecords) -> None:

@@ -111,10 +111,7 @@ def filter_history(person: PersonRecords, entries: Sequence[HistoryEntry]) -> li
     """Leave out the companions, and the time when another person was the main guest."""
     own_entries: list[HistoryEntry] = []
     for entry in entries:
-        if any(
-            change["field"] == "mainGuestName" and not person.has_name(change["before"])
-            for change in entry.changes
-        ):
+        if person.is_takeover(entry):
             own_entries.clear()
         elif entry.action not in GUEST_ACTIONS or person.has_name(entry.details["guestName"]):
             own_entries.append(entry)

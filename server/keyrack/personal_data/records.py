@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import or_, select
 
@@ -12,8 +13,10 @@ from keyrack.models.contacts import Contact
 from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.guests import Guest
+from keyrack.models.history import HistoryEntry
 from keyrack.models.reservations import Reservation
-from keyrack.reservations.contacts.matching import is_similar_name
+from keyrack.reservations.commands.guests import GuestInput
+from keyrack.reservations.contacts.matching import is_document_name, is_same_name, is_similar_name
 from keyrack.reservations.contacts.storage import select_reservation_ids
 from keyrack.reservations.online_check_in.submissions import decrypt_details
 
@@ -24,14 +27,40 @@ class PersonRecords:
     # As main guest or as listed guest, by arrival.
     stays: Sequence[Reservation]
     guests: Sequence[Guest]
+    # The other people who are listed on `stays`.
+    companions: Sequence[Guest]
 
     @property
     def booked_stays(self) -> list[Reservation]:
         return [stay for stay in self.stays if stay.contact_id == self.contact.id]
 
+    @property
+    def names(self) -> set[str]:
+        return {
+            self.contact.name,
+            *(stay.main_guest_name for stay in self.booked_stays),
+            *(guest.full_name for guest in self.guests),
+        }
+
     def has_name(self, name: str) -> bool:
-        names = {self.contact.name, *(guest.full_name for guest in self.guests)}
-        return any(is_similar_name(name, own_name) for own_name in names)
+        """A similar name is the person's before a correction, unless a companion has it."""
+        is_companions = any(is_same_name(name, guest.full_name) for guest in self.companions)
+        is_match = is_same_name if is_companions else is_similar_name
+        return any(is_match(name, own_name) for own_name in self.names)
+
+    def is_described_by(self, details: GuestInput) -> bool:
+        """`details` hold a document number, so a similar name is not enough."""
+        if self.guests and all(guest.birth_date != details.birth_date for guest in self.guests):
+            return False
+        first_name, last_name = details.first_name, details.last_name
+        return any(is_document_name(name, first_name, last_name) for name in self.names)
+
+    def is_takeover(self, entry: HistoryEntry) -> bool:
+        """True if `entry` records that the person replaced another main guest."""
+        return any(
+            change["field"] == "mainGuestName" and not self.has_name(change["before"])
+            for change in entry.changes
+        )
 
 
 async def load_person_records(scope: PropertyScope, contact: Contact) -> PersonRecords:
@@ -40,16 +69,42 @@ async def load_person_records(scope: PropertyScope, contact: Contact) -> PersonR
         .where(Reservation.id.in_(select_reservation_ids(contact.id)))
         .order_by(Reservation.arrival, Reservation.id)
     )
-    guests = await scope.session.scalars(
-        select(Guest).filter_by(contact_id=contact.id).order_by(Guest.created_at)
+    result = await scope.session.scalars(
+        select(Guest)
+        .where(Guest.reservation_id.in_(select_reservation_ids(contact.id)))
+        .order_by(Guest.created_at)
     )
-    return PersonRecords(contact, stays.all(), guests.all())
+    listed_guests = result.all()
+    return PersonRecords(
+        contact,
+        stays.all(),
+        guests=[guest for guest in listed_guests if guest.contact_id == contact.id],
+        companions=[guest for guest in listed_guests if guest.contact_id != contact.id],
+    )
+
+
+async def find_unshared_stay_ids(scope: PropertyScope, person: PersonRecords) -> set[UUID]:
+    """Return the booked stays that are in no group and never had another main guest."""
+    stay_ids = {stay.id for stay in person.booked_stays if stay.group_id is None}
+    entries = await scope.session.scalars(
+        select(HistoryEntry).where(match_any(HistoryEntry.reservation_id, stay_ids))
+    )
+    return stay_ids - {entry.reservation_id for entry in entries if person.is_takeover(entry)}
+
+
+def collect_addresses(person: PersonRecords) -> set[str]:
+    records: list[Contact | Reservation] = [person.contact, *person.booked_stays]
+    return {
+        normalize_address(address)
+        for record in records
+        for address in (record.email, record.phone)
+        if address
+    }
 
 
 async def list_received_messages(scope: PropertyScope, person: PersonRecords) -> list[GuestMessage]:
-    """A message to a group's payer is stored on each member, so its recipient decides."""
-    booked_stays = person.booked_stays
-    group_ids = {stay.group_id for stay in booked_stays if stay.group_id}
+    """The recipient decides on a stay that can also hold messages to somebody else."""
+    group_ids = {stay.group_id for stay in person.booked_stays if stay.group_id}
     messages = await scope.session.scalars(
         select(GuestMessage)
         .join(Reservation)
@@ -61,19 +116,13 @@ async def list_received_messages(scope: PropertyScope, person: PersonRecords) ->
         )
         .order_by(GuestMessage.sequence_number)
     )
-    single_stay_ids = {stay.id for stay in booked_stays if stay.group_id is None}
-    records: list[Contact | Reservation] = [person.contact, *booked_stays]
-    addresses = {
-        normalize_address(address)
-        for record in records
-        for address in (record.email, record.phone)
-        if address
-    }
+    unshared_stay_ids = await find_unshared_stay_ids(scope, person)
+    addresses = collect_addresses(person)
     decrypt_text = scope.context.cipher.decrypt_text
     return [
         message
         for message in messages
-        if message.reservation_id in single_stay_ids
+        if message.reservation_id in unshared_stay_ids
         or normalize_address(decrypt_text(message.encrypted_recipient)) in addresses
     ]
 
@@ -81,13 +130,13 @@ async def list_received_messages(scope: PropertyScope, person: PersonRecords) ->
 async def list_own_submissions(
     scope: PropertyScope, person: PersonRecords
 ) -> list[GuestSubmission]:
-    """An online check-in has no contact until it is accepted, so its name decides."""
+    """An online check-in has no contact until it is accepted, so its details decide."""
     submissions = await scope.session.scalars(
         select(GuestSubmission)
         .where(match_any(GuestSubmission.reservation_id, [stay.id for stay in person.stays]))
         .order_by(GuestSubmission.sequence_number)
     )
-    return [item for item in submissions if person.has_name(decrypt_details(scope, item).full_name)]
+    return [item for item in submissions if person.is_described_by(decrypt_details(scope, item))]
 
 
 def normalize_address(email_or_phone: str) -> str:

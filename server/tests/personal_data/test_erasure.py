@@ -1,11 +1,13 @@
 import pytest
 
+from keyrack.models.booking_page import BookingOrder
 from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_site import GuestLink
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.guests import DocumentCopy
 from tests.personal_data.support import list_tables_with, record_message
 from tests.reservations.contacts.support import (
+    EMAIL,
     JULY_DATES,
     MAY_DATES,
     PHONE,
@@ -13,6 +15,7 @@ from tests.reservations.contacts.support import (
     list_contacts,
     list_stay_counts,
 )
+from tests.support.booking_page import create_draft, publish_page
 from tests.support.databases import count_rows
 from tests.support.groups import create_group
 from tests.support.hotel import create_hotel
@@ -144,6 +147,40 @@ def test_naming_the_stay_again_does_not_bring_the_person_back(hotel, recent_stay
     hotel.update_reservation(hotel.reload_reservation(recent_stay), mainGuestName="Jonas Hoffmann")
 
     assert list_contacts(hotel, "lena") == []
+
+
+@pytest.mark.parametrize("guest_index", [0, 1])
+def test_a_correction_of_the_guest_list_does_not_bring_the_person_back(
+    hotel, recent_stay, guest_index
+):
+    erase_main_guest(hotel, recent_stay)
+    guest_id = recent_stay["guests"][guest_index]["id"]
+
+    hotel.owner.put(f"/guests/{guest_id}", {"documentNumber": "NEW123456"}).raise_for_status()
+
+    assert (list_contacts(hotel, "lena"), list_guest_names(hotel, {"q": "lena"})) == ([], [])
+
+
+def test_a_retry_of_an_earlier_write_does_not_return_the_person(hotel, recent_stay):
+    path, headers = f"/contacts/{recent_stay['contactId']}", {"Idempotency-Key": "edit-1"}
+    hotel.owner.put(path, {"language": "it"}, headers=headers).raise_for_status()
+    erase_main_guest(hotel, recent_stay)
+
+    response = hotel.owner.put(path, {"language": "it"}, headers=headers)
+
+    assert (response.status_code, response.content) == (200, b"")
+
+
+@pytest.mark.parametrize(("email", "expected_count"), [(EMAIL, 0), ("other@example.com", 1)])
+def test_only_the_persons_booking_draft_is_deleted(
+    hotel, database, recent_stay, email, expected_count
+):
+    publish_page(hotel)
+    create_draft(hotel, email=email)
+
+    erase_main_guest(hotel, recent_stay)
+
+    assert count_rows(database, BookingOrder) == expected_count
 
 
 def test_a_group_loses_the_name_and_the_messages_of_its_erased_payer(hotel, database):

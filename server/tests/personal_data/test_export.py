@@ -1,7 +1,15 @@
 import json
 
+import pytest
+
 from tests.personal_data.support import record_message
-from tests.reservations.contacts.support import EMAIL, PHONE, list_contacts
+from tests.reservations.contacts.support import (
+    COMPANION,
+    EMAIL,
+    PHONE,
+    create_past_stay,
+    list_contacts,
+)
 from tests.support.groups import create_group
 from tests.support.registration import register_guest, set_up_registration
 from tests.support.stay_page import submit_guest
@@ -62,6 +70,20 @@ def test_only_the_persons_own_online_check_in_is_exported(hotel):
     assert [submission["firstName"] for submission in submissions] == ["Lena"]
 
 
+@pytest.mark.parametrize("fields", [{"first_name": "Lina"}, {"birth_year": "2016"}])
+def test_a_relatives_online_check_in_is_not_exported(hotel, recent_stay, fields):
+    reservation = hotel.create_reservation(contactId=recent_stay["contactId"])
+    submit_guest(hotel, reservation, **fields)
+
+    assert export_person(hotel, reservation["contactId"])["pendingCheckIns"] == []
+
+
+def test_the_export_names_no_companion_with_a_similar_name(hotel):
+    stay = create_past_stay(hotel, guests=[{}, COMPANION | {"firstName": "Lina"}])
+
+    assert "Lina" not in json.dumps(export_person(hotel, stay["contactId"]))
+
+
 def test_the_export_names_no_companion(hotel, recent_stay):
     assert "Jonas" not in json.dumps(export_person(hotel, recent_stay["contactId"]))
 
@@ -76,6 +98,7 @@ def test_a_companions_export_has_nothing_of_the_booker(hotel, recent_stay):
 
 def test_the_export_has_nothing_of_a_previous_main_guest(hotel):
     reservation = hotel.create_reservation(mainGuestName="Marco Bianchi", email="marco@example.com")
+    record_message(hotel, reservation, body="See you soon, Marco.")
     reservation = hotel.update_reservation(reservation, mainGuestName="Lena Hoffmann", email=EMAIL)
 
     assert "marco" not in json.dumps(export_person(hotel, reservation["contactId"])).lower()

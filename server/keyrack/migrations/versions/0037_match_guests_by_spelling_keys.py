@@ -24,6 +24,9 @@ SEARCH_FUNCTION = sql.SQL(r"""
     BEGIN
         plain := translate(plain, {punctuation}, '');
         IF octet_length(plain) > length(plain) THEN
+            plain := concat_ws(
+                ' ', plain, nullif(translate(plain, {serbian_letters}, {serbian_spellings}), plain)
+            );
             plain := regexp_replace(normalize(plain, NFKD), {accents}, '', 'g');
         END IF;
         plain := lower(plain);
@@ -85,6 +88,8 @@ def create_search_function() -> None:
     ]
     statement = SEARCH_FUNCTION.format(
         punctuation=spelling.DROPPED_PUNCTUATION,
+        serbian_letters=spelling.SERBIAN_LETTERS,
+        serbian_spellings=spelling.SERBIAN_SPELLINGS,
         accents=spelling.ACCENT_PATTERN,
         upper_case_letters="".join(letters).upper(),
         lower_case_letters="".join(letters),

@@ -14,13 +14,12 @@ from keyrack.core.money import round_amount
 from keyrack.core.schemas import Schema
 from keyrack.models.contacts import Contact
 from keyrack.models.reservations import (
-    ACTIVE_STATUSES,
     SOLD_STATUSES,
     Reservation,
     ReservationStatus,
 )
 from keyrack.reports.contacts.directory import ContactSummary, select_summaries
-from keyrack.reservations.contacts.stay_columns import STAY_NUMBER
+from keyrack.reservations.contacts.stay_columns import STAY_NUMBER, match_active_stay
 from keyrack.reservations.guest_language import get_country_language
 
 
@@ -77,7 +76,7 @@ async def load_profile(scope: PropertyScope, contact: Contact) -> ContactProfile
 
 async def find_current_stay(scope: PropertyScope, contact_id: UUID) -> CurrentStay | None:
     today = scope.get_today()
-    is_active = Reservation.status.in_(ACTIVE_STATUSES) & (Reservation.departure >= today)
+    is_active = match_active_stay(today)
     result = await scope.session.execute(
         select(Reservation.id, STAY_NUMBER.label("stay_number"), is_active.label("is_active"))
         .where(Reservation.contact_id == contact_id)

@@ -29,7 +29,7 @@ class EarlyCheckOut(Schema):
 
 class ReservationDetail(ReservationSummary):
     stay_number: int = Field(description="1 for the main guest's first stay at the property.")
-    guest_note: str = Field(description="The `note` of the main guest's contact.")
+    guest_note: str = Field(description="The standing notes of the main guest and companions.")
     segments: list[StaySegment] = Field(description="Empty when the nights are released.")
     night_prices: list[Decimal] = Field(description="From `arrival` on, before the discount.")
     guests: list[GuestSummary]

@@ -9,9 +9,10 @@ from keyrack.core.errors import VersionConflictError
 from keyrack.core.fields import GuestLanguage
 from keyrack.models.contacts import Contact
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import ACTIVE_STATUSES, Reservation
+from keyrack.models.reservations import Reservation
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.contacts.matching import list_match_keys
+from keyrack.reservations.contacts.stay_columns import match_active_stay
 from keyrack.reservations.contacts.storage import add_alias_keys, refresh_keys
 
 # The attribute of Reservation that holds a copy of each attribute of Contact.
@@ -51,7 +52,8 @@ async def update_contact(
     for name, value in changes.items():
         setattr(contact, name, value)
     refresh_keys(contact)
-    add_alias_keys(contact, list_match_keys(previous_name, contact.email, contact.phone))
+    if "name" in changes:
+        add_alias_keys(contact, list_match_keys(previous_name, contact.email, contact.phone))
     contact.version += 1
 
 
@@ -61,7 +63,7 @@ async def update_active_stays(
     """Apply `changes` to the stays that have the previous value of `contact`, or no value."""
     reservations = await scope.session.scalars(
         select(Reservation).where(
-            Reservation.contact_id == contact.id, Reservation.status.in_(ACTIVE_STATUSES)
+            Reservation.contact_id == contact.id, match_active_stay(scope.get_today())
         )
     )
     silent_scope = scope.suppress_notifications()

@@ -16,7 +16,7 @@ from keyrack.models.reservations import (
     ReservationStatus,
 )
 from keyrack.reservations.contacts.listed_guests import link_listed_guest
-from keyrack.reservations.contacts.matching import compute_document_digest
+from keyrack.reservations.contacts.matching import compute_document_digest, is_similar_name
 from keyrack.reservations.contacts.storage import delete_unused_contact
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.guest_list import list_guests
@@ -84,14 +84,27 @@ async def add_guest(scope: LockedScope, reservation: Reservation, values: GuestI
 
 
 async def update_guest(scope: LockedScope, guest: Guest, values: GuestInput) -> None:
-    previous_values, previous_name = read_guest_input(scope, guest), guest.full_name
+    previous_values = read_guest_input(scope, guest)
     apply_guest_input(scope, guest, values)
     if values != previous_values:
         guest.version += 1
         reservation = await scope.session.get_one(Reservation, guest.reservation_id)
         preserve_charged_category(reservation, guest, previous_values.birth_date)
-        await link_listed_guest(scope, reservation, guest, previous_name)
+        if not is_correction(previous_values, values):
+            await link_listed_guest(scope, reservation, guest)
+        elif not guest.is_erased:
+            await link_listed_guest(scope, reservation, guest, previous_values.full_name)
         await complete_guest_change(scope, reservation, guest, HistoryAction.GUEST_EDITED)
+
+
+def is_correction(previous_values: GuestInput, values: GuestInput) -> bool:
+    """A similar name with another birth date and another document is a relative's."""
+    has_unchanged_detail = (
+        previous_values.full_name == values.full_name
+        or previous_values.birth_date == values.birth_date
+        or (values.has_document and previous_values.document_number == values.document_number)
+    )
+    return has_unchanged_detail and is_similar_name(previous_values.full_name, values.full_name)
 
 
 def preserve_charged_category(
@@ -162,7 +175,9 @@ async def complete_guest_change(
     """Update the guest count, names and tax of `reservation`, and publish ReservationChanged."""
     listed_guests = await list_guests(scope.session, reservation.id)
     reservation.listed_guest_count = len(listed_guests)
-    reservation.guest_names = " ".join(listed.full_name for listed in listed_guests)
+    reservation.guest_names = " ".join(
+        listed.full_name for listed in listed_guests if not listed.is_erased
+    )
     if reservation.status in ACTIVE_STATUSES:
         await recalculate_taxes(scope, [reservation])
     await scope.publish_event(

@@ -1,12 +1,16 @@
 """Linking the guests that are listed on a reservation to contacts."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.models.contacts import Contact
 from keyrack.models.guests import Guest
 from keyrack.models.reservations import Reservation
-from keyrack.reservations.contacts.matching import is_same_name, is_similar_name
+from keyrack.reservations.contacts.matching import (
+    is_document_name,
+    is_same_name,
+    omits_middle_names,
+)
 from keyrack.reservations.contacts.merging import replace_unused_contact
 from keyrack.reservations.contacts.storage import (
     ContactDetails,
@@ -22,10 +26,11 @@ async def link_listed_guest(
 ) -> None:
     """Link `guest` by document, else as the main guest, else as a companion, else as a new person.
 
-    `previous_name` is the name with which a stored `guest` was linked.
+    `previous_name` is the name with which the same person was linked. It is None for a new
+    `guest`, and for one that an edit has turned into another person.
     """
     previous_id = guest.contact_id
-    is_same_person = is_similar_name(previous_name or guest.full_name, guest.full_name)
+    is_same_person = previous_name is not None
     document_contact = await find_contact_by_document(scope, guest)
     main_contact = await find_main_guest_contact(scope, reservation, guest)
     contact = document_contact or main_contact
@@ -36,7 +41,9 @@ async def link_listed_guest(
     name = guest.full_name
     is_unchanged = contact and contact.id == previous_id and previous_name == name
     # Keep `contact.name` without middle names, because `email_key` and `phone_key` include it.
-    if contact and (is_unchanged or omits_middle_names(contact.name, guest)):
+    if contact and (
+        is_unchanged or omits_middle_names(contact.name, guest.first_name, guest.last_name)
+    ):
         name = contact.name
     details = ContactDetails(name, reservation.created_at, country=guest.nationality)
     guest.contact_id = await save_contact(scope, contact, details)
@@ -49,12 +56,6 @@ async def link_listed_guest(
         await replace_unused_contact(scope, previous_id, guest.contact_id)
     else:
         await delete_unused_contact(scope, previous_id)
-
-
-def omits_middle_names(name: str, guest: Guest) -> bool:
-    """True for the `name` "Ana Novak" and a `guest` named Ana Marija Novak."""
-    given_name, _, middle_names = guest.first_name.partition(" ")
-    return bool(middle_names) and is_same_name(name, f"{given_name} {guest.last_name}")
 
 
 async def find_contact_by_document(scope: PropertyScope, guest: Guest) -> Contact | None:
@@ -82,20 +83,20 @@ async def find_main_guest_contact(
         return None
     contact = await scope.session.get_one(Contact, reservation.contact_id)
     if not any(
-        is_same_name(name, guest.full_name) or omits_middle_names(name, guest)
+        is_document_name(name, guest.first_name, guest.last_name)
         for name in (contact.name, reservation.main_guest_name)
     ):
         return None
-    is_linked_to_other_guest = await scope.session.scalar(
-        select(
-            exists().where(
-                Guest.reservation_id == reservation.id,
-                Guest.contact_id == contact.id,
-                Guest.id != guest.id,
-            )
+    result = await scope.session.execute(
+        select(Guest.reservation_id, Guest.birth_date).where(
+            Guest.contact_id == contact.id, Guest.id != guest.id
         )
     )
-    return None if is_linked_to_other_guest else contact
+    entries = result.all()
+    is_listed = any(entry.reservation_id == reservation.id for entry in entries)
+    # Another birth date means another person, such as a child named after a parent.
+    is_namesake = entries and all(entry.birth_date != guest.birth_date for entry in entries)
+    return None if is_listed or is_namesake else contact
 
 
 async def find_earlier_companion(

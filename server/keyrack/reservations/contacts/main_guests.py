@@ -94,8 +94,7 @@ async def update_linked_contact(
 
 async def relink_listed_guests(scope: LockedScope, reservation: Reservation) -> None:
     for guest in await list_guests(scope.session, reservation.id):
-        # A guest without a contact has been erased from the directory.
-        if guest.contact_id:
+        if not guest.is_erased:
             await link_listed_guest(scope, reservation, guest, guest.full_name)
 
 

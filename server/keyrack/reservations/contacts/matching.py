@@ -8,7 +8,7 @@ from functools import lru_cache
 
 from keyrack.core.encryption import Cipher
 from keyrack.core.phones import MIN_PHONE_DIGIT_COUNT, get_national_digits
-from keyrack.core.spelling import romanize_text, shorten_digraphs
+from keyrack.core.spelling import romanize_name, shorten_digraphs
 
 # One wrong letter in a word of four.
 MIN_WORD_SIMILARITY = 0.75
@@ -28,7 +28,7 @@ def normalize_name(name: str) -> str:
 @lru_cache(maxsize=16)
 def split_name(name: str) -> tuple[str, ...]:
     """Return the words of `name` in the spelling that the search uses."""
-    return tuple(shorten_digraphs(romanize_text(re.sub(r"[,./-]", " ", name))).split())
+    return tuple(shorten_digraphs(romanize_name(re.sub(r"[,./-]", " ", name))).split())
 
 
 def build_name_key(name: str) -> str:
@@ -40,6 +40,18 @@ def is_same_name(name: str, other_name: str) -> bool:
     """The words can be in another order, or be separated differently, as in "De Vries"."""
     words, other_words = split_name(name), split_name(other_name)
     return sorted(words) == sorted(other_words) or "".join(words) == "".join(other_words)
+
+
+def omits_middle_names(name: str, first_name: str, last_name: str) -> bool:
+    """True for the `name` "Ana Novak", the `first_name` "Ana Marija" and the same `last_name`."""
+    given_name, _, middle_names = first_name.partition(" ")
+    return bool(middle_names) and is_same_name(name, f"{given_name} {last_name}")
+
+
+def is_document_name(name: str, first_name: str, last_name: str) -> bool:
+    """True if `name` is the name of a document, with or without its middle names."""
+    full_name = f"{first_name} {last_name}"
+    return is_same_name(name, full_name) or omits_middle_names(name, first_name, last_name)
 
 
 def is_similar_name(name: str, other_name: str) -> bool:

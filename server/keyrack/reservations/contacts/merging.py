@@ -37,13 +37,14 @@ async def merge_contacts(scope: LockedScope, contact: Contact, duplicate_id: UUI
     )
     await store_dismissals(scope, contact.id, set(dismissed_ids) - {contact.id})
 
+    # The keys of `contact` are included, because the duplicate's next booking replaces them.
+    add_alias_keys(contact, [*list_stored_keys(contact), *list_stored_keys(duplicate)])
     if is_simplified_spelling(contact.name, duplicate.name):
         contact.name = duplicate.name
     for field in ("country", "phone", "email"):
         setattr(contact, field, getattr(contact, field) or getattr(duplicate, field))
     contact.last_booked_at = max(contact.last_booked_at, duplicate.last_booked_at)
     refresh_keys(contact)
-    add_alias_keys(contact, list_stored_keys(duplicate))
     inherit_preferences(contact, duplicate)
     contact.version += 1
     await scope.session.delete(duplicate)

@@ -1,8 +1,8 @@
 """Finds people by name, phone number, e-mail address or reference.
 
 A searched table stores the result of the database function `build_search_text`: its names and
-references and the e-mail address before the "@", romanized and again with short digraphs, and the
-digits of the phone number.
+references and the e-mail address before the "@" in each romanization, the same again with short
+digraphs, and the digits of the phone number.
 """
 
 import re
@@ -10,7 +10,12 @@ import re
 from sqlalchemy import ColumnElement, and_, or_, true
 
 from keyrack.core.phones import MIN_PHONE_DIGIT_COUNT, get_national_digits
-from keyrack.core.spelling import DROPPED_PUNCTUATION, romanize_text, shorten_digraphs
+from keyrack.core.spelling import (
+    DROPPED_PUNCTUATION,
+    romanize_serbian_text,
+    romanize_text,
+    shorten_digraphs,
+)
 from keyrack.models.contacts import Contact
 from keyrack.models.reservations import Reservation
 
@@ -40,12 +45,17 @@ def match_substring(model: SearchedModel, substring: str) -> ColumnElement[bool]
 
 def match_word(model: SearchedModel, word: str) -> ColumnElement[bool]:
     conditions = []
-    for part in map(romanize_text, WORD_SEPARATOR_PATTERN.split(word)):
-        short_part = shorten_digraphs(part)
-        # "Joe" must not become "jo", which would match every John.
-        is_selective = len(short_part) >= MIN_SELECTIVE_LENGTH
-        conditions.append(match_substring(model, short_part if is_selective else part))
+    for part in WORD_SEPARATOR_PATTERN.split(word):
+        spellings = sorted({romanize_text(part), romanize_serbian_text(part)})
+        conditions.append(or_(*(match_spelling(model, spelling) for spelling in spellings)))
     return and_(*conditions)
+
+
+def match_spelling(model: SearchedModel, spelling: str) -> ColumnElement[bool]:
+    short_spelling = shorten_digraphs(spelling)
+    # "Joe" must not become "jo", which would match every John.
+    is_selective = len(short_spelling) >= MIN_SELECTIVE_LENGTH
+    return match_substring(model, short_spelling if is_selective else spelling)
 
 
 def match_email(model: SearchedModel, address: str) -> ColumnElement[bool]:

@@ -1,11 +1,19 @@
 """What the guest directory says about a stay, as columns for a query of Reservation."""
 
-from sqlalchemy import any_, func, or_, select
+from datetime import date
+
+from sqlalchemy import ColumnElement, any_, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 
 from keyrack.models.contacts import Contact
 from keyrack.models.guests import Guest
-from keyrack.models.reservations import SOLD_STATUSES, Reservation
+from keyrack.models.reservations import (
+    EXPECTED_STATUSES,
+    SOLD_STATUSES,
+    Reservation,
+    ReservationStatus,
+)
 
 EarlierStay = aliased(Reservation, name="earlier_stay")
 
@@ -30,11 +38,35 @@ STAY_NUMBER = (
     .correlate(Reservation)
     .scalar_subquery()
 )
-# The main guest's standing note. Empty without one, and without a contact.
-GUEST_NOTE = func.coalesce(
-    select(Contact.note)
+MAIN_GUEST_NOTE = (
+    select(func.nullif(Contact.note, ""))
     .where(Contact.id == Reservation.contact_id)
     .correlate(Reservation)
-    .scalar_subquery(),
-    "",
+    .scalar_subquery()
 )
+COMPANION_NOTES = (
+    select(
+        func.string_agg(
+            Guest.first_name + ": " + Contact.note,
+            aggregate_order_by(literal("\n"), Guest.sort_index),
+        )
+    )
+    .join_from(Guest, Contact)
+    .where(
+        Guest.reservation_id == Reservation.id,
+        Guest.contact_id.is_distinct_from(Reservation.contact_id),
+        Contact.note != "",
+    )
+    .correlate(Reservation)
+    .scalar_subquery()
+)
+# The standing notes of the party, one to a line. Empty without any.
+GUEST_NOTE = func.concat_ws("\n", MAIN_GUEST_NOTE, COMPANION_NOTES)
+
+
+def match_active_stay(today: date) -> ColumnElement[bool]:
+    """A past stay that nobody checked in or cancelled is not active."""
+    return or_(
+        Reservation.status == ReservationStatus.CHECKED_IN,
+        Reservation.status.in_(EXPECTED_STATUSES) & (Reservation.departure >= today),
+    )

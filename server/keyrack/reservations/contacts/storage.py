@@ -108,8 +108,7 @@ def refresh_keys(contact: Contact) -> None:
 
 def add_alias_keys(contact: Contact, keys: Sequence[str]) -> None:
     """Keep matching `contact` under `keys`, which a channel can go on sending."""
-    alias_keys = {*keys, *(contact.alias_keys or ())} - {contact.email_key, contact.phone_key}
-    contact.alias_keys = sorted(filter(None, alias_keys)) or None
+    contact.alias_keys = sorted({*keys, *(contact.alias_keys or ())}) or None
 
 
 async def save_contact(

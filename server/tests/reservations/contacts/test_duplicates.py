@@ -135,6 +135,17 @@ def test_a_booking_with_the_duplicates_details_joins_the_merged_contact(
     assert list_stay_counts(hotel) == [("Lena Hoffmann", 3)]
 
 
+def test_a_booking_with_the_duplicates_address_does_not_undo_the_merge(hotel):
+    first_stay = hotel.create_reservation(**APRIL_DATES, email=EMAIL)
+    second_stay = hotel.create_reservation(**MAY_DATES, email="work@example.com")
+    read_body(post_merge(hotel, first_stay["contactId"], second_stay["contactId"]))
+    hotel.create_reservation(email="work@example.com")
+
+    hotel.create_reservation(**JULY_DATES, email=EMAIL)
+
+    assert list_stay_counts(hotel) == [("Lena Hoffmann", 4)]
+
+
 def test_an_edit_of_a_merged_stay_does_not_split_the_contact(hotel, contact_id):
     reservation = hotel.create_reservation(**MAY_DATES, **DUPLICATE_FIELDS)
     read_body(post_merge(hotel, contact_id, reservation["contactId"]))

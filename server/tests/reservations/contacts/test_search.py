@@ -3,7 +3,13 @@
 import pytest
 from sqlalchemy import func, select
 
-from keyrack.core.spelling import ROMANIZATIONS, romanize_text, shorten_digraphs
+from keyrack.core.spelling import (
+    ROMANIZATIONS,
+    romanize_serbian_text,
+    romanize_text,
+    shorten_digraphs,
+)
+from tests.integrations.imports.support import import_content
 from tests.reservations.contacts.support import MAY_DATES, list_contacts
 from tests.support.reservations import list_guest_names
 
@@ -27,6 +33,8 @@ def search_names(hotel, search_text):
         ("Νίκος Παππάς", "ΝΙΚΟΣ ΠΑΠΠΑΣ"),
         ("Ελευθερία Παππά", "Eleftheria Pappa"),
         ("Юлия Жукова", "IULIIA ZHUKOVA"),
+        ("Милош Живковић", "Miloš Živković"),
+        ("Милош", "MILOS"),
         ("Søren Åström", "Soeren Aastroem"),
         ("Aino Jääskeläinen", "AINO JAEAESKELAEINEN"),
         ("Łucja Weiß", "Lucja Weiss"),
@@ -38,6 +46,29 @@ def test_each_spelling_of_a_name_finds_the_other(hotel, name, other_spelling):
     hotel.create_reservation(**MAY_DATES, mainGuestName=other_spelling)
 
     assert [len(search_names(hotel, text)) for text in (name, other_spelling)] == [2, 2]
+
+
+def test_imported_guests_are_found_by_spelling_phone_and_email(hotel):
+    unit_name = hotel.load_resource("/units")["items"][0]["name"]
+    rows = [
+        "Guest,Room,Arrival,Departure,Phone,E-mail",
+        f"Jürgen Müller,{unit_name},2027-11-01,2027-11-02,+386 41 555 001,first@example.com",
+        f"Maeve O'Hara,{unit_name},2027-11-02,2027-11-03,,",
+        f"Mila Đorđević,{unit_name},2027-11-03,2027-11-04,,",
+        f"Κώστας Παππάς,{unit_name},2027-11-04,2027-11-05,,",
+    ]
+    expected = {
+        "Mueller": ["Jürgen Müller"],
+        "OHara": ["Maeve O'Hara"],
+        "Djordjevic": ["Mila Đorđević"],
+        "ΠΑΠΠΑΣ": ["Κώστας Παππάς"],
+        "555 001": ["Jürgen Müller"],
+        "first@example.com": ["Jürgen Müller"],
+    }
+
+    import_content(hotel, "\n".join(rows).encode())
+
+    assert {text: search_names(hotel, text) for text in expected} == expected
 
 
 def test_each_start_of_a_name_finds_it(hotel):
@@ -97,4 +128,5 @@ def test_the_database_spells_a_text_as_the_server_does(database):
 
     search_text = database.scalar(select(func.build_search_text(text, None, None)))
 
-    assert search_text == f"{romanize_text(text)} {shorten_digraphs(romanize_text(text))}"
+    spellings = f"{romanize_text(text)} {romanize_serbian_text(text)}"
+    assert search_text == f"{spellings} {shorten_digraphs(spellings)}"

@@ -23,6 +23,7 @@ from tests.support.clients import read_body
         ("Sean O'Hara", "Sean", "O Hara"),
         ("Ana Đorđević", "Ana", "Djordjevic"),
         ("Νίκος Παππάς", "Nikos", "Pappas"),
+        ("Милош Живковић", "MILOS", "ZIVKOVIC"),
     ],
 )
 def test_a_scanned_name_is_the_main_guest_who_keeps_their_spelling(
@@ -69,6 +70,26 @@ def test_a_corrected_guest_remains_the_main_guest(hotel):
     read_body(hotel.owner.put(f"/guests/{guest['id']}", {"lastName": "Hoffmann"}))
 
     assert list_stay_counts(hotel) == [("Lena Hoffmann", 1)]
+
+
+def test_a_relative_who_replaces_a_guest_is_another_person(hotel):
+    reservation = hotel.create_reservation(contactId=create_past_stay(hotel)["contactId"])
+    guest = hotel.add_guest(reservation, **COMPANION)
+    brother = {"firstName": "Jonah", "birthDate": "2018-02-03", "documentNumber": "NEW123456"}
+
+    read_body(hotel.owner.put(f"/guests/{guest['id']}", brother))
+
+    expected = [("Jonah Hoffmann", 1), ("Jonas Hoffmann", 1), ("Lena Hoffmann", 2)]
+    assert list_stay_counts(hotel) == expected
+
+
+def test_a_child_with_the_name_of_a_returning_main_guest_is_another_person(hotel):
+    contact_id = create_past_stay(hotel, guests=[{}])["contactId"]
+    reservation = hotel.create_reservation(contactId=contact_id)
+
+    hotel.add_guest(reservation, **COMPANION | {"firstName": "Lena"})
+
+    assert list_stay_counts(hotel) == [("Lena Hoffmann", 1), ("Lena Hoffmann", 2)]
 
 
 def test_a_note_follows_a_stay_that_turns_out_to_be_a_known_guests(hotel):
