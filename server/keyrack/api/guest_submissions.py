@@ -29,7 +29,7 @@ class SubmissionVersion(VersionedRequest):
 
 
 class AcceptanceRequest(Schema):
-    submissions: list[SubmissionVersion] = Field(min_length=1, max_length=MAX_GUESTS_PER_UNIT)
+    submissions: list[SubmissionVersion] = Field(max_length=MAX_GUESTS_PER_UNIT)
     check_in: bool = Field(default=False, description="Also check the stay in, unless it is.")
 
 

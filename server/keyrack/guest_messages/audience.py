@@ -7,11 +7,11 @@ from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from keyrack.accounts.access.scope import PropertyScope
+from keyrack.billing.guest_amounts import calculate_open_deposit, has_agreed_price
 from keyrack.core.fields import GuestLanguage
 from keyrack.models.guest_messages import MessageKind
 from keyrack.models.reservations import (
     CANCELLED_STATUSES,
-    EXPECTED_STATUSES,
     Reservation,
     ReservationGroup,
     ReservationStatus,
@@ -36,8 +36,7 @@ class Audience:
 
     @property
     def has_agreed_price(self) -> bool:
-        """False for an estimate or a channel's payout, neither of which the guest has seen."""
-        return not any(stay.price_estimated or stay.price_is_payout for stay in self.stays)
+        return all(map(has_agreed_price, self.stays))
 
     @property
     def amount_due(self) -> Decimal:
@@ -46,12 +45,7 @@ class Audience:
 
     @property
     def deposit_due(self) -> Decimal:
-        deposit = sum(
-            max(stay.requested_deposit - stay.paid_amount, Decimal(0))
-            for stay in self.stays
-            if stay.requested_deposit and stay.status in EXPECTED_STATUSES
-        )
-        return min(Decimal(deposit), self.amount_due)
+        return min(calculate_open_deposit(self.stays), self.amount_due)
 
     @property
     def hold_until(self) -> datetime | None:

@@ -14,6 +14,7 @@ from babel.dates import format_date, format_skeleton
 from babel.numbers import format_currency
 
 from keyrack.core.fields import COUNTRY_CODES, GuestLanguage
+from keyrack.reports.pdf import document
 
 LANGUAGE_NAMES: dict[GuestLanguage, str] = {
     "en": "English",
@@ -21,10 +22,7 @@ LANGUAGE_NAMES: dict[GuestLanguage, str] = {
     "de": "Deutsch",
     "it": "Italiano",
 }
-# British English writes the day before the month, as the app does.
-LOCALES = {language: Locale.parse(language) for language in LANGUAGE_NAMES} | {
-    "en": Locale.parse("en_GB")
-}
+LOCALES = {language: Locale.parse(name) for language, name in document.LOCALES.items()}
 
 
 @cache

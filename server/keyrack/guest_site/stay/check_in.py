@@ -15,7 +15,10 @@ from keyrack.guest_site.forms import FormState
 from keyrack.guest_site.stay.guest_form import TypedGuest, list_shown_values, parse_guest
 from keyrack.guest_site.stay.linked_stay import LinkedStay, change_linked_stay
 from keyrack.guest_site.stay.party import build_new_guest_path, split_booker_name
-from keyrack.messaging.notifications.online_check_in import announce_submissions
+from keyrack.messaging.notifications.online_check_in import (
+    announce_submissions,
+    has_recent_submission,
+)
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.reservations import EXPECTED_STATUSES, Reservation
 from keyrack.models.units import Unit
@@ -73,6 +76,7 @@ async def propose_values(step: GuestStep) -> dict[str, str]:
 async def render_form(step: GuestStep, form: FormState, *, is_previous_saved: bool) -> Response:
     stay, room = step.stay, step.room
     position = count_entered_guests(room) + 1
+    is_party_known = await submissions.load_guest_limit(stay.scope, room) == room.party_size
     unit = await stay.scope.session.get_one(Unit, room.unit_id)
     return stay.page.render_template(
         "stay/guest.html",
@@ -81,7 +85,7 @@ async def render_form(step: GuestStep, form: FormState, *, is_previous_saved: bo
         is_stored=step.submission is not None,
         is_previous_saved=is_previous_saved,
         position=position,
-        party_size=max(room.party_size, position),
+        party_size=room.party_size if is_party_known else None,
         unit_name=unit.name,
         months=get_month_names(context="stand-alone", locale=stay.page.translator.locale).items(),
         is_in_slovenia=is_in_slovenia(stay.scope.property),
@@ -127,8 +131,9 @@ async def continue_check_in(scope: LockedScope, stay: LinkedStay, room: Reservat
     if count_entered_guests(room) < room.party_size:
         path = stay.path + build_new_guest_path()
         return stay.page.redirect_to(path, room=stay.get_room_parameter(room), saved="true")
-    if count_entered_guests(room) >= await submissions.load_guest_limit(scope, room):
-        await announce_submissions(scope, room)
+    if count_entered_guests(room) < await submissions.load_guest_limit(scope, room):
+        return redirect_to_overview(stay, "saved")
+    await announce_submissions(scope, room)
     if room.arrival_time is None and room.status in EXPECTED_STATUSES:
         return stay.page.redirect_to(f"{stay.path}/arrival", saved="true")
     return redirect_to_overview(stay, "saved")
@@ -178,8 +183,8 @@ async def submit_arrival_time(stay: LinkedStay, arrival_time: time | None) -> Re
         rooms = list_expected_rooms(stay)
         if not rooms:
             return redirect_to_overview(stay, "refused")
-        # The review of an online check-in shows the time, so that needs no second notification.
-        needs_notification = not any(room.submitted_guest_count for room in rooms)
+        # As the last step of an online check-in, the time needs no notification of its own.
+        needs_notification = not await has_recent_submission(scope, rooms)
         for index, room in enumerate(item for item in rooms if item.arrival == rooms[0].arrival):
             is_notified = needs_notification and index == 0
             room_scope = scope if is_notified else scope.suppress_notifications()

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,7 +16,6 @@ from keyrack.guest_site.brand import load_brand
 from keyrack.guest_site.rendering import Page
 from keyrack.models.properties import Property
 from keyrack.models.reservations import CANCELLED_STATUSES, Reservation, ReservationGroup
-from keyrack.reports.reservations.groups import find_payer
 from keyrack.reservations.commands.groups import load_members
 from keyrack.reservations.guest_language import load_guest_language
 from keyrack.reservations.guest_links import find_linked_reservation, is_link_expired
@@ -33,8 +33,8 @@ class LinkedStay:
     reservation: Reservation
     # The reservations that the page shows. There is at least one.
     rooms: Sequence[Reservation]
-    # True for a member of a group whose payer is another reservation.
-    has_other_payer: bool
+    # True if the reservation's group has rooms besides `rooms`.
+    has_other_rooms: bool
 
     @property
     def path(self) -> str:
@@ -67,11 +67,13 @@ async def load_linked_stay(
         raise NotFoundError("The link has expired.")
 
     members = await load_group_members(scope, reservation)
-    payer = find_payer(members)
-    rooms = list_own_rooms(reservation, payer, members)
+    rooms = list_own_rooms(reservation, members)
+    has_other_rooms = any(
+        member not in rooms and member.status not in CANCELLED_STATUSES for member in members
+    )
     language = await load_guest_language(session, reservation)
     branded_page = page.apply_brand(await load_brand(scope), language)
-    return LinkedStay(scope, branded_page, token, reservation, rooms, payer not in rooms)
+    return LinkedStay(scope, branded_page, token, reservation, rooms, has_other_rooms)
 
 
 async def load_group_members(
@@ -83,17 +85,24 @@ async def load_group_members(
     return await load_members(scope, group)
 
 
-def list_own_rooms(
-    reservation: Reservation, payer: Reservation, members: Sequence[Reservation]
-) -> list[Reservation]:
-    """Return `reservation`, the rest of its website order, and a payer's rooms in the same name."""
+def find_order_id(room: Reservation, members: Sequence[Reservation]) -> UUID | None:
+    """Return the id of the website order of `room`, or of the member that it was rebooked from."""
+    original = next((member for member in members if member.rebooked_as_id == room.id), None)
+    return find_order_id(original, members) if original else room.booking_order_id
+
+
+def list_own_rooms(reservation: Reservation, members: Sequence[Reservation]) -> list[Reservation]:
+    """Return `reservation` and the rest of its website order.
+
+    The rooms of any other group can have one name but different guests, who each get a link.
+    """
+    order_id = find_order_id(reservation, members)
+    if order_id is None or reservation.is_unnamed:
+        return [reservation]
 
     def is_own_room(member: Reservation) -> bool:
-        order_id = reservation.booking_order_id
-        is_same_order = order_id is not None and member.booking_order_id == order_id
         return (
-            (is_same_order or reservation is payer)
-            and not reservation.is_unnamed
+            find_order_id(member, members) == order_id
             and member.main_guest_name == reservation.main_guest_name
             and member.email in (None, reservation.email)
             and member.rebooked_as_id is None

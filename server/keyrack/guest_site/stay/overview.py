@@ -27,7 +27,7 @@ from keyrack.models.reservations import (
 from keyrack.reports.reservations.detail import load_details
 from keyrack.reports.reservations.schemas import ReservationDetail
 from keyrack.reservations.housekeeping.turnover import Readiness, load_turnovers
-from keyrack.reservations.online_check_in.submissions import is_check_in_open
+from keyrack.reservations.online_check_in.submissions import is_check_in_open, load_guest_limit
 
 MAP_URL = "https://www.google.com/maps/search/"
 
@@ -54,6 +54,8 @@ class RoomView:
     arrival_time: time | None
     adults: int
     children: int
+    # False while `adults` and `children` are only what a calendar feed assumes.
+    is_party_known: bool
     state: StayState
     # None while online check-in is closed.
     party: Party | None
@@ -87,6 +89,7 @@ async def build_room_view(
     stay: LinkedStay, room: Reservation, detail: ReservationDetail
 ) -> RoomView:
     is_open = is_check_in_open(room, stay.scope.get_today())
+    guest_limit = await load_guest_limit(stay.scope, room)
     unit_names = [segment.unit_name for segment in detail.segments] or [detail.unit_name]
     return RoomView(
         reference=room.reference,
@@ -96,8 +99,9 @@ async def build_room_view(
         arrival_time=room.arrival_time,
         adults=room.adults,
         children=room.children,
+        is_party_known=guest_limit == room.party_size,
         state=await find_state(stay.scope, room),
-        party=await load_party(stay, room) if is_open else None,
+        party=await load_party(stay, room, guest_limit) if is_open else None,
         bill_url=stay.build_url("/bill.pdf", room) if has_bill(room) else None,
     )
 
@@ -150,7 +154,7 @@ async def render_overview(stay: LinkedStay, notice_name: str | None) -> HTMLResp
         arrival_url=stay.build_url("/arrival") if is_expected else None,
         payment=await load_payment(stay, details),
         currency=main_room.currency,
-        has_other_payer=stay.has_other_payer,
+        has_other_rooms=stay.has_other_rooms,
         address=profile.address if main_room.status in ACTIVE_STATUSES else "",
         map_url=f"{MAP_URL}?{urlencode({'api': 1, 'query': profile.address})}",
         # They can hold a door code.

@@ -9,11 +9,7 @@ from keyrack.models.guests import Guest
 from keyrack.models.reservations import Reservation
 from keyrack.reservations.commands.guests import GuestInput
 from keyrack.reservations.guest_list import list_guests
-from keyrack.reservations.online_check_in.submissions import (
-    decrypt_details,
-    list_submissions,
-    load_guest_limit,
-)
+from keyrack.reservations.online_check_in.submissions import decrypt_details, list_submissions
 
 
 @dataclass(frozen=True)
@@ -60,7 +56,7 @@ def list_missing_kinds(room: Reservation, people: list[Guest | GuestInput]) -> l
     return ["adult"] * (missing_count - child_count) + ["child"] * child_count
 
 
-async def load_party(stay: LinkedStay, room: Reservation) -> Party:
+async def load_party(stay: LinkedStay, room: Reservation, guest_limit: int) -> Party:
     scope = stay.scope
     guests = await list_guests(scope.session, room.id) if room.listed_guest_count else []
     details_by_id = {
@@ -71,7 +67,7 @@ async def load_party(stay: LinkedStay, room: Reservation) -> Party:
         EnteredGuest(details.full_name, stay.build_url(f"/guests/{submission_id}", room))
         for submission_id, details in details_by_id.items()
     ]
-    is_full = len(entered_guests) >= await load_guest_limit(scope, room)
+    is_full = len(entered_guests) >= guest_limit
     return Party(
         entered_guests=entered_guests,
         missing_kinds=list_missing_kinds(room, [*guests, *details_by_id.values()]),

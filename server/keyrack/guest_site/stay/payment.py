@@ -6,8 +6,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from decimal import Decimal
 
+from keyrack.billing.guest_amounts import calculate_open_deposit, has_agreed_price
 from keyrack.guest_site.stay.linked_stay import LinkedStay
-from keyrack.models.reservations import CANCELLED_STATUSES, EXPECTED_STATUSES, Reservation
+from keyrack.models.reservations import CANCELLED_STATUSES, Reservation
 from keyrack.reports.pdf.content import build_transfer, draw_payment_code
 from keyrack.reports.pdf.document import ProForma, load_document
 from keyrack.reports.pdf.payment_codes import Transfer
@@ -26,36 +27,27 @@ class Payment:
     code_uri: str | None = None
 
 
-def has_guest_price(room: Reservation) -> bool:
-    """False if `total_price` is the host's estimate, or a channel's payout."""
-    return not (room.price_estimated or room.price_is_payout)
-
-
 def has_bill(room: Reservation) -> bool:
     is_void = room.status in CANCELLED_STATUSES and not (room.charge_amount or room.paid_amount)
-    return has_guest_price(room) and not is_void
+    return has_agreed_price(room) and not is_void
 
 
-def calculate_open_deposit(rooms: Sequence[Reservation]) -> Decimal:
-    """One transfer can pay the deposits of all rooms, so the amounts are summed first."""
-    expected_rooms = [room for room in rooms if room.status in EXPECTED_STATUSES]
-    open_amounts = [(room.requested_deposit or 0) - room.paid_amount for room in expected_rooms]
-    return Decimal(max(sum(open_amounts), 0))
+def has_guest_balance(detail: ReservationDetail, room: Reservation) -> bool:
+    """False if the balance includes an estimate or a payout, as after a channel's cancellation."""
+    is_collected_by_channel = room.channel_collects and room.status not in CANCELLED_STATUSES
+    return (has_agreed_price(room) or is_collected_by_channel) and not detail.payments_unknown
 
 
 async def load_payment(stay: LinkedStay, details: Sequence[ReservationDetail]) -> Payment | None:
     """`details` are those of `stay.rooms`. Return None if no true balance can be stated."""
-    is_balance_known = all(
-        (has_guest_price(room) or room.channel_collects) and not detail.payments_unknown
-        for room, detail in zip(stay.rooms, details, strict=True)
-    )
+    is_balance_known = all(map(has_guest_balance, details, stay.rooms))
     balance = Decimal(sum(detail.balance for detail in details))
     if not is_balance_known or not (balance or any(map(has_bill, stay.rooms))):
         return None
     bill_amount = Decimal(sum(detail.bill_amount for detail in details))
     payment = Payment(
         balance=balance,
-        bill_amount=bill_amount if all(map(has_guest_price, stay.rooms)) else None,
+        bill_amount=bill_amount if all(map(has_agreed_price, stay.rooms)) else None,
         deposit=min(calculate_open_deposit(stay.rooms), max(balance, Decimal(0))),
         has_estimated_tax=any(
             detail.tourist_tax and detail.tourist_tax.is_estimate for detail in details

@@ -1,12 +1,14 @@
 """Tells the members of an online check-in once, not once for each person."""
 
+from collections.abc import Sequence
 from contextlib import suppress
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 
 from keyrack.accounts.access.scope import LockedScope, change_property_as_system
 from keyrack.core.context import AppContext
+from keyrack.core.database import match_any
 from keyrack.core.errors import NotFoundError
 from keyrack.messaging.notifications.sending import notify_of_reservation
 from keyrack.models.guest_submissions import GuestSubmission
@@ -26,6 +28,15 @@ async def announce_submissions(scope: LockedScope, reservation: Reservation) -> 
     if has_news and is_check_in_open(reservation, scope.get_today()):
         kind = NotificationKind.ONLINE_CHECK_IN
         await notify_of_reservation(scope, kind, reservation, reservation.unit_id)
+
+
+async def has_recent_submission(scope: LockedScope, reservations: Sequence[Reservation]) -> bool:
+    """True if one of `reservations` has a submission that is younger than IDLE_TIMEOUT."""
+    query = exists().where(
+        match_any(GuestSubmission.reservation_id, [item.id for item in reservations]),
+        GuestSubmission.created_at > scope.get_current_time() - IDLE_TIMEOUT,
+    )
+    return bool(await scope.session.scalar(select(query)))
 
 
 async def announce_idle_submissions(context: AppContext) -> None:

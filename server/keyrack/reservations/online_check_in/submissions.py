@@ -6,7 +6,7 @@ from datetime import date, time
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
 from keyrack.core.context import AppContext
@@ -15,7 +15,7 @@ from keyrack.core.errors import NotFoundError
 from keyrack.models.feeds import FeedEvent
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import ACTIVE_STATUSES, Reservation, ReservationStatus
+from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.models.units import Unit
 from keyrack.reservations.commands.guests import GuestInput, validate_guest_input
 from keyrack.reservations.commands.revisions import revise_reservation
@@ -99,19 +99,16 @@ async def set_arrival_time(
 
 
 async def delete_obsolete_submissions(context: AppContext) -> None:
-    """Delete the submissions of stays that have ended or do not take place."""
+    """Delete the submissions of stays that ended or were cancelled before yesterday.
+
+    The delay keeps them for an undone check-out, and for Book again after a mistake.
+    """
     # The UTC date is at most one day ahead of a property's.
     earliest_local_date = context.get_current_time().date() - ONE_DAY
-    obsolete_query = (
-        select(GuestSubmission)
-        .join(Reservation)
-        .where(
-            or_(
-                Reservation.status.not_in(ACTIVE_STATUSES),
-                Reservation.departure < earliest_local_date,
-            )
-        )
+    end_date = func.least(
+        Reservation.departure, Reservation.actual_departure, Reservation.cancelled_on
     )
+    obsolete_query = select(GuestSubmission).join(Reservation).where(end_date < earliest_local_date)
     async with context.session_factory() as session:
         property_ids = await session.scalars(
             obsolete_query.with_only_columns(GuestSubmission.property_id).distinct()

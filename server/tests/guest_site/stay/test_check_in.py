@@ -5,7 +5,6 @@ import pytest
 
 from tests.support.clients import read_body
 from tests.support.feeds import build_airbnb_stay, connect_feed, load_only_reservation
-from tests.support.groups import create_group
 from tests.support.guest_pages import parse_page, read_form_errors, read_page_text
 from tests.support.notifications import list_kinds
 from tests.support.stay_page import (
@@ -33,6 +32,12 @@ def reservation(hotel):
 @pytest.fixture
 def path(hotel, reservation):
     return create_link(hotel, reservation)
+
+
+@pytest.fixture
+def feed_stay(hotel):
+    connect_feed(hotel).sync_events(build_airbnb_stay())
+    return load_only_reservation(hotel)
 
 
 def read_form_values(response, expected_status_code=200):
@@ -214,25 +219,26 @@ def test_desk_is_told_of_an_arrival_time(hotel, http_client, path):
     assert list_kinds(hotel.owner) == ["modified", "new"]
 
 
-def test_feed_stay_takes_as_many_guests_as_its_unit(hotel):
-    connect_feed(hotel).sync_events(build_airbnb_stay())
-    reservation = load_only_reservation(hotel)
-    path = create_link(hotel, reservation)
+def test_feed_stay_takes_as_many_guests_as_its_unit(hotel, feed_stay):
+    path = create_link(hotel, feed_stay)
 
     for fields in FAMILY_FORMS:
         post_guest_form(hotel, path, **fields)
 
-    assert (reservation["adults"], len(list_submissions(hotel, reservation))) == (1, 2)
+    assert (feed_stay["adults"], len(list_submissions(hotel, feed_stay))) == (1, 2)
 
 
-def test_guest_of_a_second_room_is_stored_on_that_room(hotel):
-    group = create_group(hotel)
-    payer_id = group["payerReservationId"]
-    payer, other_room = sorted(group["reservations"], key=lambda room: room["id"] != payer_id)
+@pytest.mark.parametrize("subpath", ["", "/guests/00000000-0000-0000-0000-000000000001"])
+def test_feed_stay_does_not_state_its_assumed_party(hotel, feed_stay, subpath):
+    text = read_page_text(get_page(hotel, create_link(hotel, feed_stay) + subpath))
 
-    post_guest_form(hotel, create_link(hotel, payer), params={"room": other_room["reference"]})
+    assert not any(phrase in text for phrase in ("1 adult", "of 1"))
 
-    assert [len(list_submissions(hotel, room)) for room in (payer, other_room)] == [0, 1]
+
+def test_first_guest_of_a_feed_stay_is_asked_for_the_others(hotel, feed_stay):
+    text = read_page_text(post_guest_form(hotel, create_link(hotel, feed_stay)))
+
+    assert "Add another guest Please add everyone" in text
 
 
 def test_simultaneous_forms_do_not_exceed_the_party(hotel, reservation, path):

@@ -140,35 +140,26 @@ def test_page_reveals_no_document_birth_date_or_note(hotel):
     assert not any(value in text for value in ("0T47", "8K21", "1988", "Difficult", "Paid late"))
 
 
-def test_payer_sees_all_rooms_in_their_name_with_one_balance(hotel):
-    payer, other_room = create_group(hotel, "Lena Hoffmann")
+@pytest.mark.parametrize("second_guest_name", ["Lena Hoffmann", "Marco Rossi"])
+def test_payer_sees_nothing_of_another_room_in_the_group(hotel, second_guest_name):
+    payer, other_member = create_group(hotel, second_guest_name)
+    submit_guest(hotel, other_member, first_name="Jonas")
 
     text = read_stay_page(hotel, payer)
 
-    assert other_room["reference"] in text
-    assert "Left to pay €500.00" in text
+    other_values = (other_member["reference"], other_member["unitName"], "Jonas")
+    assert not any(value in text for value in other_values)
 
 
-def test_other_room_of_a_payer_shows_only_itself(hotel):
-    payer, other_room = create_group(hotel, "Lena Hoffmann")
+def test_each_room_of_a_group_says_that_its_amount_is_a_part(hotel):
+    texts = [read_stay_page(hotel, room) for room in create_group(hotel, "Lena Hoffmann")]
 
-    text = read_stay_page(hotel, other_room)
-
-    assert payer["reference"] not in text
-    assert "part of a group booking" in text
-
-
-def test_payer_sees_nothing_of_another_guest_in_the_group(hotel):
-    payer, other_member = create_group(hotel, "Marco Rossi")
-
-    text = read_stay_page(hotel, payer)
-
-    assert not any(other_member[name] in text for name in ("reference", "unitName"))
+    assert ["part of a group booking" in text for text in texts] == [True, True]
 
 
 @pytest.mark.parametrize("subpath", ["/bill.pdf", "/guests/00000000-0000-0000-0000-000000000001"])
 def test_room_parameter_does_not_reach_another_guest(hotel, subpath):
-    payer, other_member = create_group(hotel, "Marco Rossi")
+    payer, other_member = create_group(hotel, "Lena Hoffmann")
 
     response = get_page(hotel, create_link(hotel, payer) + subpath, room=other_member["reference"])
 

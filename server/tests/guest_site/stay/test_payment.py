@@ -112,6 +112,14 @@ def test_channel_guest_sees_the_rest_but_not_the_payout(hotel, database):
     assert text.count("€") == 1
 
 
+def test_payout_of_a_cancelled_stay_is_not_shown_as_a_refund(hotel, database):
+    reservation = hotel.apply_action(hotel.create_reservation(), "cancel")
+    payout = {"paid_amount": 170, "channel_paid_amount": 170}
+    update_reservations(database, price_is_payout=True, channel_collects=True, **payout)
+
+    assert "€" not in read_stay_page(hotel, reservation)
+
+
 def test_pdf_is_in_the_page_language(hotel):
     path = create_link(hotel, hotel.create_reservation(guestCountry="DE"))
 

@@ -1,8 +1,10 @@
+from decimal import Decimal
+
 import pytest
 
 from keyrack.messaging.notifications.options import process_due_options
 from tests.support.booking_page import build_two_unit_query, place_order, publish_page
-from tests.support.stay_page import read_stay_page
+from tests.support.stay_page import create_link, list_submissions, post_guest_form, read_stay_page
 
 
 @pytest.fixture(autouse=True)
@@ -51,3 +53,30 @@ def test_link_of_either_room_shows_the_whole_order(hotel):
     texts = [read_stay_page(hotel, room) for room in rooms]
 
     assert [room["reference"] in text for room in rooms for text in texts] == [True] * 4
+
+
+def test_rebooked_room_stays_in_its_order(hotel):
+    first_room, second_room = place_order(hotel, build_two_unit_query(hotel))
+
+    rebooked_room = hotel.apply_action(hotel.apply_action(second_room, "cancel"), "rebook")
+
+    text = read_stay_page(hotel, first_room)
+    assert [room["reference"] in text for room in (second_room, rebooked_room)] == [False, True]
+
+
+def test_guest_of_a_second_room_is_stored_on_that_room(hotel):
+    requests = place_order(hotel, build_two_unit_query(hotel))
+    rooms = [hotel.apply_action(request, "confirm") for request in requests]
+
+    post_guest_form(hotel, create_link(hotel, rooms[0]), params={"room": rooms[1]["reference"]})
+
+    assert [len(list_submissions(hotel, room)) for room in rooms] == [0, 1]
+
+
+def test_one_transfer_pays_the_deposits_of_all_rooms(hotel):
+    rooms = place_order(hotel, build_two_unit_query(hotel))
+    deposit = sum(Decimal(room["requestedDeposit"]) for room in rooms)
+
+    hotel.add_payment(rooms[1], amount=str(deposit))
+
+    assert "Left to pay" in read_stay_page(hotel, rooms[1])

@@ -79,6 +79,15 @@ def test_unchosen_submissions_keep_waiting(hotel, reservation):
     assert list_submissions(hotel, reservation) == submissions[1:]
 
 
+def test_listed_guests_check_in_while_the_others_keep_waiting(hotel, reservation):
+    submissions = submit_family(hotel, reservation)
+    accept_submissions(hotel, reservation, submissions[:1])
+
+    detail = accept_submissions(hotel, reservation, [], checkIn=True)
+
+    assert (detail["status"], detail["submittedGuestCount"]) == ("checked_in", 3)
+
+
 def test_submission_that_changed_after_the_comparison_is_refused(hotel, reservation):
     submission = submit_guest(hotel, reservation)
     post_guest_form(hotel, create_link(hotel, reservation), submission["id"], document_number="X1")

@@ -35,7 +35,9 @@
   </dl>
   <p class="secondary facts">
     {{ t("site.nights", count=(room.departure - room.arrival).days) }} ·
+    {% if room.is_party_known %}
     {{ translator.format_party(room.adults, room.children) }} ·
+    {% endif %}
     <span>{{ room.reference }}</span>
     {% if rooms | length > 1 and room.bill_url %} · <a href="{{ room.bill_url }}">{{ t("stay.tiles.bill") }}</a>{% endif %}
   </p>
@@ -54,9 +56,11 @@
 <section class="card stack">
   <div class="row">
     <h2>{{ t("stay.checkIn.title") }}{% if rooms | length > 1 %} · {{ room.unit_name }}{% endif %}</h2>
+    {% if room.is_party_known %}
     <strong class="facts">{{ t("stay.checkIn.progress", entered=entered_count, count=party.size) }}</strong>
+    {% endif %}
   </div>
-  {{ progress_bar(entered_count, party.size) }}
+  {% if room.is_party_known %}{{ progress_bar(entered_count, party.size) }}{% endif %}
   {% if entered_count %}
   <ul class="people">
     {% for guest in party.entered_guests %}
@@ -89,7 +93,7 @@
   <a class="button outlined" href="{{ party.add_url }}">{{ t("stay.checkIn.add.another") }}</a>
   {% endif %}
   {% if not party.missing_kinds and party.entered_guests[-1].edit_url %}
-  <p class="caption">{{ t("stay.checkIn.bringDocuments") }}</p>
+  <p class="caption">{{ t("stay.checkIn.addEveryone" if party.add_url else "stay.checkIn.bringDocuments") }}</p>
   {% endif %}
 </section>
 {% endmacro %}

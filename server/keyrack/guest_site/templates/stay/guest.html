@@ -3,7 +3,7 @@
 {% from "stay/cards.html" import progress_bar %}
 {% from "forms.html" import describe_control, error_summary, notes, radio_field, select_field, text_field with context %}
 
-{% block title %}{{ t("stay.form.changeTitle") if is_stored else t("stay.form.title", position=position, size=party_size) }}{% endblock %}
+{% block title %}{{ t("stay.form.changeTitle") if is_stored else t("stay.form.title" if party_size else "stay.form.titleWithoutSize", position=position, size=party_size) }}{% endblock %}
 {% block subtitle %}{{ t("stay.checkIn.title") }} · {{ unit_name }}{% endblock %}
 
 {% block content %}
@@ -12,7 +12,7 @@
 <div class="narrow stack">
   <form class="stack" method="post" action="{{ form_url }}" novalidate>
     <section class="card stack">
-      {% if not is_stored and party_size > 1 %}{{ progress_bar(position - 1, party_size) }}{% endif %}
+      {% if not is_stored and party_size and party_size > 1 %}{{ progress_bar(position - 1, party_size) }}{% endif %}
       {% if is_previous_saved %}<p class="notice green" role="status">{{ icon("check") }}{{ t("stay.form.previousSaved") }}</p>{% endif %}
       {{ error_summary(form) }}
       <div>
@@ -66,7 +66,7 @@
       </div>
     </section>
 
-    <button class="button">{{ t("stay.form.saveAndContinue" if not is_stored and position < party_size else "stay.form.save") }}</button>
+    <button class="button">{{ t("stay.form.saveAndContinue" if not is_stored and party_size and position < party_size else "stay.form.save") }}</button>
   </form>
 
   {% if is_stored %}

@@ -31,7 +31,7 @@
       {% endif %}
     </div>
   </div>
-  {% if has_other_payer %}<p class="notice blue">{{ icon("people") }}{{ t("stay.payment.group") }}</p>{% endif %}
+  {% if has_other_rooms %}<p class="notice blue">{{ icon("people") }}{{ t("stay.payment.group") }}</p>{% endif %}
   {% if transfer %}
   <div class="transfer">
     {% if payment.code_uri %}<img src="{{ payment.code_uri }}" width="152" height="152" alt="{{ t('stay.payment.code') }}">{% endif %}
