@@ -1,5 +1,6 @@
 import { generateEmail } from '../support/api';
 import { dropNextResponse, getButton, getInput, getVisibleText, openApp } from '../support/app';
+import { createGroup, openGroup } from '../support/enquiries';
 import { expect, test } from '../support/fixtures';
 import {
   bookFamily,
@@ -120,6 +121,22 @@ test('the desk corrects a typo before accepting', async ({ page, hotel }) => {
   await getButton(page, 'Accept without checking in').click();
 
   await expect.poll(() => fetchGuestNames(hotel, reservation)).toEqual(['Katrin']);
+});
+
+test('a group’s check-in leads to each room’s review, and back', async ({ page, hotel }) => {
+  const group = await createGroup(hotel);
+  const room = group.reservations[1];
+  await submitGuests(await createGuestLink(hotel, room), [{ ...FAMILY[0], first_name: 'Katirn' }]);
+  await openGroup(page, hotel.session, group);
+
+  await getButton(await openSheet(page, 'Check in', 'Check in'), /checked in online/).click();
+  await getButton(page, 'Correct Katirn Krüger').click();
+  await getInput(page, 'First name').fill('Katrin');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Accept and check in').click();
+
+  await expect(page.getByRole('heading', { name: group.name })).toBeVisible();
+  await expect(getButton(page, /Unit B.*Checked in/)).toBeVisible();
 });
 
 test('an acceptance whose response is lost lists each guest once', async ({ page, hotel }) => {

@@ -11,6 +11,7 @@ import {
   stallApiRequests,
 } from '../support/app';
 import { getRelativeDate } from '../support/dates';
+import { createGroup, openGroup } from '../support/enquiries';
 import { expect, test } from '../support/fixtures';
 import {
   bookFamily,
@@ -21,7 +22,7 @@ import {
   submitGuests,
 } from '../support/guestPage';
 import { setUpRegistration } from '../support/registration';
-import { openDetail, recordPayment } from '../support/reservationDetail';
+import { openDetail, openSheet, recordPayment } from '../support/reservationDetail';
 import { captureGuestPage, captureScreen, emulatePhone } from '../support/screenshots';
 
 test.beforeEach(emulatePhone);
@@ -64,7 +65,7 @@ test('Guest page', async ({ page, hotel }) => {
   await captureGuestPage(page, 'guest-page-missing');
 });
 
-test('Guest page of an option and of several rooms', async ({ page, hotel }) => {
+test('Guest page of an option and of a group’s room', async ({ page, hotel }) => {
   await describeHost(hotel, { brandColor: '#a8431f' });
   await uploadLogo(hotel);
   const holdUntil = `${getRelativeDate(2)}T16:00:00Z`;
@@ -76,18 +77,17 @@ test('Guest page of an option and of several rooms', async ({ page, hotel }) => 
   await page.reload();
   await captureGuestPage(page, 'guest-page-cancelled');
 
-  const stay = { arrival: getRelativeDate(9), departure: getRelativeDate(11), adults: 2 };
-  const group = await hotel.sendRequest('POST', '/reservation-groups', {
-    propertyId: hotel.property.id,
-    name: 'Carter',
-    reservations: hotel.units.map(({ id }) => ({
-      ...stay,
-      unitId: id,
-      mainGuestName: 'James Carter',
-    })),
-  });
-  await page.goto(await createGuestLink(hotel, { id: group.payerReservationId }));
-  await captureGuestPage(page, 'guest-page-rooms');
+  const group = await createGroup(hotel);
+  await page.goto(await createGuestLink(hotel, group.reservations[0]));
+  await captureGuestPage(page, 'guest-page-group');
+});
+
+test('Check-in of a group that has checked in online', async ({ page, hotel }) => {
+  const group = await createGroup(hotel);
+  await submitGuests(await createGuestLink(hotel, group.reservations[1]), FAMILY.slice(0, 1));
+  await openGroup(page, hotel.session, group);
+  await openSheet(page, 'Check in', 'Check in');
+  await captureScreen(page, 'online-check-in-group');
 });
 
 test('Review of an online check-in', async ({ page, hotel }) => {

@@ -4,7 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, CheckRow, DateField, showSuccessToast, Text } from '../../../components';
+import {
+  Button,
+  CheckRow,
+  DateField,
+  Icon,
+  ListRow,
+  showSuccessToast,
+  Text,
+} from '../../../components';
 import { useWrite } from '../../../hooks/useWrite';
 import { buildGroupAction } from '../../../queries/groups';
 import { useToday } from '../../../session/useToday';
@@ -12,6 +20,7 @@ import { formatDateRange } from '../../../utils/dateFormats';
 import { UnreadyUnitsNotice } from '../../cleaning/components/UnreadyUnitsNotice';
 import { CancellationWarning } from '../../registration/components/CancellationWarning';
 import { RefusalNotice } from '../../reservations/components/RefusalNotice';
+import { hasOnlineCheckIn } from '../../reservations/reservationActions';
 import { closeOnVersionConflict } from '../../reservations/versionConflicts';
 import { getOverallDates, listEligibleMembers, MEMBER_ACTIONS } from '../memberActions';
 
@@ -27,10 +36,12 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
   // The rows stay after the action, so that a lost response can be retried.
   const [members] = useState(listEligibleMembers(group, action));
   const lacksGuest = (member) => action === 'check-in' && member.guests.length === 0;
+  const needsReview = (member) => action === 'check-in' && hasOnlineCheckIn(member);
+  const selectableMembers = members.filter((member) => !needsReview(member));
   const [chosenMembers, setChosenMembers] = useState(
     ACTIONS_WITHOUT_PRESELECTION.includes(action)
       ? members.filter((member) => preselectedIds?.includes(member.id))
-      : members.filter((member) => !lacksGuest(member)),
+      : selectableMembers.filter((member) => !lacksGuest(member)),
   );
   const { control, getValues } = useForm({ defaultValues: getOverallDates(members) });
   const mutation = useWrite({
@@ -55,6 +66,11 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
     setChosenMembers(chosenMembers.includes(member) ? otherMembers : [...otherMembers, member]);
   }
 
+  function openReview(member) {
+    onClose();
+    navigation.navigate('OnlineCheckIn', { reservationId: member.id, isFromGroup: true });
+  }
+
   function sendAction(overrideRestrictions) {
     mutation.mutate({
       members: chosenMembers.map(({ id, version }) => ({ reservationId: id, version })),
@@ -66,7 +82,16 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
     <>
       <Text color="textSecondary">{t(`groups.actions.${action}.message`)}</Text>
       <View>
-        {members.map((member) => (
+        {members.filter(needsReview).map((member) => (
+          <ListRow
+            key={member.id}
+            leading={<Icon name="account-check-outline" size={24} color="primary" />}
+            title={member.unitName}
+            subtitle={t('onlineCheckIn.waiting', { count: member.submittedGuestCount })}
+            onPress={() => openReview(member)}
+          />
+        ))}
+        {selectableMembers.map((member) => (
           <CheckRow
             key={member.id}
             isChecked={chosenMembers.includes(member)}
@@ -95,14 +120,16 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
       )}
       {action === 'check-in' && <UnreadyUnitsNotice reservations={chosenMembers} />}
       <RefusalNotice error={mutation.error} onOverride={() => sendAction(true)} />
-      <Button
-        icon={MEMBER_ACTIONS[action].icon}
-        label={t(`groups.actions.${action}.submit`, { chosenCount: chosenMembers.length })}
-        requiresConnection
-        disabled={chosenMembers.length === 0}
-        isLoading={mutation.isPending}
-        onPress={() => sendAction(false)}
-      />
+      {selectableMembers.length > 0 && (
+        <Button
+          icon={MEMBER_ACTIONS[action].icon}
+          label={t(`groups.actions.${action}.submit`, { chosenCount: chosenMembers.length })}
+          requiresConnection
+          disabled={chosenMembers.length === 0}
+          isLoading={mutation.isPending}
+          onPress={() => sendAction(false)}
+        />
+      )}
     </>
   );
 }

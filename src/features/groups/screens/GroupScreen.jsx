@@ -34,6 +34,7 @@ import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { getBalancingPayment } from '../../billing/paymentForm';
 import { MessageSheet } from '../../messages/components/MessageSheet';
+import { hasOnlineCheckIn } from '../../reservations/reservationActions';
 import { GroupActions } from '../components/GroupActions';
 import { GroupBalance } from '../components/GroupBalance';
 import { MemberActionForm } from '../components/MemberActionForm';
@@ -160,7 +161,9 @@ function MemberRow({ member }) {
       title={member.unitName}
       subtitle={joinDetails(
         formatDateRange(member.arrival, member.departure),
-        t('guests.listTitle', counts),
+        hasOnlineCheckIn(member)
+          ? t('onlineCheckIn.waiting', { count: member.submittedGuestCount })
+          : t('guests.listTitle', counts),
       )}
       accessory={
         <Column gap="xs" style={styles.amount}>
@@ -186,7 +189,9 @@ function NextSteps({ group, onMemberAction, onSendLinks }) {
   const offersLinks =
     !action &&
     group.reservations.some(
-      (member) => member.status === 'confirmed' && member.guests.length < getPartySize(member),
+      (member) =>
+        member.status === 'confirmed' &&
+        member.guests.length + member.submittedGuestCount < getPartySize(member),
     );
   if (!action && !payment && !offersLinks) return null;
   return (

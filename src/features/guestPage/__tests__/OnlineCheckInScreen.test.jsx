@@ -74,6 +74,14 @@ test('an unticked guest is not accepted', async () => {
   expect((await readAcceptance('Accept and check in')).ids).toEqual([LENA.id]);
 });
 
+test('listed guests are checked in although nobody is ticked', async () => {
+  await renderReview([JONAS], { guests: [LENA] });
+
+  await pressControl('checkbox', /Jonas/);
+
+  expect(await readAcceptance('Check in')).toEqual({ ids: [], checkIn: true });
+});
+
 test('details that change during the review are not accepted unseen', async () => {
   await renderReview([LENA, JONAS]);
   await screen.findByText('L9Z558K21');

@@ -33,10 +33,13 @@ import { buildUndoAction } from '../../registration/undoActions';
 import { SubmissionCard } from '../components/SubmissionCard';
 import { useSubmissionSelection } from '../hooks/useSubmissionSelection';
 
-/** The desk compares what the guests of `reservationId` have entered with their documents. */
+/**
+ * The desk compares what the guests of `reservationId` have entered with their documents. It then
+ * continues on the reservation, or with `isFromGroup` on the group.
+ */
 export function OnlineCheckInScreen({ route }) {
   const { t } = useTranslation();
-  const { reservationId, correction } = route.params;
+  const { reservationId, correction, isFromGroup } = route.params;
   const reservationQuery = useReservationQuery(reservationId);
   const submissionsQuery = useSubmissionsQuery(reservationId);
   const skeleton = (
@@ -58,7 +61,12 @@ export function OnlineCheckInScreen({ route }) {
         {(submissions) => (
           <QueryContent query={reservationQuery} skeleton={skeleton}>
             {(reservation) => (
-              <Review reservation={reservation} submissions={submissions} correction={correction} />
+              <Review
+                reservation={reservation}
+                submissions={submissions}
+                correction={correction}
+                isFromGroup={isFromGroup}
+              />
             )}
           </QueryContent>
         )}
@@ -68,12 +76,10 @@ export function OnlineCheckInScreen({ route }) {
 }
 
 /** `correction` is the `{ id, version }` that the desk has just saved itself. */
-function Review({ reservation, submissions: storedSubmissions, correction }) {
+function Review({ reservation, submissions: storedSubmissions, correction, isFromGroup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openReservation = () =>
-    navigation.popTo('ReservationDetail', { reservationId: reservation.id });
-  const acceptance = useAcceptance(reservation, openReservation);
+  const acceptance = useAcceptance(reservation, closeReview);
   // The refetch after an acceptance would empty the list while the screen is closing.
   const [sentSubmissions, setSentSubmissions] = useState([]);
   const isClosing = acceptance.isPending || acceptance.isSuccess;
@@ -83,6 +89,11 @@ function Review({ reservation, submissions: storedSubmissions, correction }) {
   useEffect(() => {
     if (correction) markCorrected(correction);
   }, [correction]);
+
+  function closeReview() {
+    if (isFromGroup) navigation.goBack();
+    else navigation.popTo('ReservationDetail', { reservationId: reservation.id });
+  }
 
   function acceptSelection({ checkIn }) {
     setSentSubmissions(storedSubmissions);
@@ -98,9 +109,9 @@ function Review({ reservation, submissions: storedSubmissions, correction }) {
         message={t('onlineCheckIn.emptyMessage')}
       >
         <Button
-          label={t('onlineCheckIn.openReservation')}
+          label={t(isFromGroup ? 'onlineCheckIn.openGroup' : 'onlineCheckIn.openReservation')}
           variant="tinted"
-          onPress={openReservation}
+          onPress={closeReview}
         />
       </EmptyState>
     );
@@ -129,7 +140,7 @@ function Review({ reservation, submissions: storedSubmissions, correction }) {
         ))}
       </ScreenScrollView>
       <AcceptanceBar
-        canCheckIn={reservation.allowedActions.includes('check_in')}
+        reservation={reservation}
         count={selection.selectedSubmissions.length}
         acceptance={acceptance}
         onAccept={acceptSelection}
@@ -182,16 +193,22 @@ function PartyNotice({ reservation, submissions }) {
   return <Notice tint="blue" message={t(`onlineCheckIn.${name}`, { enteredCount, partySize })} />;
 }
 
-function AcceptanceBar({ canCheckIn, count, acceptance, onAccept }) {
+function AcceptanceBar({ reservation, count, acceptance, onAccept }) {
   const { t } = useTranslation();
+  const canCheckIn = reservation.allowedActions.includes('check_in');
+  // The listed guests can arrive before those whose details are waiting.
+  const isCheckInOnly = canCheckIn && count === 0 && reservation.guests.length > 0;
+  const acceptLabel = t(canCheckIn ? 'onlineCheckIn.acceptAndCheckIn' : 'onlineCheckIn.accept', {
+    count,
+  });
   return (
     <BottomBar>
       <ErrorNotice error={acceptance.error} />
       <Button
         icon={canCheckIn ? 'login' : 'check'}
-        label={t(canCheckIn ? 'onlineCheckIn.acceptAndCheckIn' : 'onlineCheckIn.accept', { count })}
+        label={isCheckInOnly ? t('reservations.actions.check_in') : acceptLabel}
         requiresConnection
-        disabled={count === 0}
+        disabled={count === 0 && !isCheckInOnly}
         isLoading={acceptance.isPending}
         onPress={() => onAccept({ checkIn: canCheckIn })}
       />

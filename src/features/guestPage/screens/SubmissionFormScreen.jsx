@@ -71,7 +71,7 @@ function SubmissionForm({ reservationId, submission }) {
     ...buildSubmissionCorrection(submission.id),
   });
   useAfterSuccess(mutation, (correction) =>
-    navigation.popTo('OnlineCheckIn', { reservationId, correction }),
+    navigation.popTo('OnlineCheckIn', { reservationId, correction }, { merge: true }),
   );
 
   return (
