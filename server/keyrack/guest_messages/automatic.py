@@ -19,7 +19,11 @@ from keyrack.guest_messages.audience import (
 )
 from keyrack.guest_messages.placeholders import fill_template
 from keyrack.guest_messages.quota import MailQuotaError, require_remaining_mail
-from keyrack.guest_messages.schedule import CONDITIONS_BY_KIND, select_due_reservations
+from keyrack.guest_messages.schedule import (
+    CONDITIONS_BY_KIND,
+    select_all_due_ids,
+    select_due_reservations,
+)
 from keyrack.guest_messages.sending import queue_guest_mail
 from keyrack.guest_messages.templates import load_templates, read_built_in_templates
 from keyrack.guest_messages.values import format_values, load_facts
@@ -44,11 +48,8 @@ class DueMail:
 async def send_automatic_mail(context: AppContext) -> None:
     exhausted_property_ids = set()
     for kind in CONDITIONS_BY_KIND:
-        query = select_due_reservations(kind, context.get_current_time())
         async with context.session_factory() as session:
-            rows = await session.execute(
-                query.with_only_columns(Reservation.property_id, Reservation.id)
-            )
+            rows = await session.execute(select_all_due_ids(kind, context.get_current_time()))
         for property_id, reservation_id in rows:
             if property_id in exhausted_property_ids:
                 continue

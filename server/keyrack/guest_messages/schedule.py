@@ -2,8 +2,9 @@
 
 from datetime import datetime, time, timedelta
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, DateTime, and_, cast, exists, func, or_, select
+from sqlalchemy import ColumnElement, Date, DateTime, and_, cast, exists, func, or_, select, true
 from sqlalchemy.orm import aliased
 from sqlalchemy.sql import Select
 
@@ -66,6 +67,11 @@ def match_due_arrivals(now: datetime) -> ColumnElement[bool]:
     today = convert_to_local_date(now)
     due_at = convert_to_sending_time(Reservation.arrival - AutomaticMail.day_count)
     original = aliased(Reservation)
+    original_messages = (
+        select(GuestMessage.id)
+        .join(original, original.id == GuestMessage.reservation_id)
+        .where(original.rebooked_as_id == Reservation.id, match_mailed(MessageKind.ARRIVAL))
+    )
     return and_(
         Reservation.status == ReservationStatus.CONFIRMED,
         Reservation.arrival.between(today, today + AutomaticMail.day_count),
@@ -73,12 +79,7 @@ def match_due_arrivals(now: datetime) -> ColumnElement[bool]:
         # A guest who books on the day of arrival is usually at the desk.
         convert_to_local_date(Reservation.created_at) < Reservation.arrival,
         # "Book again" keeps the guest's link, so the original's message still applies.
-        ~exists().where(
-            original.rebooked_as_id == Reservation.id,
-            original.arrival == Reservation.arrival,
-            GuestMessage.reservation_id == original.id,
-            match_mailed(MessageKind.ARRIVAL),
-        ),
+        ~original_messages.exists(),
     )
 
 
@@ -119,4 +120,21 @@ def select_due_reservations(kind: MessageKind, now: datetime) -> Select[Reservat
             ~was_mailed,
         )
         .order_by(Reservation.arrival, Reservation.created_at, Reservation.id)
+    )
+
+
+def select_all_due_ids(kind: MessageKind, now: datetime) -> Select[UUID, UUID]:
+    """Select the property id and the id of each due reservation, in all properties."""
+    rule = aliased(AutomaticMail)
+    # The sorted subquery uses an index for each property. A plain join scans all reservations.
+    due_ids = (
+        select_due_reservations(kind, now)
+        .with_only_columns(Reservation.id)
+        .where(Reservation.property_id == rule.property_id)
+        .lateral()
+    )
+    return (
+        select(rule.property_id, due_ids.c.id)
+        .join_from(rule, due_ids, true())
+        .where(rule.kind == kind, rule.enabled_at.is_not(None))
     )

@@ -22,6 +22,7 @@ from tests.support.guest_messages import (
     read_attachment_text,
     record_opened_message,
     send_mail,
+    store_reply_address,
 )
 from tests.support.notifications import list_kinds
 
@@ -118,6 +119,15 @@ class TestConfirmation:
             list(executor.map(run_job, [send_automatic_mail] * 3))
 
         assert len(deliver_mail()) == 1
+
+    def test_each_property_follows_its_own_setting(
+        self, hotel, other_hotel, database, deliver_due_mail
+    ):
+        store_reply_address(database, other_hotel)
+        book_stay(other_hotel, email="tina@example.com")
+        book_stay(hotel)
+
+        assert [mail["To"] for mail in deliver_due_mail()] == [GUEST_ADDRESS]
 
     def test_option_gets_none(self, hotel, deliver_due_mail):
         book_stay(hotel, holdUntil="2027-06-18T10:00:00Z")

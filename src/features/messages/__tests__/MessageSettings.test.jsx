@@ -32,10 +32,17 @@ function renderSettings(component, fields) {
 }
 
 describe('automatic mail', () => {
-  test('it cannot be switched without a reply address', async () => {
-    await renderSettings(MessageSettingsScreen, { replyAddress: null });
+  test('it cannot be turned on without a reply address', async () => {
+    const automaticMails = [{ kind: 'arrival', isEnabled: false, dayCount: 3 }];
+    await renderSettings(MessageSettingsScreen, { replyAddress: null, automaticMails });
 
     expect(await screen.findByRole('switch', { name: ARRIVAL_SWITCH_NAME })).toBeDisabled();
+  });
+
+  test('it can be turned off after the reply address was removed', async () => {
+    await renderSettings(MessageSettingsScreen, { replyAddress: null });
+
+    expect(await screen.findByRole('switch', { name: ARRIVAL_SWITCH_NAME })).toBeEnabled();
   });
 
   test('a new timing sends only its day count', async () => {
