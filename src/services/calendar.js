@@ -26,7 +26,7 @@ export function fetchCalendarMonths(params) {
 
 /**
  * @param {import('./schema').operations['propose_swap']['parameters']['query']} params
- * @returns {Promise<import('./schema').ProposedSwapMove[]>}
+ * @returns {Promise<import('./schema').ProposedMove[]>}
  */
 export async function fetchSwapProposal(params) {
   const { items } = await sendRequest({ url: '/calendar/swap-proposal', params });

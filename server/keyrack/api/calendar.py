@@ -18,7 +18,7 @@ from keyrack.reports.calendar.schemas import (
     MonthsQuery,
     MoveProposal,
     MoveProposalQuery,
-    ProposedSwapMove,
+    ProposedMove,
     SwapQuery,
 )
 from keyrack.reports.reservations.summaries import ReservationSummary, load_summary
@@ -69,7 +69,7 @@ async def propose_move(
 @router.get("/swap-proposal", dependencies=[DESCRIBE_OVERLAP])
 async def propose_swap(
     query: Annotated[SwapQuery, Query()], access: CanEditReservations
-) -> ItemList[ProposedSwapMove]:
+) -> ItemList[ProposedMove]:
     """Check a swap without making it. The first item is the dragged stay."""
     scope, reservation = await access.load_record(Reservation, query.reservation_id)
     return ItemList(items=await move_proposals.propose_swap(scope, reservation, query))

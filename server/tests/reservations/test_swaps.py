@@ -35,11 +35,11 @@ def test_proposal_lists_the_dragged_stay_first_with_the_nights_of_each(hotel, le
     moves = read_body(request_proposal(hotel, lena))["items"]
 
     assert [
-        (move["reservation"]["id"], move["unitId"], move["fromDate"], move["toDate"])
+        (move["reservation"]["id"], move["targetUnitName"], move["fromDate"], move["toDate"])
         for move in moves
     ] == [
-        (lena["id"], hotel.unit_b_id, "2027-06-10", "2027-06-11"),
-        (ana["id"], hotel.unit_a_id, "2027-06-11", "2027-06-13"),
+        (lena["id"], "Unit B", "2027-06-10", "2027-06-11"),
+        (ana["id"], "Unit A", "2027-06-11", "2027-06-13"),
     ]
 
 
@@ -75,6 +75,27 @@ def test_swap_is_in_the_history_of_the_displaced_stay(hotel, lena):
 
     entry = read_body(hotel.owner.get(f"/reservations/{ana['id']}/history"))["items"][0]
     assert (entry["action"], entry["details"]["kind"]) == ("moved", "swap")
+
+
+def test_option_is_swapped_with_its_hold(hotel, lena):
+    option = book_unit_b(hotel, holdUntil="2027-06-10T20:00:00Z")
+
+    read_body(post_swap(hotel, lena, option))
+
+    swapped_option = hotel.reload_reservation(option)
+    assert swapped_option["unitId"] == hotel.unit_a_id
+    assert swapped_option["holdUntil"] == option["holdUntil"]
+
+
+def test_stay_in_two_units_swaps_only_the_dragged_part(hotel, lena):
+    split_stay = hotel.apply_action(lena, "move", unitId=hotel.unit_b_id, fromDate="2027-06-11")
+
+    read_body(post_swap(hotel, split_stay, book_unit_b(hotel, departure="2027-06-11")))
+
+    assert list_bars(hotel) == [
+        ("Unit A", "2027-06-10", "2027-06-10"),
+        ("Unit B", "2027-06-10", "2027-06-11"),
+    ]
 
 
 def test_second_swap_undoes_the_first(hotel, lena):

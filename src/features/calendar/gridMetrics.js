@@ -1,6 +1,6 @@
 import { CALENDAR_PAGE_DAY_COUNT } from '../../config/limits';
 
-export const HEADER_HEIGHT = 44;
+export const HEADER_HEIGHT = 54;
 export const GROUP_ROW_HEIGHT = 24;
 export const ROW_HEIGHT = 44;
 export const BAR_HEIGHT = 32;

@@ -27,7 +27,7 @@ const MAX_PRICE_LINE_COUNT = 3;
 
 /**
  * Returns the exact `price` as lines of at most `maxLength` digits: ["188.50"], ["188", ".50"] or
- * ["12,", "400"]. A whole amount has no decimals.
+ * ["12,", "400"]. A whole amount has no decimals. One that needs too many lines is ["…"].
  */
 export function formatCellPrice(price, maxLength) {
   const fractionDigits = Number.isInteger(Number(price)) ? 0 : price.split('.')[1].length;

@@ -1,5 +1,5 @@
-// Shortens unit names to two lines that still tell the units apart. Every function takes `fits`,
-// which tests whether a text fits on one line.
+// Shortens the names of units and unit groups so that they stay distinct. Every function takes
+// `fits`, which tests whether a text fits on one line.
 
 const ELLIPSIS = '…';
 // In the order of preference. Each takes the words after the first line and the count of leading
@@ -28,6 +28,22 @@ export function shortenUnitNames(names, fits) {
     });
   }
   return linesByName;
+}
+
+/** Returns one line for each of `names`, by name. It keeps their start unless they differ later. */
+export function shortenGroupNames(names, fits) {
+  const namesByStart = new Map();
+  for (const name of names) {
+    const start = cutEnd(name, fits);
+    namesByStart.set(start, [...(namesByStart.get(start) ?? []), name]);
+  }
+  return new Map(
+    [...namesByStart].flatMap(([start, similarNames]) => {
+      const wordLists = similarNames.map((name) => name.split(/\s+/));
+      const lines = similarNames.length === 1 ? [start] : buildDistinctLines(wordLists, fits);
+      return similarNames.map((name, index) => [name, lines[index]]);
+    }),
+  );
 }
 
 /** Returns the first line and the remaining words. A single long word continues on line two. */

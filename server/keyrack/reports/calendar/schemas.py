@@ -119,9 +119,10 @@ class SwapQuery(Schema):
     unit_id: UUID = Field(description="The unit on which `night` was dropped.")
 
 
-class ProposedSwapMove(Schema):
-    reservation: ReservationSummary = Field(description="As it is before the swap.")
-    unit_id: UUID = Field(description="The unit that it moves to.")
+class ProposedMove(Schema):
+    reservation: ReservationSummary = Field(description="As it is before the move.")
+    source_unit_name: str
+    target_unit_name: str
     from_date: datetime.date = Field(description="The first night that moves.")
     to_date: datetime.date = Field(description="The last night that moves.")
     violations: list[Violation] = Field(description="The restrictions that an owner must override.")
@@ -131,15 +132,11 @@ class MoveProposalQuery(SwapQuery):
     target_night: CalendarDate = Field(description="The date on which `night` was dropped.")
 
 
-class MoveProposal(Schema):
-    reservation: ReservationSummary = Field(description="As it is before the move.")
+class MoveProposal(ProposedMove):
     arrival: datetime.date
     departure: datetime.date
-    from_date: datetime.date = Field(description="The first night that moves.")
-    to_date: datetime.date = Field(description="The last night that moves.")
     moves_into_past: bool = Field(description="`arrival` changes to a day before today.")
     proposed_price: Decimal = Field(
         description="The rates of the nights that move plus the prices of the others."
     )
     price_difference: Decimal = Field(description="`proposedPrice` minus the agreed price.")
-    violations: list[Violation] = Field(description="The restrictions that an owner must override.")

@@ -30,6 +30,15 @@ def test_move_to_another_date_shifts_and_reprices_the_whole_stay(hotel, database
     assert proposal["priceDifference"] == "-30.00"
 
 
+def test_proposal_names_the_unit_that_a_colleague_has_moved_the_stay_to(hotel):
+    reservation = hotel.create_reservation()
+    hotel.update_reservation(reservation, unitId=hotel.unit_b_id)
+
+    proposal = read_body(request_proposal(hotel.owner, reservation, unitId=hotel.unit_a_id))
+
+    assert (proposal["sourceUnitName"], proposal["targetUnitName"]) == ("Unit B", "Unit A")
+
+
 def test_proposal_leaves_the_reservation_unchanged(hotel):
     reservation = hotel.create_reservation()
 

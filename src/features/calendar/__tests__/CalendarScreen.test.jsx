@@ -94,6 +94,12 @@ test('an option shows the hours until it ends', async () => {
   expect(await screen.findByLabelText(/^Lena Hoffmann/)).toHaveTextContent(/Option.*7 h/);
 });
 
+test('a date shows its occupancy', async () => {
+  await renderCalendar();
+
+  expect(await screen.findByLabelText(/^Thursday 10 June/)).toHaveTextContent(/75%$/);
+});
+
 test('a group shows its free units on each night', async () => {
   const unitGroups = [buildUnitGroup({ id: 'group-1', name: 'Suites' })];
   await renderCalendar({ units: [buildUnit({ unitGroupId: 'group-1' })], unitGroups });

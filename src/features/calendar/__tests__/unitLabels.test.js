@@ -1,4 +1,4 @@
-import { shortenUnitNames } from '../unitLabels';
+import { shortenGroupNames, shortenUnitNames } from '../unitLabels';
 
 const MAX_LENGTH = 10;
 
@@ -29,4 +29,12 @@ test.each([
 
   expect(new Set(labels.map(String)).size).toBe(names.length);
   expect(labels.flat().filter((line) => line.length > MAX_LENGTH)).toEqual([]);
+});
+
+test('a group name keeps its start, unless another group has the same one', () => {
+  const names = ['Lakeside apartments', 'Like Double 1', 'Like Double 7'];
+
+  const lines = shortenGroupNames(names, (text) => text.length <= MAX_LENGTH);
+
+  expect(names.map((name) => lines.get(name))).toEqual(['Lakeside…', '…Double 1', '…Double 7']);
 });

@@ -8,7 +8,7 @@ const FONT_SIZE = 11.5;
 const MIN_DIGIT_WIDTH = 4.7;
 const MAX_LINE_LENGTH = 7;
 
-/** An exact price in a cell that is `width` points wide. It is never rounded or truncated. */
+/** An exact price in a cell that is `width` points wide. */
 export function CellPrice({ price, width, color, style }) {
   const maxLength = Math.min(MAX_LINE_LENGTH, Math.max(4, Math.floor(width / MIN_DIGIT_WIDTH)));
   const lines = formatCellPrice(price, maxLength);

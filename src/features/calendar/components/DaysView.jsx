@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CalendarSkeleton } from './CalendarSkeleton';
 import { CalendarGrid } from './grid/CalendarGrid';
 import { BlockSheet } from './sheets/BlockSheet';
-import { MoveSheet } from './sheets/MoveSheet';
+import { MoveRequestSheet } from './sheets/MoveRequestSheet';
 import { NightsSheet } from './sheets/NightsSheet';
-import { SwapSheet } from './sheets/SwapSheet';
 import { UnitActionsSheet } from './sheets/UnitActionsSheet';
 import { EmptyState, QueryContent } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -32,7 +31,6 @@ export function DaysView({ query, view, today }) {
     }),
     [nightsSheet.openSheet, unitSheet.openSheet, blockSheet.openSheet, navigation],
   );
-  const ConfirmationSheet = moveRequest.move?.swap ? SwapSheet : MoveSheet;
 
   function renderCalendar(calendar) {
     if (calendar.units.length === 0) {
@@ -87,13 +85,7 @@ export function DaysView({ query, view, today }) {
           onClose={blockSheet.closeSheet}
         />
       )}
-      {moveRequest.move && (
-        <ConfirmationSheet
-          move={moveRequest.move}
-          isOpen={moveRequest.isOpen}
-          onSettle={moveRequest.settleMove}
-        />
-      )}
+      <MoveRequestSheet request={moveRequest} />
     </>
   );
 }

@@ -1,7 +1,9 @@
+import { useState } from 'react';
+
 import { showErrorToast } from '../../../components';
-import { useSheetState } from '../../../hooks/useSheetState';
 import { i18n } from '../../../i18n';
 import { fetchMoveProposal, fetchSwapProposal } from '../../../services/calendar';
+import { countDaysBetween, shiftDate } from '../../../utils/dates';
 import { describeRefusal } from '../../../utils/refusalMessages';
 
 export function showMoveRefusal(error, swapRefusal) {
@@ -19,6 +21,13 @@ function describeSwapRefusal(error, sourceUnit) {
   return isTooSmall ? i18n.t('calendar.swap.refusals.tooSmall') : undefined;
 }
 
+/** A swap keeps the dates, so after a shift of `dayCount` it can involve other stays than the drop. */
+function isDroppedOnSwappedStay([draggedMove, ...otherMoves], dayCount) {
+  const fromDate = shiftDate(draggedMove.fromDate, dayCount);
+  const toDate = shiftDate(draggedMove.toDate, dayCount);
+  return otherMoves.some((move) => move.fromDate <= toDate && fromDate <= move.toDate);
+}
+
 /** Resolves to `{ proposal }` for a move, to `{ swap }` for a swap, or to null after a refusal. */
 async function proposeChange({ reservationId, sourceUnit, targetUnit, night, targetNight }) {
   const query = { reservationId, unitId: targetUnit.id, night };
@@ -33,11 +42,15 @@ async function proposeChange({ reservationId, sourceUnit, targetUnit, night, tar
     return null;
   }
   try {
-    return { swap: { query, moves: await fetchSwapProposal(query) } };
+    const moves = await fetchSwapProposal(query);
+    if (isDroppedOnSwappedStay(moves, countDaysBetween(night, targetNight))) {
+      return { swap: { query, moves } };
+    }
+    showMoveRefusal(moveError);
   } catch (swapError) {
     showMoveRefusal(moveError, describeSwapRefusal(swapError, sourceUnit));
-    return null;
   }
+  return null;
 }
 
 /**
@@ -45,20 +58,25 @@ async function proposeChange({ reservationId, sourceUnit, targetUnit, night, tar
  * `onSwapOffer` if the stay would keep its dates and swap units instead.
  */
 export function useMoveRequest() {
-  const { subject, isOpen, openSheet, closeSheet } = useSheetState();
+  const [move, setMove] = useState(null);
+  const [openMove, setOpenMove] = useState(null);
 
   async function requestMove(drop, onSwapOffer) {
     const change = await proposeChange(drop);
     if (!change) return false;
     if (change.swap) onSwapOffer();
-    const { sourceUnit, targetUnit } = drop;
-    return new Promise((resolve) => openSheet({ ...change, sourceUnit, targetUnit, resolve }));
+    return new Promise((resolve) => {
+      const newMove = { ...change, targetUnit: drop.targetUnit, resolve };
+      setMove(newMove);
+      setOpenMove(newMove);
+    });
   }
 
   function settleMove(isMoved) {
-    closeSheet();
-    subject.resolve(isMoved);
+    // The response to a move whose sheet was closed must leave the next move's sheet open.
+    setOpenMove((currentMove) => (currentMove === move ? null : currentMove));
+    move.resolve(isMoved);
   }
 
-  return { move: subject, isOpen, requestMove, settleMove };
+  return { move, isOpen: openMove !== null, requestMove, settleMove };
 }

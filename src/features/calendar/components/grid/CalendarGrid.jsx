@@ -8,7 +8,7 @@ import { DayColumns } from './DayColumns';
 import { DayHeader } from './DayHeader';
 import { DayTrack } from './DayTrack';
 import { DragOverlay } from './DragOverlay';
-import { GroupCounts, GroupHeading } from './GroupRow';
+import { buildGroupHeadings, GroupCounts, GroupHeading } from './GroupRow';
 import { buildHeadingLines, UnitHeading } from './UnitHeading';
 import { UnitRow } from './UnitRow';
 import { useCurrentProperty } from '../../../../session/currentProperty';
@@ -51,6 +51,7 @@ export function CalendarGrid({
       ...handlers,
       channels: calendar.channels,
       headingLines: buildHeadingLines(calendar.units, metrics),
+      groupHeadings: buildGroupHeadings(calendar.unitGroups, metrics),
       t,
       currency,
       scrollX,

@@ -29,6 +29,6 @@ const useStyles = createStyles((colors) => ({
   column: { flex: 1, borderRightWidth: 1, borderRightColor: colors.border },
   weekend: { backgroundColor: colors.weekendColumn },
   today: { backgroundColor: colors.primarySubtle },
-  previousArrow: { position: 'absolute', top: 10, left: -32 },
-  nextArrow: { position: 'absolute', top: 10, right: -32 },
+  previousArrow: { position: 'absolute', top: 15, left: -32 },
+  nextArrow: { position: 'absolute', top: 15, right: -32 },
 }));

@@ -12,7 +12,7 @@ import { HEADER_HEIGHT } from '../../gridMetrics';
 import { useGrid, useMountedColumnCount } from '../../hooks/useGrid';
 import { Legend } from '../sheets/Legend';
 
-/** The dates, and the row of `group`, whose units are at the top of the list. */
+/** The dates with their occupancy, and the row of `group`, whose units are at the top of the list. */
 export const DayHeader = memo(function DayHeader({ group, onPressDate }) {
   const styles = useStyles();
   const { days, unitColumnWidth } = useGrid();
@@ -38,16 +38,18 @@ const DayHeading = memo(function DayHeading({ day, onPressDate }) {
   const { date, label, occupancyPct, freeUnitCount, isToday } = day;
   const styles = useStyles();
   const { t, dayWidth, isCompact } = useGrid();
-  const margin = isCompact ? 1 : 4;
+  const margin = isCompact ? 1 : 3;
+  const occupancy = formatPercentage(occupancyPct, 0);
+  const detailColor = isToday ? 'onPrimary' : 'textMuted';
   return (
     <Touchable
       aria-label={t(isToday ? 'calendar.todayLabel' : 'calendar.dayLabel', {
         date: label,
-        occupancy: formatPercentage(occupancyPct, 0),
+        occupancy,
         freeUnits: t('calendar.freeCount', { count: freeUnitCount }),
       })}
       accessibilityHint={t('calendar.dayHint')}
-      hitSlop={4}
+      hitSlop={margin}
       onPress={() => onPressDate(date)}
       style={[
         styles.day,
@@ -55,11 +57,14 @@ const DayHeading = memo(function DayHeading({ day, onPressDate }) {
         { width: dayWidth - 2 * margin, marginHorizontal: margin },
       ]}
     >
-      <GridText variant="small" color={isToday ? 'onPrimary' : 'textMuted'}>
+      <GridText variant="small" color={detailColor}>
         {formatDate(date, isCompact ? 'weekdayInitial' : 'weekday')}
       </GridText>
       <GridText variant="title" color={isToday ? 'onPrimary' : 'text'} style={styles.dayNumber}>
         {Number(date.slice(-2))}
+      </GridText>
+      <GridText variant="small" color={detailColor}>
+        {isCompact ? Math.round(occupancyPct) : occupancy}
       </GridText>
     </Touchable>
   );
@@ -99,7 +104,7 @@ const useStyles = createStyles((colors) => ({
     borderRightColor: colors.border,
   },
   days: { height: HEADER_HEIGHT, flexDirection: 'row' },
-  day: { marginVertical: 3, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
+  day: { marginVertical: 2, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
   today: { backgroundColor: colors.primary },
-  dayNumber: { alignSelf: 'stretch', textAlign: 'center', fontFamily: fonts.bold, lineHeight: 18 },
+  dayNumber: { alignSelf: 'stretch', textAlign: 'center', fontFamily: fonts.bold, lineHeight: 17 },
 }));

@@ -7,8 +7,20 @@ import { createStyles, fonts } from '../../../../theme';
 import { GROUP_ROW_HEIGHT } from '../../gridMetrics';
 import { estimateTextWidth } from '../../gridText';
 import { useGrid, useMountedColumnCount } from '../../hooks/useGrid';
+import { shortenGroupNames } from '../../unitLabels';
 
 const FONT_SIZE = 11;
+const NAME_PADDING = 7;
+
+/** Returns the heading of each named group, by its name. */
+export function buildGroupHeadings(groups, { unitColumnWidth, textScale }) {
+  const names = groups.map((group) => group.name).filter(Boolean);
+  const width = unitColumnWidth - NAME_PADDING;
+  return shortenGroupNames(
+    names,
+    (text) => estimateTextWidth(text, FONT_SIZE * textScale) <= width,
+  );
+}
 
 function useGroupName(group) {
   const { t, groups } = useGrid();
@@ -18,10 +30,12 @@ function useGroupName(group) {
 /** Without `top`, it is in the flow of its parent. */
 export const GroupHeading = memo(function GroupHeading({ group, top }) {
   const styles = useStyles();
+  const { groupHeadings } = useGrid();
+  const name = useGroupName(group);
   return (
     <View style={[styles.row, top !== undefined && [styles.positioned, { top }]]}>
-      <GridText role="heading" variant="small" style={styles.name}>
-        {useGroupName(group)}
+      <GridText role="heading" aria-label={name} variant="small" style={styles.name}>
+        {groupHeadings.get(group.name) ?? name}
       </GridText>
     </View>
   );
@@ -64,7 +78,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.groupRow,
   },
   positioned: { position: 'absolute', left: 0, right: 0 },
-  name: { paddingLeft: 7, fontFamily: fonts.bold, letterSpacing: -0.2 },
+  name: { paddingLeft: NAME_PADDING, fontFamily: fonts.bold, letterSpacing: -0.2 },
   count: { flexShrink: 0, textAlign: 'center' },
   freeCount: { fontFamily: fonts.semiBold },
 }));

@@ -35,6 +35,7 @@ export const RateCell = memo(function RateCell({ cell, unit }) {
   }
 
   const isOverdue = day.isToday && unit.overdueStays.length > 0;
+  const hasBracket = cell.open && cell.minStay > 1;
   const renderMark = (icon, color, style) => (
     <Icon name={icon} size={MARK_SIZE} color={color} style={[styles.mark, style]} />
   );
@@ -47,7 +48,11 @@ export const RateCell = memo(function RateCell({ cell, unit }) {
         isOverdue && t('calendar.marks.overdue'),
       )}
       onPress={() => onSelectNights({ unit, cells: [cell] })}
-      style={[styles.cell, cell.minStay > 1 && styles.aboveBracket, isOverdue && styles.overdue]}
+      style={[
+        styles.cell,
+        hasBracket && (isCompact ? styles.wrappedAboveBracket : styles.aboveBracket),
+        isOverdue && styles.overdue,
+      ]}
     >
       {!cell.open && <Hatching width={dayWidth} height={ROW_HEIGHT - 1} />}
       <CellPrice
@@ -69,6 +74,7 @@ export const RateCell = memo(function RateCell({ cell, unit }) {
 const useStyles = createStyles((colors) => ({
   cell: { alignItems: 'center' },
   aboveBracket: { paddingBottom: 8 },
+  wrappedAboveBracket: { paddingBottom: 12 },
   notInService: { backgroundColor: colors.tints.grey.background },
   overdue: { backgroundColor: colors.tints.red.background },
   closedPrice: { textDecorationLine: 'line-through' },

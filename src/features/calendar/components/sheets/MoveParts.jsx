@@ -1,4 +1,4 @@
-// The parts that the sheets of a move and of a swap share.
+// The parts that the confirmations of a move and of a swap share.
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,33 +7,44 @@ import { createStyles, radii, spacing } from '../../../../theme';
 import { formatDateRange } from '../../../../utils/dateFormats';
 import { shiftDate } from '../../../../utils/dates';
 import { describeViolations } from '../../../../utils/refusalMessages';
+import { PIN_ICON } from '../../icons';
 
 /** Formats the nights `fromDate` to `toDate` like a stay, from arrival to departure. */
-export function formatMovedNights({ fromDate, toDate }) {
+function formatMovedNights({ fromDate, toDate }) {
   return formatDateRange(fromDate, shiftDate(toDate, 1));
 }
 
-/** `source` and `target` are each `{ unit, dates }`. */
-export function MoveRoute({ source, target }) {
+/** `move` is a ProposedMove. Without `sourceDates`, its nights keep their dates. */
+export function MoveRoute({ move, sourceDates }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dates = formatMovedNights(move);
   return (
     <Row>
-      <StayLocation label={t('calendar.move.from')} {...source} />
+      <StayLocation
+        label={t('calendar.move.from')}
+        unitName={move.sourceUnitName}
+        dates={sourceDates ?? dates}
+      />
       <Icon name="arrow-right" color="primary" />
-      <StayLocation label={t('calendar.move.to')} {...target} style={styles.target} />
+      <StayLocation
+        label={t('calendar.move.to')}
+        unitName={move.targetUnitName}
+        dates={dates}
+        style={styles.target}
+      />
     </Row>
   );
 }
 
-function StayLocation({ label, unit, dates, style }) {
+function StayLocation({ label, unitName, dates, style }) {
   const styles = useStyles();
   return (
     <View accessible style={[styles.location, style]}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="title">{unit.name}</Text>
+      <Text variant="title">{unitName}</Text>
       <Text variant="secondary" color="textSecondary">
         {dates}
       </Text>
@@ -52,15 +63,33 @@ export function PartialMoveNotice({ move, stay: { arrival, departure } }) {
   return <Notice tint="blue" message={message} />;
 }
 
-export function ViolationNotice({ violations }) {
+function leavesPinnedUnit({ reservation, sourceUnitName, targetUnitName }) {
+  return reservation.isPinned && sourceUnitName !== targetUnitName;
+}
+
+export function hasMoveWarning(move) {
+  return leavesPinnedUnit(move) || move.violations.length > 0;
+}
+
+export function MoveWarnings({ move }) {
   const { t } = useTranslation();
-  if (violations.length === 0) return null;
   return (
-    <Notice
-      tint="amber"
-      title={t('reservationForm.restrictionsTitle')}
-      message={describeViolations(violations)}
-    />
+    <>
+      {leavesPinnedUnit(move) && (
+        <Notice
+          tint="amber"
+          icon={PIN_ICON}
+          message={t('calendar.move.pinned', { unitName: move.sourceUnitName })}
+        />
+      )}
+      {move.violations.length > 0 && (
+        <Notice
+          tint="amber"
+          title={t('reservationForm.restrictionsTitle')}
+          message={describeViolations(move.violations)}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,0 +1,113 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { apiMock } from '../../../../jest/apiMock';
+import { pressButton } from '../../../../jest/interactions';
+import { renderScreen } from '../../../../jest/renderScreen';
+import { Button } from '../../../components';
+import { MoveRequestSheet } from '../components/sheets/MoveRequestSheet';
+import { useMoveRequest } from '../hooks/useMoveRequest';
+
+const DATES = { arrival: '2027-06-12', departure: '2027-06-14' };
+const RESERVATION = {
+  id: 'reservation-1',
+  version: 1,
+  mainGuestName: 'Lena Hoffmann',
+  channelName: 'Direct',
+  totalPrice: '200.00',
+  currency: 'EUR',
+  ...DATES,
+};
+const MOVE = {
+  reservation: RESERVATION,
+  sourceUnitName: 'Attic',
+  targetUnitName: 'Loft',
+  fromDate: '2027-06-12',
+  toDate: '2027-06-13',
+  violations: [],
+};
+const DROP = {
+  reservationId: 'reservation-1',
+  sourceUnit: { id: 'unit-1', name: 'Attic' },
+  targetUnit: { id: 'unit-2', name: 'Loft' },
+  night: '2027-06-12',
+  targetNight: '2027-06-12',
+};
+
+/** Stands in for the grid, whose gesture does not run in Jest. */
+function DropScreen({ route }) {
+  const moveRequest = useMoveRequest();
+  return (
+    <>
+      <Button label="Drop" onPress={() => void moveRequest.requestMove(route.params, jest.fn())} />
+      <MoveRequestSheet request={moveRequest} />
+    </>
+  );
+}
+
+async function dropStay(dropFields) {
+  await renderScreen(DropScreen, { params: { ...DROP, ...dropFields } });
+  await pressButton('Drop');
+}
+
+function replyWithMove(fields) {
+  const proposal = { ...MOVE, ...DATES, priceDifference: '0.00', ...fields };
+  apiMock.onGet('/calendar/move-proposal').reply(200, proposal);
+}
+
+/** Ana Horvat has the dragged stay's nights in the target unit. */
+function replyWithSwap() {
+  const reservation = { ...RESERVATION, id: 'reservation-2', mainGuestName: 'Ana Horvat' };
+  const otherMove = { ...MOVE, reservation, sourceUnitName: 'Loft', targetUnitName: 'Attic' };
+  apiMock
+    .onGet('/calendar/move-proposal')
+    .reply(422, { code: 'overlap', conflictingReservation: reservation });
+  apiMock.onGet('/calendar/swap-proposal').reply(200, { items: [MOVE, otherMove] });
+}
+
+test('the sheet names the stored unit of a stay that a colleague has moved', async () => {
+  replyWithMove({ sourceUnitName: 'Chalet' });
+
+  await dropStay();
+
+  expect(await screen.findByText('Chalet')).toBeOnTheScreen();
+});
+
+test('moving a pinned stay to another unit warns', async () => {
+  replyWithMove({ reservation: { ...RESERVATION, isPinned: true } });
+
+  await dropStay();
+
+  expect(await screen.findByText('This stay is set to keep Attic.')).toBeOnTheScreen();
+});
+
+test('a drop that is a day off still offers the swap', async () => {
+  replyWithSwap();
+
+  await dropStay({ targetNight: '2027-06-13' });
+
+  expect(await screen.findByText('Swap units?')).toBeOnTheScreen();
+});
+
+test('no swap is offered with a stay that the dropped bar does not touch', async () => {
+  replyWithSwap();
+
+  await dropStay({ targetNight: '2027-06-14' });
+
+  expect(await screen.findByText(/^Not moved/)).toBeOnTheScreen();
+});
+
+test('a late response to a closed sheet leaves the next sheet open', async () => {
+  let sendResponse;
+  apiMock.onPost().reply(() => new Promise((resolve) => (sendResponse = resolve)));
+  replyWithMove();
+  await dropStay();
+  await pressButton('Move stay');
+  await pressButton('Close');
+  await pressButton('Drop');
+  await screen.findByLabelText('Move stay');
+
+  await act(() => sendResponse([200, RESERVATION]));
+
+  await screen.findByText('Stay moved');
+  expect(screen.getByText('Move this stay?')).toBeOnTheScreen();
+});
