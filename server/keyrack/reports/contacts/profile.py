@@ -4,7 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import func, select
+from sqlalchemy import Date, bindparam, func, select, true
 
 from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import PropertyScope
@@ -13,14 +13,44 @@ from keyrack.core.fields import GuestLanguage
 from keyrack.core.money import round_amount
 from keyrack.core.schemas import Schema
 from keyrack.models.contacts import Contact
-from keyrack.models.reservations import (
-    SOLD_STATUSES,
-    Reservation,
-    ReservationStatus,
-)
+from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
 from keyrack.reports.contacts.directory import ContactSummary, select_summaries
 from keyrack.reservations.contacts.stay_columns import STAY_NUMBER, match_active_stay
 from keyrack.reservations.guest_language import get_country_language
+
+TODAY = bindparam("today", type_=Date)
+IS_ACTIVE = match_active_stay(TODAY)
+AMOUNTS = (
+    select(
+        func.sum(Reservation.balance).filter(IS_UNPAID).label("amount_due"),
+        func.sum(Reservation.total_price)
+        .filter(Reservation.status.in_(SOLD_STATUSES))
+        .label("revenue"),
+        func.sum(Reservation.bill_amount)
+        .filter(Reservation.status != ReservationStatus.TENTATIVE)
+        .label("bill_total"),
+    )
+    .where(Reservation.contact_id == Contact.id)
+    .correlate(Contact)
+    .lateral()
+)
+CURRENT_STAY = (
+    select(
+        Reservation.id.label("current_id"),
+        STAY_NUMBER.label("current_stay_number"),
+        IS_ACTIVE.label("current_is_active"),
+    )
+    .where(Reservation.contact_id == Contact.id)
+    .order_by(
+        ~IS_ACTIVE,
+        Reservation.status.not_in(SOLD_STATUSES),
+        Reservation.status != ReservationStatus.CHECKED_IN,
+        func.abs(Reservation.arrival - TODAY),
+    )
+    .limit(1)
+    .correlate(Contact)
+    .lateral()
+)
 
 
 class CurrentStay(Schema):
@@ -45,48 +75,24 @@ class ContactProfile(ContactSummary):
 
 
 async def load_profile(scope: PropertyScope, contact: Contact) -> ContactProfile:
-    amounts = (
-        select(
-            func.sum(Reservation.balance).filter(IS_UNPAID).label("amount_due"),
-            func.sum(Reservation.total_price)
-            .filter(Reservation.status.in_(SOLD_STATUSES))
-            .label("revenue"),
-            func.sum(Reservation.bill_amount)
-            .filter(Reservation.status != ReservationStatus.TENTATIVE)
-            .label("bill_total"),
-        )
-        .where(Reservation.contact_id == contact.id)
-        .subquery()
+    query = (
+        select_summaries(scope, [contact.id])
+        .add_columns(AMOUNTS, CURRENT_STAY)
+        .join(AMOUNTS, true())
+        .outerjoin(CURRENT_STAY, true())
     )
-    query = select_summaries(scope, [contact.id]).join(amounts, Contact.id == contact.id)
-    row = (await scope.session.execute(query.add_columns(amounts))).one()._asdict()
+    result = await scope.session.execute(query, {"today": scope.get_today()})
+    row = result.one()._asdict()
     for name in ("amount_due", "revenue", "bill_total"):
         row[name] = round_amount(row[name] or 0, scope.property.currency)
     if not scope.has_permission(Permission.VIEW_REVENUE):
         row |= {"revenue": None, "bill_total": None}
+    stay = {name: row.pop(f"current_{name}") for name in CurrentStay.model_fields}
     return ContactProfile(
         **row,
+        current_stay=CurrentStay(**stay) if stay["id"] else None,
         language=contact.language,
         default_language=get_country_language(contact.country),
         note=contact.note,
         version=contact.version,
-        current_stay=await find_current_stay(scope, contact.id),
     )
-
-
-async def find_current_stay(scope: PropertyScope, contact_id: UUID) -> CurrentStay | None:
-    today = scope.get_today()
-    is_active = match_active_stay(today)
-    result = await scope.session.execute(
-        select(Reservation.id, STAY_NUMBER.label("stay_number"), is_active.label("is_active"))
-        .where(Reservation.contact_id == contact_id)
-        .order_by(
-            ~is_active,
-            Reservation.status.not_in(SOLD_STATUSES),
-            Reservation.status != ReservationStatus.CHECKED_IN,
-            func.abs(Reservation.arrival - today),
-        )
-        .limit(1)
-    )
-    row = result.first()
-    return row and CurrentStay.model_validate(row)

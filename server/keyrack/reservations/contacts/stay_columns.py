@@ -64,7 +64,7 @@ COMPANION_NOTES = (
 GUEST_NOTE = func.concat_ws("\n", MAIN_GUEST_NOTE, COMPANION_NOTES)
 
 
-def match_active_stay(today: date) -> ColumnElement[bool]:
+def match_active_stay(today: date | ColumnElement[date]) -> ColumnElement[bool]:
     """A past stay that nobody checked in or cancelled is not active."""
     return or_(
         Reservation.status == ReservationStatus.CHECKED_IN,
