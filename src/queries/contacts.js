@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
-import { buildPropertyKey } from './keys';
+import { buildPropertyKey, parseKey } from './keys';
 import { PAGED_QUERY, PERSISTED_QUERY, usePreviousDataWhileOnline } from './queryOptions';
 import * as resources from './resources';
 import { buildEdit, buildWrite } from './writes';
@@ -111,9 +111,15 @@ export function buildContactErasure(contactId) {
   );
 }
 
-/** Drops each cached response that refers to an erased contact, also from the offline cache. */
-export function evictContact(queryClient, contactId) {
-  return queryClient.resetQueries({
-    predicate: ({ state }) => Boolean(JSON.stringify(state.data)?.includes(contactId)),
-  });
+/**
+ * Drops each cached response that refers to a deleted contact, also from the offline cache. The
+ * inbox and the Calendar have only the name.
+ */
+export function evictContact(queryClient, { id, name }) {
+  function refersToContact({ queryKey, state }) {
+    if (!resources.RESERVATION_VIEWS.includes(parseKey(queryKey).resource)) return false;
+    const content = JSON.stringify(state.data ?? null);
+    return content.includes(id) || content.includes(JSON.stringify(name));
+  }
+  return queryClient.resetQueries({ predicate: refersToContact });
 }

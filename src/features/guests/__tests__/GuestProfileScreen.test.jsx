@@ -46,6 +46,18 @@ test.each([
   expect(describeStayNumber(i18n.t, stayNumber)).toBe(expected);
 });
 
+test('a profile that a colleague has merged or erased is no longer shown', async () => {
+  await renderProfile({}, { duplicates: [DUPLICATE] });
+  const notFound = { code: 'not_found', message: 'Contact was not found.' };
+  apiMock.onPost(`${CONTACT_URL}/merge`).reply(404, notFound);
+  apiMock.onGet(CONTACT_URL).reply(404, notFound);
+
+  await pressButton('Merge');
+  await pressButton(i18n.t('duplicates.confirmMerge'));
+
+  expect(await screen.findByText('This profile is gone')).toBeOnTheScreen();
+});
+
 test('a profile without a bill total omits it', async () => {
   await renderProfile({ billTotal: null });
 

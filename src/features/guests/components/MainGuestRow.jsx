@@ -8,7 +8,7 @@ import { sizes, spacing } from '../../../theme';
 
 const MIN_NOTE_WIDTH = 150;
 
-/** The stay number and the standing note of a ReservationDetail. It opens the guest's profile. */
+/** The stay number and the standing notes of a ReservationDetail. It opens the booker's profile. */
 export function MainGuestRow({ reservation: { contactId, stayNumber, guestNote } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,6 +17,7 @@ export function MainGuestRow({ reservation: { contactId, stayNumber, guestNote }
   if (!isReturning && !guestNote) return null;
   return (
     <Touchable
+      disabled={!contactId}
       onPress={() => navigation.navigate('GuestProfile', { contactId })}
       style={styles.row}
     >

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import {
   Button,
   Card,
   Column,
+  EmptyState,
   HeaderButton,
   PagedList,
   QueryContent,
@@ -23,7 +25,7 @@ import {
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useSheetState } from '../../../hooks/useSheetState';
-import { useContactQuery, useContactStaysQuery } from '../../../queries/contacts';
+import { evictContact, useContactQuery, useContactStaysQuery } from '../../../queries/contacts';
 import { useToday } from '../../../session/useToday';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
@@ -45,7 +47,8 @@ export function GuestProfileScreen({ route, navigation }) {
     Promise.all([contactQuery.refetch(), staysQuery.refetch()]),
   );
 
-  const editButton = contactQuery.data && (
+  const isDeleted = contactQuery.error?.code === 'not_found';
+  const editButton = contactQuery.data && !isDeleted && (
     <HeaderButton
       icon="pencil-outline"
       label={t('contactForm.title')}
@@ -60,16 +63,46 @@ export function GuestProfileScreen({ route, navigation }) {
       }
       dataUpdatedAt={contactQuery.dataUpdatedAt}
     >
-      <QueryContent query={contactQuery} skeleton={<ProfileSkeleton />}>
-        {(contact) => (
-          <QueryContent query={staysQuery} skeleton={<ProfileSkeleton />}>
-            {() => (
-              <Profile contact={contact} staysQuery={staysQuery} refreshControl={refreshControl} />
-            )}
-          </QueryContent>
-        )}
-      </QueryContent>
+      {isDeleted ? (
+        <DeletedProfile cachedContact={contactQuery.data} />
+      ) : (
+        <QueryContent query={contactQuery} skeleton={<ProfileSkeleton />}>
+          {(contact) => (
+            <QueryContent query={staysQuery} skeleton={<ProfileSkeleton />}>
+              {() => (
+                <Profile
+                  contact={contact}
+                  staysQuery={staysQuery}
+                  refreshControl={refreshControl}
+                />
+              )}
+            </QueryContent>
+          )}
+        </QueryContent>
+      )}
     </Screen>
+  );
+}
+
+/** A colleague has merged or erased the contact, which can still be cached. */
+function DeletedProfile({ cachedContact }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  // A form above this screen still needs `cachedContact`.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && cachedContact) evictContact(queryClient, cachedContact);
+  }, [isFocused, cachedContact, queryClient]);
+  return (
+    <EmptyState
+      icon="account-off-outline"
+      tint="grey"
+      title={t('contacts.deletedTitle')}
+      message={t('contacts.deletedMessage')}
+    >
+      <Button label={t('common.back')} variant="tinted" onPress={() => navigation.goBack()} />
+    </EmptyState>
   );
 }
 

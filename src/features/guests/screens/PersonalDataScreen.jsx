@@ -89,7 +89,7 @@ function ErasureCard({ contactId, name, preview }) {
     onSuccess() {
       showSuccessToast(t('personalData.erased'));
       navigation.pop(ERASED_SCREEN_COUNT);
-      evictContact(queryClient, contactId);
+      evictContact(queryClient, { id: contactId, name });
     },
   });
 
