@@ -77,10 +77,11 @@ function BooleanChangeRow({ control, fieldName, initialValue }) {
   const label = t(
     fieldName === 'open' ? 'bulkEdit.openOrClosed' : `calendar.restrictions.${fieldName}`,
   );
-  const options = [initialValue, !initialValue].map((value) => ({
-    value,
-    label: t(`bulkEdit.values.${fieldName}.${value}`),
-  }));
+  // Each of these restrictions starts at the value that closes the day.
+  const options = [
+    { value: initialValue, label: t('bulkEdit.values.open.false') },
+    { value: !initialValue, label: t('bulkEdit.values.open.true') },
+  ];
   return (
     <ChangeRow
       control={control}
@@ -112,6 +113,7 @@ function MinStayChangeRow({ control }) {
               style={styles.stepper}
             />
           }
+          minTextWidth={140}
           style={styles.minStay}
         >
           <Text variant="secondary" color="textSecondary">
