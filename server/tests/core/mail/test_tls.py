@@ -1,3 +1,4 @@
+import socket
 import ssl
 
 import pytest
@@ -28,21 +29,27 @@ def trusted_authority(certificate_authority, monkeypatch, tmp_path):
 @pytest.fixture
 def tls_server(scheme, certificate_authority, settings):
     tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    certificate_authority.issue_cert("0.0.0.0").configure_cert(tls_context)
+    certificate_authority.issue_cert("mail.example").configure_cert(tls_context)
     with run_smtp_server(**{TLS_OPTIONS_BY_SCHEME[scheme]: tls_context}) as server:
         url_prefix = f"{scheme}://desk%40example.com:p%2Fss%3Aword@"
         settings.smtp_url = AnyUrl(server.url.replace("smtp://", url_prefix))
         yield server
 
 
-def use_other_address(settings):
-    """0.0.0.0 reaches the same local server, but is no loopback address."""
-    settings.smtp_url = AnyUrl(str(settings.smtp_url).replace("127.0.0.1", "0.0.0.0"))
+@pytest.fixture
+def remote_host(tls_server, settings, monkeypatch):
+    """Give the loopback server a name that does not look local."""
+    resolve_address = socket.getaddrinfo
+
+    def resolve_as_loopback(_host, *arguments, **options):
+        return resolve_address("127.0.0.1", *arguments, **options)
+
+    monkeypatch.setattr(socket, "getaddrinfo", resolve_as_loopback)
+    settings.smtp_url = AnyUrl(str(settings.smtp_url).replace("127.0.0.1", "mail.example"))
 
 
-@pytest.mark.usefixtures("trusted_authority")
-def test_mail_arrives_over_tls(tls_server, settings, queue_message, run_job):
-    use_other_address(settings)
+@pytest.mark.usefixtures("trusted_authority", "remote_host")
+def test_mail_arrives_over_tls(tls_server, queue_message, run_job):
     queue_message(subject="Welcome")
 
     run_job(send_queued_mail)
@@ -67,8 +74,8 @@ def test_loopback_relay_needs_no_trusted_certificate(tls_server, queue_message, 
     assert [message["Subject"] for message in tls_server.messages] == ["Welcome"]
 
 
-def test_untrusted_server_receives_no_credentials(tls_server, settings, queue_message, run_job):
-    use_other_address(settings)
+@pytest.mark.usefixtures("remote_host")
+def test_untrusted_server_receives_no_credentials(tls_server, queue_message, run_job):
     queue_message()
 
     run_job(send_queued_mail)
