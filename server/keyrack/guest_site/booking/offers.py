@@ -43,8 +43,8 @@ class PricedUnit:
     allocation: Allocation
     party: Party
     quote: Quote
-    # How many of the listing's units could take this party.
-    free_count: int
+    # No other unit of the listing could take this party.
+    is_last_unit: bool
     extras: Sequence[ChosenExtra] = ()
 
     @property
@@ -74,14 +74,18 @@ class Offer:
 
 
 async def load_finder(
-    public_page: PublicPage, stay: StayRequest, units: Collection[Unit], margin: timedelta = ONE_DAY
+    public_page: PublicPage,
+    stay: StayRequest,
+    units: Collection[Unit],
+    margin: timedelta = timedelta(0),
 ) -> AlternativeFinder:
     """Load what decides whether `units` can take a stay within `margin` around `stay`."""
     scope = public_page.scope
     first_date, last_date = stay.arrival - margin, stay.departure + margin
     return AlternativeFinder(
         StayQuoter(scope, await load_website_channel(scope), await load_bill_opener(scope)),
-        await load_availability(scope, units, Night.date.between(first_date, last_date)),
+        # The night before the arrival decides whether the stay leaves a gap.
+        await load_availability(scope, units, Night.date.between(first_date - ONE_DAY, last_date)),
         await load_rate_table(scope.session, units, first_date, last_date),
         stay,
     )
@@ -96,16 +100,22 @@ def price_unit(
         for unit in listing.offered_units
         if has_capacity(unit, party.size) and unit.id not in taken_ids
     )
-    candidates = [
-        (finder.quoter.quote_stay(finder.rates, allocation, party), allocation)
-        for allocation in filter(finder.can_book, allocations)
-    ]
-    if not candidates:
-        return None
-    quote, allocation = min(
-        candidates, key=lambda item: (item[0].bill_amount, finder.availability.count_gaps(item[1]))
+    availability, quoter = finder.availability, finder.quoter
+    # The full check and the quote are slow, so only the best-ranked units get them.
+    ranked_allocations = sorted(
+        (item for item in allocations if not availability.find_conflict(item.unit_ids_by_night)),
+        key=lambda item: (
+            quoter.calculate_bill_amount(finder.rates, item, party),
+            availability.count_gaps(item),
+        ),
     )
-    return PricedUnit(listing, allocation, party, quote, len(candidates))
+    bookable_allocations = filter(finder.can_book, ranked_allocations)
+    allocation = next(bookable_allocations, None)
+    if allocation is None:
+        return None
+    quote = quoter.quote_stay(finder.rates, allocation, party)
+    is_last_unit = next(bookable_allocations, None) is None
+    return PricedUnit(listing, allocation, party, quote, is_last_unit)
 
 
 def build_offer(

@@ -17,7 +17,7 @@ from keyrack.inventory.channels import load_channel
 from keyrack.inventory.rate_table import RateTable
 from keyrack.models.channels import Channel
 from keyrack.models.reservations import Reservation
-from keyrack.pricing.default_prices import ZERO, Party, price_nights
+from keyrack.pricing.default_prices import ZERO, Party, list_amounts, price_nights
 from keyrack.pricing.extras import filter_automatic_extras
 from keyrack.pricing.stay_discounts import find_discount_pct
 from keyrack.reports.quotes.lines import (
@@ -65,6 +65,13 @@ class StayQuoter:
             find_discount_pct(property, allocation.night_count),
         )
         return build_quote(list(lines), self.list_surcharge_lines(allocation, party))
+
+    def calculate_bill_amount(
+        self, rates: RateTable, allocation: Allocation, party: Party
+    ) -> Decimal:
+        """Return the `bill_amount` of `quote_stay` in half the time, for ranking many units."""
+        night_amounts = list_amounts(price_nights(self.scope.property, rates, allocation, party))
+        return sum(night_amounts, sum_lines(self.list_surcharge_lines(allocation, party)))
 
     def list_surcharge_lines(self, allocation: Allocation, party: Party) -> list[QuoteLine]:
         """List the automatic extras and the tourist tax."""

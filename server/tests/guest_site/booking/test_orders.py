@@ -23,9 +23,10 @@ from tests.support.booking_page import (
     update_page,
 )
 from tests.support.guest_pages import parse_page, read_form_errors, read_page_text
+from tests.support.hotel import create_hotel
 from tests.support.notifications import list_pushes, register_device
 from tests.support.registration import save_tax_rate, set_up_registration
-from tests.support.unit_groups import create_grouped_hotel
+from tests.support.unit_groups import create_grouped_hotel, create_unit_group
 
 
 def build_extra_value(extra, quantity=1):
@@ -142,6 +143,17 @@ def test_order_takes_another_unit_of_the_group_if_the_first_is_gone(owner):
     hotel.create_reservation(arrival="2027-07-01", departure="2027-07-02")
 
     assert "Room 2" in read_page_text(submit_order(hotel, link_path))
+
+
+def test_order_takes_the_unit_whose_previous_guest_leaves_on_arrival(owner):
+    hotel = create_hotel(
+        owner, units=[{"name": name, "maxGuests": 2, "basePrice": 100} for name in "AB"]
+    )
+    create_unit_group(hotel)
+    publish_page(hotel)
+    hotel.create_reservation(unitId=hotel.unit_b_id, arrival="2027-06-30", departure="2027-07-01")
+
+    assert place_order(hotel)[0]["unitName"] == "B"
 
 
 def test_order_recreates_a_deleted_channel(hotel, published_page):

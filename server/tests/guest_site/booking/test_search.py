@@ -145,6 +145,22 @@ def test_group_is_one_offer_that_names_its_last_unit(owner, search):
     assert "1 left" in read_page_text(response)
 
 
+def test_group_skips_its_cheapest_unit_if_that_is_restricted(owner, search, database):
+    hotel = create_grouped_hotel(owner)
+    publish_page(hotel)
+    insert_day_rate(database, hotel.unit_a_id, "2027-07-01", min_stay=5)
+
+    assert list_offers(search()) == [("Doubles", "€330.00")]
+
+
+def test_group_compares_its_units_with_their_automatic_extras(owner, search):
+    hotel = create_grouped_hotel(owner)
+    publish_page(hotel)
+    create_extra(hotel, **CLEANING_FIELDS, unitIds=[hotel.unit_a_id])
+
+    assert list_offers(search()) == [("Doubles", "€330.00")]
+
+
 def test_page_without_offered_units_says_that_nothing_fits(hotel, unit_a_only, search):
     update_listing(hotel, hotel.unit_a_id, isOffered=False)
 

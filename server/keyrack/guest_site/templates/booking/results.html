@@ -6,6 +6,7 @@
 
 {% macro render_offer(offer, index) %}
 {% set unit, is_single = offer.units[0], offer.units | length == 1 %}
+{% set total = wording.format_money(offer.amount) %}
 {% set listing_url = visit.build_url("/units/" ~ unit.listing.id, **search_query) %}
 <div class="offer">
   <input class="visually-hidden" type="radio" name="choice" id="choice-{{ index }}" value="{{ offer.selection.encode_units() }}"{{ " checked" if index == 0 }}>
@@ -15,7 +16,7 @@
       {% if is_single %}
       <div class="row">
         <h3><a href="{{ listing_url }}">{{ wording.get_title(unit.listing) }}</a></h3>
-        {% if unit.free_count == 1 and unit.listing.offered_units | length > 1 %}<span class="pill amber">{{ t("booking.results.lastUnit") }}</span>{% endif %}
+        {% if unit.is_last_unit and unit.listing.offered_units | length > 1 %}<span class="pill amber">{{ t("booking.results.lastUnit") }}</span>{% endif %}
       </div>
       <p class="caption">{{ wording.describe_listing(unit.listing) }}</p>
       <p class="secondary wide-only offer-description">{{ wording.choose_text(unit.listing.texts.description) | truncate(110) }}</p>
@@ -26,17 +27,17 @@
       {% endfor %}
       {% endif %}
       <div class="row offer-price">
-        <p><strong>{{ wording.format_money(offer.amount) }}</strong><span class="caption">{{ wording.summarize_price(unit) if is_single else t("booking.results.forNights", count=unit.allocation.night_count) }}</span></p>
+        <p><strong>{{ total }}</strong><span class="caption">{{ wording.summarize_price(unit) if is_single else t("booking.results.forNights", count=unit.allocation.night_count) }}</span></p>
         <label class="button outlined" for="choice-{{ index }}">
           <span class="if-unchosen">{{ t("booking.results.choose") }}</span><span class="if-chosen">{{ icon("check") }}{{ t("booking.results.chosen") }}</span>
-          <span class="visually-hidden">{{ parts.offer_title(offer) }}, {{ wording.format_money(offer.amount) }}</span>
+          <span class="visually-hidden">{{ parts.offer_title(offer) }}, {{ total }}</span>
         </label>
       </div>
     </div>
   </div>
   <div class="total-bar">
     <div class="container">
-      <p><span class="amount">{{ wording.format_money(offer.amount) }}</span><span class="caption">{{ parts.describe_total(offer) }}</span></p>
+      <p><span class="amount">{{ total }}</span><span class="caption">{{ parts.describe_total(offer) }}</span></p>
       <button class="button">{{ t("booking.continue") }}</button>
     </div>
   </div>

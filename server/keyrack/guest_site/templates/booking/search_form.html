@@ -11,11 +11,12 @@
   <div class="ages">
     {% for index in range(parameters.MAX_CHILD_COUNT) %}
     {% set name = "age" ~ index %}
+    {% set chosen_age = form.values.get(name) %}
     <div class="field">
       <label for="{{ name }}">{{ t("booking.search.age", position=loop.index) }}</label>
       <select id="{{ name }}" name="age"{% if name in form.errors %} aria-invalid="true" aria-describedby="{{ name }}-error"{% endif %}>
         <option value="">–</option>
-        {%- for age in range(parameters.MAX_CHILD_AGE + 1) %}<option{% if age | string == form.values.get(name) %} selected{% endif %}>{{ age }}</option>{% endfor %}
+        {%- for age in range(parameters.MAX_CHILD_AGE + 1) %}<option{% if chosen_age and age | string == chosen_age %} selected{% endif %}>{{ age }}</option>{% endfor %}
       </select>
       {{ notes(form, name, none) }}
     </div>
