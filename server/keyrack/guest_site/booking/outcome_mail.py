@@ -3,23 +3,27 @@
 The outcome is read from the reservations, so it does not matter what confirmed or cancelled them.
 """
 
+import logging
 from collections.abc import Sequence
 from contextlib import suppress
 from decimal import Decimal
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, exists, func, or_, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
 from keyrack.core.context import AppContext
+from keyrack.core.database import CONNECTION_ERRORS
 from keyrack.core.errors import NotFoundError
 from keyrack.core.mail.rendering import MailContent
 from keyrack.guest_messages.quota import MailQuotaError, count_remaining_mail
-from keyrack.guest_messages.sending import ReplyAddressRequiredError, queue_guest_mail
+from keyrack.guest_messages.sending import queue_guest_mail
 from keyrack.guest_site.booking.orders import list_ordered_reservations
 from keyrack.guest_site.booking.public_page import load_public_page
 from keyrack.guest_site.booking.wording import Wording
 from keyrack.guest_site.language import Translator
+from keyrack.guest_site.stay.overview import has_expired
 from keyrack.models.booking_page import BookingOrder, OrderStatus
 from keyrack.models.guest_messages import MessageKind
 from keyrack.models.properties import Property
@@ -35,6 +39,8 @@ IS_MAIL_DUE = or_(
     ),
 )
 
+logger = logging.getLogger(__name__)
+
 
 async def mail_order_outcomes(context: AppContext) -> None:
     """Mail that exceeds the property's daily quota stays due, and goes once the quota allows."""
@@ -49,17 +55,27 @@ async def mail_order_outcomes(context: AppContext) -> None:
             if await count_remaining_mail(PropertyScope(context, session, property))
         ]
     for property_id, order_id in due_orders:
-        # NotFoundError means that the property has just been deleted.
-        with suppress(NotFoundError, MailQuotaError, ReplyAddressRequiredError):
-            async with change_property_as_system(context, property_id) as scope:
-                query = select(BookingOrder).where(BookingOrder.id == order_id, IS_MAIL_DUE)
-                if order := await scope.session.scalar(query):
-                    await mail_outcome(scope, order)
+        try:
+            await mail_due_outcome(context, property_id, order_id)
+        except CONNECTION_ERRORS:
+            raise
+        # An uncaught exception would block the mail of all later orders.
+        except Exception:
+            logger.exception("The outcome of order %s cannot be mailed.", order_id)
+
+
+async def mail_due_outcome(context: AppContext, property_id: UUID, order_id: UUID) -> None:
+    # NotFoundError means that the property has just been deleted.
+    with suppress(NotFoundError, MailQuotaError):
+        async with change_property_as_system(context, property_id) as scope:
+            query = select(BookingOrder).where(BookingOrder.id == order_id, IS_MAIL_DUE)
+            if order := await scope.session.scalar(query):
+                await mail_outcome(scope, order)
 
 
 async def mail_outcome(scope: LockedScope, order: BookingOrder) -> None:
     reservations = await list_ordered_reservations(scope, order.id)
-    kind = get_outcome(reservations)
+    kind = await find_outcome(scope, reservations)
     is_waiting = kind is MessageKind.REQUEST_RECEIVED
     order.status = OrderStatus.REQUESTED if is_waiting else OrderStatus.ANSWERED
     # The desk can remove the address.
@@ -68,12 +84,12 @@ async def mail_outcome(scope: LockedScope, order: BookingOrder) -> None:
         await queue_guest_mail(scope, recipient, content, reservations=reservations, kind=kind)
 
 
-def get_outcome(reservations: Sequence[Reservation]) -> MessageKind:
+async def find_outcome(scope: PropertyScope, reservations: Sequence[Reservation]) -> MessageKind:
     if any(item.is_booking_request for item in reservations):
         return MessageKind.REQUEST_RECEIVED
     if any(item.status not in CANCELLED_STATUSES for item in reservations):
         return MessageKind.CONFIRMATION
-    if all(item.hold_until and item.hold_until <= item.updated_at for item in reservations):
+    if all([await has_expired(scope, item) for item in reservations]):
         return MessageKind.REQUEST_EXPIRED
     return MessageKind.REQUEST_DECLINED
 

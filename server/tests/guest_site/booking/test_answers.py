@@ -1,5 +1,9 @@
+from unittest.mock import AsyncMock
+
 import pytest
 
+from keyrack.core.mail.rendering import MailContent
+from keyrack.guest_site.booking import outcome_mail
 from keyrack.messaging.notifications.options import process_due_options
 from tests.support.bill_documents import save_profile
 from tests.support.booking_page import (
@@ -103,6 +107,17 @@ def test_unanswered_request_expires_and_the_guest_is_told(
     assert list_subjects(deliver_outcomes(), reservation)[1:] == ["Your request has expired"]
 
 
+def test_declined_request_that_changes_before_its_delayed_mail_has_not_expired(
+    hotel, reservation, clock, deliver_outcomes
+):
+    declined = hotel.apply_action(reservation, "decline")
+    clock.advance_time(hours=25)
+
+    hotel.add_payment(declined, amount="10")
+
+    assert list_subjects(deliver_outcomes(), reservation) == ["We can’t accept your request"]
+
+
 def test_confirmation_has_the_price_the_accepted_terms_and_the_seller(hotel, deliver_outcomes):
     save_profile(hotel)
     publish_page(hotel, confirmsInstantly=True, depositPct="30", terms={"en": "No parties."})
@@ -155,3 +170,13 @@ def test_mail_beyond_the_quota_goes_on_the_next_day(
     clock.advance_time(days=1)
 
     assert (count_today, len(deliver_outcomes())) == (0, 1)
+
+
+def test_failing_mail_does_not_block_that_of_another_order(
+    hotel, reservation, deliver_outcomes, monkeypatch
+):
+    place_order(hotel, build_selection_query(hotel, hotel.unit_b_id))
+    build_mail = AsyncMock(side_effect=[ValueError, MailContent("Subject", "Body")])
+    monkeypatch.setattr(outcome_mail, "build_mail", build_mail)
+
+    assert [message["Subject"] for message in deliver_outcomes()] == ["Subject"]
