@@ -5,6 +5,7 @@ import pytest
 import zxingcpp
 from PIL import Image
 
+from tests.inventory.units.support import deactivate_unit
 from tests.support.bill_documents import save_profile
 from tests.support.booking_page import (
     PAGE_PATH,
@@ -160,6 +161,18 @@ def test_group_is_one_listing_with_the_text_and_photos_of_its_units(hotel):
 
     [listing] = load_page(hotel)["listings"]
     assert (listing["name"], listing["title"]) == ("Doubles", {"en": "Lake view"})
+    assert listing["photos"] == [photo]
+
+
+def test_group_keeps_the_text_and_photos_of_a_deactivated_unit(hotel):
+    create_unit_group(hotel)
+    update_listing(hotel, hotel.unit_a_id, title={"en": "Lake view"})
+    photo = add_photo(hotel, unitId=hotel.unit_a_id)
+
+    deactivate_unit(hotel, hotel.unit_a_id)
+
+    [listing] = load_page(hotel)["listings"]
+    assert (listing["unitCount"], listing["title"]) == (1, {"en": "Lake view"})
     assert listing["photos"] == [photo]
 
 

@@ -6,6 +6,8 @@ Texts and photos belong to units, so that they outlive a change of the groups.
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,6 +17,12 @@ from keyrack.core.errors import NotFoundError
 from keyrack.guest_site.booking.setup.settings import apply_values, load_page, store_page
 from keyrack.models.booking_page import BookingPage, Photo, Translations, UnitDescription
 from keyrack.models.units import Unit, UnitGroup
+
+
+class Member(NamedTuple):
+    unit: Unit
+    group_name: str | None
+    texts: UnitDescription | None
 
 
 @dataclass(frozen=True)
@@ -72,35 +80,39 @@ async def load_catalog(scope: PropertyScope, page: BookingPage) -> Catalog:
         .where(Unit.property_id == scope.property.id)
         .order_by(Unit.sort_index)
     )
-    today = scope.get_today()
-    rows_by_listing = defaultdict(list)
+    members_by_listing = defaultdict(list)
     for unit, group_name, texts in rows:
-        if unit.is_active(today):
-            rows_by_listing[unit.unit_group_id or unit.id].append((unit, group_name, texts))
+        members_by_listing[unit.unit_group_id or unit.id].append(Member(unit, group_name, texts))
     photos = await list_photos(scope)
-    hidden_unit_ids = set(page.hidden_unit_ids)
+    hidden_unit_ids, today = set(page.hidden_unit_ids), scope.get_today()
+    listings = (
+        build_listing(members, photos, hidden_unit_ids, today)
+        for members in members_by_listing.values()
+    )
     return Catalog(
-        [build_listing(members, photos, hidden_unit_ids) for members in rows_by_listing.values()],
-        [photo for photo in photos if photo.unit_id is None],
+        list(filter(None, listings)), [photo for photo in photos if photo.unit_id is None]
     )
 
 
 def build_listing(
-    members: Sequence[tuple[Unit, str | None, UnitDescription | None]],
+    members: Sequence[Member],
     photos: Sequence[Photo],
     hidden_unit_ids: Collection[UUID],
-) -> Listing:
-    units = [unit for unit, _, _ in members]
-    unit_ids = {unit.id for unit in units}
-    first_unit, group_name, _ = members[0]
-    stored_texts = next((texts for _, _, texts in members if texts), None)
+    today: date,
+) -> Listing | None:
+    """Return None without an active unit. An inactive one still lends its texts and photos."""
+    units = [member.unit for member in members if member.unit.is_active(today)]
+    if not units:
+        return None
+    member_ids = {member.unit.id for member in members}
+    stored_texts = next((member.texts for member in members if member.texts), None)
     return Listing(
-        name=group_name or first_unit.name,
+        name=members[0].group_name or units[0].name,
         units=units,
         offered_units=[unit for unit in units if unit.id not in hidden_unit_ids],
         texts=stored_texts
-        or UnitDescription(unit_id=first_unit.id, title={}, highlights={}, description={}),
-        photos=[photo for photo in photos if photo.unit_id in unit_ids],
+        or UnitDescription(unit_id=units[0].id, title={}, highlights={}, description={}),
+        photos=[photo for photo in photos if photo.unit_id in member_ids],
     )
 
 
