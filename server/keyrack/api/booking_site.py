@@ -157,19 +157,18 @@ async def submit_booking_order(
         public_page = await find_public_page(context, session, address)
         order = await drafts.load_linked_order(public_page.scope, token)
         await enforce_rate_limit(context, ORDER_LIMIT, str(order.id))
-    # A slow channel holds neither a slot nor a connection.
+    refusal = None
     if order.status is OrderStatus.DRAFT and order.link_expires_at > context.get_current_time():
+        # The waits for a slow channel and for the property's lock hold no slot.
         await refresh_stale_feeds(context, order.property_id)
-    async with context.anonymous_request_limit.acquire_slot():
-        refusal = None
         try:
             async with change_property_as_system(context, order.property_id) as scope:
                 await orders.place_order(scope, token, body.consent, page.translator)
         except OrderRefusedError as error:
             refusal = error.refusal
-        async with context.session_factory() as session:
-            visit = await views.load_visit(context, session, page, client, address)
-            return await views.show_order(visit, token, refusal)
+    async with context.anonymous_scheduler.acquire_slot(), context.session_factory() as session:
+        visit = await views.load_visit(context, session, page, client, address)
+        return await views.show_order(visit, token, refusal)
 
 
 @photo_router.get(

@@ -9,6 +9,7 @@ from weakref import WeakValueDictionary
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from keyrack.core.anonymous_requests import AnonymousRequestScheduler
 from keyrack.core.concurrency import ConcurrencyLimit
 from keyrack.core.database import create_pooled_engine
 from keyrack.core.encryption import Cipher
@@ -45,10 +46,7 @@ class AppContext:
         # For writes that commit while the request's transaction is open. With one shared pool,
         # requests that each hold a connection would deadlock waiting for a second one.
         self.autonomous_engine = create_pooled_engine(database_url, pool_size=2)
-        # Guest pages can take only this many of the engine's connections from signed-in users.
-        self.anonymous_request_limit = ConcurrencyLimit(max_running_count=3, max_waiting_count=200)
-        # A search on a booking page is CPU-bound. Several at once would crowd out the desk.
-        self.booking_search_lock = asyncio.Lock()
+        self.anonymous_scheduler = AnonymousRequestScheduler()
         # An entry of these two lasts only while a task uses it.
         self.request_limits: WeakValueDictionary[Hashable, ConcurrencyLimit] = WeakValueDictionary()
         self.system_write_locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()

@@ -1,37 +1,19 @@
 """While one property is locked, as during an import, its requests are bounded and others run."""
 
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import text
 
 from keyrack.models.payments import Payment
-from keyrack.models.properties import Property
 from keyrack.models.reservations import Night
 from tests.support.clients import read_error
 from tests.support.databases import count_rows
 from tests.support.hotel import PAYMENT_FIELDS
-from tests.support.locks import COUNT_BLOCKED_CONNECTIONS
+from tests.support.locks import build_property_lock, count_blocked_connections, hold_lock
 from tests.support.processes import wait_until
 
 BUSY = (429, "busy")
-
-
-@contextmanager
-def hold_lock(database, statement):
-    engine = database.get_bind().execution_options(isolation_level="READ COMMITTED")
-    with engine.begin() as connection:
-        connection.execute(statement)
-        yield
-
-
-def build_property_lock(hotel):
-    return select(Property.id).filter_by(id=hotel.id).with_for_update(key_share=True)
-
-
-def count_blocked_connections(database):
-    return database.scalar(text(COUNT_BLOCKED_CONNECTIONS))
 
 
 @pytest.fixture

@@ -116,7 +116,9 @@ def test_ipv6_clients_are_counted_by_network(address, expected):
 
 
 def test_request_beyond_the_queue_is_refused_at_once(hotel, context, path):
-    context.anonymous_request_limit = ConcurrencyLimit(max_running_count=0, max_waiting_count=0)
+    context.anonymous_scheduler.connection_limit = ConcurrencyLimit(
+        max_running_count=0, max_waiting_count=0
+    )
 
     assert "We are busy right now" in read_page_text(get_page(hotel, path), 503)
 
@@ -124,7 +126,7 @@ def test_request_beyond_the_queue_is_refused_at_once(hotel, context, path):
 def test_waiting_guests_leave_connections_for_the_desk(hotel, http_client, context, path):
     request_count = context.engine.pool.size() + 5
     limit = ConcurrencyLimit(max_running_count=0, max_waiting_count=request_count)
-    context.anonymous_request_limit = limit
+    context.anonymous_scheduler.connection_limit = limit
 
     with ThreadPoolExecutor(request_count) as executor:
         futures = [executor.submit(get_page, hotel, path) for _ in range(request_count)]

@@ -102,17 +102,19 @@ async def refuse_cross_origin_write(request: Request, context: RequestContext) -
 
 
 @asynccontextmanager
-async def admit_request(context: AppContext, client: str) -> AsyncIterator[None]:
+async def admit_request(
+    context: AppContext, client: str, *, is_write: bool = False
+) -> AsyncIterator[None]:
     """Count the request of `client`, and hold one of the anonymous slots during the block."""
-    async with context.anonymous_request_limit.acquire_slot():
+    async with context.anonymous_scheduler.acquire_slot(is_write=is_write):
         await enforce_rate_limit(context, REQUEST_LIMIT, client)
         yield
 
 
 async def admit_whole_request(
-    context: RequestContext, client: ClientNetwork
+    request: Request, context: RequestContext, client: ClientNetwork
 ) -> AsyncIterator[None]:
-    async with admit_request(context, client):
+    async with admit_request(context, client, is_write=request.method == "POST"):
         yield
 
 

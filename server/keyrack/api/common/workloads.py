@@ -103,7 +103,8 @@ async def admit_caller(request: Request, caller: Caller) -> AsyncIterator[Caller
             caller = await load_device_caller(
                 caller.context, caller.session, caller.device_session_id
             )
-        yield caller
+        with caller.context.anonymous_scheduler.track_signed_in_request():
+            yield caller
 
     # The request's transaction commits next.
     if workload is WRITE:

@@ -54,10 +54,11 @@ async def mail_order_link(wording: Wording, offer: Offer, booker: Booker, client
     public_page = wording.public_page
     context, property = public_page.scope.context, public_page.scope.property
     await enforce_rate_limit(context, CLIENT_MAIL_LIMIT, client)
-    await enforce_rate_limit(context, RECIPIENT_MAIL_LIMIT, booker.email)
-    await enforce_rate_limit(context, PROPERTY_MAIL_LIMIT, str(property.id))
     # A draft changes nothing that a member sees, so it publishes no PropertyChanged.
     scope = await lock_property(public_page.scope)
+    # Counted under the lock, so that an attempt whose wait times out does not use them up.
+    await enforce_rate_limit(context, RECIPIENT_MAIL_LIMIT, booker.email)
+    await enforce_rate_limit(context, PROPERTY_MAIL_LIMIT, str(property.id))
     draft = await load_draft(scope, offer, booker)
     draft.link_expires_at = scope.get_current_time() + LINK_DURATION
     draft.language = wording.translator.language

@@ -108,8 +108,7 @@ async def show_search(visit: Visit, query: SearchQuery, start: int, is_taken: bo
             "home", status_code=status_code, is_indexable=True, form=form, shown=shown
         )
     await visit.count_search()
-    async with visit.context.booking_search_lock:
-        result = await search_offers(visit.public_page, stay)
+    result = await search_offers(visit.public_page, stay)
     return visit.render_page(
         "results", form=form, shown=shown, stay=stay, result=result, is_taken=is_taken
     )

@@ -1,0 +1,82 @@
+"""Visitors of a property that is locked, as during an import."""
+
+from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import AsyncMock
+
+import pytest
+
+from keyrack.api import booking_site
+from keyrack.core.rate_limits import RateLimitCounter, build_counter_key
+from keyrack.guest_site.booking.drafts import RECIPIENT_MAIL_LIMIT
+from tests.support.booking_page import (
+    BOOKER_FIELDS,
+    PAGE_PATH,
+    STAY_QUERY,
+    build_selection_query,
+    create_draft,
+    list_reservations,
+    post_details,
+    submit_form,
+)
+from tests.support.locks import build_property_lock, count_blocked_connections, hold_lock
+from tests.support.processes import TIMEOUT_SECONDS, wait_until
+
+pytestmark = pytest.mark.usefixtures("published_page")
+
+VISITOR_COUNT = 4
+
+
+def test_search_is_answered_while_orders_wait(hotel, database, http_client, monkeypatch):
+    order_page = http_client.get(create_draft(hotel))
+    # It is an order's last step before the lock.
+    refresh_feeds = AsyncMock()
+    monkeypatch.setattr(booking_site, "refresh_stale_feeds", refresh_feeds)
+
+    with (
+        ThreadPoolExecutor(VISITOR_COUNT) as executor,
+        hold_lock(database, build_property_lock(hotel)),
+    ):
+        for _ in range(VISITOR_COUNT):
+            executor.submit(submit_form, http_client, order_page)
+        wait_until(lambda: refresh_feeds.await_count == VISITOR_COUNT)
+        wait_until(lambda: count_blocked_connections(database) == 1)
+        response = http_client.get(PAGE_PATH, params=STAY_QUERY)
+
+    assert (response.status_code, len(list_reservations(hotel))) == (200, 1)
+
+
+def test_repeated_order_does_not_take_the_lock(hotel, database, http_client):
+    order_page = http_client.get(create_draft(hotel))
+    guest_page = submit_form(http_client, order_page)
+
+    with ThreadPoolExecutor(1) as executor, hold_lock(database, build_property_lock(hotel)):
+        repetition = executor.submit(submit_form, http_client, order_page)
+
+        assert repetition.result(TIMEOUT_SECONDS).url == guest_page.url
+
+
+def test_waiting_forms_leave_a_connection_to_searches(hotel, context, database, http_client):
+    details_page = http_client.get(f"{PAGE_PATH}/details", params=build_selection_query(hotel))
+    write_limit = context.anonymous_scheduler.write_limit
+
+    with (
+        ThreadPoolExecutor(VISITOR_COUNT) as executor,
+        hold_lock(database, build_property_lock(hotel)),
+    ):
+        futures = [
+            executor.submit(submit_form, http_client, details_page, **BOOKER_FIELDS)
+            for _ in range(VISITOR_COUNT)
+        ]
+        wait_until(lambda: write_limit.waiting_count == 2)
+        response = http_client.get(PAGE_PATH, params=STAY_QUERY)
+
+        assert response.status_code == 200
+        assert not any(future.done() for future in futures)
+
+
+def test_form_that_times_out_does_not_count_against_its_recipient(hotel, context, database):
+    with hold_lock(database, build_property_lock(hotel)):
+        response = post_details(hotel)
+
+    key = build_counter_key(context, RECIPIENT_MAIL_LIMIT, BOOKER_FIELDS["email"])
+    assert (response.status_code, database.get(RateLimitCounter, key)) == (429, None)
