@@ -59,11 +59,13 @@ class RateEdit(PropertyRecord):
     # The JSON of a BulkEditDescription.
     description: Mapped[dict[str, Any]] = mapped_column(JSONB)
     unit_day_count: Mapped[int]
+    restored_unit_day_count: Mapped[int] = mapped_column(default=0)
     # Null after the user's account is deleted.
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(User.id, ondelete="SET NULL"), index=True
     )
     created_at: Mapped[datetime.datetime]
+    # Set when `restored_unit_day_count` reaches `unit_day_count`.
     undone_at: Mapped[datetime.datetime | None]
 
 

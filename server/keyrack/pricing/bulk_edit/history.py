@@ -88,6 +88,7 @@ async def list_edits(scope: PropertyScope) -> RateEditList:
             **edit.description,
             id=edit.id,
             unit_day_count=edit.unit_day_count,
+            restored_unit_day_count=edit.restored_unit_day_count,
             user_name=user_name,
             created_at=edit.created_at,
             undone_at=edit.undone_at,
@@ -120,13 +121,16 @@ def select_previous_rates(edit: RateEdit) -> Subquery:
 async def undo_edit(scope: LockedScope, edit: RateEdit) -> UndoResult:
     """Restore the unit-days that `edit` was the last to change.
 
-    Their `edit_number` is restored too, so the edit before it can be undone next.
+    Their `edit_number` is restored too, so the edit before it can be undone next. An edit
+    with skipped unit-days can be undone again, because undoing a later edit brings its values back.
     """
     if edit.undone_at:
         raise AlreadyUndoneError(f"The edit was undone at {edit.undone_at}.")
-    edit.undone_at = scope.get_current_time()
     restored_count = await restore_rates(scope, edit)
-    skipped_count = edit.unit_day_count - restored_count
+    edit.restored_unit_day_count += restored_count
+    skipped_count = edit.unit_day_count - edit.restored_unit_day_count
+    if skipped_count == 0:
+        edit.undone_at = scope.get_current_time()
     return UndoResult(
         restored_unit_day_count=restored_count,
         skipped_unit_day_count=skipped_count,
@@ -144,7 +148,7 @@ async def restore_rates(scope: LockedScope, edit: RateEdit) -> int:
     values = {name: previous.c[name] for name in SNAPSHOT_FIELDS} | {
         # The property's currency, and so the fraction digits, can have changed since.
         "price": round_price(previous.c.price, None, scope.property.currency),
-        "updated_at": cast(edit.undone_at, DateTime(timezone=True)),
+        "updated_at": cast(scope.get_current_time(), DateTime(timezone=True)),
         "updated_by": cast(scope.actor.user_id, Uuid),
     }
     statement = insert(DayRate).from_select(

@@ -113,9 +113,10 @@ class BulkEditDescription(Schema):
 class RateEditResponse(BulkEditDescription):
     id: UUID
     unit_day_count: int
+    restored_unit_day_count: int
     user_name: str | None
     created_at: datetime.datetime
-    undone_at: datetime.datetime | None
+    undone_at: datetime.datetime | None = Field(description="Null until all is restored.")
 
 
 class RateEditList(ItemList[RateEditResponse]):

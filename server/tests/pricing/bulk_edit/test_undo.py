@@ -71,6 +71,27 @@ def test_edits_can_be_undone_in_reverse_order(hotel, database):
     assert list_prices(database) == ["70.00"]
 
 
+def test_edit_with_skipped_days_is_listed_as_partly_restored(hotel):
+    edit = apply_bulk_edit(hotel, {"price": "80"}, last_date="2027-07-02")
+    apply_bulk_edit(hotel, {"price": "95"})
+
+    undo_bulk_edit(hotel, edit)
+
+    listed_edit = list_edits(hotel)[1]
+    assert (listed_edit["restoredUnitDayCount"], listed_edit["undoneAt"]) == (1, None)
+
+
+def test_skipped_days_can_be_restored_after_the_later_edit_is_undone(hotel, database):
+    edit = apply_bulk_edit(hotel, {"price": "80"}, last_date="2027-07-02")
+    later_edit = apply_bulk_edit(hotel, {"price": "95"})
+    undo_bulk_edit(hotel, edit)
+    undo_bulk_edit(hotel, later_edit)
+
+    result = undo_bulk_edit(hotel, edit)
+
+    assert (result["skippedUnitDayCount"], list_prices(database)) == (0, ["None", "None"])
+
+
 def test_undo_ignores_the_unit_days_that_failed(hotel):
     unit_ids = [hotel.unit_a_id, hotel.unit_b_id]
     edit = apply_bulk_edit(hotel, {"priceChangeAmount": "-120"}, unitIds=unit_ids)
@@ -132,6 +153,7 @@ def test_list_says_who_changed_what_and_when(hotel):
             "weekdays": [4],
             "changes": {"price": None, "minStay": 3},
             "unitDayCount": 1,
+            "restoredUnitDayCount": 0,
             "userName": "Maja Zupan",
             "createdAt": "2027-06-10T10:00:00Z",
             "undoneAt": None,

@@ -46,6 +46,14 @@ test('an undone edit cannot be undone again', async () => {
   expect(screen.queryByRole('button', { name: /^Undo/ })).toBeNull();
 });
 
+test('a partly undone edit can be undone again', async () => {
+  await renderEdits(buildRateEdit({ restoredUnitDayCount: 3 }));
+
+  await screen.findByText(/Partly undone/);
+
+  expect(screen.getByRole('button', { name: /^Undo/ })).toBeEnabled();
+});
+
 test('an undo names the unit-days that it has skipped', async () => {
   const skippedDays = ['2027-07-12', '2027-07-13'].map((date) => ({ date, unitIds: ['unit-2'] }));
   apiMock.onPost(UNDO_URL).reply(200, { ...UNDO_RESULT, skippedUnitDayCount: 2, skippedDays });

@@ -17,6 +17,7 @@ export function buildRateEdit(fields) {
     weekdays: [1, 2, 3, 4, 5, 6, 7],
     changes: { minStay: 3 },
     unitDayCount: 4,
+    restoredUnitDayCount: 0,
     userName: 'Maja Zupan',
     createdAt: '2027-06-10T08:52:00Z',
     undoneAt: null,

@@ -20,6 +20,11 @@ export function RateEditRow({ edit, units, isLastEdit = false }) {
     describeRanges(edit.ranges),
     edit.weekdays.length < WEEKDAY_PRESETS.all.length && formatWeekdays(edit.weekdays),
   );
+  const isPartlyUndone = !edit.undoneAt && edit.restoredUnitDayCount > 0;
+  const lines = isLastEdit
+    ? [joinDetails(changes, selection)]
+    : [selection, joinDetails(edit.userName, time)];
+  if (isPartlyUndone) lines.push(t('rateEdits.partlyUndone'));
   const accessory = edit.undoneAt ? (
     <StatusPill label={t('rateEdits.undone')} tint="grey" />
   ) : (
@@ -35,11 +40,7 @@ export function RateEditRow({ edit, units, isLastEdit = false }) {
   return (
     <ListRow
       title={isLastEdit ? t('rateEdits.lastEdit', { time }) : changes}
-      subtitle={
-        isLastEdit
-          ? joinDetails(changes, selection)
-          : `${selection}\n${joinDetails(edit.userName, time)}`
-      }
+      subtitle={lines.join('\n')}
       accessory={accessory}
       minTextWidth={150}
     />
