@@ -62,11 +62,15 @@ class Availability:
     def find_conflict(self, unit_ids_by_night: dict[date, UUID]) -> Hold | None:
         """Return the hold on the earliest night of `unit_ids_by_night` that is not free."""
         for segment in list_segments(unit_ids_by_night):
-            holds = self.holds[segment.unit_id]
-            index = bisect_right(holds, segment.arrival, key=attrgetter("departure"))
-            if index < len(holds) and holds[index].arrival < segment.departure:
-                return holds[index]
+            if hold := self.find_hold(segment.unit_id, segment.arrival, segment.last_night):
+                return hold
         return None
+
+    def find_hold(self, unit_id: UUID, first_night: date, last_night: date) -> Hold | None:
+        """Return the earliest hold from `first_night` to `last_night`, both inclusive."""
+        holds = self.holds[unit_id]
+        index = bisect_right(holds, first_night, key=attrgetter("departure"))
+        return holds[index] if index < len(holds) and holds[index].arrival <= last_night else None
 
     def is_free(self, rates: RateTable, unit_ids_by_night: dict[date, UUID]) -> bool:
         """Whether each night is in service, open, not blocked and not held."""
@@ -77,9 +81,11 @@ class Availability:
 
     def count_gaps(self, allocation: Allocation) -> int:
         """Count the ends of `allocation`, 0 to 2, that do not adjoin another stay."""
-        night_before = {allocation.arrival - ONE_DAY: allocation.arrival_unit_id}
-        night_after = {allocation.departure: allocation.departure_unit_id}
-        return sum(self.find_conflict(night) is None for night in (night_before, night_after))
+        adjoining_nights = [
+            (allocation.arrival_unit_id, allocation.arrival - ONE_DAY),
+            (allocation.departure_unit_id, allocation.departure),
+        ]
+        return sum(not self.find_hold(unit_id, night, night) for unit_id, night in adjoining_nights)
 
     def check_nights(self, unit_ids_by_night: dict[date, UUID], party_size: int) -> None:
         """Apply the rules that nobody can override: capacity, service dates and overlap."""

@@ -21,12 +21,16 @@ from keyrack.inventory.allocations import (
 )
 from keyrack.inventory.availability import has_capacity, load_availability
 from keyrack.inventory.rate_table import load_rate_table
-from keyrack.inventory.restrictions import Violation, find_violations
+from keyrack.inventory.restrictions import Restriction, Violation, find_violations
 from keyrack.inventory.units import list_units
 from keyrack.models.reservations import Night, Reservation
 from keyrack.pricing.default_prices import Party
 from keyrack.reports.quotes.revisions import RevisionQuoter, load_revision_quoter
 from keyrack.reports.quotes.stays import Quote, StayQuoter, load_stay_quoter
+
+# A year in 500 units takes a second, so the event loop gets control after this many unit-nights.
+BATCH_NIGHT_COUNT = 500
+OFF_SALE_RESTRICTIONS = {Restriction.BLOCKED, Restriction.CLOSED}
 
 
 class UnitAvailability(Quote):
@@ -55,15 +59,18 @@ async def quote_units(
     availability = await load_availability(scope, units, is_in_dates)
     rates = await load_rate_table(scope.session, units, *dates)
     previous_allocation = quoter.stored_allocation if isinstance(quoter, RevisionQuoter) else None
+    batch_size = BATCH_NIGHT_COUNT // (dates.departure - dates.arrival).days or 1
     quotes = []
-    for unit in units:
-        # A year in 500 units takes a second, during which other requests must get their turn.
-        await asyncio.sleep(0)
+    for index, unit in enumerate(units):
+        if index % batch_size == 0:
+            await asyncio.sleep(0)
         allocation = allocate_unit(unit.id)
         added_nights = get_added_nights(allocation, previous_allocation)
         if availability.find_night_out_of_service(added_nights):
             continue
         is_held = availability.find_conflict(added_nights) is not None
+        violations = find_violations(rates, allocation, previous_allocation)
+        is_on_sale = OFF_SALE_RESTRICTIONS.isdisjoint(violation.code for violation in violations)
         quotes.append(
             UnitAvailability(
                 **vars(quoter.quote_stay(rates, allocation, party)),
@@ -71,11 +78,11 @@ async def quote_units(
                 unit_name=unit.name,
                 max_guests=unit.max_guests,
                 unit_group_id=unit.unit_group_id,
-                is_free=not is_held and availability.is_free(rates, added_nights),
+                is_free=is_on_sale and not is_held,
                 is_held=is_held,
                 is_bookable=not is_held and has_capacity(unit, party.size),
                 gap_count=availability.count_gaps(allocation),
-                violations=find_violations(rates, allocation, previous_allocation),
+                violations=violations,
             )
         )
     return quotes
