@@ -85,8 +85,9 @@ export const INVENTORY_VIEWS = [
   STATISTICS,
 ];
 
-/** The queries that show the guests, balance or history of single reservations. */
+/** The queries that show or quote the guests, bill or history of single reservations. */
 export const DETAIL_VIEWS = [
+  AVAILABILITY,
   CALENDAR,
   CHECK_OUT_PREVIEW,
   CONTACT,
@@ -94,6 +95,7 @@ export const DETAIL_VIEWS = [
   DASHBOARD,
   GROUP,
   HISTORY,
+  MOVE_QUOTES,
   OPEN_CANCELLATIONS,
   RESERVATION,
   RESERVATIONS,

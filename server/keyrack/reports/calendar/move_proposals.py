@@ -7,17 +7,17 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.inventory.allocations import Allocation, Segment, build_allocation, move_allocation
 from keyrack.inventory.availability import check_availability
-from keyrack.inventory.nights import load_allocation
 from keyrack.inventory.restrictions import Violation
 from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.models.units import Unit
-from keyrack.pricing.prices import propose_revised_price
 from keyrack.reports.calendar.schemas import (
     MoveProposal,
     MoveProposalQuery,
     ProposedMove,
     SwapQuery,
 )
+from keyrack.reports.quotes.revisions import load_revision_quoter
+from keyrack.reports.quotes.units import get_party
 from keyrack.reports.reservations.summaries import load_summary
 from keyrack.reservations.commands.swaps import SwapInput, plan_swap
 from keyrack.reservations.segments import find_movable_segment
@@ -32,7 +32,8 @@ async def propose_move(
 ) -> MoveProposal:
     """Raise the errors of the move. With OVERRIDE_RESTRICTIONS, return violations instead."""
     today = scope.get_today()
-    allocation = await load_allocation(scope.session, reservation)
+    quoter = await load_revision_quoter(scope, reservation)
+    allocation = quoter.stored_allocation
     segment = find_movable_segment(reservation, allocation, query.night, today)
     moved_allocation, moved_segment = plan_move(reservation, allocation, segment, query)
     rates, violations = await check_availability(
@@ -43,9 +44,7 @@ async def propose_move(
         override_restrictions=scope.has_permission(Permission.OVERRIDE_RESTRICTIONS),
     )
 
-    proposed_price = propose_revised_price(
-        scope.property, rates, reservation, allocation, moved_allocation
-    )
+    quote = quoter.quote_stay(rates, moved_allocation, get_party(reservation))
     move = await describe_move(scope, reservation, segment.unit_id, moved_segment, violations)
     arrival = moved_allocation.arrival
     return MoveProposal(
@@ -53,8 +52,9 @@ async def propose_move(
         arrival=arrival,
         departure=moved_allocation.departure,
         moves_into_past=arrival != allocation.arrival and arrival < today,
-        proposed_price=proposed_price,
-        price_difference=proposed_price - reservation.total_price,
+        proposed_price=quote.total_price,
+        price_difference=quote.total_price - reservation.total_price,
+        quote=quote,
     )
 
 

@@ -13,6 +13,7 @@ from keyrack.inventory.restrictions import Violation
 from keyrack.models.blocks import BlockReason
 from keyrack.models.channels import ChannelKind
 from keyrack.models.reservations import ReservationStatus
+from keyrack.reports.quotes.stays import Quote
 from keyrack.reports.reservations.summaries import ReservationSummary
 
 
@@ -140,3 +141,4 @@ class MoveProposal(ProposedMove):
         description="The rates of the nights that move plus the prices of the others."
     )
     price_difference: Decimal = Field(description="`proposedPrice` minus the agreed price.")
+    quote: Quote = Field(description="The whole price at `proposedPrice`.")

@@ -2,6 +2,7 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.bills import CLEANING_FIELDS, create_extra
 from tests.support.blocks import create_block
 from tests.support.calendar import build_move_query, list_bars
 from tests.support.clients import read_body, read_error, read_field_errors
@@ -18,6 +19,16 @@ def test_move_to_another_unit_proposes_its_rates(hotel):
     proposal = read_body(request_proposal(hotel.owner, reservation, unitId=hotel.unit_b_id))
 
     assert (proposal["proposedPrice"], proposal["priceDifference"]) == ("300.00", "120.00")
+
+
+def test_quote_has_the_extras_of_the_target_unit(hotel):
+    create_extra(hotel, **CLEANING_FIELDS, unitIds=[hotel.unit_b_id])
+    reservation = hotel.create_reservation()
+
+    proposal = read_body(request_proposal(hotel.owner, reservation, unitId=hotel.unit_b_id))
+
+    lines = [(line["kind"], line["amount"]) for line in proposal["quote"]["lines"]]
+    assert lines == [("nights", "300.00"), ("extra", "40.00")]
 
 
 def test_move_to_another_date_shifts_and_reprices_the_whole_stay(hotel, database):

@@ -25,6 +25,14 @@ const MOVE = {
   toDate: '2027-06-13',
   violations: [],
 };
+const QUOTE = {
+  totalPrice: '200.00',
+  billAmount: '240.00',
+  lines: [
+    { kind: 'nights', quantity: 2, unitPrice: '100.00', amount: '200.00' },
+    { kind: 'extra', description: 'Cleaning', quantity: 1, unitPrice: '40.00', amount: '40.00' },
+  ],
+};
 const DROP = {
   reservationId: 'reservation-1',
   sourceUnit: { id: 'unit-1', name: 'Attic' },
@@ -50,7 +58,7 @@ async function dropStay(dropFields) {
 }
 
 function replyWithMove(fields) {
-  const proposal = { ...MOVE, ...DATES, priceDifference: '0.00', ...fields };
+  const proposal = { ...MOVE, ...DATES, priceDifference: '0.00', quote: QUOTE, ...fields };
   apiMock.onGet('/calendar/move-proposal').reply(200, proposal);
 }
 
@@ -70,6 +78,15 @@ test('the sheet names the stored unit of a stay that a colleague has moved', asy
   await dropStay();
 
   expect(await screen.findByText('Chalet')).toBeOnTheScreen();
+});
+
+test('the quote of a move opens its lines', async () => {
+  replyWithMove();
+  await dropStay();
+
+  await pressButton('Price details');
+
+  expect(await screen.findByText('Cleaning')).toBeOnTheScreen();
 });
 
 test('moving a pinned stay to another unit warns', async () => {

@@ -2,7 +2,10 @@ import { useAvailabilityQuery } from '../../../queries/availability';
 import { negateAmount, sumAmounts } from '../../../utils/amounts';
 import { shiftDate } from '../../../utils/dates';
 
-/** Quotes one more night in the stay's last unit. Its `data` is null if that unit is not bookable. */
+/**
+ * Quotes the stay with one more night in its last unit. `data` is null if that unit is not bookable.
+ * Its `addedAmount` is the increase of `billAmount`, so it includes extras and tax.
+ */
 export function useAddedNightQuote(reservation) {
   const { id: reservationId, unitId, arrival } = reservation;
   const departure = shiftDate(reservation.departure, 1);
@@ -10,8 +13,8 @@ export function useAddedNightQuote(reservation) {
   function selectQuote(quotes) {
     const quote = quotes.find((item) => item.unitId === unitId);
     if (!quote?.isBookable) return null;
-    const nightPrice = sumAmounts([quote.totalPrice, negateAmount(reservation.totalPrice)]);
-    return { departure, totalPrice: quote.totalPrice, nightPrice };
+    const addedAmount = sumAmounts([quote.billAmount, negateAmount(reservation.billAmount)]);
+    return { ...quote, addedAmount };
   }
 
   return useAvailabilityQuery(

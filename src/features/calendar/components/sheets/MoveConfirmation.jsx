@@ -13,6 +13,8 @@ import { Notice } from '../../../../components';
 import { buildProposedMove } from '../../../../queries/reservationWrites';
 import { formatDate, formatDateRange } from '../../../../utils/dateFormats';
 import { PostponementWarning } from '../../../registration/components/CancellationWarning';
+import { QuoteButton } from '../../../reservations/components/form/QuoteSheet';
+import { replacePrice } from '../../../reservations/quoteLines';
 import { useMoveMutation } from '../../hooks/useMoveMutation';
 
 /** `onSettle` takes whether the stay moved. */
@@ -41,6 +43,10 @@ export function MoveConfirmation({ move, onSettle }) {
       )}
       <PostponementWarning reservation={reservation} arrival={arrival} />
       <MovePriceOptions proposal={proposal} value={newPrice} onChange={setNewPrice} />
+      <QuoteButton
+        icon="receipt-text-outline"
+        quote={replacePrice(proposal.quote, newPrice ?? reservation.totalPrice)}
+      />
       <MoveWarnings move={proposal} />
       <MoveButtons
         label={hasWarning ? t('calendar.move.override') : t('calendar.move.confirm')}

@@ -17,6 +17,7 @@ import { shiftDate } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/numberFormats';
 import { useAddedNightQuote } from '../../hooks/useAddedNightQuote';
 import { closeOnVersionConflict } from '../../versionConflicts';
+import { QuoteButton } from '../form/QuoteSheet';
 import { RefusalNotice } from '../RefusalNotice';
 
 /** The content of ActionSheet that extends a stay by one night at that night's rate. */
@@ -24,7 +25,10 @@ export function AddNightForm({ reservation: latestReservation, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // A retry, or a colleague's extension, must not lead to a second night.
-  const [reservation] = useState(latestReservation);
+  const [firstReservation] = useState(latestReservation);
+  // A charge changes `billAmount` but not `version`.
+  const reservation =
+    latestReservation.version === firstReservation.version ? latestReservation : firstReservation;
   const { id, version, unitId, arrival, adults, mainGuestName, currency } = reservation;
   const departure = shiftDate(reservation.departure, 1);
   const mutation = useWrite({
@@ -54,22 +58,23 @@ export function AddNightForm({ reservation: latestReservation, onClose }) {
         </>
       );
     }
-    const { totalPrice, nightPrice } = quote;
+    const { totalPrice, billAmount, addedAmount } = quote;
     const body = { version, unitId, arrival, departure, adults, mainGuestName, totalPrice };
     return (
       <>
         <Text color="textSecondary">
           {t('reservations.addNight.message', {
             date: formatDate(departure, 'weekdayDayMonth'),
-            price: formatMoney(totalPrice, currency),
+            price: formatMoney(billAmount, currency),
           })}
         </Text>
+        <QuoteButton icon="receipt-text-outline" quote={quote} />
         <RefusalNotice
           error={mutation.error}
           onOverride={() => mutation.mutate({ ...body, overrideRestrictions: true })}
         />
         <Button
-          label={t('reservations.addNight.confirm', { price: formatMoney(nightPrice, currency) })}
+          label={t('reservations.addNight.confirm', { price: formatMoney(addedAmount, currency) })}
           requiresConnection
           // A quote that is being refetched can predate the stay's current price.
           disabled={quoteQuery.isFetching && mutation.isIdle}
@@ -81,7 +86,7 @@ export function AddNightForm({ reservation: latestReservation, onClose }) {
   }
 
   return (
-    <QueryContent query={quoteQuery} skeleton={<SkeletonBlock height={104} />}>
+    <QueryContent query={quoteQuery} skeleton={<SkeletonBlock height={160} />}>
       {renderQuote}
     </QueryContent>
   );

@@ -54,7 +54,7 @@ function AddNightButton({ reservation, onPress }) {
   const styles = useStyles();
   const isOffline = useIsOffline();
   const { data: quote } = useAddedNightQuote(reservation);
-  const price = quote ? formatMoney(quote.nightPrice, reservation.currency) : undefined;
+  const price = quote ? formatMoney(quote.addedAmount, reservation.currency) : undefined;
   return (
     <Touchable
       aria-label={t('reservations.actions.add_night')}

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QuoteSheet } from './QuoteSheet';
+import { QuoteButton } from './QuoteSheet';
 import { IconButton, Notice, Row, TextButton } from '../../../../components';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useCurrentProperty } from '../../../../session/currentProperty';
@@ -13,10 +12,8 @@ import { formatMoney } from '../../../../utils/numberFormats';
 export function PriceProposal({ title, currentPrice, quote, onAccept, onDecline }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The notice stays above the keyboard, so a small screen gets a shorter one.
   const isCompact = useIsCompactLayout();
-  const DetailsButton = isCompact ? IconButton : TextButton;
   const price = formatMoney(quote.totalPrice, currency);
   const keptPrice = formatMoney(currentPrice, currency);
   return (
@@ -37,14 +34,14 @@ export function PriceProposal({ title, currentPrice, quote, onAccept, onDecline 
           color="blue"
           onPress={onDecline}
         />
-        <DetailsButton
+        <QuoteButton
+          quote={quote}
+          component={isCompact ? IconButton : TextButton}
           icon={isCompact ? 'information-outline' : undefined}
           label={t('reservationForm.proposal.details')}
           color="blue"
-          onPress={() => setIsSheetOpen(true)}
         />
       </Row>
-      <QuoteSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} quotes={[quote]} />
     </Notice>
   );
 }

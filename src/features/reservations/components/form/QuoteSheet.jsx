@@ -1,6 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Divider, SectionHeader, Sheet, Text, ValueRow } from '../../../../components';
+import {
+  Column,
+  Divider,
+  SectionHeader,
+  Sheet,
+  Text,
+  TextButton,
+  ValueRow,
+} from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { sumAmounts } from '../../../../utils/amounts';
 import { formatMoney } from '../../../../utils/numberFormats';
@@ -20,8 +29,8 @@ export function QuoteSheet({ isOpen, onClose, quotes }) {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('reservationForm.quote.title')}>
       <Column gap="sm">
-        {quotes.map(({ unitId, unitName, lines }) => (
-          <Column key={unitId}>
+        {quotes.map(({ unitName, lines }, index) => (
+          <Column key={index}>
             {quotes.length > 1 && <SectionHeader title={unitName} />}
             {lines.map(renderLine)}
             <Divider />
@@ -39,5 +48,21 @@ export function QuoteSheet({ isOpen, onClose, quotes }) {
         )}
       </Column>
     </Sheet>
+  );
+}
+
+/** Opens the lines of `quote`. `component` is the button, which takes `buttonProps`. */
+export function QuoteButton({ quote, component: Component = TextButton, ...buttonProps }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Component
+        label={t('reservationForm.quote.title')}
+        onPress={() => setIsSheetOpen(true)}
+        {...buttonProps}
+      />
+      <QuoteSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} quotes={[quote]} />
+    </>
   );
 }

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, TextButton } from '../../../../components';
+import { Card, Divider } from '../../../../components';
 import { previewSegments } from '../../moveForm';
 import { replacePrice } from '../../quoteLines';
 import { StaySegments } from '../detail/StaySegments';
-import { QuoteSheet } from '../form/QuoteSheet';
+import { QuoteButton } from '../form/QuoteSheet';
 import { StoredPriceField } from '../form/StoredPriceField';
 
 /**
@@ -14,7 +13,6 @@ import { StoredPriceField } from '../form/StoredPriceField';
  */
 export function MovePreviewCard({ form, reservation, selection, price }) {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { selectedQuote, fromDate } = selection;
   if (!selectedQuote?.isBookable) {
     return (
@@ -23,23 +21,12 @@ export function MovePreviewCard({ form, reservation, selection, price }) {
       </Card>
     );
   }
-  const detailsButton = (
-    <TextButton
-      isInline
-      label={t('reservationForm.quote.title')}
-      onPress={() => setIsSheetOpen(true)}
-    />
-  );
+  const quote = replacePrice(selectedQuote, price ?? reservation.totalPrice);
   return (
-    <Card title={t('reservations.move.preview')} action={detailsButton}>
+    <Card title={t('reservations.move.preview')} action={<QuoteButton isInline quote={quote} />}>
       <StaySegments segments={previewSegments(reservation, selectedQuote, fromDate)} />
       <Divider />
       <StoredPriceField form={form} reservation={reservation} />
-      <QuoteSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        quotes={[replacePrice(selectedQuote, price ?? reservation.totalPrice)]}
-      />
     </Card>
   );
 }
