@@ -62,7 +62,7 @@ export const RateCell = memo(function RateCell({ cell, unit }) {
         style={!cell.open && styles.closedPrice}
       />
       {!cell.open && renderMark(RESTRICTION_ICONS.closed, 'textSecondary', styles.bottomMark)}
-      {isOverdue && renderMark(OVERDUE_ICON, 'red')}
+      {isOverdue && !isCompact && renderMark(OVERDUE_ICON, 'red')}
       {cell.closedToArrival &&
         renderMark(RESTRICTION_ICONS.closedToArrival, 'danger', styles.startMark)}
       {cell.closedToDeparture &&
