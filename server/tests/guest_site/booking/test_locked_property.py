@@ -80,3 +80,12 @@ def test_form_that_times_out_does_not_count_against_its_recipient(hotel, context
 
     key = build_counter_key(context, RECIPIENT_MAIL_LIMIT, BOOKER_FIELDS["email"])
     assert (response.status_code, database.get(RateLimitCounter, key)) == (429, None)
+
+
+def test_search_is_answered_while_a_signed_in_write_waits(hotel, context, database, http_client):
+    with ThreadPoolExecutor(1) as executor, hold_lock(database, build_property_lock(hotel)):
+        write = executor.submit(hotel.post_reservation)
+        wait_until(lambda: context.anonymous_scheduler.signed_in_count == 1)
+        response = http_client.get(PAGE_PATH, params=STAY_QUERY)
+
+        assert (response.status_code, write.done()) == (200, False)

@@ -19,7 +19,7 @@
         {% if unit.is_last_unit and unit.listing.offered_units | length > 1 %}<span class="pill amber">{{ t("booking.results.lastUnit") }}</span>{% endif %}
       </div>
       <p class="caption">{{ wording.describe_listing(unit.listing) }}</p>
-      <p class="secondary wide-only offer-description">{{ wording.choose_text(unit.listing.texts.description) | truncate(110) }}</p>
+      <p class="secondary wide-only offer-description">{{ wording.choose_text(unit.listing.texts.description) | truncate(110, end=" …") }}</p>
       {% else %}
       <h3>{{ t("booking.results.severalUnits", count=offer.units | length) }}</h3>
       {% for part in offer.units %}
