@@ -23,6 +23,7 @@ from sqlalchemy.orm import aliased
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.accounts.properties.registration import require_slovenia
 from keyrack.core.database import Bound
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.integrations.eturizem.schemas import DeletionRecordResponse, RetentionStatus
 from keyrack.models.guests import Guest
 from keyrack.models.registration import DeletionRecord, GuestRecord
@@ -101,7 +102,8 @@ def select_has_guest_data() -> Select[bool]:
 
 async def has_guest_data(scope: PropertyScope, last_year: int) -> bool:
     parameters = {"property_id": scope.property.id, "last_date": get_year_end(last_year)}
-    return bool(await scope.session.scalar(select_has_guest_data(), parameters))
+    result = await execute_prepared(scope.session, select_has_guest_data(), parameters)
+    return result.scalar_one()
 
 
 async def count_guests(scope: PropertyScope, last_year: int) -> int:

@@ -71,10 +71,11 @@ BLOCKED_IDS_QUERY = (
 )
 IS_ACTIVE = Reservation.status.in_(ACTIVE_STATUSES)
 IS_CONFIRMED = Reservation.status == ReservationStatus.CONFIRMED
+IS_IN_PROPERTY = Reservation.property_id == PROPERTY_ID
 
-# Each kind lists the reservations that match its condition.
-STAY_CONDITIONS = {
-    AttentionKind.BOOKING_REQUEST: IS_BOOKING_REQUEST,
+# These find the property's reservations by id. With IS_IN_PROPERTY, a plan that was made for a
+# property of average size could scan all reservations of a large one.
+ID_CONDITIONS = {
     AttentionKind.BLOCKED_STAY: and_(IS_ACTIVE, match_reservation_ids(BLOCKED_IDS_QUERY)),
     # A feed has added or restored nights that may be another guest's.
     AttentionKind.EXTENDED_STAY: and_(
@@ -102,6 +103,10 @@ STAY_CONDITIONS = {
             )
         ),
     ),
+}
+# Each kind lists the property's reservations that match its condition.
+STAY_CONDITIONS = {
+    AttentionKind.BOOKING_REQUEST: IS_BOOKING_REQUEST,
     AttentionKind.OVERDUE_ARRIVAL: and_(IS_CONFIRMED, Reservation.arrival < DAY),
     AttentionKind.OVERDUE_DEPARTURE: and_(
         Reservation.status == ReservationStatus.CHECKED_IN, Reservation.departure < DAY
@@ -167,13 +172,7 @@ def select_stay_finding(
 ) -> FindingQuery:
     """List the stays with the latest `sort_date` first."""
     ids = func.array_agg(aggregate_order_by(Reservation.id, sort_date.desc(), Reservation.id))
-    return select_finding(
-        kind,
-        Reservation.property_id == PROPERTY_ID,
-        condition,
-        stay_ids=ids[1:MAX_ATTENTION_STAY_COUNT],
-        **aggregates,
-    )
+    return select_finding(kind, condition, stay_ids=ids[1:MAX_ATTENTION_STAY_COUNT], **aggregates)
 
 
 def select_guest_finding(kind: AttentionKind, status: RegistrationStatus) -> FindingQuery:
@@ -197,10 +196,16 @@ GENERAL_QUERIES = [
     ),
     *(
         select_stay_finding(kind, condition, Reservation.arrival)
+        for kind, condition in ID_CONDITIONS.items()
+    ),
+    *(
+        select_stay_finding(kind, IS_IN_PROPERTY & condition, Reservation.arrival)
         for kind, condition in STAY_CONDITIONS.items()
     ),
     *(
-        select_stay_finding(kind, condition, Reservation.departure, balance_total=BALANCE_TOTAL)
+        select_stay_finding(
+            kind, IS_IN_PROPERTY & condition, Reservation.departure, balance_total=BALANCE_TOTAL
+        )
         for kind, condition in BALANCE_CONDITIONS.items()
     ),
 ]

@@ -35,9 +35,13 @@ DAYS_PER_WEEK = 7
 NORMALIZED_NAME = func.left(Reservation.search_text, func.length(Reservation.main_guest_name))
 RESERVATION_IDS = select(Reservation.id).where(Reservation.property_id == PROPERTY_ID)
 # Each stay that arrives, departs or is in the house on DAY has one of these two nights.
-DAY_IDS = select(Night.reservation_id).where(
-    Night.property_id == PROPERTY_ID, Night.date.between(DAY - 1, DAY), Night.sold
-)
+# A reused plan cannot estimate the rows of a date range, so each night has its own query.
+DAY_IDS = [
+    select(Night.reservation_id).where(
+        Night.property_id == PROPERTY_ID, Night.date == night, Night.sold
+    )
+    for night in (DAY - 1, DAY)
+]
 NEWEST_IDS = RESERVATION_IDS.order_by(Reservation.created_at.desc(), Reservation.id.desc()).limit(
     NEWEST_RESERVATION_COUNT
 )
@@ -48,7 +52,7 @@ OVERDUE_IDS = RESERVATION_IDS.where(
 )
 # Loads the stays of all lists at once.
 LISTED_STAYS_QUERY = STAYS_QUERY.where(
-    match_reservation_ids(union_all(DAY_IDS, OVERDUE_IDS, NEWEST_IDS, ATTENTION_IDS))
+    match_reservation_ids(union_all(*DAY_IDS, OVERDUE_IDS, NEWEST_IDS, ATTENTION_IDS))
 ).order_by(NORMALIZED_NAME, Unit.sort_index)
 NEXT_ARRIVAL_QUERY = (
     STAYS_QUERY.where(
@@ -59,9 +63,12 @@ NEXT_ARRIVAL_QUERY = (
     .order_by(Reservation.arrival, Unit.sort_index)
     .limit(1)
 )
-UNIT_NIGHTS_QUERY = (
+SOLD_UNIT_IDS = select(Night.unit_id).where(
+    Night.property_id == PROPERTY_ID, Night.date == DAY, Night.sold
+)
+UNSOLD_UNITS_QUERY = (
     select(Unit.id, Unit.name, build_night_use(DAY).label("use"))
-    .where(match_units_in_service(PROPERTY_ID, DAY))
+    .where(match_units_in_service(PROPERTY_ID, DAY), Unit.id.not_in(SOLD_UNIT_IDS))
     .order_by(Unit.sort_index)
 )
 
@@ -72,7 +79,7 @@ async def load_dashboard(scope: PropertyScope, day: date) -> DashboardResponse:
     week_start = day - timedelta(days=day_index)
     week_end = week_start + timedelta(days=DAYS_PER_WEEK - 1)
     daily_occupancy = await list_daily_occupancy(scope, week_start, week_end)
-    units = (await run_query(scope, day, UNIT_NIGHTS_QUERY)).all()
+    units = (await run_query(scope, day, UNSOLD_UNITS_QUERY)).all()
 
     findings = await list_findings(scope) if day == today else []
     attention_ids = [stay_id for finding in findings for stay_id in finding.list_shown_ids()]
@@ -93,7 +100,7 @@ async def load_dashboard(scope: PropertyScope, day: date) -> DashboardResponse:
         unavailable_units=[
             UnavailableUnit(id=id, name=name, use=use)
             for id, name, use in units
-            if use not in (NightUse.FREE, NightUse.SOLD)
+            if use != NightUse.FREE
         ],
         arrivals=arrivals,
         departures=[stay for stay in sold_stays if get_leaving_date(stay) == day],

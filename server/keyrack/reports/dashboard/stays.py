@@ -1,7 +1,7 @@
 """Reservations as rows of the Dashboard.
 
-The Dashboard's queries are built once, with PROPERTY_ID and DAY as parameters. Building them for
-each request doubled its time in Python.
+The Dashboard's queries are built once, with PROPERTY_ID and DAY as parameters, and are prepared.
+Building and planning them would take longer than running them.
 """
 
 from collections.abc import Iterable
@@ -28,6 +28,7 @@ from sqlalchemy import (
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import list_dicts
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.channels import CHANNEL_KIND, Channel
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
@@ -83,7 +84,7 @@ async def run_query[*Columns](
     scope: PropertyScope, day: date, query: Select[*Columns], **parameters: object
 ) -> Result[*Columns]:
     parameters |= {"property_id": scope.property.id, "day": day}
-    return await scope.session.execute(query, parameters)
+    return await execute_prepared(scope.session, query, parameters)
 
 
 async def load_stays(

@@ -32,6 +32,7 @@ from sqlalchemy.orm import aliased
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.fields import MIN_DATE
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.inventory.unit_nights import match_units_in_service
 from keyrack.models.cleaning import CleaningEvent, CleaningStatus
 from keyrack.models.reservations import Night, Reservation, ReservationStatus
@@ -163,7 +164,7 @@ def build_parameters(scope: PropertyScope) -> dict[str, object]:
 
 async def list_turnovers(scope: PropertyScope) -> list[Turnover]:
     """Return one item for each unit that is in service today, in the units' order."""
-    rows = await scope.session.execute(ALL_UNITS_QUERY, build_parameters(scope))
+    rows = await execute_prepared(scope.session, ALL_UNITS_QUERY, build_parameters(scope))
     return list(map(Turnover._make, rows))
 
 
@@ -171,7 +172,7 @@ async def load_turnovers(scope: PropertyScope, unit_ids: Collection[UUID]) -> di
     if not unit_ids:
         return {}
     parameters = build_parameters(scope) | {"unit_ids": list(unit_ids)}
-    rows = await scope.session.execute(SOME_UNITS_QUERY, parameters)
+    rows = await execute_prepared(scope.session, SOME_UNITS_QUERY, parameters)
     return {turnover.unit_id: turnover for turnover in map(Turnover._make, rows)}
 
 

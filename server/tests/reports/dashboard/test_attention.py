@@ -93,6 +93,14 @@ def test_block_from_the_departure_day_needs_no_attention(hotel):
     assert find_attention_item(hotel, "blocked_stay") is None
 
 
+def test_blocked_stay_of_another_property_needs_no_attention(hotel, other_hotel):
+    other_hotel.create_reservation(arrival="2027-07-01", departure="2027-07-04")
+
+    create_block(other_hotel, "2027-07-02", "2027-07-09")
+
+    assert find_attention_item(hotel, "blocked_stay") is None
+
+
 def test_money_ranks_before_an_overdue_stay(hotel):
     hotel.create_checked_in_reservation(**DEPARTING_YESTERDAY)
 
