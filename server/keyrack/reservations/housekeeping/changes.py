@@ -1,4 +1,4 @@
-"""Stores the changes of a unit's cleaning status: by a member, by a check-out and by a move."""
+"""Stores the changes of a unit's cleaning status: by a member, or by a change of a stay."""
 
 from datetime import date
 from uuid import UUID
@@ -27,23 +27,27 @@ def build_event(scope: LockedScope, unit_id: UUID, status: CleaningStatus) -> Cl
     )
 
 
-async def set_cleaning_status(
-    scope: LockedScope, unit: Unit, status: CleaningStatus, *, covers_departure: bool
-) -> None:
-    """A repetition of today's latest change stores nothing, and so keeps its author and time."""
+async def is_marked_today(scope: LockedScope, unit_id: UUID, status: CleaningStatus) -> bool:
+    """Whether the unit's latest event is today's, and sets `status`."""
     latest_event = await scope.session.scalar(
         select(CleaningEvent)
-        .filter_by(unit_id=unit.id)
+        .filter_by(unit_id=unit_id)
         .order_by(CleaningEvent.sequence_number.desc())
         .limit(1)
     )
-    is_repeated = (
+    return (
         latest_event is not None
         and (latest_event.status, latest_event.date) == (status, scope.get_today())
         # The undo of a check-out deletes its event, and must leave a member's own.
         and latest_event.checked_out_id is None
     )
-    if not is_repeated:
+
+
+async def set_cleaning_status(
+    scope: LockedScope, unit: Unit, status: CleaningStatus, *, covers_departure: bool
+) -> None:
+    """A repetition of today's latest change stores nothing, and so keeps its author and time."""
+    if not await is_marked_today(scope, unit.id, status):
         event = build_event(scope, unit.id, status)
         event.covers_departure = covers_departure and status is CleaningStatus.CLEAN
         scope.session.add(event)
@@ -63,7 +67,7 @@ async def set_cleaning_note(scope: LockedScope, reservation: Reservation, note: 
 
 
 async def update_cleaning_status(scope: LockedScope, event: ReservationChanged) -> None:
-    """Mark the units that the guests have left as dirty, and revert that with a check-out."""
+    """Mark as dirty the units that guests have left, or that need a new preparation."""
     reservation, today = event.reservation, scope.get_today()
     if event.previous_allocation is None or event.allocation is None:
         return
@@ -75,6 +79,18 @@ async def update_cleaning_status(scope: LockedScope, event: ReservationChanged) 
         previous_unit_id = get_nearest_unit_id(event.previous_allocation, today)
         if previous_unit_id != get_nearest_unit_id(event.allocation, today):
             scope.session.add(build_event(scope, previous_unit_id, CleaningStatus.DIRTY))
+    elif reservation.status is ReservationStatus.CONFIRMED and reservation.arrival == today:
+        unit_id = event.allocation.unit_ids_by_night[today]
+        is_moved = event.previous_allocation.unit_ids_by_night.get(today) != unit_id
+        is_note_changed = any(change.field == "cleaningNote" for change in event.changes)
+        if reservation.cleaning_note and (is_moved or is_note_changed):
+            await reopen_cleaned_unit(scope, unit_id)
+
+
+async def reopen_cleaned_unit(scope: LockedScope, unit_id: UUID) -> None:
+    """A unit that was cleaned today has no task, so no cleaner would see a new cleaning note."""
+    if await is_marked_today(scope, unit_id, CleaningStatus.CLEAN):
+        scope.session.add(build_event(scope, unit_id, CleaningStatus.DIRTY))
 
 
 def get_nearest_unit_id(allocation: Allocation, day: date) -> UUID:

@@ -8,6 +8,7 @@ from tests.support.housekeeping import (
     load_housekeeping,
     mark_clean,
     put_cleaning_status,
+    set_cleaning_note,
     update_property,
 )
 
@@ -241,3 +242,32 @@ def test_second_undo_of_a_cleaning_is_refused(hotel, cleaner):
     cleaner.post(path)
 
     assert read_error(cleaner.post(path)) == (404, "not_found")
+
+
+@pytest.mark.parametrize(("arrival", "expected"), [("2027-06-10", ["Unit A"]), ("2027-06-11", [])])
+def test_new_note_of_todays_arrival_reopens_a_cleaned_unit(hotel, arrival, expected):
+    reservation = hotel.create_reservation(arrival=arrival, departure="2027-06-13")
+    mark_clean(hotel)
+
+    set_cleaning_note(hotel, reservation, "Cot")
+
+    assert list_dirty_units(hotel) == expected
+
+
+@pytest.mark.parametrize(("note", "expected"), [("Cot", ["Unit A"]), ("", [])])
+def test_move_of_an_arrival_with_a_note_reopens_a_cleaned_unit(hotel, note, expected):
+    reservation = set_cleaning_note(hotel, hotel.create_reservation(unitId=hotel.unit_b_id), note)
+    mark_clean(hotel)
+
+    hotel.update_reservation(reservation, unitId=hotel.unit_a_id)
+
+    assert list_dirty_units(hotel) == expected
+
+
+def test_other_edit_of_an_arrival_with_a_note_keeps_the_cleaning(hotel):
+    reservation = set_cleaning_note(hotel, hotel.create_reservation(), "Cot")
+    mark_clean(hotel)
+
+    hotel.update_reservation(reservation, note="Arrives by train")
+
+    assert list_dirty_units(hotel) == []

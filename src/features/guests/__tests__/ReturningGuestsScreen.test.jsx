@@ -55,6 +55,12 @@ test('a stay that cannot be checked in yet only adds guests', async () => {
   expect(screen.queryByRole('button', { name: 'Add and check in' })).toBeNull();
 });
 
+test('a unit that is not ready is named before the check-in', async () => {
+  await openOffer({ unitReadiness: 'dirty', unitName: 'Loft', segments: [] });
+
+  expect(await screen.findByText('Not ready yet: Loft')).toBeOnTheScreen();
+});
+
 test('a failed check-in says that the guests are saved', async () => {
   apiMock.onPost(OFFER_URL).reply(201, { items: [GUESTS[0]] });
   apiMock.onPost(`${RESERVATION_URL}/check-in`).reply(409, { code: 'version_conflict' });

@@ -29,6 +29,7 @@ import { useReservationQuery, waitForReservation } from '../../../queries/reserv
 import { appendCountryFlag, getCountryName } from '../../../utils/countries';
 import { countUnlistedGuests, formatGuestName } from '../../../utils/guestList';
 import { joinDetails } from '../../../utils/text';
+import { UnreadyUnitsNotice } from '../../cleaning/components/UnreadyUnitsNotice';
 import { formatDateText } from '../dateText';
 import { hasDocument } from '../guestForm';
 import { useCheckInCompletion } from '../hooks/useCheckInCompletion';
@@ -131,6 +132,7 @@ function GuestChoice({ latestOffer }) {
       </ScreenScrollView>
       <BottomBar>
         <ErrorNotice error={mutation.error} />
+        <UnreadyUnitsNotice reservations={[reservation]} />
         <ButtonRow>
           <Button
             label={t('returningGuests.add')}
