@@ -7,11 +7,11 @@ from sqlalchemy import Select, case, select
 
 from keyrack.models.charges import Charge
 from keyrack.models.reservations import Reservation
-from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
+from keyrack.reports.exports.csv_files import Columns, ExportTable
 from keyrack.reports.statistics.charges import CHARGE_AMOUNT, IS_TAX, match_charges
 from keyrack.reports.statistics.queries import MINOR_UNIT
 
-COLUMNS: Columns[ResultRow] = {
+COLUMNS: Columns = {
     "Date": attrgetter("service_date"),
     "Reference": attrgetter("reference"),
     "Guest": attrgetter("main_guest_name"),

@@ -1,6 +1,9 @@
 """CSV downloads that Excel opens correctly, written with constant memory."""
 
+import asyncio
+import csv
 import io
+from collections import namedtuple
 from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
 from contextlib import ExitStack
 from dataclasses import dataclass
@@ -10,15 +13,15 @@ from tempfile import TemporaryFile
 from typing import IO, Any
 
 from cryptography.fernet import Fernet
-from defusedcsv import csv
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select
 from sqlalchemy.ext.asyncio import AsyncResult
 
 # Maps each column's header to the function that reads its cell from a row.
-type Columns[Row] = Mapping[str, Callable[[Row], object]]
-type ResultRow = Row[*tuple[Any, ...]]
+type Columns = Mapping[str, Callable[[ResultRow], object]]
+# A named tuple of a query's columns, whose attributes are much faster to read than those of a Row.
+type ResultRow = Any
 BATCH_ROW_COUNT = 1000
 
 
@@ -31,25 +34,39 @@ class CsvDialect(StrEnum):
 
 DELIMITERS = {CsvDialect.COMMA: ",", CsvDialect.SEMICOLON: ";"}
 DECIMAL_SEPARATORS = {CsvDialect.COMMA: ".", CsvDialect.SEMICOLON: ","}
+BOOLEAN_TEXTS = {True: "yes", False: "no", None: ""}
+FORMULA_PREFIXES = "=+-@|%"
 
 
 class CsvResponse(StreamingResponse):
     media_type = "text/csv"
 
 
-def format_cell(value: object, dialect: CsvDialect) -> object:
-    if isinstance(value, Decimal):
-        return f"{value:f}".replace(".", DECIMAL_SEPARATORS[dialect])
-    if isinstance(value, bool):
-        return "yes" if value else "no"
-    return value
+def escape_formula(text: str) -> str:
+    """An apostrophe keeps a spreadsheet from running `text`, and a backslash from calling DDE."""
+    return "'" + text.replace("|", "\\|")
+
+
+def format_column(cells: Sequence[Any], dialect: CsvDialect) -> Sequence[object]:
+    """`cells` are None or of one type. That type is checked once, which is much faster."""
+    match next((cell for cell in cells if cell is not None), None):
+        case str():
+            return [
+                escape_formula(cell) if cell and cell[0] in FORMULA_PREFIXES else cell
+                for cell in cells
+            ]
+        case Decimal():
+            separator = DECIMAL_SEPARATORS[dialect]
+            return ["" if cell is None else f"{cell:f}".replace(".", separator) for cell in cells]
+        case bool():
+            return [BOOLEAN_TEXTS[cell] for cell in cells]
+        case _:
+            return cells
 
 
 def format_rows(rows: Iterable[Iterable[object]], dialect: CsvDialect) -> str:
-    """defusedcsv puts an apostrophe before text that a spreadsheet would run as a formula."""
     buffer = io.StringIO()
-    writer = csv.writer(buffer, delimiter=DELIMITERS[dialect])
-    writer.writerows([format_cell(value, dialect) for value in row] for row in rows)
+    csv.writer(buffer, delimiter=DELIMITERS[dialect]).writerows(rows)
     return buffer.getvalue()
 
 
@@ -66,21 +83,32 @@ def read_chunks(file: IO[bytes], fernet: Fernet) -> Iterator[bytes]:
 
 async def write_file(
     fernet: Fernet,
-    columns: Columns[ResultRow],
+    columns: Columns,
     result: AsyncResult[*tuple[Any, ...]],
     dialect: CsvDialect,
 ) -> IO[bytes]:
+    row_type = namedtuple("ExportRow", list(result.keys()))  # type: ignore[misc]
     with ExitStack() as cleanup:
         file = cleanup.enter_context(TemporaryFile())
 
-        def write_batch(batch: Sequence[ResultRow]) -> None:
-            rows = ([read_cell(row) for read_cell in columns.values()] for row in batch)
-            write_chunk(file, fernet, format_rows(rows, dialect).encode())
+        def write_batch(batch: Sequence[Row[*tuple[Any, ...]]]) -> None:
+            rows = list(map(row_type._make, batch))
+            cells_by_column = (
+                format_column(list(map(read_cell, rows)), dialect) for read_cell in columns.values()
+            )
+            text = format_rows(zip(*cells_by_column, strict=True), dialect)
+            write_chunk(file, fernet, text.encode())
 
         # Without a byte order mark, Excel decodes the file in the system's legacy code page.
         write_chunk(file, fernet, format_rows([columns.keys()], dialect).encode("utf-8-sig"))
-        async for batch in result.partitions(BATCH_ROW_COUNT):
-            await run_in_threadpool(write_batch, batch)
+        batch = await result.fetchmany(BATCH_ROW_COUNT)
+        while batch:
+            # PostgreSQL computes the next batch while this one is written.
+            write_task = asyncio.create_task(run_in_threadpool(write_batch, batch))
+            try:
+                batch = await result.fetchmany(BATCH_ROW_COUNT)
+            finally:
+                await write_task
         # From here on, read_chunks closes the file.
         cleanup.pop_all()
     return file
@@ -88,7 +116,7 @@ async def write_file(
 
 async def build_csv_response(
     file_name: str,
-    columns: Columns[ResultRow],
+    columns: Columns,
     result: AsyncResult[*tuple[Any, ...]],
     dialect: CsvDialect,
 ) -> CsvResponse:
@@ -111,4 +139,4 @@ async def build_csv_response(
 class ExportTable:
     # It takes the result of `build_parameters`.
     query: Select[*tuple[Any, ...]]
-    columns: Columns[ResultRow]
+    columns: Columns

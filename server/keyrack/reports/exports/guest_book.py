@@ -59,7 +59,7 @@ def get_tax_category(row: ResultRow) -> int:
     return resolve_category(row.Guest.tax_category, row.Guest.birth_date, row.arrival)
 
 
-def build_columns(cipher: Cipher) -> Columns[ResultRow]:
+def build_columns(cipher: Cipher) -> Columns:
     return {
         "Facility ID": attrgetter("facility_id"),
         "Serial number": attrgetter("serial_number"),

@@ -8,10 +8,10 @@ from sqlalchemy import Select, select
 from keyrack.models.channels import Channel
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
-from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
+from keyrack.reports.exports.csv_files import Columns, ExportTable
 from keyrack.reports.statistics.queries import MATCH_SOLD_NIGHTS, NIGHT_COMMISSION
 
-COLUMNS: Columns[ResultRow] = {
+COLUMNS: Columns = {
     "Date": attrgetter("date"),
     "Unit": attrgetter("unit_name"),
     "Reference": attrgetter("reference"),

@@ -7,10 +7,10 @@ from sqlalchemy import Select, select
 
 from keyrack.models.payments import Payment
 from keyrack.models.reservations import Reservation
-from keyrack.reports.exports.csv_files import Columns, ExportTable, ResultRow
+from keyrack.reports.exports.csv_files import Columns, ExportTable
 from keyrack.reports.statistics.queries import MATCH_PAYMENTS
 
-COLUMNS: Columns[ResultRow] = {
+COLUMNS: Columns = {
     "Date": attrgetter("date"),
     "Reference": attrgetter("reference"),
     "Guest": attrgetter("main_guest_name"),

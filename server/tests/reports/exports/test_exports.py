@@ -37,11 +37,26 @@ def test_name_with_accents_and_delimiters_is_preserved(hotel, kind):
     assert load_rows(hotel, kind)[0]["Guest"] == name
 
 
-@pytest.mark.parametrize("name", ["=1+1", "+1+1", "-1+1", "@SUM(A1)"])
+@pytest.mark.parametrize("name", ["=1+1", "+1+1", "-1+1", "@SUM(A1)", "%1", "-5"])
 def test_formula_stays_text(hotel, name):
     hotel.create_reservation(mainGuestName=name)
 
     assert load_rows(hotel, "reservations")[0]["Guest"] == f"'{name}"
+
+
+def test_formula_stays_text_below_an_empty_cell(hotel):
+    hotel.create_reservation()
+    hotel.create_reservation(arrival="2027-06-20", departure="2027-06-21", phone="+386 41 123 456")
+
+    phones = [row["Phone"] for row in load_rows(hotel, "reservations")]
+
+    assert phones == ["", "'+386 41 123 456"]
+
+
+def test_pipe_in_a_formula_is_escaped(hotel):
+    hotel.create_reservation(mainGuestName="=cmd|calc")
+
+    assert load_rows(hotel, "nights")[0]["Guest"] == r"'=cmd\|calc"
 
 
 def test_semicolon_dialect_has_decimal_commas(hotel):
