@@ -54,14 +54,6 @@ export function stepPeriod(period, direction) {
   return { startDate: shiftDate(startDate, offset), endDate: shiftDate(endDate, offset) };
 }
 
-/** Returns the same dates a year earlier. A whole month stays whole, also in a leap year. */
-export function getComparisonPeriod(period) {
-  const startDate = shiftMonth(period.startDate, -12);
-  return getPeriodKind(period) === 'month'
-    ? buildMonthsPeriod(startDate, 1)
-    : { startDate, endDate: shiftMonth(period.endDate, -12) };
-}
-
 export function isPeriodSupported({ startDate, endDate }) {
   return startDate >= MIN_DATE && endDate <= MAX_DATE;
 }

@@ -68,6 +68,14 @@ class StayFilter:
     def match_channels(self) -> ColumnElement[bool]:
         return match_any(Reservation.channel_id, self.channel_ids) if self.channel_ids else true()
 
+    def match_nights(self) -> ColumnElement[bool]:
+        condition: ColumnElement[bool] = Night.date.between(FIRST_DATE, LAST_DATE)
+        if self.unit_ids is not None:
+            condition &= match_any(Night.unit_id, self.unit_ids)
+        if self.weekday is not None:
+            condition &= func.extract("isodow", Night.date) == self.weekday
+        return condition
+
 
 class Stays(NamedTuple):
     """A query without columns for the period's bookings, and the part of each that counts."""
@@ -102,16 +110,13 @@ def select_stays(stay_filter: StayFilter) -> Stays:
     if stay_filter.unit_ids is None and stay_filter.weekday is None:
         return Stays(query, PERIOD_NIGHT_COUNT, PERIOD_REVENUE, PERIOD_COMMISSION)
 
-    is_counted_night: ColumnElement[bool] = Night.date.between(FIRST_DATE, LAST_DATE)
+    is_counted_night = stay_filter.match_nights()
     # A stay whose nights are released belongs wholly to the unit of its last night.
     is_counted_whole: ColumnElement[bool] = (
         false() if stay_filter.weekday else Reservation.nights_released.is_(True)
     )
     if stay_filter.unit_ids is not None:
-        is_counted_night &= match_any(Night.unit_id, stay_filter.unit_ids)
         is_counted_whole &= match_any(Reservation.unit_id, stay_filter.unit_ids)
-    if stay_filter.weekday is not None:
-        is_counted_night &= func.extract("isodow", Night.date) == stay_filter.weekday
     # The conditions are filters of the aggregates, so that only one index can serve the lookup.
     nights = (
         select(

@@ -8,7 +8,18 @@ from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Select, func, literal, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    func,
+    literal,
+    null,
+    select,
+    tuple_,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import list_dicts
@@ -19,13 +30,16 @@ from keyrack.core.schemas import Page, Schema
 from keyrack.models.channels import CHANNEL_KIND, Channel, ChannelKind
 from keyrack.models.charges import Charge, ChargeKind
 from keyrack.models.payments import Payment, PaymentMethod
-from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.models.reservations import Night, Reservation, ReservationStatus
 from keyrack.models.units import Unit
 from keyrack.reports.statistics.bookings import IS_CANCELLED
 from keyrack.reports.statistics.breakdown import IS_RETURNING
 from keyrack.reports.statistics.charges import CHARGE_AMOUNT, IS_TAX, MATCH_PRICED_CHARGES
 from keyrack.reports.statistics.filters import (
+    ALL_STAYS,
     FilterQuery,
+    StayFilter,
+    Stays,
     build_stay_filter,
     list_filtered_units,
     select_stays,
@@ -34,6 +48,7 @@ from keyrack.reports.statistics.pace.pickup import PICKUP_SIGN
 from keyrack.reports.statistics.queries import (
     IS_DATED,
     IS_ON_THE_BOOKS,
+    IS_SOLD,
     LEAD_TIME,
     MATCH_PAYMENTS,
     STAY_LENGTH,
@@ -52,11 +67,12 @@ class Figure(StrEnum):
     PICKUP = auto()
     EXTRAS = auto()
     FEES = auto()
+    TOTAL_REVENUE = auto()
     PAYMENTS = auto()
 
 
 class RowQuery(FilterQuery, PageQuery):
-    """Only `method` narrows `payments`, and no filter narrows `extras` or `fees`."""
+    """Only `method` narrows `payments`, and nothing narrows `extras`, `fees` or `total_revenue`."""
 
     figure: Figure = Figure.REVENUE
     as_of: CalendarDate | None = Field(default=None, description="By default, today.")
@@ -85,7 +101,7 @@ class FigureRow(Schema):
     departure: datetime.date
     status: ReservationStatus
     total_price: Decimal
-    unit_name: str
+    unit_name: str = Field(description="The unit of the last counted night, or of the last night.")
     channel_name: str
     channel_kind: ChannelKind
 
@@ -113,9 +129,22 @@ def list_stay_conditions(query: RowQuery) -> list[ColumnElement[bool]]:
     return [condition for value, condition in conditions if value is not None]
 
 
-async def select_stay_rows(scope: PropertyScope, query: RowQuery) -> RowSelect:
-    units = await list_filtered_units(scope, query) if query.has_unit_filter else []
-    stays = select_stays(replace(build_stay_filter(query, units), weekday=query.weekday))
+def select_stay_parts(
+    stays: Stays, amount: ColumnElement[Decimal], night_count: ColumnElement[int]
+) -> RowSelect:
+    """The columns are those of `select_charge_rows`, in the same order."""
+    return stays.query.add_columns(
+        Reservation.id,
+        Reservation.id.label("reservation_id"),
+        Reservation.arrival.label("date"),
+        amount.label("amount"),
+        night_count.label("night_count"),
+        null().label("description"),
+    )
+
+
+def select_stay_rows(query: RowQuery, stay_filter: StayFilter) -> RowSelect:
+    stays = select_stays(stay_filter)
     condition, night_count, amount = IS_ON_THE_BOOKS, stays.night_count, stays.revenue
     match query.figure:
         case Figure.COMMISSION:
@@ -127,16 +156,12 @@ async def select_stay_rows(scope: PropertyScope, query: RowQuery) -> RowSelect:
         case Figure.PICKUP:
             condition = PICKUP_SIGN != 0
             night_count, amount = night_count * PICKUP_SIGN, amount * PICKUP_SIGN
-    return stays.query.add_columns(
-        Reservation.id,
-        Reservation.id.label("reservation_id"),
-        Reservation.arrival.label("date"),
-        amount.label("amount"),
-        night_count.label("night_count"),
-    ).where(condition, *list_stay_conditions(query))
+    return select_stay_parts(stays, amount, night_count).where(
+        condition, *list_stay_conditions(query)
+    )
 
 
-def select_charge_rows(kind: ChargeKind) -> RowSelect:
+def select_charge_rows(*kinds: ChargeKind) -> RowSelect:
     return (
         select(
             Charge.id,
@@ -147,7 +172,7 @@ def select_charge_rows(kind: ChargeKind) -> RowSelect:
             Charge.description,
         )
         .join_from(Charge, Reservation)
-        .where(MATCH_PRICED_CHARGES, ~IS_TAX, Charge.kind == kind)
+        .where(MATCH_PRICED_CHARGES, ~IS_TAX, Charge.kind.in_(kinds))
     )
 
 
@@ -163,8 +188,13 @@ def select_payment_rows(method: PaymentMethod | None) -> RowSelect:
     return rows.where(Payment.method == method) if method else rows
 
 
-async def select_rows(scope: PropertyScope, query: RowQuery) -> RowSelect:
+def select_rows(
+    query: RowQuery, stay_filter: StayFilter
+) -> RowSelect | CompoundSelect[*tuple[Any, ...]]:
     match query.figure:
+        case Figure.TOTAL_REVENUE:
+            stay_rows = select_stay_parts(ALL_STAYS, ALL_STAYS.revenue, ALL_STAYS.night_count)
+            return union_all(stay_rows.where(IS_SOLD), select_charge_rows(*ChargeKind))
         case Figure.EXTRAS:
             return select_charge_rows(ChargeKind.EXTRA)
         case Figure.FEES:
@@ -172,7 +202,18 @@ async def select_rows(scope: PropertyScope, query: RowQuery) -> RowSelect:
         case Figure.PAYMENTS:
             return select_payment_rows(query.method)
         case _:
-            return await select_stay_rows(scope, query)
+            return select_stay_rows(query, stay_filter)
+
+
+def build_counted_unit_id(stay_filter: StayFilter) -> ColumnElement[UUID]:
+    """After a move, the counted nights can be in another unit than `Reservation.unit_id`."""
+    unit_ids = func.array_agg(aggregate_order_by(Night.unit_id, Night.date.desc()))
+    last_unit_id = (
+        select(unit_ids.filter(stay_filter.match_nights())[1])
+        .where(Night.reservation_id == Reservation.id)
+        .correlate(Reservation)
+    )
+    return func.coalesce(last_unit_id.scalar_subquery(), Reservation.unit_id)
 
 
 async def list_figure_rows(scope: PropertyScope, query: RowQuery) -> FigureRowPage:
@@ -180,8 +221,10 @@ async def list_figure_rows(scope: PropertyScope, query: RowQuery) -> FigureRowPa
     currency = scope.property.currency
     as_of = query.as_of or (scope.get_today() if query.figure is Figure.PICKUP else None)
     parameters = build_parameters(scope.property, query.period, as_of)
+    units = await list_filtered_units(scope, query) if query.has_unit_filter else []
+    stay_filter = replace(build_stay_filter(query, units), weekday=query.weekday)
     # Otherwise the page is read in the order of an index, through all earlier stays.
-    rows = (await select_rows(scope, query)).cte().prefix_with("MATERIALIZED")
+    rows = select_rows(query, stay_filter).cte().prefix_with("MATERIALIZED")
     totals_query = select(func.count(), func.sum(rows.c.amount), func.sum(rows.c.night_count))
     count, amount, night_count = (await scope.session.execute(totals_query, parameters)).one()
 
@@ -201,7 +244,7 @@ async def list_figure_rows(scope: PropertyScope, query: RowQuery) -> FigureRowPa
             CHANNEL_KIND.label("channel_kind"),
         )
         .join_from(page, Reservation, Reservation.id == page.c.reservation_id)
-        .join(Unit, Unit.id == Reservation.unit_id)
+        .join(Unit, Unit.id == build_counted_unit_id(stay_filter))
         .join(Channel, Channel.id == Reservation.channel_id)
         .order_by(page.c.date, page.c.id),
         parameters,

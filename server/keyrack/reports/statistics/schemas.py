@@ -20,6 +20,11 @@ class HeadlineFigures(Schema):
     revpar: Decimal | None = Field(description="Null without an available night.")
 
 
+class PeriodFigures(HeadlineFigures):
+    first_date: date = Field(alias="from")
+    last_date: date = Field(alias="to")
+
+
 class BookingFigures(Schema):
     reservation_count: int = Field(description="Sold reservations with a night in the period.")
     cancelled_count: int
@@ -28,11 +33,9 @@ class BookingFigures(Schema):
     average_lead_time_days: float | None
 
 
-class Comparison(BookingFigures, HeadlineFigures):
+class Comparison(BookingFigures, PeriodFigures):
     """The figures of a year earlier as they stood on `asOf`. A change from 0 is null."""
 
-    first_date: date = Field(alias="from")
-    last_date: date = Field(alias="to")
     as_of: date | None = Field(description="A year ago today. Null for a period that has ended.")
     is_comparable: bool = Field(
         description="False if too many booking dates are unknown. All changes are then null."
@@ -54,12 +57,10 @@ class SeriesInterval(StrEnum):
     YEAR = auto()
 
 
-class SeriesItem(HeadlineFigures):
-    first_date: date = Field(alias="from")
-    last_date: date = Field(alias="to")
+class SeriesItem(PeriodFigures):
     stayed_nights: int = Field(description="The sold nights before today.")
     stayed_revenue: Decimal
-    last_year: HeadlineFigures | None = Field(description="As of the comparison's `asOf`.")
+    last_year: PeriodFigures | None = Field(description="As of the comparison's `asOf`.")
 
 
 class UnitRevenue(HeadlineFigures):

@@ -10,7 +10,7 @@ from keyrack.core.money import sum_amounts
 from keyrack.inventory.occupancy import DayTotals
 from keyrack.reports.statistics.comparison import LastYear, get_comparison_period
 from keyrack.reports.statistics.figures import summarize_days
-from keyrack.reports.statistics.schemas import SeriesInterval, SeriesItem
+from keyrack.reports.statistics.schemas import PeriodFigures, SeriesInterval, SeriesItem
 
 MAX_DAILY_SERIES_DAY_COUNT = 62
 MAX_MONTHLY_SERIES_DAY_COUNT = 731
@@ -27,6 +27,12 @@ def choose_interval(day_count: int) -> SeriesInterval:
     if day_count <= MAX_MONTHLY_SERIES_DAY_COUNT:
         return SeriesInterval.MONTH
     return SeriesInterval.YEAR
+
+
+def summarize_period(days: Sequence[DayTotals], currency: str) -> PeriodFigures:
+    return PeriodFigures(
+        **vars(summarize_days(days, currency)), first_date=days[0].date, last_date=days[-1].date
+    )
 
 
 def build_series(
@@ -51,7 +57,7 @@ def build_series(
             last_date=period.last_date,
             stayed_nights=sum(day.sold_unit_count for day in past_days),
             stayed_revenue=sum_amounts((day.revenue for day in past_days), currency),
-            last_year=summarize_days(item_previous_days, currency) if previous_days else None,
+            last_year=summarize_period(item_previous_days, currency) if previous_days else None,
         )
 
     get_start_date = START_DATE_GETTERS[choose_interval(len(days))]

@@ -37,6 +37,24 @@ def test_row_has_the_part_of_its_price_that_is_in_the_period(hotel):
     assert (row["amount"], row["nightCount"], row["totalPrice"]) == ("604.00", 2, "1510.00")
 
 
+@pytest.mark.parametrize(
+    ("last_date", "is_filtered", "expected"),
+    [
+        ("2027-06-10", False, "Unit A"),
+        ("2027-06-30", True, "Unit A"),
+        ("2027-06-30", False, "Unit B"),
+    ],
+)
+def test_moved_stay_names_the_unit_of_its_counted_nights(hotel, last_date, is_filtered, expected):
+    reservation = hotel.create_reservation(departure="2027-06-13")
+    hotel.apply_action(reservation, "move", unitId=hotel.unit_b_id, fromDate="2027-06-11")
+    unit_ids = [hotel.unit_a_id] if is_filtered else []
+
+    [row] = load_figure_rows(hotel, to=last_date, unit=unit_ids)["items"]
+
+    assert row["unitName"] == expected
+
+
 def test_rows_add_up_to_the_amounts_of_the_overview(busy_hotel):
     statistics = load_statistics(busy_hotel)
 
@@ -100,6 +118,29 @@ def test_rows_add_up_to_extras_and_fees(hotel):
 
     assert sum_amounts(hotel, figure="extras") == load_statistics(hotel)["extrasRevenue"] == "24.00"
     assert sum_amounts(hotel, figure="fees") == "90.00"
+
+
+def test_rows_of_total_revenue_are_its_stays_extras_and_fees(hotel):
+    stay = hotel.create_reservation(arrival="2027-06-30", departure="2027-07-02", totalPrice="200")
+    add_charge(hotel, stay, extraId=create_extra(hotel)["id"])
+    add_charge(hotel, stay, extraId=create_extra(hotel, name="Tax", category="local_tax")["id"])
+    hotel.apply_action(hotel.create_reservation(), "cancel", feeAmount="90.00")
+
+    page = load_figure_rows(hotel, figure="total_revenue")
+
+    rows = {(row["amount"], row["nightCount"]) for row in page["items"]}
+    assert rows == {("100.00", 1), ("24.00", 0), ("90.00", 0)}
+    assert page["totalAmount"] == load_statistics(hotel)["totalRevenue"]
+
+
+@pytest.mark.parametrize("first_date", ["2024-11-15", "2023-01-01"])
+def test_rows_add_up_to_last_year_of_a_bar_that_ends_with_february(hotel, first_date):
+    import_stay(hotel, "2024-02-27", 4, booked_on="2024-01-01")
+
+    last_year = load_statistics(hotel, first_date, "2025-02-28")["series"][-1]["lastYear"]
+
+    params = {name: last_year[name] for name in ("from", "to")}
+    assert sum_amounts(hotel, **params) == last_year["revenue"]
 
 
 def test_refund_is_a_negative_row_of_its_method(hotel):

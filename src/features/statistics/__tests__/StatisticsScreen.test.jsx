@@ -124,6 +124,14 @@ test('a period without sold nights still shows last year', async () => {
   expect(await findButton(/June 2026, final/)).toHaveTextContent(/€4,500.00/);
 });
 
+test('an earlier period that has not ended is not called final', async () => {
+  const comparison = { ...SAME_TIME_COMPARISON, from: '2027-01-01', to: '2027-12-31' };
+  await renderStatistics({ comparison });
+
+  expect(await findButton(/2027, so far/)).toBeOnTheScreen();
+  expect(screen.queryByText(/final/)).not.toBeOnTheScreen();
+});
+
 test('a tile chooses the chart', async () => {
   await renderStatistics();
 
@@ -146,6 +154,7 @@ test('the chosen tile opens its rows, each with its part of the period', async (
 test.each([
   [/Same time last year.*€3,000/, { from: '2026-06-01', asOf: '2026-06-10' }],
   [/^Extras/, { figure: 'extras' }],
+  [/^Total\b/, { figure: 'total_revenue' }],
   [/^Commission/, { figure: 'commission' }],
   [/Cash/, { figure: 'payments', method: 'cash' }],
   [/Cancellation rate/, { figure: 'cancellations' }],

@@ -30,7 +30,8 @@ import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { formatPeriod } from '../periods';
 
-const RECORD_FIGURES = ['extras', 'fees', 'payments'];
+// Their rows include charges or payments, so they are not counted as reservations.
+const RECORD_FIGURES = ['extras', 'fees', 'total_revenue', 'payments'];
 
 /** The stays, charges or payments behind a figure, each with its part of it. */
 export function FigureRowsScreen({ route }) {
@@ -61,7 +62,6 @@ export function FigureRowsScreen({ route }) {
             renderItem={({ item, index }) => (
               <ItemRow
                 row={item}
-                figure={filters.figure}
                 currency={page.currency}
                 isFirst={index === 0}
                 isLast={index === page.items.length - 1}
@@ -138,11 +138,11 @@ function describeNights(t, row, currency) {
   });
 }
 
-function ItemRow({ row, figure, currency, isFirst, isLast }) {
+function ItemRow({ row, currency, isFirst, isLast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const isRecord = RECORD_FIGURES.includes(figure);
+  const isRecord = row.nightCount === 0;
   const amount = formatMoney(row.amount, currency);
   const stay = joinDetails(formatDateRange(row.arrival, row.departure), row.unitName);
   const isCancelled = !isRecord && ['cancelled', 'no_show'].includes(row.status);

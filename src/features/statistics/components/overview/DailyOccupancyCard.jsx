@@ -37,6 +37,9 @@ export function DailyOccupancyCard({ statistics, period }) {
     ),
   );
   const previousPercentages = statistics.comparison?.dailyOccupancyPct;
+  const lastYearLabel = t(
+    statistics.comparison?.to < today ? 'statistics.daily.lastYear' : 'statistics.lastYear',
+  );
   const windowSize = chooseWindowSize(days.length);
 
   return (
@@ -64,7 +67,7 @@ export function DailyOccupancyCard({ statistics, period }) {
           items={[
             period.startDate <= today && { mark: 'line', label: t('statistics.series.stayed') },
             period.endDate > today && { mark: 'softLine', label: t('statistics.series.booked') },
-            previousPercentages && { mark: 'lastYearLine', label: t('statistics.daily.lastYear') },
+            previousPercentages && { mark: 'lastYearLine', label: lastYearLabel },
           ]}
         />
       </Column>

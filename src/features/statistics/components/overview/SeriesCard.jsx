@@ -8,7 +8,7 @@ import { formatNumber, getCurrencySymbol, roundHalfUp } from '../../../../utils/
 import { chooseLabelUnit } from '../../chartGeometry';
 import { formatFigure } from '../../headlineFigures';
 import { useDrillDown } from '../../hooks/useDrillDown';
-import { formatPeriod, getComparisonPeriod, getPeriod } from '../../periods';
+import { formatPeriod, getPeriod } from '../../periods';
 import { BarChart } from '../charts/BarChart';
 import { Legend } from '../charts/Legend';
 import { FigureRow, RowsCard } from '../RowsCard';
@@ -97,7 +97,7 @@ export function SeriesCard({ statistics, period, figure }) {
           title={comparison.asOf && t('statistics.sameTime')}
           figure={figure}
           figures={selectedItem.lastYear}
-          period={getComparisonPeriod(getPeriod(selectedItem))}
+          period={getPeriod(selectedItem.lastYear)}
           asOf={comparison.asOf}
           currency={currency}
         />
@@ -107,10 +107,17 @@ export function SeriesCard({ statistics, period, figure }) {
   );
 }
 
-/** Last year's `figure` at the same time, where that is known, and as the period ended. */
+/** Last year's `figure` at the same time, where that is known, and as it stands today. */
 export function LastYearRows({ statistics: { comparison, currency }, figure }) {
   const { t } = useTranslation();
+  const today = useToday();
   const rowProps = { figure, currency, period: getPeriod(comparison) };
+  const finalTitle = t(
+    comparison.to < today ? 'statistics.finalPeriod' : 'statistics.periodSoFar',
+    {
+      period: formatPeriod(rowProps.period),
+    },
+  );
   return (
     <>
       {comparison.asOf && comparison.isComparable && (
@@ -121,13 +128,7 @@ export function LastYearRows({ statistics: { comparison, currency }, figure }) {
           asOf={comparison.asOf}
         />
       )}
-      <PeriodRow
-        {...rowProps}
-        title={
-          comparison.asOf && t('statistics.finalPeriod', { period: formatPeriod(rowProps.period) })
-        }
-        figures={comparison.final}
-      />
+      <PeriodRow {...rowProps} title={comparison.asOf && finalTitle} figures={comparison.final} />
     </>
   );
 }

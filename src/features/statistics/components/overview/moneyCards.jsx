@@ -33,8 +33,8 @@ export function TotalRevenueCard(cardProps) {
         {...cardProps}
         title={t(`statistics.revenueParts.${field}`)}
         amount={statistics[field]}
-        filters={figure && statistics[field] > 0 ? { figure } : undefined}
-        isTotal={!figure}
+        filters={statistics[field] > 0 ? { figure } : undefined}
+        isTotal={field === 'totalRevenue'}
       />
     );
   }
@@ -47,7 +47,7 @@ export function TotalRevenueCard(cardProps) {
           {renderRow('extrasRevenue', 'extras')}
           {renderRow('feeRevenue', 'fees')}
           <Divider />
-          {renderRow('totalRevenue')}
+          {renderRow('totalRevenue', 'total_revenue')}
         </>
       )}
       {hasCommission && (
