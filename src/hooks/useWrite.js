@@ -8,9 +8,10 @@ import { ApiError } from '../services/ApiError';
 
 /**
  * The writes that have not succeeded yet, by subject. `savedVersion` is the record's version after
- * an earlier request whose response was lost.
+ * an earlier request whose response was lost. `isUnanswered` says that a request with the current key
+ * may have been saved.
  *
- * @type {Map<string, { idempotencyKey: string, savedVersion?: number }>}
+ * @type {Map<string, { idempotencyKey: string, savedVersion?: number, isUnanswered?: boolean }>}
  */
 const unfinishedWrites = new Map();
 
@@ -54,6 +55,7 @@ export function useWrite({
         return firstResult;
       }
       write.idempotencyKey = uuid.v4();
+      write.isUnanswered = false;
       write.savedVersion = firstResult?.version;
       return mutationFn(raiseVersion(body, write.savedVersion), write.idempotencyKey);
     }
@@ -70,8 +72,10 @@ export function useWrite({
       setIsOutcomeUnknown(false);
       return result;
     } catch (error) {
-      setIsOutcomeUnknown(Boolean(error.isUnreachable));
-      if (!error.isUnreachable) throw error;
+      // A busy server has not looked up the key, and may still be running the earlier request.
+      write.isUnanswered = Boolean(error.isUnreachable || (error.isBusy && write.isUnanswered));
+      setIsOutcomeUnknown(write.isUnanswered);
+      if (!write.isUnanswered) throw error;
       throw new ApiError(error.status, { code: 'outcome_unknown', message: error.message });
     }
   }

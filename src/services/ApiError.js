@@ -16,6 +16,11 @@ export class ApiError extends Error {
   get isUnreachable() {
     return this.code === 'unreachable';
   }
+
+  /** True if the server had no capacity for the request, so that the same one can succeed later. */
+  get isBusy() {
+    return this.code === 'busy';
+  }
 }
 
 export function convertAxiosError({ response, message }) {

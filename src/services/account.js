@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/shallow';
 
-import { sendRequest } from './apiClient';
+import { sendRequest, SLOW_WRITE } from './apiClient';
 import { sendPublicRequest } from './httpClient';
 import { endSession, getCurrentSession, saveSession } from './session';
 
@@ -60,6 +60,6 @@ export function fetchDeletionPreview() {
 
 /** @param {import('./schema').AccountDeletionRequest} data */
 export async function deleteAccount(data) {
-  await sendRequest({ method: 'POST', url: '/account/deletion', data });
+  await sendRequest({ method: 'POST', url: '/account/deletion', data, ...SLOW_WRITE });
   await endSession('account_deleted');
 }

@@ -1,6 +1,12 @@
 import { sendPublicRequest } from './httpClient';
 import { getCurrentSession, refreshSession, storeUnsavedSession } from './session';
 
+/**
+ * The options of a write that the server finishes even without its client. The timeout is longer
+ * than the server's wait for eTurizem or a channel.
+ */
+export const SLOW_WRITE = { timeout: 90_000 };
+
 function sendWithSession({ idempotencyKey, ...config }, session) {
   const headers = {
     ...config.headers,

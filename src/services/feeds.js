@@ -1,4 +1,4 @@
-import { sendRequest } from './apiClient';
+import { sendRequest, SLOW_WRITE } from './apiClient';
 
 /**
  * Omits `exportUrl`, a secret, so that the list can be kept in the offline cache.
@@ -32,7 +32,7 @@ export function deleteFeed(feedId, { removeStays }, idempotencyKey) {
 
 /** @returns {Promise<import('./schema').FeedDetail>} */
 export function syncFeed(feedId) {
-  return sendRequest({ method: 'POST', url: `/calendar-feeds/${feedId}/sync` });
+  return sendRequest({ method: 'POST', url: `/calendar-feeds/${feedId}/sync`, ...SLOW_WRITE });
 }
 
 export function refreshStaleFeeds(propertyId) {

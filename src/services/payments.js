@@ -1,4 +1,4 @@
-import { sendRequest } from './apiClient';
+import { sendRequest, SLOW_WRITE } from './apiClient';
 
 /**
  * @param {import('./schema').PaymentCreate} data
@@ -37,9 +37,10 @@ export function fetchSettlementPreview(propertyId, lastDate) {
 
 /** @param {import('./schema').SettlementCreate} data */
 export function createSettlement(data, idempotencyKey) {
-  return sendRequest({ method: 'POST', url: '/settlements', data, idempotencyKey });
+  return sendRequest({ method: 'POST', url: '/settlements', data, idempotencyKey, ...SLOW_WRITE });
 }
 
 export function voidSettlement(settlementId, idempotencyKey) {
-  return sendRequest({ method: 'POST', url: `/settlements/${settlementId}/void`, idempotencyKey });
+  const url = `/settlements/${settlementId}/void`;
+  return sendRequest({ method: 'POST', url, idempotencyKey, ...SLOW_WRITE });
 }

@@ -1,4 +1,4 @@
-import { sendRequest } from './apiClient';
+import { sendRequest, SLOW_WRITE } from './apiClient';
 
 /** @returns {Promise<import('./schema').PropertyResponse[]>} */
 export async function fetchProperties() {
@@ -35,5 +35,5 @@ export function fetchPropertyDeletionPreview(propertyId) {
 /** @param {import('./schema').PropertyDeletion} data */
 export function deleteProperty(propertyId, data, idempotencyKey) {
   const url = `/properties/${propertyId}/deletion`;
-  return sendRequest({ method: 'POST', url, data, idempotencyKey });
+  return sendRequest({ method: 'POST', url, data, idempotencyKey, ...SLOW_WRITE });
 }

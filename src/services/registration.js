@@ -1,13 +1,11 @@
-import { sendMultipartRequest, sendRequest } from './apiClient';
+import { sendMultipartRequest, sendRequest, SLOW_WRITE } from './apiClient';
 import { fetchCsvFile } from './exports';
 
-// Longer than the server waits for eTurizem.
-const SLOW_REQUEST = { timeout: 90_000 };
 const ERASURE_TIMEOUT_MS = 300_000;
 
 /** @returns {Promise<import('./schema').GuestResponse>} */
 export function registerGuest(guestId) {
-  return sendRequest({ method: 'POST', url: `/guests/${guestId}/register`, ...SLOW_REQUEST });
+  return sendRequest({ method: 'POST', url: `/guests/${guestId}/register`, ...SLOW_WRITE });
 }
 
 export function markGuestRegistered(guestId, idempotencyKey) {
@@ -56,7 +54,7 @@ export function fetchMonthlyReport(propertyId, month) {
 
 /** @param {import('./schema').ReportSubmission} data */
 export function sendMonthlyReport(data) {
-  return sendRequest({ method: 'PUT', url: '/registration/monthly-report', data, ...SLOW_REQUEST });
+  return sendRequest({ method: 'PUT', url: '/registration/monthly-report', data, ...SLOW_WRITE });
 }
 
 export function fetchGuestBook(propertyId, { startDate, endDate }, dialect) {

@@ -12,6 +12,7 @@ import { useWrite } from '../useWrite';
 
 const NO_RESPONSE = new ApiError(null, { code: 'unreachable' });
 const REFUSAL = new ApiError(429, { code: 'rate_limited' });
+const BUSY = new ApiError(429, { code: 'busy' });
 const FIRST_RESULT = { id: 'record-1', version: 2 };
 const LATER_RESULT = { id: 'record-1', version: 3 };
 const KEY_REUSED = new ApiError(422, {
@@ -91,6 +92,28 @@ test('the outcome is known once the server answers a retry', async () => {
   await sendBodies(hook, { name: 'A' }, { name: 'A' });
 
   expect(hook.result.current.isOutcomeUnknown).toBe(false);
+});
+
+test('the outcome stays unknown if the server is too busy for a retry', async () => {
+  const hook = await renderWrite({ mutationFn: createRequestMock(NO_RESPONSE, BUSY) });
+
+  await sendBodies(hook, { name: 'A' }, { name: 'A' });
+
+  expect(hook.result.current).toMatchObject({
+    isOutcomeUnknown: true,
+    error: { code: 'outcome_unknown' },
+  });
+});
+
+test.each([
+  ['a first attempt', [BUSY], ['A']],
+  ['an edit on top of the first result', [NO_RESPONSE, KEY_REUSED, BUSY], ['A', 'B']],
+])('%s that a busy server refuses is known to have failed', async (_name, outcomes, bodies) => {
+  const hook = await renderWrite({ mutationFn: createRequestMock(...outcomes) });
+
+  await sendBodies(hook, ...bodies);
+
+  expect(hook.result.current).toMatchObject({ isOutcomeUnknown: false, error: { code: 'busy' } });
 });
 
 test('the key is kept through changed bodies and refusals, until the write succeeds', async () => {

@@ -112,6 +112,16 @@ test('refused MRZ text is sent once, although the camera reports it again', asyn
   expect(apiMock.history.post).toHaveLength(1);
 });
 
+test('MRZ text is sent again after a busy server has refused it', async () => {
+  await openScanner({ reply: [429, { code: 'busy' }] });
+  await showBarcode(MRZ_TEXT);
+  await screen.findByText(/Keyrack is busy/);
+
+  await showBarcode(MRZ_TEXT);
+
+  expect(apiMock.history.post).toHaveLength(2);
+});
+
 test('an uncertain field is highlighted until it is edited', async () => {
   await openScanner({ reply: [200, { ...SCAN, uncertainFields: ['lastName'] }] });
   await pressButton('Take photo');

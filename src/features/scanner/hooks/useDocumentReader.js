@@ -62,7 +62,7 @@ export function useDocumentReader(viewfinderRef, onRead) {
     try {
       return { scan: await scanMrzText(propertyId, mrzText) };
     } catch (scanError) {
-      if (!scanError.isUnreachable) refusedTextRef.current = mrzText;
+      if (!scanError.isUnreachable && !scanError.isBusy) refusedTextRef.current = mrzText;
       throw scanError;
     }
   }
