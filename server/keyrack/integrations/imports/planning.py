@@ -8,13 +8,13 @@ from decimal import Decimal
 from itertools import batched, groupby
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import list_nights
 from keyrack.core.money import MAX_AMOUNT
+from keyrack.core.threads import run_in_thread
 from keyrack.integrations.imports.allocation import UnitAllocator
 from keyrack.integrations.imports.booking_dates import has_earlier_dates
 from keyrack.integrations.imports.channels import assign_channels
@@ -89,7 +89,7 @@ async def plan_import(
         assign_channels(filter_rows(file_rows, RowOutcome.CREATE), channels)
         return listing_map, split_rows(file_rows, listing_map)
 
-    listing_map, rows = await run_in_threadpool(prepare_rows)
+    listing_map, rows = await run_in_thread(prepare_rows)
     # Sorting by `arrival` fills the units of a listing without gaps that block later rows.
     # NO_SHOW rows come last, so that they take no night from another row.
     valid_rows = sorted(
@@ -100,8 +100,8 @@ async def plan_import(
         raise FileTooLargeError(f"{MAX_TOTAL_NIGHT_COUNT} nights")
     merged_rows = await match_rows(scope, valid_rows, listing_map, options)
     allocator = await load_allocator(scope, list_written_rows(valid_rows), listing_map)
-    groups = await run_in_threadpool(build_groups, valid_rows, merged_rows)
-    updated_rows = await run_in_threadpool(allocate_groups, groups, allocator)
+    groups = await run_in_thread(build_groups, valid_rows, merged_rows)
+    updated_rows = await run_in_thread(allocate_groups, groups, allocator)
     # One year at a time bounds the rates that a batch loads.
     for _, year_rows in groupby(
         filter(needs_rates, valid_rows), lambda row: row.get_dates()[0].year
@@ -122,12 +122,12 @@ async def match_rows(
     ranges = await load_booking_com_ranges(scope)
     range_ids = {stored.id for stored in ranges}
     for batch in batched(rows, BATCH_ROW_COUNT):
-        await run_in_threadpool(matcher.match_batch, batch, await load_candidates(scope, batch))
-        await run_in_threadpool(resolve_matches, batch, comparer, deferred_ids=range_ids)
-    merged_rows = await run_in_threadpool(match_merged_rows, rows, ranges, matcher)
+        await run_in_thread(matcher.match_batch, batch, await load_candidates(scope, batch))
+        await run_in_thread(resolve_matches, batch, comparer, deferred_ids=range_ids)
+    merged_rows = await run_in_thread(match_merged_rows, rows, ranges, matcher)
     await match_corrected_rows(scope, rows, matcher)
-    await run_in_threadpool(resolve_matches, rows, comparer, deferred_ids=set())
-    await run_in_threadpool(matcher.warn_of_missing_rooms, rows)
+    await run_in_thread(resolve_matches, rows, comparer, deferred_ids=set())
+    await run_in_thread(matcher.warn_of_missing_rooms, rows)
     return merged_rows
 
 
@@ -150,7 +150,7 @@ async def load_allocator(
     stored_allocations = await load_allocations(
         scope, (row.get_match().stored.id for row in filter_rows(rows, RowOutcome.UPDATE))
     )
-    nights = await run_in_threadpool(collect_row_nights, rows)
+    nights = await run_in_thread(collect_row_nights, rows)
     nights.update(*(allocation.unit_ids_by_night for allocation in stored_allocations.values()))
     availability = await load_availability(
         scope, listing_map.units.values(), match_any(Night.date, nights)

@@ -2,9 +2,8 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 
-from fastapi.concurrency import run_in_threadpool
-
 from keyrack.accounts.access.scope import PropertyScope, change_property
+from keyrack.core.threads import run_in_thread
 from keyrack.integrations.imports.planning import plan_import
 from keyrack.integrations.imports.reading.parsing import ParsedFile, parse_file
 from keyrack.integrations.imports.reading.row_parser import CHANNEL_NAMES_BY_LAYOUT
@@ -38,7 +37,7 @@ async def preview_import(
 ) -> ImportPreview:
     parsed_file = await parse_upload(scope, file, options)
     plan = await plan_import(scope, parsed_file.rows, options)
-    return await run_in_threadpool(build_preview, parsed_file, plan)
+    return await run_in_thread(build_preview, parsed_file, plan)
 
 
 async def import_file(

@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import delete, text
 from sqlalchemy.exc import OperationalError
 
@@ -15,6 +14,7 @@ from keyrack.core.bulk_insert import copy_rows, get_assigned_values
 from keyrack.core.database import is_lock_timeout, match_any
 from keyrack.core.dates import get_day_start
 from keyrack.core.money import distribute_amount
+from keyrack.core.threads import run_in_thread
 from keyrack.integrations.imports.booking_dates import (
     correct_stored_dates,
     get_booking_date,
@@ -142,14 +142,12 @@ class ReservationWriter:
 
     async def write_rows(self, rows: Sequence[ImportRow]) -> None:
         session = self.scope.session
-        reservations, night_rows = await run_in_threadpool(self.build_reservations, rows)
-        charges, tax_lines = await run_in_threadpool(self.bill_opener.open_bills, reservations)
+        reservations, night_rows = await run_in_thread(self.build_reservations, rows)
+        charges, tax_lines = await run_in_thread(self.bill_opener.open_bills, reservations)
         await replace_used_references(self.scope, reservations)
         named_reservations = [item for item in reservations if not item.is_unnamed]
         stored_contacts = await load_matching_contacts(self.scope, named_reservations)
-        new_contacts = await run_in_threadpool(
-            link_main_guests, named_reservations, stored_contacts
-        )
+        new_contacts = await run_in_thread(link_main_guests, named_reservations, stored_contacts)
         events = [
             ReservationChanged(reservation, HistoryAction.CREATED, details=HISTORY_DETAILS)
             for reservation in reservations

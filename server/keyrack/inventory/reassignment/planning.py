@@ -8,12 +8,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, select
-from starlette.concurrency import run_in_threadpool
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import list_nights
 from keyrack.core.night_ranges import NightRange
 from keyrack.core.schemas import Schema
+from keyrack.core.threads import run_in_thread
 from keyrack.inventory.availability import Availability, Hold, has_capacity
 from keyrack.inventory.rate_table import RateTable
 from keyrack.inventory.reassignment.search import ReassignmentSearch, Stay
@@ -96,7 +96,7 @@ class ReassignmentPlanner:
             )
         )
         reservations = list(map(MovableReservation._make, rows))
-        return await run_in_threadpool(self.search_units, units, reservations, nights, candidates)
+        return await run_in_thread(self.search_units, units, reservations, nights, candidates)
 
     def search_units(
         self,

@@ -13,10 +13,11 @@ from tempfile import TemporaryFile
 from typing import IO, Any
 
 from cryptography.fernet import Fernet
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select
 from sqlalchemy.ext.asyncio import AsyncResult
+
+from keyrack.core.threads import run_in_thread
 
 # Maps each column's header to the function that reads its cell from a row.
 type Columns = Mapping[str, Callable[[ResultRow], object]]
@@ -104,7 +105,7 @@ async def write_file(
         batch = await result.fetchmany(BATCH_ROW_COUNT)
         while batch:
             # PostgreSQL computes the next batch while this one is written.
-            write_task = asyncio.create_task(run_in_threadpool(write_batch, batch))
+            write_task = asyncio.create_task(run_in_thread(write_batch, batch))
             try:
                 batch = await result.fetchmany(BATCH_ROW_COUNT)
             finally:

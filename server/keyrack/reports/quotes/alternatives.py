@@ -11,13 +11,13 @@ from uuid import UUID
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, select
-from starlette.concurrency import run_in_threadpool
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import ONE_DAY, list_nights
 from keyrack.core.night_ranges import NightRange, get_range, is_overlapping
 from keyrack.core.schemas import Schema
+from keyrack.core.threads import run_in_thread
 from keyrack.inventory.allocations import (
     Allocation,
     build_allocation,
@@ -279,7 +279,7 @@ async def list_alternatives(
         return []
 
     alternatives = (
-        [] if unit_id else await run_in_threadpool(finder.list_without_moves, scope.get_today())
+        [] if unit_id else await run_in_thread(finder.list_without_moves, scope.get_today())
     )
     planner = ReassignmentPlanner(availability, rates, window)
     reassignment = include_moves and await planner.find_reassignment(

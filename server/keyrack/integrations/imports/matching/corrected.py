@@ -5,11 +5,11 @@ from datetime import date, timedelta
 from difflib import SequenceMatcher
 from operator import attrgetter
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import func
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
+from keyrack.core.threads import run_in_thread
 from keyrack.integrations.imports.matching.identical import (
     MIN_UNIQUE_NUMBER_LENGTH,
     MatchCondition,
@@ -57,7 +57,7 @@ async def match_corrected_rows(
         conditions.append(number_length < MIN_UNIQUE_NUMBER_LENGTH)
     matcher.add_candidates(await load_stored_reservations(scope, *conditions))
     if matcher.unmatched_reservations:
-        await run_in_threadpool(match_remaining_rows, rows, matcher)
+        await run_in_thread(match_remaining_rows, rows, matcher)
 
 
 def match_remaining_rows(rows: list[ImportRow], matcher: ReservationMatcher) -> None:

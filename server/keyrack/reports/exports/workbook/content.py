@@ -8,7 +8,6 @@ from functools import cache
 from importlib.resources import files
 from typing import Any
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Row, Select, and_, func, or_, select
 
 from keyrack.accounts.access.scope import PropertyScope
@@ -17,6 +16,7 @@ from keyrack.billing.documents import load_profile
 from keyrack.core.dates import Period
 from keyrack.core.fields import Language
 from keyrack.core.money import round_amount
+from keyrack.core.threads import run_in_thread
 from keyrack.models.bill_documents import BillingProfile
 from keyrack.models.charges import Charge, ChargeKind
 from keyrack.models.extras import ExtraCategory
@@ -246,4 +246,4 @@ async def build_workbook(scope: PropertyScope, period: Period, language: Languag
         builder.build_commission_sheet(),
         builder.build_sheet("balances", list(BALANCE_COLUMNS), balances, summed_count=4),
     ]
-    return await run_in_threadpool(render_workbook, sheets, statistics.currency)
+    return await run_in_thread(render_workbook, sheets, statistics.currency)
