@@ -8,7 +8,7 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from keyrack.core.context import AppContext
-from keyrack.core.database import CONNECTION_ERRORS
+from keyrack.core.database import CONNECTION_ERRORS, is_lock_timeout
 from keyrack.core.logs import assign_request_id, describe_exception
 
 logger = logging.getLogger(__name__)
@@ -28,6 +28,9 @@ async def run_job(job: Job, context: AppContext) -> None:
         await job.run(context)
     # During an outage, a traceback for each run would fill the log.
     except CONNECTION_ERRORS as error:
+        if is_lock_timeout(error):
+            logger.warning("Job %s timed out on a lock, and will run again.", job.run.__name__)
+            return
         cause = describe_exception(error.__cause__ or error)
         logger.error("Job %s cannot reach PostgreSQL: %s", job.run.__name__, cause)
 

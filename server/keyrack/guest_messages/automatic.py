@@ -6,9 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_in_job
 from keyrack.core.context import AppContext
 from keyrack.core.database import CONNECTION_ERRORS, match_any
+from keyrack.core.errors import BusyError
 from keyrack.core.mail.outbox import QueuedMail
 from keyrack.core.mail.rendering import MailContent
 from keyrack.guest_messages.audience import (
@@ -46,18 +47,18 @@ class DueMail:
 
 
 async def send_automatic_mail(context: AppContext) -> None:
-    exhausted_property_ids = set()
+    skipped_property_ids = set()
     for kind in CONDITIONS_BY_KIND:
         async with context.session_factory() as session:
             rows = await session.execute(select_all_due_ids(kind, context.get_current_time()))
         for property_id, reservation_id in rows:
-            if property_id in exhausted_property_ids:
+            if property_id in skipped_property_ids:
                 continue
             try:
                 await send_due_mail(context, kind, property_id, reservation_id)
-            # The mail stays due, and goes when the next day's quota starts.
-            except MailQuotaError:
-                exhausted_property_ids.add(property_id)
+            # The mail stays due, and goes once the lock is free or the next day's quota starts.
+            except (BusyError, MailQuotaError):
+                skipped_property_ids.add(property_id)
             except CONNECTION_ERRORS:
                 raise
             # An uncaught exception would block the mail of all later reservations.
@@ -80,7 +81,7 @@ async def send_due_mail(
     has_pdf = due_mail.audience.has_pdf_by_default(kind)
     attachment = await render_attachment(bill) if has_pdf else None
 
-    async with change_property_as_system(context, property_id) as scope:
+    async with change_property_in_job(context, property_id) as scope:
         due_mail = await find_due_mail(scope, kind, reservation_id)
         # After a change, the next run renders the PDF again.
         if due_mail is None or due_mail.audience.bill.detail != bill.detail:

@@ -14,7 +14,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from keyrack.accounts.access.permissions import PERMISSIONS_BY_ROLE, Permission
 from keyrack.core.context import AppContext
 from keyrack.core.dates import get_local_date
-from keyrack.core.errors import ForbiddenError, InvalidFieldError, NotFoundError, UnauthorizedError
+from keyrack.core.errors import (
+    BusyError,
+    ForbiddenError,
+    InvalidFieldError,
+    NotFoundError,
+    UnauthorizedError,
+)
 from keyrack.core.tables import PropertyRecord
 from keyrack.models.properties import Membership, Property, Role
 from keyrack.models.users import DeviceSession
@@ -178,6 +184,7 @@ async def change_property_as_system(
     """Run `change_property` in a new transaction, which commits at the end of the block.
 
     It waits for the lock without a limit, but only one such wait per property holds a connection.
+    The caller must not hold the property's lock, because that wait would never end.
     """
     write_lock = context.system_write_locks.setdefault(property_id, asyncio.Lock())
     async with write_lock, context.session_factory.begin() as session:
@@ -185,5 +192,23 @@ async def change_property_as_system(
         property = await session.get(Property, property_id)
         if property is None:
             raise NotFoundError(f"Property {property_id} was not found.")
+        async with change_property(PropertyScope(context, session, property)) as scope:
+            yield scope
+
+
+@asynccontextmanager
+async def change_property_in_job(
+    context: AppContext, property_id: UUID
+) -> AsyncIterator[LockedScope]:
+    """Like `change_property_as_system`, but raise BusyError if the property is locked or deleted.
+
+    A recurring job leaves that property to its next run, so that the others do not wait for it.
+    """
+    async with context.session_factory.begin() as session:
+        property = await session.get(
+            Property, property_id, with_for_update={"key_share": True, "skip_locked": True}
+        )
+        if property is None:
+            raise BusyError(f"Property {property_id} is locked or deleted.")
         async with change_property(PropertyScope(context, session, property)) as scope:
             yield scope

@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from aiosmtplib import SMTPDataError, SMTPRecipientsRefused
-from sqlalchemy import select
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.core.context import AppContext
@@ -66,6 +66,8 @@ async def attempt_delivery(context: AppContext, session: AsyncSession, mail: Que
 async def finish_mail(
     context: AppContext, session: AsyncSession, mail: QueuedMail, *, is_sent: bool
 ) -> None:
+    # After a lock timeout, the rollback would leave `mail` queued, and it would be sent again.
+    await session.execute(text("SET LOCAL lock_timeout = 0"))
     await session.delete(mail)
     for handle_event in context.event_handlers[MailFinished]:
         await handle_event(context, session, MailFinished(mail.id, is_sent))

@@ -12,10 +12,10 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, exists, func, or_, select
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_in_job
 from keyrack.core.context import AppContext
 from keyrack.core.database import CONNECTION_ERRORS
-from keyrack.core.errors import NotFoundError
+from keyrack.core.errors import BusyError
 from keyrack.core.mail.rendering import MailContent
 from keyrack.guest_messages.quota import MailQuotaError, count_remaining_mail
 from keyrack.guest_messages.sending import queue_guest_mail
@@ -65,9 +65,8 @@ async def mail_order_outcomes(context: AppContext) -> None:
 
 
 async def mail_due_outcome(context: AppContext, property_id: UUID, order_id: UUID) -> None:
-    # NotFoundError means that the property has just been deleted.
-    with suppress(NotFoundError, MailQuotaError):
-        async with change_property_as_system(context, property_id) as scope:
+    with suppress(BusyError, MailQuotaError):
+        async with change_property_in_job(context, property_id) as scope:
             query = select(BookingOrder).where(BookingOrder.id == order_id, IS_MAIL_DUE)
             if order := await scope.session.scalar(query):
                 await mail_outcome(scope, order)

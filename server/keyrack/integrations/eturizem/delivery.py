@@ -7,9 +7,14 @@ from uuid import UUID
 
 from sqlalchemy import Select, or_, select
 
-from keyrack.accounts.access.scope import LockedScope, change_property_as_system
+from keyrack.accounts.access.scope import (
+    LockedScope,
+    change_property_as_system,
+    change_property_in_job,
+)
 from keyrack.accounts.properties.registration import SLOVENIA
 from keyrack.core.context import AppContext
+from keyrack.core.errors import BusyError
 from keyrack.integrations.eturizem.accounts import load_credentials, update_stop_problem
 from keyrack.integrations.eturizem.guest_rows import CANCELLED_STATUS, decrypt_row
 from keyrack.integrations.eturizem.guest_status import mark_failed, mark_settled
@@ -151,12 +156,18 @@ async def send_due_records(context: AppContext) -> None:
     async with context.session_factory() as session:
         query = select_due_records(context.get_current_time()).limit(MAX_RECORDS_PER_RUN)
         records = (await session.scalars(query)).all()
+    skipped_property_ids = set()
     for record in records:
+        if record.property_id in skipped_property_ids:
+            continue
         try:
-            async with change_property_as_system(context, record.property_id) as scope:
+            async with change_property_in_job(context, record.property_id) as scope:
                 attempt = await start_due_attempt(scope, record.id)
             if attempt:
                 await complete_attempt(context, attempt)
+        # The property's later records wait too, which keeps their order.
+        except BusyError:
+            skipped_property_ids.add(record.property_id)
         # An uncaught exception would leave this record first in the queue and block the others.
         except Exception:
             logger.exception("Sending guest record %s failed.", record.id)

@@ -1,5 +1,6 @@
 """Stops a restored database from reusing the serial numbers that were sent after its backup."""
 
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
@@ -17,8 +18,9 @@ from sqlalchemy import (
     update,
 )
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_in_job
 from keyrack.core.context import AppContext
+from keyrack.core.errors import BusyError
 from keyrack.integrations.eturizem.accounts import load_account, stop_account
 from keyrack.integrations.eturizem.protocol.problems import Failure
 from keyrack.models.guests import RegistrationProblem
@@ -115,6 +117,7 @@ async def stop_restored_accounts(context: AppContext) -> None:
     async with context.session_factory() as session:
         property_ids = (await session.scalars(query)).all()
     for property_id in property_ids:
-        async with change_property_as_system(context, property_id) as scope:
-            if await is_awaiting_confirmation(scope):
-                await stop_account(scope, await load_account(scope), RESTORE_FAILURE.problem)
+        with suppress(BusyError):
+            async with change_property_in_job(context, property_id) as scope:
+                if await is_awaiting_confirmation(scope):
+                    await stop_account(scope, await load_account(scope), RESTORE_FAILURE.problem)

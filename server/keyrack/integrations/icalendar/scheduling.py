@@ -11,7 +11,7 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 
 from keyrack.accounts.access.scope import PropertyScope, lock_property
 from keyrack.core.context import AppContext
-from keyrack.core.database import CONNECTION_ERRORS
+from keyrack.core.database import CONNECTION_ERRORS, is_lock_timeout
 from keyrack.core.errors import NotFoundError
 from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
 from keyrack.integrations.icalendar.polling import Lease, PollResult, fetch_result, store_result
@@ -67,8 +67,11 @@ async def poll_feed(context: AppContext, lease: Lease) -> None:
         with suppress(NotFoundError):
             await store_result(context, lease, await fetch_result(context, lease))
     # A database outage is no FeedError. The feed is polled again after `lease_expires_at`.
-    except CONNECTION_ERRORS:
-        raise
+    except CONNECTION_ERRORS as error:
+        if not is_lock_timeout(error):
+            raise
+        # Raising would cancel the concurrent polls of other properties.
+        logger.warning("The poll of feed %s timed out on the lock of its row.", lease.feed.id)
     # Store any other exception as the feed's `error_code`, so that the other polls continue.
     except Exception:
         logger.exception("The poll of feed %s failed unexpectedly.", lease.feed.id)

@@ -6,10 +6,10 @@ from datetime import timedelta
 
 from sqlalchemy import exists, func, select
 
-from keyrack.accounts.access.scope import LockedScope, change_property_as_system
+from keyrack.accounts.access.scope import LockedScope, change_property_in_job
 from keyrack.core.context import AppContext
 from keyrack.core.database import match_any
-from keyrack.core.errors import NotFoundError
+from keyrack.core.errors import BusyError, NotFoundError
 from keyrack.messaging.notifications.sending import notify_of_reservation
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.notifications import NotificationKind
@@ -49,8 +49,8 @@ async def announce_idle_submissions(context: AppContext) -> None:
     async with context.session_factory() as session:
         rows = await session.execute(query)
     for property_id, reservation_id in rows:
-        # NotFoundError means that the property has just been deleted.
-        with suppress(NotFoundError):
-            async with change_property_as_system(context, property_id) as scope:
+        # NotFoundError means that the reservation has just been deleted.
+        with suppress(BusyError, NotFoundError):
+            async with change_property_in_job(context, property_id) as scope:
                 reservation = await scope.reload_record(Reservation, reservation_id)
                 await announce_submissions(scope, reservation)

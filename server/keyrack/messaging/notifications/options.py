@@ -5,9 +5,9 @@ from datetime import datetime
 
 from sqlalchemy import and_, or_, select
 
-from keyrack.accounts.access.scope import LockedScope, change_property_as_system
+from keyrack.accounts.access.scope import LockedScope, change_property_in_job
 from keyrack.core.context import AppContext
-from keyrack.core.errors import NotFoundError
+from keyrack.core.errors import BusyError
 from keyrack.messaging.notifications.sending import notify_of_reservation
 from keyrack.models.notifications import NotificationKind
 from keyrack.models.reservations import Reservation, ReservationStatus
@@ -25,9 +25,8 @@ async def process_due_options(context: AppContext) -> None:
             select(Reservation.property_id).where(is_due).distinct()
         )
     for property_id in property_ids:
-        # NotFoundError means that the property has just been deleted.
-        with suppress(NotFoundError):
-            async with change_property_as_system(context, property_id) as scope:
+        with suppress(BusyError):
+            async with change_property_in_job(context, property_id) as scope:
                 query = select(Reservation).where(Reservation.property_id == property_id, is_due)
                 for reservation in (await scope.session.scalars(query)).all():
                     await process_option(scope, reservation, now)

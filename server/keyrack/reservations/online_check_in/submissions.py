@@ -8,10 +8,10 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import exists, func, select
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_as_system
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_property_in_job
 from keyrack.core.context import AppContext
 from keyrack.core.dates import ONE_DAY
-from keyrack.core.errors import NotFoundError
+from keyrack.core.errors import BusyError
 from keyrack.models.feeds import FeedEvent
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.history import HistoryAction
@@ -114,9 +114,8 @@ async def delete_obsolete_submissions(context: AppContext) -> None:
             obsolete_query.with_only_columns(GuestSubmission.property_id).distinct()
         )
     for property_id in property_ids:
-        # NotFoundError means that the property has just been deleted.
-        with suppress(NotFoundError):
-            async with change_property_as_system(context, property_id) as scope:
+        with suppress(BusyError):
+            async with change_property_in_job(context, property_id) as scope:
                 query = obsolete_query.where(GuestSubmission.property_id == property_id)
                 for submission in (await scope.session.scalars(query)).all():
                     await delete_submission(scope, submission)
