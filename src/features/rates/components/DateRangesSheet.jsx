@@ -31,7 +31,14 @@ export function DateRangesSheet({ isOpen, onClose, ranges, onChange }) {
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('bulkEdit.dates')} isFullHeight>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('bulkEdit.dates')}
+      isFullHeight
+      // A draggable sheet can lock its list at offset 0, which cancels `initialScrollIndex`.
+      isContentDraggable={false}
+    >
       <DateRangesPicker initialRanges={ranges} onConfirm={confirmRanges} />
     </Sheet>
   );
