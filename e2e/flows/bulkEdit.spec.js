@@ -9,7 +9,12 @@ import {
   getVisibleText,
   openApp,
 } from '../support/app';
-import { pickBulkEditDates, pickPriceMode, pickWeekdayPreset, turnOnChange } from '../support/bulkEdit';
+import {
+  pickBulkEditDates,
+  pickPriceMode,
+  pickWeekdayPreset,
+  turnOnChange,
+} from '../support/bulkEdit';
 import { getCell } from '../support/calendar';
 import { getDateThisYear, getRelativeDate } from '../support/dates';
 import { expect, test } from '../support/fixtures';

@@ -28,7 +28,7 @@ async function countTaps(page, action) {
 
 async function typeInto(page, label, text) {
   await getInput(page, label).click();
-  await page.keyboard.type(text);
+  await getInput(page, label).fill(text);
 }
 
 /** Returns the price of the first unit for the night `dayOffset` days from today. */
@@ -38,7 +38,9 @@ async function fetchNightPrice(hotel, dayOffset) {
   return (await hotel.sendRequest('GET', `/availability?${query}`)).items[0].totalPrice;
 }
 
-test('three seasons for nine units take at most 30 taps, and the next year at most 6', async ({ page }) => {
+test('three seasons for nine units take at most 30 taps, and the next year at most 6', async ({
+  page,
+}) => {
   test.slow();
   const hotel = await createHotel({ units: NINE_UNITS });
   await openApp(page, hotel.session, '/calendar');
@@ -117,11 +119,15 @@ test('a family pays what the lines of its quote say', async ({ page, hotel }) =>
   await getButton(page, 'Children: more').click();
   await getButton(page, /^Total for 7 nights.*€1,069\.74/).click();
   const sheet = page.getByRole('dialog', { name: 'Price details' });
-  await expect(sheet).toContainText(/Nights.*€1,050\.00.*-€105\.00.*Extra children.*€70\.00.*Tourist tax/);
+  await expect(sheet).toContainText(
+    /Nights.*€1,050\.00.*-€105\.00.*Extra children.*€70\.00.*Tourist tax/,
+  );
   await getButton(sheet, 'Close').click();
   await getInput(page, 'Name').fill('Ana Novak');
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'Ana Novak' })).toBeVisible();
-  expect(await hotel.listReservations()).toMatchObject([{ totalPrice: '1015.00', balance: '1069.74' }]);
+  expect(await hotel.listReservations()).toMatchObject([
+    { totalPrice: '1015.00', balance: '1069.74' },
+  ]);
 });

@@ -29,6 +29,11 @@ export async function pickListedDate(sheet, isoDate) {
   const date = parseISO(isoDate);
   const day = sheet.getByRole('checkbox', { name: format(date, 'EEEE d MMMM yyyy') });
   const monthTitle = sheet.getByRole('heading', { name: /\d{4}$/ }).last();
+  const firstMonthTitle = sheet.getByRole('heading', { name: /\d{4}$/ }).first();
+  // The list always keeps its first month mounted.
+  while (date < parse(await firstMonthTitle.textContent(), 'MMMM yyyy', date)) {
+    await getButton(sheet, 'Earlier months').click();
+  }
   await expect(async () => {
     if ((await day.count()) === 0) {
       const isLater = date > parse(await monthTitle.textContent(), 'MMMM yyyy', date);

@@ -122,7 +122,12 @@ function PageSections({ page }) {
           t('bookingPage.listings.summary', { offeredCount, totalCount: page.listings.length }),
         )}
         {renderRow('extras', 'tag-multiple-outline', 'PageExtras')}
-        {renderRow('rules', 'text-box-check-outline', 'BookingRules', rules.filter(Boolean).join(' · '))}
+        {renderRow(
+          'rules',
+          'text-box-check-outline',
+          'BookingRules',
+          rules.filter(Boolean).join(' · '),
+        )}
       </SettingsGroup>
     </>
   );

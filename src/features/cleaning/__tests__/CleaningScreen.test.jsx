@@ -16,7 +16,13 @@ const TURNOVER_TASK = {
   urgency: 'arrival',
   presence: 'empty',
   departure: '2027-06-10',
-  arrivingParty: { adults: 2, children: 2, cleaningNote: 'cot', date: '2027-06-10', time: '15:00:00' },
+  arrivingParty: {
+    adults: 2,
+    children: 2,
+    cleaningNote: 'cot',
+    date: '2027-06-10',
+    time: '15:00:00',
+  },
 };
 const SERVICE_TASK = {
   unitId: 'unit-2',
@@ -57,7 +63,9 @@ test('Clean after a departure covers a later check-out', async () => {
   await pressButton('Mark Family 1 clean');
 
   await screen.findByRole('button', { name: 'Mark Family 1 clean', busy: true });
-  expect(listRequestBodies('put', STATUS_URL)).toEqual([{ status: 'clean', coversDeparture: true }]);
+  expect(listRequestBodies('put', STATUS_URL)).toEqual([
+    { status: 'clean', coversDeparture: true },
+  ]);
 });
 
 test('a failed Clean keeps the task', async () => {
@@ -67,7 +75,9 @@ test('a failed Clean keeps the task', async () => {
   await pressButton('Mark Family 1 clean');
 
   await screen.findByText(/^Too many/);
-  expect(screen.getByRole('button', { name: 'Mark Family 1 clean', busy: false })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Mark Family 1 clean', busy: false }),
+  ).toBeOnTheScreen();
 });
 
 test('a cleaning can be undone', async () => {

@@ -49,7 +49,6 @@ test("today changes at the property's midnight", async () => {
   expect(await screen.findByText('Today, Fri 11 Jun')).toBeOnTheScreen();
 });
 
-
 describe('free units', () => {
   const freeUnits = Array.from({ length: 12 }, (_, index) => ({
     id: `unit-${index}`,
@@ -61,7 +60,9 @@ describe('free units', () => {
 
     await pressButton('Book Double 1');
 
-    expect(await screen.findByText('NewReservation unit-1 2027-06-10 2027-06-11')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('NewReservation unit-1 2027-06-10 2027-06-11'),
+    ).toBeOnTheScreen();
   });
 
   test('the names that do not fit are in a sheet', async () => {
@@ -74,7 +75,9 @@ describe('free units', () => {
 
   test('held and blocked units are counted beside the occupied ones', async () => {
     const uses = ['blocked', 'held', 'blocked'];
-    await renderDashboard({ unavailableUnits: uses.map((use, index) => ({ ...freeUnits[index], use })) });
+    await renderDashboard({
+      unavailableUnits: uses.map((use, index) => ({ ...freeUnits[index], use })),
+    });
 
     expect(screen.getByText('1 held · 2 blocked')).toBeOnTheScreen();
   });
@@ -151,10 +154,14 @@ test('the switcher shows the day of each property', async () => {
   const otherProperty = { ...PROPERTY, id: 'property-2', name: 'Hotel Planina' };
   const day = { arrivalCount: 3, departureCount: 1, freeUnitCount: 2, occupancyPct: 75 };
   apiMock.onGet('/properties').reply(200, { items: [PROPERTY, otherProperty] });
-  apiMock.onGet('/dashboard/properties').reply(200, { items: [{ ...day, propertyId: 'property-2' }] });
+  apiMock
+    .onGet('/dashboard/properties')
+    .reply(200, { items: [{ ...day, propertyId: 'property-2' }] });
   await renderDashboard();
 
   await pressButton(/Switch property/);
 
-  expect(await screen.findByText('3 arrivals · 1 departure 75% occupied · 2 free tonight')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('3 arrivals · 1 departure 75% occupied · 2 free tonight'),
+  ).toBeOnTheScreen();
 });

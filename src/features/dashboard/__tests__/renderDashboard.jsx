@@ -48,7 +48,10 @@ function buildDashboard(date, fields) {
 export async function renderDashboard(fields, property) {
   apiMock.onGet('/dashboard').reply(({ params }) => [200, buildDashboard(params.date, fields)]);
   const routeNames = ['ReservationDetail', 'NewReservation', 'RegistrationSettings'];
-  const routes = [...dashboardRoutes, ...routeNames.map((name) => ({ name, component: OpenedScreen }))];
+  const routes = [
+    ...dashboardRoutes,
+    ...routeNames.map((name) => ({ name, component: OpenedScreen })),
+  ];
   await renderScreen(DashboardScreen, { routes, property });
   await screen.findByText('0 of 10 units occupied');
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Column, Divider, MonthGrid, Sheet, Text } from '../../../components';
+import { Button, Column, Divider, MonthGrid, Sheet, Text, TextButton } from '../../../components';
 import { MONTH_GRID_HEIGHT } from '../../../components/dates/MonthGrid';
 import { playSelectionHaptic } from '../../../device/haptics';
 import { useToday } from '../../../session/useToday';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dateFormats';
 import { getMonthStart, shiftMonth } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
@@ -16,8 +16,8 @@ import { describeRangeError } from '../bulkEditForm';
 import { describeRanges } from '../bulkEditMessages';
 import { countRangeDays, mergeRanges } from '../dateRanges';
 
-const PAST_MONTH_COUNT = 12;
-const MONTH_COUNT = PAST_MONTH_COUNT + 36;
+const MONTH_COUNT = 48;
+const EARLIER_MONTH_STEP = 3;
 const TITLE_HEIGHT = 40;
 const MONTH_HEIGHT = TITLE_HEIGHT + MONTH_GRID_HEIGHT;
 
@@ -36,7 +36,6 @@ export function DateRangesSheet({ isOpen, onClose, ranges, onChange }) {
       onClose={onClose}
       title={t('bulkEdit.dates')}
       isFullHeight
-      // A draggable sheet can lock its list at offset 0, which cancels `initialScrollIndex`.
       isContentDraggable={false}
     >
       <DateRangesPicker initialRanges={ranges} onConfirm={confirmRanges} />
@@ -85,7 +84,7 @@ function DateRangesPicker({ initialRanges, onConfirm }) {
     <>
       <MonthList
         today={today}
-        initialDate={initialRanges.at(-1)?.from ?? today}
+        initialDate={[today, ...initialRanges.map(({ from }) => from)].sort()[0]}
         getHighlight={getHighlight}
         onDayPress={pressDay}
       />
@@ -107,13 +106,14 @@ function DateRangesPicker({ initialRanges, onConfirm }) {
 }
 
 function getMonthLayout(_months, index) {
-  return { length: MONTH_HEIGHT, offset: index * MONTH_HEIGHT, index };
+  return { length: MONTH_HEIGHT, offset: sizes.touchTarget + index * MONTH_HEIGHT, index };
 }
 
+/** It starts at `initialDate`, because an opening sheet can reset `initialScrollIndex` to a blank. */
 function MonthList({ initialDate, ...gridProps }) {
-  const firstMonth = shiftMonth(getMonthStart(gridProps.today), -PAST_MONTH_COUNT);
+  const { t } = useTranslation();
+  const [firstMonth, setFirstMonth] = useState(getMonthStart(initialDate));
   const months = Array.from({ length: MONTH_COUNT }, (_, index) => shiftMonth(firstMonth, index));
-  const initialIndex = months.indexOf(getMonthStart(initialDate));
 
   function renderMonth({ item: month }) {
     return (
@@ -130,11 +130,18 @@ function MonthList({ initialDate, ...gridProps }) {
 
   return (
     <BottomSheetFlatList
+      key={firstMonth}
       data={months}
       keyExtractor={(month) => month}
       renderItem={renderMonth}
+      ListHeaderComponent={
+        <TextButton
+          icon="chevron-up"
+          label={t('bulkEdit.earlierMonths')}
+          onPress={() => setFirstMonth(shiftMonth(firstMonth, -EARLIER_MONTH_STEP))}
+        />
+      }
       getItemLayout={getMonthLayout}
-      initialScrollIndex={initialIndex < 0 ? PAST_MONTH_COUNT : initialIndex}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       windowSize={3}
