@@ -7,9 +7,9 @@ from sqlalchemy import text
 
 from keyrack.models.payments import Payment
 from keyrack.models.reservations import Night
-from tests.support.clients import read_error
+from tests.support.clients import read_body, read_error
 from tests.support.databases import count_rows
-from tests.support.hotel import PAYMENT_FIELDS
+from tests.support.hotel import PAYMENT_FIELDS, create_hotel
 from tests.support.locks import build_property_lock, count_blocked_connections, hold_lock
 from tests.support.processes import wait_until
 
@@ -69,3 +69,17 @@ def test_exports_beyond_the_queue_are_refused_at_once(hotel, database, executor)
         wait_until(lambda: sum(future.done() for future in futures) == 2)
 
     assert sorted(future.result().status_code for future in futures) == [200] * 4 + [429] * 2
+
+
+def test_queued_writes_do_not_hold_up_another_property_of_the_same_owner(
+    hotel, owner, database, executor, post_payment
+):
+    second_hotel = create_hotel(owner, name="Hotel Planina")
+
+    with hold_lock(database, build_property_lock(hotel)):
+        futures = [executor.submit(post_payment) for _ in range(10)]
+        wait_until(lambda: count_blocked_connections(database) == 3)
+
+        read_body(owner.post("/channels", {"propertyId": second_hotel.id, "name": "Agency"}))
+
+        assert not any(future.done() for future in futures)

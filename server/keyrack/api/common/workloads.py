@@ -6,7 +6,7 @@ A route is a READ or a WRITE by its method, unless its `dependencies` name anoth
 import asyncio
 import time
 from collections.abc import AsyncIterator
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager, suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -63,10 +63,19 @@ async def find_tenant_id(request: Request, caller: Caller) -> UUID:
     """Return the id of the request's property, or of its user if only a record tells which."""
     if len(caller.scopes) == 1:
         return next(iter(caller.scopes))
-    requested_id = request.query_params.get("propertyId")
-    if requested_id is None and request.headers.get("Content-Type", "").startswith("multipart/"):
-        requested_id = str((await request.form()).get("propertyId"))
+    requested_id = request.query_params.get("propertyId") or await read_body_property_id(request)
     return next((key for key in caller.scopes if str(key) == requested_id), caller.user.id)
+
+
+async def read_body_property_id(request: Request) -> object:
+    """FastAPI has already read and parsed the body of a route that declares one."""
+    if request.scope["route"].body_field is None:
+        return None
+    if request.headers.get("Content-Type", "").startswith("multipart/"):
+        return (await request.form()).get("propertyId")
+    with suppress(ValueError, AttributeError, RuntimeError):
+        return (await request.json()).get("propertyId")
+    return None
 
 
 def list_limits(caller: Caller, workload: Workload, tenant_id: UUID) -> list[ConcurrencyLimit]:

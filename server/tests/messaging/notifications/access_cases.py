@@ -3,8 +3,8 @@ from uuid import uuid4
 from tests.support.access import OWNER_AND_STAFF, SIGNED_IN, AccessCase
 from tests.support.notifications import list_notifications
 
-RECIPIENT_ONLY = OWNER_AND_STAFF | {"staff": 404}
-DEVICE_TOKEN_ONLY = dict.fromkeys(["owner", "staff", "non_member", "anonymous"], 401)
+RECIPIENT_ONLY = OWNER_AND_STAFF | {"staff": 404, "cleaner": 404}
+DEVICE_TOKEN_ONLY = dict.fromkeys(["owner", "staff", "cleaner", "non_member", "anonymous"], 401)
 
 
 def build_read_request(hotel):
