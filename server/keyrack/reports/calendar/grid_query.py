@@ -49,6 +49,7 @@ from keyrack.reports.calendar.taken_nights import (
     SEGMENT,
     TAKEN,
     UNTAKEN_NIGHTS,
+    materialize_query,
     subtract_nights,
 )
 
@@ -106,37 +107,50 @@ def select_prices(rates: FromClause) -> ColumnElement[Any]:
 
 
 def select_stays() -> CTE:
+    reservation = materialize_query(
+        select(
+            Reservation.id,
+            Reservation.main_guest_name,
+            Reservation.status,
+            Reservation.arrival,
+            Reservation.departure,
+            Reservation.is_pinned,
+            Reservation.group_id,
+            Reservation.hold_until,
+            Reservation.channel_id,
+            IS_UNPAID.label("is_unpaid"),
+        ).where(
+            Reservation.property_id == PROPERTY_ID,
+            Reservation.departure > FIRST_DATE,
+            Reservation.arrival <= LAST_DATE,
+        ),
+        "period_reservation",
+    )
     first_night = func.lower(SEGMENT.c.nights, type_=Date)
     stay = build_json_object(
         {
-            "reservationId": Reservation.id,
-            "mainGuestName": Reservation.main_guest_name,
-            "status": Reservation.status,
-            "isActive": Reservation.status.in_(ACTIVE_STATUSES),
-            "arrival": Reservation.arrival,
-            "departure": Reservation.departure,
+            "reservationId": reservation.c.id,
+            "mainGuestName": reservation.c.main_guest_name,
+            "status": reservation.c.status,
+            "isActive": reservation.c.status.in_(ACTIVE_STATUSES),
+            "arrival": reservation.c.arrival,
+            "departure": reservation.c.departure,
             "firstNight": first_night,
             "lastNight": cast(func.upper(SEGMENT.c.nights) - 1, Date),
             "channelIndex": CHANNEL.c["index"],
         },
         {
-            "isUnpaid": case((IS_UNPAID, true())),
-            "isPinned": case((Reservation.is_pinned, true())),
-            "groupId": Reservation.group_id,
-            "holdUntil": Reservation.hold_until,
+            "isUnpaid": case((reservation.c.is_unpaid, true())),
+            "isPinned": case((reservation.c.is_pinned, true())),
+            "groupId": reservation.c.group_id,
+            "holdUntil": reservation.c.hold_until,
         },
     )
     stays = (
         select(SEGMENT.c.unit_id, stay.label("json"))
-        .join_from(SEGMENT, Reservation, Reservation.id == SEGMENT.c.reservation_id)
-        .join(CHANNEL, CHANNEL.c.id == Reservation.channel_id)
+        .join_from(SEGMENT, reservation, reservation.c.id == SEGMENT.c.reservation_id)
+        .join(CHANNEL, CHANNEL.c.id == reservation.c.channel_id)
         .where(SEGMENT.c.nights.bool_op("&&")(PERIOD))
-        # Redundant, but they prevent a scan of the whole Reservation table.
-        .where(
-            Reservation.property_id == PROPERTY_ID,
-            Reservation.departure > FIRST_DATE,
-            Reservation.arrival <= LAST_DATE,
-        )
         .order_by(SEGMENT.c.unit_id, first_night)
     )
     return aggregate_by_unit(stays, "stays")
@@ -189,7 +203,8 @@ def aggregate_by_unit(items: Select[*tuple[Any, ...]], name: str) -> CTE:
     """`items` selects `unit_id` and `json`, and is ordered by `unit_id` first."""
     item = items.subquery()
     json_array = aggregate_json_array(item.c.json)
-    return select(item.c.unit_id, json_array.label("json")).group_by(item.c.unit_id).cte(name)
+    query = select(item.c.unit_id, json_array.label("json")).group_by(item.c.unit_id)
+    return materialize_query(query, name)
 
 
 def select_units() -> CTE:

@@ -6,6 +6,7 @@ from sqlalchemy import (
     CTE,
     ColumnElement,
     Date,
+    Select,
     Uuid,
     and_,
     bindparam,
@@ -32,6 +33,11 @@ DAY = (
 IS_BLOCK_IN_PERIOD = and_(
     Block.property_id == PROPERTY_ID, Block.last_date >= FIRST_DATE, Block.first_date <= LAST_DATE
 )
+
+
+def materialize_query(query: Select[*tuple[Any, ...]], name: str) -> CTE:
+    """Run `query` once. For a new property, PostgreSQL expects one row and would run it per row."""
+    return query.cte(name).prefix_with("MATERIALIZED")
 
 
 def subtract_nights(nights: ColumnElement[Any], other: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -75,11 +81,8 @@ def select_taken_nights(segment: CTE) -> CTE:
         select(segment.c.unit_id, segment.c.nights),
         select(Block.unit_id, blocked_nights).where(IS_BLOCK_IN_PERIOD),
     ).subquery("taken_range")
-    return (
-        select(ranges.c.unit_id, func.range_agg(ranges.c.nights).label("nights"))
-        .group_by(ranges.c.unit_id)
-        .cte("taken")
-    )
+    query = select(ranges.c.unit_id, func.range_agg(ranges.c.nights).label("nights"))
+    return materialize_query(query.group_by(ranges.c.unit_id), "taken")
 
 
 SEGMENT = select_segments()
