@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -100,6 +100,8 @@ const NewReservationFields = memo(function NewReservationFields({
   groupId,
 }) {
   const { t } = useTranslation();
+  // The cards below the first screenful mount after the first paint.
+  const isFullyMounted = useDeferredValue(true, false);
   return (
     <>
       <MainGuestFields form={form} prefill={prefill} />
@@ -113,8 +115,12 @@ const NewReservationFields = memo(function NewReservationFields({
           />
         </Card>
       )}
-      <BookingFields form={form} priceField={!hasRooms && <PriceField form={form} />} />
-      <OptionCard form={form} />
+      {isFullyMounted && (
+        <>
+          <BookingFields form={form} priceField={!hasRooms && <PriceField form={form} />} />
+          <OptionCard form={form} />
+        </>
+      )}
     </>
   );
 });
