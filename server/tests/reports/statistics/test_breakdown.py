@@ -93,7 +93,9 @@ def test_stays_are_counted_by_length(hotel):
     import_stay(hotel, "2027-06-01", 6)
     import_stay(hotel, "2027-06-20", 14)
 
-    ranges = list_values(load_breakdown(hotel)["stayLengths"], "minimum", "maximum", "reservationCount")
+    ranges = list_values(
+        load_breakdown(hotel)["stayLengths"], "minimum", "maximum", "reservationCount"
+    )
 
     assert ranges == [(1, 1, 0), (2, 2, 0), (3, 3, 0), (4, 6, 1), (7, 13, 0), (14, None, 1)]
 
@@ -139,7 +141,9 @@ def test_properties_with_the_same_currency_are_totalled(hotel, owner):
 
 
 def test_property_where_the_caller_is_staff_is_not_totalled(hotel, other_hotel, database):
-    database.add(Membership(user_id=hotel.owner.user_id, property_id=other_hotel.id, role=Role.STAFF))
+    database.add(
+        Membership(user_id=hotel.owner.user_id, property_id=other_hotel.id, role=Role.STAFF)
+    )
     database.commit()
 
     assert len(hotel.load_resource("/stats/properties", JUNE)["items"]) == 1
