@@ -62,7 +62,8 @@ test('Reservation from a move to its check-out', async ({ page, hotel }) => {
   await getButton(page, /^History/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'detail-payments');
 
-  await openSheet(page, 'Check out', 'Check out');
+  // The sheet is taller than the screen, so `openSheet` would wait for ever.
+  await getButton(page, 'Check out').click();
   await captureScreen(page, 'detail-check-out');
 });
 
