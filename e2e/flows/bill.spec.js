@@ -1,20 +1,12 @@
 import { addStaffMember } from '../support/api';
-import {
-  clickAndDropResponse,
-  getButton,
-  getInput,
-  getVisibleText,
-  openApp,
-  openTab,
-} from '../support/app';
+import { clickAndDropResponse, getButton, getInput, getVisibleText, openApp } from '../support/app';
 import { addCharge, createPriceList, fetchBalance, openBill } from '../support/bills';
 import { expect, test } from '../support/fixtures';
 import { bookStay, openSheet, recordPayment } from '../support/reservationDetail';
 
 test('a common extra becomes automatic for new reservations', async ({ page, hotel }) => {
-  await openApp(page, hotel.session);
-  await openTab(page, 'Settings');
-  await getButton(page, 'Extras').click();
+  await openApp(page, hotel.session, '/prices');
+  await getButton(page, /^Extras/).click();
 
   await getButton(page, /^Final cleaning/).click();
   await getInput(page, 'Price').fill('40');

@@ -104,7 +104,7 @@ test('one tap makes a gap bookable', async ({ page, hotel }) => {
 test('a family pays what the lines of its quote say', async ({ page, hotel }) => {
   await setUpRegistration(hotel);
   await openApp(page, hotel.session, '/settings');
-  await getButton(page, 'Prices').click();
+  await getButton(page, /^Prices/).click();
   await getButton(page, /^Long-stay discounts/).click();
   await getButton(page, 'Add discount').click();
   await getButton(page, 'Save').click();

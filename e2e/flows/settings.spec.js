@@ -50,22 +50,19 @@ test('the header switches the property and stays on the tab', async ({ page, hot
 });
 
 test('a property without reservations can change its currency', async ({ page, hotel }) => {
-  await openSetting(page, hotel, 'Properties');
-  await getButton(page, 'Edit Vila Jezero').click();
+  await openSetting(page, hotel, 'Property details');
 
   await selectOption(page, 'Currency', 'British Pound');
   await getButton(page, 'Save').click();
 
-  await getButton(page, 'Back').click();
   await getButton(page, /^Units/).click();
   await expect(getButton(page, /^Unit A/)).toContainText('£100.00');
 });
 
 test('a reservation fixes the currency', async ({ page, hotel }) => {
   await hotel.createReservation({ arrival: getRelativeDate(0), departure: getRelativeDate(1) });
-  await openSetting(page, hotel, 'Properties');
 
-  await getButton(page, 'Edit Vila Jezero').click();
+  await openSetting(page, hotel, 'Property details');
 
   await expect(getButton(page, /^Currency:/)).toBeDisabled();
 });

@@ -143,7 +143,7 @@ test('Link to the guest page', async ({ page, hotel }) => {
 
 test('Guest page settings', async ({ page, hotel }) => {
   await describeHost(hotel);
-  await openApp(page, hotel.session, '/settings');
+  await openApp(page, hotel.session, '/guest-settings');
   await getButton(page, /Guest page/).click();
   await page.getByRole('radio', { name: 'Forest green' }).click();
   await captureScreen(page, 'host-profile');

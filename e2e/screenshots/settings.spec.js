@@ -37,6 +37,10 @@ test('Settings', async ({ page, context }) => {
   await expect(getButton(page, /^Units \d/)).toBeVisible();
   await captureScreen(page, 'settings');
 
+  await getButton(page, /^What guests see/).click();
+  await captureScreen(page, 'settings-guests');
+
+  await getButton(page, 'Back').click();
   await getButton(page, /^Units/).click();
   await captureScreen(page, 'units');
 

@@ -61,6 +61,6 @@ export async function orderStay(page, url) {
 }
 
 export async function openBookingPageSettings(page, session) {
-  await openApp(page, session, '/settings');
+  await openApp(page, session, '/guest-settings');
   await getButton(page, /^(Booking page|Stran za rezervacije)/).click();
 }

@@ -28,6 +28,6 @@ export function bookReachableGuest(hotel, fields) {
 }
 
 export async function openMessageSettings(page, hotel) {
-  await openApp(page, hotel.session, '/settings');
+  await openApp(page, hotel.session, '/guest-settings');
   await getButton(page, /^(Guest messages|Sporočila gostom)/).click();
 }

@@ -21,6 +21,7 @@ import { rateRoutes } from '../features/rates/routes';
 import { registrationRoutes } from '../features/registration/routes';
 import { reservationRoutes } from '../features/reservations/routes';
 import { scannerRoutes } from '../features/scanner/routes';
+import { settingsRoutes } from '../features/settings/routes';
 import { statisticsRoutes } from '../features/statistics/routes';
 import { joinRoutes, teamRoutes } from '../features/team/routes';
 import { unitRoutes } from '../features/units/routes';
@@ -57,6 +58,7 @@ export const propertyRoutes = [
   ...groupRoutes,
   ...scannerRoutes,
   ...propertySettingsRoutes,
+  ...settingsRoutes,
   ...statisticsRoutes,
   ...teamRoutes,
   ...unitRoutes,

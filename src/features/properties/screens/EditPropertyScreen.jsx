@@ -25,7 +25,7 @@ export function EditPropertyScreen({ route }) {
   const localeOptionsQuery = useLocaleOptionsQuery();
   const skeleton = <FormSkeleton fieldCount={4} />;
   return (
-    <FormScreen title={t('properties.edit')}>
+    <FormScreen title={t('properties.details')}>
       <QueryContent query={propertyQuery} skeleton={skeleton}>
         {(property) => (
           <QueryContent query={localeOptionsQuery} skeleton={skeleton}>

@@ -60,6 +60,12 @@ export function PricesScreen({ navigation }) {
               onPress={() => navigation.navigate('Units')}
             />
           )}
+          <ListRow
+            leading={<IconTile icon="tag-multiple-outline" tint="blue" />}
+            title={t('extras.title')}
+            subtitle={t('settings.hints.extras')}
+            onPress={() => navigation.navigate('Extras')}
+          />
           <GapsRow count={gaps?.length} />
         </ListCard>
       </ScreenScrollView>

@@ -31,7 +31,9 @@ test('an owner sees the number of active units', async () => {
 test('staff see no settings of owners', async () => {
   await renderSettings({ property: AS_STAFF });
 
-  expect(screen.queryByText(/^(Units|Channels|Team)$/)).toBeNull();
+  expect(
+    screen.queryByText(/^(Property details|Units|Prices|Channels|What guests see|Team)$/),
+  ).toBeNull();
 });
 
 test.each([
@@ -59,4 +61,10 @@ test('the privacy policy opens at its configured address', async () => {
   await fireEvent.press(screen.getByRole('link', { name: 'Privacy policy' }));
 
   expect(openURL).toHaveBeenCalledWith('https://keyrack.example/privacy');
+});
+
+test('Guest registration is not offered outside Slovenia', async () => {
+  await renderSettings({ property: { ...AS_OWNER, countryCode: 'AT' } });
+
+  expect(screen.queryByText('Guest registration')).toBeNull();
 });

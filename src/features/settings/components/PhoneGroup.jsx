@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SettingsRow } from './SettingsRow';
 import { IconTile, ListRow, OptionSheet, SettingsGroup } from '../../../components';
 import { SUPPORTED_LANGUAGES } from '../../../i18n';
 import { useNotificationPermission } from '../../../queries/device';
@@ -77,15 +77,14 @@ function ChoiceRow({ icon, title, options, value, onChange }) {
 
 function NotificationSettingsRow() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { permission } = useNotificationPermission();
   const status = permission === 'granted' ? 'on' : 'off';
   return (
-    <ListRow
-      leading={<IconTile icon="bell-outline" />}
+    <SettingsRow
+      icon="bell-outline"
       title={t('notifications.settings.title')}
       value={permission && t(`notifications.settings.${status}`)}
-      onPress={() => navigation.navigate('NotificationSettings')}
+      screenName="NotificationSettings"
     />
   );
 }

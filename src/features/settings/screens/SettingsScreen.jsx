@@ -11,18 +11,15 @@ import {
   Screen,
   ScreenHeader,
   ScreenScrollView,
-  SettingsGroup,
   Text,
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { usePropertiesQuery } from '../../../queries/properties';
-import { useCurrentProperty, useHasPermission } from '../../../session/currentProperty';
+import { useHasPermission } from '../../../session/currentProperty';
 import { confirmSignOut } from '../../auth/confirmSignOut';
-import { LeavePropertyRow } from '../../team/components/LeavePropertyRow';
 import { AccountCard } from '../components/AccountCard';
-import { OwnerGroup } from '../components/OwnerGroup';
 import { PhoneGroup } from '../components/PhoneGroup';
-import { PropertiesRow } from '../components/PropertiesRow';
+import { MemberGroup, OwnerGroups } from '../components/PropertyGroups';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -38,7 +35,7 @@ export function SettingsScreen() {
     >
       <ScreenScrollView ref={scrollViewRef}>
         <AccountCard />
-        {canManageProperty ? <OwnerGroup /> : <StaffGroup />}
+        {canManageProperty ? <OwnerGroups /> : <MemberGroup />}
         <PhoneGroup />
         <ListCard>
           <ListRow
@@ -55,15 +52,5 @@ export function SettingsScreen() {
         </Text>
       </ScreenScrollView>
     </Screen>
-  );
-}
-
-function StaffGroup() {
-  const property = useCurrentProperty();
-  return (
-    <SettingsGroup title={property.name}>
-      <PropertiesRow />
-      <LeavePropertyRow />
-    </SettingsGroup>
   );
 }
