@@ -86,10 +86,11 @@ async def get_billing_profile(
 
 @router.put("/billing-profile", status_code=204, dependencies=[RUN_ONCE])
 async def update_billing_profile(body: BillingProfileUpdate, access: CanManageProperty) -> None:
+    """A new `iban` is mailed to the property's other owners."""
     async with access.change_property(body.property_id) as scope:
         profile = await documents.load_profile(scope)
         values = build_input(BillingProfileInput, body, profile)
-        documents.save_profile(scope, profile, values)
+        await documents.save_profile(scope, access.caller.user, profile, values)
 
 
 @router.put(

@@ -7,11 +7,9 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.accounts.properties.owner_mail import mail_other_owners
 from keyrack.core.errors import InvalidFieldError
-from keyrack.core.mail.outbox import queue_mail
-from keyrack.core.mail.rendering import render_mail
 from keyrack.models.guest_site import DEFAULT_BRAND_COLOR, HostProfile
-from keyrack.models.properties import Membership, Role
 from keyrack.models.users import User
 
 # WCAG 2's minimum for text. Pages put white text on the colour, and the colour on white.
@@ -67,17 +65,5 @@ async def release_reply_address(scope: PropertyScope, former_owner_id: UUID) -> 
         .values(reply_address=None)
         .returning(HostProfile.property_id)
     )
-    if changed_id is None:
-        return
-    other_owners = await scope.session.scalars(
-        select(User)
-        .join(Membership)
-        .where(
-            Membership.property_id == property.id,
-            Membership.role == Role.OWNER,
-            User.id != former_owner_id,
-        )
-    )
-    for owner in other_owners:
-        content = render_mail("reply_address_removed", owner.language, property_name=property.name)
-        queue_mail(scope.context, scope.session, owner.email, content)
+    if changed_id is not None:
+        await mail_other_owners(scope, former_owner_id, "reply_address_removed")

@@ -9,6 +9,7 @@ from tests.support.bill_documents import (
     save_profile,
 )
 from tests.support.clients import read_field_errors
+from tests.support.team import add_member
 
 PAGE_MARGIN_PT = 51
 TRUNCATED_EXIF = b"II*\x00\x08"
@@ -41,6 +42,34 @@ def test_mistyped_iban_is_refused(hotel, iban):
     response = put_profile(hotel, iban=iban)
 
     assert read_field_errors(response) == {"iban": "invalid_iban"}
+
+
+class TestIbanChange:
+    NEW_IBAN = "SI56 1910 0000 0123 438"
+
+    @pytest.fixture(autouse=True)
+    def add_second_owner(self, hotel, deliver_mail, smtp_server):
+        save_profile(hotel)
+        add_member(hotel, "owner")
+        deliver_mail()
+        smtp_server.reset_state()
+
+    def test_only_the_other_owner_is_told(self, hotel, deliver_mail):
+        save_profile(hotel, iban=self.NEW_IBAN)
+
+        assert [mail["To"] for mail in deliver_mail()] == ["member@example.com"]
+
+    def test_mail_has_the_new_iban(self, hotel, deliver_mail):
+        save_profile(hotel, iban=self.NEW_IBAN)
+
+        [mail] = deliver_mail()
+
+        assert self.NEW_IBAN in mail.get_content()
+
+    def test_same_iban_in_another_format_sends_nothing(self, hotel, deliver_mail):
+        save_profile(hotel, iban="si56 2633 0001 2039 086")
+
+        assert deliver_mail() == []
 
 
 def test_bill_has_scaled_logo(hotel):
