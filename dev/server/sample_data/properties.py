@@ -36,6 +36,19 @@ UNIT_TEMPLATES = (
     ("Castle View", UnitType.ROOM, 2, "125.00"),
     ("Boathouse", UnitType.APARTMENT, 4, "175.00"),
 )
+# Each further building repeats the templates, so a large property has a group for each of them.
+GROUP_NAMES_BY_BASE_PRICE = {
+    Decimal("85.00"): "Double rooms",
+    Decimal("95.00"): "Triple rooms",
+    Decimal("105.00"): "Lofts",
+    Decimal("110.00"): "Studios",
+    Decimal("120.00"): "Attic apartments",
+    Decimal("125.00"): "Castle view rooms",
+    Decimal("140.00"): "Garden apartments",
+    Decimal("160.00"): "Lake suites",
+    Decimal("175.00"): "Boathouses",
+    Decimal("210.00"): "Chalets",
+}
 PARTY_PRICES = {
     "included_guests": 2,
     "extra_adult_price": Decimal("20.00"),
@@ -131,12 +144,13 @@ def insert_unit_groups(session: Session, units: list[Unit]) -> None:
     units_by_price = defaultdict(list)
     for unit in units:
         units_by_price[unit.base_price].append(unit)
-    for first_unit, *other_units in units_by_price.values():
-        if other_units:
-            group = UnitGroup(property_id=first_unit.property_id, name=f"Like {first_unit.name}")
+    for base_price, members in units_by_price.items():
+        if len(members) > 1:
+            name = GROUP_NAMES_BY_BASE_PRICE[base_price]
+            group = UnitGroup(property_id=members[0].property_id, name=name)
             session.add(group)
             session.flush()
-            for unit in (first_unit, *other_units):
+            for unit in members:
                 unit.unit_group_id = group.id
 
 
