@@ -35,8 +35,8 @@ export const STORED_FIELDS = new Set([
   'amountDue',
   'arrival',
   'arrivalCount',
-  'arrivalTime',
   'arrivals',
+  'arrivalTime',
   'arrivingParty',
   'asOf',
   'attentionItems',
@@ -139,8 +139,8 @@ export const STORED_FIELDS = new Set([
   'freeUnitCounts',
   'freeUnits',
   'from',
-  'guestCount',
   'groupId',
+  'guestCount',
   'guestCountry',
   'guestId',
   'guestName',
@@ -158,6 +158,7 @@ export const STORED_FIELDS = new Set([
   'isActive',
   'isAddedOnline',
   'isAutomatic',
+  'isBookingRequest',
   'isCancelled',
   'isComparable',
   'isCountCapped',
@@ -249,10 +250,9 @@ export const STORED_FIELDS = new Set([
   'quantity',
   'read',
   'reason',
+  'rebookedAsId',
   'reducedBalance',
   'reducedPrice',
-  'isBookingRequest',
-  'rebookedAsId',
   'reference',
   'registrationEnabled',
   'registrationErrorCode',
@@ -340,15 +340,3 @@ export const STORED_FIELDS = new Set([
   'voidReason',
   'weekday',
 ]);
-
-/** Returns a deep copy of `data` with only the fields that the cache may store. */
-export function pickStoredFields(data) {
-  if (Array.isArray(data)) return data.map(pickStoredFields);
-  if (data === null || typeof data !== 'object') return data;
-  const storedData = {};
-  for (const [name, value] of Object.entries(data)) {
-    if (STORED_MAP_FIELDS.has(name)) storedData[name] = value;
-    else if (STORED_FIELDS.has(name)) storedData[name] = pickStoredFields(value);
-  }
-  return storedData;
-}

@@ -1,10 +1,22 @@
 // The stored form of the offline cache: bounded in size and age, and with only the listed fields.
 
-import { pickStoredFields } from './offlineCacheFields';
+import { STORED_FIELDS, STORED_MAP_FIELDS } from './offlineCacheFields';
 
 export const MAX_DATA_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value that exceeds SQLite's 2 MB cursor window.
 const MAX_BYTE_COUNT = 1_800_000;
+
+/** Returns a deep copy of `data` with only the fields that the cache may store. */
+export function pickStoredFields(data) {
+  if (Array.isArray(data)) return data.map(pickStoredFields);
+  if (data === null || typeof data !== 'object') return data;
+  const storedData = {};
+  for (const [name, value] of Object.entries(data)) {
+    if (STORED_MAP_FIELDS.has(name)) storedData[name] = value;
+    else if (STORED_FIELDS.has(name)) storedData[name] = pickStoredFields(value);
+  }
+  return storedData;
+}
 
 // Checks `dataUpdatedAt` of each query, because each save renews the timestamp of the whole cache.
 function isUnexpired(query) {

@@ -1,10 +1,6 @@
 import openApi from '../../../server/openapi.json';
-import {
-  pickStoredFields,
-  STORED_FIELDS,
-  STORED_MAP_FIELDS,
-  WITHHELD_FIELDS,
-} from '../offlineCacheFields';
+import { STORED_FIELDS, STORED_MAP_FIELDS, WITHHELD_FIELDS } from '../offlineCacheFields';
+import { pickStoredFields } from '../offlineCacheFormat';
 
 // No query with PERSISTED_QUERY reads these. Every other GET response counts as persisted.
 const UNPERSISTED_PATHS = [
@@ -108,6 +104,12 @@ test('each field of a persisted response is listed as stored or as withheld', ()
     );
 
   expect(problems).toEqual([]);
+});
+
+test('each stored field is in a persisted response', () => {
+  const knownNames = [...listPersistedFields().map(({ name }) => name), 'pageParams', 'pages'];
+
+  expect([...STORED_FIELDS].filter((name) => !knownNames.includes(name))).toEqual([]);
 });
 
 test('no field is in two lists', () => {
