@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView } from 'react-native';
 import { create } from 'zustand';
 
 import { useIsRelocked } from '../stores/sessionStore';
@@ -9,6 +9,8 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+const IOS_DISMISSAL_DURATION_MS = 450;
 
 // `request` outlives `isOpen`, so that the dialog keeps its text while it fades out.
 const useDialogStore = create(() => ({ isOpen: false, request: null }));
@@ -38,12 +40,34 @@ function answerDialog(isConfirmed) {
   useDialogStore.setState({ isOpen: false });
 }
 
+/**
+ * Returns true while iOS fades out a closed dialog. UIKit cannot present a view controller that it is
+ * still dismissing, so a question that follows another one has to wait.
+ */
+function useIsDismissing(isOpen) {
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [isDismissing, setIsDismissing] = useState(false);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (!isOpen && Platform.OS === 'ios') setIsDismissing(true);
+  }
+
+  useEffect(() => {
+    if (!isDismissing) return undefined;
+    const timeout = setTimeout(() => setIsDismissing(false), IOS_DISMISSAL_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isDismissing]);
+
+  return isDismissing;
+}
+
 /** Displays the dialogs of `confirmAction`. It is mounted once, at the root. */
 export function ConfirmDialogHost() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isOpen, request } = useDialogStore();
   const isRelocked = useIsRelocked();
+  const isDismissing = useIsDismissing(isOpen);
   useEffect(() => () => answerDialog(false), []);
   // A Modal would be drawn above the lock screen, so the question waits for the unlock.
   if (!request || (isRelocked && !request.isShownWhileLocked)) return null;
@@ -51,7 +75,7 @@ export function ConfirmDialogHost() {
   const { title, message, confirmLabel, cancelLabel, icon, isDestructive } = request;
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && !isDismissing}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

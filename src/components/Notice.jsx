@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { radii, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
@@ -25,6 +26,14 @@ export function Notice({
   children,
 }) {
   const backgroundColor = useTheme().colors.tints[tint].background;
+
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && role === 'alert' && message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [role, message]);
+
   return (
     <Row role={role} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={18} color={tint} />
