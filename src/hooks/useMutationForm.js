@@ -36,7 +36,9 @@ export function useMutationForm({
   function isFieldChanged(name) {
     // An attempt whose response was lost can have saved a change that the user has since undone.
     const wasSent = mutation.variables?.[name] !== undefined;
-    return wasSent || form.getValues(name) !== form.formState.defaultValues[name];
+    // The form holds a copy of an array, so identity would count it as changed.
+    const defaultValue = form.formState.defaultValues[name];
+    return wasSent || JSON.stringify(form.getValues(name)) !== JSON.stringify(defaultValue);
   }
 
   function pickChanges(values) {

@@ -26,12 +26,10 @@ import { usePropertyId } from '../../../stores/currentPropertyContext';
 import { buildNameOptions } from '../../../utils/options';
 import { createRequiredTextSchema, translateFieldError } from '../../../utils/validation';
 
-function createGroupSchema() {
-  return z.object({
-    name: createRequiredTextSchema(),
-    unitIds: z.array(z.string()).min(2, translateFieldError('tooFewUnits')),
-  });
-}
+const groupSchema = z.object({
+  name: createRequiredTextSchema(),
+  unitIds: z.array(z.string()).min(2, translateFieldError('tooFewUnits')),
+});
 
 /** Edits the route parameter `group`. Without it, adds one, starting from `unitIds`. */
 export function UnitGroupFormScreen({ route }) {
@@ -39,7 +37,7 @@ export function UnitGroupFormScreen({ route }) {
   const { group, unitIds = [] } = route.params ?? {};
   const propertyId = usePropertyId();
   const mutationForm = useMutationForm({
-    schema: createGroupSchema(),
+    schema: groupSchema,
     defaultValues: { name: group?.name ?? '', unitIds },
     ...(group ? buildUnitGroupUpdate(group.id) : buildUnitGroupCreation(propertyId)),
   });
@@ -86,7 +84,9 @@ function UnitsField({ control }) {
     <Field label={t('units.title')} error={fieldState.error}>
       <PickerButton
         label={t('units.title')}
-        text={chosenOptions.map(({ label }) => label).join(', ') || t('units.groups.choose')}
+        text={chosenOptions.map(({ label }) => label).join(', ')}
+        placeholder={t('units.groups.choose')}
+        hasError={fieldState.invalid}
         onPress={() => setIsOpen(true)}
       />
       <MultiOptionSheet
