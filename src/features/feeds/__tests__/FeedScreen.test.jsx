@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildFeed } from '../../../../jest/feedFixtures';
-import { pressControl } from '../../../../jest/interactions';
+import { pressControl, refetchQueries } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { FeedScreen } from '../screens/FeedScreen';
@@ -103,4 +103,13 @@ describe('Disconnect', () => {
 
     expect(await screen.findByRole('button', { name: 'Open double bookings' })).toBeOnTheScreen();
   });
+});
+
+test('a calendar that a colleague has disconnected is no longer shown as synced', async () => {
+  await renderFeed();
+  apiMock.onGet(FEED_URL).reply(404, { code: 'not_found' });
+
+  await refetchQueries();
+
+  expect(screen.getByText('Calendar disconnected')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
+import { buildFeed } from '../../../../jest/feedFixtures';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { NewFeedScreen } from '../screens/NewFeedScreen';
@@ -80,4 +81,29 @@ test('an address that another unit has is explained', async () => {
   await submitForm();
 
   expect(await screen.findByText(/^This address is already connected/)).toBeOnTheScreen();
+});
+
+describe('with one of two units connected to Booking.com', () => {
+  beforeEach(async () => {
+    const units = [
+      { id: 'unit-1', name: 'Unit A', active: true },
+      { id: 'unit-2', name: 'Unit B', active: true },
+    ];
+    apiMock.onGet('/channels').reply(200, { items: CHANNELS });
+    apiMock.onGet('/units').reply(200, { items: units });
+    apiMock.onGet('/calendar-feeds').reply(200, { items: [buildFeed({ channelId: 'booking' })] });
+    await renderScreen(NewFeedScreen);
+  });
+
+  test('the form continues with that channel', async () => {
+    expect(await screen.findByRole('radio', { name: 'Booking.com' })).toBeChecked();
+  });
+
+  test('that unit is marked in the list', async () => {
+    await pressControl('button', /^Unit:/);
+
+    expect(await screen.findByRole('radio', { name: /Already connected/ })).toHaveTextContent(
+      /^Unit A/,
+    );
+  });
 });

@@ -18,8 +18,7 @@ import {
 import { useAfterSuccess } from '../../../hooks/useAfterSuccess';
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildFeedCreation } from '../../../queries/feeds';
-import { formatAmountText } from '../../../utils/amounts';
-import { buildNameOptions } from '../../../utils/options';
+import { formatPercentageText } from '../../../utils/amounts';
 import { newFeedSchema } from '../feedSchemas';
 import { ImportFields } from './ImportFields';
 
@@ -27,7 +26,7 @@ function getChannelDefaults({ site, commissionPct }) {
   return {
     // The steps for Booking.com tell the owner to export booked dates only.
     bookingsOnly: site === 'booking_com',
-    commissionPct: Number(commissionPct) ? formatAmountText(String(Number(commissionPct))) : '',
+    commissionPct: Number(commissionPct) ? formatPercentageText(commissionPct) : '',
   };
 }
 
@@ -36,18 +35,31 @@ function buildChannelOption(channel) {
   return { value: channel.id, label: channel.name, leading };
 }
 
-export function NewFeedForm({ channels, units }) {
+function isConnected(feeds, unit, channel) {
+  return feeds.some((feed) => feed.unitId === unit.id && feed.channelId === channel.id);
+}
+
+/** Owners connect one channel unit by unit, so the form continues with a partly connected one. */
+function getInitialChannel(channels, units, feeds) {
+  const isPartlyConnected = (channel) =>
+    units.some((unit) => isConnected(feeds, unit, channel)) &&
+    units.some((unit) => !isConnected(feeds, unit, channel));
+  return channels.find(isPartlyConnected) ?? channels[0];
+}
+
+export function NewFeedForm({ channels, units, feeds }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sortedChannels = [...channels].sort((first, second) => first.isDefault - second.isDefault);
   const findChannel = (id) => channels.find((channel) => channel.id === id) ?? sortedChannels[0];
+  const initialChannel = getInitialChannel(sortedChannels, units, feeds);
   const { form, mutation, submitForm } = useMutationForm({
     schema: newFeedSchema.transform(omitUnchangedCommission),
     defaultValues: {
-      channelId: sortedChannels[0].id,
+      channelId: initialChannel.id,
       unitId: units.length === 1 ? units[0].id : null,
       importUrl: '',
-      ...getChannelDefaults(sortedChannels[0]),
+      ...getChannelDefaults(initialChannel),
     },
     ...buildFeedCreation(),
   });
@@ -65,6 +77,11 @@ export function NewFeedForm({ channels, units }) {
     const storedPct = findChannel(values.channelId).commissionPct;
     const isUnchanged = Number(values.commissionPct) === Number(storedPct);
     return isUnchanged ? { ...values, commissionPct: undefined } : values;
+  }
+
+  function buildUnitOption(unit) {
+    const description = isConnected(feeds, unit, channel) ? t('feeds.form.unitConnected') : '';
+    return { value: unit.id, label: unit.name, description };
   }
 
   useAfterSuccess(mutation, (feed) => navigation.replace('Feed', { feedId: feed.id }));
@@ -95,7 +112,7 @@ export function NewFeedForm({ channels, units }) {
           name="unitId"
           label={t('feeds.form.unit')}
           placeholder={t('feeds.form.unitPlaceholder')}
-          options={buildNameOptions(units)}
+          options={units.map(buildUnitOption)}
         />
         {!channel.isDefault && (
           <PercentageField

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   BackButton,
+  EmptyState,
   Notice,
   QueryContent,
   Screen,
@@ -58,6 +59,13 @@ export function FeedScreen({ route, navigation }) {
     </Skeleton>
   );
 
+  if (feedQuery.error?.code === 'not_found') {
+    return (
+      <Screen header={header}>
+        <EmptyState icon="link-off" tint="grey" title={t('feeds.disconnect.done')} />
+      </Screen>
+    );
+  }
   return (
     <Screen header={header} dataUpdatedAt={feedQuery.dataUpdatedAt}>
       <QueryContent query={feedQuery} skeleton={skeleton}>
