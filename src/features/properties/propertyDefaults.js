@@ -1,5 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+const MAX_UNITS_WITHOUT_CLEANING_STATUS = 3;
+
 export const EMPTY_UNIT = { name: '', type: 'room', maxGuests: 2, basePrice: '' };
 
 /** Returns a country's currency and time zone. The phone's zone wins if it is in that country. */
@@ -25,6 +27,14 @@ function getDeviceDefaults(localeOptions) {
 export function getInitialPropertyValues(localeOptions, currentProperty) {
   const { countryCode, currency, timeZone } = currentProperty ?? getDeviceDefaults(localeOptions);
   return { name: '', countryCode, currency, timeZone, units: [EMPTY_UNIT] };
+}
+
+/** An owner of a few units knows which are clean, so the desk does not track that at first. */
+export function addCleaningDefault(values) {
+  return {
+    ...values,
+    showsCleaningStatus: values.units.length > MAX_UNITS_WITHOUT_CLEANING_STATUS,
+  };
 }
 
 /** Copies `previousUnit` and continues its numbering: "Room 1" is followed by "Room 2". */

@@ -1,6 +1,11 @@
 import { getCalendars } from 'expo-localization';
 
-import { EMPTY_UNIT, getCountryDefaults, proposeNextUnit } from '../propertyDefaults';
+import {
+  addCleaningDefault,
+  EMPTY_UNIT,
+  getCountryDefaults,
+  proposeNextUnit,
+} from '../propertyDefaults';
 
 const LOCALE_OPTIONS = {
   timeZones: [
@@ -25,4 +30,13 @@ test.each([
   ['Lake Suite', ''],
 ])('the unit after %p is named %p', (name, expected) => {
   expect(proposeNextUnit({ ...EMPTY_UNIT, name }).name).toBe(expected);
+});
+
+test.each([
+  [3, false],
+  [4, true],
+])('a new property of %i units has showsCleaningStatus %p', (unitCount, expected) => {
+  const units = Array(unitCount).fill(EMPTY_UNIT);
+
+  expect(addCleaningDefault({ units }).showsCleaningStatus).toBe(expected);
 });

@@ -7,7 +7,7 @@ import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildPropertyCreation, cacheNewProperty } from '../../../queries/properties';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { selectProperty } from '../../../stores/preferencesStore';
-import { getInitialPropertyValues } from '../propertyDefaults';
+import { addCleaningDefault, getInitialPropertyValues } from '../propertyDefaults';
 import { createUnitSchema, propertyDetailsSchema } from '../propertySchemas';
 
 /** The form of both setup steps. `currency` is null until the details step is confirmed. */
@@ -17,7 +17,9 @@ export function usePropertySetupForm(localeOptions) {
   const [currency, setCurrency] = useState(null);
   const { form, mutation, submitForm } = useMutationForm({
     schema: currency
-      ? propertyDetailsSchema.extend({ units: z.array(createUnitSchema(currency)) })
+      ? propertyDetailsSchema
+          .extend({ units: z.array(createUnitSchema(currency)) })
+          .transform(addCleaningDefault)
       : propertyDetailsSchema,
     defaultValues: getInitialPropertyValues(localeOptions, currentProperty),
     ...buildPropertyCreation(),

@@ -10,9 +10,13 @@ import {
   EmptyState,
   FormLayout,
   FormScreen,
+  Notice,
+  NoticeButton,
   ScreenScrollView,
   SubmitFooter,
 } from '../../../components';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { buildPropertyUpdate } from '../../../queries/properties';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { InviteCodePanel } from '../components/InviteCodePanel';
 import { RoleOptions } from '../components/RoleOptions';
@@ -71,6 +75,7 @@ function SentInvite({ invite, onDone }) {
           title={t('newInvite.sentTitle')}
           message={t('newInvite.sentMessage', { email: invite.email })}
         />
+        {invite.role === 'cleaner' && <CleaningStatusOffer />}
         <Card>
           <InviteCodePanel invite={invite} />
         </Card>
@@ -79,5 +84,27 @@ function SentInvite({ invite, onDone }) {
         <Button label={t('common.done')} onPress={onDone} />
       </BottomBar>
     </>
+  );
+}
+
+/** Without `showsCleaningStatus`, only the cleaner sees which units are ready. */
+function CleaningStatusOffer() {
+  const { t } = useTranslation();
+  const property = useCurrentProperty();
+  const { runAction, isPending } = useWriteAction({
+    ...buildPropertyUpdate(property.id),
+    successMessage: t('newInvite.cleaningStatus.done'),
+  });
+  if (property.showsCleaningStatus) return null;
+  return (
+    <Notice tint="blue" icon="broom" message={t('newInvite.cleaningStatus.message')}>
+      <NoticeButton
+        label={t('property.showsCleaningStatus')}
+        color="blue"
+        requiresConnection
+        disabled={isPending}
+        onPress={() => runAction({ showsCleaningStatus: true })}
+      />
+    </Notice>
   );
 }
