@@ -54,13 +54,14 @@ for (const [deletedName, remainingName] of [
   });
 }
 
-test('a deletion whose response is lost still closes the property', async ({ page, hotel }) => {
+test('a deletion whose response is lost is confirmed', async ({ page, hotel }) => {
   await addSecondProperty(hotel);
   await fillDeletionForm(page, hotel);
   await dropNextResponse(page, `/properties/${hotel.property.id}/deletion`);
 
   await getButton(page, 'Delete for good').click();
 
+  await expect(page.getByText('Vila Jezero was deleted')).toBeVisible();
   await expect(getButton(page, /Hotel Planina. Switch property/)).toBeVisible();
 });
 

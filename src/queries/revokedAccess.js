@@ -1,10 +1,25 @@
-import { showErrorToast } from '../components';
+import { showErrorToast, showSuccessToast } from '../components';
 import { i18n } from '../i18n';
 import { buildPropertyKey, NOTIFICATIONS_QUERY_KEY, parseKey, PROPERTIES_QUERY_KEY } from './keys';
+import { isUnknownOutcome } from '../utils/errorMessages';
 
 /** Resets the notification queries, whose data names the guests of all properties. */
 function eraseInbox(queryClient) {
   queryClient.resetQueries({ queryKey: NOTIFICATIONS_QUERY_KEY });
+}
+
+function buildRemovalKey(propertyId) {
+  return ['propertyRemoval', propertyId];
+}
+
+/** The list can lose a property before the user's own removal is answered, or without an answer. */
+function reportRemoval(queryClient, propertyId, name) {
+  const ownRemoval = queryClient.getMutationCache().find({
+    mutationKey: buildRemovalKey(propertyId),
+    predicate: ({ state }) => state.status === 'pending' || isUnknownOutcome(state.error),
+  });
+  if (ownRemoval) showSuccessToast(ownRemoval.meta.successMessage);
+  else showErrorToast(i18n.t('offline.accessRemoved', { name }));
 }
 
 /** Erases what the user may no longer see, after their property list changed to `properties`. */
@@ -20,7 +35,7 @@ export function eraseRevokedData(queryClient, previousProperties, properties) {
   for (const { id, name, permissions } of previousProperties) {
     if (!permissionsById.has(id)) {
       eraseInbox(queryClient);
-      showErrorToast(i18n.t('offline.accessRemoved', { name }));
+      reportRemoval(queryClient, id, name);
     } else if (permissions.some((permission) => !permissionsById.get(id).includes(permission))) {
       // The cache can hold data that the lost permission gave access to, such as revenue.
       queryClient.resetQueries({ queryKey: buildPropertyKey(id) });
@@ -29,10 +44,21 @@ export function eraseRevokedData(queryClient, previousProperties, properties) {
   }
 }
 
-/** For a property that the user has left or deleted, which `eraseRevokedData` must not report. */
-export function removeLeftProperty(queryClient, propertyId) {
-  queryClient.setQueryData(PROPERTIES_QUERY_KEY, (properties) =>
-    properties.filter(({ id }) => id !== propertyId),
-  );
-  eraseInbox(queryClient);
+/**
+ * Extends `write`, by which the user leaves or deletes the property `propertyId`. Once the property
+ * is gone, `successMessage` is shown instead of the loss of access.
+ */
+export function buildPropertyRemoval(queryClient, write, { propertyId, successMessage }) {
+  return {
+    ...write,
+    mutationKey: buildRemovalKey(propertyId),
+    meta: { ...write.meta, successMessage },
+    onSuccess() {
+      queryClient.setQueryData(PROPERTIES_QUERY_KEY, (properties) =>
+        properties.filter(({ id }) => id !== propertyId),
+      );
+      eraseInbox(queryClient);
+      showSuccessToast(successMessage);
+    },
+  };
 }

@@ -77,9 +77,8 @@ export function buildRoleChange(propertyId, userId) {
   return buildWrite(MEMBER_VIEWS, (role, key) => changeMemberRole(propertyId, userId, role, key));
 }
 
-/** The write takes the property that `userId` leaves. */
-export function buildMemberRemoval(userId) {
-  return buildWrite(MEMBER_VIEWS, (property, key) => removeMember(property.id, userId, key));
+export function buildMemberRemoval(propertyId, userId) {
+  return buildWrite(MEMBER_VIEWS, (_, key) => removeMember(propertyId, userId, key));
 }
 
 export function clearReceivedInvite(queryClient) {

@@ -15,7 +15,6 @@ import {
   QueryContent,
   Row,
   SectionHeader,
-  showSuccessToast,
   Skeleton,
   SkeletonBlock,
   SkeletonCard,
@@ -28,7 +27,7 @@ import {
   usePropertiesQuery,
   usePropertyDeletionQuery,
 } from '../../../queries/properties';
-import { removeLeftProperty } from '../../../queries/revokedAccess';
+import { buildPropertyRemoval } from '../../../queries/revokedAccess';
 import { isRegistrationSetUp } from '../../registration/registrationStatus';
 import { DeletedPropertyRow } from '../components/DeletedPropertyRow';
 import { ExportList } from '../components/ExportList';
@@ -75,11 +74,10 @@ function DeletionForm({ property, preview }) {
   const { form, mutation, submitForm } = useMutationForm({
     schema: confirmationSchema,
     defaultValues: { name: '' },
-    ...buildPropertyDeletion(property.id),
-    onSuccess() {
-      removeLeftProperty(queryClient, property.id);
-      showSuccessToast(t('propertyDeletion.done', { name }));
-    },
+    ...buildPropertyRemoval(queryClient, buildPropertyDeletion(property.id), {
+      propertyId: property.id,
+      successMessage: t('propertyDeletion.done', { name }),
+    }),
   });
 
   return (

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, showSuccessToast, showToastForError } from '../../../components';
+import { confirmAction, showToastForError } from '../../../components';
 import { useWrite } from '../../../hooks/useWrite';
-import { removeLeftProperty } from '../../../queries/revokedAccess';
+import { buildPropertyRemoval } from '../../../queries/revokedAccess';
 import { buildMemberRemoval } from '../../../queries/team';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { useCurrentUser } from '../../../stores/sessionStore';
@@ -12,25 +12,24 @@ export function useLeaveProperty() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const user = useCurrentUser();
-  const currentProperty = useCurrentProperty();
+  const { id: propertyId, name: propertyName } = useCurrentProperty();
   const mutation = useWrite({
-    ...buildMemberRemoval(user.id),
-    onSuccess(_response, property) {
-      removeLeftProperty(queryClient, property.id);
-      showSuccessToast(t('team.leave.done', { propertyName: property.name }));
-    },
+    ...buildPropertyRemoval(queryClient, buildMemberRemoval(propertyId, user.id), {
+      propertyId,
+      successMessage: t('team.leave.done', { propertyName }),
+    }),
     onError: showToastForError,
   });
 
   async function confirmLeaving() {
     const isConfirmed = await confirmAction({
       icon: 'door-open',
-      title: t('team.leave.title', { propertyName: currentProperty.name }),
+      title: t('team.leave.title', { propertyName }),
       message: t('team.leave.message'),
       confirmLabel: t('team.leave.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) mutation.mutate(currentProperty);
+    if (isConfirmed) mutation.mutate();
   }
 
   return { confirmLeaving, isLeaving: mutation.isPending };

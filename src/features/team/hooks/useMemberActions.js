@@ -34,7 +34,7 @@ export function useMemberRemoval(member, onDone) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
   const mutation = useWrite({
-    ...buildMemberRemoval(member.userId),
+    ...buildMemberRemoval(property.id, member.userId),
     onSuccess() {
       showSuccessToast(t('team.remove.done'));
       onDone();
@@ -49,7 +49,7 @@ export function useMemberRemoval(member, onDone) {
       confirmLabel: t('team.remove.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) mutation.mutate(property);
+    if (isConfirmed) mutation.mutate();
   }
 
   return { mutation, confirmRemoval };
