@@ -133,7 +133,7 @@ test('an unused channel can be removed', async ({ page, hotel }) => {
   await getButton(page, /^Airbnb/).click();
 
   await getButton(page, 'Remove channel').click();
-  await getButton(page, 'Remove').click();
+  await getButton(page.getByRole('dialog'), 'Remove channel').click();
 
   await expect(getButton(page, /No commission/)).toHaveText([/Direct/, /Booking.com/]);
 });

@@ -136,7 +136,7 @@ test('Import of a past stay from the first steps', async ({ page, hotel }) => {
   const [header] = BOOKING_EXPORT;
   const dates = [getRelativeDate(-10), getRelativeDate(-7)].join(',');
   await page.goto('/');
-  await getButton(page, /^Bring your bookings/).click();
+  await getButton(page, /^Bring your reservations/).click();
   await chooseImportFile(page, [
     header,
     `4100000001,Lena Hoffmann,${dates},ok,1,2,420 EUR,15,Double Room`,

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
   ChannelMark,
   ChipField,
-  ErrorNotice,
+  DeleteButton,
   FormScreen,
   PercentageField,
   SaveForm,
@@ -13,11 +12,15 @@ import {
   TextField,
 } from '../../../components';
 import { useMutationForm } from '../../../hooks/useMutationForm';
-import { buildChannelCreation, buildChannelUpdate } from '../../../queries/channels';
+import { useWrite } from '../../../hooks/useWrite';
+import {
+  buildChannelCreation,
+  buildChannelDeletion,
+  buildChannelUpdate,
+} from '../../../queries/channels';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { formatPercentageText } from '../../../utils/amounts';
 import { channelSchema } from '../channelSchema';
-import { useChannelRemoval } from '../hooks/useChannelRemoval';
 
 const SITES = ['airbnb', 'booking_com', 'expedia', 'vrbo', 'other'];
 
@@ -26,7 +29,7 @@ export function ChannelFormScreen({ route }) {
   const { t } = useTranslation();
   const channel = route.params?.channel;
   const mutationForm = useChannelForm(channel);
-  const { removal, confirmRemoval } = useChannelRemoval(channel);
+  const removal = useWrite(buildChannelDeletion(channel?.id));
   const title = channel ? t('channels.edit') : t('channels.add');
 
   return (
@@ -66,15 +69,12 @@ export function ChannelFormScreen({ route }) {
         {channel && !channel.isDefault && channel.site !== 'website' && (
           <SiteCard control={mutationForm.form.control} />
         )}
-        <ErrorNotice error={removal.error} />
         {channel && !channel.isDefault && (
-          <Button
+          <DeleteButton
             label={t('channels.remove.action')}
-            icon="trash-can-outline"
-            variant="dangerTinted"
-            requiresConnection
-            isLoading={removal.isPending}
-            onPress={confirmRemoval}
+            question={t('channels.remove.title', { name: channel.name })}
+            message={t('channels.remove.message')}
+            mutation={removal}
           />
         )}
       </SaveForm>
