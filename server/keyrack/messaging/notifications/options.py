@@ -8,7 +8,7 @@ from sqlalchemy import and_, or_, select
 from keyrack.accounts.access.scope import LockedScope, change_property_in_job
 from keyrack.core.context import AppContext
 from keyrack.core.errors import BusyError
-from keyrack.messaging.notifications.sending import notify_of_reservation
+from keyrack.messaging.notifications.sending import notify_once_per_group
 from keyrack.models.notifications import NotificationKind
 from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.reservations.commands.transitions import cancel_reservation
@@ -38,4 +38,4 @@ async def process_option(scope: LockedScope, reservation: Reservation, now: date
     if reservation.hold_until and reservation.hold_until <= now:
         kind = NotificationKind.OPTION_ENDED
         await cancel_reservation(scope.suppress_notifications(), reservation, {"kind": "expiry"})
-    await notify_of_reservation(scope, kind, reservation, reservation.unit_id)
+    await notify_once_per_group(scope, kind, reservation, reservation.unit_id)

@@ -1,5 +1,6 @@
 """Writes notifications in the transaction of the change that they report."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -9,7 +10,8 @@ from sqlalchemy import any_, exists, insert, select
 from keyrack.accounts.access.permissions import Permission, list_roles_with
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.database import match_any
-from keyrack.core.money import round_amount
+from keyrack.core.money import sum_amounts
+from keyrack.inventory.allocations import get_added_nights
 from keyrack.messaging.broadcasts import PushBroadcast, send_broadcast
 from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
@@ -26,6 +28,7 @@ from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reservations.events import ReservationChanged
 
+MAX_NAMED_UNIT_COUNT = 3
 MAIL_FALLBACK_DELAY = timedelta(seconds=30)
 MAIL_FALLBACK_KINDS = {NotificationKind.NEW, NotificationKind.CANCELLED}
 # An action that is not listed sends no notification.
@@ -50,12 +53,50 @@ class Recipient(NamedTuple):
     has_device: bool
 
 
+@dataclass
+class GroupNotification:
+    """A deferred command that reports one change of several members of a group."""
+
+    kind: NotificationKind
+    group_id: UUID
+    # The unit that is named for each member.
+    unit_ids: dict[Reservation, UUID]
+
+    def covers(self, kind: NotificationKind, reservation: Reservation) -> bool:
+        return (kind, reservation.group_id) == (self.kind, self.group_id)
+
+    async def __call__(self, scope: LockedScope) -> None:
+        parameters = await build_stay_parameters(scope, self.unit_ids)
+        first_member = next(iter(self.unit_ids))
+        await notify_members(scope, self.kind, parameters, reservation_id=first_member.id)
+
+
 async def notify_reservation_change(scope: LockedScope, event: ReservationChanged) -> None:
     if event.action in KIND_BY_ACTION and not scope.notifications_suppressed:
-        reservation = event.reservation
-        await notify_of_reservation(
-            scope, KIND_BY_ACTION[event.action], reservation, reservation.unit_id
-        )
+        kind = KIND_BY_ACTION[event.action]
+        await notify_once_per_group(scope, kind, event.reservation, get_reported_unit_id(event))
+
+
+def get_reported_unit_id(event: ReservationChanged) -> UUID:
+    """A move names its target, which is not `unit_id` unless the last night has moved."""
+    if event.action is HistoryAction.MOVED and event.allocation:
+        moved_nights = get_added_nights(event.allocation, event.previous_allocation)
+        return next(iter(moved_nights.values()), event.reservation.unit_id)
+    return event.reservation.unit_id
+
+
+async def notify_once_per_group(
+    scope: LockedScope, kind: NotificationKind, reservation: Reservation, unit_id: UUID
+) -> None:
+    """The members of a group share one notification of `kind`, at the end of the transaction."""
+    if reservation.group_id is None:
+        await notify_of_reservation(scope, kind, reservation, unit_id)
+        return
+    for command in scope.deferred_commands:
+        if isinstance(command, GroupNotification) and command.covers(kind, reservation):
+            command.unit_ids[reservation] = unit_id
+            return
+    scope.defer_command(GroupNotification(kind, reservation.group_id, {reservation: unit_id}))
 
 
 async def notify_of_reservation(
@@ -66,23 +107,39 @@ async def notify_of_reservation(
     *,
     only_user_id: UUID | None = None,
 ) -> None:
-    unit = await scope.session.get_one(Unit, unit_id)
-    channel = await scope.session.get_one(Channel, reservation.channel_id)
-    price = round_amount(reservation.total_price, reservation.currency)
-    parameters: NotificationParameters = {
-        "guestName": reservation.main_guest_name,
-        "unitName": unit.name,
-        "channelName": channel.name,
-        "arrival": reservation.arrival.isoformat(),
-        "departure": reservation.departure.isoformat(),
-        "estimatedAmount" if reservation.price_estimated else "amount": str(price),
-        "currency": reservation.currency,
-    }
-    if reservation.is_booking_request:
-        parameters["isBookingRequest"] = 1
+    parameters = await build_stay_parameters(scope, {reservation: unit_id})
     await notify_members(
         scope, kind, parameters, reservation_id=reservation.id, only_user_id=only_user_id
     )
+
+
+async def build_stay_parameters(
+    scope: PropertyScope, unit_ids: dict[Reservation, UUID]
+) -> NotificationParameters:
+    """Describe the keys of `unit_ids` as one stay, with the guest and the channel of the first."""
+    reservations = list(unit_ids)
+    first = reservations[0]
+    distinct_unit_ids = list(dict.fromkeys(unit_ids.values()))
+    named_unit_ids = distinct_unit_ids[:MAX_NAMED_UNIT_COUNT]
+    units = [await scope.session.get_one(Unit, unit_id) for unit_id in named_unit_ids]
+    unit_names = ", ".join(unit.name for unit in units)
+    if unnamed_count := len(distinct_unit_ids) - len(units):
+        unit_names += f" +{unnamed_count}"
+    channel = await scope.session.get_one(Channel, first.channel_id)
+    price = sum_amounts([item.total_price for item in reservations], first.currency)
+    is_estimated = any(item.price_estimated for item in reservations)
+    parameters: NotificationParameters = {
+        "guestName": first.main_guest_name,
+        "unitName": unit_names,
+        "channelName": channel.name,
+        "arrival": min(item.arrival for item in reservations).isoformat(),
+        "departure": max(item.departure for item in reservations).isoformat(),
+        "estimatedAmount" if is_estimated else "amount": str(price),
+        "currency": first.currency,
+    }
+    if first.is_booking_request:
+        parameters["isBookingRequest"] = 1
+    return parameters
 
 
 async def notify_members(

@@ -24,7 +24,7 @@ from tests.support.booking_page import (
 )
 from tests.support.guest_pages import parse_page, read_form_errors, read_page_text
 from tests.support.hotel import create_hotel
-from tests.support.notifications import list_pushes, register_device
+from tests.support.notifications import list_notifications, list_pushes, register_device
 from tests.support.registration import save_tax_rate, set_up_registration
 from tests.support.unit_groups import create_grouped_hotel, create_unit_group
 
@@ -125,6 +125,14 @@ def test_order_of_several_units_is_a_group(hotel, published_page):
         ("Unit B", 3),
     ]
     assert reservations[0]["groupId"] == reservations[1]["groupId"] is not None
+
+
+def test_order_of_several_units_sends_one_notification(hotel, published_page):
+    place_order(hotel, build_two_unit_query(hotel))
+
+    [notification] = list_notifications(hotel.owner)
+
+    assert notification["parameters"]["unitName"] == "Unit A, Unit B"
 
 
 def test_group_pays_an_extra_per_guest_for_all_and_one_per_stay_once(hotel, published_page):

@@ -6,6 +6,8 @@ from keyrack.api.common.inputs import build_input
 from keyrack.messaging.notifications.sending import notify_members
 from keyrack.models.notifications import NotificationKind
 from keyrack.reservations.commands.creation import ReservationInput, create_reservation
+from tests.support.clients import read_body
+from tests.support.groups import build_members, create_group, create_spare_unit_id
 from tests.support.notifications import (
     list_kinds,
     list_notifications,
@@ -53,6 +55,42 @@ def test_edit_notifies_with_new_values(hotel, staff):
     notification = list_notifications(staff)[0]
 
     assert (notification["kind"], notification["parameters"]["unitName"]) == ("modified", "Unit B")
+
+
+def test_move_of_first_night_names_its_target_unit(hotel, staff):
+    nights = {"fromDate": "2027-06-10", "toDate": "2027-06-10"}
+    hotel.apply_action(hotel.create_reservation(), "move", unitId=hotel.unit_b_id, **nights)
+
+    assert list_notifications(staff)[0]["parameters"]["unitName"] == "Unit B"
+
+
+def test_new_group_sends_one_notification_with_its_units_and_total(hotel, staff):
+    create_group(hotel, totalPrice="200")
+
+    [notification] = list_notifications(staff)
+
+    parameters = notification["parameters"]
+    assert (parameters["unitName"], parameters["amount"]) == ("Unit A, Unit B", "400.00")
+
+
+def test_group_notification_names_three_units_and_counts_the_others(hotel, staff):
+    unit_ids = [create_spare_unit_id(hotel, f"Room {number}") for number in range(1, 6)]
+    stays = [hotel.build_reservation_body(unitId=unit_id) for unit_id in unit_ids]
+    body = {"propertyId": hotel.id, "name": "Choir", "reservations": stays}
+    read_body(hotel.owner.post("/reservation-groups", body))
+
+    [notification] = list_notifications(staff)
+
+    assert notification["parameters"]["unitName"] == "Room 1, Room 2, Room 3 +2"
+
+
+def test_cancellation_of_group_sends_one_notification(hotel, staff):
+    group = create_group(hotel)
+    body = {"members": build_members(group["reservations"])}
+
+    hotel.owner.post(f"/reservation-groups/{group['id']}/cancel", body)
+
+    assert list_kinds(staff) == ["cancelled", "new"]
 
 
 def test_edit_without_changes_notifies_nobody(hotel, staff):
