@@ -34,14 +34,21 @@ function listNeighbourStartDates(startDate) {
   ];
 }
 
-/** Returns `{ startDate, data }` of the most recently loaded page that includes `date`, if any. */
-function findCachedPage(queryClient, propertyId, date) {
+/** Returns `{ startDate, data }` of each query of `resource` that has data, the newest first. */
+function listCachedQueries(queryClient, propertyId, resource) {
   return queryClient
     .getQueryCache()
-    .findAll({ queryKey: getCalendarQueryKey(propertyId) })
+    .findAll({ queryKey: buildPropertyKey(propertyId, resource) })
+    .filter(({ state }) => state.data !== undefined)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .map(({ queryKey, state }) => ({ startDate: queryKey.at(-1), data: state.data }))
-    .find(({ data }) => data?.dailyOccupancy.some((day) => day.date === date));
+    .map(({ queryKey, state }) => ({ startDate: queryKey.at(-1), data: state.data }));
+}
+
+/** Returns `{ startDate, data }` of the most recently loaded page that includes `date`, if any. */
+function findCachedPage(queryClient, propertyId, date) {
+  return listCachedQueries(queryClient, propertyId, resources.CALENDAR).find(({ data }) =>
+    data.dailyOccupancy.some((day) => day.date === date),
+  );
 }
 
 /**
@@ -90,14 +97,29 @@ export function useCalendarQuery({ startDate, defaultStartDate }) {
   return pageQuery;
 }
 
-/** Loads the months from `startMonth` on, two per page. */
-export function useCalendarMonthsQuery(startMonth, { enabled }) {
+/** Returns the first month of a cached query that includes `month`, if any. */
+function findCachedStartMonth(queryClient, propertyId, month) {
+  return listCachedQueries(queryClient, propertyId, resources.CALENDAR_MONTHS).find(({ data }) =>
+    PAGED_QUERY.select(data).some(({ days }) => days[0].date === month),
+  )?.startDate;
+}
+
+/**
+ * Loads the months from `firstMonth` on, two per page. Offline, they can be the later part of a
+ * query that was saved in an earlier month.
+ */
+export function useCalendarMonthsQuery(firstMonth, { enabled }) {
+  const queryClient = useQueryClient();
   const propertyId = usePropertyId();
+  const isOffline = useIsOffline();
   const canRetry = useRetryWhileFocused();
+  const startMonth =
+    (isOffline && findCachedStartMonth(queryClient, propertyId, firstMonth)) || firstMonth;
   return useInfiniteQuery({
     queryKey: buildPropertyKey(propertyId, resources.CALENDAR_MONTHS, startMonth),
     queryFn: ({ pageParam }) => fetchCalendarMonths({ propertyId, date: pageParam ?? startMonth }),
     ...PAGED_QUERY,
+    select: (data) => PAGED_QUERY.select(data).filter(({ days }) => days[0].date >= firstMonth),
     getNextPageParam: ({ items }, pages) =>
       pages.length < MAX_MONTH_PAGE_COUNT ? shiftDate(items.at(-1).days.at(-1).date, 1) : null,
     enabled: (query) => enabled && canRetry(query),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { replyWithCalendar } from './calendarFixtures';
 import { apiMock } from '../../../../jest/apiMock';
@@ -16,14 +16,19 @@ async function openMonthView() {
   await fireEvent.press(await screen.findByRole('radio', { name: 'Month' }));
 }
 
-/** Shows a June whose days all have `dayFields`. Later months do not load. */
-async function showJune(dayFields) {
-  const days = Array.from({ length: 30 }, (_, index) => ({
-    date: shiftDate('2027-06-01', index),
+function buildMonth(firstDate, dayCount, dayFields) {
+  const days = Array.from({ length: dayCount }, (_, index) => ({
+    date: shiftDate(firstDate, index),
     ...FREE_DAY,
     ...dayFields,
   }));
-  apiMock.onGet('/calendar/months').replyOnce(200, { items: [{ occupancyPct: 50, days }] });
+  return { occupancyPct: 50, days };
+}
+
+/** Shows a June whose days all have `dayFields`. Later months do not load. */
+async function showJune(dayFields) {
+  const items = [buildMonth('2027-06-01', 30, dayFields)];
+  apiMock.onGet('/calendar/months').replyOnce(200, { items });
   await openMonthView();
 }
 
@@ -49,6 +54,23 @@ test('a tap on a day starts the grid on it', async () => {
   await pressButton(/^Tuesday 29 June/);
 
   expect(await screen.findByLabelText(/^Lake Suite, Tuesday 29 June/)).toBeOnTheScreen();
+});
+
+test('offline in a new month, the months that were saved earlier start at it', async () => {
+  const items = [buildMonth('2027-06-01', 30), buildMonth('2027-07-01', 31)];
+  apiMock.onGet('/calendar/months').replyOnce(200, { items });
+  jest.setSystemTime(new Date('2027-06-30T05:00:00Z'));
+  await openMonthView();
+  await screen.findByText('June 2027');
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await screen.unmount();
+  apiMock.onGet('/calendar/months').networkError();
+  jest.setSystemTime(new Date('2027-07-01T05:00:00Z'));
+
+  await openMonthView();
+
+  expect(await screen.findByText('July 2027')).toBeOnTheScreen();
+  expect(screen.queryByText('June 2027')).not.toBeOnTheScreen();
 });
 
 test('offers Retry after a failed load', async () => {
