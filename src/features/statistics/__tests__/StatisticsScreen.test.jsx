@@ -167,6 +167,13 @@ test.each([
   expect(await findRowsRequest()).toMatchObject(expected);
 });
 
+test('total revenue has no row for extras when there are only fees', async () => {
+  await renderStatistics({ feeRevenue: '40.00' });
+  await findButton(/^Cancellation and no-show fees/);
+
+  expect(screen.queryByText('Extras')).not.toBeOnTheScreen();
+});
+
 test('the line chart has a text summary', async () => {
   await renderStatistics();
 

@@ -82,6 +82,14 @@ test('a group opens the rows of its units', async () => {
   expect((await findRowsRequest()).unit).toEqual(group.unitIds);
 });
 
+test('a single channel without commission has no card of its own', async () => {
+  const [channel] = buildBreakdown().reservationsByChannel;
+  await openBreakdown({ reservationsByChannel: [{ ...channel, commission: '0.00' }] });
+  await findButton(/Returning guests/);
+
+  expect(screen.queryByText('Channels after commission')).not.toBeOnTheScreen();
+});
+
 test('a donut opens its full ranking', async () => {
   await openBreakdown();
 

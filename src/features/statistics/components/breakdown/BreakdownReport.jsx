@@ -9,6 +9,11 @@ import { UnitsCard } from './UnitsCard';
 import { useDrillDown } from '../../hooks/useDrillDown';
 import { EmptyPeriod } from '../EmptyPeriod';
 
+/** A single channel without commission would only repeat the total of the units. */
+function hasChannelDetails({ reservationsByChannel: channels }) {
+  return channels.length > 1 || channels.some((channel) => channel.commission > 0);
+}
+
 export function BreakdownReport({ report, period, filters, onChoosePeriod, ...choiceProps }) {
   // The cards below the first screen mount in a second render, so the units appear sooner.
   const isFirstRender = useDeferredValue(false, true);
@@ -33,7 +38,7 @@ export function BreakdownReport({ report, period, filters, onChoosePeriod, ...ch
         <>
           <DonutCard dimension="country" {...cardProps} />
           <DonutCard dimension="channel" {...cardProps} />
-          <ChannelsCard {...cardProps} />
+          {hasChannelDetails(report) && <ChannelsCard {...cardProps} />}
           <StayLengthCard {...cardProps} />
           <LeadTimeCard {...cardProps} />
           <ReturningGuestsCard {...cardProps} />

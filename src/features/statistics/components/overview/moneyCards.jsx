@@ -44,8 +44,8 @@ export function TotalRevenueCard(cardProps) {
       {renderRow('revenue', 'revenue')}
       {hasCharges && (
         <>
-          {renderRow('extrasRevenue', 'extras')}
-          {renderRow('feeRevenue', 'fees')}
+          {statistics.extrasRevenue > 0 && renderRow('extrasRevenue', 'extras')}
+          {statistics.feeRevenue > 0 && renderRow('feeRevenue', 'fees')}
           <Divider />
           {renderRow('totalRevenue', 'total_revenue')}
         </>
