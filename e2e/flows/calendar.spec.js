@@ -247,17 +247,22 @@ test('a bar held at the bottom edge scrolls to units out of view', async ({ page
   await expect(page.getByRole('dialog', { name: 'Move this stay?' })).toContainText('Room 20');
 });
 
-test('swiping scrolls the days beside the pinned units, then turns the page', async ({
-  page,
-  hotel,
-}) => {
+test('a swipe scrolls the days beside the pinned units', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/calendar');
 
   await swipeGrid(page, 1);
+
   await expect(getDayHeading(page, getRelativeDate(7))).toBeInViewport();
   await expect(getButton(page, 'Unit A, Sleeps 2')).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe past the last day turns the page', async ({ page, hotel }) => {
+  await openApp(page, hotel.session, '/calendar');
+  await swipeGrid(page, 1);
+  await expect(getDayHeading(page, getRelativeDate(7))).toBeInViewport();
 
   await swipeGrid(page, 1);
+
   await expect(getDayHeading(page, getRelativeDate(13))).toBeInViewport();
 });
 
