@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { createStyles, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { useCardRowStyle } from '../ListCard';
 import { Touchable } from '../Touchable';
 import { describeReservation, ReservationSummary } from './ReservationSummary';
 
@@ -18,7 +20,7 @@ export function ReservationCard({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
+  const cardStyle = useCardRowStyle({ isFirst, isLast });
   const longPressProps = onLongPress && {
     onLongPress: () => onLongPress(reservation),
     accessibilityActions: [{ name: 'longpress', label: t('reservations.showActions') }],
@@ -29,7 +31,7 @@ export function ReservationCard({
     <Touchable
       aria-label={describeReservation(t, reservation, timeZone)}
       onPress={() => navigation.navigate('ReservationDetail', { reservationId: reservation.id })}
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      style={[cardStyle, styles.row, isLast && styles.last]}
       {...longPressProps}
     >
       <ReservationSummary reservation={reservation} timeZone={timeZone} />
@@ -37,19 +39,7 @@ export function ReservationCard({
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  row: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: {
-    marginBottom: spacing.sm,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+  last: { marginBottom: spacing.sm },
+});

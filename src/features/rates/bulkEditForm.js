@@ -5,7 +5,7 @@ import { WEEKDAY_PRESETS } from './weekdays';
 import { i18n } from '../../i18n';
 import { parseAmountText } from '../../utils/amounts';
 
-export const MAX_DAY_COUNT = 366;
+const MAX_DAY_COUNT = 366;
 const MAX_RANGE_COUNT = 60;
 const MAX_INCREASE_PCT = 1000;
 const MAX_DECREASE_PCT = 99;

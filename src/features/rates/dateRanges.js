@@ -3,7 +3,7 @@ import { formatDateRange } from '../../utils/dateFormats';
 import { countDaysBetween, shiftDate, shiftMonth } from '../../utils/dates';
 
 // The server copies each day from 52 weeks earlier.
-export const LAST_YEAR_DAY_OFFSET = 364;
+const LAST_YEAR_DAY_OFFSET = 364;
 
 /** Sorts `ranges`, and joins those that overlap or adjoin. */
 export function mergeRanges(ranges) {

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CleanedRow, IdleRow, TaskRow } from './UnitRows';
-import { Column, Divider, EmptyState, Row, Text, TextButton } from '../../../components';
-import { createStyles, radii, spacing } from '../../../theme';
+import { Column, EmptyState, Row, Text, TextButton, useCardRowStyle } from '../../../components';
+import { spacing } from '../../../theme';
 import { groupTasks } from '../cleaningList';
 import { useCleaningActions } from '../hooks/useCleaningActions';
 
@@ -25,7 +25,6 @@ function buildEntries(type, title, units) {
 /** The units of `day`, an item of `listDays`, below `header`. */
 export function CleaningList({ day, header, refreshControl }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const actions = useCleaningActions();
   const [showsIdleUnits, setShowsIdleUnits] = useState(false);
   const entries = [
@@ -48,12 +47,11 @@ export function CleaningList({ day, header, refreshControl }) {
       );
     }
     return (
-      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-        {!isFirst && <Divider />}
+      <CardRow isFirst={isFirst} isLast={isLast}>
         {type === 'task' && <TaskRow task={unit} day={day} actions={actions} />}
         {type === 'cleaned' && <CleanedRow item={unit} actions={actions} />}
         {type === 'idle' && <IdleRow item={unit} actions={actions} />}
-      </View>
+      </CardRow>
     );
   }
 
@@ -86,6 +84,10 @@ export function CleaningList({ day, header, refreshControl }) {
   );
 }
 
+function CardRow({ isFirst, isLast, children }) {
+  return <View style={[useCardRowStyle({ isFirst, isLast }), styles.row]}>{children}</View>;
+}
+
 function NoTasks({ day }) {
   const { t } = useTranslation();
   const name = day.cleanedItems.length > 0 ? 'allDone' : 'nothingToDo';
@@ -98,26 +100,10 @@ function NoTasks({ day }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { padding: spacing.lg, paddingTop: spacing.md, paddingBottom: 2 * spacing.xxl },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: 2 },
   count: { flexShrink: 0 },
-  row: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  row: { paddingHorizontal: spacing.lg },
   footer: { marginTop: spacing.md },
-}));
+});

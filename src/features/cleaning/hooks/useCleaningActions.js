@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { showSuccessToast, showToastForError } from '../../../components';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useWrite } from '../../../hooks/useWrite';
 import {
   buildCleaningStatusChange,
@@ -12,8 +12,6 @@ import {
 } from '../../../queries/housekeeping';
 import { usePropertyId } from '../../../stores/currentPropertyContext';
 
-const DOUBLE_TAP_TIMEOUT_MS = 600;
-
 /** Changes the cleaning status of units. Several changes can be pending at once. */
 export function useCleaningActions() {
   const { t } = useTranslation();
@@ -21,14 +19,12 @@ export function useCleaningActions() {
   const propertyId = usePropertyId();
   const [pendingUnitIds, setPendingUnitIds] = useState([]);
   // A saved row leaves its section, which puts the next unit under a double tap's second tap.
-  const [isPaused, setIsPaused] = useState(false);
-  const scheduleResume = useDebouncedCallback(() => setIsPaused(false), DOUBLE_TAP_TIMEOUT_MS);
+  const { isPaused, pauseTaps } = useDoubleTapGuard();
 
   const sharedOptions = {
     onMutate({ unitId }) {
       setPendingUnitIds((unitIds) => [...unitIds, unitId]);
-      setIsPaused(true);
-      scheduleResume();
+      pauseTaps();
     },
     onError: showToastForError,
     onSettled: (_result, _error, { unitId }) =>

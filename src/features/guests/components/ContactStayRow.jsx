@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AccessoryRow,
@@ -10,8 +11,9 @@ import {
   StatusPill,
   Text,
   Touchable,
+  useCardRowStyle,
 } from '../../../components';
-import { createStyles, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatDateRange, formatNightCount } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
@@ -21,7 +23,7 @@ const MIN_TEXT_WIDTH = 120;
 /** The rows of a profile form a card, whose corners belong to the `isFirst` and `isLast` rows. */
 export function ContactStayRow({ stay, contactId, today, isFirst, isLast }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const cardStyle = useCardRowStyle({ isFirst, isLast });
   const navigation = useNavigation();
   const { arrival, departure, billAmount } = stay;
   const isBooker = stay.contactId === contactId;
@@ -37,7 +39,7 @@ export function ContactStayRow({ stay, contactId, today, isFirst, isLast }) {
     <Touchable
       accessibilityHint={stay.channelName}
       onPress={() => navigation.navigate('ReservationDetail', { reservationId: stay.id })}
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      style={[cardStyle, styles.row]}
     >
       <AccessoryRow isFlexible accessory={accessory} minTextWidth={MIN_TEXT_WIDTH}>
         <Text variant="title">{formatDateRange(arrival, departure)}</Text>
@@ -68,7 +70,7 @@ function StayPill({ stay: { status, arrival }, today }) {
   return status !== 'checked_out' && <ReservationStatusPill status={status} />;
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
@@ -76,13 +78,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   details: { marginTop: 2, columnGap: 6 },
   accessory: { maxWidth: '100%', rowGap: 2, paddingVertical: 2 },
-}));
+});

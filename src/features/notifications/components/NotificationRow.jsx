@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Column, IconTile, Row, Text, Touchable } from '../../../components';
+import { Column, IconTile, Row, Text, Touchable, useCardRowStyle } from '../../../components';
 import { createStyles, fonts, radii, spacing } from '../../../theme';
 import { formatDate, formatDateRange } from '../../../utils/dateFormats';
 import { formatMoney } from '../../../utils/numberFormats';
@@ -11,13 +11,11 @@ import { openNotification } from '../openedNotificationStore';
 
 const UNREAD_MARK_SIZE = 14;
 
-/**
- * A notification about a stay leads with its guest and price. The rows of one day form a card, whose
- * corners belong to the `isFirst` and `isLast` rows.
- */
+/** A notification about a stay leads with its guest and price. The rows of one day form a card. */
 export function NotificationRow({ notification, isFirst, isLast, showsProperty }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cardStyle = useCardRowStyle({ isFirst, isLast });
   const { icon, tint } = getKindOptions(notification.kind);
   const { title, message } = describeNotification(notification);
   const { read: isRead, parameters, sentAt } = notification;
@@ -34,7 +32,7 @@ export function NotificationRow({ notification, isFirst, isLast, showsProperty }
         .filter(Boolean)
         .join(', ')}
       onPress={() => openNotification(notification)}
-      style={[styles.row, isFirst && styles.first, isLast && styles.last, !isRead && styles.unread]}
+      style={[cardStyle, styles.row, !isRead && styles.unread]}
     >
       <IconTile icon={icon} tint={tint} size={42} isRound />
       <Column isFlexible style={styles.texts}>
@@ -90,18 +88,7 @@ function describePrice(t, { amount, estimatedAmount, currency }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    padding: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  row: { padding: spacing.md, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   unread: { backgroundColor: colors.primarySubtle },
   texts: { gap: 2 },
   titleLine: { alignItems: 'baseline' },

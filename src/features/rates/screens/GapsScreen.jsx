@@ -14,6 +14,7 @@ import {
   SkeletonCard,
   Text,
 } from '../../../components';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useWrite } from '../../../hooks/useWrite';
 import { buildRateUpdate, useGapsQuery } from '../../../queries/rates';
@@ -50,9 +51,12 @@ function GapList({ gaps, onRefresh }) {
   const property = useCurrentProperty();
   const refreshControl = useRefreshControl(onRefresh);
   const { undoEdit } = useBulkEditUndo();
+  // An opened gap leaves the list, which puts the next one under a double tap's second tap.
+  const { isPaused, pauseTaps } = useDoubleTapGuard();
   const mutation = useWrite({
     ...buildRateUpdate(property.id),
     getSubject: ({ unitIds, from }) => `lower minimum stay ${unitIds} ${from}`,
+    onMutate: pauseTaps,
     onError: showToastForError,
     onSuccess({ id }) {
       showSuccessToast(t('gaps.opened'), {
@@ -72,6 +76,7 @@ function GapList({ gaps, onRefresh }) {
         gap={gap}
         nightCount={minStay}
         isSaving={sentRequest?.unitIds[0] === unitId && sentRequest.from === arrival}
+        disabled={isPaused}
         onPress={() => mutation.mutate(request)}
       />
     );
@@ -99,7 +104,7 @@ function GapList({ gaps, onRefresh }) {
   );
 }
 
-function GapCard({ gap, nightCount, isSaving, onPress }) {
+function GapCard({ gap, nightCount, isSaving, disabled, onPress }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
   const dates = formatDateRange(gap.arrival, gap.departure, 'weekdayDayMonth');
@@ -109,6 +114,7 @@ function GapCard({ gap, nightCount, isSaving, onPress }) {
       label={label}
       aria-label={`${label}: ${gap.unitName}, ${dates}`}
       isLoading={isSaving}
+      disabled={disabled}
       onPress={onPress}
     />
   );

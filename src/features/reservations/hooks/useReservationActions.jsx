@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { showErrorToast, showSuccessToast, showToastForError } from '../../../components';
 import { startCall } from '../../../components/contactLinks';
 import { playErrorHaptic, playImpactHaptic, playSuccessHaptic } from '../../../device/haptics';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSheetState } from '../../../hooks/useSheetState';
 import { useWrite } from '../../../hooks/useWrite';
 import { buildGroupCreation } from '../../../queries/groups';
@@ -22,8 +21,6 @@ import { buildUndoAction, confirmUndo } from '../../registration/undoActions';
 import { confirmAddingContact, confirmCancellation, confirmRelease } from '../actionConfirmations';
 import { ActionSheet } from '../components/actions/ActionSheet';
 import { buildRebookingParams, canRestoreBooking, hasOnlineCheckIn } from '../reservationActions';
-
-const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 const ACTIONS_OFFERING_REBOOKING = ['cancel', 'no_show'];
 
@@ -65,8 +62,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     onError: showToastForError,
   });
   // A fast check-in puts Check out, or the next guest's Check in, under a double tap's second tap.
-  const [isPaused, setIsPaused] = useState(false);
-  const scheduleResume = useDebouncedCallback(() => setIsPaused(false), DOUBLE_TAP_TIMEOUT_MS);
+  const { isPaused, pauseTaps } = useDoubleTapGuard();
 
   function openScreen(screenName, params) {
     closeSheet();
@@ -136,8 +132,7 @@ export function useReservationActions({ offersRebooking = true } = {}) {
       case 'decline':
       case 'confirm':
       case 'check_in':
-        setIsPaused(true);
-        scheduleResume();
+        pauseTaps();
         changeStatus(actionName, reservation);
         break;
       case 'menu':

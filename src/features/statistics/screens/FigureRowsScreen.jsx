@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AccessoryRow,
@@ -19,10 +20,11 @@ import {
   SkeletonValueRow,
   Text,
   Touchable,
+  useCardRowStyle,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useFigureRowsQuery } from '../../../queries/statistics';
-import { createStyles, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { appendCountryFlag } from '../../../utils/countries';
 import { formatDate, formatDateRange } from '../../../utils/dateFormats';
 import { countDaysBetween } from '../../../utils/dates';
@@ -36,7 +38,6 @@ const RECORD_FIGURES = ['extras', 'fees', 'total_revenue', 'payments'];
 /** The stays, charges or payments behind a figure, each with its part of it. */
 export function FigureRowsScreen({ route }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { title, period, filters } = route.params;
   const rowsQuery = useFigureRowsQuery(period, filters);
   const refreshControl = useRefreshControl(rowsQuery.refetch);
@@ -82,7 +83,6 @@ export function FigureRowsScreen({ route }) {
 
 function Totals({ page, filters: { figure = 'revenue', asOf }, figureName, availableNights }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { totalCount, totalNightCount } = page;
   const nightsText = availableNights
     ? t('statistics.figures.occupancy.detail', {
@@ -141,7 +141,7 @@ function describeNights(t, row, currency) {
 function ItemRow({ row, currency, isFirst, isLast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
+  const cardStyle = useCardRowStyle({ isFirst, isLast });
   const isRecord = row.nightCount === 0;
   const amount = formatMoney(row.amount, currency);
   const stay = joinDetails(formatDateRange(row.arrival, row.departure), row.unitName);
@@ -155,7 +155,7 @@ function ItemRow({ row, currency, isFirst, isLast }) {
     <Touchable
       aria-label={[row.mainGuestName, amount, row.channelName, stay, detail].join(', ')}
       onPress={() => navigation.navigate('ReservationDetail', { reservationId: row.reservationId })}
-      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+      style={[cardStyle, styles.row]}
     >
       <AccessoryRow accessory={<RowValue value={amount} />}>
         <Text variant="title">{appendCountryFlag(row.mainGuestName, row.guestCountry)}</Text>
@@ -175,22 +175,8 @@ function ItemRow({ row, currency, isFirst, isLast }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   list: { padding: spacing.lg, paddingBottom: 2 * spacing.xxl },
   totals: { marginBottom: spacing.md, gap: spacing.xs },
-  row: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-    gap: 2,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-}));
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 10, gap: 2 },
+});

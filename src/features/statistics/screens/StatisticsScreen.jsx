@@ -6,7 +6,6 @@ import { QueryContent, Screen, ScreenScrollView } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useStatisticsViewQuery } from '../../../queries/statistics';
-import { useCurrentProperty } from '../../../session/currentProperty';
 import { PropertyHeader } from '../../../session/PropertyHeader';
 import { useToday } from '../../../session/useToday';
 import { BreakdownReport } from '../components/breakdown/BreakdownReport';
@@ -32,7 +31,7 @@ export function StatisticsScreen() {
   const [view, setView] = useState('overview');
   // Until another period is chosen, the month follows the property's date.
   const [chosenPeriod, setPeriod] = useState(null);
-  const [filters, setFilters] = usePropertyFilters();
+  const [filters, setFilters] = useState(NO_FILTERS);
   const [choices, setChoices] = useState(INITIAL_CHOICES);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
   const period = chosenPeriod ?? thisMonth;
@@ -87,14 +86,4 @@ export function StatisticsScreen() {
       />
     </Screen>
   );
-}
-
-/** The filters name one property's units and channels, so another property starts without any. */
-function usePropertyFilters() {
-  const propertyId = useCurrentProperty().id;
-  const [filtersByProperty, setFiltersByProperty] = useState({});
-  return [
-    filtersByProperty[propertyId] ?? NO_FILTERS,
-    (filters) => setFiltersByProperty({ [propertyId]: filters }),
-  ];
 }

@@ -2,16 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BlockRow } from './BlockRow';
-import {
-  Button,
-  Column,
-  confirmAction,
-  Sheet,
-  showSuccessToast,
-  showToastForError,
-  Text,
-} from '../../../../components';
-import { useWrite } from '../../../../hooks/useWrite';
+import { Button, Column, Sheet, Text } from '../../../../components';
+import { useWriteAction } from '../../../../hooks/useWriteAction';
 import { buildBlockDeletion } from '../../../../queries/blocks';
 import { useHasPermission } from '../../../../session/currentProperty';
 import { ChannelBlockActions } from '../../../feeds/components/ChannelBlockActions';
@@ -21,13 +13,17 @@ export function BlockSheet({ unit, block, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManageBlocks = useHasPermission('manage_blocks');
-  const deleteMutation = useWrite({
+  const deletion = useWriteAction({
     ...buildBlockDeletion(block.id),
-    onError: showToastForError,
-    onSuccess() {
-      showSuccessToast(t('blocks.removed'));
-      onClose();
+    confirmation: {
+      icon: 'trash-can-outline',
+      title: t('blocks.removeTitle'),
+      message: t('blocks.removeMessage'),
+      confirmLabel: t('blocks.removeConfirm'),
+      isDestructive: true,
     },
+    successMessage: t('blocks.removed'),
+    onSuccess: onClose,
   });
 
   function editBlock() {
@@ -42,17 +38,6 @@ export function BlockSheet({ unit, block, isOpen, onClose }) {
       reason,
       note,
     });
-  }
-
-  async function removeBlock() {
-    const isConfirmed = await confirmAction({
-      icon: 'trash-can-outline',
-      title: t('blocks.removeTitle'),
-      message: t('blocks.removeMessage'),
-      confirmLabel: t('blocks.removeConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate();
   }
 
   return (
@@ -74,8 +59,8 @@ export function BlockSheet({ unit, block, isOpen, onClose }) {
             label={t('blocks.remove')}
             variant="dangerTinted"
             requiresConnection
-            isLoading={deleteMutation.isPending}
-            onPress={removeBlock}
+            isLoading={deletion.isPending}
+            onPress={() => deletion.runAction()}
           />
         </Column>
       )}
