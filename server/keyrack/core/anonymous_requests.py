@@ -3,9 +3,9 @@
 import asyncio
 import time
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, nullcontext, suppress
+from contextlib import asynccontextmanager, contextmanager, suppress
 
-from keyrack.core.concurrency import ConcurrencyLimit
+from keyrack.core.concurrency import ConcurrencyLimit, hold_slots
 
 MAX_WAITING_COUNT = 200
 # After this time, a request that waits for a lock or a PDF no longer keeps the next one waiting.
@@ -44,11 +44,9 @@ class AnonymousRequestScheduler:
 
     @asynccontextmanager
     async def acquire_slot(self, *, is_write: bool = False) -> AsyncIterator[None]:
-        """Wait in arrival order. Raise OverloadedError at once if the queue is full."""
-        async with (
-            self.write_limit.acquire_slot() if is_write else nullcontext(),
-            self.connection_limit.acquire_slot(),
-        ):
+        """Wait in arrival order. Raise BusyError at once if the queue is full."""
+        limits = [self.write_limit, self.connection_limit] if is_write else [self.connection_limit]
+        async with hold_slots(limits, timeout_seconds=None):
             started_event, finished_event = asyncio.Event(), asyncio.Event()
             task = asyncio.create_task(self.run_time_slice(started_event, finished_event))
             try:

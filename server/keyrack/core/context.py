@@ -4,7 +4,6 @@ import asyncio
 from collections.abc import Awaitable, Callable, Hashable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
-from uuid import UUID
 from weakref import WeakValueDictionary
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -47,9 +46,8 @@ class AppContext:
         # requests that each hold a connection would deadlock waiting for a second one.
         self.autonomous_engine = create_pooled_engine(database_url, pool_size=2)
         self.anonymous_scheduler = AnonymousRequestScheduler()
-        # An entry of these two lasts only while a task uses it.
-        self.request_limits: WeakValueDictionary[Hashable, ConcurrencyLimit] = WeakValueDictionary()
-        self.system_write_locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+        # An entry lasts only while a task uses it.
+        self.limits: WeakValueDictionary[Hashable, ConcurrencyLimit] = WeakValueDictionary()
         self.health_probe: asyncio.Task[bool] | None = None
 
     def get_current_time(self) -> datetime:

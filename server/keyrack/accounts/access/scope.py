@@ -1,6 +1,5 @@
 """The first argument of every function that reads or changes a property."""
 
-import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field, replace
@@ -9,10 +8,13 @@ from typing import Self
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select, text
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.permissions import PERMISSIONS_BY_ROLE, Permission
+from keyrack.core.concurrency import ConcurrencyLimit, hold_slots
 from keyrack.core.context import AppContext
+from keyrack.core.database import is_lock_timeout
 from keyrack.core.dates import get_local_date
 from keyrack.core.errors import (
     BusyError,
@@ -25,6 +27,7 @@ from keyrack.core.tables import PropertyRecord
 from keyrack.models.properties import Membership, Property, Role
 from keyrack.models.users import DeviceSession
 
+SYSTEM_QUEUE_TIMEOUT_SECONDS = 15
 # Built once, because every write runs it.
 ACTOR_QUERY = select(
     select(Membership.role)
@@ -179,30 +182,42 @@ async def change_property_in_new_transaction(scope: PropertyScope) -> AsyncItera
 
 @asynccontextmanager
 async def change_property_as_system(
-    context: AppContext, property_id: UUID
+    context: AppContext, property_id: UUID, *, has_timeout: bool = True
 ) -> AsyncIterator[LockedScope]:
     """Run `change_property` in a new transaction, which commits at the end of the block.
 
-    It waits for the lock without a limit, but only one such wait per property holds a connection.
-    The caller must not hold the property's lock, because that wait would never end.
+    Only one such change per property holds a connection. A timeout in their queue or on a lock
+    raises BusyError. `has_timeout=False` is for an outcome that cannot be obtained again.
     """
-    write_lock = context.system_write_locks.setdefault(property_id, asyncio.Lock())
-    async with write_lock, context.session_factory.begin() as session:
-        await session.execute(text("SET LOCAL lock_timeout = 0"))
-        property = await session.get(Property, property_id)
-        if property is None:
-            raise NotFoundError(f"Property {property_id} was not found.")
-        async with change_property(PropertyScope(context, session, property)) as scope:
-            yield scope
+    limit = context.limits.setdefault(
+        (SYSTEM_ACTOR, property_id), ConcurrencyLimit(max_running_count=1)
+    )
+    timeout_seconds = SYSTEM_QUEUE_TIMEOUT_SECONDS if has_timeout else None
+    try:
+        async with (
+            hold_slots([limit], timeout_seconds=timeout_seconds),
+            context.session_factory.begin() as session,
+        ):
+            if not has_timeout:
+                await session.execute(text("SET LOCAL lock_timeout = 0"))
+            property = await session.get(Property, property_id)
+            if property is None:
+                raise NotFoundError(f"Property {property_id} was not found.")
+            async with change_property(PropertyScope(context, session, property)) as scope:
+                yield scope
+    except OperationalError as error:
+        if is_lock_timeout(error):
+            raise BusyError(f"Property {property_id} is locked.") from None
+        raise
 
 
 @asynccontextmanager
 async def change_property_in_job(
     context: AppContext, property_id: UUID
 ) -> AsyncIterator[LockedScope]:
-    """Like `change_property_as_system`, but raise BusyError if the property is locked or deleted.
+    """Like `change_property_as_system`, but without a wait: a lock raises BusyError at once.
 
-    A recurring job leaves that property to its next run, so that the others do not wait for it.
+    So does a deleted property. A recurring job leaves it to its next run, and serves the others.
     """
     async with context.session_factory.begin() as session:
         property = await session.get(

@@ -115,8 +115,12 @@ class PayloadTooLargeMiddleware:
 def add_error_page(handle_error: ErrorHandler) -> ErrorHandler:
     async def handle_error_of_route(request: Request, error: Exception) -> Response:
         response = await handle_error(request, error)
-        is_guest_page = isinstance(request.scope.get("route"), GuestPageRoute)
-        return await render_error_page(request, response) if is_guest_page else response
+        if not isinstance(request.scope.get("route"), GuestPageRoute):
+            return response
+        if isinstance(error, BusyError) or is_lock_timeout(error):
+            # A page has no error code, and its status 429 blames the visitor's own attempts.
+            response.status_code = HTTPStatus.SERVICE_UNAVAILABLE
+        return await render_error_page(request, response)
 
     return handle_error_of_route
 

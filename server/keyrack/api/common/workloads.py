@@ -14,7 +14,7 @@ from fastapi import Depends, Request
 from starlette.requests import ClientDisconnect
 
 from keyrack.accounts.access.caller import Caller, load_device_caller
-from keyrack.core.concurrency import ConcurrencyLimit, OverloadedError
+from keyrack.core.concurrency import ConcurrencyLimit, hold_slots
 from keyrack.core.errors import BusyError
 
 # The app waits 15 seconds for the response to a write.
@@ -81,7 +81,7 @@ async def read_body_property_id(request: Request) -> object:
 def list_limits(caller: Caller, workload: Workload, tenant_id: UUID) -> list[ConcurrencyLimit]:
     max_counts = {tenant_id: workload.max_count_per_property, None: workload.max_count}
     return [
-        caller.context.request_limits.setdefault(
+        caller.context.limits.setdefault(
             (workload, key),
             ConcurrencyLimit(max_running_count=count, max_waiting_count=workload.max_waiting_count),
         )
@@ -102,12 +102,9 @@ async def admit_caller(request: Request, caller: Caller) -> AsyncIterator[Caller
             await stack.enter_async_context(stop_on_disconnect(request))
         if must_wait:
             await caller.session.close()
-        try:
-            async with asyncio.timeout(workload.max_wait_seconds):
-                for limit in limits:
-                    await stack.enter_async_context(limit.acquire_slot())
-        except (OverloadedError, TimeoutError):
-            raise BusyError(f"No slot of the workload {workload.name!r} is free.") from None
+        await stack.enter_async_context(
+            hold_slots(limits, timeout_seconds=workload.max_wait_seconds)
+        )
         if must_wait:
             caller = await load_device_caller(
                 caller.context, caller.session, caller.device_session_id

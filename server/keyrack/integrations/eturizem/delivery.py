@@ -92,7 +92,7 @@ async def complete_attempt(context: AppContext, attempt: Attempt) -> Guest | Non
     """Send the row of a committed attempt. Return the record's guest, if it has one."""
     outcome = await submit_attempt(context, attempt)
 
-    async with change_property_as_system(context, attempt.property_id) as scope:
+    async with change_property_as_system(context, attempt.property_id, has_timeout=False) as scope:
         await update_stop_problem(scope, attempt.credentials, outcome)
         record = await scope.session.get_one(GuestRecord, attempt.record_id)
         guest = await find_guest(scope, record)

@@ -102,7 +102,9 @@ async def send_report(scope: PropertyScope, report: ReportSubmission) -> Facilit
     outcome = await submit_row(context, credentials, MONTHLY_REPORT_TAG, build_report_row(report))
 
     # The report cannot be recalled, so its outcome is stored even if the sender has lost access.
-    async with change_property_as_system(context, scope.property.id) as result_scope:
+    async with change_property_as_system(
+        context, scope.property.id, has_timeout=False
+    ) as result_scope:
         await update_stop_problem(result_scope, credentials, outcome)
         if isinstance(outcome, Receipt):
             sent_report = await result_scope.session.merge(

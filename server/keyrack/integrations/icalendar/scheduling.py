@@ -11,8 +11,8 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 
 from keyrack.accounts.access.scope import PropertyScope, lock_property
 from keyrack.core.context import AppContext
-from keyrack.core.database import CONNECTION_ERRORS, is_lock_timeout
-from keyrack.core.errors import NotFoundError
+from keyrack.core.database import CONNECTION_ERRORS, is_lock_timeout, match_any
+from keyrack.core.errors import BusyError, NotFoundError
 from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
 from keyrack.integrations.icalendar.polling import Lease, PollResult, fetch_result, store_result
 from keyrack.integrations.icalendar.reading.download import TIMEOUT_SECONDS
@@ -61,11 +61,24 @@ async def claim_feeds(
     return [Lease(feed, properties[feed.property_id]) for feed in feeds]
 
 
+async def release_lease(context: AppContext, lease: Lease) -> None:
+    async with context.session_factory.begin() as session:
+        await session.execute(
+            update(CalendarFeed)
+            .filter_by(id=lease.feed.id, lease_id=lease.feed.lease_id)
+            .values(lease_id=None, lease_expires_at=None)
+        )
+
+
 async def poll_feed(context: AppContext, lease: Lease) -> None:
+    """Raise BusyError if a lock on the property, as during an import, discards the result."""
     try:
         # NotFoundError means that the property was deleted during the download.
         with suppress(NotFoundError):
             await store_result(context, lease, await fetch_result(context, lease))
+    except BusyError:
+        await release_lease(context, lease)
+        raise
     # A database outage is no FeedError. The feed is polled again after `lease_expires_at`.
     except CONNECTION_ERRORS as error:
         if not is_lock_timeout(error):
@@ -78,13 +91,29 @@ async def poll_feed(context: AppContext, lease: Lease) -> None:
         await store_result(context, lease, PollResult(FeedErrorCode.INVALID_CALENDAR))
 
 
-async def poll_matching_feeds(context: AppContext, condition: ColumnElement[bool]) -> None:
-    """Poll until no feed matches `condition`, which a poll must make false for its feed."""
+async def poll_matching_feeds(context: AppContext, condition: ColumnElement[bool]) -> set[UUID]:
+    """Poll until no feed matches `condition`, which a poll must make false for its feed.
+
+    Return the ids of the properties that were skipped because they are locked.
+    """
+    skipped_property_ids: set[UUID] = set()
     tasks: set[asyncio.Task[None]] = set()
+
+    async def poll_or_skip(lease: Lease) -> None:
+        try:
+            await poll_feed(context, lease)
+        except BusyError:
+            skipped_property_ids.add(lease.property.id)
+
+    async def claim_next_feeds() -> list[Lease]:
+        is_pending = condition & ~match_any(CalendarFeed.property_id, skipped_property_ids)
+        return await claim_feeds(context, is_pending, MAX_CONCURRENT_POLLS - len(tasks))
+
     async with asyncio.TaskGroup() as group:
-        while leases := await claim_feeds(context, condition, MAX_CONCURRENT_POLLS - len(tasks)):
-            tasks |= {group.create_task(poll_feed(context, lease)) for lease in leases}
+        while leases := await claim_next_feeds():
+            tasks |= {group.create_task(poll_or_skip(lease)) for lease in leases}
             _, tasks = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+    return skipped_property_ids
 
 
 async def poll_due_feeds(context: AppContext) -> None:
@@ -105,13 +134,16 @@ async def poll_stale_feeds(context: AppContext, property_id: UUID) -> None:
 
 
 async def refresh_stale_feeds(context: AppContext, property_id: UUID) -> None:
-    """Poll the stale feeds, and also wait for those that are already being polled."""
+    """Poll the stale feeds, and also wait for those that are already being polled.
+
+    Raise BusyError if a result was discarded, because it can hold a booking of the channel.
+    """
     is_stale = match_stale_feeds(context, property_id)
-    await poll_matching_feeds(context, is_stale)
-    is_leased = CalendarFeed.lease_expires_at > context.get_current_time()
     for _ in range(round(TIMEOUT_SECONDS / LEASE_RETRY_SECONDS)):
+        if await poll_matching_feeds(context, is_stale):
+            raise BusyError(f"Property {property_id} is locked.")
         async with context.session_factory() as session:
-            if not await session.scalar(select(exists().where(is_stale, is_leased))):
+            if not await session.scalar(select(exists().where(is_stale))):
                 return
         await asyncio.sleep(LEASE_RETRY_SECONDS)
 

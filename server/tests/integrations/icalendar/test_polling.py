@@ -1,5 +1,4 @@
 import asyncio
-from unittest.mock import AsyncMock
 
 from keyrack.integrations.icalendar.scheduling import claim_feeds, poll_due_feeds, poll_feed
 from keyrack.models.feeds import CalendarFeed
@@ -12,6 +11,7 @@ from tests.support.feeds import (
     load_attention_counts,
     load_only_reservation,
 )
+from tests.support.locks import build_property_lock, hold_lock
 from tests.support.network import build_response
 from tests.support.notifications import list_kinds
 
@@ -67,13 +67,30 @@ def test_request_is_unconditional_while_a_stay_is_missing(airbnb, network):
     assert "If-None-Match" not in network.requests[-1].headers
 
 
-def test_unchanged_calendar_does_not_take_the_property_lock(airbnb, monkeypatch):
+def test_unchanged_calendar_is_polled_while_the_property_is_locked(
+    airbnb, hotel, database, run_job, clock, network
+):
     airbnb.sync_events([*build_airbnb_stay(), "DTSTAMP:20270610T100000Z"])
-    monkeypatch.setattr("keyrack.accounts.access.scope.lock_property", lock_property := AsyncMock())
+    network.set_response(content=build_calendar([*build_airbnb_stay(), "DTSTAMP:20270610T100500Z"]))
+    clock.advance_time(minutes=5)
 
-    airbnb.sync_events([*build_airbnb_stay(), "DTSTAMP:20270610T100500Z"])
+    with hold_lock(database, build_property_lock(hotel)):
+        run_job(poll_due_feeds)
 
-    lock_property.assert_not_called()
+    assert airbnb.load_detail()["lastImportedAt"] == "2027-06-10T10:05:00Z"
+
+
+def test_changed_calendar_of_a_locked_property_is_left_to_the_next_run(
+    airbnb, hotel, database, run_job, network
+):
+    network.set_response(content=build_calendar(build_airbnb_stay()))
+    with hold_lock(database, build_property_lock(hotel)):
+        run_job(poll_due_feeds)
+    assert (airbnb.load_detail()["errorCode"], len(network.requests)) == (None, 1)
+
+    run_job(poll_due_feeds)
+
+    assert load_only_reservation(hotel)["channelName"] == "Airbnb"
 
 
 def test_download_holds_no_database_connection(airbnb, network, http_client):
