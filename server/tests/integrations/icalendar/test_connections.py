@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from keyrack.models.feeds import CalendarFeed
 from keyrack.models.reservations import Reservation
-from tests.support.clients import PASSWORD, read_field_errors
+from tests.support.clients import PASSWORD, read_body, read_field_errors
 from tests.support.feeds import (
     IMPORT_URL,
     build_airbnb_closure,
@@ -76,7 +76,9 @@ def test_edit_refuses_the_address_of_another_feed(hotel, owner, airbnb):
 
 
 def test_edit_accepts_the_current_address(owner, airbnb):
-    assert owner.put(airbnb.path, {"importUrl": IMPORT_URL}).status_code == 200
+    feed = read_body(owner.put(airbnb.path, {"importUrl": IMPORT_URL}))
+
+    assert (feed["importHost"], feed["status"]) == ("channel.example", "pending")
 
 
 @pytest.mark.parametrize(
