@@ -90,7 +90,7 @@ class RowComparer:
         names: set[str] = set()
         is_option = stored.status is ReservationStatus.TENTATIVE
         is_sold = row.status in SOLD_STATUSES and (stored.status in SOLD_STATUSES or is_option)
-        if is_option and (is_sold or row.is_cancelled):
+        if is_option and (is_sold or row.is_cancelled) and row.status != stored.imported_status:
             names.add("status")
         if is_sold and (row.fingerprint != stored.fingerprint or row.merged_reservation):
             names |= {*DATE_FIELDS, "unit_id"}

@@ -16,11 +16,15 @@ from keyrack.core.dates import list_nights
 from keyrack.core.money import MAX_AMOUNT
 from keyrack.core.threads import run_in_thread
 from keyrack.integrations.imports.allocation import UnitAllocator
+from keyrack.integrations.imports.allocation_groups import (
+    allocate_groups,
+    build_groups,
+    list_written_rows,
+)
 from keyrack.integrations.imports.booking_dates import has_earlier_dates
 from keyrack.integrations.imports.channels import assign_channels
 from keyrack.integrations.imports.differences import PRICE_FIELDS, RowComparer
 from keyrack.integrations.imports.errors import FileTooLargeError
-from keyrack.integrations.imports.groups import allocate_groups, build_groups, list_written_rows
 from keyrack.integrations.imports.limits import BATCH_ROW_COUNT, MAX_TOTAL_NIGHT_COUNT
 from keyrack.integrations.imports.listings import (
     ListingMap,
@@ -140,7 +144,8 @@ def resolve_matches(
             if row.outcome is RowOutcome.DUPLICATE:
                 row.match.corrects_dates = has_earlier_dates(row, comparer.today)
             # Keeping the match of each unchanged row would double the memory of a large file.
-            if not (row.match.file_values or row.match.imported_values or row.corrects_dates):
+            has_changes = row.match.file_values or row.match.imported_values or row.corrects_dates
+            if not has_changes and not row.has_other_rooms:
                 row.match = None
 
 

@@ -45,10 +45,10 @@ def split_row(row: ImportRow, listing_map: ListingMap) -> list[ImportRow]:
     # `listing_names` has each listing once, so a room beyond its length can be in any of them.
     room_names: list[tuple[str, ...]] = [(name,) for name in row.listing_names]
     room_names += [row.listing_names] * (row.room_count - len(room_names))
-    rooms = [
-        replace(row, listing_names=names, room_count=1, adults=1, children=0, price_estimated=True)
-        for names in room_names
-    ]
+    template = replace(
+        row, room_count=1, has_other_rooms=True, adults=1, children=0, price_estimated=True
+    )
+    rooms = [replace(template, listing_names=names) for names in room_names]
     for room in rooms:
         room.fingerprint = room.compute_fingerprint()
     if row.total_price is not None:

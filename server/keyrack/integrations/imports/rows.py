@@ -60,6 +60,8 @@ class ImportRow:
     # A row names several listings if it is for several rooms.
     listing_names: tuple[str, ...] = ("",)
     room_count: int = 1
+    # True for each of the rows that `split_rows` has made of a row for several rooms.
+    has_other_rooms: bool = False
     moves: tuple[UnitMove, ...] = ()
     arrival: date | None = None
     departure: date | None = None

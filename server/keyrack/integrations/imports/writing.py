@@ -1,9 +1,8 @@
 """Stores an ImportPlan: new reservations in bulk, and matched ones one by one."""
 
-from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete, text
 from sqlalchemy.exc import OperationalError
@@ -25,6 +24,7 @@ from keyrack.integrations.imports.listings import ListingMap, store_listing_unit
 from keyrack.integrations.imports.matching.merged import split_feed_events
 from keyrack.integrations.imports.planning import ImportPlan
 from keyrack.integrations.imports.progress import track_progress
+from keyrack.integrations.imports.reservation_groups import store_groups
 from keyrack.integrations.imports.rows import ImportRow, batch_rows, filter_rows
 from keyrack.integrations.imports.schemas import RowOutcome
 from keyrack.integrations.imports.updating import HISTORY_DETAILS, update_from_row
@@ -36,7 +36,7 @@ from keyrack.models.charges import Charge
 from keyrack.models.contacts import Contact
 from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.imports import ImportedRow
-from keyrack.models.reservations import Night, Reservation, ReservationGroup, ReservationStatus
+from keyrack.models.reservations import Night, Reservation, ReservationStatus
 from keyrack.models.tax_lines import TaxLine
 from keyrack.reservations.commands.creation import PLAIN_FIELDS, ReservationInput, build_reservation
 from keyrack.reservations.contacts.bulk_linking import link_main_guests, load_matching_contacts
@@ -70,7 +70,7 @@ async def write_plan(scope: LockedScope, plan: ImportPlan) -> None:
 
     channels = {channel.id: channel for channel in await list_channels(scope)}
     new_rows = filter_rows(plan.rows, RowOutcome.CREATE)
-    group_ids = await create_groups(scope, new_rows, channels)
+    group_ids = await store_groups(scope.suppress_notifications(), plan.rows)
     writer = ReservationWriter(
         scope, plan.listing_map, channels, group_ids, await load_bill_opener(scope)
     )
@@ -94,25 +94,6 @@ async def update_planner_statistics(scope: LockedScope) -> None:
         # A manual VACUUM holds a table. Autovacuum analyzes it soon afterwards.
         if not is_lock_timeout(error):
             raise
-
-
-async def create_groups(
-    scope: LockedScope, rows: Sequence[ImportRow], channels: dict[UUID, Channel]
-) -> dict[int, UUID]:
-    """Store a group for each booking of several rooms. Return their ids by `row_number`."""
-    room_counts = Counter(row.row_number for row in rows)
-    names = {
-        row.row_number: row.main_guest_name or channels[row.channel_id].name
-        for row in rows
-        if room_counts[row.row_number] > 1 and row.channel_id
-    }
-    group_ids = {row_number: uuid4() for row_number in names}
-    group_rows = [
-        {"id": group_ids[row_number], "property_id": scope.property.id, "name": name}
-        for row_number, name in names.items()
-    ]
-    await copy_rows(scope.session, ReservationGroup, group_rows)
-    return group_ids
 
 
 async def replace_imported_rows(scope: LockedScope, rows: list[ImportRow]) -> None:

@@ -15,6 +15,9 @@ SHEET_ROW = {
     "Adults": "2",
     "Price": "1200.50",
 }
+PAST_ROW = SHEET_ROW | {"Arrival": "2027-05-01", "Departure": "2027-05-03"}
+LATER_ROW = SHEET_ROW | {"Arrival": "2027-07-06", "Departure": "2027-07-08"}
+REPRICED_ROW = SHEET_ROW | {"Price": "120"}
 
 BOOKING_ROW = {
     "Book number": "4100000001",

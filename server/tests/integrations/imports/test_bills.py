@@ -9,8 +9,8 @@ from tests.integrations.imports.support import (
     import_with_decision,
     list_stored_values,
 )
-from tests.support.bills import CLEANING_FIELDS, create_extra
-from tests.support.feeds import load_only_reservation
+from tests.support.bills import CLEANING_FIELDS, create_extra, set_discount
+from tests.support.feeds import build_booking_com_event, connect_feed, load_only_reservation
 from tests.support.rates import insert_day_rate
 from tests.support.registration import set_up_registration
 
@@ -80,3 +80,32 @@ def test_stay_with_a_payment_is_not_checked_out_by_past_dates(hotel):
     import_with_decision(hotel, "update", PAST_ROW)
 
     assert load_only_reservation(hotel)["status"] == "confirmed"
+
+
+@pytest.mark.usefixtures("automatic_lines")
+def test_completed_feed_stay_has_the_tax_of_its_whole_party(hotel):
+    connect_feed(hotel, "Booking.com").sync_events(build_booking_com_event("07-03", "07-05"))
+
+    import_records(hotel, UPCOMING_ROW)
+
+    assert load_only_reservation(hotel)["billAmount"] == "252.52"
+
+
+@pytest.mark.usefixtures("automatic_lines")
+def test_deposit_of_a_stay_that_the_file_cancels_is_owed(hotel):
+    import_records(hotel, UPCOMING_ROW)
+    hotel.add_payment(load_only_reservation(hotel))
+
+    import_with_decision(hotel, "update", UPCOMING_ROW | {"Status": "cancelled_by_guest"})
+
+    assert load_only_reservation(hotel)["balance"] == "-50.00"
+
+
+def test_updated_price_is_the_price_after_a_discount(hotel):
+    import_records(hotel, UPCOMING_ROW)
+    set_discount(hotel, load_only_reservation(hotel), amount="20.00", reason="Returning guest")
+
+    import_with_decision(hotel, "update", UPCOMING_ROW | {"Price": "300 EUR"})
+
+    reservation = load_only_reservation(hotel)
+    assert (reservation["billAmount"], reservation["nightPrices"]) == ("300.00", ["160.00"] * 2)

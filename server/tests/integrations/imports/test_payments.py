@@ -1,9 +1,7 @@
 """An import has no payments, so the balance of a stay that ended before it is unknown."""
 
-from tests.integrations.imports.support import SHEET_ROW, import_records
+from tests.integrations.imports.support import PAST_ROW, SHEET_ROW, import_records
 from tests.support.feeds import load_only_reservation
-
-PAST_ROW = SHEET_ROW | {"Arrival": "2027-05-03", "Departure": "2027-05-05"}
 
 
 def test_payments_of_an_imported_past_stay_are_unknown(hotel):
