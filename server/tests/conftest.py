@@ -1,27 +1,43 @@
 """Shared fixtures. Every test starts with an empty, migrated database and a fixed clock."""
 
+import gc
 import socket
+from contextlib import closing
 
 import pytest
+from anyio.from_thread import start_blocking_portal
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine
 from sqlalchemy.orm import Session
 
 from dev.server.eturizem.server import start_stand_in
+from keyrack.accounts.users.passwords import PASSWORD_CONTEXT
 from keyrack.core.context import AppContext, Runtime
 from keyrack.core.database import build_driver_url
 from keyrack.core.mail.delivery import send_queued_mail
 from keyrack.core.settings import Settings
-from keyrack.main import EVENT_HANDLERS, build_api
+from keyrack.main import EVENT_HANDLERS, build_api, manage_resources
 from keyrack.migrations.runner import migrate_database
 from keyrack.models.properties import Membership, Role
 from tests.support.clients import ApiClient, sign_up_user
 from tests.support.clock import START_TIME, FakeClock
+from tests.support.contexts import BorrowedPoolContext
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.hotel import create_hotel
 from tests.support.mail import run_smtp_server
 from tests.support.network import FakeNetwork
 from tests.support.settings import ENCRYPTION_KEY, SECRET_KEY
+
+
+def pytest_collection_finish():
+    """The modules and collected tests last the whole run, so the collector need not scan them."""
+    gc.freeze()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def cheap_password_hashing():
+    """Argon2's lowest cost. The servers of `tests/processes` hash at the real one."""
+    PASSWORD_CONTEXT.update(argon2__memory_cost=8, argon2__rounds=1)
 
 
 @pytest.fixture(scope="session")
@@ -109,12 +125,31 @@ def api():
     return build_api()
 
 
+@pytest.fixture(scope="session")
+def portal():
+    """The event loop of all tests, because a connection pool belongs to one loop."""
+    with start_blocking_portal() as portal:
+        yield portal
+
+
+@pytest.fixture(scope="session")
+def pool_context(database_url, portal):
+    settings = Settings(
+        database_url=database_url, secret_key=SECRET_KEY, encryption_key=ENCRYPTION_KEY
+    )
+    context = AppContext(settings, Runtime(), EVENT_HANDLERS)
+    yield context
+    portal.call(context.close_connections)
+
+
 @pytest.fixture
-def http_client(api, settings, runtime, database):
-    api.state.context = AppContext(settings, runtime, EVENT_HANDLERS)
+def http_client(api, portal, pool_context, settings, runtime, database):
+    api.state.context = BorrowedPoolContext(settings, runtime, pool_context)
     api.state.jobs = []
     api.dependency_overrides.clear()
-    with TestClient(api) as client:
+    lifespan = portal.wrap_async_context_manager(manage_resources(api))
+    with lifespan, closing(TestClient(api)) as client:
+        client.portal = portal
         yield client
 
 
