@@ -71,7 +71,7 @@ class MovedMember(ChosenMember):
 
 
 class GroupUnitChange(Schema):
-    """The members move in the order of `members`, all or none."""
+    """All of `members` move or none. A member can take the unit that another one leaves."""
 
     members: list[MovedMember] = Field(min_length=1, max_length=MAX_MEMBER_COUNT)
     override_restrictions: bool = False

@@ -19,7 +19,6 @@ from keyrack.models.reservations import (
 from keyrack.reports.pdf.content import get_amount_due
 from keyrack.reports.pdf.document import BillDocument, ProForma, load_document
 from keyrack.reports.pdf.groups import load_group_document
-from keyrack.reports.reservations.groups import find_payer
 from keyrack.reservations.commands.groups import load_members
 from keyrack.reservations.guest_language import load_guest_language
 
@@ -91,7 +90,7 @@ def exclude_cancelled(members: Sequence[Reservation]) -> Sequence[Reservation]:
 
 async def load_audience(scope: PropertyScope, members: Sequence[Reservation]) -> Audience:
     """`members` is one reservation, or several of one group in the order of `load_members`."""
-    payer = find_payer(members)
+    payer = members[0]
     language = await load_guest_language(scope.session, payer)
     if len(members) == 1:
         bill = await load_document(scope, payer, language, None)

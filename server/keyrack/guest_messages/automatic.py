@@ -33,7 +33,6 @@ from keyrack.models.history import HistoryAction
 from keyrack.models.properties import Property
 from keyrack.models.reservations import Reservation
 from keyrack.reports.pdf.rendering import render_attachment
-from keyrack.reports.reservations.groups import find_payer
 from keyrack.reservations.events import ReservationChanged
 
 logger = logging.getLogger(__name__)
@@ -118,7 +117,7 @@ async def find_due_mail(
     is_for_group = (
         len(due_members) > 1
         and due_members == exclude_cancelled(members)
-        and find_payer(members).email == recipient
+        and members[0].email == recipient
     )
     audience = await load_audience(scope, members if is_for_group else due_members)
     return DueMail(recipient, audience, is_for_group)

@@ -12,7 +12,6 @@ from keyrack.guest_messages.audience import load_group_members
 from keyrack.models.guest_messages import GuestMessage, MessageKind, MessageMedium, MessageStatus
 from keyrack.models.reservations import Reservation
 from keyrack.models.users import User
-from keyrack.reports.reservations.groups import find_payer
 
 MAX_LISTED_MESSAGE_COUNT = 100
 
@@ -40,7 +39,7 @@ async def list_messages(scope: PropertyScope, reservation: Reservation) -> list[
         .order_by(GuestMessage.sequence_number.desc())
         .limit(MAX_LISTED_MESSAGE_COUNT)
     )
-    payer = find_payer(await load_group_members(scope, reservation))
+    payer, *_ = await load_group_members(scope, reservation)
     decrypt_text = scope.context.cipher.decrypt_text
     return [
         MessageResponse(

@@ -40,6 +40,9 @@ class Allocation:
     def departure_unit_id(self) -> UUID:
         return self.unit_ids_by_night[self.last_night]
 
+    def get_nearest_night(self, day: date) -> date:
+        return min(max(day, self.arrival), self.last_night)
+
 
 class Segment(NamedTuple):
     """Consecutive nights in one unit."""

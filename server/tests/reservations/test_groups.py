@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tests.support.bills import set_discount
-from tests.support.clients import read_body, read_error
+from tests.support.clients import read_body, read_error, read_field_errors
 from tests.support.groups import build_members, create_group, create_spare_unit_id, post_group
 from tests.support.unit_groups import build_dates
 
@@ -73,6 +73,15 @@ def test_payment_above_open_sum_is_refused(hotel, group):
 
 def test_deposit_confirms_all_options(hotel):
     group = create_group(hotel, holdUntil="2027-06-10T21:00:00Z")
+
+    post_payment(hotel, group, "50").raise_for_status()
+
+    assert list_values(hotel, group, "status") == ["confirmed", "confirmed"]
+
+
+def test_deposit_confirms_option_that_owes_nothing(hotel):
+    group = create_group(hotel, holdUntil="2027-06-10T21:00:00Z")
+    hotel.update_reservation(group["reservations"][0], totalPrice="0")
 
     post_payment(hotel, group, "50").raise_for_status()
 
@@ -210,6 +219,17 @@ def test_rebooking_of_payer_becomes_payer(hotel, group, clock):
     assert stored_group["payerReservationId"] == rebooked["id"]
 
 
+def test_rebooking_stays_payer_when_its_cancellation_is_unlinked(hotel, group, clock):
+    payer = hotel.reload_reservation({"id": group["payerReservationId"]})
+    clock.advance_time(minutes=1)
+    rebooked = hotel.apply_action(hotel.apply_action(payer, "cancel"), "rebook")
+
+    post_action(hotel, group, "unlink", [hotel.reload_reservation(payer)]).raise_for_status()
+
+    stored_group = hotel.load_resource(f"/reservation-groups/{group['id']}")
+    assert stored_group["payerReservationId"] == rebooked["id"]
+
+
 def test_linking_an_older_stay_keeps_the_payer(hotel, clock):
     older_stay = hotel.create_reservation(**build_dates(20, 21))
     clock.advance_time(minutes=1)
@@ -235,6 +255,36 @@ def test_members_change_units_at_their_prices(hotel, group):
 
     assert list_values(hotel, group, "unitName") == ["Unit C", "Unit D"]
     assert list_values(hotel, group, "totalPrice") == ["200.00", "200.00"]
+
+
+def test_two_members_swap_units(hotel, group):
+    first_id, second_id = [member["id"] for member in group["reservations"]]
+
+    post_unit_change(hotel, group, [hotel.unit_b_id, hotel.unit_a_id]).raise_for_status()
+
+    assert list_values(hotel, group, "id") == [second_id, first_id]
+
+
+def test_member_takes_unit_that_a_later_member_leaves(hotel, group):
+    unit_ids = [hotel.unit_b_id, create_spare_unit_id(hotel, "Unit C")]
+
+    post_unit_change(hotel, group, unit_ids).raise_for_status()
+
+    assert list_values(hotel, group, "unitName") == ["Unit B", "Unit C"]
+
+
+def test_member_that_keeps_its_unit_keeps_its_nights(hotel, group):
+    unit_ids = [hotel.unit_a_id, create_spare_unit_id(hotel, "Unit C")]
+
+    post_unit_change(hotel, group, unit_ids).raise_for_status()
+
+    assert read_error(hotel.post_reservation()) == (422, "overlap")
+
+
+def test_member_cannot_take_unit_of_another_property(hotel, other_hotel, group):
+    response = post_unit_change(hotel, group, [other_hotel.unit_a_id, hotel.unit_b_id])
+
+    assert read_field_errors(response) == {"unitId": "not_found"}
 
 
 def test_two_members_in_one_unit_move_none(hotel, group):

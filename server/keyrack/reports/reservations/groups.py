@@ -44,17 +44,8 @@ async def load_group_detail(
         id=group.id,
         property_id=group.property_id,
         name=group.name,
-        payer_reservation_id=find_payer(details).id,
+        payer_reservation_id=details[0].id,
         reservations=sorted(details, key=attrgetter("is_cancelled", "arrival", "unit_name")),
         currency=currency,
         **sums,
     )
-
-
-def find_payer[Member: (Reservation, ReservationDetail)](members: Sequence[Member]) -> Member:
-    """Return the first of `members`, or the rebooking that has taken over its bill details."""
-    members_by_id = {member.id: member for member in members}
-    payer = members[0]
-    while payer.rebooked_as_id in members_by_id:
-        payer = members_by_id[payer.rebooked_as_id]
-    return payer

@@ -1,11 +1,10 @@
 """Applies the moves of a reassignment, all or none."""
 
 from collections.abc import Sequence
-from contextlib import AsyncExitStack
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.database import match_any
@@ -13,12 +12,13 @@ from keyrack.core.errors import InvalidFieldError, VersionConflictError
 from keyrack.core.night_ranges import NightRange, get_range
 from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.availability import has_capacity, load_availability
+from keyrack.inventory.nights import load_allocation
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.inventory.reassignment.planning import match_movable_reservations
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
-from keyrack.reservations.commands.revisions import revise_reservation
+from keyrack.reservations.commands.joint_moves import JointMove, apply_joint_moves
 
 
 class InvalidMoveError(InvalidFieldError):
@@ -45,24 +45,27 @@ async def apply_moves(scope: LockedScope, moves: Sequence[MoveInput]) -> None:
         min(item.arrival for item in targets), max(item.departure for item in targets)
     )
     rates = await load_rate_table(scope.session, targets.values(), *dates)
-    # Two stays can swap units, so every revision starts before any night is written.
-    async with AsyncExitStack() as stack:
-        revisions = [
-            await stack.enter_async_context(revise_reservation(scope, item, HistoryAction.MOVED))
-            for item in targets
-        ]
-        is_moved_night = match_any(Night.reservation_id, [item.id for item in targets])
-        await scope.session.execute(delete(Night).where(is_moved_night))
-        availability = await load_availability(scope, targets.values(), Night.date.between(*dates))
-        for (reservation, unit), revision in zip(targets.items(), revisions, strict=True):
-            allocation = build_allocation(unit.id, *get_range(reservation))
-            is_in_one_unit = len(set(revision.allocation.unit_ids_by_night.values())) == 1
-            if not is_in_one_unit or not availability.is_free(rates, allocation.unit_ids_by_night):
-                raise InvalidMoveError(reservation, unit)
-            availability.hold_nights(allocation, reservation.id)
-            revision.allocation = allocation
-            revision.keeps_bill = True
-            revision.history_details = {"kind": "reassignment", "fromDate": str(allocation.arrival)}
+    is_other_night = Night.date.between(*dates) & ~match_any(
+        Night.reservation_id, [item.id for item in targets]
+    )
+    availability = await load_availability(scope, targets.values(), is_other_night)
+    joint_moves = []
+    for reservation, unit in targets.items():
+        previous_allocation = await load_allocation(scope.session, reservation)
+        allocation = build_allocation(unit.id, *get_range(reservation))
+        is_in_one_unit = len(set(previous_allocation.unit_ids_by_night.values())) == 1
+        if not is_in_one_unit or not availability.is_free(rates, allocation.unit_ids_by_night):
+            raise InvalidMoveError(reservation, unit)
+        availability.hold_nights(allocation, reservation.id)
+        joint_moves.append(
+            JointMove(
+                reservation=reservation,
+                previous_allocation=previous_allocation,
+                allocation=allocation,
+                history_details={"kind": "reassignment", "fromDate": str(allocation.arrival)},
+            )
+        )
+    await apply_joint_moves(scope, joint_moves, HistoryAction.MOVED, keeps_bills=True)
 
 
 async def load_move(scope: LockedScope, move: MoveInput) -> tuple[Reservation, Unit]:

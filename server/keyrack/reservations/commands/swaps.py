@@ -1,26 +1,24 @@
 """Exchanges the units of a stay and of the stays that are in its way. Dates and bills stay."""
 
 from collections.abc import Mapping
-from contextlib import AsyncExitStack
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import and_, delete, func, select
+from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.core.database import match_any
-from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError, VersionConflictError
-from keyrack.inventory.allocations import Allocation, Segment, get_added_nights, move_allocation
-from keyrack.inventory.availability import OverlapError, check_violations, load_availability
+from keyrack.inventory.allocations import Segment, move_allocation
 from keyrack.inventory.nights import load_allocation
-from keyrack.inventory.rate_table import load_rate_table
-from keyrack.inventory.restrictions import Violation, find_violations
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
-from keyrack.reservations.commands.revisions import revise_reservation
+from keyrack.reservations.commands.joint_moves import (
+    JointMove,
+    apply_joint_moves,
+    check_joint_moves,
+)
 from keyrack.reservations.segments import find_movable_segment
 
 MAX_SWAPPED_STAY_COUNT = 10
@@ -39,21 +37,11 @@ class SwapInput:
     override_restrictions: bool = False
 
 
-@dataclass
-class SwapMove:
-    reservation: Reservation
-    previous_allocation: Allocation
+@dataclass(kw_only=True)
+class SwapMove(JointMove):
     # The nights that move, with the unit that they leave.
     segment: Segment
     unit_id: UUID
-    violations: list[Violation] = field(default_factory=list)
-
-    @property
-    def allocation(self) -> Allocation:
-        segment = self.segment
-        return move_allocation(
-            self.previous_allocation, self.unit_id, segment.arrival, segment.last_night
-        )
 
 
 async def swap_units(
@@ -67,18 +55,7 @@ async def swap_units(
     moves = await plan_swap(scope, reservation, values)
     if versions != {move.reservation.id: move.reservation.version for move in moves}:
         raise VersionConflictError("stays differs from the stored reservations in the two units.")
-
-    # Each stay takes nights of another, so every revision starts before any night is written.
-    async with AsyncExitStack() as stack:
-        for move in moves:
-            revision = await stack.enter_async_context(
-                revise_reservation(scope, move.reservation, HistoryAction.MOVED)
-            )
-            revision.allocation = move.allocation
-            revision.keeps_bill = True
-            revision.overridden_violations = move.violations
-            revision.history_details = {"kind": "swap", "fromDate": str(move.segment.arrival)}
-        await scope.session.execute(delete(Night).where(match_any(Night.reservation_id, versions)))
+    await apply_joint_moves(scope, moves, HistoryAction.MOVED, keeps_bills=True)
 
 
 async def plan_swap(
@@ -106,9 +83,7 @@ async def plan_swap(
     moves = [first_move]
     for other_reservation, night in other_stays:
         moves.append(await plan_move(scope, other_reservation, night, segment.unit_id))
-    await check_moves(scope, moves)
-    violations = [violation for move in moves for violation in move.violations]
-    check_violations(violations, override_restrictions=values.override_restrictions)
+    await check_joint_moves(scope, moves, override_restrictions=values.override_restrictions)
     return moves
 
 
@@ -117,28 +92,11 @@ async def plan_move(
 ) -> SwapMove:
     allocation = await load_allocation(scope.session, reservation)
     segment = find_movable_segment(reservation, allocation, night, scope.get_today())
-    return SwapMove(reservation, allocation, segment, unit_id)
-
-
-async def check_moves(scope: PropertyScope, moves: list[SwapMove]) -> None:
-    """Raise unless all of `moves` fit together, and set the `violations` of each."""
-    allocations = [move.allocation for move in moves]
-    unit_ids = {unit_id for item in allocations for unit_id in item.unit_ids_by_night.values()}
-    units = (await scope.session.scalars(select(Unit).where(match_any(Unit.id, unit_ids)))).all()
-    arrival = min(allocation.arrival for allocation in allocations)
-    departure = max(allocation.departure for allocation in allocations)
-    is_other_night = and_(
-        Night.date.between(arrival, departure - ONE_DAY),
-        ~match_any(Night.reservation_id, [move.reservation.id for move in moves]),
+    return SwapMove(
+        reservation=reservation,
+        previous_allocation=allocation,
+        allocation=move_allocation(allocation, unit_id, segment.arrival, segment.last_night),
+        history_details={"kind": "swap", "fromDate": str(segment.arrival)},
+        segment=segment,
+        unit_id=unit_id,
     )
-    availability = await load_availability(scope, units, is_other_night)
-    rates = await load_rate_table(scope.session, units, arrival, departure)
-
-    for move, allocation in zip(moves, allocations, strict=True):
-        added_nights = get_added_nights(allocation, move.previous_allocation)
-        availability.check_nights(added_nights, move.reservation.party_size)
-        # An earlier move can have taken a night that this reservation keeps.
-        if conflict := availability.find_conflict(allocation.unit_ids_by_night):
-            raise OverlapError(conflict.reservation_id)
-        availability.hold_nights(allocation, move.reservation.id)
-        move.violations = find_violations(rates, allocation, move.previous_allocation)

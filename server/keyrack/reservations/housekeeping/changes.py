@@ -94,7 +94,7 @@ async def reopen_cleaned_unit(scope: LockedScope, unit_id: UUID) -> None:
 
 
 def get_nearest_unit_id(allocation: Allocation, day: date) -> UUID:
-    return allocation.unit_ids_by_night[min(max(day, allocation.arrival), allocation.last_night)]
+    return allocation.unit_ids_by_night[allocation.get_nearest_night(day)]
 
 
 async def record_check_out(
