@@ -42,7 +42,7 @@ def test_detail_proposes_no_early_check_out_on_departure_day(hotel, reservation,
 def test_shortened_stay_frees_nights_from_today(hotel, reservation):
     hotel.apply_action(reservation, "check-out", shortenStay=True)
 
-    assert hotel.post_reservation(arrival="2027-06-10").status_code == 201
+    assert hotel.create_reservation(arrival="2027-06-10")["arrival"] == "2027-06-10"
 
 
 @pytest.mark.parametrize(("entered_price", "expected_amount"), [(None, "200.00"), ("180", "90.00")])
@@ -74,7 +74,9 @@ def test_restrictions_do_not_block_early_check_out(hotel, reservation, database)
     insert_day_rate(database, hotel.unit_a_id, "2027-06-08", min_stay=4)
     insert_day_rate(database, hotel.unit_a_id, "2027-06-10", closed_to_departure=True)
 
-    assert hotel.post_action(reservation, "check-out", shortenStay=True).status_code == 200
+    checked_out = hotel.apply_action(reservation, "check-out", shortenStay=True)
+
+    assert checked_out["departure"] == "2027-06-10"
 
 
 def test_early_check_out_drops_planned_move(hotel, reservation):

@@ -62,11 +62,15 @@ def test_total_is_split_over_nights(hotel, database):
 
 
 def test_past_dates_are_accepted(hotel):
-    assert hotel.post_reservation(arrival="2026-01-01", departure="2026-01-03").status_code == 201
+    reservation = hotel.create_reservation(arrival="2026-01-01", departure="2026-01-03")
+
+    assert (reservation["arrival"], reservation["status"]) == ("2026-01-01", "confirmed")
 
 
 def test_stay_of_365_nights_is_accepted(hotel):
-    assert hotel.post_reservation(arrival="2027-01-01", departure="2028-01-01").status_code == 201
+    reservation = hotel.create_reservation(arrival="2027-01-01", departure="2028-01-01")
+
+    assert reservation["totalPrice"] == "36500.00"
 
 
 @pytest.mark.parametrize(

@@ -60,13 +60,13 @@ def test_only_entered_price_confirms_estimate(
 def test_stay_can_shift_over_its_own_nights(hotel, reservation):
     response = hotel.put_reservation(reservation, arrival="2027-06-11", departure="2027-06-13")
 
-    assert response.status_code == 200
+    assert read_body(response)["arrival"] == "2027-06-11"
 
 
 def test_change_of_unit_frees_previous_unit(hotel, reservation):
     hotel.update_reservation(reservation, unitId=hotel.unit_b_id)
 
-    assert hotel.post_reservation().status_code == 201
+    assert hotel.create_reservation()["unitName"] == "Unit A"
 
 
 def test_overlapping_edit_stores_nothing(hotel, reservation):
@@ -140,4 +140,6 @@ def test_checked_in_stay_can_be_extended_after_time_zone_change(hotel):
     body = PROPERTY_BODY | {"timeZone": "Pacific/Pago_Pago"}
     read_body(hotel.owner.put(f"/properties/{hotel.id}", body))
 
-    assert hotel.put_reservation(reservation, departure="2027-06-13").status_code == 200
+    edited = hotel.update_reservation(reservation, departure="2027-06-13")
+
+    assert edited["departure"] == "2027-06-13"

@@ -53,7 +53,9 @@ def test_move_back_joins_segments(hotel, reservation):
 def test_move_frees_later_nights_of_previous_unit(hotel, reservation):
     post_move(hotel, reservation)
 
-    assert hotel.post_reservation(arrival="2027-06-12", departure="2027-06-14").status_code == 201
+    next_stay = hotel.create_reservation(arrival="2027-06-12", departure="2027-06-14")
+
+    assert next_stay["unitName"] == "Unit A"
 
 
 @pytest.mark.parametrize(("entered_price", "expected_price"), [(None, "400.00"), ("450", "450.00")])

@@ -40,11 +40,11 @@ def test_overlap_error_names_conflicting_reservation(hotel, existing_reservation
     ("arrival", "departure"), [("2027-06-12", "2027-06-14"), ("2027-06-08", "2027-06-10")]
 )
 def test_back_to_back_stay_is_accepted(hotel, arrival, departure):
-    assert hotel.post_reservation(arrival=arrival, departure=departure).status_code == 201
+    assert hotel.create_reservation(arrival=arrival, departure=departure)["arrival"] == arrival
 
 
 def test_same_nights_in_another_unit_are_accepted(hotel):
-    assert hotel.post_reservation(unitId=hotel.unit_b_id).status_code == 201
+    assert hotel.create_reservation(unitId=hotel.unit_b_id)["unitName"] == "Unit B"
 
 
 def test_override_does_not_cover_overlap(hotel):

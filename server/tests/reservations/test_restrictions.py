@@ -44,7 +44,7 @@ def test_restriction_blocks_stay(hotel, restrict_day, day, overrides, expected_c
 def test_inapplicable_restriction_does_not_block_stay(hotel, restrict_day, day, overrides):
     restrict_day(day, **overrides)
 
-    assert hotel.post_reservation().status_code == 201
+    assert hotel.create_reservation()["status"] == "confirmed"
 
 
 def test_refusal_lists_every_violation(hotel, restrict_day):
@@ -58,7 +58,7 @@ def test_refusal_lists_every_violation(hotel, restrict_day):
 def test_owner_can_override_restrictions(hotel, restrict_day):
     restrict_day("2027-06-10", open=False, min_stay=3)
 
-    assert hotel.post_reservation(overrideRestrictions=True).status_code == 201
+    assert hotel.create_reservation(overrideRestrictions=True)["status"] == "confirmed"
 
 
 def test_staff_cannot_override_restrictions(hotel, staff):
@@ -77,7 +77,9 @@ def test_later_restriction_does_not_block_contact_edit(hotel, restrict_day):
     reservation = hotel.create_reservation()
     restrict_day("2027-06-10", open=False, min_stay=5, closed_to_arrival=True)
 
-    assert hotel.put_reservation(reservation, phone="+386 41 123 456").status_code == 200
+    edited = hotel.update_reservation(reservation, phone="+386 41 123 456")
+
+    assert edited["phone"] == "+386 41 123 456"
 
 
 def test_extension_checks_only_added_nights(hotel, restrict_day):

@@ -220,7 +220,9 @@ class TestWithABlockInTheWay:
         assert read_error(post_swap(hotel, lena, ana)) == (422, "restriction_violation")
 
     def test_owner_can_override(self, hotel, lena, ana):
-        assert post_swap(hotel, lena, ana, overrideRestrictions=True).status_code == 200
+        post_swap(hotel, lena, ana, overrideRestrictions=True)
+
+        assert list_guests_by_unit(hotel) == [["Ana Horvat"], ["Lena Hoffmann"]]
 
     def test_staff_cannot_override(self, staff, lena, ana):
         body = build_swap_body(lena, ana, overrideRestrictions=True)

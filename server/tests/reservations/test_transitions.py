@@ -69,7 +69,7 @@ def test_arrival_day_starts_at_midnight_of_property(
 def test_cancellation_frees_nights(hotel):
     hotel.apply_action(hotel.create_reservation(), "cancel")
 
-    assert hotel.post_reservation().status_code == 201
+    assert hotel.create_reservation()["unitName"] == "Unit A"
 
 
 def test_no_show_holds_its_nights(hotel):
@@ -87,7 +87,7 @@ def test_nights_of_no_show_are_not_sold(hotel, database):
 def test_no_show_can_release_nights_at_once(hotel):
     hotel.apply_action(hotel.create_reservation(), "no-show", releaseNights=True)
 
-    assert hotel.post_reservation().status_code == 201
+    assert hotel.create_reservation()["unitName"] == "Unit A"
 
 
 def test_no_show_can_release_nights_later(hotel):
@@ -95,7 +95,7 @@ def test_no_show_can_release_nights_later(hotel):
 
     hotel.apply_action(no_show, "release-nights")
 
-    assert hotel.post_reservation().status_code == 201
+    assert hotel.create_reservation()["unitName"] == "Unit A"
 
 
 @pytest.mark.parametrize(("history", "expected"), ALLOWED_ACTIONS_BY_HISTORY.items())

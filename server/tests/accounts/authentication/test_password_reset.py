@@ -58,7 +58,9 @@ def test_unknown_email_receives_no_mail(anonymous, deliver_mail):
 def test_code_may_contain_a_space(owner, anonymous):
     reset_code = queue_reset_code(owner)
 
-    assert post_reset(anonymous, f"{reset_code[:4]} {reset_code[4:]}").status_code == 200
+    session = read_body(post_reset(anonymous, f"{reset_code[:4]} {reset_code[4:]}"))
+
+    assert session["user"]["id"] == owner.user_id
 
 
 def test_code_is_single_use(owner, anonymous):

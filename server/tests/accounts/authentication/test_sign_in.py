@@ -41,11 +41,11 @@ def test_rate_limit_expires_with_its_window(anonymous, clock):
     fail_sign_in(anonymous, 11)
     clock.advance_time(minutes=15)
 
-    assert post_sign_in(anonymous).status_code == 200
+    assert read_body(post_sign_in(anonymous))["user"]["email"] == "owner@example.com"
 
 
 def test_successful_sign_in_resets_failure_count(anonymous):
     fail_sign_in(anonymous, 9)
     post_sign_in(anonymous)
 
-    assert post_sign_in(anonymous).status_code == 200
+    assert read_body(post_sign_in(anonymous))["user"]["email"] == "owner@example.com"

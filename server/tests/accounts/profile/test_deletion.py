@@ -54,7 +54,7 @@ def test_property_with_another_owner_keeps_its_reservations(hotel, owner):
 
     post_account_deletion(owner).raise_for_status()
 
-    assert other_owner.get(f"/reservations/{reservation['id']}").status_code == 200
+    assert read_body(other_owner.get(f"/reservations/{reservation['id']}")) == reservation
 
 
 def test_deletion_by_staff_keeps_the_property(hotel, owner, staff):

@@ -29,7 +29,7 @@ def test_invalid_field_is_refused(owner, field, value):
 def test_changed_password_signs_in(owner, anonymous):
     put_password(owner)
 
-    assert post_sign_in(anonymous, password=NEW_PASSWORD).status_code == 200
+    assert read_body(post_sign_in(anonymous, password=NEW_PASSWORD))["user"]["id"] == owner.user_id
 
 
 def test_password_change_requires_the_current_password(owner):

@@ -83,7 +83,9 @@ def test_another_name_deletes_nothing(hotel, owner):
 def test_name_is_compared_without_case_and_apostrophe_style(owner):
     hotel = create_hotel(owner, name="Maja's Hiša")
 
-    assert hotel.post_deletion(name="maja\u2019s HIŠA").status_code == 204
+    hotel.post_deletion(name="maja\u2019s HIŠA").raise_for_status()
+
+    assert list_roles(owner) == {}
 
 
 def test_other_members_keep_their_accounts(hotel, staff):

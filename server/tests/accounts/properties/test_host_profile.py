@@ -22,7 +22,9 @@ def test_omitted_field_keeps_its_value(hotel):
 
 
 def test_lightest_readable_grey_is_accepted(hotel):
-    assert put_host_profile(hotel, brandColor="#767676").status_code == 204
+    put_host_profile(hotel, brandColor="#767676")
+
+    assert hotel.load_resource("/host-profile")["brandColor"] == "#767676"
 
 
 @pytest.mark.parametrize("color", ["#777777", "#ffcc00"])

@@ -16,7 +16,9 @@ def test_acceptance_grants_the_role_of_the_invite(hotel, non_member, role):
 def test_code_ignores_case_and_separators(hotel, non_member):
     typed_code = create_invite(hotel)["inviteCode"].lower().replace("-", " ")
 
-    assert post_acceptance(non_member, {"inviteCode": typed_code}).status_code == 200
+    post_acceptance(non_member, {"inviteCode": typed_code})
+
+    assert list_roles(non_member) == {hotel.id: "staff"}
 
 
 def test_concurrent_acceptances_admit_one_user(hotel, anonymous):

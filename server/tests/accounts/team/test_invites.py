@@ -104,7 +104,7 @@ def test_resending_renews_an_expired_invite(hotel, non_member, clock):
 
     renewed_invite = read_body(post_resend(hotel, invite))
 
-    assert post_acceptance(non_member, renewed_invite).status_code == 200
+    assert read_body(post_acceptance(non_member, renewed_invite))["id"] == hotel.id
 
 
 def test_revoked_code_is_rejected(hotel, non_member):

@@ -29,26 +29,28 @@ def test_block_refuses_a_booking_on_each_of_its_nights(hotel):
 def test_block_on_the_departure_day_allows_a_booking(hotel):
     create_block(hotel, "2027-06-12", "2027-06-13")
 
-    assert hotel.post_reservation(departure="2027-06-12").status_code == 201
+    assert hotel.create_reservation(departure="2027-06-12")["departure"] == "2027-06-12"
 
 
 def test_block_leaves_other_units_on_sale(hotel):
     create_block(hotel)
 
-    assert hotel.post_reservation(unitId=hotel.unit_b_id).status_code == 201
+    assert hotel.create_reservation(unitId=hotel.unit_b_id)["unitName"] == "Unit B"
 
 
 def test_owner_can_override_a_block(hotel):
     create_block(hotel)
 
-    assert hotel.post_reservation(overrideRestrictions=True).status_code == 201
+    assert hotel.create_reservation(overrideRestrictions=True)["status"] == "confirmed"
 
 
 def test_stay_under_a_later_block_can_be_edited(hotel):
     reservation = hotel.create_reservation()
     create_block(hotel)
 
-    assert hotel.put_reservation(reservation, phone="+386 1 555 0100").status_code == 200
+    edited = hotel.update_reservation(reservation, phone="+386 41 123 456")
+
+    assert edited["phone"] == "+386 41 123 456"
 
 
 def test_blocked_unit_is_in_service_and_not_sold(hotel):
@@ -62,7 +64,7 @@ def test_blocked_unit_is_in_service_and_not_sold(hotel):
 def test_deleted_block_puts_its_nights_back_on_sale(hotel):
     hotel.owner.delete(f"/blocks/{create_block(hotel)['id']}")
 
-    assert hotel.post_reservation().status_code == 201
+    assert hotel.create_reservation()["unitName"] == "Unit A"
 
 
 def test_update_changes_the_sent_fields_and_keeps_an_omitted_note(hotel):

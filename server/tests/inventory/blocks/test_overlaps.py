@@ -101,7 +101,9 @@ def test_block_that_was_stored_with_an_overlap_can_be_annotated(hotel, database)
     block = create_block(hotel, "2027-06-12", "2027-06-13", reason="own_use")
     change_stored_block(database, block, first_date=date(2027, 6, 11))
 
-    assert hotel.owner.put(f"/blocks/{block['id']}", {"note": "Family"}).status_code == 200
+    response = hotel.owner.put(f"/blocks/{block['id']}", {"note": "Family"})
+
+    assert read_body(response)["note"] == "Family"
 
 
 def test_affected_records_include_the_blocks_with_their_channels(hotel, database):

@@ -3,8 +3,8 @@ from uuid import uuid4
 import pytest
 from fastapi import WebSocketDisconnect
 from sqlalchemy import text
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+from keyrack.core.database import create_pooled_engine
 from keyrack.messaging.live_updates.hub import MAX_SOCKETS_PER_DEVICE
 from keyrack.messaging.live_updates.listener import APPLICATION_NAME
 from keyrack.messaging.live_updates.schemas import CloseCode
@@ -104,11 +104,10 @@ def test_events_resume_after_listener_loses_connection(hotel, staff, connect_dev
     assert len(receive_notifications(second_socket)) == 1
 
 
-def test_exhausted_connection_pool_asks_the_client_to_retry(open_socket, monkeypatch):
-    async def raise_pool_timeout(_session, _token):
-        raise PoolTimeoutError
-
-    monkeypatch.setattr("keyrack.messaging.live_updates.sockets.load_device", raise_pool_timeout)
+def test_unreachable_database_asks_the_client_to_retry(open_socket, http_client, bound_socket):
+    database_url = f"postgresql://127.0.0.1:{bound_socket.getsockname()[1]}/keyrack"
+    engine = create_pooled_engine(database_url, pool_size=1)
+    http_client.app.state.context.session_factory.configure(bind=engine)
     socket = open_socket()
 
     socket.send_json({"type": "authenticate", "deviceToken": "any"})
