@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 from fastapi import APIRouter
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from keyrack.accounts.access.caller import PropertyAccess
 from keyrack.accounts.access.scope import LockedScope
@@ -27,6 +27,7 @@ from keyrack.models.reservations import Reservation, ReservationGroup
 from keyrack.reports.reservations.groups import GroupDetail, load_group_detail
 from keyrack.reservations.commands import groups, options, transitions
 from keyrack.reservations.commands.groups import MAX_MEMBER_COUNT
+from keyrack.reservations.commands.options import HoldInput
 
 router = APIRouter(
     prefix="/reservation-groups",
@@ -64,6 +65,10 @@ class GroupAction(Schema):
 class GroupMove(GroupAction):
     arrival: CalendarDate = Field(description="The new arrival of the earliest of `members`.")
     override_restrictions: bool = False
+
+
+class GroupHoldExtension(GroupAction):
+    hold_until: AwareDatetime
 
 
 class MovedMember(ChosenMember):
@@ -125,6 +130,17 @@ async def confirm_group(group_id: RecordId, body: GroupAction, access: CanEditRe
     async with change_members(access, group_id, body) as (scope, _group, members):
         for member in members:
             await options.confirm_option(scope, member)
+
+
+@router.post("/{id}/extend-hold", status_code=204, dependencies=[RUN_ONCE])
+async def extend_group_hold(
+    group_id: RecordId, body: GroupHoldExtension, access: CanEditReservations
+) -> None:
+    """Give options one `holdUntil`. Each keeps its requested deposit."""
+    async with change_members(access, group_id, body) as (scope, _group, members):
+        for member in members:
+            hold = HoldInput(body.hold_until, member.requested_deposit)
+            await options.extend_hold(scope, member, hold)
 
 
 @router.post("/{id}/check-in", status_code=204, dependencies=[RUN_ONCE])

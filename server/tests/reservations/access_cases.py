@@ -65,11 +65,16 @@ def build_group_request(hotel, **fields):
         "name": "Choir",
         "members": build_members([hotel.reload_reservation(member)]),
         "arrival": member["departure"],
+        "holdUntil": "2027-06-11T21:00:00Z",
         "amount": "10",
         "date": member["arrival"],
         "method": "cash",
     }
     return {"path_params": {"id": group["id"]}, "json": body}
+
+
+def build_options_request(hotel):
+    return build_group_request(hotel, holdUntil="2027-06-10T21:00:00Z")
 
 
 def build_group_undo_request(hotel):
@@ -104,11 +109,8 @@ ACCESS_CASES = [
     AccessCase("GET /reservation-groups/{id}", OWNER_AND_STAFF, build_group_request),
     AccessCase("PUT /reservation-groups/{id}", OWNER_AND_STAFF, build_group_request),
     AccessCase("GET /reservation-groups/{id}/bill.pdf", OWNER_AND_STAFF, build_group_request),
-    AccessCase(
-        "POST /reservation-groups/{id}/confirm",
-        OWNER_AND_STAFF,
-        lambda hotel: build_group_request(hotel, holdUntil="2027-06-10T21:00:00Z"),
-    ),
+    AccessCase("POST /reservation-groups/{id}/confirm", OWNER_AND_STAFF, build_options_request),
+    AccessCase("POST /reservation-groups/{id}/extend-hold", OWNER_AND_STAFF, build_options_request),
     *(
         AccessCase(
             f"POST /reservation-groups/{{id}}/{action}", OWNER_AND_STAFF, build_group_request

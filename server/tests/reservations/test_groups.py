@@ -88,6 +88,15 @@ def test_deposit_confirms_option_that_owes_nothing(hotel):
     assert list_values(hotel, group, "status") == ["confirmed", "confirmed"]
 
 
+def test_options_are_extended_together_and_keep_their_deposits(hotel):
+    group = create_group(hotel, holdUntil="2027-06-10T21:00:00Z", requestedDeposit="40")
+
+    post_action(hotel, group, "extend-hold", holdUntil="2027-06-11T12:00:00Z").raise_for_status()
+
+    assert list_values(hotel, group, "holdUntil") == ["2027-06-11T12:00:00Z"] * 2
+    assert list_values(hotel, group, "requestedDeposit") == ["40.00"] * 2
+
+
 def test_refund_goes_to_cancelled_member(hotel, group):
     post_payment(hotel, group, "100").raise_for_status()
     post_action(hotel, group, "cancel", group["reservations"][1:]).raise_for_status()
