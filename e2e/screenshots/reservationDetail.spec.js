@@ -62,8 +62,7 @@ test('Reservation from a move to its check-out', async ({ page, hotel }) => {
   await getButton(page, /^History/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'detail-payments');
 
-  // The sheet is taller than the screen, so `openSheet` would wait for ever.
-  await getButton(page, 'Check out').click();
+  await openSheet(page, 'Check out', 'Check out');
   await captureScreen(page, 'detail-check-out');
 });
 

@@ -1,11 +1,21 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, radii, sizes, spacing } from '../theme';
+import { BottomBar } from './BottomBar';
+import { ScrollToFieldContext } from './form/ScrollToFieldContext';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { getCoveredViewProps, useSheetRegistration } from './openSheets';
@@ -13,6 +23,7 @@ import { IsInSheetContext } from './SheetContext';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const SetFooterContext = createContext(null);
 
 /**
  * A bottom sheet that is as tall as its content and scrolls when that overflows. With
@@ -76,23 +87,7 @@ function SheetModal({
     <SheetBackdrop {...props} pressBehavior={0} onPress={onClose} />
   );
 
-  const content = (
-    <IsInSheetContext value>
-      <Column
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        gap="md"
-        isFlexible={isFullHeight}
-        style={styles.content}
-        {...getCoveredViewProps(isCovered)}
-      >
-        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
-        {children}
-      </Column>
-    </IsInSheetContext>
-  );
+  const header = <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />;
 
   return (
     <BottomSheetModal
@@ -113,18 +108,90 @@ function SheetModal({
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      {isFullHeight ? (
-        content
-      ) : (
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      <IsInSheetContext value>
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          isFlexible
+          {...getCoveredViewProps(isCovered)}
         >
-          {content}
-        </BottomSheetScrollView>
-      )}
+          {isFullHeight ? (
+            <Column gap="md" isFlexible style={styles.content}>
+              {header}
+              {children}
+            </Column>
+          ) : (
+            <ScrollingContent isCovered={isCovered}>
+              {header}
+              {children}
+            </ScrollingContent>
+          )}
+        </Column>
+      </IsInSheetContext>
     </BottomSheetModal>
   );
+}
+
+/** The sheet takes its height from the scroll view's content, whose padding includes the footer. */
+function ScrollingContent({ isCovered, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const [footer, setFooter] = useState(null);
+  const [footerHeight, setFooterHeight] = useState(sizes.button + insets.bottom + 2 * spacing.md);
+
+  const scrollToField = useCallback((fieldView) => {
+    fieldView?.measureLayout(contentRef.current, (_left, top) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - 2 * spacing.xxl) });
+    });
+  }, []);
+
+  // The keyboard shortens a tall sheet, and the library does not scroll to the focused input.
+  useEffect(() => {
+    if (isCovered) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToField(TextInput.State.currentlyFocusedInput()),
+    );
+    return () => subscription.remove();
+  }, [isCovered, scrollToField]);
+
+  return (
+    <>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingBottom: (footer ? footerHeight : insets.bottom) + spacing.lg,
+        }}
+      >
+        <Column ref={contentRef} collapsable={false} gap="md" style={styles.content}>
+          <SetFooterContext value={setFooter}>
+            <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+          </SetFooterContext>
+        </Column>
+      </BottomSheetScrollView>
+      {footer && (
+        <View style={styles.footer}>
+          <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </BottomBar>
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Pins `children` to the bottom of the enclosing Sheet, which must not be `isFullHeight`. */
+export function SheetFooter({ children }) {
+  const setFooter = useContext(SetFooterContext);
+  useLayoutEffect(() => {
+    setFooter(children);
+    return () => setFooter(null);
+  }, [setFooter, children]);
+  return null;
 }
 
 function SheetHeader({ title, subtitle, onClose }) {
@@ -173,6 +240,7 @@ function SheetHandle() {
 
 const useStyles = createStyles((colors) => ({
   content: { paddingHorizontal: spacing.lg },
+  footer: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   close: { marginRight: -spacing.sm },
   backdrop: { backgroundColor: colors.backdrop },
   background: {

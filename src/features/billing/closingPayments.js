@@ -34,7 +34,8 @@ function readPayments(form, balance, currency) {
   const { method, splitAmounts } = form.getValues();
   if (!balancingPayment || method === 'later') return [];
   if (method === null) {
-    form.setError('method', { message: i18n.t('payments.closing.choiceRequired') });
+    const message = i18n.t('payments.closing.choiceRequired');
+    form.setError('method', { message }, { shouldFocus: true });
     return null;
   }
   if (method !== 'split') return [{ ...balancingPayment, method }];

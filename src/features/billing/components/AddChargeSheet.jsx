@@ -14,6 +14,7 @@ import {
   QueryContent,
   Row,
   Sheet,
+  SheetFooter,
   showSuccessToast,
   Skeleton,
   SkeletonBlock,
@@ -169,19 +170,21 @@ function ExtraPicker({ reservation, proposals, firstProposal, onAdded }) {
           />
         ))}
       </Row>
-      {isChosenPriceChanged && <Notice tint="amber" message={t('bill.changes.priceList')} />}
-      <ErrorNotice error={creation.error} message={findFieldErrorMessage(creation.error)} />
-      <Button
-        label={
-          chosenProposals.length > 0
-            ? t('charges.addTotal', { amount: formatMoney(total, currency) })
-            : t('charges.chooseExtra')
-        }
-        disabled={chosenProposals.length === 0 || creation.isSuccess}
-        requiresConnection
-        isLoading={creation.isPending}
-        onPress={addCharges}
-      />
+      <SheetFooter>
+        {isChosenPriceChanged && <Notice tint="amber" message={t('bill.changes.priceList')} />}
+        <ErrorNotice error={creation.error} message={findFieldErrorMessage(creation.error)} />
+        <Button
+          label={
+            chosenProposals.length > 0
+              ? t('charges.addTotal', { amount: formatMoney(total, currency) })
+              : t('charges.chooseExtra')
+          }
+          disabled={chosenProposals.length === 0 || creation.isSuccess}
+          requiresConnection
+          isLoading={creation.isPending}
+          onPress={addCharges}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, Button, Field, Notice, RadioCards } from '../../../components';
+import { AmountField, Button, Field, Notice, RadioCards, SheetFooter } from '../../../components';
 import { useToday } from '../../../session/useToday';
 import { negateAmount, parseAmountText, sumAmounts } from '../../../utils/amounts';
 import { formatMoney } from '../../../utils/numberFormats';
@@ -29,7 +29,10 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
     defaultValues: { feeChoice: null, feeText: '', ...CLOSING_PAYMENT_VALUES },
   });
   const { control } = form;
-  const { field: choiceField, fieldState } = useController({ control, name: 'feeChoice' });
+  const {
+    field: { ref: choiceRef, ...choiceField },
+    fieldState,
+  } = useController({ control, name: 'feeChoice' });
   const feeChoice = choiceField.value ?? (isPaid ? null : 'none');
   const feeText = useWatch({ control, name: 'feeText' });
   const feeAmount = getFeeAmount({ feeChoice, feeText }, reservation);
@@ -54,7 +57,11 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
 
   async function submitForm() {
     if (feeChoice === null) {
-      form.setError('feeChoice', { message: t('fieldErrors.choiceRequired') });
+      form.setError(
+        'feeChoice',
+        { message: t('fieldErrors.choiceRequired') },
+        { shouldFocus: true },
+      );
     } else if (feeAmount === null) {
       form.setError('feeText', { message: t('fieldErrors.invalidAmount') }, { shouldFocus: true });
     } else {
@@ -67,7 +74,7 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
   return (
     <>
       {isPaidAmountChanged && <Notice tint="amber" message={t('bill.changes.amount')} />}
-      <Field label={question} error={fieldState.error}>
+      <Field ref={choiceRef} label={question} error={fieldState.error}>
         <RadioCards label={question} options={options} value={feeChoice} onChange={chooseFee} />
       </Field>
       {feeChoice === 'other' && (
@@ -82,13 +89,15 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
         <ClosingPaymentFields form={form} balance={balance} currency={currency} />
       )}
       {children}
-      <Button
-        label={submitLabel}
-        variant="danger"
-        requiresConnection
-        isLoading={isPending}
-        onPress={submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={submitLabel}
+          variant="danger"
+          requiresConnection
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      </SheetFooter>
     </>
   );
 }

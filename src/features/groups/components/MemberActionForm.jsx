@@ -10,6 +10,7 @@ import {
   DateField,
   Icon,
   ListRow,
+  SheetFooter,
   showSuccessToast,
   Text,
 } from '../../../components';
@@ -119,16 +120,18 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
         <CancellationWarning guests={chosenMembers.flatMap((member) => member.guests)} />
       )}
       {action === 'check-in' && <UnreadyUnitsNotice reservations={chosenMembers} />}
-      <RefusalNotice error={mutation.error} onOverride={() => sendAction(true)} />
       {selectableMembers.length > 0 && (
-        <Button
-          icon={MEMBER_ACTIONS[action].icon}
-          label={t(`groups.actions.${action}.submit`, { chosenCount: chosenMembers.length })}
-          requiresConnection
-          disabled={chosenMembers.length === 0}
-          isLoading={mutation.isPending}
-          onPress={() => sendAction(false)}
-        />
+        <SheetFooter>
+          <RefusalNotice error={mutation.error} onOverride={() => sendAction(true)} />
+          <Button
+            icon={MEMBER_ACTIONS[action].icon}
+            label={t(`groups.actions.${action}.submit`, { chosenCount: chosenMembers.length })}
+            requiresConnection
+            disabled={chosenMembers.length === 0}
+            isLoading={mutation.isPending}
+            onPress={() => sendAction(false)}
+          />
+        </SheetFooter>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SelectField, showSuccessToast, Text } from '../../../components';
+import { Button, SelectField, SheetFooter, showSuccessToast, Text } from '../../../components';
 import { useWrite } from '../../../hooks/useWrite';
 import { useMoveQuotesQuery } from '../../../queries/availability';
 import { buildGroupAction } from '../../../queries/groups';
@@ -43,18 +43,20 @@ export function UnitChangeForm({ group, onClose }) {
       {members.map((member) => (
         <MemberUnitField key={member.id} control={control} member={member} />
       ))}
-      <RefusalNotice
-        error={mutation.error}
-        onOverride={() => mutation.mutate({ members: moves, overrideRestrictions: true })}
-      />
-      <Button
-        icon="swap-horizontal"
-        label={t('groups.actions.move.submit', { chosenCount: moves.length })}
-        requiresConnection
-        disabled={moves.length === 0}
-        isLoading={mutation.isPending}
-        onPress={() => mutation.mutate({ members: moves })}
-      />
+      <SheetFooter>
+        <RefusalNotice
+          error={mutation.error}
+          onOverride={() => mutation.mutate({ members: moves, overrideRestrictions: true })}
+        />
+        <Button
+          icon="swap-horizontal"
+          label={t('groups.actions.move.submit', { chosenCount: moves.length })}
+          requiresConnection
+          disabled={moves.length === 0}
+          isLoading={mutation.isPending}
+          onPress={() => mutation.mutate({ members: moves })}
+        />
+      </SheetFooter>
     </>
   );
 }

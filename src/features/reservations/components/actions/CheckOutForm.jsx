@@ -12,6 +12,7 @@ import {
   QueryContent,
   RadioCards,
   SegmentedControl,
+  SheetFooter,
   Skeleton,
   SkeletonCard,
   SkeletonValueRow,
@@ -73,9 +74,6 @@ export function CheckOutForm({ reservation, actions }) {
   function renderBill(result) {
     return (
       <>
-        <Card style={styles.bill}>
-          <BillLines reservation={result} />
-        </Card>
         {isBillChanged && <Notice tint="amber" message={t('bill.changes.amount')} />}
         <ClosingPaymentFields
           form={form}
@@ -83,14 +81,19 @@ export function CheckOutForm({ reservation, actions }) {
           currency={result.currency}
           canSplit
         />
-        <Button
-          icon="logout"
-          label={t('reservations.actions.check_out')}
-          requiresConnection
-          disabled={changesBill && previewQuery.isPlaceholderData}
-          isLoading={actions.pendingChange !== null}
-          onPress={() => checkOut(result)}
-        />
+        <Card style={styles.bill}>
+          <BillLines reservation={result} />
+        </Card>
+        <SheetFooter>
+          <Button
+            icon="logout"
+            label={t('reservations.actions.check_out')}
+            requiresConnection
+            disabled={changesBill && previewQuery.isPlaceholderData}
+            isLoading={actions.pendingChange !== null}
+            onPress={() => checkOut(result)}
+          />
+        </SheetFooter>
       </>
     );
   }

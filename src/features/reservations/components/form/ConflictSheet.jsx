@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, Notice, Sheet, Text } from '../../../../components';
+import { Button, Card, Column, Notice, Sheet, SheetFooter, Text } from '../../../../components';
 import { ReservationSummary } from '../../../../components/reservations/ReservationSummary';
 import { HistoryEntryRow } from '../../../history/components/HistoryEntryRow';
 
@@ -56,7 +56,7 @@ export function ConflictSheet({ isOpen, onClose, conflict, onKeepChanges, onRelo
       {merge.dropsStayChanges && (
         <Notice tint="amber" message={t('reservationForm.conflict.stayDropped')} />
       )}
-      <Column gap="sm">
+      <SheetFooter>
         {hasOwnChanges && (
           <Button label={t('reservationForm.conflict.keep')} onPress={onKeepChanges} />
         )}
@@ -66,7 +66,7 @@ export function ConflictSheet({ isOpen, onClose, conflict, onKeepChanges, onRelo
           variant={hasOwnChanges ? 'neutral' : 'primary'}
           onPress={onReload}
         />
-      </Column>
+      </SheetFooter>
     </Sheet>
   );
 }
