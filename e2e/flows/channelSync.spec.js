@@ -8,7 +8,7 @@ import {
   publishCalendar,
 } from '../support/feeds';
 import { expect, test } from '../support/fixtures';
-import { bookStay } from '../support/reservationDetail';
+import { bookStay, chooseFromMenu } from '../support/reservationDetail';
 
 test('pasting a calendar address imports its booking', async ({ page, hotel }) => {
   const importUrl = await publishCalendar([[3, 6, 'Reserved - Ana']]);
@@ -88,7 +88,7 @@ test('a double booking ends when the other stay is cancelled', async ({ page, ho
   await openApp(page, hotel.session, '/double-bookings');
 
   await getButton(page, /Eva Kos/).click();
-  await getButton(page, 'Cancel').click();
+  await chooseFromMenu(page, 'Cancel');
   await getButton(page, 'Cancel reservation').click();
   await expect(getButton(page, 'Book again')).toBeVisible();
   await getButton(page, 'Back').click();

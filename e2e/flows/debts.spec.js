@@ -7,6 +7,7 @@ import {
   bookStay,
   openDetail,
   openSheet,
+  openSheetFromMenu,
   recordPayment,
 } from '../support/reservationDetail';
 
@@ -27,7 +28,10 @@ test('a check-out by two methods appears in the day’s takings', async ({ page,
   await getButton(page, 'Back').click();
   await getButton(page, /^Day’s takings/).click();
 
-  await expect(getVisibleText(page, 'Cash €150.00 · Card €250.00')).toBeVisible();
+  await expect(getButton(page, /^Lena Hoffmann (Cash|Card)/)).toHaveText([
+    /Cash.*€150\.00/,
+    /Card.*€250\.00/,
+  ]);
 });
 
 test('a guest who pays later stays on the Dashboard', async ({ page, hotel }) => {
@@ -56,7 +60,7 @@ test('a cancellation keeps the deposit as its fee', async ({ page, hotel }) => {
   await recordPayment(hotel, reservation, { amount: '90' });
   await openDetail(page, hotel, reservation);
 
-  const sheet = await openSheet(page, 'Cancel', 'Cancel this reservation?');
+  const sheet = await openSheetFromMenu(page, 'Cancel', 'Cancel this reservation?');
   await sheet.getByRole('radio', { name: 'Keep it as a fee' }).click();
   await getButton(sheet, 'Cancel reservation').click();
 

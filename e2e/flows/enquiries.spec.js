@@ -44,7 +44,7 @@ test('a party that fits no unit is booked into two', async ({ page }) => {
   await page.getByRole('radio', { name: 'Room 1 + Room 2' }).click();
   await saveAs(page, 'Ana Novak');
 
-  await expect(getVisibleText(page, /^2 rooms.*3 guests$/)).toBeVisible();
+  await expect(getVisibleText(page, /2 units.*3 guests$/)).toBeVisible();
 });
 
 test('a double booking is resolved by moving the other stay', async ({ page }) => {

@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import {
   bookInHouseStay,
   bookStay,
+  chooseFromMenu,
   openDetail,
   openSheet,
   recordPayment,
@@ -34,7 +35,7 @@ test('an early check-out reduces the price and settles the balance', async ({ pa
 
 test('a cancelled reservation can be booked again', async ({ page, hotel }) => {
   await openDetail(page, hotel, await bookStay(hotel, 5));
-  await getButton(page, 'Cancel').click();
+  await chooseFromMenu(page, 'Cancel');
   await getButton(page, 'Cancel reservation').click();
 
   const sheet = await openSheet(page, 'Book again', 'Book this guest again?');
@@ -62,7 +63,6 @@ test('a no-show keeps its nights until they are released', async ({ page, hotel 
 test('a mid-stay move shows both parts of the stay', async ({ page, hotel }) => {
   await openDetail(page, hotel, await bookInHouseStay(hotel));
 
-  await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
   await page.getByRole('radio', { name: 'Unit B' }).click();
   await getButton(page, /^Keep €/).click();
@@ -101,7 +101,7 @@ test('a mistaken payment can be voided', async ({ page, hotel }) => {
 test('an action on a stale reservation is explained and reloads it', async ({ page, hotel }) => {
   const reservation = await bookStay(hotel, 0);
   await openDetail(page, hotel, reservation);
-  await getButton(page, 'Cancel').click();
+  await chooseFromMenu(page, 'Cancel');
   await hotel.sendRequest('PUT', `/reservations/${reservation.id}`, {
     ...reservation,
     totalPrice: '360',

@@ -3,14 +3,14 @@ import { clickAndDropResponse, getButton, getInput, getVisibleText } from '../su
 import { createGroup, openGroup, startEnquiry } from '../support/enquiries';
 import { expect, test } from '../support/fixtures';
 import { addGuest } from '../support/guests';
-import { bookStay, openSheet } from '../support/reservationDetail';
+import { bookStay, openSheet, openSheetFromMenu } from '../support/reservationDetail';
 
 async function listValues(hotel, group, name) {
   const { reservations } = await hotel.sendRequest('GET', `/reservation-groups/${group.id}`);
   return reservations.map((reservation) => reservation[name]);
 }
 
-test('four rooms are booked at once', async ({ page }) => {
+test('four units are booked at once', async ({ page }) => {
   const hotel = await createHotelWithRooms(4);
   await startEnquiry(page, hotel.session, [2, 4]);
 
@@ -35,7 +35,7 @@ test('a payment whose response is lost is recorded once', async ({ page, hotel }
   expect(await listValues(hotel, group, 'paidAmount')).toEqual(['40.00', '60.00']);
 });
 
-test('staff check in the rooms that have a guest', async ({ page, hotel }) => {
+test('staff check in the units that have a guest', async ({ page, hotel }) => {
   const group = await createGroup(hotel);
   await addGuest(hotel, group.reservations[1]);
   await openGroup(page, await addStaffMember(hotel), group);
@@ -47,15 +47,15 @@ test('staff check in the rooms that have a guest', async ({ page, hotel }) => {
   expect(await listValues(hotel, group, 'status')).toEqual(['confirmed', 'checked_in']);
 });
 
-test('a cancelled room is added again', async ({ page, hotel }) => {
+test('a cancelled unit is added again', async ({ page, hotel }) => {
   const group = await createGroup(hotel);
   await openGroup(page, hotel.session, group);
-  const sheet = await openSheet(page, 'Cancel rooms', 'Cancel rooms');
+  const sheet = await openSheetFromMenu(page, 'Cancel units');
   await sheet.getByRole('checkbox', { name: 'Unit B' }).click();
-  await getButton(sheet, 'Cancel rooms (1)').click();
+  await getButton(sheet, 'Cancel units (1)').click();
   await expect(sheet).toBeHidden();
 
-  await getButton(page, 'Add room').click();
+  await getButton(page, 'Add unit').click();
   await page.getByRole('checkbox', { name: 'Unit B' }).click();
   await getButton(page, 'Save').click();
 
@@ -67,7 +67,7 @@ test('an existing stay is linked', async ({ page, hotel }) => {
   await bookStay(hotel, 2);
   await openGroup(page, hotel.session, await createGroup(hotel));
 
-  const sheet = await openSheet(page, 'Link a stay', 'Link a stay');
+  const sheet = await openSheetFromMenu(page, 'Link a reservation');
   await getButton(sheet, /^Lena Hoffmann/).click();
 
   await expect(getVisibleText(page, '€900.00 due')).toBeVisible();
@@ -86,12 +86,12 @@ test('a check-in is undone from its toast', async ({ page, hotel }) => {
   expect(await listValues(hotel, group, 'status')).toEqual(['confirmed', 'confirmed']);
 });
 
-test('a room moves to a free unit', async ({ page }) => {
+test('a member moves to a free unit', async ({ page }) => {
   const hotel = await createHotelWithRooms(3);
   const [firstUnit, secondUnit, freeUnit] = hotel.units;
   const group = await createGroup({ ...hotel, units: [firstUnit, secondUnit] });
   await openGroup(page, hotel.session, group);
-  const sheet = await openSheet(page, 'Move to other units', 'Move to other units');
+  const sheet = await openSheetFromMenu(page, 'Move to other units');
 
   await getButton(sheet, new RegExp(`^${firstUnit.name}`)).click();
   await page.getByRole('radio', { name: freeUnit.name }).click();

@@ -18,6 +18,7 @@ import {
   bookStay,
   openDetail,
   openSheet,
+  openSheetFromMenu,
   recordPayment,
 } from '../support/reservationDetail';
 import { captureScreen, emulatePhone } from '../support/screenshots';
@@ -214,7 +215,7 @@ test('Cancellation with a deposit', async ({ page, hotel }) => {
   await addCharge(hotel, reservation);
   await recordPayment(hotel, reservation, { amount: '120' });
   await openDetail(page, hotel, reservation);
-  const sheet = await openSheet(page, 'Cancel', 'Cancel this reservation?');
+  const sheet = await openSheetFromMenu(page, 'Cancel', 'Cancel this reservation?');
   await sheet.getByRole('radio', { name: 'Charge another fee' }).click();
   await getInput(sheet, 'Fee').fill('50');
   await sheet.getByRole('radio', { name: 'Refund later' }).click();
@@ -233,6 +234,7 @@ test('Cancellation with a deposit', async ({ page, hotel }) => {
 test('Unpaid reservations', async ({ page, hotel }) => {
   await recordPayment(hotel, await bookStay(hotel, -20), { amount: '120' });
   await bookStay(hotel, -10, { mainGuestName: 'Daan Jansen', guestCountry: 'NL' });
+  await recordPayment(hotel, await bookStay(hotel, 5), { amount: '450' });
   await openApp(page, hotel.session);
   await getButton(page, /^2 balances to collect/).click();
   await captureScreen(page, 'dashboard-debts');
@@ -245,8 +247,8 @@ test('Unpaid reservations', async ({ page, hotel }) => {
   await page.getByRole('radio', { name: 'Unpaid' }).click();
   await captureScreen(page, 'reservations-unpaid');
 
-  await getButton(page, 'Refunds due').click();
-  await captureScreen(page, 'reservations-no-refunds');
+  await getButton(page, /^Refunds due/).click();
+  await captureScreen(page, 'reservations-refunds');
 });
 
 test('Price list', async ({ page, hotel }) => {

@@ -4,6 +4,7 @@ import { getRelativeDate } from '../support/dates';
 import { createFragmentedHotel, createGroup, startEnquiry } from '../support/enquiries';
 import { test } from '../support/fixtures';
 import { addGuest } from '../support/guests';
+import { setUpRegistration } from '../support/registration';
 import { bookStay, openDetail, openSheet, recordPayment } from '../support/reservationDetail';
 import { captureScreen, emulatePhone } from '../support/screenshots';
 
@@ -18,6 +19,7 @@ test('Ways to take a booking', async ({ page }) => {
 });
 
 test('Several units at once', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
   await createGroup(hotel);
   await startEnquiry(page, hotel.session, [2, 4]);
   await getButton(page, 'Children: more').click();

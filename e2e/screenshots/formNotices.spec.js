@@ -26,7 +26,7 @@ test('New reservation after changes by a colleague', async ({ page, hotel }) => 
   await captureScreen(page, 'new-reservation-rate-changed');
 
   await hotel.createReservation({ ...STAY, phone: '+49 555 010 2030' });
-  await expect(page.getByText('Unit A is no longer available')).toBeVisible();
+  await expect(page.getByText('Unit A is no longer free')).toBeVisible();
   await captureScreen(page, 'new-reservation-unit-unavailable');
 
   await getButton(page, 'Adults: fewer').click();

@@ -1,5 +1,6 @@
 import { addStaffMember, createHotelWithRooms } from '../support/api';
 import { failApiRequests, getButton, openApp, stallApiRequests } from '../support/app';
+import { getRelativeDate } from '../support/dates';
 import { createGroup, openGroup } from '../support/enquiries';
 import { test } from '../support/fixtures';
 import { addGuest } from '../support/guests';
@@ -19,8 +20,23 @@ test('Group', async ({ page }) => {
   await captureScreen(page, 'group-move');
 
   await getButton(sheet, 'Close').click();
+  await openSheet(page, 'More actions', 'More actions');
+  await captureScreen(page, 'group-actions');
   await openSheet(page, 'Move to other units', 'Move to other units');
   await captureScreen(page, 'group-units');
+});
+
+test('Group of options', async ({ page, hotel }) => {
+  const holdUntil = `${getRelativeDate(1)}T16:00:00Z`;
+  await openGroup(
+    page,
+    hotel.session,
+    await createGroup(hotel, { holdUntil, requestedDeposit: '50' }),
+  );
+  await captureScreen(page, 'group-option');
+
+  await getButton(page, 'Record payment').click();
+  await captureScreen(page, 'group-payment');
 });
 
 test('Group for staff who go offline', async ({ page, hotel }) => {

@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 import {
   bookInHouseStay,
   bookStay,
+  chooseFromMenu,
   openDetail,
   openSheet,
   recordPayment,
@@ -41,7 +42,6 @@ test('Reservation from a move to its check-out', async ({ page, hotel }) => {
   });
   await recordPayment(hotel, reservation, { amount: '120', date: getRelativeDate(-2) });
   await openDetail(page, hotel, reservation);
-  await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
   await page.getByRole('radio', { name: 'Unit B' }).click();
   await captureScreen(page, 'move');
@@ -75,7 +75,7 @@ test('Reservation of a guest who does not come', async ({ page, hotel }) => {
   await expect(getButton(page, 'Check in')).toBeVisible();
   await captureScreen(page, 'detail-overdue');
 
-  await getButton(page, 'Cancel').click();
+  await chooseFromMenu(page, 'Cancel');
   await captureScreen(page, 'detail-cancel');
 
   await getButton(page, 'Keep reservation').click();
@@ -89,7 +89,7 @@ test('Reservation of a guest who does not come', async ({ page, hotel }) => {
 test('Action on a reservation that someone else changed', async ({ page, hotel }) => {
   const reservation = await bookStay(hotel, 3);
   await openDetail(page, hotel, reservation);
-  await getButton(page, 'Cancel').click();
+  await chooseFromMenu(page, 'Cancel');
   await hotel.sendRequest('PUT', `/reservations/${reservation.id}`, {
     ...reservation,
     departure: getRelativeDate(6),

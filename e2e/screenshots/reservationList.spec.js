@@ -18,22 +18,22 @@ test('Reservation list and its filters', async ({ page }) => {
   await expect(getButton(page, /Confirmed/).first()).toBeVisible();
   await captureScreen(page, 'reservation-list');
 
-  await getButton(page, 'Dates').click();
+  await getButton(page, 'Filters').click();
+  await getButton(page, /^Dates/).click();
   await captureScreen(page, 'reservation-list-dates');
 
   await page.getByRole('radio', { name: 'This month' }).click();
-  await getButton(page, 'Status').click();
+  await getButton(page, /^Status/).click();
   await page.getByRole('checkbox', { name: 'Checked in' }).click();
   await page.getByRole('checkbox', { name: 'Confirmed' }).click();
   await captureScreen(page, 'reservation-list-status');
 
-  await getButton(page, /^Show \d+/).click();
-  await captureScreen(page, 'reservation-list-filtered');
-
-  await getButton(page, /^Filters/).click();
+  await getButton(page.getByRole('dialog', { name: 'Status' }), /^Show \d+/).click();
   await captureScreen(page, 'reservation-list-filters');
 
   await getButton(page, /^Show \d+/).click();
+  await captureScreen(page, 'reservation-list-filtered');
+
   await page.getByRole('searchbox').fill('Xylophone');
   await expect(getVisibleText(page, 'Nothing matches')).toBeVisible();
   await captureScreen(page, 'reservation-list-no-matches');
@@ -57,7 +57,8 @@ test('Reservation list with long content and 200 units', async ({ page }) => {
   await expect(getButton(page, /Confirmed/)).toBeVisible();
   await captureScreen(page, 'reservation-list-long');
 
-  await getButton(page, 'Unit').click();
+  await getButton(page, 'Filters').click();
+  await getButton(page, /^Unit/).click();
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'reservation-list-units');
 });
@@ -71,7 +72,7 @@ test('Reservation list without reservations', async ({ page, hotel }) => {
 test('Reservation list while loading', async ({ page }) => {
   await stallApiRequests(page, '/reservations');
   await openDemoApp(page, 'staff', '/reservations');
-  await expect(getButton(page, 'Unit')).toBeVisible();
+  await expect(getButton(page, 'Filters')).toBeVisible();
   await captureScreen(page, 'reservation-list-loading');
 });
 

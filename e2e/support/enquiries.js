@@ -34,12 +34,15 @@ export async function startEnquiry(page, session, [arrivalOffset, departureOffse
   await pickDateRange(page, getRelativeDate(arrivalOffset), getRelativeDate(departureOffset));
 }
 
-/** Books every unit of `hotel` for two nights from today. */
-export function createGroup(hotel) {
+/** Books every unit of `hotel` for two nights from today. `fields` apply to each reservation. */
+export function createGroup(hotel, fields) {
   return hotel.sendRequest('POST', '/reservation-groups', {
     propertyId: hotel.property.id,
     name: 'Novak wedding',
-    reservations: hotel.units.map((unit) => buildStay(unit, [0, 2], 'Nika Novak')),
+    reservations: hotel.units.map((unit) => ({
+      ...buildStay(unit, [0, 2], 'Nika Novak'),
+      ...fields,
+    })),
   });
 }
 

@@ -34,3 +34,19 @@ export async function openSheet(page, buttonName, sheetName) {
   await waitForSheet(sheet);
   return sheet;
 }
+
+/** Taps the action `name` in the menu of the open reservation or group. */
+export async function chooseFromMenu(page, name) {
+  await getButton(page, 'More actions').click();
+  const menu = page.getByRole('dialog');
+  await waitForSheet(menu);
+  await getButton(menu, name).click();
+}
+
+/** Like `openSheet`, for an action of the menu. */
+export async function openSheetFromMenu(page, actionName, sheetName = actionName) {
+  await chooseFromMenu(page, actionName);
+  const sheet = page.getByRole('dialog', { name: sheetName });
+  await waitForSheet(sheet);
+  return sheet;
+}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { buildPropertyKey } from './keys';
+import { PERSISTED_QUERY } from './queryOptions';
 import * as resources from './resources';
 import { buildCreation, buildEdit } from './writes';
 import { createGroup, fetchGroup, sendGroupAction, updateGroup } from '../services/groups';
@@ -10,6 +11,7 @@ export function useGroupQuery(groupId) {
   return useQuery({
     queryKey: buildPropertyKey(usePropertyId(), resources.GROUP, groupId),
     queryFn: () => fetchGroup(groupId),
+    ...PERSISTED_QUERY,
   });
 }
 

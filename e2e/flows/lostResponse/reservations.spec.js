@@ -122,7 +122,6 @@ test('the Move form retries its move instead of proposing the unit just left', a
 }) => {
   const reservation = await bookStay(hotel, 1);
   await openDetail(page, hotel, reservation);
-  await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
   await getButton(page, /^Keep €/).click();
   await clickAndDropResponse(

@@ -79,7 +79,6 @@ export async function registerFamily(page) {
 
 export async function moveFamily(page) {
   await openArrival(page, 'Lena Hoffmann');
-  await getButton(page, 'More actions').click();
   await getButton(page, 'Move').click();
   await page.getByRole('radio', { name: 'Apartment 2' }).click();
   await getButton(page, 'Move to Apartment 2').click();

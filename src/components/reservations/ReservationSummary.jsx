@@ -32,6 +32,10 @@ function describeHold(t, { status, holdUntil }, timeZone) {
   return t('reservations.option.ends', { time: formatDateTime(holdUntil, timeZone) });
 }
 
+function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Returns the content of ReservationSummary as one label for screen readers. */
 export function describeReservation(t, reservation, timeZone) {
   const { arrival, departure, adults, children } = reservation;
@@ -64,22 +68,16 @@ export function ReservationSummary({ reservation, timeZone }) {
         </Text>
         {status !== 'confirmed' && <ReservationStatusPill status={status} isCompact />}
       </Row>
-      <Row isWrapping style={styles.line}>
-        <Row gap="xs" style={styles.unit}>
-          <ChannelMark kind={reservation.channelKind} name={reservation.channelName} />
-          <Text variant="label" color="textSecondary" numberOfLines={2}>
+      <Row style={styles.facts}>
+        <ChannelMark kind={reservation.channelKind} name={reservation.channelName} />
+        <Text variant="secondary" color="textSecondary">
+          <Text variant="label" color="textSecondary">
             {reservation.unitName}
           </Text>
-        </Row>
-        <Text variant="secondary" color="textSecondary">
-          {formatDateRange(arrival, departure)}
+          {` · ${preventWrapping(formatDateRange(arrival, departure))} · `}
+          <Icon name="account-outline" size={14} />
+          {preventWrapping(` ${formatParty(reservation)}`)}
         </Text>
-        <Row style={styles.party}>
-          <Icon name="account-outline" size={15} color="textSecondary" />
-          <Text variant="secondary" color="textSecondary">
-            {formatParty(reservation)}
-          </Text>
-        </Row>
       </Row>
       {holdText && (
         <Text variant="captionStrong" color="purple">
@@ -116,7 +114,6 @@ function Amounts({ reservation }) {
 
 const styles = StyleSheet.create({
   line: { columnGap: 6, rowGap: 0, marginVertical: 1 },
-  unit: { maxWidth: '100%' },
-  party: { gap: 0 },
+  facts: { columnGap: 6, marginVertical: 1, alignItems: 'flex-start' },
   amounts: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -10,6 +10,14 @@ export const ICONS_BY_METHOD = {
 
 export const PAYMENT_METHODS = Object.keys(ICONS_BY_METHOD);
 
-export function listMethodOptions() {
-  return PAYMENT_METHODS.map((value) => ({ value, label: i18n.t(`payments.methods.${value}`) }));
+// A reservation of these `channelKind`s was made with the property itself.
+const OWN_CHANNEL_KINDS = ['direct', 'website'];
+
+/** Offers "channel" only if a channel of `channelKind` can pay, or if it is `initialMethod`. */
+export function listMethodOptions(channelKind, initialMethod) {
+  const offersChannel = !OWN_CHANNEL_KINDS.includes(channelKind) || initialMethod === 'channel';
+  return PAYMENT_METHODS.filter((value) => offersChannel || value !== 'channel').map((value) => ({
+    value,
+    label: i18n.t(`payments.methods.${value}`),
+  }));
 }

@@ -1,3 +1,5 @@
+import { sumAmounts } from '../../utils/amounts';
+
 const allowsAction = (name) => (member) => member.allowedActions.includes(name);
 
 /** The actions on some or all members, by their name in the API. */
@@ -17,6 +19,29 @@ export const MEMBER_ACTIONS = {
 
 export function listEligibleMembers(group, action) {
   return group.reservations.filter(MEMBER_ACTIONS[action].isEligible);
+}
+
+/** Returns the members that are not cancelled, or all members if there is none. */
+export function listCurrentMembers(group) {
+  const members = group.reservations.filter((member) => !member.isCancelled);
+  return members.length > 0 ? members : group.reservations;
+}
+
+/** Returns the group's options as one, which ends when the first of them does, or null. */
+export function mergeOptions(group) {
+  const options = listEligibleMembers(group, 'confirm');
+  if (options.length === 0) return null;
+  return {
+    holdUntil: options.map((option) => option.holdUntil).sort()[0],
+    departure: options.map((option) => option.departure).sort()[0],
+    requestedDeposit: sumAmounts(options.map((option) => option.requestedDeposit ?? '0')),
+    currency: group.currency,
+  };
+}
+
+/** Returns the item of a request's `members` for `member`. */
+export function buildMemberFields({ id, version }) {
+  return { reservationId: id, version };
 }
 
 export function findPayer(group) {

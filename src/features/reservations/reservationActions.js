@@ -1,8 +1,6 @@
 import { canAddGuest } from '../../utils/guestList';
 
-// The actions that the detail and the action sheet offer. The server decides which are allowed.
-
-/** An action without `isAvailable` is available when the reservation names it as allowed. */
+/** An action without `isAvailable` is available when the server names it as allowed. */
 const ACTIONS = [
   { name: 'confirm', icon: 'check', tint: 'green' },
   { name: 'extend_hold', icon: 'timer-sand', tint: 'purple' },
@@ -15,10 +13,16 @@ const ACTIONS = [
     isAvailable: (reservation) => !reservation.isActive,
   },
   { name: 'release_nights', icon: 'lock-open-variant-outline', tint: 'blue' },
-  { name: 'call', icon: 'phone', tint: 'green', worksOffline: true, isAvailable: () => true },
+  {
+    name: 'call',
+    icon: 'phone-outline',
+    tint: 'green',
+    worksOffline: true,
+    isAvailable: () => true,
+  },
   {
     name: 'message',
-    icon: 'message-text',
+    icon: 'message-text-outline',
     tint: 'blue',
     worksOffline: true,
     isAvailable: () => true,
@@ -37,6 +41,12 @@ const ACTIONS = [
     worksOffline: true,
     isAvailable: () => true,
   },
+  {
+    name: 'add_charge',
+    icon: 'cart-plus',
+    tint: 'blue',
+    isAvailable: (reservation) => !reservation.isCancelled,
+  },
   { name: 'record_payment', icon: 'cash', tint: 'green', isAvailable: () => true },
   {
     name: 'guest_page',
@@ -45,7 +55,7 @@ const ACTIONS = [
     isAvailable: () => true,
   },
   { name: 'move', icon: 'swap-horizontal', tint: 'purple' },
-  { name: 'edit', icon: 'pencil', tint: 'amber', isAvailable: () => true },
+  { name: 'edit', icon: 'pencil-outline', tint: 'amber', isAvailable: () => true },
   {
     name: 'make_group',
     icon: 'account-group-outline',
@@ -58,8 +68,6 @@ const ACTIONS = [
   { name: 'cancel', icon: 'close-circle-outline', tint: 'red' },
   { name: 'history', icon: 'history', tint: 'grey', worksOffline: true, isAvailable: () => true },
 ];
-
-export const TILE_ACTION_NAMES = ['call', 'message', 'scan_id', 'edit', 'cancel'];
 
 export function listActions(reservation) {
   const allowedNames = [...reservation.allowedActions, reservation.allowedCorrection];

@@ -37,7 +37,7 @@ const UNPERSISTED_PATHS = [
   '/registration/monthly-report',
   '/registration/retention',
   '/registration/settings',
-  '/reservation-groups/{id}',
+
   '/reservations/{id}/bill-details',
   '/reservations/{id}/check-out-preview',
   '/reservations/{id}/guest-link',

@@ -66,3 +66,24 @@ test('an overpayment is sent again once it is confirmed', async () => {
     { allowOverpayment: true },
   ]);
 });
+
+test('a payment on one option of a group warns that the others still end', async () => {
+  await renderReservationScreen(PaymentFormScreen, { status: 'tentative', groupId: 'group-1' });
+
+  expect(await screen.findByText(/confirms only this unit/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['booking_com', 1],
+  ['direct', 0],
+])(
+  'a reservation of the channel kind %s has %i method for the channel',
+  async (channelKind, expectedCount) => {
+    await renderReservationScreen(PaymentFormScreen, { channelKind });
+    await screen.findByRole('radio', { name: 'Cash' });
+
+    expect(screen.queryAllByRole('radio', { name: 'Through the channel' })).toHaveLength(
+      expectedCount,
+    );
+  },
+);

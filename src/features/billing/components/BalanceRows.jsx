@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChecklistRow, Divider, Notice, Row, TextButton } from '../../../components';
+import { ChecklistRow, Notice, Row, TextButton } from '../../../components';
 import { getBalanceState } from '../../../utils/balances';
 import { getBalancingPayment } from '../paymentForm';
 import { BalanceSummary } from './BalanceSummary';
@@ -34,31 +33,18 @@ export function PaymentStep({ reservation }) {
   const stateName = getBalanceState(reservation).name;
   const progress = billAmount > 0 ? 1 - balance / billAmount : 1;
   return (
-    <View>
-      <ChecklistRow
-        progress={stateName === 'refundDue' ? 0 : progress}
-        title={t(`bill.steps.${stateName === 'due' && progress > 0 ? 'partlyPaid' : stateName}`)}
-        accessory={
-          <TextButton
-            label={t('payments.record', { context: getBalancingPayment(balance)?.kind })}
-            isInline
-            requiresConnection
-            onPress={() => navigation.navigate('PaymentForm', { reservationId })}
-          />
-        }
-      />
-      {!reservation.isCancelled && (
-        <>
-          <Divider />
-          <TextButton
-            icon="cart-plus"
-            label={t('charges.add')}
-            requiresConnection
-            onPress={() => navigation.navigate('Bill', { reservationId, isAddingCharge: true })}
-          />
-        </>
-      )}
-    </View>
+    <ChecklistRow
+      progress={stateName === 'refundDue' ? 0 : progress}
+      title={t(`bill.steps.${stateName === 'due' && progress > 0 ? 'partlyPaid' : stateName}`)}
+      accessory={
+        <TextButton
+          label={t('payments.record', { context: getBalancingPayment(balance)?.kind })}
+          isInline
+          requiresConnection
+          onPress={() => navigation.navigate('PaymentForm', { reservationId })}
+        />
+      }
+    />
   );
 }
 

@@ -5,18 +5,26 @@ import { getBalanceState } from '../../../utils/balances';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 
+function describePaidAmount(t, { billAmount, paidAmount, channelAmount, currency }, stateName) {
+  const amounts = {
+    paidAmount: formatMoney(paidAmount, currency),
+    total: formatMoney(billAmount, currency),
+  };
+  const isUnpaid = Number(paidAmount) === 0;
+  if (stateName === 'nothingDue') return null;
+  if (stateName === 'unknown' || (isUnpaid && channelAmount > 0))
+    return t('bill.totalAmount', amounts);
+  if (isUnpaid) return t('bill.nothingPaid');
+  return t(stateName === 'refundDue' ? 'bill.paidAboveTotal' : 'bill.paidOfTotal', amounts);
+}
+
 /** What is due on a ReservationDetail, above how much of its bill is paid. */
 export function BalanceSummary({ reservation }) {
   const { t } = useTranslation();
-  const { billAmount, paidAmount, channelAmount, channelName, currency } = reservation;
+  const { channelAmount, channelName, currency } = reservation;
   const state = getBalanceState(reservation);
-  const total = formatMoney(billAmount, currency);
-  const details = [];
-  if (state.name === 'unknown' || (Number(paidAmount) === 0 && channelAmount > 0)) {
-    details.push(t('bill.totalAmount', { total }));
-  } else if (state.name !== 'nothingDue') {
-    details.push(t('bill.paidOfTotal', { paidAmount: formatMoney(paidAmount, currency), total }));
-  }
+
+  const details = [describePaidAmount(t, reservation, state.name)].filter(Boolean);
   if (channelAmount > 0) {
     details.push(
       t('bill.channelShare', { amount: formatMoney(channelAmount, currency), channelName }),

@@ -21,6 +21,7 @@ export function BillActions({ reservation }) {
   const isOffline = useIsOffline();
   const canManageRegistration = useHasPermission('manage_registration');
   const { data: channels } = useChannelsQuery();
+  const { data: details } = useBillDetailsQuery(reservation.id);
   const {
     id: reservationId,
     isCancelled,
@@ -44,6 +45,9 @@ export function BillActions({ reservation }) {
     isCancelled && !hasLine('fee') && { name: 'fee', icon: 'cash-lock', screenName: 'FeeForm' },
     canCorrectTax && { name: 'taxCorrection', icon: 'bank-outline', screenName: 'TaxCorrection' },
   ].filter(Boolean);
+  // Share PDF offers to enter them, so they take no room here until then.
+  const hasDetails = Boolean(details?.payerName || details?.invoiceNumber);
+  if (actions.length === 0 && !hasDetails && !hasCollectionRow) return null;
 
   return (
     <ListCard>
@@ -56,13 +60,14 @@ export function BillActions({ reservation }) {
           onPress={() => navigation.navigate(screenName, { reservationId })}
         />
       ))}
-      <BillDetailsRow reservationId={reservationId} />
+      {hasDetails && <BillDetailsRow reservationId={reservationId} />}
       {hasCollectionRow && <ChannelCollectionRow reservation={reservation} />}
     </ListCard>
   );
 }
 
-export function BillDetailsRow({ reservationId }) {
+/** The optional `onOpen` is called before the form opens. */
+export function BillDetailsRow({ reservationId, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -73,7 +78,10 @@ export function BillDetailsRow({ reservationId }) {
       title={t('billPdf.details.title')}
       subtitle={details && joinDetails(details.payerName, details.invoiceNumber)}
       disabled={isOffline}
-      onPress={() => navigation.navigate('BillDetails', { reservationId })}
+      onPress={() => {
+        onOpen?.();
+        navigation.navigate('BillDetails', { reservationId });
+      }}
     />
   );
 }

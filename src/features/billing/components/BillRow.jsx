@@ -7,7 +7,10 @@ import { formatMoney } from '../../../utils/numberFormats';
 const MIN_TEXT_WIDTH = 120;
 const MIN_TOTAL_TEXT_WIDTH = 88;
 
-/** A line with an amount. A negative `amount`, which lowers the balance, is green. */
+/**
+ * A line with an amount. A negative `amount`, which lowers the balance, is green. A line with
+ * `onPress` and no `trailing` is marked as editable.
+ */
 export function BillRow({ amount, currency, color, isTotal, isVoided, ...props }) {
   const defaultColor = amount < 0 ? 'green' : 'text';
   const amountText = (
@@ -22,7 +25,9 @@ export function BillRow({ amount, currency, color, isTotal, isVoided, ...props }
   );
   const accessory = (
     <Row gap="sm" style={styles.accessory}>
-      {props.onPress && <Icon name="pencil-outline" size={15} color="textMuted" />}
+      {props.onPress && !props.trailing && (
+        <Icon name="pencil-outline" size={15} color="textMuted" />
+      )}
       {amountText}
     </Row>
   );

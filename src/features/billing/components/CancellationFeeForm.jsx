@@ -86,7 +86,12 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
         />
       )}
       {balance !== null && (
-        <ClosingPaymentFields form={form} balance={balance} currency={currency} />
+        <ClosingPaymentFields
+          form={form}
+          balance={balance}
+          currency={currency}
+          channelKind={reservation.channelKind}
+        />
       )}
       {children}
       <SheetFooter>

@@ -10,7 +10,7 @@ import { getBalancingPayment } from '../paymentForm';
 import { listMethodOptions } from '../paymentMethods';
 
 /** Asks how `balance` is paid or refunded. `form` has the fields of CLOSING_PAYMENT_VALUES. */
-export function ClosingPaymentFields({ form, balance, currency, canSplit = false }) {
+export function ClosingPaymentFields({ form, balance, currency, channelKind, canSplit = false }) {
   const { t } = useTranslation();
   const { control, clearErrors } = form;
   const method = useWatch({ control, name: 'method' });
@@ -19,7 +19,7 @@ export function ClosingPaymentFields({ form, balance, currency, canSplit = false
   if (!balancingPayment) return null;
 
   const { kind, amount } = balancingPayment;
-  const options = listMethodOptions();
+  const options = listMethodOptions(channelKind);
   if (canSplit) options.push({ value: 'split', label: t('payments.closing.split') });
   options.push({ value: 'later', label: t('payments.closing.later', { context: kind }) });
   return (

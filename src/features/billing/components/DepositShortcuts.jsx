@@ -5,8 +5,8 @@ import { Chip, Field, Row } from '../../../components';
 import { formatAmountText } from '../../../utils/amounts';
 import { listDepositOptions } from '../paymentForm';
 
-/** Chips that fill the field `amount` of `form` with a usual deposit. */
-export function DepositShortcuts({ form, reservation, onChoose }) {
+/** Chips that fill the field `amount` of `form` with a usual deposit, and with `fillsNote` an empty `note`. */
+export function DepositShortcuts({ form, reservation, fillsNote = false }) {
   const { t } = useTranslation();
   const amountText = useWatch({ control: form.control, name: 'amount' });
   const options = listDepositOptions(reservation);
@@ -14,7 +14,7 @@ export function DepositShortcuts({ form, reservation, onChoose }) {
 
   function chooseDeposit(amount) {
     form.setValue('amount', formatAmountText(amount), { shouldDirty: true, shouldValidate: true });
-    onChoose?.();
+    if (fillsNote && !form.getValues('note')) form.setValue('note', t('payments.deposit'));
   }
 
   return (

@@ -14,7 +14,8 @@ import { listMethodOptions } from '../paymentMethods';
 const PAYMENT_KINDS = ['payment', 'refund'];
 
 /** The fields of `createPaymentSchema`. `children` follow the amount. */
-export function PaymentFields({ control, currency, children }) {
+export function PaymentFields({ form, currency, channelKind, children }) {
+  const { control } = form;
   const { t } = useTranslation();
   const today = useToday();
   return (
@@ -45,7 +46,7 @@ export function PaymentFields({ control, currency, children }) {
         control={control}
         name="method"
         label={t('payments.method')}
-        options={listMethodOptions()}
+        options={listMethodOptions(channelKind, form.formState.defaultValues.method)}
       />
       <DateField
         control={control}

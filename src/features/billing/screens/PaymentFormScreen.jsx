@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
   Card,
   confirmAction,
+  Notice,
+  NoticeButton,
   ReservationFormScreen,
   SaveForm,
   TextField,
@@ -49,12 +52,8 @@ function PaymentForm({ reservation, payment }) {
       ),
   });
   const { form, mutation } = mutationForm;
-  const { control, getValues, setValue } = form;
+  const { control } = form;
   const successMessage = t('payments.saved', { context: mutation.data?.kind });
-
-  function fillDepositNote() {
-    if (!getValues('note')) setValue('note', t('payments.deposit'));
-  }
 
   return (
     <SaveForm {...mutationForm} successMessage={successMessage}>
@@ -64,14 +63,15 @@ function PaymentForm({ reservation, payment }) {
       {!payment && (
         <ChangeNotice value={balance} message={t('bill.changes.amount')} mutations={[mutation]} />
       )}
+      {reservation.groupId && reservation.status === 'tentative' && (
+        <GroupOptionNotice groupId={reservation.groupId} />
+      )}
       <Card>
         <BalanceSummary reservation={reservation} />
       </Card>
       <Card>
-        <PaymentFields control={control} currency={currency}>
-          {!payment && (
-            <DepositShortcuts form={form} reservation={reservation} onChoose={fillDepositNote} />
-          )}
+        <PaymentFields form={form} currency={currency} channelKind={reservation.channelKind}>
+          {!payment && <DepositShortcuts form={form} reservation={reservation} fillsNote />}
         </PaymentFields>
         {payment && (
           <TextField
@@ -84,6 +84,21 @@ function PaymentForm({ reservation, payment }) {
         )}
       </Card>
     </SaveForm>
+  );
+}
+
+/** The other options of the group would still expire after a payment on this one. */
+function GroupOptionNotice({ groupId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice tint="amber" message={t('groups.memberPayment')}>
+      <NoticeButton
+        label={t('groups.payForAll')}
+        color="amber"
+        onPress={() => navigation.replace('GroupPayment', { groupId })}
+      />
+    </Notice>
   );
 }
 

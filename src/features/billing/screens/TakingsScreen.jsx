@@ -28,6 +28,7 @@ import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { getSignedAmount } from '../billTexts';
+import { BillRow } from '../components/BillRow';
 import { ICONS_BY_METHOD } from '../paymentMethods';
 
 /** One day's payments, starting with the route parameter `date`. */
@@ -101,16 +102,18 @@ function TakingsTotals({ takings: { amount: total, methods, users, currency } })
           />
         ))}
       </ListCard>
-      <SettingsGroup title={t('takings.byPerson')}>
-        {users.map((user) => (
-          <ValueRow
-            key={String(user.userId)}
-            title={user.userName ?? t('takings.unknownPerson')}
-            subtitle={joinDetails(...user.methods.map(describeMethod))}
-            value={formatMoney(user.amount, currency)}
-          />
-        ))}
-      </SettingsGroup>
+      {users.length > 1 && (
+        <SettingsGroup title={t('takings.byPerson')}>
+          {users.map((user) => (
+            <ValueRow
+              key={String(user.userId)}
+              title={user.userName ?? t('takings.unknownPerson')}
+              subtitle={joinDetails(...user.methods.map(describeMethod))}
+              value={formatMoney(user.amount, currency)}
+            />
+          ))}
+        </SettingsGroup>
+      )}
     </>
   );
 }
@@ -122,7 +125,7 @@ function PaymentGroup({ title, payments, currency }) {
   return (
     <SettingsGroup title={title}>
       {payments.map((payment) => (
-        <ValueRow
+        <BillRow
           key={payment.id}
           title={payment.mainGuestName}
           subtitle={joinDetails(
@@ -131,7 +134,10 @@ function PaymentGroup({ title, payments, currency }) {
             payment.userName,
             payment.voidReason || payment.note,
           )}
-          value={formatMoney(getSignedAmount(payment), currency)}
+          amount={getSignedAmount(payment)}
+          currency={currency}
+          color="text"
+          isVoided={Boolean(payment.voidedAt)}
           trailing={<Icon name="chevron-right" size={22} />}
           onPress={() =>
             navigation.navigate('ReservationDetail', { reservationId: payment.reservationId })

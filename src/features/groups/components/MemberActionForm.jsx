@@ -23,7 +23,12 @@ import { CancellationWarning } from '../../registration/components/CancellationW
 import { RefusalNotice } from '../../reservations/components/RefusalNotice';
 import { hasOnlineCheckIn } from '../../reservations/reservationActions';
 import { closeOnVersionConflict } from '../../reservations/versionConflicts';
-import { getOverallDates, listEligibleMembers, MEMBER_ACTIONS } from '../memberActions';
+import {
+  buildMemberFields,
+  getOverallDates,
+  listEligibleMembers,
+  MEMBER_ACTIONS,
+} from '../memberActions';
 
 // One tap must not cancel or dissolve a whole group.
 const ACTIONS_WITHOUT_PRESELECTION = ['cancel', 'unlink', 'undo-check-in'];
@@ -74,7 +79,7 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
 
   function sendAction(overrideRestrictions) {
     mutation.mutate({
-      members: chosenMembers.map(({ id, version }) => ({ reservationId: id, version })),
+      members: chosenMembers.map(buildMemberFields),
       ...(action === 'move' && { arrival: getValues('arrival'), overrideRestrictions }),
     });
   }

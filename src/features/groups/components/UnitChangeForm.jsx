@@ -9,10 +9,12 @@ import { buildGroupAction } from '../../../queries/groups';
 import { useToday } from '../../../session/useToday';
 import { formatDateRange } from '../../../utils/dateFormats';
 import { shiftDate } from '../../../utils/dates';
+import { getPartySize } from '../../../utils/guestList';
 import { joinDetails } from '../../../utils/text';
 import { RefusalNotice } from '../../reservations/components/RefusalNotice';
+import { isAvailable } from '../../reservations/reservationForm';
 import { closeOnVersionConflict } from '../../reservations/versionConflicts';
-import { listEligibleMembers } from '../memberActions';
+import { buildMemberFields, listEligibleMembers } from '../memberActions';
 
 const ACTION = 'change-units';
 
@@ -27,7 +29,7 @@ export function UnitChangeForm({ group, onClose }) {
   const unitIdsByMember = useWatch({ control });
   const moves = members
     .filter(({ id, unitId }) => unitIdsByMember[id] !== unitId)
-    .map(({ id, version }) => ({ reservationId: id, version, unitId: unitIdsByMember[id] }));
+    .map((member) => ({ ...buildMemberFields(member), unitId: unitIdsByMember[member.id] }));
   const mutation = useWrite({
     ...buildGroupAction(group.id, ACTION),
     onError: (error) => closeOnVersionConflict(error, onClose),
@@ -41,7 +43,12 @@ export function UnitChangeForm({ group, onClose }) {
     <>
       <Text color="textSecondary">{t(`groups.actions.${ACTION}.message`)}</Text>
       {members.map((member) => (
-        <MemberUnitField key={member.id} control={control} member={member} />
+        <MemberUnitField
+          key={member.id}
+          control={control}
+          member={member}
+          memberUnitIds={members.map(({ unitId }) => unitId)}
+        />
       ))}
       <SheetFooter>
         <RefusalNotice
@@ -61,20 +68,29 @@ export function UnitChangeForm({ group, onClose }) {
   );
 }
 
-function MemberUnitField({ control, member }) {
+/** Offers the free units, and those of `memberUnitIds`, with which `member` can swap. */
+function MemberUnitField({ control, member, memberUnitIds }) {
+  const { t } = useTranslation();
   const { id, unitId, unitName, arrival, departure } = member;
   // The median is today, limited to the stay's nights.
   const [, fromDate] = [arrival, useToday(), shiftDate(departure, -1)].sort();
   const { data: quotes = [] } = useMoveQuotesQuery(id, fromDate);
-  const freeUnits = quotes.filter(
-    (quote) => quote.isFree && quote.isBookable && quote.unitId !== unitId,
-  );
+  const isSwappable = (quote) =>
+    memberUnitIds.includes(quote.unitId) && quote.maxGuests >= getPartySize(member);
+  const otherOptions = quotes
+    .filter((quote) => quote.unitId !== unitId && (isAvailable(quote) || isSwappable(quote)))
+    .map((quote) => ({
+      value: quote.unitId,
+      label: quote.unitName,
+      description: quote.isHeld ? t('groups.swapHint') : undefined,
+    }));
+
   return (
     <SelectField
       control={control}
       name={id}
       label={joinDetails(unitName, formatDateRange(arrival, departure))}
-      options={[member, ...freeUnits].map((unit) => ({ value: unit.unitId, label: unit.unitName }))}
+      options={[{ value: unitId, label: unitName }, ...otherOptions]}
     />
   );
 }

@@ -4,11 +4,13 @@ import { Card, FormScreen, FormSkeleton, QueryContent, SaveForm, Text } from '..
 import { useMutationForm } from '../../../hooks/useMutationForm';
 import { buildGroupAction, useGroupQuery } from '../../../queries/groups';
 import { useToday } from '../../../session/useToday';
+import { sumAmounts } from '../../../utils/amounts';
 import { ChangeNotice } from '../../billing/components/ChangeNotices';
+import { DepositShortcuts } from '../../billing/components/DepositShortcuts';
 import { PaymentFields } from '../../billing/components/PaymentFields';
 import { createPaymentSchema, getNewPaymentValues } from '../../billing/paymentForm';
 import { GroupBalance } from '../components/GroupBalance';
-import { findPayer } from '../memberActions';
+import { findPayer, listCurrentMembers, mergeOptions } from '../memberActions';
 
 export function GroupPaymentScreen({ route }) {
   const { t } = useTranslation();
@@ -20,6 +22,19 @@ export function GroupPaymentScreen({ route }) {
       </QueryContent>
     </FormScreen>
   );
+}
+
+/** Returns the fields of one reservation from which DepositShortcuts calculates a deposit. */
+function mergeMembers(group) {
+  const members = listCurrentMembers(group);
+  return {
+    status: members[0].status,
+    balance: group.balance,
+    payments: members.flatMap((member) => member.payments),
+    totalPrice: sumAmounts(members.map((member) => member.totalPrice)),
+    nightPrices: [sumAmounts(members.map((member) => member.nightPrices[0]))],
+    requestedDeposit: mergeOptions(group)?.requestedDeposit,
+  };
 }
 
 function GroupPaymentForm({ group }) {
@@ -47,7 +62,9 @@ function GroupPaymentForm({ group }) {
         </Text>
       </Card>
       <Card>
-        <PaymentFields control={form.control} currency={currency} />
+        <PaymentFields form={form} currency={currency} channelKind={findPayer(group).channelKind}>
+          <DepositShortcuts form={form} reservation={mergeMembers(group)} fillsNote />
+        </PaymentFields>
       </Card>
     </SaveForm>
   );

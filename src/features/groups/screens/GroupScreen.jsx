@@ -1,53 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   BackButton,
-  BottomBar,
-  Button,
-  ButtonRow,
-  Card,
-  ChecklistRow,
-  Column,
-  DateRangeSummary,
-  Divider,
-  Icon,
-  IconLabel,
+  HeaderButton,
   QueryContent,
-  ReservationStatusPill,
   Screen,
   ScreenHeader,
   ScreenScrollView,
-  SettingsGroup,
-  Sheet,
-  Skeleton,
-  SkeletonCard,
-  Text,
+  showToastForError,
 } from '../../../components';
+import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useSheetState } from '../../../hooks/useSheetState';
+import { useWrite } from '../../../hooks/useWrite';
 import { useGroupQuery } from '../../../queries/groups';
-import { formatDateRange } from '../../../utils/dateFormats';
-import { getPartySize } from '../../../utils/guestList';
-import { formatMoney } from '../../../utils/numberFormats';
-import { joinDetails } from '../../../utils/text';
-import { getBalancingPayment } from '../../billing/paymentForm';
+import { fetchGroupPdf } from '../../../services/billDocuments';
+import { useIsOffline } from '../../../stores/connectionStore';
 import { MessageSheet } from '../../messages/components/MessageSheet';
-import { hasOnlineCheckIn } from '../../reservations/reservationActions';
-import { GroupActions } from '../components/GroupActions';
-import { GroupBalance } from '../components/GroupBalance';
-import { MemberActionForm } from '../components/MemberActionForm';
-import { UnitChangeForm } from '../components/UnitChangeForm';
-import { findPayer, getOverallDates, listEligibleMembers } from '../memberActions';
+import {
+  ActionTile,
+  ActionTiles,
+  MoreTile,
+} from '../../reservations/components/actions/ActionTiles';
+import {
+  BookingRequestBar,
+  BookingRequestNotice,
+} from '../../reservations/components/detail/BookingRequest';
+import { DetailSkeleton } from '../../reservations/components/detail/DetailSkeleton';
+import { OptionNotice } from '../../reservations/components/detail/StatusNotice';
+import { useReservationActions } from '../../reservations/hooks/useReservationActions';
+import { getPrefill } from '../../reservations/reservationActions';
+import { GroupCard } from '../components/GroupCard';
+import { GroupSheet } from '../components/GroupSheet';
+import { GroupStepBar } from '../components/GroupStepBar';
+import { MemberList } from '../components/MemberList';
+import { findPayer, mergeOptions } from '../memberActions';
 
 export function GroupScreen({ route }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const groupQuery = useGroupQuery(route.params.groupId);
   const refreshControl = useRefreshControl(groupQuery.refetch);
+  const actions = useReservationActions({ offersRebooking: false });
   const { subject: sheet, isOpen, openSheet, closeSheet } = useSheetState();
   const messageSheet = useSheetState();
   const openAction = (action) => openSheet({ action });
+  useRefetchOnFocus(groupQuery);
 
   // The undo needs the members' versions after the check-in.
   async function openUndo(preselectedIds) {
@@ -55,169 +55,127 @@ export function GroupScreen({ route }) {
     openSheet({ action: 'undo-check-in', preselectedIds });
   }
 
-  const skeleton = (
-    <Skeleton>
-      <SkeletonCard rowCount={2} />
-      <SkeletonCard rowCount={4} />
-    </Skeleton>
+  function renderGroup(group) {
+    const option = mergeOptions(group);
+    // An answer to one unit of a booking request applies to all of them.
+    const bookingRequest = group.reservations.find((member) => member.isBookingRequest);
+    return (
+      <>
+        <ScreenScrollView refreshControl={refreshControl}>
+          {bookingRequest && <BookingRequestNotice reservation={bookingRequest} />}
+          {option && !bookingRequest && (
+            <OptionNotice option={option} onExtend={() => openAction('extend-hold')} />
+          )}
+          <GroupCard group={group} onChangeDates={() => openAction('move')} />
+          <GroupTiles
+            group={group}
+            actions={actions}
+            onMessage={() => messageSheet.openSheet(null)}
+            onMore={() => openAction('menu')}
+          />
+          <MemberList group={group} />
+        </ScreenScrollView>
+        {bookingRequest ? (
+          <BookingRequestBar reservation={bookingRequest} actions={actions} />
+        ) : (
+          <GroupStepBar
+            group={group}
+            actions={actions}
+            onMemberAction={openAction}
+            onSendLinks={() => messageSheet.openSheet('check_in_link')}
+          />
+        )}
+        <MessageSheet
+          reservationId={group.payerReservationId}
+          isForGroup
+          initialKind={messageSheet.subject}
+          isOpen={messageSheet.isOpen}
+          onClose={messageSheet.closeSheet}
+        />
+        {sheet && (
+          <GroupSheet
+            {...sheet}
+            group={group}
+            isOpen={isOpen}
+            onOpen={openAction}
+            onUndo={openUndo}
+            onClose={closeSheet}
+          />
+        )}
+      </>
+    );
+  }
+
+  const header = (
+    <ScreenHeader
+      title={t('groups.title')}
+      left={<BackButton />}
+      right={
+        groupQuery.data && (
+          <HeaderButton
+            icon="pencil-outline"
+            label={t('groups.actions.rename.title')}
+            disabled={isOffline}
+            onPress={() => openAction('rename')}
+          />
+        )
+      }
+    />
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('groups.title')} left={<BackButton />} />}
-      dataUpdatedAt={groupQuery.dataUpdatedAt}
-    >
-      <QueryContent query={groupQuery} skeleton={skeleton}>
-        {(group) => (
-          <>
-            <ScreenScrollView refreshControl={refreshControl}>
-              <GroupCard group={group} />
-              <SettingsGroup title={t('groups.rooms')}>
-                {group.reservations.map((member) => (
-                  <MemberRow key={member.id} member={member} />
-                ))}
-              </SettingsGroup>
-              <GroupActions
-                onMessage={() => messageSheet.openSheet(null)}
-                group={group}
-                onMemberAction={openAction}
-              />
-            </ScreenScrollView>
-            <NextSteps
-              group={group}
-              onMemberAction={openAction}
-              onSendLinks={() => messageSheet.openSheet('check_in_link')}
-            />
-            <MessageSheet
-              reservationId={group.payerReservationId}
-              isForGroup
-              initialKind={messageSheet.subject}
-              isOpen={messageSheet.isOpen}
-              onClose={messageSheet.closeSheet}
-            />
-            {sheet && (
-              <Sheet
-                isOpen={isOpen}
-                onClose={closeSheet}
-                title={t(`groups.actions.${sheet.action}.title`)}
-                subtitle={group.name}
-              >
-                {sheet.action === 'change-units' ? (
-                  <UnitChangeForm group={group} onClose={closeSheet} />
-                ) : (
-                  <MemberActionForm
-                    key={sheet.action}
-                    {...sheet}
-                    group={group}
-                    onUndo={openUndo}
-                    onClose={closeSheet}
-                  />
-                )}
-              </Sheet>
-            )}
-          </>
-        )}
+    <Screen header={header} dataUpdatedAt={groupQuery.dataUpdatedAt}>
+      <QueryContent query={groupQuery} skeleton={<DetailSkeleton />}>
+        {renderGroup}
       </QueryContent>
+      {actions.sheets}
     </Screen>
   );
 }
 
-function GroupCard({ group }) {
+function GroupTiles({ group, actions, onMessage, onMore }) {
   const { t } = useTranslation();
-  const stays = group.reservations.filter((member) => !member.isCancelled);
-  const { arrival, departure } = getOverallDates(stays.length > 0 ? stays : group.reservations);
-  const guestCount = stays.reduce((count, stay) => count + getPartySize(stay), 0);
+  const navigation = useNavigation();
+  const { sharing } = useDeviceServices();
+  const payer = findPayer(group);
+  const pdfSharing = useWrite({
+    mutationFn: async () => sharing.shareFile(await fetchGroupPdf(payer)),
+    onError: showToastForError,
+    changesData: false,
+  });
+
+  function openUnitForm() {
+    const { arrival, departure } = payer;
+    navigation.navigate('NewReservation', {
+      groupId: group.id,
+      arrival,
+      departure,
+      prefill: getPrefill(payer),
+    });
+  }
+
   return (
-    <Card>
-      <Column>
-        <Text role="heading" variant="section">
-          {group.name}
-        </Text>
-        <Text variant="secondary" color="textSecondary">
-          {joinDetails(
-            t('groups.roomCount', { count: stays.length }),
-            t('common.guestCount', { count: guestCount }),
-          )}
-        </Text>
-      </Column>
-      <DateRangeSummary kind="stay" startDate={arrival} endDate={departure} />
-      <IconLabel
-        icon="link-variant"
-        text={t('groups.payer', { name: findPayer(group).mainGuestName })}
+    <ActionTiles reservation={payer} actions={actions} names={['call']}>
+      <ActionTile
+        icon="message-text-outline"
+        label={t('reservations.actions.message')}
+        requiresConnection
+        onPress={onMessage}
       />
-      <Divider />
-      <GroupBalance group={group} />
-    </Card>
+      <ActionTile
+        icon="plus-box-outline"
+        label={t('groups.addUnit')}
+        requiresConnection
+        onPress={openUnitForm}
+      />
+      <ActionTile
+        icon="share-variant-outline"
+        label={t('billPdf.share')}
+        requiresConnection
+        disabled={pdfSharing.isPending}
+        onPress={() => pdfSharing.mutate()}
+      />
+      <MoreTile onPress={onMore} />
+    </ActionTiles>
   );
 }
-
-function MemberRow({ member }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const counts = { listedCount: member.guests.length, partySize: getPartySize(member) };
-  return (
-    <ChecklistRow
-      progress={counts.listedCount / counts.partySize}
-      title={member.unitName}
-      subtitle={joinDetails(
-        formatDateRange(member.arrival, member.departure),
-        hasOnlineCheckIn(member)
-          ? t('onlineCheckIn.waiting', { count: member.submittedGuestCount })
-          : t('guests.listTitle', counts),
-      )}
-      accessory={
-        <Column gap="xs" style={styles.amount}>
-          <Text variant="label" isTabular>
-            {formatMoney(member.billAmount, member.currency)}
-          </Text>
-          {member.status !== 'confirmed' && <ReservationStatusPill status={member.status} />}
-        </Column>
-      }
-      trailing={<Icon name="chevron-right" size={22} />}
-      onPress={() => navigation.push('ReservationDetail', { reservationId: member.id })}
-    />
-  );
-}
-
-function NextSteps({ group, onMemberAction, onSendLinks }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const action = ['confirm', 'check-in'].find(
-    (name) => listEligibleMembers(group, name).length > 0,
-  );
-  const payment = getBalancingPayment(group.balance);
-  const offersLinks =
-    !action &&
-    group.reservations.some(
-      (member) =>
-        member.status === 'confirmed' &&
-        member.guests.length + member.submittedGuestCount < getPartySize(member),
-    );
-  if (!action && !payment && !offersLinks) return null;
-  return (
-    <BottomBar>
-      <ButtonRow>
-        {payment && (
-          <Button
-            label={t('payments.record', { context: payment.kind })}
-            variant={action || offersLinks ? 'tinted' : 'primary'}
-            requiresConnection
-            onPress={() => navigation.navigate('GroupPayment', { groupId: group.id })}
-          />
-        )}
-        {action && (
-          <Button
-            label={t(`groups.actions.${action}.title`)}
-            requiresConnection
-            onPress={() => onMemberAction(action)}
-          />
-        )}
-        {offersLinks && (
-          <Button label={t('messages.sendCheckInLink')} requiresConnection onPress={onSendLinks} />
-        )}
-      </ButtonRow>
-    </BottomBar>
-  );
-}
-
-const styles = StyleSheet.create({ amount: { alignItems: 'flex-end' } });

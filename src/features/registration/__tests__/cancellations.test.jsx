@@ -27,6 +27,7 @@ function renderDetail(fields, cancellations = []) {
 
 test('the dialog that cancels a stay says that it cancels a registration', async () => {
   await renderDetail({ guests: [REPORTED_GUEST], allowedActions: ['cancel'] });
+  await pressControl('button', 'More actions');
 
   await pressControl('button', 'Cancel');
 

@@ -128,7 +128,7 @@ describe('after a colleague has booked the preselected unit and freed another', 
   });
 
   test('a notice says so', () => {
-    expect(screen.getByText('Loft is no longer available')).toBeOnTheScreen();
+    expect(screen.getByText('Loft is no longer free')).toBeOnTheScreen();
   });
 
   test('the move needs a new choice', () => {

@@ -40,7 +40,7 @@ describe('after a colleague has booked the proposed unit', () => {
   beforeEach(() => refetchQuotes([BOOKED_LOFT_QUOTE, ATTIC_QUOTE]));
 
   test('a notice says so', () => {
-    expect(screen.getByText('Loft is no longer available')).toBeOnTheScreen();
+    expect(screen.getByText('Loft is no longer free')).toBeOnTheScreen();
   });
 
   test('no other unit is saved in its place', async () => {
@@ -56,7 +56,7 @@ describe('after a colleague has booked the proposed unit', () => {
   test('the notice closes when another unit is chosen', async () => {
     await pressControl('radio', /Attic/);
 
-    expect(screen.queryByText(/no longer available/)).toBeNull();
+    expect(screen.queryByText(/no longer free/)).toBeNull();
   });
 });
 
@@ -65,13 +65,13 @@ test('a notice says when a colleague has booked the chosen unit', async () => {
 
   await refetchQuotes([LOFT_QUOTE, { ...ATTIC_QUOTE, isFree: false, isBookable: false }]);
 
-  expect(screen.getByText('Attic is no longer available')).toBeOnTheScreen();
+  expect(screen.getByText('Attic is no longer free')).toBeOnTheScreen();
 });
 
 test('a notice says when the proposed unit has been deactivated', async () => {
   await refetchQuotes([ATTIC_QUOTE]);
 
-  expect(screen.getByText('Loft is no longer available')).toBeOnTheScreen();
+  expect(screen.getByText('Loft is no longer free')).toBeOnTheScreen();
 });
 
 test('a unit that becomes free does not replace the proposed one', async () => {
@@ -122,7 +122,7 @@ test('a notice says when a changed party gets another unit', async () => {
   await pressControl('button', 'Children: more');
 
   expect(
-    await screen.findByText('Loft isn’t available for this stay, so Attic is selected.'),
+    await screen.findByText('Loft can’t take this stay, so Attic is selected.'),
   ).toBeOnTheScreen();
 });
 
@@ -130,7 +130,7 @@ describe('after a colleague has changed the rate', () => {
   beforeEach(() => refetchQuotes([{ ...LOFT_QUOTE, totalPrice: '95.00' }, ATTIC_QUOTE]));
 
   test('a notice says so', () => {
-    expect(screen.getByText('The rates have just changed')).toBeOnTheScreen();
+    expect(screen.getByText('Your prices have just changed')).toBeOnTheScreen();
   });
 
   test('the displayed price is saved', async () => {
@@ -160,7 +160,7 @@ describe('when the unit is booked after a save with an unknown outcome', () => {
   });
 
   test('no notice says that it is taken', () => {
-    expect(screen.queryByText(/no longer available|No unit is free/)).toBeNull();
+    expect(screen.queryByText(/no longer free|No unit is free/)).toBeNull();
   });
 
   test('the save can be repeated', async () => {

@@ -66,6 +66,34 @@ test('a larger party moves the proposal to a unit that fits', async () => {
   await waitFor(() => expect(screen.getByRole('radio', { name: /Large Room/ })).toBeChecked());
 });
 
+test.each([
+  ['with tourist tax asks', { registrationUsername: 'vila-jezero' }, 1],
+  ['without tourist tax does not ask', {}, 0],
+])('a property %s for the age of a child', async (_name, property, expectedCount) => {
+  await renderForm({ property });
+
+  await pressControl('button', 'Children: more');
+
+  expect(screen.queryAllByText('Age of child 1')).toHaveLength(expectedCount);
+});
+
+test('the price follows the chosen unit', async () => {
+  await renderForm();
+
+  await pressControl('radio', /Large Room/);
+
+  expect(screen.getByLabelText('Total price')).toHaveDisplayValue('140.00');
+});
+
+test('a typed price survives a change of unit', async () => {
+  await renderForm();
+  await fireEvent.changeText(screen.getByLabelText('Total price'), '80,50');
+
+  await pressControl('radio', /Large Room/);
+
+  expect(screen.getByLabelText('Total price')).toHaveDisplayValue('80,50');
+});
+
 test('an invalid price is reported at its field', async () => {
   await renderFilledForm();
 

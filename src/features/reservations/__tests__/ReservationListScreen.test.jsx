@@ -18,7 +18,12 @@ beforeEach(() => {
 async function renderList(page = PAGE) {
   apiMock.onGet('/reservations').reply(200, page);
   await renderScreen(ReservationListScreen);
-  await screen.findByRole('button', { name: 'Unit' });
+  await screen.findByRole('searchbox');
+}
+
+async function openFilter(title) {
+  await pressControl('button', 'Filters');
+  await pressControl('button', new RegExp(title));
 }
 
 function expectLastParams(expected) {
@@ -31,7 +36,7 @@ function expectLastParams(expected) {
 test('a skeleton is shown while the first page loads', async () => {
   apiMock.onGet('/reservations').reply(createPendingReply);
   await renderScreen(ReservationListScreen);
-  await screen.findByRole('button', { name: 'Unit' });
+  await screen.findByRole('searchbox');
 
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 });
@@ -73,12 +78,35 @@ test('an offline search without a cached match does not say that nothing matches
 test('a capped count is shown as a lower bound', async () => {
   await renderList({ ...PAGE, totalCount: 1000, isCountCapped: true });
 
+  await pressControl('radio', 'All');
+
   expect(await screen.findByText('More than 1,000 reservations')).toBeOnTheScreen();
+});
+
+test('a date whose arrivals can continue on the next page has no count', async () => {
+  apiMock.onGet('/reservations').replyOnce(200, { ...PAGE, nextCursor: 'next', totalCount: 2 });
+  apiMock.onGet('/reservations').reply(createPendingReply);
+  await renderScreen(ReservationListScreen);
+
+  await screen.findByRole('heading', { name: 'Today, Thu 10 Jun' });
+
+  expect(screen.queryByText('1 arrival')).toBeNull();
+});
+
+test('removing the chip of a filter returns to the segment', async () => {
+  await renderList();
+  await openFilter('Dates');
+  await pressControl('radio', 'Tomorrow');
+  await pressControl('button', /^Show/);
+
+  await pressControl('button', /^Remove filter: Arrival/);
+
+  expect(screen.getByRole('radio', { name: 'Upcoming' })).toBeChecked();
 });
 
 test('opening the list requests only its first page', async () => {
   await renderList();
-  await screen.findByText('1 reservation');
+  await screen.findByText('1 arrival');
 
   expect(apiMock.history.get.map(({ url }) => url)).toEqual(['/reservations']);
 });
@@ -89,7 +117,7 @@ test.each([
 ])('the %s filter can select %s', async (filterTitle, optionLabel, expected) => {
   await renderList();
 
-  await pressControl('button', filterTitle);
+  await openFilter(filterTitle);
   await pressControl('checkbox', new RegExp(`^${optionLabel}`));
 
   await expectLastParams(expected);
@@ -98,7 +126,7 @@ test.each([
 test("a failed load of a filter's options can be retried", async () => {
   apiMock.onGet('/channels').reply(429, { code: 'rate_limited' });
   await renderList();
-  await pressControl('button', 'Channel');
+  await openFilter('Channel');
   await screen.findByRole('button', { name: 'Retry' });
   apiMock.onGet('/channels').reply(200, { items: CHANNELS });
 
@@ -110,7 +138,7 @@ test("a failed load of a filter's options can be retried", async () => {
 test('several statuses can be selected', async () => {
   await renderList();
 
-  await pressControl('button', 'Status');
+  await openFilter('Status');
   await pressControl('checkbox', /^Cancelled/);
   await pressControl('checkbox', /^No-show/);
 
@@ -124,7 +152,7 @@ test.each([
 ])('%s can be filtered by the preset %s', async (dateFieldLabel, presetLabel, expected) => {
   await renderList();
 
-  await pressControl('button', 'Dates');
+  await openFilter('Dates');
   await pressControl('radio', dateFieldLabel);
   await pressControl('radio', presetLabel);
 

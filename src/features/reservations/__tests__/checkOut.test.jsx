@@ -12,6 +12,8 @@ import {
 
 const IN_HOUSE_FIELDS = { status: 'checked_in', balance: '270.00', allowedActions: ['check_out'] };
 
+const TOURIST_TAX = { amount: '25.04', isEstimate: true };
+
 function startCheckOut(fields) {
   mockAction('check-out', 200, buildReservation({ status: 'checked_out' }));
   return startAction('checkOut', { ...IN_HOUSE_FIELDS, ...fields });
@@ -101,9 +103,26 @@ test('a check-out that is refused with balance_changed shows the new balance', a
   expect(await screen.findByText('How is €288.00 paid?')).toBeOnTheScreen();
 });
 
+test.each([
+  ['a tourist tax', 1, { touristTax: TOURIST_TAX }],
+  ['a charge per guest', 1, { charges: [{ followsStay: true, pricingUnit: 'per_guest_night' }] }],
+  ['nothing per guest', 0, { charges: [{ followsStay: true, pricingUnit: 'per_night' }] }],
+])('a bill with %s has %i question about unlisted guests', async (_name, expectedCount, fields) => {
+  await startCheckOut(fields);
+  await screen.findByText('How is €270.00 paid?');
+
+  expect(screen.queryAllByRole('radio', { name: 'Fewer came' })).toHaveLength(expectedCount);
+});
+
 test('"Fewer came" no longer applies once a colleague has listed every guest', async () => {
   apiMock.onGet(`${RESERVATION_URL}/check-out-preview`).reply(200, buildReservation());
-  const fields = { ...IN_HOUSE_FIELDS, balance: '0.00', adults: 2, children: 0 };
+  const fields = {
+    ...IN_HOUSE_FIELDS,
+    balance: '0.00',
+    adults: 2,
+    children: 0,
+    touristTax: TOURIST_TAX,
+  };
   await startCheckOut({ ...fields, guests: [{ id: 'guest-1' }] });
   await pressControl('radio', 'Fewer came');
   await refetchReservation({ ...fields, guests: [{ id: 'guest-1' }, { id: 'guest-2' }] });

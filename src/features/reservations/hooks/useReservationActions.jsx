@@ -171,6 +171,9 @@ export function useReservationActions({ offersRebooking = true } = {}) {
         if (canRestoreBooking(reservation, today)) openSheet({ name: 'rebooking', reservation });
         else runAction('book_other_stay', reservation);
         break;
+      case 'add_charge':
+        openScreen('Bill', { reservationId, isAddingCharge: true });
+        break;
       case 'book_other_stay':
         openScreen('NewReservation', buildRebookingParams(reservation, today));
         break;

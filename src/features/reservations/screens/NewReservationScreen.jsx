@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -46,7 +46,7 @@ import {
 /**
  * The optional route parameters `arrival`, `departure` and `unitId` set the stay. `prefill` sets any
  * of `mainGuestName`, `guestCountry`, `phone`, `email`, `contactId`, `adults` and `children`. With
- * `groupId`, the screen adds rooms to that group.
+ * `groupId`, the screen adds units to that group.
  */
 export function NewReservationScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export function NewReservationScreen({ route, navigation }) {
   });
 
   return (
-    <FormScreen title={groupId ? t('groups.addRoom') : t('reservations.add')}>
+    <FormScreen title={groupId ? t('groups.addUnit') : t('reservations.add')}>
       <DiscardGuard control={form.control} isSaved={mutation.isSuccess} />
       <StayQuoteProvider control={form.control} mutation={mutation}>
         <SingleRoomParty form={form} hasGivenParty={Boolean(prefill?.adults)} />
@@ -100,8 +100,7 @@ const NewReservationFields = memo(function NewReservationFields({
   groupId,
 }) {
   const { t } = useTranslation();
-  // The cards below the first screenful mount after the first paint.
-  const isFullyMounted = useDeferredValue(true, false);
+
   return (
     <>
       <MainGuestFields form={form} prefill={prefill} />
@@ -115,15 +114,21 @@ const NewReservationFields = memo(function NewReservationFields({
           />
         </Card>
       )}
-      {isFullyMounted && (
-        <>
-          <BookingFields form={form} priceField={!hasRooms && <PriceField form={form} />} />
-          <OptionCard form={form} />
-        </>
-      )}
+      <AfterFirstQuotes>
+        <BookingFields form={form} priceField={!hasRooms && <PriceField form={form} />} />
+        <OptionCard form={form} />
+      </AfterFirstQuotes>
     </>
   );
 });
+
+/** Mounts `children`, which start below the fold, after the first quotes or their error are painted. */
+function AfterFirstQuotes({ children }) {
+  const { isLoading } = useStayQuote().query;
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!isLoading && !hasLoaded) setHasLoaded(true);
+  return useDeferredValue(hasLoaded) && children;
+}
 
 /** A hidden input cannot display a validation error. */
 function clearHiddenAmounts(values) {
@@ -158,7 +163,8 @@ function useNewReservationForm(params = {}) {
   const arrival = params.arrival ?? today;
   useStaleFeedRefresh();
   return useMutationForm({
-    schema: createRequestSchema(property),
+    // Building the schema is slow, and only a submission needs it.
+    schema: z.lazy(() => createRequestSchema(property)),
     defaultValues: {
       ...getNewReservationValues({ ...params, arrival }),
       ...getHoldValues(getDateTimeInTimeZone(new Date(), property.timeZone), arrival),

@@ -18,8 +18,10 @@ import {
 } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useExtrasQuery } from '../../../queries/extras';
 import { useGroupQuery } from '../../../queries/groups';
 import { useReservationQuery } from '../../../queries/reservations';
+import { useIsOffline } from '../../../stores/connectionStore';
 import { selectProperty } from '../../../stores/preferencesStore';
 import { PaymentStep } from '../../billing/components/BalanceRows';
 import { StayCleaningCard } from '../../cleaning/components/StayCleaningCard';
@@ -30,7 +32,7 @@ import { GuestListCard } from '../../guests/components/GuestListCard';
 import { SentMessages } from '../../messages/components/SentMessages';
 import { OpenCancellationNotices } from '../../registration/components/OpenCancellationNotices';
 import { TouristTaxCard } from '../../registration/components/TouristTaxCard';
-import { ActionTiles } from '../components/actions/ActionTiles';
+import { ActionTiles, MoreTile } from '../components/actions/ActionTiles';
 import { BookingDetailsCard } from '../components/detail/BookingDetailsCard';
 import { BookingRequestBar } from '../components/detail/BookingRequest';
 import { DetailSkeleton } from '../components/detail/DetailSkeleton';
@@ -45,6 +47,7 @@ export function ReservationDetailScreen({ route }) {
   const reservationQuery = useReservationQuery(route.params.reservationId);
   const refreshControl = useRefreshControl(reservationQuery.refetch);
   const actions = useReservationActions({ offersRebooking: false });
+  const isOffline = useIsOffline();
   useRefetchOnFocus(reservationQuery);
   useReservationLink(route, reservationQuery.data);
 
@@ -56,9 +59,10 @@ export function ReservationDetailScreen({ route }) {
       right={
         reservationQuery.data && (
           <HeaderButton
-            icon="dots-vertical"
-            label={t('reservations.detail.moreActions')}
-            onPress={() => actions.openActionSheet(reservationQuery.data)}
+            icon="pencil-outline"
+            label={t('reservations.actions.edit')}
+            disabled={isOffline}
+            onPress={() => actions.runAction('edit', reservationQuery.data)}
           />
         )
       }
@@ -76,19 +80,18 @@ export function ReservationDetailScreen({ route }) {
               <ExtensionQuestion reservation={reservation} />
               <OpenCancellationNotices reservationId={reservation.id} />
               <StayCard reservation={reservation} actions={actions} />
-              <ActionTiles reservation={reservation} actions={actions} />
+              <QuickActions reservation={reservation} actions={actions} />
               {reservation.groupId && <GroupLink groupId={reservation.groupId} />}
               <OnlineCheckInRow reservation={reservation} actions={actions} />
               <GuestListCard reservation={reservation}>
                 <PaymentStep reservation={reservation} />
               </GuestListCard>
-              <StayCleaningCard reservation={reservation} />
-
               {reservation.note !== '' && (
                 <Card title={t('reservations.detail.note')}>
                   <Text selectable>{reservation.note}</Text>
                 </Card>
               )}
+              <StayCleaningCard reservation={reservation} />
 
               {reservation.touristTax && <TouristTaxCard reservation={reservation} />}
               <SentMessages reservationId={reservation.id} />
@@ -105,6 +108,16 @@ export function ReservationDetailScreen({ route }) {
       </QueryContent>
       {actions.sheets}
     </Screen>
+  );
+}
+
+function QuickActions({ reservation, actions }) {
+  const hasExtras = useExtrasQuery().data?.length > 0;
+  const names = ['call', 'message', hasExtras ? 'add_charge' : 'scan_id', 'move'];
+  return (
+    <ActionTiles reservation={reservation} actions={actions} names={names}>
+      <MoreTile onPress={() => actions.openActionSheet(reservation)} />
+    </ActionTiles>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,19 +6,23 @@ import { StyleSheet, View } from 'react-native';
 import {
   CountBadge,
   HeaderButton,
-  IconButton,
+  Icon,
+  InputFrame,
   NewReservationButton,
   Row,
   Screen,
   SearchField,
   SegmentedControl,
+  Text,
   TextButton,
 } from '../../../components';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useReservationListQuery } from '../../../queries/reservations';
 import { PropertyHeader } from '../../../session/PropertyHeader';
 import { useToday } from '../../../session/useToday';
 import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import { FilterBar } from '../components/list/FilterBar';
 import { NoMatchesState, NoReservationsState } from '../components/list/ListEmptyState';
 import { ReservationList } from '../components/list/ReservationList';
@@ -114,18 +119,7 @@ export function ReservationListScreen({ route, navigation }) {
           value={segment}
           onChange={chooseSegment}
         />
-        {segment === 'unpaid' && (
-          <TextButton
-            icon="cash-refund"
-            label={t('reservations.refundsDue')}
-            onPress={() =>
-              navigation.navigate('FilteredReservations', {
-                title: t('reservations.refundsDue'),
-                filters: { hasRefundDue: true },
-              })
-            }
-          />
-        )}
+        {segment === 'unpaid' && <RefundsDueButton />}
       </View>
       <FilterBar
         listFilters={listFilters}
@@ -144,22 +138,52 @@ export function ReservationListScreen({ route, navigation }) {
   );
 }
 
-/** The filter button, with the number of filters in use. */
+/** Renders nothing while no refund is due. */
+function RefundsDueButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const filters = { hasRefundDue: true };
+  const count = useReservationListQuery(filters).data?.totalCount;
+  if (!count) return null;
+  const title = t('reservations.refundsDue');
+  return (
+    <TextButton
+      icon="cash-refund"
+      color="blue"
+      label={joinDetails(title, String(count))}
+      onPress={() => navigation.navigate('FilteredReservations', { title, filters })}
+    />
+  );
+}
+
+/** Shows the number of filters in use. A compact layout has no room for its text. */
 function FilterButton({ activeCount, onPress }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const title = t('reservations.filters.title');
   const label =
-    activeCount > 0
-      ? t('reservations.filters.buttonWithCount', { count: activeCount })
-      : t('reservations.filters.title');
+    activeCount > 0 ? t('reservations.filters.buttonWithCount', { count: activeCount }) : title;
   return (
-    <IconButton icon="tune-variant" color="primary" label={label} onPress={onPress}>
+    <InputFrame aria-label={label} onPress={onPress} style={styles.filterButton}>
+      <Icon name="tune-variant" color="primary" />
+      {!isCompact && (
+        <Text variant="label" color="primary">
+          {title}
+        </Text>
+      )}
       <CountBadge count={activeCount} style={styles.badge} />
-    </IconButton>
+    </InputFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { padding: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
+  search: {
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    gap: spacing.sm,
+  },
   searchField: { flex: 1 },
-  badge: { top: 2, right: 0 },
+  filterButton: { paddingHorizontal: spacing.md, gap: 6 },
+  badge: { top: -6, right: -6 },
 });

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { ActionTiles } from './ActionTiles';
-import { Divider, IconTile, ListRow, OfflineNotice } from '../../../../components';
+import { IconTile, ListRow, OfflineNotice } from '../../../../components';
 import { useIsOffline } from '../../../../stores/connectionStore';
 import { useTheme } from '../../../../theme';
-import { listActions, TILE_ACTION_NAMES } from '../../reservationActions';
+import { listActions } from '../../reservationActions';
 
-/** Every available action: the detail's tiles, then the others as rows. */
+const TILE_ACTION_NAMES = ['call', 'message', 'scan_id', 'edit', 'cancel'];
+
+/** Every available action, as a tile or a row. */
 export function ActionMenu({ reservation, actions }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -19,9 +21,8 @@ export function ActionMenu({ reservation, actions }) {
   return (
     <>
       <OfflineNotice />
-      <ActionTiles reservation={reservation} actions={actions} />
+      <ActionTiles reservation={reservation} actions={actions} names={TILE_ACTION_NAMES} />
       <View>
-        <Divider />
         {rowActions.map(({ name, icon, tint, worksOffline }) => (
           <ListRow
             key={name}

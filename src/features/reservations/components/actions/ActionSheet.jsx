@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ExtendHoldForm } from './ExtendHoldForm';
 import {
   Button,
   Column,
@@ -21,7 +22,6 @@ import { CancellationFeeForm } from '../../../billing/components/CancellationFee
 import { CancellationWarning } from '../../../registration/components/CancellationWarning';
 import { describeCancellationEffect } from '../../actionConfirmations';
 import { canRestoreBooking } from '../../reservationActions';
-import { ExtendHoldForm } from '../form/HoldFields';
 import { RefusalNotice } from '../RefusalNotice';
 import { ActionMenu } from './ActionMenu';
 import { AddNightForm } from './AddNightForm';

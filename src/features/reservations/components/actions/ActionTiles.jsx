@@ -3,49 +3,85 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '../../../../components';
 import { useIsOffline } from '../../../../stores/connectionStore';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../../../theme';
-import { listActions, TILE_ACTION_NAMES } from '../../reservationActions';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../../theme';
+import { listActions } from '../../reservationActions';
 
-export function ActionTiles({ reservation, actions }) {
+/** A tile for each of the action `names` that `reservation` allows, followed by `children`. */
+export function ActionTiles({ reservation, actions, names, children }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const tileActions = listActions(reservation).filter(({ name }) =>
-    TILE_ACTION_NAMES.includes(name),
-  );
+  const actionsByName = new Map(listActions(reservation).map((action) => [action.name, action]));
 
   return (
     <Card style={styles.row}>
-      {tileActions.map(({ name, icon, worksOffline }) => {
-        const label = t(`reservations.actions.${name}`);
-        const isDisabled = isOffline && !worksOffline;
-        const color = name === 'cancel' ? 'danger' : 'primary';
-        return (
-          <Touchable
+      {names
+        .filter((name) => actionsByName.has(name))
+        .map((name) => (
+          <ActionTile
             key={name}
-            aria-label={label}
-            disabled={isDisabled}
+            icon={actionsByName.get(name).icon}
+            label={t(`reservations.actions.${name}`)}
+            color={name === 'cancel' ? 'danger' : undefined}
+            requiresConnection={!actionsByName.get(name).worksOffline}
             onPress={() => actions.runAction(name, reservation)}
-            style={[styles.tile, isDisabled && styles.disabled]}
-          >
-            <Icon name={icon} size={24} color={color} />
-            <Text
-              variant="captionStrong"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+          />
+        ))}
+      {children}
     </Card>
   );
 }
 
+export function ActionTile({
+  icon,
+  label,
+  color = 'primary',
+  requiresConnection = false,
+  disabled = false,
+  ...props
+}) {
+  const isOffline = useIsOffline();
+  const isDisabled = disabled || (requiresConnection && isOffline);
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={[styles.tile, isDisabled && styles.disabled]}
+      {...props}
+    >
+      <Icon name={icon} size={24} color={color} />
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MoreTile({ onPress }) {
+  const { t } = useTranslation();
+  return (
+    <ActionTile
+      icon="dots-horizontal"
+      label={t('reservations.detail.more')}
+      aria-label={t('reservations.detail.moreActions')}
+      onPress={onPress}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 2, padding: spacing.xs },
-  tile: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.xs, padding: spacing.xs },
+  tile: {
+    minWidth: sizes.touchTarget,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   disabled: { opacity: 0.5 },
 });

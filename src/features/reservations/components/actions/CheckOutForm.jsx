@@ -30,6 +30,7 @@ import { CLOSING_PAYMENT_VALUES, confirmClosingPayments } from '../../../billing
 import { BillLines } from '../../../billing/components/BillLines';
 import { ClosingPaymentFields } from '../../../billing/components/ClosingPaymentFields';
 import { useAmountChange } from '../../../billing/hooks/useAmountChange';
+import { PER_GUEST_UNITS } from '../../../extras/extraOptions';
 
 /** Returns the ways to end the stay, each with its price and its request fields. */
 function listPlans({ totalPrice, earlyCheckOut }) {
@@ -47,12 +48,21 @@ function listPlans({ totalPrice, earlyCheckOut }) {
   ];
 }
 
+function isBilledPerGuest({ touristTax, charges }) {
+  return (
+    Boolean(touristTax) ||
+    charges.some(
+      ({ followsStay, pricingUnit }) => followsStay && PER_GUEST_UNITS.includes(pricingUnit),
+    )
+  );
+}
+
 export function CheckOutForm({ reservation, actions }) {
   const { t } = useTranslation();
   const today = useToday();
   const [planName, setPlanName] = useState(null);
   const [chosenParty, setChosenParty] = useState(null);
-  const hasUnlistedGuests = countUnlistedGuests(reservation) > 0;
+  const hasUnlistedGuests = countUnlistedGuests(reservation) > 0 && isBilledPerGuest(reservation);
   const party = hasUnlistedGuests ? chosenParty : null;
   const form = useForm({ defaultValues: CLOSING_PAYMENT_VALUES });
   const isBillChanged = useAmountChange(reservation, 'balance', () =>
@@ -79,6 +89,7 @@ export function CheckOutForm({ reservation, actions }) {
           form={form}
           balance={result.balance}
           currency={result.currency}
+          channelKind={result.channelKind}
           canSplit
         />
         <Card style={styles.bill}>

@@ -1,15 +1,5 @@
-import { StyleSheet } from 'react-native';
-
-import {
-  Card,
-  Row,
-  Skeleton,
-  SkeletonBlock,
-  SkeletonCard,
-  SkeletonRow,
-} from '../../../../components';
-import { radii, spacing } from '../../../../theme';
-import { TILE_ACTION_NAMES } from '../../reservationActions';
+import { Card, Skeleton, SkeletonBlock, SkeletonCard, SkeletonRow } from '../../../../components';
+import { radii } from '../../../../theme';
 
 export function DetailSkeleton() {
   return (
@@ -19,17 +9,9 @@ export function DetailSkeleton() {
         <SkeletonBlock height={62} radius={radii.control} />
         <SkeletonBlock width="60%" />
       </Card>
-      <Row style={styles.tiles}>
-        {TILE_ACTION_NAMES.map((name) => (
-          <SkeletonBlock key={name} width={48} height={48} radius={radii.card} />
-        ))}
-      </Row>
+      <SkeletonBlock height={70} radius={radii.card} />
       <SkeletonCard rowCount={2} />
       <SkeletonCard rowCount={1} />
     </Skeleton>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { justifyContent: 'space-around', paddingVertical: spacing.md },
-});

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { BookingRequestNotice } from './BookingRequest';
-import { Notice, NoticeButton, TextButton } from '../../../../components';
+import { Notice, NoticeButton } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useToday } from '../../../../session/useToday';
-import { spacing } from '../../../../theme';
 import { formatDate, formatDateTime } from '../../../../utils/dateFormats';
 import { formatMoney } from '../../../../utils/numberFormats';
 
@@ -15,17 +13,16 @@ export function StatusNotice({ reservation, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { timeZone } = useCurrentProperty();
+
   const { status, arrival, departure, nightsReleased } = reservation;
 
-  function renderActionButton(actionName, color = 'amber') {
+  function renderActionButton(actionName) {
     return (
-      <TextButton
+      <NoticeButton
         label={t(`reservations.actions.${actionName}`)}
-        color={color}
+        color="amber"
         requiresConnection
         onPress={() => actions.runAction(actionName, reservation)}
-        style={styles.button}
       />
     );
   }
@@ -52,19 +49,12 @@ export function StatusNotice({ reservation, actions }) {
   }
   if (reservation.isBookingRequest) return <BookingRequestNotice reservation={reservation} />;
   if (status === 'tentative') {
-    const { holdUntil, requestedDeposit, currency } = reservation;
     return (
-      <Notice
-        tint="purple"
-        icon="timer-sand"
-        title={t('reservations.option.notice', { time: formatDateTime(holdUntil, timeZone) })}
-        message={t('reservations.option.noticeHint', {
-          context: requestedDeposit ? 'deposit' : undefined,
-          amount: formatMoney(requestedDeposit, currency),
-        })}
-      >
-        {renderActionButton('extend_hold', 'purple')}
-      </Notice>
+      <OptionNotice
+        option={reservation}
+        isGroupMember={Boolean(reservation.groupId)}
+        onExtend={() => actions.runAction('extend_hold', reservation)}
+      />
     );
   }
   if (status === 'no_show') {
@@ -89,6 +79,31 @@ export function StatusNotice({ reservation, actions }) {
   return null;
 }
 
-const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
-});
+/** `option` has `holdUntil`, `requestedDeposit` and `currency`. */
+export function OptionNotice({ option, isGroupMember = false, onExtend }) {
+  const { t } = useTranslation();
+  const { timeZone } = useCurrentProperty();
+  const { holdUntil, requestedDeposit, currency } = option;
+  const sentences = [
+    requestedDeposit > 0 &&
+      t('reservations.option.depositRequested', {
+        amount: formatMoney(requestedDeposit, currency),
+      }),
+    t(isGroupMember ? 'reservations.option.memberHint' : 'reservations.option.noticeHint'),
+  ];
+  return (
+    <Notice
+      tint="purple"
+      icon="timer-sand"
+      title={t('reservations.option.notice', { time: formatDateTime(holdUntil, timeZone) })}
+      message={sentences.filter(Boolean).join(' ')}
+    >
+      <NoticeButton
+        label={t('reservations.actions.extend_hold')}
+        color="purple"
+        requiresConnection
+        onPress={onExtend}
+      />
+    </Notice>
+  );
+}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StayDates } from './StayDates';
+import { StayDates, StayDatesButton } from './StayDates';
 import { StaySegments } from './StaySegments';
 import {
   Card,
@@ -15,10 +15,12 @@ import {
 } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { getCountryFlag, getCountryName } from '../../../../utils/countries';
+import { formatMoney } from '../../../../utils/numberFormats';
 import { joinDetails } from '../../../../utils/text';
 import { BalanceRow } from '../../../billing/components/BalanceRows';
 import { MainGuestHeading } from '../../../guests/components/MainGuestHeading';
 import { MainGuestRow } from '../../../guests/components/MainGuestRow';
+import { useAddedNightQuote } from '../../hooks/useAddedNightQuote';
 
 export function StayCard({ reservation, actions }) {
   const { t } = useTranslation();
@@ -49,15 +51,26 @@ export function StayCard({ reservation, actions }) {
           <IconLabel icon="account-multiple-outline" text={party.join(', ')} />
         </Row>
       </Column>
-      <StayDates
-        reservation={reservation}
-        onAddNight={() => actions.runAction('add_night', reservation)}
-      />
+      <StayDates reservation={reservation}>
+        {reservation.isActive && <AddNightButton reservation={reservation} actions={actions} />}
+      </StayDates>
       {isSplit && <StaySegments segments={segments} />}
       <MainGuestRow reservation={reservation} />
       <Divider />
       <BalanceRow reservation={reservation} />
     </Card>
+  );
+}
+
+function AddNightButton({ reservation, actions }) {
+  const { t } = useTranslation();
+  const { data: quote } = useAddedNightQuote(reservation);
+  return (
+    <StayDatesButton
+      label={t('reservations.actions.add_night')}
+      price={quote ? formatMoney(quote.addedAmount, reservation.currency) : undefined}
+      onPress={() => actions.runAction('add_night', reservation)}
+    />
   );
 }
 

@@ -7,11 +7,9 @@ import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useIsOffline } from '../../../../stores/connectionStore';
 import { createStyles, radii, sizes, spacing } from '../../../../theme';
 import { formatDate, formatNightCount, formatTimeOfDay } from '../../../../utils/dateFormats';
-import { formatMoney } from '../../../../utils/numberFormats';
-import { useAddedNightQuote } from '../../hooks/useAddedNightQuote';
 
-/** Arrival and departure with their times, and the offer of one more night. */
-export function StayDates({ reservation, onAddNight }) {
+/** Arrival and departure with their times. `children` is an optional StayDatesButton. */
+export function StayDates({ reservation, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
@@ -44,27 +42,24 @@ export function StayDates({ reservation, onAddNight }) {
           </Text>
         </Column>
       </Row>
-      {isActive && <AddNightButton reservation={reservation} onPress={onAddNight} />}
+      {children}
     </View>
   );
 }
 
-function AddNightButton({ reservation, onPress }) {
-  const { t } = useTranslation();
+export function StayDatesButton({ label, price, ...props }) {
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const { data: quote } = useAddedNightQuote(reservation);
-  const price = quote ? formatMoney(quote.addedAmount, reservation.currency) : undefined;
   return (
     <Touchable
-      aria-label={t('reservations.actions.add_night')}
+      aria-label={label}
       accessibilityHint={price}
       disabled={isOffline}
-      onPress={onPress}
       style={styles.button}
+      {...props}
     >
       <Text variant="label" color={isOffline ? 'textMuted' : 'primary'}>
-        {t('reservations.actions.add_night')}
+        {label}
       </Text>
       {price && (
         <Text variant="small" color="textSecondary" isTabular>

@@ -1,18 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  AmountField,
-  ChipField,
-  DateField,
-  showSuccessToast,
-  SubmitFooter,
-  SwitchCard,
-} from '../../../../components';
-import { useMutationForm } from '../../../../hooks/useMutationForm';
-import { buildHoldExtension } from '../../../../queries/reservationWrites';
+import { AmountField, ChipField, DateField, SwitchCard } from '../../../../components';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useToday } from '../../../../session/useToday';
 import { formatAmountText } from '../../../../utils/amounts';
@@ -20,11 +11,16 @@ import { formatTimeOfDay } from '../../../../utils/dateFormats';
 import { getDateTimeInTimeZone, getInstantInTimeZone, shiftDate } from '../../../../utils/dates';
 import { createAmountSchema } from '../../../../utils/validation';
 import { HOLD_TIMES, proposeHold } from '../../holdProposal';
-import { closeOnVersionConflict } from '../../versionConflicts';
 
 /** Accepts typed text, and outputs a decimal string, or null if the text is empty. */
 export function createDepositSchema(currency) {
   return z.preprocess((text) => text?.trim() || null, createAmountSchema(currency).nullable());
+}
+
+/** Proposes the values that extend `option`, a tentative reservation. */
+export function getExtensionValues({ holdUntil, departure, requestedDeposit }, timeZone) {
+  const start = getDateTimeInTimeZone(holdUntil ?? new Date(), timeZone);
+  return getHoldValues(start, shiftDate(departure, -1), requestedDeposit);
 }
 
 /** The field `holdUntil` is a date, so that it shows the server's error for that timestamp. */
@@ -67,43 +63,18 @@ function NewHoldFields({ form: { control, getFieldState, resetField } }) {
       if (!getFieldState(name).isDirty) resetField(name, { defaultValue });
     }
   }, [arrival, timeZone, getFieldState, resetField]);
-  return <HoldFields control={control} departure={departure} />;
-}
-
-/** The content of ActionSheet that extends an option. */
-export function ExtendHoldForm({ reservation, onClose }) {
-  const { t } = useTranslation();
-  const { currency, timeZone } = useCurrentProperty();
-  // A refetched `version` would let the default values overwrite a colleague's change.
-  const [{ id, version, holdUntil, requestedDeposit, departure }] = useState(reservation);
-  const { form, mutation, submitForm } = useMutationForm({
-    schema: z
-      .looseObject({ requestedDeposit: createDepositSchema(currency) })
-      .transform((values) => ({ version, ...buildHoldRequest(values, timeZone) })),
-    defaultValues: getHoldValues(
-      getDateTimeInTimeZone(holdUntil ?? new Date(), timeZone),
-      shiftDate(departure, -1),
-      requestedDeposit,
-    ),
-    ...buildHoldExtension(id),
-    onError: (error) => closeOnVersionConflict(error, onClose),
-    onSuccess() {
-      showSuccessToast(t('reservations.actionResults.extend_hold'));
-      onClose();
-    },
-  });
   return (
     <>
-      <HoldFields control={form.control} departure={departure} />
-      <SubmitFooter label={t('common.save')} mutation={mutation} onPress={submitForm} />
+      <HoldEndFields control={control} departure={departure} />
+      <DepositField control={control} />
     </>
   );
 }
 
-function HoldFields({ control, departure }) {
+/** The fields `holdUntil` and `holdTime`. */
+export function HoldEndFields({ control, departure }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { currency } = useCurrentProperty();
   return (
     <>
       <DateField
@@ -124,13 +95,20 @@ function HoldFields({ control, departure }) {
           label: formatTimeOfDay(value),
         }))}
       />
-      <AmountField
-        control={control}
-        name="requestedDeposit"
-        label={t('reservations.option.deposit')}
-        placeholder={t('payments.optional')}
-        currency={currency}
-      />
     </>
+  );
+}
+
+export function DepositField({ control }) {
+  const { t } = useTranslation();
+  const { currency } = useCurrentProperty();
+  return (
+    <AmountField
+      control={control}
+      name="requestedDeposit"
+      label={t('reservations.option.deposit')}
+      placeholder={t('payments.optional')}
+      currency={currency}
+    />
   );
 }

@@ -4,13 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldRow, SelectField, StepperField } from '../../../../components';
 import { MAX_GUESTS_PER_UNIT } from '../../../../config/limits';
+import { useCurrentProperty } from '../../../../session/currentProperty';
 import { spacing } from '../../../../theme';
+import { isRegistrationSetUp } from '../../../registration/registrationStatus';
 
 const MAX_CHILD_AGE = 17;
 
-/** The fields `adults`, `children` and `childAges`. */
+/** The fields `adults`, `children` and `childAges`, which only the tourist tax depends on. */
 export function PartyFields({ control }) {
   const { t } = useTranslation();
+  const property = useCurrentProperty();
   const childCount = useWatch({ control, name: 'children' });
   const ageOptions = [
     { value: null, label: t('reservationForm.notKnown') },
@@ -34,7 +37,7 @@ export function PartyFields({ control }) {
           max={MAX_GUESTS_PER_UNIT}
         />
       </FieldRow>
-      {childCount > 0 && (
+      {childCount > 0 && isRegistrationSetUp(property) && (
         <View style={styles.ages}>
           {Array.from({ length: childCount }, (_, index) => (
             <View key={index} style={styles.age}>

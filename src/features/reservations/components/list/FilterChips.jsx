@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip, IconButton, Text, Touchable } from '../../../../components';
+import { IconButton, Text, Touchable } from '../../../../components';
 import { createStyles, radii, sizes, spacing } from '../../../../theme';
 
-/** One chip per item of `useListFilters().filters`. `onOpen` is called with the filter's name. */
+/** One chip per filter in use, of `useListFilters().filters`. `onOpen` takes the filter's name. */
 export function FilterChips({ filters, onOpen }) {
   const styles = useStyles();
+  const activeFilters = filters.filter(({ summary }) => summary !== null);
+  if (activeFilters.length === 0) return null;
   return (
     <ScrollView
       horizontal
@@ -15,28 +17,19 @@ export function FilterChips({ filters, onOpen }) {
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {filters.map((filter) =>
-        filter.summary === null ? (
-          <Chip
-            key={filter.name}
-            label={filter.title}
-            trailingIcon="menu-down"
-            onPress={() => onOpen(filter.name)}
-          />
-        ) : (
-          <ActiveFilterChip key={filter.name} filter={filter} onPress={() => onOpen(filter.name)} />
-        ),
-      )}
+      {activeFilters.map((filter) => (
+        <FilterChip key={filter.name} filter={filter} onPress={() => onOpen(filter.name)} />
+      ))}
     </ScrollView>
   );
 }
 
 /** Two buttons of full touch height in front of one pill: one edits the filter, one removes it. */
-function ActiveFilterChip({ filter, onPress }) {
+function FilterChip({ filter, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.activeChip}>
+    <View style={styles.chip}>
       <View style={styles.pill} />
       <Touchable onPress={onPress} style={styles.editButton}>
         <Text variant="label" color="green" numberOfLines={1}>
@@ -58,7 +51,7 @@ function ActiveFilterChip({ filter, onPress }) {
 const useStyles = createStyles((colors) => ({
   row: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
   rowContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
-  activeChip: { flexDirection: 'row' },
+  chip: { flexDirection: 'row' },
   pill: {
     position: 'absolute',
     top: spacing.xs,

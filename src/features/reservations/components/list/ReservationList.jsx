@@ -7,6 +7,7 @@ import {
   PagedList,
   QueryContent,
   ReservationCard,
+  Row,
   ScreenScrollView,
   Skeleton,
   SkeletonBlock,
@@ -41,13 +42,20 @@ export function ReservationList({ ref, listQuery, filters, hasDateHeadings, empt
     if (totalCount === 0) {
       return <ScreenScrollView refreshControl={refreshControl}>{emptyState}</ScreenScrollView>;
     }
+    if (hasDateHeadings) return renderList(reservations);
     const captionKey = isCountCapped ? 'reservations.cappedCount' : 'reservations.count';
     return renderList(reservations, t(captionKey, { count: totalCount }), balanceTotal);
   }
 
+  /** Returns null for a date that can continue on the next page. */
+  function countArrivals(reservations, date) {
+    if (listQuery.hasNextPage && reservations.at(-1).arrival === date) return null;
+    return reservations.filter(({ arrival }) => arrival === date).length;
+  }
+
   function renderList(reservations, caption, balanceTotal) {
-    const isSameCard = (reservation, neighbour) =>
-      Boolean(neighbour) && (!hasDateHeadings || neighbour.arrival === reservation.arrival);
+    const isSameCard = (reservation, neighbor) =>
+      Boolean(neighbor) && (!hasDateHeadings || neighbor.arrival === reservation.arrival);
     return (
       <PagedList
         ref={ref}
@@ -56,7 +64,10 @@ export function ReservationList({ ref, listQuery, filters, hasDateHeadings, empt
         renderItem={({ item, index }) => (
           <>
             {hasDateHeadings && !isSameCard(item, reservations[index - 1]) && (
-              <DateHeading date={item.arrival} />
+              <DateHeading
+                date={item.arrival}
+                arrivalCount={countArrivals(reservations, item.arrival)}
+              />
             )}
             <ReservationCard
               reservation={item}
@@ -68,12 +79,14 @@ export function ReservationList({ ref, listQuery, filters, hasDateHeadings, empt
           </>
         )}
         ListHeaderComponent={
-          <Column style={styles.count}>
-            {balanceTotal && <BalanceTotal balanceTotal={balanceTotal} />}
-            <Text aria-live="polite" variant="captionStrong" color="textMuted">
-              {caption}
-            </Text>
-          </Column>
+          caption && (
+            <Column style={styles.count}>
+              {balanceTotal && <BalanceTotal balanceTotal={balanceTotal} />}
+              <Text aria-live="polite" variant="captionStrong" color="textMuted">
+                {caption}
+              </Text>
+            </Column>
+          )
         }
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
@@ -98,13 +111,20 @@ export function ReservationList({ ref, listQuery, filters, hasDateHeadings, empt
   );
 }
 
-function DateHeading({ date }) {
+function DateHeading({ date, arrivalCount }) {
   const { t } = useTranslation();
   const context = ['today', 'tomorrow'][countDaysBetween(useToday(), date)];
   return (
-    <Text role="heading" variant="label" style={styles.heading}>
-      {t('reservations.dateHeading', { context, date: formatDate(date, 'weekdayDayMonth') })}
-    </Text>
+    <Row isSpread style={styles.heading}>
+      <Text role="heading" variant="label">
+        {t('reservations.dateHeading', { context, date: formatDate(date, 'weekdayDayMonth') })}
+      </Text>
+      {arrivalCount !== null && (
+        <Text variant="secondary" color="textMuted">
+          {t('reservations.arrivalCount', { count: arrivalCount })}
+        </Text>
+      )}
+    </Row>
   );
 }
 
