@@ -3,21 +3,38 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import Uuid, bindparam, delete, func, select
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.accounts.access.scope import LockedScope, PropertyScope, UnknownReferenceError
+from keyrack.accounts.properties.registration import is_registration_set_up
 from keyrack.billing.charges.building import build_automatic_charges
 from keyrack.billing.charges.editing import insert_charges, list_charges, void_charge
 from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
 from keyrack.billing.tourist_tax.rates import list_tax_rates
 from keyrack.billing.tourist_tax.storage import recalculate_taxes
+from keyrack.core.prepared_queries import execute_prepared
+from keyrack.models.channels import Channel
 from keyrack.models.charges import Charge
 from keyrack.models.extras import Extra
 from keyrack.models.reservations import ACTIVE_STATUSES, Reservation
 from keyrack.models.tax_lines import TaxLine
 from keyrack.models.tax_rates import TaxRate
 from keyrack.pricing.extras import list_extras
+
+CHANNEL_ID = bindparam("channel_id", type_=Uuid)
+# One row for each pair of an extra and a tax rate. Both lists are short.
+BOOKING_TERMS_QUERY = (
+    select(Channel, Extra, TaxRate)
+    .outerjoin_from(Channel, Extra, Extra.property_id == Channel.property_id)
+    .outerjoin(TaxRate, TaxRate.property_id == Channel.property_id)
+    .where(
+        Channel.property_id == bindparam("property_id"),
+        func.coalesce(Channel.id == CHANNEL_ID, Channel.is_default),
+    )
+    .order_by(func.normalize_text(Extra.name), TaxRate.valid_from.desc())
+)
 
 
 @dataclass(frozen=True)
@@ -46,6 +63,20 @@ class BillOpener:
 
 async def load_bill_opener(scope: PropertyScope) -> BillOpener:
     return BillOpener(scope, await list_extras(scope), await list_tax_rates(scope))
+
+
+async def load_booking_terms(
+    scope: PropertyScope, channel_id: UUID | None
+) -> tuple[Channel, BillOpener]:
+    """Return the results of `load_channel` and `load_bill_opener` with one query."""
+    parameters = {"property_id": scope.property.id, "channel_id": channel_id}
+    rows = (await execute_prepared(scope.session, BOOKING_TERMS_QUERY, parameters)).all()
+    if not rows:
+        raise UnknownReferenceError(Channel, channel_id, "channelId")
+    extras = list(dict.fromkeys(row.Extra for row in rows if row.Extra))
+    is_taxed = is_registration_set_up(scope.property)
+    tax_rates = list(dict.fromkeys(row.TaxRate for row in rows if row.TaxRate and is_taxed))
+    return rows[0].Channel, BillOpener(scope, extras, tax_rates)
 
 
 async def add_opening_lines(scope: LockedScope, reservation: Reservation) -> None:

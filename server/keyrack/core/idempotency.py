@@ -1,15 +1,14 @@
 """The stored outcome of each write that a user sent with an Idempotency-Key header."""
 
 from datetime import datetime, timedelta
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, bindparam
+from sqlalchemy import ForeignKey, bindparam, null, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
-from sqlalchemy.sql.dml import ReturningInsert
 
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.core.tables import Base
 
 KEY_LIFETIME = timedelta(hours=24)
@@ -34,32 +33,39 @@ class IdempotencyKey(Base):
     expires_at: Mapped[datetime]
 
 
-@cache
-def build_claim_statement() -> ReturningInsert[IdempotencyKey]:
-    """Built once, because every write runs it. An expired key is replaced."""
-    values: dict[str, object] = {
-        "request_digest": bindparam("digest"),
-        "encrypted_response": None,
-        "property_id": None,
-        "expires_at": bindparam("expiry_time"),
-    }
-    return (
-        insert(IdempotencyKey)
-        .values(user_id=bindparam("caller_id"), key=bindparam("claimed_key"), **values)
-        .on_conflict_do_update(
-            index_elements=[IdempotencyKey.user_id, IdempotencyKey.key],
-            set_=values,
-            where=IdempotencyKey.expires_at <= bindparam("now"),
-        )
-        .returning(IdempotencyKey)
-        .execution_options(dml_strategy="orm")
+CLAIMED_VALUES: dict[str, object] = {
+    "request_digest": bindparam("digest"),
+    "encrypted_response": null(),
+    "property_id": null(),
+    "expires_at": bindparam("expiry_time"),
+}
+# An expired key is replaced.
+CLAIM_STATEMENT = (
+    insert(IdempotencyKey)
+    .values(user_id=bindparam("caller_id"), key=bindparam("claimed_key"), **CLAIMED_VALUES)
+    .on_conflict_do_update(
+        index_elements=[IdempotencyKey.user_id, IdempotencyKey.key],
+        set_=CLAIMED_VALUES,
+        where=IdempotencyKey.expires_at <= bindparam("now"),
     )
+    .returning(IdempotencyKey.key)
+)
+RESPONSE_STATEMENT = (
+    update(IdempotencyKey)
+    .filter_by(user_id=bindparam("caller_id"), key=bindparam("claimed_key"))
+    .values(
+        encrypted_response=bindparam("response"),
+        property_id=bindparam("granted_property_id"),
+        permission=bindparam("granted_permission"),
+    )
+    .execution_options(synchronize_session=False)
+)
 
 
 async def claim_key(
     session: AsyncSession, user_id: UUID, key: str, request_digest: str, now: datetime
-) -> IdempotencyKey:
-    """Insert `key` or return its stored row. The insert waits for a concurrent duplicate."""
+) -> IdempotencyKey | None:
+    """Insert `key`, or else return its stored row. The insert waits for a concurrent duplicate."""
     parameters = {
         "caller_id": user_id,
         "claimed_key": key,
@@ -67,5 +73,25 @@ async def claim_key(
         "now": now,
         "expiry_time": now + KEY_LIFETIME,
     }
-    claimed_key = await session.scalar(build_claim_statement(), parameters)
-    return claimed_key or await session.get_one(IdempotencyKey, (user_id, key))
+    if (await execute_prepared(session, CLAIM_STATEMENT, parameters)).first():
+        return None
+    return await session.get_one(IdempotencyKey, (user_id, key))
+
+
+async def store_response(
+    session: AsyncSession,
+    user_id: UUID,
+    key: str,
+    encrypted_response: bytes,
+    *,
+    property_id: UUID | None,
+    permission: str | None,
+) -> None:
+    parameters = {
+        "caller_id": user_id,
+        "claimed_key": key,
+        "response": encrypted_response,
+        "granted_property_id": property_id,
+        "granted_permission": permission,
+    }
+    await execute_prepared(session, RESPONSE_STATEMENT, parameters)

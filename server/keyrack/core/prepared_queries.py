@@ -1,40 +1,70 @@
-"""Prepared statements, for the few queries that take as long to plan as to run."""
+"""Prepared statements, for the frequent queries that take as long to plan as to run."""
 
 from collections.abc import Mapping
 from functools import cache
 from typing import Any, cast
 
 import psycopg
-from sqlalchemy import BindParameter, ColumnElement, Result, Select, literal_column
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    ColumnElement,
+    Executable,
+    Result,
+    UpdateBase,
+    bindparam,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql.base import PGDialect
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
+from sqlalchemy.sql.selectable import TypedReturnsRows
 from sqlalchemy.sql.visitors import replacement_traverse
+from sqlalchemy.types import TypeEngine
 
 # With the default `paramstyle`, a percent sign would be escaped twice.
 DIALECT = PGDialect(paramstyle="named")  # type: ignore[no-untyped-call]
+# As in `AsyncSession.execute`. "orm" keeps the parameters of a write from being read as its rows.
+EXECUTION_OPTIONS = {"prebuffer_rows": True, "dml_strategy": "orm"}
 
 
 async def execute_prepared[*Columns](
-    session: AsyncSession, query: Select[*Columns], parameters: Mapping[str, object]
+    session: AsyncSession,
+    query: TypedReturnsRows[*Columns] | UpdateBase,
+    parameters: Mapping[str, object],
 ) -> Result[*Columns]:
     """Let PostgreSQL reuse the plan of `query`, which must be built once.
 
     One plan must suit all values of `parameters`, and properties of every size. That rules out a
     search or a report's period, and a query that could use either of two indexes.
+
+    psycopg discards a connection's prepared statements on a rollback, so a frequent transaction
+    should end with a commit even if it only reads.
     """
-    connection = await session.connection()
-    pooled_connection = await connection.get_raw_connection()
-    driver_connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
-    statement: Select[*Columns] = inline_constants(query)
-    driver_connection.prepare_threshold = 0
-    try:
-        return await session.execute(statement, parameters)
-    finally:
-        driver_connection.prepare_threshold = None
+
+    def execute_query(sync_session: Session) -> Result[*Columns]:
+        pooled_connection = sync_session.connection().connection
+        driver_connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
+        driver_connection.prepare_threshold = 0
+        try:
+            return sync_session.execute(
+                inline_constants(query), parameters, execution_options=EXECUTION_OPTIONS
+            )
+        finally:
+            driver_connection.prepare_threshold = None
+
+    return await session.run_sync(execute_query)
+
+
+def bind_array(name: str, item_type: TypeEngine[Any]) -> ColumnElement[Any]:
+    """An array parameter in a subquery. PostgreSQL would plan again for each visible length."""
+    array_type = ARRAY(item_type)
+    return select(bindparam(name, type_=array_type)).scalar_subquery().cast(array_type)
 
 
 @cache
-def inline_constants[*Columns](query: Select[*Columns]) -> Select[*Columns]:
+def inline_constants(query: Executable) -> Executable:
     """A reused plan cannot match a parameter to the condition of a partial index."""
 
     def replace_constant(element: Any, **_options: Any) -> ColumnElement[Any] | None:
@@ -43,4 +73,4 @@ def inline_constants[*Columns](query: Select[*Columns]) -> Select[*Columns]:
         sql = element.compile(dialect=DIALECT, compile_kwargs={"literal_binds": True})
         return literal_column(str(sql), element.type)
 
-    return cast(Select[*Columns], replacement_traverse(query, {}, replace_constant))
+    return replacement_traverse(query, {}, replace_constant)

@@ -9,15 +9,24 @@ from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Date, Uuid, and_, bindparam, func, select
 
-from keyrack.accounts.access.scope import PropertyScope
+from keyrack.accounts.access.scope import PropertyScope, UnknownReferenceError
 from keyrack.core.database import match_any
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError, InvalidFieldError
+from keyrack.core.prepared_queries import bind_array, execute_prepared
 from keyrack.inventory.allocations import Allocation, get_added_nights, list_segments
-from keyrack.inventory.rate_table import RateTable, load_rate_table
+from keyrack.inventory.rate_table import (
+    EFFECTIVE_PRICE,
+    EFFECTIVE_RESTRICTIONS,
+    EffectiveRate,
+    RateTable,
+    build_base_rate_table,
+)
 from keyrack.inventory.restrictions import Violation, find_violations
+from keyrack.models.blocks import Block
+from keyrack.models.rates import DayRate
 from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 
@@ -25,6 +34,31 @@ HELD_NIGHTS = func.unnest(func.range_agg(func.daterange(Night.date, Night.date +
 HOLDS_QUERY = select(
     Night.unit_id, func.lower(HELD_NIGHTS), func.upper(HELD_NIGHTS), Night.reservation_id
 ).group_by(Night.unit_id, Night.reservation_id)
+
+UNIT_DAYS = (
+    func.unnest(bind_array("unit_ids", Uuid()), bind_array("dates", Date()))
+    .table_valued("unit_id", "date")
+    .render_derived()
+)
+# One row for each pair of a unit id and a date, and one more for each further block of that day.
+UNIT_DAYS_QUERY = (
+    select(
+        Unit,
+        UNIT_DAYS.c.date,
+        Night.reservation_id,
+        Block,
+        EFFECTIVE_PRICE,
+        *EFFECTIVE_RESTRICTIONS,
+    )
+    .join_from(UNIT_DAYS, Unit, Unit.id == UNIT_DAYS.c.unit_id)
+    .outerjoin(Night, and_(Night.unit_id == Unit.id, Night.date == UNIT_DAYS.c.date))
+    .outerjoin(DayRate, and_(DayRate.unit_id == Unit.id, DayRate.date == UNIT_DAYS.c.date))
+    .outerjoin(
+        Block,
+        and_(Block.unit_id == Unit.id, UNIT_DAYS.c.date.between(Block.first_date, Block.last_date)),
+    )
+    .where(Unit.property_id == bindparam("property_id"))
+)
 
 
 class OverlapError(ApiError):
@@ -134,6 +168,31 @@ async def load_availability(
     return Availability(units_by_id, holds)
 
 
+async def load_stay_inventory(
+    scope: PropertyScope, allocation: Allocation
+) -> tuple[Availability, RateTable]:
+    """Load the holds, rates and blocks of only the nights and the departure day of `allocation`."""
+    days = allocation.unit_ids_by_night | {allocation.departure: allocation.departure_unit_id}
+    parameters = {
+        "property_id": scope.property.id,
+        "unit_ids": list(days.values()),
+        "dates": list(days),
+    }
+    rows = (await execute_prepared(scope.session, UNIT_DAYS_QUERY, parameters)).all()
+    rates = build_base_rate_table({row.Unit for row in rows})
+    if unknown_ids := set(days.values()) - rates.units.keys():
+        raise UnknownReferenceError(Unit, unknown_ids.pop(), "unitId")
+
+    availability = Availability(rates.units, defaultdict(list))
+    for unit, day, holder_id, block, *rate in rows:
+        rates.day_rates[unit.id][day] = EffectiveRate(*rate)
+        if block and block not in rates.blocks[unit.id]:
+            rates.blocks[unit.id].append(block)
+        if holder_id and not availability.find_hold(unit.id, day, day):
+            availability.hold_nights(Allocation({day: unit.id}), holder_id)
+    return availability, rates
+
+
 async def check_availability(
     scope: PropertyScope,
     allocation: Allocation,
@@ -146,15 +205,8 @@ async def check_availability(
 
     Return the rates of `allocation` and the violations that `override_restrictions` has allowed.
     """
-    units = [
-        await scope.load_referenced_record(Unit, unit_id, field="unitId")
-        for unit_id in set(allocation.unit_ids_by_night.values())
-    ]
-    is_in_allocation = Night.date.between(allocation.arrival, allocation.last_night)
-    availability = await load_availability(scope, units, is_in_allocation)
+    availability, rates = await load_stay_inventory(scope, allocation)
     availability.check_nights(get_added_nights(allocation, previous_allocation), party_size)
-
-    rates = await load_rate_table(scope.session, units, allocation.arrival, allocation.departure)
     violations = find_violations(rates, allocation, previous_allocation)
     check_violations(violations, override_restrictions=override_restrictions)
     return rates, violations

@@ -2,14 +2,21 @@
 
 from typing import Any
 
-from sqlalchemy import delete, insert, inspect, select
+from sqlalchemy import bindparam, delete, inspect, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.dates import list_nights
+from keyrack.core.json_inserts import build_json_insert, encode_rows
 from keyrack.core.money import split_amount
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.inventory.allocations import Allocation, build_allocation
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation
+
+IS_OWN_NIGHT = Night.reservation_id == bindparam("reservation_id")
+ALLOCATION_QUERY = select(Night.date, Night.unit_id).where(IS_OWN_NIGHT).order_by(Night.date)
+DELETE_STATEMENT = delete(Night).where(IS_OWN_NIGHT).execution_options(synchronize_session=False)
+INSERT_STATEMENT = build_json_insert(Night, "nights")
 
 
 async def load_allocation(session: AsyncSession, reservation: Reservation) -> Allocation:
@@ -18,11 +25,7 @@ async def load_allocation(session: AsyncSession, reservation: Reservation) -> Al
         return Allocation(dict(zip(nights, reservation.released_unit_ids, strict=True)))
     if reservation.nights_released:
         return build_allocation(reservation.unit_id, reservation.arrival, reservation.departure)
-    rows = await session.execute(
-        select(Night.date, Night.unit_id)
-        .where(Night.reservation_id == reservation.id)
-        .order_by(Night.date)
-    )
+    rows = await execute_prepared(session, ALLOCATION_QUERY, {"reservation_id": reservation.id})
     return Allocation({row.date: row.unit_id for row in rows})
 
 
@@ -62,8 +65,7 @@ async def write_allocation(
     apply_allocation(reservation, allocation)
     is_stored = inspect(reservation).persistent
     session.add(reservation)
-    await session.flush()
     if is_stored:
-        await session.execute(delete(Night).where(Night.reservation_id == reservation.id))
+        await execute_prepared(session, DELETE_STATEMENT, {"reservation_id": reservation.id})
     if night_rows := build_night_rows(reservation, allocation):
-        await session.execute(insert(Night), night_rows)
+        await execute_prepared(session, INSERT_STATEMENT, {"nights": encode_rows(night_rows)})

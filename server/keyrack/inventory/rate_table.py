@@ -63,38 +63,43 @@ class RateTable:
         return [night for night, rate in self.day_rates[unit_id].items() if not rate.open]
 
 
+def build_base_rate_table(units: Collection[Unit]) -> RateTable:
+    """Build a table without day rates and blocks."""
+    return RateTable(
+        units={unit.id: unit for unit in units},
+        base_rates={unit.id: EffectiveRate(price=unit.base_price) for unit in units},
+        day_rates={unit.id: {} for unit in units},
+        blocks={unit.id: [] for unit in units},
+    )
+
+
 async def load_rate_table(
     session: AsyncSession, units: Collection[Unit], first_date: date, last_date: date
 ) -> RateTable:
     """Load the rates and blocks of `units` from `first_date` to `last_date`, both inclusive."""
-    base_rates = {unit.id: EffectiveRate(price=unit.base_price) for unit in units}
-    unit_ids = list(base_rates)
-    day_rates = await load_day_rates(session, unit_ids, first_date, last_date)
-
-    blocks: dict[UUID, list[Block]] = {unit_id: [] for unit_id in unit_ids}
+    rates = build_base_rate_table(units)
+    await add_day_rates(session, rates, first_date, last_date)
     query = select(Block).where(
-        match_any(Block.unit_id, unit_ids),
+        match_any(Block.unit_id, rates.units),
         Block.last_date >= first_date,
         Block.first_date <= last_date,
     )
     for block in await session.scalars(query):
-        blocks[block.unit_id].append(block)
-    return RateTable({unit.id: unit for unit in units}, base_rates, day_rates, blocks)
+        rates.blocks[block.unit_id].append(block)
+    return rates
 
 
-async def load_day_rates(
-    session: AsyncSession, unit_ids: list[UUID], first_date: date, last_date: date
-) -> dict[UUID, dict[date, EffectiveRate]]:
+async def add_day_rates(
+    session: AsyncSession, rates: RateTable, first_date: date, last_date: date
+) -> None:
     """Read a year of many units in batches, and share equal rates, to bound memory and latency."""
-    day_rates: dict[UUID, dict[date, EffectiveRate]] = {unit_id: {} for unit_id in unit_ids}
     build_rate = cache(EffectiveRate)
     day_count = max((last_date - first_date).days, 0) + 1
-    for batch in batched(unit_ids, BATCH_UNIT_DAY_COUNT // day_count + 1):
+    for batch in batched(rates.units, BATCH_UNIT_DAY_COUNT // day_count + 1):
         rows = await session.execute(
             DAY_RATES_QUERY.where(
                 match_any(DayRate.unit_id, batch), DayRate.date.between(first_date, last_date)
             )
         )
         for unit_id, day, *rate in rows:
-            day_rates[unit_id][day] = build_rate(*rate)
-    return day_rates
+            rates.day_rates[unit_id][day] = build_rate(*rate)

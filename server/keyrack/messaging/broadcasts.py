@@ -3,13 +3,15 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import LockedScope, PropertyChanged
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.core.schemas import Schema
 
 BROADCAST_CHANNEL = "keyrack_events"
+NOTIFY_QUERY = select(func.pg_notify(BROADCAST_CHANNEL, bindparam("payload", type_=Text)))
 
 
 class PropertyBroadcast(Schema):
@@ -53,7 +55,7 @@ type Broadcast = (
 
 async def send_broadcast(session: AsyncSession, broadcast: Broadcast) -> None:
     """PostgreSQL delivers equal messages of one transaction once, and only if it commits."""
-    await session.execute(select(func.pg_notify(BROADCAST_CHANNEL, broadcast.model_dump_json())))
+    await execute_prepared(session, NOTIFY_QUERY, {"payload": broadcast.model_dump_json()})
 
 
 async def broadcast_property_change(scope: LockedScope, _event: PropertyChanged) -> None:

@@ -249,7 +249,7 @@ class Reservation(PropertyRecord):
     # The count of its GuestSubmission rows.
     submitted_guest_count: Mapped[int] = mapped_column(default=0, server_default="0")
     # The names of the listed guests, copied here so that one index serves the search.
-    guest_names: Mapped[str] = mapped_column(server_default="")
+    guest_names: Mapped[str] = mapped_column(default="", server_default="")
     search_text: Mapped[str] = mapped_column(
         Computed(
             "build_search_text(main_guest_name || ' ' || guest_names || ' ' || reference"

@@ -3,14 +3,18 @@
 import secrets
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import Text, any_, bindparam, select
 
 from keyrack.accounts.access.scope import LockedScope
-from keyrack.core.database import match_any
+from keyrack.core.prepared_queries import bind_array, execute_prepared
 from keyrack.models.reservations import Reservation
 
 # Omits 0, 1, I, L and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+USED_REFERENCES_QUERY = select(Reservation.reference).where(
+    Reservation.property_id == bindparam("property_id"),
+    Reservation.reference == any_(bind_array("references", Text())),
+)
 
 
 def generate_reference() -> str:
@@ -21,11 +25,9 @@ async def replace_used_references(scope: LockedScope, reservations: Sequence[Res
     """Give each of the unsaved `reservations` a reference that is unique in the property."""
     while True:
         references = [reservation.reference for reservation in reservations]
-        query = select(Reservation.reference).where(
-            Reservation.property_id == scope.property.id,
-            match_any(Reservation.reference, references),
-        )
-        used_references = set(await scope.session.scalars(query))
+        parameters = {"property_id": scope.property.id, "references": references}
+        result = await execute_prepared(scope.session, USED_REFERENCES_QUERY, parameters)
+        used_references = set(result.scalars())
         if not used_references and len(set(references)) == len(references):
             return
         for reservation in reservations:

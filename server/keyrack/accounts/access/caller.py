@@ -9,10 +9,17 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.permissions import Permission
-from keyrack.accounts.access.scope import Actor, LockedScope, PropertyScope, change_property
+from keyrack.accounts.access.scope import (
+    Actor,
+    LockedScope,
+    PropertyScope,
+    change_property,
+    fetch_record,
+)
 from keyrack.accounts.access.tokens import decode_access_token
 from keyrack.core.context import AppContext
 from keyrack.core.errors import NotFoundError, UnauthorizedError
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.core.tables import PropertyRecord
 from keyrack.models.properties import Membership, Property
 from keyrack.models.users import DeviceSession, User
@@ -59,7 +66,7 @@ async def lock_account(caller: Caller) -> Caller:
 async def load_device_caller(
     context: AppContext, session: AsyncSession, device_session_id: UUID
 ) -> Caller:
-    result = await session.execute(CALLER_QUERY, {"device_session_id": device_session_id})
+    result = await execute_prepared(session, CALLER_QUERY, {"device_session_id": device_session_id})
     rows = result.all()
     if not rows:
         raise UnauthorizedError("The access token has been revoked.")
@@ -95,7 +102,7 @@ class PropertyAccess:
     async def load_record[Model: PropertyRecord](
         self, model: type[Model], record_id: UUID
     ) -> tuple[PropertyScope, Model]:
-        record = await self.caller.session.get(model, record_id, populate_existing=True)
+        record = await fetch_record(self.caller.session, model, record_id)
         if record is None or record.property_id not in self.caller.scopes:
             raise NotFoundError(f"{model.__name__} {record_id} was not found.")
         return self.get_scope(record.property_id), record

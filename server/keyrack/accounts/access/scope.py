@@ -4,10 +4,11 @@ from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field, replace
 from datetime import date, datetime
+from functools import cache
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, text
+from sqlalchemy import Select, bindparam, exists, select, text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,18 +24,45 @@ from keyrack.core.errors import (
     NotFoundError,
     UnauthorizedError,
 )
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.core.tables import PropertyRecord
 from keyrack.models.properties import Membership, Property, Role
 from keyrack.models.users import DeviceSession
 
 SYSTEM_QUEUE_TIMEOUT_SECONDS = 15
-# Built once, because every write runs it.
+# Built once, because every write runs them.
+LOCK_QUERY = (
+    select(Property)
+    .where(Property.id == bindparam("property_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 ACTOR_QUERY = select(
     select(Membership.role)
     .filter_by(user_id=bindparam("user_id"), property_id=bindparam("property_id"))
     .scalar_subquery(),
     exists().where(DeviceSession.id == bindparam("device_session_id")),
 )
+
+
+class UnknownReferenceError(InvalidFieldError):
+    def __init__(self, model: type[PropertyRecord], record_id: UUID | None, field: str) -> None:
+        message = f"{model.__name__} {record_id} is not in this property."
+        super().__init__(field, "not_found", message)
+
+
+@cache
+def select_by_id[Model: PropertyRecord](model: type[Model]) -> Select[Model]:
+    query = select(model).where(model.id == bindparam("record_id"))
+    return query.execution_options(populate_existing=True)
+
+
+async def fetch_record[Model: PropertyRecord](
+    session: AsyncSession, model: type[Model], record_id: UUID
+) -> Model | None:
+    """Unlike `session.get`, always read the stored row."""
+    result = await execute_prepared(session, select_by_id(model), {"record_id": record_id})
+    return result.scalar_one_or_none()
 
 
 @dataclass(frozen=True)
@@ -91,9 +119,7 @@ class PropertyScope:
         """Load the record that the request field `field` names. It must be this property's."""
         record = await self.session.get(model, record_id)
         if record is None or record.property_id != self.property.id:
-            raise InvalidFieldError(
-                field, "not_found", f"{model.__name__} {record_id} is not in this property."
-            )
+            raise UnknownReferenceError(model, record_id, field)
         return record
 
 
@@ -115,7 +141,7 @@ class LockedScope(PropertyScope):
         self, model: type[Model], record_id: UUID
     ) -> Model:
         """Read a record of the property again, because it can change before the lock is held."""
-        record = await self.session.get(model, record_id, populate_existing=True)
+        record = await fetch_record(self.session, model, record_id)
         if record is None or record.property_id != self.property.id:
             raise NotFoundError(f"{model.__name__} {record_id} was not found.")
         return record
@@ -131,9 +157,8 @@ async def lock_property(scope: PropertyScope) -> LockedScope:
 
     There is one lock per property, so no lock order can cause a deadlock.
     """
-    property = await scope.session.get(
-        Property, scope.property.id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    result = await execute_prepared(scope.session, LOCK_QUERY, {"property_id": scope.property.id})
+    property = result.scalar_one_or_none()
     if property is None:
         raise NotFoundError(f"Property {scope.property.id} was not found.")
     actor = await reload_actor(scope)
@@ -149,7 +174,7 @@ async def reload_actor(scope: PropertyScope) -> Actor:
     if actor.user_id is None:
         return actor
     parameters = vars(actor) | {"property_id": scope.property.id}
-    result = await scope.session.execute(ACTOR_QUERY, parameters)
+    result = await execute_prepared(scope.session, ACTOR_QUERY, parameters)
     role, is_signed_in = result.one()
     if actor.device_session_id is not None and not is_signed_in:
         raise UnauthorizedError("The access token has been revoked.")
@@ -161,7 +186,13 @@ async def reload_actor(scope: PropertyScope) -> Actor:
 @asynccontextmanager
 async def change_property(scope: PropertyScope) -> AsyncIterator[LockedScope]:
     """Lock the property and publish PropertyChanged for the commands of the block."""
-    locked_scope = await lock_property(scope)
+    async with publish_change(await lock_property(scope)) as locked_scope:
+        yield locked_scope
+
+
+@asynccontextmanager
+async def publish_change(locked_scope: LockedScope) -> AsyncIterator[LockedScope]:
+    """Publish PropertyChanged before the block, and run its deferred commands after it."""
     # Published first, so that a phone learns of the change before it receives any push about it.
     await locked_scope.publish_event(PropertyChanged())
     yield locked_scope
@@ -225,5 +256,5 @@ async def change_property_in_job(
         )
         if property is None:
             raise BusyError(f"Property {property_id} is locked or deleted.")
-        async with change_property(PropertyScope(context, session, property)) as scope:
+        async with publish_change(LockedScope(context, session, property)) as scope:
             yield scope

@@ -18,7 +18,7 @@ from keyrack.accounts.access.caller import Caller, PropertyAccess
 from keyrack.accounts.access.permissions import Permission
 from keyrack.api.common.access import SignedInCaller
 from keyrack.core.errors import ApiError
-from keyrack.core.idempotency import IdempotencyKey, claim_key
+from keyrack.core.idempotency import claim_key, store_response
 
 CHUNK_SIZE_BYTES = 256 * 1024
 
@@ -36,7 +36,7 @@ class RepeatedRequestError(Exception):
 
 class Claim(NamedTuple):
     caller: Caller
-    key: IdempotencyKey
+    key: str
 
 
 async def claim_request_key(
@@ -54,10 +54,11 @@ async def claim_request_key(
     stored_key = await claim_key(
         caller.session, caller.user.id, key, request_digest, context.get_current_time()
     )
-    if stored_key.encrypted_response is None:
-        request.state.idempotency_claim = Claim(caller, stored_key)
+    if stored_key is None:
+        request.state.idempotency_claim = Claim(caller, key)
         return
 
+    assert stored_key.encrypted_response is not None
     content = context.cipher.decrypt_bytes(stored_key.encrypted_response)
     if content and stored_key.property_id and stored_key.permission:
         PropertyAccess(caller, Permission(stored_key.permission)).get_scope(stored_key.property_id)
@@ -93,12 +94,17 @@ def is_form_route(route: APIRoute) -> bool:
     return route.body_field is not None and isinstance(route.body_field.field_info, params.Form)
 
 
-def store_response(claim: Claim, response: Response) -> None:
+async def complete_claim(claim: Claim, response: Response) -> None:
     caller, key = claim
-    key.encrypted_response = caller.context.cipher.encrypt_bytes(bytes(response.body))
-    if caller.granted_scopes:
-        scope = caller.granted_scopes[0]
-        key.property_id, key.permission = scope.property.id, scope.route_permission
+    scope = next(iter(caller.granted_scopes), None)
+    await store_response(
+        caller.session,
+        caller.user.id,
+        key,
+        caller.context.cipher.encrypt_bytes(bytes(response.body)),
+        property_id=scope.property.id if scope else None,
+        permission=scope.route_permission if scope else None,
+    )
 
 
 class IdempotentRoute(APIRoute):
@@ -113,7 +119,7 @@ class IdempotentRoute(APIRoute):
                 return Response(error.content, status_code, media_type="application/json")
             # The request's transaction commits after this function returns.
             if claim := getattr(request.state, "idempotency_claim", None):
-                store_response(claim, response)
+                await complete_claim(claim, response)
             return response
 
         return handle_request_once

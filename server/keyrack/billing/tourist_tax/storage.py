@@ -6,7 +6,7 @@ from datetime import date
 from itertools import batched
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Uuid, any_, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
@@ -14,6 +14,7 @@ from keyrack.accounts.properties.registration import is_registration_set_up
 from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
 from keyrack.billing.tourist_tax.rates import list_tax_rates
 from keyrack.core.database import match_any
+from keyrack.core.prepared_queries import bind_array, execute_prepared
 from keyrack.models.guests import Guest
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
@@ -25,6 +26,10 @@ from keyrack.models.tax_lines import TaxLine
 
 # Other requests run between the batches.
 BATCH_RESERVATION_COUNT = 250
+RESERVATION_IDS = any_(bind_array("ids", Uuid()))
+GUESTS_QUERY = (
+    select(Guest).where(Guest.reservation_id == RESERVATION_IDS).order_by(Guest.sort_index)
+)
 
 
 async def load_guests_by_reservation(
@@ -33,8 +38,8 @@ async def load_guests_by_reservation(
     ids = [reservation.id for reservation in reservations if reservation.listed_guest_count]
     if not ids:
         return defaultdict(list)
-    query = select(Guest).where(match_any(Guest.reservation_id, ids)).order_by(Guest.sort_index)
-    return group_by_reservation(await session.scalars(query))
+    result = await execute_prepared(session, GUESTS_QUERY, {"ids": ids})
+    return group_by_reservation(result.scalars())
 
 
 async def load_tax_lines(

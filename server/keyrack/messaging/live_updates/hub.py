@@ -80,7 +80,7 @@ class Hub:
     async def deliver_pushes(self, subscriptions: list[Subscription]) -> None:
         if not subscriptions:
             return
-        async with self.context.session_factory() as session:
+        async with self.context.session_factory.begin() as session:
             batches = await load_push_batches(session, [item.device for item in subscriptions])
         for subscription in subscriptions:
             subscription.queue_pushes(batches[subscription.device.session_id])

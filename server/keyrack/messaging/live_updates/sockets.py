@@ -43,7 +43,7 @@ async def serve_socket(websocket: WebSocket, listener: BroadcastListener) -> Clo
 
 
 async def authenticate_token(context: AppContext, token: str) -> Device:
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         return await load_device(session, token)
 
 

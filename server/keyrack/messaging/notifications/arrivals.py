@@ -20,7 +20,7 @@ ANNOUNCEMENT_TIME = time(8)
 async def announce_arrivals(context: AppContext) -> None:
     """Announce today's arrivals wherever it is past 08:00 and they have not been announced."""
     now = context.get_current_time()
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         rows = await session.execute(
             select(Property, ArrivalAnnouncement.announced_date).outerjoin(ArrivalAnnouncement)
         )

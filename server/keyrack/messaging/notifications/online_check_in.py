@@ -46,7 +46,7 @@ async def announce_idle_submissions(context: AppContext) -> None:
         .group_by(GuestSubmission.property_id, GuestSubmission.reservation_id)
         .having(func.max(GuestSubmission.created_at) <= context.get_current_time() - IDLE_TIMEOUT)
     )
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         rows = await session.execute(query)
     for property_id, reservation_id in rows:
         # NotFoundError means that the reservation has just been deleted.

@@ -20,7 +20,7 @@ async def process_due_options(context: AppContext) -> None:
         Reservation.status == ReservationStatus.TENTATIVE,
         or_(Reservation.hold_until <= now, Reservation.hold_reminder_at <= now),
     )
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         property_ids = await session.scalars(
             select(Reservation.property_id).where(is_due).distinct()
         )

@@ -1,16 +1,16 @@
 """Writes notifications in the transaction of the change that they report."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
-from typing import NamedTuple
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, exists, insert, select
+from sqlalchemy import Select, Text, Uuid, any_, bindparam, case, func, insert, select
+from sqlalchemy.dialects.postgresql import JSONB
 
 from keyrack.accounts.access.permissions import Permission, list_roles_with
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.core.database import match_any
 from keyrack.core.money import sum_amounts
+from keyrack.core.prepared_queries import bind_array, execute_prepared
 from keyrack.inventory.allocations import get_added_nights
 from keyrack.messaging.broadcasts import PushBroadcast, send_broadcast
 from keyrack.models.channels import Channel
@@ -40,17 +40,66 @@ KIND_BY_ACTION = {
     HistoryAction.NO_SHOW: NotificationKind.MODIFIED,
     HistoryAction.CANCELLED: NotificationKind.CANCELLED,
 }
-RECIPIENTS_QUERY = select(
-    Membership.user_id,
-    NotificationPreferences.mail_fallback.is_not(False),
-    exists().where(DeviceToken.user_id == Membership.user_id),
-).outerjoin(NotificationPreferences, NotificationPreferences.user_id == Membership.user_id)
 
 
-class Recipient(NamedTuple):
-    user_id: UUID
-    accepts_mail: bool
-    has_device: bool
+def build_notify_statement() -> Select[bool]:
+    """Insert a Notification for each recipient and queue its pushes. Select whether any is queued.
+
+    FOR KEY SHARE skips a user who is being deleted and a device that is signing out, whose foreign
+    keys would fail.
+    """
+    kind = bindparam("notification_kind", type_=Text)
+    is_actor = Membership.user_id.is_not_distinct_from(bindparam("actor_id", type_=Uuid))
+    is_mailed = NotificationPreferences.mail_fallback.is_not(False) & ~is_actor
+    columns = {
+        "id": func.gen_random_uuid(),
+        "user_id": Membership.user_id,
+        "property_id": Membership.property_id,
+        "reservation_id": bindparam("reported_id", type_=Uuid),
+        "kind": kind,
+        "parameters": bindparam("text_parameters", type_=JSONB),
+        "origin_session_id": bindparam("actor_session_id", type_=Uuid),
+        "is_own_change": is_actor,
+        "sent_at": bindparam("now", type_=Notification.sent_at.type),
+        "mail_due_at": case((is_mailed, bindparam("mail_time", type_=Notification.sent_at.type))),
+    }
+    recipients = (
+        select(*columns.values())
+        .outerjoin_from(
+            Membership,
+            NotificationPreferences,
+            NotificationPreferences.user_id == Membership.user_id,
+        )
+        .where(
+            Membership.property_id == bindparam("changed_property_id"),
+            Membership.role == any_(bind_array("roles", Text())),
+            (Membership.user_id == bindparam("only_user_id", type_=Uuid)).is_not(False),
+            (kind == any_(NotificationPreferences.disabled_kinds)).is_not(True),
+        )
+        .with_for_update(read=True, key_share=True, of=Membership)
+    )
+    notifications = (
+        insert(Notification)
+        .from_select(list(columns), recipients)
+        .returning(Notification.id, Notification.user_id, Notification.origin_session_id)
+        .cte()
+    )
+    devices = (
+        select(DeviceToken.device_session_id, notifications.c.id)
+        .join_from(notifications, DeviceToken, DeviceToken.user_id == notifications.c.user_id)
+        .where(DeviceToken.device_session_id.is_distinct_from(notifications.c.origin_session_id))
+        .with_for_update(read=True, key_share=True, of=DeviceToken)
+    )
+    pushes = (
+        insert(PendingPush)
+        .from_select(["device_session_id", "notification_id"], devices)
+        .returning(PendingPush.notification_id)
+        .cte()
+    )
+    return select(select(pushes).exists())
+
+
+NOTIFY_STATEMENT = build_notify_statement()
 
 
 @dataclass
@@ -156,69 +205,17 @@ async def notify_members(
     `parameters` must not hold a document number or a birth date.
     """
     now = scope.get_current_time()
-
-    def get_mail_time(recipient: Recipient) -> datetime | None:
-        is_mailed = kind in MAIL_FALLBACK_KINDS and recipient.accepts_mail
-        return (
-            now + MAIL_FALLBACK_DELAY
-            if is_mailed and recipient.user_id != scope.actor.user_id
-            else None
-        )
-
-    recipients = await list_recipients(scope, kind, permission)
-    if only_user_id:
-        recipients = [item for item in recipients if item.user_id == only_user_id]
-    notifications = [
-        Notification(
-            user_id=recipient.user_id,
-            property_id=scope.property.id,
-            reservation_id=reservation_id,
-            kind=kind,
-            parameters=parameters or {},
-            origin_session_id=scope.actor.device_session_id,
-            is_own_change=recipient.user_id == scope.actor.user_id,
-            sent_at=now,
-            mail_due_at=get_mail_time(recipient),
-        )
-        for recipient in recipients
-    ]
-    scope.session.add_all(notifications)
-    if any(recipient.has_device for recipient in recipients):
-        await scope.session.flush()
-        await queue_pushes(scope, [notification.id for notification in notifications])
-
-
-async def list_recipients(
-    scope: PropertyScope, kind: NotificationKind, permission: Permission
-) -> list[Recipient]:
-    rows = await scope.session.execute(
-        RECIPIENTS_QUERY.where(
-            Membership.property_id == scope.property.id,
-            Membership.role.in_(list_roles_with(permission)),
-            (any_(NotificationPreferences.disabled_kinds) == kind.value).is_not(True),
-        )
-        # FOR KEY SHARE skips a user who is being deleted, whose foreign key would fail.
-        .with_for_update(read=True, key_share=True, of=Membership)
-    )
-    return [Recipient(*row) for row in rows]
-
-
-async def queue_pushes(scope: PropertyScope, notification_ids: list[UUID]) -> None:
-    """Queue each notification for its user's devices, except the device that made the change."""
-    pushes = (
-        select(DeviceToken.device_session_id, Notification.id)
-        .join_from(Notification, DeviceToken, DeviceToken.user_id == Notification.user_id)
-        .where(
-            match_any(Notification.id, notification_ids),
-            DeviceToken.device_session_id.is_distinct_from(Notification.origin_session_id),
-        )
-        # FOR KEY SHARE skips a device that is signing out, whose foreign key would fail.
-        .with_for_update(read=True, key_share=True, of=DeviceToken)
-    )
-    queued_ids = await scope.session.scalars(
-        insert(PendingPush)
-        .from_select(["device_session_id", "notification_id"], pushes)
-        .returning(PendingPush.notification_id)
-    )
-    if queued_ids.first():
+    values = {
+        "changed_property_id": scope.property.id,
+        "roles": [role.value for role in list_roles_with(permission)],
+        "only_user_id": only_user_id,
+        "notification_kind": kind.value,
+        "text_parameters": parameters or {},
+        "reported_id": reservation_id,
+        "actor_id": scope.actor.user_id,
+        "actor_session_id": scope.actor.device_session_id,
+        "now": now,
+        "mail_time": now + MAIL_FALLBACK_DELAY if kind in MAIL_FALLBACK_KINDS else None,
+    }
+    if (await execute_prepared(scope.session, NOTIFY_STATEMENT, values)).scalar_one():
         await send_broadcast(scope.session, PushBroadcast(property_id=scope.property.id))

@@ -9,11 +9,10 @@ from pydantic import Field
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.charges.building import build_automatic_charges
-from keyrack.billing.opening import BillOpener, load_bill_opener
+from keyrack.billing.opening import BillOpener, load_booking_terms
 from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
 from keyrack.core.schemas import Schema
 from keyrack.inventory.allocations import Allocation
-from keyrack.inventory.channels import load_channel
 from keyrack.inventory.rate_table import RateTable
 from keyrack.models.channels import Channel
 from keyrack.models.reservations import Reservation
@@ -103,4 +102,4 @@ class StayQuoter:
 
 async def load_stay_quoter(scope: PropertyScope, channel_id: UUID | None = None) -> StayQuoter:
     """A `channel_id` of None means the default channel."""
-    return StayQuoter(scope, await load_channel(scope, channel_id), await load_bill_opener(scope))
+    return StayQuoter(scope, *await load_booking_terms(scope, channel_id))

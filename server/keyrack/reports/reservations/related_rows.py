@@ -6,13 +6,14 @@ from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select
+from sqlalchemy import Uuid, any_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.tourist_tax.rates import TAX_CURRENCY
-from keyrack.billing.tourist_tax.storage import load_guests_by_reservation, load_tax_lines
-from keyrack.core.database import list_dicts, match_any
+from keyrack.billing.tourist_tax.storage import load_guests_by_reservation
+from keyrack.core.database import list_dicts
+from keyrack.core.prepared_queries import bind_array, execute_prepared
 from keyrack.inventory.allocations import list_segments
 from keyrack.models.charges import Charge
 from keyrack.models.feeds import FeedEvent
@@ -23,26 +24,42 @@ from keyrack.models.tax_lines import TaxLine
 from keyrack.models.units import Unit
 from keyrack.reports.bills.lines import StaySegment
 from keyrack.reports.bills.records import (
+    CHARGES_QUERY,
+    PAYMENTS_QUERY,
     ChargeResponse,
     PaymentResponse,
-    load_charges,
-    load_payments,
 )
 from keyrack.reports.reservations.feed_links import FeedLink, load_feed_links
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY
 from keyrack.reservations.contacts.stay_columns import GUEST_NOTE, STAY_NUMBER
 
-# Built once, because every write of a reservation returns its detail.
-FLAGGED_SUMMARY_QUERY = SUMMARY_QUERY.add_columns(
-    STAY_NUMBER.label("stay_number"),
-    GUEST_NOTE.label("guest_note"),
-    exists().where(Charge.reservation_id == Reservation.id).label("has_charges"),
-    exists().where(Payment.reservation_id == Reservation.id).label("has_payments"),
-    exists().where(FeedEvent.reservation_id == Reservation.id).label("has_feed_event"),
-    exists()
-    .where(Night.reservation_id == Reservation.id, Night.unit_id != Reservation.unit_id)
-    .label("has_several_units"),
-).where(Reservation.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+RESERVATION_IDS = any_(bind_array("ids", Uuid()))
+# Built once, because every write of a reservation returns its detail. A reservation has one row
+# for each of its tax lines, or a single row without one.
+FLAGGED_SUMMARY_QUERY = (
+    SUMMARY_QUERY.add_columns(
+        STAY_NUMBER.label("stay_number"),
+        GUEST_NOTE.label("guest_note"),
+        exists().where(Charge.reservation_id == Reservation.id).label("has_charges"),
+        exists().where(Payment.reservation_id == Reservation.id).label("has_payments"),
+        exists().where(FeedEvent.reservation_id == Reservation.id).label("has_feed_event"),
+        exists()
+        .where(Night.reservation_id == Reservation.id, Night.unit_id != Reservation.unit_id)
+        .label("has_several_units"),
+        TaxLine,
+    )
+    .outerjoin(TaxLine, TaxLine.reservation_id == Reservation.id)
+    .where(Reservation.id == RESERVATION_IDS)
+    .order_by(TaxLine.sort_index)
+)
+OWN_CHARGES_QUERY = CHARGES_QUERY.where(Charge.reservation_id == RESERVATION_IDS)
+OWN_PAYMENTS_QUERY = PAYMENTS_QUERY.where(Payment.reservation_id == RESERVATION_IDS)
+NIGHTS_QUERY = (
+    select(Night.reservation_id, Night.date, Unit.id, Unit.name)
+    .join_from(Night, Unit)
+    .where(Night.reservation_id == RESERVATION_IDS)
+    .order_by(Night.date)
+)
 
 
 class RelatedRows(NamedTuple):
@@ -60,17 +77,19 @@ async def load_related_rows(
 ) -> dict[UUID, RelatedRows]:
     session = scope.session
     ids = [reservation.id for reservation in reservations]
-    result = await session.execute(FLAGGED_SUMMARY_QUERY, {"ids": ids})
-    summaries = list_dicts(result)
+    rows = list_dicts(await execute_prepared(session, FLAGGED_SUMMARY_QUERY, {"ids": ids}))
+    summaries = {row["id"]: row for row in rows}.values()
 
     def list_flagged_ids(flag: str) -> list[UUID]:
         return [summary["id"] for summary in summaries if summary[flag]]
 
     charges, payments, segments_by_id, feed_links_by_id = [], [], {}, {}
     if charged_ids := list_flagged_ids("has_charges"):
-        charges = await load_charges(session, match_any(Charge.reservation_id, charged_ids))
+        result = await execute_prepared(session, OWN_CHARGES_QUERY, {"ids": charged_ids})
+        charges = list(map(ChargeResponse.model_validate, list_dicts(result)))
     if paid_ids := list_flagged_ids("has_payments"):
-        payments = await load_payments(session, match_any(Payment.reservation_id, paid_ids))
+        result = await execute_prepared(session, OWN_PAYMENTS_QUERY, {"ids": paid_ids})
+        payments = list(map(PaymentResponse.model_validate, list_dicts(result)))
     if moved_ids := list_flagged_ids("has_several_units"):
         segments_by_id = await load_segments(session, moved_ids)
     if linked_ids := list_flagged_ids("has_feed_event"):
@@ -79,7 +98,8 @@ async def load_related_rows(
     payments_by_id = group_by_reservation(payments)
     guests_by_id = await load_guests_by_reservation(session, reservations)
     is_tax_billed = scope.property.currency == TAX_CURRENCY
-    tax_lines_by_id = await load_tax_lines(scope, ids) if is_tax_billed else defaultdict(list)
+    tax_lines = [row["TaxLine"] for row in rows if row["TaxLine"] and is_tax_billed]
+    tax_lines_by_id = group_by_reservation(tax_lines)
     return {
         (reservation_id := summary["id"]): RelatedRows(
             summary=summary,
@@ -101,12 +121,7 @@ def list_only_segment(summary: dict[str, Any]) -> list[StaySegment]:
 async def load_segments(
     session: AsyncSession, reservation_ids: list[UUID]
 ) -> dict[UUID, list[StaySegment]]:
-    rows = await session.execute(
-        select(Night.reservation_id, Night.date, Unit.id, Unit.name)
-        .join_from(Night, Unit)
-        .where(match_any(Night.reservation_id, reservation_ids))
-        .order_by(Night.date)
-    )
+    rows = await execute_prepared(session, NIGHTS_QUERY, {"ids": reservation_ids})
     unit_names = {}
     nights_by_id: defaultdict[UUID, dict[date, UUID]] = defaultdict(dict)
     for reservation_id, night, unit_id, unit_name in rows:

@@ -7,8 +7,10 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.billing.opening import load_bill_opener
+from keyrack.billing.opening import BillOpener, load_booking_terms
+from keyrack.core.json_inserts import build_json_insert, encode_records, encode_rows
 from keyrack.core.money import split_amount, sum_amounts
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.inventory.allocations import (
     Allocation,
     build_allocation,
@@ -16,16 +18,18 @@ from keyrack.inventory.allocations import (
     validate_move_date,
 )
 from keyrack.inventory.availability import check_availability
-from keyrack.inventory.channels import load_channel
-from keyrack.inventory.nights import apply_allocation, write_allocation
+from keyrack.inventory.nights import apply_allocation, build_night_rows
 from keyrack.models.channels import Channel
+from keyrack.models.charges import Charge
+from keyrack.models.contacts import Contact
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.tax_lines import TaxLine
 from keyrack.pricing.default_prices import list_amounts, price_nights, validate_default_price
 from keyrack.pricing.prices import apply_entered_price, apply_night_prices
 from keyrack.reservations.booking_dates import choose_booking_date
 from keyrack.reservations.commands.options import HoldInput, apply_hold
-from keyrack.reservations.contacts.main_guests import link_main_guest
+from keyrack.reservations.contacts.main_guests import choose_main_contact
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.references import generate_reference, replace_used_references
 
@@ -38,6 +42,17 @@ PLAIN_FIELDS = (
     "email",
     "external_reference",
     "note",
+)
+# PostgreSQL checks the foreign keys at the end of the statement, so the order is free.
+INSERT_STATEMENT = (
+    build_json_insert(Reservation, "reservations")
+    .add_cte(
+        build_json_insert(Contact, "contacts").cte(),
+        build_json_insert(Night, "nights").cte(),
+        build_json_insert(Charge, "charges").cte(),
+        build_json_insert(TaxLine, "tax_lines").cte(),
+    )
+    .returning(Reservation)
 )
 
 
@@ -84,7 +99,7 @@ async def create_reservation(
     if later_unit:
         validate_move_date(allocation, later_unit[1])
         allocation = move_allocation(allocation, *later_unit)
-    channel = await load_channel(scope, values.channel_id)
+    channel, bill_opener = await load_booking_terms(scope, values.channel_id)
     rates, violations = await check_availability(
         scope,
         allocation,
@@ -102,12 +117,9 @@ async def create_reservation(
     apply_night_prices(reservation, night_prices)
     if hold:
         apply_hold(scope, reservation, hold)
-    bill_opener = await load_bill_opener(scope)
-    charges, tax_lines = bill_opener.open_bills([reservation])
     await replace_used_references(scope, [reservation])
-    await link_main_guest(scope, reservation, values.contact_id)
-    await write_allocation(scope, reservation, allocation)
-    scope.session.add_all([*charges, *tax_lines])
+    contact = await choose_main_contact(scope, reservation, values.contact_id)
+    reservation = await insert_reservation(scope, reservation, allocation, contact, bill_opener)
     await scope.publish_event(
         ReservationChanged(
             reservation,
@@ -117,6 +129,26 @@ async def create_reservation(
         )
     )
     return reservation
+
+
+async def insert_reservation(
+    scope: LockedScope,
+    draft: Reservation,
+    allocation: Allocation,
+    contact: Contact | None,
+    bill_opener: BillOpener,
+) -> Reservation:
+    """Store `draft` with its nights, its bill and a new `contact`. Return the stored entity."""
+    draft.contact_id = contact.id if contact else None
+    charges, tax_lines = bill_opener.open_bills([draft])
+    parameters = {
+        "reservations": encode_records([draft]),
+        "contacts": encode_records([contact] if contact and contact not in scope.session else []),
+        "nights": encode_rows(build_night_rows(draft, allocation)),
+        "charges": encode_records(charges),
+        "tax_lines": encode_records(tax_lines),
+    }
+    return (await execute_prepared(scope.session, INSERT_STATEMENT, parameters)).scalar_one()
 
 
 def build_reservation(

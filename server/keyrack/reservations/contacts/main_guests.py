@@ -18,17 +18,20 @@ from keyrack.reservations.contacts.storage import (
     refresh_keys,
     save_contact,
     select_matching_contacts,
+    update_or_build_contact,
 )
 from keyrack.reservations.guest_list import list_guests
 
 
-async def link_main_guest(
-    scope: LockedScope, reservation: Reservation, chosen_contact_id: UUID | None = None
-) -> None:
-    """Set `contact_id` to `chosen_contact_id`, else to a matching Contact, else to a new one."""
+async def choose_main_contact(
+    scope: LockedScope, reservation: Reservation, chosen_contact_id: UUID | None
+) -> Contact | None:
+    """Return `chosen_contact_id`, else a matching Contact, else a new one that is not stored yet.
+
+    It has the details of `reservation`. An unnamed guest has no contact.
+    """
     if chosen_contact_id is None and reservation.is_unnamed:
-        reservation.contact_id = None
-        return
+        return None
     reservation.is_unnamed = False
     details = get_main_guest_details(reservation)
     contact = (
@@ -36,7 +39,16 @@ async def link_main_guest(
         if chosen_contact_id
         else await find_matching_contact(scope, details)
     )
-    reservation.contact_id = await save_contact(scope, contact, details)
+    return update_or_build_contact(scope, contact, details)
+
+
+async def link_main_guest(
+    scope: LockedScope, reservation: Reservation, chosen_contact_id: UUID | None = None
+) -> None:
+    if contact := await choose_main_contact(scope, reservation, chosen_contact_id):
+        scope.session.add(contact)
+        await scope.session.flush()
+    reservation.contact_id = contact.id if contact else None
 
 
 async def relink_main_guest(

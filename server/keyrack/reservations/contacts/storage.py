@@ -111,15 +111,22 @@ def add_alias_keys(contact: Contact, keys: Sequence[str]) -> None:
     contact.alias_keys = sorted({*keys, *(contact.alias_keys or ())}) or None
 
 
+def update_or_build_contact(
+    scope: LockedScope, contact: Contact | None, details: ContactDetails
+) -> Contact:
+    """Update `contact`. If it is None, build one that is not stored yet."""
+    if contact is None:
+        return build_contact(scope.property.id, details)
+    apply_contact_details(contact, details)
+    return contact
+
+
 async def save_contact(
     scope: LockedScope, contact: Contact | None, details: ContactDetails
 ) -> UUID:
     """Update `contact`, or create one if it is None. Return its id."""
-    if contact is None:
-        contact = build_contact(scope.property.id, details)
-        scope.session.add(contact)
-    else:
-        apply_contact_details(contact, details)
+    contact = update_or_build_contact(scope, contact, details)
+    scope.session.add(contact)
     await scope.session.flush()
     return contact.id
 

@@ -109,7 +109,7 @@ async def delete_obsolete_submissions(context: AppContext) -> None:
         Reservation.departure, Reservation.actual_departure, Reservation.cancelled_on
     )
     obsolete_query = select(GuestSubmission).join(Reservation).where(end_date < earliest_local_date)
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         property_ids = await session.scalars(
             obsolete_query.with_only_columns(GuestSubmission.property_id).distinct()
         )
