@@ -64,7 +64,7 @@ test('a tap on a free unit books it for tonight', async ({ page, hotel }) => {
 test('the first steps stay after a reservation until they are hidden', async ({ page, hotel }) => {
   await createStayWithGuest(hotel, [0, 2]);
   await openApp(page, hotel.session);
-  await expect(getVisibleText(page, 'First steps · 1 of 5')).toBeVisible();
+  await expect(getVisibleText(page, 'First steps · 1 of 4')).toBeVisible();
 
   await getButton(page, 'Hide').click();
 

@@ -12,6 +12,7 @@ from sqlalchemy import (
     Text,
     and_,
     cast,
+    exists,
     func,
     or_,
     select,
@@ -33,6 +34,7 @@ from keyrack.models.feeds import (
     match_open_double_bookings,
 )
 from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.models.properties import Property
 from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
@@ -72,6 +74,13 @@ BLOCKED_IDS_QUERY = (
 IS_ACTIVE = Reservation.status.in_(ACTIVE_STATUSES)
 IS_CONFIRMED = Reservation.status == ReservationStatus.CONFIRMED
 IS_IN_PROPERTY = Reservation.property_id == PROPERTY_ID
+# Guests often let themselves in. Once such a stay has ended, a late check-in serves only to
+# register them or to take their money.
+NEEDS_LATE_CHECK_IN = or_(
+    Reservation.departure > DAY,
+    ~Reservation.channel_collects,
+    exists().where(Property.id == PROPERTY_ID, Property.registration_username.is_not(None)),
+)
 
 # These find the property's reservations by id. With IS_IN_PROPERTY, a plan that was made for a
 # property of average size could scan all reservations of a large one.
@@ -107,7 +116,9 @@ ID_CONDITIONS = {
 # Each kind lists the property's reservations that match its condition.
 STAY_CONDITIONS = {
     AttentionKind.BOOKING_REQUEST: IS_BOOKING_REQUEST,
-    AttentionKind.OVERDUE_ARRIVAL: and_(IS_CONFIRMED, Reservation.arrival < DAY),
+    AttentionKind.OVERDUE_ARRIVAL: and_(
+        IS_CONFIRMED, Reservation.arrival < DAY, NEEDS_LATE_CHECK_IN
+    ),
     AttentionKind.OVERDUE_DEPARTURE: and_(
         Reservation.status == ReservationStatus.CHECKED_IN, Reservation.departure < DAY
     ),

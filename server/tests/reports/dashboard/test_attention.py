@@ -1,5 +1,6 @@
 from tests.support.blocks import create_block
 from tests.support.dashboard import load_dashboard, read_guest_names
+from tests.support.registration import set_up_registration
 
 DEPARTING_TODAY = {"arrival": "2027-06-08", "departure": "2027-06-10"}
 DEPARTING_YESTERDAY = {"arrival": "2027-06-08", "departure": "2027-06-09"}
@@ -25,6 +26,27 @@ def test_arrival_is_overdue_after_property_midnight(hotel, clock):
     assert read_guest_names(find_attention_item(hotel, "overdue_arrival")["stays"]) == [
         "Lena Hoffmann"
     ]
+
+
+class TestStayPaidThroughChannel:
+    def create_stay(self, hotel, **dates):
+        hotel.create_reservation(channelId=hotel.find_channel_id("Airbnb"), **dates)
+
+    def test_is_overdue_while_it_lasts(self, hotel):
+        self.create_stay(hotel, arrival="2027-06-09", departure="2027-06-11")
+
+        assert find_attention_item(hotel, "overdue_arrival")["count"] == 1
+
+    def test_is_not_overdue_once_it_has_ended(self, hotel):
+        self.create_stay(hotel, **DEPARTING_TODAY)
+
+        assert find_attention_item(hotel, "overdue_arrival") is None
+
+    def test_stays_overdue_where_guests_are_registered(self, hotel):
+        set_up_registration(hotel)
+        self.create_stay(hotel, **DEPARTING_TODAY)
+
+        assert find_attention_item(hotel, "overdue_arrival")["count"] == 1
 
 
 def test_no_show_is_not_overdue(hotel):

@@ -10,6 +10,13 @@ from tests.support.registration import set_up_registration
 from tests.support.team import create_invite
 
 
+def create_hotel_with_rooms(owner, room_count):
+    units = [
+        {"name": f"Room {index}", "maxGuests": 2, "basePrice": "90"} for index in range(room_count)
+    ]
+    return create_hotel(owner, units=units)
+
+
 def list_open_steps(hotel):
     return [step["name"] for step in load_dashboard(hotel)["firstSteps"] if not step["isDone"]]
 
@@ -21,10 +28,25 @@ def test_registration_is_a_step_in_slovenia(owner, country_code, expected):
     assert ("registration" in list_open_steps(hotel)) is expected
 
 
+@pytest.mark.parametrize(("unit_count", "expected"), [(3, False), (4, True)])
+def test_team_is_a_step_from_four_units(owner, unit_count, expected):
+    hotel = create_hotel_with_rooms(owner, unit_count)
+
+    assert ("team" in list_open_steps(hotel)) is expected
+
+
+def test_invite_completes_the_team_step(owner):
+    hotel = create_hotel_with_rooms(owner, 4)
+
+    create_invite(hotel)
+
+    assert "team" not in list_open_steps(hotel)
+
+
 def test_other_steps_remain_after_the_first_reservation(hotel):
     hotel.create_reservation()
 
-    assert list_open_steps(hotel) == ["channels", "rates", "registration", "team"]
+    assert list_open_steps(hotel) == ["channels", "rates", "registration"]
 
 
 def test_steps_end_when_all_are_done(hotel, database):
@@ -32,7 +54,6 @@ def test_steps_end_when_all_are_done(hotel, database):
     connect_feed(hotel)
     insert_day_rate(database, hotel.unit_a_id, "2027-07-01", min_stay=2)
     set_up_registration(hotel)
-    create_invite(hotel)
 
     assert load_dashboard(hotel)["firstSteps"] == []
 
