@@ -9,6 +9,8 @@ export const STATUS_STYLES = {
   export_only: { icon: 'calendar-export', tint: 'grey' },
   empty: { icon: 'calendar-question', tint: 'amber' },
   failing: { icon: 'sync-alert', tint: 'red' },
+  // The channel has never read the export. This is no `status` of the API.
+  unread: { icon: 'clock-outline', tint: 'amber' },
 };
 
 export function hasProblem(feed) {

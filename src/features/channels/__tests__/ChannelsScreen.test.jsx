@@ -33,3 +33,9 @@ test('a failing feed is among the few that are shown of 200', async () => {
   expect(screen.getByText('Not syncing')).toBeOnTheScreen();
   expect(screen.getAllByText('Synced 1 min ago')).toHaveLength(4);
 });
+
+test('a calendar that works in one direction only says so', async () => {
+  await renderChannels([buildFeed({ lastExportedAt: null })]);
+
+  expect(screen.getByText(/Booking.com hasn’t read your dates yet/)).toBeOnTheScreen();
+});

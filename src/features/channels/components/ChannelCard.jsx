@@ -57,12 +57,16 @@ function ChannelRow({ channel }) {
 }
 
 function FeedRow({ feed, now }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  // Until the channel reads the export, it can sell the nights that are taken here.
+  const isUnread = feed.lastExportedAt === null && !hasProblem(feed);
+  const status = describeStatus(feed, now);
   return (
     <ListRow
-      leading={<IconTile {...STATUS_STYLES[feed.status]} />}
+      leading={<IconTile {...STATUS_STYLES[isUnread ? 'unread' : feed.status]} />}
       title={feed.unitName}
-      subtitle={describeStatus(feed, now)}
+      subtitle={isUnread ? `${status}\n${t('feeds.unreadExport', feed)}` : status}
       onPress={() => navigation.navigate('Feed', { feedId: feed.id })}
     />
   );

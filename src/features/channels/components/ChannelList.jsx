@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ChannelCard } from './ChannelCard';
-import { Button, Card, EmptyState, Notice, Text } from '../../../components';
+import { Button, Notice, Text } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 
 export function ChannelList({ channels, feeds }) {
@@ -12,15 +12,13 @@ export function ChannelList({ channels, feeds }) {
   return (
     <>
       {feeds.length === 0 && (
-        <Card>
-          <EmptyState
-            icon="calendar-sync-outline"
-            title={t('feeds.emptyTitle')}
-            message={t('feeds.emptyMessage')}
-          />
-        </Card>
+        <Notice
+          tint="blue"
+          icon="calendar-sync-outline"
+          title={t('feeds.emptyTitle')}
+          message={t('feeds.emptyMessage')}
+        />
       )}
-      <Notice tint="blue" message={t('feeds.datesOnly')} />
       <Text variant="secondary" color="textSecondary">
         {t('channels.introduction')}
       </Text>
@@ -39,6 +37,9 @@ export function ChannelList({ channels, feeds }) {
         requiresConnection
         onPress={() => navigation.navigate('ChannelForm')}
       />
+      <Text variant="caption" color="textMuted" isCentered>
+        {t('feeds.datesOnly')}
+      </Text>
     </>
   );
 }

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildFeed } from '../../../../jest/feedFixtures';
 import { pressControl, refetchQueries } from '../../../../jest/interactions';
-import { renderScreen } from '../../../../jest/renderScreen';
+import { openScreen } from '../../../../jest/renderScreen';
 import { useConnectionStore } from '../../../stores/connectionStore';
 import { FeedScreen } from '../screens/FeedScreen';
 
@@ -12,7 +12,7 @@ const FEED_URL = '/calendar-feeds/feed-1';
 async function renderFeed(fields, services) {
   apiMock.onGet(FEED_URL).reply(200, buildFeed(fields));
   apiMock.onPost().reply(200, buildFeed());
-  await renderScreen(FeedScreen, { params: { feedId: 'feed-1' }, services });
+  await openScreen(FeedScreen, { params: { feedId: 'feed-1' }, services });
   await screen.findByText('From Booking.com to Keyrack');
 }
 
@@ -29,8 +29,25 @@ test('a failure is explained in plain words', async () => {
   expect(screen.getByText(/^Booking.com doesn’t accept this address/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['not_found', 1],
+  ['timeout', 0],
+])('the error %s has %i buttons for a new address', async (errorCode, expected) => {
+  await renderFeed({ status: 'failing', errorCode });
+
+  expect(screen.queryAllByRole('button', { name: 'Enter a new address' })).toHaveLength(expected);
+});
+
 test('a new address is synced without a press', async () => {
   await renderFeed({ status: 'pending', lastImportedAt: null });
+
+  await waitFor(() => expect(apiMock.history.post).toMatchObject([{ url: `${FEED_URL}/sync` }]));
+});
+
+test('Sync now confirms the sync', async () => {
+  await renderFeed();
+
+  await pressControl('button', 'Sync now');
 
   expect(await screen.findByText('Calendar synced')).toBeOnTheScreen();
 });

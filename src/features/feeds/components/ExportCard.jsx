@@ -16,8 +16,6 @@ import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { createStyles, radii, spacing } from '../../../theme';
 import { describeAge, STATUS_STYLES } from '../feedStatus';
 
-const UNREAD_STYLE = { icon: 'clock-outline', tint: 'amber' };
-
 export function ExportCard({ feed: { channelName, channelSite, exportUrl, lastExportedAt }, now }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,7 +30,7 @@ export function ExportCard({ feed: { channelName, channelSite, exportUrl, lastEx
   return (
     <Card title={t('feeds.export.title', { channelName })}>
       <ListRow
-        leading={<IconTile {...(isUnread ? UNREAD_STYLE : STATUS_STYLES.synced)} />}
+        leading={<IconTile {...STATUS_STYLES[isUnread ? 'unread' : 'synced']} />}
         title={describeAge('feeds.export.read', lastExportedAt, now, { channelName })}
         subtitle={isUnread ? t('feeds.export.unreadHint') : t('feeds.export.readHint')}
       />

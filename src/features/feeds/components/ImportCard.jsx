@@ -8,6 +8,7 @@ import {
   IconTile,
   ListRow,
   Notice,
+  NoticeButton,
   showErrorToast,
   showSuccessToast,
   showToastForError,
@@ -16,6 +17,9 @@ import { useWrite } from '../../../hooks/useWrite';
 import { buildFeedSync } from '../../../queries/feeds';
 import { joinDetails } from '../../../utils/text';
 import { describeAge, STATUS_STYLES } from '../feedStatus';
+
+// Another sync cannot fix these.
+const ADDRESS_ERROR_CODES = ['forbidden_address', 'invalid_calendar', 'not_found', 'too_large'];
 
 export function ImportCard({ feed, now, onEditPress }) {
   const { t } = useTranslation();
@@ -35,7 +39,18 @@ export function ImportCard({ feed, now, onEditPress }) {
         title={t(`feeds.status.${status}`)}
         subtitle={details}
       />
-      {errorCode && <Notice message={t(`feeds.errors.${errorCode}`, { channelName })} />}
+      {errorCode && (
+        <Notice message={t(`feeds.errors.${errorCode}`, { channelName })}>
+          {ADDRESS_ERROR_CODES.includes(errorCode) && (
+            <NoticeButton
+              label={t('feeds.import.pasteAgain')}
+              color="red"
+              requiresConnection
+              onPress={onEditPress}
+            />
+          )}
+        </Notice>
+      )}
       <Button
         label={importHost ? t('feeds.sync.action') : t('feeds.import.add')}
         icon={importHost ? 'sync' : 'link-plus'}
@@ -48,21 +63,22 @@ export function ImportCard({ feed, now, onEditPress }) {
   );
 }
 
-/** The "Sync now" write. It also runs when `feed.status` is "pending". */
+/** The "Sync now" write. It also runs, without a toast, when `feed.status` is "pending". */
 function useFeedSync(feed) {
   const { t } = useTranslation();
   const { mutate, isPending } = useWrite({
     ...buildFeedSync(feed.id),
     onError: showToastForError,
-    onSuccess({ errorCode }) {
-      if (errorCode) showErrorToast(t('feeds.sync.failed'));
-      else showSuccessToast(t('feeds.sync.done'));
-    },
   });
+
+  function showOutcome({ errorCode }) {
+    if (errorCode) showErrorToast(t('feeds.sync.failed'));
+    else showSuccessToast(t('feeds.sync.done'));
+  }
 
   useEffect(() => {
     if (feed.status === 'pending') mutate();
   }, [feed.status, mutate]);
 
-  return { startSync: () => mutate(), isSyncing: isPending };
+  return { startSync: () => mutate(undefined, { onSuccess: showOutcome }), isSyncing: isPending };
 }
