@@ -33,16 +33,18 @@ export function Differences({ differences, currency }) {
         const storedText = formatValue(field, storedValue);
         const fileText = formatValue(field, fileValue);
         return (
-          <Column
+          <Row
             key={field}
+            isSpread
+            isWrapping
             accessible
             role="group"
             aria-label={t('imports.changes.difference', { name, storedText, fileText })}
           >
-            <Text variant="caption" color="textSecondary">
+            <Text variant="secondary" color="textSecondary">
               {name}
             </Text>
-            <Row gap="xs" isWrapping>
+            <Row gap="xs" isWrapping style={styles.values}>
               <Text variant="secondary" color="textSecondary" isTabular>
                 {storedText}
               </Text>
@@ -51,7 +53,7 @@ export function Differences({ differences, currency }) {
                 {fileText}
               </Text>
             </Row>
-          </Column>
+          </Row>
         );
       })}
     </Column>
@@ -59,5 +61,6 @@ export function Differences({ differences, currency }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  values: { maxWidth: '100%' },
   panel: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.background },
 }));

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListCard, ListRow } from '../../../components';
+import { LayoutIcon } from './LayoutIcon';
+import { ListCard, ListRow } from '../../../components';
 import { joinDetails } from '../../../utils/text';
-import { TILES_BY_LAYOUT } from '../layouts';
 
 export function FileCard({ file, preview, onPress }) {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function FileCard({ file, preview, onPress }) {
   return (
     <ListCard>
       <ListRow
-        leading={<IconTile {...TILES_BY_LAYOUT[layout]} />}
+        leading={<LayoutIcon layout={layout} />}
         title={file.name}
         subtitle={joinDetails(
           t(`imports.layouts.${layout}.name`),

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { FileCard } from './FileCard';
+import { LayoutIcon } from './LayoutIcon';
 import {
   BottomBar,
   Button,
-  IconTile,
   ListCard,
   ListRow,
   Notice,
@@ -12,8 +12,9 @@ import {
   StepHeading,
   Text,
 } from '../../../components';
-import { TILES_BY_LAYOUT } from '../layouts';
 import { describeFileError } from '../problemMessages';
+
+const LAYOUTS = ['booking', 'airbnb', 'spreadsheet', 'keyrack'];
 
 export function FileStep({ flow }) {
   const { t } = useTranslation();
@@ -24,10 +25,10 @@ export function FileStep({ flow }) {
         <StepHeading title={t('imports.file.title')} message={t('imports.file.message')} />
         {preview && <FileCard file={file} preview={preview} onPress={flow.showNextStep} />}
         <ListCard>
-          {Object.entries(TILES_BY_LAYOUT).map(([layout, tile]) => (
+          {LAYOUTS.map((layout) => (
             <ListRow
               key={layout}
-              leading={<IconTile {...tile} />}
+              leading={<LayoutIcon layout={layout} />}
               title={t(`imports.layouts.${layout}.name`)}
               subtitle={t(`imports.layouts.${layout}.instructions`)}
             />

@@ -24,10 +24,15 @@ function describeDates({ arrival, departure }) {
   return departure ? formatDateRange(arrival, departure) : formatDate(arrival);
 }
 
-/** An updated row has the values that will be stored, so its other differences are left out. */
+/**
+ * An updated row has the values that will be stored, so its other differences are left out. Its
+ * price already says whether it is estimated.
+ */
 function listShownDifferences(row) {
   if (!row.change || !['update', 'changed'].includes(row.outcome)) return [];
-  return row.change.differences.filter(({ field, fileValue }) => row[field] === fileValue);
+  return row.change.differences.filter(
+    ({ field, fileValue }) => field !== 'priceEstimated' && row[field] === fileValue,
+  );
 }
 
 export function RowCard({ row }) {
