@@ -39,7 +39,9 @@ export function UnitGroupsScreen({ navigation }) {
         >
           {({ items, proposals }) => (
             <ScreenScrollView refreshControl={refreshControl}>
-              <Text color="textSecondary">{t('units.groups.message')}</Text>
+              <Text variant="secondary" color="textSecondary">
+                {t('units.groups.message')}
+              </Text>
               {items.length > 0 && (
                 <ListCard>
                   {items.map((group) => (

@@ -23,7 +23,7 @@ import { PropertyScreen } from '../../../session/PropertyScreen';
 import { useToday } from '../../../session/useToday';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { spacing } from '../../../theme';
-import { UnitCard } from '../components/UnitCard';
+import { UnitRow } from '../components/UnitRow';
 
 export function UnitsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -74,16 +74,23 @@ function UnitList({ units, onRefresh }) {
     <FlashList
       data={units}
       keyExtractor={(unit) => unit.id}
-      renderItem={({ item }) => <UnitCard unit={item} today={today} />}
+      renderItem={({ item, index }) => (
+        <UnitRow
+          unit={item}
+          today={today}
+          isFirst={index === 0}
+          isLast={index === units.length - 1}
+        />
+      )}
       ListHeaderComponent={
         <Text variant="captionStrong" color="textMuted">
           {t('units.activeCount', { count: units.filter((unit) => unit.active).length })}
         </Text>
       }
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={units.length > 1 && <UnitGroupsLink />}
       ListFooterComponentStyle={styles.footer}
       refreshControl={refreshControl}
-
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
@@ -108,14 +115,13 @@ function UnitGroupsLink() {
 function UnitListSkeleton() {
   return (
     <Skeleton>
-      {Array.from({ length: 6 }, (_, index) => (
-        <SkeletonCard key={index} rowCount={1} />
-      ))}
+      <SkeletonCard rowCount={6} />
     </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
-  footer: { marginTop: spacing.xl },
+  header: { marginBottom: spacing.sm },
+  footer: { marginTop: spacing.md },
 });

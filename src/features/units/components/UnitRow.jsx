@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import {
   AccessoryRow,
-  Card,
   Column,
   IconTile,
   Row,
   RowValue,
   StatusPill,
   Text,
+  Touchable,
+  useCardRowStyle,
 } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useCurrentProperty } from '../../../session/currentProperty';
@@ -29,16 +30,20 @@ const ICONS_BY_TYPE = {
   other: 'door',
 };
 
-export function UnitCard({ unit, today }) {
+export function UnitRow({ unit, today, isFirst, isLast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useCurrentProperty();
   const isCompact = useIsCompactLayout();
+  const cardRowStyle = useCardRowStyle({ isFirst, isLast });
   const status = getUnitStatus(unit, today);
   const capacity = t('common.guestCount', { count: unit.maxGuests });
   const price = <RowValue value={formatMoney(unit.basePrice, currency)} />;
   return (
-    <Card onPress={() => navigation.navigate('EditUnit', { unitId: unit.id })} style={styles.card}>
+    <Touchable
+      onPress={() => navigation.navigate('EditUnit', { unitId: unit.id })}
+      style={[cardRowStyle, styles.row]}
+    >
       <Row gap="md">
         <IconTile icon={ICONS_BY_TYPE[unit.type]} tint={unit.active ? 'green' : 'grey'} />
         <Column isFlexible>
@@ -71,11 +76,11 @@ export function UnitCard({ unit, today }) {
           )}
         </Column>
       </Row>
-    </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: spacing.sm, paddingVertical: spacing.md },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   status: { marginTop: spacing.xs },
 });
