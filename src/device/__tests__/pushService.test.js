@@ -5,8 +5,9 @@ import { httpClient } from '../../services/httpClient';
 import { pushService } from '../pushService';
 
 jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn() }));
-jest.mock('../backgroundFetch', () => ({ backgroundFetch: { scheduleTask: jest.fn() } }));
-jest.mock('../notificationTray', () => ({}));
+jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn() }));
+jest.mock('expo-task-manager', () => ({}));
+jest.mock('@notifee/react-native', () => ({}));
 
 test('registering the device stores its token for the background task', async () => {
   httpClient.defaults.baseURL = 'https://keyrack.example';
