@@ -175,6 +175,8 @@ class Reservation(PropertyRecord):
     # The departure of the later stay for which an erasure kept the booker. It saves the Dashboard
     # from looking that stay up again.
     booker_kept_until: Mapped[datetime.date | None]
+    # True after an erasure. No import or calendar feed then stores the booker's details again.
+    is_booker_erased: Mapped[bool] = mapped_column(default=False, server_default=false())
     # The main guest in the guest directory.
     contact_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(Contact.id, ondelete="SET NULL"), index=True

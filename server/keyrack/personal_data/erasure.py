@@ -11,7 +11,7 @@ from sqlalchemy import delete, exists, func, select, update
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.accounts.properties.registration import is_in_slovenia
-from keyrack.billing.balance import IS_UNPAID, sum_balances
+from keyrack.billing.balance import IS_REFUND_DUE, IS_UNPAID, sum_balances
 from keyrack.core.database import match_any
 from keyrack.core.errors import ApiError
 from keyrack.core.idempotency import IdempotencyKey
@@ -38,8 +38,10 @@ from keyrack.models.reservations import (
 from keyrack.personal_data.records import (
     PersonRecords,
     collect_addresses,
+    list_cancelled_records,
     list_own_submissions,
     list_received_messages,
+    list_reservation_ids,
     load_person_records,
     normalize_address,
 )
@@ -59,6 +61,7 @@ class ErasurePreview(Schema):
     has_active_stay: bool = Field(description="The erasure is refused until that stay has ended.")
     reservation_count: int = Field(description="The stays that lose their main guest's name.")
     amount_due: Decimal
+    refund_amount: Decimal = Field(description="What the person has paid beyond their bills.")
     retained_entry_count: int = Field(description="The guest book entries that must be kept.")
     retained_until: date | None
     deleted_entry_count: int
@@ -68,11 +71,14 @@ class ErasurePreview(Schema):
 async def preview_erasure(scope: PropertyScope, contact: Contact) -> ErasurePreview:
     person = await load_person_records(scope, contact)
     end_dates = find_retained_guests(scope, person)
-    _, amount_due = await sum_balances(scope, Reservation.contact_id == contact.id, IS_UNPAID)
+    is_booked_stay = Reservation.contact_id == contact.id
+    _, amount_due = await sum_balances(scope, is_booked_stay, IS_UNPAID)
+    _, negative_balance = await sum_balances(scope, is_booked_stay, IS_REFUND_DUE)
     return ErasurePreview(
         has_active_stay=await has_active_stay(scope, person),
         reservation_count=len(person.booked_stays),
         amount_due=amount_due,
+        refund_amount=abs(negative_balance),
         retained_entry_count=len(end_dates),
         retained_until=max(end_dates.values(), default=None),
         deleted_entry_count=len(person.guests) - len(end_dates),
@@ -110,6 +116,7 @@ async def erase_person(scope: LockedScope, contact: Contact) -> None:
     await delete_messages(scope, person)
     for submission in await list_own_submissions(scope, person):
         await delete_submission(scope, submission)
+    await delete_cancelled_records(scope, person)
     await erase_history(scope, person)
     await rename_groups(scope, person)
     await erase_guest_entries(scope, person)
@@ -158,17 +165,20 @@ async def delete_messages(scope: LockedScope, person: PersonRecords) -> None:
     )
 
 
+async def delete_cancelled_records(scope: LockedScope, person: PersonRecords) -> None:
+    """A cancellation that eTurizem has not accepted still needs its row."""
+    for record in await list_cancelled_records(scope, person):
+        if record.next_attempt_at is None and not (
+            record.rejected_at and record.is_possibly_stored
+        ):
+            await scope.session.delete(record)
+
+
 async def erase_history(scope: LockedScope, person: PersonRecords) -> None:
     booked_ids = {stay.id for stay in person.booked_stays}
-    stay_ids = [stay.id for stay in person.stays]
-    # Booking again moves the guest list, but not its history.
-    replaced_ids = await scope.session.scalars(
-        select(Reservation.id).where(match_any(Reservation.rebooked_as_id, stay_ids))
-    )
+    reservation_ids = await list_reservation_ids(scope, person)
     entries = await scope.session.scalars(
-        select(HistoryEntry).where(
-            match_any(HistoryEntry.reservation_id, [*stay_ids, *replaced_ids])
-        )
+        select(HistoryEntry).where(match_any(HistoryEntry.reservation_id, reservation_ids))
     )
     for entry in entries.all():
         if entry.action in GUEST_ACTIONS and person.has_name(entry.details["guestName"]):

@@ -25,6 +25,7 @@ from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import ReservationGroup, group_by_reservation
 from keyrack.personal_data.records import (
     PersonRecords,
+    list_cancelled_records,
     list_own_submissions,
     list_received_messages,
     load_person_records,
@@ -51,6 +52,10 @@ async def export_person(scope: PropertyScope, contact: Contact) -> PersonExport:
         person=ExportedContact.model_validate(contact),
         bookings=await list_bookings(scope, person),
         guest_entries=await list_guest_entries(scope, person),
+        cancelled_registrations=[
+            decrypt_row(scope.context.cipher, record)
+            for record in await list_cancelled_records(scope, person)
+        ],
         pending_check_ins=[
             ExportedSubmission.model_validate(decrypt_details(scope, submission))
             for submission in await list_own_submissions(scope, person)

@@ -9,11 +9,13 @@ from sqlalchemy import or_, select
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.phones import get_national_digits
+from keyrack.integrations.eturizem.guest_rows import decrypt_row, get_row_name
 from keyrack.models.contacts import Contact
 from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.guests import Guest
 from keyrack.models.history import HistoryEntry
+from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import Reservation
 from keyrack.reservations.commands.guests import GuestInput
 from keyrack.reservations.contacts.matching import is_document_name, is_same_name, is_similar_name
@@ -81,6 +83,27 @@ async def load_person_records(scope: PropertyScope, contact: Contact) -> PersonR
         guests=[guest for guest in listed_guests if guest.contact_id == contact.id],
         companions=[guest for guest in listed_guests if guest.contact_id != contact.id],
     )
+
+
+async def list_reservation_ids(scope: PropertyScope, person: PersonRecords) -> list[UUID]:
+    """Include the rebooked originals, which keep their history and their cancelled records."""
+    stay_ids = [stay.id for stay in person.stays]
+    original_ids = await scope.session.scalars(
+        select(Reservation.id).where(match_any(Reservation.rebooked_as_id, stay_ids))
+    )
+    return [*stay_ids, *original_ids]
+
+
+async def list_cancelled_records(scope: PropertyScope, person: PersonRecords) -> list[GuestRecord]:
+    """A cancelled record has no `guest_id`, so the name in its row decides."""
+    reservation_ids = await list_reservation_ids(scope, person)
+    records = await scope.session.scalars(
+        select(GuestRecord)
+        .where(match_any(GuestRecord.reservation_id, reservation_ids), GuestRecord.is_cancelled)
+        .order_by(GuestRecord.year, GuestRecord.serial_number)
+    )
+    cipher = scope.context.cipher
+    return [item for item in records if person.has_name(get_row_name(decrypt_row(cipher, item)))]
 
 
 async def find_unshared_stay_ids(scope: PropertyScope, person: PersonRecords) -> set[UUID]:

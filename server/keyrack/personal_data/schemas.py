@@ -128,5 +128,6 @@ class PersonExport(Schema):
     person: ExportedContact
     bookings: list[ExportedBooking] = Field(description="The stays as main guest.")
     guest_entries: list[ExportedGuestEntry]
+    cancelled_registrations: list[dict[str, str]] = Field(description="Rows sent to eTurizem.")
     pending_check_ins: list[ExportedSubmission] = Field(description="Not accepted by the desk yet.")
     messages: list[ExportedMessage]

@@ -9,8 +9,26 @@ from tests.reservations.contacts.support import (
     update_contact,
 )
 from tests.support.documents import store_copy
+from tests.support.registration import register_guest, set_up_registration
 
+LENAS_DATA_PATTERN = r"\mlena|555 ?010 ?2030|lindenweg"
 EXPIRED_DATES = {"arrival": "2025-12-28", "departure": "2025-12-31"}
+
+
+def post_erasure(hotel, contact_id, headers=None):
+    return hotel.owner.post(f"/contacts/{contact_id}/erasure", headers=headers)
+
+
+def erase_main_guest(hotel, reservation):
+    post_erasure(hotel, reservation["contactId"]).raise_for_status()
+
+
+def create_cancelled_registration(hotel):
+    """Return a cancelled stay of Lena, whose cancellation waits to be sent to eTurizem."""
+    set_up_registration(hotel)
+    reservation = hotel.create_reservation()
+    register_guest(hotel, hotel.add_guest(reservation))
+    return hotel.apply_action(hotel.reload_reservation(reservation), "cancel")
 
 
 def record_message(hotel, reservation, recipient=PHONE, **fields):

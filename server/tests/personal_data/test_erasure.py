@@ -1,11 +1,20 @@
 import pytest
 
+from keyrack.integrations.eturizem.delivery import send_due_records
 from keyrack.models.booking_page import BookingOrder
 from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_site import GuestLink
 from keyrack.models.guest_submissions import GuestSubmission
 from keyrack.models.guests import DocumentCopy
-from tests.personal_data.support import list_tables_with, record_message
+from keyrack.models.registration import GuestRecord
+from tests.personal_data.support import (
+    LENAS_DATA_PATTERN,
+    create_cancelled_registration,
+    erase_main_guest,
+    list_tables_with,
+    post_erasure,
+    record_message,
+)
 from tests.reservations.contacts.support import (
     EMAIL,
     JULY_DATES,
@@ -18,20 +27,11 @@ from tests.reservations.contacts.support import (
 from tests.support.booking_page import create_draft, publish_page
 from tests.support.databases import count_rows
 from tests.support.groups import create_group
+from tests.support.guest_messages import send_mail, store_reply_address
 from tests.support.hotel import create_hotel
 from tests.support.registration import register_guest, set_up_registration
 from tests.support.reservations import list_guest_names
 from tests.support.stay_page import submit_guest
-
-LENAS_DATA_PATTERN = r"\mlena|555 ?010 ?2030|lindenweg"
-
-
-def post_erasure(hotel, contact_id, headers=None):
-    return hotel.owner.post(f"/contacts/{contact_id}/erasure", headers=headers)
-
-
-def erase_main_guest(hotel, reservation):
-    post_erasure(hotel, reservation["contactId"]).raise_for_status()
 
 
 def load_preview(hotel, reservation):
@@ -76,11 +76,46 @@ def test_the_preview_says_what_the_law_keeps(hotel, recent_stay):
         "hasActiveStay": False,
         "reservationCount": 1,
         "amountDue": "250.00",
+        "refundAmount": "0.00",
         "retainedEntryCount": 1,
         "retainedUntil": "2028-12-31",
         "deletedEntryCount": 0,
         "isRetentionKnown": True,
     }
+
+
+def test_the_preview_names_a_refund_that_is_due(hotel):
+    reservation = hotel.create_reservation()
+    hotel.add_payment(reservation, amount="60.00")
+    hotel.apply_action(hotel.reload_reservation(reservation), "cancel")
+
+    assert load_preview(hotel, reservation)["refundAmount"] == "60.00"
+
+
+def test_a_cancelled_registration_is_deleted(hotel, database, run_job):
+    reservation = create_cancelled_registration(hotel)
+    run_job(send_due_records)
+
+    erase_main_guest(hotel, reservation)
+
+    assert count_rows(database, GuestRecord) == 0
+
+
+def test_a_waiting_cancellation_still_reaches_eturizem(hotel, eturizem, run_job):
+    erase_main_guest(hotel, create_cancelled_registration(hotel))
+
+    run_job(send_due_records)
+
+    assert [row["status"] for row in eturizem.guest_rows.values()] == ["2"]
+
+
+def test_mail_that_waits_in_the_outbox_is_not_sent(hotel, database, recent_stay, deliver_mail):
+    store_reply_address(database, hotel)
+    send_mail(hotel.owner, recent_stay)
+
+    erase_main_guest(hotel, recent_stay)
+
+    assert deliver_mail() == []
 
 
 def test_outside_slovenia_no_guest_entry_is_kept(owner):
@@ -203,7 +238,7 @@ def test_a_person_with_a_future_stay_is_not_erased(hotel, recent_stay):
     assert (response.status_code, response.json()["code"]) == (422, "guest_has_active_stay")
 
 
-def test_a_retried_erasure_succeeds(hotel, recent_stay):
+def test_a_retried_erasure_answers_204_instead_of_404(hotel, recent_stay):
     headers = {"Idempotency-Key": "erasure-1"}
     post_erasure(hotel, recent_stay["contactId"], headers).raise_for_status()
 

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from tests.personal_data.support import record_message
+from tests.personal_data.support import create_cancelled_registration, record_message
 from tests.reservations.contacts.support import (
     COMPANION,
     EMAIL,
@@ -52,6 +52,14 @@ def test_the_values_sent_to_eturizem_are_exported(hotel):
     [entry] = export_person(hotel, reservation["contactId"])["guestEntries"]
 
     assert entry["registeredValues"]["idStDok"] == "C01X00T47"
+
+
+def test_a_cancelled_registration_is_exported(hotel):
+    reservation = create_cancelled_registration(hotel)
+
+    [row] = export_person(hotel, reservation["contactId"])["cancelledRegistrations"]
+
+    assert (row["idStDok"], row["status"]) == ("C01X00T47", "2")
 
 
 def test_messages_are_exported_in_plain_text(hotel, recent_stay):

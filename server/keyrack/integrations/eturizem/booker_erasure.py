@@ -64,6 +64,7 @@ async def anonymize_bookers(scope: LockedScope, reservation_ids: Sequence[UUID])
         .values(
             main_guest_name=Channel.name,
             is_unnamed=True,
+            is_booker_erased=True,
             phone=None,
             email=None,
             contact_id=None,

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.integrations.eturizem.guest_rows import decrypt_row
+from keyrack.integrations.eturizem.guest_rows import decrypt_row, get_row_name
 from keyrack.integrations.eturizem.schemas import OpenCancellation
 from keyrack.models.registration import GuestRecord
 
@@ -39,9 +39,8 @@ async def list_open_cancellations(
 
 
 def build_open_cancellation(scope: PropertyScope, record: GuestRecord) -> OpenCancellation:
-    row = decrypt_row(scope.context.cipher, record)
     return OpenCancellation(
-        guest_name=f"{row['ime']} {row['pri']}",
+        guest_name=get_row_name(decrypt_row(scope.context.cipher, record)),
         serial_number=record.serial_number,
         is_rejected=record.next_attempt_at is None,
     )

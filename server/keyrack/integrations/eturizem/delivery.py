@@ -153,7 +153,7 @@ def select_due_records(now: datetime) -> Select[GuestRecord]:
 
 
 async def send_due_records(context: AppContext) -> None:
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         query = select_due_records(context.get_current_time()).limit(MAX_RECORDS_PER_RUN)
         records = (await session.scalars(query)).all()
     skipped_property_ids = set()

@@ -98,6 +98,10 @@ def build_guest_row(cipher: Cipher, stay: ReportedStay, guest: Guest, record: Gu
     }
 
 
+def get_row_name(row: Row) -> str:
+    return f"{row['ime']} {row['pri']}"
+
+
 def encrypt_row(cipher: Cipher, row: Row) -> bytes:
     return cipher.encrypt_text(json.dumps(row))
 

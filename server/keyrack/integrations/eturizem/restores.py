@@ -114,7 +114,7 @@ async def stop_restored_accounts(context: AppContext) -> None:
             AWAITS_CONFIRMATION,
         )
     )
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         property_ids = (await session.scalars(query)).all()
     for property_id in property_ids:
         with suppress(BusyError):

@@ -39,6 +39,8 @@ class RowComparer:
         """Set `row.outcome`. An UPDATE or DUPLICATE row gets the values that will be stored."""
         match = row.get_match()
         stored = match.stored
+        if stored.is_booker_erased:
+            remove_booker_details(row, stored)
         changed_fields = self.list_changed_fields(row, stored)
         automatic_fields = changed_fields & list_automatic_fields(row, changed_fields)
         match.file_values = {
@@ -105,6 +107,12 @@ class RowComparer:
         if stored.status in SOLD_STATUSES and not is_sold and row.status != stored.imported_status:
             names.add("status")
         return {name for name in names if getattr(row, name) != getattr(stored, name)}
+
+
+def remove_booker_details(row: ImportRow, stored: StoredReservation) -> None:
+    row.main_guest_name = stored.main_guest_name
+    row.phone = row.email = None
+    row.note = ""
 
 
 def has_new_party(row: ImportRow, stored: StoredReservation) -> bool:

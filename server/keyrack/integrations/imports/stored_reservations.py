@@ -26,6 +26,7 @@ class StoredReservation(NamedTuple):
     arrival: date
     departure: date
     main_guest_name: str
+    is_booker_erased: bool
     adults: int
     children: int
     listed_guest_count: int
@@ -73,6 +74,7 @@ STORED_RESERVATION_QUERY = select(
     Reservation.arrival,
     Reservation.departure,
     Reservation.main_guest_name,
+    Reservation.is_booker_erased,
     Reservation.adults,
     Reservation.children,
     Reservation.listed_guest_count,

@@ -37,7 +37,7 @@ async def check_in_reservation(scope: LockedScope, reservation: Reservation) -> 
 
 async def complete_main_guest(scope: LockedScope, reservation: Reservation, guest: Guest) -> None:
     """Replace a placeholder name and a missing country with those of `guest`."""
-    if reservation.is_unnamed:
+    if reservation.is_unnamed and not guest.is_erased:
         previous_details = get_main_guest_details(reservation)
         await rename_main_guest(scope, reservation, guest.full_name)
         await relink_main_guest(scope, reservation, previous_details, reservation.contact_id)

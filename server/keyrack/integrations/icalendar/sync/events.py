@@ -138,7 +138,8 @@ async def delete_relisted_events(scope: LockedScope, events: list[FeedEvent]) ->
 def copy_listed_details(event: FeedEvent, listed: ListedEvent) -> None:
     event.uid = listed.uid
     event.booking_number = listed.booking_number
-    event.guest_name = listed.guest_name
+    is_erased = event.reservation is not None and event.reservation.is_booker_erased
+    event.guest_name = None if is_erased else listed.guest_name
     event.exported = event.is_booking or listed.is_booking or listed.is_ambiguous
     event.missing_count = 0
     event.missing_since = None

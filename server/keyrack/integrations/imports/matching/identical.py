@@ -119,6 +119,7 @@ class ReservationMatcher:
             (get_booking_key, [has_same_dates]),
             (get_dates, [has_same_cancellation, self.has_listed_unit, has_same_guest]),
             (get_dates, [has_same_cancellation, is_same_feed_booking, self.has_listed_unit]),
+            (get_dates, [has_same_cancellation, is_same_erased_stay, self.has_listed_unit]),
         ]
         for get_key, conditions in criteria:
             self.match_by_key(rows, candidates, get_key, conditions)
@@ -204,3 +205,8 @@ def is_same_feed_booking(row: ImportRow, stored: StoredReservation) -> bool:
         and has_same_channel(row, stored)
         and not has_other_number(row, stored)
     )
+
+
+def is_same_erased_stay(row: ImportRow, stored: StoredReservation) -> bool:
+    """`stored` has no name to compare, and creating the row would store the erased one again."""
+    return stored.is_booker_erased and not has_other_number(row, stored)
