@@ -48,7 +48,7 @@ class DueMail:
 async def send_automatic_mail(context: AppContext) -> None:
     skipped_property_ids = set()
     for kind in CONDITIONS_BY_KIND:
-        async with context.session_factory() as session:
+        async with context.session_factory.begin() as session:
             rows = await session.execute(select_all_due_ids(kind, context.get_current_time()))
         for property_id, reservation_id in rows:
             if property_id in skipped_property_ids:

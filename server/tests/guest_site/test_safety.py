@@ -79,7 +79,9 @@ def test_form_is_accepted_only_from_the_same_origin(hotel, path, headers, status
 
 
 def test_link_from_another_site_opens(http_client, path):
-    assert http_client.get(path, headers={"Sec-Fetch-Site": "cross-site"}).status_code == 200
+    response = http_client.get(path, headers={"Sec-Fetch-Site": "cross-site"})
+
+    assert "See you today, Lena" in read_page_text(response)
 
 
 def test_client_over_its_limit_gets_a_page_that_says_so(hotel, path, exhaust_limit):

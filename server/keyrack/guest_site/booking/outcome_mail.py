@@ -26,6 +26,7 @@ from keyrack.guest_site.language import Translator
 from keyrack.guest_site.stay.overview import has_expired
 from keyrack.models.booking_page import BookingOrder, OrderStatus
 from keyrack.models.guest_messages import MessageKind
+from keyrack.models.guest_site import HostProfile
 from keyrack.models.properties import Property
 from keyrack.models.reservations import CANCELLED_STATUSES, IS_BOOKING_REQUEST, Reservation
 from keyrack.models.units import Unit
@@ -43,10 +44,13 @@ logger = logging.getLogger(__name__)
 
 
 async def mail_order_outcomes(context: AppContext) -> None:
-    """Mail that exceeds the property's daily quota stays due, and goes once the quota allows."""
-    async with context.session_factory() as session:
+    """Mail stays due while the property's quota is used up, or while it has no reply address."""
+    async with context.session_factory.begin() as session:
         rows = await session.execute(
-            select(Property, BookingOrder.id).join(BookingOrder).where(IS_MAIL_DUE)
+            select(Property, BookingOrder.id)
+            .join(BookingOrder)
+            .join(HostProfile)
+            .where(IS_MAIL_DUE, HostProfile.reply_address.is_not(None))
         )
         # A property whose quota is used up is not locked at each run.
         due_orders = [
@@ -77,8 +81,9 @@ async def mail_outcome(scope: LockedScope, order: BookingOrder) -> None:
     kind = await find_outcome(scope, reservations)
     is_waiting = kind is MessageKind.REQUEST_RECEIVED
     order.status = OrderStatus.REQUESTED if is_waiting else OrderStatus.ANSWERED
-    # The desk can remove the address.
-    if recipient := next((item.email for item in reservations if item.email), None):
+    # The desk can remove the address, and a missing reply address can delay the mail past the stay.
+    recipient = next((item.email for item in reservations if item.email), None)
+    if recipient and max(item.departure for item in reservations) >= scope.get_today():
         content = await build_mail(scope, order, reservations, kind)
         await queue_guest_mail(scope, recipient, content, reservations=reservations, kind=kind)
 
@@ -156,6 +161,7 @@ async def describe_amounts(wording: Wording, reservations: Sequence[Reservation]
     deposit = sum((item.requested_deposit or 0 for item in reservations), Decimal(0))
     lines = [wording.translate("mail.total", amount=wording.format_money(bill_amount))]
     if deposit > paid_amount:
-        amount = wording.format_money(deposit - paid_amount)
-        lines.append(wording.translate("mail.deposit", amount=amount))
+        is_waiting = any(item.is_booking_request for item in reservations)
+        key = "mail.depositAfterAnswer" if is_waiting else "mail.deposit"
+        lines.append(wording.translate(key, amount=wording.format_money(deposit - paid_amount)))
     return "\n".join(lines)

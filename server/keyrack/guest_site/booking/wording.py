@@ -15,6 +15,8 @@ from keyrack.guest_site.language import LANGUAGE_NAMES, Translator
 from keyrack.models.booking_page import Translations
 from keyrack.reports.quotes.lines import QuoteLine, QuoteLineKind
 
+FULL_RATE_PCT = 100
+
 
 @dataclass(frozen=True)
 class Wording:
@@ -62,6 +64,10 @@ class Wording:
                 return f"{nights} × {unit_price}" if unit_price else nights
             case QuoteLineKind.STAY_DISCOUNT if line.pct:
                 return self.translate("lines.stayDiscount", pct=self.format_percentage(line.pct))
+            case QuoteLineKind.TOURIST_TAX if line.pct == 0:
+                return self.translate("lines.exemptTax")
+            case QuoteLineKind.TOURIST_TAX if line.pct and line.pct < FULL_RATE_PCT:
+                label = self.translate("lines.reducedTax", pct=self.format_percentage(line.pct))
             case QuoteLineKind.EXTRA:
                 label = line.description
             case _:

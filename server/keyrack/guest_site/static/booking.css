@@ -186,6 +186,27 @@
   font-weight: 600;
 }
 
+/* Without any photo, the listings are rows. */
+.listings:not(:has(img)) {
+  row-gap: 12px;
+}
+
+.listings:not(:has(img)) a {
+  display: grid;
+  grid-template-columns: 56px 1fr;
+  column-gap: 12px;
+}
+
+.listings:not(:has(img)) .photo {
+  grid-row: span 2;
+  aspect-ratio: 1;
+}
+
+.listings:not(:has(img)) h3 {
+  margin-top: 0;
+  align-self: end;
+}
+
 :is(.listings, .gallery-photos) a:hover .photo {
   filter: brightness(0.93);
 }

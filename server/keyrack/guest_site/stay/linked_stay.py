@@ -12,11 +12,11 @@ from keyrack.accounts.access.scope import LockedScope, PropertyScope, change_pro
 from keyrack.core.context import AppContext
 from keyrack.core.errors import NotFoundError
 from keyrack.core.rate_limits import RateLimit, enforce_rate_limit
+from keyrack.guest_messages.audience import load_group_members
 from keyrack.guest_site.brand import load_brand
 from keyrack.guest_site.rendering import Page
 from keyrack.models.properties import Property
-from keyrack.models.reservations import CANCELLED_STATUSES, Reservation, ReservationGroup
-from keyrack.reservations.commands.groups import load_members
+from keyrack.models.reservations import CANCELLED_STATUSES, Reservation
 from keyrack.reservations.guest_language import load_guest_language
 from keyrack.reservations.guest_links import find_linked_reservation, is_link_expired
 
@@ -74,15 +74,6 @@ async def load_linked_stay(
     language = await load_guest_language(session, reservation)
     branded_page = page.apply_brand(await load_brand(scope), language)
     return LinkedStay(scope, branded_page, token, reservation, rooms, has_other_rooms)
-
-
-async def load_group_members(
-    scope: PropertyScope, reservation: Reservation
-) -> Sequence[Reservation]:
-    if reservation.group_id is None:
-        return [reservation]
-    group = await scope.session.get_one(ReservationGroup, reservation.group_id)
-    return await load_members(scope, group)
 
 
 def find_order_id(room: Reservation, members: Sequence[Reservation]) -> UUID | None:

@@ -2,7 +2,6 @@
 {% set PATHS = {
   "alert": "M12 4 2.5 20h19zM12 10v5M12 17.5v.01",
   "arrow-left": "M20 12H5M11 5l-7 7 7 7",
-  "arrow-right": "M4 12h15M13 5l7 7-7 7",
   "bed": "M3 6v13M3 16h18v3M21 16v-4a3 3 0 0 0-3-3h-7v7M7 12v.01",
   "calendar": "M4 6h16v14H4zM4 10h16M8 3v4M16 3v4",
   "check": "m5 12.5 4.5 4.5L19 7.5",

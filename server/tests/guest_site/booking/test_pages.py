@@ -21,6 +21,7 @@ from tests.support.booking_page import (
 )
 from tests.support.guest_pages import parse_page, read_page_text
 from tests.support.hotel import create_hotel
+from tests.support.registration import set_up_registration
 
 MAX_PAGE_SIZE_BYTES = 100_000
 MARKUP = '"><script>alert(1)</script>{{ 7 * 7 }}{name}'
@@ -186,3 +187,12 @@ def test_changed_slug_moves_the_page(hotel, published_page, http_client):
     ]
 
     assert status_codes == [404, 200]
+
+
+def test_tax_lines_of_children_name_their_reduction(hotel, published_page, http_client):
+    set_up_registration(hotel)
+    query = build_selection_query(hotel, hotel.unit_b_id, children=2, age=[3, 12])
+
+    text = read_page_text(http_client.get(f"{published_page}/details", params=query))
+
+    assert "Tourist tax at 50%, 3 × €1.56 €4.68 Tourist tax, exempt €0.00" in text

@@ -60,7 +60,9 @@ def test_photo_is_turned_upright(hotel, download_image):
 
 
 def test_damaged_colour_profile_is_ignored(hotel):
-    assert post_photo(hotel, build_photo_file(icc_profile=b"damaged")).status_code == 201
+    photo = add_photo(hotel, build_photo_file(icc_profile=b"damaged"))
+
+    assert load_page(hotel)["photos"] == [photo]
 
 
 @pytest.mark.parametrize("content", [b"<svg></svg>", build_photo_file((900, 900))[:2000]], ids=len)

@@ -58,7 +58,9 @@ def stale_feed(hotel, order_page, clock):
 
 
 def test_draft_and_its_opened_link_hold_no_night(hotel, order_page):
-    assert hotel.post_reservation(**STAY_DATES).status_code == 201
+    reservation = hotel.create_reservation(**STAY_DATES)
+
+    assert [item["id"] for item in list_reservations(hotel)] == [reservation["id"]]
 
 
 def test_refusal_says_nothing_about_the_other_guest(hotel, order_page, http_client):

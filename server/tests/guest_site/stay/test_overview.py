@@ -112,7 +112,7 @@ def test_expired_option_says_so(hotel, clock, run_job):
 def test_cancelled_stay_offers_no_check_in_and_no_payment(hotel):
     text = read_stay_page(hotel, hotel.apply_action(hotel.create_reservation(), "cancel"))
 
-    assert "This booking is cancelled" in text
+    assert "This reservation is cancelled" in text
     assert not any(word in text for word in ("check-in", "pay", "PDF", "Arrival time"))
 
 
@@ -154,7 +154,7 @@ def test_payer_sees_nothing_of_another_room_in_the_group(hotel, second_guest_nam
 def test_each_room_of_a_group_says_that_its_amount_is_a_part(hotel):
     texts = [read_stay_page(hotel, room) for room in create_group(hotel, "Lena Hoffmann")]
 
-    assert ["part of a group booking" in text for text in texts] == [True, True]
+    assert ["part of a group reservation" in text for text in texts] == [True, True]
 
 
 @pytest.mark.parametrize("subpath", ["/bill.pdf", "/guests/00000000-0000-0000-0000-000000000001"])

@@ -9,7 +9,9 @@ from sqlalchemy import update
 
 from keyrack.models.reservations import Reservation
 from tests.support.bill_documents import read_pdf_text, save_profile
+from tests.support.feeds import build_airbnb_stay, connect_feed, load_only_reservation
 from tests.support.guest_pages import parse_page
+from tests.support.registration import set_up_registration
 from tests.support.stay_page import create_link, get_page, read_stay_page
 
 OPTION_FIELDS = {"holdUntil": "2027-06-10T18:00:00+02:00", "requestedDeposit": "60"}
@@ -110,6 +112,15 @@ def test_channel_guest_sees_the_rest_but_not_the_payout(hotel, database):
 
     assert "Left to pay €30.00" in text
     assert text.count("€") == 1
+
+
+def test_amount_of_a_feed_stay_is_said_to_be_for_one_guest(hotel):
+    set_up_registration(hotel)
+    connect_feed(hotel).sync_events(build_airbnb_stay())
+
+    text = read_stay_page(hotel, load_only_reservation(hotel))
+
+    assert "€9.39 In person, during your stay This amount is for one guest so far." in text
 
 
 def test_payout_of_a_cancelled_stay_is_not_shown_as_a_refund(hotel, database):

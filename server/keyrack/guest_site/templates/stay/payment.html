@@ -48,6 +48,10 @@
     </div>
   </div>
   {% endif %}
-  {% if payment.has_estimated_tax %}<p class="caption">{{ t("stay.payment.estimatedTax") }}</p>{% endif %}
+  {% if state == "confirmed" and not rooms[0].is_party_known %}
+  <p class="caption">{{ t("stay.payment.assumedParty") }}</p>
+  {% elif payment.has_estimated_tax %}
+  <p class="caption">{{ t("stay.payment.estimatedTax") }}</p>
+  {% endif %}
   {% endif %}
 </section>
