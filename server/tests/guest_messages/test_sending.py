@@ -235,15 +235,20 @@ class TestQuota:
 
         assert read_error(response) == (429, "mail_quota_exceeded")
 
-    def test_it_starts_again_at_the_local_midnight(self, used_quota, owner, reservation, clock):
+    def test_it_starts_again_at_the_local_midnight(self, used_quota, hotel, reservation, clock):
         clock.set_time("2027-06-10T22:00:00Z")
 
-        assert post_mail(owner, reservation).is_success
+        send_mail(hotel.owner, reservation)
+
+        assert load_drafts(hotel, reservation)["remainingMailCount"] == 1
 
     def test_each_property_has_its_own(self, used_quota, other_hotel, database):
         store_reply_address(database, other_hotel)
+        reservation = other_hotel.create_reservation()
 
-        assert post_mail(other_hotel.owner, other_hotel.create_reservation()).is_success
+        send_mail(other_hotel.owner, reservation)
+
+        assert load_drafts(other_hotel, reservation)["remainingMailCount"] == 1
 
     def test_opened_message_does_not_count(self, hotel, reservation):
         record_opened_message(hotel.owner, reservation)
