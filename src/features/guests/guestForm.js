@@ -1,3 +1,4 @@
+import { differenceInYears, parseISO } from 'date-fns';
 import { z } from 'zod';
 
 import { formatDateText, parseDateText } from './dateText';
@@ -26,6 +27,10 @@ export function hasDocument({ documentType, documentKind }) {
   return !(documentType === 'other' && documentKind === 'child_without_document');
 }
 
+export function calculateAge(birthDate, today) {
+  return differenceInYears(parseISO(today), parseISO(birthDate));
+}
+
 const guestFieldsSchema = z.object({
   firstName: createRequiredTextSchema(),
   lastName: createRequiredTextSchema(),
@@ -47,7 +52,7 @@ export const guestSchema = guestFieldsSchema.refine(
 );
 
 /** Splits "Tom de Vries" after the first word, and "de Vries, Tom" at the comma. */
-export function splitFullName(fullName) {
+function splitFullName(fullName) {
   const [beforeComma, afterComma] = fullName.split(',');
   if (afterComma) return { firstName: afterComma.trim(), lastName: beforeComma.trim() };
   const [firstWord, ...otherWords] = beforeComma.trim().split(/\s+/);

@@ -1,7 +1,7 @@
 import { apiMock } from '../../../../jest/apiMock';
 import { PROPERTY } from '../../../../jest/fixtures';
 
-export const PAGE_URL = 'https://keyrack.example/book/vila-jezero';
+const PAGE_URL = 'https://keyrack.example/book/vila-jezero';
 
 export function buildPhoto(id) {
   return { id, url: `https://keyrack.example/${id}`, smallUrl: `https://keyrack.example/${id}` };

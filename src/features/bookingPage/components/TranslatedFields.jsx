@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Chip, Row, Text, TextField } from '../../../components';
 import { getLanguageCode } from '../../../i18n';
+import { GUEST_LANGUAGES } from '../../../utils/guestLanguages';
 import { createTextSchema } from '../../../utils/validation';
-
-const LANGUAGES = ['en', 'sl', 'de', 'it'];
 
 // A translated field is `{ name, maxLength, isMultiline? }`. Its form has one value per language,
 // named like `headline_de`.
@@ -14,7 +13,7 @@ const LANGUAGES = ['en', 'sl', 'de', 'it'];
 function mapFormFields(fields, getValue) {
   return Object.fromEntries(
     fields.flatMap((field) =>
-      LANGUAGES.map((language) => [`${field.name}_${language}`, getValue(field, language)]),
+      GUEST_LANGUAGES.map((language) => [`${field.name}_${language}`, getValue(field, language)]),
     ),
   );
 }
@@ -34,7 +33,7 @@ export function TranslatedFields({ control, title, fields, textKey, placeholders
   return (
     <Card title={title}>
       <Row role="radiogroup" aria-label={t('bookingPage.language')} isWrapping>
-        {LANGUAGES.map((code) => (
+        {GUEST_LANGUAGES.map((code) => (
           <LanguageChip
             key={code}
             control={control}
@@ -75,7 +74,7 @@ function LanguageChip({ control, fields, language, ...chipProps }) {
     <Chip
       role="radio"
       aria-checked={chipProps.isSelected}
-      label={t(`bookingPage.languages.${language}`)}
+      label={t(`guestLanguages.${language}`)}
       leadingIcon={hasText ? 'check' : undefined}
       {...chipProps}
     />

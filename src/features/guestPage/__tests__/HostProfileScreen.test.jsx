@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 async function saveProfile() {
   await pressButton('Save');
-  await screen.findByText('Guest page saved');
+  await screen.findByText('Guest’s page saved');
   return listRequestBodies('put', '/host-profile');
 }
 

@@ -1,4 +1,3 @@
-import { differenceInYears, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +10,7 @@ import { appendCountryFlag, getCountryName } from '../../../utils/countries';
 import { formatGuestName } from '../../../utils/guestList';
 import { joinDetails } from '../../../utils/text';
 import { formatDateText } from '../../guests/dateText';
-import { hasDocument } from '../../guests/guestForm';
+import { calculateAge, hasDocument } from '../../guests/guestForm';
 
 const MIN_VALUE_WIDTH = 120;
 
@@ -22,7 +21,7 @@ export function SubmissionCard({ submission, isSelected, isChanged, onToggle, on
   const { panel } = usePanelStyles();
   const { birthDate, nationality, addressCountry, documentType, documentKind } = submission;
   const name = formatGuestName(submission);
-  const age = differenceInYears(parseISO(today), parseISO(birthDate));
+  const age = calculateAge(birthDate, today);
   const documentName =
     documentType === 'other' && documentKind
       ? t(`registration.documentKinds.${documentKind}`)

@@ -15,7 +15,6 @@ import {
   ScreenHeader,
   ScreenScrollView,
   showSuccessToast,
-  showToastForError,
   Skeleton,
   SkeletonCard,
   StepHeading,
@@ -24,12 +23,11 @@ import {
 import { useWrite } from '../../../hooks/useWrite';
 import { buildSubmissionAcceptance, useSubmissionsQuery } from '../../../queries/guestPage';
 import { cacheReservation, useReservationQuery } from '../../../queries/reservations';
-import { buildStatusChange } from '../../../queries/reservationWrites';
 import { formatDateRange, formatTimeOfDay } from '../../../utils/dateFormats';
 import { getPartySize } from '../../../utils/guestList';
 import { joinDetails } from '../../../utils/text';
 import { UnreadyUnitsNotice } from '../../cleaning/components/UnreadyUnitsNotice';
-import { buildUndoAction } from '../../registration/undoActions';
+import { useCheckInUndo } from '../../guests/hooks/useCheckInUndo';
 import { SubmissionCard } from '../components/SubmissionCard';
 import { useSubmissionSelection } from '../hooks/useSubmissionSelection';
 
@@ -160,11 +158,7 @@ function describeStay(t, { unitName, arrival, departure, arrivalTime }) {
 function useAcceptance(reservation, onAccepted) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const undo = useWrite({
-    ...buildStatusChange(),
-    onSuccess: (result) => cacheReservation(queryClient, result),
-    onError: showToastForError,
-  });
+  const buildUndoButton = useCheckInUndo();
   return useWrite({
     ...buildSubmissionAcceptance(reservation.id),
     onSuccess(result, { submissions, checkIn }) {
@@ -172,7 +166,7 @@ function useAcceptance(reservation, onAccepted) {
       if (checkIn) {
         showSuccessToast(
           t('reservations.actionResults.check_in', { guestName: result.mainGuestName }),
-          buildUndoAction('check_in', result, undo.mutate),
+          buildUndoButton(result),
         );
       } else {
         showSuccessToast(t('onlineCheckIn.accepted', { count: submissions.length }));

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
-import { pressButton } from '../../../../jest/interactions';
+import { pressButton, pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Button } from '../../../components';
 import { guestRoutes } from '../routes';
@@ -137,4 +137,22 @@ test('an edited guest is compared with the other guests only', async () => {
   });
 
   expect(await screen.findByText(DUPLICATE_WARNING)).toBeOnTheScreen();
+});
+
+test('without registration, a child can be listed with no document', async () => {
+  const guest = { ...GUEST, documentType: 'other', documentKind: null, version: 1 };
+  apiMock.onGet('/reservations/reservation-1').reply(200, buildReservation());
+  apiMock.onGet('/guests/guest-1').reply(200, guest);
+  apiMock.onPut('/guests/guest-1').reply(200, guest);
+  const params = { reservationId: 'reservation-1', guestId: 'guest-1' };
+  await renderScreen(GuestFormScreen, { params });
+
+  await pressButton('Kind of document: Another document');
+  await pressControl('radio', 'Child without a document');
+  await fireEvent.changeText(screen.getByLabelText('Document number'), '');
+  await pressButton('Save');
+
+  expect(listRequestBodies('put', '/guests/guest-1')).toMatchObject([
+    { documentKind: 'child_without_document', documentNumber: '' },
+  ]);
 });

@@ -10,6 +10,7 @@ const PREVIEW = {
   hasActiveStay: false,
   reservationCount: 2,
   amountDue: '0.00',
+  refundAmount: '0.00',
   retainedEntryCount: 1,
   retainedUntil: '2028-12-31',
   deletedEntryCount: 1,
@@ -41,7 +42,8 @@ test('the export is shared as a JSON file', async () => {
 
 test.each([
   [{}, /the law requires it until 31 Dec 2028/],
-  [{ amountDue: '120.00' }, /still owes €120.00/],
+  [{ amountDue: '120.00' }, /€120.00 is still due/],
+  [{ refundAmount: '60.00' }, /€60.00 is still to be refunded/],
   [{ isRetentionKnown: false }, /only for Slovenia/],
 ])('the preview %j says %s', async (fields, expected) => {
   await renderPersonalData(fields);

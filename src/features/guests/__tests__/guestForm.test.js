@@ -1,5 +1,5 @@
 import { buildReservation } from '../../../../jest/fixtures';
-import { getNewGuestValues, guestSchema, splitFullName } from '../guestForm';
+import { getNewGuestValues, guestSchema } from '../guestForm';
 
 test.each([
   ['Lena Hoffmann', 'Lena', 'Hoffmann'],
@@ -7,7 +7,9 @@ test.each([
   ['García, Ana María', 'Ana María', 'García'],
   ['Novak', '', 'Novak'],
 ])('"%s" is split into "%s" and "%s"', (fullName, firstName, lastName) => {
-  expect(splitFullName(fullName)).toEqual({ firstName, lastName });
+  const values = getNewGuestValues(buildReservation({ mainGuestName: fullName }));
+
+  expect(values).toMatchObject({ firstName, lastName });
 });
 
 test("a channel's name is not proposed as the first guest's name", () => {

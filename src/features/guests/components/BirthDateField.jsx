@@ -1,10 +1,10 @@
-import { differenceInYears, parseISO } from 'date-fns';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components';
 import { useToday } from '../../../session/useToday';
 import { getDatePlaceholder, insertDateSeparators, parseDateText } from '../dateText';
+import { calculateAge } from '../guestForm';
 
 /** Shows the age under a complete date, which makes a mistyped year obvious. */
 export function BirthDateField({ control, name, ...props }) {
@@ -13,7 +13,7 @@ export function BirthDateField({ control, name, ...props }) {
   const { field } = useController({ control, name });
   const birthDate = parseDateText(field.value);
   const hasAge = birthDate !== null && birthDate <= today;
-  const age = hasAge && differenceInYears(parseISO(today), parseISO(birthDate));
+  const age = hasAge && calculateAge(birthDate, today);
   return (
     <TextField
       control={control}

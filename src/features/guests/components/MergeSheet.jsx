@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Avatar,
   Button,
   ButtonRow,
   ErrorNotice,
@@ -118,7 +117,6 @@ function PersonRow({ person, onPress }) {
     : t('contacts.noStays');
   return (
     <ListRow
-      leading={<Avatar name={name} />}
       title={appendCountryFlag(name, country)}
       subtitle={[phone, email, stays].filter(Boolean).join('\n')}
       onPress={onPress}

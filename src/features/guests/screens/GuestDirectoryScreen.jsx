@@ -17,9 +17,9 @@ import { useContactListQuery } from '../../../queries/contacts';
 import { PropertyScreen } from '../../../session/PropertyScreen';
 import { useToday } from '../../../session/useToday';
 import { spacing } from '../../../theme';
-import { ContactCard } from '../components/ContactCard';
+import { ContactRow } from '../components/ContactRow';
 
-const SKELETON_CARD_COUNT = 8;
+const SKELETON_ROW_COUNT = 8;
 
 export function GuestDirectoryScreen({ navigation }) {
   const { t } = useTranslation();
@@ -69,7 +69,14 @@ export function GuestDirectoryScreen({ navigation }) {
         ref={listRef}
         query={listQuery}
         data={contacts}
-        renderItem={({ item }) => <ContactCard contact={item} today={today} />}
+        renderItem={({ item, index }) => (
+          <ContactRow
+            contact={item}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === contacts.length - 1}
+          />
+        )}
         ListHeaderComponent={
           <Text variant="captionStrong" color="textMuted" style={styles.caption}>
             {t('contacts.order')}
@@ -99,10 +106,8 @@ export function GuestDirectoryScreen({ navigation }) {
 
 function DirectorySkeleton() {
   return (
-    <Skeleton style={styles.skeleton}>
-      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <SkeletonCard key={index} rowCount={1} />
-      ))}
+    <Skeleton>
+      <SkeletonCard rowCount={SKELETON_ROW_COUNT} />
     </Skeleton>
   );
 }
@@ -111,5 +116,4 @@ const styles = StyleSheet.create({
   search: { padding: spacing.lg, paddingBottom: spacing.md },
   caption: { marginBottom: spacing.md },
   content: { paddingHorizontal: spacing.lg, paddingBottom: 2 * spacing.xxl },
-  skeleton: { gap: spacing.sm },
 });

@@ -36,6 +36,7 @@ import { formatMoney } from '../../../utils/numberFormats';
 
 // This screen and the profile below it.
 const ERASED_SCREEN_COUNT = 2;
+const OPEN_AMOUNT_NAMES = ['amountDue', 'refundAmount'];
 
 /** Exports or erases the contact of the route parameter `contactId`. */
 export function PersonalDataScreen({ route }) {
@@ -128,7 +129,7 @@ function ErasureCard({ contactId, name, preview }) {
 function ErasureEffects({ preview }) {
   const { t } = useTranslation();
   const { currency } = useCurrentProperty();
-  const { reservationCount, deletedEntryCount, retainedEntryCount, amountDue } = preview;
+  const { reservationCount, deletedEntryCount, retainedEntryCount } = preview;
   return (
     <>
       <Effect text={t('personalData.effects.profile')} />
@@ -151,12 +152,13 @@ function ErasureEffects({ preview }) {
       {deletedEntryCount > 0 && !preview.isRetentionKnown && (
         <Notice tint="amber" message={t('personalData.unknownRetention')} />
       )}
-      {amountDue > 0 && (
+      {OPEN_AMOUNT_NAMES.filter((name) => preview[name] > 0).map((name) => (
         <Notice
+          key={name}
           tint="amber"
-          message={t('personalData.amountDue', { amount: formatMoney(amountDue, currency) })}
+          message={t(`personalData.${name}`, { amount: formatMoney(preview[name], currency) })}
         />
-      )}
+      ))}
     </>
   );
 }

@@ -186,7 +186,7 @@ describe('e-mail', () => {
     async (drafts) => {
       await openMailSheet({ drafts });
 
-      await screen.findByRole('button', { name: 'Open in my mail app' });
+      await screen.findByRole('button', { name: 'Open in my e-mail app' });
       expect(screen.queryByRole('button', { name: 'Send e-mail' })).toBeNull();
     },
   );
@@ -246,6 +246,6 @@ describe('the reservation’s list', () => {
 
     await refetchQueries();
 
-    expect(await screen.findByRole('button', { name: 'Load messages' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 });

@@ -54,7 +54,7 @@ export function SentMessages({ reservationId }) {
     if (!error || error.isUnreachable) return null;
     return (
       <Notice tint="grey" message={t('messages.list.loadError')}>
-        <NoticeButton label={t('messages.list.reload')} onPress={() => refetch()} />
+        <NoticeButton label={t('common.retry')} onPress={() => refetch()} />
       </Notice>
     );
   }

@@ -51,6 +51,14 @@ test('a property outside Slovenia has no Register button', async () => {
   expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
 });
 
+test('before the arrival day, the row explains why it has no Register button', async () => {
+  const stay = { guests: [LENA], arrival: '2027-06-11' };
+  await renderReservationScreen(ReservationDetailScreen, stay, { registrationEnabled: true });
+
+  expect(await screen.findByText('Possible from the day of arrival')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
+});
+
 test('staff are told to ask an owner for the set-up', async () => {
   await renderGuests([LENA], AS_STAFF);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChecklistRow, showErrorToast, TextButton } from '../../../components';
 import { useCurrentProperty, useHasPermission } from '../../../session/currentProperty';
+import { useToday } from '../../../session/useToday';
 import { getPartySize } from '../../../utils/guestList';
 import { useRegisterGuests } from '../hooks/useRegisterGuests';
 import { isRegistered } from '../registrationStatus';
@@ -13,11 +14,12 @@ export function RegisterRow({ reservation }) {
   const navigation = useNavigation();
   const { registrationEnabled } = useCurrentProperty();
   const canManageRegistration = useHasPermission('manage_registration');
+  const isTooEarly = reservation.arrival > useToday() && registrationEnabled;
   const mutation = useRegisterGuests(reservation);
   const hasFailed = reservation.guests.some((guest) => guest.registrationStatus === 'failed');
   const idleLabel = hasFailed ? t('registration.retry') : t('registration.register');
 
-  function handlePress() {
+  function startRegistration() {
     if (!registrationEnabled && canManageRegistration) navigation.navigate('RegistrationSettings');
     else if (!registrationEnabled) showErrorToast(t('errors.registration_not_set_up'));
     else mutation.mutate();
@@ -29,7 +31,9 @@ export function RegisterRow({ reservation }) {
     <ChecklistRow
       progress={registeredCount / partySize}
       title={t('registration.progress', { registeredCount, partySize })}
+      subtitle={isTooEarly ? t('registration.fromArrival') : undefined}
       accessory={
+        !isTooEarly &&
         registeredCount < reservation.guests.length && (
           <TextButton
             label={mutation.isPending ? t('registration.registering') : idleLabel}
@@ -37,7 +41,7 @@ export function RegisterRow({ reservation }) {
             disabled={mutation.isPending}
             isInline
             requiresConnection
-            onPress={handlePress}
+            onPress={startRegistration}
           />
         )
       }
