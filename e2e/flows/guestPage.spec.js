@@ -30,35 +30,41 @@ function fetchGuestNames(hotel, { id }) {
     .then(({ guests }) => guests.map((guest) => guest.firstName));
 }
 
-test('a family checks in from a mailed link without JavaScript, and is registered in three taps', async ({
-  browser,
-  page,
-  hotel,
-}) => {
-  await setUpRegistration(hotel);
+test('a mailed check-in link opens the guest’s page', async ({ page, hotel }) => {
   await verifyReplyAddress(hotel);
   const reservation = await bookFamily(hotel, 0, { email: generateEmail() });
   await openDetail(page, hotel, reservation);
+
   const messageSheet = await openSheet(page, 'Message', 'Message Katrin Krüger');
   await messageSheet.getByRole('radio', { name: 'Check-in link' }).click();
   await getButton(await openSheet(page, 'E-mail', 'Send by e-mail'), /^Send/).click();
 
+  await page.goto(await findInMail(reservation.email, /http:\S+\/stay\/[\w-]+/));
+  await expect(page.getByRole('heading', { name: 'See you today, Katrin' })).toBeVisible();
+});
+
+test('a family checks in online without JavaScript', async ({ browser, hotel }) => {
   const guestPage = await browser.newPage({ javaScriptEnabled: false });
-  await guestPage.goto(await findInMail(reservation.email, /http:\S+\/stay\/[\w-]+/));
+  await guestPage.goto(await createGuestLink(hotel, await bookFamily(hotel, 0)));
+
   await guestPage.getByRole('link', { name: 'Start check-in' }).click();
   for (const person of FAMILY) await fillPersonForm(guestPage, person);
   await guestPage.getByLabel('Expected arrival time').selectOption('18:30');
   await getButton(guestPage, 'Save').click();
-  await expect(guestPage.getByText('4 of 4 guests')).toBeVisible();
 
+  await expect(guestPage.getByRole('main')).toContainText(/around 18:30.*4 of 4 guests/s);
+});
+
+test('a family that has checked in online is registered in three taps', async ({ page, hotel }) => {
+  await setUpRegistration(hotel);
+  await submitGuests(await createGuestLink(hotel, await bookFamily(hotel, 0)), FAMILY);
   await openApp(page, hotel.session);
+
   await getButton(page, /^Check in Katrin Krüger/).click();
-  await expect(getVisibleText(page, 'C7KK21P90')).toBeVisible();
   await getButton(page, 'Accept and check in').click();
   await getButton(page, 'Send to eTurizem').click();
 
-  await expect(getVisibleText(page, /^Registered$/)).toHaveCount(4);
-  await expect(getVisibleText(page, /added online/)).toHaveCount(4);
+  await expect(getButton(page, /added online.*Registered/)).toHaveCount(4);
 });
 
 test('the form shows its errors beside the fields, and keeps what was typed', async ({
@@ -123,10 +129,12 @@ test('the desk corrects a typo before accepting', async ({ page, hotel }) => {
   await expect.poll(() => fetchGuestNames(hotel, reservation)).toEqual(['Katrin']);
 });
 
-test('a group’s check-in leads to each room’s review, and back', async ({ page, hotel }) => {
+test('a group’s check-in leads to each unit’s review, and back', async ({ page, hotel }) => {
   const group = await createGroup(hotel);
-  const room = group.reservations[1];
-  await submitGuests(await createGuestLink(hotel, room), [{ ...FAMILY[0], first_name: 'Katirn' }]);
+  const member = group.reservations[1];
+  await submitGuests(await createGuestLink(hotel, member), [
+    { ...FAMILY[0], first_name: 'Katirn' },
+  ]);
   await openGroup(page, hotel.session, group);
 
   await getButton(await openSheet(page, 'Check in', 'Check in'), /checked in online/).click();

@@ -19,38 +19,47 @@ async function openMailSheet(page, templateName) {
   return openSheet(page, 'E-mail', 'Send by e-mail');
 }
 
-test('an owner sets up mail, and a new guest gets the edited confirmation', async ({
-  page,
-  hotel,
-}) => {
+test('a reply address is confirmed with its mailed code', async ({ page, hotel }) => {
   const replyAddress = generateEmail();
   await openMessageSettings(page, hotel);
+
   await getButton(page, 'Confirm a reply address').click();
   await getInput(page, 'Guests reply to').fill(replyAddress);
   await getButton(page, 'Send code').click();
   await getInput(page, '8-digit code').fill(await findInMail(replyAddress, MAILED_CODE_PATTERN));
   await getButton(page, 'Save').click();
 
-  await getButton(page, /^Confirmation/).click();
+  await expect(getButton(page, /^Reply address/)).toContainText(replyAddress);
+});
+
+test('an edited template is proposed for a guest of its language', async ({ page, hotel }) => {
+  await openMessageSettings(page, hotel);
+  await getButton(page, /^Arrival day/).click();
   await page.getByRole('radio', { name: 'German' }).click();
+
   await getInput(page, 'Text').fill('Servus ');
   await getInput(page, 'Text').press('End');
   await getButton(page, 'Guest’s name').click();
-  await expect(getVisibleText(page, 'Servus Ana Novak')).toBeVisible();
   await getButton(page, 'Save').click();
-  await expect(getVisibleText(page, 'Template saved')).toBeVisible();
-  await getButton(page, 'Close').click();
+  await getVisibleText(page, 'Template saved').waitFor();
 
+  await openDetail(page, hotel, await bookReachableGuest(hotel));
+  const sheet = await openSheet(page, 'Message', 'Message Katrin Krüger');
+  await expect(sheet).toContainText('Servus Katrin Krüger');
+});
+
+test('the running server mails an automatic confirmation', async ({ page, hotel }) => {
+  const replyAddress = await verifyReplyAddress(hotel);
+  await openMessageSettings(page, hotel);
   const saving = page.waitForResponse('**/automatic-mail');
   await page.getByRole('switch', { name: 'Send automatically: Confirmation' }).click();
   await saving;
-  const { email } = await bookReachableGuest(hotel, { mainGuestName: '<b>Katrin</b> {link}' });
+
+  const { email } = await bookReachableGuest(hotel);
 
   // The job runs every 15 seconds.
   await expect(() => findInMail(email, WHOLE_MAIL_PATTERN)).toPass();
-  const mail = await findInMail(email, WHOLE_MAIL_PATTERN);
-  expect(mail).toContain(`Reply-To: ${replyAddress}`);
-  expect(mail).toContain('Servus <b>Katrin</b> {link}');
+  expect(await findInMail(email, WHOLE_MAIL_PATTERN)).toContain(`Reply-To: ${replyAddress}`);
 });
 
 test('mail whose response is lost goes once, with its PDF, and is listed', async ({

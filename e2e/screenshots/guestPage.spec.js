@@ -144,7 +144,7 @@ test('Link to the guest page', async ({ page, hotel }) => {
 test('Guest page settings', async ({ page, hotel }) => {
   await describeHost(hotel);
   await openApp(page, hotel.session, '/guest-settings');
-  await getButton(page, /Guest page/).click();
+  await getButton(page, /Guest’s page/).click();
   await page.getByRole('radio', { name: 'Forest green' }).click();
   await captureScreen(page, 'host-profile');
 

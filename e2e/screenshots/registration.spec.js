@@ -87,7 +87,7 @@ test('Guests', async ({ page, hotel }) => {
   await captureFromHeading(page, /^Tourist tax/, 'registration-tax');
 
   await getButton(page, 'Register').click();
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureFromHeading(page, /^Guests ·/, 'registration-failures');
 
   await getButton(page, 'Edit guest').click();
@@ -102,13 +102,13 @@ test('Staff', async ({ page, hotel }) => {
   const { id } = await checkInGuests(hotel, [{ sex: 'X' }, { firstName: 'Mia' }]);
   await openApp(page, await addStaffMember(hotel), `/reservations/${id}`);
   await getButton(page, 'Register').click();
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureFromHeading(page, /^Guests ·/, 'registration-staff');
 
   await expect.poll(() => readOfflineCache(page)).toContain('wrong_credentials');
   await failApiRequests(page);
   await page.reload();
-  await expect(getButton(page, 'Try again')).toBeDisabled();
+  await expect(getButton(page, 'Retry')).toBeDisabled();
   await captureFromHeading(page, /^Guests ·/, 'registration-staff-offline');
 });
 
@@ -146,7 +146,7 @@ test('Restored database', async ({ page, hotel }) => {
   };
   await openDetail(page, hotel, await checkInGuests(hotel, [child]));
   await getButton(page, 'Register').click();
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureFromHeading(page, /^Guests ·/, 'registration-restored-guest');
 
   await getButton(page, 'Open settings').click();

@@ -7,7 +7,7 @@ import { verifyReplyAddress } from './messages';
 
 export const DEMO_PAGE_URL = `${API_URL}/book/vila-jezero`;
 
-export function updateBookingPage(hotel, fields) {
+function updateBookingPage(hotel, fields) {
   return hotel.sendRequest('PUT', '/booking-page', { propertyId: hotel.property.id, ...fields });
 }
 
