@@ -15,6 +15,7 @@ from dev.server.demo_feeds import insert_demo_feeds
 from dev.server.demo_guest_pages import insert_demo_guest_pages
 from dev.server.demo_guests import insert_demo_guests
 from dev.server.demo_messages import insert_demo_messages
+from dev.server.demo_payments import insert_demo_payments
 from dev.server.sample_data.notifications import insert_notifications
 from dev.server.sample_data.properties import insert_sample_property, insert_user
 from dev.server.sample_data.registration import FIRST_FACILITY_ID, insert_registration
@@ -57,6 +58,7 @@ def insert_demo_data(session: Session, settings: Settings) -> None:
     insert_demo_feeds(sample)
     insert_restrictions(sample)
     insert_registration(sample, FIRST_FACILITY_ID, first_date)
+    insert_demo_payments(sample)
     insert_notifications(sample)
     insert_demo_cleaning(sample, insert_user(session, LOGINS["cleaner"]))
     insert_demo_messages(sample)

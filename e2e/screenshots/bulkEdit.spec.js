@@ -30,7 +30,7 @@ test('Bulk edit', async ({ page, context }) => {
   await getButton(page, /^Units:/).click();
   const sheet = page.getByRole('dialog');
   await waitForSheet(sheet);
-  await sheet.getByRole('checkbox', { name: 'Double rooms' }).click();
+  await sheet.getByRole('checkbox', { name: 'Doubles' }).click();
   await sheet.getByRole('checkbox', { name: 'Lake Suite' }).click();
   await captureScreen(page, 'bulk-edit-units');
   await getButton(sheet, 'Done').click();

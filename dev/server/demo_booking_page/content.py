@@ -76,7 +76,7 @@ LISTINGS_BY_UNIT_NAME = {
         22,
         Decor("#f3ead9", "#6f9677", "#d9825b"),
     ),
-    "Room 3": SampleListing(
+    "Room 4": SampleListing(
         ("Triple room", "Triposteljna soba", "Dreibettzimmer", "Camera tripla"),
         27,
         Decor("#f1e3dc", "#b5654f", "#e8c07d"),

@@ -16,7 +16,7 @@ from keyrack.models.bill_documents import BillingProfile
 from keyrack.models.charges import ChargeKind
 from keyrack.models.extras import Extra, ExtraCategory, PricingUnit
 from keyrack.models.payments import PaymentKind, PaymentMethod
-from keyrack.models.reservations import SOLD_STATUSES, ReservationStatus
+from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
 
 # Name, icon, price, pricing unit, category, VAT rate.
 EXTRA_TEMPLATES = (
@@ -32,6 +32,7 @@ DEPOSIT_PROBABILITY = 0.4
 DEPOSIT_PCT = 30
 DEBT_COUNT = 3
 
+type Stay = SimpleNamespace | Reservation
 type Rows = list[dict[str, Any]]
 
 
@@ -93,7 +94,7 @@ def generate_bills(sample: SampleProperty, bookings: list[Booking]) -> tuple[Row
     return charges, payments
 
 
-def build_record_row(sample: SampleProperty, stay: SimpleNamespace) -> dict[str, Any]:
+def build_record_row(sample: SampleProperty, stay: Stay) -> dict[str, Any]:
     return {
         "id": uuid4(),
         "property_id": sample.property.id,
@@ -143,8 +144,12 @@ def generate_charge(sample: SampleProperty, stay: SimpleNamespace, **values: Any
     return row
 
 
+def choose_desk_method(sample: SampleProperty) -> PaymentMethod:
+    return sample.random.choice([PaymentMethod.CARD, PaymentMethod.CARD, PaymentMethod.CASH])
+
+
 def generate_final_payment(sample: SampleProperty, stay: SimpleNamespace) -> dict[str, Any]:
-    desk_method = sample.random.choice([PaymentMethod.CARD, PaymentMethod.CARD, PaymentMethod.CASH])
+    desk_method = choose_desk_method(sample)
     method = PaymentMethod.CHANNEL if stay.channel_collects else desk_method
     return generate_payment(
         sample, stay, stay.total_price + stay.charge_amount, stay.departure, method
@@ -157,7 +162,7 @@ def generate_deposit(sample: SampleProperty, stay: SimpleNamespace) -> dict[str,
 
 
 def generate_payment(
-    sample: SampleProperty, stay: SimpleNamespace, amount: Decimal, day: date, method: PaymentMethod
+    sample: SampleProperty, stay: Stay, amount: Decimal, day: date, method: PaymentMethod
 ) -> dict[str, Any]:
     add_paid_amount(stay, amount, method)
     values = {"kind": PaymentKind.PAYMENT, "amount": amount, "date": day, "method": method}

@@ -26,8 +26,8 @@ UNIT_TEMPLATES = (
     ("Lake Suite", UnitType.SUITE, 4, "160.00"),
     ("Room 1", UnitType.ROOM, 2, "85.00"),
     ("Room 2", UnitType.ROOM, 2, "85.00"),
-    ("Room 3", UnitType.ROOM, 3, "95.00"),
-    ("Room 4", UnitType.ROOM, 2, "85.00"),
+    ("Room 3", UnitType.ROOM, 2, "85.00"),
+    ("Room 4", UnitType.ROOM, 3, "95.00"),
     ("Studio", UnitType.STUDIO, 3, "110.00"),
     ("Attic", UnitType.APARTMENT, 4, "120.00"),
     ("Garden", UnitType.APARTMENT, 5, "140.00"),
@@ -38,8 +38,8 @@ UNIT_TEMPLATES = (
 )
 # Each further building repeats the templates, so a large property has a group for each of them.
 GROUP_NAMES_BY_BASE_PRICE = {
-    Decimal("85.00"): "Double rooms",
-    Decimal("95.00"): "Triple rooms",
+    Decimal("85.00"): "Doubles",
+    Decimal("95.00"): "Triples",
     Decimal("105.00"): "Lofts",
     Decimal("110.00"): "Studios",
     Decimal("120.00"): "Attic apartments",

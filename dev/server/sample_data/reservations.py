@@ -18,6 +18,7 @@ from dev.server.sample_data.stays import SampleStay, generate_lead_days
 from keyrack.core.dates import get_day_start, get_local_date, list_nights
 from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.nights import build_night_rows
+from keyrack.models.channels import BookingSite, Channel
 from keyrack.models.charges import Charge
 from keyrack.models.payments import Payment
 from keyrack.models.reservations import ARRIVED_STATUSES, Night, Reservation, ReservationStatus
@@ -37,18 +38,7 @@ NOTES = (
 
 
 def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None:
-    references: set[str] = set()
-    while len(references) < len(stays):
-        references.add(generate_reference())
-
-    bookings: list[Booking] = []
-    for stay, reference in zip(stays, references, strict=True):
-        if bookings and sample.random.random() < RETURNING_GUEST_PROBABILITY:
-            main_guest = sample.random.choice(bookings).main_guest
-        else:
-            main_guest = generate_main_guest(sample.random, sample.today)
-        bookings.append(generate_booking(sample, stay, reference, main_guest))
-
+    bookings = generate_bookings(sample, stays)
     rows = [booking.reservation for booking in bookings]
     charge_rows, payment_rows = generate_bills(sample, bookings)
     direct_stays = [booking.reservation for booking in bookings if booking.channel.is_default]
@@ -70,12 +60,36 @@ def insert_reservations(sample: SampleProperty, stays: list[SampleStay]) -> None
     insert_history(sample, bookings)
 
 
+def generate_bookings(sample: SampleProperty, stays: list[SampleStay]) -> list[Booking]:
+    references: set[str] = set()
+    while len(references) < len(stays):
+        references.add(generate_reference())
+
+    bookings: list[Booking] = []
+    # `insert_groups` links the direct stays with the same dates, so their guests are relatives.
+    direct_guests_by_dates: dict[tuple[date, date], Person] = {}
+    for stay, reference in zip(stays, references, strict=True):
+        [channel] = sample.random.choices(sample.channels, CHANNEL_WEIGHTS)
+        dates = stay.arrival, stay.departure
+        if channel.is_default and dates in direct_guests_by_dates:
+            main_guest = generate_relative(
+                sample, direct_guests_by_dates[dates], sample.random.randint(26, 70)
+            )
+        elif bookings and sample.random.random() < RETURNING_GUEST_PROBABILITY:
+            main_guest = sample.random.choice(bookings).main_guest
+        else:
+            main_guest = generate_main_guest(sample.random, sample.today)
+        if channel.is_default:
+            direct_guests_by_dates[dates] = main_guest
+        bookings.append(generate_booking(sample, stay, reference, channel, main_guest))
+    return bookings
+
+
 def generate_booking(
-    sample: SampleProperty, stay: SampleStay, reference: str, main_guest: Person
+    sample: SampleProperty, stay: SampleStay, reference: str, channel: Channel, main_guest: Person
 ) -> Booking:
     random = sample.random
-    [channel] = random.choices(sample.channels, CHANNEL_WEIGHTS)
-    adults = 1 if random.random() < 0.15 else 2
+    adults = 1 if stay.unit.max_guests <= 3 and random.random() < 0.2 else 2
     children = random.randint(0, stay.unit.max_guests - 2)
     listed_guests = []
     if stay.status in ARRIVED_STATUSES:
@@ -88,7 +102,7 @@ def generate_booking(
         id=uuid4(),
         property_id=sample.property.id,
         reference=reference,
-        external_reference=None if channel.is_default else str(random.randrange(10**9, 10**10)),
+        external_reference=generate_booking_number(sample, channel),
         unit_id=stay.unit.id,
         channel_id=channel.id,
         arrival=stay.arrival,
@@ -131,12 +145,21 @@ def generate_party(
     random = sample.random
     ages = [random.randint(26, 70) for _ in range(adults - 1)]
     ages += [random.randint(6, 16) for _ in range(children)]
-    return [main_guest] + [
-        generate_person(
-            random, sample.today, main_guest.country_code, main_guest.last_name, age=age
-        )
-        for age in ages
-    ]
+    return [main_guest, *(generate_relative(sample, main_guest, age) for age in ages)]
+
+
+def generate_relative(sample: SampleProperty, person: Person, age: int) -> Person:
+    return generate_person(
+        sample.random, sample.today, person.country_code, person.last_name, age=age
+    )
+
+
+def generate_booking_number(sample: SampleProperty, channel: Channel) -> str | None:
+    if channel.is_default:
+        return None
+    if channel.site is BookingSite.AIRBNB:
+        return "HM" + "".join(sample.random.choices("ABCDEFHJKMNPQRSTWXYZ23458", k=8))
+    return str(sample.random.randrange(10**9, 10**10))
 
 
 def generate_creation_time(sample: SampleProperty, stay: SampleStay) -> datetime:
