@@ -1,5 +1,5 @@
 import { noop, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { buildPropertyKey } from './keys';
 import { PAGED_QUERY, PERSISTED_QUERY, useRetryWhileFocused } from './queryOptions';
@@ -76,12 +76,17 @@ export function useCalendarQuery({ startDate, defaultStartDate }) {
     enabled: useRetryWhileFocused(),
     placeholderData: isOffline ? undefined : getPlaceholderData,
   });
-  const isLoaded = pageQuery.isSuccess && !pageQuery.isFetching && !isOffline;
+  // Deferred, so that the requests for the neighbours do not delay the page's first paint.
+  const isLoaded = useDeferredValue(
+    pageQuery.isSuccess && !pageQuery.isFetching && !isOffline,
+    false,
+  );
 
   useEffect(() => {
     if (!isLoaded) return;
     for (const date of listNeighbourStartDates(startDate)) {
-      queryClient.query(buildPageQuery(propertyId, date)).catch(noop);
+      const meta = { ...PERSISTED_QUERY.meta, isSpeculative: date !== defaultStartDate };
+      queryClient.query({ ...buildPageQuery(propertyId, date), meta }).catch(noop);
     }
     // A page of 200 units is about 200 kB, so browsing would soon fill the offline cache.
     const keptDates = [startDate, defaultStartDate].flatMap((date) => [

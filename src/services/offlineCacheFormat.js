@@ -23,9 +23,10 @@ function isUnexpired(query) {
   return Date.now() - query.state.dataUpdatedAt <= MAX_DATA_AGE_MS;
 }
 
-/** Queries with `meta.isEssential` come first. The others rank by the time of their data. */
-function getPriority(query) {
-  return query.meta?.isEssential ? Infinity : query.state.dataUpdatedAt;
+/** `meta.isEssential` ranks first and `meta.isSpeculative` last. The others rank by recency. */
+function getPriority({ meta, state }) {
+  if (meta?.isEssential) return Infinity;
+  return meta?.isSpeculative ? 0 : state.dataUpdatedAt;
 }
 
 /** Stores the query as stale and successful, even if its last refetch failed. */

@@ -39,6 +39,15 @@ test('the property list is kept before newer data', () => {
   expect(listStoredNames(text)).toEqual(['properties']);
 });
 
+test('a speculative query does not displace older data', () => {
+  const text = serializeQueries([
+    { ...buildQuery('next page', ONE_MEGABYTE_TEXT), meta: { isSpeculative: true } },
+    buildQuery('visible page', ONE_MEGABYTE_TEXT, 1000),
+  ]);
+
+  expect(listStoredNames(text)).toEqual(['visible page']);
+});
+
 test('the size limit counts bytes, not characters', () => {
   const text = serializeQueries([buildQuery('accented', 'č'.repeat(1_000_000))]);
 
