@@ -94,7 +94,7 @@ test('a room without a task can be put on the list', async () => {
   await renderRooms({ items: [{ ...DIRTY_ITEM, status: 'clean' }] });
   await pressButton('1 other room');
 
-  await pressButton('Family 1 needs cleaning');
+  await pressButton('Add to list: Family 1');
 
   expect(await screen.findByText('Family 1 is on the list')).toBeOnTheScreen();
 });

@@ -83,6 +83,12 @@ describe('free units', () => {
   });
 });
 
+test('a property without reservations is not offered the day’s takings', async () => {
+  await renderDashboard();
+
+  expect(screen.queryByText('Day’s takings')).not.toBeOnTheScreen();
+});
+
 describe('first steps', () => {
   const firstSteps = [
     { name: 'import', isDone: true },
@@ -93,6 +99,12 @@ describe('first steps', () => {
     await renderDashboard({ firstSteps });
 
     expect(screen.getByText('First steps · 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('leave out those that are done', async () => {
+    await renderDashboard({ firstSteps });
+
+    expect(screen.queryByText('Bring your reservations')).not.toBeOnTheScreen();
   });
 
   test('open their screens', async () => {

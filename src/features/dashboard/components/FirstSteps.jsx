@@ -15,7 +15,7 @@ const STEPS = {
   team: { icon: 'account-group-outline', tint: 'blue', routeName: 'Team' },
 };
 
-/** Leads an owner to the set-up screens. The server sends no step once all are done or hidden. */
+/** Leads an owner to the open set-up steps. The server sends no step once all are done or hidden. */
 export function FirstSteps({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,10 +24,11 @@ export function FirstSteps({ dashboard }) {
     successMessage: t('dashboard.firstSteps.hidden'),
   });
   const steps = dashboard.firstSteps.filter(({ name }) => name in STEPS);
-  if (steps.length === 0) return null;
+  const openSteps = steps.filter(({ isDone }) => !isDone);
+  if (openSteps.length === 0) return null;
 
   const progress = t('dashboard.firstSteps.progress', {
-    doneCount: steps.filter(({ isDone }) => isDone).length,
+    doneCount: steps.length - openSteps.length,
     totalCount: steps.length,
   });
   return (
@@ -43,17 +44,14 @@ export function FirstSteps({ dashboard }) {
         />
       }
     >
-      {steps.map(({ name, isDone }) => {
+      {openSteps.map(({ name }) => {
         const { icon, tint, routeName } = STEPS[name];
         return (
           <ListRow
             key={name}
-            leading={isDone ? <IconTile icon="check" /> : <IconTile icon={icon} tint={tint} />}
+            leading={<IconTile icon={icon} tint={tint} />}
             title={t(`dashboard.firstSteps.${name}.title`)}
-            titleColor={isDone ? 'textSecondary' : undefined}
-            subtitle={
-              isDone ? t('dashboard.firstSteps.done') : t(`dashboard.firstSteps.${name}.hint`)
-            }
+            subtitle={t(`dashboard.firstSteps.${name}.hint`)}
             onPress={() => navigation.navigate(routeName)}
           />
         );

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MonthRow } from './MonthRow';
 import { PickupCard } from './PickupCard';
-import { EmptyState, ListCard, Notice, Text } from '../../../../components';
+import { EmptyState, ListCard, Text } from '../../../../components';
 import { explainForecast, explainLastYear } from '../../paceTexts';
 import { getPeriod } from '../../periods';
 import { Legend } from '../charts/Legend';
 
-// These gaps need no notice: the month ends today, or its forecast only has not started yet.
+// These gaps need no note: the month ends today, or its forecast only has not started yet.
 const EXPECTED_GAPS = ['ended', 'too_far_ahead'];
 
 /** Returns what the months lack, each sentence once. */
@@ -37,28 +37,27 @@ export function OutlookReport({ report: { months, pickup, currency } }) {
   const forecastMonths = months.filter((month) => month.forecast);
   const explainedMonth =
     forecastMonths.find((month) => !month.forecast.isSeasonal) ?? forecastMonths[0];
-  const limits = listLimits(months);
+  const methodNotes = explainedMonth
+    ? [explainForecast(explainedMonth), t('statistics.outlook.forecastGaps.too_far_ahead')]
+    : [];
+  const notes = [...methodNotes, ...listLimits(months)];
+  const hasLastYear = months.some((month) => !month.lastYearGap);
 
   return (
     <>
       <PickupCard pickup={pickup} currency={currency} />
-      <Legend
-        items={[
-          { mark: 'area', label: t('statistics.series.booked') },
-          months.some((month) => !month.lastYearGap) && {
-            mark: 'marker',
-            isVertical: true,
-            label: t('statistics.sameTime'),
-          },
-          explainedMonth && { mark: 'forecastArea', label: t('statistics.outlook.forecastRange') },
-        ]}
-      />
-      {explainedMonth && (
-        <Text variant="caption" color="textMuted">
-          {explainForecast(explainedMonth)}
-        </Text>
+      {(hasLastYear || explainedMonth) && (
+        <Legend
+          items={[
+            { mark: 'area', label: t('statistics.series.booked') },
+            hasLastYear && { mark: 'marker', isVertical: true, label: t('statistics.sameTime') },
+            explainedMonth && {
+              mark: 'forecastArea',
+              label: t('statistics.outlook.forecastRange'),
+            },
+          ]}
+        />
       )}
-      {limits.length > 0 && <Notice tint="grey" message={limits.join(' ')} />}
       <ListCard>
         {months.map((month) => (
           <MonthRow
@@ -69,11 +68,11 @@ export function OutlookReport({ report: { months, pickup, currency } }) {
           />
         ))}
       </ListCard>
-      {explainedMonth && (
-        <Text variant="caption" color="textMuted" isCentered>
-          {t('statistics.outlook.forecastGaps.too_far_ahead')}
+      {notes.map((note) => (
+        <Text key={note} variant="caption" color="textMuted">
+          {note}
         </Text>
-      )}
+      ))}
     </>
   );
 }
