@@ -4,20 +4,33 @@ import { spacing } from '../theme';
 
 /** Stacks its children. `gap` is a key of `spacing`; `isFlexible` fills the remaining space. */
 export function Column({ gap, isFlexible, style, ...props }) {
+  return <View style={[rowGapStyles[gap], isFlexible && styles.flexible, style]} {...props} />;
+}
+
+/** Lines its children up, centred vertically. `isSpread` pushes them to both ends. */
+export function Row({ gap = 'sm', isFlexible, isSpread, isWrapping, style, ...props }) {
   return (
     <View
-      style={[gap && { rowGap: spacing[gap] }, isFlexible && styles.flexible, style]}
+      style={[
+        styles.row,
+        columnGapStyles[gap],
+        isFlexible && styles.flexible,
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-/** Lines its children up, centred vertically. `isSpread` pushes them to both ends. */
-export function Row({ gap = 'sm', isSpread, isWrapping, style, ...props }) {
-  const rowStyle = [styles.row, isSpread && styles.spread, isWrapping && styles.wrapping];
-  return <Column style={[rowStyle, { columnGap: spacing[gap] }, style]} {...props} />;
+function createGapStyles(propertyName) {
+  const entries = Object.entries(spacing).map(([name, size]) => [name, { [propertyName]: size }]);
+  return StyleSheet.create(Object.fromEntries(entries));
 }
 
+const rowGapStyles = createGapStyles('rowGap');
+const columnGapStyles = createGapStyles('columnGap');
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },

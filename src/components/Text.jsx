@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { MAX_FONT_SCALE, typography, useForegroundColor } from '../theme';
+import { createStyles, MAX_FONT_SCALE, typography } from '../theme';
 
 const SINGLE_LINE_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle' };
 
@@ -17,7 +17,7 @@ export function Text({
   style,
   ...props
 }) {
-  const textColor = useForegroundColor(color);
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -26,7 +26,7 @@ export function Text({
       style={[
         styles.base,
         variantStyles[variant],
-        { color: textColor },
+        colorStyles[color],
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
@@ -37,6 +37,11 @@ export function Text({
   );
 }
 
+const useColorStyles = createStyles((colors) => {
+  const tokens = Object.entries(colors).filter(([, value]) => typeof value === 'string');
+  const tints = Object.entries(colors.tints).map(([name, tint]) => [name, tint.foreground]);
+  return Object.fromEntries([...tokens, ...tints].map(([name, color]) => [name, { color }]));
+});
 const variantStyles = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },

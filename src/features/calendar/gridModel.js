@@ -81,15 +81,15 @@ function buildRow(unit, days, channels) {
   }));
   const blocks = unit.blocks.map((block) => ({ ...block, ...getSpan(block.from, block.to) }));
   const spans = [...stays, ...blocks];
-  const cells = days
-    .map(({ date }, column) => ({
-      date,
+  const cells = [...days.keys()]
+    .filter((column) => !spans.some((span) => coversColumn(span, column)))
+    .map((column) => ({
+      date: days[column].date,
       column,
       price: unit.prices[column],
       ...NO_RESTRICTIONS,
-      ...unit.restrictions.find((restrictions) => restrictions.date === date),
-    }))
-    .filter(({ column }) => !spans.some((span) => coversColumn(span, column)));
+      ...unit.restrictions.find(({ date }) => date === days[column].date),
+    }));
   return { unit, stays, blocks, cells };
 }
 

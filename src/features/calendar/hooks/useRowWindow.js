@@ -6,11 +6,12 @@ import {
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { findRowIndex, ROW_HEIGHT } from '../gridMetrics';
 
-// The screen's header, the toolbar, the dates and the tab bar take at least this much.
+// The screen's header, the toolbar, the dates and the tab bar take at least this much of the safe area.
 const MIN_CHROME_HEIGHT = 230;
 const OVERSCAN_ROW_COUNT = 6;
 
@@ -37,7 +38,9 @@ export function useRowWindow({ rows, rowTops }, hasOverscan) {
   );
 
   const topIndex = Math.min(scrolledIndex, rows.length - 1);
-  const listMaxHeight = Math.max(useWindowDimensions().height - MIN_CHROME_HEIGHT, ROW_HEIGHT);
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const listMaxHeight = Math.max(safeHeight - MIN_CHROME_HEIGHT, ROW_HEIGHT);
   const visibleCount = Math.ceil(listMaxHeight / ROW_HEIGHT);
   const slotCount = visibleCount + 2 * OVERSCAN_ROW_COUNT;
   const overscanCount = hasOverscan ? OVERSCAN_ROW_COUNT : 0;

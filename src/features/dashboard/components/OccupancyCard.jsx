@@ -62,7 +62,7 @@ function Occupancy({ dashboard, day, onDateChange }) {
 
 function OccupancySkeleton() {
   return (
-    <Row aria-hidden gap="lg" style={styles.occupancy}>
+    <Row aria-hidden style={styles.occupancy}>
       <Column gap="sm" style={styles.figures}>
         <SkeletonBlock width={64} height={28} />
         <SkeletonBlock height={12} />

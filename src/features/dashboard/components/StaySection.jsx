@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { StayRow } from './StayRow';
 import { Column, EmptyState, ListCard, Row, Text, TextButton } from '../../../components';
+import { useIsFirstPaint } from '../../../hooks/useIsFirstPaint';
 import { useCurrentProperty } from '../../../session/currentProperty';
 import { spacing } from '../../../theme';
 import { sumAmounts } from '../../../utils/amounts';
@@ -13,18 +14,21 @@ import { formatMoney } from '../../../utils/numberFormats';
 import { describeEmptyList, getStayList } from '../stayLists';
 
 const MAX_ROW_COUNT = 8;
+// As many as fit below the tiles of a large phone.
+const FIRST_PAINT_ROW_COUNT = 4;
 
 /** The first rows of the selected list, and its totals. */
 export function StaySection({ dashboard, listName, today, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = getStayList(dashboard, listName, useCurrentProperty());
+  const rowCount = useIsFirstPaint() ? FIRST_PAINT_ROW_COUNT : MAX_ROW_COUNT;
 
   return (
     <Column role="group" aria-label={t(`dashboard.titles.${listName}`)} gap="sm">
       <ListCard style={styles.card}>
         {list.count === 0 && <EmptyList dashboard={dashboard} listName={listName} today={today} />}
-        {list.stays.slice(0, MAX_ROW_COUNT).map((stay) => (
+        {list.stays.slice(0, rowCount).map((stay) => (
           <StayRow key={stay.id} stay={stay} list={list} actions={actions} />
         ))}
         {list.count > MAX_ROW_COUNT && (

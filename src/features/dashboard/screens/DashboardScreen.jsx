@@ -18,6 +18,7 @@ import {
   SkeletonCard,
 } from '../../../components';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useIsFirstPaint } from '../../../hooks/useIsFirstPaint';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useDashboardQuery } from '../../../queries/dashboard';
@@ -47,15 +48,12 @@ export function DashboardScreen() {
   useRefetchOnFocus(dashboardQuery);
 
   function renderLists(dashboard) {
-    const hasReservations = dashboard.newestReservations.length > 0;
     return (
       <Column style={[styles.lists, dashboardQuery.isPlaceholderData && styles.placeholder]}>
         <AttentionStrip dashboard={dashboard} />
         <ListTiles dashboard={dashboard} selectedListName={listName} onSelect={setListName} />
         <StaySection dashboard={dashboard} listName={listName} today={today} actions={actions} />
-        {!hasReservations && <FirstSteps dashboard={dashboard} />}
-        {dashboard.date <= today && <DeskLinks date={dashboard.date} today={today} />}
-        {hasReservations && <FirstSteps dashboard={dashboard} />}
+        <ScreenLinks dashboard={dashboard} today={today} />
       </Column>
     );
   }
@@ -113,6 +111,18 @@ function DashboardSkeleton() {
       </Row>
       <SkeletonCard rowCount={4} />
     </Skeleton>
+  );
+}
+
+function ScreenLinks({ dashboard, today }) {
+  const isFirstPaint = useIsFirstPaint();
+  if (isFirstPaint) return null;
+  const hasDeskWork = dashboard.newestReservations.length > 0 && dashboard.date <= today;
+  return (
+    <>
+      {hasDeskWork && <DeskLinks date={dashboard.date} today={today} />}
+      <FirstSteps dashboard={dashboard} />
+    </>
   );
 }
 

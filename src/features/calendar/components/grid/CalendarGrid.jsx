@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
@@ -11,6 +11,7 @@ import { DragOverlay } from './DragOverlay';
 import { buildGroupHeadings, GroupCounts, GroupHeading } from './GroupRow';
 import { buildHeadingLines, UnitHeading } from './UnitHeading';
 import { UnitRow } from './UnitRow';
+import { useIsFirstPaint } from '../../../../hooks/useIsFirstPaint';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { createStyles } from '../../../../theme';
 import { calculateGridMetrics, GRID_BOTTOM_PADDING } from '../../gridMetrics';
@@ -59,8 +60,7 @@ export function CalendarGrid({
     }),
     [metrics, calendar, today, handlers, t, currency, scrollX, isPressSuppressed],
   );
-  // The rows and columns out of view mount after the first paint.
-  const isFullyMounted = useDeferredValue(true, false);
+  const isFullyMounted = !useIsFirstPaint();
   const { listScroll, topRow, slots } = useRowWindow(grid, isFullyMounted);
   const { listRef, scrollY, handleScroll, handleLayout } = listScroll;
   const { drag, touch, dragGesture } = useGridDrag({ grid, scrollY, suppressPress, onMoveStay });

@@ -1,11 +1,10 @@
-import { useDeferredValue } from 'react';
-
 import { ChannelsCard } from './ChannelsCard';
 import { DonutCard } from './DonutCard';
 import { hasFilters } from './FilterChips';
 import { PropertiesCard } from './PropertiesCard';
 import { LeadTimeCard, ReturningGuestsCard, StayLengthCard } from './stayCards';
 import { UnitsCard } from './UnitsCard';
+import { useIsFirstPaint } from '../../../../hooks/useIsFirstPaint';
 import { useDrillDown } from '../../hooks/useDrillDown';
 import { EmptyPeriod } from '../EmptyPeriod';
 
@@ -15,8 +14,7 @@ function hasChannelDetails({ reservationsByChannel: channels }) {
 }
 
 export function BreakdownReport({ report, period, filters, onChoosePeriod, ...choiceProps }) {
-  // The cards below the first screen mount in a second render, so the units appear sooner.
-  const isFirstRender = useDeferredValue(false, true);
+  const isFirstPaint = useIsFirstPaint();
   const cardProps = { breakdown: report, drillDown: useDrillDown(period, filters) };
   const isFiltered = hasFilters(filters);
   const propertiesCard = !isFiltered && <PropertiesCard period={period} />;
@@ -34,7 +32,7 @@ export function BreakdownReport({ report, period, filters, onChoosePeriod, ...ch
   return (
     <>
       <UnitsCard {...cardProps} {...choiceProps} />
-      {!isFirstRender && (
+      {!isFirstPaint && (
         <>
           <DonutCard dimension="country" {...cardProps} />
           <DonutCard dimension="channel" {...cardProps} />

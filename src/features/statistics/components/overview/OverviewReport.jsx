@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BookingFiguresCard } from './BookingFiguresCard';
@@ -9,6 +8,7 @@ import { PaymentsCard, TotalRevenueCard } from './moneyCards';
 import { LastYearRows, SeriesCard } from './SeriesCard';
 import { WeekdayCard } from './WeekdayCard';
 import { Notice, NoticeButton } from '../../../../components';
+import { useIsFirstPaint } from '../../../../hooks/useIsFirstPaint';
 import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useToday } from '../../../../session/useToday';
 import { formatMoney } from '../../../../utils/numberFormats';
@@ -22,8 +22,7 @@ export function OverviewReport({ report, period, choices, onChoicesChange, onCho
   const navigation = useNavigation();
   const property = useCurrentProperty();
   const today = useToday();
-  // The cards below the first screen mount in a second render, so the headline appears sooner.
-  const isFirstRender = useDeferredValue(false, true);
+  const isFirstPaint = useIsFirstPaint();
   const figure = HEADLINE_FIGURES.find(({ name }) => name === choices.figureName);
   const cardProps = { statistics: report, period };
   // It resets a chart's selected day or month when `period` changes.
@@ -40,7 +39,7 @@ export function OverviewReport({ report, period, choices, onChoicesChange, onCho
       />
       <EstimateNotice {...cardProps} />
       <SeriesCard key={`series ${periodKey}`} {...cardProps} figure={figure} />
-      {!isFirstRender && (
+      {!isFirstPaint && (
         <>
           <DailyOccupancyCard key={periodKey} {...cardProps} />
           <TotalRevenueCard {...cardProps} />
