@@ -98,7 +98,7 @@ from keyrack.messaging.notifications.inbox import delete_old_notifications
 from keyrack.messaging.notifications.online_check_in import announce_idle_submissions
 from keyrack.messaging.notifications.options import process_due_options
 from keyrack.messaging.notifications.sending import notify_reservation_change
-from keyrack.reservations.commands.check_out import discard_obsolete_snapshot
+from keyrack.reservations.commands.check_out import update_check_out_snapshot
 from keyrack.reservations.commands.options import confirm_paid_option, limit_hold_to_stay
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.history import record_bill_history, record_reservation_history
@@ -190,7 +190,7 @@ EVENT_HANDLERS: EventHandlers = {
     PropertyChanged: [broadcast_property_change],
     ReservationChanged: [
         record_reservation_history,
-        discard_obsolete_snapshot,
+        update_check_out_snapshot,
         update_cleaning_status,
         limit_hold_to_stay,
         notify_reservation_change,

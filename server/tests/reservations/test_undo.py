@@ -84,6 +84,23 @@ def test_undo_keeps_later_price_of_stay_that_kept_its_dates(hotel, stay):
     assert hotel.apply_action(edited, "undo-check-out")["totalPrice"] == "80.00"
 
 
+def test_undo_restores_party_of_stay_whose_price_was_edited(hotel, stay):
+    checked_out = hotel.apply_action(stay, "check-out", adults=1)
+    edited = hotel.update_reservation(checked_out, totalPrice="80")
+
+    assert hotel.apply_action(edited, "undo-check-out")["adults"] == 2
+
+
+@pytest.mark.parametrize(
+    ("discount", "expected_price"),
+    [({"pct": "20"}, "400.00"), ({"amount": "5"}, "495.00"), ({"amount": "0"}, "500.00")],
+)
+def test_undo_applies_later_discount_to_restored_nights(hotel, stay, discount, expected_price):
+    discounted = set_discount(hotel, check_out_early(hotel, stay), **discount)
+
+    assert hotel.apply_action(discounted, "undo-check-out")["totalPrice"] == expected_price
+
+
 def test_undo_is_refused_if_released_night_is_sold(hotel, stay):
     checked_out = check_out_early(hotel, stay)
     hotel.create_reservation(unitId=hotel.unit_b_id, arrival="2027-06-13", departure="2027-06-14")

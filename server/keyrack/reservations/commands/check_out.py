@@ -4,8 +4,6 @@ from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
 
-from sqlalchemy import delete, func
-
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import InvalidFieldError
@@ -13,7 +11,7 @@ from keyrack.inventory.allocations import Allocation, revise_allocation
 from keyrack.models.check_outs import CheckOutSnapshot
 from keyrack.models.history import HistoryAction
 from keyrack.models.reservations import Reservation, ReservationStatus
-from keyrack.pricing.prices import apply_entered_price
+from keyrack.pricing.prices import apply_entered_price, calculate_discount, calculate_total_price
 from keyrack.reservations.commands.editing import change_allocation, check_guest_list_fits
 from keyrack.reservations.commands.revisions import Revision, revise_reservation
 from keyrack.reservations.departure import calculate_actual_departure
@@ -26,16 +24,9 @@ from keyrack.reservations.status import (
     require_correction,
 )
 
+PRICE_FIELDS = ("night_prices", "total_price", "discount_amount", "discount_pct", "price_estimated")
 # The attributes that CheckOutSnapshot shares with Reservation.
-SNAPSHOT_FIELDS = (
-    "night_prices",
-    "total_price",
-    "discount_amount",
-    "discount_pct",
-    "price_estimated",
-    "adults",
-    "children",
-)
+SNAPSHOT_FIELDS = (*PRICE_FIELDS, "adults", "children")
 # A later change of one of these fields makes the snapshot obsolete.
 SUPERSEDING_FIELDS = {"arrival", "departure", "unitName", "adults", "children"}
 
@@ -121,7 +112,7 @@ async def restore_snapshot(
     await scope.session.delete(snapshot)
 
 
-async def discard_obsolete_snapshot(scope: LockedScope, event: ReservationChanged) -> None:
+async def update_check_out_snapshot(scope: LockedScope, event: ReservationChanged) -> None:
     """An undo must not overwrite an edit that was made after the check-out.
 
     The price of a shortened stay is an exception, because it does not cover the restored nights.
@@ -129,10 +120,18 @@ async def discard_obsolete_snapshot(scope: LockedScope, event: ReservationChange
     reservation = event.reservation
     if not reservation.check_out_undoable_until or event.action is HistoryAction.CHECKED_OUT:
         return
+    snapshot = await scope.session.get(CheckOutSnapshot, reservation.id)
+    if snapshot is None:
+        return
     changed_fields = {change.field for change in event.changes}
-    statement = delete(CheckOutSnapshot).filter_by(reservation_id=reservation.id)
+    is_discount_changed = event.action is HistoryAction.DISCOUNT_CHANGED
+    is_shortened = len(snapshot.unit_ids) > reservation.night_count
     if changed_fields & SUPERSEDING_FIELDS:
-        await scope.session.execute(statement)
-    elif "totalPrice" in changed_fields:
-        has_same_nights = func.cardinality(CheckOutSnapshot.unit_ids) == reservation.night_count
-        await scope.session.execute(statement.where(has_same_nights))
+        await scope.session.delete(snapshot)
+    elif is_shortened and is_discount_changed:
+        snapshot.discount_pct = reservation.discount_pct
+        snapshot.discount_amount = calculate_discount(reservation, snapshot.night_prices)
+        snapshot.total_price = calculate_total_price(reservation, snapshot.night_prices)
+    elif not is_shortened and (is_discount_changed or "totalPrice" in changed_fields):
+        for name in PRICE_FIELDS:
+            setattr(snapshot, name, getattr(reservation, name))
