@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.bills import add_charge, create_extra, set_discount, void_charge
+from tests.support.bills import add_charge, create_extra, put_bill_part, set_discount, void_charge
 from tests.support.clients import read_error
 from tests.support.registration import set_up_registration
 
@@ -47,6 +47,14 @@ def test_old_reservation_stays_cancelled_without_money(hotel, cancellation):
     original = hotel.reload_reservation(cancellation)
     assert (original["status"], original["rebookedAsId"]) == ("cancelled", rebooked["id"])
     assert (original["billLines"], original["payments"], original["balance"]) == ([], [], "0.00")
+
+
+def test_old_reservation_takes_no_new_fee(hotel, cancellation):
+    hotel.apply_action(cancellation, "rebook")
+
+    response = put_bill_part(hotel, cancellation, "fee", feeAmount="30")
+
+    assert read_error(response) == (422, "fee_not_allowed")
 
 
 def test_restored_guest_can_check_in(hotel, cancellation):

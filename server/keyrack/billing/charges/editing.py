@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.balance import mark_voided
@@ -13,6 +13,7 @@ from keyrack.billing.charges.building import build_charge, build_extra_charge, b
 from keyrack.billing.events import BillChanged
 from keyrack.core.errors import ApiError, InvalidFieldError
 from keyrack.core.money import MAX_AMOUNT, validate_amount
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.charges import Charge, ChargeKind
 from keyrack.models.extras import Extra, ExtraCategory
 from keyrack.models.history import HistoryAction
@@ -20,6 +21,11 @@ from keyrack.models.reservations import CANCELLED_STATUSES, Reservation
 
 # Includes voided charges, which every detail response lists.
 MAX_CHARGES_PER_RESERVATION = 500
+CHARGES_QUERY = (
+    select(Charge)
+    .filter_by(reservation_id=bindparam("reservation_id"), voided_at=None)
+    .order_by(Charge.sequence_number)
+)
 
 
 class ChargeListFullError(ApiError):
@@ -52,9 +58,8 @@ class ChargeInput:
 
 async def list_charges(scope: PropertyScope, reservation: Reservation) -> Sequence[Charge]:
     """List the charges that are not voided."""
-    query = select(Charge).filter_by(reservation_id=reservation.id, voided_at=None)
-    charges = await scope.session.scalars(query.order_by(Charge.sequence_number))
-    return charges.all()
+    parameters = {"reservation_id": reservation.id}
+    return (await execute_prepared(scope.session, CHARGES_QUERY, parameters)).scalars().all()
 
 
 async def add_charges(
@@ -135,6 +140,8 @@ async def replace_bill_with_fee(
     """Void the charges of a cancellation or a no-show with `reason`. A fee of 0 adds no charge."""
     if reservation.status not in CANCELLED_STATUSES:
         raise FeeNotAllowedError(f"A reservation with status {reservation.status} has no fee.")
+    if reservation.rebooked_as_id:
+        raise FeeNotAllowedError(f"The bill has moved to reservation {reservation.rebooked_as_id}.")
     fee_amount = validate_amount(fee_amount, reservation.currency, field="feeAmount")
     charges = await list_charges(scope, reservation)
     if [(charge.kind, charge.amount) for charge in charges] == [(ChargeKind.FEE, fee_amount)]:
