@@ -9,9 +9,7 @@ from keyrack.api.common.access import CanEditReservations, CanViewInventory
 from keyrack.api.common.bookings import ChildAges
 from keyrack.api.common.dependencies import RecordId
 from keyrack.api.common.workloads import COMPUTATION
-from keyrack.core.fields import (
-    CalendarDate,
-)
+from keyrack.core.fields import CalendarDate
 from keyrack.core.night_ranges import get_range
 from keyrack.core.schemas import ItemList, Schema
 from keyrack.inventory import full_nights
@@ -114,8 +112,11 @@ async def list_unit_availability(
 @router.get("/reservations/{id}/move-quotes")
 async def list_move_quotes(
     reservation_id: RecordId,
-    from_date: Annotated[CalendarDate, Query(alias="fromDate")],
     access: CanEditReservations,
+    from_date: Annotated[
+        CalendarDate | None,
+        Query(alias="fromDate", description="Null means the stay's night nearest to today."),
+    ] = None,
 ) -> ItemList[UnitAvailability]:
     """Quote a move from `fromDate` to each other unit. `totalPrice` covers the whole stay."""
     scope, reservation = await access.load_record(Reservation, reservation_id)

@@ -171,3 +171,16 @@ def test_quote_date_must_be_night_of_stay(hotel, reservation):
     response = get_move_quotes(hotel, reservation, "2027-06-14")
 
     assert read_field_errors(response) == {"fromDate": "date_outside_stay"}
+
+
+@pytest.mark.parametrize(
+    ("day_count", "expected_price"), [(-3, "600.00"), (1, "550.00"), (9, "450.00")]
+)
+def test_move_quotes_without_a_date_start_at_the_night_nearest_to_today(
+    hotel, reservation, clock, day_count, expected_price
+):
+    clock.advance_time(days=day_count)
+
+    [quote] = read_body(hotel.owner.get(f"/reservations/{reservation['id']}/move-quotes"))["items"]
+
+    assert quote["totalPrice"] == expected_price

@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import Field
 
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.core.dates import ONE_DAY
+from keyrack.core.dates import ONE_DAY, list_nights
 from keyrack.core.night_ranges import NightRange, get_range
 from keyrack.inventory.allocations import (
     Allocation,
@@ -94,8 +94,9 @@ async def list_unit_quotes(
     """Quote a new reservation for `dates` in each unit."""
     validate_stay_dates(*dates)
     quoter = await load_stay_quoter(scope, channel_id)
+    nights = list_nights(*dates)
     return await quote_units(
-        scope, quoter, dates, party, lambda unit_id: build_allocation(unit_id, *dates)
+        scope, quoter, dates, party, lambda unit_id: Allocation(dict.fromkeys(nights, unit_id))
     )
 
 
@@ -121,15 +122,16 @@ async def list_edit_quotes(
 
 
 async def list_move_quotes(
-    scope: PropertyScope, reservation: Reservation, from_date: date
+    scope: PropertyScope, reservation: Reservation, from_date: date | None
 ) -> list[UnitAvailability]:
     """Quote a move from `from_date` to each unit that would change the reservation's nights."""
     quoter = await load_revision_quoter(scope, reservation)
     allocation = quoter.stored_allocation
-    validate_move_date(allocation, from_date)
+    first_night = from_date or allocation.get_nearest_night(scope.get_today())
+    validate_move_date(allocation, first_night)
 
     def allocate_unit(unit_id: UUID) -> Allocation:
-        return move_allocation(allocation, unit_id, from_date)
+        return move_allocation(allocation, unit_id, first_night)
 
     dates, party = get_range(reservation), get_party(reservation)
     quotes = await quote_units(scope, quoter, dates, party, allocate_unit)

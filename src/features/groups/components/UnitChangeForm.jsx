@@ -6,9 +6,7 @@ import { Button, SelectField, SheetFooter, showSuccessToast, Text } from '../../
 import { useWrite } from '../../../hooks/useWrite';
 import { useMoveQuotesQuery } from '../../../queries/availability';
 import { buildGroupAction } from '../../../queries/groups';
-import { useToday } from '../../../session/useToday';
 import { formatDateRange } from '../../../utils/dateFormats';
-import { shiftDate } from '../../../utils/dates';
 import { getPartySize } from '../../../utils/guestList';
 import { joinDetails } from '../../../utils/text';
 import { RefusalNotice } from '../../reservations/components/RefusalNotice';
@@ -72,9 +70,7 @@ export function UnitChangeForm({ group, onClose }) {
 function MemberUnitField({ control, member, memberUnitIds }) {
   const { t } = useTranslation();
   const { id, unitId, unitName, arrival, departure } = member;
-  // The median is today, limited to the stay's nights.
-  const [, fromDate] = [arrival, useToday(), shiftDate(departure, -1)].sort();
-  const { data: quotes = [] } = useMoveQuotesQuery(id, fromDate);
+  const { data: quotes = [] } = useMoveQuotesQuery(id);
   const isSwappable = (quote) =>
     memberUnitIds.includes(quote.unitId) && quote.maxGuests >= getPartySize(member);
   const otherOptions = quotes
