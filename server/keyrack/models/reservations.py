@@ -24,6 +24,12 @@ from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
 from keyrack.core.fields import GuestLanguage
 from keyrack.core.tables import Base, PropertyRecord
+from keyrack.models.bill_sums import (
+    BALANCE_SQL,
+    BILL_AMOUNT_SQL,
+    CHANNEL_AMOUNT_SQL,
+    round_to_currency,
+)
 from keyrack.models.booking_page import BookingOrder
 from keyrack.models.channels import Channel
 from keyrack.models.contacts import Contact
@@ -55,21 +61,6 @@ ACTIVE_STATUSES = (*EXPECTED_STATUSES, ReservationStatus.CHECKED_IN)
 CANCELLED_STATUSES = (ReservationStatus.CANCELLED, ReservationStatus.NO_SHOW)
 # The guests have checked in, and may have left since.
 ARRIVED_STATUSES = (ReservationStatus.CHECKED_IN, ReservationStatus.CHECKED_OUT)
-
-# The only definition of the bill and the balance. Lists filter and sum them in an index.
-ACCOMMODATION_SQL = "CASE WHEN status IN ('cancelled', 'no_show') THEN 0 ELSE total_price END"
-BILL_AMOUNT_SQL = f"{ACCOMMODATION_SQL} + charge_amount + tax_amount"
-# `channel_paid_amount` is negative after the channel has refunded a payment of another method.
-PAYOUT_SQL = "greatest(channel_paid_amount, 0)"
-# What the channel collects, less its payouts that are recorded as payments.
-CHANNEL_AMOUNT_SQL = (
-    f"CASE WHEN channel_collects THEN greatest({ACCOMMODATION_SQL} - {PAYOUT_SQL}, 0) ELSE 0 END"
-)
-BALANCE_SQL = f"{BILL_AMOUNT_SQL} - {CHANNEL_AMOUNT_SQL} - paid_amount"
-
-
-def round_to_currency(amount_sql: str) -> str:
-    return f"round({amount_sql}, scale(total_price))"
 
 
 def generate_column(expression_sql: str) -> MappedColumn[Any]:
