@@ -23,9 +23,7 @@ from keyrack.api.common.reservations import (
 from keyrack.billing import payments
 from keyrack.billing.balance import check_balance
 from keyrack.billing.payments import PaymentInput
-from keyrack.core.fields import (
-    CalendarDate,
-)
+from keyrack.core.fields import CalendarDate
 from keyrack.core.money import Amount
 from keyrack.models.reservations import Reservation
 from keyrack.reports.reservations.detail import load_detail

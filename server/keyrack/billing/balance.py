@@ -2,11 +2,12 @@
 
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.core.money import round_amount
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.payments import MoneyRecord
 from keyrack.models.reservations import Reservation, ReservationStatus
 
@@ -16,6 +17,7 @@ IS_UNPAID = and_(
     Reservation.status != ReservationStatus.TENTATIVE,
 )
 IS_REFUND_DUE = and_(Reservation.balance < 0, ~Reservation.payments_unknown)
+BALANCE_QUERY = select(Reservation.balance).filter_by(id=bindparam("reservation_id"))
 
 
 class BalanceChangedError(ApiError):
@@ -24,8 +26,8 @@ class BalanceChangedError(ApiError):
 
 
 async def load_balance(scope: PropertyScope, reservation: Reservation) -> Decimal:
-    balances = await scope.session.scalars(select(Reservation.balance).filter_by(id=reservation.id))
-    return balances.one()
+    parameters = {"reservation_id": reservation.id}
+    return (await execute_prepared(scope.session, BALANCE_QUERY, parameters)).scalar_one()
 
 
 async def sum_balances(

@@ -4,13 +4,14 @@ from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.balance import load_balance, mark_voided
 from keyrack.billing.events import BillChanged
 from keyrack.core.errors import ApiError, InvalidFieldError, NotFoundError
 from keyrack.core.money import validate_amount
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.history import HistoryAction
 from keyrack.models.payments import Payment, PaymentKind, PaymentMethod
 from keyrack.models.reservations import Reservation
@@ -19,6 +20,9 @@ from keyrack.models.reservations import Reservation
 MAX_PAYMENTS_PER_RESERVATION = 100
 # Includes voided payments, which every detail response lists.
 MAX_PAYMENT_ROWS_PER_RESERVATION = 300
+COUNTS_QUERY = select(func.count(), func.count(Payment.voided_at)).where(
+    Payment.reservation_id == bindparam("reservation_id")
+)
 
 
 class PaymentListFullError(ApiError):
@@ -135,8 +139,7 @@ def describe_payment(payment: Payment) -> dict[str, str]:
 
 
 async def check_payment_count(scope: PropertyScope, reservation: Reservation) -> None:
-    query = select(func.count(), func.count(Payment.voided_at))
-    result = await scope.session.execute(query.where(Payment.reservation_id == reservation.id))
+    result = await execute_prepared(scope.session, COUNTS_QUERY, {"reservation_id": reservation.id})
     row_count, voided_count = result.one()
     is_list_full = row_count - voided_count >= MAX_PAYMENTS_PER_RESERVATION
     if is_list_full or row_count >= MAX_PAYMENT_ROWS_PER_RESERVATION:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from keyrack.core.prepared_queries import execute_prepared
-from keyrack.core.tables import Base
+from keyrack.core.tables import Base, get_table
 
 KEY_LIFETIME = timedelta(hours=24)
 
@@ -33,6 +33,7 @@ class IdempotencyKey(Base):
     expires_at: Mapped[datetime]
 
 
+KEY_TABLE = get_table(IdempotencyKey)
 CLAIMED_VALUES: dict[str, object] = {
     "request_digest": bindparam("digest"),
     "encrypted_response": null(),
@@ -41,24 +42,23 @@ CLAIMED_VALUES: dict[str, object] = {
 }
 # An expired key is replaced.
 CLAIM_STATEMENT = (
-    insert(IdempotencyKey)
+    insert(KEY_TABLE)
     .values(user_id=bindparam("caller_id"), key=bindparam("claimed_key"), **CLAIMED_VALUES)
     .on_conflict_do_update(
-        index_elements=[IdempotencyKey.user_id, IdempotencyKey.key],
+        index_elements=[KEY_TABLE.c.user_id, KEY_TABLE.c.key],
         set_=CLAIMED_VALUES,
-        where=IdempotencyKey.expires_at <= bindparam("now"),
+        where=KEY_TABLE.c.expires_at <= bindparam("now"),
     )
-    .returning(IdempotencyKey.key)
+    .returning(KEY_TABLE.c.key)
 )
 RESPONSE_STATEMENT = (
-    update(IdempotencyKey)
+    update(KEY_TABLE)
     .filter_by(user_id=bindparam("caller_id"), key=bindparam("claimed_key"))
     .values(
         encrypted_response=bindparam("response"),
         property_id=bindparam("granted_property_id"),
         permission=bindparam("granted_permission"),
     )
-    .execution_options(synchronize_session=False)
 )
 
 

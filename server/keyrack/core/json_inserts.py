@@ -10,7 +10,7 @@ from pydantic_core import to_json
 from sqlalchemy import JSON, Insert, Text, bindparam, cast, column, func, insert, inspect, select
 from sqlalchemy.sql.schema import ScalarElementColumnDefault
 
-from keyrack.core.tables import Base
+from keyrack.core.tables import Base, get_table
 
 
 def build_json_insert(model: type[Base], parameter_name: str) -> Insert:
@@ -22,7 +22,7 @@ def build_json_insert(model: type[Base], parameter_name: str) -> Insert:
     ]
     rows = func.json_to_recordset(cast(bindparam(parameter_name, type_=Text), JSON))
     row_table = rows.table_valued(*columns).render_derived(with_types=True)
-    return insert(model).from_select([item.name for item in columns], select(row_table))
+    return insert(get_table(model)).from_select([item.name for item in columns], select(row_table))
 
 
 def encode_rows(rows: Iterable[Mapping[str, Any]]) -> str:

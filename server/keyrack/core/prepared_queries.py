@@ -8,6 +8,7 @@ import psycopg
 from sqlalchemy import (
     ARRAY,
     BindParameter,
+    ClauseElement,
     ColumnElement,
     Executable,
     Result,
@@ -25,8 +26,8 @@ from sqlalchemy.types import TypeEngine
 
 # With the default `paramstyle`, a percent sign would be escaped twice.
 DIALECT = PGDialect(paramstyle="named")  # type: ignore[no-untyped-call]
-# As in `AsyncSession.execute`. "orm" keeps the parameters of a write from being read as its rows.
-EXECUTION_OPTIONS = {"prebuffer_rows": True, "dml_strategy": "orm"}
+# As in `AsyncSession.execute`.
+EXECUTION_OPTIONS = {"prebuffer_rows": True}
 
 
 async def execute_prepared[*Columns](
@@ -37,7 +38,8 @@ async def execute_prepared[*Columns](
     """Let PostgreSQL reuse the plan of `query`, which must be built once.
 
     One plan must suit all values of `parameters`, and properties of every size. That rules out a
-    search or a report's period, and a query that could use either of two indexes.
+    search or a report's period, and a query that could use either of two indexes. A write must
+    name `get_table(model)`, because the ORM rebuilds a write to a model on each call.
 
     psycopg discards a connection's prepared statements on a rollback, so a frequent transaction
     should end with a commit even if it only reads.
@@ -64,7 +66,7 @@ def bind_array(name: str, item_type: TypeEngine[Any]) -> ColumnElement[Any]:
 
 
 @cache
-def inline_constants(query: Executable) -> Executable:
+def inline_constants(query: ClauseElement) -> Executable:
     """A reused plan cannot match a parameter to the condition of a partial index."""
 
     def replace_constant(element: Any, **_options: Any) -> ColumnElement[Any] | None:
@@ -73,4 +75,4 @@ def inline_constants(query: Executable) -> Executable:
         sql = element.compile(dialect=DIALECT, compile_kwargs={"literal_binds": True})
         return literal_column(str(sql), element.type)
 
-    return replacement_traverse(query, {}, replace_constant)
+    return cast(Executable, replacement_traverse(query, {}, replace_constant))

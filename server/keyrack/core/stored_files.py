@@ -41,7 +41,7 @@ async def delete_files_without_row(
     """Delete the files in `directory` whose row of `model` was deleted or rolled back."""
     file_ids = await asyncio.to_thread(list_settled_file_ids, directory)
     for batch in batched(file_ids, BATCH_SIZE):
-        async with context.session_factory() as session:
+        async with context.session_factory.begin() as session:
             row_ids = set(await session.scalars(select(model.id).where(model.id.in_(batch))))
         await asyncio.to_thread(delete_files, directory, set(batch) - row_ids)
 

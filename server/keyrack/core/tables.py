@@ -4,7 +4,7 @@ import enum
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Table, Text
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 CONSTRAINT_NAMING_CONVENTION = {
@@ -31,6 +31,10 @@ class Base(DeclarativeBase):
             ),
         },
     )
+
+
+def get_table(model: type[Base]) -> Table:
+    return Base.metadata.tables[model.__tablename__]
 
 
 class Record(Base):

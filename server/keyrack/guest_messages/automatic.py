@@ -69,7 +69,7 @@ async def send_due_mail(
     context: AppContext, kind: MessageKind, property_id: UUID, reservation_id: UUID
 ) -> None:
     """Render the PDF without a lock or a connection, and check again before it is queued."""
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         if (property := await session.get(Property, property_id)) is None:
             return
         scope = PropertyScope(context, session, property)

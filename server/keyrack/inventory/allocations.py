@@ -60,9 +60,8 @@ def list_segments(unit_ids_by_night: dict[date, UUID]) -> list[Segment]:
     """The nights of `unit_ids_by_night` must be in order, and can have gaps."""
     segments: list[Segment] = []
     for night, unit_id in unit_ids_by_night.items():
-        is_continued = segments and (segments[-1].unit_id, segments[-1].departure) == (
-            unit_id,
-            night,
+        is_continued = (
+            segments and segments[-1].departure == night and segments[-1].unit_id == unit_id
         )
         arrival = segments.pop().arrival if is_continued else night
         segments.append(Segment(unit_id, arrival, night + ONE_DAY))
@@ -136,7 +135,9 @@ def get_added_nights(
     allocation: Allocation, previous_allocation: Allocation | None
 ) -> dict[date, UUID]:
     """Return the nights of `allocation` that `previous_allocation` lacks in the same unit."""
-    previous_nights = previous_allocation.unit_ids_by_night if previous_allocation else {}
+    if previous_allocation is None:
+        return allocation.unit_ids_by_night
+    previous_nights = previous_allocation.unit_ids_by_night
     return {
         night: unit_id
         for night, unit_id in allocation.unit_ids_by_night.items()

@@ -11,6 +11,7 @@ from sqlalchemy import and_, exists, select, update
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.core.fields import Language, validate_unique_name
+from keyrack.core.money import pad_percentage
 from keyrack.models.channels import BookingSite, Channel
 from keyrack.models.feeds import CalendarFeed, FeedEvent, match_open_double_bookings
 from keyrack.models.reservations import EXPECTED_STATUSES, Reservation
@@ -153,8 +154,7 @@ def apply_channel_input(
         if values.collects_payment is None
         else values.collects_payment
     )
-    # Unary plus turns a negative zero into zero.
-    channel.commission_pct = +values.commission_pct.quantize(Decimal("0.01"))
+    channel.commission_pct = pad_percentage(values.commission_pct)
 
 
 async def delete_channel(scope: LockedScope, channel: Channel) -> None:

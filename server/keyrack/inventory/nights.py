@@ -10,12 +10,16 @@ from keyrack.core.dates import list_nights
 from keyrack.core.json_inserts import build_json_insert, encode_rows
 from keyrack.core.money import split_amount
 from keyrack.core.prepared_queries import execute_prepared
+from keyrack.core.tables import get_table
 from keyrack.inventory.allocations import Allocation, build_allocation
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation
 
-IS_OWN_NIGHT = Night.reservation_id == bindparam("reservation_id")
-ALLOCATION_QUERY = select(Night.date, Night.unit_id).where(IS_OWN_NIGHT).order_by(Night.date)
-DELETE_STATEMENT = delete(Night).where(IS_OWN_NIGHT).execution_options(synchronize_session=False)
+ALLOCATION_QUERY = (
+    select(Night.date, Night.unit_id)
+    .filter_by(reservation_id=bindparam("reservation_id"))
+    .order_by(Night.date)
+)
+DELETE_STATEMENT = delete(get_table(Night)).filter_by(reservation_id=bindparam("reservation_id"))
 INSERT_STATEMENT = build_json_insert(Night, "nights")
 
 

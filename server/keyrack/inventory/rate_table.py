@@ -49,7 +49,7 @@ class RateTable:
     blocks: dict[UUID, list[Block]]
 
     def get_rate(self, unit_id: UUID, day: date) -> EffectiveRate:
-        return self.day_rates[unit_id].get(day, self.base_rates[unit_id])
+        return self.day_rates[unit_id].get(day) or self.base_rates[unit_id]
 
     def is_blocked(self, unit_id: UUID, night: date) -> bool:
         return any(block.first_date <= night <= block.last_date for block in self.blocks[unit_id])

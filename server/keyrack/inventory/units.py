@@ -6,16 +6,19 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import Range
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError, InvalidFieldError, VersionConflictError
 from keyrack.core.fields import validate_unique_name
 from keyrack.core.money import validate_amount
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.inventory.service_dates import set_first_service_date
 from keyrack.models.properties import Property
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY, Unit, UnitType
+
+UNITS_QUERY = select(Unit).filter_by(property_id=bindparam("property_id")).order_by(Unit.sort_index)
 
 
 class UnitLimitError(ApiError):
@@ -35,10 +38,8 @@ class UnitInput:
 
 
 async def list_units(scope: PropertyScope) -> Sequence[Unit]:
-    units = await scope.session.scalars(
-        select(Unit).where(Unit.property_id == scope.property.id).order_by(Unit.sort_index)
-    )
-    return units.all()
+    result = await execute_prepared(scope.session, UNITS_QUERY, {"property_id": scope.property.id})
+    return result.scalars().all()
 
 
 def build_unit(

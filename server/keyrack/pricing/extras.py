@@ -5,17 +5,23 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.core.errors import ApiError
 from keyrack.core.fields import validate_unique_name
 from keyrack.core.money import validate_amount
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.channels import Channel
 from keyrack.models.extras import Extra, ExtraCategory, ExtraIcon, PricingUnit
 from keyrack.models.units import Unit
 
 MAX_EXTRAS_PER_PROPERTY = 100
+EXTRAS_QUERY = (
+    select(Extra)
+    .filter_by(property_id=bindparam("property_id"))
+    .order_by(func.normalize_text(Extra.name))
+)
 
 
 class ExtraLimitError(ApiError):
@@ -37,9 +43,8 @@ class ExtraInput:
 
 
 async def list_extras(scope: PropertyScope) -> Sequence[Extra]:
-    query = select(Extra).filter_by(property_id=scope.property.id)
-    extras = await scope.session.scalars(query.order_by(func.normalize_text(Extra.name)))
-    return extras.all()
+    result = await execute_prepared(scope.session, EXTRAS_QUERY, {"property_id": scope.property.id})
+    return result.scalars().all()
 
 
 def filter_automatic_extras(

@@ -3,17 +3,17 @@
 import secrets
 from collections.abc import Sequence
 
-from sqlalchemy import Text, any_, bindparam, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 
 from keyrack.accounts.access.scope import LockedScope
-from keyrack.core.prepared_queries import bind_array, execute_prepared
 from keyrack.models.reservations import Reservation
 
 # Omits 0, 1, I, L and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+# Not prepared, because an import passes thousands of references and a booking one.
 USED_REFERENCES_QUERY = select(Reservation.reference).where(
     Reservation.property_id == bindparam("property_id"),
-    Reservation.reference == any_(bind_array("references", Text())),
+    Reservation.reference == any_(bindparam("references", type_=ARRAY(Text))),
 )
 
 
@@ -26,8 +26,7 @@ async def replace_used_references(scope: LockedScope, reservations: Sequence[Res
     while True:
         references = [reservation.reference for reservation in reservations]
         parameters = {"property_id": scope.property.id, "references": references}
-        result = await execute_prepared(scope.session, USED_REFERENCES_QUERY, parameters)
-        used_references = set(result.scalars())
+        used_references = set(await scope.session.scalars(USED_REFERENCES_QUERY, parameters))
         if not used_references and len(set(references)) == len(references):
             return
         for reservation in reservations:

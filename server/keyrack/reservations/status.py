@@ -6,11 +6,7 @@ from typing import Protocol
 
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError
-from keyrack.models.reservations import (
-    CANCELLED_STATUSES,
-    Reservation,
-    ReservationStatus,
-)
+from keyrack.models.reservations import CANCELLED_STATUSES, Reservation, ReservationStatus
 
 
 class ReservationAction(StrEnum):

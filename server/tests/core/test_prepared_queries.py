@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import Integer, bindparam, literal, select, text
 
 from keyrack.core.prepared_queries import execute_prepared
+from keyrack.main import JOBS
 
 SUM_QUERY = select(bindparam("addend", type_=Integer) + 40)
 STATEMENTS_QUERY = text("SELECT statement FROM pg_prepared_statements")
@@ -52,3 +53,19 @@ def test_inlined_text_keeps_its_special_characters(run_in_session):
         return (await execute_prepared(session, select(literal(expected)), {})).scalar_one()
 
     assert run_in_session(load_constant) == expected
+
+
+def test_idle_jobs_keep_the_prepared_statements(run_in_session, run_job):
+    async def prepare_sum(session):
+        await execute_prepared(session, SUM_QUERY, {"addend": 2})
+        await session.commit()
+
+    async def list_statements(session):
+        return (await session.scalars(STATEMENTS_QUERY)).all()
+
+    run_in_session(prepare_sum)
+
+    for job in JOBS:
+        run_job(job.run)
+
+    assert "SELECT $1::INTEGER + 40 AS anon_1" in run_in_session(list_statements)

@@ -8,9 +8,7 @@ from sqlalchemy import exists, func, select, update
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.accounts.properties.creation import PropertyInput
 from keyrack.accounts.properties.registration import is_registration_set_up
-from keyrack.accounts.properties.responses import (
-    has_reservations,
-)
+from keyrack.accounts.properties.responses import has_reservations
 from keyrack.core.errors import InvalidFieldError
 from keyrack.models.extras import Extra
 from keyrack.models.properties import Property

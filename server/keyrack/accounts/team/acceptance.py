@@ -7,9 +7,7 @@ from sqlalchemy import delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keyrack.accounts.access.scope import Actor, LockedScope, PropertyScope, change_property
-from keyrack.accounts.properties.creation import (
-    check_property_limit,
-)
+from keyrack.accounts.properties.creation import check_property_limit
 from keyrack.accounts.properties.responses import PropertyResponse, build_property_response
 from keyrack.accounts.team.codes import compute_code_digest
 from keyrack.accounts.team.schemas import InvitePreview

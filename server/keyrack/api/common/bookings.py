@@ -7,10 +7,7 @@ from pydantic import AwareDatetime, Field
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.api.common.inputs import build_input
-from keyrack.api.common.reservations import (
-    VersionedRequest,
-    authorize_override,
-)
+from keyrack.api.common.reservations import VersionedRequest, authorize_override
 from keyrack.core.fields import (
     BlankAsNone,
     CalendarDate,

@@ -9,8 +9,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, any_, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keyrack.accounts.access.scope import LockedScope, PropertyScope
-from keyrack.accounts.properties.registration import is_registration_set_up
+from keyrack.accounts.access.scope import LockedScope
 from keyrack.billing.tourist_tax.calculation import build_tax_lines, calculate_billed_tax
 from keyrack.billing.tourist_tax.rates import list_tax_rates
 from keyrack.core.database import match_any
@@ -40,15 +39,6 @@ async def load_guests_by_reservation(
         return defaultdict(list)
     result = await execute_prepared(session, GUESTS_QUERY, {"ids": ids})
     return group_by_reservation(result.scalars())
-
-
-async def load_tax_lines(
-    scope: PropertyScope, reservation_ids: Sequence[UUID]
-) -> defaultdict[UUID, list[TaxLine]]:
-    if not is_registration_set_up(scope.property):
-        return defaultdict(list)
-    query = select(TaxLine).where(match_any(TaxLine.reservation_id, reservation_ids))
-    return group_by_reservation(await scope.session.scalars(query.order_by(TaxLine.sort_index)))
 
 
 async def recalculate_taxes(scope: LockedScope, reservations: Sequence[Reservation]) -> None:

@@ -40,11 +40,12 @@ async def queue_registration_changes(scope: LockedScope, event: ReservationChang
             mark_settled(guest, RegistrationStatus.NOT_SENT)
         guests = []
     records_by_guest_id = await cancel_other_records(scope, reservation, guests)
-    if not guests:
+    arriving_guests = list_arriving_guests(scope, reservation, guests, action)
+    has_failure = any(guest.registration_status is RegistrationStatus.FAILED for guest in guests)
+    if not (records_by_guest_id or arriving_guests or has_failure):
         return
 
     stay = await load_reported_stay(scope, reservation)
-    arriving_guests = list_arriving_guests(scope, reservation, guests, action)
     is_automatic = bool(arriving_guests) and (await load_account(scope)).register_at_check_in
     for guest in guests:
         record = records_by_guest_id.get(guest.id)

@@ -73,6 +73,6 @@ async def decrypt_copy(scope: PropertyScope, copy: DocumentCopy) -> DocumentCopy
 
 
 async def delete_orphaned_files(context: AppContext) -> None:
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         directory = await load_copy_directory(context, session)
     await delete_files_without_row(context, directory, DocumentCopy)

@@ -6,11 +6,15 @@ from datetime import date, time
 from decimal import Decimal
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
+
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.opening import BillOpener, load_booking_terms
 from keyrack.core.json_inserts import build_json_insert, encode_records, encode_rows
 from keyrack.core.money import split_amount, sum_amounts
 from keyrack.core.prepared_queries import execute_prepared
+from keyrack.core.tables import get_table
 from keyrack.inventory.allocations import (
     Allocation,
     build_allocation,
@@ -43,16 +47,15 @@ PLAIN_FIELDS = (
     "external_reference",
     "note",
 )
+NEW_RESERVATION = (
+    build_json_insert(Reservation, "reservations").returning(get_table(Reservation)).cte()
+)
 # PostgreSQL checks the foreign keys at the end of the statement, so the order is free.
-INSERT_STATEMENT = (
-    build_json_insert(Reservation, "reservations")
-    .add_cte(
-        build_json_insert(Contact, "contacts").cte(),
-        build_json_insert(Night, "nights").cte(),
-        build_json_insert(Charge, "charges").cte(),
-        build_json_insert(TaxLine, "tax_lines").cte(),
-    )
-    .returning(Reservation)
+INSERT_STATEMENT = select(aliased(Reservation, NEW_RESERVATION)).add_cte(
+    build_json_insert(Contact, "contacts").cte(),
+    build_json_insert(Night, "nights").cte(),
+    build_json_insert(Charge, "charges").cte(),
+    build_json_insert(TaxLine, "tax_lines").cte(),
 )
 
 

@@ -16,11 +16,7 @@ from keyrack.inventory.availability import check_availability, check_capacity
 from keyrack.inventory.channels import load_channel
 from keyrack.models.channels import Channel
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import (
-    ARRIVED_STATUSES,
-    CANCELLED_STATUSES,
-    Reservation,
-)
+from keyrack.models.reservations import ARRIVED_STATUSES, CANCELLED_STATUSES, Reservation
 from keyrack.models.units import Unit
 from keyrack.pricing.default_prices import Party
 from keyrack.pricing.prices import (

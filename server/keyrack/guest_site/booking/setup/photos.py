@@ -167,6 +167,6 @@ async def delete_photo(scope: LockedScope, photo: Photo) -> None:
 
 async def delete_orphaned_photos(context: AppContext) -> None:
     for size in PhotoSize:
-        async with context.session_factory() as session:
+        async with context.session_factory.begin() as session:
             directory = await load_photo_directory(context, session, size)
         await delete_files_without_row(context, directory, Photo)
