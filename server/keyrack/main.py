@@ -69,6 +69,7 @@ from keyrack.api.common.privacy import apply_privacy_defaults
 from keyrack.api.common.request_log import RequestLogMiddleware
 from keyrack.billing.events import BillChanged
 from keyrack.core.context import AppContext, EventHandlers, Runtime
+from keyrack.core.interpreter import tune_interpreter
 from keyrack.core.mail.delivery import MailFinished, send_queued_mail
 from keyrack.core.scheduler import Job, start_scheduler
 from keyrack.core.schemas import ErrorResponse
@@ -240,6 +241,7 @@ def create_app(settings: Settings, runtime: Runtime, jobs: Sequence[Job] = JOBS)
     app = build_api()
     app.state.context = AppContext(settings, runtime, EVENT_HANDLERS)
     app.state.jobs = jobs
+    tune_interpreter()
     return app
 
 

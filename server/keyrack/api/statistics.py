@@ -10,6 +10,7 @@ from keyrack.api.common.dependencies import (
     RequestPeriod,
     RequestSession,
 )
+from keyrack.api.common.workloads import REPORT
 from keyrack.core.dates import validate_period
 from keyrack.core.fields import CalendarDate
 from keyrack.reports.statistics import breakdown, overview, rows
@@ -28,7 +29,7 @@ async def use_single_snapshot(context: RequestContext, session: RequestSession) 
 
 SINGLE_SNAPSHOT = Depends(use_single_snapshot)
 
-router = APIRouter(prefix="/stats", tags=["statistics"], dependencies=[SINGLE_SNAPSHOT])
+router = APIRouter(prefix="/stats", tags=["statistics"], dependencies=[REPORT, SINGLE_SNAPSHOT])
 
 
 @router.get("")

@@ -71,6 +71,18 @@ def test_exports_beyond_the_queue_are_refused_at_once(hotel, database, executor)
     assert sorted(future.result().status_code for future in futures) == [200] * 4 + [429] * 2
 
 
+def test_queued_statistics_do_not_hold_up_other_reads_of_their_property(hotel, database, executor):
+    period = {"from": "2027-06-01", "to": "2027-06-30"}
+
+    with hold_lock(database, text(f"LOCK TABLE {Night.__tablename__}")):
+        futures = [executor.submit(hotel.load_resource, "/stats", period) for _ in range(6)]
+        wait_until(lambda: count_blocked_connections(database) == 2)
+
+        hotel.load_resource("/channels")
+
+        assert not any(future.done() for future in futures)
+
+
 def test_queued_writes_do_not_hold_up_another_property_of_the_same_owner(
     hotel, owner, database, executor, post_payment
 ):

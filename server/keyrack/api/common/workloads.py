@@ -40,6 +40,8 @@ READ = Workload("read", max_count_per_property=3)
 WRITE = Workload("write", max_count_per_property=3)
 # It calls another service or changes very many rows, and finishes even without its client.
 SLOW_WRITE = Depends(Workload("slow write", max_count_per_property=2))
+# It reads up to five years of nights, which keeps one of PostgreSQL's processes busy.
+REPORT = Depends(Workload("report", max_count_per_property=2, max_count=6, max_waiting_count=50))
 # It takes up to about a second of CPU time, as for a PDF, a photo or a search for moves.
 COMPUTATION = Depends(
     Workload("computation", max_count_per_property=1, max_count=3, max_waiting_count=20)
