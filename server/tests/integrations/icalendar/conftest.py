@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.feeds import connect_feed
+from tests.support.feeds import connect_feed, create_direct_stay
 
 
 @pytest.fixture
@@ -16,3 +16,8 @@ def airbnb(hotel):
 @pytest.fixture
 def booking_com(hotel):
     return connect_feed(hotel, "Booking.com")
+
+
+@pytest.fixture
+def direct_stay(hotel):
+    return create_direct_stay(hotel, "06-20", "06-23")

@@ -3,7 +3,6 @@ import pytest
 from tests.support.clients import read_body, read_error
 from tests.support.feeds import (
     build_airbnb_stay,
-    create_direct_stay,
     list_blocks,
     list_double_bookings,
     list_stay_dates,
@@ -12,11 +11,6 @@ from tests.support.feeds import (
 from tests.support.notifications import list_kinds
 
 INCOMING_STAY = build_airbnb_stay("06-22", "06-25")
-
-
-@pytest.fixture
-def direct_stay(hotel):
-    return create_direct_stay(hotel, "06-20", "06-23")
 
 
 @pytest.fixture

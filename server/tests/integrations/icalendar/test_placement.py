@@ -8,7 +8,6 @@ from tests.support.feeds import (
     PAST_EVENT,
     build_airbnb_stay,
     build_booking_com_event,
-    create_direct_stay,
     dismiss_double_booking,
     list_blocks,
     list_double_bookings,
@@ -18,11 +17,6 @@ from tests.support.feeds import (
 )
 
 INCOMING_STAY = build_airbnb_stay("06-22", "06-25")
-
-
-@pytest.fixture
-def direct_stay(hotel):
-    return create_direct_stay(hotel, "06-20", "06-23")
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.bills import CLEANING_FIELDS, add_charge, create_extra
 from tests.support.feeds import (
     PAST_EVENT,
     build_booking_com_event,
@@ -36,10 +37,18 @@ def test_restored_stay_asks_whether_it_is_the_same_guest(restored_stay):
     assert restored_stay["feedLink"]["isReturnUnconfirmed"] is True
 
 
-def test_stay_without_details_asks_nothing(booking_com):
+def test_stay_without_details_asks_nothing(booking_com, hotel):
+    create_extra(hotel, **CLEANING_FIELDS)
     booking_com.sync_events(EVENT)
 
     assert remove_and_relist(booking_com)["feedLink"]["isReturnUnconfirmed"] is False
+
+
+def test_unnamed_stay_with_a_charge_asks_whether_it_is_the_same_guest(booking_com, hotel):
+    booking_com.sync_events(EVENT)
+    add_charge(hotel, load_only_reservation(hotel))
+
+    assert remove_and_relist(booking_com)["feedLink"]["isReturnUnconfirmed"] is True
 
 
 def test_same_guest_ends_the_question(hotel, restored_stay):

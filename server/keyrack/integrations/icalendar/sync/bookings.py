@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
+from keyrack.billing.charges.editing import list_charges
 from keyrack.core.dates import ONE_DAY
 from keyrack.inventory.allocations import move_allocation, revise_allocation
 from keyrack.models.blocks import Block, BlockReason
@@ -23,6 +24,18 @@ from keyrack.reservations.commands.transitions import cancel_reservation
 
 # Without a booking number, the same dates can also be the new booking of another guest.
 MAX_UNNUMBERED_ABSENCE = timedelta(hours=24)
+# The attributes of Reservation that are empty until someone enters them for one guest.
+GUEST_DETAIL_FIELDS = (
+    "listed_guest_count",
+    "submitted_guest_count",
+    "paid_amount",
+    "phone",
+    "email",
+    "note",
+    "cleaning_note",
+    "arrival_time",
+    "group_id",
+)
 
 
 class ChangeKind(StrEnum):
@@ -88,7 +101,8 @@ async def create_booking(
             scope, cancellation, unit_id=unit_id, override_restrictions=True
         )
         is_identified = event.booking_number or event.guest_name
-        event.is_return_unconfirmed = not is_identified and has_guest_details(reservation)
+        has_details = await has_guest_details(scope, reservation)
+        event.is_return_unconfirmed = has_details and not is_identified
         return reservation
     values = ReservationInput(
         unit_id=unit_id,
@@ -106,11 +120,14 @@ async def create_booking(
     return reservation
 
 
-def has_guest_details(reservation: Reservation) -> bool:
+async def has_guest_details(scope: PropertyScope, reservation: Reservation) -> bool:
     """Whether `reservation` holds anything that would be wrong for another guest."""
     is_placeholder = reservation.is_unnamed and reservation.price_estimated
-    details = ("listed_guest_count", "paid_amount", "phone", "email", "note")
-    return not is_placeholder or any(getattr(reservation, name) for name in details)
+    return (
+        not is_placeholder
+        or any(getattr(reservation, name) for name in GUEST_DETAIL_FIELDS)
+        or any(not charge.is_automatic for charge in await list_charges(scope, reservation))
+    )
 
 
 async def find_cancellation(
