@@ -12,8 +12,7 @@ ONE_DAY = timedelta(days=1)
 
 def list_dates(first_date: date, last_date: date) -> list[date]:
     """Return every date from `first_date` to `last_date`, both inclusive."""
-    day_count = (last_date - first_date).days + 1
-    return [first_date + timedelta(days=offset) for offset in range(day_count)]
+    return list(map(date.fromordinal, range(first_date.toordinal(), last_date.toordinal() + 1)))
 
 
 def list_nights(arrival: date, departure: date) -> list[date]:

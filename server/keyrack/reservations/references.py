@@ -10,7 +10,7 @@ from keyrack.models.reservations import Reservation
 
 # Omits 0, 1, I, L and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-# Not prepared, because an import passes thousands of references and a booking one.
+REFERENCE_LENGTH = 6
 USED_REFERENCES_QUERY = select(Reservation.reference).where(
     Reservation.property_id == bindparam("property_id"),
     Reservation.reference == any_(bindparam("references", type_=ARRAY(Text))),
@@ -18,7 +18,11 @@ USED_REFERENCES_QUERY = select(Reservation.reference).where(
 
 
 def generate_reference() -> str:
-    return "KR-" + "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(6))
+    # A `secrets.choice` for each character would make six system calls.
+    base = len(REFERENCE_ALPHABET)
+    number = secrets.randbelow(base**REFERENCE_LENGTH)
+    digits = [number // base**position % base for position in range(REFERENCE_LENGTH)]
+    return "KR-" + "".join([REFERENCE_ALPHABET[digit] for digit in digits])
 
 
 async def replace_used_references(scope: LockedScope, reservations: Sequence[Reservation]) -> None:

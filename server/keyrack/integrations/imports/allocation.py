@@ -107,7 +107,8 @@ class UnitAllocator:
         deferred_ids = []
         for unit_id in unit_ids:
             if not row.nights_released and (
-                self.availability.find_conflict({arrival: unit_id}) or self.is_blocked(row, unit_id)
+                self.availability.find_hold(unit_id, arrival, arrival)
+                or self.is_blocked(row, unit_id)
             ):
                 deferred_ids.append(unit_id)
             else:

@@ -4,8 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
-from decimal import Decimal
-from itertools import batched, groupby
+from itertools import batched
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,7 +12,6 @@ from sqlalchemy import select
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import list_nights
-from keyrack.core.money import MAX_AMOUNT
 from keyrack.core.threads import run_in_thread
 from keyrack.integrations.imports.allocation import UnitAllocator
 from keyrack.integrations.imports.allocation_groups import (
@@ -23,7 +21,7 @@ from keyrack.integrations.imports.allocation_groups import (
 )
 from keyrack.integrations.imports.booking_dates import has_earlier_dates
 from keyrack.integrations.imports.channels import assign_channels
-from keyrack.integrations.imports.differences import PRICE_FIELDS, RowComparer
+from keyrack.integrations.imports.differences import RowComparer
 from keyrack.integrations.imports.errors import FileTooLargeError
 from keyrack.integrations.imports.limits import BATCH_ROW_COUNT, MAX_TOTAL_NIGHT_COUNT
 from keyrack.integrations.imports.listings import (
@@ -40,22 +38,19 @@ from keyrack.integrations.imports.matching.identical import (
     reject_repeated_rows,
 )
 from keyrack.integrations.imports.matching.merged import load_booking_com_ranges, match_merged_rows
+from keyrack.integrations.imports.pricing import price_rows
 from keyrack.integrations.imports.rooms import detect_unit_lists, split_rows
-from keyrack.integrations.imports.rows import ImportRow, Problem, batch_rows, filter_rows
+from keyrack.integrations.imports.rows import ImportRow, batch_rows, filter_rows
 from keyrack.integrations.imports.schemas import (
     ImportCounts,
-    ImportField,
     ImportOptions,
     RowOutcome,
 )
 from keyrack.integrations.imports.stored_reservations import load_allocations
 from keyrack.inventory.availability import load_availability
 from keyrack.inventory.channels import list_channels
-from keyrack.inventory.rate_table import load_rate_table
 from keyrack.models.blocks import Block
 from keyrack.models.reservations import Night, Reservation, ReservationStatus
-from keyrack.pricing.default_prices import list_amounts, price_nights
-from keyrack.pricing.prices import propose_revised_price
 
 
 @dataclass(frozen=True)
@@ -94,27 +89,26 @@ async def plan_import(
         return listing_map, split_rows(file_rows, listing_map)
 
     listing_map, rows = await run_in_thread(prepare_rows)
-    # Sorting by `arrival` fills the units of a listing without gaps that block later rows.
-    # NO_SHOW rows come last, so that they take no night from another row.
-    valid_rows = sorted(
-        filter_rows(rows, RowOutcome.CREATE),
-        key=lambda row: (row.status is ReservationStatus.NO_SHOW, row.arrival),
-    )
-    if sum(row.night_count for row in valid_rows) > MAX_TOTAL_NIGHT_COUNT:
-        raise FileTooLargeError(f"{MAX_TOTAL_NIGHT_COUNT} nights")
+    valid_rows = await run_in_thread(sort_valid_rows, rows)
     merged_rows = await match_rows(scope, valid_rows, listing_map, options)
     allocator = await load_allocator(scope, list_written_rows(valid_rows), listing_map)
     groups = await run_in_thread(build_groups, valid_rows, merged_rows)
     updated_rows = await run_in_thread(allocate_groups, groups, allocator)
-    # One year at a time bounds the rates that a batch loads.
-    for _, year_rows in groupby(
-        filter(needs_rates, valid_rows), lambda row: row.get_dates()[0].year
-    ):
-        for batch in batch_rows(year_rows):
-            await price_rows(scope, batch, allocator)
-    for batch in batch_rows(valid_rows):
+    await price_rows(scope, valid_rows, allocator)
+    for batch in batch_rows(filter_rows(valid_rows, RowOutcome.ERROR)):
         await name_overlapped_reservations(scope, batch)
     return ImportPlan(listing_map, rows, [row for row in updated_rows if not row.errors])
+
+
+def sort_valid_rows(rows: list[ImportRow]) -> list[ImportRow]:
+    """Return the rows without an error, in the order of their allocation."""
+    valid_rows = filter_rows(rows, RowOutcome.CREATE)
+    if sum(row.night_count for row in valid_rows) > MAX_TOTAL_NIGHT_COUNT:
+        raise FileTooLargeError(f"{MAX_TOTAL_NIGHT_COUNT} nights")
+    # Sorting by `arrival` fills the units of a listing without gaps that block later rows.
+    # NO_SHOW rows come last, so that they take no night from another row.
+    no_show = ReservationStatus.NO_SHOW
+    return sorted(valid_rows, key=lambda row: (row.status is no_show, row.arrival))
 
 
 async def match_rows(
@@ -176,37 +170,6 @@ async def load_allocator(
 
 def collect_row_nights(rows: Sequence[ImportRow]) -> set[date]:
     return {night for dates in {row.get_dates() for row in rows} for night in list_nights(*dates)}
-
-
-def needs_rates(row: ImportRow) -> bool:
-    """Rates give an estimate, and distribute the price of a stay that can still be shortened."""
-    if row.outcome is RowOutcome.UPDATE:
-        return row.has_new_nights and row.price_estimated and not row.has_price
-    is_confirmed = row.status is ReservationStatus.CONFIRMED
-    return row.outcome is RowOutcome.CREATE and (is_confirmed or not row.has_price)
-
-
-async def price_rows(
-    scope: PropertyScope, rows: Sequence[ImportRow], allocator: UnitAllocator
-) -> None:
-    dates = [day for row in rows for day in row.get_dates()]
-    units = allocator.listing_map.units.values()
-    rates = await load_rate_table(scope.session, units, min(dates), max(dates))
-    for row in rows:
-        allocation = allocator.build_row_allocation(row, row.get_unit_id())
-        if stored_allocation := allocator.find_stored_allocation(row):
-            reservation = await scope.session.get_one(Reservation, row.get_match().stored.id)
-            estimate = propose_revised_price(
-                scope.property, rates, reservation, stored_allocation, allocation
-            )
-            row.get_match().updated_fields |= PRICE_FIELDS
-        else:
-            row.night_rates = list_amounts(price_nights(scope.property, rates, allocation, row))
-            estimate = sum(row.night_rates, Decimal(0))
-        if not row.has_price:
-            row.total_price, row.price_estimated = estimate, True
-            if estimate > MAX_AMOUNT:
-                row.add_error(Problem("invalid_value", ImportField.TOTAL_PRICE, str(estimate)))
 
 
 async def name_overlapped_reservations(scope: PropertyScope, rows: Sequence[ImportRow]) -> None:

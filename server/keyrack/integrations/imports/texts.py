@@ -3,10 +3,12 @@
 import re
 import unicodedata
 from collections.abc import Mapping
+from functools import lru_cache
 
 INVISIBLE_CHARACTERS = re.compile("[\x1a\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 # Exports put an apostrophe before text that a spreadsheet would read as a formula or a number.
 ESCAPED_TEXT = re.compile(r"'[-+=@|%\d]")
+IGNORED_KEY_CHARACTERS = re.compile(r"[^\w%]|_")
 TEXT_FORMULA = re.compile(r'="(.*)"')
 
 
@@ -29,9 +31,10 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
+@lru_cache
 def build_key(text: str) -> str:
     """Drop case, accents, spaces and punctuation: "Št. noči" gives "stnoci"."""
-    return re.sub(r"[^\w%]|_", "", unicodedata.normalize("NFKD", text.casefold()))
+    return IGNORED_KEY_CHARACTERS.sub("", unicodedata.normalize("NFKD", text.casefold()))
 
 
 def index_synonyms[Value](synonyms: Mapping[Value, str]) -> dict[str, Value]:

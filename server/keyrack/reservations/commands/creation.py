@@ -160,10 +160,15 @@ def build_reservation(
     channel: Channel,
     allocation: Allocation,
     total_price: Decimal,
+    *,
+    model: type[Reservation] = Reservation,
 ) -> Reservation:
-    """Build a confirmed reservation without checking or storing it."""
+    """Build a confirmed reservation without checking or storing it.
+
+    A bulk insert passes a `model` from `create_plain_class`.
+    """
     now = scope.get_current_time()
-    reservation = Reservation(
+    reservation = model(
         **{name: getattr(values, name) for name in PLAIN_FIELDS},
         id=uuid4(),
         property_id=scope.property.id,

@@ -1,12 +1,16 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import date, timedelta
 
 import pytest
 from sqlalchemy import select, update
 
+from keyrack.integrations.imports.limits import BATCH_NIGHT_COUNT
 from keyrack.models.notifications import Notification
 from keyrack.models.properties import Property
+from keyrack.models.reservations import MAX_NIGHT_COUNT, Night
 from tests.integrations.imports.support import (
     AIRBNB_ROW,
+    PAST_ROW,
     SHEET_ROW,
     build_upload,
     import_records,
@@ -14,9 +18,8 @@ from tests.integrations.imports.support import (
     pick_fields,
 )
 from tests.support.clients import read_body, read_error
+from tests.support.databases import count_rows
 from tests.support.locks import build_property_lock, hold_lock, wait_until_blocked
-
-PAST_ROW = SHEET_ROW | {"Arrival": "2027-05-01", "Departure": "2027-05-03"}
 
 
 def test_imported_stay_holds_its_nights(hotel):
@@ -103,6 +106,29 @@ def test_returning_guest_is_linked_to_the_stored_contact(hotel):
     import_records(hotel, SHEET_ROW | {"Phone": "00386 40123456"})
 
     assert [item["contactId"] for item in list_reservations(hotel)] == [stored["contactId"]] * 2
+
+
+@pytest.mark.parametrize("note", ['Said "late", twice', "C:\\new\\N", "First\n\\.\nLast", ""])
+def test_note_is_stored_unchanged(hotel, note):
+    import_records(hotel, SHEET_ROW | {"Note": note})
+
+    [reservation] = list_reservations(hotel)
+    assert hotel.reload_reservation(reservation)["note"] == note
+
+
+def test_rows_of_two_batches_are_stored_with_one_contact(hotel, database):
+    row_count = BATCH_NIGHT_COUNT // MAX_NIGHT_COUNT + 2
+    duration = timedelta(days=MAX_NIGHT_COUNT)
+    arrivals = [date(2020, 1, 1) + index * duration for index in range(row_count)]
+    records = [
+        SHEET_ROW | {"Arrival": day, "Departure": day + duration, "Phone": "040 123 456"}
+        for day in arrivals
+    ]
+
+    import_records(hotel, *records)
+
+    assert count_rows(database, Night) == row_count * MAX_NIGHT_COUNT
+    assert len({item["contactId"] for item in list_reservations(hotel)}) == 1
 
 
 def test_one_summary_replaces_the_notifications_of_the_rows(hotel, database):

@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from decimal import Decimal
-from functools import cache
+from functools import cache, lru_cache
 
 from babel.numbers import get_currency_name, get_currency_symbol, list_currencies
 
@@ -102,6 +102,7 @@ def parse_amount(text: str, currency: str, separator: DecimalSeparator | None) -
     return parse_number(number, separator)
 
 
+@lru_cache
 def parse_count(text: str) -> int:
     match = re.fullmatch(r"\+?(\d{1,6})([.,]0*)?", text)
     if match is None:
@@ -109,6 +110,7 @@ def parse_count(text: str) -> int:
     return int(match[1])
 
 
+@lru_cache
 def parse_percentage(text: str) -> Decimal:
     readings = list_readings(text.removesuffix("%").strip())
     if not readings:

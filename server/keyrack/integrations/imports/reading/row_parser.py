@@ -33,13 +33,13 @@ DISPENSABLE_FIELDS = {
 CHANNEL_NAMES_BY_LAYOUT = {Layout.BOOKING: "Booking.com", Layout.AIRBNB: "Airbnb"}
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class CellReader:
     record: Record
     row: ImportRow
 
     def has_value(self, *fields: ImportField) -> bool:
-        return any(field in self.record.cells for field in fields)
+        return not self.record.cells.keys().isdisjoint(fields)
 
     def require_value(self, field: ImportField, *alternatives: ImportField) -> None:
         if not self.has_value(field, *alternatives):

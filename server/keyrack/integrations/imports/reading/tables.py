@@ -57,8 +57,7 @@ class DataRow(NamedTuple):
     has_other_header: bool
 
 
-@dataclass(frozen=True)
-class Record:
+class Record(NamedTuple):
     """The non-empty cells of one row."""
 
     row_number: int
@@ -81,7 +80,7 @@ def iterate_rows(sheet: Sheet, delimiter: str) -> Iterator[tuple[int, list[str]]
         for row_number, cells in enumerate(reader, start=1):
             if len(cells) > MAX_CELL_COUNT:
                 raise FileTooLargeError(f"{MAX_CELL_COUNT} columns")
-            if clean_cell("".join(cells)):
+            if any(map(clean_cell, filter(None, cells))):
                 yield row_number, cells
     except csv.Error:
         raise build_quote_error(row_number + 1) from None
