@@ -1,4 +1,4 @@
-"""Inserts rows with PostgreSQL's COPY. A thread can encode them, so that no row blocks the loop."""
+"""Inserts rows with COPY. A thread can encode them, so the event loop does no work per row."""
 
 import csv
 import io
@@ -16,14 +16,14 @@ from keyrack.core.tables import Base
 
 
 @dataclass(frozen=True)
-class EncodedRows:
+class CsvRows:
     table_name: str
     column_names: list[str]
     csv_text: str
 
 
 def create_plain_class[Model: Base](model: type[Model]) -> type[Model]:
-    """Return a class with the columns and properties of `model`, for `encode_records`.
+    """Return a class with the columns and properties of `model`, for `encode_csv_records`.
 
     Its instances are several times as cheap as those of the ORM, and cannot join a session.
     """
@@ -50,7 +50,7 @@ def find_formatter(column: Column[Any]) -> Callable[[Any], str] | None:
     return None
 
 
-def encode_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> EncodedRows:
+def encode_csv_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> CsvRows:
     """A column that no row has takes its server default. One that only some rows lack is null."""
     assigned_names = set[str]().union(*rows)
     column_names, cells_by_column = [], []
@@ -64,15 +64,15 @@ def encode_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> Encoded
     buffer = io.StringIO()
     # COPY reads an unquoted empty cell as null.
     csv.writer(buffer, quoting=csv.QUOTE_NOTNULL).writerows(zip(*cells_by_column, strict=True))
-    return EncodedRows(model.__tablename__, column_names, buffer.getvalue())
+    return CsvRows(model.__tablename__, column_names, buffer.getvalue())
 
 
-def encode_records[Model: Base](model: type[Model], records: Iterable[Model]) -> EncodedRows:
+def encode_csv_records[Model: Base](model: type[Model], records: Iterable[Model]) -> CsvRows:
     """Encode the attributes that have been assigned to `records`."""
-    return encode_rows(model, [vars(record) for record in records])
+    return encode_csv_rows(model, [vars(record) for record in records])
 
 
-async def insert_rows(session: AsyncSession, *tables: EncodedRows) -> None:
+async def copy_rows(session: AsyncSession, *tables: CsvRows) -> None:
     """This does not flush `session`, so a thread can change its records meanwhile."""
     pooled_connection = await (await session.connection()).get_raw_connection()
     connection = cast(AsyncConnection, pooled_connection.driver_connection)

@@ -9,11 +9,11 @@ from uuid import UUID
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.billing.opening import BillOpener
 from keyrack.core.bulk_insert import (
-    EncodedRows,
+    CsvRows,
+    copy_rows,
     create_plain_class,
-    encode_records,
-    encode_rows,
-    insert_rows,
+    encode_csv_records,
+    encode_csv_rows,
 )
 from keyrack.core.dates import get_day_start
 from keyrack.core.money import distribute_amount
@@ -60,13 +60,16 @@ class ReservationBatch:
     reservations: list[Reservation]
     main_guests: list[MainGuest]
     # The rows of the tables that refer to `reservations`.
-    dependent_rows: list[EncodedRows]
+    dependent_rows: list[CsvRows]
 
 
-def link_batch(batch: ReservationBatch, stored_contacts: list[Contact]) -> list[EncodedRows]:
+def link_batch(batch: ReservationBatch, stored_contacts: list[Contact]) -> list[CsvRows]:
     """Return the rows of the new contacts and of the reservations, which refer to them."""
     new_contacts = link_main_guests(batch.main_guests, stored_contacts)
-    return [encode_records(Contact, new_contacts), encode_records(Reservation, batch.reservations)]
+    return [
+        encode_csv_records(Contact, new_contacts),
+        encode_csv_records(Reservation, batch.reservations),
+    ]
 
 
 @dataclass(frozen=True)
@@ -89,26 +92,24 @@ class ReservationWriter:
             return self.build_batch(next_rows) if next_rows else None
 
         batch = await run_in_thread(build_next_batch)
-        dependent_rows: list[EncodedRows] = []
+        dependent_rows: list[CsvRows] = []
         while batch:
             # These two queries must see the reservations and contacts of the previous batch.
             await replace_used_references(self.scope, batch.reservations)
             contacts = await load_matching_contacts(self.scope, batch.main_guests)
-            main_rows = await self.insert_during(
-                dependent_rows, partial(link_batch, batch, contacts)
-            )
+            main_rows = await self.copy_during(dependent_rows, partial(link_batch, batch, contacts))
             await add_saved_count(len(batch.reservations))
             dependent_rows = batch.dependent_rows
-            batch = await self.insert_during(main_rows, build_next_batch)
-        await insert_rows(self.scope.session, *dependent_rows)
+            batch = await self.copy_during(main_rows, build_next_batch)
+        await copy_rows(self.scope.session, *dependent_rows)
 
-    async def insert_during[Result](
-        self, tables: Sequence[EncodedRows], function: Callable[[], Result]
+    async def copy_during[Result](
+        self, tables: Sequence[CsvRows], function: Callable[[], Result]
     ) -> Result:
-        """Insert `tables` while a thread runs `function`, and return its result."""
+        """Copy `tables` while a thread runs `function`, and return its result."""
         task = asyncio.create_task(run_in_thread(function))
         try:
-            await insert_rows(self.scope.session, *tables)
+            await copy_rows(self.scope.session, *tables)
         finally:
             result = await task
         return result
@@ -127,11 +128,11 @@ class ReservationWriter:
             imported_rows.append({"reservation_id": reservation.id, **row.get_imported_values()})
         charges, tax_lines = self.bill_opener.open_bills(reservations)
         dependent_rows = [
-            encode_rows(Night, night_rows),
-            encode_records(Charge, charges),
-            encode_records(TaxLine, tax_lines),
-            encode_rows(HistoryEntry, history_rows),
-            encode_rows(ImportedRow, imported_rows),
+            encode_csv_rows(Night, night_rows),
+            encode_csv_records(Charge, charges),
+            encode_csv_records(TaxLine, tax_lines),
+            encode_csv_rows(HistoryEntry, history_rows),
+            encode_csv_rows(ImportedRow, imported_rows),
         ]
         return ReservationBatch(reservations, list_main_guests(reservations), dependent_rows)
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from keyrack.accounts.access.scope import LockedScope
-from keyrack.core.bulk_insert import encode_rows, insert_rows
+from keyrack.core.bulk_insert import copy_rows, encode_csv_rows
 from keyrack.integrations.imports.differences import completes_feed_booking
 from keyrack.integrations.imports.rows import ImportRow
 from keyrack.integrations.imports.schemas import RowOutcome
@@ -33,7 +33,7 @@ async def store_groups(scope: LockedScope, rows: Sequence[ImportRow]) -> dict[in
         else:
             group_id = group_ids[row_number] = uuid4()
             group_rows.append({"id": group_id, "property_id": scope.property.id, "name": name})
-    await insert_rows(scope.session, encode_rows(ReservationGroup, group_rows))
+    await copy_rows(scope.session, encode_csv_rows(ReservationGroup, group_rows))
     return group_ids
 
 

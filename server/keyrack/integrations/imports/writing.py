@@ -7,7 +7,7 @@ from sqlalchemy.exc import OperationalError
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.billing.opening import load_bill_opener
-from keyrack.core.bulk_insert import encode_rows, insert_rows
+from keyrack.core.bulk_insert import copy_rows, encode_csv_rows
 from keyrack.core.database import is_lock_timeout, match_any
 from keyrack.core.threads import run_in_thread
 from keyrack.integrations.imports.booking_dates import (
@@ -85,4 +85,4 @@ async def replace_imported_rows(scope: LockedScope, rows: list[ImportRow]) -> No
         delete(ImportedRow).where(match_any(ImportedRow.reservation_id, values_by_id))
     )
     imported_rows = [{"reservation_id": key, **values} for key, values in values_by_id.items()]
-    await insert_rows(scope.session, await run_in_thread(encode_rows, ImportedRow, imported_rows))
+    await copy_rows(scope.session, await run_in_thread(encode_csv_rows, ImportedRow, imported_rows))
