@@ -3,7 +3,7 @@
 import secrets
 from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, func, select
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.models.reservations import Reservation
@@ -33,7 +33,20 @@ async def replace_used_references(scope: LockedScope, reservations: Sequence[Res
         used_references = set(await scope.session.scalars(USED_REFERENCES_QUERY, parameters))
         if not used_references and len(set(references)) == len(references):
             return
-        for reservation in reservations:
-            if reservation.reference in used_references:
-                reservation.reference = generate_reference()
-            used_references.add(reservation.reference)
+        make_references_unique(reservations, used_references)
+
+
+async def load_references(scope: LockedScope) -> set[str]:
+    """Load all references of the property, which is cheaper than many `replace_used_references`."""
+    query = select(func.array_agg(Reservation.reference)).where(
+        Reservation.property_id == scope.property.id
+    )
+    return set(await scope.session.scalar(query) or ())
+
+
+def make_references_unique(reservations: Sequence[Reservation], used_references: set[str]) -> None:
+    """Replace each reference that is in `used_references`, and add the results to that set."""
+    for reservation in reservations:
+        while reservation.reference in used_references:
+            reservation.reference = generate_reference()
+        used_references.add(reservation.reference)

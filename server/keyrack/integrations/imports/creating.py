@@ -40,7 +40,7 @@ from keyrack.reservations.contacts.bulk_linking import (
 )
 from keyrack.reservations.events import ReservationChanged
 from keyrack.reservations.history import build_history_row
-from keyrack.reservations.references import replace_used_references
+from keyrack.reservations.references import make_references_unique
 
 # The attributes of ImportRow that replace those of a reservation booked now.
 OVERRIDING_FIELDS = (
@@ -55,7 +55,7 @@ PlainReservation = create_plain_class(Reservation)
 
 @dataclass(frozen=True)
 class ReservationBatch:
-    """What can be built without the database. The references and contacts are still open."""
+    """What can be built without the database. `contact_id` is not set yet."""
 
     reservations: list[Reservation]
     main_guests: list[MainGuest]
@@ -80,6 +80,7 @@ class ReservationWriter:
     # By `row_number`.
     group_ids: dict[int, UUID]
     bill_opener: BillOpener
+    used_references: set[str]
 
     async def write_rows(
         self, rows: Sequence[ImportRow], add_saved_count: Callable[[int], Awaitable[None]]
@@ -94,8 +95,7 @@ class ReservationWriter:
         batch = await run_in_thread(build_next_batch)
         dependent_rows: list[CsvRows] = []
         while batch:
-            # These two queries must see the reservations and contacts of the previous batch.
-            await replace_used_references(self.scope, batch.reservations)
+            # This query must see the contacts of the previous batch.
             contacts = await load_matching_contacts(self.scope, batch.main_guests)
             main_rows = await self.copy_during(dependent_rows, partial(link_batch, batch, contacts))
             await add_saved_count(len(batch.reservations))
@@ -126,6 +126,7 @@ class ReservationWriter:
             night_rows += build_night_rows(reservation, allocation)
             history_rows.append(build_history_row(self.scope, event))
             imported_rows.append({"reservation_id": reservation.id, **row.get_imported_values()})
+        make_references_unique(reservations, self.used_references)
         charges, tax_lines = self.bill_opener.open_bills(reservations)
         dependent_rows = [
             encode_csv_rows(Night, night_rows),

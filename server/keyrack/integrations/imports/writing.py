@@ -25,6 +25,7 @@ from keyrack.integrations.imports.schemas import RowOutcome
 from keyrack.integrations.imports.updating import update_from_row
 from keyrack.inventory.channels import list_channels
 from keyrack.models.imports import ImportedRow
+from keyrack.reservations.references import load_references
 
 # The progress of updates is stored after this many.
 PROGRESS_ROW_COUNT = 100
@@ -53,6 +54,7 @@ async def write_plan(scope: LockedScope, plan: ImportPlan) -> None:
             channels={channel.id: channel for channel in await list_channels(scope)},
             group_ids=await store_groups(scope.suppress_notifications(), plan.rows),
             bill_opener=await load_bill_opener(scope),
+            used_references=await load_references(scope) if new_rows else set(),
         )
         await scope.session.flush()
         # A foreign key check that was planned while its table was small scans it for each row.
