@@ -44,7 +44,8 @@ class ValidGuest(BaseModel):
     last_name: Name
     sex: Sex
     nationality: CountryCode
-    address_country: CountryCode
+    # None means `nationality`.
+    address_country: CountryCode | None = None
     document: DocumentChoice
     document_number: DocumentNumber | None = None
 
@@ -108,7 +109,7 @@ def parse_guest(
         birth_date=birth_date,
         sex=guest.sex,
         nationality=guest.nationality,
-        address_country=guest.address_country,
+        address_country=guest.address_country or guest.nationality,
         document_type=document_type,
         document_kind=document_kind,
         document_number=None if guest.document == "none" else document_number,

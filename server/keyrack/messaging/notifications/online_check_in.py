@@ -22,10 +22,10 @@ IDLE_TIMEOUT = timedelta(minutes=10)
 
 async def announce_submissions(scope: LockedScope, reservation: Reservation) -> None:
     submissions = await list_submissions(scope, reservation)
-    has_news = not all(submission.is_announced for submission in submissions)
+    has_unannounced = not all(submission.is_announced for submission in submissions)
     for submission in submissions:
         submission.is_announced = True
-    if has_news and is_check_in_open(reservation, scope.get_today()):
+    if has_unannounced and is_check_in_open(reservation, scope.get_today()):
         kind = NotificationKind.ONLINE_CHECK_IN
         await notify_of_reservation(scope, kind, reservation, reservation.unit_id)
 

@@ -90,7 +90,13 @@ def test_page_lists_who_is_missing(hotel):
 def test_empty_form_names_every_missing_field(hotel, path):
     errors = read_form_errors(post_guest_form(hotel, path, **dict.fromkeys(GUEST_FORM, "")))
 
-    assert set(errors) == set(GUEST_FORM) - {"birth_month", "birth_year"}
+    assert set(errors) == set(GUEST_FORM) - {"birth_month", "birth_year", "address_country"}
+
+
+def test_blank_country_of_residence_is_the_nationality(hotel, reservation):
+    submission = submit_guest(hotel, reservation, nationality="AT", address_country="")
+
+    assert submission["addressCountry"] == "AT"
 
 
 @pytest.mark.parametrize(

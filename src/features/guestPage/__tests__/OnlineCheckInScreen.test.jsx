@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { LENA } from './submissionFixtures';
 import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
 import { pressButton, pressControl, refetchQueries } from '../../../../jest/interactions';
@@ -12,20 +13,6 @@ import { OnlineCheckInScreen } from '../screens/OnlineCheckInScreen';
 
 const LIST_URL = `${RESERVATION_URL}/guest-submissions`;
 const ACCEPT_URL = `${LIST_URL}/accept`;
-const LENA = {
-  id: 'submission-1',
-  version: 1,
-  firstName: 'Lena',
-  lastName: 'Hoffmann',
-  birthDate: '1988-03-14',
-  sex: 'F',
-  nationality: 'DE',
-  addressCountry: 'DE',
-  documentType: 'passport',
-  documentKind: null,
-  documentNumber: 'C01X00T47',
-  isDuplicate: false,
-};
 const JONAS = { ...LENA, id: 'submission-2', firstName: 'Jonas', documentNumber: 'L9Z558K21' };
 
 function mockSubmissions(items) {

@@ -46,9 +46,19 @@ export function SubmissionFormScreen({ route }) {
 
 function OpenedSubmission({ reservationId, storedSubmission }) {
   const { t } = useTranslation();
-  // The form keeps the version that it was opened with, whatever a refetch returns.
-  const [submission] = useState(storedSubmission);
-  if (submission) return <SubmissionForm reservationId={reservationId} submission={submission} />;
+  // A refetch does not replace the version that the form was opened with.
+  const [submission, setSubmission] = useState(storedSubmission);
+  if (submission) {
+    const isOutdated = storedSubmission?.version !== submission.version;
+    return (
+      <SubmissionForm
+        key={submission.version}
+        reservationId={reservationId}
+        submission={submission}
+        onReload={isOutdated ? () => setSubmission(storedSubmission) : undefined}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="account-check-outline"
@@ -58,7 +68,8 @@ function OpenedSubmission({ reservationId, storedSubmission }) {
   );
 }
 
-function SubmissionForm({ reservationId, submission }) {
+/** `onReload` is set once the stored submission differs from `submission`. */
+function SubmissionForm({ reservationId, submission, onReload }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const discard = useWrite(buildSubmissionDiscard(submission.id));
@@ -70,6 +81,7 @@ function SubmissionForm({ reservationId, submission }) {
     }),
     ...buildSubmissionCorrection(submission.id),
   });
+  const needsReload = onReload && mutation.error?.code === 'submission_changed';
   useAfterSuccess(mutation, (correction) =>
     navigation.popTo('OnlineCheckIn', { reservationId, correction }, { merge: true }),
   );
@@ -82,12 +94,16 @@ function SubmissionForm({ reservationId, submission }) {
         otherGuests={[]}
         error={mutation.error}
         buttons={
-          <Button
-            label={t('common.save')}
-            requiresConnection
-            isLoading={mutation.isPending}
-            onPress={submitForm}
-          />
+          needsReload ? (
+            <Button label={t('onlineCheckIn.reload')} icon="refresh" onPress={onReload} />
+          ) : (
+            <Button
+              label={t('common.save')}
+              requiresConnection
+              isLoading={mutation.isPending}
+              onPress={submitForm}
+            />
+          )
         }
       >
         <DeleteButton

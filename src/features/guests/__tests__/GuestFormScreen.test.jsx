@@ -33,15 +33,20 @@ async function selectFirstSexOption() {
   }
 }
 
-async function renderFilledForm({ reply = [201, GUEST], reservation, isCheckingIn } = {}) {
-  apiMock.onGet('/reservations/reservation-1').reply(200, buildReservation(reservation));
-  apiMock.onPost('/guests').reply(...reply);
+async function openForm(params) {
   function PreviousScreen({ navigation }) {
-    const params = { reservationId: 'reservation-1', isCheckingIn };
-    return <Button label="Open" onPress={() => navigation.navigate('GuestForm', params)} />;
+    const openScreen = () =>
+      navigation.navigate('GuestForm', { reservationId: 'reservation-1', ...params });
+    return <Button label="Open" onPress={openScreen} />;
   }
   await renderScreen(PreviousScreen, { routes: guestRoutes });
   await pressButton('Open');
+}
+
+async function renderFilledForm({ reply = [201, GUEST], reservation, isCheckingIn } = {}) {
+  apiMock.onGet('/reservations/reservation-1').reply(200, buildReservation(reservation));
+  apiMock.onPost('/guests').reply(...reply);
+  await openForm({ isCheckingIn });
   await fireEvent.changeText(await screen.findByLabelText('Date of birth'), '14031988');
   await fireEvent.changeText(screen.getByLabelText('Document number'), 'C01X00T47');
   await selectFirstSexOption();
@@ -144,14 +149,14 @@ test('without registration, a child can be listed with no document', async () =>
   apiMock.onGet('/reservations/reservation-1').reply(200, buildReservation());
   apiMock.onGet('/guests/guest-1').reply(200, guest);
   apiMock.onPut('/guests/guest-1').reply(200, guest);
-  const params = { reservationId: 'reservation-1', guestId: 'guest-1' };
-  await renderScreen(GuestFormScreen, { params });
+  await openForm({ guestId: 'guest-1' });
 
   await pressButton('Kind of document: Another document');
   await pressControl('radio', 'Child without a document');
   await fireEvent.changeText(screen.getByLabelText('Document number'), '');
   await pressButton('Save');
 
+  await screen.findByRole('button', { name: 'Open' });
   expect(listRequestBodies('put', '/guests/guest-1')).toMatchObject([
     { documentKind: 'child_without_document', documentNumber: '' },
   ]);

@@ -140,3 +140,9 @@ test('a guest who is not proposed can be found and merged', async () => {
   await screen.findByText('Guests merged');
   expect(listRequestBodies('post', `${CONTACT_URL}/merge`)).toEqual([{ duplicateId: 'contact-3' }]);
 });
+
+test('the total of an unpaid guest is not rounded below the amount due', async () => {
+  await renderProfile({ billTotal: '189.38', amountDue: '189.38' });
+
+  expect(await screen.findAllByText('€189.38')).toHaveLength(2);
+});

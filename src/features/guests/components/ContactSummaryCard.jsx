@@ -81,17 +81,18 @@ function Totals({ contact: { stayCount, nightCount, billTotal, amountDue } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { currency } = useCurrentProperty();
-  // A debt is never rounded, but a whole amount needs no minor unit.
-  const formatDebt = amountDue % 1 === 0 ? formatWholeMoney : formatMoney;
+  // `amountDue` is never rounded, and a rounded `billTotal` must not look smaller than it.
+  const formatDue = amountDue % 1 === 0 ? formatWholeMoney : formatMoney;
+  const formatTotal = billTotal - amountDue < 1 ? formatDue : formatWholeMoney;
   return (
     <Row gap="lg" isWrapping style={styles.totals}>
       <Total label={t('contacts.stays', { count: stayCount })} value={formatNumber(stayCount)} />
       <Total label={t('contacts.nights', { count: nightCount })} value={formatNumber(nightCount)} />
       {billTotal > 0 && (
-        <Total label={t('contacts.billTotal')} value={formatWholeMoney(billTotal, currency)} />
+        <Total label={t('contacts.billTotal')} value={formatTotal(billTotal, currency)} />
       )}
       {amountDue > 0 && (
-        <Total label={t('contacts.due')} value={formatDebt(amountDue, currency)} color="warning" />
+        <Total label={t('contacts.due')} value={formatDue(amountDue, currency)} color="warning" />
       )}
     </Row>
   );

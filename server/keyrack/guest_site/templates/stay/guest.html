@@ -49,7 +49,7 @@
       {{ radio_field(form, "sex", t("stay.form.sex"), [("F", t("stay.form.sexes.F")), ("M", t("stay.form.sexes.M")), ("X", t("stay.form.sexes.X"))]) }}
       <div class="field-pair">
         {{ select_field(form, "nationality", t("stay.form.nationality"), countries, t("site.fields.choose"), required="") }}
-        {{ select_field(form, "address_country", t("stay.form.addressCountry"), countries, t("site.fields.choose"), required="") }}
+        {{ select_field(form, "address_country", t("stay.form.addressCountry"), countries, t("stay.form.sameCountry")) }}
       </div>
     </section>
 
