@@ -33,7 +33,7 @@ async def get_linked_stay(
 
 
 RequestStay = Annotated[LinkedStay, Depends(get_linked_stay)]
-RoomReference = Annotated[
+ReservationReference = Annotated[
     str | None, Query(max_length=20, description="A reference, if the page shows several rooms.")
 ]
 
@@ -51,18 +51,21 @@ async def show_stay(
 
 
 @router.get("/bill.pdf", response_class=PdfResponse)
-async def get_stay_bill(stay: RequestStay, room: RoomReference = None) -> PdfResponse:
-    scope, reservation = stay.scope, stay.get_room(room)
+async def get_stay_bill(stay: RequestStay, room: ReservationReference = None) -> PdfResponse:
+    scope, reservation = stay.scope, stay.get_reservation(room)
     if not has_bill(reservation):
         raise NotFoundError("The reservation has no bill for its guest.")
-    await enforce_rate_limit(scope.context, PDF_LIMIT, str(stay.reservation.id))
+    await enforce_rate_limit(scope.context, PDF_LIMIT, str(stay.linked_reservation.id))
     document = await load_document(scope, reservation, stay.page.language, None)
     return await render_response(scope, document)
 
 
 @router.get("/guests/{id}")
 async def show_guest_form(
-    stay: RequestStay, submission_id: RecordId, room: RoomReference = None, saved: bool = False
+    stay: RequestStay,
+    submission_id: RecordId,
+    room: ReservationReference = None,
+    saved: bool = False,
 ) -> Response:
     """One person's form. An `id` that is not stored yet adds a person."""
     return await check_in.show_guest_form(stay, room, submission_id, is_previous_saved=saved)
@@ -73,14 +76,14 @@ async def submit_guest_form(
     stay: RequestStay,
     submission_id: RecordId,
     form: Annotated[TypedGuest, Form()],
-    room: RoomReference = None,
+    room: ReservationReference = None,
 ) -> Response:
     return await check_in.submit_guest(stay, room, submission_id, form)
 
 
 @router.post("/guests/{id}/removal", status_code=303)
 async def withdraw_guest_submission(
-    stay: RequestStay, submission_id: RecordId, room: RoomReference = None
+    stay: RequestStay, submission_id: RecordId, room: ReservationReference = None
 ) -> Response:
     return await check_in.remove_guest(stay, room, submission_id)
 

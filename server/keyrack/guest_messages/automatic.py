@@ -139,12 +139,12 @@ async def build_content(scope: LockedScope, kind: MessageKind, audience: Audienc
 async def discard_mail_of_cancelled_stay(scope: LockedScope, event: ReservationChanged) -> None:
     """Remove automatic mail that still waits in the outbox, as it can for a day of an outage.
 
-    A mail about several rooms becomes due again for the others.
+    A mail about several units becomes due again for the others.
     """
     if event.action not in (HistoryAction.CANCELLED, HistoryAction.NO_SHOW):
         return
     kinds = [MessageKind.ARRIVAL]
-    # The booking page would not send its confirmation again for the order's other rooms.
+    # The booking page would not send its confirmation again for the order's other units.
     if event.reservation.booking_order_id is None:
         kinds.append(MessageKind.CONFIRMATION)
     automatic_mail_ids = select(GuestMessage.mail_id).where(

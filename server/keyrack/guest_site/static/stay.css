@@ -17,7 +17,7 @@
   border-top: 1px solid var(--border);
 }
 
-.room {
+.reservation {
   display: grid;
   gap: 10px;
 }

@@ -33,7 +33,7 @@ ARRIVAL_TIMES = [time(hour % 24, minute) for hour in range(6, 27) for minute in 
 @dataclass(frozen=True)
 class GuestStep:
     stay: LinkedStay
-    room: Reservation
+    reservation: Reservation
     submission_id: UUID
     # None for a new person.
     submission: GuestSubmission | None
@@ -45,39 +45,43 @@ class GuestStep:
 
 
 async def find_step(
-    stay: LinkedStay, room_reference: str | None, submission_id: UUID
+    stay: LinkedStay, reference: str | None, submission_id: UUID
 ) -> GuestStep | None:
     """Return None if the check-in is closed, or if the party is complete without this person."""
-    scope, room = stay.scope, stay.get_room(room_reference)
+    scope, reservation = stay.scope, stay.get_reservation(reference)
     submission = await scope.session.get(GuestSubmission, submission_id)
-    if submission and submission.reservation_id != room.id:
+    if submission and submission.reservation_id != reservation.id:
         raise NotFoundError("The submission belongs to another reservation.")
-    if not submissions.is_check_in_open(room, scope.get_today()):
+    if not submissions.is_check_in_open(reservation, scope.get_today()):
         return None
-    if submission or count_entered_guests(room) < await submissions.load_guest_limit(scope, room):
-        return GuestStep(stay, room, submission_id, submission)
+    if submission or count_entered_guests(reservation) < await submissions.load_guest_limit(
+        scope, reservation
+    ):
+        return GuestStep(stay, reservation, submission_id, submission)
     return None
 
 
 async def propose_values(step: GuestStep) -> dict[str, str]:
     """The first person is presumably the booker. Later ones share a family's values."""
-    scope, room = step.stay.scope, step.room
+    scope, reservation = step.stay.scope, step.reservation
     if stored := step.read_stored_details():
         return list_shown_values(stored)
-    if earlier_submissions := await submissions.list_submissions(scope, room):
+    if earlier_submissions := await submissions.list_submissions(scope, reservation):
         values = list_shown_values(submissions.decrypt_details(scope, earlier_submissions[-1]))
         return {name: values[name] for name in ("last_name", "nationality", "address_country")}
-    values = dict.fromkeys(("nationality", "address_country"), room.guest_country or "")
-    if not room.listed_guest_count and room is step.stay.rooms[0]:
-        values["first_name"], values["last_name"] = split_booker_name(room)
+    values = dict.fromkeys(("nationality", "address_country"), reservation.guest_country or "")
+    if not reservation.listed_guest_count and reservation is step.stay.reservations[0]:
+        values["first_name"], values["last_name"] = split_booker_name(reservation)
     return values
 
 
 async def render_form(step: GuestStep, form: FormState, *, is_previous_saved: bool) -> Response:
-    stay, room = step.stay, step.room
-    position = count_entered_guests(room) + 1
-    is_party_known = await submissions.load_guest_limit(stay.scope, room) == room.party_size
-    unit = await stay.scope.session.get_one(Unit, room.unit_id)
+    stay, reservation = step.stay, step.reservation
+    position = count_entered_guests(reservation) + 1
+    is_party_known = (
+        await submissions.load_guest_limit(stay.scope, reservation) == reservation.party_size
+    )
+    unit = await stay.scope.session.get_one(Unit, reservation.unit_id)
     return stay.page.render_template(
         "stay/guest.html",
         status_code=HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK,
@@ -85,13 +89,13 @@ async def render_form(step: GuestStep, form: FormState, *, is_previous_saved: bo
         is_stored=step.submission is not None,
         is_previous_saved=is_previous_saved,
         position=position,
-        party_size=room.party_size if is_party_known else None,
+        party_size=reservation.party_size if is_party_known else None,
         unit_name=unit.name,
         months=get_month_names(context="stand-alone", locale=stay.page.translator.locale).items(),
         is_in_slovenia=is_in_slovenia(stay.scope.property),
         overview_url=stay.build_url(),
-        form_url=stay.build_url(f"/guests/{step.submission_id}", room),
-        removal_url=stay.build_url(f"/guests/{step.submission_id}/removal", room),
+        form_url=stay.build_url(f"/guests/{step.submission_id}", reservation),
+        removal_url=stay.build_url(f"/guests/{step.submission_id}/removal", reservation),
     )
 
 
@@ -100,9 +104,9 @@ def redirect_to_overview(stay: LinkedStay, notice_name: str | None = None) -> Re
 
 
 async def show_guest_form(
-    stay: LinkedStay, room_reference: str | None, submission_id: UUID, *, is_previous_saved: bool
+    stay: LinkedStay, reference: str | None, submission_id: UUID, *, is_previous_saved: bool
 ) -> Response:
-    step = await find_step(stay, room_reference, submission_id)
+    step = await find_step(stay, reference, submission_id)
     if step is None:
         return redirect_to_overview(stay)
     form = FormState(await propose_values(step))
@@ -110,67 +114,75 @@ async def show_guest_form(
 
 
 async def submit_guest(
-    stay: LinkedStay, room_reference: str | None, submission_id: UUID, typed_guest: TypedGuest
+    stay: LinkedStay, reference: str | None, submission_id: UUID, typed_guest: TypedGuest
 ) -> Response:
     async with change_linked_stay(stay) as (scope, stay):
-        step = await find_step(stay, room_reference, submission_id)
+        step = await find_step(stay, reference, submission_id)
         if step is None:
             return redirect_to_overview(stay, "refused")
-        form, room = FormState(typed_guest.model_dump()), step.room
-        details = parse_guest(form, step.read_stored_details(), scope.get_today(), room.arrival)
+        form, reservation = FormState(typed_guest.model_dump()), step.reservation
+        details = parse_guest(
+            form, step.read_stored_details(), scope.get_today(), reservation.arrival
+        )
         if details is None:
             return await render_form(step, form, is_previous_saved=False)
         if step.submission:
             submissions.update_submission(scope, step.submission, details)
             return redirect_to_overview(stay, "saved")
-        await submissions.add_submission(scope, room, submission_id, details)
-        return await continue_check_in(scope, stay, room)
+        await submissions.add_submission(scope, reservation, submission_id, details)
+        return await continue_check_in(scope, stay, reservation)
 
 
-async def continue_check_in(scope: LockedScope, stay: LinkedStay, room: Reservation) -> Response:
-    if count_entered_guests(room) < room.party_size:
+async def continue_check_in(
+    scope: LockedScope, stay: LinkedStay, reservation: Reservation
+) -> Response:
+    if count_entered_guests(reservation) < reservation.party_size:
         path = stay.path + build_new_guest_path()
-        return stay.page.redirect_to(path, room=stay.get_room_parameter(room), saved="true")
-    if count_entered_guests(room) < await submissions.load_guest_limit(scope, room):
+        return stay.page.redirect_to(
+            path, room=stay.get_reference_parameter(reservation), saved="true"
+        )
+    if count_entered_guests(reservation) < await submissions.load_guest_limit(scope, reservation):
         return redirect_to_overview(stay, "saved")
-    await announce_submissions(scope, room)
-    if room.arrival_time is None and room.status in EXPECTED_STATUSES:
+    await announce_submissions(scope, reservation)
+    if reservation.arrival_time is None and reservation.status in EXPECTED_STATUSES:
         return stay.page.redirect_to(f"{stay.path}/arrival", saved="true")
     return redirect_to_overview(stay, "saved")
 
 
-async def remove_guest(
-    stay: LinkedStay, room_reference: str | None, submission_id: UUID
-) -> Response:
+async def remove_guest(stay: LinkedStay, reference: str | None, submission_id: UUID) -> Response:
     async with change_linked_stay(stay) as (scope, stay):
-        step = await find_step(stay, room_reference, submission_id)
+        step = await find_step(stay, reference, submission_id)
         if step is None or step.submission is None:
             return redirect_to_overview(stay)
         await submissions.delete_submission(scope, step.submission)
         return redirect_to_overview(stay, "removed")
 
 
-def list_expected_rooms(stay: LinkedStay) -> list[Reservation]:
+def list_expected_reservations(stay: LinkedStay) -> list[Reservation]:
     today = stay.scope.get_today()
     return [
-        room for room in stay.rooms if room.status in EXPECTED_STATUSES and today <= room.departure
+        reservation
+        for reservation in stay.reservations
+        if reservation.status in EXPECTED_STATUSES and today <= reservation.departure
     ]
 
 
 def show_arrival_form(stay: LinkedStay, *, is_previous_saved: bool) -> Response:
-    rooms = list_expected_rooms(stay)
-    if not rooms:
+    reservations = list_expected_reservations(stay)
+    if not reservations:
         return redirect_to_overview(stay)
-    room, format_time = rooms[0], stay.page.translator.format_time
-    stored_times = [room.arrival_time] if room.arrival_time else []
+    reservation, format_time = reservations[0], stay.page.translator.format_time
+    stored_times = [reservation.arrival_time] if reservation.arrival_time else []
     options = [format_time(value) for value in dict.fromkeys([*ARRIVAL_TIMES, *stored_times])]
     return stay.page.render_template(
         "stay/arrival.html",
         form=FormState(
-            {"arrival_time": format_time(room.arrival_time)} if room.arrival_time else {}
+            {"arrival_time": format_time(reservation.arrival_time)}
+            if reservation.arrival_time
+            else {}
         ),
         options=[(option, option) for option in options],
-        arrival=room.arrival,
+        arrival=reservation.arrival,
         check_in_time=stay.scope.property.check_in_time,
         is_previous_saved=is_previous_saved,
         overview_url=stay.build_url(),
@@ -180,13 +192,15 @@ def show_arrival_form(stay: LinkedStay, *, is_previous_saved: bool) -> Response:
 
 async def submit_arrival_time(stay: LinkedStay, arrival_time: time | None) -> Response:
     async with change_linked_stay(stay) as (scope, stay):
-        rooms = list_expected_rooms(stay)
-        if not rooms:
+        reservations = list_expected_reservations(stay)
+        if not reservations:
             return redirect_to_overview(stay, "refused")
         # As the last step of an online check-in, the time needs no notification of its own.
-        needs_notification = not await has_recent_submission(scope, rooms)
-        for index, room in enumerate(item for item in rooms if item.arrival == rooms[0].arrival):
+        needs_notification = not await has_recent_submission(scope, reservations)
+        for index, reservation in enumerate(
+            item for item in reservations if item.arrival == reservations[0].arrival
+        ):
             is_notified = needs_notification and index == 0
-            room_scope = scope if is_notified else scope.suppress_notifications()
-            await submissions.set_arrival_time(room_scope, room, arrival_time)
+            revision_scope = scope if is_notified else scope.suppress_notifications()
+            await submissions.set_arrival_time(revision_scope, reservation, arrival_time)
     return redirect_to_overview(stay, "saved")

@@ -29,29 +29,30 @@ class LinkedStay:
     scope: PropertyScope
     page: Page
     token: str
-    # The link's reservation.
-    reservation: Reservation
+    linked_reservation: Reservation
     # The reservations that the page shows. There is at least one.
-    rooms: Sequence[Reservation]
-    # True if the reservation's group has rooms besides `rooms`.
-    has_other_rooms: bool
+    reservations: Sequence[Reservation]
+    # True if the group has members besides `reservations`.
+    has_other_reservations: bool
 
     @property
     def path(self) -> str:
         return f"/stay/{self.token}"
 
-    def get_room(self, reference: str | None) -> Reservation:
-        """A `reference` of None means the first room."""
-        room = next((room for room in self.rooms if reference in (None, room.reference)), None)
-        if room is None:
-            raise NotFoundError("The room was not found.")
-        return room
+    def get_reservation(self, reference: str | None) -> Reservation:
+        """A `reference` of None means the first reservation."""
+        for reservation in self.reservations:
+            if reference in (None, reservation.reference):
+                return reservation
+        raise NotFoundError("The reservation was not found.")
 
-    def build_url(self, subpath: str = "", room: Reservation | None = None) -> str:
-        return self.page.build_url(self.path + subpath, room=self.get_room_parameter(room))
+    def build_url(self, subpath: str = "", reservation: Reservation | None = None) -> str:
+        return self.page.build_url(
+            self.path + subpath, room=self.get_reference_parameter(reservation)
+        )
 
-    def get_room_parameter(self, room: Reservation | None) -> str | None:
-        return room.reference if room and len(self.rooms) > 1 else None
+    def get_reference_parameter(self, reservation: Reservation | None) -> str | None:
+        return reservation.reference if reservation and len(self.reservations) > 1 else None
 
 
 async def load_linked_stay(
@@ -67,31 +68,33 @@ async def load_linked_stay(
         raise NotFoundError("The link has expired.")
 
     members = await load_group_members(scope, reservation)
-    rooms = list_own_rooms(reservation, members)
-    has_other_rooms = any(
-        member not in rooms and member.status not in CANCELLED_STATUSES for member in members
+    reservations = list_own_reservations(reservation, members)
+    has_other_reservations = any(
+        member not in reservations and member.status not in CANCELLED_STATUSES for member in members
     )
     language = await load_guest_language(session, reservation)
     branded_page = page.apply_brand(await load_brand(scope), language)
-    return LinkedStay(scope, branded_page, token, reservation, rooms, has_other_rooms)
+    return LinkedStay(scope, branded_page, token, reservation, reservations, has_other_reservations)
 
 
-def find_order_id(room: Reservation, members: Sequence[Reservation]) -> UUID | None:
-    """Return the id of the website order of `room`, or of the member that it was rebooked from."""
-    original = next((member for member in members if member.rebooked_as_id == room.id), None)
-    return find_order_id(original, members) if original else room.booking_order_id
+def find_order_id(reservation: Reservation, members: Sequence[Reservation]) -> UUID | None:
+    """Return the website order of `reservation`, or of the member that it was rebooked from."""
+    original = next((member for member in members if member.rebooked_as_id == reservation.id), None)
+    return find_order_id(original, members) if original else reservation.booking_order_id
 
 
-def list_own_rooms(reservation: Reservation, members: Sequence[Reservation]) -> list[Reservation]:
+def list_own_reservations(
+    reservation: Reservation, members: Sequence[Reservation]
+) -> list[Reservation]:
     """Return `reservation` and the rest of its website order.
 
-    The rooms of any other group can have one name but different guests, who each get a link.
+    The reservations of any other group can have one name but different guests, who each get a link.
     """
     order_id = find_order_id(reservation, members)
     if order_id is None or reservation.is_unnamed:
         return [reservation]
 
-    def is_own_room(member: Reservation) -> bool:
+    def is_own_reservation(member: Reservation) -> bool:
         return (
             find_order_id(member, members) == order_id
             and member.main_guest_name == reservation.main_guest_name
@@ -99,16 +102,18 @@ def list_own_rooms(reservation: Reservation, members: Sequence[Reservation]) -> 
             and member.rebooked_as_id is None
         )
 
-    others = [member for member in members if member is not reservation and is_own_room(member)]
-    return sorted([reservation, *others], key=lambda room: room.status in CANCELLED_STATUSES)
+    others = [
+        member for member in members if member is not reservation and is_own_reservation(member)
+    ]
+    return sorted([reservation, *others], key=lambda item: item.status in CANCELLED_STATUSES)
 
 
 @asynccontextmanager
 async def change_linked_stay(stay: LinkedStay) -> AsyncIterator[tuple[LockedScope, LinkedStay]]:
     """Run `change_property`, and load the stay again: its link can be revoked during the wait."""
     context, session = stay.scope.context, stay.scope.session
-    await enforce_rate_limit(context, WRITE_LIMIT, str(stay.reservation.id))
+    await enforce_rate_limit(context, WRITE_LIMIT, str(stay.linked_reservation.id))
     async with change_property(stay.scope) as scope:
-        for room in {stay.reservation, *stay.rooms}:
-            await session.refresh(room)
+        for reservation in {stay.linked_reservation, *stay.reservations}:
+            await session.refresh(reservation)
         yield scope, await load_linked_stay(context, session, stay.page, stay.token)

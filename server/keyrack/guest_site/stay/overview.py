@@ -46,7 +46,7 @@ class StayState(StrEnum):
 
 
 @dataclass(frozen=True)
-class RoomView:
+class ReservationView:
     reference: str
     unit_name: str
     arrival: date
@@ -62,47 +62,49 @@ class RoomView:
     bill_url: str | None
 
 
-async def find_state(scope: PropertyScope, room: Reservation) -> StayState:
-    match room.status:
+async def find_state(scope: PropertyScope, reservation: Reservation) -> StayState:
+    match reservation.status:
         case ReservationStatus.TENTATIVE:
-            return StayState.REQUESTED if room.is_booking_request else StayState.HELD
-        case ReservationStatus.CONFIRMED if scope.get_today() <= room.departure:
+            return StayState.REQUESTED if reservation.is_booking_request else StayState.HELD
+        case ReservationStatus.CONFIRMED if scope.get_today() <= reservation.departure:
             return StayState.CONFIRMED
         case ReservationStatus.CHECKED_IN:
             return StayState.STAYING
-        case ReservationStatus.CANCELLED if room.hold_until:
-            if await has_expired(scope, room):
+        case ReservationStatus.CANCELLED if reservation.hold_until:
+            if await has_expired(scope, reservation):
                 return StayState.EXPIRED
-            return StayState.DECLINED if room.booking_order_id else StayState.CANCELLED
+            return StayState.DECLINED if reservation.booking_order_id else StayState.CANCELLED
         case _:
-            return StayState.CANCELLED if room.status in CANCELLED_STATUSES else StayState.ENDED
+            return (
+                StayState.CANCELLED if reservation.status in CANCELLED_STATUSES else StayState.ENDED
+            )
 
 
-async def has_expired(scope: PropertyScope, room: Reservation) -> bool:
+async def has_expired(scope: PropertyScope, reservation: Reservation) -> bool:
     query = select(HistoryEntry.details).filter_by(
-        reservation_id=room.id, action=HistoryAction.CANCELLED
+        reservation_id=reservation.id, action=HistoryAction.CANCELLED
     )
     return any(item.get("kind") == "expiry" for item in await scope.session.scalars(query))
 
 
-async def build_room_view(
-    stay: LinkedStay, room: Reservation, detail: ReservationDetail
-) -> RoomView:
-    is_open = is_check_in_open(room, stay.scope.get_today())
-    guest_limit = await load_guest_limit(stay.scope, room)
+async def build_reservation_view(
+    stay: LinkedStay, reservation: Reservation, detail: ReservationDetail
+) -> ReservationView:
+    is_open = is_check_in_open(reservation, stay.scope.get_today())
+    guest_limit = await load_guest_limit(stay.scope, reservation)
     unit_names = [segment.unit_name for segment in detail.segments] or [detail.unit_name]
-    return RoomView(
-        reference=room.reference,
+    return ReservationView(
+        reference=reservation.reference,
         unit_name=", ".join(dict.fromkeys(unit_names)),
-        arrival=room.arrival,
-        departure=room.actual_departure or room.departure,
-        arrival_time=room.arrival_time,
-        adults=room.adults,
-        children=room.children,
-        is_party_known=guest_limit == room.party_size,
-        state=await find_state(stay.scope, room),
-        party=await load_party(stay, room, guest_limit) if is_open else None,
-        bill_url=stay.build_url("/bill.pdf", room) if has_bill(room) else None,
+        arrival=reservation.arrival,
+        departure=reservation.actual_departure or reservation.departure,
+        arrival_time=reservation.arrival_time,
+        adults=reservation.adults,
+        children=reservation.children,
+        is_party_known=guest_limit == reservation.party_size,
+        state=await find_state(stay.scope, reservation),
+        party=await load_party(stay, reservation, guest_limit) if is_open else None,
+        bill_url=stay.build_url("/bill.pdf", reservation) if has_bill(reservation) else None,
     )
 
 
@@ -116,7 +118,7 @@ async def are_units_ready(scope: PropertyScope, details: Sequence[ReservationDet
 
 
 async def choose_heading(
-    scope: PropertyScope, view: RoomView, details: Sequence[ReservationDetail]
+    scope: PropertyScope, view: ReservationView, details: Sequence[ReservationDetail]
 ) -> str:
     """Return a key of the catalogue's `headings`."""
     today = scope.get_today()
@@ -128,37 +130,42 @@ async def choose_heading(
 
 
 def get_local_hold_end(stay: LinkedStay) -> datetime | None:
-    room = stay.rooms[0]
-    if room.status is not ReservationStatus.TENTATIVE or room.hold_until is None:
+    reservation = stay.reservations[0]
+    if reservation.status is not ReservationStatus.TENTATIVE or reservation.hold_until is None:
         return None
-    return room.hold_until.astimezone(ZoneInfo(stay.scope.property.time_zone))
+    return reservation.hold_until.astimezone(ZoneInfo(stay.scope.property.time_zone))
 
 
 async def render_overview(stay: LinkedStay, notice_name: str | None) -> HTMLResponse:
-    scope, main_room = stay.scope, stay.rooms[0]
-    details = await load_details(scope, stay.rooms)
-    views = [await build_room_view(stay, *item) for item in zip(stay.rooms, details, strict=True)]
+    scope, first_reservation = stay.scope, stay.reservations[0]
+    details = await load_details(scope, stay.reservations)
+    views = [
+        await build_reservation_view(stay, *item)
+        for item in zip(stay.reservations, details, strict=True)
+    ]
     profile = await load_host_profile(scope)
     state = views[0].state
-    is_expected = main_room.status in EXPECTED_STATUSES and state is not StayState.ENDED
+    is_expected = first_reservation.status in EXPECTED_STATUSES and state is not StayState.ENDED
     return stay.page.render_template(
         "stay/overview.html",
-        rooms=views,
+        reservations=views,
         state=state,
         heading=await choose_heading(scope, views[0], details),
         current_year=scope.get_today().year,
-        first_name=split_booker_name(main_room)[0],
+        first_name=split_booker_name(first_reservation)[0],
         hold_end=get_local_hold_end(stay),
         check_in_time=scope.property.check_in_time,
         check_out_time=scope.property.check_out_time,
         arrival_url=stay.build_url("/arrival") if is_expected else None,
         payment=await load_payment(stay, details),
-        currency=main_room.currency,
-        has_other_rooms=stay.has_other_rooms,
-        address=profile.address if main_room.status in ACTIVE_STATUSES else "",
+        currency=first_reservation.currency,
+        has_other_reservations=stay.has_other_reservations,
+        address=profile.address if first_reservation.status in ACTIVE_STATUSES else "",
         map_url=f"{MAP_URL}?{urlencode({'api': 1, 'query': profile.address})}",
         # They can hold a door code.
-        directions=profile.directions if is_check_in_open(main_room, scope.get_today()) else "",
+        directions=profile.directions
+        if is_check_in_open(first_reservation, scope.get_today())
+        else "",
         phone=profile.phone,
         phone_url="tel:" + "".join(item for item in profile.phone if item in "+0123456789"),
         email=profile.reply_address,

@@ -1,4 +1,4 @@
-"""Who of a room's party has been entered, and who is missing."""
+"""Who of a reservation's party has been entered, and who is missing."""
 
 from dataclasses import dataclass
 from uuid import uuid4
@@ -32,11 +32,11 @@ class Party:
         return len(self.entered_guests) + len(self.missing_kinds)
 
 
-def split_booker_name(room: Reservation) -> tuple[str, str]:
+def split_booker_name(reservation: Reservation) -> tuple[str, str]:
     """Split "Tom de Vries" after the first word, and "de Vries, Tom" at the comma."""
-    if room.is_unnamed:
+    if reservation.is_unnamed:
         return "", ""
-    before_comma, _, after_comma = room.main_guest_name.partition(",")
+    before_comma, _, after_comma = reservation.main_guest_name.partition(",")
     if after_comma.strip():
         return after_comma.strip(), before_comma.strip()
     first_word, _, other_words = before_comma.strip().partition(" ")
@@ -48,28 +48,30 @@ def build_new_guest_path() -> str:
     return f"/guests/{uuid4()}"
 
 
-def list_missing_kinds(room: Reservation, people: list[Guest | GuestInput]) -> list[str]:
-    missing_count = max(room.party_size - len(people), 0)
-    ages = [calculate_age(person.birth_date, room.arrival) for person in people]
-    missing_child_count = room.children - sum(age < ADULT_AGE for age in ages)
+def list_missing_kinds(reservation: Reservation, people: list[Guest | GuestInput]) -> list[str]:
+    missing_count = max(reservation.party_size - len(people), 0)
+    ages = [calculate_age(person.birth_date, reservation.arrival) for person in people]
+    missing_child_count = reservation.children - sum(age < ADULT_AGE for age in ages)
     child_count = min(max(missing_child_count, 0), missing_count)
     return ["adult"] * (missing_count - child_count) + ["child"] * child_count
 
 
-async def load_party(stay: LinkedStay, room: Reservation, guest_limit: int) -> Party:
+async def load_party(stay: LinkedStay, reservation: Reservation, guest_limit: int) -> Party:
     scope = stay.scope
-    guests = await list_guests(scope.session, room.id) if room.listed_guest_count else []
+    guests = (
+        await list_guests(scope.session, reservation.id) if reservation.listed_guest_count else []
+    )
     details_by_id = {
         submission.id: decrypt_details(scope, submission)
-        for submission in await list_submissions(scope, room)
+        for submission in await list_submissions(scope, reservation)
     }
     entered_guests = [EnteredGuest(guest.full_name, None) for guest in guests] + [
-        EnteredGuest(details.full_name, stay.build_url(f"/guests/{submission_id}", room))
+        EnteredGuest(details.full_name, stay.build_url(f"/guests/{submission_id}", reservation))
         for submission_id, details in details_by_id.items()
     ]
     is_full = len(entered_guests) >= guest_limit
     return Party(
         entered_guests=entered_guests,
-        missing_kinds=list_missing_kinds(room, [*guests, *details_by_id.values()]),
-        add_url=None if is_full else stay.build_url(build_new_guest_path(), room),
+        missing_kinds=list_missing_kinds(reservation, [*guests, *details_by_id.values()]),
+        add_url=None if is_full else stay.build_url(build_new_guest_path(), reservation),
     )

@@ -27,28 +27,34 @@ class Payment:
     code_uri: str | None = None
 
 
-def has_bill(room: Reservation) -> bool:
-    is_void = room.status in CANCELLED_STATUSES and not (room.charge_amount or room.paid_amount)
-    return has_agreed_price(room) and not is_void
+def has_bill(reservation: Reservation) -> bool:
+    is_void = reservation.status in CANCELLED_STATUSES and not (
+        reservation.charge_amount or reservation.paid_amount
+    )
+    return has_agreed_price(reservation) and not is_void
 
 
-def has_guest_balance(detail: ReservationDetail, room: Reservation) -> bool:
+def has_guest_balance(detail: ReservationDetail, reservation: Reservation) -> bool:
     """False if the balance includes an estimate or a payout, as after a channel's cancellation."""
-    is_collected_by_channel = room.channel_collects and room.status not in CANCELLED_STATUSES
-    return (has_agreed_price(room) or is_collected_by_channel) and not detail.payments_unknown
+    is_collected_by_channel = (
+        reservation.channel_collects and reservation.status not in CANCELLED_STATUSES
+    )
+    return (
+        has_agreed_price(reservation) or is_collected_by_channel
+    ) and not detail.payments_unknown
 
 
 async def load_payment(stay: LinkedStay, details: Sequence[ReservationDetail]) -> Payment | None:
-    """`details` are those of `stay.rooms`. Return None if no true balance can be stated."""
-    is_balance_known = all(map(has_guest_balance, details, stay.rooms))
+    """`details` are those of `stay.reservations`. Return None if no true balance can be stated."""
+    is_balance_known = all(map(has_guest_balance, details, stay.reservations))
     balance = Decimal(sum(detail.balance for detail in details))
-    if not is_balance_known or not (balance or any(map(has_bill, stay.rooms))):
+    if not is_balance_known or not (balance or any(map(has_bill, stay.reservations))):
         return None
     bill_amount = Decimal(sum(detail.bill_amount for detail in details))
     payment = Payment(
         balance=balance,
-        bill_amount=bill_amount if all(map(has_agreed_price, stay.rooms)) else None,
-        deposit=min(calculate_open_deposit(stay.rooms), max(balance, Decimal(0))),
+        bill_amount=bill_amount if all(map(has_agreed_price, stay.reservations)) else None,
+        deposit=min(calculate_open_deposit(stay.reservations), max(balance, Decimal(0))),
         has_estimated_tax=any(
             detail.tourist_tax and detail.tourist_tax.is_estimate for detail in details
         ),
@@ -57,7 +63,7 @@ async def load_payment(stay: LinkedStay, details: Sequence[ReservationDetail]) -
 
 
 async def add_transfer(stay: LinkedStay, payment: Payment) -> Payment:
-    document = await load_document(stay.scope, stay.rooms[0], stay.page.language, None)
+    document = await load_document(stay.scope, stay.reservations[0], stay.page.language, None)
     request = ProForma(payment.deposit or payment.balance, due_date=None)
     transfer = build_transfer(replace(document, pro_forma=request))
     if transfer is None:

@@ -10,36 +10,36 @@
   "cancelled": ("red", "close"),
 } %}
 
-{% macro room_summary(room) %}
-{% set tint, icon_name = PILLS[room.state] %}
-{% set has_times = room.state in ("requested", "held", "confirmed", "staying") %}
-{% set has_year = room.arrival.year != current_year %}
-<div class="room">
+{% macro reservation_summary(reservation) %}
+{% set tint, icon_name = PILLS[reservation.state] %}
+{% set has_times = reservation.state in ("requested", "held", "confirmed", "staying") %}
+{% set has_year = reservation.arrival.year != current_year %}
+<div class="reservation">
   <div class="row">
-    <h2>{{ room.unit_name }}</h2>
-    <span class="pill {{ tint }}">{{ icon(icon_name) }}{{ t("stay.states." ~ room.state) }}</span>
+    <h2>{{ reservation.unit_name }}</h2>
+    <span class="pill {{ tint }}">{{ icon(icon_name) }}{{ t("stay.states." ~ reservation.state) }}</span>
   </div>
   <dl class="dates">
     <div>
       <dt>{{ t("stay.arrival") }}</dt>
-      <dd><strong>{{ translator.format_day(room.arrival, has_year) }}</strong></dd>
+      <dd><strong>{{ translator.format_day(reservation.arrival, has_year) }}</strong></dd>
       {% if has_times %}
-      <dd>{{ t("stay.expectedAt" if room.arrival_time else "stay.from", time=translator.format_time(room.arrival_time or check_in_time)) }}</dd>
+      <dd>{{ t("stay.expectedAt" if reservation.arrival_time else "stay.from", time=translator.format_time(reservation.arrival_time or check_in_time)) }}</dd>
       {% endif %}
     </div>
     <div>
       <dt>{{ t("stay.departure") }}</dt>
-      <dd><strong>{{ translator.format_day(room.departure, has_year) }}</strong></dd>
+      <dd><strong>{{ translator.format_day(reservation.departure, has_year) }}</strong></dd>
       {% if has_times %}<dd>{{ t("stay.until", time=translator.format_time(check_out_time)) }}</dd>{% endif %}
     </div>
   </dl>
   <p class="secondary facts">
-    {{ t("site.nights", count=(room.departure - room.arrival).days) }} ·
-    {% if room.is_party_known %}
-    {{ translator.format_party(room.adults, room.children) }} ·
+    {{ t("site.nights", count=(reservation.departure - reservation.arrival).days) }} ·
+    {% if reservation.is_party_known %}
+    {{ translator.format_party(reservation.adults, reservation.children) }} ·
     {% endif %}
-    <span>{{ room.reference }}</span>
-    {% if rooms | length > 1 and room.bill_url %} · <a href="{{ room.bill_url }}">{{ t("stay.tiles.bill") }}</a>{% endif %}
+    <span>{{ reservation.reference }}</span>
+    {% if reservations | length > 1 and reservation.bill_url %} · <a href="{{ reservation.bill_url }}">{{ t("stay.tiles.bill") }}</a>{% endif %}
   </p>
 </div>
 {% endmacro %}
@@ -50,17 +50,17 @@
 </div>
 {% endmacro %}
 
-{% macro party_list(room, is_primary) %}
-{% set party = room.party %}
+{% macro party_list(reservation, is_primary) %}
+{% set party = reservation.party %}
 {% set entered_count = party.entered_guests | length %}
 <section class="card stack">
   <div class="row">
-    <h2>{{ t("stay.checkIn.title") }}{% if rooms | length > 1 %} · {{ room.unit_name }}{% endif %}</h2>
-    {% if room.is_party_known %}
+    <h2>{{ t("stay.checkIn.title") }}{% if reservations | length > 1 %} · {{ reservation.unit_name }}{% endif %}</h2>
+    {% if reservation.is_party_known %}
     <strong class="facts">{{ t("stay.checkIn.progress", entered=entered_count, count=party.size) }}</strong>
     {% endif %}
   </div>
-  {% if room.is_party_known %}{{ progress_bar(entered_count, party.size) }}{% endif %}
+  {% if reservation.is_party_known %}{{ progress_bar(entered_count, party.size) }}{% endif %}
   {% if entered_count %}
   <ul class="people">
     {% for guest in party.entered_guests %}

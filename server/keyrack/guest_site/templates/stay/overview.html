@@ -1,9 +1,9 @@
 {% extends "stay/layout.html" %}
 {% from "icons.html" import icon %}
-{% from "stay/cards.html" import room_summary, party_list with context %}
-{% set main_room = rooms[0] %}
-{% set parties = rooms | map(attribute="party") | select | list %}
-{% set bill_url = main_room.bill_url if rooms | length == 1 else none %}
+{% from "stay/cards.html" import reservation_summary, party_list with context %}
+{% set first_reservation = reservations[0] %}
+{% set parties = reservations | map(attribute="party") | select | list %}
+{% set bill_url = first_reservation.bill_url if reservations | length == 1 else none %}
 
 {% block title %}{{ t("stay.title") }}{% endblock %}
 
@@ -12,7 +12,7 @@
 <p>
   {{ t(
     "stay.headings." ~ heading ~ ".text",
-    arrival=translator.format_date(main_room.arrival),
+    arrival=translator.format_date(first_reservation.arrival),
     check_in=translator.format_time(check_in_time),
     check_out=translator.format_time(check_out_time),
     deadline=translator.format_day(hold_end.date()) ~ ", " ~ translator.format_time(hold_end.time()) if hold_end else "",
@@ -24,7 +24,7 @@
 <div class="columns">
   <div class="stack">
     <section class="card stack divided" aria-label="{{ t('stay.title') }}">
-      {% for room in rooms %}{{ room_summary(room) }}{% endfor %}
+      {% for reservation in reservations %}{{ reservation_summary(reservation) }}{% endfor %}
     </section>
 
     {% if notice_name %}
@@ -33,8 +33,8 @@
     </p>
     {% endif %}
 
-    {% for room in rooms if room.party %}
-    {{ party_list(room, is_primary=room.party is sameas (parties | selectattr("missing_kinds") | first | default(none))) }}
+    {% for reservation in reservations if reservation.party %}
+    {{ party_list(reservation, is_primary=reservation.party is sameas (parties | selectattr("missing_kinds") | first | default(none))) }}
     {% endfor %}
   </div>
 

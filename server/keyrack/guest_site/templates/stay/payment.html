@@ -31,7 +31,7 @@
       {% endif %}
     </div>
   </div>
-  {% if has_other_rooms %}<p class="notice blue">{{ icon("people") }}{{ t("stay.payment.group") }}</p>{% endif %}
+  {% if has_other_reservations %}<p class="notice blue">{{ icon("people") }}{{ t("stay.payment.group") }}</p>{% endif %}
   {% if transfer %}
   <div class="transfer">
     {% if payment.code_uri %}<img src="{{ payment.code_uri }}" width="152" height="152" alt="{{ t('stay.payment.code') }}">{% endif %}
@@ -48,7 +48,7 @@
     </div>
   </div>
   {% endif %}
-  {% if state == "confirmed" and not rooms[0].is_party_known %}
+  {% if state == "confirmed" and not reservations[0].is_party_known %}
   <p class="caption">{{ t("stay.payment.assumedParty") }}</p>
   {% elif payment.has_estimated_tax %}
   <p class="caption">{{ t("stay.payment.estimatedTax") }}</p>
