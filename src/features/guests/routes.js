@@ -11,6 +11,6 @@ export const guestRoutes = [
   { name: 'GuestDirectory', component: GuestDirectoryScreen, path: 'guests' },
   { name: 'GuestProfile', component: GuestProfileScreen, path: 'guests/:contactId' },
   { name: 'ContactForm', component: ContactFormScreen, options: FORM_SCREEN_OPTIONS },
-  { name: 'PersonalData', component: PersonalDataScreen },
+  { name: 'PersonalData', component: PersonalDataScreen, permission: 'manage_registration' },
   { name: 'ReturningGuests', component: ReturningGuestsScreen, options: FORM_SCREEN_OPTIONS },
-];
+].map((route) => ({ permission: 'view_reservations', ...route }));

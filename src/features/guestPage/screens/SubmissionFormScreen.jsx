@@ -27,16 +27,15 @@ import { getStoredGuestValues, guestSchema } from '../../guests/guestForm';
 export function SubmissionFormScreen({ route }) {
   const { t } = useTranslation();
   const { reservationId, submissionId } = route.params;
+  const query = useSubmissionsQuery(reservationId);
   return (
     <FormScreen title={t('onlineCheckIn.correctTitle')}>
-      <QueryContent
-        query={useSubmissionsQuery(reservationId)}
-        skeleton={<FormSkeleton cardCount={2} fieldCount={3} />}
-      >
-        {(submissions) => (
+      <QueryContent query={query} skeleton={<FormSkeleton cardCount={2} fieldCount={3} />}>
+        {() => (
           <OpenedSubmission
+            query={query}
             reservationId={reservationId}
-            storedSubmission={submissions.find(({ id }) => id === submissionId)}
+            submissionId={submissionId}
           />
         )}
       </QueryContent>
@@ -44,18 +43,23 @@ export function SubmissionFormScreen({ route }) {
   );
 }
 
-function OpenedSubmission({ reservationId, storedSubmission }) {
+function OpenedSubmission({ query, reservationId, submissionId }) {
   const { t } = useTranslation();
-  // A refetch does not replace the version that the form was opened with.
-  const [submission, setSubmission] = useState(storedSubmission);
+  const findSubmission = (submissions) => submissions.find(({ id }) => id === submissionId);
+  // A background refetch does not replace the version that the form shows.
+  const [submission, setSubmission] = useState(findSubmission(query.data));
+
+  async function reloadSubmission() {
+    setSubmission(findSubmission((await query.refetch()).data));
+  }
+
   if (submission) {
-    const isOutdated = storedSubmission?.version !== submission.version;
     return (
       <SubmissionForm
         key={submission.version}
         reservationId={reservationId}
         submission={submission}
-        onReload={isOutdated ? () => setSubmission(storedSubmission) : undefined}
+        onReload={reloadSubmission}
       />
     );
   }
@@ -68,7 +72,6 @@ function OpenedSubmission({ reservationId, storedSubmission }) {
   );
 }
 
-/** `onReload` is set once the stored submission differs from `submission`. */
 function SubmissionForm({ reservationId, submission, onReload }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -81,7 +84,7 @@ function SubmissionForm({ reservationId, submission, onReload }) {
     }),
     ...buildSubmissionCorrection(submission.id),
   });
-  const needsReload = onReload && mutation.error?.code === 'submission_changed';
+  const needsReload = mutation.error?.code === 'submission_changed';
   useAfterSuccess(mutation, (correction) =>
     navigation.popTo('OnlineCheckIn', { reservationId, correction }, { merge: true }),
   );
@@ -95,7 +98,12 @@ function SubmissionForm({ reservationId, submission, onReload }) {
         error={mutation.error}
         buttons={
           needsReload ? (
-            <Button label={t('onlineCheckIn.reload')} icon="refresh" onPress={onReload} />
+            <Button
+              label={t('onlineCheckIn.reload')}
+              icon="refresh"
+              requiresConnection
+              onPress={onReload}
+            />
           ) : (
             <Button
               label={t('common.save')}

@@ -81,7 +81,10 @@ export function MailSheet({
       title={t('messages.mail.title')}
       subtitle={t('messages.mail.recipient', { address: drafts.email })}
     >
-      <Field label={t('messages.subject')} warning={!isComplete && t('messages.mail.incomplete')}>
+      <Field
+        label={t('messages.subject')}
+        warning={canSend && !isComplete && t('messages.mail.incomplete')}
+      >
         <TextInput
           aria-label={t('messages.subject')}
           value={subject}
