@@ -25,10 +25,9 @@ from keyrack.models.guest_site import GuestLink
 from keyrack.models.reservations import IS_BOOKING_REQUEST, Reservation
 from keyrack.reservations.commands.creation import ReservationInput, create_reservation
 from keyrack.reservations.commands.groups import create_group
-from keyrack.reservations.commands.options import HoldInput, confirm_option
+from keyrack.reservations.commands.options import HoldInput, confirm_option, list_request_members
 from keyrack.reservations.commands.transitions import cancel_reservation
 from keyrack.reservations.guest_links import build_token, ensure_guest_url
-from keyrack.reservations.status import InvalidTransitionError
 
 REQUEST_DURATION = timedelta(hours=24)
 # For this long after ordering, the mailed link leads to the guest's own page.
@@ -175,14 +174,6 @@ async def load_guest_token(scope: PropertyScope, order: BookingOrder) -> str:
     if link is None or order.link_expires_at <= scope.get_current_time():
         raise NotFoundError("The order was not found.")
     return build_token(scope.context, link.selector)
-
-
-async def list_request_members(scope: PropertyScope, reservation: Reservation) -> list[Reservation]:
-    """List the reservations that wait for the same answer as `reservation`, including it."""
-    if not reservation.is_booking_request or reservation.booking_order_id is None:
-        raise InvalidTransitionError(f"Reservation {reservation.reference} is no waiting request.")
-    members = await list_ordered_reservations(scope, reservation.booking_order_id)
-    return [member for member in members if member.is_booking_request]
 
 
 async def accept_request(scope: LockedScope, reservation: Reservation) -> None:

@@ -1,8 +1,11 @@
 """Options: reservations with the status TENTATIVE, which end unless they are confirmed."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Decimal
+
+from sqlalchemy import select
 
 from keyrack.accounts.access.scope import LockedScope, PropertyScope
 from keyrack.billing.events import BillChanged
@@ -10,11 +13,11 @@ from keyrack.core.dates import get_day_start
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.money import validate_amount
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import Reservation, ReservationStatus
+from keyrack.models.reservations import IS_BOOKING_REQUEST, Reservation, ReservationStatus
 from keyrack.reservations.booking_dates import choose_booking_date
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.events import ReservationChanged
-from keyrack.reservations.status import ReservationAction, require_action
+from keyrack.reservations.status import InvalidTransitionError, ReservationAction, require_action
 
 # A shorter hold is reminded of at half its duration.
 REMINDER_LEAD_TIME = timedelta(hours=24)
@@ -74,6 +77,29 @@ async def confirm_option(scope: LockedScope, reservation: Reservation) -> None:
 
 
 async def confirm_paid_option(scope: LockedScope, event: BillChanged) -> None:
-    is_option = event.reservation.status is ReservationStatus.TENTATIVE
-    if is_option and event.action is HistoryAction.PAYMENT_ADDED:
-        await confirm_option(scope, event.reservation)
+    """The guest of a booking request pays for all of its units under the reference of one."""
+    reservation = event.reservation
+    is_option = reservation.status is ReservationStatus.TENTATIVE
+    if not is_option or event.action is not HistoryAction.PAYMENT_ADDED:
+        return
+    options = (
+        await list_request_members(scope, reservation)
+        if reservation.is_booking_request
+        else [reservation]
+    )
+    for option in options:
+        await confirm_option(scope, option)
+
+
+async def list_request_members(
+    scope: PropertyScope, reservation: Reservation
+) -> Sequence[Reservation]:
+    """List the reservations that wait for the same answer as `reservation`, including it."""
+    if not reservation.is_booking_request:
+        raise InvalidTransitionError(f"Reservation {reservation.reference} is no waiting request.")
+    members = await scope.session.scalars(
+        select(Reservation)
+        .where(Reservation.booking_order_id == reservation.booking_order_id, IS_BOOKING_REQUEST)
+        .order_by(Reservation.created_at, Reservation.id)
+    )
+    return members.all()

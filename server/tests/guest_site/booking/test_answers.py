@@ -102,6 +102,14 @@ def test_payment_confirms_the_request_and_tells_the_guest(hotel, reservation, de
     assert list_subjects(deliver_outcomes(), reservation) == ["Your reservation is confirmed"]
 
 
+def test_payment_on_one_unit_confirms_the_whole_request(hotel, published_page):
+    first, _ = place_order(hotel, build_two_unit_query(hotel))
+
+    hotel.add_payment(first)
+
+    assert [item["status"] for item in list_reservations(hotel)] == ["confirmed"] * 2
+
+
 def test_unanswered_request_expires_and_the_guest_is_told(
     reservation, clock, run_job, deliver_outcomes
 ):
