@@ -3,7 +3,7 @@
 import secrets
 from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.models.reservations import Reservation
@@ -11,9 +11,8 @@ from keyrack.models.reservations import Reservation
 # Omits 0, 1, I, L and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 REFERENCE_LENGTH = 6
-USED_REFERENCES_QUERY = select(Reservation.reference).where(
-    Reservation.property_id == bindparam("property_id"),
-    Reservation.reference == any_(bindparam("references", type_=ARRAY(Text))),
+REFERENCE_QUERY = select(Reservation.id).filter_by(
+    property_id=bindparam("property_id"), reference=bindparam("reference")
 )
 
 
@@ -25,19 +24,16 @@ def generate_reference() -> str:
     return "KR-" + "".join([REFERENCE_ALPHABET[digit] for digit in digits])
 
 
-async def replace_used_references(scope: LockedScope, reservations: Sequence[Reservation]) -> None:
-    """Give each of the unsaved `reservations` a reference that is unique in the property."""
-    while True:
-        references = [reservation.reference for reservation in reservations]
-        parameters = {"property_id": scope.property.id, "references": references}
-        used_references = set(await scope.session.scalars(USED_REFERENCES_QUERY, parameters))
-        if not used_references and len(set(references)) == len(references):
-            return
-        make_references_unique(reservations, used_references)
+async def replace_used_reference(scope: LockedScope, reservation: Reservation) -> None:
+    """Give the unsaved `reservation` a reference that is unique in the property."""
+    while await scope.session.scalar(
+        REFERENCE_QUERY, {"property_id": scope.property.id, "reference": reservation.reference}
+    ):
+        reservation.reference = generate_reference()
 
 
 async def load_references(scope: LockedScope) -> set[str]:
-    """Load all references of the property, which is cheaper than many `replace_used_references`."""
+    """Load all references of the property, for `make_references_unique`."""
     query = select(func.array_agg(Reservation.reference)).where(
         Reservation.property_id == scope.property.id
     )

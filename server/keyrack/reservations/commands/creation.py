@@ -35,7 +35,7 @@ from keyrack.reservations.booking_dates import choose_booking_date
 from keyrack.reservations.commands.options import HoldInput, apply_hold
 from keyrack.reservations.contacts.main_guests import choose_main_contact
 from keyrack.reservations.events import ReservationChanged
-from keyrack.reservations.references import generate_reference, replace_used_references
+from keyrack.reservations.references import generate_reference, replace_used_reference
 
 # The attributes of ReservationInput that are stored as they are.
 PLAIN_FIELDS = (
@@ -120,7 +120,7 @@ async def create_reservation(
     apply_night_prices(reservation, night_prices)
     if hold:
         apply_hold(scope, reservation, hold)
-    await replace_used_references(scope, [reservation])
+    await replace_used_reference(scope, reservation)
     contact = await choose_main_contact(scope, reservation, values.contact_id)
     reservation = await insert_reservation(scope, reservation, allocation, contact, bill_opener)
     await scope.publish_event(

@@ -25,7 +25,7 @@ from keyrack.models.reservations import Reservation
 from keyrack.reservations.commands.creation import ReservationInput, build_reservation
 from keyrack.reservations.commands.revisions import revise_reservation
 from keyrack.reservations.events import ReservationChanged
-from keyrack.reservations.references import replace_used_references
+from keyrack.reservations.references import replace_used_reference
 from keyrack.reservations.status import Correction, require_correction
 
 # The attributes that carry over besides those of ReservationInput.
@@ -106,7 +106,7 @@ async def build_copy(
     # An option that ended was never sold, so its copy is booked today.
     if original.hold_until is None:
         reservation.booked_on = original.booked_on
-    await replace_used_references(scope, [reservation])
+    await replace_used_reference(scope, reservation)
     return reservation
 
 
