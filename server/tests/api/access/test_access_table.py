@@ -5,6 +5,7 @@ from tests.support.access import load_access_cases
 from tests.support.openapi import load_document
 
 ACCESS_CASES = load_access_cases()
+CALLER_NAMES = [*(role.value for role in Role), "non_member", "anonymous"]
 
 
 def test_access_table_lists_every_route():
@@ -14,12 +15,33 @@ def test_access_table_lists_every_route():
     assert {case.route for case in ACCESS_CASES} == routes
 
 
-@pytest.mark.parametrize("caller_name", [*(role.value for role in Role), "non_member", "anonymous"])
-@pytest.mark.parametrize("case", ACCESS_CASES, ids=lambda case: case.route)
-def test_route_admits_only_permitted_callers(case, caller_name, hotel, request):
+@pytest.mark.parametrize(
+    ("case", "caller_name"),
+    [
+        pytest.param(case, name, id=f"{case.route}-{name}")
+        for case in ACCESS_CASES
+        for name in CALLER_NAMES
+        if name not in case.refusals
+    ],
+)
+def test_route_admits_a_permitted_caller(case, caller_name, hotel, request):
     caller = request.getfixturevalue(caller_name)
 
     response = case.send_request(caller, **case.build_request(hotel))
 
-    outcome = "success" if response.is_success else response.status_code
-    assert outcome == case.refusals.get(caller_name, "success"), response.text
+    assert response.is_success, response.text
+
+
+@pytest.mark.parametrize(
+    "case", [case for case in ACCESS_CASES if case.refusals], ids=lambda case: case.route
+)
+def test_route_refuses_all_other_callers(case, hotel, request):
+    callers = {name: request.getfixturevalue(name) for name in case.refusals}
+    valid_request = case.build_request(hotel)
+
+    status_codes = {
+        name: case.send_request(caller, **valid_request).status_code
+        for name, caller in callers.items()
+    }
+
+    assert status_codes == case.refusals
