@@ -5,8 +5,16 @@ import tempfile
 import pytest
 
 from keyrack.reports.exports import csv_files
-from tests.integrations.imports.support import post_preview
-from tests.support.documents import create_blank_image, post_photo, put_copy, take_photo
+from tests.integrations.imports.support import load_preview
+from tests.support.clients import read_body
+from tests.support.documents import (
+    PASSPORT_GUEST,
+    create_blank_image,
+    list_stored_files,
+    post_photo,
+    put_copy,
+    take_photo,
+)
 from tests.support.statistics import JUNE
 
 LARGE_FILE_SIZE_BYTES = 2 * 1024 * 1024
@@ -21,21 +29,23 @@ def without_temporary_directory(monkeypatch, tmp_path):
 def test_scanned_photo_stays_in_memory(hotel, without_temporary_directory):
     photo = take_photo().ljust(LARGE_FILE_SIZE_BYTES)
 
-    assert post_photo(hotel, photo).status_code == 200
+    assert read_body(post_photo(hotel, photo))["guest"] == PASSPORT_GUEST
 
 
-def test_copied_photo_stays_in_memory(hotel, without_temporary_directory):
+def test_copied_photo_stays_in_memory(hotel, settings, without_temporary_directory):
     guest = hotel.add_guest(hotel.create_reservation())
     photo = create_blank_image().ljust(LARGE_FILE_SIZE_BYTES)
 
-    assert put_copy(hotel, guest, photo).status_code == 200
+    read_body(put_copy(hotel, guest, photo))
+
+    assert len(list_stored_files(settings)) == 1
 
 
 def test_imported_file_stays_in_memory(hotel, without_temporary_directory):
     row = "Lena Hoffmann," + "a" * 10_000 + "\n"
     content = "Guest,Note\n" + row * (LARGE_FILE_SIZE_BYTES // len(row))
 
-    assert post_preview(hotel, content).status_code == 200
+    assert len(load_preview(hotel, content)["columns"]) == 2
 
 
 def test_export_is_encrypted_in_its_temporary_file(hotel, monkeypatch, tmp_path):

@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from dev.server.eturizem.certificates import TEST_ACCOUNT
 from keyrack.core.tables import Base
+from keyrack.models.users import User
 from tests.support.clients import PASSWORD, read_body
 from tests.support.documents import PASSPORT_GUEST, build_mrz_text, post_mrz_text, store_copy
 from tests.support.feeds import IMPORT_URL, build_airbnb_stay, build_calendar, build_feed_body
@@ -98,6 +99,12 @@ def dump_database(database):
 
 def test_database_holds_no_secret_but_the_birth_date(find_secrets, database):
     assert find_secrets(dump_database(database)) == ["birth date"]
+
+
+def test_password_hash_has_the_argon2_cost_that_owasp_recommends(owner, database):
+    password_hash = database.scalar(select(User.password_hash).filter_by(id=owner.user_id))
+
+    assert password_hash.startswith("$argon2id$v=19$m=19456,t=2,p=1$")
 
 
 def test_stored_files_hold_no_secret(find_secrets, cluster):

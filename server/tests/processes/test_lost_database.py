@@ -97,7 +97,9 @@ def test_request_during_outage_answers_503(owner, database, path):
 def test_first_request_after_lost_connections_succeeds(hotel, database):
     terminate_other_connections(database)
 
-    assert hotel.post_reservation().is_success
+    hotel.create_reservation()
+
+    assert len(hotel.load_resource("/reservations")["items"]) == 1
 
 
 def test_socket_is_closed_so_that_its_client_reconnects(hotel, server, database):
