@@ -122,7 +122,9 @@ def runtime(clock):
 @pytest.fixture(scope="session")
 def api():
     """One instance serves all tests, because preparing its routes takes longer than a test."""
-    return build_api()
+    api = build_api()
+    api.state.jobs = []
+    return api
 
 
 @pytest.fixture(scope="session")
@@ -145,8 +147,6 @@ def pool_context(database_url, portal):
 @pytest.fixture
 def http_client(api, portal, pool_context, settings, runtime, database):
     api.state.context = BorrowedPoolContext(settings, runtime, pool_context)
-    api.state.jobs = []
-    api.dependency_overrides.clear()
     lifespan = portal.wrap_async_context_manager(manage_resources(api))
     with lifespan, closing(TestClient(api)) as client:
         client.portal = portal

@@ -23,4 +23,5 @@ async def open_discarded_transaction(context: RequestContext):
 def discard_writes(http_client):
     """After a call, each request is rolled back, so that every input meets the same data."""
     overrides = http_client.app.dependency_overrides
-    return lambda: overrides.update({open_transaction: open_discarded_transaction})
+    yield lambda: overrides.update({open_transaction: open_discarded_transaction})
+    overrides.clear()

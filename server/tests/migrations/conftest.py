@@ -2,7 +2,8 @@ import pytest
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
 
-from keyrack.main import create_app
+from keyrack.core.context import AppContext
+from keyrack.main import EVENT_HANDLERS
 from tests.migrations.upgrades import create_upgraded_database
 
 
@@ -13,7 +14,8 @@ def upgraded_database_url(dump_file):
 
 
 @pytest.fixture
-def http_client(settings, runtime, upgraded_database_url):
+def http_client(api, settings, runtime, upgraded_database_url):
     settings.database_url = SecretStr(upgraded_database_url)
-    with TestClient(create_app(settings, runtime, jobs=[])) as client:
+    api.state.context = AppContext(settings, runtime, EVENT_HANDLERS)
+    with TestClient(api) as client:
         yield client
