@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
 
 import {
@@ -9,10 +10,17 @@ import {
   PREVIEW_URL,
 } from './e2e/support/addresses';
 
+// All workers share one server process.
+const MAX_WORKER_COUNT = 4;
+
+const launchOptions = { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') };
+// A page lives for seconds, so V8's optimizing compilers cost more CPU time than they save.
+const flowLaunchOptions = { ...launchOptions, args: ['--js-flags=--no-turbofan --no-maglev'] };
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -24,14 +32,14 @@ export default defineConfig({
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions,
     storageState: {
       cookies: [],
       origins: [{ origin: PREVIEW_URL, localStorage: [{ name: 'dev.apiUrl', value: API_URL }] }],
     },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'flows', testDir: 'e2e/flows', use: { launchOptions: flowLaunchOptions } },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
   ],

@@ -24,17 +24,19 @@ test.describe('with unit A booked on 10–12 June', () => {
     await getButton(page, 'Save').click();
   }
 
-  test('acceptance check 2: Overlapping stay', async ({ page }) => {
+  test('acceptance check 2: Overlapping stay', async ({ page, hotel }) => {
     await saveStayInUnitA(page, '06-11', '06-13');
 
     await expect(page.getByRole('alert')).toContainText('These dates overlap another stay');
     await expect(page.getByRole('alert')).toContainText('Lena Hoffmann has this unit, 10 – 12 Jun');
+    expect(await hotel.listReservations()).toHaveLength(1);
   });
 
-  test('acceptance check 3: Back-to-back stay', async ({ page }) => {
+  test('acceptance check 3: Back-to-back stay', async ({ page, hotel }) => {
     await saveStayInUnitA(page, '06-12', '06-14');
 
     await expect(page.getByRole('heading', { name: 'Marco Bianchi' })).toBeVisible();
+    expect(await hotel.listReservations()).toHaveLength(2);
   });
 
   test('the overlap message is cleared when the dates change', async ({ page }) => {

@@ -12,7 +12,7 @@ import { expect, test } from '../support/fixtures';
 import { findInMail } from '../support/mail';
 
 test('a guest books with an extra without JavaScript, and is asked for the deposit', async ({
-  browser,
+  openOtherDevice,
   hotel,
 }) => {
   await hotel.sendRequest('POST', '/extras', {
@@ -21,7 +21,7 @@ test('a guest books with an extra without JavaScript, and is asked for the depos
     price: '10',
     pricingUnit: 'per_guest_night',
   });
-  const guestPage = await browser.newPage({ javaScriptEnabled: false });
+  const guestPage = await openOtherDevice({ javaScriptEnabled: false });
   await guestPage.goto(await publishBookingPage(hotel));
 
   await searchStay(guestPage);

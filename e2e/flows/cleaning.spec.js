@@ -12,17 +12,20 @@ import { createTurnover } from '../support/cleaning';
 import { getSection } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 
-test('the desk sees Room ready when the cleaner taps Clean', async ({ page, browser, hotel }) => {
+test('the desk sees Room ready when the cleaner taps Clean', async ({
+  page,
+  openOtherDevice,
+  hotel,
+}) => {
   await createTurnover(hotel);
   await openApp(page, await addStaffMember(hotel));
   await expect(getSection(page, 'Arrivals')).toContainText('To clean');
-  const cleanerPage = await browser.newPage();
+  const cleanerPage = await openOtherDevice();
   await openApp(cleanerPage, await addStaffMember(hotel, 'cleaner'));
 
   await getButton(cleanerPage, 'Mark Unit A clean').click();
 
   await expect(getSection(page, 'Arrivals')).toContainText('Room ready');
-  await cleanerPage.close();
 });
 
 test('a check-in into a dirty unit asks first', async ({ page, hotel }) => {

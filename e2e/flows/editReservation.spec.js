@@ -41,10 +41,9 @@ test('saving an untouched form changes nothing', async ({ page, hotel }) => {
 test.describe('when another device has saved first', () => {
   let reservation;
 
-  test.beforeEach(async ({ page, browser, hotel }) => {
+  test.beforeEach(async ({ page, openOtherDevice, hotel }) => {
     reservation = await hotel.createReservation(DATES);
-    const otherContext = await browser.newContext();
-    const otherPage = await otherContext.newPage();
+    const otherPage = await openOtherDevice();
     const otherSession = await signInSecondDevice(hotel);
     await openEditForm(otherPage, otherSession, reservation);
     await openEditForm(page, hotel.session, reservation);
@@ -52,7 +51,6 @@ test.describe('when another device has saved first', () => {
     await getInput(otherPage, 'Phone').fill('+386 40 111 222');
     await getInput(page, 'Note').fill('Late arrival');
     await saveChanges(otherPage);
-    await otherContext.close();
     await getButton(page, 'Save').click();
   });
 

@@ -43,8 +43,8 @@ test('a mailed check-in link opens the guest’s page', async ({ page, hotel }) 
   await expect(page.getByRole('heading', { name: 'See you today, Katrin' })).toBeVisible();
 });
 
-test('a family checks in online without JavaScript', async ({ browser, hotel }) => {
-  const guestPage = await browser.newPage({ javaScriptEnabled: false });
+test('a family checks in online without JavaScript', async ({ openOtherDevice, hotel }) => {
+  const guestPage = await openOtherDevice({ javaScriptEnabled: false });
   await guestPage.goto(await createGuestLink(hotel, await bookFamily(hotel, 0)));
 
   await guestPage.getByRole('link', { name: 'Start check-in' }).click();

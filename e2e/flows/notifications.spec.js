@@ -27,10 +27,9 @@ async function expectSecondPropertyBehindDetail(page, reservation) {
   await expect(getButton(page, /Hotel Planina. Switch property/)).toBeVisible();
 }
 
-test('acceptance check 9: Push notification', async ({ page, browser, hotel }) => {
+test('acceptance check 9: Push notification', async ({ page, openOtherDevice, hotel }) => {
   await openConnectedApp(page, await addStaffMember(hotel));
-  const ownerContext = await browser.newContext();
-  const ownerPage = await ownerContext.newPage();
+  const ownerPage = await openOtherDevice();
   await openConnectedApp(ownerPage, hotel.session);
 
   await fillNewReservation(ownerPage, { ...STAY, unitName: 'Unit A', guestName: 'Marco Bianchi' });
@@ -41,7 +40,6 @@ test('acceptance check 9: Push notification', async ({ page, browser, hotel }) =
   const [reservation] = await hotel.listReservations();
   await expectReservationDetail(page, reservation);
   expect(await getPushBanner(ownerPage).count()).toBe(0);
-  await ownerContext.close();
 });
 
 test('a push that was missed while the app was closed arrives at launch', async ({

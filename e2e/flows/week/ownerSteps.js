@@ -1,4 +1,4 @@
-// The owner's steps of week.spec.js. After Property setup, each starts and ends on a tab's screen.
+// The owner's steps of the week. After Property setup, each starts and ends on a tab's screen.
 import { format, parseISO, subMonths } from 'date-fns';
 import { readFile } from 'node:fs/promises';
 

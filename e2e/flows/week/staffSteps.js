@@ -1,4 +1,4 @@
-// The staff member's steps of week.spec.js. Each ends on the Dashboard.
+// The staff member's steps of the week. Each ends on the Dashboard.
 import { getButton, getInput, getVisibleText, selectOption } from '../../support/app';
 import { getSection } from '../../support/dashboard';
 import { getRelativeDate, pickDateRange } from '../../support/dates';

@@ -1,3 +1,4 @@
+// The longest flow. Files start in alphabetical order, so its name keeps it from running last.
 import * as owner from './week/ownerSteps';
 import * as staff from './week/staffSteps';
 import { generateEmail } from '../support/api';
@@ -8,9 +9,9 @@ import { test } from '../support/fixtures';
 const FEED_EVENT = [2, 5];
 const OVERLAPPING_FEED_EVENT = [8, 11];
 
-test('a new owner and their staff do a week’s work', async ({ page, browser }) => {
+test('a new owner and their staff do a week’s work', async ({ page, openOtherDevice }) => {
   test.slow();
-  const staffPage = await browser.newPage();
+  const staffPage = await openOtherDevice();
   const staffEmail = generateEmail();
   const feedUrl = await publishCalendar([FEED_EVENT]);
 
@@ -38,5 +39,4 @@ test('a new owner and their staff do a week’s work', async ({ page, browser })
 
   await test.step('close the month', () => owner.closeMonth(page));
   await test.step('remove a member', () => owner.removeMember(page, staffPage));
-  await staffPage.close();
 });
