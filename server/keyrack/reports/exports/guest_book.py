@@ -1,14 +1,23 @@
-"""The guest book that a host has to keep, as CSV: one row per guest who arrived in a period."""
+"""The guest book that a host has to keep, as CSV: one row per guest who arrived in a period.
 
+Unlike the other exports, it is formatted in Python, which alone can decrypt document numbers.
+"""
+
+import csv
+import io
+from collections.abc import Callable, Mapping, Sequence
 from datetime import date
+from decimal import Decimal
 from operator import attrgetter
+from typing import Any
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import Row, func, or_, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.tourist_tax.categories import resolve_category
 from keyrack.core.dates import Period
 from keyrack.core.encryption import Cipher
+from keyrack.core.threads import run_in_thread
 from keyrack.integrations.eturizem.arrivals import get_service_time
 from keyrack.integrations.eturizem.guest_rows import get_document_name
 from keyrack.models.guests import Guest
@@ -17,12 +26,17 @@ from keyrack.models.reservations import ARRIVED_STATUSES, Reservation
 from keyrack.models.tax_lines import TaxLine
 from keyrack.reports.exports.csv_files import (
     BATCH_ROW_COUNT,
-    Columns,
+    FORMULA_PREFIXES,
+    LINE_END,
     CsvDialect,
     CsvResponse,
-    ResultRow,
     build_csv_response,
 )
+
+# A row of GUEST_BOOK_QUERY.
+type GuestRow = Row[*tuple[Any, ...]]
+# Maps each column's header to the function that reads its cell from a row.
+type Columns = Mapping[str, Callable[[GuestRow], object]]
 
 GUEST_BOOK_QUERY = (
     select(
@@ -47,15 +61,15 @@ GUEST_BOOK_QUERY = (
 )
 
 
-def get_arrival_date(row: ResultRow) -> date:
+def get_arrival_date(row: GuestRow) -> date:
     return get_service_time(row.arrived_at).date() if row.arrived_at else row.arrival
 
 
-def format_arrival_time(row: ResultRow) -> str | None:
+def format_arrival_time(row: GuestRow) -> str | None:
     return f"{get_service_time(row.arrived_at):%H:%M}" if row.arrived_at else None
 
 
-def get_tax_category(row: ResultRow) -> int:
+def get_tax_category(row: GuestRow) -> int:
     return resolve_category(row.Guest.tax_category, row.Guest.birth_date, row.arrival)
 
 
@@ -81,6 +95,22 @@ def build_columns(cipher: Cipher) -> Columns:
     }
 
 
+def format_cell(value: object, dialect: CsvDialect) -> object:
+    if isinstance(value, Decimal):
+        return f"{value:f}".replace(".", dialect.decimal_separator)
+    if isinstance(value, str) and value.startswith(FORMULA_PREFIXES):
+        return "'" + value.replace("|", "\\|")
+    return value
+
+
+def format_rows(rows: Sequence[GuestRow], columns: Columns, dialect: CsvDialect) -> str:
+    buffer = io.StringIO()
+    csv.writer(buffer, delimiter=dialect.delimiter, lineterminator=LINE_END).writerows(
+        [format_cell(read_cell(row), dialect) for read_cell in columns.values()] for row in rows
+    )
+    return buffer.getvalue()
+
+
 async def export_guest_book(
     scope: PropertyScope, period: Period, dialect: CsvDialect
 ) -> CsvResponse:
@@ -92,4 +122,11 @@ async def export_guest_book(
         )
     )
     file_name = f"guest-book_{period.first_date}_{period.last_date}.csv"
-    return await build_csv_response(file_name, columns, result, dialect)
+    chunks = (
+        await run_in_thread(format_rows, rows, columns, dialect)
+        async for rows in result.partitions()
+    )
+    try:
+        return await build_csv_response(file_name, columns, chunks, dialect)
+    finally:
+        await result.close()

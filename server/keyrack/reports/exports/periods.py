@@ -37,8 +37,9 @@ async def export_period(
 ) -> CsvResponse:
     table = TABLES[kind]
     file_name = f"{kind}_{period.first_date}_{period.last_date}.csv"
-    result = await scope.session.stream(
-        table.query.execution_options(yield_per=BATCH_ROW_COUNT),
-        build_parameters(scope.property, period),
-    )
-    return await build_csv_response(file_name, table.columns, result, dialect)
+    query = table.select_lines(dialect).execution_options(yield_per=BATCH_ROW_COUNT)
+    parameters = build_parameters(scope.property, period)
+    connection = await scope.session.connection()
+    async with connection.stream_scalars(query, parameters) as lines:
+        chunks = ("".join(batch) async for batch in lines.partitions())
+        return await build_csv_response(file_name, table.columns, chunks, dialect)

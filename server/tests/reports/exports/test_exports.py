@@ -1,13 +1,17 @@
 import codecs
+import re
 from decimal import Decimal
 
 import pytest
 
 from keyrack.reports.exports.csv_files import BATCH_ROW_COUNT
+from keyrack.reports.exports.periods import ExportKind
+from tests.support.bills import add_charge
 from tests.support.channels import set_commission
 from tests.support.clients import read_field_errors
 from tests.support.exports import get_export, load_rows
-from tests.support.statistics import load_statistics
+from tests.support.feeds import connect_feed, load_only_reservation, sync_ranges
+from tests.support.statistics import import_stay, load_statistics
 
 KINDS = ["reservations", "nights", "payments"]
 
@@ -35,6 +39,23 @@ def test_name_with_accents_and_delimiters_is_preserved(hotel, kind):
     hotel.add_payment(hotel.create_reservation(mainGuestName=name))
 
     assert load_rows(hotel, kind)[0]["Guest"] == name
+
+
+@pytest.mark.parametrize(
+    ("dialect", "note", "expected_cells"),
+    [
+        ("comma", "Cot, crib", ',"Cot, crib",'),
+        ("comma", "Cot; crib", ",Cot; crib,"),
+        ("semicolon", "Cot; crib", ';"Cot; crib";'),
+        ("semicolon", "Cot, crib", ";Cot, crib;"),
+        ("comma", 'A 60" cot', ',"A 60"" cot",'),
+        ("comma", "=1,2", ""","'=1,2","""),
+    ],
+)
+def test_text_is_quoted_only_where_the_dialect_needs_it(hotel, dialect, note, expected_cells):
+    hotel.create_reservation(note=note)
+
+    assert expected_cells in get_export(hotel, "reservations", dialect=dialect).text
 
 
 @pytest.mark.parametrize("name", ["=1+1", "+1+1", "-1+1", "@SUM(A1)", "%1", "-5"])
@@ -67,6 +88,16 @@ def test_semicolon_dialect_has_decimal_commas(hotel):
     rows = load_rows(hotel, "payments", delimiter=";", dialect="semicolon")
 
     assert [row["Amount"] for row in rows] == ["80,50", "-20,25"]
+
+
+def test_semicolon_dialect_has_a_decimal_comma_in_every_amount(hotel):
+    reservation = hotel.create_reservation()
+    add_charge(hotel, reservation)
+    hotel.add_payment(reservation)
+
+    texts = [get_export(hotel, kind, dialect="semicolon").text for kind in ExportKind]
+
+    assert re.findall(r";-?\d+\.\d+[;\r]", "".join(texts)) == []
 
 
 def test_reservation_row_has_every_booking_field(hotel):
@@ -140,6 +171,22 @@ def test_cancelled_reservation_is_listed_without_revenue(hotel):
     [row] = load_rows(hotel, "reservations")
 
     assert (row["Status"], row["Unit"], row["Revenue in period"]) == ("cancelled", "Unit A", "0.00")
+
+
+def test_stay_converted_to_a_block_is_not_exported(hotel):
+    sync_ranges(connect_feed(hotel, "Booking.com"), ("06-20", "06-23"))
+    hotel.apply_action(load_only_reservation(hotel), "convert-to-block")
+
+    assert load_rows(hotel, "reservations") == []
+
+
+@pytest.mark.parametrize(
+    ("booked_on", "expected"), [("2027-05-01", "2027-05-01 00:00:00"), ("", "")]
+)
+def test_imported_stay_has_its_booking_date_as_created(hotel, booked_on, expected):
+    import_stay(hotel, "2027-06-20", booked_on=booked_on)
+
+    assert load_rows(hotel, "reservations")[0]["Created"] == expected
 
 
 def test_nights_add_up_to_the_statistics(hotel):
