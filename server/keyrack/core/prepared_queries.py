@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     Executable,
     Result,
+    Select,
     UpdateBase,
     bindparam,
     literal_column,
@@ -67,12 +68,19 @@ def bind_array(name: str, item_type: TypeEngine[Any]) -> ColumnElement[Any]:
 
 @cache
 def inline_constants(query: ClauseElement) -> Executable:
-    """A reused plan cannot match a parameter to the condition of a partial index."""
+    """Inline the constants, which a reused plan could not match to a partial index's condition.
 
-    def replace_constant(element: Any, **_options: Any) -> ColumnElement[Any] | None:
-        if not isinstance(element, BindParameter) or element.required:
+    A SELECT also gets `property_id` as a subquery. For a property that its statistics lack, the
+    planner would expect one row, and keep making plans that read all of the property's rows.
+    """
+
+    def replace_parameter(element: Any, **_options: Any) -> ColumnElement[Any] | None:
+        if not isinstance(element, BindParameter):
             return None
+        if element.required:
+            is_hidden = element.key == "property_id" and isinstance(query, Select)
+            return select(element).scalar_subquery() if is_hidden else None
         sql = element.compile(dialect=DIALECT, compile_kwargs={"literal_binds": True})
         return literal_column(str(sql), element.type)
 
-    return cast(Executable, replacement_traverse(query, {}, replace_constant))
+    return replacement_traverse(query, {}, replace_parameter)

@@ -1,8 +1,11 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import Integer, bindparam, literal, select, text
 
 from keyrack.core.prepared_queries import execute_prepared
 from keyrack.main import JOBS
+from keyrack.models.units import Unit
 
 SUM_QUERY = select(bindparam("addend", type_=Integer) + 40)
 STATEMENTS_QUERY = text("SELECT statement FROM pg_prepared_statements")
@@ -26,6 +29,16 @@ def test_prepared_statement_has_only_the_required_parameters(run_in_session):
         return (await session.scalars(STATEMENTS_QUERY)).all()
 
     assert "SELECT $1::INTEGER + 40 AS anon_1" in run_in_session(list_statements)
+
+
+def test_property_id_is_hidden_from_the_planner(run_in_session):
+    query = select(Unit.name).where(Unit.property_id == bindparam("property_id"))
+
+    async def list_statements(session):
+        await execute_prepared(session, query, {"property_id": uuid4()})
+        return (await session.scalars(STATEMENTS_QUERY)).all()
+
+    assert "unit.property_id = (SELECT $1::UUID" in "".join(run_in_session(list_statements))
 
 
 def test_later_query_is_not_prepared(run_in_session):
