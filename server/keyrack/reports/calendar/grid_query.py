@@ -1,4 +1,4 @@
-"""The query of the Calendar's grid. Its one row has the parts of the response as JSON text."""
+"""The query of the Calendar's grid. Its one row has most of the response as JSON text."""
 
 from typing import Any
 
@@ -10,7 +10,6 @@ from sqlalchemy import (
     Date,
     FromClause,
     Integer,
-    ScalarSelect,
     Select,
     Text,
     and_,
@@ -21,6 +20,7 @@ from sqlalchemy import (
     or_,
     select,
     true,
+    union_all,
 )
 
 from keyrack.billing.balance import IS_UNPAID
@@ -32,45 +32,52 @@ from keyrack.inventory.rate_table import (
 from keyrack.models.blocks import Block
 from keyrack.models.channels import CHANNEL_KIND, Channel
 from keyrack.models.rates import DayRate
-from keyrack.models.reservations import ACTIVE_STATUSES, Reservation, ReservationStatus
+from keyrack.models.reservations import (
+    ACTIVE_STATUSES,
+    MAX_NIGHT_COUNT,
+    Night,
+    Reservation,
+    ReservationStatus,
+)
 from keyrack.models.units import Unit, UnitGroup
 from keyrack.reports.calendar.json_sql import (
-    aggregate_json_array,
+    JsonItems,
+    aggregate_json_items,
     build_constant,
     build_json_object,
 )
-from keyrack.reports.calendar.taken_nights import (
+from keyrack.reports.calendar.period_sql import (
+    BLOCKED_MASK,
     DAY,
     FIRST_DATE,
     IS_BLOCK_IN_PERIOD,
+    IS_OWN_RATE_IN_PERIOD,
     LAST_DATE,
     PERIOD,
     PROPERTY_ID,
-    SEGMENT,
-    TAKEN,
-    UNTAKEN_NIGHTS,
+    UNIT_DAYS_QUERY,
+    build_night_mask,
+    build_range_mask,
     materialize_query,
-    subtract_nights,
 )
 
+NULL = build_constant("null")
+QUOTE = build_constant('"')
 TODAY = bindparam("today", type_=Date)
-CHANNEL = (
-    select(
-        Channel.id,
-        Channel.name,
-        CHANNEL_KIND.label("kind"),
-        (func.row_number(type_=Integer).over(order_by=Channel.name) - 1).label("index"),
-    )
+CHANNEL = materialize_query(
+    select(Channel.id, Channel.name, CHANNEL_KIND.label("kind"))
     .where(Channel.property_id == PROPERTY_ID)
-    .cte("property_channel")
+    .order_by(Channel.name),
+    "property_channel",
 )
+IS_ALWAYS_IN_SERVICE = Unit.service_dates.contains(PERIOD)
 
 
 def select_rates() -> FromClause:
-    """The `prices`, `restrictions` and `closed_nights` of the enclosing query's Unit."""
+    """Aggregate the stored rates of the enclosing query's Unit."""
     rate = (
-        select(DayRate.date, cast(EFFECTIVE_PRICE, Text).label("price"), *EFFECTIVE_RESTRICTIONS)
-        .where(DayRate.unit_id == Unit.id, DayRate.date.between(FIRST_DATE, LAST_DATE))
+        select(DayRate.date, EFFECTIVE_PRICE.label("price"), *EFFECTIVE_RESTRICTIONS)
+        .where(IS_OWN_RATE_IN_PERIOD)
         .order_by(DayRate.date)
         .correlate(Unit)
         .lateral("rate")
@@ -79,54 +86,81 @@ def select_rates() -> FromClause:
     is_restricted = or_(
         *(rate.c[name] != default for name, default in DEFAULT_RESTRICTIONS.items())
     )
-    closed_nights = func.range_agg(func.daterange(rate.c.date, rate.c.date + 1))
+    restriction = build_json_object({"date": rate.c.date} | restrictions)
+    prices = func.string_agg(cast(rate.c.price, Text), build_constant('","'))
     return select(
-        func.array_agg(rate.c.date).label("dates"),
-        func.array_agg(rate.c.price).label("prices"),
-        aggregate_json_array(
-            build_json_object({"date": rate.c.date} | restrictions), where=is_restricted
-        ).label("restrictions"),
-        closed_nights.filter(~rate.c.open).label("closed_nights"),
+        func.count().label("day_count"),
+        func.concat(QUOTE, prices, QUOTE, type_=JsonItems).label("prices"),
+        aggregate_json_items(restriction).filter(is_restricted).label("restrictions"),
+        func.bit_or(build_night_mask(rate.c.date)).filter(~rate.c.open).label("closed_mask"),
     ).lateral("rates")
 
 
-def select_prices(rates: FromClause) -> ColumnElement[Any]:
+def build_prices(rates: FromClause) -> ColumnElement[Any]:
     """One price per date, or null where the unit is out of service."""
-    stored_price = rates.c.prices[func.array_position(rates.c.dates, DAY.c.date)]
-    price = func.coalesce(stored_price, cast(Unit.base_price, Text))
-    filled_prices = select(case((Unit.service_dates.contains(DAY.c.date), price))).correlate(
-        Unit, rates
+    day = UNIT_DAYS_QUERY.order_by(DAY.c.date).lateral("unit_day")
+    price = case(
+        (Unit.service_dates.contains(day.c.date), QUOTE + cast(day.c.price, Text) + QUOTE),
+        else_=NULL,
     )
-    # Filling doubles the time of the rates, and a priced season does not need it.
-    is_complete = and_(
-        func.cardinality(rates.c.dates) > LAST_DATE - FIRST_DATE,
-        Unit.service_dates.contains(PERIOD),
+    filled_prices = select(aggregate_json_items(price)).correlate(Unit).scalar_subquery()
+    # Filling takes as long as reading the rates, and a priced season does not need it.
+    is_complete = and_(rates.c.day_count > LAST_DATE - FIRST_DATE, IS_ALWAYS_IN_SERVICE)
+    return case((is_complete, rates.c.prices), else_=filled_prices)
+
+
+def select_segments() -> FromClause:
+    """Each row is a run of consecutive nights that a reservation holds in a unit."""
+    # One night beyond each end of the period shows whether a stay continues there.
+    span = (
+        select(
+            Night.unit_id,
+            Night.reservation_id,
+            func.min(Night.date).label("first_night"),
+            func.max(Night.date).label("last_night"),
+            (func.max(Night.date) - func.min(Night.date) >= func.count()).label("has_gap"),
+        )
+        .where(Night.property_id == PROPERTY_ID, Night.date.between(FIRST_DATE - 1, LAST_DATE + 1))
+        .group_by(Night.unit_id, Night.reservation_id)
+        .cte("span")
     )
-    prices = case((is_complete, rates.c.prices), else_=func.array(filled_prices.scalar_subquery()))
-    return func.array_to_json(prices, type_=JSON)
+    # Ranges take three times as long, and only a stay that returns to a unit needs them.
+    run = (
+        select(func.unnest(func.range_agg(func.daterange(Night.date, Night.date + 1))).label("run"))
+        .where(
+            Night.reservation_id == span.c.reservation_id,
+            Night.unit_id == span.c.unit_id,
+            Night.date.between(span.c.first_night, span.c.last_night),
+        )
+        .correlate(span)
+        .lateral("runs")
+    )
+    keys = (span.c.unit_id, span.c.reservation_id)
+    return union_all(
+        select(*keys, span.c.first_night, span.c.last_night).where(~span.c.has_gap),
+        select(*keys, func.lower(run.c.run), func.upper(run.c.run) - 1)
+        .join_from(span, run, true())
+        .where(span.c.has_gap),
+    ).subquery("segment")
 
 
 def select_stays() -> CTE:
-    reservation = materialize_query(
+    segment = select_segments()
+    reservation = (
         select(
-            Reservation.id,
-            Reservation.main_guest_name,
-            Reservation.status,
-            Reservation.arrival,
-            Reservation.departure,
-            Reservation.is_pinned,
-            Reservation.group_id,
-            Reservation.hold_until,
-            Reservation.channel_id,
+            *Reservation.__table__.c["id", "main_guest_name", "status", "arrival", "departure"],
+            *Reservation.__table__.c["is_pinned", "group_id", "hold_until", "channel_id"],
             IS_UNPAID.label("is_unpaid"),
-        ).where(
+        )
+        .where(
             Reservation.property_id == PROPERTY_ID,
-            Reservation.departure > FIRST_DATE,
+            Reservation.departure.between(FIRST_DATE + 1, LAST_DATE + MAX_NIGHT_COUNT),
             Reservation.arrival <= LAST_DATE,
-        ),
-        "period_reservation",
+        )
+        .subquery("period_reservation")
     )
-    first_night = func.lower(SEGMENT.c.nights, type_=Date)
+    channel_ids = func.array(select(CHANNEL.c.id).scalar_subquery())
+    channel_number = func.array_position(channel_ids, reservation.c.channel_id, type_=Integer)
     stay = build_json_object(
         {
             "reservationId": reservation.c.id,
@@ -135,29 +169,32 @@ def select_stays() -> CTE:
             "isActive": reservation.c.status.in_(ACTIVE_STATUSES),
             "arrival": reservation.c.arrival,
             "departure": reservation.c.departure,
-            "firstNight": first_night,
-            "lastNight": cast(func.upper(SEGMENT.c.nights) - 1, Date),
-            "channelIndex": CHANNEL.c["index"],
+            "firstNight": segment.c.first_night,
+            "lastNight": segment.c.last_night,
+            "channelIndex": channel_number - 1,
         },
         {
-            "isUnpaid": case((reservation.c.is_unpaid, true())),
-            "isPinned": case((reservation.c.is_pinned, true())),
+            "isUnpaid": reservation.c.is_unpaid,
+            "isPinned": reservation.c.is_pinned,
             "groupId": reservation.c.group_id,
             "holdUntil": reservation.c.hold_until,
         },
     )
+    is_in_period = and_(segment.c.last_night >= FIRST_DATE, segment.c.first_night <= LAST_DATE)
     stays = (
-        select(SEGMENT.c.unit_id, stay.label("json"))
-        .join_from(SEGMENT, reservation, reservation.c.id == SEGMENT.c.reservation_id)
-        .join(CHANNEL, CHANNEL.c.id == reservation.c.channel_id)
-        .where(SEGMENT.c.nights.bool_op("&&")(PERIOD))
-        .order_by(SEGMENT.c.unit_id, first_night)
+        select(
+            segment.c.unit_id,
+            case((is_in_period, stay)).label("json"),
+            build_range_mask(segment.c.first_night, segment.c.last_night).label("mask"),
+        )
+        # A full join is never a nested loop, which is quadratic if the planner expects one row.
+        .join_from(segment, reservation, reservation.c.id == segment.c.reservation_id, full=True)
+        .order_by(segment.c.unit_id, segment.c.first_night)
     )
     return aggregate_by_unit(stays, "stays")
 
 
 def select_blocks() -> CTE:
-    null = build_constant("null")
     block = build_json_object(
         {
             "id": Block.id,
@@ -166,12 +203,12 @@ def select_blocks() -> CTE:
             "to": Block.last_date,
             "reason": Block.reason,
             "note": Block.note,
-            "channelName": func.coalesce(func.to_json(CHANNEL.c.name), null, type_=JSON),
-            "channelKind": func.coalesce(func.to_json(CHANNEL.c.kind), null, type_=JSON),
+            "channelName": func.coalesce(func.to_json(CHANNEL.c.name), NULL, type_=JSON),
+            "channelKind": func.coalesce(func.to_json(CHANNEL.c.kind), NULL, type_=JSON),
         }
     )
     blocks = (
-        select(Block.unit_id, block.label("json"))
+        select(Block.unit_id, block.label("json"), BLOCKED_MASK.label("mask"))
         .outerjoin(CHANNEL, CHANNEL.c.id == Block.channel_id)
         .where(IS_BLOCK_IN_PERIOD)
         .order_by(Block.unit_id, Block.first_date, Block.last_date.desc(), Block.id)
@@ -200,84 +237,69 @@ def select_overdue_stays() -> CTE:
 
 
 def aggregate_by_unit(items: Select[*tuple[Any, ...]], name: str) -> CTE:
-    """`items` selects `unit_id` and `json`, and is ordered by `unit_id` first."""
+    """`items` selects `unit_id`, `json` and optionally `mask`, and is ordered by `unit_id`."""
     item = items.subquery()
-    json_array = aggregate_json_array(item.c.json)
-    query = select(item.c.unit_id, json_array.label("json")).group_by(item.c.unit_id)
-    return materialize_query(query, name)
+    query = select(item.c.unit_id, aggregate_json_items(item.c.json).label("json"))
+    if "mask" in item.c:
+        query = query.add_columns(func.bit_or(item.c.mask).label("mask"))
+    return materialize_query(query.group_by(item.c.unit_id), name)
 
 
-def select_units() -> CTE:
-    rates = select_rates()
-    empty_array = build_constant("[]")
-    lists = [select_stays(), select_blocks(), select_overdue_stays()]
+def build_free_mask(*taken_masks: ColumnElement[int]) -> ColumnElement[int]:
+    """The nights on which Unit is in service, except those of `taken_masks`, which can be null."""
+    service_mask = (
+        select(func.bit_or(build_night_mask(DAY.c.date)))
+        .where(Unit.service_dates.contains(DAY.c.date))
+        .correlate(Unit)
+    )
+    mask: ColumnElement[int] = case(
+        (IS_ALWAYS_IN_SERVICE, build_range_mask(FIRST_DATE, LAST_DATE)),
+        else_=service_mask.scalar_subquery(),
+    )
+    for taken_mask in taken_masks:
+        mask = mask.bitwise_and(func.coalesce(taken_mask, 0).bitwise_not())
+    return mask
+
+
+def select_units() -> FromClause:
+    rates, stays, blocks = select_rates(), select_stays(), select_blocks()
+    lists = [stays, blocks, select_overdue_stays()]
     unit = build_json_object(
         {
             "id": Unit.id,
             "name": Unit.name,
             "maxGuests": Unit.max_guests,
             "basePrice": Unit.base_price,
-            "prices": select_prices(rates),
+            "prices": build_prices(rates),
             "restrictions": rates.c.restrictions,
-            **{to_camel(cte.name): func.coalesce(cte.c.json, empty_array) for cte in lists},
+            **{to_camel(cte.name): cte.c.json for cte in lists},
         },
         {"unitGroupId": Unit.unit_group_id},
     )
-    free_nights = subtract_nights(UNTAKEN_NIGHTS, rates.c.closed_nights)
+    free_mask = build_free_mask(stays.c.mask, blocks.c.mask, rates.c.closed_mask)
     query = select(
-        unit.label("json"), Unit.unit_group_id, Unit.sort_index, free_nights.label("free_nights")
-    ).select_from(Unit)
-    for cte in [TAKEN, *lists]:
+        unit.label("json"),
+        func.json_build_array(UnitGroup.id, UnitGroup.name, free_mask).label("free_nights"),
+    ).outerjoin_from(Unit, UnitGroup)
+    for cte in lists:
         query = query.outerjoin(cte, cte.c.unit_id == Unit.id)
     return (
         query.join(rates, true())
         .where(Unit.property_id == PROPERTY_ID, Unit.service_dates.overlaps(PERIOD))
         .order_by(Unit.sort_index)
-        .cte("calendar_unit")
+        .subquery("calendar_unit")
     )
 
 
-def select_unit_groups(unit: CTE) -> Select[str]:
-    group = (
-        select(
-            unit.c.unit_group_id.label("id"),
-            func.min(unit.c.sort_index).label("sort_index"),
-            func.array_agg(unit.c.free_nights).label("free_nights"),
-        )
-        .group_by(unit.c.unit_group_id)
-        .subquery("calendar_group")
-    )
-    member = func.unnest(group.c.free_nights).table_valued("nights").render_derived("member")
-    free_count = (
-        select(func.count())
-        .where(member.c.nights.bool_op("@>")(DAY.c.date))
-        .correlate_except(member)
-        .scalar_subquery()
-    )
-    free_counts = func.array(select(free_count).select_from(DAY).scalar_subquery())
-    unit_group = build_json_object(
-        {"freeUnitCounts": free_counts}, {"id": group.c.id, "name": UnitGroup.name}
-    )
-    return (
-        select(unit_group.label("json"))
-        .outerjoin_from(group, UnitGroup, UnitGroup.id == group.c.id)
-        .order_by(group.c.id.is_(None), group.c.sort_index)
-    )
-
-
-def select_json_array(items: Select[str]) -> ScalarSelect[str]:
-    return select(cast(aggregate_json_array(items.subquery().c[0]), Text)).scalar_subquery()
-
-
-def build_grid_query() -> Select[str, str, str]:
+def build_grid_query() -> Select[str, str, Any]:
+    """Select the items of `channels` and `units`, and each unit's group id, group name and mask."""
     unit = select_units()
     channel = build_json_object({"name": CHANNEL.c.name, "kind": CHANNEL.c.kind})
     return select(
-        select_json_array(select(channel.label("json")).order_by(CHANNEL.c["index"])),
-        select_json_array(select_unit_groups(unit)),
-        select_json_array(select(unit.c.json)),
+        select(aggregate_json_items(channel)).scalar_subquery(),
+        aggregate_json_items(unit.c.json),
+        func.json_agg(unit.c.free_nights),
     )
 
 
-# Built once, because building it takes longer than running it for a small property.
 GRID_QUERY = build_grid_query()

@@ -4,50 +4,55 @@ from datetime import date
 from decimal import Decimal
 from itertools import groupby
 
-from sqlalchemy import Select, and_, func, select, true
+from sqlalchemy import Select, and_, func, select, true, union_all
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY, get_month_end
 from keyrack.core.money import calculate_percentage
 from keyrack.inventory.occupancy import DayOccupancy, list_daily_occupancy
-from keyrack.inventory.rate_table import EFFECTIVE_PRICE
+from keyrack.models.blocks import Block
 from keyrack.models.rates import DayRate
+from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
-from keyrack.reports.calendar.schemas import CalendarMonth, MonthDay
-from keyrack.reports.calendar.taken_nights import (
+from keyrack.reports.calendar.period_sql import (
+    BLOCKED_MASK,
     DAY,
     FIRST_DATE,
+    IS_BLOCK_IN_PERIOD,
     LAST_DATE,
     PROPERTY_ID,
-    TAKEN,
-    UNTAKEN_NIGHTS,
+    UNIT_DAYS_QUERY,
+    build_night_mask,
+    build_parameters,
+    materialize_query,
 )
+from keyrack.reports.calendar.schemas import CalendarMonth, MonthDay
 
 
 def build_free_units_query() -> Select[date, int, Decimal]:
-    is_stored_rate = and_(
-        DayRate.unit_id == Unit.id,
-        DayRate.date == DAY.c.date,
-        DayRate.date.between(FIRST_DATE, LAST_DATE),
+    masks = union_all(
+        select(Night.unit_id, build_night_mask(Night.date).label("mask")).where(
+            Night.property_id == PROPERTY_ID, Night.date.between(FIRST_DATE, LAST_DATE)
+        ),
+        select(Block.unit_id, BLOCKED_MASK).where(IS_BLOCK_IN_PERIOD),
+    ).subquery()
+    taken = materialize_query(
+        select(masks.c.unit_id, func.bit_or(masks.c.mask).label("mask")).group_by(masks.c.unit_id),
+        "taken",
+    )
+    is_free = and_(
+        Unit.service_dates.contains(DAY.c.date),
+        build_night_mask(DAY.c.date).bitwise_and(func.coalesce(taken.c.mask, 0)) == 0,
+        DayRate.open.is_not(False),
     )
     # OFFSET keeps this a lookup per unit. As a plain join, it reads every property's DayRate.
-    open_night = (
-        select(DAY.c.date, EFFECTIVE_PRICE.label("price"))
-        .outerjoin_from(DAY, DayRate, is_stored_rate)
-        .where(DayRate.open.is_not(False))
-        .correlate(Unit)
-        .offset(0)
-        .lateral("open_night")
-    )
-    # As a subquery with OFFSET, the multirange is calculated once per unit instead of per night.
-    untaken = select(UNTAKEN_NIGHTS.label("nights")).correlate(Unit, TAKEN).offset(0).lateral()
+    free_night = UNIT_DAYS_QUERY.where(is_free).correlate(taken).offset(0).lateral("free_night")
     return (
-        select(open_night.c.date, func.count(), func.min(open_night.c.price))
-        .outerjoin_from(Unit, TAKEN, TAKEN.c.unit_id == Unit.id)
-        .join(untaken, true())
-        .join(open_night, untaken.c.nights.bool_op("@>")(open_night.c.date))
+        select(free_night.c.date, func.count(), func.min(free_night.c.price))
+        .outerjoin_from(Unit, taken, taken.c.unit_id == Unit.id)
+        .join(free_night, true())
         .where(Unit.property_id == PROPERTY_ID)
-        .group_by(open_night.c.date)
+        .group_by(free_night.c.date)
     )
 
 
@@ -59,11 +64,7 @@ async def list_months(scope: PropertyScope, day: date) -> list[CalendarMonth]:
     first_date = day.replace(day=1)
     second_month = get_month_end(day.year, day.month) + ONE_DAY
     last_date = get_month_end(second_month.year, second_month.month)
-    parameters = {
-        "property_id": scope.property.id,
-        "first_date": first_date,
-        "last_date": last_date,
-    }
+    parameters = build_parameters(scope, first_date, last_date)
     rows = await scope.session.execute(FREE_UNITS_QUERY, parameters)
     free_units_by_date = {night: (unit_count, price) for night, unit_count, price in rows}
     daily_occupancy = await list_daily_occupancy(scope, first_date, last_date)

@@ -38,6 +38,24 @@ def test_free_units_are_counted_per_group_with_the_ungrouped_units_last(hotel):
     ]
 
 
+def test_free_units_are_counted_on_both_ends_of_the_longest_period(hotel):
+    hotel.create_reservation(arrival="2027-06-05", departure="2027-06-11")
+    hotel.create_reservation(arrival="2027-08-10", departure="2027-08-15")
+
+    [group] = load_calendar(hotel, "2027-06-10", "2027-08-10")["unitGroups"]
+
+    assert group["freeUnitCounts"] == [1, *[2] * 60, 1]
+
+
+def test_period_without_a_unit_in_service_has_no_rows(hotel):
+    put_unit(hotel, hotel.unit_a_id, firstServiceDate="2027-06-14")
+    put_unit(hotel, hotel.unit_b_id, name="Unit B", firstServiceDate="2027-06-14")
+
+    calendar = load_calendar(hotel)
+
+    assert (calendar["units"], calendar["unitGroups"]) == ([], [])
+
+
 def test_prices_of_a_fully_priced_period_are_in_the_order_of_their_dates(hotel, database):
     for day in (13, 11, 10, 12):
         insert_day_rate(database, hotel.unit_a_id, f"2027-06-{day}", price=Decimal(f"{day}.50"))
