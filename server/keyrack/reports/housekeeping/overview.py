@@ -10,6 +10,7 @@ from sqlalchemy import bindparam, func, select, true
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.dates import ONE_DAY
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.cleaning import CleaningStatus
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
@@ -86,8 +87,9 @@ async def load_schedules(scope: PropertyScope, turnovers: Iterable[Turnover]) ->
         "first_night": today - ONE_DAY,
         "last_night": today + ARRIVAL_HORIZON,
     }
+    rows = await execute_prepared(scope.session, STAYS_QUERY, parameters)
     stays_by_unit = defaultdict(list)
-    for stay in map(UnitStay._make, await scope.session.execute(STAYS_QUERY, parameters)):
+    for stay in map(UnitStay._make, rows):
         stays_by_unit[stay.unit_id].append(stay)
     return [
         UnitSchedule(scope.property, turnover, stays_by_unit[turnover.unit_id])

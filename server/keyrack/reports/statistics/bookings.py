@@ -9,6 +9,7 @@ from sqlalchemy import Row, Select, and_, func, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.money import calculate_percentage, sum_amounts
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.channels import CHANNEL_KIND, Channel
 from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.reports.statistics.figures import calculate_average_rate
@@ -97,7 +98,7 @@ async def list_channel_figures(
     for group in groups:
         groups_by_channel_id[group.channel_id].append(group)
     channels = []
-    rows = await scope.session.execute(CHANNEL_QUERY, {"property_id": scope.property.id})
+    rows = await execute_prepared(scope.session, CHANNEL_QUERY, {"property_id": scope.property.id})
     for channel_id, name, kind in rows:
         figures = calculate_booking_figures(groups_by_channel_id[channel_id])
         if not figures.reservation_count and not figures.cancelled_count:

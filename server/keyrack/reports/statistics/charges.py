@@ -13,11 +13,13 @@ from keyrack.models.extras import NIGHTLY_UNITS, ExtraCategory
 from keyrack.models.reservations import MAX_NIGHT_COUNT, Reservation, ReservationStatus
 from keyrack.reports.statistics.queries import (
     FIRST_DATE,
+    IS_WHOLLY_IN_PERIOD,
     LAST_DATE,
     MINOR_UNIT,
     PROPERTY_ID,
     STAY_LENGTH,
     build_parameters,
+    list_period_rows,
     match_reservation_ids,
 )
 
@@ -54,11 +56,11 @@ def build_amount_before(day: ColumnElement[date]) -> ColumnElement[Decimal]:
 MATCH_PRICED_CHARGES = match_charges(Reservation.charge_amount > 0)
 # A charge per night is spread over the stay's nights.
 CHARGE_AMOUNT = case(
-    (IS_NIGHTLY, build_amount_before(LAST_DATE + 1) - build_amount_before(FIRST_DATE)),
-    else_=Charge.amount,
+    (~IS_NIGHTLY | IS_WHOLLY_IN_PERIOD, Charge.amount),
+    else_=build_amount_before(LAST_DATE + 1) - build_amount_before(FIRST_DATE),
 )
 REVENUE_QUERY = (
-    select(Charge.kind, func.sum(CHARGE_AMOUNT))
+    select(Charge.kind, func.sum(CHARGE_AMOUNT).label("amount"))
     .join_from(Charge, Reservation)
     .where(MATCH_PRICED_CHARGES, ~IS_TAX)
     .group_by(Charge.kind)
@@ -66,8 +68,8 @@ REVENUE_QUERY = (
 
 
 async def sum_charge_revenue(scope: PropertyScope, period: Period) -> dict[ChargeKind, Decimal]:
-    rows = await scope.session.execute(REVENUE_QUERY, build_parameters(scope.property, period))
-    amounts = dict(rows.all())
+    rows = await list_period_rows(scope, REVENUE_QUERY, build_parameters(scope.property, period))
+    amounts = {row.kind: row.amount for row in rows}
     return {
         kind: round_amount(amounts.get(kind, 0), scope.property.currency) for kind in ChargeKind
     }

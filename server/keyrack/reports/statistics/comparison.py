@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 from fractions import Fraction
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from sqlalchemy import Integer, and_, case, cast, func, literal, select
+from sqlalchemy import Integer, Row, and_, case, cast, func, literal, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period, get_month_end, list_dates
@@ -17,6 +17,7 @@ from keyrack.reports.statistics import queries
 from keyrack.reports.statistics.bookings import (
     COUNT_COLUMNS,
     IS_CANCELLED,
+    BookingGroup,
     calculate_booking_figures,
 )
 from keyrack.reports.statistics.figures import summarize_days
@@ -28,8 +29,14 @@ from keyrack.reports.statistics.queries import (
     IS_UNDATED_CANCELLATION,
     MATCH_BOOKINGS,
     build_parameters,
+    list_period_rows,
 )
-from keyrack.reports.statistics.records import LateNights, is_reconstructable, load_record_start
+from keyrack.reports.statistics.records import (
+    LateNights,
+    RecordStart,
+    is_reconstructable,
+    load_record_start,
+)
 from keyrack.reports.statistics.schemas import Comparison, HeadlineFigures
 
 GROUP_KEYS = (
@@ -65,6 +72,16 @@ LATER_CHANGES_QUERY = (
     .where(MATCH_BOOKINGS, IS_SOLD != IS_ON_THE_BOOKS)
     .group_by(NIGHT_DATE)
 )
+
+
+class LastYearRecords(NamedTuple):
+    # A year ago today. None for a period that has ended, which needs no `later_changes`.
+    as_of: date | None
+    final_days: Sequence[DayTotals]
+    # The rows of LATER_CHANGES_QUERY.
+    later_changes: Sequence[Row[*tuple[Any, ...]]]
+    record_start: RecordStart | None
+    groups: Sequence[BookingGroup]
 
 
 class LastYear(NamedTuple):
@@ -119,50 +136,56 @@ def calculate_changes(
     }
 
 
-async def reconstruct_days(
-    scope: PropertyScope, final_days: Sequence[DayTotals], as_of: date
-) -> tuple[list[DayTotals], bool]:
-    """Return `final_days` as they stood at the end of `as_of`, and whether that is reliable."""
-    period = Period(final_days[0].date, final_days[-1].date)
-    parameters = build_parameters(scope.property, period, as_of)
-    changes = (await scope.session.execute(LATER_CHANGES_QUERY, parameters)).all()
-    days = {day.date: day for day in final_days}
-    for change in changes:
-        day = days[change.night]
-        days[change.night] = day._replace(
-            sold_unit_count=day.sold_unit_count + change.night_change,
-            revenue=day.revenue + change.revenue_change,
-        )
-    late_nights = LateNights(
-        sum(change.late_count for change in changes),
-        sum(change.undated_count for change in changes),
-    )
-    sold_night_count = sum(day.sold_unit_count for day in final_days)
-    record_start = await load_record_start(scope)
-    return list(days.values()), is_reconstructable(
-        record_start, as_of, late_nights, sold_night_count
-    )
-
-
-async def load_last_year(
-    scope: PropertyScope, period: Period, current: HeadlineFigures
-) -> LastYear | None:
-    """A `period` that has not ended is compared with the earlier one as it stood a year ago."""
-    today, currency = scope.get_today(), scope.property.currency
+async def load_last_year_records(scope: PropertyScope, period: Period) -> LastYearRecords | None:
+    """Return None if no night of the earlier period was sold, either finally or a year ago."""
+    today = scope.get_today()
     as_of = subtract_year(today) if period.last_date >= today else None
     previous_period = get_comparison_period(period)
+    parameters = build_parameters(scope.property, previous_period, as_of)
     final_days = await list_daily_totals(
         scope, previous_period.first_date, previous_period.last_date
     )
-    days, is_comparable = (
-        await reconstruct_days(scope, final_days, as_of) if as_of else (final_days, True)
-    )
-    previous, final = summarize_days(days, currency), summarize_days(final_days, currency)
-    if not previous.sold_nights and not final.sold_nights:
+    later_changes = await list_period_rows(scope, LATER_CHANGES_QUERY, parameters) if as_of else []
+    if not later_changes and not any(day.sold_unit_count for day in final_days):
         return None
+    return LastYearRecords(
+        as_of=as_of,
+        final_days=final_days,
+        later_changes=later_changes,
+        record_start=await load_record_start(scope) if as_of else None,
+        groups=await list_period_rows(scope, GROUPS_QUERY, parameters),
+    )
 
-    parameters = build_parameters(scope.property, previous_period, as_of)
-    groups = (await scope.session.execute(GROUPS_QUERY, parameters)).all()
+
+def reconstruct_days(records: LastYearRecords) -> list[DayTotals]:
+    """Return `final_days` as they stood at the end of `as_of`."""
+    days = {day.date: day for day in records.final_days}
+    for night, night_change, revenue_change, *_ in records.later_changes:
+        _, sold_count, active_count, revenue = days[night]
+        days[night] = DayTotals(
+            night, sold_count + night_change, active_count, revenue + revenue_change
+        )
+    return list(days.values())
+
+
+def has_enough_booking_dates(records: LastYearRecords, sold_night_count: int) -> bool:
+    if records.as_of is None or records.record_start is None:
+        return True
+    late_nights = LateNights(
+        sum(change.late_count for change in records.later_changes),
+        sum(change.undated_count for change in records.later_changes),
+    )
+    return is_reconstructable(records.record_start, records.as_of, late_nights, sold_night_count)
+
+
+def build_last_year(
+    records: LastYearRecords, period: Period, current: HeadlineFigures, currency: str
+) -> LastYear:
+    """A `period` that has not ended is compared with the earlier one as it stood a year ago."""
+    as_of, final_days, groups = records.as_of, records.final_days, records.groups
+    days = reconstruct_days(records)
+    previous, final = summarize_days(days, currency), summarize_days(final_days, currency)
+    is_comparable = has_enough_booking_dates(records, final.sold_nights)
     changes = calculate_changes(current, previous)
     occupancy_by_date = {
         day.date: calculate_percentage(day.sold_unit_count, day.active_unit_count)
@@ -172,8 +195,8 @@ async def load_last_year(
         **dict(previous),
         **dict(calculate_booking_figures(groups)),
         **(changes if is_comparable else dict.fromkeys(changes)),
-        first_date=previous_period.first_date,
-        last_date=previous_period.last_date,
+        first_date=days[0].date,
+        last_date=days[-1].date,
         as_of=as_of,
         is_comparable=is_comparable,
         has_undated_cancellations=as_of is not None

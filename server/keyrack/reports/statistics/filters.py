@@ -25,10 +25,17 @@ from keyrack.reports.statistics.queries import (
     PERIOD_NIGHT_COUNT,
     PERIOD_REVENUE,
     PROPERTY_ID,
+    build_parameters,
+    list_period_rows,
 )
 
+PERIOD_DATES = func.datemultirange(func.daterange(FIRST_DATE, LAST_DATE, "[]"))
+SERVICE_RANGE = func.unnest(Unit.service_dates.op("*")(PERIOD_DATES)).column_valued("dates")
+SERVICE_NIGHT_COUNT = select(
+    func.coalesce(func.sum(func.upper(SERVICE_RANGE) - func.lower(SERVICE_RANGE)), 0)
+).label("service_night_count")
 UNITS_QUERY = (
-    select(Unit.id, Unit.name, Unit.unit_group_id, Unit.service_dates)
+    select(Unit.id, Unit.name, Unit.unit_group_id, SERVICE_NIGHT_COUNT)
     .where(Unit.property_id == PROPERTY_ID)
     .order_by(Unit.sort_index)
 )
@@ -86,14 +93,14 @@ class Stays(NamedTuple):
     commission: ColumnElement[Decimal]
 
 
-async def list_unit_rows(scope: PropertyScope) -> Sequence[UnitRow]:
-    return (await scope.session.execute(UNITS_QUERY, {"property_id": scope.property.id})).all()
+async def list_unit_rows(scope: PropertyScope, period: Period) -> Sequence[UnitRow]:
+    return await list_period_rows(scope, UNITS_QUERY, build_parameters(scope.property, period))
 
 
 async def list_filtered_units(scope: PropertyScope, query: FilterQuery) -> list[UnitRow]:
     return [
         unit
-        for unit in await list_unit_rows(scope)
+        for unit in await list_unit_rows(scope, query.period)
         if not query.has_unit_filter
         or unit.id in query.unit_ids
         or unit.unit_group_id in query.unit_group_ids

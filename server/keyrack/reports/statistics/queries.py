@@ -7,7 +7,8 @@ of two tables that both have such a condition then compares every pair of rows. 
 restricts only one table by property, and reaches the others by key.
 """
 
-from datetime import date
+from collections.abc import Sequence
+from datetime import date, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -18,6 +19,8 @@ from sqlalchemy import (
     Date,
     Integer,
     Numeric,
+    Row,
+    Select,
     Text,
     Uuid,
     and_,
@@ -31,8 +34,10 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import QueryableAttribute
 
+from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
 from keyrack.core.money import get_minor_unit
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.payments import Payment
 from keyrack.models.properties import Property
 from keyrack.models.reservations import (
@@ -51,6 +56,8 @@ TIME_ZONE = bindparam("time_zone", type_=Text)
 MINOR_UNIT = bindparam("minor_unit", type_=Numeric)
 MINOR_UNIT_COUNT = bindparam("minor_unit_count", type_=Integer)
 BASIS_POINT_COUNT = 10_000
+# Shorter periods share a plan. A longer one gets its own, which can scan a table in parallel.
+MAX_PREPARED_DURATION = timedelta(days=62)
 
 
 def build_parameters(
@@ -67,6 +74,15 @@ def build_parameters(
         "minor_unit": minor_unit,
         "minor_unit_count": int(1 / minor_unit),
     }
+
+
+async def list_period_rows(
+    scope: PropertyScope, query: Select[*tuple[Any, ...]], parameters: dict[str, Any]
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Run `query`, which must be built once, with the result of `build_parameters`."""
+    if parameters["last_date"] - parameters["first_date"] < MAX_PREPARED_DURATION:
+        return (await execute_prepared(scope.session, query, parameters)).all()
+    return (await scope.session.execute(query, parameters)).all()
 
 
 IS_NIGHT_IN_PERIOD = and_(Night.date.between(FIRST_DATE, LAST_DATE), Night.sold)
@@ -132,16 +148,15 @@ def build_commission(minor_units: ColumnElement[int]) -> ColumnElement[int]:
 # The part of a reservation that is in the period. It needs no Night rows, which a cancellation
 # has released.
 PERIOD_NIGHT_COUNT = END_INDEX - FIRST_INDEX
+IS_WHOLLY_IN_PERIOD = and_(Reservation.arrival >= FIRST_DATE, Reservation.departure <= LAST_DATE)
 PERIOD_REVENUE: ColumnElement[Decimal] = case(
-    (
-        and_(Reservation.arrival >= FIRST_DATE, Reservation.departure <= LAST_DATE),
-        Reservation.total_price,
-    ),
+    (IS_WHOLLY_IN_PERIOD, Reservation.total_price),
     else_=MINOR_UNIT * (PERIOD_NIGHT_COUNT * SHARE + LARGER_SHARE_COUNT),
 )
-PERIOD_COMMISSION: ColumnElement[Decimal] = MINOR_UNIT * (
-    (PERIOD_NIGHT_COUNT - LARGER_SHARE_COUNT) * build_commission(SHARE)
-    + LARGER_SHARE_COUNT * build_commission(SHARE + 1)
+PERIOD_COMMISSION: ColumnElement[Decimal] = MINOR_UNIT * case(
+    (Reservation.commission_pct == 0, 0),
+    else_=(PERIOD_NIGHT_COUNT - LARGER_SHARE_COUNT) * build_commission(SHARE)
+    + LARGER_SHARE_COUNT * build_commission(SHARE + 1),
 )
 NIGHT_COMMISSION: ColumnElement[Decimal] = MINOR_UNIT * build_commission(
     cast(Night.amount * MINOR_UNIT_COUNT, BigInteger)

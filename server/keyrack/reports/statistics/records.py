@@ -6,6 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.reservations import Reservation
 from keyrack.reports.statistics.queries import PROPERTY_ID
 
@@ -32,7 +33,9 @@ class LateNights(NamedTuple):
 
 
 async def load_record_start(scope: PropertyScope) -> RecordStart:
-    rows = await scope.session.execute(FIRST_DATES_QUERY, {"property_id": scope.property.id})
+    rows = await execute_prepared(
+        scope.session, FIRST_DATES_QUERY, {"property_id": scope.property.id}
+    )
     return RecordStart(*(first_date or date.max for first_date in rows.one()))
 
 

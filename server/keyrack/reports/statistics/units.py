@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, func, literal, select, union_all
 
 from keyrack.accounts.access.scope import PropertyScope
-from keyrack.core.dates import ONE_DAY, Period
+from keyrack.core.dates import Period
 from keyrack.models.reservations import Night
 from keyrack.reports.statistics.figures import calculate_headline_figures
 from keyrack.reports.statistics.filters import StayFilter, UnitRow
@@ -15,6 +15,7 @@ from keyrack.reports.statistics.queries import (
     MATCH_BOOKINGS,
     MATCH_SOLD_NIGHTS,
     build_parameters,
+    list_period_rows,
     match_reservation_ids,
 )
 from keyrack.reports.statistics.schemas import UnitRevenue
@@ -41,32 +42,25 @@ def select_unit_totals(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, .
 ALL_CHANNELS_QUERY = select_unit_totals(MATCH_SOLD_NIGHTS)
 
 
-def count_service_nights(unit: UnitRow, period: Period) -> int:
-    start_date, end_date = period.first_date, period.last_date + ONE_DAY
-    durations = (
-        min(dates.upper or end_date, end_date) - max(dates.lower or start_date, start_date)
-        for dates in unit.service_dates
-    )
-    return sum(max(duration.days, 0) for duration in durations)
-
-
 async def list_unit_figures(
     scope: PropertyScope, period: Period, units: Sequence[UnitRow], stay_filter: StayFilter
 ) -> list[UnitRevenue]:
     """List each of `units` that was in service during `period`, even if it earned nothing."""
-    query = ALL_CHANNELS_QUERY
+    parameters = build_parameters(scope.property, period)
     if stay_filter.channel_ids:
         conditions = (MATCH_BOOKINGS, stay_filter.match_channels())
         query = select_unit_totals(
             IS_NIGHT_IN_PERIOD, match_reservation_ids(Night.reservation_id, *conditions)
         )
-    rows = await scope.session.execute(query, build_parameters(scope.property, period))
+        rows = (await scope.session.execute(query, parameters)).all()
+    else:
+        rows = await list_period_rows(scope, ALL_CHANNELS_QUERY, parameters)
     totals_by_unit_id = {unit_id: totals for unit_id, *totals in rows}
     items = []
     for unit in units:
         sold_nights, revenue, reservation_count = totals_by_unit_id.get(unit.id, (0, 0, 0))
         figures = calculate_headline_figures(
-            int(sold_nights), count_service_nights(unit, period), revenue, scope.property.currency
+            int(sold_nights), unit.service_night_count, revenue, scope.property.currency
         )
         if figures.available_nights or figures.sold_nights:
             items.append(

@@ -36,13 +36,7 @@ def test_newest_reservations_are_last_five_created(hotel, clock):
             mainGuestName=str(day), arrival=f"2027-07-0{day}", departure=f"2027-07-0{day + 1}"
         )
 
-    assert read_guest_names(load_dashboard(hotel)["newestReservations"]) == [
-        "6",
-        "5",
-        "4",
-        "3",
-        "2",
-    ]
+    assert read_guest_names(load_dashboard(hotel)["newestReservations"]) == list("65432")
 
 
 def test_stay_is_not_in_house_on_its_departure_date(hotel):

@@ -121,9 +121,8 @@ def test_year_has_twelve_months_that_add_up_to_it_and_to_last_year(hotel):
 
     series = load_statistics(hotel, "2027-01-01", "2027-12-31")["series"]
 
-    assert [month["revenue"] for month in series] == ["0.00"] * 5 + ["66.67", "33.33"] + [
-        "0.00"
-    ] * 5
+    no_revenues = ["0.00"] * 5
+    assert [month["revenue"] for month in series] == [*no_revenues, "66.67", "33.33", *no_revenues]
     assert [month["lastYear"]["soldNights"] for month in series] == [0] * 5 + [2, 3] + [0] * 5
 
 

@@ -16,14 +16,14 @@ from tests.reports.statistics.scenarios import (
 from tests.support.dashboard import load_dashboard
 from tests.support.statistics import load_statistics
 
-SEEDS = range(3)
 PERIOD_COUNT = 8
 SOLD_STATUSES = ["confirmed", "checked_in", "checked_out"]
 
 
-@pytest.fixture(params=SEEDS, ids="seed {}".format)
+@pytest.fixture
 def scenario(request, hotel):
-    return create_scenario(hotel, request.param)
+    """Each test has a history of its own, because its name is the seed."""
+    return create_scenario(hotel, seed=request.node.name)
 
 
 def sample_periods(scenario):
@@ -43,7 +43,10 @@ def count_listed_reservations(hotel, dates, **filters):
     return hotel.load_resource("/reservations", params)["totalCount"]
 
 
-def test_figures_equal_the_naive_calculation(scenario):
+@pytest.mark.parametrize("seed", range(3))
+def test_figures_equal_the_naive_calculation(hotel, seed):
+    scenario = create_scenario(hotel, seed)
+
     for dates, statistics in sample_periods(scenario):
         expected = naive.calculate_night_figures(scenario, dates)
         expected |= naive.calculate_booking_figures(scenario, dates)

@@ -3,13 +3,13 @@
 import math
 from datetime import date, timedelta
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import func, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY, Period, get_month_end, list_dates
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.money import calculate_percentage, sum_amounts
+from keyrack.core.threads import run_in_thread
 from keyrack.models.reservations import Night
 from keyrack.reports.statistics.pace.forecast import forecast_period
 from keyrack.reports.statistics.pace.notable_dates import list_notable_dates
@@ -174,7 +174,7 @@ async def load_pace(scope: PropertyScope, period: Period, as_of: date | None) ->
             notable_dates=list_notable_dates(timeline, period, as_of, held_counts),
         )
 
-    return await run_in_threadpool(build_response)
+    return await run_in_thread(build_response)
 
 
 def list_months(first_date: date, month_count: int) -> list[Period]:
@@ -199,5 +199,5 @@ async def load_outlook(scope: PropertyScope) -> OutlookResponse:
         as_of=today,
         currency=currency,
         pickup=await load_pickup(scope, timeline, period),
-        months=await run_in_threadpool(lambda: list(map(build_month, months))),
+        months=await run_in_thread(lambda: list(map(build_month, months))),
     )

@@ -7,11 +7,11 @@ from datetime import date, timedelta
 from decimal import Decimal
 from typing import Any
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Row, select, text
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import ONE_DAY, Period, list_dates
+from keyrack.core.threads import run_in_thread
 from keyrack.inventory.occupancy import list_daily_totals
 from keyrack.reports.statistics import queries
 from keyrack.reports.statistics.records import (
@@ -148,6 +148,6 @@ async def load_timeline(scope: PropertyScope, periods: Iterable[Period]) -> Time
             for day in await list_daily_totals(scope, period.first_date, period.last_date)
         }
         rows = await scope.session.execute(BOOKINGS_QUERY, parameters)
-        await run_in_threadpool(add_bookings, list(period_nights.values()), rows.all())
+        await run_in_thread(add_bookings, list(period_nights.values()), rows.all())
         nights |= period_nights
     return Timeline(await load_record_start(scope), nights)
