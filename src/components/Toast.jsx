@@ -20,6 +20,7 @@ const TOAST_RENDERERS = {
   success: ({ text1, props }) => (
     <ToastCard icon="check" tint="green" message={text1} action={props.action} />
   ),
+  info: ({ text1 }) => <ToastCard icon="information-variant" tint="blue" message={text1} />,
   warning: ({ text1 }) => <ToastCard icon="help" tint="amber" message={text1} />,
   error: ({ text1 }) => <ToastCard icon="exclamation-thick" tint="red" message={text1} />,
 };
@@ -44,6 +45,10 @@ function clearDeferredToast() {
 export function showSuccessToast(message, action) {
   playSuccessHaptic();
   showToast('success', message, action ? 6000 : 2500, action);
+}
+
+export function showInfoToast(message) {
+  showToast('info', message, 5000);
 }
 
 export function showErrorToast(message) {

@@ -1,4 +1,4 @@
-import { showErrorToast, showSuccessToast } from '../components';
+import { showErrorToast, showInfoToast, showSuccessToast } from '../components';
 import { i18n } from '../i18n';
 import { buildPropertyKey, NOTIFICATIONS_QUERY_KEY, parseKey, PROPERTIES_QUERY_KEY } from './keys';
 import { isUnknownOutcome } from '../utils/errorMessages';
@@ -24,22 +24,30 @@ function reportRemoval(queryClient, propertyId, name) {
 
 /** Erases what the user may no longer see, after their property list changed to `properties`. */
 export function eraseRevokedData(queryClient, previousProperties, properties) {
-  const permissionsById = new Map(properties.map(({ id, permissions }) => [id, permissions]));
+  const propertiesById = new Map(properties.map((property) => [property.id, property]));
   queryClient.removeQueries({
     predicate({ queryKey }) {
       const { propertyId } = parseKey(queryKey);
-      return propertyId !== undefined && !permissionsById.has(propertyId);
+      return propertyId !== undefined && !propertiesById.has(propertyId);
     },
   });
 
-  for (const { id, name, permissions } of previousProperties) {
-    if (!permissionsById.has(id)) {
+  for (const { id, name, role, permissions } of previousProperties) {
+    const property = propertiesById.get(id);
+    if (!property) {
       eraseInbox(queryClient);
       reportRemoval(queryClient, id, name);
-    } else if (permissions.some((permission) => !permissionsById.get(id).includes(permission))) {
+      continue;
+    }
+    if (permissions.some((permission) => !property.permissions.includes(permission))) {
       // The cache can hold data that the lost permission gave access to, such as revenue.
       queryClient.resetQueries({ queryKey: buildPropertyKey(id) });
       eraseInbox(queryClient);
+    }
+    if (property.role !== role) {
+      showInfoToast(
+        i18n.t('team.ownRoleChanged', { name, role: i18n.t(`roles.${property.role}`) }),
+      );
     }
   }
 }

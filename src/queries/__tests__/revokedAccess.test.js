@@ -1,3 +1,5 @@
+import Toast from 'react-native-toast-message';
+
 import { AS_OWNER, AS_STAFF } from '../../../jest/fixtures';
 import { createQueryClient } from '../queryClient';
 import { eraseRevokedData } from '../revokedAccess';
@@ -26,4 +28,12 @@ test('removal erases the cached inbox, which names the guests of the property', 
   eraseRevokedData(queryClient, [OWNED], []);
 
   expect(queryClient.getQueryData(INBOX_KEY)).toBeUndefined();
+});
+
+test('a changed role is reported, because screens close with it', () => {
+  const showToast = jest.spyOn(Toast, 'show');
+
+  eraseRevokedData(createQueryClient(), [OWNED], [{ ...OWNED, ...AS_STAFF }]);
+
+  expect(showToast.mock.lastCall[0].text1).toBe('Your role at Vila Jezero is now: Staff');
 });

@@ -49,3 +49,9 @@ test('selecting the same country again keeps the time zone', async () => {
 
   expect(await screen.findByText('Canary')).toBeOnTheScreen();
 });
+
+test('the currency is fixed once there is a reservation', async () => {
+  await renderForm({ hasReservations: true });
+
+  expect(await screen.findByRole('button', { name: /^Currency/ })).toBeDisabled();
+});

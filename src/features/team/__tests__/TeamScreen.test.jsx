@@ -94,13 +94,16 @@ test('resending an invite shows its new code', async () => {
   expect(await screen.findByText('7KQM-2XHD-9RTB')).toBeOnTheScreen();
 });
 
-test('a confirmed revocation is reported', async () => {
-  apiMock.onDelete('/team/invites/invite-1').reply(204);
+test.each([
+  [204, 'Invite revoked'],
+  [404, /^This invite was already used/],
+])('a revocation that is answered with %i is reported', async (status, expected) => {
+  apiMock.onDelete('/team/invites/invite-1').reply(status, { code: 'not_found' });
   await renderTeam();
   await pressButton(/ana@example.com/);
   await pressButton('Revoke invite');
 
   await pressButton('Revoke');
 
-  expect(await screen.findByText('Invite revoked')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

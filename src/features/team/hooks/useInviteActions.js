@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, showSuccessToast } from '../../../components';
+import { confirmAction, showErrorToast, showSuccessToast } from '../../../components';
 import { playSuccessHaptic } from '../../../device/haptics';
 import { useWrite } from '../../../hooks/useWrite';
 import { buildInviteResend, buildInviteRevocation } from '../../../queries/team';
@@ -16,6 +16,10 @@ export function useInviteActions(invite, onRevoked) {
     onSuccess() {
       showSuccessToast(t('team.revoke.done'));
       onRevoked();
+    },
+    // The invite leaves the list, and its sheet with it, so a notice there would not be seen.
+    onError(error) {
+      if (error.code === 'not_found') showErrorToast(t('team.revoke.tooLate'));
     },
   });
 

@@ -9,16 +9,20 @@ import { ReorderUnitsScreen } from '../screens/ReorderUnitsScreen';
 const ORDER_URL = '/units/reorder';
 const CONFLICT = { code: 'version_conflict', latestUnitIds: ['B', 'C', 'A'] };
 
-async function saveOrderByName() {
+async function openForm() {
   apiMock.onGet('/units').reply(200, { items: ['C', 'B', 'A'].map((id) => ({ id, name: id })) });
   apiMock.onPost(ORDER_URL).reply(204);
   await openScreen(ReorderUnitsScreen);
+}
+
+async function saveOrderByName() {
+  await openForm();
   await pressButton('Sort by name');
   await pressButton('Save order');
 }
 
 /** Returns the request's body. */
-async function saveAgain() {
+async function saveForm() {
   await pressControl('button', 'Save order');
   await screen.findByText('Order saved');
   return listRequestBodies('post', ORDER_URL).at(-1);
@@ -36,7 +40,7 @@ test('saving again after a conflict replaces the latest order', async () => {
   await saveOrderByName();
   await screen.findByText('Changed by someone else');
 
-  expect(await saveAgain()).toMatchObject({
+  expect(await saveForm()).toMatchObject({
     unitIds: ['A', 'B', 'C'],
     previousUnitIds: ['B', 'C', 'A'],
   });
@@ -56,5 +60,14 @@ test('a retry after a lost response cannot conflict with the first attempt', asy
   await saveOrderByName();
   await screen.findByText(i18n.t('errors.outcome_unknown'));
 
-  expect((await saveAgain()).previousUnitIds).toBeNull();
+  expect((await saveForm()).previousUnitIds).toBeNull();
+});
+
+test('a unit can be moved without dragging', async () => {
+  await openForm();
+
+  await pressButton('A, position 3');
+  await pressControl('radio', '1. C');
+
+  expect((await saveForm()).unitIds).toEqual(['A', 'C', 'B']);
 });
