@@ -147,7 +147,7 @@ test('Import of a past stay from the first steps', async ({ page, hotel }) => {
   await expect(getButton(page, 'See calendar')).toBeVisible();
 
   await page.goto('/');
-  await getButton(page, 'Hide').scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'First steps · 1 of 4').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-first-steps');
 
   await openNewestReservation(page, hotel);

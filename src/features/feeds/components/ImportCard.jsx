@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  ChannelMark,
   IconTile,
   ListRow,
   Notice,
@@ -30,10 +29,7 @@ export function ImportCard({ feed, now, onEditPress }) {
     : t('feeds.import.missing', { channelName });
 
   return (
-    <Card
-      title={t('feeds.import.title', { channelName })}
-      action={<ChannelMark kind={feed.channelKind} name={channelName} />}
-    >
+    <Card title={t('feeds.import.title', { channelName })}>
       <ListRow
         leading={<IconTile {...STATUS_STYLES[status]} />}
         title={t(`feeds.status.${status}`)}

@@ -53,6 +53,7 @@ export function OwnerGroups() {
           <SettingsRow
             icon="shield-check-outline"
             title={t('registration.title')}
+            subtitle={t('settings.hints.registration')}
             value={t(`registration.states.${getRegistrationState(property)}`)}
             screenName="RegistrationSettings"
           />
