@@ -83,4 +83,4 @@ def inline_constants(query: ClauseElement) -> Executable:
         sql = element.compile(dialect=DIALECT, compile_kwargs={"literal_binds": True})
         return literal_column(str(sql), element.type)
 
-    return replacement_traverse(query, {}, replace_parameter)
+    return cast(Executable, replacement_traverse(query, {}, replace_parameter))

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import bindparam, func, select
 
 from keyrack.accounts.access.scope import LockedScope
+from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.reservations import Reservation
 
 # Omits 0, 1, I, L and O, which are easily confused.
@@ -26,10 +27,13 @@ def generate_reference() -> str:
 
 async def replace_used_reference(scope: LockedScope, reservation: Reservation) -> None:
     """Give the unsaved `reservation` a reference that is unique in the property."""
-    while await scope.session.scalar(
-        REFERENCE_QUERY, {"property_id": scope.property.id, "reference": reservation.reference}
-    ):
+    while await is_reference_used(scope, reservation.reference):
         reservation.reference = generate_reference()
+
+
+async def is_reference_used(scope: LockedScope, reference: str) -> bool:
+    parameters = {"property_id": scope.property.id, "reference": reference}
+    return (await execute_prepared(scope.session, REFERENCE_QUERY, parameters)).first() is not None
 
 
 async def load_references(scope: LockedScope) -> set[str]:
