@@ -39,7 +39,7 @@ async def execute_prepared[*Columns](
     """Let PostgreSQL reuse the plan of `query`, which must be built once.
 
     One plan must suit all values of `parameters`, and properties of every size. That rules out a
-    search or a report's period, and a query that could use either of two indexes. A write must
+    search or a period of years, and a query that could use either of two indexes. A write must
     name `get_table(model)`, because the ORM rebuilds a write to a model on each call.
 
     psycopg discards a connection's prepared statements on a rollback, so a frequent transaction

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from fastapi import WebSocketDisconnect
 from sqlalchemy import text
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from keyrack.core.database import create_pooled_engine
 from keyrack.messaging.live_updates.hub import MAX_SOCKETS_PER_DEVICE
@@ -107,7 +108,7 @@ def test_events_resume_after_listener_loses_connection(hotel, staff, connect_dev
 def test_unreachable_database_asks_the_client_to_retry(open_socket, http_client, bound_socket):
     database_url = f"postgresql://127.0.0.1:{bound_socket.getsockname()[1]}/keyrack"
     engine = create_pooled_engine(database_url, pool_size=1)
-    http_client.app.state.context.session_factory.configure(bind=engine)
+    http_client.app.state.context.session_factory = async_sessionmaker(engine)
     socket = open_socket()
 
     socket.send_json({"type": "authenticate", "deviceToken": "any"})
