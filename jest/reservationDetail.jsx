@@ -8,7 +8,10 @@ import { renderScreen } from './renderScreen';
 
 export const RESERVATION_URL = '/reservations/reservation-1';
 
-const STUB_ROUTE_NAMES = ['GuestForm', 'NewReservation', 'ReservationDetail'];
+export const STUB_ROUTES = ['GuestForm', 'NewReservation', 'ReservationDetail'].map((name) => ({
+  name,
+  component: RouteParamsScreen,
+}));
 
 export function buildHistoryEntry(fields) {
   return {
@@ -52,11 +55,11 @@ export function renderReservationScreen(component, fields, property) {
   return renderScreen(component, {
     params: { reservationId: 'reservation-1' },
     property,
-    routes: STUB_ROUTE_NAMES.map((name) => ({ name, component: RouteParamsScreen })),
+    routes: STUB_ROUTES,
   });
 }
 
-/** Waits until one of STUB_ROUTE_NAMES is opened, and returns its parameters. */
+/** Waits until one of STUB_ROUTES is opened, and returns its parameters. */
 export async function findRouteParams(routeName) {
   return JSON.parse((await screen.findByTestId(routeName)).props.children);
 }

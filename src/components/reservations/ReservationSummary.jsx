@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { getBalanceState } from '../../utils/balances';
 import { appendCountryFlag } from '../../utils/countries';
@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { ReservationStatusPill } from './ReservationStatusPill';
+import { typography } from '../../theme';
 
 const MIN_NAME_WIDTH = 140;
 
@@ -43,6 +44,7 @@ export function describeReservation(t, reservation, timeZone) {
     reservation.mainGuestName,
     t(`reservations.status.${reservation.status}`),
     reservation.unitName,
+    reservation.groupId && t('groups.membership'),
     reservation.channelName,
     formatDateRange(arrival, departure),
     formatNightCount(arrival, departure),
@@ -66,14 +68,13 @@ export function ReservationSummary({ reservation, timeZone }) {
         <Text variant="title" numberOfLines={3}>
           {appendCountryFlag(reservation.mainGuestName, reservation.guestCountry)}
         </Text>
+        {reservation.groupId && <Icon name="link-variant" size={15} color="blue" />}
         {status !== 'confirmed' && <ReservationStatusPill status={status} isCompact />}
       </Row>
       <Row style={styles.facts}>
         <ChannelMark kind={reservation.channelKind} name={reservation.channelName} />
         <Text variant="secondary" color="textSecondary">
-          <Text variant="label" color="textSecondary">
-            {reservation.unitName}
-          </Text>
+          <NativeText style={styles.unitName}>{reservation.unitName}</NativeText>
           {` · ${preventWrapping(formatDateRange(arrival, departure))} · `}
           <Icon name="account-outline" size={14} />
           {preventWrapping(` ${formatParty(reservation)}`)}
@@ -115,5 +116,6 @@ function Amounts({ reservation }) {
 const styles = StyleSheet.create({
   line: { columnGap: 6, rowGap: 0, marginVertical: 1 },
   facts: { columnGap: 6, marginVertical: 1, alignItems: 'flex-start' },
+  unitName: { fontFamily: typography.label.fontFamily },
   amounts: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ChecklistRow, Notice, Row, TextButton } from '../../../components';
+import { AccessoryRow, ChecklistRow, Notice, TextButton } from '../../../components';
 import { getBalanceState } from '../../../utils/balances';
 import { getBalancingPayment } from '../paymentForm';
 import { BalanceSummary } from './BalanceSummary';
+
+const MIN_BALANCE_WIDTH = 190;
 
 /** The balance on a reservation's detail, with the way to its bill. */
 export function BalanceRow({ reservation }) {
@@ -12,14 +14,18 @@ export function BalanceRow({ reservation }) {
   const navigation = useNavigation();
   return (
     <>
-      <Row isSpread isWrapping>
+      <AccessoryRow
+        minTextWidth={MIN_BALANCE_WIDTH}
+        accessory={
+          <TextButton
+            icon="receipt-text-outline"
+            label={t('bill.open')}
+            onPress={() => navigation.navigate('Bill', { reservationId: reservation.id })}
+          />
+        }
+      >
         <BalanceSummary reservation={reservation} />
-        <TextButton
-          icon="receipt-text-outline"
-          label={t('bill.open')}
-          onPress={() => navigation.navigate('Bill', { reservationId: reservation.id })}
-        />
-      </Row>
+      </AccessoryRow>
       <EstimatedPriceNotice reservation={reservation} />
     </>
   );

@@ -29,6 +29,7 @@ export function BillActions({ reservation }) {
     billLines,
     channelId,
     channelCollects,
+    rebookedAsId,
   } = reservation;
   const hasLine = (lineKind) => billLines.some(({ kind }) => kind === lineKind);
   const isFromChannel = channels?.some(({ id, isDefault }) => id === channelId && !isDefault);
@@ -42,7 +43,9 @@ export function BillActions({ reservation }) {
         icon: 'sale-outline',
         screenName: 'DiscountForm',
       },
-    isCancelled && !hasLine('fee') && { name: 'fee', icon: 'cash-lock', screenName: 'FeeForm' },
+    isCancelled &&
+      !rebookedAsId &&
+      !hasLine('fee') && { name: 'fee', icon: 'cash-lock', screenName: 'FeeForm' },
     canCorrectTax && { name: 'taxCorrection', icon: 'bank-outline', screenName: 'TaxCorrection' },
   ].filter(Boolean);
   // Share PDF offers to enter them, so they take no room here until then.

@@ -47,7 +47,7 @@ export function CancellationFeeForm({ reservation, submitLabel, isPending, onSub
     description: t(`bill.fee.descriptions.${value}`, textOptions),
   }));
   const question = t('bill.fee.question', textOptions);
-  const isPaidAmountChanged = useAmountChange(reservation, 'paidAmount', () => chooseFee(null));
+  const isPaidAmountChanged = useAmountChange(reservation, paidAmount, () => chooseFee(null));
 
   function chooseFee(value) {
     choiceField.onChange(value);

@@ -1,17 +1,19 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 /**
- * Calls `resetChoices` whenever `reservation[fieldName]` changes, so that a choice that was made for
- * one amount is not applied to another. Returns true if the amount differs from the first one.
+ * Calls `resetChoices` whenever `amountKey`, which identifies an amount of `reservation`, changes, so
+ * that a choice that was made for one amount is not applied to another. Returns true if the key
+ * differs from the first one.
  *
  * A reservation that is no longer active is ignored: the form's own request can have closed it.
  */
-export function useAmountChange(reservation, fieldName, resetChoices) {
-  const { isActive, [fieldName]: amount } = reservation;
-  const [initialAmount] = useState(amount);
+export function useAmountChange({ isActive }, amountKey, resetChoices) {
+  const [initialKey] = useState(amountKey);
   const handleChange = useEffectEvent(resetChoices);
+
   useEffect(() => {
     if (isActive) handleChange();
-  }, [isActive, amount]);
-  return isActive && amount !== initialAmount;
+  }, [isActive, amountKey]);
+
+  return isActive && amountKey !== initialKey;
 }

@@ -138,6 +138,7 @@ function PaymentGroup({ title, payments, currency }) {
           currency={currency}
           color="text"
           isVoided={Boolean(payment.voidedAt)}
+          style={styles.payment}
           trailing={<Icon name="chevron-right" size={22} />}
           onPress={() =>
             navigation.navigate('ReservationDetail', { reservationId: payment.reservationId })
@@ -151,5 +152,6 @@ function PaymentGroup({ title, payments, currency }) {
 const styles = StyleSheet.create({
   stepper: { padding: spacing.sm },
   content: { paddingTop: 0 },
+  payment: { paddingVertical: spacing.md },
   total: { paddingVertical: spacing.lg },
 });

@@ -4,6 +4,7 @@ import { apiMock, listRequestBodies } from '../../../../jest/apiMock';
 import { buildReservation } from '../../../../jest/fixtures';
 import { pressControl } from '../../../../jest/interactions';
 import { renderScreen } from '../../../../jest/renderScreen';
+import { findRouteParams, STUB_ROUTES } from '../../../../jest/reservationDetail';
 import { GroupPaymentScreen } from '../screens/GroupPaymentScreen';
 import { GroupScreen } from '../screens/GroupScreen';
 
@@ -31,7 +32,7 @@ function renderGroup(component, payerFields, atticFields = payerFields) {
     channelAmount: '0.00',
     balance: '1340.00',
   });
-  return renderScreen(component, { params: { groupId: 'group-1' } });
+  return renderScreen(component, { params: { groupId: 'group-1' }, routes: STUB_ROUTES });
 }
 
 test('options are held until the first of them ends', async () => {
@@ -67,6 +68,18 @@ test('a booking request is accepted instead of confirmed', async () => {
   await renderGroup(GroupScreen, { ...OPTION_FIELDS, isBookingRequest: true });
 
   expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+});
+
+test('a unit without guests leads from the check-in to the guest form', async () => {
+  await renderGroup(GroupScreen);
+  await pressControl('button', 'Check in');
+
+  await pressControl('button', /Attic.*Add a guest first/);
+
+  expect(await findRouteParams('GuestForm')).toEqual({
+    reservationId: 'reservation-2',
+    isCheckingIn: true,
+  });
 });
 
 test('the next step on the departure day is the first unit that has not checked out', async () => {

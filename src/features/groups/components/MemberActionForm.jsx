@@ -41,13 +41,12 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
   const today = useToday();
   // The rows stay after the action, so that a lost response can be retried.
   const [members] = useState(listEligibleMembers(group, action));
-  const lacksGuest = (member) => action === 'check-in' && member.guests.length === 0;
-  const needsReview = (member) => action === 'check-in' && hasOnlineCheckIn(member);
-  const selectableMembers = members.filter((member) => !needsReview(member));
+  const unpreparedMembers = action === 'check-in' ? members.filter(needsPreparation) : [];
+  const selectableMembers = members.filter((member) => !unpreparedMembers.includes(member));
   const [chosenMembers, setChosenMembers] = useState(
     ACTIONS_WITHOUT_PRESELECTION.includes(action)
       ? members.filter((member) => preselectedIds?.includes(member.id))
-      : selectableMembers.filter((member) => !lacksGuest(member)),
+      : selectableMembers,
   );
   const { control, getValues } = useForm({ defaultValues: getOverallDates(members) });
   const mutation = useWrite({
@@ -72,11 +71,6 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
     setChosenMembers(chosenMembers.includes(member) ? otherMembers : [...otherMembers, member]);
   }
 
-  function openReview(member) {
-    onClose();
-    navigation.navigate('OnlineCheckIn', { reservationId: member.id, isFromGroup: true });
-  }
-
   function sendAction(overrideRestrictions) {
     mutation.mutate({
       members: chosenMembers.map(buildMemberFields),
@@ -88,26 +82,15 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
     <>
       <Text color="textSecondary">{t(`groups.actions.${action}.message`)}</Text>
       <View>
-        {members.filter(needsReview).map((member) => (
-          <ListRow
-            key={member.id}
-            leading={<Icon name="account-check-outline" size={24} color="primary" />}
-            title={member.unitName}
-            subtitle={t('onlineCheckIn.waiting', { count: member.submittedGuestCount })}
-            onPress={() => openReview(member)}
-          />
+        {unpreparedMembers.map((member) => (
+          <PreparationRow key={member.id} member={member} onClose={onClose} />
         ))}
         {selectableMembers.map((member) => (
           <CheckRow
             key={member.id}
             isChecked={chosenMembers.includes(member)}
             title={member.unitName}
-            subtitle={
-              lacksGuest(member)
-                ? t('groups.noGuests')
-                : formatDateRange(member.arrival, member.departure)
-            }
-            disabled={lacksGuest(member)}
+            subtitle={formatDateRange(member.arrival, member.departure)}
             onPress={() => toggleMember(member)}
           />
         ))}
@@ -139,5 +122,42 @@ export function MemberActionForm({ group, action, preselectedIds, onUndo, onClos
         </SheetFooter>
       )}
     </>
+  );
+}
+
+function needsPreparation(member) {
+  return hasOnlineCheckIn(member) || member.guests.length === 0;
+}
+
+/** Leads to the review of the online check-in of `member`, or to the form for its first guest. */
+function PreparationRow({ member, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const needsReview = hasOnlineCheckIn(member);
+
+  function openNextScreen() {
+    onClose();
+    if (needsReview)
+      navigation.navigate('OnlineCheckIn', { reservationId: member.id, isFromGroup: true });
+    else navigation.navigate('GuestForm', { reservationId: member.id, isCheckingIn: true });
+  }
+
+  return (
+    <ListRow
+      leading={
+        <Icon
+          name={needsReview ? 'account-check-outline' : 'account-plus-outline'}
+          size={24}
+          color="primary"
+        />
+      }
+      title={member.unitName}
+      subtitle={
+        needsReview
+          ? t('onlineCheckIn.waiting', { count: member.submittedGuestCount })
+          : t('groups.noGuests')
+      }
+      onPress={openNextScreen}
+    />
   );
 }

@@ -84,4 +84,6 @@ function MemberRow({ member, showsDates, showsStatus }) {
   );
 }
 
-const styles = StyleSheet.create({ amount: { alignItems: 'flex-end', rowGap: 2 } });
+const styles = StyleSheet.create({
+  amount: { marginLeft: 'auto', alignItems: 'flex-end', rowGap: 2 },
+});

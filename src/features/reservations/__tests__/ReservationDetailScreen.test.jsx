@@ -88,7 +88,24 @@ describe('offline', () => {
 test('an overdue arrival is pointed out', async () => {
   await renderDetail({ arrival: '2027-06-09' });
 
-  expect(await screen.findByText(/Due on 9 Jun/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Expected on 9 Jun/)).toBeOnTheScreen();
+});
+
+test('a cancelled option says that it was never confirmed', async () => {
+  await renderDetail({
+    status: 'cancelled',
+    nightsReleased: true,
+    holdUntil: '2027-06-09T16:00:00Z',
+  });
+
+  expect(await screen.findByText(/ended without being confirmed/)).toBeOnTheScreen();
+});
+
+test('a reservation that was booked again offers no next step', async () => {
+  await renderDetail({ status: 'cancelled', rebookedAsId: 'reservation-2', allowedActions: [] });
+
+  await screen.findByRole('button', { name: 'Open the new reservation' });
+  expect(screen.queryByRole('button', { name: /Book again|Record payment/ })).toBeNull();
 });
 
 test('an estimated price is marked', async () => {

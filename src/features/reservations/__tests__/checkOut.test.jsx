@@ -92,6 +92,20 @@ test('a balance that changes after the method was chosen needs a new choice', as
   expect(screen.getByRole('radio', { name: 'Cash' })).not.toBeChecked();
 });
 
+test('an early check-out that gains a night at midnight needs a new choice', async () => {
+  apiMock.onGet(`${RESERVATION_URL}/check-out-preview`).reply(200, buildReservation());
+  await startCheckOut({ earlyCheckOut: { departure: '2027-06-11', reducedPrice: '167.50' } });
+  await pressControl('radio', 'Cash');
+
+  await refetchReservation({
+    ...IN_HOUSE_FIELDS,
+    earlyCheckOut: { departure: '2027-06-12', reducedPrice: '335.00' },
+  });
+
+  await screen.findByText(/bill changed a moment ago/);
+  expect(screen.getByRole('radio', { name: 'Cash' })).not.toBeChecked();
+});
+
 test('a check-out that is refused with balance_changed shows the new balance', async () => {
   await startCheckOut();
   await pressControl('radio', 'Cash');

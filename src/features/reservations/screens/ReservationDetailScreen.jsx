@@ -83,9 +83,11 @@ export function ReservationDetailScreen({ route }) {
               <QuickActions reservation={reservation} actions={actions} />
               {reservation.groupId && <GroupLink groupId={reservation.groupId} />}
               <OnlineCheckInRow reservation={reservation} actions={actions} />
-              <GuestListCard reservation={reservation}>
-                <PaymentStep reservation={reservation} />
-              </GuestListCard>
+              {!reservation.rebookedAsId && (
+                <GuestListCard reservation={reservation}>
+                  <PaymentStep reservation={reservation} />
+                </GuestListCard>
+              )}
               {reservation.note !== '' && (
                 <Card title={t('reservations.detail.note')}>
                   <Text selectable>{reservation.note}</Text>

@@ -65,7 +65,9 @@ export function CheckOutForm({ reservation, actions }) {
   const hasUnlistedGuests = countUnlistedGuests(reservation) > 0 && isBilledPerGuest(reservation);
   const party = hasUnlistedGuests ? chosenParty : null;
   const form = useForm({ defaultValues: CLOSING_PAYMENT_VALUES });
-  const isBillChanged = useAmountChange(reservation, 'balance', () =>
+  // At midnight, an early check-out gains a night although `balance` stays the same.
+  const amountKey = [reservation.balance, reservation.earlyCheckOut?.departure].join();
+  const isBillChanged = useAmountChange(reservation, amountKey, () =>
     form.setValue('method', null),
   );
   const plans = listPlans(reservation);

@@ -29,6 +29,8 @@ export function NextStepBar({ reservation, actions }) {
   const { t } = useTranslation();
   const property = useCurrentProperty();
   const today = useToday();
+  // StatusNotice leads to the reservation that has replaced this one.
+  if (reservation.rebookedAsId) return null;
   const step = listActions(reservation).find(({ name }) => STATUS_STEP_NAMES.includes(name));
   const taskName = findOpenTask(reservation, step?.name, property, today);
   return (

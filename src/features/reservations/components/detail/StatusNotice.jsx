@@ -45,7 +45,9 @@ export function StatusNotice({ reservation, actions }) {
     );
   }
   if (nightsReleased) {
-    return <Notice tint="grey" message={t('reservations.detail.nightsReleased')} />;
+    // A cancelled reservation keeps `holdUntil` only if it was never confirmed.
+    const context = reservation.holdUntil ? 'option' : undefined;
+    return <Notice tint="grey" message={t('reservations.detail.nightsReleased', { context })} />;
   }
   if (reservation.isBookingRequest) return <BookingRequestNotice reservation={reservation} />;
   if (status === 'tentative') {
