@@ -2,11 +2,14 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import groupby
+from operator import attrgetter
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.fields import GuestLanguage
 from keyrack.models.reservations import Reservation, ReservationGroup
 from keyrack.reports.bills.lines import BillLine, BillLineKind
+from keyrack.reports.bills.records import PaymentResponse
 from keyrack.reports.pdf.content import join_parts
 from keyrack.reports.pdf.document import BillDocument, load_document
 from keyrack.reports.reservations.groups import SUMMED_FIELDS, load_group_detail
@@ -39,12 +42,22 @@ async def load_group_document(
             name_line(document, member, line) for member in members for line in member.bill_lines
         ],
         "charges": [charge for member in members for charge in member.charges],
-        "payments": sorted(payments, key=lambda payment: payment.date),
+        "payments": merge_payments(payments),
         "payments_unknown": any(member.payments_unknown for member in members),
         "channel_name": ", ".join(sorted(channel_names)),
         "tourist_tax": max(taxes, key=lambda tax: tax.is_estimate, default=None),
     }
     return replace(document, detail=document.detail.model_copy(update=values))
+
+
+def merge_payments(payments: Sequence[PaymentResponse]) -> list[PaymentResponse]:
+    """Sum by date, kind and method, because a group's payment is stored as one share per member."""
+    get_key = attrgetter("date", "kind", "method")
+    share_lists = (list(shares) for _, shares in groupby(sorted(payments, key=get_key), get_key))
+    return [
+        shares[0].model_copy(update={"amount": sum(share.amount for share in shares)})
+        for shares in share_lists
+    ]
 
 
 def name_line(document: BillDocument, member: ReservationDetail, line: BillLine) -> BillLine:

@@ -125,6 +125,16 @@ def test_pro_forma_cannot_exceed_balance(hotel, reservation):
     assert read_field_errors(response) == {"amount": "amount_exceeds_balance"}
 
 
+def test_group_bill_shows_a_split_payment_as_one(hotel):
+    path = f"/reservation-groups/{create_group(hotel)['id']}"
+    payment = {"amount": "150", "date": "2027-06-10", "method": "cash"}
+    hotel.owner.post(f"{path}/payments", payment).raise_for_status()
+
+    text = read_pdf_text(pypdfium2.PdfDocument(hotel.owner.get(f"{path}/bill.pdf").content))
+
+    assert "Payment, cash, 10 Jun 2027 -€150.00 Balance due" in text
+
+
 def test_group_has_one_bill(hotel):
     group = create_group(hotel, totalPrice="200")
     hotel.apply_action(group["reservations"][1], "cancel", feeAmount="30")
