@@ -7,10 +7,17 @@ import { spacing, useTheme } from '../theme';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useIsFirstPaint } from '../hooks/useIsFirstPaint';
 import { getErrorMessage } from '../utils/errorMessages';
+
+const DRAW_DISTANCE = 250;
+// The default of two rows a pass takes five passes, each with a layout, to fill a screen.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
 
 /** A FlashList of items with an `id`. At its end, it loads the next page of the infinite `query`. */
 export function PagedList({ query, ...props }) {
+  const isFirstPaint = useIsFirstPaint();
+
   function loadNextPage() {
     if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
   }
@@ -19,6 +26,9 @@ export function PagedList({ query, ...props }) {
     <FlashList
       keyExtractor={(item) => String(item.id)}
       CellRendererComponent={ListCell}
+      // FlashList renders the rows within `drawDistance` of the viewport before it first paints.
+      drawDistance={isFirstPaint ? 0 : DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       ListFooterComponent={<NextPageStatus query={query} onRetry={loadNextPage} />}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -35,7 +35,11 @@ import { NewReservationFooter } from '../components/form/NewReservationFooter';
 import { PriceField } from '../components/form/PriceField';
 import { RoomModeButton } from '../components/form/RoomList';
 import { StayFields } from '../components/form/StayFields';
-import { StayQuoteProvider, useStayQuote } from '../components/form/StayQuoteProvider';
+import {
+  AfterFirstQuotes,
+  StayQuoteProvider,
+  useStayQuote,
+} from '../components/form/StayQuoteProvider';
 import { useSingleRoomParty } from '../hooks/useSingleRoomParty';
 import {
   createReservationSchema,
@@ -121,14 +125,6 @@ const NewReservationFields = memo(function NewReservationFields({
     </>
   );
 });
-
-/** Mounts `children`, which start below the fold, after the first quotes or their error are painted. */
-function AfterFirstQuotes({ children }) {
-  const { isLoading } = useStayQuote().query;
-  const [hasLoaded, setHasLoaded] = useState(false);
-  if (!isLoading && !hasLoaded) setHasLoaded(true);
-  return useDeferredValue(hasLoaded) && children;
-}
 
 /** A hidden input cannot display a validation error. */
 function clearHiddenAmounts(values) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstQuotes } from './StayQuoteProvider';
 import { Card } from '../../../../components';
 import { ContactFields } from '../../../guests/components/ContactFields';
 import { MainGuestNameField } from '../../../guests/components/MainGuestNameField';
@@ -17,7 +18,9 @@ export function MainGuestFields({ form, prefill }) {
         autoCorrect={false}
         autoComplete="off"
       />
-      <ContactFields control={form.control} countryName="guestCountry" />
+      <AfterFirstQuotes>
+        <ContactFields control={form.control} countryName="guestCountry" />
+      </AfterFirstQuotes>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useDeferredValue, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { MAX_NIGHT_COUNT } from '../../../../config/limits';
@@ -98,4 +98,12 @@ export function StayQuoteProvider({ control, mutation, reservation, children }) 
  */
 export function useStayQuote() {
   return useContext(StayQuoteContext);
+}
+
+/** Mounts `children`, which start below the fold, after the first quotes or their error are painted. */
+export function AfterFirstQuotes({ children }) {
+  const { isLoading } = useStayQuote().query;
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!isLoading && !hasLoaded) setHasLoaded(true);
+  return useDeferredValue(hasLoaded) && children;
 }

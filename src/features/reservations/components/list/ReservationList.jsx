@@ -26,7 +26,7 @@ import { BalanceTotal } from '../../../billing/components/BalanceTotal';
 import { matchesFilters } from '../../cachedReservations';
 import { useReservationActions } from '../../hooks/useReservationActions';
 
-const SKELETON_ROW_COUNT = 7;
+const SKELETON_ROW_COUNT = 5;
 
 /** Every state of `useReservationListQuery(filters)`. `ref` is that of the FlashList. */
 export function ReservationList({ ref, listQuery, filters, hasDateHeadings, emptyState }) {
