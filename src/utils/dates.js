@@ -24,6 +24,12 @@ export function shiftMonth(isoDate, monthCount) {
   return toIsoDate(addMonths(parseISO(isoDate), monthCount));
 }
 
+/** Returns the date from `firstDate` to `lastDate`, both inclusive, that is nearest to `isoDate`. */
+export function clampDate(isoDate, firstDate, lastDate) {
+  if (isoDate < firstDate) return firstDate;
+  return isoDate > lastDate ? lastDate : isoDate;
+}
+
 export function getMonthStart(isoDate) {
   return `${isoDate.slice(0, 7)}-01`;
 }

@@ -1,4 +1,4 @@
-import { shiftDate } from '../../utils/dates';
+import { clampDate, shiftDate } from '../../utils/dates';
 
 const DEFAULT_HOLD_DAY_COUNT = 2;
 const DEFAULT_HOLD_TIME = '18:00';
@@ -12,8 +12,7 @@ export const HOLD_TIMES = ['10:00', '14:00', DEFAULT_HOLD_TIME, LAST_HOLD_TIME];
  */
 export function proposeHold(start, lastDate) {
   const startDate = start.slice(0, 10);
-  // The middle one of the three dates is `lastDate`, clamped to the other two.
-  const holdUntil = [startDate, lastDate, shiftDate(startDate, DEFAULT_HOLD_DAY_COUNT)].sort()[1];
+  const holdUntil = clampDate(lastDate, startDate, shiftDate(startDate, DEFAULT_HOLD_DAY_COUNT));
   const isAfterStart = `${holdUntil}T${DEFAULT_HOLD_TIME}` > start;
   return { holdUntil, holdTime: isAfterStart ? DEFAULT_HOLD_TIME : LAST_HOLD_TIME };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { shiftDate } from '../../utils/dates';
+import { clampDate, shiftDate } from '../../utils/dates';
 import { choiceSchema, createAmountSchema } from '../../utils/validation';
 
 /** A null `totalPrice` keeps the agreed price. */
@@ -19,7 +19,7 @@ export function getLastNight({ departure }) {
 /** `fromDate` is the current night for a checked-in `reservation`, and otherwise its `arrival`. */
 export function getNewMoveValues(reservation, today) {
   const { status, arrival, version } = reservation;
-  const currentNight = today < reservation.departure ? today : getLastNight(reservation);
+  const currentNight = clampDate(today, arrival, getLastNight(reservation));
   const fromDate = status === 'checked_in' ? currentNight : arrival;
   return { version, fromDate, unitId: null, totalPrice: null };
 }

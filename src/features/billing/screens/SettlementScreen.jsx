@@ -52,13 +52,19 @@ export function SettlementScreen({ navigation }) {
     navigation.goBack();
   });
 
+  function settleStays() {
+    // After a lost response, the refetched `amount` can already lack the settled stays.
+    const isRetry = creation.isOutcomeUnknown && creation.variables.lastDate === lastDate;
+    creation.mutate(isRetry ? creation.variables : { lastDate, expectedAmount: amount });
+  }
+
   const footer = (
     <SubmitFooter
       icon="check-all"
       label={t('settlement.confirm')}
       mutation={creation}
       disabled={stayCount === 0 && !creation.isOutcomeUnknown}
-      onPress={() => creation.mutate({ lastDate, expectedAmount: amount })}
+      onPress={settleStays}
     />
   );
   const skeleton = (

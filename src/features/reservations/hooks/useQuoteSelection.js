@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { mayHaveSaved } from '../../billing/components/ChangeNotices';
 import { replaceSurcharges } from '../quoteLines';
 
 /**
@@ -26,7 +27,7 @@ export function useQuoteSelection(
   const isSameRequest = selection.requestKey === requestKey;
   const isCurrent = isSameRequest && selection.chosenUnitId === chosenUnitId;
   // Refetched quotes are ignored while they can include the form's own write.
-  const mayBeSaved = mutation.isPending || mutation.isSuccess || mutation.isOutcomeUnknown;
+  const mayBeSaved = mayHaveSaved(mutation);
   const quotes = mayBeSaved && isSameRequest ? selection.quotes : (query.data ?? []);
   const previousUnitId = selection.quote?.unitId;
 
