@@ -14,6 +14,9 @@ import { ReservationStatusPill } from './ReservationStatusPill';
 import { typography } from '../../theme';
 
 const MIN_NAME_WIDTH = 140;
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
+const SEPARATOR = `${NO_BREAK_SPACE}· `;
 
 /** A reservation without a bill, such as a cancellation, is shown with its booked price. */
 function describePrice(t, { billAmount, totalPrice, currency, priceEstimated }) {
@@ -34,7 +37,7 @@ function describeHold(t, { status, holdUntil }, timeZone) {
 }
 
 function preventWrapping(text) {
-  return text.replaceAll(' ', '\u00a0');
+  return text.replaceAll(' ', NO_BREAK_SPACE).replace('–', `–${WORD_JOINER}`);
 }
 
 /** Returns the content of ReservationSummary as one label for screen readers. */
@@ -75,7 +78,7 @@ export function ReservationSummary({ reservation, timeZone }) {
         <ChannelMark kind={reservation.channelKind} name={reservation.channelName} />
         <Text variant="secondary" color="textSecondary">
           <NativeText style={styles.unitName}>{reservation.unitName}</NativeText>
-          {` · ${preventWrapping(formatDateRange(arrival, departure))} · `}
+          {`${SEPARATOR}${preventWrapping(formatDateRange(arrival, departure))}${SEPARATOR}`}
           <Icon name="account-outline" size={14} />
           {preventWrapping(` ${formatParty(reservation)}`)}
         </Text>

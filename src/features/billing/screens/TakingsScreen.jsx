@@ -31,6 +31,8 @@ import { getSignedAmount } from '../billTexts';
 import { BillRow } from '../components/BillRow';
 import { ICONS_BY_METHOD } from '../paymentMethods';
 
+const MIN_NAME_WIDTH = 88;
+
 /** One day's payments, starting with the route parameter `date`. */
 export function TakingsScreen({ route }) {
   const { t } = useTranslation();
@@ -138,6 +140,7 @@ function PaymentGroup({ title, payments, currency }) {
           currency={currency}
           color="text"
           isVoided={Boolean(payment.voidedAt)}
+          minTextWidth={MIN_NAME_WIDTH}
           style={styles.payment}
           trailing={<Icon name="chevron-right" size={22} />}
           onPress={() =>

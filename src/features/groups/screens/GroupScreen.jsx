@@ -170,7 +170,8 @@ function GroupTiles({ group, actions, onMessage, onMore }) {
       />
       <ActionTile
         icon="share-variant-outline"
-        label={t('billPdf.share')}
+        label={t('groups.pdf')}
+        aria-label={t('billPdf.share')}
         requiresConnection
         disabled={pdfSharing.isPending}
         onPress={() => pdfSharing.mutate()}

@@ -16,6 +16,11 @@ export function StayDates({ reservation, children }) {
   const { checkOutTime } = useCurrentProperty();
   const { arrival, departure, arrivalTime, isActive, status } = reservation;
   const isTimeExpected = arrivalTime && isActive && status !== 'checked_in';
+  const nightCount = (
+    <Text variant="caption" color="textMuted" isCentered>
+      {formatNightCount(arrival, departure)}
+    </Text>
+  );
   return (
     <View style={[styles.panel, !isCompact && styles.widePanel]}>
       <Row isSpread gap="xs" style={!isCompact && styles.dates}>
@@ -27,12 +32,12 @@ export function StayDates({ reservation, children }) {
               : t('datePicker.stay.start')}
           </Text>
         </Column>
-        <Column style={styles.length}>
-          <Icon name="arrow-right" size={18} color="textMuted" />
-          <Text variant="caption" color="textMuted">
-            {formatNightCount(arrival, departure)}
-          </Text>
-        </Column>
+        {!isCompact && (
+          <Column style={styles.length}>
+            <Icon name="arrow-right" size={18} color="textMuted" />
+            {nightCount}
+          </Column>
+        )}
         <Column accessible style={styles.date}>
           <Text variant="title">{formatDate(departure, 'weekdayDayMonth')}</Text>
           <Text variant="caption" color="textMuted">
@@ -42,6 +47,7 @@ export function StayDates({ reservation, children }) {
           </Text>
         </Column>
       </Row>
+      {isCompact && nightCount}
       {children}
     </View>
   );
