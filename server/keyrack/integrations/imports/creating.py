@@ -98,9 +98,9 @@ class ReservationWriter:
             # This query must see the contacts of the previous batch.
             contacts = await load_matching_contacts(self.scope, batch.main_guests)
             main_rows = await self.copy_during(dependent_rows, partial(link_batch, batch, contacts))
-            await add_saved_count(len(batch.reservations))
-            dependent_rows = batch.dependent_rows
+            dependent_rows, row_count = batch.dependent_rows, len(batch.reservations)
             batch = await self.copy_during(main_rows, build_next_batch)
+            await add_saved_count(row_count)
         await copy_rows(self.scope.session, *dependent_rows)
 
     async def copy_during[Result](
