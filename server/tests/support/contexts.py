@@ -10,7 +10,7 @@ class BorrowedPoolContext(AppContext):
     def __init__(self, settings, runtime, lender):
         super().__init__(settings, runtime, lender.event_handlers)
         self.engine = lender.engine
-        self.session_factory = lender.session_factory
+        self.session_factory.configure(bind=lender.engine)
         self.autonomous_engine = lender.autonomous_engine
 
     async def close_connections(self):
