@@ -22,6 +22,8 @@ export function DaysView({ query, view, today }) {
   const unitSheet = useSheetState();
   const blockSheet = useSheetState();
   const moveRequest = useMoveRequest();
+  // The sheets follow a colleague's changes.
+  const findUnit = (unit) => query.data?.units.find(({ id }) => id === unit.id) ?? unit;
   const handlers = useMemo(
     () => ({
       onSelectNights: nightsSheet.openSheet,
@@ -70,7 +72,7 @@ export function DaysView({ query, view, today }) {
       )}
       {unitSheet.subject && (
         <UnitActionsSheet
-          unit={unitSheet.subject}
+          unit={findUnit(unitSheet.subject)}
           view={view}
           today={today}
           isOpen={unitSheet.isOpen}
@@ -80,7 +82,8 @@ export function DaysView({ query, view, today }) {
       )}
       {blockSheet.subject && (
         <BlockSheet
-          {...blockSheet.subject}
+          unit={findUnit(blockSheet.subject.unit)}
+          initialBlock={blockSheet.subject.block}
           isOpen={blockSheet.isOpen}
           onClose={blockSheet.closeSheet}
         />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockRow } from './BlockRow';
@@ -8,11 +9,13 @@ import { buildBlockDeletion } from '../../../../queries/blocks';
 import { useHasPermission } from '../../../../session/currentProperty';
 import { ChannelBlockActions } from '../../../feeds/components/ChannelBlockActions';
 
-/** Shows a block. An owner can edit or remove it. */
-export function BlockSheet({ unit, block, isOpen, onClose }) {
+/** Shows `initialBlock` as `unit` has it now, and closes once it is gone. An owner can change it. */
+export function BlockSheet({ unit, initialBlock, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManageBlocks = useHasPermission('manage_blocks');
+  const currentBlock = unit.blocks.find(({ id }) => id === initialBlock.id);
+  const block = currentBlock ?? initialBlock;
   const deletion = useWriteAction({
     ...buildBlockDeletion(block.id),
     confirmation: {
@@ -25,6 +28,10 @@ export function BlockSheet({ unit, block, isOpen, onClose }) {
     successMessage: t('blocks.removed'),
     onSuccess: onClose,
   });
+
+  useEffect(() => {
+    if (isOpen && !currentBlock) onClose();
+  }, [isOpen, currentBlock, onClose]);
 
   function editBlock() {
     const { id: blockId, unitId, from, to, reason, note } = block;
