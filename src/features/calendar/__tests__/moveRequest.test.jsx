@@ -14,6 +14,7 @@ const RESERVATION = {
   version: 1,
   mainGuestName: 'Lena Hoffmann',
   channelName: 'Direct',
+  channelKind: 'direct',
   totalPrice: '200.00',
   currency: 'EUR',
   ...DATES,
@@ -89,6 +90,15 @@ test('the quote of a move opens its lines', async () => {
   await pressButton('Price details');
 
   expect(await screen.findByText('Cleaning')).toBeOnTheScreen();
+});
+
+test('new dates for a channel’s stay say that the channel keeps the old ones', async () => {
+  const reservation = { ...RESERVATION, channelName: 'Airbnb', channelKind: 'airbnb' };
+  replyWithMove({ reservation, arrival: '2027-06-13', departure: '2027-06-15' });
+
+  await dropStay({ targetNight: '2027-06-13' });
+
+  expect(await screen.findByText(/doesn’t change the dates on Airbnb/)).toBeOnTheScreen();
 });
 
 test('moving a pinned stay to another unit warns', async () => {

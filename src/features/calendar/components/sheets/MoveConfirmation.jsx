@@ -17,6 +17,9 @@ import { QuoteButton } from '../../../reservations/components/form/QuoteSheet';
 import { replacePrice } from '../../../reservations/quoteLines';
 import { useMoveMutation } from '../../hooks/useMoveMutation';
 
+// These have no site that keeps a copy of the reservation.
+const OWN_CHANNEL_KINDS = ['direct', 'website', 'other'];
+
 /** `onSettle` takes whether the stay moved. */
 export function MoveConfirmation({ move, onSettle }) {
   const { t } = useTranslation();
@@ -24,6 +27,7 @@ export function MoveConfirmation({ move, onSettle }) {
   const [newPrice, setNewPrice] = useState(null);
   const { proposal } = move;
   const { reservation, arrival, movesIntoPast } = proposal;
+  const { channelName } = reservation;
   const sourceDates =
     arrival === reservation.arrival
       ? undefined
@@ -40,6 +44,9 @@ export function MoveConfirmation({ move, onSettle }) {
           title={t('calendar.move.pastTitle')}
           message={t('calendar.move.pastMessage', { date: formatDate(arrival, 'weekdayDayMonth') })}
         />
+      )}
+      {sourceDates && !OWN_CHANNEL_KINDS.includes(reservation.channelKind) && (
+        <Notice tint="blue" message={t('calendar.move.channelUnchanged', { channelName })} />
       )}
       <PostponementWarning reservation={reservation} arrival={arrival} />
       <MovePriceOptions proposal={proposal} value={newPrice} onChange={setNewPrice} />
