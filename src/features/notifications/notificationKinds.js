@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n';
 import { formatDateRange } from '../../utils/dateFormats';
+import { toIsoDate } from '../../utils/dates';
 
 /** `route` and `tab` name what a tap opens. A kind with neither opens its reservation. */
 const NOTIFICATION_KINDS = {
@@ -35,6 +36,12 @@ export function isStayKind(kind) {
   return Boolean(options) && !options.route && !options.tab;
 }
 
+/** A notification stays in the inbox after its day, when "Arriving today" is no longer true. */
+function getTextContext(kind, { arrival, isBookingRequest }) {
+  if (kind === 'arrival_today' && arrival < toIsoDate(new Date())) return 'past';
+  return isBookingRequest ? 'request' : undefined;
+}
+
 /** Returns `{ title, message }` in the app's language. */
 export function describeNotification({ kind, parameters, title }) {
   if (!NOTIFICATION_KINDS[kind]) return { title: i18n.t('appName'), message: title };
@@ -42,7 +49,7 @@ export function describeNotification({ kind, parameters, title }) {
   const values = {
     ...parameters,
     dates: arrival && formatDateRange(arrival, departure),
-    context: parameters.isBookingRequest ? 'request' : undefined,
+    context: getTextContext(kind, parameters),
   };
   return {
     title: i18n.t(`notifications.kinds.${kind}.title`, values),

@@ -83,6 +83,15 @@ test.each([
   expect(texts.map((text) => text.children[0]).join('')).toMatch(expected);
 });
 
+test('an arrival of an earlier day is not called today’s', async () => {
+  const notification = buildNotification({ kind: 'arrival_today' });
+  const parameters = { ...notification.parameters, arrival: '2027-06-09' };
+
+  await renderInbox([{ ...notification, parameters }]);
+
+  expect(await screen.findByText('Arrival')).toBeOnTheScreen();
+});
+
 test('a request from the booking page is not called a reservation', async () => {
   const parameters = { ...buildNotification().parameters, isBookingRequest: 1 };
 
