@@ -14,6 +14,7 @@ import { ATTENTION_KINDS } from '../attentionKinds';
 /** The most urgent attention item. The others are behind "2 more". */
 export function AttentionStrip({ dashboard }) {
   const { t } = useTranslation();
+  const now = useCurrentTime();
   const [isExpanded, setIsExpanded] = useState(false);
   // A newer server can send kinds that this version of the app does not have.
   const [firstItem, ...otherItems] = dashboard.attentionItems.filter(
@@ -21,10 +22,10 @@ export function AttentionStrip({ dashboard }) {
   );
   if (!firstItem) return null;
 
-  const tint = getTint(firstItem);
+  const tint = getTint(firstItem, now);
   return (
     <Column role="group" aria-label={t('dashboard.needsAttention')} style={styles.strip}>
-      <AttentionRow item={firstItem} date={dashboard.date}>
+      <AttentionRow item={firstItem} date={dashboard.date} now={now}>
         {otherItems.length > 0 && (
           <Touchable
             aria-expanded={isExpanded}
@@ -42,23 +43,23 @@ export function AttentionStrip({ dashboard }) {
       </AttentionRow>
       {isExpanded &&
         otherItems.map((item) => (
-          <AttentionRow key={item.kind} item={item} date={dashboard.date} />
+          <AttentionRow key={item.kind} item={item} date={dashboard.date} now={now} />
         ))}
     </Column>
   );
 }
 
-function getTint(item) {
-  return ATTENTION_KINDS[item.kind].tint ?? 'amber';
+function getTint({ kind, dueAt }, now) {
+  if (dueAt && Date.parse(dueAt) <= now) return 'red';
+  return ATTENTION_KINDS[kind].tint ?? 'amber';
 }
 
 /** `children` replace the row's chevron. */
-function AttentionRow({ item, date, children }) {
+function AttentionRow({ item, date, now, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useCurrentProperty();
-  const now = useCurrentTime();
-  const tint = getTint(item);
+  const tint = getTint(item, now);
   const { background, foreground } = useTheme().colors.tints[tint];
   const { icon, openItem } = ATTENTION_KINDS[item.kind];
   const title = t(`dashboard.attention.${item.kind}`, { count: item.count });

@@ -11,6 +11,7 @@ import { shortenGroupNames } from '../../unitLabels';
 
 const FONT_SIZE = 11;
 const NAME_PADDING = 7;
+const MIN_COUNT_GAP = 6;
 
 /** Returns the heading of each named group, by its name. */
 export function buildGroupHeadings(groups, { unitColumnWidth, textScale }) {
@@ -46,9 +47,9 @@ export const GroupCounts = memo(function GroupCounts({ group, top }) {
   const styles = useStyles();
   const { t, days, dayWidth, textScale } = useGrid();
   const name = useGroupName(group);
-  const fits = (text) => estimateTextWidth(text, FONT_SIZE * textScale) < dayWidth;
+  const fits = (text, gap = 0) => estimateTextWidth(text, FONT_SIZE * textScale) + gap < dayWidth;
   const suffix = ` ${t('calendar.freeSuffix')}`;
-  const hasSuffix = fits(Math.max(...group.freeUnitCounts, 2) + suffix);
+  const hasSuffix = fits(Math.max(...group.freeUnitCounts, 2) + suffix, MIN_COUNT_GAP);
   const fullText = t('calendar.full');
 
   return (

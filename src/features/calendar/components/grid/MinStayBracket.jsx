@@ -22,7 +22,8 @@ export function MinStayBracket({ run }) {
     ) ?? count;
   return (
     <View aria-hidden style={[styles.bracket, frame]}>
-      <View style={[styles.arm, styles.startArm]} />
+      {/* The text of a long run stays near its start, where it is in view. */}
+      <View style={[styles.arm, styles.startArm, { maxWidth: dayWidth }]} />
       <GridText variant="small" color="textSecondary" style={styles.text}>
         {text}
       </GridText>

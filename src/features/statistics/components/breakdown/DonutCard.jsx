@@ -14,7 +14,7 @@ import { DonutChart } from '../charts/DonutChart';
 import { RowsCard } from '../RowsCard';
 
 const MAX_LEGEND_ROW_COUNT = 5;
-const SHARE_WIDTH = 32;
+const SHARE_WIDTH = 40;
 
 /** A known channel has its own colour. Entries beyond the series' colours are grey. */
 function getSliceColor(colors, { item: { channelKind } }, index) {
