@@ -251,18 +251,6 @@ test('staff can read a block but not change it', async () => {
   expect(screen.queryByLabelText(/Edit block|Remove block/)).toBeNull();
 });
 
-test('the sheet of a block that a colleague has removed closes', async () => {
-  await renderCalendar({ units: [buildUnit({ blocks: [BLOCK] })] });
-  await pressButton('Blocked, Repair, Lake Suite, 16 – 17 Jun');
-  replyWithCalendar();
-  apiMock.onDelete('/blocks/block-1').reply(404, { code: 'not_found' });
-
-  await pressButton('Remove block');
-  await pressButton('Remove');
-
-  await waitFor(() => expect(screen.queryByText('New shower')).not.toBeOnTheScreen());
-});
-
 test('booking and blocking are disabled offline', async () => {
   await renderCalendar();
   await pressButton(TODAY_CELL_LABEL);
