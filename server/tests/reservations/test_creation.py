@@ -111,3 +111,17 @@ def test_night_outside_service_dates_is_refused(hotel):
     response = hotel.post_reservation(overrideRestrictions=True)
 
     assert read_field_errors(response) == {"unitId": "unit_not_in_service"}
+
+
+def test_used_reference_is_replaced(hotel, monkeypatch):
+    random_numbers = iter([0, 0, 1])
+    monkeypatch.setattr("secrets.randbelow", lambda _limit: next(random_numbers))
+    hotel.create_reservation()
+
+    assert hotel.create_reservation(unitId=hotel.unit_b_id)["reference"] == "KR-322222"
+
+
+def test_note_keeps_characters_that_json_escapes(hotel):
+    note = 'Cot for "Žiga" \\ 50% 👶\nLate arrival'
+
+    assert hotel.create_reservation(note=note)["note"] == note
