@@ -14,6 +14,9 @@ from tests.support.notifications import build_device_headers
 from tests.support.openapi import load_document, walk_request
 
 CASES_WITH_INPUT = [case for case in load_access_cases() if any(walk_request(case.route))]
+# One handler reads this header for all routes, so one route gets its variants.
+IDEMPOTENCY_KEY_PATH = ("headers", "Idempotency-Key")
+IDEMPOTENCY_KEY_ROUTE = "POST /reservations"
 
 
 @pytest.fixture(scope="module")
@@ -42,6 +45,19 @@ def generate_changes(operation):
     return changes
 
 
+def list_changes(route, operation):
+    """An undeclared field has the same effect whatever its name and value, so one is enough."""
+    declared_paths = dict(walk_request(route))
+    changes = [
+        (path, value)
+        for path, value in list_boundary_changes(route) + generate_changes(operation)
+        if path != IDEMPOTENCY_KEY_PATH or route == IDEMPOTENCY_KEY_ROUTE
+    ]
+    undeclared_changes = [(path, value) for path, value in changes if path not in declared_paths]
+    declared_changes = [(path, value) for path, value in changes if path in declared_paths]
+    return declared_changes + undeclared_changes[:1]
+
+
 def assert_valid_response(operation, response):
     assert not response.is_server_error
     if response.request.method != "HEAD":
@@ -58,7 +74,7 @@ def test_route_answers_every_variant_within_its_schema(case, api_schema, hotel, 
     discard_writes()
 
     responses = []
-    for change in list_boundary_changes(case.route) + generate_changes(operation):
+    for change in list_changes(case.route, operation):
         # pytest shows this output on a failure, and its last line is the cause.
         print(ascii(change)[:200])
         responses.append(case.send_request(hotel.owner, **build_variant(valid_request, *change)))

@@ -2,6 +2,7 @@ import pytest
 
 from keyrack.models.properties import Role
 from tests.support.access import load_access_cases
+from tests.support.hotel import GUEST_FIELDS
 from tests.support.openapi import load_document
 
 ACCESS_CASES = load_access_cases()
@@ -35,13 +36,13 @@ def test_route_admits_a_permitted_caller(case, caller_name, hotel, request):
 @pytest.mark.parametrize(
     "case", [case for case in ACCESS_CASES if case.refusals], ids=lambda case: case.route
 )
-def test_route_refuses_all_other_callers(case, hotel, request):
+def test_route_refuses_all_other_callers_without_data(case, hotel, request):
     callers = {name: request.getfixturevalue(name) for name in case.refusals}
     valid_request = case.build_request(hotel)
 
-    status_codes = {
-        name: case.send_request(caller, **valid_request).status_code
-        for name, caller in callers.items()
-    }
+    responses = {name: case.send_request(callers[name], **valid_request) for name in callers}
 
-    assert status_codes == case.refusals
+    assert {name: response.status_code for name, response in responses.items()} == case.refusals
+    for response in responses.values():
+        assert response.json().keys() == {"code", "message"}
+        assert GUEST_FIELDS["lastName"] not in response.text

@@ -10,13 +10,15 @@ import pytest
 from keyrack.messaging.notifications.fallback_mail import queue_fallback_mail
 from tests.inventory.units.support import post_unit
 from tests.support.access import ALL_MEMBERS, load_access_cases
-from tests.support.clients import read_body
+from tests.support.clients import read_body, read_error
 from tests.support.hotel import GUEST_FIELDS
 from tests.support.housekeeping import set_cleaning_note
 from tests.support.notifications import list_pushes, register_device
 from tests.support.openapi import walk_responses
 
 ACCESS_CASES = load_access_cases()
+# The access test checks that all other routes refuse a cleaner, with a body that holds no data.
+CLEANER_CASES = [case for case in ACCESS_CASES if "cleaner" not in case.refusals]
 STAY_FIELDS = {
     "mainGuestName": "Zacharias Quillfeather",
     "email": "quillfeather@example.com",
@@ -48,7 +50,7 @@ def find_texts(content, texts=PRIVATE_TEXTS):
     return [text for text in texts if text in str(content).lower()]
 
 
-@pytest.mark.parametrize("case", ACCESS_CASES, ids=lambda case: case.route)
+@pytest.mark.parametrize("case", CLEANER_CASES, ids=lambda case: case.route)
 def test_route_reveals_no_stay_to_a_cleaner_who_was_staff(case, hotel, staff):
     register_device(staff)
     request = case.build_request(hotel)
@@ -59,6 +61,13 @@ def test_route_reveals_no_stay_to_a_cleaner_who_was_staff(case, hotel, staff):
 
     is_public = "anonymous" not in case.refusals
     assert find_texts(response.text, PRIVATE_TEXTS + ([] if is_public else CASE_TEXTS)) == []
+
+
+def test_stay_is_refused_to_a_cleaner_who_was_staff(hotel, staff):
+    reservation = hotel.create_reservation()
+    make_cleaner(hotel, staff)
+
+    assert read_error(staff.get(f"/reservations/{reservation['id']}")) == (403, "forbidden")
 
 
 def test_private_texts_are_found_in_a_response_to_staff(hotel, staff):
