@@ -6,7 +6,11 @@ from keyrack.models.channels import Channel
 from keyrack.models.reservations import Night, Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.exports.csv_sql import ExportTable
-from keyrack.reports.statistics.queries import MATCH_SOLD_NIGHTS, NIGHT_COMMISSION
+from keyrack.reports.statistics.queries import MATCH_SOLD_NIGHTS, NIGHT_COMMISSION, PROPERTY_ID
+
+# It keeps the join from scanning other properties' reservations. As a subquery, the id is unknown
+# to the planner, which would expect one row of a new property and compare all pairs of rows.
+IS_OWN_RESERVATION = Reservation.property_id == select(PROPERTY_ID).scalar_subquery()
 
 NIGHT_TABLE = ExportTable(
     columns={
@@ -27,6 +31,6 @@ NIGHT_TABLE = ExportTable(
     .join_from(Night, Reservation)
     .join(Unit, Unit.id == Night.unit_id)
     .join(Channel, Channel.id == Reservation.channel_id)
-    .where(MATCH_SOLD_NIGHTS)
+    .where(MATCH_SOLD_NIGHTS, IS_OWN_RESERVATION)
     .order_by(Night.date, Unit.sort_index),
 )
