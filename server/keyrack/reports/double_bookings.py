@@ -72,10 +72,10 @@ async def list_open_double_bookings(scope: PropertyScope) -> list[DoubleBooking]
     query = SUMMARY_QUERY.where(Reservation.id.in_(reservation_ids)).order_by(Reservation.arrival)
     summaries = await load_summaries(scope.session, query)
 
-    def select_summaries(ids: list[UUID] | None) -> list[ReservationSummary]:
+    def filter_summaries(ids: list[UUID] | None) -> list[ReservationSummary]:
         return [summary for summary in summaries if summary.id in (ids or [])]
 
     return [
-        DoubleBooking(**row, conflicting_reservations=select_summaries(row["conflicting_ids"]))
+        DoubleBooking(**row, conflicting_reservations=filter_summaries(row["conflicting_ids"]))
         for row in rows
     ]

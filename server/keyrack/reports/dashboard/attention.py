@@ -54,7 +54,6 @@ from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, match_reservation_
 
 type FindingQuery = Label[Any]
 
-
 # The feed has been failing or empty for an hour.
 IS_ALERTED_FEED = or_(
     CalendarFeed.failure_alerted, CalendarFeed.empty_question == EmptyCalendarQuestion.OPEN

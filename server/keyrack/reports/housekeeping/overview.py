@@ -137,11 +137,11 @@ def sort_tasks(tasks: Iterable[CleaningTask | None]) -> list[CleaningTask]:
     """Order by urgency, then by the next arrival. Equal tasks keep the order of their units."""
     urgencies = list(Urgency)
 
-    def get_rank(task: CleaningTask) -> tuple[int, date, time]:
+    def get_sort_key(task: CleaningTask) -> tuple[int, date, time]:
         rank = urgencies.index(task.urgency)
         if party := task.arriving_party:
             return rank, party.date, party.time
         # Guests who have checked in already have waited longest.
         return rank, date.min if task.staying_party else date.max, time.min
 
-    return sorted(filter(None, tasks), key=get_rank)
+    return sorted(filter(None, tasks), key=get_sort_key)

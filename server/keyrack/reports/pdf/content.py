@@ -24,7 +24,7 @@ def join_parts(*parts: str | None) -> str:
     return " · ".join(filter(None, parts))
 
 
-def list_filled(*lines: str | None) -> list[str]:
+def list_non_empty(*lines: str | None) -> list[str]:
     return list(filter(None, lines))
 
 
@@ -32,7 +32,7 @@ def build_content(document: BillDocument) -> dict[str, object]:
     profile, detail, texts = document.profile, document.detail, document.texts
     vat_pcts = list_vat_pcts(detail, profile.accommodation_vat_pct)
     has_vat = any(vat_pcts)
-    column_names = list_filled("quantity", "price", "vat" if has_vat else None, "amount")
+    column_names = list_non_empty("quantity", "price", "vat" if has_vat else None, "amount")
     return {
         "language": document.language,
         "texts": texts,
@@ -57,11 +57,11 @@ def build_content(document: BillDocument) -> dict[str, object]:
 def build_heading(document: BillDocument) -> dict[str, object]:
     profile, detail, payer = document.profile, document.detail, document.payer
     format_fact, bill_details = document.format_fact, document.bill_details
-    seller_lines = list_filled(
+    seller_lines = list_non_empty(
         profile.company_name, profile.street, profile.town, format_fact("vatId", profile.vat_id)
     )
     has_other_guest = bill_details.payer_name and not detail.is_unnamed
-    payer_lines = list_filled(
+    payer_lines = list_non_empty(
         payer.street,
         payer.town,
         format_fact("vatId", bill_details.payer_vat_id),
@@ -77,7 +77,7 @@ def build_heading(document: BillDocument) -> dict[str, object]:
     ]
     return {
         "seller": {"name": document.property_name, "lines": seller_lines},
-        "facts": list_filled(
+        "facts": list_non_empty(
             format_fact("issued", document.format_day(document.today)),
             format_fact("invoiceNumber", bill_details.invoice_number),
             format_due_date(document),

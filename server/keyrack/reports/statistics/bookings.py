@@ -47,16 +47,20 @@ CHANNEL_QUERY = select(Channel.id, Channel.name, CHANNEL_KIND).where(
 
 def select_booking_groups(stays: Stays) -> Select[*tuple[Any, ...]]:
     """Select the current BookingGroups, with what the channel and country lists need."""
-    keys = (Reservation.channel_id, Reservation.guest_country, Reservation.price_estimated)
-    return stays.query.add_columns(
-        *keys,
+    keys = (
+        Reservation.channel_id,
+        Reservation.guest_country,
+        Reservation.price_estimated,
         IS_SOLD.label("is_sold"),
         (Reservation.status == ReservationStatus.CANCELLED).label("is_cancelled"),
+    )
+    return stays.query.add_columns(
+        *keys,
         *COUNT_COLUMNS,
         func.sum(stays.night_count).label("night_count"),
         func.sum(stays.revenue).label("revenue"),
         func.sum(stays.commission).label("commission"),
-    ).group_by(*keys, Reservation.status)
+    ).group_by(*keys)
 
 
 def filter_sold(groups: Sequence[BookingGroup]) -> list[BookingGroup]:

@@ -8,7 +8,7 @@ from functools import cache
 from importlib.resources import files
 from typing import Any
 
-from sqlalchemy import Row, Select, and_, func, or_, select
+from sqlalchemy import Row, Select, func, or_, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.balance import IS_REFUND_DUE, IS_UNPAID
@@ -89,7 +89,8 @@ BALANCE_COLUMNS = {
 BALANCES_QUERY = (
     select(*BALANCE_COLUMNS.values())
     .where(
-        and_(Reservation.property_id == PROPERTY_ID, Reservation.arrival <= LAST_DATE),
+        Reservation.property_id == PROPERTY_ID,
+        Reservation.arrival <= LAST_DATE,
         or_(IS_UNPAID, IS_REFUND_DUE),
     )
     .order_by(Reservation.arrival, Reservation.reference)

@@ -54,7 +54,7 @@ def find_period_gap(timeline: Timeline, period: Period, as_of: date) -> Forecast
     return None
 
 
-def explain_missing_samples(timeline: Timeline, night: date, as_of: date) -> ForecastGap:
+def find_sample_gap(timeline: Timeline, night: date, as_of: date) -> ForecastGap:
     dates = samples.list_open_dates(timeline, samples.list_recent_dates(night, as_of), as_of)
     undated_dates = [
         day for day in dates if timeline.nights[day].count_undated_after(day - (night - as_of))
@@ -85,7 +85,7 @@ def forecast_period(timeline: Timeline, period: Period, as_of: date) -> Forecast
         if len(night_samples) < FULL_SAMPLE_COUNT:
             night_samples, is_seasonal = recent_samples, False
         if len(night_samples) < MIN_SAMPLE_COUNT:
-            return explain_missing_samples(timeline, night, as_of)
+            return find_sample_gap(timeline, night, as_of)
         booked_count = min(history.count_booked(as_of), history.capacity)
         future_count += forecast_night(booked_count, history.capacity, night_samples)
 
