@@ -12,9 +12,11 @@ from sqlalchemy import (
     Engine,
     NullPool,
     Result,
+    SelectBase,
     any_,
     create_engine,
     event,
+    func,
     literal,
     make_url,
 )
@@ -105,3 +107,10 @@ def match_any[Value](
 ) -> ColumnElement[bool]:
     """Like `column.in_(values)`, but with one array parameter for any number of `values`."""
     return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+def match_any_row[Value](
+    column: QueryableAttribute[Value], query: SelectBase
+) -> ColumnElement[bool]:
+    """Like `column.in_(query)`, but planned as lookups in the index of `column`, not as a join."""
+    return column == any_(func.array(query.scalar_subquery()))

@@ -24,6 +24,7 @@ from keyrack.accounts.access.permissions import Permission
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.accounts.properties.registration import is_registration_enabled
 from keyrack.billing.balance import IS_REFUND_DUE, IS_UNPAID
+from keyrack.core.database import match_any_row
 from keyrack.integrations.eturizem.cancellations import IS_WAITING_CANCELLATION
 from keyrack.models.blocks import Block
 from keyrack.models.feeds import (
@@ -50,7 +51,7 @@ from keyrack.reports.dashboard.schemas import (
     AttentionKind,
     DashboardStay,
 )
-from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, match_reservation_ids, run_query
+from keyrack.reports.dashboard.stays import DAY, PROPERTY_ID, run_query
 
 type FindingQuery = Label[Any]
 
@@ -84,21 +85,23 @@ NEEDS_LATE_CHECK_IN = or_(
 # These find the property's reservations by id. With IS_IN_PROPERTY, a plan that was made for a
 # property of average size could scan all reservations of a large one.
 ID_CONDITIONS = {
-    AttentionKind.BLOCKED_STAY: and_(IS_ACTIVE, match_reservation_ids(BLOCKED_IDS_QUERY)),
+    AttentionKind.BLOCKED_STAY: and_(IS_ACTIVE, match_any_row(Reservation.id, BLOCKED_IDS_QUERY)),
     # A feed has added or restored nights that may be another guest's.
     AttentionKind.EXTENDED_STAY: and_(
         IS_ACTIVE,
-        match_reservation_ids(
+        match_any_row(
+            Reservation.id,
             LINKED_IDS_QUERY.where(
                 or_(FeedEvent.previous_departure.is_not(None), FeedEvent.is_return_unconfirmed),
                 FeedEvent.departure > DAY,
-            )
+            ),
         ),
     ),
     # A settled date change has left the reservation on nights outside its event's dates.
     AttentionKind.RESCHEDULED_STAY: and_(
         IS_CONFIRMED,
-        match_reservation_ids(
+        match_any_row(
+            Reservation.id,
             LINKED_IDS_QUERY.join(Reservation)
             .correlate(None)
             .where(
@@ -108,7 +111,7 @@ ID_CONDITIONS = {
                     Reservation.arrival < FeedEvent.arrival,
                     Reservation.departure > FeedEvent.departure,
                 ),
-            )
+            ),
         ),
     ),
 }

@@ -6,6 +6,7 @@ from operator import attrgetter
 from sqlalchemy import ARRAY, Uuid, bindparam, func, select, union_all
 
 from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.database import match_any_row
 from keyrack.inventory.occupancy import list_daily_occupancy
 from keyrack.inventory.unit_nights import NightUse, build_night_use, match_units_in_service
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
@@ -24,7 +25,6 @@ from keyrack.reports.dashboard.stays import (
     STAYS_QUERY,
     add_unit_readiness,
     load_stays,
-    match_reservation_ids,
     run_query,
 )
 
@@ -52,7 +52,7 @@ OVERDUE_IDS = RESERVATION_IDS.where(
 )
 # Loads the stays of all lists at once.
 LISTED_STAYS_QUERY = STAYS_QUERY.where(
-    match_reservation_ids(union_all(*DAY_IDS, OVERDUE_IDS, NEWEST_IDS, ATTENTION_IDS))
+    match_any_row(Reservation.id, union_all(*DAY_IDS, OVERDUE_IDS, NEWEST_IDS, ATTENTION_IDS))
 ).order_by(NORMALIZED_NAME, Unit.sort_index)
 NEXT_ARRIVAL_QUERY = (
     STAYS_QUERY.where(

@@ -12,13 +12,10 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import (
     BindParameter,
-    ColumnElement,
     Date,
     Result,
     Select,
-    SelectBase,
     Uuid,
-    any_,
     bindparam,
     case,
     func,
@@ -73,11 +70,6 @@ STAYS_QUERY: StaysQuery = (
     .join(Unit, Unit.id == func.coalesce(NEAREST_NIGHT.c.unit_id, Reservation.unit_id))
     .join(Channel, Channel.id == Reservation.channel_id)
 )
-
-
-def match_reservation_ids(ids: SelectBase) -> ColumnElement[bool]:
-    """Unlike IN, an array needs no join, whose planning takes longer than its execution."""
-    return Reservation.id == any_(func.array(ids.scalar_subquery()))
 
 
 async def run_query[*Columns](

@@ -9,10 +9,11 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, and_, any_, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.balance import IS_REFUND_DUE, IS_UNPAID, sum_balances
+from keyrack.core.database import match_any_row
 from keyrack.core.dates import ONE_DAY, get_day_start, validate_period
 from keyrack.core.fields import (
     MAX_DATE,
@@ -209,5 +210,4 @@ def match_units(query: ReservationQuery) -> ColumnElement[bool]:
         # `nights_released`.
         matches_last_unit = and_(matches_last_unit, Reservation.nights_released)
     other_ids = with_night_in_unit.except_(select(Reservation.id).where(matches_last_unit))
-    # An array of ids is looked up by primary key, whereas IN is planned as a scan of all rows.
-    return or_(matches_last_unit, Reservation.id == any_(func.array(other_ids.scalar_subquery())))
+    return or_(matches_last_unit, match_any_row(Reservation.id, other_ids))

@@ -24,7 +24,6 @@ from sqlalchemy import (
     Text,
     Uuid,
     and_,
-    any_,
     bindparam,
     case,
     cast,
@@ -35,6 +34,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import QueryableAttribute
 
 from keyrack.accounts.access.scope import PropertyScope
+from keyrack.core.database import match_any_row
 from keyrack.core.dates import Period
 from keyrack.core.money import get_minor_unit
 from keyrack.core.prepared_queries import execute_prepared
@@ -166,6 +166,4 @@ NIGHT_COMMISSION: ColumnElement[Decimal] = MINOR_UNIT * build_commission(
 def match_reservation_ids(
     column: QueryableAttribute[UUID], *conditions: ColumnElement[bool]
 ) -> ColumnElement[bool]:
-    """Unlike `column.in_()`, this is always planned as lookups in the index of `column`."""
-    reservation_ids = select(Reservation.id).where(*conditions).correlate(None)
-    return column == any_(func.array(reservation_ids.scalar_subquery()))
+    return match_any_row(column, select(Reservation.id).where(*conditions).correlate(None))
