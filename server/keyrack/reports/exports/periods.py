@@ -1,6 +1,9 @@
 """The CSV exports of a period."""
 
 from enum import StrEnum
+from functools import cache
+
+from sqlalchemy import Select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
@@ -32,14 +35,17 @@ TABLES = {
 }
 
 
+@cache
+def select_lines(kind: ExportKind, dialect: CsvDialect) -> Select[str]:
+    return TABLES[kind].select_lines(dialect).execution_options(yield_per=BATCH_ROW_COUNT)
+
+
 async def export_period(
     scope: PropertyScope, kind: ExportKind, period: Period, dialect: CsvDialect
 ) -> CsvResponse:
-    table = TABLES[kind]
     file_name = f"{kind}_{period.first_date}_{period.last_date}.csv"
-    query = table.select_lines(dialect).execution_options(yield_per=BATCH_ROW_COUNT)
     parameters = build_parameters(scope.property, period)
     connection = await scope.session.connection()
-    async with connection.stream_scalars(query, parameters) as lines:
+    async with connection.stream_scalars(select_lines(kind, dialect), parameters) as lines:
         chunks = ("".join(batch) async for batch in lines.partitions())
-        return await build_csv_response(file_name, table.columns, chunks, dialect)
+        return await build_csv_response(file_name, TABLES[kind].columns, chunks, dialect)

@@ -39,7 +39,9 @@ async def load_group_document(
         "adults": sum(stay.adults for stay in stays),
         "children": sum(stay.children for stay in stays),
         "bill_lines": [
-            name_line(document, member, line) for member in members for line in member.bill_lines
+            add_unit_name(document, member, line)
+            for member in members
+            for line in member.bill_lines
         ],
         "charges": [charge for member in members for charge in member.charges],
         "payments": merge_payments(payments),
@@ -60,7 +62,7 @@ def merge_payments(payments: Sequence[PaymentResponse]) -> list[PaymentResponse]
     ]
 
 
-def name_line(document: BillDocument, member: ReservationDetail, line: BillLine) -> BillLine:
+def add_unit_name(document: BillDocument, member: ReservationDetail, line: BillLine) -> BillLine:
     """Add the unit's name to the text of an extra or a fee."""
     if line.kind not in (BillLineKind.EXTRA, BillLineKind.FEE):
         return line
