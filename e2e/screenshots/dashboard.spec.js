@@ -94,7 +94,7 @@ test('Dashboard of an owner of two properties', async ({ page, hotel }) => {
   const fields = { name: 'Hotel Planina', countryCode, currency, timeZone, units };
   await hotel.sendRequest('POST', '/properties', fields);
   await openApp(page, hotel.session);
-  await getButton(page, /^Invite your staff/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Price the season/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-first-steps');
 
   await getButton(page, /Switch property/).click();
