@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { z } from 'zod';
 
 import { playErrorHaptic } from '../../../device/haptics';
 import { useMutationForm } from '../../../hooks/useMutationForm';
@@ -19,7 +20,8 @@ export function useEditReservationForm(initialReservation) {
   // After an unanswered attempt, a null `totalPrice` would keep that attempt's price.
   const [mayHaveSavedPrice, setMayHaveSavedPrice] = useState(false);
   const { form, mutation } = useMutationForm({
-    schema: createReservationSchema(reservation.currency),
+    // Building the schema is slow, and only a submission needs it.
+    schema: z.lazy(() => createReservationSchema(reservation.currency)),
     defaultValues: getEditReservationValues(reservation),
     ...buildReservationUpdate(reservation.id),
     onSuccess: (savedReservation) => cacheReservation(queryClient, savedReservation),

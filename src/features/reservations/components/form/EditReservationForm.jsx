@@ -8,7 +8,7 @@ import { ConflictSheet } from './ConflictSheet';
 import { EditReservationFooter } from './EditReservationFooter';
 import { MainGuestFields } from './MainGuestFields';
 import { StayFields } from './StayFields';
-import { StayQuoteProvider } from './StayQuoteProvider';
+import { AfterFirstQuotes, StayQuoteProvider } from './StayQuoteProvider';
 import { StoredPriceField } from './StoredPriceField';
 import {
   Card,
@@ -77,10 +77,12 @@ export function EditReservationForm({ initialReservation, proposedDeparture }) {
         )}
         <Alternatives form={form} mutation={mutation} />
         <MainGuestFields form={form} />
-        <BookingFields
-          form={form}
-          priceField={<StoredPriceField form={form} reservation={reservation} />}
-        />
+        <AfterFirstQuotes>
+          <BookingFields
+            form={form}
+            priceField={<StoredPriceField form={form} reservation={reservation} />}
+          />
+        </AfterFirstQuotes>
       </FormLayout>
       {edit.lastConflict && (
         <ConflictSheet
