@@ -14,7 +14,7 @@ logo_router = create_guest_router(tag="guest pages", prefix="/site")
 @static_router.get(
     "/assets/{name}",
     response_class=Response,
-    responses={200: {"content": {"text/css": {}, "font/woff2": {}}}},
+    responses={200: {"content": {"text/css": {}, "font/ttf": {}}}},
 )
 async def get_site_asset(name: Annotated[str, Path(max_length=50)], request: Request) -> Response:
     asset = load_asset(name)

@@ -8,11 +8,10 @@ from importlib.resources import files
 
 from keyrack.core.errors import NotFoundError
 
-# A subset of Inter; fonts/README.md has the commands that build it.
-FONT_NAME = "inter-latin.woff2"
+FONT_NAME = "inter.ttf"
 IMMUTABLE_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
 ASSET_FILES = {
-    FONT_NAME: files(__package__) / "fonts" / FONT_NAME,
+    FONT_NAME: files("fontpkg_inter") / "files" / "Inter[opsz,wght].ttf",
     **{file.name: file for file in (files(__package__) / "static").iterdir()},
 }
 
@@ -21,6 +20,7 @@ ASSET_FILES = {
 class Asset:
     media_type: str
     content: bytes
+    # Compressed once, because compressing the font for each request would block the event loop.
     gzip_content: bytes
     digest: str
 
@@ -31,9 +31,9 @@ def load_asset(name: str) -> Asset:
         raise NotFoundError("The asset was not found.")
     content = ASSET_FILES[name].read_bytes()
     return Asset(
-        media_type="font/woff2" if name == FONT_NAME else "text/css",
+        media_type="font/ttf" if name == FONT_NAME else "text/css",
         content=content,
-        gzip_content=gzip.compress(content),
+        gzip_content=gzip.compress(content, compresslevel=6),
         digest=hashlib.sha256(content).hexdigest()[:12],
     )
 

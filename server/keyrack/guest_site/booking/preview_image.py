@@ -2,12 +2,12 @@
 
 import textwrap
 from functools import lru_cache
-from importlib.resources import files
 from io import BytesIO
 
 from PIL import Image, ImageDraw, ImageFont
 
-FONT_FILE = files("fontpkg_inter") / "files" / "Inter[opsz,wght].ttf"
+from keyrack.guest_site.assets import FONT_NAME, load_asset
+
 IMAGE_SIZE = (1200, 630)
 FONT_SIZE = 72
 LINE_LENGTH = 22
@@ -21,7 +21,7 @@ def draw_preview_image(name: str, color: str) -> bytes:
         (image.width / 2, image.height / 2),
         textwrap.fill(name, LINE_LENGTH),
         fill="white",
-        font=ImageFont.truetype(BytesIO(FONT_FILE.read_bytes()), FONT_SIZE),
+        font=ImageFont.truetype(BytesIO(load_asset(FONT_NAME).content), FONT_SIZE),
         anchor="mm",
         align="center",
         spacing=FONT_SIZE / 4,

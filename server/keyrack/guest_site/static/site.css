@@ -2,8 +2,8 @@
 
 @font-face {
   font-family: Inter;
-  src: url(inter-latin.woff2);
-  font-weight: 400 700;
+  src: url(inter.ttf);
+  font-weight: 100 900;
   font-display: swap;
 }
 
