@@ -37,6 +37,7 @@ test('a cancelled reservation can be booked again', async ({ page, hotel }) => {
   await openDetail(page, hotel, await bookStay(hotel, 5));
   await chooseFromMenu(page, 'Cancel');
   await getButton(page, 'Cancel reservation').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   const sheet = await openSheet(page, 'Book again', 'Book this guest again?');
   await getButton(sheet, 'Book again').click();
