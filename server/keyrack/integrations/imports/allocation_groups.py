@@ -31,9 +31,7 @@ def list_written_rows(rows: list[ImportRow]) -> list[ImportRow]:
 
 def allocate_groups(groups: list[Group], allocator: UnitAllocator) -> list[ImportRow]:
     """Return the UPDATE rows in an order in which each finds its nights free."""
-    for group in groups:
-        if len(group) > 1:
-            propagate_outcome(group)
+    propagate_outcomes(groups)
     update_groups, create_groups = [], []
     for group in groups:
         if filter_rows(group, RowOutcome.UPDATE):
@@ -64,6 +62,12 @@ def allocate_or_reject(groups: Iterable[Group], allocator: UnitAllocator) -> Non
         if failure := allocator.allocate_group(list_written_rows(group)):
             row, problem = failure
             row.add_error(problem)
+            propagate_outcome(group)
+
+
+def propagate_outcomes(groups: Iterable[Group]) -> None:
+    for group in groups:
+        if len(group) > 1:
             propagate_outcome(group)
 
 

@@ -18,6 +18,7 @@ from keyrack.integrations.imports.allocation_groups import (
     allocate_groups,
     build_groups,
     list_written_rows,
+    propagate_outcomes,
 )
 from keyrack.integrations.imports.booking_dates import has_earlier_dates
 from keyrack.integrations.imports.channels import assign_channels
@@ -95,6 +96,8 @@ async def plan_import(
     groups = await run_in_thread(build_groups, valid_rows, merged_rows)
     updated_rows = await run_in_thread(allocate_groups, groups, allocator)
     await price_rows(scope, valid_rows, allocator)
+    # An estimate above MAX_AMOUNT is an error, which fails the other rows of its group.
+    await run_in_thread(propagate_outcomes, groups)
     for batch in batch_rows(filter_rows(valid_rows, RowOutcome.ERROR)):
         await name_overlapped_reservations(scope, batch)
     return ImportPlan(listing_map, rows, [row for row in updated_rows if not row.errors])

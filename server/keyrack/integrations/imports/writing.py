@@ -10,9 +10,7 @@ from keyrack.billing.opening import load_bill_opener
 from keyrack.core.bulk_insert import copy_rows, encode_csv_rows
 from keyrack.core.database import is_lock_timeout, match_any
 from keyrack.core.threads import run_in_thread
-from keyrack.integrations.imports.booking_dates import (
-    correct_stored_dates,
-)
+from keyrack.integrations.imports.booking_dates import correct_stored_dates
 from keyrack.integrations.imports.channels import create_new_channels
 from keyrack.integrations.imports.creating import ReservationWriter
 from keyrack.integrations.imports.listings import store_listing_units

@@ -1,16 +1,19 @@
 """Bookings of several rooms, and rows that match the members of a group."""
 
+from keyrack.core.money import MAX_AMOUNT
 from tests.integrations.imports.support import (
     BOOKING_ROW,
     SHEET_ROW,
     import_records,
     import_with_decision,
+    list_error_codes,
     list_reservations,
     list_stored_values,
     preview_records,
 )
 from tests.support.feeds import build_booking_com_event, connect_feed
 from tests.support.groups import build_members, create_group, create_spare_unit_id
+from tests.support.rates import insert_day_rate
 
 TWO_ROOM_ROW = BOOKING_ROW | {"Rooms": "2", "Unit type": "Unit A, Unit B"}
 
@@ -31,6 +34,16 @@ def test_group_of_past_rooms_is_no_debt(hotel):
     import_records(hotel, TWO_ROOM_ROW | {"Check-in": "2027-05-01", "Check-out": "2027-05-03"})
 
     assert load_only_group(hotel)["balance"] == "0.00"
+
+
+def test_room_whose_estimate_exceeds_the_limit_fails_its_booking(hotel, database):
+    insert_day_rate(database, hotel.unit_b_id, "2027-07-04", price=MAX_AMOUNT)
+
+    result = import_records(hotel, TWO_ROOM_ROW | {"Price": ""})
+
+    error_codes = [list_error_codes(row) for row in result["errorRows"]]
+    assert error_codes == [["related_row_failed"], ["invalid_value"]]
+    assert list_reservations(hotel) == []
 
 
 def test_all_rooms_of_a_rescheduled_booking_are_updated(hotel):
