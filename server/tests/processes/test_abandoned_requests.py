@@ -6,6 +6,7 @@ from sqlalchemy import text
 
 from keyrack.models.history import HistoryEntry
 from keyrack.models.reservations import Night, Reservation
+from tests.integrations.imports.support import SHEET_ROW, build_csv, build_upload, import_records
 from tests.processes.support import BLOCKED_BACKEND, build_table_lock
 from tests.support.databases import count_rows
 from tests.support.processes import wait_until
@@ -35,3 +36,14 @@ def test_export_stops_its_query(hotel, cluster, database_engine):
 
         wait_until(lambda: "GET /exports/{kind} 499" in cluster.log_path.read_text())
         assert connection.scalar(BLOCKED_BACKEND) is None
+
+
+def test_import_stops_its_copy_and_can_be_repeated(hotel, cluster, database_engine):
+    with database_engine.begin() as connection:
+        connection.execute(build_table_lock(Reservation))
+        abandon_request(hotel, "POST", "/imports", **build_upload(hotel, build_csv(SHEET_ROW)))
+
+        wait_until(lambda: "POST /imports 499" in cluster.log_path.read_text())
+        assert connection.scalar(BLOCKED_BACKEND) is None
+
+    assert import_records(hotel, SHEET_ROW)["createCount"] == 1
