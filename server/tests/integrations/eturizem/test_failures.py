@@ -1,7 +1,9 @@
+from contextlib import contextmanager
 from datetime import UTC, datetime
 
 import pytest
 import trustme
+from sqlalchemy import event
 
 from dev.server.eturizem.certificates import create_authority, issue_pkcs12_file
 from dev.server.eturizem.service import SERVER_ERROR, TIMEOUT, Reply, build_rejection, build_reply
@@ -16,8 +18,20 @@ from tests.support.registration import (
 )
 
 
-def raise_crash(*_arguments):
-    raise RuntimeError("The process crashed.")
+@contextmanager
+def fail_statements_after_acceptance(http_client, eturizem):
+    """Keep the server from storing the receipt of a row that the service has accepted."""
+    engine = http_client.app.state.context.engine.sync_engine
+
+    def raise_if_accepted(*_arguments):
+        if eturizem.guest_rows:
+            raise RuntimeError("The process crashed.")
+
+    event.listen(engine, "before_cursor_execute", raise_if_accepted)
+    try:
+        yield
+    finally:
+        event.remove(engine, "before_cursor_execute", raise_if_accepted)
 
 
 def test_row_error_keeps_service_text(hotel, guest, eturizem):
@@ -110,12 +124,13 @@ def test_timeout_after_acceptance_leaves_one_record(hotel, guest, eturizem, sett
 
 
 def test_crash_after_acceptance_leaves_one_record(
-    hotel, guest, eturizem, clock, send_queued_records, monkeypatch
+    hotel, guest, eturizem, clock, send_queued_records, http_client
 ):
-    with monkeypatch.context() as patch:
-        patch.setattr("keyrack.integrations.eturizem.protocol.client.parse_response", raise_crash)
-        with pytest.raises(RuntimeError, match="crashed"):
-            register_guest(hotel, guest)
+    with (
+        fail_statements_after_acceptance(http_client, eturizem),
+        pytest.raises(RuntimeError, match="crashed"),
+    ):
+        register_guest(hotel, guest)
 
     clock.advance_time(minutes=2)
     send_queued_records()

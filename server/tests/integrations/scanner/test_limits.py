@@ -1,9 +1,9 @@
 from io import BytesIO
 
+import cv2
 import pytest
 from PIL import Image
 
-from keyrack.integrations.scanner import scans
 from keyrack.integrations.scanner.photos import MAX_FILE_SIZE_BYTES
 from keyrack.integrations.scanner.worker import PHOTO_LIMIT
 from tests.support.clients import read_body, read_error, read_field_errors
@@ -67,9 +67,16 @@ def test_photos_are_rate_limited(hotel):
 
 def test_reading_holds_no_database_connection(hotel, http_client, monkeypatch):
     pool = http_client.app.state.context.engine.pool
+    photo = take_photo()
+    decode_image = cv2.imdecode
     connection_counts = []
-    monkeypatch.setattr(scans, "read_photo", lambda _: connection_counts.append(pool.checkedout()))
 
-    post_photo(hotel, take_photo())
+    def count_connections_and_decode(*arguments):
+        connection_counts.append(pool.checkedout())
+        return decode_image(*arguments)
+
+    monkeypatch.setattr(cv2, "imdecode", count_connections_and_decode)
+
+    post_photo(hotel, photo).raise_for_status()
 
     assert connection_counts == [0]
