@@ -91,6 +91,13 @@ test('an overdue arrival is pointed out', async () => {
   expect(await screen.findByText(/Expected on 9 Jun/)).toBeOnTheScreen();
 });
 
+test('an ended stay that its channel collects is no overdue arrival', async () => {
+  await renderDetail({ arrival: '2027-06-08', departure: '2027-06-10', channelCollects: true });
+
+  await screen.findByRole('button', { name: 'Check in' });
+  expect(screen.queryByText(/Expected on/)).toBeNull();
+});
+
 test('a cancelled option says that it was never confirmed', async () => {
   await renderDetail({
     status: 'cancelled',

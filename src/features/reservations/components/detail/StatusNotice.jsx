@@ -7,11 +7,18 @@ import { useCurrentProperty } from '../../../../session/currentProperty';
 import { useToday } from '../../../../session/useToday';
 import { formatDate, formatDateTime } from '../../../../utils/dateFormats';
 import { formatMoney } from '../../../../utils/numberFormats';
+import { isRegistrationSetUp } from '../../../registration/registrationStatus';
+
+/** As on the Dashboard, an ended stay needs one only to register its guests or take their money. */
+function needsLateCheckIn({ departure, channelCollects }, property, today) {
+  return departure > today || !channelCollects || isRegistrationSetUp(property);
+}
 
 /** Points out an overdue stay, and says whether a cancellation or a no-show holds its nights. */
 export function StatusNotice({ reservation, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const property = useCurrentProperty();
   const today = useToday();
 
   const { status, arrival, departure, nightsReleased } = reservation;
@@ -66,7 +73,7 @@ export function StatusNotice({ reservation, actions }) {
       </Notice>
     );
   }
-  if (status === 'confirmed' && arrival < today) {
+  if (status === 'confirmed' && arrival < today && needsLateCheckIn(reservation, property, today)) {
     const message = t('reservations.detail.arrivalOverdue', { date: formatDate(arrival) });
     return (
       <Notice tint="amber" message={message}>
