@@ -147,6 +147,7 @@ export const STORED_FIELDS = new Set([
   'guestNote',
   'guests',
   'hasOtherProperties',
+  'hasPayments',
   'hasUndatedCancellations',
   'holdUntil',
   'icon',

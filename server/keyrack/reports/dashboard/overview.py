@@ -3,12 +3,13 @@
 from datetime import date, timedelta
 from operator import attrgetter
 
-from sqlalchemy import ARRAY, Uuid, bindparam, func, select, union_all
+from sqlalchemy import ARRAY, Uuid, bindparam, exists, func, select, union_all
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any_row
 from keyrack.inventory.occupancy import list_daily_occupancy
 from keyrack.inventory.unit_nights import NightUse, build_night_use, match_units_in_service
+from keyrack.models.payments import Payment
 from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
 from keyrack.models.units import Unit
 from keyrack.reports.dashboard.attention import build_attention_item, list_findings
@@ -71,6 +72,7 @@ UNSOLD_UNITS_QUERY = (
     .where(match_units_in_service(PROPERTY_ID, DAY), Unit.id.not_in(SOLD_UNIT_IDS))
     .order_by(Unit.sort_index)
 )
+HAS_PAYMENTS_QUERY = select(exists().where(Payment.property_id == PROPERTY_ID, Payment.date == DAY))
 
 
 async def load_dashboard(scope: PropertyScope, day: date) -> DashboardResponse:
@@ -108,6 +110,7 @@ async def load_dashboard(scope: PropertyScope, day: date) -> DashboardResponse:
         newest_reservations=newest_stays[:NEWEST_RESERVATION_COUNT],
         next_arrival=None if arrivals else await find_next_arrival(scope, day),
         attention_items=[build_attention_item(finding, stays_by_id) for finding in findings],
+        has_payments=(await run_query(scope, day, HAS_PAYMENTS_QUERY)).scalar_one(),
         first_steps=await list_first_steps(scope, has_reservations=bool(stays)),
     )
 

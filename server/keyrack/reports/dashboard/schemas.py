@@ -130,6 +130,7 @@ class DashboardResponse(Schema):
     newest_reservations: list[DashboardStay]
     next_arrival: DashboardStay | None = Field(description="Null unless `arrivals` is empty.")
     attention_items: list[AttentionItem] = Field(description="Empty unless `date` is today.")
+    has_payments: bool = Field(description="A payment or refund is dated `date`, even if voided.")
     first_steps: list[FirstStep] = Field(
         description="For owners. Empty once all steps are done or `firstStepsHidden` is set."
     )

@@ -83,9 +83,16 @@ describe('free units', () => {
   });
 });
 
-test('a property without reservations is not offered the day’s takings', async () => {
-  await renderDashboard();
+test('a day with payments offers its takings', async () => {
+  await renderDashboard({ hasPayments: true });
 
+  expect(await screen.findByText('Day’s takings')).toBeOnTheScreen();
+});
+
+test('a day without payments does not offer its takings', async () => {
+  await renderDashboard({ newestReservations: [ARRIVING_STAY] }, { showsCleaningStatus: true });
+
+  await screen.findByText('Cleaning');
   expect(screen.queryByText('Day’s takings')).not.toBeOnTheScreen();
 });
 

@@ -39,6 +39,7 @@ function buildDashboard(date, fields) {
     newestReservations: [],
     nextArrival: null,
     attentionItems: [],
+    hasPayments: false,
     firstSteps: [],
     ...fields,
   };

@@ -117,22 +117,23 @@ function DashboardSkeleton() {
 function ScreenLinks({ dashboard, today }) {
   const isFirstPaint = useIsFirstPaint();
   if (isFirstPaint) return null;
-  const hasDeskWork = dashboard.newestReservations.length > 0 && dashboard.date <= today;
   return (
     <>
-      {hasDeskWork && <DeskLinks date={dashboard.date} today={today} />}
+      <DeskLinks dashboard={dashboard} today={today} />
       <FirstSteps dashboard={dashboard} />
     </>
   );
 }
 
-function DeskLinks({ date, today }) {
+function DeskLinks({ dashboard: { date, hasPayments, newestReservations }, today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showsCleaningStatus } = useCurrentProperty();
+  const hasCleaning = showsCleaningStatus && date === today && newestReservations.length > 0;
+  if (!hasCleaning && !hasPayments) return null;
   return (
     <ListCard>
-      {showsCleaningStatus && date === today && (
+      {hasCleaning && (
         <ListRow
           leading={<IconTile icon="broom" tint="blue" />}
           title={t('cleaning.title')}
@@ -140,12 +141,14 @@ function DeskLinks({ date, today }) {
           onPress={() => navigation.navigate('Cleaning')}
         />
       )}
-      <ListRow
-        leading={<IconTile icon="cash-register" />}
-        title={t('takings.title')}
-        subtitle={t('takings.hint')}
-        onPress={() => navigation.navigate('Takings', { date })}
-      />
+      {hasPayments && (
+        <ListRow
+          leading={<IconTile icon="cash-register" />}
+          title={t('takings.title')}
+          subtitle={t('takings.hint')}
+          onPress={() => navigation.navigate('Takings', { date })}
+        />
+      )}
     </ListCard>
   );
 }
