@@ -20,6 +20,7 @@ from keyrack.core.schemas import Schema
 from keyrack.guest_site.booking.drafts import decrypt_booker
 from keyrack.integrations.eturizem.booker_erasure import anonymize_bookers, delete_booker_copies
 from keyrack.integrations.eturizem.erasure import GUEST_ACTIONS
+from keyrack.integrations.eturizem.guest_rows import encrypt_row
 from keyrack.integrations.eturizem.retention import get_retention_end
 from keyrack.models.booking_page import BookingOrder, OrderStatus
 from keyrack.models.charges import Charge
@@ -38,10 +39,10 @@ from keyrack.models.reservations import (
 from keyrack.personal_data.records import (
     PersonRecords,
     collect_addresses,
-    list_cancelled_records,
     list_own_submissions,
     list_received_messages,
     list_reservation_ids,
+    load_cancelled_rows,
     load_person_records,
     normalize_address,
 )
@@ -116,7 +117,7 @@ async def erase_person(scope: LockedScope, contact: Contact) -> None:
     await delete_messages(scope, person)
     for submission in await list_own_submissions(scope, person):
         await delete_submission(scope, submission)
-    await delete_cancelled_records(scope, person)
+    await clear_cancelled_rows(scope, person)
     await erase_history(scope, person)
     await rename_groups(scope, person)
     await erase_guest_entries(scope, person)
@@ -165,13 +166,16 @@ async def delete_messages(scope: LockedScope, person: PersonRecords) -> None:
     )
 
 
-async def delete_cancelled_records(scope: LockedScope, person: PersonRecords) -> None:
-    """A cancellation that eTurizem has not accepted still needs its row."""
-    for record in await list_cancelled_records(scope, person):
-        if record.next_attempt_at is None and not (
-            record.rejected_at and record.is_possibly_stored
-        ):
-            await scope.session.delete(record)
+async def clear_cancelled_rows(scope: LockedScope, person: PersonRecords) -> None:
+    """The GuestRecord remains, so that its `serial_number` stays used.
+
+    A cancellation that eTurizem has not accepted still needs its row.
+    """
+    for record in await load_cancelled_rows(scope, person):
+        is_waiting = record.next_attempt_at is not None
+        is_rejected = record.rejected_at is not None and record.is_possibly_stored
+        if not is_waiting and not is_rejected:
+            record.encrypted_row = encrypt_row(scope.context.cipher, {})
 
 
 async def erase_history(scope: LockedScope, person: PersonRecords) -> None:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from contextlib import suppress
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
@@ -12,7 +13,7 @@ from keyrack.core.database import match_any
 from keyrack.core.errors import NotFoundError
 from keyrack.core.tables import Base
 from keyrack.integrations.eturizem.erasure import GUEST_ACTIONS
-from keyrack.integrations.eturizem.guest_rows import decrypt_row
+from keyrack.integrations.eturizem.guest_rows import Row, decrypt_row
 from keyrack.integrations.scanner.copies import decrypt_copy
 from keyrack.models.bill_documents import BillDetails
 from keyrack.models.booking_page import BookingOrder
@@ -25,9 +26,9 @@ from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import ReservationGroup, group_by_reservation
 from keyrack.personal_data.records import (
     PersonRecords,
-    list_cancelled_records,
     list_own_submissions,
     list_received_messages,
+    load_cancelled_rows,
     load_person_records,
 )
 from keyrack.personal_data.schemas import (
@@ -52,10 +53,7 @@ async def export_person(scope: PropertyScope, contact: Contact) -> PersonExport:
         person=ExportedContact.model_validate(contact),
         bookings=await list_bookings(scope, person),
         guest_entries=await list_guest_entries(scope, person),
-        cancelled_registrations=[
-            decrypt_row(scope.context.cipher, record)
-            for record in await list_cancelled_records(scope, person)
-        ],
+        cancelled_registrations=await list_cancelled_registrations(scope, person),
         pending_check_ins=[
             ExportedSubmission.model_validate(decrypt_details(scope, submission))
             for submission in await list_own_submissions(scope, person)
@@ -121,6 +119,15 @@ def filter_history(person: PersonRecords, entries: Sequence[HistoryEntry]) -> li
         elif entry.action not in GUEST_ACTIONS or person.has_name(entry.details["guestName"]):
             own_entries.append(entry)
     return own_entries
+
+
+async def list_cancelled_registrations(scope: PropertyScope, person: PersonRecords) -> list[Row]:
+    rows = await load_cancelled_rows(scope, person)
+    return [
+        row
+        for row in rows.values()
+        if person.is_document_holder(row["ime"], row["pri"], date.fromisoformat(row["dtRoj"]))
+    ]
 
 
 async def list_guest_entries(

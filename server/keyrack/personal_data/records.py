@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -9,7 +10,7 @@ from sqlalchemy import or_, select
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.phones import get_national_digits
-from keyrack.integrations.eturizem.guest_rows import decrypt_row, get_row_name
+from keyrack.integrations.eturizem.guest_rows import Row, decrypt_row, get_row_name
 from keyrack.models.contacts import Contact
 from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_submissions import GuestSubmission
@@ -50,12 +51,14 @@ class PersonRecords:
         is_match = is_same_name if is_companions else is_similar_name
         return any(is_match(name, own_name) for own_name in self.names)
 
-    def is_described_by(self, details: GuestInput) -> bool:
-        """`details` hold a document number, so a similar name is not enough."""
-        if self.guests and all(guest.birth_date != details.birth_date for guest in self.guests):
+    def is_document_holder(self, first_name: str, last_name: str, birth_date: date) -> bool:
+        """A document's number is disclosed to its holder, so a similar name is not enough."""
+        if self.guests and all(guest.birth_date != birth_date for guest in self.guests):
             return False
-        first_name, last_name = details.first_name, details.last_name
         return any(is_document_name(name, first_name, last_name) for name in self.names)
+
+    def is_described_by(self, details: GuestInput) -> bool:
+        return self.is_document_holder(details.first_name, details.last_name, details.birth_date)
 
     def is_takeover(self, entry: HistoryEntry) -> bool:
         """True if `entry` records that the person replaced another main guest."""
@@ -94,16 +97,23 @@ async def list_reservation_ids(scope: PropertyScope, person: PersonRecords) -> l
     return [*stay_ids, *original_ids]
 
 
-async def list_cancelled_records(scope: PropertyScope, person: PersonRecords) -> list[GuestRecord]:
-    """A cancelled record has no `guest_id`, so the name in its row decides."""
+async def load_cancelled_rows(
+    scope: PropertyScope, person: PersonRecords
+) -> dict[GuestRecord, Row]:
+    """A cancelled record has no `guest_id`, so the name in its row decides.
+
+    The row is empty after an erasure.
+    """
     reservation_ids = await list_reservation_ids(scope, person)
     records = await scope.session.scalars(
         select(GuestRecord)
         .where(match_any(GuestRecord.reservation_id, reservation_ids), GuestRecord.is_cancelled)
         .order_by(GuestRecord.year, GuestRecord.serial_number)
     )
-    cipher = scope.context.cipher
-    return [item for item in records if person.has_name(get_row_name(decrypt_row(cipher, item)))]
+    rows = {record: decrypt_row(scope.context.cipher, record) for record in records}
+    return {
+        record: row for record, row in rows.items() if row and person.has_name(get_row_name(row))
+    }
 
 
 async def find_unshared_stay_ids(scope: PropertyScope, person: PersonRecords) -> set[UUID]:

@@ -1,6 +1,8 @@
 import pytest
+from sqlalchemy import select
 
 from keyrack.integrations.eturizem.delivery import send_due_records
+from keyrack.integrations.eturizem.guest_rows import decrypt_row
 from keyrack.models.booking_page import BookingOrder
 from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_site import GuestLink
@@ -25,11 +27,12 @@ from tests.reservations.contacts.support import (
     list_stay_counts,
 )
 from tests.support.booking_page import create_draft, publish_page
+from tests.support.clients import read_field_errors
 from tests.support.databases import count_rows
 from tests.support.groups import create_group
 from tests.support.guest_messages import send_mail, store_reply_address
 from tests.support.hotel import create_hotel
-from tests.support.registration import register_guest, set_up_registration
+from tests.support.registration import put_account, register_guest, set_up_registration
 from tests.support.reservations import list_guest_names
 from tests.support.stay_page import submit_guest
 
@@ -92,13 +95,24 @@ def test_the_preview_names_a_refund_that_is_due(hotel):
     assert load_preview(hotel, reservation)["refundAmount"] == "60.00"
 
 
-def test_a_cancelled_registration_is_deleted(hotel, database, run_job):
+def test_a_cancelled_registration_loses_its_values(hotel, http_client, database, run_job):
     reservation = create_cancelled_registration(hotel)
     run_job(send_due_records)
 
     erase_main_guest(hotel, reservation)
 
-    assert count_rows(database, GuestRecord) == 0
+    record = database.scalars(select(GuestRecord)).one()
+    assert decrypt_row(http_client.app.state.context.cipher, record) == {}
+
+
+def test_the_serial_number_of_a_cancelled_registration_stays_used(hotel, run_job):
+    reservation = create_cancelled_registration(hotel)
+    run_job(send_due_records)
+    erase_main_guest(hotel, reservation)
+
+    response = put_account(hotel, nextSerialNumber=1)
+
+    assert read_field_errors(response) == {"nextSerialNumber": "serial_number_used"}
 
 
 def test_a_waiting_cancellation_still_reaches_eturizem(hotel, eturizem, run_job):
