@@ -50,6 +50,16 @@ def test_import_does_not_repeat_a_cancellation_that_was_entered_by_hand(hotel, d
     assert list_tables_with(database, LENAS_DATA_PATTERN) == []
 
 
+def test_cancellation_of_another_channel_is_not_taken_for_the_erased_one(hotel):
+    erase_main_guest(hotel, hotel.apply_action(hotel.create_reservation(**MAY_DATES), "cancel"))
+
+    import_records(
+        hotel, LENAS_ROW | {"Guest": "Tom de Vries", "Channel": "Airbnb", "Status": "cancelled"}
+    )
+
+    assert len(list_contacts(hotel, "vries")) == 1
+
+
 def test_import_does_not_name_the_stay_of_a_feed(hotel, database, feed):
     import_records(hotel, BOOKING_ROW | {"Unit type": "Unit A", "Status": "cancelled_by_guest"})
 

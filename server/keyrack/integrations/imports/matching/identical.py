@@ -209,4 +209,8 @@ def is_same_feed_booking(row: ImportRow, stored: StoredReservation) -> bool:
 
 def is_same_erased_stay(row: ImportRow, stored: StoredReservation) -> bool:
     """`stored` has no name to compare, and creating the row would store the erased one again."""
-    return stored.is_booker_erased and not has_other_number(row, stored)
+    return (
+        stored.is_booker_erased
+        and has_same_channel(row, stored)
+        and not has_other_number(row, stored)
+    )
