@@ -1,5 +1,4 @@
-import { appendCancellationWarning } from './cancellationTexts';
-import { isRegistered } from './registrationStatus';
+import { appendCancellationWarning, describeCancellation } from './cancellationTexts';
 import { confirmAction } from '../../components';
 import { i18n } from '../../i18n';
 
@@ -21,7 +20,7 @@ export function buildUndoAction(actionName, reservation, changeStatus) {
   const undoName = UNDO_NAMES_BY_ACTION[actionName];
   if (!undoName) return undefined;
   // Only a cancelled registration is worth a second tap.
-  const asksFirst = undoName === 'undo_check_in' && reservation.guests.some(isRegistered);
+  const asksFirst = undoName === 'undo_check_in' && describeCancellation(reservation.guests) !== '';
   return {
     label: i18n.t('reservations.actions.undo'),
     async onPress() {

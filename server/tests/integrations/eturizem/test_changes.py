@@ -1,6 +1,6 @@
 import pytest
 
-from dev.server.eturizem.service import build_rejection
+from dev.server.eturizem.service import SERVER_ERROR, build_rejection
 from tests.support.registration import (
     build_key,
     put_tax_category,
@@ -211,6 +211,19 @@ def test_changes_wait_while_registration_is_disabled(
     send_queued_records()
 
     assert len(eturizem.envelopes) == 1
+
+
+def test_undone_check_in_cancels_record_whose_outcome_is_unknown(
+    hotel, reservation, guest, eturizem, send_queued_records
+):
+    checked_in = hotel.apply_action(reservation, "check-in")
+    eturizem.faults.append(SERVER_ERROR)
+    register_guest(hotel, guest)
+
+    hotel.apply_action(checked_in, "undo-check-in")
+    send_queued_records()
+
+    assert list_statuses(eturizem) == {build_key(1): "2"}
 
 
 def test_undone_check_in_cancels_record(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { apiMock } from '../../../../jest/apiMock';
 import { pressControl } from '../../../../jest/interactions';
@@ -6,6 +6,7 @@ import { renderReservationScreen } from '../../../../jest/reservationDetail';
 import { ReservationDetailScreen } from '../../reservations/screens/ReservationDetailScreen';
 import { describeCancellation } from '../cancellationTexts';
 import { PostponementWarning } from '../components/CancellationWarning';
+import { buildUndoAction } from '../undoActions';
 
 const REPORTED_GUEST = {
   id: 'guest-1',
@@ -30,6 +31,17 @@ test('the dialog that cancels a stay says that it cancels a registration', async
   await pressControl('button', 'More actions');
 
   await pressControl('button', 'Cancel');
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});
+
+test('Undo of a check-in asks first about a registration whose outcome is unknown', async () => {
+  const guests = [{ ...REPORTED_GUEST, registrationStatus: 'failed' }];
+  await renderDetail({ guests });
+
+  await act(() => {
+    buildUndoAction('check_in', { guests }, jest.fn()).onPress();
+  });
 
   expect(await screen.findByText(WARNING)).toBeOnTheScreen();
 });
