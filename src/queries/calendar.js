@@ -76,14 +76,12 @@ export function useCalendarQuery({ startDate, defaultStartDate }) {
     enabled: useRetryWhileFocused(),
     placeholderData: isOffline ? undefined : getPlaceholderData,
   });
-  // Deferred, so that the requests for the neighbours do not delay the page's first paint.
-  const isLoaded = useDeferredValue(
-    pageQuery.isSuccess && !pageQuery.isFetching && !isOffline,
-    false,
-  );
+  const isLoaded = pageQuery.isSuccess && !pageQuery.isFetching && !isOffline;
+  // The requests for the neighbours must not delay the page's first paint.
+  const isPainted = useDeferredValue(isLoaded, false);
 
   useEffect(() => {
-    if (!isLoaded) return;
+    if (!isLoaded || !isPainted) return;
     for (const date of listNeighbourStartDates(startDate)) {
       const meta = { ...PERSISTED_QUERY.meta, isSpeculative: date !== defaultStartDate };
       queryClient.query({ ...buildPageQuery(propertyId, date), meta }).catch(noop);
@@ -97,7 +95,7 @@ export function useCalendarQuery({ startDate, defaultStartDate }) {
       queryKey: getCalendarQueryKey(propertyId),
       predicate: ({ queryKey }) => !keptDates.includes(queryKey.at(-1)),
     });
-  }, [queryClient, propertyId, startDate, defaultStartDate, isLoaded]);
+  }, [queryClient, propertyId, startDate, defaultStartDate, isLoaded, isPainted]);
 
   return pageQuery;
 }

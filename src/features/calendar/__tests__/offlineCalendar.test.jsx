@@ -79,3 +79,17 @@ test('the page follows today again when the connection returns', async () => {
 
   expect(await findCell('Wednesday 23 June')).toBeOnTheScreen();
 });
+
+test('a page that is still loading prefetches no neighbour', async () => {
+  replyWithCalendar();
+  await launchOn('2027-06-10');
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  apiMock.onGet('/calendar').reply(createPendingReply);
+  await turnPage();
+  apiMock.resetHistory();
+
+  await turnPage();
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(apiMock.history.get.filter(({ url }) => url === '/calendar')).toEqual([]);
+});
