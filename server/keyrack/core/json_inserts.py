@@ -4,6 +4,7 @@ Their text does not depend on the rows, so they can be prepared, and combined in
 """
 
 from collections.abc import Iterable, Mapping
+from datetime import UTC, datetime
 from typing import Any
 
 from pydantic_core import to_json
@@ -39,7 +40,12 @@ def get_column_values(record: Base) -> dict[str, Any]:
     values = {}
     for item in record.__table__.columns:
         if item.name in assigned_values:
-            values[item.name] = assigned_values[item.name]
+            values[item.name] = normalize_value(assigned_values[item.name])
         elif isinstance(item.default, ScalarElementColumnDefault):
             values[item.name] = item.default.arg
     return values
+
+
+def normalize_value(value: object) -> object:
+    """PostgreSQL cannot parse a UTC offset of 16 hours or more, which a request can contain."""
+    return value.astimezone(UTC) if isinstance(value, datetime) else value

@@ -125,3 +125,9 @@ def test_note_keeps_characters_that_json_escapes(hotel):
     note = 'Cot for "Žiga" \\ 50% 👶\nLate arrival'
 
     assert hotel.create_reservation(note=note)["note"] == note
+
+
+def test_hold_time_with_an_offset_of_20_hours_is_stored(hotel):
+    option = hotel.create_reservation(holdUntil="2027-06-10T05:00:00-20:00")
+
+    assert option["holdUntil"] == "2027-06-11T01:00:00Z"
