@@ -1,5 +1,6 @@
 import pytest
 
+from keyrack.models.reservations import Reservation
 from tests.support.bills import create_extra, set_discount
 from tests.support.clients import read_error
 from tests.support.hotel import PAYMENT_FIELDS
@@ -99,6 +100,15 @@ def test_undo_applies_later_discount_to_restored_nights(hotel, stay, discount, e
     discounted = set_discount(hotel, check_out_early(hotel, stay), **discount)
 
     assert hotel.apply_action(discounted, "undo-check-out")["totalPrice"] == expected_price
+
+
+def test_price_that_a_later_discount_confirmed_is_no_estimate_after_undo(hotel, stay, database):
+    database.get_one(Reservation, stay["id"]).price_estimated = True
+    database.commit()
+    checked_out = hotel.apply_action(stay, "check-out", shortenStay=True)
+    discounted = set_discount(hotel, checked_out, pct="20")
+
+    assert hotel.apply_action(discounted, "undo-check-out")["priceEstimated"] is False
 
 
 def test_undo_is_refused_if_released_night_is_sold(hotel, stay):

@@ -129,6 +129,7 @@ async def update_check_out_snapshot(scope: LockedScope, event: ReservationChange
     if changed_fields & SUPERSEDING_FIELDS:
         await scope.session.delete(snapshot)
     elif is_shortened and is_discount_changed:
+        snapshot.price_estimated = reservation.price_estimated
         snapshot.discount_pct = reservation.discount_pct
         snapshot.discount_amount = calculate_discount(reservation, snapshot.night_prices)
         snapshot.total_price = calculate_total_price(reservation, snapshot.night_prices)
