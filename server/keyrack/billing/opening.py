@@ -24,10 +24,10 @@ from keyrack.models.tax_rates import TaxRate
 from keyrack.pricing.extras import list_extras
 
 CHANNEL_ID = bindparam("channel_id", type_=Uuid)
-# One row for each pair of an extra and a tax rate. Both lists are short.
+# One row for each pair of an automatic extra and a tax rate. Both lists are short.
 BOOKING_TERMS_QUERY = (
     select(Channel, Extra, TaxRate)
-    .outerjoin_from(Channel, Extra, Extra.property_id == Channel.property_id)
+    .outerjoin_from(Channel, Extra, (Extra.property_id == Channel.property_id) & Extra.is_automatic)
     .outerjoin(TaxRate, TaxRate.property_id == Channel.property_id)
     .where(
         Channel.property_id == bindparam("property_id"),
@@ -68,7 +68,7 @@ async def load_bill_opener(scope: PropertyScope) -> BillOpener:
 async def load_booking_terms(
     scope: PropertyScope, channel_id: UUID | None
 ) -> tuple[Channel, BillOpener]:
-    """Return the results of `load_channel` and `load_bill_opener` with one query."""
+    """Like `load_channel` and `load_bill_opener` in one query, but with only automatic extras."""
     parameters = {"property_id": scope.property.id, "channel_id": channel_id}
     rows = (await execute_prepared(scope.session, BOOKING_TERMS_QUERY, parameters)).all()
     if not rows:

@@ -7,7 +7,7 @@ from tests.support.bills import (
 )
 from tests.support.clients import read_field_errors
 from tests.support.hotel import create_hotel
-from tests.support.registration import set_up_registration
+from tests.support.registration import save_tax_rate, set_up_registration
 
 
 def list_descriptions(reservation):
@@ -21,6 +21,21 @@ def test_new_reservation_gets_only_automatic_extras(hotel):
     reservation = hotel.create_reservation()
 
     assert (list_descriptions(reservation), reservation["balance"]) == (["Cleaning"], "240.00")
+
+
+def test_new_bill_has_each_of_several_extras_and_tax_rates_once(hotel):
+    set_up_registration(hotel)
+    save_tax_rate(hotel, "2027-06-11", "2.00")
+    create_extra(hotel, **CLEANING_FIELDS)
+    create_extra(hotel, isAutomatic=True)
+
+    assert list_line_amounts(hotel.create_reservation()) == [
+        ("accommodation", "200.00"),
+        ("extra", "48.00"),
+        ("extra", "40.00"),
+        ("tourist_tax", "6.26"),
+        ("tourist_tax", "5.00"),
+    ]
 
 
 def test_extra_is_not_automatic_in_another_unit(hotel):
