@@ -18,7 +18,8 @@ export function formatNightChange(count) {
 /** Returns the forecast and its range as percentages, or null. */
 export function getForecastShares({ forecast, availableNights }) {
   if (!forecast) return null;
-  const getShare = (nightCount) => (100 * nightCount) / availableNights;
+  // Rounded like `bookedPct`, so that the same nights are shown as the same percentage.
+  const getShare = (nightCount) => roundHalfUp((100 * nightCount) / availableNights, 1);
   return {
     expected: getShare(forecast.nights),
     lower: getShare(forecast.lowerNights),

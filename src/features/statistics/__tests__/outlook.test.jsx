@@ -33,6 +33,17 @@ test('a month states what is booked, last year, its pickup and its forecast', as
   expect(await findButton(name)).toBeOnTheScreen();
 });
 
+test('a forecast of the booked nights has their percentage', async () => {
+  await openOutlook({
+    availableNights: 62,
+    bookedNights: 4,
+    bookedPct: 6.5,
+    forecast: { nights: 4, lowerNights: 4, upperNights: 10, isSeasonal: true },
+  });
+
+  expect(await findButton(/ 7% booked.*Forecast 7%, likely 7–16%/)).toBeOnTheScreen();
+});
+
 test('a forecast from recent weeks says that it does not know the season', async () => {
   await openOutlook({ forecast: { ...buildPace().forecast, isSeasonal: false } });
 
