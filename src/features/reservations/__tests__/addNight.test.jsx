@@ -50,6 +50,6 @@ test('a charge that a colleague adds does not count toward the night', async () 
 
   await refetchReservation({ ...STAY, billAmount: '432.00' });
 
-  await screen.findByText(/the whole stay comes to €535.00/);
+  await screen.findByText(/the whole bill comes to €535.00/);
   expect(screen.getByRole('button', { name: CONFIRM_LABEL })).toBeOnTheScreen();
 });
