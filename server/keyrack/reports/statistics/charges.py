@@ -12,6 +12,7 @@ from keyrack.models.charges import Charge, ChargeKind
 from keyrack.models.extras import NIGHTLY_UNITS, ExtraCategory
 from keyrack.models.reservations import MAX_NIGHT_COUNT, Reservation, ReservationStatus
 from keyrack.reports.statistics.queries import (
+    ARRIVES_BY_LAST_DATE,
     FIRST_DATE,
     IS_WHOLLY_IN_PERIOD,
     LAST_DATE,
@@ -34,7 +35,7 @@ def match_charges(*reservation_conditions: ColumnElement[bool]) -> ColumnElement
             Charge.reservation_id,
             Reservation.property_id == PROPERTY_ID,
             Reservation.status != ReservationStatus.TENTATIVE,
-            Reservation.arrival.between(FIRST_DATE - MAX_NIGHT_COUNT, LAST_DATE),
+            ARRIVES_BY_LAST_DATE,
             Reservation.departure.between(FIRST_DATE, LAST_DATE + MAX_NIGHT_COUNT),
             *reservation_conditions,
         ),

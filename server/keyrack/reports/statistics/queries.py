@@ -98,12 +98,18 @@ IS_BOOKING = and_(
     ~Reservation.converted_to_block,
     Reservation.rebooked_as_id.is_(None),
 )
+# The lower bound follows from a condition on the departure, but it keeps the planner from starting
+# parallel workers for a single month. IS TRUE keeps it from being an index condition. Otherwise a
+# reused plan could pick the index of arrivals, and fetch a year of stays.
+ARRIVES_BY_LAST_DATE = and_(
+    (Reservation.arrival >= FIRST_DATE - MAX_NIGHT_COUNT).is_(True),
+    Reservation.arrival <= LAST_DATE,
+)
 # The bookings of any status whose dates include a night of the period.
 MATCH_BOOKINGS = and_(
     Reservation.property_id == PROPERTY_ID,
-    # The outer bounds follow from the inner ones, but they end the index scan early and keep the
-    # planner from starting parallel workers for a single month.
-    Reservation.arrival.between(FIRST_DATE - MAX_NIGHT_COUNT, LAST_DATE),
+    ARRIVES_BY_LAST_DATE,
+    # The upper bound follows from the arrival, but it ends the index scan early.
     Reservation.departure.between(FIRST_DATE + 1, LAST_DATE + MAX_NIGHT_COUNT),
     IS_BOOKING,
 )
