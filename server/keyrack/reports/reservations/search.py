@@ -1,7 +1,7 @@
 """The filtered, paged reservation list."""
 
 from collections.abc import Iterator, Sequence
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum
 from operator import attrgetter
@@ -9,7 +9,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, func, literal, or_, select, tuple_
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.balance import IS_REFUND_DUE, IS_UNPAID, sum_balances
@@ -24,7 +24,13 @@ from keyrack.core.fields import (
 )
 from keyrack.core.pagination import PageQuery, decode_cursor, split_page
 from keyrack.core.schemas import Page
-from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.reservations import (
+    MAX_NIGHT_COUNT,
+    SOLD_STATUSES,
+    Night,
+    Reservation,
+    ReservationStatus,
+)
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY, ReservationSummary, load_summaries
 from keyrack.reservations.contacts.search import match_search_text
@@ -157,7 +163,7 @@ def get_period(query: ReservationQuery) -> tuple[date, date]:
 def build_conditions(
     scope: PropertyScope, query: ReservationQuery
 ) -> Iterator[ColumnElement[bool]]:
-    yield Reservation.property_id == scope.property.id
+    yield match_property(scope, query)
     yield match_search_text(Reservation, query.search_text)
     if has_period(query):
         yield match_period(scope, query)
@@ -182,6 +188,17 @@ def build_conditions(
         yield Reservation.price_estimated == query.price_estimated
 
 
+def match_property(scope: PropertyScope, query: ReservationQuery) -> ColumnElement[bool]:
+    """The planner expects one row of a property that its statistics lack, and picks any index.
+
+    With the id in a subquery, it plans for an average property. That suits only open balances,
+    whose partial index is best at every size. A search would read all rows of a large property.
+    """
+    if lists_open_balances(query) and not query.search_text:
+        return Reservation.property_id == select(literal(scope.property.id)).scalar_subquery()
+    return Reservation.property_id == scope.property.id
+
+
 def match_period(scope: PropertyScope, query: ReservationQuery) -> ColumnElement[bool]:
     first_date, last_date = get_period(query)
     validate_period(first_date, last_date)
@@ -191,7 +208,12 @@ def match_period(scope: PropertyScope, query: ReservationQuery) -> ColumnElement
         case DateField.DEPARTURE:
             return Reservation.departure.between(first_date, last_date)
         case DateField.STAY:
-            return and_(Reservation.arrival <= last_date, Reservation.departure > first_date)
+            # The earliest arrival follows from the departure, but it skips most of the index.
+            earliest_arrival = first_date - timedelta(days=MAX_NIGHT_COUNT)
+            return and_(
+                Reservation.arrival.between(earliest_arrival, last_date),
+                Reservation.departure > first_date,
+            )
         case DateField.CREATED:
             time_zone = scope.property.time_zone
             return and_(

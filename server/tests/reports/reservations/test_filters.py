@@ -53,6 +53,13 @@ def test_date_filter_includes_both_ends(hotel, date_field, expected):
     assert names == expected
 
 
+def test_stay_filter_finds_the_last_night_of_the_longest_stay(hotel):
+    hotel.create_reservation(mainGuestName="Tenant", arrival="2027-06-10", departure="2028-06-09")
+
+    params = {"dateField": "stay", "from": "2028-06-08", "to": "2028-06-08"}
+    assert list_guest_names(hotel, params) == ["Tenant"]
+
+
 def test_created_filter_uses_property_time_zone(hotel, clock):
     hotel.create_reservation(mainGuestName="Before midnight")
     clock.set_time("2027-06-10T22:30:00Z")
