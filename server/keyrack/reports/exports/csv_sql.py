@@ -7,11 +7,13 @@ from typing import Any
 from sqlalchemy import (
     Boolean,
     ColumnElement,
+    Date,
+    DateTime,
     Enum,
+    Integer,
     Numeric,
     Select,
     SQLColumnExpression,
-    String,
     Text,
     case,
     cast,
@@ -37,18 +39,16 @@ class ExportTable:
 
 
 def format_cell(value: ColumnElement[Any], dialect: CsvDialect) -> ColumnElement[Any]:
-    """A null `value` becomes an empty cell."""
+    """A null `value` becomes an empty cell. An expression without a type is escaped as text."""
     match value.type:
-        case Enum():
+        case Date() | DateTime() | Enum() | Integer():
             return value
-        case String():
-            return format_text(value, dialect)
         case Numeric():
             return func.replace(cast(value, Text), ".", dialect.decimal_separator)
         case Boolean():
             return case((value, "yes"), (~value, "no"))
         case _:
-            return value
+            return format_text(value, dialect)
 
 
 def format_text(text: ColumnElement[str], dialect: CsvDialect) -> ColumnElement[str]:

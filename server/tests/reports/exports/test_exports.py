@@ -49,6 +49,10 @@ def test_name_with_accents_and_delimiters_is_preserved(hotel, kind):
         ("semicolon", "Cot; crib", ';"Cot; crib";'),
         ("semicolon", "Cot, crib", ";Cot, crib;"),
         ("comma", 'A 60" cot', ',"A 60"" cot",'),
+        ("comma", "Cot\n=1+1", ',"Cot\n=1+1",'),
+        ("semicolon", "Cot\r=1+1", ';"Cot\r=1+1";'),
+        ("semicolon", '@"a";|b', r""";"'@""a"";\|b";"""),
+        ("comma", "\t=1+1", ",'=1+1,"),
         ("comma", "=1,2", ""","'=1,2","""),
     ],
 )
