@@ -1,21 +1,15 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStyles, radii, sizes, spacing } from '../theme';
 import { BottomBar } from './BottomBar';
 import { ScrollToFieldContext } from './form/ScrollToFieldContext';
+import { useScrollToField } from './form/useScrollToField';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { getCoveredViewProps, useSheetRegistration } from './openSheets';
@@ -23,6 +17,7 @@ import { IsInSheetContext } from './SheetContext';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const RESIZE_DEBOUNCE_MS = 50;
 const SetFooterContext = createContext(null);
 
 /**
@@ -138,31 +133,27 @@ function SheetModal({
 function ScrollingContent({ isCovered, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
+  const { scrollViewRef, contentRef, scrollToField } = useScrollToField(2 * spacing.xxl);
   const [footer, setFooter] = useState(null);
   const [footerHeight, setFooterHeight] = useState(sizes.button + insets.bottom + 2 * spacing.md);
 
-  const scrollToField = useCallback((fieldView) => {
-    fieldView?.measureLayout(contentRef.current, (_left, top) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - 2 * spacing.xxl) });
-    });
-  }, []);
-
   // The keyboard shortens a tall sheet, and the library does not scroll to the focused input.
+  const scrollToFocusedInput = useDebouncedCallback(() => {
+    if (!isCovered && Keyboard.isVisible()) scrollToField(TextInput.State.currentlyFocusedInput());
+  }, RESIZE_DEBOUNCE_MS);
+
   useEffect(() => {
-    if (isCovered) return undefined;
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollToField(TextInput.State.currentlyFocusedInput()),
-    );
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
     return () => subscription.remove();
-  }, [isCovered, scrollToField]);
+  }, [scrollToFocusedInput]);
 
   return (
     <>
       <BottomSheetScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
+        // On Android the sheet shrinks only after `keyboardDidShow`, which raises the maximum offset.
+        onLayout={() => Keyboard.isVisible() && scrollToFocusedInput()}
         contentContainerStyle={{
           paddingBottom: (footer ? footerHeight : insets.bottom) + spacing.lg,
         }}

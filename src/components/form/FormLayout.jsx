@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { BottomBar } from '../BottomBar';
 import { ScrollToFieldContext } from './ScrollToFieldContext';
+import { useScrollToField } from './useScrollToField';
 
 /**
  * Scrolling fields above a `footer`. The footer and the focused field stay above the keyboard, with
@@ -14,14 +15,7 @@ import { ScrollToFieldContext } from './ScrollToFieldContext';
 export function FormLayout({ footer, focusClearance = spacing.xxl, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
-
-  const scrollToField = useCallback((fieldView) => {
-    fieldView?.measureLayout(contentRef.current, (_left, top) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) });
-    });
-  }, []);
+  const { scrollViewRef, contentRef, scrollToField } = useScrollToField(spacing.xxl);
 
   return (
     <>

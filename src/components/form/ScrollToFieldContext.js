@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** The function that scrolls a FormLayout to a field's view. It is null outside a FormLayout. */
+/** The function that scrolls a FormLayout or a Sheet to a field's view. It is null outside them. */
 export const ScrollToFieldContext = createContext(null);
