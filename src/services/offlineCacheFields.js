@@ -140,6 +140,7 @@ export const STORED_FIELDS = new Set([
   'freeUnits',
   'from',
   'groupId',
+  'groupName',
   'guestCount',
   'guestCountry',
   'guestId',

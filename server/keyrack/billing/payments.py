@@ -1,7 +1,7 @@
 """Recording, correcting and voiding payments and refunds."""
 
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 
 from sqlalchemy import bindparam, func, select
@@ -52,9 +52,10 @@ async def add_payment(
     values: PaymentInput,
     *,
     allow_overpayment: bool = True,
+    created_at: datetime | None = None,
 ) -> Payment:
     previous_balance = None if allow_overpayment else await load_balance(scope, reservation)
-    payment = await insert_payment(scope, reservation, values)
+    payment = await insert_payment(scope, reservation, values, created_at)
     if reservation.paid_amount < 0:
         raise InvalidFieldError(
             "amount",
@@ -91,7 +92,10 @@ async def correct_payment(
 
 
 async def insert_payment(
-    scope: LockedScope, reservation: Reservation, values: PaymentInput
+    scope: LockedScope,
+    reservation: Reservation,
+    values: PaymentInput,
+    created_at: datetime | None = None,
 ) -> Payment:
     amount = validate_amount(values.amount, reservation.currency, field="amount")
     if values.date > scope.get_today():
@@ -103,7 +107,7 @@ async def insert_payment(
         **vars(replace(values, amount=amount)),
         property_id=scope.property.id,
         reservation_id=reservation.id,
-        created_at=scope.get_current_time(),
+        created_at=created_at or scope.get_current_time(),
         created_by=scope.actor.user_id,
     )
     scope.session.add(payment)

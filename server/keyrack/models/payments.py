@@ -38,7 +38,7 @@ class MoneyRecord(PropertyRecord):
     voided_at: Mapped[datetime.datetime | None]
     voided_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
     void_reason: Mapped[str] = mapped_column(default="", server_default="")
-    # Orders the rows that one transaction adds, which share their `created_at`.
+    # Orders the rows that one transaction adds, which can share their `created_at`.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
 
 

@@ -13,7 +13,7 @@ from keyrack.core.database import list_dicts
 from keyrack.core.money import sum_amounts
 from keyrack.core.schemas import Schema
 from keyrack.models.payments import Payment, PaymentMethod
-from keyrack.models.reservations import Reservation
+from keyrack.models.reservations import Reservation, ReservationGroup
 from keyrack.reports.bills.records import PAYMENTS_QUERY, PaymentResponse
 
 type Rows = list[dict[str, Any]]
@@ -21,6 +21,10 @@ type Rows = list[dict[str, Any]]
 
 class TakenPayment(PaymentResponse):
     main_guest_name: str
+    group_id: UUID | None = Field(
+        description="The shares of a group's payment have the same `groupId` and `createdAt`."
+    )
+    group_name: str | None
 
 
 class MethodTakings(Schema):
@@ -49,8 +53,13 @@ class Takings(Schema):
 
 async def load_takings(scope: PropertyScope, day: datetime.date) -> Takings:
     result = await scope.session.execute(
-        PAYMENTS_QUERY.add_columns(Reservation.main_guest_name)
+        PAYMENTS_QUERY.add_columns(
+            Reservation.main_guest_name,
+            Reservation.group_id,
+            ReservationGroup.name.label("group_name"),
+        )
         .join(Reservation, Reservation.id == Payment.reservation_id)
+        .outerjoin(ReservationGroup, ReservationGroup.id == Reservation.group_id)
         .where(Payment.property_id == scope.property.id, Payment.date == day)
     )
     all_rows = list_dicts(result)

@@ -150,6 +150,7 @@ async def add_group_payment(
     """Split a payment in proportion to what each member owes, or a refund to what each is owed.
 
     A payment confirms every option of the group, also one without a share, such as a free room.
+    The shares have one `created_at`, which identifies them as one payment.
     """
     sign = -1 if values.kind is PaymentKind.REFUND else 1
     open_amount = Reservation.balance * sign
@@ -165,9 +166,10 @@ async def add_group_payment(
             "amount", "amount_exceeds_balance", f"amount ({amount}) exceeds the open sum ({total})."
         )
     shares = distribute_amount(amount, list(open_amounts.values()), scope.property.currency)
+    created_at = scope.get_current_time()
     for member, share in zip(open_amounts, shares, strict=True):
         if share:
-            await add_payment(scope, member, replace(values, amount=share))
+            await add_payment(scope, member, replace(values, amount=share), created_at=created_at)
     if values.kind is PaymentKind.PAYMENT:
         for member in await load_members(scope, group):
             if member.status is ReservationStatus.TENTATIVE:

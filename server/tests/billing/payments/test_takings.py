@@ -1,6 +1,8 @@
 import pytest
 
 from tests.support.clients import read_body
+from tests.support.clock import START_TIME, FakeClock
+from tests.support.groups import create_group
 from tests.support.hotel import PAYMENT_FIELDS, create_hotel
 
 
@@ -53,3 +55,24 @@ def test_voided_payment_is_listed_but_not_counted(hotel):
 
 def test_another_property_has_no_takings(hotel, reservation):
     assert load_takings(create_hotel(hotel.owner))["payments"] == []
+
+
+class IncrementingClock(FakeClock):
+    """Like the system's clock, it never returns the same time twice."""
+
+    def get_current_time(self):
+        self.advance_time(microseconds=1)
+        return self.current_time
+
+
+@pytest.mark.parametrize("clock", [IncrementingClock(START_TIME)])
+def test_shares_of_a_group_payment_have_one_group_and_creation_time(hotel):
+    group = create_group(hotel)
+    hotel.owner.post(
+        f"/reservation-groups/{group['id']}/payments", PAYMENT_FIELDS
+    ).raise_for_status()
+
+    first, second = load_takings(hotel)["payments"]
+
+    assert first["groupId"] == second["groupId"] == group["id"]
+    assert (first["groupName"], first["createdAt"]) == ("Novak wedding", second["createdAt"])

@@ -25,6 +25,7 @@ import { useTakingsQuery } from '../../../queries/payments';
 import { PropertyScreen } from '../../../session/PropertyScreen';
 import { useToday } from '../../../session/useToday';
 import { spacing } from '../../../theme';
+import { sumAmounts } from '../../../utils/amounts';
 import { formatMoney } from '../../../utils/numberFormats';
 import { joinDetails } from '../../../utils/text';
 import { getSignedAmount } from '../billTexts';
@@ -65,12 +66,12 @@ export function TakingsScreen({ route }) {
                 message={t('takings.emptyMessage')}
               />
             )}
-            <PaymentGroup
+            <PaymentList
               title={t('takings.payments')}
-              payments={takings.payments}
+              payments={mergeGroupShares(takings.payments)}
               currency={takings.currency}
             />
-            <PaymentGroup
+            <PaymentList
               title={t('takings.voided')}
               payments={takings.voidedPayments}
               currency={takings.currency}
@@ -120,19 +121,45 @@ function TakingsTotals({ takings: { amount: total, methods, users, currency } })
   );
 }
 
-function PaymentGroup({ title, payments, currency }) {
+/** Replaces the shares of each group payment with their sum, which has a `shareCount`. */
+function mergeGroupShares(payments) {
+  const sharesByKey = new Map();
+  for (const payment of payments) {
+    const { id, groupId, createdAt, kind, method } = payment;
+    const key = groupId ? [groupId, createdAt, kind, method].join() : id;
+    sharesByKey.set(key, [...(sharesByKey.get(key) ?? []), payment]);
+  }
+  return [...sharesByKey.values()].map((shares) =>
+    shares.length === 1
+      ? shares[0]
+      : {
+          ...shares[0],
+          amount: sumAmounts(shares.map(({ amount }) => amount)),
+          shareCount: shares.length,
+        },
+  );
+}
+
+function PaymentList({ title, payments, currency }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (payments.length === 0) return null;
+
+  function openPayer({ shareCount, groupId, reservationId }) {
+    if (shareCount) navigation.navigate('Group', { groupId });
+    else navigation.navigate('ReservationDetail', { reservationId });
+  }
+
   return (
     <SettingsGroup title={title}>
       {payments.map((payment) => (
         <BillRow
           key={payment.id}
-          title={payment.mainGuestName}
+          title={payment.shareCount ? payment.groupName : payment.mainGuestName}
           subtitle={joinDetails(
             payment.kind === 'refund' && t('payments.kinds.refund'),
             t(`payments.methods.${payment.method}`),
+            payment.shareCount && t('groups.unitCount', { count: payment.shareCount }),
             payment.userName,
             payment.voidReason || payment.note,
           )}
@@ -143,9 +170,7 @@ function PaymentGroup({ title, payments, currency }) {
           minTextWidth={MIN_NAME_WIDTH}
           style={styles.payment}
           trailing={<Icon name="chevron-right" size={22} />}
-          onPress={() =>
-            navigation.navigate('ReservationDetail', { reservationId: payment.reservationId })
-          }
+          onPress={() => openPayer(payment)}
         />
       ))}
     </SettingsGroup>
