@@ -160,10 +160,9 @@ test('a retried check-out records its payment once', async ({ page, hotel }) => 
     getButton(sheet, 'Check out'),
     `/reservations/${reservation.id}/check-out`,
   );
-  await expect(sheet.getByRole('radio', { name: 'Cash' })).toBeHidden();
+  await expect(getVisibleText(page, 'Checked out').first()).toBeVisible();
 
   await getButton(sheet, 'Check out').click();
-  await acknowledgeFirstResult(page);
 
   await expect(getVisibleText(page, 'Lena Hoffmann checked out')).toBeVisible();
   expect((await fetchReservation(hotel, reservation)).paidAmount).toBe('400.00');

@@ -69,10 +69,14 @@ const ACTIONS = [
   { name: 'history', icon: 'history', tint: 'grey', worksOffline: true, isAvailable: () => true },
 ];
 
+/** Returns true if the server allows the action or correction `actionName` on `reservation`. */
+export function isActionAllowed({ allowedActions, allowedCorrection }, actionName) {
+  return allowedActions.includes(actionName) || allowedCorrection === actionName;
+}
+
 export function listActions(reservation) {
-  const allowedNames = [...reservation.allowedActions, reservation.allowedCorrection];
   return ACTIONS.filter(({ name, isAvailable }) =>
-    isAvailable ? isAvailable(reservation) : allowedNames.includes(name),
+    isAvailable ? isAvailable(reservation) : isActionAllowed(reservation, name),
   );
 }
 

@@ -193,12 +193,19 @@ export function useReservationActions({ offersRebooking = true } = {}) {
     /** `{ actionName, reservation }` of the status change that is being saved, or null. */
     pendingChange: statusChange.isPending ? statusChange.variables : null,
   };
+  const isUnanswered = statusChange.isPending || statusChange.isOutcomeUnknown;
   return {
     ...actions,
     sheets: (
       <>
         {sheet && (
-          <ActionSheet {...sheet} isOpen={isSheetOpen} onClose={closeSheet} actions={actions} />
+          <ActionSheet
+            {...sheet}
+            isOpen={isSheetOpen}
+            onClose={closeSheet}
+            actions={actions}
+            unansweredChange={isUnanswered ? statusChange.variables : null}
+          />
         )}
         <MessageSheet
           reservationId={messageSheet.subject}

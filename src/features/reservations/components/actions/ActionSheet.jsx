@@ -21,7 +21,7 @@ import { joinDetails } from '../../../../utils/text';
 import { CancellationFeeForm } from '../../../billing/components/CancellationFeeForm';
 import { CancellationWarning } from '../../../registration/components/CancellationWarning';
 import { describeCancellationEffect } from '../../actionConfirmations';
-import { canRestoreBooking } from '../../reservationActions';
+import { canRestoreBooking, isActionAllowed } from '../../reservationActions';
 import { RefusalNotice } from '../RefusalNotice';
 import { ActionMenu } from './ActionMenu';
 import { AddNightForm } from './AddNightForm';
@@ -40,8 +40,33 @@ const CONTENTS_BY_NAME = {
   conflict: ConflictSummary,
 };
 
-/** The sheet of `useReservationActions`. It loads the detail of `reservation` for its content. */
-export function ActionSheet({ name, reservation, error, resultMessage, isOpen, onClose, actions }) {
+/**
+ * Returns `detail`, unless the sheet's own request may have produced it. The sheet then keeps the
+ * reservation that the request was built from, so that an unchanged retry has the same body.
+ */
+function selectShownDetail(sheetName, detail, unansweredChange) {
+  const actionName = sheetName === 'rebooking' ? 'rebook' : sheetName;
+  const isOwnChange =
+    unansweredChange?.actionName === actionName && unansweredChange.reservation.id === detail.id;
+  return isOwnChange && !isActionAllowed(detail, actionName)
+    ? unansweredChange.reservation
+    : detail;
+}
+
+/**
+ * The sheet of `useReservationActions`. It loads the detail of `reservation` for its content.
+ * `unansweredChange` is the status change that is pending or whose response was lost, or null.
+ */
+export function ActionSheet({
+  name,
+  reservation,
+  error,
+  resultMessage,
+  isOpen,
+  onClose,
+  actions,
+  unansweredChange,
+}) {
   const { t } = useTranslation();
   const reservationQuery = useReservationQuery(reservation.id, {
     enabled: isOpen,
@@ -65,7 +90,7 @@ export function ActionSheet({ name, reservation, error, resultMessage, isOpen, o
         {(detail) => (
           <Content
             key={detail.id}
-            reservation={detail}
+            reservation={selectShownDetail(name, detail, unansweredChange)}
             actions={actions}
             error={error}
             resultMessage={resultMessage}
