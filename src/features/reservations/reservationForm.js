@@ -20,6 +20,17 @@ export function listKnownAges({ childAges, children }) {
   return childAges.slice(0, children).filter(Number.isInteger);
 }
 
+/** Returns the parameters of `GET /availability` for the form's `values`, or for a reservation. */
+export function getStayParams(values) {
+  const { arrival, departure, adults, children, channelId } = values;
+  return { arrival, departure, adults, children, childAges: listKnownAges(values), channelId };
+}
+
+/** `stayParams` is the result of `getStayParams`. */
+export function buildEditQuoteParams(stayParams, reservationId) {
+  return { ...stayParams, reservationId, keepEarlierUnits: true };
+}
+
 export function createReservationSchema(currency) {
   return z
     .looseObject({

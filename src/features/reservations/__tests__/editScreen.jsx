@@ -17,26 +17,34 @@ export const QUOTES = [
 ];
 
 /** Opens the form from a screen that has cached version 1. Returns the query client. */
-export async function renderForm(fields, quotes = QUOTES) {
-  apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(fields));
-  apiMock.onGet('/availability').reply(200, { items: quotes });
+export async function openForm(cachedFields) {
   apiMock.onGet('/channels').reply(200, { items: CHANNELS });
-  const onOpen = jest.fn((queryClient) => cacheReservation(queryClient, buildReservation()));
+  const onOpen = jest.fn((queryClient) =>
+    cacheReservation(queryClient, buildReservation(cachedFields)),
+  );
 
   function PreviousScreen({ navigation }) {
     const queryClient = useQueryClient();
-    function openForm() {
+    function handlePress() {
       onOpen(queryClient);
       navigation.navigate('EditReservation', { reservationId: 'reservation-1' });
     }
-    return <Button label="Edit" onPress={openForm} />;
+    return <Button label="Edit" onPress={handlePress} />;
   }
 
   const routes = [{ name: 'EditReservation', component: EditReservationScreen }];
   await renderScreen(PreviousScreen, { routes });
   await pressControl('button', 'Edit');
-  await screen.findByRole('radio', { name: 'Direct' });
   return onOpen.mock.lastCall[0];
+}
+
+/** Like `openForm`, but answers its requests and waits for its last fields. */
+export async function renderForm(fields, quotes = QUOTES) {
+  apiMock.onGet(RESERVATION_URL).reply(200, buildReservation(fields));
+  apiMock.onGet('/availability').reply(200, { items: quotes });
+  const queryClient = await openForm();
+  await screen.findByRole('radio', { name: 'Direct' });
+  return queryClient;
 }
 
 /** Saves successfully, and returns the request's body. */

@@ -56,7 +56,7 @@ export function EditReservationFooter({ form, mutation, reservation, refusal, on
       <SaveBar
         control={control}
         quotes={hasLines ? [replacePrice(selectedQuote, price)] : []}
-        fallbackPrice={query.data && price}
+        fallbackPrice={(query.data || reservation.isCancelled) && price}
         disabled={proposal.isOpen || hasQuoteFailed}
         isLoading={mutation.isPending || (isQuoteMissing && !hasQuoteFailed)}
         onPress={() => saveChanges(false)}

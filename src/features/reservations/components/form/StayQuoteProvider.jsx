@@ -8,9 +8,10 @@ import { countDaysBetween } from '../../../../utils/dates';
 import { useQuoteSelection } from '../../hooks/useQuoteSelection';
 import { useRoomQuotes } from '../../hooks/useRoomQuotes';
 import {
+  buildEditQuoteParams,
   findLastKeptSegment,
+  getStayParams,
   isAvailable,
-  listKnownAges,
   proposeQuote,
 } from '../../reservationForm';
 
@@ -47,22 +48,19 @@ function buildAlternativeFields({ moves, parts: [, laterPart] }) {
 
 /** Quotes each unit for the form's dates and party. `reservation` is set in an edit. */
 export function StayQuoteProvider({ control, mutation, reservation, children }) {
-  const [arrival, departure, adultCount, childCount, ages, channelId, unitId, rooms] = useWatch({
+  const [arrival, departure, adults, childCount, childAges, channelId, unitId, rooms] = useWatch({
     control,
     name: WATCHED_NAMES,
   });
-  const childAges = listKnownAges({ childAges: ages, children: childCount });
-  const stay = {
+  const stay = getStayParams({
     arrival,
     departure,
-    adults: adultCount,
+    adults,
     children: childCount,
     childAges,
     channelId,
-  };
-  const params = reservation
-    ? { ...stay, reservationId: reservation.id, keepEarlierUnits: true }
-    : stay;
+  });
+  const params = reservation ? buildEditQuoteParams(stay, reservation.id) : stay;
 
   const isTooLong = countDaysBetween(arrival, departure) > MAX_NIGHT_COUNT;
   // A stay that is shortened to before a move ends in an earlier unit. The server reads the unchanged
@@ -70,12 +68,12 @@ export function StayQuoteProvider({ control, mutation, reservation, children }) 
   const keptUnitId = reservation && findLastKeptSegment(reservation, departure)?.unitId;
   const resolveUnitId = (id) => (keptUnitId && id === reservation.unitId ? keptUnitId : id);
   const availabilityQuery = useAvailabilityQuery(params, {
-    enabled: !isTooLong,
+    enabled: !isTooLong && !reservation?.isCancelled,
     placeholderData: isTooLong ? undefined : keepPreviousData,
     select: (quotes) => quotes.filter((quote) => resolveUnitId(quote.unitId) === quote.unitId),
   });
   const selection = useQuoteSelection(availabilityQuery, {
-    requestKey: [arrival, departure, adultCount, childCount].join(),
+    requestKey: [arrival, departure, adults, childCount].join(),
     chosenUnitId: resolveUnitId(unitId),
     proposeQuote,
     getAlternativeParams: (quotes) => findAlternativeParams(quotes, stay, unitId, reservation),
