@@ -7,7 +7,8 @@ from uuid import uuid4
 
 from dev.server.sample_data.bulk_insert import copy_rows
 from dev.server.sample_data.properties import SampleProperty
-from keyrack.models.reservations import ReservationGroup, ReservationStatus
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import ReservationStatus
 from keyrack.reservations.commands.options import REMINDER_LEAD_TIME
 
 HOLD_DURATION = timedelta(days=14)

@@ -18,6 +18,7 @@ from keyrack.integrations.eturizem.guest_rows import ReportedStay, build_guest_r
 from keyrack.integrations.eturizem.protocol.certificates import read_pkcs12_file
 from keyrack.integrations.eturizem.report_figures import OPEN_WITH_GUESTS
 from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.models.nights import Night
 from keyrack.models.payments import Payment
 from keyrack.models.registration import (
     GuestRecord,
@@ -26,7 +27,7 @@ from keyrack.models.registration import (
     SerialConfirmation,
     SerialCounter,
 )
-from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
 from keyrack.models.tax_rates import TaxRate
 
 FIRST_FACILITY_ID = 10482

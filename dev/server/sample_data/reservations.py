@@ -20,8 +20,9 @@ from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.nights import build_night_rows
 from keyrack.models.channels import BookingSite, Channel
 from keyrack.models.charges import Charge
+from keyrack.models.nights import Night
 from keyrack.models.payments import Payment
-from keyrack.models.reservations import ARRIVED_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.reservations import ARRIVED_STATUSES, Reservation, ReservationStatus
 from keyrack.reservations.references import generate_reference
 
 # In the order of the sample property's channels.

@@ -9,8 +9,8 @@ from sqlalchemy import select, update
 from dev.server.sample_data.properties import SampleProperty
 from keyrack.core.dates import list_dates
 from keyrack.models.blocks import Block, BlockReason
+from keyrack.models.nights import Night
 from keyrack.models.rates import DayRate
-from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 
 MAX_NIGHT_COUNT = 3

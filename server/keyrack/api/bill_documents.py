@@ -18,7 +18,8 @@ from keyrack.billing.documents import BillDetailsInput, BillingProfileInput
 from keyrack.core.fields import CalendarDate, GuestLanguage, limit_text
 from keyrack.core.money import Amount, Percentage
 from keyrack.core.schemas import Schema
-from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import Reservation
 from keyrack.reports.pdf.document import BillDocument, ProForma, load_document
 from keyrack.reports.pdf.groups import load_group_document
 from keyrack.reports.pdf.rendering import MAX_LOGO_FILE_SIZE_BYTES, convert_logo, render_pdf

@@ -23,7 +23,8 @@ from keyrack.billing.payments import PaymentInput
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.fields import CalendarDate, Name
 from keyrack.core.schemas import Schema
-from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import Reservation
 from keyrack.reports.reservations.groups import GroupDetail, load_group_detail
 from keyrack.reservations.commands import groups, options, transitions
 from keyrack.reservations.commands.groups import MAX_MEMBER_COUNT

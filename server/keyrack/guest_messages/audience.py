@@ -10,12 +10,8 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.billing.guest_amounts import calculate_open_deposit, has_agreed_price
 from keyrack.core.fields import GuestLanguage
 from keyrack.models.guest_messages import MessageKind
-from keyrack.models.reservations import (
-    CANCELLED_STATUSES,
-    Reservation,
-    ReservationGroup,
-    ReservationStatus,
-)
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import CANCELLED_STATUSES, Reservation, ReservationStatus
 from keyrack.reports.pdf.content import get_amount_due
 from keyrack.reports.pdf.document import BillDocument, ProForma, load_document
 from keyrack.reports.pdf.groups import load_group_document

@@ -26,8 +26,8 @@ from keyrack.inventory.rate_table import (
 )
 from keyrack.inventory.restrictions import Violation, find_violations
 from keyrack.models.blocks import Block
+from keyrack.models.nights import Night
 from keyrack.models.rates import DayRate
-from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 
 HELD_NIGHTS = func.unnest(func.range_agg(func.daterange(Night.date, Night.date + 1)))

@@ -7,7 +7,7 @@ from keyrack.core.dates import ONE_DAY, list_nights, validate_period
 from keyrack.inventory.availability import has_capacity, load_availability
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.inventory.units import list_units
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 
 MAX_DAY_COUNT = 62
 

@@ -12,7 +12,8 @@ from keyrack.core.money import split_amount
 from keyrack.core.prepared_queries import execute_prepared
 from keyrack.core.tables import get_table
 from keyrack.inventory.allocations import Allocation, build_allocation
-from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import SOLD_STATUSES, Reservation
 
 ALLOCATION_QUERY = (
     select(Night.date, Night.unit_id)

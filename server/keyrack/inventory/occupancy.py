@@ -11,7 +11,7 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.money import calculate_percentage
 from keyrack.core.prepared_queries import execute_prepared
 from keyrack.core.schemas import Schema
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 from keyrack.models.units import Unit
 
 

@@ -12,7 +12,7 @@ from sqlalchemy.dialects.postgresql import Range
 from keyrack.accounts.access.scope import LockedScope
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.errors import ApiError, InvalidFieldError
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 from keyrack.models.units import Unit
 
 

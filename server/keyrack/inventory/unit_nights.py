@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, case, exists, func, select
 
 from keyrack.models.blocks import Block
+from keyrack.models.nights import Night
 from keyrack.models.rates import DayRate
-from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 
 

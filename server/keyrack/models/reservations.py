@@ -23,7 +23,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
 from keyrack.core.fields import GuestLanguage
-from keyrack.core.tables import Base, PropertyRecord
+from keyrack.core.tables import PropertyRecord
 from keyrack.models.bill_sums import (
     BALANCE_SQL,
     BILL_AMOUNT_SQL,
@@ -33,6 +33,7 @@ from keyrack.models.bill_sums import (
 from keyrack.models.booking_page import BookingOrder
 from keyrack.models.channels import Channel
 from keyrack.models.contacts import Contact
+from keyrack.models.reservation_groups import ReservationGroup
 from keyrack.models.units import Unit
 
 MAX_NIGHT_COUNT = 365
@@ -66,15 +67,6 @@ ARRIVED_STATUSES = (ReservationStatus.CHECKED_IN, ReservationStatus.CHECKED_OUT)
 def generate_column(expression_sql: str) -> MappedColumn[Any]:
     """Such a column can be selected, but not read from an entity, where it would be stale."""
     return mapped_column(Computed(expression_sql, persisted=True), deferred_raiseload=True)
-
-
-class ReservationGroup(PropertyRecord):
-    __tablename__ = "reservation_group"
-    __table_args__ = (Index(None, "property_id"),)
-
-    name: Mapped[str]
-    # Null, or a stay that has left the group, means the member that was booked first.
-    payer_reservation_id: Mapped[UUID | None]
 
 
 class Reservation(PropertyRecord):
@@ -273,33 +265,6 @@ class Reservation(PropertyRecord):
 IS_BOOKING_REQUEST = and_(
     Reservation.status == ReservationStatus.TENTATIVE, Reservation.booking_order_id.is_not(None)
 )
-
-
-class Night(Base):
-    """One night that a reservation holds. The primary key makes an overlap impossible."""
-
-    __tablename__ = "night"
-    __table_args__ = (
-        Index(
-            None,
-            "property_id",
-            "date",
-            postgresql_include=["unit_id", "reservation_id", "amount", "sold"],
-        ),
-    )
-
-    unit_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Unit.id, deferrable=True, initially="DEFERRED"), primary_key=True
-    )
-    date: Mapped[datetime.date] = mapped_column(primary_key=True)
-    reservation_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Reservation.id, ondelete="CASCADE"), index=True
-    )
-    amount: Mapped[Decimal]
-    # `property_id` and `sold` (status in SOLD_STATUSES) are copied from the reservation, so that
-    # occupancy and revenue are read from one index without a join.
-    property_id: Mapped[UUID]
-    sold: Mapped[bool]
 
 
 class ReservationRow(Protocol):

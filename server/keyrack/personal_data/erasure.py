@@ -31,11 +31,8 @@ from keyrack.models.guests import DocumentCopy, Guest
 from keyrack.models.history import HistoryEntry
 from keyrack.models.payments import Payment
 from keyrack.models.registration import GuestRecord
-from keyrack.models.reservations import (
-    ARRIVED_STATUSES,
-    Reservation,
-    ReservationGroup,
-)
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import ARRIVED_STATUSES, Reservation
 from keyrack.personal_data.records import (
     PersonRecords,
     collect_addresses,

@@ -23,7 +23,8 @@ from keyrack.models.guest_site import GuestLink
 from keyrack.models.guests import DocumentCopy
 from keyrack.models.history import HistoryEntry
 from keyrack.models.registration import GuestRecord
-from keyrack.models.reservations import ReservationGroup, group_by_reservation
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import group_by_reservation
 from keyrack.personal_data.records import (
     PersonRecords,
     list_own_submissions,

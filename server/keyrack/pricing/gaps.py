@@ -13,8 +13,8 @@ from keyrack.core.schemas import Schema
 from keyrack.inventory.allocations import build_allocation
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.inventory.restrictions import Restriction, find_violations
+from keyrack.models.nights import Night
 from keyrack.models.rates import DayRate
-from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 from keyrack.pricing.default_prices import Party, list_amounts, price_nights
 

@@ -14,7 +14,8 @@ from keyrack.models.feeds import (
     FeedEvent,
     match_open_double_bookings,
 )
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.reservations.summaries import SUMMARY_QUERY, ReservationSummary, load_summaries
 

@@ -5,8 +5,8 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlalchemy import text
 
+from keyrack.models.nights import Night
 from keyrack.models.payments import Payment
-from keyrack.models.reservations import Night
 from tests.support.clients import read_body, read_error
 from tests.support.databases import count_rows
 from tests.support.hotel import PAYMENT_FIELDS, create_hotel

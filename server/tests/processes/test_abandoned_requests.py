@@ -5,7 +5,8 @@ import pytest
 from sqlalchemy import text
 
 from keyrack.models.history import HistoryEntry
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from tests.integrations.imports.support import SHEET_ROW, build_csv, build_upload, import_records
 from tests.processes.support import BLOCKED_BACKEND, build_table_lock
 from tests.support.databases import count_rows

@@ -9,8 +9,9 @@ from dev.server.eturizem.service import TIMEOUT
 from keyrack.integrations.eturizem.delivery import LEASE_DURATION
 from keyrack.models.history import HistoryEntry
 from keyrack.models.imports import ImportedRow
+from keyrack.models.nights import Night
 from keyrack.models.rates import DayRate
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.reservations import Reservation
 from tests.integrations.imports.support import SHEET_ROW, import_records, list_reservations
 from tests.processes.support import build_stay_dates, build_table_lock, suspend_write
 from tests.support.bulk_edit import apply_bulk_edit

@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 from tests.support.clients import read_error
 
 

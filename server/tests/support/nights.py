@@ -3,7 +3,7 @@ from decimal import Decimal
 
 from sqlalchemy import select
 
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 
 
 def list_night_rows(database, reservation):

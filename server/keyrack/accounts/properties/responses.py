@@ -11,8 +11,9 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.accounts.properties.registration import is_registration_enabled
 from keyrack.core.fields import LocalTime
 from keyrack.core.schemas import Schema
+from keyrack.models.nights import Night
 from keyrack.models.properties import Role
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.reservations import Reservation
 
 
 class PropertyResponse(Schema):

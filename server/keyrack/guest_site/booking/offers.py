@@ -21,7 +21,7 @@ from keyrack.inventory.allocations import Allocation, build_allocation
 from keyrack.inventory.availability import has_capacity, load_availability
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.models.extras import PER_GUEST_UNITS, Extra, PricingUnit
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 from keyrack.models.units import Unit
 from keyrack.pricing.default_prices import Party
 from keyrack.reports.quotes.alternatives import AlternativeFinder, StayRequest

@@ -18,7 +18,8 @@ from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_site import GuestLink
 from keyrack.models.history import HistoryEntry
 from keyrack.models.notifications import Notification
-from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import Reservation
 from keyrack.reservations.contacts.storage import IS_UNUSED_CONTACT
 
 # Selects the items of `HistoryEntry.changes` that do not identify a person.

@@ -25,8 +25,9 @@ from keyrack.integrations.eturizem.guest_status import mark_failed, mark_pending
 from keyrack.integrations.eturizem.protocol.problems import INCONCLUSIVE_PROBLEMS
 from keyrack.integrations.eturizem.protocol.soap import Row
 from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.models.nights import Night
 from keyrack.models.registration import GuestRecord, RegistrationAccount, UnitFacility
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.reservations import Reservation, ReservationStatus
 
 
 async def load_reported_stay(scope: PropertyScope, reservation: Reservation) -> ReportedStay:

@@ -10,8 +10,8 @@ from keyrack.integrations.eturizem.accounts import load_account
 from keyrack.integrations.eturizem.facilities import load_unit_facility_ids
 from keyrack.integrations.eturizem.schemas import CountedFigures, FacilityReport, ReportFigures
 from keyrack.inventory.rate_table import load_rate_table
+from keyrack.models.nights import Night
 from keyrack.models.registration import MonthlyReport
-from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 
 OPEN_WITH_GUESTS = 11

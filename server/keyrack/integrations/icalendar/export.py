@@ -24,8 +24,9 @@ from keyrack.inventory.availability import Hold, load_availability
 from keyrack.inventory.rate_table import RateTable, load_rate_table
 from keyrack.models.blocks import Block
 from keyrack.models.feeds import CalendarFeed, FeedEvent
+from keyrack.models.nights import Night
 from keyrack.models.properties import Property
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 
 STAY_SUMMARY = "Reserved"

@@ -29,7 +29,8 @@ from keyrack.models.charges import Charge
 from keyrack.models.contacts import Contact
 from keyrack.models.history import HistoryAction, HistoryEntry
 from keyrack.models.imports import ImportedRow
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.models.tax_lines import TaxLine
 from keyrack.reservations.commands.creation import PLAIN_FIELDS, ReservationInput, build_reservation
 from keyrack.reservations.contacts.bulk_linking import (

@@ -51,7 +51,8 @@ from keyrack.integrations.imports.stored_reservations import load_allocations
 from keyrack.inventory.availability import load_availability
 from keyrack.inventory.channels import list_channels
 from keyrack.models.blocks import Block
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation, ReservationStatus
 
 
 @dataclass(frozen=True)

@@ -9,7 +9,8 @@ from keyrack.core.bulk_insert import copy_rows, encode_csv_rows
 from keyrack.integrations.imports.differences import completes_feed_booking
 from keyrack.integrations.imports.rows import ImportRow
 from keyrack.integrations.imports.schemas import RowOutcome
-from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import Reservation
 from keyrack.reservations.commands.groups import create_group, link_members
 
 

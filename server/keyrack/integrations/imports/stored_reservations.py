@@ -13,7 +13,8 @@ from keyrack.core.database import match_any
 from keyrack.inventory.allocations import Allocation
 from keyrack.models.feeds import FeedEvent
 from keyrack.models.imports import ImportedRow
-from keyrack.models.reservations import ARRIVED_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.nights import Night
+from keyrack.models.reservations import ARRIVED_STATUSES, Reservation, ReservationStatus
 
 
 class StoredReservation(NamedTuple):

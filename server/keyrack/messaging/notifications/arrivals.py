@@ -10,9 +10,10 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.context import AppContext
 from keyrack.core.dates import get_local_date
 from keyrack.messaging.notifications.sending import notify_of_reservation
+from keyrack.models.nights import Night
 from keyrack.models.notifications import ArrivalAnnouncement, NotificationKind
 from keyrack.models.properties import Property
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.reservations import Reservation, ReservationStatus
 
 ANNOUNCEMENT_TIME = time(8)
 

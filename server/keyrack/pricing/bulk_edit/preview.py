@@ -6,7 +6,7 @@ from sqlalchemy import and_, func, select
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.inventory.rate_table import EFFECTIVE_PRICE
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 from keyrack.models.units import Unit
 from keyrack.pricing.bulk_edit.schemas import BulkEditPreview, BulkEditRequest, UnitPricePreview
 from keyrack.pricing.bulk_edit.selection import (

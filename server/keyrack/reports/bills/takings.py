@@ -13,7 +13,8 @@ from keyrack.core.database import list_dicts
 from keyrack.core.money import sum_amounts
 from keyrack.core.schemas import Schema
 from keyrack.models.payments import Payment, PaymentMethod
-from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import Reservation
 from keyrack.reports.bills.records import PAYMENTS_QUERY, PaymentResponse
 
 type Rows = list[dict[str, Any]]

@@ -31,11 +31,11 @@ from keyrack.inventory.rate_table import (
 )
 from keyrack.models.blocks import Block
 from keyrack.models.channels import CHANNEL_KIND, Channel
+from keyrack.models.nights import Night
 from keyrack.models.rates import DayRate
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
     MAX_NIGHT_COUNT,
-    Night,
     Reservation,
     ReservationStatus,
 )

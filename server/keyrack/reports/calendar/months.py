@@ -11,8 +11,8 @@ from keyrack.core.dates import ONE_DAY, get_month_end
 from keyrack.core.money import calculate_percentage
 from keyrack.inventory.occupancy import DayOccupancy, list_daily_occupancy
 from keyrack.models.blocks import Block
+from keyrack.models.nights import Night
 from keyrack.models.rates import DayRate
-from keyrack.models.reservations import Night
 from keyrack.models.units import Unit
 from keyrack.reports.calendar.period_sql import (
     BLOCKED_MASK,

@@ -35,12 +35,12 @@ from keyrack.models.feeds import (
     match_open_double_bookings,
 )
 from keyrack.models.guests import Guest, RegistrationStatus
+from keyrack.models.nights import Night
 from keyrack.models.properties import Property
 from keyrack.models.registration import GuestRecord
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
     IS_BOOKING_REQUEST,
-    Night,
     Reservation,
     ReservationStatus,
 )

@@ -9,8 +9,9 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any_row
 from keyrack.inventory.occupancy import list_daily_occupancy
 from keyrack.inventory.unit_nights import NightUse, build_night_use, match_units_in_service
+from keyrack.models.nights import Night
 from keyrack.models.payments import Payment
-from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
 from keyrack.models.units import Unit
 from keyrack.reports.dashboard.attention import build_attention_item, list_findings
 from keyrack.reports.dashboard.first_steps import list_first_steps

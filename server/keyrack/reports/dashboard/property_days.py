@@ -8,7 +8,8 @@ from keyrack.accounts.access.caller import Caller
 from keyrack.accounts.access.permissions import Permission
 from keyrack.core.money import calculate_percentage
 from keyrack.inventory.unit_nights import NightUse, build_night_use, match_units_in_service
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.dashboard.schemas import PropertyDay
 from keyrack.reports.dashboard.stays import LEAVING_DATE

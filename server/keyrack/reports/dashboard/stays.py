@@ -27,7 +27,8 @@ from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import list_dicts
 from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.channels import CHANNEL_KIND, Channel
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.dashboard.schemas import DashboardStay
 from keyrack.reservations.contacts.stay_columns import GUEST_NOTE, STAY_NUMBER

@@ -3,7 +3,8 @@
 from sqlalchemy import select
 
 from keyrack.models.channels import Channel
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.exports.csv_sql import ExportTable
 from keyrack.reports.statistics.queries import MATCH_SOLD_NIGHTS, NIGHT_COMMISSION, PROPERTY_ID

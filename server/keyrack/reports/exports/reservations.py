@@ -22,7 +22,8 @@ from sqlalchemy.orm import aliased
 
 from keyrack.models.bill_documents import BillDetails
 from keyrack.models.channels import Channel
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reports.exports.csv_sql import ExportTable
 from keyrack.reports.statistics.queries import (

@@ -12,7 +12,8 @@ from keyrack.core.database import match_any
 from keyrack.core.dates import ONE_DAY
 from keyrack.core.prepared_queries import execute_prepared
 from keyrack.models.cleaning import CleaningStatus
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.models.users import User
 from keyrack.reports.housekeeping.schemas import (

@@ -7,7 +7,8 @@ from operator import attrgetter
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.fields import GuestLanguage
-from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import Reservation
 from keyrack.reports.bills.lines import BillLine, BillLineKind
 from keyrack.reports.bills.records import PaymentResponse
 from keyrack.reports.pdf.content import join_parts

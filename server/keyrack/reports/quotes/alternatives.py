@@ -31,7 +31,8 @@ from keyrack.inventory.reassignment.planning import SEARCH_MARGIN, PlannedMove, 
 from keyrack.inventory.restrictions import find_violations
 from keyrack.inventory.units import list_units
 from keyrack.models.feeds import FeedEvent
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.pricing.default_prices import Party, list_amounts, price_nights
 from keyrack.reports.quotes.combinations import choose_units, distribute_party

@@ -23,7 +23,8 @@ from keyrack.inventory.availability import has_capacity, load_availability
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.inventory.restrictions import Restriction, Violation, find_violations
 from keyrack.inventory.units import list_units
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.pricing.default_prices import Party
 from keyrack.reports.quotes.revisions import RevisionQuoter, load_revision_quoter
 from keyrack.reports.quotes.stays import Quote, StayQuoter, load_stay_quoter

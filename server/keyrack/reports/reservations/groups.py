@@ -10,7 +10,8 @@ from pydantic import Field
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.money import sum_amounts
 from keyrack.core.schemas import Schema
-from keyrack.models.reservations import Reservation, ReservationGroup
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import Reservation
 from keyrack.reports.reservations.detail import load_details
 from keyrack.reports.reservations.schemas import ReservationDetail
 from keyrack.reservations.commands.groups import load_members

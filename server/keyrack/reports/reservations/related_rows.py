@@ -18,8 +18,9 @@ from keyrack.inventory.allocations import list_segments
 from keyrack.models.charges import Charge
 from keyrack.models.feeds import FeedEvent
 from keyrack.models.guests import Guest
+from keyrack.models.nights import Night
 from keyrack.models.payments import Payment
-from keyrack.models.reservations import Night, Reservation, group_by_reservation
+from keyrack.models.reservations import Reservation, group_by_reservation
 from keyrack.models.tax_lines import TaxLine
 from keyrack.models.units import Unit
 from keyrack.reports.bills.lines import StaySegment

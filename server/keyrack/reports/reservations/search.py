@@ -24,10 +24,10 @@ from keyrack.core.fields import (
 )
 from keyrack.core.pagination import PageQuery, decode_cursor, split_page
 from keyrack.core.schemas import Page
+from keyrack.models.nights import Night
 from keyrack.models.reservations import (
     MAX_NIGHT_COUNT,
     SOLD_STATUSES,
-    Night,
     Reservation,
     ReservationStatus,
 )

@@ -16,11 +16,11 @@ from keyrack.core.fields import LocalTime
 from keyrack.core.schemas import Schema
 from keyrack.inventory.blocks import MAX_BLOCKED_NIGHT_COUNT
 from keyrack.models.channels import CHANNEL_KIND, Channel, ChannelKind
+from keyrack.models.nights import Night
 from keyrack.models.reservations import (
     ACTIVE_STATUSES,
     CANCELLED_STATUSES,
     SOLD_STATUSES,
-    Night,
     Reservation,
     ReservationStatus,
 )

@@ -14,7 +14,8 @@ from keyrack.core.database import match_any
 from keyrack.core.dates import Period
 from keyrack.core.fields import CalendarDate
 from keyrack.core.schemas import Schema
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY, Unit
 from keyrack.reports.statistics.queries import (
     FIRST_DATE,

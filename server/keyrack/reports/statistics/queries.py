@@ -38,13 +38,13 @@ from keyrack.core.database import match_any_row
 from keyrack.core.dates import Period
 from keyrack.core.money import get_minor_unit
 from keyrack.core.prepared_queries import execute_prepared
+from keyrack.models.nights import Night
 from keyrack.models.payments import Payment
 from keyrack.models.properties import Property
 from keyrack.models.reservations import (
     CANCELLED_STATUSES,
     MAX_NIGHT_COUNT,
     SOLD_STATUSES,
-    Night,
     Reservation,
 )
 

@@ -29,8 +29,9 @@ from keyrack.core.pagination import PageQuery, decode_cursor, split_page
 from keyrack.core.schemas import Page, Schema
 from keyrack.models.channels import CHANNEL_KIND, Channel, ChannelKind
 from keyrack.models.charges import Charge, ChargeKind
+from keyrack.models.nights import Night
 from keyrack.models.payments import Payment, PaymentMethod
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.models.units import Unit
 from keyrack.reports.statistics.bookings import IS_CANCELLED
 from keyrack.reports.statistics.breakdown import IS_RETURNING

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, func, literal, select, union_all
 
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.dates import Period
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 from keyrack.reports.statistics.figures import calculate_headline_figures
 from keyrack.reports.statistics.filters import StayFilter, UnitRow
 from keyrack.reports.statistics.queries import (

@@ -27,7 +27,8 @@ from keyrack.models.channels import Channel
 from keyrack.models.charges import Charge
 from keyrack.models.contacts import Contact
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.models.tax_lines import TaxLine
 from keyrack.pricing.default_prices import list_amounts, price_nights, validate_default_price
 from keyrack.pricing.prices import apply_entered_price, apply_night_prices

@@ -15,12 +15,8 @@ from keyrack.inventory.allocations import Allocation, move_allocation
 from keyrack.inventory.nights import load_allocation
 from keyrack.models.history import HistoryAction
 from keyrack.models.payments import PaymentKind
-from keyrack.models.reservations import (
-    EXPECTED_STATUSES,
-    Reservation,
-    ReservationGroup,
-    ReservationStatus,
-)
+from keyrack.models.reservation_groups import ReservationGroup
+from keyrack.models.reservations import EXPECTED_STATUSES, Reservation, ReservationStatus
 from keyrack.models.units import MAX_UNITS_PER_PROPERTY, Unit
 from keyrack.reservations.commands.joint_moves import (
     JointMove,

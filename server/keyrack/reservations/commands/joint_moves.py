@@ -14,7 +14,8 @@ from keyrack.inventory.availability import OverlapError, check_violations, load_
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.inventory.restrictions import Violation, find_violations
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reservations.commands.revisions import revise_reservation
 

@@ -16,7 +16,8 @@ from keyrack.inventory.nights import load_allocation
 from keyrack.inventory.rate_table import load_rate_table
 from keyrack.inventory.reassignment.planning import match_movable_reservations
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reservations.commands.joint_moves import JointMove, apply_joint_moves
 

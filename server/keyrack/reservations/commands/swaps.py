@@ -12,7 +12,8 @@ from keyrack.core.errors import ApiError, VersionConflictError
 from keyrack.inventory.allocations import Segment, move_allocation
 from keyrack.inventory.nights import load_allocation
 from keyrack.models.history import HistoryAction
-from keyrack.models.reservations import Night, Reservation
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation
 from keyrack.models.units import Unit
 from keyrack.reservations.commands.joint_moves import (
     JointMove,

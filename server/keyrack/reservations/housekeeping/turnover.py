@@ -35,7 +35,8 @@ from keyrack.core.fields import MIN_DATE
 from keyrack.core.prepared_queries import execute_prepared
 from keyrack.inventory.unit_nights import match_units_in_service
 from keyrack.models.cleaning import CleaningEvent, CleaningStatus
-from keyrack.models.reservations import Night, Reservation, ReservationStatus
+from keyrack.models.nights import Night
+from keyrack.models.reservations import Reservation, ReservationStatus
 from keyrack.models.units import Unit
 
 

@@ -5,9 +5,10 @@ import pytest
 from sqlalchemy import select, update
 
 from keyrack.integrations.imports.limits import BATCH_NIGHT_COUNT
+from keyrack.models.nights import Night
 from keyrack.models.notifications import Notification
 from keyrack.models.properties import Property
-from keyrack.models.reservations import MAX_NIGHT_COUNT, Night
+from keyrack.models.reservations import MAX_NIGHT_COUNT
 from tests.integrations.imports.support import (
     AIRBNB_ROW,
     PAST_ROW,

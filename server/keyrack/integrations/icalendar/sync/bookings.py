@@ -13,7 +13,8 @@ from keyrack.inventory.allocations import move_allocation, revise_allocation
 from keyrack.models.blocks import Block, BlockReason
 from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
 from keyrack.models.history import HistoryAction, HistoryEntry
-from keyrack.models.reservations import ACTIVE_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.nights import Night
+from keyrack.models.reservations import ACTIVE_STATUSES, Reservation, ReservationStatus
 from keyrack.pricing.default_prices import validate_default_price
 from keyrack.pricing.prices import calculate_total_price
 from keyrack.reservations.commands.creation import ReservationInput, create_reservation

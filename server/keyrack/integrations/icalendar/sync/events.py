@@ -11,7 +11,8 @@ from keyrack.integrations.icalendar.reading.snapshot import ListedEvent, Snapsho
 from keyrack.integrations.icalendar.sync.bookings import has_final_reservation
 from keyrack.integrations.icalendar.sync.matching import Match
 from keyrack.models.feeds import CalendarFeed, EventStatus, FeedEvent
-from keyrack.models.reservations import SOLD_STATUSES, Night, Reservation, ReservationStatus
+from keyrack.models.nights import Night
+from keyrack.models.reservations import SOLD_STATUSES, Reservation, ReservationStatus
 
 # An UNLISTED event only marks its reservation, and takes no part in polls or exports.
 IS_SYNCED_EVENT = FeedEvent.status != EventStatus.UNLISTED

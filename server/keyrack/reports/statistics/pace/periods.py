@@ -10,7 +10,7 @@ from keyrack.core.dates import ONE_DAY, Period, get_month_end, list_dates
 from keyrack.core.errors import InvalidFieldError
 from keyrack.core.money import calculate_percentage, sum_amounts
 from keyrack.core.threads import run_in_thread
-from keyrack.models.reservations import Night
+from keyrack.models.nights import Night
 from keyrack.reports.statistics.pace.forecast import forecast_period
 from keyrack.reports.statistics.pace.notable_dates import list_notable_dates
 from keyrack.reports.statistics.pace.pickup import (
