@@ -46,6 +46,10 @@ async def export_period(
     file_name = f"{kind}_{period.first_date}_{period.last_date}.csv"
     parameters = build_parameters(scope.property, period)
     connection = await scope.session.connection()
-    async with connection.stream_scalars(select_lines(kind, dialect), parameters) as lines:
-        chunks = ("".join(batch) async for batch in lines.partitions())
+    lines = await connection.stream_scalars(select_lines(kind, dialect), parameters)
+    chunks = ("".join(batch) async for batch in lines.partitions())
+    try:
         return await build_csv_response(file_name, TABLES[kind].columns, chunks, dialect)
+    finally:
+        # The context manager of `stream_scalars` leaves the cursor open after an exception.
+        await lines.close()
