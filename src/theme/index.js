@@ -33,11 +33,12 @@ export function useForegroundColor(name) {
 
 /** Returns a hook that yields the style sheet of `buildStyles(colors)` for the current theme. */
 export function createStyles(buildStyles) {
-  const styleSheets = {
-    light: StyleSheet.create(buildStyles(lightColors)),
-    dark: StyleSheet.create(buildStyles(darkColors)),
-  };
+  const styleSheetsByColors = new Map();
   return function useStyles() {
-    return styleSheets[useTheme().name];
+    const { colors } = useTheme();
+    if (!styleSheetsByColors.has(colors)) {
+      styleSheetsByColors.set(colors, StyleSheet.create(buildStyles(colors)));
+    }
+    return styleSheetsByColors.get(colors);
   };
 }
