@@ -108,7 +108,7 @@ test('Staff', async ({ page, hotel }) => {
   await expect.poll(() => readOfflineCache(page)).toContain('wrong_credentials');
   await failApiRequests(page);
   await page.reload();
-  await expect(getButton(page, 'Retry')).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Retry', disabled: true })).toBeVisible();
   await captureFromHeading(page, /^Guests ·/, 'registration-staff-offline');
 });
 
