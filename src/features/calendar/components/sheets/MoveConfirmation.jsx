@@ -17,8 +17,7 @@ import { QuoteButton } from '../../../reservations/components/form/QuoteSheet';
 import { replacePrice } from '../../../reservations/quoteLines';
 import { useMoveMutation } from '../../hooks/useMoveMutation';
 
-// These have no site that keeps a copy of the reservation.
-const OWN_CHANNEL_KINDS = ['direct', 'website', 'other'];
+const CHANNEL_KINDS_WITHOUT_SITE = ['direct', 'website', 'other'];
 
 /** `onSettle` takes whether the stay moved. */
 export function MoveConfirmation({ move, onSettle }) {
@@ -45,7 +44,7 @@ export function MoveConfirmation({ move, onSettle }) {
           message={t('calendar.move.pastMessage', { date: formatDate(arrival, 'weekdayDayMonth') })}
         />
       )}
-      {sourceDates && !OWN_CHANNEL_KINDS.includes(reservation.channelKind) && (
+      {sourceDates && !CHANNEL_KINDS_WITHOUT_SITE.includes(reservation.channelKind) && (
         <Notice tint="blue" message={t('calendar.move.channelUnchanged', { channelName })} />
       )}
       <PostponementWarning reservation={reservation} arrival={arrival} />
