@@ -76,7 +76,7 @@ test('Weekday presets', async ({ page, hotel }) => {
 test('Bulk edit with failed days', async ({ page, hotel }) => {
   await openApp(page, hotel.session, '/bulk-edit');
   await pickBulkEditDates(page, getRelativeDate(0), getRelativeDate(6));
-  await pickWeekdayPreset(page, 'Friday and Saturday nights');
+  await pickWeekdayPreset(page, 'Fri and Sat nights');
   await pickPriceMode(page, 'Lower by an amount');
   await getInput(page, 'Lower by').fill('120');
   await expect(getVisibleText(page, 'will be skipped')).toBeVisible();
