@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { darkColors, lightColors } from './colors';
+import { viewfinderTheme } from './viewfinderTheme';
 import { usePreferencesStore } from '../stores/preferencesStore';
 
 export { radii, shadows, sizes, spacing } from './metrics';
@@ -11,6 +12,8 @@ const THEMES = {
   light: { name: 'light', colors: lightColors },
   dark: { name: 'dark', colors: darkColors },
 };
+
+const PALETTES = [lightColors, darkColors, viewfinderTheme.colors];
 
 export const ThemeContext = createContext(THEMES.light);
 
@@ -33,12 +36,10 @@ export function useForegroundColor(name) {
 
 /** Returns a hook that yields the style sheet of `buildStyles(colors)` for the current theme. */
 export function createStyles(buildStyles) {
-  const styleSheetsByColors = new Map();
+  const styleSheetsByColors = new Map(
+    PALETTES.map((colors) => [colors, StyleSheet.create(buildStyles(colors))]),
+  );
   return function useStyles() {
-    const { colors } = useTheme();
-    if (!styleSheetsByColors.has(colors)) {
-      styleSheetsByColors.set(colors, StyleSheet.create(buildStyles(colors)));
-    }
-    return styleSheetsByColors.get(colors);
+    return styleSheetsByColors.get(useTheme().colors);
   };
 }
