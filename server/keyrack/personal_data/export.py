@@ -13,7 +13,8 @@ from keyrack.core.database import match_any
 from keyrack.core.errors import NotFoundError
 from keyrack.core.tables import Base
 from keyrack.integrations.eturizem.erasure import GUEST_ACTIONS
-from keyrack.integrations.eturizem.guest_rows import Row, decrypt_row
+from keyrack.integrations.eturizem.guest_rows import decrypt_row
+from keyrack.integrations.eturizem.protocol.soap import Row
 from keyrack.integrations.scanner.copies import decrypt_copy
 from keyrack.models.bill_documents import BillDetails
 from keyrack.models.booking_page import BookingOrder

@@ -10,7 +10,8 @@ from sqlalchemy import or_, select
 from keyrack.accounts.access.scope import PropertyScope
 from keyrack.core.database import match_any
 from keyrack.core.phones import get_national_digits
-from keyrack.integrations.eturizem.guest_rows import Row, decrypt_row, get_row_name
+from keyrack.integrations.eturizem.guest_rows import decrypt_row, get_row_name
+from keyrack.integrations.eturizem.protocol.soap import Row
 from keyrack.models.contacts import Contact
 from keyrack.models.guest_messages import GuestMessage
 from keyrack.models.guest_submissions import GuestSubmission
